@@ -1,0 +1,40 @@
+const ANYWHERE = "anywhere";
+const OWN_SECTIONS = "own sections";
+
+const sectionWork = { maintainer: OWN_SECTIONS, lead: OWN_SECTIONS, admin: ANYWHERE };
+const leadWork = { lead: OWN_SECTIONS, admin: ANYWHERE };
+
+/** Who may do what. The screens hide an action, and the server refuses it, by this one table. */
+const RIGHTS = {
+  read: { viewer: ANYWHERE, maintainer: ANYWHERE, lead: ANYWHERE, admin: ANYWHERE },
+  issue: sectionWork,
+  turnIn: sectionWork,
+  addPhoto: sectionWork,
+  editNotes: sectionWork,
+  manageItems: leadWork,
+  adjust: leadWork,
+  receive: leadWork,
+  editSerials: leadWork,
+  removePhoto: leadWork,
+  import: leadWork,
+  settleReviews: leadWork,
+  administer: { admin: ANYWHERE },
+};
+
+/** Whether a membership allows an action in a section. */
+export function can(membership, action, sectionId) {
+  if (membership?.status !== "active") return false;
+  const reach = RIGHTS[action][membership.role];
+  return reach === ANYWHERE || (reach === OWN_SECTIONS && membership.sectionIds.includes(sectionId));
+}
+
+/** Whether a membership allows an action in at least one section. */
+export const canSomewhere = (membership, action) =>
+  can(membership, action) || !!membership?.sectionIds.some((sectionId) => can(membership, action, sectionId));
+
+export const canSeeReview = (membership, review) =>
+  review.userId === membership.userId || can(membership, "settleReviews", review.sectionId);
+
+/** A refused transaction means that stock has probably moved, so its author alone cannot wave it away. */
+export const canDismissReview = (membership, review) =>
+  review.kind === "transaction" ? can(membership, "settleReviews", review.sectionId) : canSeeReview(membership, review);

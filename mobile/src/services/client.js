@@ -1,0 +1,68 @@
+import axios from "axios";
+
+const STALL_MS = 10_000;
+
+/** A failed call. `status` is 0 when our server did not answer. */
+export class ApiError extends Error {
+  constructor({ status, code, message, details, retryAfter }) {
+    super(message);
+    Object.assign(this, { status, code, details, retryAfter });
+  }
+}
+
+// A slow link may take minutes over a photo, so the limit is on silence and not on the whole call.
+function watchForStall(config) {
+  const controller = new AbortController();
+  let timer;
+  const restart = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), config.stallMs ?? STALL_MS);
+  };
+  let finished = false;
+  for (const name of ["onUploadProgress", "onDownloadProgress"]) {
+    const report = config[name];
+    config[name] = (event) => {
+      if (!finished) restart();
+      report?.(event);
+    };
+  }
+  config.signal = controller.signal;
+  config.stopWatching = () => {
+    finished = true;
+    clearTimeout(timer);
+  };
+  restart();
+  return config;
+}
+
+function toApiError({ response, message }) {
+  if (!response) return new ApiError({ status: 0, code: "unreachable", message });
+  const retryAfter = Number(response.headers["retry-after"]) || undefined;
+  return new ApiError({ code: "server_error", message, ...response.data, status: response.status, retryAfter });
+}
+
+/**
+ * The one axios client. Calls resolve to the answer's body and reject with an ApiError.
+ * `getToken` may be async. `adapter` replaces the network, as the stand-in does.
+ */
+export function createClient({ server, getToken, adapter }) {
+  const client = axios.create({ baseURL: `${server}/api`, ...(adapter && { adapter }) });
+  client.interceptors.request.use(async (config) => {
+    const token = await getToken?.();
+    if (token) config.headers.Authorization = `Bearer ${token}`;
+    return watchForStall(config);
+  });
+  client.interceptors.response.use(
+    ({ config, data, headers }) => {
+      config.stopWatching();
+      // A captive portal answers 200 with its own page.
+      if (/html/.test(headers["content-type"])) throw toApiError({ message: "Another server answered." });
+      return data;
+    },
+    (error) => {
+      error.config?.stopWatching();
+      throw axios.isAxiosError(error) ? toApiError(error) : error;
+    },
+  );
+  return client;
+}
