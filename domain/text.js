@@ -25,12 +25,15 @@ export const optionalText = (maxLength) =>
 
 export const idSchema = v.pipe(v.string("Give an id."), v.uuid("This is not an id."), v.toLowerCase());
 
+const END_OF_YEAR_9999 = 253_402_300_799_999;
+
 export const timeSchema = v.pipe(
   v.string("Give a time."),
   v.regex(/^\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d))?$/, "Give an ISO 8601 time."),
   v.transform(Date.parse),
   v.number("Give a real date and time."),
-  v.transform((milliseconds) => new Date(milliseconds).toISOString()),
+  // Within these bounds, times compare as text.
+  v.transform((milliseconds) => new Date(Math.min(Math.max(milliseconds, 0), END_OF_YEAR_9999)).toISOString()),
 );
 
 /** How people, serial numbers and names are compared: without regard to case or spacing. */

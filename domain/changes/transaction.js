@@ -1,0 +1,124 @@
+import * as v from "valibot";
+import { found, invalidField, Refusal } from "../errors.js";
+import { lend, MAX_HOLDINGS, takeBack } from "../holdings.js";
+import { isLent, isSerialized } from "../items.js";
+import { addQuantities, MAX_QUANTITY, quantitySchema, signedQuantitySchema } from "../quantity.js";
+import { idSchema, optionalText } from "../text.js";
+import { actionableItem, changeSchema, noteSchema, post, requireNote, requireWhole, timeOf } from "./shared.js";
+
+/** The right that each type of transaction needs. */
+export const RIGHT_FOR_TYPE = { issue: "issue", turn_in: "turnIn", adjust: "adjust", receive: "receive" };
+export const TRANSACTION_TYPES = Object.keys(RIGHT_FOR_TYPE);
+
+const schema = changeSchema({
+  itemId: idSchema,
+  type: v.picklist(TRANSACTION_TYPES, "Choose issue, turn_in, adjust or receive."),
+  quantity: v.nullish(signedQuantitySchema),
+  serialId: v.nullish(idSchema),
+  toFrom: optionalText(80),
+  jobRef: optionalText(60),
+  note: noteSchema,
+  serialStatus: v.nullish(v.picklist(["on_hand", "unserviceable"], "Choose serviceable or unserviceable.")),
+  expected: v.nullish(quantitySchema),
+  undoes: v.nullish(idSchema),
+});
+
+const changesHands = ({ type }) => type === "issue" || type === "turn_in";
+const deltaOf = ({ type, quantity }) => (type === "issue" ? -quantity : quantity);
+
+function checkFields(change) {
+  const { type, quantity, serialId, toFrom, expected } = change;
+  if (serialId) {
+    if ((quantity ?? 1) !== 1) throw invalidField("quantity", "A serial moves one at a time.");
+  } else if (quantity == null) {
+    throw invalidField("quantity", "Enter a quantity, or choose a serial.");
+  } else if (type === "adjust" ? quantity === 0 && expected == null : quantity <= 0) {
+    // A count that confirms the balance is an adjustment of zero.
+    throw invalidField("quantity", "Enter more than zero.");
+  }
+  if (changesHands(change) && !toFrom) throw invalidField("toFrom", "Enter the person's name.");
+  if (type === "adjust") requireNote(change.note);
+}
+
+/** The id of the change that stands for an issue: its own, or its replacement's. */
+function standingIssue(state, clientId) {
+  const review = state.review(clientId);
+  if (!review) return clientId;
+  if (review.state !== "replaced") throw new Refusal("issue_refused");
+  return review.settledBy;
+}
+
+function checkSerial({ state, change }, item, issueId) {
+  if (!changesHands(change)) throw invalidField("type", "Add or edit this item's serials instead.");
+  if (!change.serialId) throw invalidField("serialId", "Choose a serial.");
+  const serial = state.serial(change.serialId);
+  found(serial?.itemId === item.id);
+  const isSameLoan = !issueId || issueId === serial.issueId;
+  if (change.type === "issue" ? serial.status === "on_hand" : serial.status === "issued" && isSameLoan) return;
+  const whereItIs = serial.status === "issued" ? `issued to ${serial.holder}` : serial.status.replace("_", " ");
+  throw new Refusal("serial_unavailable", { message: `Serial ${serial.serialNumber} is ${whereItIs}.` });
+}
+
+function checkQuantity({ change }, item) {
+  if (change.serialId) throw invalidField("serialId", "This item has no serials.");
+  requireWhole(item, change.quantity);
+  if (change.type === "adjust" && (change.expected ?? item.quantity) !== item.quantity) {
+    throw new Refusal("stock_moved", {
+      message: `This was counted against ${change.expected}, but the record had moved to ${item.quantity}.`,
+    });
+  }
+  const balance = addQuantities(item.quantity, deltaOf(change));
+  if (balance < 0) {
+    const message = `Only ${item.quantity} ${item.unitOfIssue} on hand.`;
+    throw new Refusal("insufficient_stock", { message, details: { quantity: message } });
+  }
+  if (balance > MAX_QUANTITY) throw invalidField("quantity", "That would put more than 999,999,999 on hand.");
+  if (change.type === "issue" && item.holdings.length >= MAX_HOLDINGS) {
+    throw new Refusal("item_in_use", { message: `This tool has ${MAX_HOLDINGS} open loans. Turn some in first.` });
+  }
+}
+
+function check(context) {
+  const { state, change } = context;
+  const item = actionableItem(context, change.itemId, RIGHT_FOR_TYPE[change.type]);
+  if (changesHands(change) && isLent(item) && !change.jobRef) {
+    throw invalidField("jobRef", "Tools and serialized items need a work order or job reference.");
+  }
+  const issueId = change.type === "turn_in" && change.undoes && standingIssue(state, change.undoes);
+  if (isSerialized(item)) checkSerial(context, item, issueId);
+  else checkQuantity(context, item);
+}
+
+export const NOT_LENT = { holder: null, jobRef: null, issuedAt: null, issueId: null };
+
+function moveSerial(context, item) {
+  const { state, change, now } = context;
+  const { type, toFrom, jobRef, clientId } = change;
+  const isIssue = type === "issue";
+  const custody = isIssue
+    ? { status: "issued", holder: toFrom, jobRef, issuedAt: timeOf(context), issueId: clientId }
+    : { status: change.serialStatus ?? "on_hand", ...NOT_LENT };
+  const serial = { ...found(state.serial(change.serialId)), ...custody, updatedAt: now };
+  const delta = { issued: -1, on_hand: 1, unserviceable: 0 }[serial.status];
+  const serialsOut = item.serialsOut + (isIssue ? 1 : -1);
+  return { ...post(context, { ...item, serialsOut }, { type, quantity: 1, delta, serial }), serial };
+}
+
+function moveQuantity(context, before) {
+  const { change } = context;
+  const effect = post(context, before, { type: change.type, quantity: change.quantity, delta: deltaOf(change) });
+  const { item, transaction } = effect;
+  if (change.type === "issue" && isLent(item)) item.holdings = lend(item.holdings, change, transaction.occurredAt);
+  if (change.type === "turn_in" && item.holdings.length) item.holdings = takeBack(item.holdings, change);
+  // The last count may already include a movement that happened before it.
+  if (item.countedAt && transaction.occurredAt < item.countedAt) item.needsRecount = true;
+  else if (change.type === "adjust") Object.assign(item, { countedAt: transaction.occurredAt, needsRecount: false });
+  return effect;
+}
+
+function effect(context) {
+  const item = found(context.state.item(context.change.itemId));
+  return context.change.serialId ? moveSerial(context, item) : moveQuantity(context, item);
+}
+
+export const transaction = { schema, checkFields, check, effect };

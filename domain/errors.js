@@ -1,0 +1,58 @@
+/** Every refusal: its stable code, its HTTP status, and words fit to show to a person. */
+const CATALOGUE = {
+  malformed: [400, "The request could not be read."],
+  signed_out: [401, "Your session has ended. Sign in again."],
+  wrong_credentials: [401, "The email or password is wrong."],
+  unverified: [403, "Verify your email address first."],
+  not_a_member: [403, "You are not an active member of this organization."],
+  forbidden: [403, "Your role does not allow this in that section."],
+  not_found: [404, "That was not found in this organization."],
+  insufficient_stock: [409, "There is not enough on hand."],
+  serial_unavailable: [409, "That serial is not available."],
+  duplicate_serial: [409, "This item already has that serial number."],
+  item_deleted: [409, "This item has been deleted."],
+  item_in_use: [409, "Something of this item is still signed out. Turn it in first."],
+  id_taken: [409, "That id is already in use."],
+  client_id_reused: [409, "This change's id was already used for a different change."],
+  stock_moved: [409, "The stock has moved since it was counted. Count it again."],
+  issue_refused: [409, "The issue that this turn-in reverses was refused."],
+  already_settled: [409, "This review has already been settled."],
+  withdrawn: [409, "This change could not be applied and was withdrawn for review."],
+  reset: [409, "The server was restored from a backup. Sync again from the start."],
+  photo_limit: [409, "An item takes 5 photos and a transaction 1."],
+  last_admin: [409, "An organization must keep at least one admin. Make someone else an admin first."],
+  already_requested: [409, "You have already asked to join this organization, or are a member of it."],
+  section_in_use: [409, "This section still holds items. Move or delete them first."],
+  sync_running: [409, "A NIIN sync is already running."],
+  email_taken: [409, "An account with this email already exists. Sign in instead."],
+  too_large: [413, "That is too large to send."],
+  invalid: [422, "Some fields need correcting."],
+  email_cooldown: [429, "Please wait before requesting another email."],
+  too_many_tries: [429, "Too many tries. Wait a while, then try again."],
+  server_error: [500, "The server had a problem. Nothing was saved; try again."],
+  busy: [503, "The server is busy. Try again in a moment."],
+  disk_full: [507, "The server's disk is full, so nothing was saved. Tell whoever runs the server."],
+};
+
+export const isRefusalCode = (code) => Object.hasOwn(CATALOGUE, code);
+
+export class Refusal extends Error {
+  /** `details` maps a field to its message; `retryAfter` is in seconds. */
+  constructor(code, { message, details, retryAfter } = {}) {
+    const [status, usualMessage] = CATALOGUE[code];
+    super(message ?? usualMessage);
+    Object.assign(this, { code, status, details, retryAfter });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, details: this.details };
+  }
+}
+
+export const invalidField = (field, message) => new Refusal("invalid", { message, details: { [field]: message } });
+
+/** The row itself, or a 404. */
+export function found(row) {
+  if (!row) throw new Refusal("not_found");
+  return row;
+}

@@ -1,0 +1,32 @@
+import * as v from "valibot";
+import { quantitySchema } from "./quantity.js";
+import { niinSchema } from "./stockNumber.js";
+import { idSchema, optionalText, requiredText, text } from "./text.js";
+
+export const CATEGORIES = ["bench_stock", "tool", "pol", "serialized", "other"];
+export const SERIAL_STATUSES = ["on_hand", "issued", "unserviceable", "turned_in"];
+
+export const isLow = ({ quantity, minLevel }) => minLevel > 0 && quantity <= minLevel;
+export const isSerialized = ({ category }) => category === "serialized";
+/** Tools and serialized items are lent: they move in whole numbers and against a job reference. */
+export const isLent = ({ category }) => category === "tool" || category === "serialized";
+export const hasSignedOut = ({ serialsOut, holdings }) => serialsOut > 0 || holdings.length > 0;
+
+export const itemFields = {
+  sectionId: idSchema,
+  nomenclature: requiredText(200, "Enter the item's name."),
+  category: v.picklist(CATEGORIES, "Choose a category."),
+  unitOfIssue: v.pipe(requiredText(12, "Enter the unit of issue, such as EA."), v.toUpperCase()),
+  niin: v.nullish(niinSchema),
+  partNumber: optionalText(60),
+  minLevel: v.optional(quantitySchema),
+  location: v.optional(text(60)),
+  notes: v.optional(text(1000)),
+};
+
+export const serialFields = {
+  serialNumber: requiredText(60, "Enter the serial number."),
+  status: v.optional(v.picklist(SERIAL_STATUSES, "Choose a status.")),
+  condition: v.optional(text(60)),
+  notes: v.optional(text(1000)),
+};

@@ -1,0 +1,131 @@
+import { createTables, TABLES } from "./tables.js";
+
+// Android cannot read back a value past about 2 MB, and a character may take three bytes.
+const SEGMENT_CHARACTERS = 250_000;
+const SEGMENTS_PER_READ = 8;
+const SMALL_SEGMENT_ROWS = 100;
+const MAX_SMALL_SEGMENTS = 40;
+
+const select = (page, isWanted) =>
+  Object.fromEntries(TABLES.map((table) => [table, (page[table] ?? []).filter((row) => isWanted(table, row))]));
+
+const countRows = (page) => TABLES.reduce((sum, table) => sum + (page[table]?.length ?? 0), 0);
+
+/** Splits rows into `{text, count}` segments of a safe size, in table order. */
+function toSegments(page) {
+  const segments = [];
+  let open = null;
+  for (const table of TABLES) {
+    for (const row of page[table]) {
+      if (!open || open.characters > SEGMENT_CHARACTERS)
+        segments.push((open = { tables: {}, characters: 0, count: 0 }));
+      const text = JSON.stringify(row);
+      (open.tables[table] ??= []).push(text);
+      open.characters += text.length;
+      open.count++;
+    }
+  }
+  const toField = ([table, texts]) => `"${table}":[${texts.join(",")}]`;
+  return segments.map(({ tables, count }) => ({ text: `{${Object.entries(tables).map(toField).join(",")}}`, count }));
+}
+
+/**
+ * The server's rows on this device, and the cursor that says how far they reach. The caller holds the storage lock.
+ *
+ * Rows are appended in segments and never rewritten in place. A pull therefore stores only what it brought, and
+ * whichever writes a crash leaves undone, reading the segments in any order gives each row's newest stored version.
+ */
+export function createCache(storage, prefix, newId) {
+  const segmentPrefix = `${prefix}rows/`;
+  const positionKey = `${prefix}cursor`;
+
+  let tables = createTables();
+  let rowsPerSegment = new Map();
+  let position = null;
+
+  async function* readSegments(keys) {
+    for (let from = 0; from < keys.length; from += SEGMENTS_PER_READ) {
+      const some = keys.slice(from, from + SEGMENTS_PER_READ);
+      const texts = await storage.getMany(some);
+      yield some.map((key, at) => [key, JSON.parse(texts[at])]);
+    }
+  }
+
+  /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
+  async function load() {
+    const stored = JSON.parse(await storage.get(positionKey));
+    if (stored?.cursor === position?.cursor) return false;
+    const keys = stored ? await storage.keys(segmentPrefix) : [];
+    const present = new Set(keys);
+    const startOver = [...rowsPerSegment.keys()].some((key) => !present.has(key));
+    const counts = new Map(startOver ? [] : rowsPerSegment);
+    const pages = [];
+    for await (const segments of readSegments(keys.filter((key) => !counts.has(key)))) {
+      for (const [key, page] of segments) {
+        counts.set(key, countRows(page));
+        pages.push(page);
+      }
+    }
+    if (startOver) tables = createTables();
+    pages.forEach(tables.merge);
+    [rowsPerSegment, position] = [counts, stored];
+    return true;
+  }
+
+  async function append(page) {
+    for (const { text, count } of toSegments(page)) {
+      const key = segmentPrefix + newId();
+      await storage.set(key, text);
+      rowsPerSegment.set(key, count);
+    }
+  }
+
+  async function clear() {
+    await storage.removeMany([positionKey]);
+    [tables, rowsPerSegment, position] = [createTables(), new Map(), null];
+    await storage.removeMany(await storage.keys(segmentPrefix));
+  }
+
+  /** Rows first, the cursor last. */
+  async function store(page, nextPosition) {
+    if (!position) await clear();
+    const news = select(page, tables.isNews);
+    await append(news);
+    await storage.set(positionKey, JSON.stringify(nextPosition));
+    tables.merge(news);
+    position = nextPosition;
+  }
+
+  async function rewrite(keys) {
+    const isCurrent = (table, row) => !(tables.rows[table].get(row.id)?.version > row.version);
+    const isKept = (table, row) =>
+      isCurrent(table, row) && (table !== "transactions" || tables.rows[table].has(row.id));
+    for await (const segments of readSegments(keys)) {
+      const joined = Object.fromEntries(
+        TABLES.map((table) => [table, segments.flatMap(([, page]) => page[table] ?? [])]),
+      );
+      await append(select(joined, isKept));
+      await storage.removeMany(segments.map(([key]) => key));
+      for (const [key] of segments) rowsPerSegment.delete(key);
+    }
+  }
+
+  /** Keeps the stored rows within about twice the live ones, in few segments. */
+  async function compact() {
+    const keys = [...rowsPerSegment.keys()];
+    const storedRows = keys.reduce((sum, key) => sum + rowsPerSegment.get(key), 0);
+    if (storedRows > 2 * tables.size() + SMALL_SEGMENT_ROWS) return rewrite(keys);
+    const small = keys.filter((key) => rowsPerSegment.get(key) < SMALL_SEGMENT_ROWS);
+    if (small.length > MAX_SMALL_SEGMENTS) await rewrite(small);
+  }
+
+  return {
+    load,
+    store,
+    compact,
+    clear,
+    tables: () => tables,
+    /** `{cursor, complete, membership, organization, syncedAt}` of the last stored page, or null. */
+    position: () => position,
+  };
+}

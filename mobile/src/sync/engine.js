@@ -1,0 +1,134 @@
+import { createCache } from "./cache.js";
+import { createExchange } from "./exchange.js";
+import { prefixOf } from "./keys.js";
+import { createLoop } from "./loop.js";
+import { prepareEntry } from "./prepare.js";
+import { createQueue, isRefusedHereOnly } from "./queue.js";
+import { createView } from "./view.js";
+
+/**
+ * Keeps one user's copy of one organization in step with one server.
+ *
+ * - `scope`: `{server, userId, orgId}`. `identity`: the membership with `displayName`, used until a pull brings it.
+ * - `lock(name, work)`: runs `work` exclusively, across tabs where there are tabs.
+ * - `onStored()`: called after a write, so that other tabs can `refresh()`.
+ */
+export function createSyncEngine({ scope, identity, storage, transport, clock, lock, newId, onStored }) {
+  const prefix = prefixOf(scope);
+  const queue = createQueue(storage, prefix);
+  const cache = createCache(storage, prefix, newId);
+  const listeners = new Set();
+  const submittedIds = new Set();
+  let isStopped = false;
+  let answeredAt = null;
+
+  const buildView = (loaded) =>
+    createView({ tables: cache.tables(), position: cache.position(), entries: queue.entries(), identity, loaded });
+
+  /** `online` is null until the first try. `error` is what paused the last round. */
+  let snapshot = { view: buildView(false), online: null, error: null };
+
+  function publish(fields) {
+    snapshot = { ...snapshot, ...fields };
+    for (const listener of listeners) listener(snapshot);
+  }
+
+  const underStorageLock = (work) => lock(`${prefix}storage`, work);
+  const underExchangeLock = (work) => lock(`${prefix}exchange`, work);
+
+  function write(work) {
+    return underStorageLock(async () => {
+      let changed = true;
+      try {
+        changed = (await work()) !== false;
+      } finally {
+        if (changed) publish({ view: buildView(true) });
+        if (changed) onStored?.();
+      }
+    });
+  }
+
+  function refresh() {
+    return underStorageLock(async () => {
+      const changes = [await cache.load(), await queue.load(), !snapshot.view.loaded];
+      if (changes.includes(true)) publish({ view: buildView(true) });
+    });
+  }
+
+  function report(error) {
+    // Online means that our server answered, even with a refusal. A gateway answers 502 or 504 in its place.
+    const online = ![0, 502, 504].includes(error?.status);
+    if (!error) answeredAt = clock.now();
+    if (online !== snapshot.online || error?.message !== snapshot.error?.message) publish({ online, error });
+  }
+
+  const exchange = createExchange({ queue, cache, transport, clock, write });
+
+  function syncOnce() {
+    return underExchangeLock(async () => {
+      try {
+        await refresh();
+        await exchange(() => isStopped);
+        report(null);
+      } catch (error) {
+        report(error);
+        throw error;
+      }
+    });
+  }
+
+  const loop = createLoop(syncOnce, clock);
+
+  function stop() {
+    isStopped = true;
+    return loop.stop();
+  }
+
+  return {
+    scope,
+    snapshot: () => snapshot,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** When the device last caught up with the server, in epoch milliseconds, or null. */
+    syncedAt: () => answeredAt ?? cache.position()?.syncedAt ?? null,
+
+    /** Reads the device's storage: at start, and when another tab has written. */
+    refresh,
+    syncOnce,
+    start(everyMs) {
+      isStopped = false;
+      loop.start(everyMs);
+    },
+    wake: loop.wake,
+    stop,
+
+    /** Saves a confirmed change, then shows it. Rejects with a Refusal, or with the storage's error. */
+    async submit(input) {
+      if (!snapshot.view.loaded) await refresh();
+      await write(async () => {
+        if (submittedIds.has(input.clientId) || queue.entry(input.clientId)) return false;
+        await queue.add(prepareEntry(snapshot.view, input, new Date(clock.now()).toISOString()));
+        submittedIds.add(input.clientId);
+      });
+      loop.wake();
+    },
+
+    /** Asks the server to put a change that keeps failing into review instead of applying it. */
+    async withdraw(clientId) {
+      await write(() => queue.amend([[clientId, { refusedAs: "withdrawn", failures: 0 }]]));
+      loop.wake();
+    },
+
+    /** Clears a refusal that has no review on the server. */
+    forget: (clientId) => write(() => queue.remove([queue.entry(clientId) ?? {}].filter(isRefusedHereOnly))),
+
+    /** Stops syncing and removes the server's rows. Unsent work stays. */
+    async clearCache() {
+      await stop();
+      answeredAt = null;
+      await underExchangeLock(() => write(cache.clear));
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { checkChange, itemIdOfChange, parseChange } from "@benchstock/domain/changes/index.js";
+import { comparable } from "@benchstock/domain/text.js";
+
+/** The issue that a turn-in reverses, where that issue could still fall. */
+function issueUndoneBy(view, turnIn) {
+  if (turnIn.serialId) return view.serial(turnIn.serialId)?.issueId;
+  const isItsIssue = ({ type, itemId, toFrom }) =>
+    type === "issue" && itemId === turnIn.itemId && comparable(toFrom) === comparable(turnIn.toFrom);
+  const queued = view.pending.filter(({ change }) => isItsIssue(change)).at(-1);
+  return queued?.change.clientId ?? view.reviews().find(({ change }) => isItsIssue(change))?.id;
+}
+
+/** Turns what a form confirmed into the fields of a queue entry, or throws the Refusal that the server would give. */
+export function prepareEntry(view, input, now) {
+  const change = parseChange({ ...input, occurredAt: input.occurredAt ?? now });
+  if (change.type === "turn_in") change.undoes ??= issueUndoneBy(view, change);
+  checkChange({ state: view.state, actor: view.actor, change, now });
+  const id = itemIdOfChange(view.state, change);
+  const { nomenclature, unitOfIssue, sectionId } = view.item(id) ?? change;
+  const serialNumber = view.serial(change.serialId)?.serialNumber;
+  return { change, item: { id, nomenclature, unitOfIssue, sectionId, serialNumber } };
+}

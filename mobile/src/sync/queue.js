@@ -1,0 +1,135 @@
+const KEEP_ANSWERED_MS = 30 * 24 * 3600 * 1000;
+const ANSWERED_PER_KEY = 50;
+
+export const isAccepted = ({ outcome }) => outcome?.status < 300;
+export const isUnanswered = ({ outcome }) => !outcome;
+/** A refusal that the server opened no review for exists only on this device, so it stays until a person clears it. */
+export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry) && !entry.outcome.reviewId;
+
+/**
+ * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
+ *
+ * An entry is `{seq, change, item, outcome?, failures?, refusedAs?, resent?}`; `item` names what the change is about,
+ * for when the cache is gone.
+ */
+export function createQueue(storage, prefix) {
+  const entryPrefix = `${prefix}queue/`;
+  const answeredPrefix = `${prefix}answered/`;
+  const metaKey = `${prefix}meta`;
+  const keyOf = (entry) => entryPrefix + entry.change.clientId;
+
+  let stored = new Map();
+  let entries = [];
+  let meta;
+
+  const sortEntries = () => {
+    entries = [...stored.values()].map(({ entry }) => entry).sort((a, b) => a.seq - b.seq);
+  };
+
+  async function readMeta() {
+    meta = JSON.parse(await storage.get(metaKey)) ?? { epoch: null, retiredSeq: 0 };
+  }
+
+  async function writeMeta(fields) {
+    await storage.set(metaKey, JSON.stringify({ ...meta, ...fields }));
+    meta = { ...meta, ...fields };
+  }
+
+  /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
+  async function load() {
+    await readMeta();
+    const keys = await storage.keys(entryPrefix);
+    const texts = await storage.getMany(keys);
+    if (keys.length === stored.size && keys.every((key, at) => stored.get(key)?.text === texts[at])) return false;
+    stored = new Map(keys.map((key, at) => [key, { text: texts[at], entry: JSON.parse(texts[at]) }]));
+    sortEntries();
+    return true;
+  }
+
+  async function save(changed) {
+    if (!changed.length) return;
+    const texts = changed.map((entry) => JSON.stringify(entry));
+    await storage.setMany(changed.map((entry, at) => [keyOf(entry), texts[at]]));
+    changed.forEach((entry, at) => stored.set(keyOf(entry), { text: texts[at], entry }));
+    sortEntries();
+  }
+
+  async function remove(gone) {
+    await storage.removeMany(gone.map(keyOf));
+    for (const entry of gone) stored.delete(keyOf(entry));
+    sortEntries();
+  }
+
+  async function add(fields) {
+    await readMeta();
+    const keysFromOtherTabs = (await storage.keys(entryPrefix)).filter((key) => !stored.has(key));
+    const fromOtherTabs = keysFromOtherTabs.length ? await storage.getMany(keysFromOtherTabs) : [];
+    const lastSeq = fromOtherTabs.reduce(
+      (last, text) => Math.max(last, JSON.parse(text).seq),
+      entries.at(-1)?.seq ?? 0,
+    );
+    await save([{ seq: Math.max(lastSeq, meta.retiredSeq) + 1, ...fields }]);
+  }
+
+  const readAnswered = async (key) => JSON.parse(await storage.get(key)) ?? { entries: {} };
+
+  async function dropExpired(now) {
+    for (const key of (await storage.keys(answeredPrefix)).sort()) {
+      if (now - (await readAnswered(key)).retiredAt < KEEP_ANSWERED_MS) return;
+      await storage.removeMany([key]);
+    }
+  }
+
+  /** Moves entries that the cache now reflects out of the queue. They are kept in case the server is restored. */
+  async function retire(done, now) {
+    const answeredKeyOf = ({ seq }) => answeredPrefix + String(Math.floor(seq / ANSWERED_PER_KEY)).padStart(9, "0");
+    const records = new Map();
+    for (const entry of done) {
+      const key = answeredKeyOf(entry);
+      if (!records.has(key)) records.set(key, { ...(await readAnswered(key)), retiredAt: now });
+      records.get(key).entries[entry.change.clientId] = entry;
+    }
+    await storage.setMany([...records].map(([key, record]) => [key, JSON.stringify(record)]));
+    await writeMeta({ retiredSeq: Math.max(meta.retiredSeq, done.at(-1).seq) });
+    await remove(done);
+    await dropExpired(now);
+  }
+
+  // What was refused stays refused: someone may since have replaced it, and both would count.
+  const forResending = ({ outcome, ...entry }) => ({
+    ...entry,
+    refusedAs: outcome?.code ?? entry.refusedAs,
+    resent: true,
+  });
+
+  /** After a restore, the server may have forgotten any answer that it gave. The epoch is written last. */
+  async function resendAll(epoch) {
+    await save(entries.filter((entry) => !isRefusedHereOnly(entry)).map(forResending));
+    for (const key of await storage.keys(answeredPrefix)) {
+      await save(Object.values((await readAnswered(key)).entries).map(forResending));
+      await storage.removeMany([key]);
+    }
+    await writeMeta({ epoch });
+  }
+
+  return {
+    load,
+    add,
+    remove,
+    retire,
+    resendAll,
+    entries: () => entries,
+    entry: (clientId) => stored.get(entryPrefix + clientId)?.entry,
+    /** Takes `[clientId, fields]` pairs, and leaves alone any entry that is already answered. */
+    amend: (amendments) =>
+      save(
+        amendments.flatMap(([clientId, fields]) => {
+          const entry = stored.get(entryPrefix + clientId)?.entry;
+          return entry && isUnanswered(entry) ? [{ ...entry, ...fields }] : [];
+        }),
+      ),
+    /** The life of the server's database that the answers came from. */
+    epoch: () => meta.epoch,
+    adoptEpoch: (epoch) => writeMeta({ epoch }),
+  };
+}

@@ -1,0 +1,69 @@
+import { canSeeReview } from "@benchstock/domain/permissions.js";
+import { findItems } from "./itemSearch.js";
+import { layQueue } from "./overlay.js";
+import { setAsideIds } from "./push.js";
+import { isRefusedHereOnly, isUnanswered } from "./queue.js";
+
+function once(compute) {
+  let value;
+  return () => (value ??= compute());
+}
+
+const newestFirst = (field) => (a, b) =>
+  a[field] === b[field] ? (a.id < b.id ? 1 : -1) : a[field] < b[field] ? 1 : -1;
+
+/**
+ * What the screens show of one organization: the server's rows with the queue laid over them. A new view is made
+ * after every change. A row that an unanswered change has touched has `pending: true`.
+ */
+export function createView({ tables, position, entries, identity, loaded }) {
+  const actor = { ...identity, ...position?.membership };
+  const overlay = layQueue(tables, entries, actor);
+  const { laid, state } = overlay;
+  const allOf = (table) => [
+    ...[...tables.rows[table].values()].filter((row) => !laid[table].has(row.id)),
+    ...laid[table].values(),
+  ];
+  const setAside = setAsideIds(entries);
+
+  return {
+    /** Whether the device's storage has been read. */
+    loaded,
+    /** Whether a pull has ever finished, so that a missing row really is missing. */
+    complete: !!position?.complete,
+    /** The membership as of the last pull, with `displayName`. */
+    actor,
+    organization: position?.organization ?? null,
+    state,
+    section: state.section,
+    item: state.item,
+    serial: state.serial,
+    review: state.review,
+    sections: once(() =>
+      allOf("sections")
+        .filter((section) => !section.deletedAt)
+        .sort((a, b) => a.name.localeCompare(b.name)),
+    ),
+    /** Takes any of `{query, category, sectionIds, low, niin}`. */
+    findItems: (filter = {}) => findItems(tables, overlay, filter),
+    serials: once(() => allOf("serials")),
+    serialsOf: (itemId) =>
+      state.serialsOf(itemId).sort((a, b) => a.serialNumber.localeCompare(b.serialNumber, "en", { numeric: true })),
+    /** Uploaded photos of the item and of its transactions. */
+    photosOf: (itemId) => [...tables.idsOfItem("photos", itemId)].map(state.photo).filter((photo) => !photo.deletedAt),
+    /** Those on this device, which are the organization's latest. */
+    transactions: once(() => allOf("transactions").sort(newestFirst("occurredAt"))),
+    reviews: once(() =>
+      allOf("reviews")
+        .filter((review) => review.state === "open" && canSeeReview(actor, review))
+        .sort(newestFirst("createdAt")),
+    ),
+    /** Unanswered queue entries, oldest first. */
+    pending: entries.filter(isUnanswered).map((entry) => ({
+      ...entry,
+      setAside: setAside.has(entry.change.clientId),
+      expectedRefusal: overlay.expectedRefusals.get(entry.change.clientId) ?? null,
+    })),
+    refusedHereOnly: entries.filter(isRefusedHereOnly),
+  };
+}
