@@ -1,0 +1,31 @@
+import { useFonts } from "expo-font";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import "./src/i18n";
+import { CrashBoundary, LoadState } from "./src/components/Common";
+import { ThemeProvider } from "./src/context/theme";
+import { useLoad } from "./src/hooks/useLoad";
+import { AppNavigator } from "./src/navigation/AppNavigator";
+import { startApp } from "./src/stores/start";
+import { fontFiles } from "./src/styles/fonts";
+
+function Startup() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const start = useLoad(startApp);
+  if (!fontsLoaded && !fontError) return null;
+  return <LoadState load={start}>{() => <AppNavigator />}</LoadState>;
+}
+
+export default function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <CrashBoundary>
+            <Startup />
+          </CrashBoundary>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

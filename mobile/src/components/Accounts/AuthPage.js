@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { themedStyles } from "../../context/theme";
+import { size, space } from "../../styles/tokens";
+import { Card, Stack, Text, usePageTitle } from "../Common";
+
+/** The frame of the screens that come before the app: the brand over one centered card. */
+export function AuthPage({ title, message, below, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  usePageTitle(title);
+  return (
+    <SafeAreaView style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Stack gap="gutter" style={styles.column}>
+            <Stack gap="xs">
+              <Text variant="display" tone="accent" center maxFontSizeMultiplier={1.2} style={styles.brand}>
+                {t("common.brand")}
+              </Text>
+              <Text tone="quiet" center>
+                {t("auth.tagline")}
+              </Text>
+            </Stack>
+            <Card style={styles.card}>
+              <Stack gap="xs">
+                <Text variant="title">{title}</Text>
+                {!!message && <Text tone="quiet">{message}</Text>}
+              </Stack>
+              {children}
+            </Card>
+            {below}
+          </Stack>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, justifyContent: "center", padding: space.gutter },
+  column: { width: "100%", maxWidth: size.dialog, alignSelf: "center" },
+  brand: { fontSize: 42, lineHeight: 50 },
+  card: { padding: 22, gap: 14 },
+}));

@@ -1,0 +1,71 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { themedStyles } from "../../context/theme";
+import { useAction } from "../../hooks/useAction";
+import { canShareText, copyText, shareText } from "../../services/sharing";
+import { useSession } from "../../stores/session";
+import { radius, space } from "../../styles/tokens";
+import { Button, Card, ErrorNotice, Row, Text } from "../Common";
+
+/** An organization's join code, to read out, copy or share. Children go underneath. */
+export function JoinCodeCard({ orgName, joinCode, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const server = useSession((session) => session.server);
+  const [copiedCode, setCopiedCode] = useState(null);
+  const copy = useAction(async () => {
+    if (!(await copyText(joinCode))) throw new Error("The clipboard refused the text.");
+    setCopiedCode(joinCode);
+  });
+  const share = useAction(() => shareText(t("orgs.joinCode.invitation", { orgName, server, joinCode })));
+  const copied = copiedCode === joinCode;
+  return (
+    <Card title={t("orgs.joinCode.title")}>
+      <Text
+        testID="join-code"
+        variant="display"
+        role={undefined}
+        tone="accent"
+        center
+        selectable
+        maxFontSizeMultiplier={1.1}
+        style={styles.code}
+      >
+        {joinCode}
+      </Text>
+      <Text tone="quiet">{t("orgs.joinCode.explanation")}</Text>
+      <ErrorNotice error={copy.error ?? share.error} />
+      <Row>
+        <Button
+          variant="secondary"
+          icon={copied ? "check" : "copy"}
+          label={t(copied ? "orgs.joinCode.copied" : "orgs.joinCode.copy")}
+          onPress={copy.run}
+          style={styles.button}
+        />
+        {canShareText && (
+          <Button
+            variant="secondary"
+            icon="share-2"
+            label={t("orgs.joinCode.share")}
+            onPress={share.run}
+            style={styles.button}
+          />
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  code: {
+    letterSpacing: 3,
+    paddingVertical: space.gutter,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderStyle: "dashed",
+    borderColor: colors.outline,
+  },
+  button: { flex: 1 },
+}));

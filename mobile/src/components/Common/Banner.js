@@ -1,0 +1,33 @@
+import { View } from "react-native";
+import { themedStyles } from "../../context/theme";
+import { radius, space } from "../../styles/tokens";
+import { Fill, Row } from "./Layout";
+import { Text } from "./Text";
+
+/** The violet block that opens a main screen; `slim` is for working lists. Text inside takes tone="onPrimary". */
+export function Banner({ title, subtitle, slim, aside, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.banner, slim && styles.slim]}>
+      <Row>
+        <Fill>
+          <Text variant={slim ? "heading" : "display"} tone="onPrimary">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant={slim ? "small" : "body"} tone="onPrimary">
+              {subtitle}
+            </Text>
+          )}
+        </Fill>
+        {aside}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: { backgroundColor: colors.primary, borderRadius: radius.card, padding: space.lg, gap: space.md },
+  slim: { borderRadius: radius.control, paddingHorizontal: space.gutter, paddingVertical: space.md },
+}));

@@ -1,0 +1,101 @@
+import { useRef, useState } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { themedStyles, useColors } from "../../context/theme";
+import { fonts, radius, size, space } from "../../styles/tokens";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const TONES = { primary: "onPrimary", secondary: "accent", plain: "accent", danger: "onPrimary", dangerPlain: "bad" };
+
+/** Variants: primary, secondary, plain, danger, dangerPlain. While an async `onPress` runs, taps are ignored. */
+export function Button({ label, icon, variant = "primary", compact, busy, disabled, onPress, style, ...props }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const running = useRef(false);
+  const [waiting, setWaiting] = useState(false);
+  const tone = TONES[variant];
+  const working = busy || waiting;
+
+  async function press() {
+    if (running.current || busy) return;
+    const outcome = onPress();
+    if (!outcome?.then) return;
+    running.current = true;
+    setWaiting(true);
+    try {
+      await outcome;
+    } finally {
+      running.current = false;
+      setWaiting(false);
+    }
+  }
+
+  return (
+    <Touchable
+      label={label}
+      aria-busy={working}
+      disabled={disabled}
+      onPress={press}
+      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      {...props}
+    >
+      {working ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} size={20} tone={tone} />
+      )}
+      <Text variant="label" tone={tone} center style={[styles.label, !compact && styles.largeLabel]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A rounded square with an icon. `count` adds a badge, which `label` should also put into words. */
+export function IconButton({ icon, count, tone = "accent", plain, style, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.square, !plain && styles.secondary, style]} {...props}>
+      <Icon name={icon} tone={tone} />
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Text variant="tag" tone="onPrimary" maxFontSizeMultiplier={1.2}>
+            {count > 99 ? "99+" : count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    minHeight: size.control,
+    borderRadius: radius.control,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+  },
+  compact: { minHeight: size.touch, borderRadius: radius.small, paddingHorizontal: space.md },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: colors.tint },
+  danger: { backgroundColor: colors.danger },
+  label: { flexShrink: 1 },
+  largeLabel: { fontFamily: fonts.heavy, fontSize: 17 },
+  square: { width: size.square, height: size.square, borderRadius: 16, alignItems: "center", justifyContent: "center" },
+  badge: {
+    position: "absolute",
+    top: -5,
+    right: -5,
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    alignItems: "center",
+    borderRadius: radius.round,
+    backgroundColor: colors.danger,
+  },
+}));

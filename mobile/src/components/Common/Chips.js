@@ -1,0 +1,71 @@
+import { themedStyles } from "../../context/theme";
+import { radius, space } from "../../styles/tokens";
+import { Field } from "./Field";
+import { Icon } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** A toggle when `selected` is given, and otherwise a one-tap suggestion. */
+export function Chip({
+  label,
+  icon,
+  selected,
+  role = selected === undefined ? "button" : "checkbox",
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const tone = selected ? "onPrimary" : "accent";
+  const shownIcon = icon ?? (selected ? "check" : undefined);
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={selected}
+      style={[styles.chip, selected && styles.selected, style]}
+      {...props}
+    >
+      {!!shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
+      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One of a few `options`, each `{ value, label, icon? }`, all in view. */
+export function Chips({ label, hideLabel, hint, error, options, value, onChange }) {
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <Row wrap gap="sm" role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.tint,
+  },
+  selected: { backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { themedStyles } from "../../context/theme";
+import { radius, size, space } from "../../styles/tokens";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+import { Field, inputStyles } from "./Field";
+import { Icon } from "./Icon";
+import { Fill } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+function Option({ option, multiple, selected, onPress }) {
+  const styles = useStyles();
+  const icons = multiple ? ["square", "check-square"] : ["circle", "check-circle"];
+  return (
+    <Touchable
+      role={multiple ? "checkbox" : "radio"}
+      label={option.label}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.option, selected && styles.selected]}
+    >
+      <Fill>
+        <Text variant="label" tone={selected ? "onPrimary" : "text"}>
+          {option.label}
+        </Text>
+        {!!option.description && (
+          <Text variant="small" tone={selected ? "onPrimary" : "quiet"}>
+            {option.description}
+          </Text>
+        )}
+      </Fill>
+      <Icon name={icons[Number(selected)]} tone={selected ? "onPrimary" : "accent"} />
+    </Touchable>
+  );
+}
+
+/** Opens a card of `options`, each `{ value, label, description? }`. With `multiple`, `value` is an array. */
+export function ChoiceField(props) {
+  const { label, hideLabel, hint, error, placeholder, options, value, onChange, multiple, compact, disabled } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const isChosen = (option) => (multiple ? value.includes(option.value) : option.value === value);
+  const chosen = options.filter(isChosen).map((option) => option.label);
+  const summary = chosen.join(", ") || (placeholder ?? t("common.choose"));
+
+  function pick(option) {
+    if (!multiple) {
+      close();
+      onChange(option.value);
+    } else onChange(isChosen(option) ? value.filter((kept) => kept !== option.value) : [...value, option.value]);
+  }
+
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error} style={props.style}>
+      <Touchable
+        label={`${label}: ${summary}`}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[styles.input, styles.padded, compact && styles.compact, !!error && styles.invalid]}
+      >
+        <Fill>
+          <Text tone={chosen.length ? "text" : "quiet"} numberOfLines={compact ? 1 : 2}>
+            {summary}
+          </Text>
+        </Fill>
+        <Icon name="chevron-down" />
+      </Touchable>
+      {open && (
+        <Dialog title={label} onClose={close} footer={multiple && <Button label={t("common.done")} onPress={close} />}>
+          {options.length === 0 && <Text tone="quiet">{t("common.noOptions")}</Text>}
+          {options.map((option) => (
+            <Option
+              key={String(option.value)}
+              option={option}
+              multiple={multiple}
+              selected={isChosen(option)}
+              onPress={() => pick(option)}
+            />
+          ))}
+        </Dialog>
+      )}
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const padded = { paddingHorizontal: 16, paddingVertical: space.sm, gap: space.sm };
+  return {
+    ...inputStyles(colors),
+    padded,
+    option: {
+      ...padded,
+      minHeight: size.control,
+      flexDirection: "row",
+      alignItems: "center",
+      borderRadius: radius.control,
+      backgroundColor: colors.tint,
+    },
+    selected: { backgroundColor: colors.primary },
+  };
+});

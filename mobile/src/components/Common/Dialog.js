@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "../../context/theme";
+import { useAction } from "../../hooks/useAction";
+import { size, space } from "../../styles/tokens";
+import { Button, IconButton } from "./Button";
+import { cardSurface } from "./Card";
+import { Fill, Row, Stack } from "./Layout";
+import { ErrorNotice } from "./Notice";
+import { Text } from "./Text";
+
+/** A centered card over the dimmed page. Its body scrolls; `footer` stays in view. */
+export function Dialog({ visible = true, title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  const clearOfBars = { marginTop: insets.top + space.gutter, marginBottom: insets.bottom + space.gutter };
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.card, clearOfBars]}>
+          <Row style={styles.inset}>
+            <Fill>
+              <Text variant="title">{title}</Text>
+            </Fill>
+            <IconButton icon="x" label={t("common.close")} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.inset, styles.body]}>
+            {children}
+          </ScrollView>
+          {!!footer && (
+            <Stack gap="sm" style={styles.inset}>
+              {footer}
+            </Stack>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function Confirmation({ title, message, confirmLabel, cancelLabel, danger, onConfirm, onCancel, children }) {
+  const { t } = useTranslation();
+  const confirm = useAction(onConfirm);
+  const footer = (
+    <>
+      <ErrorNotice error={confirm.error} onRetry={confirm.retry} />
+      <Button variant={danger ? "danger" : "primary"} label={confirmLabel} onPress={confirm.run} />
+      <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+    </>
+  );
+  return (
+    <Dialog title={title} onClose={onCancel} footer={footer}>
+      {!!message && <Text>{message}</Text>}
+      {children}
+    </Dialog>
+  );
+}
+
+/** Asks before an action. `onConfirm` may be async and closes the dialog itself; what it throws is shown inside. */
+export const ConfirmDialog = ({ visible = true, ...props }) => (visible ? <Confirmation {...props} /> : null);
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: "center", paddingHorizontal: space.gutter, backgroundColor: colors.scrim },
+  card: {
+    ...cardSurface(colors),
+    width: "100%",
+    maxWidth: size.dialog,
+    flexShrink: 1,
+    alignSelf: "center",
+    paddingVertical: space.gutter,
+    gap: space.md,
+  },
+  inset: { paddingHorizontal: space.gutter },
+  body: { gap: space.sm, paddingVertical: 2 },
+}));

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "./Button";
+import { Card } from "./Card";
+
+/** Holds a screen's filters. Clear is enabled while `active`. */
+export function FilterCard({ active = true, onClear, children }) {
+  const { t } = useTranslation();
+  const clear = (
+    <Button
+      compact
+      variant="secondary"
+      icon="x"
+      label={t("common.clearFilters")}
+      disabled={!active}
+      onPress={onClear}
+    />
+  );
+  return (
+    <Card title={t("common.filters")} aside={clear}>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useField, useStore } from "@tanstack/react-form";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "./Button";
+import { Chips } from "./Chips";
+import { ChoiceField } from "./ChoiceField";
+import { ErrorNotice, Notice } from "./Notice";
+import { TextField } from "./TextField";
+
+/** Binds any input to a field of useSchemaForm: gives `{ value, onChange, error }`. */
+export function useBoundField({ api, failure, boundFields }, name) {
+  const field = useField({ form: api, name });
+  const problem = useStore(api.store, (state) => state.errorMap.onDynamic?.[name]);
+  useEffect(() => {
+    boundFields.add(name);
+    return () => boundFields.delete(name);
+  }, [boundFields, name]);
+  const { value } = field.state;
+  const refusal = failure?.values[name] === value ? failure?.error.details?.[name] : undefined;
+  return { value, onChange: field.handleChange, error: problem ?? refusal };
+}
+
+/** With `submits`, the keyboard's Enter sends the form. */
+export function FormText({ form, name, submits, ...props }) {
+  const enter = submits && { enterKeyHint: "go", onSubmitEditing: form.submit };
+  return <TextField {...useBoundField(form, name)} {...enter} {...props} />;
+}
+
+export const FormChoice = ({ form, name, ...props }) => <ChoiceField {...useBoundField(form, name)} {...props} />;
+
+export const FormChips = ({ form, name, ...props }) => <Chips {...useBoundField(form, name)} {...props} />;
+
+/** Whatever went wrong that no field shows. With `pointToFields`, also says that a field, maybe out of view, is marked. */
+export function FormError({ form, pointToFields }) {
+  const { t } = useTranslation();
+  const problems = useStore(form.api.store, (state) => state.errorMap.onDynamic);
+  const error = form.failure?.error;
+  const isBound = (name) => form.boundFields.has(name);
+  const unbound = Object.keys(problems ?? {}).find((name) => !isBound(name));
+  if (unbound !== undefined) return <Notice tone="bad" message={problems[unbound]} />;
+  const refused = Object.keys(error?.details ?? {}).filter(isBound);
+  if (error && refused.length === 0) return <ErrorNotice error={error} onRetry={form.submit} />;
+  if (pointToFields && (problems || error)) return <Notice tone="bad" message={t("common.errors.checkFields")} />;
+  return null;
+}
+
+/** The form's error, if any, over the button that sends it. */
+export function SubmitButton({ form, pointToFields, ...props }) {
+  const busy = useStore(form.api.store, (state) => state.isSubmitting);
+  return (
+    <>
+      <FormError form={form} pointToFields={pointToFields} />
+      <Button busy={busy} onPress={form.submit} {...props} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { View } from "react-native";
+import { useColors } from "../../context/theme";
+import { Text } from "./Text";
+
+/** A person's first letter in a circle. */
+export function Initial({ name, size = 44 }) {
+  const circle = { width: size, height: size, borderRadius: size / 2, alignItems: "center", justifyContent: "center" };
+  const [letter = ""] = name.trim();
+  return (
+    <View aria-hidden style={[circle, { backgroundColor: useColors().primary }]}>
+      <Text variant={size > 56 ? "display" : "heading"} tone="onPrimary" allowFontScaling={false}>
+        {letter.toUpperCase()}
+      </Text>
+    </View>
+  );
+}

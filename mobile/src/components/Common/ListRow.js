@@ -1,0 +1,67 @@
+import { View } from "react-native";
+import { themedStyles } from "../../context/theme";
+import { radius, size, space } from "../../styles/tokens";
+import { Icon, IconSquare } from "./Icon";
+import { Fill } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/**
+ * One line of a list. `leading` (or `icon`) and `trailing` flank the text, and children go under it.
+ * `action` is a separate control at the end. Variants: card (on a page), tinted (in a dialog), bare (in a card).
+ */
+export function ListRow(props) {
+  const {
+    title,
+    subtitle,
+    icon,
+    leading,
+    trailing,
+    action,
+    variant = "card",
+    onPress,
+    children,
+    style,
+    ...rest
+  } = props;
+  const styles = useStyles();
+  const Body = onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, styles[variant], style]}>
+      <Body {...(onPress && { onPress })} style={[styles.body, variant === "bare" && styles.flush]} {...rest}>
+        {leading ?? (!!icon && (variant === "tinted" ? <Icon name={icon} /> : <IconSquare name={icon} size={44} />))}
+        <Fill>
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="small" tone="quiet">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </Fill>
+        {trailing}
+        {!!onPress && !action && <Icon name="chevron-right" size={20} />}
+      </Body>
+      {!!action && <View style={variant !== "bare" && styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: "row", alignItems: "center", borderRadius: radius.control },
+  card: { backgroundColor: colors.card, borderColor: colors.hairline, borderWidth: 1 },
+  tinted: { backgroundColor: colors.tint, paddingHorizontal: space.xs },
+  body: {
+    flex: 1,
+    minHeight: size.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
+  flush: { paddingHorizontal: 0, paddingVertical: space.xs },
+  action: { paddingRight: space.md },
+}));

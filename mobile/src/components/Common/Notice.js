@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useColors } from "../../context/theme";
+import { toneColors, toneIcons } from "../../styles/palettes";
+import { radius, space } from "../../styles/tokens";
+import { describeError, isRetryable } from "../../utils/errors";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { Fill, Row } from "./Layout";
+import { Text } from "./Text";
+
+/** A tinted box. Tones: accent, good, caution, bad. `action` is `{ label, onPress }`. */
+export function Notice({ tone = "accent", icon = toneIcons[tone], title, message, action, children, style }) {
+  const colors = useColors();
+  const backgroundColor = toneColors(colors, tone).ground;
+  return (
+    <Row role={tone === "bad" ? "alert" : "status"} aria-live="polite" style={[styles.box, { backgroundColor }, style]}>
+      <Icon name={icon} size={20} tone={tone} />
+      <Fill>
+        {!!title && (
+          <Text variant="label" tone={tone}>
+            {title}
+          </Text>
+        )}
+        {!!message && <Text tone={tone}>{message}</Text>}
+        {children}
+      </Fill>
+      {action && <Button compact variant="plain" style={{ backgroundColor: colors.card }} {...action} />}
+    </Row>
+  );
+}
+
+/** Shows any error in words, with Retry where that may help. Shows nothing without an error. */
+export function ErrorNotice({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const action = onRetry && isRetryable(error) ? { label: t("common.retry"), onPress: onRetry } : undefined;
+  return <Notice tone="bad" message={describeError(error)} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  box: { borderRadius: radius.control, paddingHorizontal: 14, paddingVertical: space.md },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { chooseScheme, usePreferences } from "../../stores/preferences";
+import { Chips } from "./Chips";
+
+export function ThemeSwitch({ hideLabel }) {
+  const { t } = useTranslation();
+  const scheme = usePreferences((state) => state.scheme);
+  const options = [
+    { value: "light", label: t("common.theme.light"), icon: "sun" },
+    { value: "dark", label: t("common.theme.dark"), icon: "moon" },
+    { value: null, label: t("common.theme.system"), icon: "smartphone" },
+  ];
+  return (
+    <Chips
+      label={t("common.theme.label")}
+      hideLabel={hideLabel}
+      options={options}
+      value={scheme}
+      onChange={chooseScheme}
+    />
+  );
+}

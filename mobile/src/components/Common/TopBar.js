@@ -1,0 +1,58 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useContext, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ShellContext } from "../../context/shell";
+import { themedStyles } from "../../context/theme";
+import { useGoBack } from "../../hooks/useGoBack";
+import { nameOf, useSession } from "../../stores/session";
+import { pageColumn, space } from "../../styles/tokens";
+import { IconButton } from "./Button";
+import { Initial } from "./Initial";
+import { Fill, Row } from "./Layout";
+import { MenuCard } from "./MenuCard";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** The menu's own places show the menu button, and every other screen a back button, unless `back` says otherwise. */
+export function TopBar({ title, back, topInset }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const goBack = useGoBack();
+  const { places, StatusButton } = useContext(ShellContext);
+  const userName = useSession((session) => (session.user ? nameOf(session.user) : ""));
+  const [menuOpen, setMenuOpen] = useState(false);
+  return (
+    <View style={[styles.bar, { paddingTop: topInset }]}>
+      <Row gap="sm" style={styles.content}>
+        {(back ?? !places.some((place) => place.name === route.name)) ? (
+          <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />
+        ) : (
+          <IconButton icon="menu" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
+        )}
+        <Fill style={styles.titles}>
+          <Text variant="heading" role={undefined} tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {t("common.brand")}
+          </Text>
+          <Text variant="tag" role="heading" tone="quiet" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        </Fill>
+        <Touchable label={t("common.profile")} onPress={() => navigation.navigate("Profile")}>
+          <Initial name={userName} />
+        </Touchable>
+        {StatusButton && <StatusButton />}
+      </Row>
+      {menuOpen && <MenuCard onClose={() => setMenuOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderBottomColor: colors.hairline, borderBottomWidth: 1 },
+  content: { ...pageColumn, paddingVertical: space.sm },
+  titles: { paddingLeft: space.xs },
+  title: { fontSize: 14, marginTop: -2 },
+}));

@@ -1,0 +1,21 @@
+import { Pressable, StyleSheet } from "react-native";
+import { size } from "../../styles/tokens";
+
+/** The base of every control: a role, room for a thumb, and a visible press. */
+export function Touchable({ role = "button", label, disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.6 },
+});

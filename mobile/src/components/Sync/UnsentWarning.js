@@ -1,0 +1,3 @@
+export function UnsentWarning() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WaitingOnDevice() {
+  return null;
+}

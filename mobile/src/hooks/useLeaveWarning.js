@@ -1,0 +1,2 @@
+/** A phone has no tab to close. */
+export function useLeaveWarning() {}

@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules.
+import "@formatjs/intl-pluralrules/polyfill.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import en from "./locales/en";
+
+function reportMissingKey(languages, namespace, key) {
+  const message = `Missing text key: ${key}`;
+  if (process.env.NODE_ENV === "test") throw new Error(message);
+  console.error(message);
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: "en",
+  fallbackLng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React shows text as text, so escaping it here would show the escapes.
+  interpolation: { escapeValue: false },
+  saveMissing: true,
+  saveMissingPlurals: false,
+  missingKeyHandler: reportMissingKey,
+});

@@ -1,0 +1,27 @@
+import admin from "./admin.json";
+import auth from "./auth.json";
+import catalog from "./catalog.json";
+import common from "./common.json";
+import dashboard from "./dashboard.json";
+import importing from "./import.json";
+import inspection from "./inspection.json";
+import inventory from "./inventory.json";
+import ledger from "./ledger.json";
+import orgs from "./orgs.json";
+import photos from "./photos.json";
+import queue from "./queue.json";
+
+export default {
+  admin,
+  auth,
+  catalog,
+  common,
+  dashboard,
+  import: importing,
+  inspection,
+  inventory,
+  ledger,
+  orgs,
+  photos,
+  queue,
+};

@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { SyncBanner } from "../components/Sync/SyncBanner";
+import { SyncButton } from "../components/Sync/SyncButton";
+import { ShellContext } from "../context/shell";
+import { useColors } from "../context/theme";
+import { usePolling } from "../hooks/usePolling";
+import { refreshStatus, stageOf, useSession } from "../stores/session";
+import { routesOf } from "./routes";
+
+const STATUS_INTERVAL_MS = 30_000;
+const Stack = createNativeStackNavigator();
+const screenOptions = { headerShown: false, animation: "slide_from_right" };
+
+function describeStage(stage) {
+  const routes = routesOf(stage);
+  const screens = Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+  return {
+    routes,
+    // Naming the home screen puts it beneath any bookmarked address.
+    linking: { prefixes: ["benchstock://"], config: { initialRouteName: routes[0].name, screens } },
+    shell: {
+      places: routes.filter((route) => route.menu).sort((a, b) => a.menu.order - b.menu.order),
+      ...(stage === "member" && { StatusBanner: SyncBanner, StatusButton: SyncButton }),
+    },
+  };
+}
+
+function useNavigationTheme() {
+  const { scheme, page, card, primary } = useColors();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === "dark",
+      colors: { ...DefaultTheme.colors, background: page, card, primary },
+    }),
+    [scheme, page, card, primary],
+  );
+}
+
+/** The one stack. Props go to the NavigationContainer. */
+export function AppNavigator(props) {
+  const { t } = useTranslation();
+  const stage = useSession(stageOf);
+  // When this changes every screen is thrown away, so that none carries one organization's data into another.
+  const scope = useSession((session) => `${stage} ${session.user?.id} ${session.orgId}`);
+  const { routes, linking, shell } = useMemo(() => describeStage(stage), [stage]);
+  const formatter = (options) => [options?.title, t("common.brand")].filter(Boolean).join(" · ");
+  usePolling(refreshStatus, STATUS_INTERVAL_MS, stage !== "signedOut");
+  return (
+    <ShellContext value={shell}>
+      <NavigationContainer linking={linking} theme={useNavigationTheme()} documentTitle={{ formatter }} {...props}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          {routes.map(({ name, component, outlivesSession }) => (
+            <Stack.Screen key={name} name={name} component={component} navigationKey={outlivesSession ? name : scope} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ShellContext>
+  );
+}

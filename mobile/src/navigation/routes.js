@@ -1,0 +1,29 @@
+import admin from "../screens/admin/routes";
+import auth from "../screens/auth/routes";
+import dashboard from "../screens/dashboard/routes";
+import importing from "../screens/import/routes";
+import inspection from "../screens/inspection/routes";
+import inventory from "../screens/inventory/routes";
+import ledger from "../screens/ledger/routes";
+import lookup from "../screens/lookup/routes";
+import orgs from "../screens/orgs/routes";
+import photos from "../screens/photos/routes";
+import queue from "../screens/queue/routes";
+
+/**
+ * Each area lists its screens as `{ name, path, component, stages?, menu? }`.
+ * - `path` is the web address: a pattern such as "items/:itemId", or React Navigation's `{ path, parse }`.
+ * - `stages` are the values of `stageOf` in which the screen exists; by default only inside an organization.
+ * - `outlivesSession` keeps the screen open when the stage changes.
+ * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key.
+ */
+const routes = [auth, orgs, dashboard, inventory, queue, photos, lookup, ledger, inspection, importing, admin].flat();
+
+const HOMES = { signedOut: "SignIn", unverified: "VerifyEmail", noOrganization: "OrgSelect", member: "Dashboard" };
+
+/** A stage's routes, its home first. */
+export function routesOf(stage) {
+  const open = routes.filter(({ stages = ["member"] }) => stages.includes(stage));
+  const isHome = ({ name }) => name === HOMES[stage];
+  return [...open.filter(isHome), ...open.filter((route) => !isHome(route))];
+}

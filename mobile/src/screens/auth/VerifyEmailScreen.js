@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AuthPage } from "../../components/Accounts/AuthPage";
+import { SignOutButton } from "../../components/Accounts/SignOutButton";
+import { Button, ErrorNotice, Fill, IconSquare, Notice, Row, Text } from "../../components/Common";
+import { useAction } from "../../hooks/useAction";
+import { useCooldown } from "../../hooks/useCooldown";
+import { usePolling } from "../../hooks/usePolling";
+import { resendVerification } from "../../stores/accounts";
+import { refreshStatus, useSession } from "../../stores/session";
+
+const POLL_MS = 3000;
+
+export function VerifyEmailScreen() {
+  const { t } = useTranslation();
+  const email = useSession((session) => session.user?.email ?? "");
+  const inFolder = useSession((session) => session.mailDelivery === "folder");
+  const seconds = useCooldown("verify", email);
+  const [resent, setResent] = useState(false);
+  const resend = useAction(async () => {
+    setResent(false);
+    await resendVerification();
+    setResent(true);
+  });
+  usePolling(refreshStatus, POLL_MS);
+  return (
+    <AuthPage
+      title={t("auth.verify.title")}
+      message={t("auth.verify.message")}
+      below={<SignOutButton variant="secondary" />}
+    >
+      <Row>
+        <IconSquare name="mail" />
+        <Fill>
+          <Text variant="label" selectable>
+            {email}
+          </Text>
+        </Fill>
+      </Row>
+      {inFolder && <Notice tone="caution" message={t("auth.verify.inFolder")} />}
+      <Text tone="quiet">{t("auth.verify.movesOn")}</Text>
+      {resent && <Notice tone="good" message={t("auth.verify.resent")} />}
+      <ErrorNotice error={resend.error} onRetry={resend.retry} />
+      <Button
+        icon="send"
+        label={seconds > 0 ? t("auth.resendIn", { seconds }) : t("auth.verify.resend")}
+        disabled={seconds > 0}
+        onPress={resend.run}
+      />
+    </AuthPage>
+  );
+}

@@ -1,0 +1,36 @@
+import { JOIN_CODE_LENGTH, joinSchema } from "@benchstock/domain/organizations.js";
+import { useTranslation } from "react-i18next";
+import { Card, FormText, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { joinOrganization } from "../../stores/organizations";
+
+export function JoinOrganizationScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: joinSchema,
+    defaultValues: { joinCode: "" },
+    async onSubmit({ joinCode }) {
+      await joinOrganization(joinCode);
+      navigation.popTo("OrgSelect");
+    },
+  });
+  const discardGuard = useDiscardGuard(form);
+  return (
+    <Page title={t("orgs.join.title")} footer={<SubmitButton form={form} label={t("orgs.join.action")} />}>
+      <Card>
+        <Text tone="quiet">{t("orgs.join.message")}</Text>
+        <FormText
+          submits
+          form={form}
+          name="joinCode"
+          label={t("orgs.joinCode.title")}
+          hint={t("orgs.join.hint", { length: JOIN_CODE_LENGTH })}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Card>
+      {discardGuard}
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+export const asksForServer = false;
+export const defaultServer = window.location.origin;

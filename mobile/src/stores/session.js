@@ -1,0 +1,151 @@
+import { fetchOrganizationToken, fetchStatus, signOut as endOnServer } from "../services/accounts";
+import { ApiError, createClient } from "../services/client";
+import { defaultServer } from "../services/serverAddress";
+import { createPersistedStore } from "./persisted";
+
+const SIGNED_OUT = { token: null, orgTokens: {}, user: null, memberships: [], orgId: null, ended: false };
+
+/** An ended session has no `token` but keeps its user, so that signing in again carries on where it stopped. */
+export const useSession = createPersistedStore({
+  name: "session",
+  version: 1,
+  initial: { server: defaultServer, mailDelivery: null, ...SIGNED_OUT },
+});
+
+const { getState, setState } = useSession;
+const signOutListeners = new Set();
+const clients = new Map();
+const tokenRequests = new Map();
+
+export const nameOf = (user) => user.displayName || user.email;
+export const isActive = (membership) => membership.status === "active";
+const accountOf = ({ server, user }) => `${server} ${user?.id}`;
+
+export const membershipOf = (session, orgId = session.orgId) =>
+  session.memberships.find((membership) => membership.orgId === orgId && isActive(membership));
+
+/** The active membership of the organization on screen. */
+export const useMembership = () => useSession((session) => membershipOf(session));
+
+/** Which set of screens the session may see. */
+export function stageOf(session) {
+  if (!session.token) return "signedOut";
+  if (!session.user.emailVerified) return "unverified";
+  return membershipOf(session) ? "member" : "noOrganization";
+}
+
+// A client serves one account for good, so that work begun by one user is never sent as the next.
+function sessionClient(scope, getToken) {
+  const session = getState();
+  const account = accountOf(session);
+  const key = `${account} ${scope}`;
+  if (clients.has(key)) return clients.get(key);
+  const isCurrent = () => accountOf(getState()) === account && !!getState().token;
+  const client = createClient({
+    server: session.server,
+    getToken() {
+      if (isCurrent()) return getToken();
+      throw new ApiError({ status: 401, code: "signed_out", message: "Sign in again." });
+    },
+  });
+  client.interceptors.response.use(undefined, async (error) => {
+    if (error.status === 401 && isCurrent()) await markEnded();
+    throw error;
+  });
+  clients.set(key, client);
+  return client;
+}
+
+/** For calls about the account itself. A 401 from this client, or from `clientFor`, ends the session. */
+export const accountClient = () => sessionClient("account", () => getState().token);
+
+export const clientFor = (orgId) => sessionClient(orgId, () => tokenFor(orgId));
+
+async function requestToken(sessionToken, orgId) {
+  const { token } = await fetchOrganizationToken(accountClient(), orgId);
+  // The token works whether or not the device has room to remember it.
+  if (getState().token === sessionToken) {
+    await Promise.allSettled([setState(({ orgTokens }) => ({ orgTokens: { ...orgTokens, [orgId]: token } }))]);
+  }
+  return token;
+}
+
+/** An organization's bearer token, fetched when first needed and then kept in `orgTokens`. */
+export async function tokenFor(orgId) {
+  const { token, orgTokens } = getState();
+  if (orgTokens[orgId]) return orgTokens[orgId];
+  const key = `${token} ${orgId}`;
+  if (!tokenRequests.has(key)) {
+    tokenRequests.set(
+      key,
+      requestToken(token, orgId).finally(() => tokenRequests.delete(key)),
+    );
+  }
+  return tokenRequests.get(key);
+}
+
+async function storeIfChanged(update) {
+  const session = getState();
+  const changes = Object.entries(update).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(session[key]),
+  );
+  if (changes.length) await setState(Object.fromEntries(changes));
+}
+
+function withMemberships(memberships) {
+  const { orgId, orgTokens } = getState();
+  const isMember = (id) => !!membershipOf({ memberships }, id);
+  return {
+    memberships,
+    orgId: isMember(orgId) ? orgId : null,
+    orgTokens: Object.fromEntries(Object.entries(orgTokens).filter(([id]) => isMember(id))),
+  };
+}
+
+let statusAsked = 0;
+let statusApplied = 0;
+
+/** Asks the server for the user and their memberships. */
+export async function refreshStatus() {
+  const { token } = getState();
+  const turn = ++statusAsked;
+  const { user, memberships, mailDelivery } = await fetchStatus(accountClient());
+  if (getState().token !== token || turn < statusApplied) return;
+  statusApplied = turn;
+  await storeIfChanged({ user, mailDelivery, ...withMemberships(memberships) });
+}
+
+/** Takes in news of one membership, such as the role and sections that a pull brought. */
+export function updateMembership(orgId, fields) {
+  const memberships = getState().memberships.map((held) => (held.orgId === orgId ? { ...held, ...fields } : held));
+  return storeIfChanged(withMemberships(memberships));
+}
+
+/** Needs no connection. */
+export const switchOrganization = (orgId) => setState({ orgId });
+
+export const markEnded = () => storeIfChanged({ token: null, orgTokens: {}, ended: !!getState().user });
+
+/** `listener(session)` is awaited while the session still names its user. */
+export function onSignOut(listener) {
+  signOutListeners.add(listener);
+  return () => signOutListeners.delete(listener);
+}
+
+async function forgetUser() {
+  for (const listener of signOutListeners) await listener(getState());
+  await setState(SIGNED_OUT);
+}
+
+/** Opens the session that a sign-in or sign-up answered with. */
+export async function beginSession({ server, token, user, memberships = [] }) {
+  if (getState().user && accountOf(getState()) !== accountOf({ server, user })) await forgetUser();
+  await setState({ server, token, user, ended: false, ...withMemberships(memberships), orgTokens: {} });
+}
+
+/** Works offline too: the device forgets the token, and the server's session then runs out unused. */
+export async function signOut() {
+  const { server, token } = getState();
+  await forgetUser();
+  if (token) Promise.allSettled([endOnServer(createClient({ server, getToken: () => token }))]);
+}

@@ -1,0 +1,20 @@
+import { watchServer } from "../services/connectivity";
+import { sessionChannel } from "../services/otherTabs";
+import { startCatalog } from "./catalog";
+import { useCooldowns } from "./cooldowns";
+import { usePreferences } from "./preferences";
+import { useSession } from "./session";
+import { startSync } from "./sync";
+
+/** Reads what the device has stored and starts the background work. It waits for no server. */
+export async function startApp() {
+  await Promise.all([useSession.load(), usePreferences.load(), useCooldowns.load()]);
+  watchServer(useSession.getState().server);
+  sessionChannel.listen(useSession.load);
+  useSession.subscribe((session, before) => {
+    if (session.server !== before.server) watchServer(session.server);
+    if (session.token !== before.token) sessionChannel.announce();
+  });
+  startSync();
+  startCatalog();
+}

@@ -1,0 +1,18 @@
+import { i18n } from "../i18n";
+
+// Making a formatter costs far more than using one, and lists format a time per row.
+const dateFormat = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short", year: "numeric" });
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
+
+export const formatDate = (time) => dateFormat.format(new Date(time));
+export const formatTime = (time) => timeFormat.format(new Date(time));
+export const formatDateTime = (time) => `${formatDate(time)}, ${formatTime(time)}`;
+
+/** How long ago a time was, such as "5 min ago". */
+export function formatAge(time, now = Date.now()) {
+  const minutes = Math.floor((now - new Date(time).getTime()) / 60_000);
+  if (minutes < 1) return i18n.t("common.age.now");
+  if (minutes < 60) return i18n.t("common.age.minutes", { count: minutes });
+  if (minutes < 24 * 60) return i18n.t("common.age.hours", { count: Math.floor(minutes / 60) });
+  return i18n.t("common.age.days", { count: Math.floor(minutes / (24 * 60)) });
+}

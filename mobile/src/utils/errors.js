@@ -1,0 +1,16 @@
+import { i18n } from "../i18n";
+
+// Our refusals have lower-case codes and a message written for a person; the platform's errors have neither.
+const isRefusal = ({ code, status }) => /^[a-z_]+$/.test(code ?? "") && code !== "server_error" && !(status >= 500);
+
+/** Any error, in words for a person. */
+export function describeError(error) {
+  if (error.status === 0) return i18n.t("common.errors.unreachable");
+  if (error.name === "QuotaExceededError" || /disk is full/i.test(error.message))
+    return i18n.t("common.errors.storage");
+  if (isRefusal(error)) return error.message;
+  return i18n.t(error.status ? "common.errors.server" : "common.errors.unknown");
+}
+
+/** Whether the same attempt may work a moment later. */
+export const isRetryable = (error) => !(error.status >= 400 && error.status < 500);
