@@ -1,4 +1,5 @@
 import { watchServer } from "../services/connectivity";
+import { keepAppForOffline } from "../services/offlineShell";
 import { sessionChannel } from "../services/otherTabs";
 import { startCatalog } from "./catalog";
 import { useCooldowns } from "./cooldowns";
@@ -15,6 +16,7 @@ export async function startApp() {
     if (session.server !== before.server) watchServer(session.server);
     if (session.token !== before.token) sessionChannel.announce();
   });
+  keepAppForOffline();
   startSync();
   startCatalog();
 }

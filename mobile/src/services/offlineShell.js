@@ -1,0 +1,2 @@
+/** A phone has the app installed. */
+export function keepAppForOffline() {}

@@ -1,0 +1,30 @@
+import os from "node:os";
+import { prepare } from "./steps/prepare.js";
+import { expo, serve } from "./steps/run.js";
+
+function localAddress() {
+  const addresses = Object.values(os.networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address }) => address);
+  // Containers and VPNs add addresses that a phone cannot reach; a shop's Wi-Fi is most often 192.168.
+  return addresses.find((address) => address.startsWith("192.168.")) ?? addresses[0];
+}
+
+await prepare();
+const { config } = await import("dotenv");
+config({ quiet: true });
+
+const address = process.env.LAN_ADDRESS ?? localAddress();
+if (!address) {
+  console.error("This computer is on no network. Join the phone's Wi-Fi, or set LAN_ADDRESS.");
+  process.exit(1);
+}
+const url = process.env.PUBLIC_URL ?? `http://${address}:${process.env.PORT ?? 5000}`;
+console.log(`Phones on this network reach the server at ${url}. If that is the wrong address, set LAN_ADDRESS.`);
+
+serve(process.execPath, ["backend/server.js"], {
+  env: { HOST: process.env.HOST ?? "0.0.0.0", PUBLIC_URL: url },
+  stdio: ["ignore", "inherit", "inherit"],
+});
+serve(...expo(["start", "--go"], { EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: address }));

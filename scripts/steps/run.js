@@ -1,0 +1,50 @@
+// These scripts run before anything is installed, so they import only Node's own modules at the top.
+import { spawn, spawnSync } from "node:child_process";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
+export const MOBILE = path.join(ROOT, "mobile");
+
+// Expo's tools otherwise report usage and ask Expo's servers about versions and accounts.
+const EXPO_SETTINGS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+const spawnOptions = ({ env, ...options } = {}) => ({
+  cwd: ROOT,
+  stdio: "inherit",
+  env: { ...process.env, ...env },
+  ...options,
+});
+
+/** Runs a command to its end, and ends this process if it fails. */
+export function run(command, args, options) {
+  const { status, error } = spawnSync(command, args, spawnOptions(options));
+  if (status === 0) return;
+  console.error(`"${[path.basename(command), ...args].join(" ")}" failed. ${error?.message ?? ""}`);
+  process.exit(status ?? 1);
+}
+
+/** On Windows npm is a batch file, which only a shell can start. */
+export const npm = (args) =>
+  process.platform === "win32" ? run(`npm ${args.join(" ")}`, [], { shell: true }) : run("npm", args);
+
+/** The arguments of `run` or `serve` for a command of Expo's. */
+export function expo(args, env) {
+  const cli = createRequire(path.join(MOBILE, "package.json")).resolve("expo/bin/cli");
+  return [process.execPath, [cli, ...args], { cwd: MOBILE, env: { ...EXPO_SETTINGS, ...env } }];
+}
+
+/** Starts a long-running program that ends with this process, and this process with it. */
+export function serve(command, args, options) {
+  const child = spawn(command, args, spawnOptions(options));
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => child.kill(signal));
+  process.on("exit", () => child.kill());
+  child.on("exit", (status) => process.exit(status ?? 0));
+}
+
+/** Runs one of the backend's entry points in this process, so that signals reach it directly. */
+export async function runBackend(entry) {
+  process.argv[1] = path.join(ROOT, "backend", entry);
+  await import(`../../backend/${entry}`);
+}
