@@ -1,0 +1,52 @@
+import { createApi } from "./api.js";
+import { createDevice, launchBrowser } from "./device.js";
+import { button, chooseOrganization, heading, signIn } from "./page.js";
+import { startServer } from "./server.js";
+
+export { newEmail, PASSWORD } from "./api.js";
+export * from "./page.js";
+export { eventually } from "./waiting.js";
+
+/**
+ * Call once at the top of a test file. Its tests share `app.server` and `app.api`, and each opens its own devices.
+ * A page error, a console error (such as a missing text key) or a request to another host fails the test.
+ */
+export function setUpApp({ settings, browserArgs } = {}) {
+  const devices = [];
+  const problems = [];
+  let browser;
+
+  const app = {
+    /** Opens a device: signed out, or signed in as a user, and inside their organization if they are a member. */
+    async open(user, { address, ...options } = {}) {
+      const device = await createDevice({ browser, browserArgs, serverUrl: app.server.url, problems, ...options });
+      devices.push(device);
+      const { page } = device;
+      if (user) {
+        await page.goto("/");
+        await signIn(page, user);
+        await button(page, "Menu").or(heading(page, "Verify your email")).waitFor();
+        if (user.org) await chooseOrganization(page, user.org);
+      }
+      if (address || !user) await page.goto(address ?? "/");
+      return device;
+    },
+  };
+
+  beforeAll(async () => {
+    browser = await launchBrowser(browserArgs);
+    app.server = await startServer(settings);
+    app.api = createApi(app.server);
+  });
+
+  afterEach(async () => {
+    const found = [...problems];
+    await Promise.all(devices.splice(0).map((device) => device.close()));
+    problems.length = 0;
+    expect(found).toEqual([]);
+  });
+
+  afterAll(() => Promise.all([browser?.close(), app.server?.dispose()]));
+
+  return app;
+}

@@ -1,0 +1,51 @@
+import fs from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { ROOT } from "../../scripts/steps/run.js";
+
+const AXE = fs.readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
+
+// Screens beneath the top one stay in the page, hidden, so these look only at what is shown. A string matches whole.
+export const text = (scope, content) => scope.getByText(content, { exact: true }).filter({ visible: true });
+export const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
+export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
+export const heading = (scope, name) => scope.getByRole("heading", { name, exact: true });
+export const dialog = (page) => page.getByRole("dialog");
+
+export async function fill(scope, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) await field(scope, label).fill(value);
+}
+
+export async function openFromMenu(page, place) {
+  await button(page, "Menu").click();
+  await dialog(page).getByRole("button", { name: place }).click();
+}
+
+export async function signIn(page, { email, password }) {
+  await fill(page, { Email: email, Password: password });
+  await button(page, "Sign in").click();
+}
+
+export async function signOut(page) {
+  await button(page, "Profile").click();
+  await button(page, "Sign out").click();
+  await button(dialog(page), "Sign out").click();
+  await heading(page, "Sign in").waitFor();
+}
+
+/** Picks an organization on Org Select. */
+export async function chooseOrganization(page, { name }) {
+  await page.getByRole("button", { name }).click();
+  await page.waitForURL((url) => url.pathname === "/");
+}
+
+export const screenshot = (page, name) => page.screenshot({ path: path.join(ROOT, "e2e/screenshots", `${name}.png`) });
+
+export async function expectAccessible(page) {
+  await page.evaluate(AXE);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"], preload: false }));
+  const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+  expect(
+    serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)),
+  ).toEqual([]);
+}

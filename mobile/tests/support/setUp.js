@@ -1,0 +1,23 @@
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+import "../../src/i18n";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+// FlashList draws nothing until it has measured itself.
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+// The real icons load their font first, and then update outside of any test step.
+jest.mock("@expo/vector-icons/Feather", () => "Icon");
+jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes) }));
+jest.mock("../../src/services/client.js", () => {
+  const actual = jest.requireActual("../../src/services/client.js");
+  const { adapter } = require("./network");
+  return { ...actual, createClient: (options) => actual.createClient({ adapter, ...options }) };
+});
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => require("./reset").resetDevice());
