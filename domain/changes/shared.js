@@ -56,6 +56,7 @@ export function post(context, item, { type, quantity, delta, serial }) {
     item: { ...item, quantity: balance, hasHistory: true, updatedAt: now },
     transaction: {
       id: change.clientId,
+      clientId: change.clientId,
       itemId: item.id,
       serialId: serial?.id ?? null,
       type,

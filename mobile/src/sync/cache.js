@@ -54,22 +54,21 @@ export function createCache(storage, prefix, newId) {
   /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
   async function load() {
     const stored = JSON.parse(await storage.get(positionKey));
-    if (stored?.cursor === position?.cursor) return false;
     const keys = stored ? await storage.keys(segmentPrefix) : [];
-    const present = new Set(keys);
-    const startOver = [...rowsPerSegment.keys()].some((key) => !present.has(key));
-    const counts = new Map(startOver ? [] : rowsPerSegment);
+    const startOver = stored?.generation !== position?.generation;
+    const counts = new Map(keys.map((key) => [key, rowsPerSegment.get(key)]));
     const pages = [];
-    for await (const segments of readSegments(keys.filter((key) => !counts.has(key)))) {
+    for await (const segments of readSegments(keys.filter((key) => !rowsPerSegment.has(key)))) {
       for (const [key, page] of segments) {
         counts.set(key, countRows(page));
         pages.push(page);
       }
     }
+    const differs = startOver || pages.length > 0 || stored?.cursor !== position?.cursor;
     if (startOver) tables = createTables();
     pages.forEach(tables.merge);
     [rowsPerSegment, position] = [counts, stored];
-    return true;
+    return differs;
   }
 
   async function append(page) {
@@ -87,8 +86,10 @@ export function createCache(storage, prefix, newId) {
   }
 
   /** Rows first, the cursor last. */
-  async function store(page, nextPosition) {
+  async function store(page, fields) {
     if (!position) await clear();
+    // The generation tells other tabs that the cache was cleared since they read it.
+    const nextPosition = { ...fields, generation: position?.generation ?? newId() };
     const news = select(page, tables.isNews);
     await append(news);
     await storage.set(positionKey, JSON.stringify(nextPosition));
@@ -97,9 +98,13 @@ export function createCache(storage, prefix, newId) {
   }
 
   async function rewrite(keys) {
-    const isCurrent = (table, row) => !(tables.rows[table].get(row.id)?.version > row.version);
-    const isKept = (table, row) =>
-      isCurrent(table, row) && (table !== "transactions" || tables.rows[table].has(row.id));
+    const kept = new Set();
+    function isKept(table, { id, version }) {
+      const current = tables.rows[table].get(id);
+      if (current?.version !== version || kept.has(current)) return false;
+      kept.add(current);
+      return true;
+    }
     for await (const segments of readSegments(keys)) {
       const joined = Object.fromEntries(
         TABLES.map((table) => [table, segments.flatMap(([, page]) => page[table] ?? [])]),

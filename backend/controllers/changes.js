@@ -1,0 +1,45 @@
+import * as v from "valibot";
+import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
+import { parse } from "#domain/parse.js";
+import { idSchema, text } from "#domain/text.js";
+import * as exchange from "../services/changes/exchange.js";
+import { applySingle } from "../services/changes/single.js";
+import { answering } from "../utils/handler.js";
+
+const cursorSchema = v.nullish(text(100, "Give the cursor as text."));
+
+const pushSchema = v.object({
+  cursor: cursorSchema,
+  changes: v.pipe(
+    v.custom(Array.isArray, "Give a list of changes."),
+    v.maxLength(MAX_CHANGES_PER_REQUEST, `Send at most ${MAX_CHANGES_PER_REQUEST} changes at a time.`),
+  ),
+});
+
+const pullSchema = v.object({
+  since: cursorSchema,
+  unanswered: v.optional(v.array(idSchema, "Give a list of ids."), []),
+});
+
+export const push = answering(200, ({ services, member, body }) =>
+  exchange.push(services, member, parse(pushSchema, body)),
+);
+
+export const pullByBody = answering(200, ({ services, caller, body }) =>
+  exchange.pull(services, caller, parse(pullSchema, body)),
+);
+
+export const pullByQuery = answering(200, ({ services, caller, query }) => {
+  const unanswered = query.unanswered ? String(query.unanswered).split(",") : [];
+  return exchange.pull(services, caller, parse(pullSchema, { since: query.since, unanswered }));
+});
+
+/** The controller of a route that makes one change of a kind. */
+export const single = (kind) => async (req, res) => {
+  const { status, row } = await applySingle(req.app.locals.services, res.locals.member, {
+    ...req.body,
+    ...req.params,
+    kind,
+  });
+  res.status(status).json(row);
+};

@@ -1,0 +1,16 @@
+import { parse } from "#domain/parse.js";
+import * as inventory from "../services/inventory.js";
+import { answering } from "../utils/handler.js";
+import { itemsQuery, summaryQuery, transactionsQuery } from "../utils/querySchemas.js";
+
+const withQuery = (schema, read) =>
+  answering(200, ({ services, member, query }) => read(services, member, parse(schema, query)));
+const listNamed = (name, read) =>
+  answering(200, async ({ services, member }) => ({ [name]: await read(services, member) }));
+
+export const items = withQuery(itemsQuery, inventory.listItems);
+export const transactions = withQuery(transactionsQuery, inventory.listTransactions);
+export const summary = withQuery(summaryQuery, inventory.summarize);
+export const reviews = listNamed("reviews", inventory.listReviews);
+export const signedOut = listNamed("holdings", inventory.listSignedOut);
+export const item = answering(200, ({ services, member, params }) => inventory.readItem(services, member, params.id));

@@ -1,0 +1,15 @@
+import { sectionSchema } from "#domain/organizations.js";
+import { parse } from "#domain/parse.js";
+import { createSection, deleteSection, listSections, renameSection } from "../services/sections.js";
+import { answering } from "../utils/handler.js";
+
+export const list = answering(200, async ({ services, member }) => ({
+  sections: await listSections(services, member),
+}));
+export const create = answering(201, ({ services, member, body }) =>
+  createSection(services, member, parse(sectionSchema, body)),
+);
+export const rename = answering(200, ({ services, member, params, body }) =>
+  renameSection(services, member, params.id, parse(sectionSchema, body)),
+);
+export const remove = answering(204, ({ services, member, params }) => deleteSection(services, member, params.id));

@@ -1,0 +1,37 @@
+import { setTimeout as pause } from "node:timers/promises";
+import { Kysely } from "kysely";
+import { isDeadlock } from "./engine.js";
+import { migrate } from "./migrate.js";
+import { mysqlDialect } from "./mysql.js";
+import { openSqliteFile, sqliteDialect } from "./sqlite.js";
+
+const MAX_TRIES = 40;
+
+/** Opens and migrates a database: `{mysqlUrl}`, `{sqlitePath}`, or `{sqlite}` that is already open. */
+export async function openDatabase({ mysqlUrl, sqlitePath, sqlite }) {
+  const dialect = mysqlUrl ? mysqlDialect(mysqlUrl) : sqliteDialect(sqlite ?? openSqliteFile(sqlitePath));
+  const db = new Kysely({ dialect });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}
+
+/** Resolves after a durable commit. `work` runs again after a deadlock, and must use only the handle it is given. */
+export async function inTransaction(db, work) {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (!isDeadlock(error) || tries === MAX_TRIES) throw error;
+      await pause(Math.random() * 5 * tries);
+    }
+  }
+}
+
+/** Every read in `work` sees the same moment. */
+export const inSnapshot = (db, work) =>
+  db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(work);

@@ -1,0 +1,32 @@
+import { SqliteAdapter } from "kysely";
+import { Refusal } from "#domain/errors.js";
+
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Finishes an insert so that it updates the row with the same key. The table must have no other unique key. */
+export const orUpdate = (db, insert, keyColumns, updates) =>
+  isSqlite(db)
+    ? insert.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(updates))
+    : insert.onDuplicateKeyUpdate(updates);
+
+export const isDuplicate = ({ code }) =>
+  ["SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY", "ER_DUP_ENTRY"].includes(code);
+
+export const isDeadlock = ({ code }) => code === "ER_LOCK_DEADLOCK";
+
+const FULL = ["SQLITE_FULL", "SQLITE_IOERR_SHMSIZE", "ENOSPC", "EDQUOT", "ER_DISK_FULL", "ER_RECORD_FILE_FULL"];
+const UNAVAILABLE = [
+  "SQLITE_BUSY",
+  "ER_LOCK_DEADLOCK",
+  "ER_LOCK_WAIT_TIMEOUT",
+  "ER_UNKNOWN_COM_ERROR",
+  "PROTOCOL_CONNECTION_LOST",
+  "ECONNREFUSED",
+  "ECONNRESET",
+];
+
+/** The refusal for a fault of the machine, which no request is to blame for; otherwise null. */
+export function outageOf({ code }) {
+  if (FULL.includes(code)) return new Refusal("disk_full");
+  return UNAVAILABLE.includes(code) ? new Refusal("busy") : null;
+}

@@ -1,0 +1,66 @@
+import Database from "better-sqlite3";
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
+import { LRUCache } from "lru-cache";
+
+/** `source` is a file's path, `:memory:`, or a serialized database. */
+export function openSqliteFile(source) {
+  const file = new Database(source);
+  file.pragma("journal_mode = WAL");
+  // A reopened WAL database falls back to NORMAL, which can lose an acknowledged commit.
+  file.pragma("synchronous = FULL");
+  return file;
+}
+
+function connectionTo(file) {
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });
+  return {
+    run: (sql) => statements.memo(sql).run(),
+    async executeQuery({ sql, parameters }) {
+      const statement = statements.memo(sql);
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    },
+  };
+}
+
+/** SQLite can roll a half-applied migration back, if Kysely is told so. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** Kysely's own driver prepares every statement anew, and its plain BEGIN fails as busy beside a second process. */
+export function sqliteDialect(file) {
+  const connection = connectionTo(file);
+  const waiting = [];
+  let inUse = false;
+  const driver = {
+    async init() {},
+    async acquireConnection() {
+      if (inUse) await new Promise((resolve) => waiting.push(resolve));
+      inUse = true;
+      return connection;
+    },
+    async releaseConnection() {
+      if (waiting.length) waiting.shift()();
+      else inUse = false;
+    },
+    beginTransaction: async (_, { accessMode }) =>
+      connection.run(accessMode === "read only" ? "BEGIN" : "BEGIN IMMEDIATE"),
+    commitTransaction: async () => connection.run("COMMIT"),
+    // After a full disk, SQLite has already rolled back.
+    rollbackTransaction: async () => file.inTransaction && connection.run("ROLLBACK"),
+    async destroy() {
+      await driver.acquireConnection();
+      file.close();
+      await driver.releaseConnection();
+    },
+  };
+  return {
+    createDriver: () => driver,
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createAdapter: () => new TransactionalAdapter(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}

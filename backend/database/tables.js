@@ -1,0 +1,79 @@
+import { searchTextOfItem, searchTextOfSerial } from "#domain/search.js";
+import { comparable } from "#domain/text.js";
+import { defineTable, flag, json, quantity, time } from "./table.js";
+
+const names = (list) => list.split(" ");
+
+export const sections = defineTable("sections", {
+  plain: names("id orgId version name"),
+  coded: { deletedAt: time },
+});
+
+export const items = defineTable("items", {
+  plain: [
+    ...names("id orgId version sectionId niin partNumber nomenclature category unitOfIssue"),
+    ...names("location notes serialsOut createdBy"),
+  ],
+  coded: {
+    quantity,
+    minLevel: quantity,
+    hasHistory: flag,
+    needsRecount: flag,
+    holdings: json,
+    countedAt: time,
+    updatedAt: time,
+    deletedAt: time,
+  },
+  derived: { searchText: searchTextOfItem },
+});
+
+export const serials = defineTable("serials", {
+  plain: names("id orgId version itemId serialNumber status condition notes holder jobRef issueId"),
+  coded: { issuedAt: time, updatedAt: time },
+  derived: { comparableNumber: ({ serialNumber }) => comparable(serialNumber), searchText: searchTextOfSerial },
+});
+
+export const photos = defineTable("photos", {
+  plain: names("id orgId version itemId transactionId storageKey width height createdBy"),
+  coded: { createdAt: time, deletedAt: time },
+  extend: (photo) => (photo.uploadState = "uploaded"),
+});
+
+export const transactions = defineTable("transactions", {
+  key: ["orgId", "version"],
+  plain: [
+    ...names("id orgId version itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
+    ...names("nomenclature niin unitOfIssue serialNumber serialStatus"),
+  ],
+  coded: { quantity, delta: quantity, balance: quantity, occurredAt: time, createdAt: time },
+  extend: (transaction) => (transaction.clientId = transaction.id),
+});
+
+export const reviews = defineTable("reviews", {
+  plain: [
+    ...names("id orgId version state kind code message userId userName itemId sectionId nomenclature"),
+    ...names("settledBy settledByName settledNote"),
+  ],
+  coded: { change: json, lastAttempt: json, createdAt: time, deletedAt: time },
+});
+
+export const outcomes = defineTable("outcomes", {
+  key: ["orgId", "clientId"],
+  plain: names("orgId clientId userId fingerprint version status reviewId"),
+  coded: { refusal: json },
+});
+
+export const memberships = defineTable("memberships", {
+  key: ["orgId", "userId"],
+  plain: names("id orgId userId role status version"),
+  coded: { sectionIds: json, createdAt: time },
+});
+
+export const memberEvents = defineTable("memberEvents", {
+  key: ["orgId", "version"],
+  plain: names("orgId version action actorId actorName userId userName role"),
+  coded: { sectionNames: json, createdAt: time },
+});
+
+/** The tables that a pull reads, by their names in its answer. */
+export const SYNCED = { sections, items, serials, photos, transactions, reviews };

@@ -1,0 +1,16 @@
+import { Router } from "express";
+import * as auth from "../controllers/auth.js";
+import { limitedByAddress } from "../utils/addressLimit.js";
+import { json } from "../utils/body.js";
+import { signedIn, verified } from "../utils/guards.js";
+
+export default Router()
+  .post("/auth/signup", limitedByAddress, json, auth.signUp)
+  .post("/auth/signin", limitedByAddress, json, auth.signIn)
+  .post("/auth/verify", limitedByAddress, json, auth.verify)
+  .post("/auth/password/forgot", limitedByAddress, json, auth.sendReset)
+  .post("/auth/password/reset", limitedByAddress, json, auth.reset)
+  .get("/auth/status", signedIn, auth.status)
+  .post("/auth/verify/resend", signedIn, auth.resend)
+  .post("/auth/signout", signedIn, auth.signOut)
+  .post("/auth/org", verified, json, auth.enterOrganization);

@@ -1,0 +1,28 @@
+import { Router } from "express";
+import auth from "./auth.js";
+import catalog from "./catalog.js";
+import changes from "./changes.js";
+import imports from "./imports.js";
+import inventory from "./inventory.js";
+import ledgerExport from "./ledgerExport.js";
+import members from "./members.js";
+import organizations from "./organizations.js";
+import photos from "./photos.js";
+import sections from "./sections.js";
+
+const health = Router().get("/health", (_req, res) => res.status(204).end());
+
+/** The busiest come first. */
+export const routers = [
+  changes,
+  inventory,
+  photos,
+  health,
+  auth,
+  organizations,
+  members,
+  sections,
+  catalog,
+  ledgerExport,
+  imports,
+];

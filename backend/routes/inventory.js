@@ -1,0 +1,12 @@
+import { Router } from "express";
+import * as inventory from "../controllers/inventory.js";
+import { compress } from "../utils/compress.js";
+import { member } from "../utils/guards.js";
+
+export default Router()
+  .get("/items", member, compress, inventory.items)
+  .get("/items/:id", member, compress, inventory.item)
+  .get("/transactions", member, compress, inventory.transactions)
+  .get("/reviews", member, compress, inventory.reviews)
+  .get("/signed-out", member, compress, inventory.signedOut)
+  .get("/summary", member, compress, inventory.summary);

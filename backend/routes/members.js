@@ -1,0 +1,9 @@
+import { Router } from "express";
+import * as members from "../controllers/members.js";
+import { json } from "../utils/body.js";
+import { admin, member } from "../utils/guards.js";
+
+export default Router()
+  .get("/members", member, members.list)
+  .get("/members/events", admin, members.events)
+  .patch("/members/:id", admin, json, members.update);

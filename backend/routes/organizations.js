@@ -1,0 +1,10 @@
+import { Router } from "express";
+import * as organizations from "../controllers/organizations.js";
+import { json } from "../utils/body.js";
+import { admin, member, verified } from "../utils/guards.js";
+
+export default Router()
+  .post("/orgs", verified, json, organizations.create)
+  .post("/orgs/join", verified, json, organizations.join)
+  .get("/orgs/:id", member, organizations.read)
+  .post("/orgs/:id/joincode/regenerate", admin, organizations.regenerate);

@@ -1,0 +1,10 @@
+import { Router } from "express";
+import * as sections from "../controllers/sections.js";
+import { json } from "../utils/body.js";
+import { admin, member } from "../utils/guards.js";
+
+export default Router()
+  .get("/sections", member, sections.list)
+  .post("/sections", admin, json, sections.create)
+  .patch("/sections/:id", admin, json, sections.rename)
+  .delete("/sections/:id", admin, sections.remove);

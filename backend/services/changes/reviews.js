@@ -1,0 +1,58 @@
+import { itemIdOfChange } from "#domain/changes/index.js";
+import { timeOf } from "#domain/changes/shared.js";
+import { isRefusalCode, Refusal } from "#domain/errors.js";
+import { canSeeReview } from "#domain/permissions.js";
+
+const REVIEWED_STATUSES = [403, 404, 409];
+
+const opensReview = ({ status, code }, queued) =>
+  code !== "already_settled" && (REVIEWED_STATUSES.includes(status) || (queued && status === 422));
+
+function reviewFields(context, { code, message }) {
+  const { state, actor, change, now } = context;
+  const itemId = itemIdOfChange(state, change);
+  const { sectionId, nomenclature } = state.item(itemId) ?? change;
+  return {
+    kind: change.kind,
+    change: { ...change, occurredAt: timeOf(context) },
+    code,
+    message,
+    userId: actor.userId,
+    userName: actor.displayName,
+    itemId,
+    sectionId,
+    nomenclature,
+    createdAt: now,
+  };
+}
+
+/** The review that holds a refused change, new or amended; null if this refusal has none. */
+export function reviewFor(context, refusal, { queued }) {
+  const { state, actor, change } = context;
+  if (change.kind === "review.dismiss" || !opensReview(refusal, queued)) return null;
+  const replaced = change.replaces && state.review(change.replaces);
+  const fields = reviewFields(context, refusal);
+  if (!replaced) return { id: change.clientId, state: "open", ...state.review(change.clientId), ...fields };
+  if (replaced.state !== "open" || !canSeeReview(actor, replaced)) return null;
+  const { change: attempt, code, message, userName } = fields;
+  return { ...replaced, lastAttempt: { change: attempt, code, message, userName } };
+}
+
+/** Throws for a change that must go to review whatever the stock now allows. */
+export function keepRefused({ state, change }, { refusedAs }) {
+  if (!refusedAs && !state.review(change.clientId)) return;
+  const asked = typeof refusedAs === "string" && isRefusalCode(refusedAs) && new Refusal(refusedAs);
+  throw asked && opensReview(asked, true) ? asked : new Refusal("withdrawn");
+}
+
+/**
+ * After a restore, phones resend in no particular order, so a change can arrive ahead of the review that it settled.
+ * This gives that review's placeholder, which keeps the refused change from counting as well when it does arrive.
+ */
+export function forgottenReview(context) {
+  const { state, change } = context;
+  const id = change.replaces ?? change.reviewId;
+  if (!id || state.review(id)) return null;
+  if (state.outcome(id)) throw new Refusal("already_settled");
+  return { id, state: "open", ...reviewFields(context, new Refusal("withdrawn")) };
+}

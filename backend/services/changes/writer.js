@@ -1,0 +1,87 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
+import { Refusal } from "#domain/errors.js";
+import { outageOf } from "../../database/engine.js";
+import { commitSubmissions, unstoredOutcome } from "./decide.js";
+import { toSubmission } from "./submission.js";
+
+/**
+ * The one write path. Requests that reach an organization together share one commit, since the wait for the disk is
+ * most of a write's cost.
+ */
+export function createWriter({ db, log }) {
+  const waitingByOrg = new Map();
+
+  /** Finds the change that fails: those before it are committed, and those after it are not tried. */
+  async function commitOneByOne(orgId, submissions) {
+    const decided = [];
+    for (const submission of submissions) {
+      try {
+        decided.push(...(await commitSubmissions(db, orgId, [submission])));
+      } catch (error) {
+        if (outageOf(error)) throw error;
+        const { clientId, kind } = submission.change;
+        log.error({ err: error, orgId, clientId, kind }, "a change failed");
+        return [...decided, unstoredOutcome(clientId, new Refusal("server_error"))];
+      }
+    }
+    return decided;
+  }
+
+  async function commitGroup(orgId, requests) {
+    try {
+      const decided = await commitSubmissions(
+        db,
+        orgId,
+        requests.flatMap(({ submissions }) => submissions),
+      );
+      for (const { submissions, resolve } of requests) resolve(decided.splice(0, submissions.length));
+    } catch (error) {
+      for (const { submissions, resolve, reject } of requests) {
+        if (outageOf(error)) reject(error);
+        else await commitOneByOne(orgId, submissions).then(resolve, reject);
+      }
+    }
+  }
+
+  async function drain(orgId, waiting) {
+    while (waiting.length) {
+      await nextTurn();
+      const group = [];
+      for (let size = 0; waiting.length && size < MAX_CHANGES_PER_REQUEST; size += group.at(-1).submissions.length) {
+        group.push(waiting.shift());
+      }
+      await commitGroup(orgId, group);
+    }
+    waitingByOrg.delete(orgId);
+  }
+
+  function commit(orgId, submissions) {
+    return new Promise((resolve, reject) => {
+      const request = { submissions, resolve, reject };
+      if (waitingByOrg.has(orgId)) return void waitingByOrg.get(orgId).push(request);
+      const waiting = [request];
+      waitingByOrg.set(orgId, waiting);
+      drain(orgId, waiting);
+    });
+  }
+
+  /**
+   * Applies a member's changes in order. Resolves to an outcome for each, `{clientId, status, version?, refusal?,
+   * reviewId?, effect?}`, ending early at the first that fails with a 500.
+   */
+  async function apply(actor, inputs, { queued = false } = {}) {
+    const submissions = inputs.map((input) => toSubmission(actor, input, { queued }));
+    const wellFormed = submissions.filter(({ refusal }) => !refusal);
+    const decided = wellFormed.length ? await commit(actor.orgId, wellFormed) : [];
+    const outcomes = [];
+    let next = 0;
+    for (const { clientId, refusal } of submissions) {
+      outcomes.push(refusal ? unstoredOutcome(clientId, refusal) : decided[next++]);
+      if (outcomes.at(-1).status >= 500) break;
+    }
+    return outcomes;
+  }
+
+  return { apply };
+}

@@ -1,0 +1,30 @@
+import { createSecretKey, randomBytes } from "node:crypto";
+import { installationValue } from "../database/installation.js";
+import { createCatalogJobs } from "./catalog/jobs.js";
+import { createWriter } from "./changes/writer.js";
+import { createMailer } from "./mail.js";
+import { createPhotoStore } from "./photos/store.js";
+
+export const newEpoch = () => randomBytes(8).toString("hex");
+
+/** What the service functions work with; each takes it as its first argument. `print` speaks to the operator. */
+export async function createServices({ db, settings, log, print }) {
+  const secret = await installationValue(db, "signingSecret", randomBytes(32).toString("hex"));
+  const mailer = createMailer({ settings, log, print });
+  const catalogJobs = createCatalogJobs({ db, settings, log });
+  return {
+    db,
+    settings,
+    log,
+    mailer,
+    catalogJobs,
+    epoch: await installationValue(db, "epoch", newEpoch()),
+    signingKey: createSecretKey(secret, "hex"),
+    writer: createWriter({ db, log }),
+    photoStore: createPhotoStore(settings),
+    async close() {
+      await Promise.all([catalogJobs.stop(), mailer.settled()]);
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import jwt from "jsonwebtoken";
+import { v4 as uuid } from "uuid";
+import { Refusal } from "#domain/errors.js";
+import { deleteExpired, deleteSessions, findCaller, insertSession, touchSession } from "../database/accounts.js";
+import { inTransaction } from "../database/connection.js";
+
+const SESSION_MS = 30 * 24 * 3600 * 1000;
+const NOTE_USE_EVERY_MS = 3600 * 1000;
+
+/** A token names a session row and at most one organization. It has no life of its own. */
+const tokenFor = ({ signingKey }, sid, org) => jwt.sign({ sid, org }, signingKey, { noTimestamp: true });
+
+export async function startSession(services, trx, userId) {
+  const id = uuid();
+  await insertSession(trx, { id, userId, lastUsedAt: Date.now() });
+  return tokenFor(services, id);
+}
+
+export const endSession = ({ db }, sessionId) => inTransaction(db, (trx) => deleteSessions(trx, "id", sessionId));
+
+function claimsOf({ signingKey }, token) {
+  try {
+    return jwt.verify(token, signingKey, { algorithms: ["HS256"] });
+  } catch {
+    throw new Refusal("signed_out");
+  }
+}
+
+/** Who holds a token, with their membership as it is now. */
+export async function callerOf(services, token) {
+  const { db, log } = services;
+  const { sid, org } = claimsOf(services, token);
+  const caller = await findCaller(db, sid, org);
+  const now = Date.now();
+  if (!caller || now - caller.lastUsedAt > SESSION_MS) throw new Refusal("signed_out");
+  if (now - caller.lastUsedAt > NOTE_USE_EVERY_MS) {
+    // Reading still works on a full disk.
+    await touchSession(db, sid, now).catch((error) => log.warn({ err: error }, "a session's use was not recorded"));
+  }
+  return caller;
+}
+
+export function requireActiveMember(caller) {
+  if (caller?.member?.status !== "active") throw new Refusal("not_a_member");
+}
+
+export async function organizationToken(services, sessionId, orgId) {
+  requireActiveMember(await findCaller(services.db, sessionId, orgId));
+  return tokenFor(services, sessionId, orgId);
+}
+
+export function sweepExpired({ db }) {
+  const now = Date.now();
+  return inTransaction(db, (trx) => deleteExpired(trx, { now, sessionsUnusedSince: now - SESSION_MS }));
+}
