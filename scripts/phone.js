@@ -27,4 +27,9 @@ serve(process.execPath, ["backend/server.js"], {
   env: { HOST: process.env.HOST ?? "0.0.0.0", PUBLIC_URL: url },
   stdio: ["ignore", "inherit", "inherit"],
 });
-serve(...expo(["start", "--go"], { EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: address }));
+serve(
+  ...expo(["start", "--go", ...process.argv.slice(2)], {
+    EXPO_PUBLIC_API_URL: url,
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
+  }),
+);

@@ -45,6 +45,5 @@ export function serve(command, args, options) {
 
 /** Runs one of the backend's entry points in this process, so that signals reach it directly. */
 export async function runBackend(entry) {
-  process.argv[1] = path.join(ROOT, "backend", entry);
   await import(`../../backend/${entry}`);
 }

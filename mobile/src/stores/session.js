@@ -1,5 +1,6 @@
 import { fetchOrganizationToken, fetchStatus, signOut as endOnServer } from "../services/accounts";
 import { ApiError, createClient } from "../services/client";
+import { sessionChannel } from "../services/otherTabs";
 import { defaultServer } from "../services/serverAddress";
 import { createPersistedStore } from "./persisted";
 
@@ -135,12 +136,14 @@ export function onSignOut(listener) {
 async function forgetUser() {
   for (const listener of signOutListeners) await listener(getState());
   await setState(SIGNED_OUT);
+  sessionChannel.announce();
 }
 
 /** Opens the session that a sign-in or sign-up answered with. */
 export async function beginSession({ server, token, user, memberships = [] }) {
   if (getState().user && accountOf(getState()) !== accountOf({ server, user })) await forgetUser();
   await setState({ server, token, user, ended: false, ...withMemberships(memberships), orgTokens: {} });
+  sessionChannel.announce();
 }
 
 /** Works offline too: the device forgets the token, and the server's session then runs out unused. */

@@ -1,6 +1,6 @@
 import { watchServer } from "../services/connectivity";
 import { keepAppForOffline } from "../services/offlineShell";
-import { sessionChannel } from "../services/otherTabs";
+import { openTabChannel } from "../services/otherTabs";
 import { startCatalog } from "./catalog";
 import { useCooldowns } from "./cooldowns";
 import { usePreferences } from "./preferences";
@@ -11,11 +11,9 @@ import { startSync } from "./sync";
 export async function startApp() {
   await Promise.all([useSession.load(), usePreferences.load(), useCooldowns.load()]);
   watchServer(useSession.getState().server);
+  const sessionChannel = openTabChannel("session");
   sessionChannel.listen(useSession.load);
-  useSession.subscribe((session, before) => {
-    if (session.server !== before.server) watchServer(session.server);
-    if (session.token !== before.token) sessionChannel.announce();
-  });
+  useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
   keepAppForOffline();
   startSync();
   startCatalog();

@@ -14,7 +14,7 @@ export function Button({ label, icon, variant = "primary", compact, busy, disabl
   const colors = useColors();
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
-  const tone = TONES[variant];
+  const tone = disabled ? "quiet" : TONES[variant];
   const working = busy || waiting;
 
   async function press() {
@@ -37,7 +37,7 @@ export function Button({ label, icon, variant = "primary", compact, busy, disabl
       aria-busy={working}
       disabled={disabled}
       onPress={press}
-      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      style={[styles.button, styles[variant], compact && styles.compact, disabled && styles.disabled, style]}
       {...props}
     >
       {working ? (
@@ -84,6 +84,8 @@ const useStyles = themedStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.tint },
   danger: { backgroundColor: colors.danger },
+  // Greyed and not faded, because the label may be a countdown.
+  disabled: { backgroundColor: colors.tint, opacity: 1 },
   label: { flexShrink: 1 },
   largeLabel: { fontFamily: fonts.heavy, fontSize: 17 },
   square: { width: size.square, height: size.square, borderRadius: 16, alignItems: "center", justifyContent: "center" },

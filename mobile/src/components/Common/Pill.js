@@ -10,16 +10,20 @@ import { Text } from "./Text";
 export function Pill({ label, icon, tone = "accent", style }) {
   const backgroundColor = toneColors(useColors(), tone).ground;
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor }, style]}>
-      {!!icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="tag" tone={tone} style={styles.label}>
-        {label}
-      </Text>
+    <Row style={[styles.holder, style]}>
+      <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
+        {!!icon && <Icon name={icon} size={13} tone={tone} />}
+        <Text variant="tag" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radius.round, paddingHorizontal: 10, paddingVertical: 3, maxWidth: "100%" },
+  // Keeps the pill as wide as its text inside a column.
+  holder: { maxWidth: "100%" },
+  pill: { borderRadius: radius.round, paddingHorizontal: 10, paddingVertical: 3, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,7 +14,7 @@ import { MenuCard } from "./MenuCard";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** The menu's own places show the menu button, and every other screen a back button, unless `back` says otherwise. */
+/** Home, and a place of the menu directly over it, show the menu button; the rest show Back. `back` overrides that. */
 export function TopBar({ title, back, topInset }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,10 +24,12 @@ export function TopBar({ title, back, topInset }) {
   const { places, StatusButton } = useContext(ShellContext);
   const userName = useSession((session) => (session.user ? nameOf(session.user) : ""));
   const [menuOpen, setMenuOpen] = useState(false);
+  const depth = useNavigationState(({ routes }) => routes.findIndex(({ key }) => key === route.key));
+  const showsBack = back ?? (depth > 1 || !places.some((place) => place.name === route.name));
   return (
     <View style={[styles.bar, { paddingTop: topInset }]}>
       <Row gap="sm" style={styles.content}>
-        {(back ?? !places.some((place) => place.name === route.name)) ? (
+        {showsBack ? (
           <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />
         ) : (
           <IconButton icon="menu" label={t("common.menu")} onPress={() => setMenuOpen(true)} />

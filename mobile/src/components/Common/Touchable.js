@@ -8,7 +8,7 @@ export function Touchable({ role = "button", label, disabled, style, ...props })
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );
