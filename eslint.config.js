@@ -45,7 +45,10 @@ export default [
     forbid([`backend/${layer}/**`], [...upward(BACKEND_LAYERS, layer), ...(layer === "database" ? [] : [NO_ENGINE])]),
   ),
   {
-    ...forbid(["domain/**"], [{ regex: "^(?!\\.|valibot$)|/(backend|mobile)/", message: "The rules do no I/O." }]),
+    ...forbid(
+      ["domain/**"],
+      [{ regex: "^(?!\\.|(valibot|papaparse)$)|/(backend|mobile)/", message: "The rules do no I/O." }],
+    ),
     ignores: TESTS,
   },
 

@@ -1,7 +1,7 @@
-import { Mutex } from "async-mutex";
 import { v7 as uuid } from "uuid";
 import { changesTransport } from "../mobile/src/services/changes.js";
 import { createClient } from "../mobile/src/services/client.js";
+import { createLocalLock } from "../mobile/src/services/localLock.js";
 import { createSyncEngine } from "../mobile/src/sync/engine.js";
 import { systemClock } from "../mobile/src/sync/loop.js";
 
@@ -30,13 +30,15 @@ export function memoryStorage(values = new Map(), beforeWrite = () => {}) {
   };
 }
 
-export function memoryLocks() {
-  const mutexes = new Map();
-  return (name, work) => (mutexes.get(name) ?? mutexes.set(name, new Mutex()).get(name)).runExclusive(work);
-}
-
 /** The app's real sync engine and client under plain Node, for a `person` with a `member` and a `token`. */
-export function openPhone({ server, person, adapter, storage = memoryStorage(), lock = memoryLocks(), ...overrides }) {
+export function openPhone({
+  server,
+  person,
+  adapter,
+  storage = memoryStorage(),
+  lock = createLocalLock(),
+  ...overrides
+}) {
   const { member } = person;
   const client = createClient({ server, getToken: () => person.token, adapter });
   const engine = createSyncEngine({

@@ -1,2 +1,5 @@
-/** A phone runs one copy of the app. */
-export const sessionChannel = { announce() {}, listen() {} };
+// A phone runs one copy of the app.
+const noOtherTabs = { announce() {}, listen() {} };
+
+export const sessionChannel = noOtherTabs;
+export const syncChannel = noOtherTabs;

@@ -1,7 +1,12 @@
-const channel = new BroadcastChannel("benchstock-session");
+function openChannel(name) {
+  const channel = new BroadcastChannel(`benchstock-${name}`);
+  return {
+    announce: (news) => channel.postMessage(news),
+    listen: (listener) => channel.addEventListener("message", ({ data }) => listener(data)),
+  };
+}
 
 /** Tabs share one stored session, so each tells the others of a sign-in or sign-out. */
-export const sessionChannel = {
-  announce: () => channel.postMessage("changed"),
-  listen: (listener) => channel.addEventListener("message", listener),
-};
+export const sessionChannel = openChannel("session");
+/** Carries the key prefix under which a tab has just written. */
+export const syncChannel = openChannel("sync");

@@ -1,1 +1,4 @@
 export function startCatalog() {}
+
+/** Deletes the device's catalog to make room for unsent work. */
+export async function surrenderCatalogSpace() {}

@@ -1,0 +1,2 @@
+/** The NIIN Sync card of the Admin screen. */
+export const CatalogSyncCard = () => null;

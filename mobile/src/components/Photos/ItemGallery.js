@@ -1,0 +1,2 @@
+/** `{item}`: the gallery card of Item Detail. */
+export const ItemGallery = () => null;

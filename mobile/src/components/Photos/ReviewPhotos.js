@@ -1,0 +1,2 @@
+/** `{review}`: the photos that wait with a refused change. */
+export const ReviewPhotos = () => null;

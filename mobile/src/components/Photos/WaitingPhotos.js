@@ -1,0 +1,2 @@
+/** The photos part of the Pending screen; nothing when none wait. */
+export const WaitingPhotos = () => null;

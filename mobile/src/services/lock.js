@@ -1,0 +1,3 @@
+import { createLocalLock } from "./localLock.js";
+
+export const lock = createLocalLock();

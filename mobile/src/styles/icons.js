@@ -1,0 +1,7 @@
+export const CATEGORY_ICONS = { bench_stock: "grid", tool: "tool", pol: "droplet", serialized: "hash", other: "box" };
+export const TRANSACTION_ICONS = {
+  issue: "arrow-up-right",
+  turn_in: "corner-down-left",
+  adjust: "sliders",
+  receive: "truck",
+};
