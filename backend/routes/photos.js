@@ -1,3 +1,7 @@
 import { Router } from "express";
+import { MAX_PHOTO_BYTES } from "#domain/photos.js";
+import { download, upload } from "../controllers/photos.js";
+import { member } from "../utils/guards.js";
+import { fileUpTo } from "../utils/upload.js";
 
-export default Router();
+export default Router().get("/photos/:id", member, download).post("/photos", member, fileUpTo(MAX_PHOTO_BYTES), upload);

@@ -1,0 +1,27 @@
+import { v7 as uuid } from "uuid";
+import * as v from "valibot";
+import { invalidField } from "#domain/errors.js";
+import { parse } from "#domain/parse.js";
+import { idSchema } from "#domain/text.js";
+import { addPhoto, readPhoto } from "../services/photos/photos.js";
+
+const uploadSchema = v.object({
+  id: v.optional(idSchema, () => uuid()),
+  itemId: v.optional(idSchema),
+  transactionId: v.optional(idSchema),
+});
+
+const sizeQuery = v.object({ size: v.optional(v.picklist(["full", "thumb"], "Give full or thumb."), "full") });
+
+export async function upload(req, res) {
+  const fields = parse(uploadSchema, req.body);
+  if (!req.file) throw invalidField("file", "Send the photo as the file of a multipart form.");
+  if (!fields.itemId && !fields.transactionId) throw invalidField("itemId", "Give an itemId or a transactionId.");
+  res.status(201).json(await addPhoto(req.app.locals.services, res.locals.member, fields, req.file.buffer));
+}
+
+export async function download(req, res) {
+  const wanted = { id: req.params.id.toLowerCase(), ...parse(sizeQuery, req.query) };
+  const bytes = await readPhoto(req.app.locals.services, res.locals.member, wanted);
+  res.type("image/jpeg").send(bytes);
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import path from "node:path";
+
+const unlessMissing = (value) => (error) => {
+  if (error.code === "ENOENT") return value;
+  throw error;
+};
+
+/** A file's name is on the disk only once its folder has been flushed. Windows does that unasked. */
+async function flushFolder(folder) {
+  if (process.platform === "win32") return;
+  const handle = await fs.open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function makeFolder(folder) {
+  const firstMade = await fs.mkdir(folder, { recursive: true, mode: 0o700 });
+  if (!firstMade) return;
+  for (let made = folder; made.length >= firstMade.length; made = path.dirname(made)) {
+    await flushFolder(path.dirname(made));
+  }
+}
+
+export function createFolderStore(root) {
+  const fileOf = (key) => path.resolve(root, key);
+  return {
+    async put(key, bytes) {
+      const file = fileOf(key);
+      const unfinished = `${file}.${randomUUID()}.part`;
+      await makeFolder(path.dirname(file));
+      try {
+        await fs.writeFile(unfinished, bytes, { mode: 0o600, flush: true });
+        await fs.rename(unfinished, file);
+      } catch (error) {
+        await fs.rm(unfinished, { force: true });
+        throw error;
+      }
+      await flushFolder(path.dirname(file));
+    },
+    read: (key) => fs.readFile(fileOf(key)).catch(unlessMissing(null)),
+    exists: (key) => fs.access(fileOf(key)).then(() => true, unlessMissing(false)),
+    remove: (key) => fs.rm(fileOf(key), { force: true }),
+  };
+}

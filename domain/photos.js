@@ -1,0 +1,29 @@
+import { found, Refusal } from "./errors.js";
+import { actionableItem, requireRight } from "./changes/shared.js";
+
+export const LONG_EDGE = 1600;
+export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+/** The side of a square thumbnail, in pixels. */
+export const THUMBNAIL_SIDE = 256;
+
+/** How many photos a parent takes. A parent is `{itemId}` or `{itemId, transactionId}`. */
+export const photoLimitOf = ({ transactionId }) => (transactionId ? 1 : 5);
+
+export const haveSameParent = (a, b) =>
+  a.transactionId || b.transactionId ? a.transactionId === b.transactionId : a.itemId === b.itemId;
+
+/** The same shape within a long edge, never enlarged. */
+export function fitWithin({ width, height }, longEdge = LONG_EDGE) {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/**
+ * Throws unless the actor may add one more photo to a parent that has `count`. A transaction's photo belongs to the
+ * history, so it is judged by the section at the time, and is taken even if the item has since been deleted.
+ */
+export function checkNewPhoto({ actor, parent, item, transaction, count }) {
+  if (parent.transactionId) requireRight(actor, "addPhoto", found(transaction).sectionId);
+  else actionableItem({ actor, state: { item: () => item } }, parent.itemId, "addPhoto");
+  if (count >= photoLimitOf(parent)) throw new Refusal("photo_limit");
+}
