@@ -1,6 +1,6 @@
 import { watchServer } from "../services/connectivity";
 import { keepAppForOffline } from "../services/offlineShell";
-import { openTabChannel } from "../services/otherTabs";
+import { sessionChannel } from "../services/otherTabs";
 import { startCatalog } from "./catalog";
 import { useCooldowns } from "./cooldowns";
 import { usePreferences } from "./preferences";
@@ -11,7 +11,6 @@ import { startSync } from "./sync";
 export async function startApp() {
   await Promise.all([useSession.load(), usePreferences.load(), useCooldowns.load()]);
   watchServer(useSession.getState().server);
-  const sessionChannel = openTabChannel("session");
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
   keepAppForOffline();
