@@ -70,14 +70,38 @@ test("a refused resend shows the server's words and counts down its Retry-After"
   expect(screen.getByRole("button", { name: /Resend in 2\d s/ })).toBeDisabled();
 });
 
-test("a new organization's join code goes to the share sheet, also if the connection then drops", async () => {
+test("a new organization's join code goes to the share sheet", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
-  answerWith({ "POST /orgs": ({ body }) => ({ status: 201, data: { id: "new", joinCode: "ACDE3467", ...body } }) });
-  await renderScreen("CreateOrganization", { session: newcomer() });
+  const session = newcomer();
+  answerWith({
+    "GET /auth/status": () => ({ data: session }),
+    "POST /orgs": ({ body }) => ({ status: 201, data: { id: "new", joinCode: "ACDE3467", ...body } }),
+  });
+  await renderScreen("CreateOrganization", { session });
   await fill({ "Organization name": "Test Alpha", "Unit code": "TEST01" });
   await press("Create");
   await press("Share");
   expect(share).toHaveBeenCalledWith({ message: `Join Test Alpha on Benchstock at ${SERVER} with the code ACDE3467` });
+});
+
+test("Retry after a lost answer shows the organization that was made, and makes no second one", async () => {
+  const { user, orgId, memberships: founded } = testSession();
+  let memberships = [];
+  const requests = answerWith({
+    "GET /auth/status": () => ({ data: { user, memberships } }),
+    "POST /orgs"() {
+      memberships = founded;
+      return { status: 504 };
+    },
+    "POST /auth/org": () => ({ data: { token: "org-token" } }),
+    [`GET /orgs/${orgId}`]: () => ({ data: { id: orgId, name: "Test Motor Pool", joinCode: "ACDE3467" } }),
+  });
+  await renderScreen("CreateOrganization", { session: { ...newcomer(), user } });
+  await fill({ "Organization name": "Test Motor Pool", "Unit code": "TEST01" });
+  await press("Create");
+  await press("Retry");
+  expect(await screen.findByText("ACDE3467")).toBeOnTheScreen();
+  expect(requests.filter(({ call }) => call === "POST /orgs")).toHaveLength(1);
 });
 
 test("an ended session leads to Sign in with a notice", async () => {

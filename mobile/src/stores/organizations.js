@@ -1,5 +1,13 @@
 import * as organizations from "../services/organizations";
-import { accountClient, membershipOf, refreshStatus, switchOrganization, useSession } from "./session";
+import {
+  accountClient,
+  clientFor,
+  isActive,
+  membershipOf,
+  refreshStatus,
+  switchOrganization,
+  useSession,
+} from "./session";
 
 // A failed refresh must not look like a failed request, or Retry would send the request twice.
 async function thenRefresh(request) {
@@ -8,7 +16,17 @@ async function thenRefresh(request) {
   return answer;
 }
 
-export const createOrganization = (fields) => thenRefresh(organizations.createOrganization(accountClient(), fields));
+/** An earlier try may have worked though its answer was lost, so the user's own organization of that name is reused. */
+export async function createOrganization({ name, unitCode }) {
+  await refreshStatus();
+  const founded = useSession
+    .getState()
+    .memberships.find(
+      (held) => isActive(held) && held.role === "admin" && held.orgName === name && held.unitCode === unitCode,
+    );
+  if (founded) return organizations.fetchOrganization(clientFor(founded.orgId), founded.orgId);
+  return thenRefresh(organizations.createOrganization(accountClient(), { name, unitCode }));
+}
 
 export const joinOrganization = (joinCode) => thenRefresh(organizations.joinOrganization(accountClient(), joinCode));
 
