@@ -9,9 +9,16 @@ import { AppNavigator } from "./src/navigation/AppNavigator";
 import { startApp } from "./src/stores/start";
 import { fontFiles } from "./src/styles/fonts";
 
+// The notice on screen is for the user; the log keeps the cause.
+const startOrLog = () =>
+  startApp().catch((error) => {
+    console.error(error);
+    throw error;
+  });
+
 function Startup() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const start = useLoad(startApp);
+  const start = useLoad(startOrLog);
   if (!fontsLoaded && !fontError) return null;
   return <LoadState load={start}>{() => <AppNavigator />}</LoadState>;
 }
