@@ -1,3 +1,11 @@
 import { Router } from "express";
+import * as catalog from "../controllers/catalog.js";
+import { compress } from "../utils/compress.js";
+import { admin, member } from "../utils/guards.js";
 
-export default Router();
+export default Router()
+  .get("/niin", member, compress, catalog.list)
+  .get("/niin/search", member, catalog.search)
+  .post("/niin/sync", admin, catalog.startSync)
+  .get("/niin/sync", member, catalog.syncOverview)
+  .get("/niin/sync/:id", member, catalog.readSync);

@@ -1,0 +1,48 @@
+import Papa from "papaparse";
+import { backendForFile } from "./support/backend.js";
+import { adjust, issue, receive } from "./support/changes.js";
+import { apiAs, newUnit } from "./support/unit.js";
+
+const backend = backendForFile();
+
+async function exported(person, query = "") {
+  const { text } = await person
+    .get(`/transactions.csv?${query}`)
+    .expect(200)
+    .expect("Content-Type", /text\/csv/);
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+test("a row keeps its NIIN's zeros, its text as text, and its times in the reader's zone", async () => {
+  const unit = await newUnit(backend);
+  const item = await unit.addItem({ niin: "001234567", quantity: 10 });
+  const fields = { toFrom: "=1+1", note: 'Said "ok",\nthen left' };
+  const changes = [
+    issue(item, 2.5, { ...fields, occurredAt: "2026-03-08T07:59:00Z" }),
+    adjust(item, -1, { occurredAt: "2026-03-08T08:00:00Z" }),
+  ];
+  await unit.lead.post("/changes", { changes }).expect(200);
+  const rows = await exported(unit.viewer, "to=2026-03-09&tz=America/Chicago");
+  expect(rows).toMatchObject([
+    { "Occurred (America/Chicago)": "2026-03-08 03:00:00", Type: "Adjust", Quantity: "-1", Balance: "6.5" },
+    { "Occurred (America/Chicago)": "2026-03-08 01:59:00", Type: "Issue", Quantity: "2.5", Unit: "EA" },
+  ]);
+  expect(rows[1]).toMatchObject({ NIIN: "00-123-4567", "To or from": "'=1+1", Note: fields.note, User: "Test lead" });
+});
+
+test("every matching row comes once, and none of another organization's", async () => {
+  const [unit, other] = [await newUnit(backend), await newUnit(backend, "Other test unit")];
+  const item = await unit.addItem();
+  for (let batch = 0; batch < 3; batch++) {
+    const changes = Array.from({ length: 400 }, () => receive(item, 1, { occurredAt: "2026-01-01T00:00:00Z" }));
+    await unit.admin.post("/changes", { changes }).expect(200);
+  }
+  await unit.maintainer.post("/transactions", issue(item, 1)).expect(201);
+  const balances = (await exported(unit.viewer, "type=receive")).map(({ Balance }) => Number(Balance));
+  expect(balances).toEqual(Array.from({ length: 1200 }, (_, at) => 1200 - at));
+  expect(await exported(unit.viewer, `user=${unit.maintainer.user.id}`)).toHaveLength(1);
+  expect(await exported(unit.viewer, `section=${unit.sections.b.id}`)).toEqual([]);
+  expect(await exported(other.admin, `item=${item.id}`)).toEqual([]);
+  await apiAs(backend).get("/transactions.csv").expect(401);
+  await unit.viewer.get("/transactions.csv?tz=Mars/Olympus").expect(422);
+});
