@@ -1,7 +1,5 @@
-import { Page } from "../../components/Common";
-
-const Dashboard = () => <Page title="Dashboard" />;
+import { DashboardScreen } from "./DashboardScreen";
 
 export default [
-  { name: "Dashboard", path: "", component: Dashboard, menu: { icon: "home", label: "common.home", order: 0 } },
+  { name: "Dashboard", path: "", component: DashboardScreen, menu: { icon: "home", label: "common.home", order: 10 } },
 ];

@@ -1,0 +1,60 @@
+import { canSomewhere } from "@benchstock/domain/permissions.js";
+import { useTranslation } from "react-i18next";
+import { Banner, ChoiceField, Notice, Page } from "../../components/Common";
+import { useView } from "../../stores/inventory";
+import { useMembership } from "../../stores/session";
+import { figuresOf } from "../../sync/figures";
+import { joinFacts } from "../../utils/quantities";
+import { CategoryCounts } from "./CategoryCounts";
+import { Downloading, FirstItem } from "./FirstRun";
+import { HeadlineFigures } from "./HeadlineFigures";
+import { LatestTransactions } from "./LatestTransactions";
+import { PlaceTiles } from "./PlaceTiles";
+import { SectionBars } from "./SectionBars";
+import { useSectionFilter } from "./useSectionFilter";
+
+export function DashboardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const membership = useMembership();
+  const filter = useSectionFilter(view);
+  if (!membership) return null;
+
+  const isStocked = view.complete && figuresOf(view).items > 0;
+  const figures = isStocked && figuresOf(view, filter.sectionIds);
+  const reviewCount = view.reviews().length;
+  const floating = isStocked && [
+    { icon: "maximize", label: t("dashboard.scan"), onPress: () => navigation.navigate("Lookup") },
+    canSomewhere(membership, "manageItems") && {
+      icon: "plus",
+      label: t("dashboard.addItem"),
+      onPress: () => navigation.navigate("ItemEditor"),
+    },
+  ];
+  return (
+    <Page title={t("common.home")} floating={floating || []}>
+      <Banner
+        title={membership.orgName}
+        subtitle={joinFacts(membership.unitCode, t(`common.roles.${membership.role}`))}
+      >
+        {isStocked && view.sections().length > 1 && (
+          <ChoiceField compact hideLabel label={t("dashboard.section")} {...filter.choice} />
+        )}
+        {isStocked && <HeadlineFigures figures={figures} filter={filter} />}
+      </Banner>
+      {reviewCount > 0 && (
+        <Notice
+          tone="caution"
+          title={t("dashboard.reviews", { count: reviewCount })}
+          action={{ label: t("dashboard.review"), onPress: () => navigation.navigate("Reviews") }}
+        />
+      )}
+      {!view.complete && view.loaded && <Downloading />}
+      {view.complete && !isStocked && <FirstItem membership={membership} />}
+      <PlaceTiles membership={membership} filter={filter} waiting={view.organization?.pendingMembers} />
+      {isStocked && <CategoryCounts counts={figures.byCategory} section={filter.section} />}
+      {isStocked && <SectionBars view={view} />}
+      {isStocked && <LatestTransactions view={view} filter={filter} />}
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { WaitingPill } from "../../components/Cards/WaitingPill";
+import { Tile, TileGrid } from "../../components/Common";
+import { isActive, useSession } from "../../stores/session";
+
+/** `waiting` is the number of join requests. */
+export function PlaceTiles({ membership, filter: { section, sectionId }, waiting }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const isInSeveral = useSession((session) => session.memberships.filter(isActive).length > 1);
+  return (
+    <TileGrid>
+      <Tile icon="package" label={t("dashboard.places.inventory")} onPress={() => navigate("Inventory", { section })} />
+      <Tile icon="maximize" label={t("dashboard.places.lookup")} onPress={() => navigate("Lookup")} />
+      <Tile
+        icon="list"
+        label={t("dashboard.places.transactions")}
+        onPress={() => navigate("Transactions", { section: sectionId })}
+      />
+      {can(membership, "administer") && (
+        <Tile
+          icon="users"
+          label={t("dashboard.places.admin")}
+          {...(waiting > 0 && {
+            value: <WaitingPill count={waiting} />,
+            "aria-label": `${t("dashboard.places.admin")}: ${t("dashboard.waiting", { count: waiting })}`,
+          })}
+          onPress={() => navigate("Admin")}
+        />
+      )}
+      {isInSeveral && <Tile icon="globe" label={t("dashboard.overview.title")} onPress={() => navigate("Overview")} />}
+    </TileGrid>
+  );
+}
