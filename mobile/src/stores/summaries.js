@@ -1,5 +1,71 @@
-import { fetchLatestOfSection } from "../services/summaries";
-import { clientFor, useSession } from "./session";
+import { Semaphore } from "async-mutex";
+import { fetchLatestOfSection, fetchMatches, fetchSectionNames, fetchSummary } from "../services/summaries";
+import { prefixOf } from "../sync/keys";
+import { scopeOf } from "./engines";
+import { createPersistedStore } from "./persisted";
+import { clientFor, isActive, refreshStatus, useSession } from "./session";
+
+// A browser makes six calls at a time. One is left to sync, and the rest wait here, where their time-out is not running.
+const calls = new Semaphore(5);
+
+export const keyOf = (orgId) => prefixOf(scopeOf(orgId));
+
+/** The last `{items, low, openReviews, at}` that the server gave for each organization, by `keyOf`. */
+export const useSavedSummaries = createPersistedStore({ name: "summaries", version: 1, initial: { saved: {} } });
+
+function saveSummaries(summaries) {
+  const known = { ...useSavedSummaries.getState().saved, ...summaries };
+  const keys = useSession
+    .getState()
+    .memberships.filter(isActive)
+    .map(({ orgId }) => keyOf(orgId));
+  return useSavedSummaries.setState({ saved: Object.fromEntries(keys.map((key) => [key, known[key]])) });
+}
+
+// Sign-out and removal take the figures off the device. They are a convenience, so a failed write is not shown.
+useSession.subscribe(({ memberships }, before) => {
+  if (memberships !== before.memberships) Promise.allSettled([useSavedSummaries.load().then(() => saveSummaries())]);
+});
+
+/**
+ * Asks each organization with its own token, and reports `{data}` or `{error}` as each one answers.
+ * Those whose turn comes after `signal` is aborted are not asked. A higher `priority` goes first.
+ */
+async function askEach(orgIds, ask, { signal, onAnswer, priority }) {
+  async function askOne(orgId) {
+    if (signal.aborted) return {};
+    const answer = await ask(clientFor(orgId), orgId).then(
+      (data) => ({ data }),
+      (error) => ({ error }),
+    );
+    if (!signal.aborted) onAnswer(orgId, answer);
+    return answer;
+  }
+  const answers = await Promise.all(orgIds.map((orgId) => calls.runExclusive(() => askOne(orgId), 1, priority)));
+  if (answers.some(({ error }) => error?.code === "not_a_member")) await Promise.allSettled([refreshStatus()]);
+}
+
+export async function summarizeEach(orgIds, options) {
+  const summaries = {};
+  async function summarize(client, orgId) {
+    const key = keyOf(orgId);
+    const { byCategory, lowStock, openReviews } = await fetchSummary(client, orgId);
+    const items = Object.values(byCategory).reduce((sum, count) => sum + count, 0);
+    return (summaries[key] = { items, low: lowStock, openReviews, at: Date.now() });
+  }
+  await askEach(orgIds, summarize, { ...options, priority: 0 });
+  await Promise.allSettled([saveSummaries(summaries)]);
+}
+
+/** Each answer's data is `{items, sections, hasMore}`, with at most `limit` items. */
+export function searchEach(orgIds, query, limit, options) {
+  async function search(client, orgId) {
+    const { items, next } = await fetchMatches(client, orgId, query, limit);
+    const { sections } = items.length ? await fetchSectionNames(client, orgId) : { sections: [] };
+    return { items, sections, hasMore: next !== null };
+  }
+  return askEach(orgIds, search, { ...options, priority: 1 });
+}
 
 /** Up to `limit` of each section's transactions, from the server. */
 export async function loadLatestTransactions(sectionIds, limit) {

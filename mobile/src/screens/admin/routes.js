@@ -1,1 +1,25 @@
-export default [];
+import { can } from "@benchstock/domain/permissions.js";
+import { WaitingPill } from "../../components/Cards/WaitingPill";
+import { useView } from "../../stores/inventory";
+import { adminsOnly } from "./adminsOnly";
+import { AdminScreen } from "./AdminScreen";
+import { MemberHistoryScreen } from "./MemberHistoryScreen";
+import { MemberScreen } from "./MemberScreen";
+import { MembersScreen } from "./MembersScreen";
+import { SectionsScreen } from "./SectionsScreen";
+
+const Badge = () => <WaitingPill count={useView().organization?.pendingMembers} />;
+const visible = (membership) => can(membership, "administer");
+
+export default [
+  {
+    name: "Admin",
+    path: "admin",
+    component: adminsOnly(AdminScreen),
+    menu: { icon: "users", label: "admin.title", order: 60, visible, Badge },
+  },
+  { name: "Members", path: "admin/members", component: adminsOnly(MembersScreen) },
+  { name: "Member", path: "admin/members/:memberId", component: adminsOnly(MemberScreen) },
+  { name: "MemberHistory", path: "admin/history", component: adminsOnly(MemberHistoryScreen) },
+  { name: "Sections", path: "admin/sections", component: adminsOnly(SectionsScreen) },
+];

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ErrorNotice, ListPage, ListRow, Stack, Text } from "../../components/Common";
+import { useAction } from "../../hooks/useAction";
+import { loadMemberEvents } from "../../stores/admin";
+import { space } from "../../styles/tokens";
+import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { ServerStatus } from "./ServerStatus";
+import { useServerData } from "./useServerData";
+
+const ICONS = {
+  founded: "flag",
+  requested: "log-in",
+  approved: "user-check",
+  changed: "edit-2",
+  rejected: "user-x",
+  removed: "user-minus",
+};
+const GIVE_RIGHTS = ["approved", "changed"];
+
+function EventRow({ event: { action, actorName, userName, role, sectionNames, createdAt } }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={ICONS[action]}
+      title={t(`admin.history.actions.${action}`, { actorName, userName })}
+      subtitle={GIVE_RIGHTS.includes(action) && joinFacts(t(`common.roles.${role}`), sectionNames.join(", "))}
+    >
+      <Text variant="small" tone="quiet">
+        {formatDateTime(createdAt)}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function MemberHistoryScreen() {
+  const { t } = useTranslation();
+  const load = useServerData(loadMemberEvents);
+  const [longer, setLonger] = useState(null);
+  const { events = [], next } = (longer?.first === load.data ? longer : load.data) ?? {};
+  const older = useAction(async () => {
+    const page = await loadMemberEvents(next);
+    setLonger({ first: load.data, events: [...events, ...page.events], next: page.next });
+  });
+  return (
+    <ListPage
+      title={t("admin.history.title")}
+      data={events}
+      keyExtractor={({ version }) => String(version)}
+      renderItem={({ item }) => <EventRow event={item} />}
+      ListFooterComponent={
+        <Stack style={{ paddingTop: space.md }}>
+          <ErrorNotice error={older.error} onRetry={older.retry} />
+          {!!next && <Button variant="secondary" label={t("admin.history.older")} onPress={older.run} />}
+        </Stack>
+      }
+    >
+      <ServerStatus load={load} />
+    </ListPage>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Initial, ListRow, Pill, Text } from "../../components/Common";
+import { useSession } from "../../stores/session";
+import { formatAge } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { worksInSections } from "./rights";
+
+export function MemberRow({ member, sections, variant }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const isSelf = useSession((session) => session.user?.id === member.userId);
+  const { id, displayName, email, role, status, sectionIds, createdAt } = member;
+  const isWaiting = status === "pending";
+  const names = sections.filter((section) => sectionIds.includes(section.id)).map(({ name }) => name);
+  const reach = worksInSections(role) && (names.join(", ") || t("admin.members.noSection"));
+  return (
+    <ListRow
+      variant={variant}
+      leading={<Initial name={displayName} />}
+      title={isSelf ? t("admin.members.you", { name: displayName }) : displayName}
+      subtitle={email}
+      trailing={isWaiting && <Pill tone="caution" icon="clock" label={t("orgs.pending")} />}
+      onPress={() => navigate("Member", { memberId: id })}
+    >
+      <Text variant="tag" tone="accent" numberOfLines={2}>
+        {isWaiting
+          ? t("admin.members.asked", { age: formatAge(createdAt) })
+          : joinFacts(t(`common.roles.${role}`), reach)}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,104 @@
+import { sectionSchema } from "@benchstock/domain/organizations.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  ConfirmDialog,
+  Dialog,
+  EmptyState,
+  FormText,
+  IconButton,
+  ListPage,
+  ListRow,
+  Row,
+  SubmitButton,
+} from "../../components/Common";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { createSection, deleteSection, loadRoster, renameSection } from "../../stores/admin";
+import { useView } from "../../stores/inventory";
+import { figuresOf } from "../../sync/figures";
+import { joinFacts } from "../../utils/quantities";
+import { ServerStatus } from "./ServerStatus";
+import { useServerData } from "./useServerData";
+
+/** Renames a section, or with none, creates one. */
+function NameDialog({ section, onSaved, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: sectionSchema,
+    defaultValues: { name: section?.name ?? "" },
+    onSubmit: ({ name }) => (section ? renameSection(section.id, name) : createSection(name)).then(onSaved),
+  });
+  return (
+    <Dialog
+      title={t(section ? "admin.sections.rename" : "admin.sections.create")}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t("common.save")} />}
+    >
+      <FormText submits autoFocus form={form} name="name" label={t("admin.sections.name")} autoCapitalize="words" />
+    </Dialog>
+  );
+}
+
+function SectionRow({ section: { id, name }, members, onRename, onDelete }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const assigned = members.filter(({ sectionIds }) => sectionIds.includes(id));
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinFacts(
+        view.complete && t("admin.sections.items", { count: figuresOf(view, [id]).items }),
+        t("admin.sections.members", { count: assigned.length }),
+      )}
+      action={
+        <Row gap="sm">
+          <IconButton icon="edit-2" label={t("admin.sections.renameNamed", { name })} onPress={onRename} />
+          <IconButton icon="trash-2" tone="bad" label={t("admin.sections.deleteNamed", { name })} onPress={onDelete} />
+        </Row>
+      }
+    />
+  );
+}
+
+export function SectionsScreen() {
+  const { t } = useTranslation();
+  const load = useServerData(loadRoster);
+  const [{ dialog, section }, setTask] = useState({});
+  const close = () => setTask({});
+  function showChange() {
+    close();
+    load.retry();
+  }
+  return (
+    <>
+      <ListPage
+        title={t("admin.sections.title")}
+        data={load.data?.sections ?? []}
+        renderItem={({ item }) => (
+          <SectionRow
+            section={item}
+            members={load.data.members}
+            onRename={() => setTask({ dialog: "name", section: item })}
+            onDelete={() => setTask({ dialog: "delete", section: item })}
+          />
+        )}
+        empty={load.loaded ? <EmptyState icon="layers" message={t("admin.sections.none")} /> : null}
+        footer={<Button icon="plus" label={t("admin.sections.create")} onPress={() => setTask({ dialog: "name" })} />}
+      >
+        <ServerStatus load={load} />
+      </ListPage>
+      {dialog === "name" && <NameDialog section={section} onSaved={showChange} onClose={close} />}
+      {dialog === "delete" && (
+        <ConfirmDialog
+          danger
+          title={t("admin.sections.deleteQuestion", { name: section.name })}
+          message={t("admin.sections.deleteConsequence")}
+          confirmLabel={t("common.delete")}
+          onConfirm={() => deleteSection(section.id).then(showChange)}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { ErrorNotice, Notice, Spinner } from "../../components/Common";
+import { syncNow, useIsOffline } from "../../stores/inventory";
+
+/** What an admin screen says of its load: that it needs a connection, why it failed, or that it is under way. */
+export function ServerStatus({ load }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  function retry() {
+    syncNow();
+    load.retry();
+  }
+  if (isOffline || load.error?.status === 0) {
+    const action = { label: t("common.retry"), onPress: retry };
+    return <Notice tone="caution" icon="cloud-off" message={t("admin.needsConnection")} action={action} />;
+  }
+  if (load.error) return <ErrorNotice error={load.error} onRetry={load.retry} />;
+  return load.loaded ? null : <Spinner />;
+}

@@ -1,0 +1,81 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { engineFor, useSnapshots } from "../../../stores/engines";
+import { useIsOffline } from "../../../stores/inventory";
+import { isActive, useSession } from "../../../stores/session";
+import { keyOf, searchEach, summarizeEach, useSavedSummaries } from "../../../stores/summaries";
+import { figuresOf } from "../../../sync/figures";
+import { useAnswers } from "./useAnswers";
+
+export const MATCHES_PER_ORGANIZATION = 50;
+const REFRESH_MS = 60_000;
+const TYPING_PAUSE_MS = 150;
+
+function useSettled(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return text && settled;
+}
+
+/** A value that changes whenever the server should be asked again. */
+function useRound() {
+  const [count, setCount] = useState(0);
+  const retry = useCallback(() => setCount((last) => last + 1), []);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    const timer = isFocused ? setInterval(retry, REFRESH_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [isFocused, retry]);
+  return [`${count} ${useIsOffline()}`, retry];
+}
+
+const summaryOnDevice = (view) => ({ ...figuresOf(view), openReviews: view.reviews().length });
+
+const lastSearches = new WeakMap();
+
+function matchesOnDevice(view, query) {
+  if (lastSearches.get(view)?.query !== query) lastSearches.set(view, { query, found: view.findItems({ query }) });
+  const { found } = lastSearches.get(view);
+  const items = found.slice(0, MATCHES_PER_ORGANIZATION);
+  return { items, sections: view.sections(), hasMore: found.length > items.length };
+}
+
+/**
+ * Every active membership with `{data, error, asOf}`: its summary or, with a query, its matches. The data is the
+ * server's or, with `asOf`, the device's, which stands in until the server answers and while changes wait to be sent.
+ */
+export function useOverview(typed) {
+  const query = useSettled(typed.trim());
+  const memberships = useSession((session) => session.memberships).filter(isActive);
+  const orgIds = useSession(useShallow((session) => session.memberships.filter(isActive).map(({ orgId }) => orgId)));
+  const [round, retry] = useRound();
+  const summaries = useAnswers(
+    useCallback((options) => summarizeEach(orgIds, options), [orgIds]),
+    round,
+  );
+  const matches = useAnswers(
+    useCallback((options) => query && searchEach(orgIds, query, MATCHES_PER_ORGANIZATION, options), [orgIds, query]),
+    round,
+  );
+  const snapshots = useSnapshots();
+  const saved = useSavedSummaries((state) => state.saved);
+
+  function describe(membership) {
+    const { orgId } = membership;
+    const { data, error } = (query ? matches : summaries)[orgId] ?? {};
+    const view = snapshots[keyOf(orgId)]?.view;
+    if (error?.code === "not_a_member") return { membership, error };
+    if (view?.complete && (!data || view.pending.length > 0)) {
+      const onDevice = query ? matchesOnDevice(view, query) : summaryOnDevice(view);
+      return { membership, error, data: onDevice, asOf: engineFor(orgId).syncedAt() };
+    }
+    const last = !query && !data && saved[keyOf(orgId)];
+    return last ? { membership, error, data: last, asOf: last.at } : { membership, error, data };
+  }
+
+  return { query, organizations: memberships.map(describe), retry };
+}
