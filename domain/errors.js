@@ -49,7 +49,9 @@ export class Refusal extends Error {
   }
 }
 
-export const invalidField = (field, message) => new Refusal("invalid", { message, details: { [field]: message } });
+export const invalidFields = (details) =>
+  new Refusal("invalid", { message: Object.values(details).join(" "), details });
+export const invalidField = (field, message) => invalidFields({ [field]: message });
 
 /** The row itself, or a 404. */
 export function found(row) {

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { Refusal } from "./errors.js";
+import { invalidFields } from "./errors.js";
 
 const STOP_AT_A_FIELDS_FIRST_FAULT = { abortPipeEarly: true };
 
@@ -13,5 +13,5 @@ export function parse(schema, input) {
     const unworded = given === undefined ? `${field} is required.` : `${field} must be a JSON object.`;
     details[field] ??= type === "object" ? unworded : message;
   }
-  throw new Refusal("invalid", { message: Object.values(details).join(" "), details });
+  throw invalidFields(details);
 }

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { found, invalidField, Refusal } from "../errors.js";
+import { found, invalidField, invalidFields, Refusal } from "../errors.js";
 import { lend, MAX_HOLDINGS, takeBack } from "../holdings.js";
 import { isLent, isSerialized } from "../items.js";
 import { addQuantities, MAX_QUANTITY, quantitySchema, signedQuantitySchema } from "../quantity.js";
@@ -23,11 +23,21 @@ const schema = changeSchema({
   undoes: v.nullish(idSchema),
 });
 
-const changesHands = ({ type }) => type === "issue" || type === "turn_in";
+export const changesHands = ({ type }) => type === "issue" || type === "turn_in";
 const deltaOf = ({ type, quantity }) => (type === "issue" ? -quantity : quantity);
 
+/** Refuses for every field at once that this type of transaction needs, and that this item does, if it is known. */
+export function requireDetails(change, item) {
+  if (change.type === "adjust") requireNote(change.note);
+  if (!changesHands(change)) return;
+  const details = {};
+  if (!change.toFrom) details.toFrom = "Enter the person's name.";
+  if (item && isLent(item) && !change.jobRef) details.jobRef = "Enter the work order or job reference.";
+  if (details.toFrom || details.jobRef) throw invalidFields(details);
+}
+
 function checkFields(change) {
-  const { type, quantity, serialId, toFrom, expected } = change;
+  const { type, quantity, serialId, expected } = change;
   if (serialId) {
     if ((quantity ?? 1) !== 1) throw invalidField("quantity", "A serial moves one at a time.");
   } else if (quantity == null) {
@@ -36,8 +46,7 @@ function checkFields(change) {
     // A count that confirms the balance is an adjustment of zero.
     throw invalidField("quantity", "Enter more than zero.");
   }
-  if (changesHands(change) && !toFrom) throw invalidField("toFrom", "Enter the person's name.");
-  if (type === "adjust") requireNote(change.note);
+  requireDetails(change);
 }
 
 /** The id of the change that stands for an issue: its own, or its replacement's. */
@@ -52,7 +61,7 @@ function checkSerial({ state, change }, item, issueId) {
   if (!changesHands(change)) throw invalidField("type", "Add or edit this item's serials instead.");
   if (!change.serialId) throw invalidField("serialId", "Choose a serial.");
   const serial = state.serial(change.serialId);
-  found(serial?.itemId === item.id);
+  if (serial?.itemId !== item.id) throw new Refusal("not_found");
   const isSameLoan = !issueId || issueId === serial.issueId;
   if (change.type === "issue" ? serial.status === "on_hand" : serial.status === "issued" && isSameLoan) return;
   const whereItIs = serial.status === "issued" ? `issued to ${serial.holder}` : serial.status.replace("_", " ");
@@ -81,9 +90,7 @@ function checkQuantity({ change }, item) {
 function check(context) {
   const { state, change } = context;
   const item = actionableItem(context, change.itemId, RIGHT_FOR_TYPE[change.type]);
-  if (changesHands(change) && isLent(item) && !change.jobRef) {
-    throw invalidField("jobRef", "Tools and serialized items need a work order or job reference.");
-  }
+  requireDetails(change, item);
   const issueId = change.type === "turn_in" && change.undoes && standingIssue(state, change.undoes);
   if (isSerialized(item)) checkSerial(context, item, issueId);
   else checkQuantity(context, item);

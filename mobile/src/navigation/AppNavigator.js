@@ -8,6 +8,7 @@ import { ShellContext } from "../context/shell";
 import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
+import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { routesOf } from "./routes";
 
 const STATUS_INTERVAL_MS = 30_000;
@@ -43,7 +44,8 @@ function useNavigationTheme() {
 /** The one stack. Props go to the NavigationContainer. */
 export function AppNavigator(props) {
   const { t } = useTranslation();
-  const stage = useSession(stageOf);
+  const hasUnsavedInput = useHasUnsavedInput();
+  const stage = useSession((session) => stageOf(session, hasUnsavedInput));
   // When this changes every screen is thrown away, so that none carries one organization's data into another.
   const scope = useSession((session) => `${stage} ${session.user?.id} ${session.orgId}`);
   const { routes, linking, shell } = useMemo(() => describeStage(stage), [stage]);

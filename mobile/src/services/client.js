@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create, isAxiosError } from "axios";
 
 const STALL_MS = 10_000;
 
@@ -46,7 +46,7 @@ function toApiError({ response, message }) {
  * `getToken` may be async. `adapter` replaces the network, as the stand-in does.
  */
 export function createClient({ server, getToken, adapter }) {
-  const client = axios.create({ baseURL: `${server}/api`, ...(adapter && { adapter }) });
+  const client = create({ baseURL: `${server}/api`, ...(adapter && { adapter }) });
   client.interceptors.request.use(async (config) => {
     const token = await getToken?.();
     if (token) config.headers.Authorization = `Bearer ${token}`;
@@ -61,7 +61,7 @@ export function createClient({ server, getToken, adapter }) {
     },
     (error) => {
       error.config?.stopWatching();
-      throw axios.isAxiosError(error) ? toApiError(error) : error;
+      throw isAxiosError(error) ? toApiError(error) : error;
     },
   );
   return client;

@@ -28,9 +28,9 @@ export const membershipOf = (session, orgId = session.orgId) =>
 /** The active membership of the organization on screen. */
 export const useMembership = () => useSession((session) => membershipOf(session));
 
-/** Which set of screens the session may see. */
-export function stageOf(session) {
-  if (!session.token) return "signedOut";
+/** Which set of screens the session may see. An ended session keeps them while a form holds unsaved input. */
+export function stageOf(session, hasUnsavedInput = false) {
+  if (!session.token && !(session.ended && hasUnsavedInput)) return "signedOut";
   if (!session.user.emailVerified) return "unverified";
   return membershipOf(session) ? "member" : "noOrganization";
 }

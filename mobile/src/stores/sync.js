@@ -36,7 +36,10 @@ async function run(orgId) {
 /** Brings the engines into line with the session: the organization on screen first, then the user's others. */
 async function followSession() {
   const { token, orgId, user } = useSession.getState();
-  for (const engine of openEngines()) if (!token || !isCurrent(engine.scope)) inBackground(closeEngine(engine));
+  for (const engine of openEngines()) {
+    if (!isCurrent(engine.scope)) inBackground(closeEngine(engine));
+    else if (!token) inBackground(engine.stop());
+  }
   if (!token || !user.emailVerified) return;
   if (orgId) await run(orgId);
   const stored = await storedOrgIds();

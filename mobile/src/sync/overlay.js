@@ -47,6 +47,7 @@ export function layQueue(tables, entries, actor) {
     serial: lookUp("serials"),
     photo: lookUp("photos"),
     review: lookUp("reviews"),
+    transaction: lookUp("transactions"),
     serialsOf,
     serialNumbered: (itemId, number) =>
       serialsOf(itemId).find((serial) => comparable(serial.serialNumber) === comparable(number)),

@@ -1,4 +1,5 @@
-import { checkChange, itemIdOfChange, parseChange } from "@benchstock/domain/changes/index.js";
+import { checkChange, effectOfChange, itemIdOfChange, parseChange } from "@benchstock/domain/changes/index.js";
+import { Refusal } from "@benchstock/domain/errors.js";
 import { comparable } from "@benchstock/domain/text.js";
 
 /** The issue that a turn-in reverses, where that issue could still fall. */
@@ -19,4 +20,16 @@ export function prepareEntry(view, input, now) {
   const { nomenclature, unitOfIssue, sectionId } = view.item(id) ?? change;
   const serialNumber = view.serial(change.serialId)?.serialNumber;
   return { change, item: { id, nomenclature, unitOfIssue, sectionId, serialNumber } };
+}
+
+/** What a change would do if it were confirmed now: `{effect}` or `{refusal}`. */
+export function previewChange(view, input) {
+  const now = new Date().toISOString();
+  try {
+    const { change } = prepareEntry(view, input, now);
+    return { effect: effectOfChange({ state: view.state, actor: view.actor, change, now }) };
+  } catch (refusal) {
+    if (refusal instanceof Refusal) return { refusal };
+    throw refusal;
+  }
 }

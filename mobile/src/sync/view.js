@@ -53,6 +53,10 @@ export function createView({ tables, position, entries, identity, loaded }) {
     photosOf: (itemId) => [...tables.idsOfItem("photos", itemId)].map(state.photo).filter((photo) => !photo.deletedAt),
     /** Those on this device, which are the organization's latest. */
     transactions: once(() => allOf("transactions").sort(newestFirst("occurredAt"))),
+    transactionsOf: (itemId) =>
+      allOf("transactions")
+        .filter((transaction) => transaction.itemId === itemId)
+        .sort(newestFirst("occurredAt")),
     reviews: once(() =>
       allOf("reviews")
         .filter((review) => review.state === "open" && canSeeReview(actor, review))

@@ -2,13 +2,14 @@ import { useTranslation } from "react-i18next";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { formatDelta, joinFacts } from "../../utils/quantities";
-import { ListRow, Pill, Stack, Text } from "../Common";
+import { ListRow, Stack, Text } from "../Common";
+import { PendingPill } from "../Inventory/ItemPills";
 import { TransactionThumbnail } from "../Photos/TransactionThumbnail";
 
 /** One line of the ledger. With `showItem` it leads with the item's name. Other props go to ListRow. */
 export function TransactionRow({ transaction, showItem, ...props }) {
   const { t } = useTranslation();
-  const { type, toFrom, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue, pending } = transaction;
+  const { type, toFrom, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
   const what = toFrom ? t(`inventory.ledgerLine.${type}`, { person: toFrom }) : t(`inventory.types.${type}`);
   const serial = serialNumber && t("inventory.serialNumbered", { serialNumber });
   const status =
@@ -21,7 +22,7 @@ export function TransactionRow({ transaction, showItem, ...props }) {
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <Text variant="label">{formatDelta(delta, unitOfIssue)}</Text>
-          {pending && <Pill tone="caution" icon="clock" label={t("queue.pendingPill")} />}
+          <PendingPill row={transaction} />
         </Stack>
       }
       action={<TransactionThumbnail transaction={transaction} />}

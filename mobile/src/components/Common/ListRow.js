@@ -20,6 +20,7 @@ export function ListRow(props) {
     action,
     variant = "card",
     onPress,
+    chevron = !!onPress && !action,
     children,
     style,
     ...rest
@@ -42,7 +43,7 @@ export function ListRow(props) {
           {children}
         </Fill>
         {trailing}
-        {!!onPress && !action && <Icon name="chevron-right" size={20} />}
+        {chevron && <Icon name="chevron-right" size={20} />}
       </Body>
       {!!action && <View style={variant !== "bare" && styles.action}>{action}</View>}
     </View>

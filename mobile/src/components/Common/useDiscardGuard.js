@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLeaveWarning } from "../../hooks/useLeaveWarning";
+import { holdUnsavedInput } from "../../stores/unsavedInput";
 import { ConfirmDialog } from "./Dialog";
 
 /**
@@ -15,6 +16,7 @@ export function useDiscardGuard({ api }, alsoChanged = false) {
   const [heldAction, setHeldAction] = useState(null);
   const changed = useStore(api.store, (state) => !state.isDefaultValue) || alsoChanged;
   useLeaveWarning(changed);
+  useEffect(() => (changed ? holdUnsavedInput() : undefined), [changed]);
   usePreventRemove(changed, ({ data }) => {
     if (api.state.isSubmitting) navigation.dispatch(data.action);
     else setHeldAction(data.action);

@@ -13,6 +13,7 @@ import {
   Tile,
   TileGrid,
 } from "../../components/Common";
+import { StrandedChanges } from "../../components/Sync/StrandedChanges";
 import { useAction } from "../../hooks/useAction";
 import { openOrganization } from "../../stores/organizations";
 import { isActive, useSession } from "../../stores/session";
@@ -28,6 +29,7 @@ export function OrgSelectScreen({ navigation }) {
     <Page title={t("orgs.title")}>
       <Banner title={t("orgs.heading")} subtitle={t(active.length ? "orgs.choose" : "orgs.none")} />
       <ErrorNotice error={open.error} onRetry={open.retry} />
+      <StrandedChanges />
       {declined.map(({ orgId, orgName }) => (
         <Notice key={orgId} tone="caution" message={t("orgs.declined", { orgName })} />
       ))}

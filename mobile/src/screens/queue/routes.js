@@ -1,1 +1,19 @@
-export default [];
+import { Pill } from "../../components/Common";
+import { useReviewCount } from "../../components/Sync/useSyncCounts";
+import { PendingScreen } from "./PendingScreen";
+import { ReviewsScreen } from "./ReviewsScreen";
+
+function ReviewBadge() {
+  const count = useReviewCount();
+  return count ? <Pill tone="bad" label={String(count)} /> : null;
+}
+
+export default [
+  { name: "Pending", path: "pending", component: PendingScreen },
+  {
+    name: "Reviews",
+    path: "reviews",
+    component: ReviewsScreen,
+    menu: { icon: "alert-circle", label: "queue.reviewsTitle", order: 40, Badge: ReviewBadge },
+  },
+];

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { formatQuantity } from "../../utils/quantities";
+import { Card, ListRow, Text } from "../Common";
+
+/** The same NIIN in the organization's other sections. */
+export function AlsoStockedIn({ view, item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const others = item.niin
+    ? view.findItems({ niin: item.niin }).filter(({ sectionId }) => sectionId !== item.sectionId)
+    : [];
+  if (!others.length) return null;
+  return (
+    <Card title={t("inventory.alsoStockedIn")}>
+      {others.map((other) => (
+        <ListRow
+          key={other.id}
+          variant="bare"
+          icon="map-pin"
+          title={view.section(other.sectionId)?.name}
+          subtitle={other.location && t("inventory.binNamed", { location: other.location })}
+          trailing={<Text variant="label">{formatQuantity(other.quantity, other.unitOfIssue)}</Text>}
+          onPress={() => navigation.push("ItemDetail", { itemId: other.id })}
+        />
+      ))}
+    </Card>
+  );
+}

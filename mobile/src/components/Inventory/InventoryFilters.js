@@ -1,0 +1,69 @@
+import { CATEGORIES } from "@benchstock/domain/items.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField } from "../Common";
+
+export const ALL = "all";
+export const MINE = "mine";
+
+/** The search, two one-tap filters, and a card with the rest. `usual` is what Clear goes back to. */
+export function InventoryFilters({ filter, usual, sections, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const set = (name) => (value) => onChange({ ...filter, [name]: value });
+  const hasOwnSections = usual.section === MINE;
+  const activeCount = ["category", "section", "low"].filter((name) => filter[name] !== usual[name]).length;
+  const categories = [
+    { value: ALL, label: t("inventory.allCategories") },
+    ...CATEGORIES.map((value) => ({ value, label: t(`inventory.categories.${value}`) })),
+  ];
+  const sectionOptions = [
+    ...(hasOwnSections ? [{ value: MINE, label: t("inventory.mySections") }] : []),
+    { value: ALL, label: t("inventory.allSections") },
+    ...sections.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <>
+      <Row gap="sm">
+        <Fill>
+          <SearchField label={t("inventory.search")} value={filter.query} onChange={set("query")} />
+        </Fill>
+        <IconButton
+          icon="filter"
+          label={t("common.filters")}
+          count={activeCount}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+        />
+      </Row>
+      {isOpen && (
+        <FilterCard active={activeCount > 0} onClear={() => onChange({ ...usual, query: filter.query })}>
+          <ChoiceField
+            compact
+            label={t("inventory.fields.category")}
+            options={categories}
+            value={filter.category}
+            onChange={set("category")}
+          />
+          <ChoiceField
+            compact
+            label={t("inventory.fields.sectionId")}
+            options={sectionOptions}
+            value={filter.section}
+            onChange={set("section")}
+          />
+        </FilterCard>
+      )}
+      <Row wrap gap="sm">
+        {hasOwnSections && (
+          <Chip
+            label={t("inventory.allSections")}
+            selected={filter.section === ALL}
+            onPress={() => set("section")(filter.section === ALL ? MINE : ALL)}
+          />
+        )}
+        <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />
+      </Row>
+    </>
+  );
+}

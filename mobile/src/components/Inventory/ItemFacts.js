@@ -1,0 +1,32 @@
+import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
+import { Card, Fact, Row } from "../Common";
+
+export function ItemFacts({ item, sectionName }) {
+  const { t } = useTranslation();
+  const facts = {
+    niin: item.niin && formatNiin(item.niin),
+    partNumber: item.partNumber,
+    sectionId: sectionName,
+    location: item.location,
+    category: t(`inventory.categories.${item.category}`),
+    unitOfIssue: item.unitOfIssue,
+  };
+  return (
+    <Card title={t("inventory.details")}>
+      <Row wrap style={{ alignItems: "flex-start" }}>
+        {Object.entries(facts)
+          .filter(([, value]) => value)
+          .map(([name, value]) => (
+            <View key={name} style={{ width: "47%" }}>
+              <Fact label={t(`inventory.fields.${name}`)}>{value}</Fact>
+            </View>
+          ))}
+      </Row>
+      {!!item.notes && <Fact label={t("inventory.fields.notes")}>{item.notes}</Fact>}
+      {!!item.niin && <UnverifiedNiin niin={item.niin} />}
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { CATEGORIES, isSerialized } from "@benchstock/domain/items.js";
+import { niinOf } from "@benchstock/domain/stockNumber.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { NiinSuggestions } from "../Catalog/NiinSuggestions";
+import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
+import { Fill, FormChips, FormChoice, FormText, Row, TextField } from "../Common";
+
+const CODE = { autoCapitalize: "characters", autoCorrect: false };
+
+/** Every field of an item but its notes. `item` is the one being edited, if any; `sections` are those on offer. */
+export function ItemFields({ form, item, sections }) {
+  const { t } = useTranslation();
+  const values = useFormValues(form);
+  const [suggestingFor, setSuggestingFor] = useState(null);
+  const named = (name) => ({ form, name, label: t(`inventory.fields.${name}`) });
+  const niin = niinOf(values.niin);
+  const isFixed = !!item?.hasHistory;
+  const categories = CATEGORIES.filter((category) => !isFixed || isSerialized({ category }) === isSerialized(item));
+
+  function fillFrom(record) {
+    form.setValue("niin", record.niin);
+    form.setValue("nomenclature", record.nomenclature);
+    if (!isFixed && record.unitOfIssue) form.setValue("unitOfIssue", record.unitOfIssue);
+    setSuggestingFor(null);
+  }
+
+  const withSuggestions = (name, props) => (
+    <>
+      <FormText
+        {...named(name)}
+        {...props}
+        onFocus={() => setSuggestingFor(name)}
+        onKeyPress={() => setSuggestingFor(name)}
+      />
+      {suggestingFor === name && <NiinSuggestions query={values[name]} onPick={fillFrom} />}
+    </>
+  );
+  const plain = (name, props) => <FormText {...named(name)} {...props} onFocus={() => setSuggestingFor(null)} />;
+
+  const lockedBecause = isSerialized(values) ? "serialized" : item && "existing";
+  return (
+    <>
+      {withSuggestions("niin", { inputMode: "numeric", hint: t("inventory.hints.niin") })}
+      {!!niin && <UnverifiedNiin niin={niin} />}
+      {withSuggestions("nomenclature", CODE)}
+      <FormChips
+        {...named("category")}
+        options={categories.map((value) => ({ value, label: t(`inventory.categories.${value}`) }))}
+      />
+      <FormChoice {...named("sectionId")} options={sections.map(({ id, name }) => ({ value: id, label: name }))} />
+      <Row style={{ alignItems: "flex-start" }}>
+        <Fill>
+          {lockedBecause ? (
+            <TextField
+              readOnly
+              label={t("inventory.fields.quantity")}
+              value={String(item?.quantity ?? 0)}
+              hint={t(`inventory.hints.${lockedBecause}`)}
+            />
+          ) : (
+            plain("quantity", { inputMode: "decimal", placeholder: "0" })
+          )}
+        </Fill>
+        <Fill>
+          {plain("unitOfIssue", { ...CODE, readOnly: isFixed, hint: isFixed && t("inventory.hints.fixedUnit") })}
+        </Fill>
+      </Row>
+      <Row style={{ alignItems: "flex-start" }}>
+        <Fill>{plain("minLevel", { inputMode: "decimal", placeholder: "0" })}</Fill>
+        <Fill>{plain("location", CODE)}</Fill>
+      </Row>
+      {plain("partNumber", CODE)}
+    </>
+  );
+}

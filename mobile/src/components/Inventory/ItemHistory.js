@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { useLoad } from "../../hooks/useLoad";
+import { loadItemHistory } from "../../stores/itemHistory";
+import { TransactionRow } from "../Cards/TransactionRow";
+import { Button, Card, Text } from "../Common";
+
+const ROWS_SHOWN = 10;
+
+export function ItemHistory({ view, item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const fromServer = useLoad(useCallback(() => loadItemHistory(item.id, ROWS_SHOWN), [item.id]));
+  const onDevice = view.transactionsOf(item.id);
+  const older = (fromServer.data ?? []).filter(({ id }) => !onDevice.some((held) => held.id === id));
+  const latest = [...onDevice, ...older].sort((a, b) => b.occurredAt.localeCompare(a.occurredAt)).slice(0, ROWS_SHOWN);
+  const seeAll = () => navigation.navigate("Transactions", { item: item.id });
+  return (
+    <Card
+      title={t("inventory.history")}
+      aside={<Button compact variant="secondary" label={t("inventory.seeAll")} onPress={seeAll} />}
+    >
+      {latest.map((transaction) => (
+        <TransactionRow key={transaction.id} variant="bare" transaction={transaction} />
+      ))}
+      {!item.hasHistory && <Text tone="quiet">{t("inventory.noHistory")}</Text>}
+      {item.hasHistory && fromServer.error && latest.length < ROWS_SHOWN && (
+        <Text variant="small" tone="quiet">
+          {t("inventory.partialHistory")}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { useIsOffline } from "../../stores/inventory";
+import { EmptyState, Page, Spinner } from "../Common";
+
+/** Stands in for rows that this device has not downloaded yet. */
+export function NotDownloaded({ view }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  if (!view.loaded || !isOffline) return <Spinner />;
+  return (
+    <EmptyState
+      icon="cloud-off"
+      title={t("inventory.notDownloaded.title")}
+      message={t("inventory.notDownloaded.message")}
+    />
+  );
+}
+
+/** The page of an item or serial that is not on this device. */
+export function MissingPage({ title, view }) {
+  const { t } = useTranslation();
+  return (
+    <Page title={title}>
+      {view.complete ? <EmptyState icon="search" message={t("inventory.missing")} /> : <NotDownloaded view={view} />}
+    </Page>
+  );
+}
+
+/** The page of a form that was reached by its address, without the right to use it. */
+export function NotAllowedPage({ title }) {
+  const { t } = useTranslation();
+  return (
+    <Page title={title}>
+      <EmptyState icon="lock" message={t("inventory.notAllowed")} />
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import { isLow } from "@benchstock/domain/items.js";
+import { useTranslation } from "react-i18next";
+import { formatQuantity } from "../../utils/quantities";
+import { Card, Fill, Notice, ProgressBar, Row, Text } from "../Common";
+import { LowStockPill, PendingPill } from "./ItemPills";
+
+/** The minimum sits a third of the way along the bar, until the stock outgrows that scale. */
+const BAR_IN_MINIMUMS = 3;
+
+export function StockCard({ item }) {
+  const { t } = useTranslation();
+  const { quantity, minLevel, unitOfIssue } = item;
+  const full = Math.max(quantity, minLevel * BAR_IN_MINIMUMS);
+  const minimum =
+    minLevel > 0
+      ? t("inventory.minimumOf", { quantity: formatQuantity(minLevel, unitOfIssue) })
+      : t("inventory.noMinimum");
+  return (
+    <Card>
+      <Row wrap gap="sm">
+        <Fill style={{ minWidth: 120 }}>
+          <Text variant="small" tone="quiet">
+            {t("inventory.onHand")}
+          </Text>
+          <Text variant="display">{formatQuantity(quantity, unitOfIssue)}</Text>
+        </Fill>
+        <LowStockPill item={item} />
+        <PendingPill row={item} />
+      </Row>
+      <ProgressBar
+        label={t("inventory.stockLevel")}
+        value={quantity / full}
+        mark={minLevel / full}
+        tone={isLow(item) ? "bad" : "good"}
+      />
+      <Text variant="small" tone="quiet">
+        {minimum}
+      </Text>
+      {item.needsRecount && <Notice tone="caution" message={t("inventory.needsRecount")} />}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { formatQuantity } from "../../utils/quantities";
+import { Fill, Row, Text } from "../Common";
+import { LowStockPill } from "../Inventory/ItemPills";
+
+/** The stock that will remain, from a preview's `{effect}` or `{refusal}`. */
+export function Remaining({ item, preview }) {
+  const { t } = useTranslation();
+  const after = preview?.effect?.item;
+  const isShort = preview?.refusal?.code === "insufficient_stock";
+  const quantity = formatQuantity((after ?? item).quantity, item.unitOfIssue);
+  return (
+    <Row role="status" aria-live="polite" style={{ minHeight: 24 }}>
+      <Fill>
+        <Text variant="label" tone={isShort ? "bad" : "text"}>
+          {t(`inventory.movement.${after ? "after" : isShort ? "short" : "now"}`, { quantity })}
+        </Text>
+      </Fill>
+      {after && <LowStockPill item={after} />}
+    </Row>
+  );
+}

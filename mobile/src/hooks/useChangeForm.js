@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { confirmByTouch } from "../services/haptics";
+import { newId } from "../services/ids";
+import { useSchemaForm } from "./useSchemaForm";
+
+/** The id of a form's change. It is made when the form opens, so confirming twice saves once. */
+export const useClientId = () => useState(newId)[0];
+
+/** A form that saves to the queue. What it opens with stays put while pulls change the rows beneath it. */
+export function useChangeForm({ schema, initialValues, save, onSaved }) {
+  const [defaultValues] = useState(initialValues);
+  return useSchemaForm({
+    schema,
+    defaultValues,
+    async onSubmit(values) {
+      await save(values);
+      confirmByTouch();
+      onSaved();
+    },
+  });
+}
+
+/** The latest attempt at a refused change, which the form that corrects it starts from. */
+export const attemptOf = (review) => review?.lastAttempt?.change ?? review?.change;
+
+/** The fields whose values differ from what a form opened with. An edit sends only these. */
+export const changedFields = (before, after) =>
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]));

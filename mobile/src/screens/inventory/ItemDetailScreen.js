@@ -1,0 +1,51 @@
+import { isSerialized } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { useTranslation } from "react-i18next";
+import { Banner, Notice, Page } from "../../components/Common";
+import { AlsoStockedIn } from "../../components/Inventory/AlsoStockedIn";
+import { DeleteItemButton, MainActions, OtherActions } from "../../components/Inventory/ItemActions";
+import { ItemFacts } from "../../components/Inventory/ItemFacts";
+import { ItemHistory } from "../../components/Inventory/ItemHistory";
+import { MissingPage } from "../../components/Inventory/NotHere";
+import { SerialList } from "../../components/Inventory/SerialList";
+import { StockCard } from "../../components/Inventory/StockCard";
+import { ItemGallery } from "../../components/Photos/ItemGallery";
+import { useView } from "../../stores/inventory";
+import { joinFacts } from "../../utils/quantities";
+
+function whyReadOnly(item, actor) {
+  if (item.deletedAt) return "deleted";
+  if (can(actor, "issue", item.sectionId)) return null;
+  return actor.role === "viewer" ? "viewer" : "otherSection";
+}
+
+export function ItemDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const { itemId, serialId } = route.params;
+  const item = view.item(itemId);
+  const title = t("inventory.itemTitle");
+  if (!item) return <MissingPage title={title} view={view} />;
+
+  const sectionName = view.section(item.sectionId)?.name;
+  const readOnly = whyReadOnly(item, view.actor);
+  return (
+    <Page title={title} footer={!readOnly && <MainActions item={item} />}>
+      <Banner
+        slim
+        title={item.nomenclature}
+        subtitle={joinFacts(item.niin && formatNiin(item.niin), sectionName, item.location)}
+      />
+      {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
+      <StockCard item={item} />
+      {!readOnly && <OtherActions item={item} actor={view.actor} />}
+      <AlsoStockedIn view={view} item={item} />
+      {isSerialized(item) && <SerialList view={view} item={item} pointedAtId={serialId} />}
+      <ItemGallery item={item} />
+      <ItemFacts item={item} sectionName={sectionName} />
+      <ItemHistory view={view} item={item} />
+      {!readOnly && can(view.actor, "manageItems", item.sectionId) && <DeleteItemButton item={item} />}
+    </Page>
+  );
+}

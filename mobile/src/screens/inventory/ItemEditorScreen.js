@@ -1,0 +1,91 @@
+import { idOfNewRow } from "@benchstock/domain/changes/item.js";
+import { isSerialized, itemFields } from "@benchstock/domain/items.js";
+import { can, canSomewhere } from "@benchstock/domain/permissions.js";
+import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { Banner, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { ItemFields } from "../../components/Inventory/ItemFields";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { PhotoField } from "../../components/Photos/PhotoField";
+import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
+import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useView } from "../../stores/inventory";
+import { submitChange } from "../../stores/queue";
+
+const zeroIfEmpty = v.pipe(
+  v.string(),
+  v.transform((typed) => typed.trim() || "0"),
+  typedQuantitySchema,
+);
+
+const toFormValues = (source) =>
+  Object.fromEntries([...Object.keys(itemFields), "quantity"].map((name) => [name, String(source[name] || "")]));
+
+function ItemForm({ view, item, review, prefill, title, navigation }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const attempt = attemptOf(review);
+  // A corrected item keeps its id, so that whatever was queued for it can be resent too.
+  const itemId = item?.id ?? (attempt ? idOfNewRow(attempt) : clientId);
+  const photos = usePhotoDraft({ itemId });
+  const [opened] = useState(item);
+  const sections = view.sections().filter(({ id }) => can(view.actor, "manageItems", id));
+  const firstSection = sections.find(({ id }) => view.actor.sectionIds.includes(id)) ?? sections[0];
+  const blank = { category: "bench_stock", unitOfIssue: "EA", sectionId: firstSection?.id };
+
+  function toChange({ quantity, ...fields }) {
+    const common = { clientId, replaces: review?.id };
+    if (!opened)
+      return { kind: "item.create", ...common, id: itemId, ...fields, quantity: isSerialized(fields) ? 0 : quantity };
+    const edits = changedFields(opened, fields);
+    return (review || Object.keys(edits).length > 0) && { kind: "item.update", ...common, itemId, ...edits };
+  }
+
+  const form = useChangeForm({
+    schema: v.object({
+      ...itemFields,
+      sectionId: v.pipe(v.string(), v.nonEmpty(t("inventory.chooseSection"))),
+      minLevel: zeroIfEmpty,
+      quantity: zeroIfEmpty,
+    }),
+    initialValues: toFormValues({ ...(item ?? { ...blank, ...prefill }), ...attempt }),
+    save(values) {
+      const change = toChange(values);
+      return photos.saveWith(async () => change && submitChange(change));
+    },
+    onSaved: () => navigation.popTo("ItemDetail", { itemId }),
+  });
+  const discardDialog = useDiscardGuard(form, photos.changed);
+  const editsAll = !item || can(view.actor, "manageItems", item.sectionId);
+
+  return (
+    <Page title={title} footer={<SubmitButton pointToFields form={form} icon="check" label={t("common.save")} />}>
+      {editsAll ? (
+        <ItemFields form={form} item={item} sections={sections} />
+      ) : (
+        <Banner slim title={item.nomenclature} subtitle={t("inventory.notesOnly")} />
+      )}
+      <FormText multiline form={form} name="notes" label={t("inventory.fields.notes")} />
+      <PhotoField draft={photos} item={item} />
+      {discardDialog}
+    </Page>
+  );
+}
+
+export function ItemEditorScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const { itemId, reviewId, niin, nomenclature, unitOfIssue } = route.params ?? {};
+  const title = t(itemId ? "inventory.editItem" : "inventory.add");
+  const { page, rows } = useFormGate({
+    title,
+    view,
+    rows: { ...(itemId && { item: view.item(itemId) }), ...(reviewId && { review: view.review(reviewId) }) },
+    isAllowed: ({ item }) =>
+      item ? can(view.actor, "editNotes", item.sectionId) : canSomewhere(view.actor, "manageItems"),
+  });
+  const prefill = { niin, nomenclature, unitOfIssue: unitOfIssue || "EA" };
+  return page ?? <ItemForm {...rows} {...{ view, prefill, title, navigation }} />;
+}

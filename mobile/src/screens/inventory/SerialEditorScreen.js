@@ -1,0 +1,87 @@
+import { idOfNewRow } from "@benchstock/domain/changes/item.js";
+import { noteSchema } from "@benchstock/domain/changes/shared.js";
+import { SERIAL_STATUSES, serialFields } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useView } from "../../stores/inventory";
+import { submitChange } from "../../stores/queue";
+
+const schema = v.object({ ...serialFields, note: noteSchema });
+
+function SerialForm({ item, serial, review, title }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const [opened] = useState(serial);
+  const attempt = attemptOf(review);
+  const { serialNumber = "", status = "on_hand", condition = "", notes = "", note } = { ...serial, ...attempt };
+
+  async function save({ note, ...fields }) {
+    const common = { clientId, replaces: review?.id };
+    if (!opened)
+      return submitChange({
+        kind: "serial.create",
+        ...common,
+        id: idOfNewRow(attempt ?? common),
+        itemId: item.id,
+        ...fields,
+      });
+    const edits = changedFields(opened, fields);
+    if (!review && !Object.keys(edits).length) return;
+    await submitChange({
+      kind: "serial.update",
+      ...common,
+      serialId: opened.id,
+      ...edits,
+      note,
+      expectedStatus: opened.status,
+    });
+  }
+
+  const initialValues = { serialNumber, status, condition, notes, note: note ?? "" };
+  const form = useChangeForm({ schema, initialValues, save, onSaved: useGoBack() });
+  const discardDialog = useDiscardGuard(form);
+  const changesStatus = useFormValues(form).status !== opened?.status && !!opened;
+  const named = (name) => ({ form, name, label: t(`inventory.fields.${name}`) });
+  const statuses = SERIAL_STATUSES.filter((value) => value !== "issued" || opened?.status === "issued");
+
+  return (
+    <Page title={title} footer={<SubmitButton pointToFields form={form} icon="check" label={t("common.save")} />}>
+      <Banner slim title={item.nomenclature} />
+      <FormText {...named("serialNumber")} autoCapitalize="characters" autoCorrect={false} />
+      <FormChips
+        {...named("status")}
+        hint={t("inventory.hints.status")}
+        options={statuses.map((value) => ({ value, label: t(`inventory.serialStatuses.${value}`) }))}
+      />
+      {changesStatus && <FormText {...named("note")} hint={t("inventory.hints.statusNote")} />}
+      <FormText {...named("condition")} />
+      <FormText multiline {...named("notes")} />
+      {discardDialog}
+    </Page>
+  );
+}
+
+export function SerialEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const { itemId, serialId, reviewId } = route.params;
+  const title = t(serialId ? "inventory.editSerial" : "inventory.addSerial");
+  const { page, rows } = useFormGate({
+    title,
+    view,
+    rows: {
+      item: view.item(itemId),
+      ...(serialId && { serial: view.serial(serialId) }),
+      ...(reviewId && { review: view.review(reviewId) }),
+    },
+    isAllowed: ({ item }) => can(view.actor, "editSerials", item.sectionId),
+  });
+  return page ?? <SerialForm {...rows} title={title} />;
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { Dialog, FormText, SubmitButton, Text } from "../../components/Common";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { submitChange } from "../../stores/queue";
+
+const schema = v.object({ note: v.string() });
+
+export function DismissDialog({ review, onClose }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const form = useChangeForm({
+    schema,
+    initialValues: { note: "" },
+    save: ({ note }) => submitChange({ kind: "review.dismiss", clientId, reviewId: review.id, note }),
+    onSaved: onClose,
+  });
+  return (
+    <Dialog
+      title={t("queue.dismiss.title")}
+      onClose={onClose}
+      footer={<SubmitButton form={form} variant="danger" label={t("queue.dismiss.action")} />}
+    >
+      <Text>{t("queue.dismiss.message")}</Text>
+      <FormText submits form={form} name="note" label={t("inventory.fields.note")} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,102 @@
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorNotice,
+  ListPage,
+  ListRow,
+  Pill,
+  Row,
+  Stack,
+  Text,
+} from "../../components/Common";
+import { WaitingPhotos } from "../../components/Photos/WaitingPhotos";
+import { usePendingCount, useReviewCount } from "../../components/Sync/useSyncCounts";
+import { useAction } from "../../hooks/useAction";
+import { currentEngine, syncNow, useIsOffline, useSnapshot, useView } from "../../stores/inventory";
+import { withdrawChange } from "../../stores/queue";
+import { exportUnsent } from "../../stores/unsentExport";
+import { describeChange } from "../../utils/changes";
+import { formatAge, formatDateTime } from "../../utils/dates";
+
+function PendingRow({ view, entry, onWithdraw }) {
+  const { t } = useTranslation();
+  const { change, item, setAside, expectedRefusal } = entry;
+  return (
+    <ListRow
+      icon={setAside ? "alert-triangle" : "clock"}
+      title={item.nomenclature ?? t("queue.unknownItem")}
+      subtitle={describeChange(change, item, (id) => view.section(id)?.name)}
+    >
+      <Stack gap="xs" style={{ alignItems: "flex-start" }}>
+        <Text variant="small" tone="quiet">
+          {formatDateTime(change.occurredAt)}
+        </Text>
+        {view.complete && expectedRefusal && (
+          <Text variant="small" tone="caution">
+            {t("queue.headedForReview", { reason: expectedRefusal.message })}
+          </Text>
+        )}
+        {setAside && <Pill tone="bad" label={t("queue.setAside")} />}
+        {setAside && (
+          <Button compact variant="secondary" label={t("queue.withdraw")} onPress={() => onWithdraw(change.clientId)} />
+        )}
+      </Stack>
+    </ListRow>
+  );
+}
+
+export function PendingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const count = usePendingCount();
+  const reviewCount = useReviewCount();
+  const isOffline = useIsOffline();
+  const error = useSnapshot((snapshot) => snapshot.error);
+  const withdraw = useAction(withdrawChange);
+  const save = useAction(() => exportUnsent(view.pending));
+  const syncedAt = currentEngine().syncedAt();
+  return (
+    <ListPage
+      title={t("queue.pendingTitle")}
+      data={view.pending}
+      keyExtractor={({ change }) => change.clientId}
+      renderItem={({ item: entry }) => <PendingRow view={view} entry={entry} onWithdraw={withdraw.run} />}
+      empty={
+        !count && (
+          <EmptyState
+            icon="check-circle"
+            tone="good"
+            title={t("queue.allSent.title")}
+            message={t("queue.allSent.message")}
+          />
+        )
+      }
+    >
+      <Banner
+        slim
+        title={t("queue.pendingCount", { count })}
+        subtitle={syncedAt ? t("queue.lastSynced", { age: formatAge(syncedAt) }) : t("queue.neverSynced")}
+      />
+      {count > 0 && isOffline && <Text tone="quiet">{t("queue.safeOffline")}</Text>}
+      <ErrorNotice error={withdraw.error ?? save.error ?? (isOffline ? null : error)} />
+      <Row wrap gap="sm">
+        <Button compact variant="secondary" icon="refresh-cw" label={t("queue.syncNow")} onPress={syncNow} />
+        {view.pending.length > 0 && (
+          <Button compact variant="secondary" icon="download" label={t("queue.export")} onPress={save.run} />
+        )}
+        {reviewCount > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="alert-circle"
+            label={t("queue.reviewsTitle")}
+            onPress={() => navigation.navigate("Reviews")}
+          />
+        )}
+      </Row>
+      <WaitingPhotos />
+    </ListPage>
+  );
+}

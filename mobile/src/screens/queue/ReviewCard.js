@@ -1,0 +1,95 @@
+import { canDismissReview } from "@benchstock/domain/permissions.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, Card, ErrorNotice, Fact, Notice, Row, Text } from "../../components/Common";
+import { ReviewPhotos } from "../../components/Photos/ReviewPhotos";
+import { useAction } from "../../hooks/useAction";
+import { useClientId } from "../../hooks/useChangeForm";
+import { forgetRefusal, submitChange } from "../../stores/queue";
+import { describeChange } from "../../utils/changes";
+import { formatDateTime } from "../../utils/dates";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { wayToResend } from "./resend";
+
+const grow = { flexGrow: 1 };
+
+/** What was typed, by whom, and why it was refused. */
+function Attempt({ view, label, change, about, userName, message }) {
+  return (
+    <>
+      <Fact label={joinFacts(label, userName, formatDateTime(change.occurredAt))}>
+        {describeChange(change, about, (id) => view.section(id)?.name)}
+      </Fact>
+      <Notice tone="bad" message={message} />
+    </>
+  );
+}
+
+export function ReviewCard({ view, review, onDismiss }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clientId = useClientId();
+  const item = view.item(review.itemId);
+  const aboutOf = ({ serialId }) => ({
+    unitOfIssue: item?.unitOfIssue,
+    serialNumber: view.serial(serialId)?.serialNumber,
+  });
+  const way = wayToResend(view, review);
+  const resend = useAction(() => submitChange({ ...review.change, clientId, replaces: review.id }));
+  const mayDismiss = canDismissReview(view.actor, review);
+  const stockNow = item && (item.deletedAt ? t("queue.itemDeleted") : formatQuantity(item.quantity, item.unitOfIssue));
+  return (
+    <Card title={review.nomenclature ?? item?.nomenclature ?? t("queue.unknownItem")}>
+      <Attempt view={view} {...review} about={aboutOf(review.change)} />
+      {review.lastAttempt && (
+        <Attempt
+          view={view}
+          label={t("queue.resent")}
+          {...review.lastAttempt}
+          about={aboutOf(review.lastAttempt.change)}
+        />
+      )}
+      {!!stockNow && <Fact label={t("queue.stockNow")}>{stockNow}</Fact>}
+      <ReviewPhotos review={review} />
+      <ErrorNotice error={resend.error} onRetry={resend.retry} />
+      <Row wrap gap="sm">
+        {way?.screen && (
+          <Button
+            compact
+            style={grow}
+            label={t("queue.correct")}
+            onPress={() => navigation.navigate(way.screen, way.params)}
+          />
+        )}
+        {way && !way.screen && <Button compact style={grow} label={t("queue.resend")} onPress={resend.run} />}
+        {mayDismiss && (
+          <Button
+            compact
+            style={grow}
+            variant="secondary"
+            label={t("queue.dismiss.action")}
+            onPress={() => onDismiss(review)}
+          />
+        )}
+      </Row>
+      {!mayDismiss && (
+        <Text variant="small" tone="quiet">
+          {t("queue.leadDismisses")}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** A refusal that the server keeps no review of, such as a second attempt to settle one. */
+export function RefusedHereCard({ view, entry: { change, item, outcome } }) {
+  const { t } = useTranslation();
+  const clear = useAction(() => forgetRefusal(change.clientId));
+  return (
+    <Card title={item.nomenclature ?? t("queue.unknownItem")}>
+      <Attempt view={view} change={change} about={item} message={outcome.message} />
+      <ErrorNotice error={clear.error} onRetry={clear.retry} />
+      <Button compact variant="secondary" label={t("common.clear")} onPress={clear.run} />
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export const fetchItemHistory = (client, item, limit) => client.get("/transactions", { params: { item, limit } });
