@@ -1,0 +1,36 @@
+import * as v from "valibot";
+import { Refusal } from "#domain/errors.js";
+import { IMPORT_FIELDS } from "#domain/importing.js";
+import { itemFields } from "#domain/items.js";
+import { parse } from "#domain/parse.js";
+import { canSomewhere } from "#domain/permissions.js";
+import { importItems } from "../services/import/index.js";
+import { MAX_COLUMNS } from "../services/import/reading/header.js";
+import { withUpload } from "../utils/importUpload.js";
+
+const BAD_COLUMNS = `Give columns as JSON that maps a field to its column, from 0. The fields are ${IMPORT_FIELDS.join(", ")}.`;
+const isColumn = (index) => Number.isInteger(index) && index >= 0 && index < MAX_COLUMNS;
+
+const formSchema = v.object({
+  sectionId: itemFields.sectionId,
+  category: v.optional(itemFields.category, "bench_stock"),
+  commit: v.pipe(
+    v.optional(v.any(), ""),
+    v.transform((commit) => commit === "true"),
+  ),
+  columns: v.optional(
+    v.pipe(
+      v.string(BAD_COLUMNS),
+      v.parseJson(undefined, BAD_COLUMNS),
+      v.record(v.picklist(IMPORT_FIELDS, BAD_COLUMNS), v.custom(isColumn, BAD_COLUMNS), BAD_COLUMNS),
+    ),
+  ),
+});
+
+export async function items(req, res) {
+  const { member } = res.locals;
+  // Before the upload, so that nobody who may import nowhere can fill the disk.
+  if (!canSomewhere(member, "import")) throw new Refusal("forbidden", { message: "Your role does not allow this." });
+  const run = (path) => importItems(req.app.locals.services, member, { path, ...parse(formSchema, { ...req.body }) });
+  res.json(await withUpload(req, res, run));
+}

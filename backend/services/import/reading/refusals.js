@@ -1,0 +1,10 @@
+import { invalidField, Refusal } from "#domain/errors.js";
+import { MAX_IMPORT_ROWS } from "#domain/importing.js";
+
+export const tooLarge = (reason) =>
+  new Refusal("too_large", { message: `${reason} Split it into smaller files, and import each.` });
+
+export const tooManyRows = () => tooLarge(`This file has more than ${MAX_IMPORT_ROWS.toLocaleString("en-US")} rows.`);
+
+export const unreadable = () =>
+  invalidField("file", "This file could not be read. Save it as CSV or as .xlsx, without a password, and try again.");

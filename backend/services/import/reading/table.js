@@ -1,0 +1,70 @@
+import { invalidField } from "#domain/errors.js";
+import { MAX_IMPORT_ROWS } from "#domain/importing.js";
+import { decodeText, forEachRow } from "../../../utils/delimitedText.js";
+import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
+import { tooManyRows, unreadable } from "./refusals.js";
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const SAMPLE_CHARACTERS = 100_000;
+const ROWS_IN_A_SPREADSHEET = 1_048_576;
+
+/** Collects the rows that hold anything, with their cells trimmed. */
+function rowCollector() {
+  const rows = [];
+  function add({ row, cells, ...rest }) {
+    const trimmed = cells.map((cell) => cell.trim());
+    if (trimmed.some(Boolean)) rows.push({ row, cells: trimmed, ...rest });
+    if (rows.length > MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS || row > ROWS_IN_A_SPREADSHEET + 1) throw tooManyRows();
+  }
+  return { rows, add };
+}
+
+/** The separator that gives the best header. Title rows, and commas in names, mislead a count of characters. */
+function separatorOf(text) {
+  const scores = SEPARATORS.map((separator) => {
+    const { rows, add } = rowCollector();
+    forEachRow(text.slice(0, SAMPLE_CHARACTERS), { separator, limit: 10 * HEADER_SEARCH_ROWS }, add);
+    const { known = 0, cells = [] } = findHeader(rows) ?? {};
+    return known * 1000 + cells.length;
+  });
+  return SEPARATORS[scores.indexOf(Math.max(...scores))];
+}
+
+function readDelimited(bytes) {
+  // A spreadsheet takes a first line like "sep=;" as a hint, and does not count it as a row.
+  const text = decodeText(bytes)?.replace(/^sep=.\r?\n/i, "");
+  if (text == null) throw unreadable();
+  const separator = separatorOf(text);
+  const { rows, add } = rowCollector();
+  forEachRow(text, { separator }, ({ row, cells, badQuotes }) => {
+    if (!badQuotes) return add({ row, cells });
+    throw invalidField("file", `Row ${row} has a quotation mark out of place. Remove it, or save the list as .xlsx.`);
+  });
+  return { rows, separator, otherSheets: [] };
+}
+
+function textOfCell(value) {
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? "";
+  // A spreadsheet shows 15 digits. Any beyond those are the noise of binary fractions, or were never typed.
+  if (typeof value !== "number") return String(value ?? "");
+  return Math.abs(value) < 1e15 ? String(Number(value.toPrecision(15))) : value.toExponential();
+}
+
+async function readWorkbook(bytes) {
+  const { sheetsOf } = await import("./workbook.js");
+  const sheets = (await sheetsOf(bytes)).map(({ sheet, data }) => {
+    const headerRows = data.slice(0, 10 * HEADER_SEARCH_ROWS).map((values) => ({ cells: values.map(textOfCell) }));
+    return { name: sheet, data, listsItems: findHeader(headerRows)?.known > 1 };
+  });
+  const chosen = sheets.find(({ listsItems }) => listsItems) ?? sheets.find(({ data }) => data.length);
+  const { rows, add } = rowCollector();
+  chosen?.data.forEach((values, at) => add({ row: at + 1, cells: values.map(textOfCell), values }));
+  return { rows, otherSheets: sheets.filter((sheet) => sheet.listsItems && sheet !== chosen).map(({ name }) => name) };
+}
+
+/**
+ * A CSV file or a workbook as `{rows, separator?, otherSheets}`. A row is `{row, cells, values?}`: its number, its
+ * text, and in a workbook its typed values. `otherSheets` names further sheets that list items.
+ */
+export const readTable = async (bytes) =>
+  bytes.toString("latin1", 0, 4) === "PK\x03\x04" ? readWorkbook(bytes) : readDelimited(bytes);

@@ -1,0 +1,77 @@
+import { Refusal } from "#domain/errors.js";
+import { importedId } from "./ids.js";
+import { serialIdOf } from "./match.js";
+
+// Small enough that other requests, which wait while SQLite writes, hardly notice.
+const CHANGES_PER_COMMIT = 200;
+const JOB_OF_IMPORTED_LOANS = "Imported";
+
+function serialChanges(itemId, { serialNumber, status, condition, notes, holder, jobRef }) {
+  const serialId = serialIdOf(itemId, serialNumber);
+  const creation = { kind: "serial.create", clientId: serialId, itemId, serialNumber, condition, notes };
+  if (status !== "issued") return [{ ...creation, status }];
+  const loan = { type: "issue", itemId, serialId, toFrom: holder, jobRef: jobRef ?? JOB_OF_IMPORTED_LOANS };
+  return [creation, { kind: "transaction", clientId: importedId(serialId, "issue"), ...loan }];
+}
+
+/** Yields `{entry, serial?, changes}` for each thing to add. A step's changes are committed together. */
+function* stepsOf(entries, sectionId) {
+  for (const entry of entries) {
+    const { id, item, serials, existing } = entry;
+    if (!existing) yield { entry, changes: [{ kind: "item.create", clientId: id, sectionId, ...item }] };
+    for (const serial of serials?.values() ?? []) {
+      if (!entry.refused) yield { entry, serial, changes: serialChanges(id, serial) };
+    }
+  }
+}
+
+function* batchesOf(steps) {
+  // Every refused change opens a review. The first goes alone, since after it the section can no longer be deleted.
+  let room = 1;
+  let batch = [];
+  for (const step of steps) {
+    batch.push(step);
+    room -= step.changes.length;
+    if (room > 0) continue;
+    yield batch;
+    [batch, room] = [[], CHANGES_PER_COMMIT];
+  }
+  if (batch.length) yield batch;
+}
+
+function reportSkipped({ entry, serial }, { refusal }, findings) {
+  const rows = serial ? [serial.row] : entry.rows;
+  if (!refusal || refusal.code === "client_id_reused") {
+    if (serial || !entry.serials) for (const row of rows) findings.alreadyThere(row, "Another import has added this.");
+  } else if (refusal.code === "not_found" && !serial) {
+    throw new Refusal("not_found", refusal);
+  } else {
+    entry.refused = !serial || refusal.code !== "duplicate_serial";
+    const rest = entry.refused && entry.serials ? " The item's later serials were left out too." : "";
+    for (const row of rows) findings.problem(row, null, refusal.message + rest);
+  }
+}
+
+/** What a preview would add, in the form that `writeEntries` gives to `onAdded`. */
+export const partsOf = (entry) => [
+  ...(entry.existing ? [] : [{ entry }]),
+  ...[...(entry.serials?.values() ?? [])].map((serial) => ({ entry, serial })),
+];
+
+/** Sends the entries through the write path, and calls `onAdded({entry, serial?})` for each new item and serial. */
+export async function writeEntries(writer, member, { entries, sectionId, findings, onAdded }) {
+  for (const batch of batchesOf(stepsOf(entries, sectionId))) {
+    const outcomes = await writer.apply(
+      member,
+      batch.flatMap(({ changes }) => changes),
+    );
+    if (outcomes.at(-1).status >= 500) {
+      throw new Refusal("server_error", { message: "The import stopped part way. Run it again to add the rest." });
+    }
+    for (const step of batch) {
+      const [outcome] = outcomes.splice(0, step.changes.length);
+      if (outcome.effect) onAdded(step);
+      else reportSkipped(step, outcome, findings);
+    }
+  }
+}
