@@ -13,6 +13,17 @@ export const updateUser = (db, id, fields) => db.updateTable("users").set(fields
 export const findUser = (db, column, value) =>
   db.selectFrom("users").selectAll().where(column, "=", value).executeTakeFirst();
 
+/** It writes the user's row, so that a change of password waits for this transaction or is seen by it. */
+export async function stillHasPassword(trx, { id, passwordHash }) {
+  await trx
+    .updateTable("users")
+    .set({ passwordHash })
+    .where("id", "=", id)
+    .where("passwordHash", "=", passwordHash)
+    .execute();
+  return (await findUser(trx, "id", id)).passwordHash === passwordHash;
+}
+
 export const insertSession = (db, session) => db.insertInto("sessions").values(session).execute();
 export const touchSession = (db, id, lastUsedAt) =>
   db.updateTable("sessions").set({ lastUsedAt }).where("id", "=", id).execute();

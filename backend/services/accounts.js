@@ -1,6 +1,6 @@
 import { v7 as uuid } from "uuid";
 import { Refusal } from "#domain/errors.js";
-import { deleteSessions, findUser, insertUser, toUser, updateUser } from "../database/accounts.js";
+import { deleteSessions, findUser, insertUser, stillHasPassword, toUser, updateUser } from "../database/accounts.js";
 import { inTransaction } from "../database/connection.js";
 import { isDuplicate } from "../database/engine.js";
 import { clearHits } from "../database/limits.js";
@@ -49,8 +49,13 @@ export async function signIn(services, { email, password }) {
   await attempt(db, signInLimitOf(email), WRONG_GUESSES);
   const user = await findUser(db, "email", email);
   if (!(await passwordMatches(password, user?.passwordHash))) throw new Refusal("wrong_credentials");
+  const token = await inTransaction(db, async (trx) => {
+    // A reset may have ended every session while the old password was being checked.
+    if (!(await stillHasPassword(trx, user))) throw new Refusal("wrong_credentials");
+    return startSession(services, trx, user.id);
+  });
   await clearHits(db, signInLimitOf(email));
-  return { token: await inTransaction(db, (trx) => startSession(services, trx, user.id)), user: toUser(user) };
+  return { token, user: toUser(user) };
 }
 
 export const accountStatus = async ({ db, mailer }, userId) => ({

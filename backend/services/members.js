@@ -34,6 +34,12 @@ export async function recordMembership(trx, member, { action, actor, version, se
   await recountPendingMembers(trx, orgId);
 }
 
+/** The actor may have been demoted while their request waited its turn as the organization's only writer. */
+export async function requireStillAdmin(trx, { orgId, userId }) {
+  const [actor] = await memberships.whereIn(trx, orgId, "userId", [userId]);
+  if (!can(actor, "administer")) throw new Refusal("forbidden", { message: "Your role does not allow this." });
+}
+
 export async function requestToJoin({ db }, caller, { joinCode }) {
   const limitName = `join:${caller.userId}`;
   await attempt(db, limitName, WRONG_GUESSES);
@@ -80,9 +86,7 @@ export function updateMember({ db }, actor, id, edits) {
     const after = { ...before, ...edits, sectionIds: [...new Set(edits.sectionIds ?? before.sectionIds)], version };
     const remaining = members.map((member) => (member === before ? after : member));
     if (!remaining.some((member) => can(member, "administer"))) throw new Refusal("last_admin");
-    // The actor may have been demoted while this request waited its turn.
-    const actorNow = members.find((member) => member.id === actor.id);
-    if (!can(actorNow, "administer")) throw new Refusal("forbidden");
+    await requireStillAdmin(trx, actor);
     const live = await liveSections(trx, actor.orgId);
     const sectionNames = after.sectionIds.map(
       (sectionId) => found(live.find((section) => section.id === sectionId)).name,

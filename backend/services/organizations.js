@@ -7,7 +7,7 @@ import { inTransaction } from "../database/connection.js";
 import { asOnlyWriter } from "../database/counter.js";
 import { findOrganization, insertOrganization, updateOrganization } from "../database/organizations.js";
 import { sections } from "../database/tables.js";
-import { newMembership, recordMembership } from "./members.js";
+import { newMembership, recordMembership, requireStillAdmin } from "./members.js";
 
 async function unusedJoinCode(trx) {
   const character = () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)];
@@ -44,6 +44,7 @@ export async function readOrganization({ db }, member, id) {
 export function regenerateJoinCode({ db }, member, id) {
   found(id === member.orgId);
   return asOnlyWriter(db, id, async (trx) => {
+    await requireStillAdmin(trx, member);
     const joinCode = await unusedJoinCode(trx);
     await updateOrganization(trx, id, { joinCode });
     return { joinCode };

@@ -1,0 +1,69 @@
+import { v7 as uuid } from "uuid";
+import { updateUser } from "../../database/accounts.js";
+import { latestVersion, rowsBetween } from "../../database/counter.js";
+import { findOrganization } from "../../database/organizations.js";
+import { items, memberships, photos, sections, serials, transactions } from "../../database/tables.js";
+import { requestToJoin } from "../../services/members.js";
+import { issue } from "../support/changes.js";
+import { jpeg } from "../support/images.js";
+import { apiAs, newPerson } from "../support/unit.js";
+
+export const ROLES = ["viewer", "maintainer", "lead", "admin"];
+export const OUTSIDERS = ["pending", "removed", "noOrganization", "unverified", "signedOut", "anonymous"];
+
+const PHOTO = await jpeg();
+
+export const uploadPhoto = (caller, parent) => caller.post("/photos").field(parent).attach("file", PHOTO, "photo.jpg");
+
+/** A caller for each role and each kind of outsider. The outsiders were admins, and still hold those tokens. */
+export async function newCallers(backend, unit) {
+  const names = [...ROLES, ...OUTSIDERS];
+  const people = await Promise.all(names.map((name) => unit.enroll(ROLES.includes(name) ? name : "admin")));
+  const callers = Object.fromEntries(names.map((name, at) => [name, people[at]]));
+  const { pending, removed, noOrganization, unverified, signedOut } = callers;
+  for (const { member } of [pending, removed]) {
+    await unit.admin.patch(`/members/${member.id}`, { status: "removed" }).expect(200);
+  }
+  await requestToJoin(backend.services, pending.caller, unit.organization);
+  await updateUser(backend.services.db, unverified.user.id, { emailVerified: 0 });
+  await signedOut.post("/auth/signout").expect(204);
+  return { ...callers, noOrganization: apiAs(backend, noOrganization.accountToken), anonymous: apiAs(backend) };
+}
+
+/** Makes new rows to aim a call at, in one section of one unit. Their names carry `mark`. */
+export async function placeIn(backend, unit, section, mark) {
+  const { admin } = unit;
+  const made = async (request) => (await request.expect(201)).body;
+  const fields = { sectionId: section.id, nomenclature: `${mark} PART` };
+  const item = (more) => unit.addItem({ ...fields, quantity: 10, ...more });
+  const { member } = await unit.enroll("viewer", { person: await newPerson(backend, `${mark} colleague`) });
+  return {
+    orgId: unit.organization.id,
+    sectionId: section.id,
+    admin,
+    member,
+    item,
+    serialized: () => unit.addSerialized([`${mark}-1`], fields),
+    photo: async () => made(uploadPhoto(admin, { itemId: (await item()).id })),
+    transaction: async () => made(admin.post("/transactions", issue(await item(), 1))),
+    emptySection: () => made(admin.post("/sections", { name: `${mark} ${uuid()}` })),
+    /** The id of a refused issue that none of the callers made. */
+    async review() {
+      const refused = issue(await item(), 11);
+      await admin.post("/transactions", refused).expect(409);
+      return { id: refused.clientId, itemId: refused.itemId };
+    },
+  };
+}
+
+/** Resolves to a function that lists what has changed in a unit since now. A refusal may only open a review. */
+export async function watch({ services: { db } }, { organization: { id } }) {
+  const since = await latestVersion(db, id);
+  const before = await findOrganization(db, "id", id);
+  return async () => {
+    const tables = [sections, items, serials, photos, transactions, memberships];
+    const rows = await Promise.all(tables.map((table) => rowsBetween(db, table, id, since, Number.MAX_SAFE_INTEGER)));
+    const after = await findOrganization(db, "id", id);
+    return [...rows.flat(), ...(after.joinCode === before.joinCode ? [] : [after])];
+  };
+}
