@@ -19,7 +19,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   const cache = createCache(storage, prefix, newId);
   const listeners = new Set();
   const submittedIds = new Set();
-  let isStopped = false;
+  let stops = 0;
   let answeredAt = null;
 
   const buildView = (loaded) =>
@@ -65,10 +65,11 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   const exchange = createExchange({ queue, cache, transport, clock, write });
 
   function syncOnce() {
+    const stopsBefore = stops;
     return underExchangeLock(async () => {
       try {
         await refresh();
-        await exchange(() => isStopped);
+        await exchange(() => stops > stopsBefore);
         report(null);
       } catch (error) {
         report(error);
@@ -80,7 +81,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   const loop = createLoop(syncOnce, clock);
 
   function stop() {
-    isStopped = true;
+    stops++;
     return loop.stop();
   }
 
@@ -97,10 +98,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     /** Reads the device's storage: at start, and when another tab has written. */
     refresh,
     syncOnce,
-    start(everyMs) {
-      isStopped = false;
-      loop.start(everyMs);
-    },
+    start: loop.start,
     wake: loop.wake,
     stop,
 

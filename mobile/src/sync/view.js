@@ -34,6 +34,8 @@ export function createView({ tables, position, entries, identity, loaded }) {
     /** The membership as of the last pull, with `displayName`. */
     actor,
     organization: position?.organization ?? null,
+    /** Changes whenever the cache is built anew, as after a restore. */
+    generation: position?.generation ?? null,
     state,
     section: state.section,
     item: state.item,

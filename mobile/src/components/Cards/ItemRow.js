@@ -1,9 +1,9 @@
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { CATEGORY_ICONS, TRANSACTION_ICONS } from "../../styles/icons";
+import { CATEGORY_ICONS } from "../../styles/icons";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { IconButton, ListRow, Row, Text } from "../Common";
+import { Button, ListRow, Row, Text } from "../Common";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
 import { ItemThumbnail } from "../Photos/ItemThumbnail";
 
@@ -16,7 +16,17 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
       title={item.nomenclature}
       subtitle={joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName)}
       leading={<ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />}
-      action={onIssue && <IconButton icon={TRANSACTION_ICONS.issue} label={issueLabel} onPress={() => onIssue(item)} />}
+      action={
+        onIssue && (
+          <Button
+            compact
+            variant="secondary"
+            label={t("inventory.types.issue")}
+            fullLabel={issueLabel}
+            onPress={() => onIssue(item)}
+          />
+        )
+      }
       onPress={() => onOpen(item)}
     >
       <Row wrap gap="sm" style={{ minHeight: 24, rowGap: 2 }}>

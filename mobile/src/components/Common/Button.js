@@ -8,8 +8,22 @@ import { Touchable } from "./Touchable";
 
 const TONES = { primary: "onPrimary", secondary: "accent", plain: "accent", danger: "onPrimary", dangerPlain: "bad" };
 
-/** Variants: primary, secondary, plain, danger, dangerPlain. While an async `onPress` runs, taps are ignored. */
-export function Button({ label, icon, variant = "primary", compact, busy, disabled, onPress, style, ...props }) {
+/**
+ * Variants: primary, secondary, plain, danger, dangerPlain. While an async `onPress` runs, taps are ignored.
+ * `fullLabel` is read out where several buttons show the same `label`.
+ */
+export function Button({
+  label,
+  fullLabel,
+  icon,
+  variant = "primary",
+  compact,
+  busy,
+  disabled,
+  onPress,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const colors = useColors();
   const running = useRef(false);
@@ -33,7 +47,7 @@ export function Button({ label, icon, variant = "primary", compact, busy, disabl
 
   return (
     <Touchable
-      label={label}
+      label={fullLabel ?? label}
       aria-busy={working}
       disabled={disabled}
       onPress={press}

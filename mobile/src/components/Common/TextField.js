@@ -7,9 +7,9 @@ import { IconButton } from "./Button";
 import { Field, inputStyles } from "./Field";
 import { Icon } from "./Icon";
 
-/** `onChange` gets the text. `secret` makes it a password. `trailing` sits inside, after the text. */
+/** `onChange` gets the text. `secret` makes it a password, and `figure` a large number. `trailing` sits inside, after the text. */
 export function TextField(props) {
-  const { label, hideLabel, hint, error, icon, trailing, secret, compact, onChange, style, ...input } = props;
+  const { label, hideLabel, hint, error, icon, trailing, secret, compact, figure, onChange, style, ...input } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -38,7 +38,12 @@ export function TextField(props) {
           onChangeText={onChange}
           onFocus={trackFocus(true, input.onFocus)}
           onBlur={trackFocus(false, input.onBlur)}
-          style={[styles.text, !!icon && styles.afterIcon, input.multiline && styles.multiline]}
+          style={[
+            styles.text,
+            !!icon && styles.afterIcon,
+            figure && styles.figure,
+            input.multiline && styles.multiline,
+          ]}
         />
         {secret && (
           <IconButton
@@ -89,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  figure: { fontFamily: fonts.heavy, fontSize: 24, textAlign: "center" },
   afterIcon: { paddingLeft: space.sm },
   multiline: { minHeight: 100, paddingVertical: 14, textAlignVertical: "top" },
 }));

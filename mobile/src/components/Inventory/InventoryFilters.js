@@ -26,7 +26,12 @@ export function InventoryFilters({ filter, usual, sections, onChange }) {
     <>
       <Row gap="sm">
         <Fill>
-          <SearchField label={t("inventory.search")} value={filter.query} onChange={set("query")} />
+          <SearchField
+            label={t("inventory.search")}
+            placeholder={t("inventory.searchHint")}
+            value={filter.query}
+            onChange={set("query")}
+          />
         </Fill>
         <IconButton
           icon="filter"

@@ -2,10 +2,9 @@ import { RIGHT_FOR_TYPE } from "@benchstock/domain/changes/transaction.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { TRANSACTION_ICONS } from "../../styles/icons";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Card, IconButton, ListRow, Pill, Stack, Text } from "../Common";
+import { Button, Card, ListRow, Pill, Stack, Text } from "../Common";
 import { PendingPill } from "./ItemPills";
 import { ShortList } from "./ShortList";
 
@@ -42,7 +41,13 @@ export function SerialList({ view, item, pointedAtId }) {
         action={
           type &&
           may(RIGHT_FOR_TYPE[type]) && (
-            <IconButton icon={TRANSACTION_ICONS[type]} label={label} onPress={go(MOVEMENT_SCREENS[type], serial.id)} />
+            <Button
+              compact
+              variant="secondary"
+              label={t(`inventory.types.${type}`)}
+              fullLabel={label}
+              onPress={go(MOVEMENT_SCREENS[type], serial.id)}
+            />
           )
         }
       />

@@ -19,7 +19,7 @@ export function QuantityField({ form, item, label }) {
           <TextField
             hideLabel
             selectTextOnFocus
-            textAlign="center"
+            figure
             inputMode={isLent(item) ? "numeric" : "decimal"}
             aria-invalid={!!error}
             {...{ label, value, onChange }}

@@ -35,7 +35,7 @@ function MovementForm({ view, item, review, type, params, title }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const [seen, setSeen] = useState(item.quantity);
-  const photos = usePhotoDraft({ itemId: item.id, transactionId: clientId });
+  const photos = usePhotoDraft({ itemId: item.id, transactionId: clientId, replaces: review?.id });
   const subject = { clientId, item, type, review, attempt: attemptOf(review), seen };
   const form = useChangeForm({
     schema: movementSchema(item),

@@ -15,12 +15,13 @@ const grow = { flexGrow: 1 };
 
 /** What was typed, by whom, and why it was refused. */
 function Attempt({ view, label, change, about, userName, message }) {
+  const { t } = useTranslation();
   return (
     <>
       <Fact label={joinFacts(label, userName, formatDateTime(change.occurredAt))}>
         {describeChange(change, about, (id) => view.section(id)?.name)}
       </Fact>
-      <Notice tone="bad" message={message} />
+      <Notice tone="bad" title={t("queue.refusedBecause")} message={message} />
     </>
   );
 }

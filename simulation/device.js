@@ -1,0 +1,84 @@
+import jwt from "jsonwebtoken";
+import { Refusal } from "#domain/errors.js";
+import { inTransaction } from "../backend/database/connection.js";
+import { organizationToken, startSession } from "../backend/services/sessions.js";
+import { ApiError } from "../mobile/src/services/client.js";
+import { checkScreen } from "./invariants.js";
+import { unreliableAdapter } from "./network.js";
+import { memoryStorage, openPhone } from "./phone.js";
+
+export class Crash extends Error {}
+
+/** One person's phone. Its stored values outlive the app, which can crash before any write. */
+export function createDevice(world, { member, token }) {
+  const person = { member, token };
+  let writesUntilCrash = Infinity;
+
+  async function launch() {
+    const life = { isOver: false };
+    const storage = memoryStorage(device.values, () => {
+      life.isOver ||= writesUntilCrash-- === 0;
+      if (life.isOver) throw new Crash();
+    });
+    const adapter = unreliableAdapter(world, () => life.isOver || device.isOffline);
+    const phone = openPhone({ server: world.server.url, person, storage, adapter, clock: world.clock });
+    Object.assign(device, { life, phone });
+    phone.subscribe(({ view }) => life.isOver || world.watch(() => checkScreen(world, device, view)));
+    await phone.refresh();
+    await world.photos.opened(device);
+  }
+
+  /** Runs something in the app, and starts the app again if it crashed. Resolves to whether it succeeded. */
+  async function attempt(work) {
+    const { life, phone } = device;
+    const isExpected = (error) =>
+      [Crash, Refusal, ApiError].some((kind) => error instanceof kind) || error.status >= 500;
+    const succeeded = await work(phone).then(
+      () => true,
+      (error) => (isExpected(error) ? false : Promise.reject(error)),
+    );
+    if (life.isOver && life === device.life) {
+      world.count("crashes");
+      writesUntilCrash = Infinity;
+      await launch();
+    }
+    return succeeded;
+  }
+
+  const device = {
+    member,
+    values: new Map(),
+    confirmed: [],
+    isOffline: false,
+    isSyncing: false,
+    launch,
+    attempt,
+    crashAfter: (writes) => (writesUntilCrash = writes),
+
+    async confirm(change) {
+      const submit = async (phone) => {
+        // The screen changes before the save resolves, and is checked at that moment.
+        device.confirming = change;
+        await phone.submit(change).finally(() => (device.confirming = null));
+        device.confirmed.push(change);
+      };
+      await attempt((phone) => world.photos.confirm(device, change, () => submit(phone)));
+    },
+
+    async sync() {
+      if (device.isSyncing) return;
+      device.isSyncing = true;
+      await attempt((phone) => phone.syncOnce());
+      if (device.phone.snapshot().error?.code === "not_a_member") await attempt((phone) => phone.clearCache());
+      await world.photos.sync(device);
+      device.isSyncing = false;
+    },
+
+    async signIn() {
+      const { services } = world.server;
+      const { sid } = jwt.decode(await inTransaction(services.db, (trx) => startSession(services, trx, member.userId)));
+      person.token = await organizationToken(services, sid, member.orgId).catch(() => person.token);
+    },
+  };
+  return device;
+}

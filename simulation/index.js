@@ -1,0 +1,23 @@
+import { parseArgs } from "node:util";
+import { runSeed } from "./run.js";
+import { startSimulatedServer } from "./server.js";
+
+const { values } = parseArgs({
+  options: { from: { type: "string", default: "1" }, seeds: { type: "string", default: "200" } },
+});
+const [from, seeds] = [Number(values.from), Number(values.seeds)];
+const server = await startSimulatedServer();
+const counts = {};
+let failures = 0;
+
+for (let seed = from; seed < from + seeds; seed++) {
+  await runSeed(server, seed, { counts }).catch((error) => {
+    failures++;
+    console.error(`Seed ${seed}: ${seeds === 1 ? error.stack : error.message.split("\n")[0]}`);
+  });
+}
+await server.close();
+
+console.table(counts);
+console.log(`${seeds - failures} passed, ${failures} failed`);
+process.exitCode = failures ? 1 : 0;

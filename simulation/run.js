@@ -1,0 +1,139 @@
+import assert from "node:assert/strict";
+import { ROLES } from "#domain/organizations.js";
+import { updateMember } from "../backend/services/members.js";
+import { createDevice } from "./device.js";
+import { nextIntention } from "./intentions.js";
+import { checkEnd } from "./invariants.js";
+import { joinPhotos } from "./photos.js";
+import { createRandom } from "./random.js";
+
+const STEPS = 70;
+const MAX_ROUNDS_TO_SETTLE = 60;
+
+const setRights = ({ server }, device, rights) =>
+  updateMember(server.services, server.unit.admin, device.member.id, rights);
+
+async function act(world, device) {
+  const change = nextIntention(world, device.phone.view());
+  if (change) await device.confirm(change);
+}
+
+function changeRights(world, device) {
+  const { random } = world;
+  const isRemoved = random.chance(0.25);
+  world.count(isRemoved ? "removals" : "role changes");
+  const sectionIds = world.server.unit.sectionIds.filter(() => random.chance(0.8));
+  return setRights(world, device, { status: isRemoved ? "removed" : "active", role: random.pick(ROLES), sectionIds });
+}
+
+async function endSession(world, device) {
+  world.count("ended sessions");
+  world.server.sqlite.prepare("delete from sessions where userId = ?").run(device.member.userId);
+  if (!device.isSyncing && world.random.chance(0.5)) await device.attempt((phone) => phone.clearCache());
+}
+
+async function withdrawSetAside(world, device) {
+  const stuck = device.phone.view().pending.find(({ setAside }) => setAside);
+  if (stuck && (await device.attempt((phone) => phone.withdraw(stuck.change.clientId)))) world.count("withdrawals");
+}
+
+async function backUpOrRestore(world) {
+  if (!world.backup || world.random.chance(0.3)) return void (world.backup = world.server.backUp());
+  world.count("restores");
+  await world.server.restore(world.backup);
+  for (const device of world.devices) if (world.random.chance(0.8)) await device.signIn();
+}
+
+const deliverLate = ({ lateRequests, random }) => lateRequests.splice(random.between(0, lateRequests.length), 1)[0]?.();
+
+const EVENTS = [
+  [46, act],
+  [26, (_, device) => device.sync()],
+  [4, (_, device) => (device.isOffline = !device.isOffline)],
+  [6, (world, device) => device.crashAfter(world.random.between(0, 8))],
+  [6, deliverLate],
+  [1, endSession],
+  [4, (_, device) => device.signIn()],
+  [1.5, changeRights],
+  [2, withdrawSetAside],
+  [2, backUpOrRestore],
+];
+
+function createWorld(server, seed, counts) {
+  const random = createRandom(seed);
+  let now = Date.now() - 24 * 3600 * 1000;
+  let depth = 0;
+  const world = {
+    server,
+    random,
+    step: 0,
+    isCalm: true,
+    lateRequests: [],
+    violations: [],
+    clock: { now: () => now, random: random.fraction, clearTimeout() {} },
+    count: (name) => (counts[name] = (counts[name] ?? 0) + 1),
+    pass: (milliseconds) => (now += milliseconds),
+    /** Keeps a failed check from being swallowed by the code that it watches. */
+    watch(check) {
+      try {
+        check();
+      } catch (error) {
+        world.violations.push(error);
+      }
+    },
+    async takeStep() {
+      world.step++;
+      world.pass(random.between(1, 20_000));
+      depth++;
+      await random.weighted(EVENTS)(world, random.pick(world.devices));
+      depth--;
+    },
+    async maybeInterleave() {
+      if (!world.isCalm && depth < 3 && random.chance(0.15))
+        await world.takeStep().catch((error) => world.violations.push(error));
+    },
+  };
+  world.photos = joinPhotos(world);
+  world.devices = server.unit.people.map((person) => createDevice(world, person));
+  return world;
+}
+
+/** The faults stop, and everyone comes back. People withdraw what can never be applied. */
+async function settle(world) {
+  world.isCalm = true;
+  for (const device of world.devices) {
+    device.isOffline = false;
+    device.crashAfter(Infinity);
+    await setRights(world, device, { status: "active" });
+    await device.signIn();
+  }
+  const isDrained = ({ phone }) => !phone.view().pending.length && !phone.snapshot().error;
+  for (let round = 0; round === 0 || !world.devices.every(isDrained) || !world.photos.isSettled(); round++) {
+    assert.ok(round < MAX_ROUNDS_TO_SETTLE, "the queues do not drain");
+    for (const device of world.devices.filter(
+      (other) => round === 0 || !isDrained(other) || !world.photos.isSettled(),
+    )) {
+      await device.sync();
+      await withdrawSetAside(world, device);
+    }
+    world.pass(30_000);
+  }
+  while (world.lateRequests.length) await deliverLate(world);
+  for (const device of world.devices) await device.sync();
+}
+
+/** Runs one seed, adding what happened to `counts`. Throws if a promise of the product is broken. */
+export async function runSeed(server, seed, { counts = {}, beforeDelivery } = {}) {
+  await server.startOver();
+  const world = Object.assign(createWorld(server, seed, counts), { beforeDelivery });
+  for (const device of world.devices) {
+    await device.launch();
+    await device.sync();
+  }
+  world.isCalm = false;
+  while (world.step < STEPS && !world.violations.length) await world.takeStep();
+  if (!world.violations.length) await settle(world);
+  if (world.violations.length) throw world.violations[0];
+  checkEnd(world);
+  await world.photos.check();
+}

@@ -1,0 +1,97 @@
+import { once } from "node:events";
+import fs from "node:fs/promises";
+import http from "node:http";
+import os from "node:os";
+import path from "node:path";
+import pino from "pino";
+import { v7 as uuid } from "uuid";
+import { createApp } from "../backend/app.js";
+import { openDatabase } from "../backend/database/connection.js";
+import { openSqliteFile } from "../backend/database/sqlite.js";
+import { admit, foundUnit, makePerson } from "../backend/demo/people.js";
+import { applySingle } from "../backend/services/changes/single.js";
+import { createServices, newEpoch } from "../backend/services/index.js";
+import { createSection, listSections } from "../backend/services/sections.js";
+import { readSettings } from "../backend/settings.js";
+
+export const POISON = "Always fails";
+const PHONE_ROLES = ["admin", "lead", "lead", "maintainer", "maintainer"];
+
+async function stockUnit(services) {
+  const person = (name) =>
+    makePerson(services, { email: `${uuid()}@test.example`, password: "simulated-1", displayName: name });
+  const unit = await foundUnit(services, await person("Founder"), { name: "Simulated unit", unitCode: "SIM" });
+  const { member } = unit.admin;
+  const sections = [
+    ...(await listSections(services, member)),
+    await createSection(services, member, { name: "Second" }),
+  ];
+  const sectionIds = sections.map(({ id }) => id);
+  const people = [];
+  for (const role of PHONE_ROLES) people.push(await admit(services, unit, await person(role), { role, sectionIds }));
+
+  const apply = async (kind, fields) => (await applySingle(services, member, { kind, ...fields })).row;
+  const add = (nomenclature, category, quantity, sectionId = sectionIds[0]) =>
+    apply("item.create", { nomenclature, category, quantity, sectionId, unitOfIssue: "EA", minLevel: 2 });
+  const plenty = await add("PLENTY", "pol", 100_000);
+  await add("SCARCE", "bench_stock", 3);
+  await add("SCARCE ELSEWHERE", "bench_stock", 4, sectionIds[1]);
+  await add("TOOL", "tool", 3);
+  const serialized = await add("SERIALIZED", "serialized", 0);
+  for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
+  return { admin: member, people, sectionIds, plentyId: plenty.id };
+}
+
+/** The real backend on an in-memory database, which can be backed up, restored, and put back to its start. */
+export async function startSimulatedServer() {
+  const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-simulation-"));
+  const settings = readSettings({ DATA_DIR: dataDir });
+  const lives = [];
+  let app;
+
+  async function boot(sqlite) {
+    const db = await openDatabase({ sqlite });
+    const services = await createServices({ db, settings, log: pino({ enabled: false }), print() {} });
+    lives.push({ sqlite, services });
+    Object.assign(server, lives.at(-1));
+    app = createApp(services);
+  }
+
+  async function endLives() {
+    for (const { services } of lives.splice(0)) await services.close();
+    await fs.rm(dataDir, { recursive: true, force: true });
+  }
+
+  const listener = http.createServer((req, res) => app(req, res)).listen(0, "127.0.0.1");
+  await once(listener, "listening");
+
+  const server = {
+    url: `http://127.0.0.1:${listener.address().port}`,
+    /** The database as it stood at the end of an epoch, or stands now. */
+    databaseOf: (epoch) => lives.find(({ services }) => services.epoch === epoch).sqlite,
+    backUp: () => server.sqlite.serialize(),
+    restore(backup) {
+      const sqlite = openSqliteFile(backup);
+      sqlite.prepare("update installation set value = ? where name = 'epoch'").run(newEpoch());
+      sqlite.exec("delete from sessions");
+      return boot(sqlite);
+    },
+    async startOver() {
+      await endLives();
+      await boot(openSqliteFile(start));
+    },
+    async close() {
+      listener.close();
+      listener.closeAllConnections();
+      await endLives();
+    },
+  };
+
+  await boot(openSqliteFile(":memory:"));
+  server.unit = await stockUnit(server.services);
+  server.sqlite.exec(`
+    create trigger poison before insert on transactions when new.toFrom = '${POISON}'
+    begin select raise(abort, 'simulated fault'); end`);
+  const start = server.backUp();
+  return server;
+}
