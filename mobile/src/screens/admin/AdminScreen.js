@@ -44,6 +44,8 @@ function JoinCode({ orgName, joinCode, onRegenerated }) {
   );
 }
 
+const CountTile = (props) => <Tile aria-label={[props.value, props.label].join(" ").trim()} {...props} />;
+
 export function AdminScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
   const { orgName } = useMembership();
@@ -67,13 +69,13 @@ export function AdminScreen({ navigation: { navigate } }) {
         </Card>
       )}
       <TileGrid>
-        <Tile
+        <CountTile
           icon="users"
           label={t("admin.members.title")}
           value={members?.filter(isActive).length}
           onPress={() => navigate("Members")}
         />
-        <Tile
+        <CountTile
           icon="layers"
           label={t("admin.sections.title")}
           value={sections?.length}

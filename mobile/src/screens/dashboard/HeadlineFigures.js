@@ -10,7 +10,7 @@ function Figure({ label, count, warns, onPress }) {
   const tone = warns ? "caution" : "onPrimary";
   const value = t("dashboard.count", { count });
   return (
-    <Touchable label={`${label}: ${value}`} onPress={onPress} style={[styles.figure, warns && styles.warning]}>
+    <Touchable label={`${value} ${label}`} onPress={onPress} style={[styles.figure, warns && styles.warning]}>
       <Row gap="xs">
         {warns && <Icon name="alert-triangle" size={18} tone={tone} />}
         <Text variant="title" role={undefined} tone={tone}>

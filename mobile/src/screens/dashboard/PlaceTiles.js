@@ -25,7 +25,7 @@ export function PlaceTiles({ membership, filter: { section, sectionId }, waiting
           label={t("dashboard.places.admin")}
           {...(waiting > 0 && {
             value: <WaitingPill count={waiting} />,
-            "aria-label": `${t("dashboard.places.admin")}: ${t("dashboard.waiting", { count: waiting })}`,
+            "aria-label": `${t("dashboard.waiting", { count: waiting })}, ${t("dashboard.places.admin")}`,
           })}
           onPress={() => navigate("Admin")}
         />

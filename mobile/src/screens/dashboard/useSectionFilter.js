@@ -15,7 +15,7 @@ export function useSectionFilter(view) {
   const own = sections.map(({ id }) => id).filter((id) => view.actor.sectionIds?.includes(id));
   const options = [
     { value: ALL, label: t("inventory.allSections") },
-    ...(own.length > 1 ? [{ value: OWN, label: t("dashboard.mySections") }] : []),
+    ...(own.length > 1 ? [{ value: OWN, label: t("inventory.mySections") }] : []),
     ...sections.map(({ id, name }) => ({
       value: id,
       label: name,

@@ -1,0 +1,98 @@
+import { randomUUID } from "node:crypto";
+import { button, dialog, expectAccessible, fill, heading, screenshot, setUpApp, text } from "./support/index.js";
+
+const app = setUpApp();
+let org, generators, bolt;
+
+const issue = (item, fields) => ({
+  kind: "transaction",
+  clientId: randomUUID(),
+  ...{ type: "issue", itemId: item.id, quantity: 1, toFrom: "Test mechanic", jobRef: "WO-1", ...fields },
+});
+const send = (changes) => app.api.call(org.admin, "POST", "/changes", { changes });
+const latest = (page) => page.getByTestId("latest-transactions").getByRole("button", { name: /\d+:\d\d/ });
+
+beforeEach(async () => {
+  org = await app.api.createOrganization({ name: "Alpha Motor Pool" });
+  generators = await app.api.createSection(org, "Generators");
+  const add = (nomenclature, fields) => app.api.createItem(org, { nomenclature, quantity: 10, minLevel: 4, ...fields });
+  bolt = await add("BOLT,MACHINE");
+  await add("BELT,V", { quantity: 2 });
+  await add("LUBRICATING OIL,ENGINE", { category: "pol", unitOfIssue: "GL" });
+  await add("FUSE,CARTRIDGE", { sectionId: generators.id, quantity: 4 });
+  await add("ANTIFREEZE", { sectionId: generators.id, category: "pol" });
+  await send([issue(await add("WRENCH,TORQUE", { category: "tool" }))]);
+});
+
+async function filterBy(page, name) {
+  await button(page, /^Section: /).click();
+  await dialog(page).getByRole("radio", { name }).click();
+}
+
+test("it opens on one's own section, the filter changes every figure, and each figure opens its list", async () => {
+  const { page } = await app.open(await app.api.addMember(org));
+  async function expectList(figure, names) {
+    await button(page, figure).click();
+    await text(page, names.length === 1 ? "1 item" : `${names.length} items`).waitFor();
+    for (const name of names) await expect(text(page, name)).toBeShown();
+    await page.goBack();
+  }
+  await expect(button(page, "4 Items")).toBeShown();
+  await expect(button(page, "1 Signed out")).toBeShown();
+  await expectList("1 Low stock", ["BELT,V"]);
+  await expectList("1 low in Generators", ["FUSE,CARTRIDGE"]);
+  await expectList("Generators: 1 healthy, 1 low", ["ANTIFREEZE", "FUSE,CARTRIDGE"]);
+  expect(await latest(page).count()).toBe(5);
+
+  await filterBy(page, "All sections");
+  await expectList("2 Low stock", ["BELT,V", "FUSE,CARTRIDGE"]);
+  await expectList("POL: 2", ["ANTIFREEZE", "LUBRICATING OIL,ENGINE"]);
+  await filterBy(page, "Generators");
+  await expect(button(page, "0 Signed out")).toBeShown();
+  await expectList("2 Items", ["ANTIFREEZE", "FUSE,CARTRIDGE"]);
+  expect(await latest(page).count()).toBe(2);
+});
+
+test("offline and after a restart, it counts an issue that has not been sent", async () => {
+  const { page, goOffline } = await app.open(await app.api.addMember(org));
+  await button(page, "1 Low stock").waitFor();
+  await goOffline();
+  await page.goto(`/items/${bolt.id}/issue`);
+  await page.getByRole("textbox", { name: /^Quantity/ }).fill("6");
+  await fill(page, { "Issued to": "Test driver" });
+  await button(page, /^Confirm/).click();
+  await page.waitForURL((url) => !url.pathname.endsWith("/issue"));
+  await page.goto("/");
+  await expect(button(page, "2 Low stock")).toBeShown();
+  expect(await latest(page).first().innerText()).toMatch(/BOLT,MACHINE[^]*Test driver[^]*Pending/);
+});
+
+test("a quiet section's latest transactions show, though they are older than the device's", async () => {
+  const item = await app.api.createItem(org, { nomenclature: "WASHER,FLAT", quantity: 1000 });
+  for (const count of [500, 500]) await send(Array.from({ length: count }, () => issue(item)));
+  const { page } = await app.open(org.admin);
+  await button(page, "7 Items").waitFor();
+  expect(await latest(page).count()).toBe(10);
+  await filterBy(page, "Generators");
+  await latest(page).filter({ hasText: "FUSE,CARTRIDGE" }).waitFor();
+  expect(await latest(page).count()).toBe(2);
+});
+
+test.each(["light", "dark"])("it is accessible in the %s theme, stocked and empty", async (theme) => {
+  await app.api.requestToJoin(await app.api.createUser(), org);
+  const { page } = await app.open(org.admin, { theme });
+  await button(page, "1 waiting, Admin").waitFor();
+  await expectAccessible(page);
+  await screenshot(page, `dashboard-${theme}`);
+  await send([issue(bolt, { quantity: 11 })]);
+  await text(page, "1 change needs review").waitFor();
+  await heading(page, "Stock by section").evaluate((title) => title.scrollIntoView());
+  await screenshot(page, `dashboard-lower-${theme}`);
+
+  const empty = await app.open((await app.api.createOrganization()).admin, { theme });
+  await button(empty.page, "Import a sheet").waitFor();
+  await expectAccessible(empty.page);
+  await screenshot(empty.page, `dashboard-empty-${theme}`);
+  await button(empty.page, "Add an item").click();
+  await empty.page.waitForURL(/edit-item/);
+});

@@ -1,0 +1,231 @@
+import {
+  button,
+  chooseOrganization,
+  eventually,
+  expectAccessible,
+  field,
+  fill,
+  heading,
+  openFromMenu,
+  screenshot,
+  setUpApp,
+  signOut,
+  text,
+} from "./support/index.js";
+
+const app = setUpApp();
+const NIIN = "012340005";
+const SEARCH = "Search all by NIIN or name";
+let alpha, bravo, charlie;
+
+/** Each unit holds the same NIIN, under a bin that names the unit. */
+async function stockedUnit(name, quantity) {
+  const org = await app.api.createOrganization({ name: `Test ${name}` });
+  const fields = { nomenclature: "BELT,V", niin: NIIN, location: `${name}-1`, quantity, minLevel: 3 };
+  return { ...org, belt: await app.api.createItem(org, fields) };
+}
+
+beforeEach(async () => {
+  [alpha, bravo, charlie] = await Promise.all([
+    stockedUnit("Alpha", 2),
+    stockedUnit("Bravo", 14),
+    stockedUnit("Charlie", 9),
+  ]);
+});
+
+const edit = (org, member, edits) => app.api.call(org.admin, "PATCH", `/members/${member.membershipId}`, edits);
+const actionsOn = (page) => Promise.all(["Issue", "Turn-in", "Edit"].map((name) => button(page, name).count()));
+const card = (page, org) => page.getByTestId(`summary-${org.id}`);
+const figure = (page, org, name) => card(page, org).getByRole("group", { name, exact: true });
+
+async function memberOfAlphaAndBravo(role) {
+  const inAlpha = await app.api.addMember(alpha, { role });
+  return [inAlpha, await app.api.addMember(bravo, { role, user: inAlpha })];
+}
+
+/** Every key and value that the app has stored. */
+const storedText = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open("benchstock"));
+    const store = database.transaction("values").objectStore("values");
+    return JSON.stringify(await Promise.all([result(store.getAllKeys()), result(store.getAll())]));
+  });
+
+async function issueOne(page, org) {
+  await page.goto(`/items/${org.belt.id}/issue`);
+  await page.getByRole("textbox", { name: /^Quantity/ }).fill("1");
+  await fill(page, { "Issued to": `Driver of ${org.name}` });
+  await button(page, /^Confirm/).click();
+  await page.waitForURL((url) => !url.pathname.endsWith("/issue"));
+}
+
+describe("sections and roles", () => {
+  test("acceptance check 9: a maintainer of Section A sees no Issue, Turn-in or Edit on an item in Section B", async () => {
+    const [a, b] = [await app.api.createSection(alpha, "Section A"), await app.api.createSection(alpha, "Section B")];
+    const own = await app.api.createItem(alpha, { sectionId: a.id, niin: "012340001", quantity: 1 });
+    await app.api.createItem(alpha, { sectionId: b.id, niin: "012340001", quantity: 30, location: "B-7" });
+    const { page } = await app.open(await app.api.addMember(alpha, { sectionIds: [a.id] }), {
+      address: `/items/${own.id}`,
+    });
+    await heading(page, "Also stocked in").waitFor();
+    expect(await actionsOn(page)).toEqual([1, 1, 1]);
+
+    await button(page, /Section B/).click();
+    await expect(page.getByRole("status").filter({ hasText: "Section B" })).toBeShown();
+    expect(await actionsOn(page)).toEqual([0, 0, 0]);
+  });
+
+  test("a change of role or sections reaches an open app", async () => {
+    const other = await app.api.createSection(alpha, "Generators");
+    const member = await app.api.addMember(alpha, { role: "viewer", sectionIds: [] });
+    const { page } = await app.open(member, { address: `/items/${alpha.belt.id}` });
+    await heading(page, "BELT,V").waitFor();
+    expect(await actionsOn(page)).toEqual([0, 0, 0]);
+    await edit(alpha, member, { role: "maintainer", sectionIds: [alpha.main.id] });
+    await expect(button(page, "Issue")).toBeShown();
+    await edit(alpha, member, { sectionIds: [other.id] });
+    await expect(button(page, "Issue")).toBeGone();
+
+    await edit(alpha, member, { role: "admin" });
+    await button(page, "Back").click();
+    await button(page, "Admin").click();
+    await text(page, alpha.joinCode).waitFor();
+    await edit(alpha, member, { role: "lead" });
+    await expect(heading(page, "For admins only")).toBeShown();
+    await expect(text(page, alpha.joinCode)).toBeGone();
+  });
+});
+
+describe("several organizations on one device", () => {
+  test("removal clears that organization from the device, and leaves the other", async () => {
+    const [inAlpha] = await memberOfAlphaAndBravo("maintainer");
+    const { page } = await app.open(inAlpha, { address: "/overview" });
+    await eventually(async () => expect(await storedText(page)).toMatch(/(?=.*Alpha-1)(?=.*Bravo-1)(?=.*openReviews)/));
+    await edit(alpha, inAlpha, { status: "removed" });
+    await heading(page, "Your organizations").waitFor();
+    await eventually(async () =>
+      expect(await storedText(page)).not.toMatch(new RegExp(`Alpha|${alpha.id}/(rows|cursor)`)),
+    );
+    expect(await storedText(page)).toContain("Bravo-1");
+    await signOut(page);
+    await eventually(async () => expect(await storedText(page)).not.toMatch(/Bravo|openReviews/));
+  });
+
+  test("switching offline mixes neither caches nor queues, nor the names that a form suggests", async () => {
+    const [inAlpha] = await memberOfAlphaAndBravo("maintainer");
+    const { page, goOffline, goOnline } = await app.open(inAlpha);
+    await eventually(async () => expect(await storedText(page)).toMatch(/(?=.*Alpha-1)(?=.*Bravo-1)/));
+    await goOffline();
+    await issueOne(page, alpha);
+    await page.goto("/organizations");
+    await chooseOrganization(page, bravo);
+    await button(page, "0 Low stock").waitFor();
+    expect(await page.locator("body").innerText()).not.toMatch(/Alpha/);
+
+    await page.goto(`/items/${alpha.belt.id}`);
+    await button(page, "Back").waitFor();
+    await expect(heading(page, "BELT,V")).toBeGone();
+    await page.goto(`/items/${bravo.belt.id}/issue`);
+    await field(page, "Issued to").fill("Driver");
+    expect(await page.locator("body").innerText()).not.toMatch(/Alpha/);
+    await issueOne(page, bravo);
+
+    await goOnline();
+    for (const [org, balance] of [
+      [alpha, 1],
+      [bravo, 13],
+    ]) {
+      await eventually(async () => {
+        const { transactions } = await app.api.call(org.admin, "GET", "/transactions?type=issue");
+        expect(transactions).toMatchObject([{ toFrom: `Driver of ${org.name}`, balance }]);
+      });
+      expect((await app.api.call(org.admin, "GET", "/reviews")).reviews).toEqual([]);
+    }
+  });
+});
+
+describe("All my organizations", () => {
+  let viewer;
+
+  beforeEach(async () => {
+    [viewer] = await memberOfAlphaAndBravo("viewer");
+    await app.api.requestToJoin(viewer, charlie);
+  });
+
+  test.each(["light", "dark"])("a viewer in A and B, not in C, sees and searches A and B only (%s)", async (theme) => {
+    const { id: sectionId } = await app.api.createSection(bravo, "Generators");
+    await app.api.createItem(bravo, { sectionId, nomenclature: "BELT,V", niin: NIIN, location: "G-11", quantity: 6 });
+    const { page } = await app.open(viewer, { theme });
+    await openFromMenu(page, "All my organizations");
+    await expect(figure(page, alpha, "Low stock: 1")).toBeShown();
+    await expect(figure(page, bravo, "Items: 2")).toBeShown();
+    expect(await page.getByTestId(/^summary-/).count()).toBe(2);
+    await expectAccessible(page);
+    await screenshot(page, `overview-${theme}`);
+
+    await fill(page, { [SEARCH]: "3030-01-234-0005" });
+    await text(page, "Searched 2 of 2 organizations").waitFor();
+    await text(page, "6 EA").waitFor();
+    await expect(text(page, /Bin Alpha-1/)).toBeShown();
+    const topOf = async (locator) => (await locator.boundingBox()).y;
+    const inOrder = [heading(page, "Test Bravo"), heading(page, "Generators"), text(page, "6 EA"), text(page, "14 EA")];
+    const tops = await Promise.all(inOrder.map(topOf));
+    expect(tops).toEqual([...tops].sort((a, b) => a - b));
+    expect(await page.locator("body").innerText()).not.toMatch(/Charlie/);
+    expect(await storedText(page)).not.toMatch(/Bravo-1|Charlie-1/);
+    await expectAccessible(page);
+    await screenshot(page, `overview-search-${theme}`);
+
+    await button(page, "Open Test Bravo").click();
+    await expect(button(page, "1 Items")).toBeShown();
+    await page.goto(`/items/${bravo.belt.id}`);
+    await heading(page, "BELT,V").waitFor();
+    expect(await actionsOn(page)).toEqual([0, 0, 0]);
+  });
+
+  test("offline it shows what the device has, with its age, and says what it could not search", async () => {
+    const { page, goOffline, goOnline } = await app.open(viewer, { address: "/overview" });
+    await eventually(async () => expect(await storedText(page)).toMatch(/(?=.*Alpha-1)(?=.*openReviews)/));
+    await goOffline();
+    await page.clock.setSystemTime(Date.now() + 3 * 3600 * 1000 + 60_000);
+    await page.reload();
+    await text(page, "Offline. This is what the device has.").waitFor();
+    for (const org of [alpha, bravo]) {
+      await expect(figure(page, org, "Items: 1")).toBeShown();
+      await expect(text(card(page, org), "On this device, updated 3 h ago")).toBeShown();
+    }
+    await screenshot(page, "overview-offline");
+    await fill(page, { [SEARCH]: "v belt" });
+    await expect(text(page, "2 EA")).toBeShown();
+    await expect(page.getByRole("status").filter({ hasText: /not searched.*Test Bravo/ })).toBeShown();
+    await screenshot(page, "overview-search-offline");
+    await goOnline();
+    await expect(text(page, "14 EA")).toBeShown();
+  });
+
+  test("one organization failing does not blank the others, and Retry brings it back", async () => {
+    const { page } = await app.open(viewer);
+    const ofBravo = (url) => url.searchParams.get("org") === bravo.id;
+    await page.context().route(ofBravo, (route) => route.fulfill({ status: 503, json: { code: "busy" } }));
+    await openFromMenu(page, "All my organizations");
+    await expect(card(page, bravo).getByRole("alert")).toBeShown();
+    await expect(figure(page, alpha, "Items: 1")).toBeShown();
+    await fill(page, { [SEARCH]: NIIN });
+    await expect(text(page, "Searched 1 of 2 organizations")).toBeShown();
+    await expect(text(page, "2 EA")).toBeShown();
+    await page.context().unroute(ofBravo);
+    await button(page, "Retry").click();
+    await expect(text(page, "14 EA")).toBeShown();
+  });
+
+  test("an organization that has removed the viewer leaves the overview", async () => {
+    const { page } = await app.open(viewer, { address: "/overview" });
+    await figure(page, bravo, "Items: 1").waitFor();
+    const { members } = await app.api.call(bravo.admin, "GET", "/members");
+    await edit(bravo, { membershipId: members.find(({ userId }) => userId === viewer.id).id }, { status: "removed" });
+    await fill(page, { [SEARCH]: NIIN });
+    await expect(text(page, "Searched 1 of 1 organization")).toBeShown();
+    await expect(text(page, "14 EA")).toBeGone();
+  });
+});
