@@ -2,6 +2,8 @@ import { found, Refusal } from "./errors.js";
 import { actionableItem, requireRight } from "./changes/shared.js";
 
 export const LONG_EDGE = 1600;
+/** What the app compresses at, from 0 to 1. */
+export const JPEG_QUALITY = 0.8;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 /** The side of a square thumbnail, in pixels. */
 export const THUMBNAIL_SIDE = 256;

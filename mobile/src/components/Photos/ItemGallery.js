@@ -1,2 +1,39 @@
-/** `{item}`: the gallery card of Item Detail. */
-export const ItemGallery = () => null;
+import { can } from "@benchstock/domain/permissions.js";
+import { photoLimitOf } from "@benchstock/domain/photos.js";
+import { useTranslation } from "react-i18next";
+import { useSnapshot } from "../../stores/inventory";
+import { usePhotosOf } from "../../stores/photoLookups";
+import { usePhotoQueue } from "../../stores/photoQueues";
+import { Card, Text } from "../Common";
+import { AddPhoto } from "./AddPhoto";
+import { PhotoGrid } from "./PhotoGrid";
+import { usePhotoCapture } from "./usePhotoCapture";
+import { WaitingPhoto } from "./WaitingPhoto";
+
+/** The gallery card of Item Detail. A photo taken here needs no form, and is queued at once. */
+export function ItemGallery({ item }) {
+  const { t } = useTranslation();
+  const queue = usePhotoQueue();
+  const parent = { itemId: item.id, nomenclature: item.nomenclature };
+  const photos = usePhotosOf(parent);
+  const capture = usePhotoCapture(parent, (draft) => queue.confirm([draft], parent, () => {}));
+  const mayAdd = useSnapshot(({ view }) => can(view.actor, "addPhoto", item.sectionId)) && !item.deletedAt;
+  const limit = photoLimitOf(parent);
+  const note = (words) => (
+    <Text variant="small" tone="quiet">
+      {words}
+    </Text>
+  );
+  return (
+    <Card
+      title={t("photos.title")}
+      aside={photos.length > 0 && note(t("photos.countOf", { count: photos.length, limit }))}
+    >
+      {!photos.length && !capture.isPreparing && note(t(mayAdd ? "photos.noneHint" : "photos.none"))}
+      <PhotoGrid photos={photos} isPreparing={capture.isPreparing} />
+      {photos.map((photo) => photo.state === "failed" && <WaitingPhoto key={photo.id} photo={photo} />)}
+      {mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />}
+      {mayAdd && photos.length >= limit && note(t("photos.full", { limit }))}
+    </Card>
+  );
+}

@@ -1,4 +1,11 @@
+import { useFirstPhotoOf } from "../../stores/photoLookups";
+import { size } from "../../styles/tokens";
 import { IconSquare } from "../Common";
+import { Thumbnail } from "./Thumbnail";
 
-/** `{item, icon}`: a 44-point square with the item's first photo, or else the icon. */
-export const ItemThumbnail = ({ icon }) => <IconSquare name={icon} size={44} />;
+/** A 44-point square with the item's first photo, or else the icon. */
+export function ItemThumbnail({ item, icon }) {
+  const photo = useFirstPhotoOf({ itemId: item.id });
+  if (!photo) return <IconSquare name={icon} size={size.touch} />;
+  return <Thumbnail marked photo={photo} side={size.touch} icon={icon} />;
+}

@@ -1,2 +1,27 @@
-/** `{draft, item?}`: the photos of a form. In the item editor, `item` is the item being edited. */
-export const PhotoField = () => null;
+import { photoLimitOf } from "@benchstock/domain/photos.js";
+import { useTranslation } from "react-i18next";
+import { usePhotosOf } from "../../stores/photoLookups";
+import { Field, Stack } from "../Common";
+import { AddPhoto } from "./AddPhoto";
+import { PhotoGrid } from "./PhotoGrid";
+
+/** The photos of a form: those that its item or review already has, and the `draft`'s new ones. */
+export function PhotoField({ draft }) {
+  const { t } = useTranslation();
+  const { parent, drafts, capture } = draft;
+  const saved = usePhotosOf(parent).filter(({ id }) => !drafts.some((photo) => photo.id === id));
+  const photos = [...saved, ...drafts.map((photo) => ({ ...parent, ...photo, state: "draft" }))];
+  const limit = photoLimitOf(parent);
+  const isItems = !parent.transactionId;
+  return (
+    <Field
+      label={t(isItems ? "photos.title" : "photos.optional")}
+      hint={isItems && t("photos.countOf", { count: photos.length, limit })}
+    >
+      <Stack gap="sm">
+        <PhotoGrid photos={photos} isPreparing={capture.isPreparing} onRemoveDraft={draft.remove} />
+        <AddPhoto capture={capture} room={limit - photos.length} />
+      </Stack>
+    </Field>
+  );
+}

@@ -1,2 +1,24 @@
-/** `{review}`: the photos that wait with a refused change. */
-export const ReviewPhotos = () => null;
+import { useTranslation } from "react-i18next";
+import { useLocalPhotos } from "../../stores/photos";
+import { Row, Stack, Text } from "../Common";
+import { ThumbnailButton } from "./Thumbnail";
+
+/** The photos on this device that wait with a refused change. */
+export function ReviewPhotos({ review }) {
+  const { t } = useTranslation();
+  const photos = useLocalPhotos().filter(({ reviewId }) => reviewId === review.id);
+  const nameOf = (at) => t("photos.numbered", { number: at + 1, total: photos.length });
+  if (!photos.length) return null;
+  return (
+    <Stack gap="xs">
+      <Row wrap gap="sm">
+        {photos.map((photo, at) => (
+          <ThumbnailButton marked key={photo.id} photo={photo} name={nameOf(at)} side={56} />
+        ))}
+      </Row>
+      <Text variant="small" tone="quiet">
+        {t("photos.reviewHint", { count: photos.length })}
+      </Text>
+    </Stack>
+  );
+}

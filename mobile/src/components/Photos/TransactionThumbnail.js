@@ -1,2 +1,11 @@
-/** `{transaction}`: its photo, which opens the viewer; nothing if it has none. */
-export const TransactionThumbnail = () => null;
+import { useTranslation } from "react-i18next";
+import { useFirstPhotoOf } from "../../stores/photoLookups";
+import { ThumbnailButton } from "./Thumbnail";
+
+/** A transaction's photo, which opens the viewer; nothing if it has none. */
+export function TransactionThumbnail({ transaction }) {
+  const { t } = useTranslation();
+  const parent = { itemId: transaction.itemId, transactionId: transaction.id };
+  const photo = useFirstPhotoOf(parent);
+  return photo && <ThumbnailButton marked photo={{ ...parent, ...photo }} name={t("photos.ofTransaction")} />;
+}

@@ -1,5 +1,55 @@
+import { Refusal } from "@benchstock/domain/errors.js";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { currentEngine } from "../../stores/inventory";
+import { usePhotoQueue } from "../../stores/photoQueues";
+import { usePhotoCapture } from "./usePhotoCapture";
+
 /**
  * The photos taken in a form that is not yet confirmed. `parent` is `{itemId}` or `{itemId, transactionId}`, known
- * from the moment that the form opens. `saveWith(submit)` runs the form's save and queues the photos with it.
+ * from the moment that the form opens, with `replaces` if it corrects a review. `saveWith(submit)` runs the form's
+ * save and queues the photos with it. A form that is left unsaved takes its photos with it.
  */
-export const usePhotoDraft = (_parent) => ({ changed: false, saveWith: (submit) => submit() });
+export function usePhotoDraft(parent) {
+  const { t } = useTranslation();
+  const queue = usePhotoQueue();
+  const [drafts, setDrafts] = useState([]);
+  // A save may have waited for a photo, so it reads these and not the last render's.
+  const latest = useRef([]);
+  const isOpen = useRef(true);
+
+  function replace(next) {
+    latest.current = next;
+    setDrafts(next);
+  }
+
+  const abandon = (unwanted) => Promise.allSettled([queue.abandon(unwanted)]);
+  const capture = usePhotoCapture(parent, (draft) =>
+    isOpen.current ? replace([...latest.current, draft]) : abandon([draft]),
+  );
+
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      if (latest.current.length) Promise.allSettled([queue.abandon(latest.current)]);
+    };
+  }, [queue]);
+
+  async function saveWith(submit) {
+    if (!(await capture.finished())) throw new Refusal("invalid", { message: t("photos.problems.notAdded") });
+    if (!latest.current.length) return submit();
+    const { itemId, transactionId, replaces } = parent;
+    const nomenclature = currentEngine().snapshot().view.item(itemId)?.nomenclature;
+    const result = await queue.confirm(latest.current, { itemId, transactionId, replaces, nomenclature }, submit);
+    replace([]);
+    return result;
+  }
+
+  function remove(draft) {
+    replace(latest.current.filter(({ id }) => id !== draft.id));
+    return abandon([draft]);
+  }
+
+  return { parent, drafts, capture, remove, saveWith, changed: drafts.length > 0 || !!capture.isPreparing };
+}

@@ -1,1 +1,3 @@
-export default [];
+import { PhotoViewerScreen } from "./PhotoViewerScreen";
+
+export default [{ name: "PhotoViewer", path: "items/:itemId/photos/:photoId", component: PhotoViewerScreen }];

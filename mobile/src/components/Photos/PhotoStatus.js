@@ -1,0 +1,15 @@
+import { useTranslation } from "react-i18next";
+import { ProgressBar, Text } from "../Common";
+import { describeReason, isUploading } from "./photoStates";
+
+/** How far an unsent photo's upload has come, or why it waits. */
+export function PhotoStatus({ photo }) {
+  const { t } = useTranslation();
+  if (isUploading(photo)) return <ProgressBar label={t("photos.uploading")} value={photo.progress} />;
+  if (!photo.reason) return null;
+  return (
+    <Text variant="small" tone={photo.state === "failed" ? "bad" : "quiet"}>
+      {describeReason(t, photo)}
+    </Text>
+  );
+}

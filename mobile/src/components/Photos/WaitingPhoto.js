@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { useSnapshot } from "../../stores/inventory";
+import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { Fill, Pill, Row, Stack, Text } from "../Common";
+import { PhotoActions } from "./PhotoActions";
+import { describeState } from "./photoStates";
+import { PhotoStatus } from "./PhotoStatus";
+import { ThumbnailButton } from "./Thumbnail";
+
+/** An unsent photo: what it is of, why it waits and, once it has failed, what can be done. */
+export function WaitingPhoto({ photo }) {
+  const { t } = useTranslation();
+  const itemName = useSnapshot(({ view }) => view.item(photo.itemId)?.nomenclature);
+  const kind = t(photo.transactionId ? "photos.forTransaction" : "photos.forItem");
+  return (
+    <Stack gap="sm">
+      <Row>
+        <ThumbnailButton photo={photo} name={kind} side={56} />
+        <Fill>
+          <Text variant="label" numberOfLines={2}>
+            {itemName ?? photo.nomenclature ?? t("photos.unnamedItem")}
+          </Text>
+          <Text variant="small" tone="quiet">
+            {joinFacts(kind, formatDateTime(photo.takenAt))}
+          </Text>
+        </Fill>
+        <Pill {...describeState(t, photo)} />
+      </Row>
+      <PhotoStatus photo={photo} />
+      {photo.state === "failed" && <PhotoActions photo={photo} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,25 @@
+import { useRef, useState } from "react";
+import { capturePhotos } from "../../stores/photoCapture";
+
+/** Gets photos for a parent and hands each to `onDraft`. `finished()` resolves, to whether all went well, once none is being prepared. */
+export function usePhotoCapture(parent, onDraft) {
+  const [status, setStatus] = useState({});
+  const preparing = useRef(null);
+
+  async function start(from, room) {
+    setStatus({});
+    function onPicked() {
+      preparing.current = outcome;
+      setStatus({ isPreparing: true });
+    }
+    const outcome = capturePhotos({ from, parent, room, onPicked, onDraft }).then(
+      () => null,
+      (error) => error,
+    );
+    const error = await outcome;
+    preparing.current = null;
+    setStatus({ error });
+  }
+
+  return { ...status, start, finished: async () => !(await preparing.current) };
+}

@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { EmptyState, Fill, IconButton, Pill, Row, Stack, Text, usePageTitle } from "../../components/Common";
+import { PhotoActions } from "../../components/Photos/PhotoActions";
+import { describeState } from "../../components/Photos/photoStates";
+import { PhotoStatus } from "../../components/Photos/PhotoStatus";
+import { themedStyles } from "../../context/theme";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useSnapshot } from "../../stores/inventory";
+import { usePhotosOf } from "../../stores/photoLookups";
+import { pageColumn, space } from "../../styles/tokens";
+import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { PhotoStage } from "./PhotoStage";
+
+/** The photo on show among `photos`. When it is removed, its neighbour takes its place. */
+function useShownPhoto(photos, firstId) {
+  const [chosen, choose] = useState({ id: firstId });
+  const found = photos.findIndex(({ id }) => id === chosen.id);
+  if (found >= 0 && found !== chosen.at) choose({ ...chosen, at: found });
+  const at = found >= 0 ? found : Math.min(chosen.at, photos.length - 1);
+  const step = (by) => photos[at + by] && choose({ id: photos[at + by].id, at: at + by });
+  return { photo: photos[at], at, step };
+}
+
+export function PhotoViewerScreen({ route }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const { itemId, transactionId, photoId, draft } = route.params;
+  const confirmed = usePhotosOf({ itemId, transactionId });
+  const photos = draft ? [{ id: photoId, state: "draft" }] : confirmed;
+  const { photo, at, step } = useShownPhoto(photos, photoId);
+  const title = useSnapshot(({ view }) => view.item(itemId)?.nomenclature) ?? t("photos.photo");
+  const name = photo && t("photos.numbered", { number: at + 1, total: photos.length });
+  const time = photo?.takenAt ?? photo?.createdAt;
+  const clearOfBars = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  usePageTitle(title);
+
+  const stepButton = (by, icon, label) =>
+    photos.length > 1 && (
+      <IconButton icon={icon} label={t(label)} disabled={!photos[at + by]} onPress={() => step(by)} />
+    );
+
+  return (
+    <View role="main" style={[styles.page, clearOfBars]}>
+      <Row style={styles.bar}>
+        <IconButton icon="x" label={t("common.close")} onPress={goBack} />
+        <Fill>
+          <Text variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="small" tone="quiet" aria-live="polite">
+            {joinFacts(name, time && formatDateTime(time))}
+          </Text>
+        </Fill>
+      </Row>
+      {photo ? (
+        <>
+          <PhotoStage key={photo.id} photoId={photo.id} name={name} onStep={step} />
+          <Stack gap="sm" style={styles.bar}>
+            <PhotoStatus photo={photo} />
+            <Row wrap gap="sm">
+              <Pill {...describeState(t, photo)} />
+              {!draft && <PhotoActions key={photo.id} photo={photo} />}
+              <Row gap="sm" style={styles.steps}>
+                {stepButton(-1, "chevron-left", "photos.viewer.previous")}
+                {stepButton(1, "chevron-right", "photos.viewer.next")}
+              </Row>
+            </Row>
+          </Stack>
+        </>
+      ) : (
+        <EmptyState
+          icon="image"
+          message={t("photos.viewer.gone")}
+          action={{ label: t("common.back"), onPress: goBack }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  bar: { ...pageColumn, paddingVertical: space.md },
+  steps: { marginLeft: "auto" },
+}));

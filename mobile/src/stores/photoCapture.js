@@ -1,0 +1,82 @@
+import { compressPhoto, releasePicked } from "../services/compressPhoto";
+import * as picker from "../services/photoPicker";
+import { storage } from "../services/storage";
+import { prefixOf } from "../sync/keys";
+import { surrenderCatalogSpace } from "./catalog";
+import { engineFor, scopeOf } from "./engines";
+import { currentEngine } from "./inventory";
+import { photoQueueOf } from "./photoQueues";
+
+const PICKING_KEY = "photos/picking";
+
+/** `reason` names the words for it, under `photos.problems`. */
+export class CaptureError extends Error {
+  constructor(reason, cause) {
+    super(reason, { cause });
+    this.reason = reason;
+  }
+}
+
+const failAs = (reason) => (cause) => {
+  throw new CaptureError(reason, cause);
+};
+
+async function store(queue, bytes) {
+  try {
+    return await queue.addDraft(bytes);
+  } catch {
+    // These can be downloaded again, and this photo cannot.
+    await Promise.allSettled([queue.emptyCache(), surrenderCatalogSpace()]);
+    return queue.addDraft(bytes).catch(failAs("noSpace"));
+  }
+}
+
+/** One at a time, since each is decoded at full size. A bad file does not cost the others. */
+async function makeDrafts(queue, picked, { room, onDraft }) {
+  let problem = picked.length > room ? new CaptureError("tooMany") : null;
+  for (const [at, image] of picked.entries()) {
+    try {
+      if (at < room) await onDraft(await store(queue, await compressPhoto(image).catch(failAs("unreadable"))));
+    } catch (error) {
+      problem = error;
+    } finally {
+      releasePicked(image);
+    }
+  }
+  if (problem) throw problem;
+}
+
+async function pick(from, room) {
+  if (from === "library") return picker.pickFromLibrary(room).catch(failAs("unreadable"));
+  if (!(await picker.mayUseCamera())) throw new CaptureError("cameraDenied");
+  return picker.pickFromCamera().catch(failAs("cameraFailed"));
+}
+
+async function pickAndOutlive(from, room, note) {
+  if (!picker.pickerOutlivesApp) return pick(from, room);
+  await Promise.allSettled([storage.set(PICKING_KEY, JSON.stringify(note))]);
+  return pick(from, room).finally(() => Promise.allSettled([storage.removeMany([PICKING_KEY])]));
+}
+
+/**
+ * Gets up to `room` photos `from` the "camera" or the "library", and hands each to `onDraft` once it is compressed and
+ * in lasting storage. `onPicked()` says that the picker has closed and the work has begun.
+ */
+export async function capturePhotos({ from, parent, room, onPicked, onDraft }) {
+  const engine = currentEngine();
+  const picked = await pickAndOutlive(from, room, { scope: engine.scope, parent, room });
+  if (picked.length) onPicked();
+  await makeDrafts(photoQueueOf(engine), picked, { room, onDraft });
+}
+
+/** Keeps a photo that was taken while the system had closed the app. Its form is gone, so a person decides on it. */
+export async function recoverPickedPhotos() {
+  const note = JSON.parse(await storage.get(PICKING_KEY));
+  if (!note) return;
+  await storage.removeMany([PICKING_KEY]);
+  const { scope, parent, room } = note;
+  if (prefixOf(scope) !== prefixOf(scopeOf(scope.orgId))) return;
+  const queue = photoQueueOf(engineFor(scope.orgId));
+  const onDraft = (draft) => queue.confirm([draft], { itemId: parent.itemId, interrupted: true }, () => {});
+  await makeDrafts(queue, await picker.pickedWhileClosed(), { room, onDraft });
+}

@@ -1,0 +1,69 @@
+import { haveSameParent } from "@benchstock/domain/photos.js";
+import { useEffect, useState } from "react";
+import { sourceOf } from "../services/photoFolder";
+import { useIsOffline, useSnapshot, useView } from "./inventory";
+import { usePhotoQueue } from "./photoQueues";
+import { useLocalPhotos } from "./photos";
+
+// Ids are made when a photo is taken and sort by time, so an upload never moves a photo's place.
+const inOrderTaken = (a, b) => (a.id < b.id ? -1 : 1);
+
+const uploadedOf = (view, parent) =>
+  view
+    .photosOf(parent.itemId)
+    .filter((photo) => haveSameParent(photo, parent))
+    .sort(inOrderTaken);
+
+/** A form that corrects a refused change also shows the photos that wait with that review. */
+const localOf = (photos, parent) =>
+  photos.filter((photo) => haveSameParent(photo, parent) || (!!parent.replaces && photo.reviewId === parent.replaces));
+
+/** The photos of `{itemId}` or `{itemId, transactionId}`, uploaded or not, each with its `state`. */
+export function usePhotosOf(parent) {
+  const uploaded = uploadedOf(useView(), parent).map((row) => ({ ...row, state: "uploaded", isOnServer: true }));
+  const local = localOf(useLocalPhotos(), parent).filter(({ id }) => !uploaded.some((row) => row.id === id));
+  return [...uploaded, ...local].sort(inOrderTaken);
+}
+
+/** The first of those as `{id, state}`, or null. It is for list rows: one draws again only when these two change. */
+export function useFirstPhotoOf(parent) {
+  const uploadedId = useSnapshot(({ view }) => uploadedOf(view, parent)[0]?.id);
+  const localId = useLocalPhotos((photos) => localOf(photos, parent)[0]?.id);
+  const state = useLocalPhotos((photos) => localOf(photos, parent)[0]?.state);
+  if (uploadedId) return { id: uploadedId, state: "uploaded" };
+  return localId ? { id: localId, state } : null;
+}
+
+/** A photo at the size "thumb" or "full", as `{source, error, retry}`. It tries again when the connection returns. */
+export function usePhotoSource(id, size) {
+  const queue = usePhotoQueue();
+  const isOffline = useIsOffline();
+  const [attempt, setAttempt] = useState(0);
+  const [result, setResult] = useState({});
+  const { source, error } = result.id === id ? result : {};
+  const retry = () => setAttempt((count) => count + 1);
+
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  if (wasOffline !== isOffline) {
+    setWasOffline(isOffline);
+    if (!isOffline && !source) retry();
+  }
+
+  useEffect(() => {
+    let isWanted = true;
+    let shown;
+    function show(file) {
+      if (!isWanted || !file) return;
+      shown = sourceOf(file);
+      setResult({ id, source: shown.source });
+    }
+    queue.open(id, size, () => isWanted).then(show, (error) => isWanted && setResult({ id, error }));
+    return () => {
+      isWanted = false;
+      shown?.release();
+      setResult({});
+    };
+  }, [queue, id, size, attempt]);
+
+  return { source, error, retry };
+}

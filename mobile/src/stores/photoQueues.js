@@ -1,0 +1,56 @@
+import { newId } from "../services/ids";
+import { lock } from "../services/lock";
+import { syncChannel } from "../services/otherTabs";
+import { openFolder } from "../services/photoFolder";
+import { photosTransport } from "../services/photos";
+import { storage } from "../services/storage";
+import { prefixOf } from "../sync/keys";
+import { systemClock } from "../sync/loop";
+import { createPhotoQueue } from "../sync/photos/queue";
+import { engineFor, openEngines } from "./engines";
+import { clientFor, membershipOf, useSession } from "./session";
+
+const queues = new Map();
+const running = new Set();
+const newsOf = (engine) => `${prefixOf(engine.scope)}photos`;
+
+syncChannel.listen((news) => {
+  for (const [engine, queue] of queues) if (newsOf(engine) === news) Promise.allSettled([queue.refresh()]);
+});
+
+/** The photo queue that goes with a sync engine. It is opened when first asked for. */
+export function photoQueueOf(engine) {
+  if (!queues.has(engine)) {
+    const queue = createPhotoQueue({
+      engine,
+      transport: photosTransport(clientFor(engine.scope.orgId)),
+      clock: systemClock,
+      onStored: () => syncChannel.announce(newsOf(engine)),
+      ...{ storage, openFolder, lock, newId },
+    });
+    queues.set(engine, queue);
+    Promise.allSettled([queue.refresh()]);
+  }
+  return queues.get(engine);
+}
+
+/** The queue of the organization on screen. */
+export const usePhotoQueue = () => photoQueueOf(engineFor(useSession((session) => session.orgId)));
+
+/** A photo queue runs for as long as its engine is open. An organization that the user has left loses its cache. */
+export function followEngines() {
+  const session = useSession.getState();
+  const open = openEngines();
+  for (const [engine, queue] of queues) {
+    if (open.includes(engine)) continue;
+    queues.delete(engine);
+    running.delete(engine);
+    queue.stop();
+    if (!membershipOf(session, engine.scope.orgId)) Promise.allSettled([queue.clearCache()]);
+  }
+  for (const engine of open) {
+    if (running.has(engine) || !session.token || !engine.snapshot().view.loaded) continue;
+    running.add(engine);
+    photoQueueOf(engine).start();
+  }
+}

@@ -1,0 +1,161 @@
+import { prefixOf } from "../keys.js";
+import { createLoop } from "../loop.js";
+import { createLibrary } from "./library.js";
+import { createRecords } from "./records.js";
+import { standingOf } from "./standing.js";
+import { createUploader } from "./uploader.js";
+
+const TIDY_EVERY_MS = 60_000;
+
+/**
+ * One user's photos in one organization, from the form to the server. It follows that organization's sync `engine`.
+ *
+ * - `openFolder(name, {lasting})` gives files by name; `services/photoFolder.js` describes it.
+ * - `transport`: `upload(photo, file, onProgress)` and `download(id, size)`.
+ * - `lock` and `onStored` are as the engine's.
+ */
+export function createPhotoQueue({ engine, storage, openFolder, transport, clock, lock, newId, onStored, cacheBytes }) {
+  const prefix = prefixOf(engine.scope);
+  const records = createRecords(storage, engine.scope);
+  const folder = openFolder(`${prefix}unsent`, { lasting: true });
+  const listeners = new Set();
+  const openDrafts = new Set();
+  const progress = new Map();
+  let settled = [];
+  let photos = [];
+  let stopped = false;
+  const isStopped = () => stopped;
+  const isOpenDraft = (id) => openDrafts.has(id);
+  const library = createLibrary({ prefix, openFolder, unsent: folder, transport, isStopped, cacheBytes });
+
+  function publish() {
+    const wasReady = new Set(photos.filter(({ ready }) => ready).map(({ id }) => id));
+    const { view } = engine.snapshot();
+    const next = settled
+      .filter(({ id, sent }) => !sent || !view.state.photo(id))
+      .map((record) => ({ ...standingOf(record, engine.snapshot()), progress: progress.get(record.id) }));
+    const hasNews = ({ id, ready, state, sent }) => (ready ? !wasReady.has(id) : state === "uploaded" && !sent);
+    if (JSON.stringify(next) === JSON.stringify(photos)) return;
+    photos = next;
+    for (const listener of listeners) listener(photos);
+    if (photos.some(hasNews)) loop.wake();
+  }
+
+  function write(work) {
+    return lock(`${prefix}photos`, async () => {
+      await records.load();
+      const before = JSON.stringify(records.all());
+      try {
+        return await work();
+      } finally {
+        settled = records.all().filter(({ id }) => !isOpenDraft(id));
+        publish();
+        if (JSON.stringify(records.all()) !== before) onStored?.();
+      }
+    });
+  }
+
+  function onProgress(id, fraction) {
+    if (fraction === null) progress.delete(id);
+    else if (fraction === 0 || progress.has(id)) progress.set(id, fraction);
+    publish();
+  }
+
+  const parts = { engine, records, folder, library, transport, clock, write, onProgress, isOpenDraft };
+  const uploadReady = createUploader(parts);
+
+  async function uploadOnce() {
+    if ((await lock(`${prefix}uploads`, () => uploadReady(isStopped))) === "again") loop.wake();
+  }
+
+  const loop = createLoop(uploadOnce, clock);
+  engine.subscribe(publish);
+
+  /** It does not wait for an upload, which may take minutes. */
+  function stop() {
+    stopped = true;
+    loop.stop();
+  }
+
+  async function discard(ids) {
+    await records.remove(ids);
+    for (const id of ids) {
+      openDrafts.delete(id);
+      await folder.remove(id);
+    }
+  }
+
+  /** Gives an unsent photo a fresh start, with any `fields` changed. */
+  async function retry(id, fields) {
+    await write(async () => {
+      const { failures, fault, refusal, interrupted, ...record } = records.get(id) ?? {};
+      if (record.id && !record.sent) await records.save([{ ...record, ...fields }]);
+    });
+    loop.wake();
+  }
+
+  return {
+    /** The photos taken here that the pull has yet to bring back, oldest first, as `standingOf` gives them. */
+    snapshot: () => photos,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /** Reads the device's storage: at start, and when another tab has written. */
+    refresh: () => write(() => {}),
+    uploadOnce,
+    start() {
+      stopped = false;
+      loop.start(TIDY_EVERY_MS);
+    },
+    stop,
+    open: library.open,
+    emptyCache: library.empty,
+
+    /** Puts a compressed photo in lasting storage, where it waits for its form. Resolves to `{id, takenAt}`. */
+    async addDraft(bytes) {
+      const id = newId();
+      openDrafts.add(id);
+      await folder.write(id, bytes);
+      return { id, takenAt: clock.now() };
+    },
+
+    /**
+     * Queues drafts with the change that `submit` saves, and resolves to what that does. The photos are stored first,
+     * so no crash leaves a change without its photo; a photo left without its change shows as failed. The lock keeps
+     * them from being sent until `submit` has succeeded. If it fails, they are drafts again.
+     */
+    confirm(drafts, parent, submit) {
+      return write(async () => {
+        const fresh = drafts.filter(({ id }) => openDrafts.has(id));
+        try {
+          await records.save(fresh.map((draft) => ({ ...parent, ...draft })));
+          const result = await submit();
+          for (const { id } of fresh) openDrafts.delete(id);
+          return result;
+        } catch (error) {
+          await records.remove(fresh.map(({ id }) => id));
+          throw error;
+        }
+      });
+    },
+
+    /** Deletes those of a form's photos that were never confirmed. It waits for a save that is under way. */
+    abandon: (drafts) => write(() => discard(drafts.map(({ id }) => id).filter(isOpenDraft))),
+
+    /** Deletes an unsent photo, at a person's word. */
+    remove: (id) => write(() => discard([id])),
+    retry,
+    /** Makes the photo of a transaction that came to nothing one of the item's own. */
+    moveToItem: (id) => retry(id, { transactionId: undefined, replaces: undefined }),
+
+    /** Stops, and removes all that the server has. Unsent photos stay. */
+    async clearCache() {
+      stop();
+      await write(async () => {
+        await records.remove(records.all().flatMap(({ id, sent }) => (sent ? [id] : [])));
+        await library.empty();
+      });
+    },
+  };
+}

@@ -1,0 +1,52 @@
+const FAILURES_TO_SHOW = 3;
+
+const waitingFor = (reason, fields) => ({ state: "pending", reason, ...fields });
+const failedBy = (reason) => ({ state: "failed", reason });
+
+/** A refused transaction's photo stays with its review, and then goes to whichever change settled that. */
+function followTransaction({ transactionId, replaces }, view) {
+  const review = view.review(replaces ?? transactionId);
+  const id = review?.state === "replaced" ? review.settledBy : transactionId;
+  const isIt = ({ change }) => change.clientId === id;
+  if (view.pending.some(isIt)) return waitingFor("change", { transactionId: id });
+  if (review?.state === "open") return waitingFor("review", { reviewId: review.id });
+  if (review?.state === "dismissed") return failedBy("dismissed");
+  if (id === transactionId && view.refusedHereOnly.some(isIt)) return failedBy("changeRefused");
+  return { transactionId: id };
+}
+
+function followItem({ itemId }, view) {
+  // A queued removal may be what makes room for this photo.
+  const comesFirst = ({ change, item }) => item.id === itemId && ["item.create", "photo.delete"].includes(change.kind);
+  if (view.pending.some(comesFirst)) return waitingFor("change");
+  if (view.item(itemId) || !view.complete) return {};
+  const review = view.reviews().find((review) => review.kind === "item.create" && review.itemId === itemId);
+  return review ? waitingFor("review", { reviewId: review.id }) : failedBy("noItem");
+}
+
+/** What the server's answer depended on. A refusal is tried again when any of it changes. */
+export const circumstancesOf = ({ transactionId }, view) => [view.generation, view.actor.version, transactionId].join();
+
+/** Whether the server confirmed this photo and, rebuilt from a backup, no longer has it. */
+export const isLostByServer = ({ id, sent }, view) =>
+  !!sent && view.complete && sent.generation !== view.generation && !view.state.photo(id);
+
+/**
+ * A record with where it stands now: its `state` (pending, failed or uploaded), the `reason`, whether it is `ready` to
+ * be sent, and the `reviewId` that it waits with. `transactionId` becomes that of the transaction it will go to.
+ */
+export function standingOf(record, { view, online }) {
+  const photo = { ...record, ...(record.transactionId ? followTransaction : followItem)(record, view) };
+  if (view.state.photo(record.id) || (record.sent && !isLostByServer(record, view))) {
+    return { ...photo, state: "uploaded", reason: undefined, reviewId: undefined };
+  }
+  if (photo.state) return photo;
+  if (record.interrupted) return { ...photo, ...failedBy("interrupted") };
+  if (record.refusal?.circumstances === circumstancesOf(photo, view)) {
+    return { ...photo, ...failedBy(record.refusal.reason), message: record.refusal.message };
+  }
+  if (online === false || !view.complete) return { ...photo, ...waitingFor("connection") };
+  if (record.failures >= FAILURES_TO_SHOW)
+    return { ...photo, ...failedBy("fault"), message: record.fault, ready: true };
+  return { ...photo, ...waitingFor("turn"), ready: true };
+}
