@@ -33,5 +33,9 @@ export const isWaiting = ({ state }) => state !== "uploaded";
 /** How many photos of the organization on screen are not yet uploaded. */
 export const useWaitingPhotoCount = () => useLocalPhotos((photos) => photos.filter(isWaiting).length);
 
+/** How many of those ask for a person's attention. */
+export const useFailedPhotoCount = () =>
+  useLocalPhotos((photos) => photos.filter(({ state }) => state === "failed").length);
+
 /** Every photo queue on this device with unsent photos, as `{scope, count}`, whoever is signed in. */
 export const readUnsentPhotos = () => unsentPhotosOnDevice(storage);

@@ -4,11 +4,23 @@ import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../stores/inventory";
 import { usePhotosOf } from "../../stores/photoLookups";
 import { usePhotoQueue } from "../../stores/photoQueues";
-import { Card, Text } from "../Common";
+import { Card, Stack, Text } from "../Common";
 import { AddPhoto } from "./AddPhoto";
+import { PhotoActions } from "./PhotoActions";
 import { PhotoGrid } from "./PhotoGrid";
+import { PhotoStatus } from "./PhotoStatus";
 import { usePhotoCapture } from "./usePhotoCapture";
-import { WaitingPhoto } from "./WaitingPhoto";
+
+function Failure({ photo, number, total }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs">
+      <Text variant="label">{t("photos.numbered", { number, total })}</Text>
+      <PhotoStatus photo={photo} />
+      <PhotoActions photo={photo} />
+    </Stack>
+  );
+}
 
 /** The gallery card of Item Detail. A photo taken here needs no form, and is queued at once. */
 export function ItemGallery({ item }) {
@@ -31,7 +43,10 @@ export function ItemGallery({ item }) {
     >
       {!photos.length && !capture.isPreparing && note(t(mayAdd ? "photos.noneHint" : "photos.none"))}
       <PhotoGrid photos={photos} isPreparing={capture.isPreparing} />
-      {photos.map((photo) => photo.state === "failed" && <WaitingPhoto key={photo.id} photo={photo} />)}
+      {photos.map(
+        (photo, at) =>
+          photo.state === "failed" && <Failure key={photo.id} photo={photo} number={at + 1} total={photos.length} />,
+      )}
       {mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />}
       {mayAdd && photos.length >= limit && note(t("photos.full", { limit }))}
     </Card>

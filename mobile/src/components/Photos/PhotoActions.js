@@ -46,7 +46,7 @@ export function PhotoActions({ photo }) {
   }
 
   const button = (label, icon, onPress, variant = "secondary") => (
-    <Button compact disabled={isUploading(photo)} {...{ label: t(label), icon, onPress, variant }} />
+    <Button compact {...{ label: t(label), icon, onPress, variant }} />
   );
   return (
     <>

@@ -5,7 +5,9 @@ import { describeReason, isUploading } from "./photoStates";
 /** How far an unsent photo's upload has come, or why it waits. */
 export function PhotoStatus({ photo }) {
   const { t } = useTranslation();
-  if (isUploading(photo)) return <ProgressBar label={t("photos.uploading")} value={photo.progress} />;
+  // A failed photo keeps its words through each new try, so that its buttons stay where they are.
+  if (isUploading(photo) && photo.state === "pending")
+    return <ProgressBar label={t("photos.uploading")} value={photo.progress} />;
   if (!photo.reason) return null;
   return (
     <Text variant="small" tone={photo.state === "failed" ? "bad" : "quiet"}>

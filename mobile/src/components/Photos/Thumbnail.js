@@ -66,6 +66,8 @@ export function ThumbnailButton({ photo, name, side = size.touch, ...props }) {
 
 const useStyles = themedStyles((colors) => ({
   square: {
+    // A browser drops a click whose target is swapped, as the icon is for the photo.
+    pointerEvents: "none",
     aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",

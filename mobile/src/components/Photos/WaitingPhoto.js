@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../stores/inventory";
 import { formatDateTime } from "../../utils/dates";
-import { joinFacts } from "../../utils/quantities";
 import { Fill, Pill, Row, Stack, Text } from "../Common";
 import { PhotoActions } from "./PhotoActions";
 import { describeState } from "./photoStates";
@@ -22,7 +21,10 @@ export function WaitingPhoto({ photo }) {
             {itemName ?? photo.nomenclature ?? t("photos.unnamedItem")}
           </Text>
           <Text variant="small" tone="quiet">
-            {joinFacts(kind, formatDateTime(photo.takenAt))}
+            {kind}
+          </Text>
+          <Text variant="small" tone="quiet">
+            {formatDateTime(photo.takenAt)}
           </Text>
         </Fill>
         <Pill {...describeState(t, photo)} />

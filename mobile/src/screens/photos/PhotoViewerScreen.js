@@ -68,14 +68,14 @@ export function PhotoViewerScreen({ route }) {
           <PhotoStage key={photo.id} photoId={photo.id} name={name} onStep={step} />
           <Stack gap="sm" style={styles.bar}>
             <PhotoStatus photo={photo} />
-            <Row wrap gap="sm">
-              <Pill {...describeState(t, photo)} />
-              {!draft && <PhotoActions key={photo.id} photo={photo} />}
-              <Row gap="sm" style={styles.steps}>
-                {stepButton(-1, "chevron-left", "photos.viewer.previous")}
-                {stepButton(1, "chevron-right", "photos.viewer.next")}
-              </Row>
+            <Row gap="sm">
+              <Fill>
+                <Pill {...describeState(t, photo)} />
+              </Fill>
+              {stepButton(-1, "chevron-left", "photos.viewer.previous")}
+              {stepButton(1, "chevron-right", "photos.viewer.next")}
             </Row>
+            {!draft && <PhotoActions key={photo.id} photo={photo} />}
           </Stack>
         </>
       ) : (
@@ -92,5 +92,4 @@ export function PhotoViewerScreen({ route }) {
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   bar: { ...pageColumn, paddingVertical: space.md },
-  steps: { marginLeft: "auto" },
 }));
