@@ -1,2 +1,12 @@
-/** `{niin}`: the "unverified NIIN" flag, when these nine digits are not in the catalog. */
-export const UnverifiedNiin = () => null;
+import { useTranslation } from "react-i18next";
+import { Pill } from "../Common";
+import { useCatalogMatches } from "./useCatalogMatches";
+
+/** The "unverified NIIN" flag, when these nine digits are not in the catalog. */
+export function UnverifiedNiin({ niin }) {
+  const { t } = useTranslation();
+  const isWhole = /^\d{9}$/.test(niin ?? "");
+  const { records, settled } = useCatalogMatches(isWhole ? niin : "");
+  if (!isWhole || !settled || records.length) return null;
+  return <Pill tone="caution" icon="alert-triangle" label={t("catalog.unverified")} />;
+}

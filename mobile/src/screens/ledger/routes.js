@@ -1,1 +1,10 @@
-export default [];
+import { TransactionsScreen } from "./TransactionsScreen";
+
+export default [
+  {
+    name: "Transactions",
+    path: "transactions",
+    component: TransactionsScreen,
+    menu: { icon: "list", label: "ledger.title", order: 30 },
+  },
+];

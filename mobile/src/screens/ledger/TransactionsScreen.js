@@ -1,0 +1,113 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TransactionRow } from "../../components/Cards/TransactionRow";
+import {
+  Banner,
+  Button,
+  Chip,
+  EmptyState,
+  ErrorNotice,
+  ListPage,
+  Notice,
+  Row,
+  Spinner,
+  Stack,
+} from "../../components/Common";
+import { useAction } from "../../hooks/useAction";
+import { useView } from "../../stores/inventory";
+import { useLedger } from "../../stores/ledger";
+import { space } from "../../styles/tokens";
+import { startOfDay } from "../../utils/days";
+import { LedgerFilters } from "./LedgerFilters";
+
+/** The filters that the screen was opened with, until they are changed here or it is opened with others. */
+function useChosenFilters({ section, item } = {}) {
+  const given = useMemo(() => ({ section: section === "all" ? undefined : section, item }), [section, item]);
+  const [edit, setEdit] = useState({});
+  return [edit.given === given ? edit.chosen : given, (chosen) => setEdit({ given, chosen })];
+}
+
+const toFilter = ({ firstDay, lastDay, ...others }) => ({
+  ...others,
+  from: firstDay && startOfDay(firstDay).toISOString(),
+  to: lastDay && startOfDay(lastDay, 1).toISOString(),
+});
+
+function OlderRows({ older }) {
+  const { t } = useTranslation();
+  return (
+    <Stack style={{ paddingTop: space.md }}>
+      <ErrorNotice error={older.error} onRetry={older.run} />
+      <Button variant="secondary" label={t("ledger.more")} busy={older.busy} onPress={older.run} />
+    </Stack>
+  );
+}
+
+export function TransactionsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const [chosen, setChosen] = useChosenFilters(route.params);
+  const filterCount = Object.values(chosen).filter(Boolean).length;
+  const isFiltered = filterCount > 0;
+  const [showsFilters, setShowsFilters] = useState(!!chosen.section);
+  const { rows, partial, first, older, exportCsv } = useLedger(useMemo(() => toFilter(chosen), [chosen]));
+  const exporting = useAction(exportCsv);
+  const clear = () => setChosen({});
+
+  const openItem = ({ itemId, serialId }) =>
+    view.item(itemId) && !view.item(itemId).deletedAt
+      ? () => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) })
+      : undefined;
+  const empty = isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t("ledger.noMatch")}
+      message={t("ledger.noMatchHint")}
+      action={{ label: t("ledger.showAll"), variant: "secondary", onPress: clear }}
+    />
+  ) : (
+    <EmptyState icon="list" title={t("ledger.empty")} message={t("ledger.emptyHint")} />
+  );
+
+  return (
+    <ListPage
+      title={t("ledger.title")}
+      data={rows}
+      renderItem={({ item }) => <TransactionRow showItem transaction={item} onPress={openItem(item)} />}
+      empty={first.loading ? <Spinner /> : empty}
+      ListFooterComponent={older && <OlderRows older={older} />}
+    >
+      <Banner slim title={t("ledger.title")} />
+      <Row wrap gap="sm">
+        <Button
+          compact
+          variant="secondary"
+          icon="filter"
+          label={isFiltered ? t("ledger.filtersOn", { count: filterCount }) : t("common.filters")}
+          aria-expanded={showsFilters}
+          onPress={() => setShowsFilters(!showsFilters)}
+        />
+        <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
+        {!!chosen.item && (
+          <Chip
+            selected
+            icon="x"
+            label={t("ledger.onlyItem", { name: view.item(chosen.item)?.nomenclature ?? t("ledger.oneItem") })}
+            onPress={() => setChosen({ ...chosen, item: undefined })}
+          />
+        )}
+      </Row>
+      {showsFilters && (
+        <LedgerFilters
+          chosen={chosen}
+          active={isFiltered}
+          onChange={(changes) => setChosen({ ...chosen, ...changes })}
+          onClear={clear}
+        />
+      )}
+      <ErrorNotice error={exporting.error} onRetry={exporting.run} />
+      <ErrorNotice error={first.error} onRetry={first.retry} />
+      {partial && <Notice tone="caution" message={t("ledger.partial")} />}
+    </ListPage>
+  );
+}

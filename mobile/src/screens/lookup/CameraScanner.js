@@ -1,0 +1,29 @@
+import { CameraView, useCameraPermissions } from "expo-camera";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Spinner, Text } from "../../components/Common";
+import { radius } from "../../styles/tokens";
+import { CameraProblem } from "./CameraProblem";
+
+const SETTINGS = { barcodeTypes: ["code39", "code128", "pdf417", "datamatrix", "qr"] };
+const preview = { height: 300, borderRadius: radius.control, overflow: "hidden" };
+
+/** Scans on iOS, with the system's decoder. Android and the web have twins of this file. */
+export function CameraScanner({ onScan }) {
+  const { t } = useTranslation();
+  const [permission] = useCameraPermissions({ request: true });
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!permission || permission.status === "undetermined") return <Spinner />;
+  if (!permission.granted || hasFailed) return <CameraProblem cause={hasFailed ? "unavailable" : "denied"} />;
+  return (
+    <>
+      <CameraView
+        style={preview}
+        barcodeScannerSettings={SETTINGS}
+        onBarcodeScanned={({ data }) => onScan(data)}
+        onMountError={() => setHasFailed(true)}
+      />
+      <Text tone="quiet">{t("catalog.camera.aim")}</Text>
+    </>
+  );
+}

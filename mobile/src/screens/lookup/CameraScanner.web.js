@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "../../components/Common";
+import { scanFromVideo } from "../../services/barcodeVideo.web";
+import { radius } from "../../styles/tokens";
+import { CameraProblem } from "./CameraProblem";
+
+const preview = { width: "100%", height: 300, objectFit: "cover", borderRadius: radius.control };
+
+export function CameraScanner({ onScan }) {
+  const { t } = useTranslation();
+  const video = useRef(null);
+  const [cause, setCause] = useState();
+  const report = useEffectEvent(onScan);
+  useEffect(() => {
+    const closing = new AbortController();
+    scanFromVideo(video.current, closing.signal).then(
+      (payload) => closing.signal.aborted || report(payload),
+      (error) => setCause(error.name === "NotAllowedError" ? "denied" : "unavailable"),
+    );
+    return () => closing.abort();
+  }, []);
+  if (cause) return <CameraProblem cause={cause} />;
+  return (
+    <>
+      <video ref={video} muted playsInline aria-hidden style={preview} />
+      <Text tone="quiet">{t("catalog.camera.aim")}</Text>
+    </>
+  );
+}

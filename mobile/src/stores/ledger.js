@@ -1,0 +1,61 @@
+import { ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
+import { useCallback, useMemo, useState } from "react";
+import { useAction } from "../hooks/useAction";
+import { useLoad } from "../hooks/useLoad";
+import { saveCsv } from "../services/files";
+import { fetchLedgerUsers, fetchTransactionPage } from "../services/ledger";
+import { allTransactions, transactionsOnDevice, withDeviceRows } from "../sync/ledger";
+import { dayOf } from "../utils/days";
+import { useIsOffline, useView } from "./inventory";
+import { clientFor, useSession } from "./session";
+
+const currentClient = () => clientFor(useSession.getState().orgId);
+
+async function* toCsv(batches) {
+  const { header, lines } = ledgerCsv(Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC");
+  yield header;
+  for await (const rows of batches) yield lines(rows);
+}
+
+/** The server's pages so far as one, or undefined. */
+function useServerPages(fetchPage, isOffline) {
+  const first = useLoad(useCallback(async () => (isOffline ? undefined : fetchPage()), [fetchPage, isOffline]));
+  const [grown, setGrown] = useState({});
+  const pages = first.data && grown.from === first.data ? grown : first.data;
+  const older = useAction(async () => {
+    const { transactions, next } = await fetchPage({ after: pages.next });
+    setGrown({ from: first.data, transactions: [...pages.transactions, ...transactions], next });
+  });
+  return { first, pages, older };
+}
+
+/** The log under a filter of `GET /transactions`. It is `partial` while only the device's rows can be shown. */
+export function useLedger(filter) {
+  const view = useView();
+  const isOffline = useIsOffline();
+  const fetchPage = useCallback((page) => fetchTransactionPage(currentClient(), { ...filter, ...page }), [filter]);
+  const { first, pages, older } = useServerPages(fetchPage, isOffline);
+  const deviceRows = useMemo(() => transactionsOnDevice(view, filter), [view, filter]);
+  const rows = useMemo(() => (pages ? withDeviceRows(pages, deviceRows) : deviceRows), [pages, deviceRows]);
+  const partial = isOffline || !!first.error;
+
+  function exportCsv() {
+    const name = `transactions-${dayOf(new Date())}${partial ? "-partial" : ""}.csv`;
+    return saveCsv(name, toCsv(partial ? [deviceRows] : allTransactions(fetchPage, deviceRows)));
+  }
+
+  return { rows, partial, first, older: pages?.next ? older : null, exportCsv };
+}
+
+/** `{userId, displayName}` of the members, and of anyone else whom the device's transactions name. */
+export function useLedgerUsers() {
+  const view = useView();
+  const isOffline = useIsOffline();
+  const members = useLoad(useCallback(async () => (isOffline ? [] : fetchLedgerUsers(currentClient())), [isOffline]));
+  return useMemo(() => {
+    const names = new Map(view.transactions().map(({ userId, userName }) => [userId, userName]));
+    for (const { userId, displayName } of members.data ?? []) names.set(userId, displayName);
+    const users = [...names].map(([userId, displayName]) => ({ userId, displayName }));
+    return users.sort((a, b) => a.displayName.localeCompare(b.displayName));
+  }, [view, members.data]);
+}

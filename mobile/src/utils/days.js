@@ -1,0 +1,10 @@
+// A day is written `2026-07-02`, and runs from midnight to midnight on this device's clock.
+
+const twoDigits = (number) => String(number).padStart(2, "0");
+
+export const dayOf = (date) => `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+
+export function startOfDay(day, daysLater = 0) {
+  const [year, month, date] = day.split("-").map(Number);
+  return new Date(year, month - 1, date + daysLater);
+}
