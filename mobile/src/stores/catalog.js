@@ -1,6 +1,7 @@
 import { catalogQuery } from "@benchstock/domain/catalog.js";
 import { AppState } from "react-native";
 import { create } from "zustand";
+import { i18n } from "../i18n";
 import { fetchCatalogPage, fetchCatalogStatus, searchServerCatalog, startCatalogJob } from "../services/catalog";
 import { onConnectivityHint } from "../services/connectivity";
 import { newId } from "../services/ids";
@@ -9,6 +10,8 @@ import { storage } from "../services/storage";
 import { createDeviceCatalog } from "../sync/catalog/deviceCatalog";
 import { downloadCatalog } from "../sync/catalog/download";
 import { createLoop, systemClock } from "../sync/loop";
+import { describeError } from "../utils/errors";
+import { useSnapshots } from "./engines";
 import { clientFor, stageOf, useSession } from "./session";
 
 const CHECK_EVERY_MS = 60_000;
@@ -75,6 +78,14 @@ export async function findOnServer(typed) {
 /** Deletes the device's catalog to make room for unsent work. */
 export const surrenderCatalogSpace = catalog.surrender;
 
+/** The inventory's pull needs its room more than the catalog does. */
+function yieldToInventory(snapshots) {
+  const isOutOfRoom = (snapshot) =>
+    snapshot?.error && describeError(snapshot.error) === i18n.t("common.errors.storage");
+  const holdsAny = !!useCatalog.getState().device.edition;
+  if (holdsAny && Object.values(snapshots).some(isOutOfRoom)) Promise.allSettled([catalog.surrender()]);
+}
+
 /** Keeps the device's copy current in the background while the app is in front. */
 export function startCatalog() {
   const isMember = (session) => stageOf(session) === "member";
@@ -85,6 +96,7 @@ export function startCatalog() {
     if (session.server !== before.server) useCatalog.setState({ status: null, error: null });
     if (isMember(session) && !isMember(before)) loop.wake();
   });
+  useSnapshots.subscribe(yieldToInventory);
   onConnectivityHint(loop.wake);
   loop.start(CHECK_EVERY_MS);
 }

@@ -2,8 +2,9 @@ import { ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
 import { useCallback, useMemo, useState } from "react";
 import { useAction } from "../hooks/useAction";
 import { useLoad } from "../hooks/useLoad";
+import { fetchMembers } from "../services/admin";
 import { saveCsv } from "../services/files";
-import { fetchLedgerUsers, fetchTransactionPage } from "../services/ledger";
+import { fetchTransactionPage } from "../services/ledger";
 import { allTransactions, transactionsOnDevice, withDeviceRows } from "../sync/ledger";
 import { dayOf } from "../utils/days";
 import { useIsOffline, useView } from "./inventory";
@@ -51,10 +52,12 @@ export function useLedger(filter) {
 export function useLedgerUsers() {
   const view = useView();
   const isOffline = useIsOffline();
-  const members = useLoad(useCallback(async () => (isOffline ? [] : fetchLedgerUsers(currentClient())), [isOffline]));
+  const members = useLoad(useCallback(async () => (isOffline ? null : fetchMembers(currentClient())), [isOffline]));
   return useMemo(() => {
     const names = new Map(view.transactions().map(({ userId, userName }) => [userId, userName]));
-    for (const { userId, displayName } of members.data ?? []) names.set(userId, displayName);
+    for (const { userId, displayName, status } of members.data?.members ?? []) {
+      if (status !== "pending") names.set(userId, displayName);
+    }
     const users = [...names].map(([userId, displayName]) => ({ userId, displayName }));
     return users.sort((a, b) => a.displayName.localeCompare(b.displayName));
   }, [view, members.data]);

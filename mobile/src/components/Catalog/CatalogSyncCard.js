@@ -46,7 +46,7 @@ export function CatalogSyncCard() {
   const hasFailed = job?.status === "failed";
   const onServer = isJobActive(job) || (hasFailed && job.processed > 0);
   const progress = onServer ? { ...job, step: "server" } : device.download && { ...device.download, step: "device" };
-  const isWorking = !error && (isJobActive(job) || !!device.download);
+  const isWorking = !error && (isJobActive(job) || progress?.step === "device");
   // What is left of a download needs no second reading of the files.
   const sync = useAction(progress?.step === "device" ? refreshCatalog : syncCatalog);
   const download = useAction(() => refreshCatalog({ evenWithoutRoom: true }));
@@ -57,14 +57,14 @@ export function CatalogSyncCard() {
       <Summary status={status} device={device} />
       {!!progress && <Progress {...progress} />}
       {hasFailed && <Notice tone="bad" title={t("catalog.sync.failed")} message={job.error} />}
-      {device.noRoomAt ? (
+      {!!device.noRoomAt && (
         <Notice
           tone="caution"
           message={t("catalog.sync.noRoom")}
           action={{ label: t("common.retry"), onPress: download.run }}
         />
-      ) : null}
-      <ErrorNotice error={error} onRetry={sync.run} />
+      )}
+      <ErrorNotice error={error} onRetry={sync.error ? sync.run : download.run} />
       <Button icon="refresh-cw" label={t(`catalog.sync.${label}`)} disabled={isWorking} onPress={sync.run} />
     </Card>
   );

@@ -4,11 +4,12 @@ import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { ItemRow } from "../../components/Cards/ItemRow";
 import { CatalogRow } from "../../components/Catalog/CatalogRow";
 import { useCatalogMatches } from "../../components/Catalog/useCatalogMatches";
 import { Button, EmptyState, ListRow, Notice, Spinner, Stack, Text } from "../../components/Common";
 import { CATEGORY_ICONS } from "../../styles/icons";
-import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { joinFacts } from "../../utils/quantities";
 
 const SHOWN_ROWS = 20;
 
@@ -35,19 +36,6 @@ function SerialRow({ view, serial: { id, itemId, serialNumber, status, holder } 
       title={t("inventory.serialNumbered", { serialNumber })}
       subtitle={joinFacts(...facts)}
       onPress={() => navigate("ItemDetail", { itemId, serialId: id })}
-    />
-  );
-}
-
-function FoundItem({ view, item }) {
-  const { navigate } = useNavigation();
-  return (
-    <ListRow
-      icon={CATEGORY_ICONS[item.category]}
-      title={item.nomenclature}
-      subtitle={joinFacts(item.niin && formatNiin(item.niin), view.section(item.sectionId)?.name, item.location)}
-      trailing={<Text variant="label">{formatQuantity(item.quantity, item.unitOfIssue)}</Text>}
-      onPress={() => navigate("ItemDetail", { itemId: item.id })}
     />
   );
 }
@@ -92,7 +80,12 @@ export function LookupResults({ view, typed, found: { reading, serials, items, c
       {items.length > 0 && (
         <Group title={t("catalog.lookup.items")}>
           {items.slice(0, SHOWN_ROWS).map((item) => (
-            <FoundItem key={item.id} view={view} item={item} />
+            <ItemRow
+              key={item.id}
+              item={item}
+              sectionName={view.section(item.sectionId)?.name}
+              onOpen={({ id }) => navigate("ItemDetail", { itemId: id })}
+            />
           ))}
           {items.length > SHOWN_ROWS && (
             <Button

@@ -1,0 +1,18 @@
+import { photoOfLabel } from "../e2e/support/labels.js";
+import { decodeBarcode } from "../mobile/src/services/barcodeDecoder.js";
+
+const LABEL = "[)>\x1e06\x1dN5120012345678\x1d17V1TEST\x1dS4471\x1e\x04";
+
+test.each([
+  ["code39", "5120012345678"],
+  ["code128", "5120012345678"],
+  ["pdf417", LABEL],
+  ["datamatrix", LABEL],
+  ["qrcode", LABEL],
+])("Android's decoder reads a photo of %s", async (symbology, payload) => {
+  expect(decodeBarcode(await photoOfLabel(symbology, payload))).toBe(payload);
+});
+
+test("a photo with no barcode of ours gives nothing", async () => {
+  expect(decodeBarcode(await photoOfLabel("azteccode", "test"))).toBeNull();
+});
