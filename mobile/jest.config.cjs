@@ -10,6 +10,8 @@ const project = (platform) => ({
       { configFile: `${__dirname}/babel.config.cjs`, caller: { name: "metro", bundler: "metro", platform } },
     ],
   },
+  // The presets have no XMLHttpRequest, so the stand-in is reached by Node's own HTTP.
+  moduleNameMapper: { "^axios$": require.resolve("axios") },
   // These ship as ES modules or with JSX.
   transformIgnorePatterns: [
     "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|uuid|standard-navigation))",

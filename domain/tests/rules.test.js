@@ -1,0 +1,111 @@
+import fc from "fast-check";
+import Papa from "papaparse";
+import * as v from "valibot";
+import { CHANGE_KINDS, fieldsOfKind, parseChange } from "../changes/index.js";
+import { toCsvLines } from "../csv.js";
+import { Refusal } from "../errors.js";
+import { lend, takeBack } from "../holdings.js";
+import { isLow } from "../items.js";
+import { addQuantities, quantitySchema, readingsOfQuantity } from "../quantity.js";
+import { formatNiin, niinOf } from "../stockNumber.js";
+
+fc.configureGlobal({ seed: 1, numRuns: 500 });
+
+const thousandths = fc.integer({ min: 0, max: 999_999_999_000 });
+
+test("sums of quantities are exact", () => {
+  fc.assert(fc.property(thousandths, thousandths, (a, b) => addQuantities(a / 1000, -b / 1000) === (a - b) / 1000));
+});
+
+test("a quantity as the app shows it can be typed back", () => {
+  fc.assert(
+    fc.property(thousandths, (units) => {
+      expect(readingsOfQuantity(String(units / 1000))).toEqual([units / 1000]);
+      expect(v.is(quantitySchema, units / 1000)).toBe(true);
+    }),
+  );
+});
+
+test.each([
+  ["2,5", [2.5]],
+  [" .5 ", [0.5]],
+  ["0,125", [0.125]],
+  ["1,000", [1, 1000]],
+  ["1,000,000", [1_000_000]],
+  ["1,234.5", [1234.5]],
+  ["1.234,5", [1234.5]],
+  ["1 000", [1000]],
+  ["1,2,3", []],
+  ["1e3", []],
+  ["-1", []],
+  ["", []],
+])("%j reads as %j", (typed, readings) => expect(readingsOfQuantity(typed)).toEqual(readings));
+
+test.each([
+  [4, 4, true],
+  [5, 4, false],
+  [0, 0, false],
+])("%d against a minimum of %d is low: %s", (quantity, minLevel, low) =>
+  expect(isLow({ quantity, minLevel })).toBe(low),
+);
+
+test("a NIIN is found in its dashed form and in an NSN, and in nothing shorter", () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^\d{9}$/), (niin) => {
+      expect([niinOf(formatNiin(niin)), niinOf(`5310-${formatNiin(niin)}`), niinOf(niin.slice(1))]).toEqual([
+        niin,
+        niin,
+        null,
+      ]);
+    }),
+  );
+});
+
+test("what each person holds is what they took less what they brought back", () => {
+  const movement = fc.record({
+    isIssue: fc.boolean(),
+    toFrom: fc.constantFrom("A", "a ", "B"),
+    jobRef: fc.constantFrom("WO-1", "WO-2"),
+    quantity: fc.integer({ min: 1, max: 4 }),
+  });
+  fc.assert(
+    fc.property(fc.array(movement), (movements) => {
+      const personOf = (name) => name.trim().toUpperCase();
+      const expected = { A: 0, B: 0 };
+      let holdings = [];
+      for (const { isIssue, ...moved } of movements) {
+        holdings = isIssue ? lend(holdings, moved, "") : takeBack(holdings, moved);
+        const person = personOf(moved.toFrom);
+        expected[person] = Math.max(0, expected[person] + (isIssue ? moved.quantity : -moved.quantity));
+      }
+      const held = { A: 0, B: 0 };
+      for (const { holder, quantity } of holdings) held[personOf(holder)] += quantity;
+      expect(held).toEqual(expected);
+    }),
+  );
+});
+
+test("any input is either a change or a refusal that names a field", () => {
+  const value = fc.oneof(fc.uuid(), fc.jsonValue({ maxDepth: 1 }), fc.constantFrom("issue", "tool", "2027-01-01", 1));
+  const inputOf = (kind) =>
+    fc.dictionary(fc.constantFrom(...fieldsOfKind(kind)), value).map((fields) => ({ ...fields, kind }));
+  fc.assert(
+    fc.property(fc.oneof(fc.jsonValue(), ...CHANGE_KINDS.map(inputOf)), (input) => {
+      try {
+        return parseChange(input).kind === input.kind;
+      } catch (error) {
+        return error instanceof Refusal && Object.keys(error.details).length > 0;
+      }
+    }),
+  );
+});
+
+test("no text in a CSV cell starts a formula, and negative numbers stay numbers", () => {
+  const risky = fc.string({ unit: fc.constantFrom("=", "+", "-", "@", "\t", "\r", "\n", '"', ",", "a") });
+  fc.assert(
+    fc.property(risky, (cell) => {
+      const [[read, number]] = Papa.parse(toCsvLines([[cell, -2]]), { delimiter: ",", newline: "\r\n" }).data;
+      expect([/^[=+\-@\t\r]/.test(read), read.replace(/^'/, ""), number]).toEqual([false, cell, "-2"]);
+    }),
+  );
+});

@@ -1,0 +1,151 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import { notificationAsync } from "expo-haptics";
+import { newId } from "../src/services/ids";
+import { closeEngine, openEngines } from "../src/stores/engines";
+import { currentEngine } from "../src/stores/inventory";
+import { fill, press, renderScreen } from "./support/render";
+import { standInForFile, syncRound } from "./support/standIn";
+
+jest.mock("expo-haptics", () => ({ notificationAsync: jest.fn(), NotificationFeedbackType: { Success: "success" } }));
+
+const standIn = standInForFile();
+
+const issuesOf = async ({ id }) =>
+  (await standIn.as(standIn.unit.admin).get("/transactions", { params: { item: id, type: "issue" } })).transactions;
+
+async function openItem(person, fields) {
+  const item = await standIn.addItem(fields);
+  await standIn.enterAs(person);
+  await renderScreen("ItemDetail", { params: { itemId: item.id } });
+  return item;
+}
+
+async function issue(quantity) {
+  await press("Issue");
+  await fill({ Quantity: quantity, "Issued to": "Test mechanic" });
+  await press("Confirm issue");
+}
+
+test("an offline issue shows at once, survives a restart and a lost reply, and lands once", async () => {
+  const item = await openItem(standIn.unit.maintainer, { quantity: 10, minLevel: 4 });
+  standIn.setOffline(true);
+  await issue("6");
+  expect(await screen.findByText("4 EA")).toBeVisible();
+  expect(notificationAsync).toHaveBeenCalled();
+
+  screen.unmount();
+  await Promise.all(openEngines().map(closeEngine));
+  await renderScreen("Inventory");
+  await syncRound();
+  for (const shown of ["4 EA", "Low stock", "Pending", "Offline – 1 change pending"])
+    expect(screen.getAllByText(shown)[0]).toBeVisible();
+
+  standIn.setOffline(false);
+  standIn.loseNextReply("POST /changes");
+  await syncRound();
+  await syncRound();
+  expect(screen.getByText("4 EA")).toBeVisible();
+  expect(screen.queryByText(/Offline|Pending/)).toBeNull();
+  expect(await issuesOf(item)).toMatchObject([{ quantity: 6, balance: 4 }]);
+});
+
+test("an over-issue is blocked at its field", async () => {
+  await openItem(standIn.unit.maintainer, { quantity: 2 });
+  await issue("3");
+  expect(await screen.findByText("Only 2 EA on hand.")).toBeVisible();
+  expect(currentEngine().snapshot().view.pending).toEqual([]);
+});
+
+test("when storage refuses, the form stays open and says so, and Retry saves", async () => {
+  await openItem(standIn.unit.maintainer, { quantity: 2 });
+  const write = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockImplementation((pairs) =>
+    pairs[0][0].includes("/queue/") ? Promise.reject(new Error("database or disk is full")) : write(pairs),
+  );
+  await issue("1");
+  expect(await screen.findByText(/This device could not save that/)).toBeVisible();
+  expect(screen.getByLabelText("Issued to")).toHaveDisplayValue("Test mechanic");
+  AsyncStorage.multiSet.mockImplementation(write);
+  await press("Retry");
+  expect(await screen.findByText("1 EA")).toBeVisible();
+});
+
+test("a 429 pauses the queue and keeps the change", async () => {
+  const item = await openItem(standIn.unit.maintainer, { quantity: 2 });
+  await issue("1");
+  standIn.forceNext(429, { route: "POST /changes" });
+  await syncRound();
+  await press("Sync paused – 1 change pending");
+  expect(screen.getByText("Issue 1 EA · Test mechanic")).toBeVisible();
+  await syncRound();
+  expect(screen.getByText("All sent")).toBeVisible();
+  expect(await issuesOf(item)).toHaveLength(1);
+});
+
+test("a refused issue is corrected and resent from Needs review", async () => {
+  const { maintainer, lead } = standIn.unit;
+  const item = await openItem(maintainer, { quantity: 5 });
+  await issue("4");
+  await standIn
+    .as(lead)
+    .post("/transactions", { clientId: newId(), itemId: item.id, type: "issue", quantity: 3, toFrom: "Other" });
+  await syncRound();
+  await press("1 of your changes needs review");
+  expect(screen.getByText("Only 2 EA on hand.")).toBeVisible();
+  await press("Correct and resend");
+  await fill({ Quantity: "2" });
+  await press("Confirm issue");
+  expect(await screen.findByText("Nothing to review")).toBeVisible();
+  await syncRound();
+  expect((await issuesOf(item)).map(({ quantity }) => quantity).sort()).toEqual([2, 3]);
+});
+
+test("a count is not sent against a balance that moved while its form was open", async () => {
+  const item = await openItem(standIn.unit.lead, { quantity: 10 });
+  await press("Adjust");
+  await fill({ "Counted quantity": "8", Reason: "Monthly count" });
+  await standIn
+    .as(standIn.unit.admin)
+    .post("/transactions", { clientId: newId(), itemId: item.id, type: "receive", quantity: 5 });
+  await syncRound();
+  await press("Confirm count");
+  expect(await screen.findByText(/counted against 10, but the record had moved to 15/)).toBeVisible();
+  await press("Checked");
+  await press("Confirm count");
+  expect(await screen.findByText("8 EA")).toBeVisible();
+});
+
+test("a lead adds a serialized item and a serial, and issues it", async () => {
+  await standIn.enterAs(standIn.unit.lead);
+  await renderScreen("ItemEditor");
+  await fill({ Nomenclature: "MULTIMETER" });
+  await press("Serialized", "radio");
+  await press("Save");
+  await press("Add serial");
+  await fill({ "Serial number": "S-1" });
+  await press("Save");
+  await press("Issue · S-1");
+  await fill({ "Issued to": "Test mechanic", "Work order / job": "WO-1" });
+  await press("Confirm issue");
+  await waitFor(() => expect(currentEngine().snapshot().view.pending).toHaveLength(3));
+  await syncRound();
+  expect((await standIn.as(standIn.unit.lead).get("/signed-out")).holdings).toMatchObject([
+    { holder: "Test mechanic" },
+  ]);
+});
+
+test.each([
+  ["TurnIn", "Confirm turn-in"],
+  ["Receive", "Confirm receipt"],
+  ["ItemEditor", "Save"],
+])("%s opens for a lead, and not for a viewer who has its address", async (name, action) => {
+  const params = { itemId: (await standIn.addItem()).id };
+  await standIn.enterAs(standIn.unit.lead);
+  await renderScreen(name, { params });
+  expect(screen.getByRole("button", { name: action })).toBeVisible();
+  screen.unmount();
+  await standIn.enterAs(standIn.unit.viewer);
+  await renderScreen(name, { params });
+  expect(screen.getByText(/Your role does not allow this here/)).toBeVisible();
+});

@@ -1,0 +1,43 @@
+import { act } from "@testing-library/react-native";
+import { startStandIn } from "../../../backend/tests/support/standIn.js";
+import { createClient } from "../../src/services/client";
+import { signIn } from "../../src/stores/accounts";
+import { currentEngine } from "../../src/stores/inventory";
+import { switchOrganization } from "../../src/stores/session";
+import { connectTo } from "./network";
+
+/** One round with the server, whether or not it succeeds. */
+export const syncRound = () => act(() => Promise.allSettled([currentEngine().syncOnce()]));
+
+/** Puts the stand-in behind the app, with a new `unit` for each test. Its fields are there once the tests run. */
+export function standInForFile() {
+  const standIn = {
+    /** A client for what other people do. It passes no switch. */
+    as: ({ token }) => createClient({ server: standIn.url, getToken: () => token, adapter: "http" }),
+
+    addItem(fields) {
+      const { admin, sections } = standIn.unit;
+      const usual = {
+        sectionId: sections.a.id,
+        nomenclature: "WASHER,FLAT",
+        category: "bench_stock",
+        unitOfIssue: "EA",
+      };
+      return standIn.as(admin).post("/items", { ...usual, ...fields });
+    },
+
+    async enterAs({ user }) {
+      await signIn({ server: standIn.url, email: user.email, password: standIn.unit.password });
+      await switchOrganization(standIn.unit.organization.id);
+      await currentEngine().syncOnce();
+    },
+  };
+  beforeAll(async () => Object.assign(standIn, await startStandIn()));
+  beforeEach(async () => {
+    standIn.unit = await standIn.newUnit();
+    standIn.setOffline(false);
+    connectTo(standIn.adapter);
+  });
+  afterAll(() => standIn.close());
+  return standIn;
+}
