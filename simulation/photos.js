@@ -1,15 +1,119 @@
+import assert from "node:assert/strict";
+import { v7 as uuid } from "uuid";
+import { idOfNewRow } from "#domain/changes/item.js";
+import { jpeg } from "../backend/tests/support/images.js";
+import { checkPhotos } from "./photoInvariants.js";
+import { memoryFolders, openPhotoQueue } from "./photoQueue.js";
+
+const PICTURE = await jpeg({ width: 8, height: 6 });
+const DAMAGED = PICTURE.subarray(0, 40);
+
+function parentOf(change) {
+  const { kind, type, itemId, clientId, replaces } = change;
+  if (["issue", "turn_in"].includes(type)) return { itemId, transactionId: clientId, replaces };
+  if (kind === "item.create") return { itemId: idOfNewRow(change) };
+  return kind === "item.update" ? { itemId } : null;
+}
+
 /**
- * Where photos join a run. `world` has `random`, `clock`, `server`, `devices` and `count(name)`.
- * A device has `phone` (engine, `client`, `storage`, `view()`), `life.isOver` and `attempt(work)`.
+ * Where photos join a run. Each photo that is taken is noted in `taken` with its `fate`: "draft" until its form is
+ * confirmed, "confirming" if the app crashed during that, and then "confirmed" or "abandoned".
  */
-export const joinPhotos = (_world) => ({
-  /** The app has started on a device, at first or after a crash. */
-  async opened(_device) {},
-  /** A form is confirmed; `submit` saves its change. */
-  confirm: (_device, _change, submit) => submit(),
-  /** A device has had a round with the server. */
-  async sync(_device) {},
-  /** Whether everything has drained, once the faults have stopped. */
-  isSettled: () => true,
-  async check() {},
-});
+export function joinPhotos(world) {
+  const { random, clock } = world;
+  const taken = new Map();
+  const filesOf = new Map();
+  const queueOf = new Map();
+  const acknowledged = new Set();
+
+  function noteAcknowledged(answer) {
+    for (const { id } of answer.storageKey ? [answer] : (answer.photos ?? [])) acknowledged.add(id);
+    return answer;
+  }
+
+  function checkRemoval(id) {
+    const isSafe = taken.get(id)?.fate !== "confirmed" || acknowledged.has(id);
+    assert.ok(isSafe, "a photo's file was deleted before its upload was confirmed");
+  }
+
+  async function take(device, parent) {
+    const draft = await queueOf.get(device).addDraft(random.chance(0.05) ? DAMAGED : PICTURE);
+    taken.set(draft.id, { ...draft, device, parent, fate: "draft" });
+    world.count("photos taken");
+    return draft;
+  }
+
+  /** Left to chance, few reviews that hold a photo are settled. A correction here draws on the item that never runs out. */
+  async function settleAReview(device) {
+    const reviewId = random.pick(
+      queueOf
+        .get(device)
+        .snapshot()
+        .filter((photo) => photo.reviewId),
+    )?.reviewId;
+    const settler = random.chance(0.6) ? device : random.pick(world.devices);
+    const type = settler.phone.view().review(reviewId)?.change.type;
+    if (!type) return;
+    const correction = {
+      kind: "transaction",
+      type,
+      itemId: world.server.unit.plentyId,
+      quantity: 1,
+      toFrom: "Mechanic C",
+      replaces: reviewId,
+    };
+    const dismissal = { kind: "review.dismiss", reviewId, note: "Not needed" };
+    await settler.confirm({ ...(random.chance(0.7) ? correction : dismissal), clientId: uuid() });
+  }
+
+  return {
+    async opened(device) {
+      const { phone } = device;
+      const files = filesOf.get(device) ?? filesOf.set(device, new Map()).get(device);
+      async function beforeWrite({ name, lasting, isRemoval }) {
+        // A write to the phone's storage is what counts down to its crash.
+        await phone.storage.removeMany(["nothing"]);
+        if (lasting && isRemoval) world.watch(() => checkRemoval(name));
+      }
+      phone.client.interceptors.response.use(noteAcknowledged);
+      queueOf.set(device, openPhotoQueue(phone, { clock, openFolder: memoryFolders({ files, clock, beforeWrite }) }));
+      await queueOf.get(device).refresh();
+    },
+
+    async confirm(device, change, submit) {
+      const parent = parentOf(change);
+      if (!parent || !random.chance(parent.transactionId ? 0.3 : 0.7)) return submit();
+      const { life } = device;
+      const queue = queueOf.get(device);
+      const drafts = [];
+      const mark = (fate) => drafts.forEach(({ id }) => (taken.get(id).fate = fate));
+      function abandon() {
+        mark("abandoned");
+        return queue.abandon(drafts);
+      }
+      for (let left = parent.transactionId ? 1 : random.between(1, 3); left; left--)
+        drafts.push(await take(device, parent));
+      if (random.chance(0.1)) return abandon();
+      mark("confirming");
+      try {
+        await queue.confirm(drafts, parent, () => submit().then(() => mark("confirmed")));
+      } catch (error) {
+        if (!life.isOver) await abandon();
+        throw error;
+      }
+    },
+
+    async sync(device) {
+      await device.attempt(() => queueOf.get(device).uploadOnce());
+      if (!world.isCalm) await settleAReview(device);
+    },
+
+    isSettled: () => [...queueOf.values()].every((queue) => !queue.snapshot().some(({ ready }) => ready)),
+
+    async check() {
+      for (const device of world.devices) await settleAReview(device);
+      for (const device of world.devices) await device.sync();
+      await checkPhotos(world, { taken, filesOf, queueOf });
+    },
+  };
+}

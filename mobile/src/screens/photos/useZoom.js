@@ -1,15 +1,17 @@
 import { useState } from "react";
-import { Animated } from "react-native";
+import { Animated, Platform } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { keptInFrame, stepOfSwipe, WHOLE, zoomedAbout } from "./zoom";
 
 const TAP_SCALE = 2.5;
 const SETTLE_MS = 160;
+const useNativeDriver = Platform.OS !== "web";
 const CENTRE = { x: 0, y: 0 };
 
 /** The position lives outside React, so that a moving finger draws no component again. */
 function createZoom(onZoomed) {
-  const values = { x: new Animated.Value(0), y: new Animated.Value(0), scale: new Animated.Value(1) };
+  const animated = (value) => new Animated.Value(value, { useNativeDriver });
+  const values = { x: animated(0), y: animated(0), scale: animated(1) };
   let position = WHOLE;
   let frame = { width: 1, height: 1 };
   let photo;
@@ -24,7 +26,7 @@ function createZoom(onZoomed) {
   function settleAt(next) {
     position = keptInFrame(next, frame, photo);
     for (const name in values) {
-      Animated.timing(values[name], { toValue: position[name], duration: SETTLE_MS, useNativeDriver: false }).start();
+      Animated.timing(values[name], { toValue: position[name], duration: SETTLE_MS, useNativeDriver }).start();
     }
     onZoomed(next.scale > 1);
   }

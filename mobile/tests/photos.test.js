@@ -1,0 +1,274 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Directory, File, Paths } from "expo-file-system";
+import { ImageManipulator } from "expo-image-manipulator";
+import * as picker from "expo-image-picker";
+import { Linking, Platform } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { keptInFrame, zoomedAbout } from "../src/screens/photos/zoom";
+import { compressPhoto } from "../src/services/compressPhoto";
+import { newId } from "../src/services/ids";
+import { openFolder } from "../src/services/photoFolder";
+import { closeEngine, openEngines } from "../src/stores/engines";
+import { currentEngine } from "../src/stores/inventory";
+import { recoverPickedPhotos } from "../src/stores/photoCapture";
+import { photoQueueOf } from "../src/stores/photoQueues";
+import { useSession } from "../src/stores/session";
+import { connectTo } from "./support/network";
+import { fill, press, renderScreen, testSession } from "./support/render";
+
+// As on a phone, React Native's FormData is in place before axios loads. It keeps a `{uri}` part as it is.
+jest.mock("axios", () => {
+  globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
+  return jest.requireActual("axios");
+});
+jest.mock("expo-image-picker", () => ({
+  CameraType: { back: "back" },
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+const item = {
+  id: newId(),
+  version: 1,
+  sectionId: newId(),
+  nomenclature: "PUMP,FUEL",
+  category: "bench_stock",
+  unitOfIssue: "EA",
+  quantity: 5,
+  minLevel: 0,
+  niin: null,
+  location: "",
+  notes: "",
+  holdings: [],
+};
+const params = { itemId: item.id };
+let uploads, held;
+
+function inCacheFolder(content) {
+  const file = new File(Paths.cache, `${newId()}.jpg`);
+  file.write(content);
+  return { uri: file.uri };
+}
+
+/** A picked "image" is a file that holds its upright size, and the manipulator's stand-in writes the size it was given. */
+const picked = (size = { width: 3024, height: 4032 }) => inCacheFolder(JSON.stringify(size));
+
+function manipulate(uri) {
+  const hold = (object) => (held.add(object), Object.assign(object, { release: () => held.delete(object) }));
+  let size;
+  async function renderAsync() {
+    const rendered = size ?? JSON.parse(await new File(uri).text());
+    return hold({
+      ...rendered,
+      saveAsync: async ({ format }) => inCacheFolder(`${format} ${rendered.width}x${rendered.height}`),
+    });
+  }
+  return hold({ resize: (wanted) => (size = wanted), renderAsync });
+}
+
+function serve(photos = []) {
+  const membership = useSession.getState().memberships[0];
+  const page = {
+    cursor: "1",
+    epoch: "e",
+    version: 1,
+    outcomes: [],
+    membership,
+    items: [item],
+    photos,
+    sections: [{ id: item.sectionId, version: 1, name: "Main" }],
+  };
+  connectTo(async (config) => {
+    const answer = (data) => ({ status: 200, headers: {}, config, data });
+    if (config.url === "/auth/org") return answer({ token: "test-token" });
+    if (config.url === "/changes" && config.method === "get") return answer(page);
+    if (config.url.startsWith("/photos/")) return answer(new Uint8Array([1, 2, 3]).buffer);
+    if (config.url !== "/photos") throw Object.assign(new Error("No signal"), { isAxiosError: true, config });
+    const [file] = config.data.getAll("file");
+    uploads.push({ type: file.type, uri: file.uri, content: await new File(file.uri).text() });
+    return answer({});
+  });
+}
+
+async function signIn({ role = "lead", photos } = {}) {
+  await useSession.setState(testSession({ role, sectionIds: [item.sectionId] }));
+  serve(photos);
+  await currentEngine().syncOnce();
+}
+
+const queue = () => photoQueueOf(currentEngine());
+const filesIn = (directory) => directory.list().flatMap((entry) => (entry instanceof File ? [entry] : filesIn(entry)));
+const emptyOut = (directory) => directory.list().forEach((entry) => entry.delete());
+const uploaded = () => ({
+  id: newId(),
+  version: 1,
+  itemId: item.id,
+  transactionId: null,
+  createdAt: new Date().toISOString(),
+});
+
+beforeEach(() => {
+  [uploads, held] = [[], new Set()];
+  [Paths.cache, Paths.document].forEach(emptyOut);
+  ImageManipulator.manipulate.mockImplementation(manipulate);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockImplementation(async () => ({ assets: [picked()] }));
+  picker.launchImageLibraryAsync.mockImplementation(async () => ({ assets: [picked()] }));
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe("files on the phone", () => {
+  test.each([
+    [{ width: 3024, height: 4032 }, "jpeg 1200x1600"],
+    [{ width: 8064, height: 6048 }, "jpeg 1600x1200"],
+    [{ width: 800, height: 600 }, "jpeg 800x600"],
+  ])("%j becomes %s, whatever size the picker reports", async (size, expected) => {
+    const bytes = await compressPhoto({ ...picked(size), width: 0, height: 0 });
+    expect([Buffer.from(bytes).toString(), held.size]).toEqual([expected, 0]);
+  });
+
+  test("a queued photo uploads after the system has emptied the cache folder and moved the app", async () => {
+    await signIn();
+    await renderScreen("ItemDetail", { params });
+    await press("Take photo");
+    await screen.findByRole("button", { name: "Photo 1 of 1, Pending" });
+    expect(filesIn(Paths.cache)).toEqual([]);
+    screen.unmount();
+
+    await Promise.all(openEngines().map(closeEngine));
+    emptyOut(Paths.cache);
+    const moved = new Directory(Paths.bundle, newId());
+    moved.create();
+    await new Directory(Paths.document, "photos").move(moved);
+    jest.spyOn(Paths, "document", "get").mockImplementation(() => new Directory(moved.uri));
+
+    await currentEngine().syncOnce();
+    await queue().uploadOnce();
+    expect(uploads).toEqual([
+      { type: "image/jpeg", content: "jpeg 1200x1600", uri: expect.stringContaining(moved.uri) },
+    ]);
+    expect([filesIn(moved).length, filesIn(Paths.cache).length]).toEqual([0, 1]);
+  });
+
+  test("a write that fails leaves no file", async () => {
+    jest.spyOn(File.prototype, "move").mockRejectedValue(new Error("No space left"));
+    const folder = openFolder("test", { lasting: true });
+    await expect(folder.write("a", new Uint8Array(9))).rejects.toThrow("No space left");
+    expect(await folder.list()).toEqual([]);
+  });
+
+  test("on Android, a photo taken while the system had closed the app is kept", async () => {
+    await signIn();
+    await renderScreen("ItemDetail", { params });
+    picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    await press("Take photo");
+    picker.getPendingResultAsync.mockImplementation(async () => ({ assets: [picked()] }));
+    await act(recoverPickedPhotos);
+    if (Platform.OS === "ios") return expect(queue().snapshot()).toEqual([]);
+    await screen.findByText(/The app was closed while this was being taken/);
+    await press("Add to the item");
+    await act(queue().uploadOnce);
+    expect(uploads).toHaveLength(1);
+  });
+});
+
+describe("taking a photo", () => {
+  test("a denied camera is explained, with the library and the settings on offer", async () => {
+    picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await signIn({ role: "maintainer" });
+    await renderScreen("ItemDetail", { params });
+    await press("Take photo");
+    await screen.findByText(/not allowed to use the camera/);
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+    await press("Open settings");
+    expect(openSettings).toHaveBeenCalled();
+    await press("Choose photo");
+    await screen.findByRole("button", { name: "Photo 1 of 1, Pending" });
+  });
+
+  test("a file that is no picture and a full device are each explained", async () => {
+    await signIn();
+    await renderScreen("ItemDetail", { params });
+    picker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [inCacheFolder("not a picture")] });
+    await press("Choose photo");
+    await screen.findByText(/cannot read that file as a picture/);
+    jest.spyOn(File.prototype, "move").mockRejectedValue(new Error("No space left"));
+    await press("Take photo");
+    await screen.findByText(/no room for the photo/);
+    expect([queue().snapshot(), filesIn(Paths.cache), held.size]).toEqual([[], [], 0]);
+  });
+
+  test("an issue that is confirmed while its photo is being compressed waits for the photo", async () => {
+    await signIn();
+    await renderScreen("Issue", { params });
+    await fill({ Quantity: "1", "Issued to": "Test mechanic" });
+    let finish;
+    const slow = new Promise((resolve) => (finish = resolve));
+    ImageManipulator.manipulate.mockImplementation((uri) => {
+      const context = manipulate(uri);
+      return { ...context, renderAsync: () => slow.then(context.renderAsync) };
+    });
+    await press("Take photo");
+    await press("Confirm issue");
+    const pending = () => currentEngine().snapshot().view.pending;
+    expect(pending()).toEqual([]);
+    await act(async () => finish());
+    await waitFor(() => expect(pending()).toHaveLength(1));
+    expect(queue().snapshot()).toMatchObject([{ transactionId: pending()[0].change.clientId, reason: "change" }]);
+  });
+
+  test("a viewer sees the gallery and no way to add to it", async () => {
+    await signIn({ role: "viewer", photos: [uploaded()] });
+    await renderScreen("ItemDetail", { params });
+    await screen.findByRole("button", { name: "Photo 1 of 1, Uploaded" });
+    expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
+  });
+});
+
+describe("the viewer", () => {
+  const perform = (gesture, event) =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId(gesture), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, scale: 1 },
+        event,
+        { ...event, state: State.END },
+      ]),
+    );
+
+  test("a swipe turns to the next photo, unless the photo is zoomed", async () => {
+    const photos = [uploaded(), uploaded()].sort((a, b) => a.id.localeCompare(b.id));
+    await signIn({ photos });
+    await renderScreen("PhotoViewer", { params: { ...params, photoId: photos[0].id } });
+    await screen.findByRole("button", { name: "Zoom in" });
+    await perform("pan", { translationX: -200 });
+    await screen.findByLabelText("Photo 2 of 2");
+    fireEvent(screen.getByTestId("photo-stage"), "layout", { nativeEvent: { layout: { width: 400, height: 600 } } });
+    await perform("pinch", { scale: 2 });
+    await screen.findByRole("button", { name: "Zoom out" });
+    await perform("pan", { translationX: 200 });
+    expect(screen.getByLabelText("Photo 2 of 2")).toBeTruthy();
+  });
+
+  test("zooming keeps the point under the fingers, and dragging stops at the photo's edge", () => {
+    expect(zoomedAbout({ scale: 1, x: 0, y: 0 }, 2, { x: 50, y: -20 })).toEqual({ scale: 2, x: -50, y: 20 });
+    const [frame, photo] = [
+      { width: 400, height: 800 },
+      { width: 1600, height: 1200 },
+    ];
+    expect(keptInFrame({ scale: 2, x: 999, y: 999 }, frame, photo)).toEqual({ scale: 2, x: 200, y: 0 });
+  });
+
+  test("a photo that is not there says so", async () => {
+    await signIn();
+    await renderScreen("PhotoViewer", { params: { ...params, photoId: newId() } });
+    await screen.findByText("This photo is no longer here.");
+  });
+});

@@ -1,0 +1,68 @@
+import assert from "node:assert/strict";
+import { photoLimitOf } from "#domain/photos.js";
+import { keysOfPhoto } from "../backend/services/photos/store.js";
+import { namesIn } from "./photoQueue.js";
+
+const TWO_DAYS_MS = 48 * 3600 * 1000;
+
+/** Where a photo belongs by the server's own records: its transaction, or the one that replaced it. */
+function transactionOf({ transactionId, replaces }, lookUp) {
+  const review = lookUp("reviews", replaces ?? transactionId);
+  return review?.state === "replaced" ? review.settledBy : (transactionId ?? null);
+}
+
+/** A photo that is not on the server must say so, and for a reason that the server's records bear out. */
+function checkWaiting(photo, shown, lookUp) {
+  assert.ok(shown, "a photo is neither on the server nor shown as waiting");
+  const { itemId, transactionId } = photo.parent;
+  const parent = transactionId ? lookUp("transactions", transactionOf(photo.parent, lookUp)) : lookUp("items", itemId);
+  if (shown.reason === "review") assert.equal(lookUp("reviews", shown.reviewId).state, "open");
+  else assert.equal(shown.state, "failed", `a photo is stuck waiting for its ${shown.reason}`);
+  assert.ok(!parent || shown.reason === "refused", `a photo whose parent is there was not sent: ${shown.reason}`);
+}
+
+async function checkServer({ sqlite, services }, taken) {
+  for (const row of sqlite.prepare("select * from photos").all()) {
+    assert.ok(["confirmed", "confirming"].includes(taken.get(row.id)?.fate), "a photo that nobody confirmed was sent");
+    for (const key of Object.values(keysOfPhoto(row)))
+      assert.ok(await services.photoStore.exists(key), "a row has no file");
+  }
+  const parents = sqlite.prepare("select transactionId, count(*) as count from photos group by itemId, transactionId");
+  for (const parent of parents.all()) assert.ok(parent.count <= photoLimitOf(parent), "a parent has too many photos");
+}
+
+export async function checkPhotos(world, { taken, filesOf, queueOf }) {
+  const lookUp = (table, id) => world.server.sqlite.prepare(`select * from ${table} where id = ?`).get(id ?? "");
+  // By then the drafts that a crash left behind must have gone.
+  world.pass(TWO_DAYS_MS);
+  for (const device of world.devices) await device.sync();
+  assert.deepEqual(world.violations, []);
+  await checkServer(world.server, taken);
+
+  for (const photo of taken.values()) {
+    const { id, device, parent, fate } = photo;
+    const row = lookUp("photos", id);
+    const shown = queueOf
+      .get(device)
+      .snapshot()
+      .find((waiting) => waiting.id === id && waiting.state !== "uploaded");
+    const hasFile = namesIn(filesOf.get(device), "unsent").includes(id);
+    assert.equal(hasFile, !!shown, "a waiting photo has no file, or a file has no waiting photo");
+    if (row) {
+      assert.ok(!shown, "an uploaded photo still shows as waiting");
+      assert.equal(row.transactionId, transactionOf(parent, lookUp), "a photo went to the wrong transaction");
+      assert.equal(
+        row.itemId,
+        (lookUp("transactions", row.transactionId) ?? parent).itemId,
+        "a photo went to the wrong item",
+      );
+      world.count(
+        row.transactionId === (parent.transactionId ?? null) ? "photos uploaded" : "photos that followed a correction",
+      );
+    } else if (fate === "confirmed" || shown) {
+      assert.notEqual(fate, "abandoned", "an abandoned photo is queued");
+      checkWaiting(photo, shown, lookUp);
+      world.count(`photos waiting: ${shown.reason}`);
+    }
+  }
+}
