@@ -14,7 +14,7 @@ export function createApp(services) {
   const app = express();
   app.locals.services = services;
   app.locals.addressLimit = createAddressLimit(services);
-  app.disable("x-powered-by").disable("etag");
+  app.disable("x-powered-by").disable("etag").set("trust proxy", services.settings.trustedProxies);
   app.use("/api", noSniff(), neverCache, ...routers, answerUnknownRoute);
   app.use(webApp(services.settings.webDir), answerUnknownRoute);
   app.use(answerError);

@@ -1,39 +1,43 @@
-import { once } from "node:events";
 import fs from "node:fs/promises";
 import path from "node:path";
-import pino from "pino";
 import { createApp } from "./app.js";
+import { refuseIfOnHold } from "./commands/holds.js";
 import { openDatabase } from "./database/connection.js";
+import { shareFolder } from "./database/folderLock.js";
 import { createServices } from "./services/index.js";
 import { sweepExpired } from "./services/sessions.js";
+import { urlOf } from "./utils/address.js";
+import { listen } from "./utils/listen.js";
+import { createLog } from "./utils/log.js";
 
 const SWEEP_EVERY_MS = 3600 * 1000;
 
 /** Opens the stores and listens. `prepare(services)` runs in between. Resolves to `{url, services, close}`. */
 export async function serve(settings, { prepare } = {}) {
+  const releaseFolder = shareFolder(settings.dataDir);
+  const db = await openDatabase(settings.database, refuseIfOnHold);
   await fs.mkdir(path.join(settings.dataDir, "catalog"), { recursive: true, mode: 0o700 });
-  const log = pino();
-  const services = await createServices({
-    db: await openDatabase(settings.database),
-    settings,
-    log,
-    print: console.log,
-  });
+  const log = createLog(process.stdout);
+  const services = await createServices({ db, settings, log, print: console.log });
   await prepare?.(services);
-  const server = createApp(services).listen(settings.port, settings.host);
-  await once(server, "listening");
-  settings.publicUrl ??= `http://${settings.host}:${server.address().port}`;
+  const { port, stop } = await listen(createApp(services), settings);
+  settings.publicUrl ??= urlOf(settings.host, port);
   const sweep = () =>
     sweepExpired(services).catch((error) => log.warn({ err: error }, "expired rows were not removed"));
   const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
+  // Stock can be issued without photos, so a bucket that is down does not stop the start.
+  services.photoStore
+    .exists("probe")
+    .catch((error) => log.warn({ err: error }, "photos cannot be stored; check S3_URL and its keys"));
   console.log(`Benchstock is at ${settings.publicUrl}`);
   return {
     url: settings.publicUrl,
     services,
     async close() {
       clearInterval(sweeper);
-      await new Promise((resolve) => server.close(resolve));
+      await stop();
       await services.close();
+      releaseFolder();
     },
   };
 }

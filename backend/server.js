@@ -1,6 +1,3 @@
-import dotenv from "dotenv";
-import { serve } from "./serve.js";
-import { readSettings } from "./settings.js";
+import { runCommand } from "./commands/index.js";
 
-dotenv.config({ quiet: true });
-await serve(readSettings(process.env));
+await runCommand(["serve"]);

@@ -1,30 +1,99 @@
+import net from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import * as v from "valibot";
+import { OperatorError } from "./utils/operatorError.js";
 
 const BUILT_WEB_APP = fileURLToPath(new URL("../mobile/dist", import.meta.url));
 
+const listOf = (text) => text.split(/[\s,]+/).filter(Boolean);
+const rule = (isValid, message) => v.pipe(v.string(), v.check(isValid, message));
+
+function isUrl(text, protocols, isComplete = () => true) {
+  const url = URL.parse(text);
+  return !!url?.hostname && protocols.includes(url.protocol.slice(0, -1)) && isComplete(url);
+}
+
+function isSubnet(text) {
+  const [, address, bits] = text.match(/^(.*?)(?:\/(\d+))?$/);
+  return net.isIP(address) && (bits === undefined || (bits >= 1 && bits <= (net.isIPv4(address) ? 32 : 128)));
+}
+
+const required = (name) =>
+  v.forward(
+    v.check((env) => !env.S3_URL || !!env[name], "is needed with S3_URL."),
+    [name],
+  );
+
+// No message repeats the value, which may hold a password.
+const schema = v.pipe(
+  v.partial(
+    v.looseObject({
+      HOST: rule(
+        (text) => net.isIP(text) || /^[\w.-]+$/.test(text),
+        "must be an address with no port, such as 127.0.0.1 or 0.0.0.0.",
+      ),
+      PORT: rule((text) => /^\d+$/.test(text) && text <= 65535, "must be a number up to 65535."),
+      PUBLIC_URL: rule(
+        (text) => isUrl(text, ["http", "https"], (url) => url.href.replace(/\/+$/, "") === url.origin),
+        "must be an address with no path, such as https://stock.unit.example.",
+      ),
+      TRUST_PROXY: rule(
+        (text) => text === "none" || listOf(text).every((entry) => entry === "loopback" || isSubnet(entry)),
+        "must be none, loopback, or the proxies' addresses, such as 10.0.0.5 or 10.0.0.0/24.",
+      ),
+      DATABASE_URL: rule(
+        (text) => text.split(/\s+/).every((url) => isUrl(url, ["mysql"], ({ pathname }) => pathname.length > 1)),
+        "must look like mysql://user:password@host:3306/database. Leave it out to use the embedded database.",
+      ),
+      SMTP_URL: rule((text) => isUrl(text, ["smtp", "smtps"]), "must look like smtps://user:password@host:465."),
+      MAIL_FROM: rule(
+        (text) => /^[^\r\n]+@[^\s@]+$/.test(text),
+        "must be a mail address, such as Benchstock <stock@unit.example>.",
+      ),
+      S3_URL: rule(
+        (text) => isUrl(text, ["http", "https"]),
+        "must be a bucket's address, such as https://s3.unit.example/benchstock.",
+      ),
+      CATALOG_CLASSES: rule(
+        (text) => listOf(text).every((entry) => /^(\d\d){1,2}$/.test(entry)),
+        "must list supply groups or classes, such as 53, 2540, 9150.",
+      ),
+    }),
+  ),
+  required("S3_ACCESS_KEY"),
+  required("S3_SECRET_KEY"),
+);
+
+function checked(given) {
+  const entries = Object.entries(given).map(([name, value]) => [name, String(value ?? "").trim()]);
+  const { output, issues } = v.safeParse(schema, Object.fromEntries(entries.filter(([, value]) => value)));
+  if (!issues) return output;
+  throw new OperatorError(issues.map((issue) => `The setting ${v.getDotPath(issue)} ${issue.message}`).join("\n"));
+}
+
+export const embeddedDatabase = (folder) => ({ sqlitePath: path.join(folder, "benchstock.sqlite") });
+
 /** `publicUrl` is left unset when it is to be the address that the server listens on. */
-export function readSettings(env) {
-  const dataDir = path.resolve(env.DATA_DIR || "data");
+export function readSettings(given) {
+  const env = checked(given);
+  const dataDir = path.resolve(env.DATA_DIR ?? "data");
   return {
-    host: env.HOST || "127.0.0.1",
-    port: Number(env.PORT || 5000),
-    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, "") || undefined,
+    host: env.HOST ?? "127.0.0.1",
+    port: Number(env.PORT ?? 5000),
+    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
+    trustedProxies: env.TRUST_PROXY === "none" ? [] : listOf(env.TRUST_PROXY ?? "loopback"),
     dataDir,
-    webDir: path.resolve(env.WEB_DIR || BUILT_WEB_APP),
-    database: env.DATABASE_URL
-      ? { mysqlUrl: env.DATABASE_URL }
-      : { sqlitePath: path.join(dataDir, "benchstock.sqlite") },
-    smtpUrl: env.SMTP_URL || undefined,
-    mailFrom: env.MAIL_FROM || "Benchstock <benchstock@localhost>",
-    s3: env.S3_URL
-      ? {
-          url: env.S3_URL,
-          accessKey: env.S3_ACCESS_KEY,
-          secretKey: env.S3_SECRET_KEY,
-          region: env.S3_REGION || "us-east-1",
-        }
-      : undefined,
-    catalogClasses: env.CATALOG_CLASSES?.split(/[\s,]+/).filter(Boolean) ?? [],
+    webDir: path.resolve(env.WEB_DIR ?? BUILT_WEB_APP),
+    database: env.DATABASE_URL ? { mysqlUrl: env.DATABASE_URL } : embeddedDatabase(dataDir),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? "Benchstock <benchstock@localhost>",
+    s3: env.S3_URL && {
+      url: env.S3_URL,
+      accessKey: env.S3_ACCESS_KEY,
+      secretKey: env.S3_SECRET_KEY,
+      region: env.S3_REGION ?? "us-east-1",
+    },
+    catalogClasses: listOf(env.CATALOG_CLASSES ?? ""),
   };
 }

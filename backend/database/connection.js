@@ -7,11 +7,27 @@ import { openSqliteFile, sqliteDialect } from "./sqlite.js";
 
 const MAX_TRIES = 40;
 
-/** Opens and migrates a database: `{mysqlUrl}`, `{sqlitePath}`, or `{sqlite}` that is already open. */
-export async function openDatabase({ mysqlUrl, sqlitePath, sqlite }) {
+/** Connects to a database as it is: `{mysqlUrl}`, `{sqlitePath}`, or `{sqlite}` that is already open. */
+export function connect({ mysqlUrl, sqlitePath, sqlite }) {
   const dialect = mysqlUrl ? mysqlDialect(mysqlUrl) : sqliteDialect(sqlite ?? openSqliteFile(sqlitePath));
-  const db = new Kysely({ dialect });
+  return new Kysely({ dialect });
+}
+
+/** Connects to a database for as long as `work(db)` takes. */
+export async function withDatabase(source, work) {
+  const db = connect(source);
   try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** Connects to a database and brings its tables up to date. `check(db)` may refuse it first. */
+export async function openDatabase(source, check) {
+  const db = connect(source);
+  try {
+    await check?.(db);
     await migrate(db);
   } catch (error) {
     await db.destroy();

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { isSqlite } from "./engine.js";
 
 const TYPES = {
-  id: { sqlite: "text", mysql: "varchar(36) character set ascii collate ascii_bin" },
+  id: { sqlite: "text", mysql: "varchar(36)" },
   integer: { sqlite: "integer", mysql: "bigint" },
   text: { sqlite: "text", mysql: "mediumtext" },
 };
@@ -14,9 +14,12 @@ function columnType(db, type) {
   return `${isSqlite(db) ? TYPES[name].sqlite : mysql}${nullable ? "" : " not null"}`;
 }
 
-/** Creates a table that stores, compares and orders its values alike on SQLite and MySQL. */
+/**
+ * Creates a table that stores, compares and orders its values alike on SQLite and MySQL.
+ * MySQL cannot roll a migration back, so what one made before it was cut short is left as it is.
+ */
 export async function createTable(db, name, { columns, key, unique = [], indexes = [] }) {
-  let table = db.schema.createTable(name).addPrimaryKeyConstraint(`${name}_key`, key);
+  let table = db.schema.createTable(name).ifNotExists().addPrimaryKeyConstraint(`${name}_key`, key);
   for (const [column, type] of Object.entries(columns)) table = table.addColumn(column, sql.raw(columnType(db, type)));
   await table.modifyEnd(isSqlite(db) ? sql`without rowid` : sql`character set utf8mb4 collate utf8mb4_bin`).execute();
   for (const indexed of [...unique, ...indexes]) {
@@ -24,6 +27,8 @@ export async function createTable(db, name, { columns, key, unique = [], indexes
       .createIndex([name, ...indexed].join("_"))
       .on(name)
       .columns(indexed);
-    await (unique.includes(indexed) ? index.unique() : index).execute();
+    await (unique.includes(indexed) ? index.unique() : index).execute().catch((error) => {
+      if (error.code !== "ER_DUP_KEYNAME") throw error;
+    });
   }
 }

@@ -20,13 +20,18 @@ const UNAVAILABLE = [
   "ER_LOCK_DEADLOCK",
   "ER_LOCK_WAIT_TIMEOUT",
   "ER_UNKNOWN_COM_ERROR",
-  "PROTOCOL_CONNECTION_LOST",
+  "ER_SERVER_SHUTDOWN",
+  "ER_CONNECTION_KILLED",
+  "ER_QUERY_INTERRUPTED",
+  "ER_CON_COUNT_ERROR",
+  "POOL_NONEONLINE",
   "ECONNREFUSED",
   "ECONNRESET",
 ];
 
 /** The refusal for a fault of the machine, which no request is to blame for; otherwise null. */
-export function outageOf({ code }) {
+export function outageOf({ code, fatal }) {
   if (FULL.includes(code)) return new Refusal("disk_full");
-  return UNAVAILABLE.includes(code) ? new Refusal("busy") : null;
+  // mysql2 marks as fatal every error that ends a connection.
+  return fatal || UNAVAILABLE.includes(code) ? new Refusal("busy") : null;
 }

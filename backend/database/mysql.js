@@ -1,13 +1,39 @@
 import { CompiledQuery, MysqlDialect } from "kysely";
 
-export function mysqlDialect(url) {
+const RETRY_NODE_AFTER_MS = 2000;
+
+const CONNECTION = {
+  charset: "utf8mb4",
+  decimalNumbers: true,
+  // By default an object given as a value becomes SQL of its own.
+  stringifyObjects: true,
+  connectTimeout: 5000,
+  keepAliveInitialDelay: 10_000,
+  trace: false,
+};
+
+/** Uses the first of the nodes that answers. */
+async function poolOver(urls) {
+  const { createPool, createPoolCluster } = await import("mysql2");
+  if (urls.length === 1) return createPool({ uri: urls[0], ...CONNECTION });
+  const nodes = createPoolCluster({
+    defaultSelector: "ORDER",
+    removeNodeErrorCount: 1,
+    // The cluster retries until every node is marked as down, so a mark must outlast a round of time-outs.
+    restoreNodeTimeout: (urls.length - 1) * CONNECTION.connectTimeout + RETRY_NODE_AFTER_MS,
+  });
+  for (const uri of urls) nodes.add({ uri, ...CONNECTION });
+  return nodes;
+}
+
+/** `urls` is one address, or those of a cluster's nodes with spaces between. */
+export function mysqlDialect(urls) {
   return new MysqlDialect({
-    async pool() {
-      const { createPool } = await import("mysql2");
-      return createPool({ uri: url, charset: "utf8mb4", decimalNumbers: true });
-    },
+    pool: () => poolOver(urls.split(/\s+/)),
     async onCreateConnection(connection) {
       const run = (sql) => connection.executeQuery(CompiledQuery.raw(sql));
+      // The server's own mode could cut long text short, or read mysql2's escapes as text.
+      await run("set session sql_mode = 'STRICT_ALL_TABLES,NO_ENGINE_SUBSTITUTION'");
       // Under the default isolation, reads after a lock can predate it.
       await run("set session transaction isolation level read committed");
       const { rows: galera } = await run("show variables like 'wsrep_sync_wait'");

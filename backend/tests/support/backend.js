@@ -3,15 +3,14 @@ import { once } from "node:events";
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
-import pino from "pino";
 import { createApp } from "../../app.js";
 import { openDatabase } from "../../database/connection.js";
 import { createServices } from "../../services/index.js";
 import { readSettings } from "../../settings.js";
+import { createLog } from "../../utils/log.js";
 
 /** In memory, or a database of its own on the MySQL server that TEST_DATABASE_URL names. */
-async function scratchDatabase() {
-  const serverUrl = process.env.TEST_DATABASE_URL;
+export async function scratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
   if (!serverUrl) return { source: { sqlitePath: ":memory:" }, async drop() {} };
   const { createConnection } = await import("mysql2/promise");
   const name = `test_${randomUUID().replaceAll("-", "")}`;
@@ -30,7 +29,7 @@ export async function startBackend(env = {}) {
   const database = await scratchDatabase();
   const logs = [];
   const printed = [];
-  const log = pino({}, { write: (line) => logs.push(JSON.parse(line)) });
+  const log = createLog({ write: (line) => logs.push(JSON.parse(line)) });
   const db = await openDatabase(database.source);
   const services = await createServices({ db, settings, log, print: (line) => printed.push(line) });
   const server = createApp(services).listen(0, "127.0.0.1");

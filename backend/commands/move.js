@@ -1,0 +1,45 @@
+import fs from "node:fs";
+import { claimFolder } from "../database/folderLock.js";
+import { holdOn, placeHold } from "../database/installation.js";
+import { createPhotoStore } from "../services/photos/store.js";
+import { embeddedDatabase } from "../settings.js";
+import { OperatorError } from "../utils/operatorError.js";
+import { refuseIfOnHold } from "./holds.js";
+import { copyPhotos } from "./photoFiles.js";
+import { fillMysql, withExistingDatabase } from "./stores.js";
+
+async function movePhotos(db, settings) {
+  if (!settings.s3) return;
+  const count = await copyPhotos(db, createPhotoStore({ dataDir: settings.dataDir }), createPhotoStore(settings));
+  console.log(`Copied ${count} photos to the bucket in S3_URL.`);
+}
+
+/** Sessions and the epoch go along, so phones carry on as if nothing had happened. */
+async function moveDatabase(db, settings) {
+  await refuseIfOnHold(db);
+  await fillMysql(db, settings.database, () => movePhotos(db, settings));
+  await placeHold(db, "moved");
+  console.log("Copied the database to DATABASE_URL.");
+}
+
+const isInService = async (embedded) =>
+  fs.existsSync(embedded.sqlitePath) && (await withExistingDatabase(embedded, holdOn)) !== "moved";
+
+export default async function move(settings) {
+  const { dataDir, database, s3 } = settings;
+  if (!database.mysqlUrl && !s3) throw new OperatorError("Set DATABASE_URL, S3_URL or both to say where to move.");
+  const releaseFolder = claimFolder(dataDir);
+  try {
+    const embedded = embeddedDatabase(dataDir);
+    if (database.mysqlUrl && (await isInService(embedded))) {
+      await withExistingDatabase(embedded, (db) => moveDatabase(db, settings));
+    } else if (s3) {
+      await withExistingDatabase(database, (db) => movePhotos(db, settings));
+    } else {
+      throw new OperatorError(`${dataDir} holds no database that is still to be moved.`);
+    }
+  } finally {
+    releaseFolder();
+  }
+  console.log("Start the server with these same settings.");
+}

@@ -1,0 +1,23 @@
+import fs from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import { OperatorError } from "../utils/operatorError.js";
+
+/** Locks an empty SQLite file, since the system lifts that lock when its process dies. Returns what releases it. */
+function lock(folder, statement, refusal) {
+  fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const file = new Database(path.join(folder, "in-use.lock"), { timeout: 0 });
+  try {
+    file.pragma("journal_mode = MEMORY");
+    file.exec(statement);
+  } catch (error) {
+    file.close();
+    throw error.code === "SQLITE_BUSY" ? new OperatorError(refusal) : error;
+  }
+  return () => file.close();
+}
+
+export const shareFolder = (folder) =>
+  lock(folder, "BEGIN; SELECT 1 FROM sqlite_master", `A restore or a move is under way in ${folder}. Wait for it.`);
+
+export const claimFolder = (folder) => lock(folder, "BEGIN EXCLUSIVE", `Benchstock is using ${folder}. Stop it first.`);

@@ -1,0 +1,109 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import { openPhone } from "../../../simulation/phone.js";
+import { installationValue } from "../../database/installation.js";
+import { change, issue, turnIn } from "../support/changes.js";
+import { addPhoto, AGREES, benchstock, installationsPerTest, refused, succeeded } from "../support/installation.js";
+
+const start = installationsPerTest();
+const RESTORED = succeeded(/Restored/);
+
+async function confirm(phone, ...changes) {
+  for (const confirmed of changes) await phone.submit(confirmed);
+  await phone.syncOnce();
+  return changes.map(({ clientId }) => clientId);
+}
+
+test("after a restore, two phones resend what the backup missed, and each change is there once", async () => {
+  const server = await start();
+  const { admin, lead, maintainer, sections, addItem } = await server.newUnit();
+  const washers = await addItem({ quantity: 100 });
+  const photo = await addPhoto(admin, washers);
+  const [one, two] = [lead, maintainer].map((person) => openPhone({ server: server.url, person }));
+  await Promise.all([one.syncOnce(), two.syncOnce()]);
+  const inBackup = [...(await confirm(one, issue(washers, 1))), ...(await confirm(two, issue(washers, 2)))];
+
+  const backup = await server.backUp();
+
+  const fields = { sectionId: sections.a.id, nomenclature: "BOLT", category: "bench_stock", unitOfIssue: "EA" };
+  const newBolts = change("item.create", { ...fields, quantity: 10 });
+  const bolts = { id: newBolts.clientId };
+  const missed = [
+    ...(await confirm(one, issue(washers, 4), newBolts, issue(bolts, 3))),
+    ...(await confirm(two, issue(washers, 8), turnIn(washers, 1))),
+  ];
+  await server.kill();
+  const unsent = issue(washers, 16);
+  await two.submit(unsent);
+
+  await fs.rm(path.join(server.dataDir, "photos"), { recursive: true });
+  expect(await server.run("restore", backup, "--replace")).toEqual(RESTORED);
+  await server.start();
+  for (const phone of [one, two]) await expect(phone.syncOnce()).rejects.toMatchObject({ status: 401 });
+  for (const person of [admin, lead, maintainer]) await server.signIn(person);
+  expect((await admin.get(`/items/${washers.id}`)).body.quantity).toBe(97);
+  for (const phone of [two, one, two]) await phone.syncOnce();
+
+  const { transactions } = (await admin.get("/transactions")).body;
+  const byPhones = transactions.filter(({ userId }) => userId !== admin.user.id).map(({ id }) => id);
+  expect(byPhones.sort()).toEqual([...inBackup, ...missed, unsent.clientId].sort());
+  for (const phone of [one, two]) {
+    expect([washers, bolts].map(({ id }) => phone.view().item(id).quantity)).toEqual([70, 7]);
+    expect([phone.view().pending, phone.view().reviews()]).toEqual([[], []]);
+  }
+  await admin.get(`/photos/${photo.id}`).expect(200);
+  expect(await server.run("verify")).toEqual(succeeded(AGREES));
+});
+
+test("a restore waits for the server to stop, replaces nothing unasked, and can be undone", async () => {
+  const server = await start();
+  const { addItem } = await server.newUnit();
+  const backup = await server.backUp();
+  await addItem();
+  const epoch = () => server.inDatabase((db) => installationValue(db, "epoch", "unset"));
+  const epochs = [await epoch()];
+
+  expect(await server.run("restore", backup, "--replace")).toEqual(refused(/is using .* Stop it first/));
+  await server.kill();
+  expect(await server.run("restore", backup)).toEqual(refused(/already holds data/));
+  expect(await server.run("restore", path.dirname(backup), "--replace")).toEqual(refused(/not a finished backup/));
+  expect(await server.run("verify")).toEqual(succeeded(/Checked 1 items/));
+
+  const { output } = await server.run("restore", backup, "--replace");
+  expect(await server.run("verify")).toEqual(succeeded(/Checked 0 items/));
+  for (const source of [backup, output.match(/is now in (.*)/)[1]]) {
+    await server.start();
+    await server.kill();
+    epochs.push(await epoch());
+    expect(await server.run("restore", source, "--replace")).toEqual(RESTORED);
+  }
+  expect(new Set(epochs).size).toBe(3);
+  expect(await server.run("verify")).toEqual(succeeded(/Checked 1 items/));
+});
+
+test("a backup made during writes adds up, holds no secret, and cannot be served as it is", async () => {
+  const server = await start();
+  const { admin, addItem } = await server.newUnit();
+  const item = await addItem({ quantity: 1_000_000 });
+  await addPhoto(admin, item);
+  let backup;
+  const backingUp = server.backUp().then((folder) => (backup = folder));
+  while (!backup) await Promise.race([backingUp, admin.post("/transactions", issue(item, 1)).expect(201)]);
+
+  expect(await server.run("verify", backup)).toEqual(succeeded(/and 1 photos\.\nEverything agrees/));
+  const secret = await server.inDatabase((db) => installationValue(db, "signingSecret"));
+  const file = await fs.readFile(path.join(backup, "benchstock.sqlite"));
+  expect([file.includes(secret), file.includes(admin.caller.sessionId)]).toEqual([false, false]);
+  expect(await benchstock(["serve"], { DATA_DIR: backup, PORT: 0 })).toEqual(refused(/is a backup/));
+});
+
+test("a damaged backup is refused, and the data stays", async () => {
+  const server = await start();
+  await (await server.newUnit()).addItem();
+  const backup = await server.backUp();
+  await server.stop();
+  const file = path.join(backup, "benchstock.sqlite");
+  await fs.truncate(file, (await fs.stat(file)).size / 2);
+  expect(await server.run("restore", backup, "--replace")).toEqual(refused(/damaged/));
+  expect(await server.run("verify")).toEqual(succeeded(/Checked 1 items/));
+});

@@ -1,0 +1,33 @@
+import { once } from "node:events";
+import { OperatorError } from "./operatorError.js";
+
+// Longer than a phone's pause between pulls, or a request would race the closing of its connection.
+const KEEP_ALIVE_MS = 65_000;
+const FINISH_WITHIN_MS = 20_000;
+const CHECK_IDLE_EVERY_MS = 50;
+
+const ADVICE = {
+  EADDRINUSE: "Another program is using it. Stop that program, or set PORT.",
+  EACCES: "This user may not use that port. Set PORT to 1024 or more.",
+};
+
+/** Resolves to `{port, stop}`. `stop` takes no new connection, and lets the requests in flight finish. */
+export async function listen(app, { host, port }) {
+  const server = app.listen(port, host);
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  await once(server, "listening").catch(({ code }) => {
+    const advice = ADVICE[code] ?? "HOST must be an address of this computer.";
+    throw new OperatorError(`Cannot listen on port ${port} of ${host}. ${advice}`);
+  });
+  return {
+    port: server.address().port,
+    async stop() {
+      server.prependListener("request", (_req, res) => res.setHeader("Connection", "close"));
+      const idleCheck = setInterval(() => server.closeIdleConnections(), CHECK_IDLE_EVERY_MS);
+      const deadline = setTimeout(() => server.closeAllConnections(), FINISH_WITHIN_MS);
+      await once(server.close(), "close");
+      clearInterval(idleCheck);
+      clearTimeout(deadline);
+    },
+  };
+}
