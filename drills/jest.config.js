@@ -1,0 +1,7 @@
+export default {
+  testMatch: ["**/*.test.js"],
+  transform: {},
+  testTimeout: 900_000,
+  maxWorkers: 1,
+  verbose: true,
+};
