@@ -70,7 +70,7 @@ describe("faults", () => {
   test("behind a photo that always fails and an over-issue, a turn-in and another photo land", async () => {
     const device = await openDevice();
     device.doomed.add(await device.take());
-    const [overIssue, good] = [issue(item, 5), turnIn(item, 1)];
+    const [overIssue, good] = [issue(item, 5), turnIn(item, 1, { toFrom: "Another mechanic" })];
     await device.phone.submit(overIssue);
     await device.phone.submit(good);
     const other = await device.take();
