@@ -1,8 +1,10 @@
 import { sql } from "kysely";
+import { isLow } from "#domain/items.js";
 import { parseSearch } from "#domain/search.js";
 import { comparable } from "#domain/text.js";
-import { orUpdate } from "./engine.js";
-import { time } from "./table.js";
+import { isSqlite } from "./engine.js";
+import { query, time, whereEqual } from "./table.js";
+import { updateStockCounts } from "./stockCounts.js";
 import { items, photos, reviews, serials } from "./tables.js";
 
 const contains = (column, term) => sql`instr(${sql.ref(column)}, ${term}) > 0`;
@@ -23,17 +25,69 @@ function matchesSearch(eb, orgId, searched) {
   return eb.or([eb.and(terms.map(hasTerm)), ...(niin ? [eb("niin", "=", niin)] : [])]);
 }
 
+const minuteOf = (isoTime) => Math.floor(time.encode(isoTime) / 60_000);
+
+/**
+ * Notes the first version that an organization wrote in each minute. That turns a time into a version, however the
+ * clock has jumped, and spares every write an index on `updatedAt`.
+ */
+export const noteMinute = (trx, orgId, now, firstVersion) =>
+  query(trx, `insert ${isSqlite(trx) ? "or ignore" : "ignore"} into minutes values (?, ?, ?)`, [
+    orgId,
+    minuteOf(now),
+    firstVersion,
+  ]);
+
+function changedSince(db, orgId, updatedSince) {
+  const firstVersion = db
+    .selectFrom("minutes")
+    .select((eb) => eb.fn.min("firstVersion").as("version"))
+    .where("orgId", "=", orgId)
+    .where("minute", ">=", minuteOf(updatedSince));
+  return items
+    .select(db, orgId)
+    .where("version", ">=", firstVersion)
+    .where("updatedAt", ">=", time.encode(updatedSince));
+}
+
+/** In order of id or, with `updatedSince`, of version. `after` is the `{id, version}` of the last row already read. */
 export function findItems(db, orgId, { updatedSince, q, category, section, low, after, limit }) {
-  let found = items.select(db, orgId).orderBy("id").limit(limit);
-  found = updatedSince
-    ? found.where("updatedAt", ">=", time.encode(updatedSince))
-    : found.where("deletedAt", "is", null);
-  if (after) found = found.where("id", ">", after);
-  if (category) found = found.where("category", "=", category);
-  if (section) found = found.where("sectionId", "=", section);
-  if (low) found = found.where("minLevel", ">", 0).whereRef("quantity", "<=", "minLevel");
+  const order = updatedSince ? "version" : "id";
+  let found = updatedSince
+    ? changedSince(db, orgId, updatedSince)
+    : items.select(db, orgId).where("deletedAt", "is", null);
+  found = whereEqual(found, { isLow: low ? 1 : undefined, category, sectionId: section });
+  if (after) found = found.where(order, ">", after[order]);
   if (q) found = found.where((eb) => matchesSearch(eb, orgId, q));
-  return items.all(found);
+  return items.all(found.orderBy(order).limit(limit));
+}
+
+const STOCK_COLUMNS = [
+  "version",
+  "updatedAt",
+  "quantity",
+  "hasHistory",
+  "countedAt",
+  "needsRecount",
+  "serialsOut",
+  "holdings",
+];
+const OTHER_COLUMNS = items.columns.filter((column) => !STOCK_COLUMNS.includes(column));
+const saveStock = items.updaterOf(STOCK_COLUMNS);
+
+const onlyStockMoved = (before, after) =>
+  !!before &&
+  OTHER_COLUMNS.every((column) => before[column] === after[column]) &&
+  isLow(before) === isLow(after) &&
+  !before.holdings.length === !after.holdings.length;
+
+/** Saves items and their running totals. `stored` maps an id to the item as it was. */
+export async function saveItems(trx, orgId, stored, changed) {
+  const [moved, edited] = [[], []];
+  for (const item of changed) (onlyStockMoved(stored.get(item.id), item) ? moved : edited).push(item);
+  await saveStock(trx, moved);
+  await items.save(trx, edited);
+  await updateStockCounts(trx, orgId, stored, edited);
 }
 
 export const serialsOfItem = (db, orgId, itemId) =>
@@ -47,18 +101,6 @@ export const serialsNumbered = (db, orgId, itemId, numbers) =>
 export const photosOfItem = (db, orgId, itemId) =>
   photos.where(db, orgId, "itemId = ? and transactionId is null and deletedAt is null", [itemId]);
 
-export const itemsOnLoan = (db, orgId) => items.where(db, orgId, "holdings != '[]'");
+export const itemsOnLoan = (db, orgId) => items.where(db, orgId, "isOnLoan = 1");
 export const issuedSerials = (db, orgId) => serials.where(db, orgId, "status = 'issued'");
 export const openReviews = (db, orgId) => reviews.where(db, orgId, "state = 'open'");
-
-/** Live and low items by section and category, kept as running totals so that a summary reads no items. */
-export const stockCounts = (db, orgId) =>
-  db.selectFrom("stockCounts").select(["sectionId", "category", "items", "low"]).where("orgId", "=", orgId).execute();
-
-export async function addToStockCounts(trx, orgId, differences) {
-  for (const difference of differences) {
-    const insert = trx.insertInto("stockCounts").values({ orgId, ...difference });
-    const sums = { items: sql`items + ${difference.items}`, low: sql`low + ${difference.low}` };
-    await orUpdate(trx, insert, ["orgId", "sectionId", "category"], sums).execute();
-  }
-}

@@ -1,4 +1,4 @@
-import { time } from "./table.js";
+import { time, whereEqual } from "./table.js";
 import { outcomes, transactions } from "./tables.js";
 
 /** Newest first. `after` is the `{occurredAt, version}` of the last row already read. */
@@ -6,10 +6,7 @@ export function findTransactions(db, orgId, { from, to, type, section, user, ite
   let found = transactions.select(db, orgId).orderBy("occurredAt", "desc").orderBy("version", "desc").limit(limit);
   if (from) found = found.where("occurredAt", ">=", time.encode(from));
   if (to) found = found.where("occurredAt", "<", time.encode(to));
-  if (type) found = found.where("type", "=", type);
-  if (section) found = found.where("sectionId", "=", section);
-  if (user) found = found.where("userId", "=", user);
-  if (item) found = found.where("itemId", "=", item);
+  found = whereEqual(found, { itemId: item, userId: user, type, sectionId: section });
   if (after) {
     const occurredAt = time.encode(after.occurredAt);
     found = found

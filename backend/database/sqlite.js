@@ -8,6 +8,10 @@ export function openSqliteFile(source) {
   file.pragma("journal_mode = WAL");
   // A reopened WAL database falls back to NORMAL, which can lose an acknowledged commit.
   file.pragma("synchronous = FULL");
+  // A statement that writes many rows keeps an undo journal, which would otherwise go to a temporary file.
+  file.pragma("temp_store = MEMORY");
+  // A batch rewrites much the same pages as the last one, so rarer checkpoints copy far less in all.
+  file.pragma("wal_autocheckpoint = 8000");
   return file;
 }
 

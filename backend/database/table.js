@@ -1,4 +1,4 @@
-import { CompiledQuery } from "kysely";
+import { CompiledQuery, sql } from "kysely";
 import { fromThousandths, toThousandths } from "#domain/quantity.js";
 import { isSqlite } from "./engine.js";
 
@@ -11,13 +11,29 @@ export const flag = { encode: Number, decode: Boolean };
 export const json = { encode: JSON.stringify, decode: JSON.parse };
 
 /** Runs SQL that both engines read alike. It skips the query builder, for the paths that every request takes. */
-export const query = async (db, sql, parameters) => (await db.executeQuery(CompiledQuery.raw(sql, parameters))).rows;
+export const query = async (db, text, parameters) => (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
+
+/** Narrows a query by each value that is given. Only the first is offered to an index, so list the rarest first. */
+export const whereEqual = (selection, values) =>
+  Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .reduce((found, [column, value], at) => found.where(at ? sql`+${sql.ref(column)}` : column, "=", value), selection);
 
 const quoted = (name) => `\`${name}\``;
 const placeholders = (count) => `(${"?,".repeat(count - 1)}?)`;
 
 function* inChunks(list) {
   for (let from = 0; from < list.length; from += ROWS_PER_STATEMENT) yield list.slice(from, from + ROWS_PER_STATEMENT);
+}
+
+/** Runs `head (…), (…) tail`, with a group of values for each row. */
+async function write(db, rows, head, encoders, tail) {
+  const group = placeholders(encoders.length);
+  for (const chunk of inChunks(rows)) {
+    const values = [];
+    for (const row of chunk) for (const encode of encoders) values.push(encode(row));
+    await query(db, head + `${group},`.repeat(chunk.length - 1) + group + tail, values);
+  }
 }
 
 /**
@@ -31,11 +47,9 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
   const columns = [...plain, ...Object.keys(coded)];
   const written = [...columns, ...Object.keys(derived)];
   const updated = written.filter((column) => !key.includes(column)).map(quoted);
-  const derivations = Object.values(derived);
 
   const selectSql = `select ${columns.map(quoted)} from ${quoted(name)} where orgId = ? and `;
   const insertSql = `insert into ${quoted(name)} (${written.map(quoted)}) values `;
-  const rowSql = placeholders(written.length);
   const sqliteUpsert = ` on conflict (${key}) do update set ${updated.map((column) => `${column} = excluded.${column}`)}`;
   const mysqlUpsert = ` on duplicate key update ${updated.map((column) => `${column} = values(${column})`)}`;
 
@@ -45,16 +59,26 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     return row;
   }
 
-  async function write(db, rows, ending) {
-    for (const chunk of inChunks(rows)) {
-      const values = [];
-      for (const row of chunk) {
-        for (const column of plain) values.push(row[column] ?? null);
-        for (const [column, codec] of codecs) values.push(row[column] == null ? null : codec.encode(row[column]));
-        for (const derive of derivations) values.push(derive(row));
-      }
-      await query(db, insertSql + `${rowSql},`.repeat(chunk.length - 1) + rowSql + ending, values);
-    }
+  function encoderOf(column) {
+    const encode = coded[column]?.encode;
+    if (encode) return (row) => (row[column] == null ? null : encode(row[column]));
+    return derived[column] ?? ((row) => row[column] ?? null);
+  }
+
+  const allEncoders = written.map(encoderOf);
+  const save = (db, rows) => write(db, rows, insertSql, allEncoders, isSqlite(db) ? sqliteUpsert : mysqlUpsert);
+
+  /**
+   * Gives a function that saves only some columns of rows that exist. SQLite rewrites every index on a column that a
+   * statement sets, changed or not; MySQL sees for itself which have changed.
+   */
+  function updaterOf(some) {
+    const given = [...key, ...some];
+    const equal = (column) => `${quoted(column)} = given.column${given.indexOf(column) + 1}`;
+    const head = `update ${quoted(name)} set ${some.map(equal)} from (values `;
+    const tail = `) as given where ${key.map(equal).join(" and ")}`;
+    const encoders = given.map(encoderOf);
+    return (db, rows) => (isSqlite(db) ? write(db, rows, head, encoders, tail) : save(db, rows));
   }
 
   /** An organization's rows that meet a condition in SQL. */
@@ -79,7 +103,8 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     /** A query for an organization's rows, to narrow and then hand to `all`. */
     select: (db, orgId) => db.selectFrom(name).select(columns).where(`${name}.orgId`, "=", orgId),
     all: async (selection) => (await selection.execute()).map(decode),
-    insert: (db, rows) => write(db, rows, ""),
-    save: (db, rows) => write(db, rows, isSqlite(db) ? sqliteUpsert : mysqlUpsert),
+    insert: (db, rows) => write(db, rows, insertSql, allEncoders, ""),
+    save,
+    updaterOf,
   };
 }

@@ -1,3 +1,4 @@
+import { isLow } from "#domain/items.js";
 import { searchTextOfItem, searchTextOfSerial } from "#domain/search.js";
 import { comparable } from "#domain/text.js";
 import { defineTable, flag, json, quantity, time } from "./table.js";
@@ -24,7 +25,11 @@ export const items = defineTable("items", {
     updatedAt: time,
     deletedAt: time,
   },
-  derived: { searchText: searchTextOfItem },
+  derived: {
+    searchText: searchTextOfItem,
+    isLow: (item) => Number(isLow(item)),
+    isOnLoan: (item) => Number(item.holdings.length > 0),
+  },
 });
 
 export const serials = defineTable("serials", {

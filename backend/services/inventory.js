@@ -5,6 +5,7 @@ import { canSeeReview } from "#domain/permissions.js";
 import { inSnapshot } from "../database/connection.js";
 import * as inventory from "../database/inventory.js";
 import { findTransactions } from "../database/ledger.js";
+import { stockCounts } from "../database/stockCounts.js";
 import { items } from "../database/tables.js";
 import { toPage } from "./paging.js";
 
@@ -12,7 +13,7 @@ const RECENT_TRANSACTIONS = 10;
 
 export async function listItems({ db }, { orgId }, filter) {
   const rows = await inventory.findItems(db, orgId, { ...filter, limit: filter.limit + 1 });
-  return toPage("items", rows, filter.limit, ({ id }) => id);
+  return toPage("items", rows, filter.limit, ({ id, version }) => `${version}.${id}`);
 }
 
 export const readItem = ({ db }, { orgId }, id) =>
@@ -43,7 +44,7 @@ export const listSignedOut = ({ db }, { orgId }) =>
 export async function summarize(services, member, { section }) {
   const { db } = services;
   const summary = { byCategory: Object.fromEntries(CATEGORIES.map((category) => [category, 0])), lowStock: 0 };
-  for (const count of await inventory.stockCounts(db, member.orgId)) {
+  for (const count of await stockCounts(db, member.orgId)) {
     if (section && count.sectionId !== section) continue;
     summary.byCategory[count.category] += count.items;
     summary.lowStock += count.low;

@@ -3,8 +3,8 @@ import { found, invalidField, Refusal } from "#domain/errors.js";
 import { MAX_SECTIONS } from "#domain/organizations.js";
 import { comparable } from "#domain/text.js";
 import { asOnlyWriter } from "../database/counter.js";
-import { stockCounts } from "../database/inventory.js";
 import { liveSections, membersOf, updateOrganization } from "../database/organizations.js";
+import { stockCounts } from "../database/stockCounts.js";
 import { memberships, sections } from "../database/tables.js";
 import { recordMembership, requireStillAdmin } from "./members.js";
 

@@ -24,6 +24,12 @@ export function wholeNumber(min, max) {
 
 const oneOf = (options) => v.picklist(options, `Give one of ${options.join(", ")}.`);
 const NOT_A_POSITION = "Pass the last page's next.";
+const position = (pattern, read) =>
+  v.pipe(
+    v.string(NOT_A_POSITION),
+    v.regex(pattern, NOT_A_POSITION),
+    v.transform((next) => read(...next.match(pattern).slice(1))),
+  );
 
 export const itemsQuery = querySchema({
   updatedSince: timeSchema,
@@ -34,7 +40,7 @@ export const itemsQuery = querySchema({
     oneOf(["true", "1", "false", "0"]),
     v.transform((value) => value === "true" || value === "1"),
   ),
-  after: idSchema,
+  after: position(/^(\d{1,15})\.([\da-f-]{36})$/, (version, id) => ({ version: Number(version), id })),
 });
 
 export const transactionFilters = {
@@ -48,14 +54,10 @@ export const transactionFilters = {
 
 export const transactionsQuery = querySchema({
   ...transactionFilters,
-  after: v.pipe(
-    v.string(NOT_A_POSITION),
-    v.regex(/^\d{1,15}\.\d{1,15}$/, NOT_A_POSITION),
-    v.transform((position) => {
-      const [milliseconds, version] = position.split(".").map(Number);
-      return { occurredAt: new Date(milliseconds).toISOString(), version };
-    }),
-  ),
+  after: position(/^(\d{1,15})\.(\d{1,15})$/, (milliseconds, version) => ({
+    occurredAt: new Date(Number(milliseconds)).toISOString(),
+    version: Number(version),
+  })),
 });
 
 export const summaryQuery = querySchema({ section: idSchema });

@@ -49,6 +49,7 @@ export async function startServer(settings = {}) {
       await once(child, "exit");
     },
 
+    pid: () => child.pid,
     kill: () => server.stop("SIGKILL"),
 
     async restart(options) {

@@ -11,7 +11,7 @@ const createSyncedTable = (db, name, columns, indexes = []) =>
 
 export async function up(db) {
   await createSyncedTable(db, "sections", { name: "text(60)", deletedAt: "integer?" });
-  await createSyncedTable(db, "items", {
+  const itemColumns = {
     sectionId: "id",
     niin: "text(9)?",
     partNumber: "text(60)?",
@@ -22,6 +22,8 @@ export async function up(db) {
     minLevel: "integer",
     location: "text(60)",
     searchText: "text(700)",
+    isLow: "integer",
+    isOnLoan: "integer",
     hasHistory: "integer",
     countedAt: "integer?",
     needsRecount: "integer",
@@ -31,6 +33,12 @@ export async function up(db) {
     deletedAt: "integer?",
     notes: "text",
     holdings: "text",
+  };
+  const itemFilters = ["category", "sectionId", "isLow", "isOnLoan"].map((column) => ["orgId", column]);
+  await createSyncedTable(db, "items", itemColumns, itemFilters);
+  await createTable(db, "minutes", {
+    columns: { orgId: "id", minute: "integer", firstVersion: "integer" },
+    key: ["orgId", "minute"],
   });
   await createTable(db, "stockCounts", {
     columns: { orgId: "id", sectionId: "id", category: "text(12)", items: "integer", low: "integer" },
@@ -53,7 +61,10 @@ export async function up(db) {
       issueId: "id?",
       updatedAt: "integer",
     },
-    [["orgId", "itemId", "comparableNumber"]],
+    [
+      ["orgId", "itemId", "comparableNumber"],
+      ["orgId", "status"],
+    ],
   );
   await createSyncedTable(
     db,
@@ -124,8 +135,8 @@ export async function up(db) {
     },
     key: ["orgId", "version"],
     indexes: [
-      ["orgId", "occurredAt", "version", "type", "sectionId", "userId"],
-      ["orgId", "itemId", "occurredAt"],
+      ["orgId", "occurredAt"],
+      ...["itemId", "userId", "type", "sectionId"].map((column) => ["orgId", column, "occurredAt"]),
     ],
   });
   await createTable(db, "outcomes", {

@@ -1,10 +1,9 @@
 import { idOfNewRow } from "#domain/changes/item.js";
-import { isLow } from "#domain/items.js";
 import { comparable } from "#domain/text.js";
-import { addToStockCounts, serialsNumbered } from "../../database/inventory.js";
+import { saveItems, serialsNumbered } from "../../database/inventory.js";
 import { items, outcomes, photos, reviews, sections, serials, transactions } from "../../database/tables.js";
 
-const TABLE_OF_ROW = { item: items, serial: serials, photo: photos, review: reviews };
+const TABLE_OF_ROW = { serial: serials, photo: photos, review: reviews };
 
 async function loadBy(trx, orgId, table, column, wanted) {
   const values = new Set(wanted.filter(Boolean));
@@ -44,23 +43,6 @@ async function loadRows(trx, orgId, submissions) {
   const item = await load(items, named("itemId"), newIds("item.create"), parents);
   const section = await load(sections, named("sectionId"), named("sectionId", [...item.values()]));
   return { outcome, review, photo, serial, item, section };
-}
-
-function stockCountDifferences(before, after) {
-  const differences = new Map();
-  function count(item, sign) {
-    if (!item || item.deletedAt) return;
-    const { sectionId, category } = item;
-    const difference = differences.get(sectionId + category) ?? { sectionId, category, items: 0, low: 0 };
-    difference.items += sign;
-    if (isLow(item)) difference.low += sign;
-    differences.set(sectionId + category, difference);
-  }
-  for (const item of after) {
-    count(before.get(item.id), -1);
-    count(item, 1);
-  }
-  return [...differences.values()].filter((difference) => difference.items || difference.low);
 }
 
 /** Reads every row that some changes could touch, lets them be decided in memory, and writes the results in sets. */
@@ -107,7 +89,7 @@ export async function loadWorkingSet(trx, orgId, submissions) {
       }
       await transactions.insert(trx, posted);
       await outcomes.insert(trx, [...changed.outcome.values()]);
-      await addToStockCounts(trx, orgId, stockCountDifferences(stored.item, changed.item.values()));
+      await saveItems(trx, orgId, stored.item, changed.item.values());
     },
   };
 }

@@ -66,7 +66,7 @@ async function requestToken(sessionToken, orgId) {
   const { token } = await fetchOrganizationToken(accountClient(), orgId);
   // The token works whether or not the device has room to remember it.
   if (getState().token === sessionToken) {
-    await Promise.allSettled([setState(({ orgTokens }) => ({ orgTokens: { ...orgTokens, [orgId]: token } }))]);
+    Promise.allSettled([setState(({ orgTokens }) => ({ orgTokens: { ...orgTokens, [orgId]: token } }))]);
   }
   return token;
 }

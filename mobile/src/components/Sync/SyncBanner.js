@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useColors } from "../../context/theme";
 import { useIsOffline, useSnapshot } from "../../stores/inventory";
+import { useFailedPhotoCount } from "../../stores/photos";
 import { useSeenReviews } from "../../stores/seenReviews";
 import { useSession } from "../../stores/session";
 import { toneColors } from "../../styles/palettes";
@@ -37,6 +38,7 @@ export function SyncBanner() {
   const isPaused = useSnapshot(({ error }) => !!error) && !isOffline;
   const seen = useSeenReviews();
   const unseenCount = useSnapshot(({ view }) => ownRefusalIds(view).filter((id) => !seen[id]).length);
+  const failedPhotoCount = useFailedPhotoCount();
   const hasEnded = useSession((session) => session.ended);
   if (hasEnded) return <Notice tone="caution" message={t("queue.banner.ended")} style={{ borderRadius: 0 }} />;
   return (
@@ -53,6 +55,14 @@ export function SyncBanner() {
           icon="alert-circle"
           screen="Reviews"
           message={t("queue.banner.refused", { count: unseenCount })}
+        />
+      )}
+      {failedPhotoCount > 0 && !isOffline && (
+        <Strip
+          tone="bad"
+          icon="image"
+          screen="Pending"
+          message={t("photos.failedCount", { count: failedPhotoCount })}
         />
       )}
     </>
