@@ -5,9 +5,13 @@ import Papa from "papaparse";
 // What spreadsheets save in. Given a free choice, a detector takes a short Western file for a Central European one.
 const ENCODINGS = ["ascii", "utf-8", "utf-16", "utf-16-le", "utf-16-be", "cp1252"];
 
+/** The encoding of some bytes, by a name that iconv-lite knows; null if they are no text. */
+export const encodingOf = (bytes) =>
+  chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 }).encoding;
+
 /** The text of a saved file, or null if it holds none. */
 export function decodeText(bytes) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 });
+  const encoding = encodingOf(bytes);
   return encoding && iconv.decode(bytes, encoding);
 }
 

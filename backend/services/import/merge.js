@@ -65,7 +65,7 @@ function addRecord(entry, record, findings) {
   if (record.serials) addSerials(entry, record);
   else addQuantity(entry, quantity ?? 0);
   if (!record.serials && quantity === undefined && findings.hasColumn("quantity")) {
-    findings.warning(record.row, "quantity", "This row has no quantity, so it counts as 0.");
+    findings.warning(record.row, "quantity", "The quantity is empty or a formula error, so it counts as 0.");
   }
   entry.item.minLevel = Math.max(entry.item.minLevel, minLevel);
   addNotes(entry, record, findings);

@@ -36,7 +36,8 @@ export function readNumber(field, written, decimalMark) {
   const [number, other] = readingsInFile(written, decimalMark);
   if (number === undefined) throw invalidField(field, `${quoted(written)} is not a number of zero or more.`);
   if (other === undefined) return number;
-  throw invalidField(field, `${quoted(written)} could mean ${other} or ${number}. Write ${other}, or ${written}0.`);
+  const fix = `Write ${other}, or add a zero to show that they are decimals: ${written}0.`;
+  throw invalidField(field, `${quoted(written)} could mean ${other} or ${number}. ${fix}`);
 }
 
 const lettersOf = (written) => written.toLowerCase().replace(/[^a-z]/g, "");

@@ -18,10 +18,10 @@ export function decimalMarkOf(numbers, separator) {
   if (shown.size) return shown.size === 1 ? [...shown][0] : undefined;
   // Spreadsheets separate with commas only where the comma is not the decimal mark.
   if (separator === ",") return ".";
-  if (separator === ";") return undefined;
-  // A column that shows 12 without decimals would not show 1.2 as 1,200.
-  const hasBareNumbers = numbers.some((written) => /^\d+$/.test(written));
-  return hasBareNumbers && numbers.some((written) => /^[1-9]\d{0,2},\d\d0$/.test(written)) ? "." : undefined;
+  // A column that shows 12 without decimals would not show 1.2 as 1,200, nor among semicolons as 1.200.
+  const [paddedThousands, decimalMark] = separator === ";" ? [/^\d+\.\d\d0$/, ","] : [/^\d+,\d\d0$/, "."];
+  const has = (pattern) => numbers.some((written) => pattern.test(written));
+  return has(/^\d+$/) && has(paddedThousands) ? decimalMark : undefined;
 }
 
 /** Every number that a cell can mean in a file with this decimal mark: none, one or two. */

@@ -6,13 +6,16 @@ import { tooManyRows, unreadable } from "./refusals.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const SAMPLE_CHARACTERS = 100_000;
+// Older programs pad text with NUL, and end a file with Ctrl-Z.
+// eslint-disable-next-line no-control-regex
+const FILLER = /[\0\x1a]/g;
 const ROWS_IN_A_SPREADSHEET = 1_048_576;
 
 /** Collects the rows that hold anything, with their cells trimmed. */
 function rowCollector() {
   const rows = [];
   function add({ row, cells, ...rest }) {
-    const trimmed = cells.map((cell) => cell.trim());
+    const trimmed = cells.map((cell) => cell.replace(FILLER, "").trim());
     if (trimmed.some(Boolean)) rows.push({ row, cells: trimmed, ...rest });
     if (rows.length > MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS || row > ROWS_IN_A_SPREADSHEET + 1) throw tooManyRows();
   }
