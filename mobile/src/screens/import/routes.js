@@ -1,1 +1,13 @@
-export default [];
+import { canSomewhere } from "@benchstock/domain/permissions.js";
+import { ImportScreen } from "./ImportScreen";
+
+const visible = (membership) => canSomewhere(membership, "import");
+
+export default [
+  {
+    name: "Import",
+    path: "import",
+    component: ImportScreen,
+    menu: { icon: "upload", label: "import.title", order: 55, visible },
+  },
+];

@@ -1,0 +1,61 @@
+import { IMPORT_FIELDS } from "@benchstock/domain/importing.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, ChoiceField, Text } from "../../components/Common";
+
+const LEFT_OUT = "leftOut";
+
+/** What each column of the file holds. `chosen` and `onChange` map a field to its column. */
+export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled, onChange }) {
+  const { t } = useTranslation();
+  const matches = chosen
+    ? Object.entries(chosen)
+    : columns.filter(({ field }) => field).map(({ field, index }) => [field, index]);
+  const [isOpen, setOpen] = useState(false);
+  const fieldAt = (index) => matches.find(([, column]) => column === index)?.[0] ?? LEFT_OUT;
+  const nameOf = ({ heading, index }) => heading || t("import.columns.numbered", { number: index + 1 });
+  const options = [LEFT_OUT, ...IMPORT_FIELDS].map((value) => ({ value, label: t(`import.fields.${value}`) }));
+  const leftOut = columns.filter(({ index }) => fieldAt(index) === LEFT_OUT);
+
+  function match(index, field) {
+    const others = matches.filter(([other, column]) => other !== field && column !== index);
+    onChange(Object.fromEntries(field === LEFT_OUT ? others : [...others, [field, index]]));
+  }
+
+  const toggle = (
+    <Button
+      compact
+      variant="secondary"
+      label={t(isOpen ? "common.done" : "import.columns.change")}
+      onPress={() => setOpen(!isOpen)}
+    />
+  );
+  const choiceOf = (column) => (
+    <ChoiceField
+      key={column.index}
+      compact
+      label={nameOf(column)}
+      value={fieldAt(column.index)}
+      onChange={(field) => match(column.index, field)}
+      {...{ options, disabled }}
+    />
+  );
+  const lineOf = (column) => (
+    <Text key={column.index}>
+      {t("import.columns.match", { heading: nameOf(column), field: t(`import.fields.${fieldAt(column.index)}`) })}
+    </Text>
+  );
+  return (
+    <Card title={t("import.columns.title")} aside={toggle}>
+      <Text variant="small" tone="quiet">
+        {t("import.columns.headerRow", { row: headerRow })}
+      </Text>
+      {isOpen ? columns.map(choiceOf) : columns.filter((column) => !leftOut.includes(column)).map(lineOf)}
+      {!isOpen && leftOut.length > 0 && (
+        <Text variant="small" tone="quiet">
+          {t("import.columns.leftOut", { headings: leftOut.map(nameOf).join(", ") })}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { i18n } from "../../../i18n";
+import { formatDateTime } from "../../../utils/dates";
+import { joinFacts } from "../../../utils/quantities";
+import { openChangesOf } from "./openChanges";
+import { pagesHtml } from "./pages";
+import { TABLES } from "./tables";
+
+export const SHEET_NAMES = Object.keys(TABLES);
+
+/** A sheet of a section as a printable page, from what this device shows. */
+export function sheetHtml(name, { view, section, membership, syncedAt, now }) {
+  const open = openChangesOf(view, section);
+  const table = TABLES[name](view, section, open.marked);
+  const title = i18n.t(`inspection.sheets.${name}.title`);
+  return pagesHtml({
+    title,
+    facts: [
+      i18n.t("inspection.page.unit", { ...membership, section: section.name }),
+      joinFacts(
+        i18n.t("inspection.page.printed", { time: formatDateTime(now) }),
+        syncedAt
+          ? i18n.t("inspection.page.synced", { time: formatDateTime(syncedAt) })
+          : i18n.t("inspection.page.neverSynced"),
+      ),
+      open.summary,
+    ],
+    tables: [
+      { ...table, caption: i18n.t(`inspection.sheets.${name}.lines`, { count: table.rows.length }) },
+      ...(open.table.rows.length ? [open.table] : []),
+    ],
+  });
+}

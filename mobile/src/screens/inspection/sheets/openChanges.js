@@ -1,0 +1,52 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { i18n } from "../../../i18n";
+import { describeChange } from "../../../utils/changes";
+import { formatDateTime } from "../../../utils/dates";
+import { joinFacts } from "../../../utils/quantities";
+import { columnsOf } from "./tables";
+
+/** What a section's figures may not yet reflect: a `summary`, a `table` of each change, and `marked(item)`. */
+export function openChangesOf(view, section) {
+  const describe = (change, about) => describeChange(change, about, (id) => view.section(id)?.name);
+  const ofEntry = (state, { change, item }) => ({ state, item, change, words: describe(change, item) });
+
+  function ofReview({ change, itemId, nomenclature, sectionId, userName, message }) {
+    const item = { ...view.item(itemId), id: itemId, nomenclature, sectionId };
+    const words = describe(change, { ...item, serialNumber: view.serial(change.serialId)?.serialNumber });
+    return { state: "refused", item, change, words: joinFacts(words, userName, message) };
+  }
+
+  const changes = [
+    ...view.pending.map((entry) => ofEntry(entry.expectedRefusal ? "unsentUncounted" : "unsent", entry)),
+    ...view.refusedHereOnly.map((entry) => ofEntry("refused", entry)),
+    ...view.reviews().map(ofReview),
+    ...view
+      .findItems({ sectionIds: [section.id] })
+      .filter(({ needsRecount }) => needsRecount)
+      .map((item) => ({ state: "recount", item, words: i18n.t("inspection.open.recountReason") })),
+  ].filter(({ item, change }) =>
+    [item.sectionId, change?.sectionId, view.item(item.id)?.sectionId].includes(section.id),
+  );
+
+  const unsent = changes.filter(({ state }) => state.startsWith("unsent")).length;
+  const itemIds = new Set(changes.map(({ item }) => item.id));
+  return {
+    summary: joinFacts(
+      i18n.t("inspection.open.summary", { unsent, unsettled: changes.length - unsent }),
+      changes.length > 0 && i18n.t("inspection.open.legend"),
+      !can(view.actor, "settleReviews", section.id) && i18n.t("inspection.open.partial"),
+    ),
+    marked: ({ id, nomenclature }) => (itemIds.has(id) ? `* ${nomenclature}` : nomenclature),
+    table: {
+      caption: i18n.t("inspection.open.title"),
+      columns: columnsOf({ state: 12, item: 24, change: null, when: 13 }),
+      rows: changes.map(({ state, item, change, words }) => [
+        i18n.t(`inspection.open.states.${state}`),
+        item.nomenclature,
+        // Notes can run to pages, and the change itself can be read in the app.
+        words.length > 400 ? `${words.slice(0, 400)}…` : words,
+        change?.occurredAt && formatDateTime(change.occurredAt),
+      ]),
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { i18n } from "../../../i18n";
+import { CHARACTER_WIDTH, CHARACTERS_PER_LINE, FONT_SIZE, LINE_HEIGHT, paginate, ROW_PADDING } from "./layout";
+
+const STYLE = `
+  @page { margin: 36pt; }
+  * { box-sizing: border-box; margin: 0; }
+  body { color: #000; font: ${FONT_SIZE}pt/${LINE_HEIGHT}pt Menlo, Consolas, "Liberation Mono", monospace;
+    overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
+  section { width: ${CHARACTERS_PER_LINE * CHARACTER_WIDTH}pt; margin: 0 auto; }
+  section + section { page-break-before: always; }
+  header, footer { display: flex; justify-content: space-between; align-items: baseline; }
+  h1 { font: bold 15pt/24pt Helvetica, Arial, sans-serif; }
+  h2 { font: inherit; font-weight: bold; padding: 10pt 0 3pt; }
+  table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+  th, td { border: 0.5pt solid #666; padding: ${ROW_PADDING}pt 3pt; text-align: left; vertical-align: top; }
+  th { border-bottom: 1pt solid #000; }
+  .number { text-align: right; }
+  footer { padding-top: 32pt; }
+  footer p { width: 31%; border-top: 0.75pt solid #000; }
+`;
+
+/** All text goes through here, so that none of it becomes markup. */
+const element = (name, text, attributes = "") =>
+  `<${name}${attributes}>${text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`)}</${name}>`;
+
+function tableHtml({ caption, columns, rows }) {
+  const rowHtml = (name, cells) =>
+    `<tr>${cells.map((cell, at) => element(name, cell, columns[at].isNumber ? ' class="number"' : "")).join("")}</tr>`;
+  const widths = columns.map(({ points }) => `<col style="width: ${points.toFixed(1)}pt">`).join("");
+  const headings = columns.map(({ heading }) => heading);
+  const body = rows.map((cells) => rowHtml("td", cells)).join("\n");
+  return `${element("h2", caption)}<table>${widths}<thead>${rowHtml("th", headings)}</thead>${body}</table>`;
+}
+
+/** A document whose every page has the title, the `facts`, its number and a line to sign on. */
+export function pagesHtml({ title, facts, tables }) {
+  const paragraphs = (texts) => texts.map((text) => element("p", text)).join("");
+  const signature = paragraphs(["name", "signature", "date"].map((blank) => i18n.t(`inspection.page.${blank}`)));
+  const pages = paginate(facts, tables).map((parts, at, { length }) => {
+    const number = element("p", i18n.t("inspection.page.number", { page: at + 1, pages: length }));
+    const top = `<header>${element("h1", title)}${number}</header>${paragraphs(facts)}`;
+    return `<section>${top}${parts.map(tableHtml).join("")}<footer>${signature}</footer></section>`;
+  });
+  const head = `<meta charset="utf-8">${element("title", title)}<style>${STYLE}</style>`;
+  return `<!doctype html><html lang="en"><head>${head}</head><body>${pages.join("\n")}</body></html>`;
+}

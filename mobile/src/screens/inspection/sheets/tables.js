@@ -1,0 +1,78 @@
+import { isSerialized } from "@benchstock/domain/items.js";
+import { addQuantities } from "@benchstock/domain/quantity.js";
+import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { i18n } from "../../../i18n";
+import { loansByHolder } from "../../../sync/loans";
+import { formatDateTime } from "../../../utils/dates";
+import { formatQuantity, joinFacts } from "../../../utils/quantities";
+
+const NUMBER_COLUMNS = ["onHand", "out", "minimum", "short"];
+const binOrder = new Intl.Collator("en", { numeric: true });
+
+/** Columns from the width of each in characters. Those that are not given one share the rest of the line. */
+export const columnsOf = (widths) =>
+  Object.entries(widths).map(([name, width]) => ({
+    heading: i18n.t(`inspection.columns.${name}`),
+    width,
+    isNumber: NUMBER_COLUMNS.includes(name),
+  }));
+
+const numberOf = ({ niin, partNumber }) => (niin ? formatNiin(niin) : partNumber);
+const outOf = ({ holdings, serialsOut }) => holdings.reduce((sum, { quantity }) => sum + quantity, serialsOut);
+
+/** In the order of a walk along the shelves, with unshelved items last. */
+const itemsByBin = (view, { id }, filter) =>
+  view
+    .findItems({ sectionIds: [id], ...filter })
+    .sort((a, b) => !a.location - !b.location || binOrder.compare(a.location, b.location));
+
+const stockCells = (item, marked) => [item.location, marked(item), numberOf(item), item.unitOfIssue, item.quantity];
+const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 8 };
+
+/** Each sheet's `{columns, rows}`. `marked(item)` is an item's name, with a mark if a change to it is open. */
+export const TABLES = {
+  inventory: (view, section, marked) => ({
+    columns: columnsOf({ ...STOCK_COLUMNS, out: 4, count: 9 }),
+    rows: itemsByBin(view, section).map((item) => [...stockCells(item, marked), outOf(item) || "", ""]),
+  }),
+
+  signedOut: (view, section, marked) => ({
+    columns: columnsOf({ holder: 18, item: null, serialOrQuantity: 15, job: 13, since: 13 }),
+    rows: loansByHolder(view, [section.id]).flatMap(({ holder, loans }) =>
+      loans.map(({ item, serial, quantity, jobRef, since }) => [
+        holder,
+        joinFacts(marked(item), numberOf(item)),
+        serial ? i18n.t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue),
+        jobRef,
+        formatDateTime(since),
+      ]),
+    ),
+  }),
+
+  serials: (view, section, marked) => ({
+    columns: columnsOf({ item: null, serial: 16, status: 13, condition: 11, where: 18 }),
+    rows: view
+      .findItems({ sectionIds: [section.id] })
+      .filter(isSerialized)
+      .flatMap((item) =>
+        view
+          .serialsOf(item.id)
+          .map(({ serialNumber, status, condition, holder, jobRef }) => [
+            joinFacts(marked(item), numberOf(item)),
+            serialNumber,
+            i18n.t(`inventory.serialStatuses.${status}`),
+            condition,
+            { issued: joinFacts(holder, jobRef), turned_in: "" }[status] ?? item.location,
+          ]),
+      ),
+  }),
+
+  lowStock: (view, section, marked) => ({
+    columns: columnsOf({ ...STOCK_COLUMNS, minimum: 7, short: 7 }),
+    rows: itemsByBin(view, section, { low: true }).map((item) => [
+      ...stockCells(item, marked),
+      item.minLevel,
+      addQuantities(item.minLevel, -item.quantity),
+    ]),
+  }),
+};

@@ -1,0 +1,16 @@
+/** The browser's print dialog saves a PDF itself. */
+export const canSharePdf = false;
+export const sharePdf = undefined;
+
+/** Prints from a frame, since expo-print would print the app's own page. No script can run in the frame. */
+export async function printHtml(html) {
+  const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1, ariaHidden: "true" });
+  frame.sandbox = "allow-same-origin allow-modals";
+  frame.style = "position: fixed; width: 0; height: 0; border: 0";
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  frame.contentWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
+  frame.contentWindow.print();
+}

@@ -1,0 +1,13 @@
+import { inventoryCsv } from "@benchstock/domain/inventoryCsv.js";
+import { saveCsv } from "../services/files";
+import { currentEngine } from "./inventory";
+
+export { canSharePdf, printHtml, sharePdf } from "../services/printing";
+
+export const lastSyncedAt = () => currentEngine().syncedAt();
+
+/** Saves a section's items as this device shows them. */
+export function exportSection(view, { id, name }) {
+  const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.csv`;
+  return saveCsv(fileName, inventoryCsv(view.findItems({ sectionIds: [id] }), view.serialsOf));
+}
