@@ -32,5 +32,5 @@ export async function items(req, res) {
   // Before the upload, so that nobody who may import nowhere can fill the disk.
   if (!canSomewhere(member, "import")) throw new Refusal("forbidden", { message: "Your role does not allow this." });
   const run = (path) => importItems(req.app.locals.services, member, { path, ...parse(formSchema, { ...req.body }) });
-  res.json(await withUpload(req, res, run));
+  res.type("json").send(await withUpload(req, res, run));
 }

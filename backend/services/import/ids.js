@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import { stringify } from "uuid";
+import { comparable } from "#domain/text.js";
 
 const VERSION_AT = 14;
 
@@ -13,5 +14,10 @@ export function importedId(...parts) {
   bytes[8] = (bytes[8] & 0x3f) | 0x80;
   return stringify(bytes);
 }
+
+/** The id of something that belongs to an item or a serial. It starts like its owner's, so it is stored nearby. */
+export const importedIdUnder = (ownerId, name) => ownerId.slice(0, 8) + importedId(ownerId, name).slice(8);
+
+export const serialIdOf = (itemId, serialNumber) => importedIdUnder(itemId, comparable(serialNumber));
 
 export const isImportedId = (id) => id[VERSION_AT] === "8";

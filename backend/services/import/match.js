@@ -1,15 +1,11 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { isSerialized } from "#domain/items.js";
-import { comparable } from "#domain/text.js";
-import { itemNamesAfter, serialNumbersOf } from "../../database/imports.js";
-import { importedId, isImportedId } from "./ids.js";
+import { importedId, isImportedId, serialIdOf } from "./ids.js";
 import { likenessOf } from "./merge.js";
-import { forEachPaced, inSlices } from "./pacing.js";
 
 /** The section's items, by id and by likeness, and the ids of imported items that were deleted or are elsewhere. */
-async function loadStock(db, orgId, sectionId) {
+async function loadStock(ask, sectionId) {
   const stock = { byId: new Map(), byLikeness: new Map(), goneIds: new Set() };
-  for (let page, after = ""; (page = await itemNamesAfter(db, orgId, after)).length; after = page.at(-1).id) {
+  for (let page, after = ""; (page = await ask("itemsAfter", after)).length; after = page.at(-1).id) {
     for (const row of page) {
       const { id, category } = row;
       if (row.sectionId === sectionId && !row.deletedAt) {
@@ -18,13 +14,12 @@ async function loadStock(db, orgId, sectionId) {
         if (!stock.byLikeness.get(item.likeness)?.push(item)) stock.byLikeness.set(item.likeness, [item]);
       } else if (isImportedId(id)) stock.goneIds.add(id);
     }
-    await nextTurn();
   }
   return stock;
 }
 
 /** Gives each entry its `id`, and its `existing` item if the section has one. No item stands for two entries. */
-async function pairUp(entries, sectionId, { byId, byLikeness, goneIds }) {
+function pairUp(entries, sectionId, { byId, byLikeness, goneIds }) {
   const claimed = new Set();
 
   function firstId({ likeness, exportId }, isSpent) {
@@ -41,35 +36,33 @@ async function pairUp(entries, sectionId, { byId, byLikeness, goneIds }) {
   }
 
   const ownItem = (entry) => byId.get(entry.exportId) ?? byId.get(entry.id);
-  await forEachPaced(entries, (entry) => {
+  for (const entry of entries) {
     entry.id = firstId(entry);
     if (ownItem(entry)?.likeness === entry.likeness) claim(entry, ownItem(entry));
-  });
-  await forEachPaced(entries, (entry) => {
+  }
+  for (const entry of entries) {
     const alike = byLikeness.get(entry.likeness);
     while (!entry.existing && alike?.length) claim(entry, alike.pop());
-  });
-  await forEachPaced(entries, (entry) => {
+  }
+  for (const entry of entries) {
     // Its own item may have been renamed, or moved to another bin.
     claim(entry, ownItem(entry));
     if (!entry.existing && byId.has(entry.id)) entry.id = firstId(entry, (id) => byId.has(id));
-  });
+  }
 }
 
 /** An import that was cut short can leave an item with only some of its serials. */
 const mayLackSerials = ({ existing, serials }) =>
   existing && serials && isSerialized(existing) && isImportedId(existing.id);
 
-export const serialIdOf = (itemId, serialNumber) => importedId(itemId, comparable(serialNumber));
-
-async function dropKnownSerials(db, orgId, entry, findings) {
-  const stored = await serialNumbersOf(db, orgId, entry.id);
+async function dropKnownSerials(ask, entry, findings) {
+  const stored = await ask("serialsOf", entry.id);
   const known = new Set(stored.flatMap(({ id, comparableNumber }) => [id, comparableNumber]));
-  await forEachPaced([...entry.serials], ([number, { row, serialNumber }]) => {
-    if (!known.has(number) && !known.has(serialIdOf(entry.id, number))) return;
+  for (const [number, { row, serialNumber }] of entry.serials) {
+    if (!known.has(number) && !known.has(serialIdOf(entry.id, number))) continue;
     entry.serials.delete(number);
     findings.alreadyThere(row, `This section already has serial ${serialNumber}, so it was left alone.`);
-  });
+  }
 }
 
 function describeExisting({ existing, likeness, serials }) {
@@ -78,13 +71,11 @@ function describeExisting({ existing, likeness, serials }) {
 }
 
 /** The entries that have something to add to the section, each with its item's `id`. The others are reported. */
-export async function withoutExisting(db, { orgId, sectionId }, entries, findings) {
-  await pairUp(entries, sectionId, await loadStock(db, orgId, sectionId));
-  for await (const slice of inSlices(entries)) {
-    for (const entry of slice) {
-      if (mayLackSerials(entry)) await dropKnownSerials(db, orgId, entry, findings);
-      else if (entry.existing) for (const row of entry.rows) findings.alreadyThere(row, describeExisting(entry));
-    }
+export async function withoutExisting(ask, sectionId, entries, findings) {
+  pairUp(entries, sectionId, await loadStock(ask, sectionId));
+  for (const entry of entries) {
+    if (mayLackSerials(entry)) await dropKnownSerials(ask, entry, findings);
+    else if (entry.existing) for (const row of entry.rows) findings.alreadyThere(row, describeExisting(entry));
   }
   return entries.filter((entry) => !entry.existing || (mayLackSerials(entry) && entry.serials.size > 0));
 }

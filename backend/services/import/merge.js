@@ -5,8 +5,8 @@ import { isSerialized, itemFields } from "#domain/items.js";
 import { addQuantities, MAX_QUANTITY } from "#domain/quantity.js";
 import { comparable } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
-import { catalogRecordsFor } from "../../database/catalog.js";
-import { forEachPaced, inSlices } from "./pacing.js";
+
+const NIINS_PER_CALL = 1000;
 
 /** Items are alike when their number, name, unit and bin are. */
 export const likenessOf = ({ niin, partNumber, nomenclature, unitOfIssue, location }) =>
@@ -14,12 +14,16 @@ export const likenessOf = ({ niin, partNumber, nomenclature, unitOfIssue, locati
 
 const lacksWords = ({ item }) => item?.niin && !(item.nomenclature && item.unitOfIssue);
 
-async function fillFromCatalog(db, records) {
-  const lacking = records.filter(lacksWords);
-  const catalog = await catalogRecordsFor(db, new Set(lacking.map(({ item }) => item.niin)));
-  for (const { item } of lacking) {
-    item.nomenclature ||= catalog.get(item.niin)?.nomenclature;
-    item.unitOfIssue ||= catalog.get(item.niin)?.unitOfIssue;
+async function fillFromCatalog(ask, records) {
+  const lacking = records.filter(lacksWords).map(({ item }) => item);
+  for (let from = 0; from < lacking.length; from += NIINS_PER_CALL) {
+    const items = lacking.slice(from, from + NIINS_PER_CALL);
+    const niins = items.map(({ niin }) => niin);
+    const catalog = new Map(await ask("catalogRecords", niins));
+    for (const item of items) {
+      item.nomenclature ||= catalog.get(item.niin)?.nomenclature;
+      item.unitOfIssue ||= catalog.get(item.niin)?.unitOfIssue;
+    }
   }
 }
 
@@ -88,7 +92,7 @@ function judging(findings, judge) {
  * Adds alike rows together, into entries of `{likeness, exportId, item, serials, rows}`. Items of an export stay apart,
  * however alike. `usualCategory` is for those whose rows name none.
  */
-export async function mergeRecords(db, records, usualCategory, findings) {
+export async function mergeRecords(ask, records, usualCategory, findings) {
   const entries = new Map();
 
   function findEntry(record) {
@@ -108,11 +112,10 @@ export async function mergeRecords(db, records, usualCategory, findings) {
     addRecord(record.entry, record, findings);
   }
 
-  for await (const slice of inSlices(records)) {
-    for (const { row, fault } of slice) if (fault) findings.problem(row, fault.field, fault.message);
-    await fillFromCatalog(db, slice);
-    slice.forEach(judging(findings, findEntry));
-  }
-  await forEachPaced(records, judging(findings, add));
+  for (const { row, fault } of records) if (fault) findings.problem(row, fault.field, fault.message);
+  await fillFromCatalog(ask, records);
+  // Any of an item's rows may settle its category, so all are seen before any is added.
+  records.forEach(judging(findings, findEntry));
+  records.forEach(judging(findings, add));
   return [...entries.values()].filter(({ rows }) => rows.length);
 }

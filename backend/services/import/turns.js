@@ -1,11 +1,11 @@
-import { Mutex, Semaphore } from "async-mutex";
+import { Mutex } from "async-mutex";
 import { Refusal } from "#domain/errors.js";
 
 const MAX_WAITING_PER_ORGANIZATION = 10;
 const RETRY_AFTER_SECONDS = 10;
 
-// An import holds its whole file in memory, so only this many run in a process at once.
-const running = new Semaphore(2);
+// An import may take 300 MB, so a server runs one at a time, and organizations take turns.
+const running = new Mutex();
 const lines = new Map();
 
 /** Runs an import after the organization's earlier ones, so that it sees what they added. */

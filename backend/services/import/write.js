@@ -1,6 +1,6 @@
 import { Refusal } from "#domain/errors.js";
-import { importedId } from "./ids.js";
-import { serialIdOf } from "./match.js";
+import { importedIdUnder, serialIdOf } from "./ids.js";
+import { stoppedPartWay } from "./refusals.js";
 
 // Small enough that other requests, which wait while SQLite writes, hardly notice.
 const CHANGES_PER_COMMIT = 200;
@@ -11,12 +11,13 @@ function serialChanges(itemId, { serialNumber, status, condition, notes, holder,
   const creation = { kind: "serial.create", clientId: serialId, itemId, serialNumber, condition, notes };
   if (status !== "issued") return [{ ...creation, status }];
   const loan = { type: "issue", itemId, serialId, toFrom: holder, jobRef: jobRef ?? JOB_OF_IMPORTED_LOANS };
-  return [creation, { kind: "transaction", clientId: importedId(serialId, "issue"), ...loan }];
+  return [creation, { kind: "transaction", clientId: importedIdUnder(serialId, "issue"), ...loan }];
 }
 
 /** Yields `{entry, serial?, changes}` for each thing to add. A step's changes are committed together. */
 function* stepsOf(entries, sectionId) {
-  for (const entry of entries) {
+  // In the order of their ids, a commit's rows share a few pages of each index and don't scatter over all of them.
+  for (const entry of entries.toSorted((a, b) => (a.id < b.id ? -1 : 1))) {
     const { id, item, serials, existing } = entry;
     if (!existing) yield { entry, changes: [{ kind: "item.create", clientId: id, sectionId, ...item }] };
     for (const serial of serials?.values() ?? []) {
@@ -59,18 +60,14 @@ export const partsOf = (entry) => [
 ];
 
 /** Sends the entries through the write path, and calls `onAdded({entry, serial?})` for each new item and serial. */
-export async function writeEntries(writer, member, { entries, sectionId, findings, onAdded }) {
+export async function writeEntries(ask, { entries, sectionId, findings, onAdded }) {
   for (const batch of batchesOf(stepsOf(entries, sectionId))) {
-    const outcomes = await writer.apply(
-      member,
-      batch.flatMap(({ changes }) => changes),
-    );
-    if (outcomes.at(-1).status >= 500) {
-      throw new Refusal("server_error", { message: "The import stopped part way. Run it again to add the rest." });
-    }
+    const changes = batch.flatMap((step) => step.changes);
+    const outcomes = await ask("apply", changes);
+    if (outcomes.at(-1).status >= 500) throw stoppedPartWay();
     for (const step of batch) {
       const [outcome] = outcomes.splice(0, step.changes.length);
-      if (outcome.effect) onAdded(step);
+      if (outcome.isNew) onAdded(step);
       else reportSkipped(step, outcome, findings);
     }
   }

@@ -4,7 +4,7 @@ import { describeColumns, findHeader, namesItems } from "./header.js";
 import { itemRowsOf } from "./itemRows.js";
 import { decimalMarkOf } from "./numbers.js";
 import { readRecord } from "./record.js";
-import { tooManyRows } from "./refusals.js";
+import { tooManyRows } from "../refusals.js";
 import { readTable } from "./table.js";
 
 const NUMBER_FIELDS = ["quantity", "minLevel"];

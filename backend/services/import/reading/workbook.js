@@ -1,9 +1,9 @@
 import readXlsxFile from "read-excel-file/node";
 import { Parse } from "unzipper-esm";
 import { Refusal } from "#domain/errors.js";
-import { tooLarge, unreadable } from "./refusals.js";
+import { tooLarge, unreadable } from "../refusals.js";
 
-const MAX_UNPACKED_MEGABYTES = 64;
+const MAX_UNPACKED_MEGABYTES = 48;
 
 /** Counts what the workbook really unpacks to, since the sizes that it declares can be false. */
 function requireModestSize(bytes) {

@@ -8,3 +8,6 @@ export const tooManyRows = () => tooLarge(`This file has more than ${MAX_IMPORT_
 
 export const unreadable = () =>
   invalidField("file", "This file could not be read. Save it as CSV or as .xlsx, without a password, and try again.");
+
+export const stoppedPartWay = () =>
+  new Refusal("server_error", { message: "The import stopped part way. Run it again to add the rest." });

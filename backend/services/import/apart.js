@@ -1,0 +1,54 @@
+import { fork } from "node:child_process";
+import { fileURLToPath } from "node:url";
+import { Refusal } from "#domain/errors.js";
+import { stoppedPartWay, tooLarge, unreadable } from "./refusals.js";
+
+const JOB_PROCESS = fileURLToPath(new URL("jobProcess.js", import.meta.url));
+const MEMORY_LIMITS = ["--max-old-space-size=256", "--max-semi-space-size=4"];
+const MAX_SILENCE_MS = 30_000;
+
+/**
+ * Runs an import in a process of its own, which calls `host` for what needs the database. Whatever the file holds,
+ * other requests go on meanwhile, and it can take only so much memory and time.
+ */
+export function runApart(request, host, log) {
+  const options = { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "ipc"] };
+  const job = fork(JOB_PROCESS, [JSON.stringify(request)], options);
+  const stop = () => job.kill("SIGKILL");
+  let watchdog = setTimeout(stop, MAX_SILENCE_MS);
+  let hasWritten = false;
+  let complaint = "";
+  let outcome;
+
+  function finish(ending) {
+    outcome ??= ending;
+    stop();
+  }
+
+  async function answerCall({ call, input }) {
+    clearTimeout(watchdog);
+    hasWritten ||= call === "apply";
+    job.send(await host[call](input));
+    watchdog = setTimeout(stop, MAX_SILENCE_MS).unref();
+  }
+
+  function deathOf(signal) {
+    log.warn({ signal, complaint }, "an import's process died");
+    if (hasWritten) return stoppedPartWay();
+    return signal ? tooLarge("This file holds too much to read.") : unreadable();
+  }
+
+  job.stderr.on("data", (text) => (complaint ||= String(text)));
+  job.on("error", (error) => finish({ error }));
+  job.on("message", (message) => {
+    if (message.call) answerCall(message).catch((error) => finish({ error }));
+    else finish(message.refusal ? { error: new Refusal(message.refusal.code, message.refusal) } : message);
+  });
+  return new Promise((resolve, reject) =>
+    job.on("close", (_, signal) => {
+      clearTimeout(watchdog);
+      if (outcome?.answer) resolve(outcome.answer);
+      else reject(outcome?.error ?? deathOf(signal));
+    }),
+  );
+}
