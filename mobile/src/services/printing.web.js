@@ -1,10 +1,15 @@
+const FRAME_ID = "sheet-to-print";
+
 /** The browser's print dialog saves a PDF itself. */
 export const canSharePdf = false;
 export const sharePdf = undefined;
 
 /** Prints from a frame, since expo-print would print the app's own page. No script can run in the frame. */
 export async function printHtml(html) {
+  // Not every browser says when it has finished with the last one.
+  document.getElementById(FRAME_ID)?.remove();
   const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1, ariaHidden: "true" });
+  frame.id = FRAME_ID;
   frame.sandbox = "allow-same-origin allow-modals";
   frame.style = "position: fixed; width: 0; height: 0; border: 0";
   await new Promise((resolve) => {

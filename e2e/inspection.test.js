@@ -1,0 +1,156 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import { csvOf, workbookOf } from "../backend/tests/support/spreadsheets.js";
+import { ROOT } from "../scripts/steps/run.js";
+import {
+  button,
+  dialog,
+  eventually,
+  expectAccessible,
+  field,
+  fill,
+  heading,
+  openFromMenu,
+  screenshot,
+  setUpApp,
+  text,
+} from "./support/index.js";
+
+const app = setUpApp();
+let org, lead;
+
+beforeEach(async () => {
+  org = await app.api.createOrganization();
+  lead = await app.api.addMember(org, { role: "lead" });
+});
+
+const MARKUP = '<b>BOLD</b> & <img src="https://other.example/x">';
+const LIST = [
+  ["NSN", "Item Name", "Quantity", "UI", "Bin", "Min", "Category", "Serial", "Price"],
+  ["5120-01-000-0001", "WRENCH,TORQUE", 3, "Each", "T-1", "", "Tool", "", "$9.00"],
+  ["6625-01-000-0002", "MULTIMETER,DIGITAL", 2, "Each", "T-2", "", "", "S1, S2", ""],
+  ["5.31E+12", "NUT,PLAIN", 40, "Each", "A-1", "", "", "", ""],
+  ["", MARKUP, 2, "Box", "A-2", 5, "", "", ""],
+  ...Array.from({ length: 90 }, (_, at) => [
+    `TEST-${"W".repeat(at % 40)}`,
+    `PART ${at} ${"WIDE,WORDS AND MORE ".repeat(at % 9)}`,
+    at,
+    "EA",
+    `B-${at}`,
+  ]),
+];
+
+async function chooseFile(page, name, content) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: /^Choose (a|another) file$/ }).click();
+  await (await chooser).setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+}
+
+async function lookAt(page, name) {
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await screenshot(page, `${name}-${colorScheme}`);
+    await expectAccessible(page);
+  }
+}
+
+/** Prints a sheet, and checks that paper of either size breaks its pages where they are numbered. Gives its text. */
+async function print({ page, context }, title) {
+  // A headless browser has no print dialog, so this takes its place.
+  const sent = page.evaluate(async () => {
+    const { target } = await new Promise((resolve) => document.addEventListener("load", resolve, true));
+    await new Promise((resolve) => (target.contentWindow.print = resolve));
+    target.contentWindow.dispatchEvent(new Event("afterprint"));
+    return target.srcdoc;
+  });
+  await button(page, `Print: ${title}`).click();
+  const paper = await context.newPage();
+  await paper.setContent(await sent);
+  await expect(page.locator("iframe")).toBeGone({ state: "detached" });
+  const content = await paper.locator("body").innerText();
+  for (const format of ["A4", "Letter"]) {
+    const pdf = await paper.pdf({ format, path: path.join(ROOT, "e2e/screenshots", `${title}.pdf`) });
+    const pages = pdf.toString("latin1").match(/\/Type \/Page\b/g).length;
+    expect(content).toContain(`Page ${pages} of ${pages}`);
+    expect(content.match(/Signature/g)).toHaveLength(pages);
+  }
+  await paper.close();
+  expect(content).toMatch(/Unit: Test Motor Pool \(TEST01\) · Section: Main\s+Date: .+ · Last synced: /);
+  return content;
+}
+
+test("a lead imports a list, lends a tool with no signal, prints each sheet, and takes the tool back", async () => {
+  const device = await app.open(lead);
+  const { page } = device;
+  await openFromMenu(page, "Import");
+  await text(page, "Import a spreadsheet").waitFor();
+  await lookAt(page, "import-start");
+  await chooseFile(page, "list.csv", csvOf(LIST));
+  await text(page, "Row 4 · NSN").scrollIntoViewIfNeeded();
+  await lookAt(page, "import-preview");
+  await button(page, "Import 93 items").click();
+  await text(page, "Imported into Main").waitFor();
+  await lookAt(page, "import-done");
+
+  await button(page, "Open the inventory").click();
+  await page.getByRole("textbox").filter({ visible: true }).fill("wrench");
+  await button(page, "Issue WRENCH,TORQUE").waitFor();
+  await device.goOffline();
+  await button(page, "Issue WRENCH,TORQUE").click();
+  await fill(page, { Quantity: "2", "Issued to": "Test mechanic", "Work order / job": "WO-7" });
+  await button(page, "Confirm issue").click();
+  await text(page, "1 EA").waitFor();
+  await button(page, "Back").click();
+
+  await openFromMenu(page, "Inspection sheets");
+  await button(page, "Print: Serial register").waitFor();
+  await lookAt(page, "sheets");
+  const inventory = await print(device, "Inventory by bin");
+  expect(inventory).toContain(MARKUP);
+  expect(inventory).toMatch(/B-9\t[^]*B-10\t[^]*T-1\t\* WRENCH,TORQUE\t01-000-0001\tEA\t1\t2\t/);
+  expect(inventory).toMatch(/Unsent changes on this device: 1[^]*Unsent, in the figures\tWRENCH,TORQUE/);
+  expect(await print(device, "Signed-out list")).toMatch(/Test mechanic\t\* WRENCH,TORQUE.*\t2 EA\tWO-7/);
+  expect(await print(device, "Serial register")).toMatch(/\tS1\tOn hand[^]*\tS2\tOn hand/);
+  expect(await print(device, "Low-stock list")).toMatch(/1 item[^]*\tBX\t2\t5\t3/);
+
+  await openFromMenu(page, "Signed out");
+  await heading(page, "Test mechanic").waitFor();
+  await lookAt(page, "signed-out");
+  await page.getByRole("button", { name: /WRENCH,TORQUE.*WO-7/ }).click();
+  expect(await field(page, "Turned in by").inputValue()).toBe("Test mechanic");
+  await button(page, "Confirm turn-in").click();
+  await text(page, "Nothing is signed out").waitFor();
+  await device.goOnline();
+  await eventually(async () => {
+    const { transactions } = await app.api.call(lead, "GET", "/transactions?type=turn_in");
+    expect(transactions).toMatchObject([{ quantity: 2, balance: 3, jobRef: "WO-7" }]);
+  });
+});
+
+test("a workbook's unknown columns are matched by hand, and the export of it adds nothing again", async () => {
+  const { page } = await app.open(lead, { address: "/import" });
+  const rows = [
+    ["Thing", "UI", "Have"],
+    ["BOLT,MACHINE", "EA", 4],
+  ];
+  await chooseFile(page, "list.xlsx", workbookOf({ Stock: rows }));
+  await button(page, "Change").click();
+  for (const [column, meaning] of Object.entries({ Thing: "Nomenclature", Have: "Quantity" })) {
+    await button(page, `${column}: Leave out`).click();
+    await dialog(page).getByRole("radio", { name: meaning }).click();
+  }
+  await text(page, "1 row read · 1 new item · total quantity 4").waitFor();
+  await lookAt(page, "import-columns");
+  await button(page, "Import 1 item").click();
+  await button(page, "Open the inventory").click();
+  await button(page, "Issue BOLT,MACHINE").waitFor();
+  await button(page, "Back").click();
+
+  await openFromMenu(page, "Inspection sheets");
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Export CSV" }).click();
+  const exported = await fs.readFile(await (await download).path());
+  await page.goto("/import");
+  await chooseFile(page, "inventory-main.csv", exported);
+  await expect(text(page, "1 row is already in")).toBeShown();
+});
