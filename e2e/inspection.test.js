@@ -24,7 +24,7 @@ beforeEach(async () => {
   lead = await app.api.addMember(org, { role: "lead" });
 });
 
-const MARKUP = '<b>BOLD</b> & <img src="https://other.example/x">';
+const MARKUP = "<b>BOLD</b> &amp; <img src=x>";
 const LIST = [
   ["NSN", "Item Name", "Quantity", "UI", "Bin", "Min", "Category", "Serial", "Price"],
   ["5120-01-000-0001", "WRENCH,TORQUE", 3, "Each", "T-1", "", "Tool", "", "$9.00"],
@@ -108,8 +108,8 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
   const inventory = await print(device, "Inventory by bin");
   expect(inventory).toContain(MARKUP);
   expect(inventory).toMatch(/B-9\t[^]*B-10\t[^]*T-1\t\* WRENCH,TORQUE\t01-000-0001\tEA\t1\t2\t/);
-  expect(inventory).toMatch(/Unsent changes on this device: 1[^]*Unsent, in the figures\tWRENCH,TORQUE/);
-  expect(await print(device, "Signed-out list")).toMatch(/Test mechanic\t\* WRENCH,TORQUE.*\t2 EA\tWO-7/);
+  expect(inventory).toMatch(/Unsent changes on this device: 1[^]*Unsent, in\sthe figures\tWRENCH,TORQUE/);
+  expect(await print(device, "Signed-out list")).toMatch(/Test mechanic\t\* WRENCH,TORQUE[^\t]*\t2 EA\tWO-7/);
   expect(await print(device, "Serial register")).toMatch(/\tS1\tOn hand[^]*\tS2\tOn hand/);
   expect(await print(device, "Low-stock list")).toMatch(/1 item[^]*\tBX\t2\t5\t3/);
 

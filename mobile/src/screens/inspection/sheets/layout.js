@@ -16,20 +16,22 @@ const GUTTER = 1.5;
 // East Asian characters and emoji are drawn about twice as wide.
 const widthOf = (text) => text.length + (text.match(/[\u2600-\ud7ff\uf900-\uffff]/g)?.length ?? 0);
 
-/** The most lines that text takes in a column so many characters wide. */
-export function linesIn(text, width) {
-  let lines = 1;
-  let used = -1;
-  for (const word of text.split(/[ \t\r\n]+/)) {
-    const length = widthOf(word);
-    if (used + 1 + length <= width) used += 1 + length;
-    else {
-      lines += Math.ceil(length / width) - (used < 0 ? 1 : 0);
-      used = length % width || width;
+/** Breaks text into lines of so many characters: after a space, comma or hyphen, or else inside a word. */
+export function wrap(text, width) {
+  const fits = (line) => widthOf(line.trimEnd()) <= width;
+  const flowing = text.replace(/\s+/g, " ");
+  if (fits(flowing)) return [flowing];
+  const lines = [""];
+  for (const word of flowing.match(/[^ ,-]+[,-]? ?|[ ,-]/g)) {
+    for (const piece of fits(word) ? [word] : [...word]) {
+      if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;
+      else lines.push(piece);
     }
   }
-  return lines;
+  return lines.map((line) => line.trimEnd());
 }
+
+const heightOf = (cells) => ROW_EXTRA + LINE_HEIGHT * Math.max(...cells.map((lines) => lines.length));
 
 function withWidths(columns) {
   const taken = columns.reduce((sum, { width }) => sum + (width ?? 0) + GUTTER, 0);
@@ -39,17 +41,18 @@ function withWidths(columns) {
   });
 }
 
-/** Spreads tables over pages. A page is a list of tables, each with its share of the rows. */
+/** Spreads tables over pages. A page is a list of tables, each with its share of the rows, and a cell is its lines. */
 export function paginate(facts, tables) {
-  const height = BODY_HEIGHT - LINE_HEIGHT * facts.reduce((sum, fact) => sum + linesIn(fact, CHARACTERS_PER_LINE), 0);
+  const height =
+    BODY_HEIGHT - LINE_HEIGHT * facts.reduce((sum, fact) => sum + wrap(fact, CHARACTERS_PER_LINE).length, 0);
   const pages = [[]];
   let room = height;
   for (const table of tables) {
     const columns = withWidths(table.columns);
-    const heightOf = (cells) =>
-      ROW_EXTRA + LINE_HEIGHT * Math.max(...cells.map((cell, at) => linesIn(cell, columns[at].width)));
-    const headHeight = CAPTION_HEIGHT + heightOf(columns.map(({ heading }) => heading));
-    const rows = table.rows.map((cells) => cells.map((cell) => String(cell ?? "")));
+    const wrapped = (cells) => cells.map((cell, at) => wrap(String(cell ?? ""), columns[at].width));
+    const headings = wrapped(columns.map(({ heading }) => heading));
+    const headHeight = CAPTION_HEIGHT + heightOf(headings);
+    const rows = table.rows.map(wrapped);
     let part;
 
     function startPart(firstRowHeight) {
@@ -57,7 +60,7 @@ export function paginate(facts, tables) {
         pages.push([]);
         room = height;
       }
-      part = { caption: table.caption, columns, rows: [] };
+      part = { caption: table.caption, columns, headings, rows: [] };
       pages.at(-1).push(part);
       room -= headHeight;
     }

@@ -12,7 +12,8 @@ const STYLE = `
   h1 { font: bold 15pt/24pt Helvetica, Arial, sans-serif; }
   h2 { font: inherit; font-weight: bold; padding: 10pt 0 3pt; }
   table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-  th, td { border: 0.5pt solid #666; padding: ${ROW_PADDING}pt 3pt; text-align: left; vertical-align: top; }
+  th, td { border: 0.5pt solid #666; padding: ${ROW_PADDING}pt 3pt; text-align: left; vertical-align: top;
+    white-space: pre; }
   th { border-bottom: 1pt solid #000; }
   .number { text-align: right; }
   footer { padding-top: 32pt; }
@@ -23,11 +24,10 @@ const STYLE = `
 const element = (name, text, attributes = "") =>
   `<${name}${attributes}>${text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`)}</${name}>`;
 
-function tableHtml({ caption, columns, rows }) {
+function tableHtml({ caption, columns, headings, rows }) {
   const rowHtml = (name, cells) =>
-    `<tr>${cells.map((cell, at) => element(name, cell, columns[at].isNumber ? ' class="number"' : "")).join("")}</tr>`;
+    `<tr>${cells.map((lines, at) => element(name, lines.join("\n"), columns[at].isNumber ? ' class="number"' : "")).join("")}</tr>`;
   const widths = columns.map(({ points }) => `<col style="width: ${points.toFixed(1)}pt">`).join("");
-  const headings = columns.map(({ heading }) => heading);
   const body = rows.map((cells) => rowHtml("td", cells)).join("\n");
   return `${element("h2", caption)}<table>${widths}<thead>${rowHtml("th", headings)}</thead>${body}</table>`;
 }

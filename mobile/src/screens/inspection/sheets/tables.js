@@ -27,7 +27,7 @@ const itemsByBin = (view, { id }, filter) =>
     .sort((a, b) => !a.location - !b.location || binOrder.compare(a.location, b.location));
 
 const stockCells = (item, marked) => [item.location, marked(item), numberOf(item), item.unitOfIssue, item.quantity];
-const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 8 };
+const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 9 };
 
 /** Each sheet's `{columns, rows}`. `marked(item)` is an item's name, with a mark if a change to it is open. */
 export const TABLES = {
