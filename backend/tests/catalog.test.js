@@ -76,6 +76,7 @@ test.each([
   ["UTF-8 with a mark", `\ufeff${saved(",")}`],
   ["semicolons and dropped zeros", saved(";", "1234")],
   ["a dashed NSN and blank lines", `\n${saved(",", "5180-00-000-1234")}\n\n`],
+  ["numbers and words", saved(";", "1,234").replace("5180", "5180.0").replace("kt", "Kit")],
   ["Unicode text", Buffer.from(`\ufeff${saved("\t")}`, "utf16le")],
   ["Windows' code page", Buffer.from(saved(",").replace("’", "\x92").replace("–", "\x96"), "latin1")],
 ])("a file saved as %s gives the same record", async (_, content) => {
@@ -89,9 +90,15 @@ test.each([
   [{ "P_FLIS_NSN.CSV": "FSC,NIIN,ITEM_NAME\n" }, /Put V_FLIS_MANAGEMENT.CSV/],
   [{ "a.csv": `${PLAIN_HEADER}\r\n1,5120,NUT,EA\r\n2,5120,"BOLT,EA\r\n3,5120,"PIN",EA\r\n` }, /a.csv .* row 3: a quot/],
   [{ "a.csv": `${PLAIN_HEADER}\n1,5120,"${"x".repeat(200_000)}` }, /a.csv .* row 2/],
-  [{ "a.csv": `${PLAIN_HEADER}\n1.2E+8,5120,NUT,EA\n` }, /no row with both a NIIN and a name/],
+  [{ "a.csv": `${PLAIN_HEADER}\n1.2E+8,5120,NUT,EA\n` }, /no readable row with a NIIN and a name/],
 ])("unusable files fail the job with their cause (%#)", async (files, cause) => {
   expect(await load(files)).toMatchObject({ status: "failed", error: expect.stringMatching(cause) });
+});
+
+test("a letter is read right when it is the first past ASCII and falls between two pieces of the file", async () => {
+  const start = `${PLAIN_HEADER}\n1,5120,NUT,EA`.padEnd(64 * 1024 - 11, "\n");
+  await load({ "a.csv": `${start}\n2,5120,CLÉ,EA\n` });
+  expect(await stored()).toMatchObject([{ nomenclature: "NUT" }, { nomenclature: "CLÉ" }]);
 });
 
 test("any file ends in records or in a message about that file", async () => {
@@ -99,7 +106,7 @@ test("any file ends in records or in a message about that file", async () => {
   const text = fc.array(pieces, { maxLength: 40 }).map((parts) => `${PLAIN_HEADER}\n${parts.join("")}`);
   const property = fc.asyncProperty(fc.oneof(text, fc.uint8Array({ maxLength: 200 })), async (content) => {
     const { error } = await load({ "a.csv": content });
-    expect(error ?? "a.csv").toMatch(/^a.csv|no row with both/);
+    expect(error ?? "a.csv").toMatch(/^a.csv|no readable row/);
   });
   await fc.assert(property, { seed: 5, numRuns: 120 });
 });

@@ -1,20 +1,28 @@
 import { niinOf } from "#domain/stockNumber.js";
+import { unitCodeOf } from "#domain/units.js";
 
 const MAX_NAME = 200;
 const MONTHS = "JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC".split(" ");
 
-/** A spreadsheet drops the leading zeros of a NIIN. */
-const readNiin = (cell) => (/^\d{1,9}$/.test(cell) ? cell.padStart(9, "0") : niinOf(cell));
-const readUnit = (cell) => (/^[A-Z\d]{2}$/i.test(cell) ? cell.toUpperCase() : "");
+/** A spreadsheet takes a code for a number: it drops leading zeros, and may add grouping or an empty fraction. */
+const digitsOf = (cell) => cell.replace(/[.,]0{1,2}$|[\s,.](?=\d{3})/g, "");
 
-function readRecord(number, fsc, name, unit) {
-  const niin = readNiin(number);
+function readNiin(cell) {
+  const digits = digitsOf(cell);
+  return /^\d{1,9}$/.test(digits) ? digits.padStart(9, "0") : niinOf(cell);
+}
+
+const isUnit = (code) => /^[A-Z\d]{2}$/.test(code);
+const readUnit = (cell) => (isUnit(cell) ? cell : unitCodeOf(cell));
+
+function readRecord(number, supplyClass, name, unit = "") {
+  const [niin, fsc, unitOfIssue] = [readNiin(number), digitsOf(supplyClass), unit && readUnit(unit)];
   const nomenclature = name
     .slice(0, MAX_NAME)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
     .trim();
-  if (!niin || !nomenclature) return null;
-  return { niin, fsc: /^\d{4}$/.test(fsc) ? fsc : null, nomenclature, unitOfIssue: readUnit(unit ?? "") };
+  const isReadable = niin && nomenclature && /^(\d{4})?$/.test(fsc) && (!unit || isUnit(unitOfIssue));
+  return isReadable ? { niin, fsc: fsc || null, nomenclature, unitOfIssue } : null;
 }
 
 /** `02-JUL-2026` becomes 20260702. Any other date counts as the oldest. */
@@ -25,7 +33,7 @@ function readDate(cell) {
 
 function readUnitRow(number, unit, date) {
   const row = { niin: readNiin(number), unitOfIssue: readUnit(unit), effective: readDate(date) };
-  return row.niin && row.unitOfIssue ? row : null;
+  return row.niin && isUnit(row.unitOfIssue) ? row : null;
 }
 
 /** In the order in which files are loaded, so that a plain file corrects PUB LOG. */

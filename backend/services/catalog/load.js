@@ -43,6 +43,7 @@ export async function loadCatalog({ folder, job, commit, log, signal }) {
     log.info({ job: job.id, processed, total }, "catalog page stored");
     await nextTurn();
   }
-  if (processed === skipped) throw new CatalogFileError("The catalog files hold no row with both a NIIN and a name.");
+  if (processed === skipped)
+    throw new CatalogFileError("The catalog files hold no readable row with a NIIN and a name.");
   return { total: processed };
 }

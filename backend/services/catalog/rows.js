@@ -1,24 +1,33 @@
 import { isAscii } from "node:buffer";
 import { createReadStream } from "node:fs";
 import path from "node:path";
-import chardet from "chardet";
+import iconv from "iconv-lite";
 import Papa from "papaparse";
+import { encodingOf } from "../../utils/delimitedText.js";
 
 const MAX_ROW_CHARACTERS = 64 * 1024;
-const ENCODINGS = ["UTF-8", "UTF-16LE", "UTF-16BE"];
 
 /** A fault in the operator's files, in words that say how to put it right. */
 export class CatalogFileError extends Error {}
 
+/** Yields a file's bytes in pieces that do not end inside a UTF-8 character. */
+async function* piecesOf(location, signal) {
+  let rest = Buffer.alloc(0);
+  for await (const read of createReadStream(location, { signal })) {
+    const bytes = Buffer.concat([rest, read]);
+    const end = bytes.findLastIndex((byte) => byte < 0x80) + 1 || bytes.length;
+    yield bytes.subarray(0, end);
+    rest = bytes.subarray(end);
+  }
+  yield rest;
+}
+
 /** Yields a file's text piece by piece. Its encoding shows only where the first byte past ASCII does. */
 async function* textOf(location, signal) {
   let decoder;
-  for await (const bytes of createReadStream(location, { signal })) {
-    if (!decoder && !isAscii(bytes)) {
-      const detected = chardet.detect(bytes);
-      decoder = new TextDecoder(ENCODINGS.includes(detected) ? detected : "windows-1252");
-    }
-    yield (decoder?.decode(bytes, { stream: true }) ?? bytes.toString("latin1")).replaceAll("\r", "\n");
+  for await (const bytes of piecesOf(location, signal)) {
+    if (!decoder && !isAscii(bytes)) decoder = iconv.getDecoder(encodingOf(bytes) ?? "latin1");
+    yield (decoder?.write(bytes) ?? bytes.toString("latin1")).replaceAll("\r", "\n");
   }
   yield "\n";
 }

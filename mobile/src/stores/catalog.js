@@ -11,8 +11,9 @@ import { createDeviceCatalog } from "../sync/catalog/deviceCatalog";
 import { downloadCatalog } from "../sync/catalog/download";
 import { createLoop, systemClock } from "../sync/loop";
 import { describeError } from "../utils/errors";
+import { currentClient } from "./currentClient";
 import { useSnapshots } from "./engines";
-import { clientFor, stageOf, useSession } from "./session";
+import { stageOf, useSession } from "./session";
 
 const CHECK_EVERY_MS = 60_000;
 const NO_ROOM_PAUSE_MS = 24 * 3600 * 1000;
@@ -27,8 +28,6 @@ const catalog = createDeviceCatalog({
   clock: systemClock,
   onState: (device) => useCatalog.setState({ device }),
 });
-
-const currentClient = () => clientFor(useSession.getState().orgId);
 
 export const isJobActive = (job) => job?.status === "queued" || job?.status === "running";
 

@@ -7,10 +7,8 @@ import { saveCsv } from "../services/files";
 import { fetchTransactionPage } from "../services/ledger";
 import { allTransactions, transactionsOnDevice, withDeviceRows } from "../sync/ledger";
 import { dayOf } from "../utils/days";
+import { currentClient } from "./currentClient";
 import { useIsOffline, useView } from "./inventory";
-import { clientFor, useSession } from "./session";
-
-const currentClient = () => clientFor(useSession.getState().orgId);
 
 async function* toCsv(batches) {
   const { header, lines } = ledgerCsv(Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC");
