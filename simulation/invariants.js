@@ -96,7 +96,7 @@ function checkNothingLostOrDoubled(world) {
 
 function checkPhonesAgree({ server: { sqlite }, devices }) {
   const rowsOf = (sql) => sqlite.prepare(sql).all();
-  const sorted = (rows) => rows.map((row) => JSON.stringify(row)).sort();
+  const sorted = (rows) => [...rows].map((row) => JSON.stringify(row)).sort();
   for (const { phone } of devices) {
     const view = phone.view();
     assert.deepEqual(view.pending, [], "a queue is stuck");
