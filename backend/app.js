@@ -3,6 +3,7 @@ import { noSniff } from "helmet";
 import { routers } from "./routes/index.js";
 import { createAddressLimit } from "./utils/addressLimit.js";
 import { answerError, answerUnknownRoute } from "./utils/errors.js";
+import { largeBodiesInTurn } from "./utils/largeBodies.js";
 import { webApp } from "./utils/webApp.js";
 
 function neverCache(_req, res, next) {
@@ -15,7 +16,7 @@ export function createApp(services) {
   app.locals.services = services;
   app.locals.addressLimit = createAddressLimit(services);
   app.disable("x-powered-by").disable("etag").set("trust proxy", services.settings.trustedProxies);
-  app.use("/api", noSniff(), neverCache, ...routers, answerUnknownRoute);
+  app.use("/api", noSniff(), neverCache, largeBodiesInTurn(services), ...routers, answerUnknownRoute);
   app.use(webApp(services.settings.webDir), answerUnknownRoute);
   app.use(answerError);
   return app;

@@ -68,5 +68,5 @@ export default async function restore(settings, backup, { replace }) {
     releaseFolder();
   }
   console.log("Restored. Start the server and have everyone sign in: their devices resend what the backup missed.");
-  console.log("Accounts, members, sections and photos are as they were at the backup, so have admins check them.");
+  console.log("Accounts, members and sections are as they were at the backup, so have admins check them.");
 }

@@ -1,0 +1,16 @@
+import fs from "node:fs";
+import path from "node:path";
+import { installFromDebian, onPath, ROOT, run } from "./run.js";
+
+const TOOLS = path.join(ROOT, ".tools");
+
+/** Installs MariaDB and SeaweedFS unless they are there. Returns the settings that lead the drills to them. */
+export function installServers() {
+  if (!onPath("mariadb-install-db")) installFromDebian("mariadb-server");
+  const found = process.env.WEED ?? onPath("weed");
+  const own = path.join(TOOLS, "bin", "weed");
+  if (!found && !fs.existsSync(own)) {
+    run("micromamba", ["create", "--yes", "--quiet", "--prefix", TOOLS, "--channel", "conda-forge", "seaweedfs"]);
+  }
+  return { WEED: found ?? own };
+}
