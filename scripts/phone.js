@@ -1,15 +1,6 @@
-import os from "node:os";
+import { localAddress } from "../backend/utils/address.js";
 import { prepare } from "./steps/prepare.js";
 import { expo, serve } from "./steps/run.js";
-
-function localAddress() {
-  const addresses = Object.values(os.networkInterfaces())
-    .flat()
-    .filter(({ family, internal }) => family === "IPv4" && !internal)
-    .map(({ address }) => address);
-  // Containers and VPNs add addresses that a phone cannot reach; a shop's Wi-Fi is most often 192.168.
-  return addresses.find((address) => address.startsWith("192.168.")) ?? addresses[0];
-}
 
 await prepare();
 const { config } = await import("dotenv");

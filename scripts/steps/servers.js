@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { installFromDebian, onPath, ROOT, run } from "./run.js";
 
-const TOOLS = path.join(ROOT, ".tools");
+const TOOLS = path.join(ROOT, "node_modules", ".cache", "seaweedfs");
 
 /** Installs MariaDB and SeaweedFS unless they are there. Returns the settings that lead the drills to them. */
 export function installServers() {
