@@ -40,7 +40,7 @@ test("acceptance check 3: a join request is pending, and active once the admin a
   await expect(text(newcomer, "Waiting for approval")).toBeShown();
   expect(await membershipsOf(user)).toMatchObject([{ status: "pending" }]);
 
-  await button(admin, "1 waiting, Admin").click();
+  await button(admin, "1 new Admin").click();
   await row(admin, "Test Newcomer").click();
   await choose(admin, "radio", "Maintainer");
   await button(admin, "Approve").click();

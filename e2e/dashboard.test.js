@@ -38,15 +38,18 @@ test("it opens on one's own section, the filter changes every figure, and each f
     await page.goBack();
   }
   await expect(button(page, "4 Items")).toBeShown();
-  await expect(button(page, "1 Signed out")).toBeShown();
   await expectList("1 Low stock", ["BELT,V"]);
+  await button(page, "1 Signed out").click();
+  await page.waitForURL(`**/*?section=${org.main.id}`);
+  await expect(text(page, "WRENCH,TORQUE")).toBeShown();
+  await page.goBack();
   await expectList("1 low in Generators", ["FUSE,CARTRIDGE"]);
   await expectList("Generators: 1 healthy, 1 low", ["ANTIFREEZE", "FUSE,CARTRIDGE"]);
   expect(await latest(page).count()).toBe(5);
 
   await filterBy(page, "All sections");
   await expectList("2 Low stock", ["BELT,V", "FUSE,CARTRIDGE"]);
-  await expectList("POL: 2", ["ANTIFREEZE", "LUBRICATING OIL,ENGINE"]);
+  await expectList("2 POL", ["ANTIFREEZE", "LUBRICATING OIL,ENGINE"]);
   await filterBy(page, "Generators");
   await expect(button(page, "0 Signed out")).toBeShown();
   await expectList("2 Items", ["ANTIFREEZE", "FUSE,CARTRIDGE"]);
@@ -81,7 +84,7 @@ test("a quiet section's latest transactions show, though they are older than the
 test.each(["light", "dark"])("it is accessible in the %s theme, stocked and empty", async (theme) => {
   await app.api.requestToJoin(await app.api.createUser(), org);
   const { page } = await app.open(org.admin, { theme });
-  await button(page, "1 waiting, Admin").waitFor();
+  await button(page, "1 new Admin").waitFor();
   await expectAccessible(page);
   await screenshot(page, `dashboard-${theme}`);
   await send([issue(bolt, { quantity: 11 })]);

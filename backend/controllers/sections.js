@@ -1,11 +1,18 @@
 import { sectionSchema } from "#domain/organizations.js";
 import { parse } from "#domain/parse.js";
-import { createSection, deleteSection, listSections, renameSection } from "../services/sections.js";
+import { text } from "#domain/text.js";
+import { createSection, deleteSection, listSections, renameSection, searchSections } from "../services/sections.js";
 import { answering } from "../utils/handler.js";
+import { querySchema } from "../utils/querySchemas.js";
+
+const searchQuery = querySchema({ q: text(200) });
 
 export const list = answering(200, async ({ services, member }) => ({
   sections: await listSections(services, member),
 }));
+export const search = answering(200, ({ services, member, query }) =>
+  searchSections(services, member, parse(searchQuery, query)),
+);
 export const create = answering(201, ({ services, member, body }) =>
   createSection(services, member, parse(sectionSchema, body)),
 );

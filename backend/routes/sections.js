@@ -1,10 +1,12 @@
 import { Router } from "express";
 import * as sections from "../controllers/sections.js";
 import { json } from "../utils/body.js";
+import { compress } from "../utils/compress.js";
 import { admin, member } from "../utils/guards.js";
 
 export default Router()
   .get("/sections", member, sections.list)
+  .get("/sections/search", member, compress, sections.search)
   .post("/sections", admin, json, sections.create)
   .patch("/sections/:id", admin, json, sections.rename)
   .delete("/sections/:id", admin, sections.remove);

@@ -203,6 +203,26 @@ describe("sections", () => {
     await admin.post("/sections", { name: "Renamed" }).expect(201);
   });
 
+  test("a search groups live matches by section, and says when it left some out", async () => {
+    const sectionId = unit.sections.b.id;
+    await unit.addItem({ nomenclature: "BELT,V", sectionId, quantity: 14, location: "G-11" });
+    await unit.addItem({ nomenclature: "BELT,FLAT", sectionId });
+    await unit.addItem({ nomenclature: "BELT,V" });
+    await unit.addItem({ nomenclature: "BOLT" });
+    await admin.delete(`/items/${(await unit.addItem({ nomenclature: "BELT,WORN" })).id}`).expect(204);
+    expect(await read(unit.viewer, "/sections/search?q=belt&limit=3")).toMatchObject({
+      sections: [
+        { name: "Main", items: [{ nomenclature: "BELT,V" }] },
+        { name: "Section B", items: [{ nomenclature: "BELT,FLAT" }, { quantity: 14, location: "G-11" }] },
+      ],
+      more: false,
+    });
+    expect(await read(unit.viewer, "/sections/search?q=belt&limit=2")).toMatchObject({
+      sections: [{ id: sectionId }],
+      more: true,
+    });
+  });
+
   test("a deletion and a new item at once never leave an item with no section", async () => {
     const sectionId = unit.sections.b.id;
     const item = { sectionId, nomenclature: "BOLT", category: "other", unitOfIssue: "EA" };

@@ -191,6 +191,7 @@ export const ORGANIZATION_ROUTES = {
     call: (caller, { sectionId, member }) => caller.patch(`/members/${member.id}`, { sectionIds: [sectionId] }),
   },
   "GET /sections": reading("/sections"),
+  "GET /sections/search": reading("/sections/search?q=PART"),
   "POST /sections": { ...adminsAlone(201), call: (caller) => caller.post("/sections", { name: uuid() }) },
   "PATCH /sections/:id": {
     ...adminWork(200),

@@ -2,7 +2,6 @@
 const about = (orgId, params) => ({ params: { ...params, org: orgId } });
 
 export const fetchSummary = (client, orgId) => client.get("/summary", about(orgId));
-export const fetchSectionNames = (client, orgId) => client.get("/sections", about(orgId));
-export const fetchMatches = (client, orgId, q, limit) => client.get("/items", about(orgId, { q, limit }));
+export const fetchMatches = (client, orgId, q, limit) => client.get("/sections/search", about(orgId, { q, limit }));
 export const fetchLatestOfSection = (client, section, limit) =>
   client.get("/transactions", { params: { section, limit } });

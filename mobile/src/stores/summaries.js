@@ -1,5 +1,5 @@
 import { Semaphore } from "async-mutex";
-import { fetchLatestOfSection, fetchMatches, fetchSectionNames, fetchSummary } from "../services/summaries";
+import { fetchLatestOfSection, fetchMatches, fetchSummary } from "../services/summaries";
 import { prefixOf } from "../sync/keys";
 import { scopeOf } from "./engines";
 import { createPersistedStore } from "./persisted";
@@ -28,17 +28,18 @@ useSession.subscribe(({ memberships }, before) => {
 });
 
 /**
- * Asks each organization with its own token, and reports `{data}` or `{error}` as each one answers.
+ * Asks each organization with its own token, and calls `onAnswer(orgId, {data} or {error}, isLast)` for each.
  * Those whose turn comes after `signal` is aborted are not asked. A higher `priority` goes first.
  */
 async function askEach(orgIds, ask, { signal, onAnswer, priority }) {
+  let unanswered = orgIds.length;
   async function askOne(orgId) {
     if (signal.aborted) return {};
     const answer = await ask(clientFor(orgId), orgId).then(
       (data) => ({ data }),
       (error) => ({ error }),
     );
-    if (!signal.aborted) onAnswer(orgId, answer);
+    if (!signal.aborted) onAnswer(orgId, answer, --unanswered === 0);
     return answer;
   }
   const answers = await Promise.all(orgIds.map((orgId) => calls.runExclusive(() => askOne(orgId), 1, priority)));
@@ -57,15 +58,9 @@ export async function summarizeEach(orgIds, options) {
   await Promise.allSettled([saveSummaries(summaries)]);
 }
 
-/** Each answer's data is `{items, sections, hasMore}`, with at most `limit` items. */
-export function searchEach(orgIds, query, limit, options) {
-  async function search(client, orgId) {
-    const { items, next } = await fetchMatches(client, orgId, query, limit);
-    const { sections } = items.length ? await fetchSectionNames(client, orgId) : { sections: [] };
-    return { items, sections, hasMore: next !== null };
-  }
-  return askEach(orgIds, search, { ...options, priority: 1 });
-}
+/** Each answer's data is that of `groupBySection`, with at most `limit` items. */
+export const searchEach = (orgIds, query, limit, options) =>
+  askEach(orgIds, (client, orgId) => fetchMatches(client, orgId, query, limit), { ...options, priority: 1 });
 
 /** Up to `limit` of each section's transactions, from the server. */
 export async function loadLatestTransactions(sectionIds, limit) {

@@ -14,8 +14,8 @@ function countBySection(view) {
   const sections = new Map();
   const onLoan = [];
   for (const item of view.findItems()) {
-    if (!sections.has(item.sectionId)) sections.set(item.sectionId, noFigures());
-    const figures = sections.get(item.sectionId);
+    let figures = sections.get(item.sectionId);
+    if (!figures) sections.set(item.sectionId, (figures = noFigures()));
     figures.items++;
     figures.byCategory[item.category]++;
     if (isLow(item)) figures.low++;

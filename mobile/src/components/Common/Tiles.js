@@ -3,6 +3,7 @@ import { space } from "../../styles/tokens";
 import { cardSurface } from "./Card";
 import { IconSquare } from "./Icon";
 import { Row } from "./Layout";
+import { Pill } from "./Pill";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -12,12 +13,12 @@ export const TileGrid = ({ children }) => (
   </Row>
 );
 
-/** Two to a line in a TileGrid. `value` is an optional figure beside the icon. */
-export function Tile({ icon, label, value, tone = "accent", ...props }) {
+/** Two to a line in a TileGrid. Beside the icon stands a figure, `value`, or a `badge` that asks for attention. */
+export function Tile({ icon, label, value, badge, tone = "accent", ...props }) {
   const styles = useStyles();
   const hasValue = value !== undefined;
   return (
-    <Touchable label={hasValue ? `${label}: ${value}` : label} style={styles.tile} {...props}>
+    <Touchable label={[value ?? badge, label].join(" ").trim()} style={styles.tile} {...props}>
       <Row wrap style={styles.top}>
         <IconSquare name={icon} tone={tone} />
         {hasValue && (
@@ -25,6 +26,7 @@ export function Tile({ icon, label, value, tone = "accent", ...props }) {
             {value}
           </Text>
         )}
+        {!!badge && <Pill tone="bad" label={badge} />}
       </Row>
       <Text variant="label">{label}</Text>
     </Touchable>

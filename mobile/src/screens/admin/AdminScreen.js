@@ -44,8 +44,6 @@ function JoinCode({ orgName, joinCode, onRegenerated }) {
   );
 }
 
-const CountTile = (props) => <Tile aria-label={[props.value, props.label].join(" ").trim()} {...props} />;
-
 export function AdminScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
   const { orgName } = useMembership();
@@ -69,13 +67,13 @@ export function AdminScreen({ navigation: { navigate } }) {
         </Card>
       )}
       <TileGrid>
-        <CountTile
+        <Tile
           icon="users"
           label={t("admin.members.title")}
           value={members?.filter(isActive).length}
           onPress={() => navigate("Members")}
         />
-        <CountTile
+        <Tile
           icon="layers"
           label={t("admin.sections.title")}
           value={sections?.length}

@@ -20,14 +20,15 @@ export function MemberRow({ member, sections, variant }) {
       leading={<Initial name={displayName} />}
       title={isSelf ? t("admin.members.you", { name: displayName }) : displayName}
       subtitle={email}
-      trailing={isWaiting && <Pill tone="caution" icon="clock" label={t("orgs.pending")} />}
       onPress={() => navigate("Member", { memberId: id })}
     >
-      <Text variant="tag" tone="accent" numberOfLines={2}>
-        {isWaiting
-          ? t("admin.members.asked", { age: formatAge(createdAt) })
-          : joinFacts(t(`common.roles.${role}`), reach)}
-      </Text>
+      {isWaiting ? (
+        <Pill tone="caution" icon="clock" label={t("admin.members.asked", { age: formatAge(createdAt) })} />
+      ) : (
+        <Text variant="tag" tone="accent" numberOfLines={2}>
+          {joinFacts(t(`common.roles.${role}`), reach)}
+        </Text>
+      )}
     </ListRow>
   );
 }

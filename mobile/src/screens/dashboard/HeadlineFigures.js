@@ -56,5 +56,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.primaryDeep,
   },
-  warning: { backgroundColor: colors.cautionTint },
+  warning: { backgroundColor: colors.card },
 }));

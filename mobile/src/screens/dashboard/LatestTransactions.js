@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
-import { Button, Card, Text } from "../../components/Common";
+import { Button, Fill, Row, Stack, Text } from "../../components/Common";
+import { space } from "../../styles/tokens";
 import { useLatestTransactions } from "./useLatestTransactions";
 
 export function LatestTransactions({ view, filter: { sectionIds, sectionId } }) {
@@ -17,18 +18,23 @@ export function LatestTransactions({ view, filter: { sectionIds, sectionId } }) 
     />
   );
   return (
-    <Card testID="latest-transactions" title={t("dashboard.latest")} aside={seeAll}>
+    <Stack gap="sm" testID="latest-transactions">
+      <Row style={{ paddingLeft: space.xs }}>
+        <Fill>
+          <Text variant="heading">{t("dashboard.latest")}</Text>
+        </Fill>
+        {seeAll}
+      </Row>
       {transactions.map((transaction) => (
         <TransactionRow
           key={transaction.id}
           showItem
-          variant="bare"
           transaction={transaction}
           onPress={() => navigate("ItemDetail", { itemId: transaction.itemId })}
         />
       ))}
       {mayLackOlder && <Text tone="quiet">{t("dashboard.olderOnServer")}</Text>}
       {!mayLackOlder && transactions.length === 0 && <Text tone="quiet">{t("dashboard.noTransactions")}</Text>}
-    </Card>
+    </Stack>
   );
 }

@@ -1,7 +1,6 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { Tile, TileGrid } from "../../components/Common";
 import { isActive, useSession } from "../../stores/session";
 
@@ -23,10 +22,7 @@ export function PlaceTiles({ membership, filter: { section, sectionId }, waiting
         <Tile
           icon="users"
           label={t("dashboard.places.admin")}
-          {...(waiting > 0 && {
-            value: <WaitingPill count={waiting} />,
-            "aria-label": `${t("dashboard.waiting", { count: waiting })}, ${t("dashboard.places.admin")}`,
-          })}
+          badge={waiting > 0 ? t("dashboard.waiting", { count: waiting }) : undefined}
           onPress={() => navigate("Admin")}
         />
       )}

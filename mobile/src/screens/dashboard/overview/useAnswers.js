@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 
 const NO_ANSWERS = {};
+// Drawing the list once for each of many answers would take longer than fetching them.
+const DRAW_EVERY_MS = 250;
 
 /**
  * Runs `askEach({signal, onAnswer})` and gives the answers so far, by organization. A new `askEach` starts empty;
@@ -10,8 +12,19 @@ export function useAnswers(askEach, round) {
   const [held, setHeld] = useState({});
   useEffect(() => {
     const controller = new AbortController();
-    const onAnswer = (orgId, answer) =>
-      setHeld((last) => ({ askEach, answers: { ...(last.askEach === askEach && last.answers), [orgId]: answer } }));
+    const arrived = {};
+    let timer = null;
+    function draw() {
+      clearTimeout(timer);
+      timer = null;
+      if (controller.signal.aborted) return;
+      setHeld((last) => ({ askEach, answers: { ...(last.askEach === askEach && last.answers), ...arrived } }));
+    }
+    function onAnswer(orgId, answer, isLast) {
+      arrived[orgId] = answer;
+      if (isLast) draw();
+      else timer ??= setTimeout(draw, DRAW_EVERY_MS);
+    }
     askEach({ signal: controller.signal, onAnswer });
     return () => controller.abort();
   }, [askEach, round]);

@@ -1,3 +1,4 @@
+import { groupBySection } from "@benchstock/domain/matches.js";
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
@@ -38,10 +39,11 @@ const summaryOnDevice = (view) => ({ ...figuresOf(view), openReviews: view.revie
 const lastSearches = new WeakMap();
 
 function matchesOnDevice(view, query) {
-  if (lastSearches.get(view)?.query !== query) lastSearches.set(view, { query, found: view.findItems({ query }) });
-  const { found } = lastSearches.get(view);
-  const items = found.slice(0, MATCHES_PER_ORGANIZATION);
-  return { items, sections: view.sections(), hasMore: found.length > items.length };
+  if (lastSearches.get(view)?.query !== query) {
+    const matches = groupBySection(view.findItems({ query }), view.sections(), MATCHES_PER_ORGANIZATION);
+    lastSearches.set(view, { query, matches });
+  }
+  return lastSearches.get(view).matches;
 }
 
 /**
@@ -58,7 +60,10 @@ export function useOverview(typed) {
     round,
   );
   const matches = useAnswers(
-    useCallback((options) => query && searchEach(orgIds, query, MATCHES_PER_ORGANIZATION, options), [orgIds, query]),
+    useCallback(
+      async (options) => query && searchEach(orgIds, query, MATCHES_PER_ORGANIZATION, options),
+      [orgIds, query],
+    ),
     round,
   );
   const snapshots = useSnapshots();
