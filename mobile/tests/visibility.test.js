@@ -111,6 +111,17 @@ describe("Admin", () => {
     expect(await screen.findByText(line)).toBeVisible();
   });
 
+  test("a regenerated join code shows, even if the connection drops right after", async () => {
+    const { id } = standIn.unit.organization;
+    await standIn.enterAs(standIn.unit.admin);
+    await renderScreen("Admin");
+    await press("Regenerate code");
+    standIn.loseNextReply("GET /orgs");
+    await press("Regenerate");
+    await screen.findByText(/^Admin needs a connection/);
+    expect(screen.getByTestId("join-code")).toHaveTextContent((await asAdmin().get(`/orgs/${id}`)).joinCode);
+  });
+
   test("a demotion closes an open admin screen", async () => {
     const { admin, lead } = standIn.unit;
     await asAdmin().patch(`/members/${lead.member.id}`, { role: "admin" });

@@ -48,9 +48,14 @@ export function AdminScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
   const { orgName } = useMembership();
   const load = useServerData(loadAdministration);
-  // The new code shows at once, and until a later load brings the server's own.
+  // A new code shows at once, and until a load that began after it has succeeded.
   const [regenerated, setRegenerated] = useState(null);
-  const { members, sections, joinCode } = { ...load.data, ...(regenerated?.over === load.data && regenerated) };
+  if (regenerated && !load.loading && !load.error) setRegenerated(null);
+  function showRegenerated(answer) {
+    setRegenerated(answer);
+    load.retry();
+  }
+  const { members, sections, joinCode } = { ...load.data, ...regenerated };
   const requests = members?.filter((member) => !isActive(member)) ?? [];
   return (
     <Page title={t("admin.title")}>
@@ -86,13 +91,7 @@ export function AdminScreen({ navigation: { navigate } }) {
         subtitle={t("admin.history.subtitle")}
         onPress={() => navigate("MemberHistory")}
       />
-      {!!joinCode && (
-        <JoinCode
-          orgName={orgName}
-          joinCode={joinCode}
-          onRegenerated={(answer) => setRegenerated({ ...answer, over: load.data })}
-        />
-      )}
+      {!!joinCode && <JoinCode orgName={orgName} joinCode={joinCode} onRegenerated={showRegenerated} />}
       <CatalogSyncCard />
     </Page>
   );
