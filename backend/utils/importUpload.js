@@ -5,7 +5,8 @@ import multer from "multer";
 import { invalidField, Refusal } from "#domain/errors.js";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from "#domain/importing.js";
 
-const LIMITS = { fileSize: MAX_IMPORT_BYTES + 1, files: 1, fields: 10, fieldSize: 4096 };
+const LIMITS = { fileSize: MAX_IMPORT_BYTES + 1, files: 1, fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
+const ROOM_FOR_FIELDS = 64 * 1024;
 const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
 
 const tooLarge = () =>
@@ -28,6 +29,7 @@ function refusalOf(error) {
 
 /** Receives a form's `file` on disk, where waiting costs no memory, for as long as `work(path)` runs. */
 export async function withUpload(req, res, work) {
+  if (Number(req.headers["content-length"]) > MAX_IMPORT_BYTES + ROOM_FOR_FIELDS) throw tooLarge();
   const dest = path.join(req.app.locals.services.settings.dataDir, "uploads");
   const receive = promisify(multer({ dest, limits: LIMITS }).single("file"));
   await Promise.allSettled([removeAbandoned(dest)]);

@@ -48,6 +48,11 @@ function ImportForm({ sections, actor }) {
   ) : (
     data?.itemCount + data?.serialCount > 0 && (
       <>
+        {data.problems.length > 0 && (
+          <Text variant="small" tone="caution">
+            {t("import.leftOut", { count: data.problems.length })}
+          </Text>
+        )}
         <ErrorNotice error={commit.error} />
         {commit.error && <Text variant="small">{t("import.interrupted")}</Text>}
         <Button icon="check" label={confirmLabel} onPress={() => commit.run()} />
