@@ -10,11 +10,13 @@ const SAMPLE_CHARACTERS = 100_000;
 // eslint-disable-next-line no-control-regex
 const FILLER = /[\0\x1a]/g;
 const ROWS_IN_A_SPREADSHEET = 1_048_576;
+const COLUMNS_IN_A_SPREADSHEET = 16_384;
 
 /** Collects the rows that hold anything, with their cells trimmed. */
 function rowCollector() {
   const rows = [];
   function add({ row, cells, ...rest }) {
+    if (cells.length > COLUMNS_IN_A_SPREADSHEET) throw unreadable();
     const trimmed = cells.map((cell) => cell.replace(FILLER, "").trim());
     if (trimmed.some(Boolean)) rows.push({ row, cells: trimmed, ...rest });
     if (rows.length > MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS || row > ROWS_IN_A_SPREADSHEET + 1) throw tooManyRows();
