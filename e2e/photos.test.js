@@ -108,6 +108,7 @@ test("photos taken offline outlive the browser and a link that drops them, and e
   await fill(page, { Nomenclature: "PUMP,FUEL" });
   await pick(page, "Choose photo", photo, photo);
   await expect(tile(page, 2, 2, "Not saved")).toBeShown();
+  await button(page, "Take photo").scrollIntoViewIfNeeded();
   await screenshot(page, "photos-editor");
   await button(page, "Save").click();
   await expect(tile(page, 2, 2, "Pending")).toBeShown();
@@ -147,6 +148,7 @@ test("a refused issue's photo waits with the review and goes with the correction
   await expect(tile(page, 1, 1, "Pending")).toBeShown();
   await expect(button(page, "Take photo")).toBeGone();
   await fill(page, { Quantity: "4" });
+  await screenshot(page, "photos-correction");
   await button(page, "Confirm issue").click();
   const [row] = await arrived(1);
   const { transactions } = await app.api.call(org.admin, "GET", "/transactions");
@@ -159,6 +161,8 @@ test("a form that is discarded leaves no photo, on the device or the server", as
   await pick(page, "Take photo", photo);
   await tile(page, 1, 1, "Not saved").click();
   await button(page, "Close").click();
+  await screenshot(page, "photos-issue");
+  await expectAccessible(page);
   expect(await storedOnDevice(page)).toEqual(["unsent"]);
   await button(page, "Back").click();
   await button(dialog(page), "Discard").click();
@@ -189,6 +193,31 @@ test("a photo seen once shows offline; sign-out clears it, and keeps an unsent o
   await device.goOnline();
   await signIn(page, maintainer);
   await arrived(2);
+});
+
+test("a form whose session ends while it is open keeps its photo", async () => {
+  const maintainer = await app.api.addMember(org);
+  const { page } = await open(maintainer);
+  const token = (await page.waitForRequest(/api\/changes/)).headers().authorization.replace("Bearer ", "");
+  await button(page, "Issue").click();
+  await fill(page, { Quantity: "1", "Issued to": "Test mechanic" });
+  await pick(page, "Take photo", photo);
+  await app.api.call({ token }, "POST", "/auth/signout");
+  await expect(page.getByText("Your session has ended. Finish this form")).toBeShown();
+  await button(page, "Confirm issue").click();
+  await signIn(page, maintainer);
+  expect((await arrived(1))[0].transactionId).toBeTruthy();
+});
+
+test("a member who is removed loses the photos that they downloaded", async () => {
+  await pick((await open()).page, "Take photo", photo);
+  await arrived(1);
+  const maintainer = await app.api.addMember(org);
+  const { page } = await open(maintainer);
+  await expect(thumbnails(page)).toBeShown();
+  expect(await storedOnDevice(page)).toEqual(["thumb"]);
+  await app.api.call(org.admin, "PATCH", `/members/${maintainer.membershipId}`, { status: "removed" });
+  await eventually(async () => expect(await storedOnDevice(page)).toEqual([]));
 });
 
 test("a second tab shows a waiting photo, and uploads it when the first has closed", async () => {

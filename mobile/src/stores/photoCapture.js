@@ -1,3 +1,4 @@
+import { Refusal } from "@benchstock/domain/errors.js";
 import { compressPhoto, releasePicked } from "../services/compressPhoto";
 import * as picker from "../services/photoPicker";
 import { storage } from "../services/storage";
@@ -21,14 +22,25 @@ const failAs = (reason) => (cause) => {
   throw new CaptureError(reason, cause);
 };
 
-async function store(queue, bytes) {
+async function withRoomMade(queue, write) {
   try {
-    return await queue.addDraft(bytes);
-  } catch {
-    // These can be downloaded again, and this photo cannot.
+    return await write();
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    // These can be downloaded again, and a new photo cannot.
     await Promise.allSettled([queue.emptyCache(), surrenderCatalogSpace()]);
-    return queue.addDraft(bytes).catch(failAs("noSpace"));
+    return write();
   }
+}
+
+const store = (queue, bytes) => withRoomMade(queue, () => queue.addDraft(bytes)).catch(failAs("noSpace"));
+
+/** Queues drafts for a parent, together with any change that `submit` saves. */
+export function confirmPhotos(drafts, { itemId, transactionId, replaces }, submit = () => {}) {
+  const engine = engineFor(drafts[0].orgId);
+  const queue = photoQueueOf(engine);
+  const nomenclature = engine.snapshot().view.item(itemId)?.nomenclature;
+  return withRoomMade(queue, () => queue.confirm(drafts, { itemId, transactionId, replaces, nomenclature }, submit));
 }
 
 /** One at a time, since each is decoded at full size. A bad file does not cost the others. */
@@ -66,7 +78,10 @@ export async function capturePhotos({ from, parent, room, onPicked, onDraft }) {
   const engine = currentEngine();
   const picked = await pickAndOutlive(from, room, { scope: engine.scope, parent, room });
   if (picked.length) onPicked();
-  await makeDrafts(photoQueueOf(engine), picked, { room, onDraft });
+  await makeDrafts(photoQueueOf(engine), picked, {
+    room,
+    onDraft: (draft) => onDraft({ ...draft, orgId: engine.scope.orgId }),
+  });
 }
 
 /** Keeps a photo that was taken while the system had closed the app. Its form is gone, so a person decides on it. */

@@ -1,5 +1,5 @@
 import { haveSameParent } from "@benchstock/domain/photos.js";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { sourceOf } from "../services/photoFolder";
 import { useIsOffline, useSnapshot, useView } from "./inventory";
 import { usePhotoQueue } from "./photoQueues";
@@ -34,7 +34,7 @@ export function useFirstPhotoOf(parent) {
   return localId ? { id: localId, state } : null;
 }
 
-/** A photo at the size "thumb" or "full", as `{source, error, retry}`. It tries again when the connection returns. */
+/** A photo at the size "thumb" or "full", as `{source, onError, error, retry}`. It tries again when the connection returns. */
 export function usePhotoSource(id, size) {
   const queue = usePhotoQueue();
   const isOffline = useIsOffline();
@@ -65,5 +65,12 @@ export function usePhotoSource(id, size) {
     };
   }, [queue, id, size, attempt]);
 
-  return { source, error, retry };
+  // A file can leave its folder, uploaded or evicted, between being found and being drawn.
+  const soughtAgain = useRef(null);
+  function onError() {
+    if (soughtAgain.current !== id) retry();
+    soughtAgain.current = id;
+  }
+
+  return { source, error, retry, onError };
 }

@@ -12,6 +12,8 @@ import { clientFor, membershipOf, useSession } from "./session";
 
 const queues = new Map();
 const running = new Set();
+// A form stays open when its session ends, though the engine and its queue are replaced.
+const openDrafts = new Set();
 const newsOf = (engine) => `${prefixOf(engine.scope)}photos`;
 
 syncChannel.listen((news) => {
@@ -26,7 +28,7 @@ export function photoQueueOf(engine) {
       transport: photosTransport(clientFor(engine.scope.orgId)),
       clock: systemClock,
       onStored: () => syncChannel.announce(newsOf(engine)),
-      ...{ storage, openFolder, lock, newId },
+      ...{ storage, openFolder, lock, newId, openDrafts },
     });
     queues.set(engine, queue);
     Promise.allSettled([queue.refresh()]);

@@ -2,8 +2,8 @@ import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../stores/inventory";
+import { confirmPhotos } from "../../stores/photoCapture";
 import { usePhotosOf } from "../../stores/photoLookups";
-import { usePhotoQueue } from "../../stores/photoQueues";
 import { Card, Stack, Text } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoActions } from "./PhotoActions";
@@ -25,10 +25,9 @@ function Failure({ photo, number, total }) {
 /** The gallery card of Item Detail. A photo taken here needs no form, and is queued at once. */
 export function ItemGallery({ item }) {
   const { t } = useTranslation();
-  const queue = usePhotoQueue();
-  const parent = { itemId: item.id, nomenclature: item.nomenclature };
+  const parent = { itemId: item.id };
   const photos = usePhotosOf(parent);
-  const capture = usePhotoCapture(parent, (draft) => queue.confirm([draft], parent, () => {}));
+  const capture = usePhotoCapture(parent, (draft) => confirmPhotos([draft], parent));
   const mayAdd = useSnapshot(({ view }) => can(view.actor, "addPhoto", item.sectionId)) && !item.deletedAt;
   const limit = photoLimitOf(parent);
   const note = (words) => (

@@ -23,15 +23,15 @@ function StateMark({ photo }) {
 /** A photo as a square: `side` points wide, or as wide as its parent. With `marked`, a corner shows that it waits. */
 export function Thumbnail({ photo, side, icon = "image", marked }) {
   const styles = useStyles();
-  const { source } = usePhotoSource(photo.id, "thumb");
+  const { source, onError } = usePhotoSource(photo.id, "thumb");
   return (
     <View aria-hidden style={[styles.square, side ? { width: side } : styles.wide]}>
       {source ? (
         <Image
-          testID="thumbnail"
           source={source}
           accessibilityLabel=""
           alt=""
+          onError={onError}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

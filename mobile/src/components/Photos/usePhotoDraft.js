@@ -1,7 +1,7 @@
 import { Refusal } from "@benchstock/domain/errors.js";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { currentEngine } from "../../stores/inventory";
+import { confirmPhotos } from "../../stores/photoCapture";
 import { usePhotoQueue } from "../../stores/photoQueues";
 import { usePhotoCapture } from "./usePhotoCapture";
 
@@ -12,7 +12,8 @@ import { usePhotoCapture } from "./usePhotoCapture";
  */
 export function usePhotoDraft(parent) {
   const { t } = useTranslation();
-  const queue = usePhotoQueue();
+  // The first queue is kept, so that the clean-up below runs only when the form closes.
+  const [queue] = useState(usePhotoQueue());
   const [drafts, setDrafts] = useState([]);
   // A save may have waited for a photo, so it reads these and not the last render's.
   const latest = useRef([]);
@@ -39,9 +40,7 @@ export function usePhotoDraft(parent) {
   async function saveWith(submit) {
     if (!(await capture.finished())) throw new Refusal("invalid", { message: t("photos.problems.notAdded") });
     if (!latest.current.length) return submit();
-    const { itemId, transactionId, replaces } = parent;
-    const nomenclature = currentEngine().snapshot().view.item(itemId)?.nomenclature;
-    const result = await queue.confirm(latest.current, { itemId, transactionId, replaces, nomenclature }, submit);
+    const result = await confirmPhotos(latest.current, parent, submit);
     replace([]);
     return result;
   }

@@ -8,11 +8,19 @@ import { palettes } from "../../styles/palettes";
 import { space } from "../../styles/tokens";
 import { useZoom } from "./useZoom";
 
+function LoadFailure({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (error?.status === 404) return <Notice tone="bad" message={t("photos.viewer.missing")} />;
+  if (error?.status !== 0) return <ErrorNotice error={error} onRetry={onRetry} />;
+  const action = { label: t("common.retry"), onPress: onRetry };
+  return <Notice tone="caution" icon="wifi-off" message={t("photos.viewer.offline")} action={action} />;
+}
+
 /** One photo on a dark ground, to pinch and swipe. Its thumbnail stands in until it has loaded. */
 export function PhotoStage({ photoId, name, onStep }) {
   const { t } = useTranslation();
   const { gestureFor, transform, isZoomed, toggle, onLayout, onLoad } = useZoom();
-  const { source, error, retry } = usePhotoSource(photoId, "full");
+  const { source, error, retry, onError } = usePhotoSource(photoId, "full");
   const thumbnail = usePhotoSource(photoId, "thumb").source;
   const shown = source ?? thumbnail;
   return (
@@ -30,6 +38,7 @@ export function PhotoStage({ photoId, name, onStep }) {
                 allowDownscaling={false}
                 style={StyleSheet.absoluteFill}
                 onLoad={onLoad}
+                onError={onError}
               />
             )}
           </Animated.View>
@@ -39,16 +48,7 @@ export function PhotoStage({ photoId, name, onStep }) {
         <ActivityIndicator aria-label={t("common.loading")} size="large" color={palettes.dark.accent} />
       )}
       <View style={styles.corner}>
-        {error?.status === 0 ? (
-          <Notice
-            tone="caution"
-            icon="wifi-off"
-            message={t("photos.viewer.offline")}
-            action={{ label: t("common.retry"), onPress: retry }}
-          />
-        ) : (
-          <ErrorNotice error={error} onRetry={retry} />
-        )}
+        <LoadFailure error={error} onRetry={retry} />
         {source && (
           <IconButton
             icon={isZoomed ? "zoom-out" : "zoom-in"}

@@ -13,13 +13,24 @@ const TIDY_EVERY_MS = 60_000;
  * - `openFolder(name, {lasting})` gives files by name; `services/photoFolder.js` describes it.
  * - `transport`: `upload(photo, file, onProgress)` and `download(id, size)`.
  * - `lock` and `onStored` are as the engine's.
+ * - `openDrafts` holds the ids of the photos on open forms, which can outlive a queue.
  */
-export function createPhotoQueue({ engine, storage, openFolder, transport, clock, lock, newId, onStored, cacheBytes }) {
+export function createPhotoQueue({
+  engine,
+  storage,
+  openFolder,
+  transport,
+  clock,
+  lock,
+  newId,
+  onStored,
+  openDrafts = new Set(),
+  cacheBytes,
+}) {
   const prefix = prefixOf(engine.scope);
   const records = createRecords(storage, engine.scope);
   const folder = openFolder(`${prefix}unsent`, { lasting: true });
   const listeners = new Set();
-  const openDrafts = new Set();
   const progress = new Map();
   let settled = [];
   let photos = [];
@@ -129,7 +140,7 @@ export function createPhotoQueue({ engine, storage, openFolder, transport, clock
       return write(async () => {
         const fresh = drafts.filter(({ id }) => openDrafts.has(id));
         try {
-          await records.save(fresh.map((draft) => ({ ...parent, ...draft })));
+          await records.save(fresh.map(({ id, takenAt }) => ({ ...parent, id, takenAt })));
           const result = await submit();
           for (const { id } of fresh) openDrafts.delete(id);
           return result;
