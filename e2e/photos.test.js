@@ -269,8 +269,8 @@ test("the viewer swipes, pinches and removes", async () => {
 test.each(["light", "dark"])("progress, failure and Retry are plain to see in the %s theme", async (theme) => {
   const { page, link } = await open(org.admin, { theme });
   async function look(name) {
-    await screenshot(page, `photos-${name}-${theme}`);
     await expectAccessible(page);
+    await screenshot(page, `photos-${name}-${theme}`);
   }
   await issueWithPhoto(page, "1");
   link.setBandwidth(1_000_000);

@@ -44,7 +44,7 @@ export function Thumbnail({ photo, side, icon = "image", marked }) {
 }
 
 /** A thumbnail that opens the viewer. `photo` also has its `itemId`, and any `transactionId`. */
-export function ThumbnailButton({ photo, name, side = size.touch, ...props }) {
+export function ThumbnailButton({ photo, name, side = size.touch, style, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: photoId, itemId, transactionId, state } = photo;
@@ -56,6 +56,7 @@ export function ThumbnailButton({ photo, name, side = size.touch, ...props }) {
   };
   return (
     <Touchable
+      style={style}
       label={t("photos.labelled", { name, state: describeState(t, photo).label })}
       onPress={() => navigation.navigate("PhotoViewer", params)}
     >
