@@ -6,6 +6,7 @@ import { triggersOn } from "../database/schema.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { embeddedDatabase } from "../settings.js";
 import { OperatorError } from "../utils/operatorError.js";
+import { refuseIfOnHold } from "./holds.js";
 import { checkPhotoFiles } from "./photoFiles.js";
 import { withExistingDatabase } from "./stores.js";
 
@@ -50,6 +51,7 @@ function auditPhotos(db, store) {
 export default async function verify(live, backup) {
   const settings = backup ? { database: embeddedDatabase(backup), dataDir: backup } : live;
   await withExistingDatabase(settings.database, async (db) => {
+    if (!backup) await refuseIfOnHold(db);
     const inRecords = await auditRecords(db);
     const photos = await auditPhotos(db, createPhotoStore(settings));
     const problems = [...inRecords, ...photos.failed.map((key) => `The photo file ${key} is missing or damaged.`)];
