@@ -1,6 +1,7 @@
 import fs from "node:fs/promises";
 import { Migrator } from "kysely";
 import { OperatorError } from "../utils/operatorError.js";
+import { teachPlanner } from "./planner.js";
 import { allTables } from "./schema.js";
 
 const FOLDER = new URL("migrations/", import.meta.url);
@@ -27,4 +28,5 @@ export async function migrate(db, names) {
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
   if (error) throw error;
+  await teachPlanner(db);
 }

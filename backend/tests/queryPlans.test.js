@@ -1,0 +1,46 @@
+import { jest } from "@jest/globals";
+import Database from "better-sqlite3";
+import { backendForFile } from "./support/backend.js";
+import { change, issue } from "./support/changes.js";
+import { newUnit } from "./support/unit.js";
+
+const prepare = jest.spyOn(Database.prototype, "prepare");
+const backend = backendForFile();
+const onSqlite = process.env.TEST_DATABASE_URL ? test.skip : test;
+
+onSqlite("no write, pull or filter reads all of an organization's rows", async () => {
+  const unit = await newUnit(backend);
+  const { admin, sections } = unit;
+  prepare.mockClear();
+  const item = await unit.addSerialized(["S1"]);
+  const [plain, rename] = [await unit.addItem({ quantity: 5 }), { serialId: item.serials[0].id, serialNumber: "S2" }];
+  const newSerials = ["S3", "S4", "S5"].map((serialNumber) =>
+    change("serial.create", { itemId: item.id, serialNumber }),
+  );
+  await admin.post("/changes", {
+    changes: [issue(plain, 1), issue(plain, 9), change("serial.update", rename), ...newSerials],
+  });
+  for (const route of [
+    ...["changes", "reviews", "signed-out", `summary?section=${sections.a.id}`],
+    ...["low=true", "category=tool", `section=${sections.a.id}`, "updatedSince=2020-01-01"].map(
+      (query) => `items?${query}`,
+    ),
+    ...["type=adjust", `user=${admin.user.id}`, `item=${item.id}&type=issue`].map((query) => `transactions?${query}`),
+  ]) {
+    await admin.get(`/${route}`).expect(200);
+  }
+
+  const [sqlite] = prepare.mock.contexts;
+  // The ledger's thousandth-latest version is found by walking back from its end.
+  const statements = prepare.mock.calls
+    .map(([sql]) => sql)
+    .filter((sql) => !/order by version desc limit 1 offset/.test(sql));
+  const steps = statements.flatMap((sql) =>
+    [...sqlite.prepare(`explain query plan ${sql}`).all(sql.match(/\?/g)?.map(() => null) ?? [])].map(
+      ({ detail }) => `${detail}: ${sql}`,
+    ),
+  );
+  const large = "(items|serials|photos|transactions|reviews|outcomes)";
+  expect(steps.filter((step) => step.includes("INDEX")).length).toBeGreaterThan(10);
+  expect(steps.filter((step) => step.match(`^(SCAN ${large}|SEARCH ${large} [^(]*\\(orgId=\\?\\))`))).toEqual([]);
+});
