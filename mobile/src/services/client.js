@@ -36,7 +36,8 @@ function watchForStall(config) {
 }
 
 function toApiError({ response, message }) {
-  if (!response) return new ApiError({ status: 0, code: "unreachable", message });
+  // An answer that was cut off has its status and no more.
+  if (!response || response.status < 300) return new ApiError({ status: 0, code: "unreachable", message });
   const retryAfter = Number(response.headers["retry-after"]) || undefined;
   return new ApiError({ code: "server_error", message, ...response.data, status: response.status, retryAfter });
 }
