@@ -77,6 +77,7 @@ test.each([
   ["semicolons and dropped zeros", saved(";", "1234")],
   ["a dashed NSN and blank lines", `\n${saved(",", "5180-00-000-1234")}\n\n`],
   ["numbers and words", saved(";", "1,234").replace("5180", "5180.0").replace("kt", "Kit")],
+  ["a list under a title", `Catalog, January\r\n;;;\r\n${saved(";")}`],
   ["Unicode text", Buffer.from(`\ufeff${saved("\t")}`, "utf16le")],
   ["Windows' code page", Buffer.from(saved(",").replace("’", "\x92").replace("–", "\x96"), "latin1")],
 ])("a file saved as %s gives the same record", async (_, content) => {

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
 import { LAYOUTS, layoutOf } from "./layouts.js";
-import { CatalogFileError, countLines, rowBatches } from "./rows.js";
+import { CatalogFileError, countLines, possibleHeaders } from "./rows.js";
 
 const FOLDER = "the server's catalog folder (DATA_DIR/catalog)";
 const WHAT_TO_PUT =
@@ -13,11 +13,11 @@ const CATALOG_FILE = /^[^.~].*\.(csv|tsv)$/i;
 
 async function describe(folder, name) {
   const location = path.join(folder, name);
-  for await (const [header] of rowBatches(location)) {
-    const layout = layoutOf(header);
-    if (!layout) break;
+  for (const header of await possibleHeaders(location)) {
+    const layout = layoutOf(header.cells);
+    if (!layout) continue;
     const { size, mtimeMs } = await fs.stat(location);
-    return { ...layout, location, identity: [name, size, mtimeMs] };
+    return { ...layout, location, header, identity: [name, size, mtimeMs] };
   }
   throw new CatalogFileError(`${name} does not start with a catalog's header row. Put in its place ${WHAT_TO_PUT}.`);
 }
@@ -45,15 +45,6 @@ export async function findCatalogFiles(folder) {
 /** Counts lines, which is quick. It is too high only where a quoted value runs over several. */
 export async function countRows(files, signal) {
   let rows = 0;
-  for (const { location } of files) rows += (await countLines(location, signal)) - 1;
+  for (const { location, header } of files) rows += (await countLines(location, signal)) - header.row;
   return rows;
-}
-
-/** Yields a file's rows after its header, in batches. */
-export async function* rowsOf({ location }, signal) {
-  let headerRows = 1;
-  for await (const batch of rowBatches(location, signal)) {
-    yield batch.slice(headerRows);
-    headerRows = 0;
-  }
 }

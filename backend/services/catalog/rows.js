@@ -6,6 +6,7 @@ import Papa from "papaparse";
 import { encodingOf } from "../../utils/delimitedText.js";
 
 const MAX_ROW_CHARACTERS = 64 * 1024;
+const MAX_HEADER_ROW = 20;
 
 /** A fault in the operator's files, in words that say how to put it right. */
 export class CatalogFileError extends Error {}
@@ -44,19 +45,31 @@ export async function countLines(location, signal) {
 
 const isBlank = (cells) => cells.length === 1 && cells[0] === "";
 
-/** Yields a delimited file's rows in batches, in bounded memory. */
-export async function* rowBatches(location, signal) {
-  let parser;
+/** Each of a file's first lines, read as if it were the header: `{cells, separator, row, end}`. */
+export async function possibleHeaders(location) {
+  for await (const text of textOf(location)) {
+    return [...text.matchAll(/.+/g)].slice(0, MAX_HEADER_ROW).map(({ 0: line, index }, at) => {
+      const separator = line.match(/[,;\t|]/)?.[0] ?? ",";
+      const [cells = []] = Papa.parse(line, { delimiter: separator }).data;
+      return { cells, separator, row: at + 1, end: index + line.length };
+    });
+  }
+}
+
+/** Yields the rows after a file's header in batches, in bounded memory. */
+export async function* rowBatches({ location, header }, signal) {
+  const parser = new Papa.Parser({ delimiter: header.separator, newline: "\n" });
+  let charactersToSkip = header.end;
   let unfinished = "";
-  let rowsRead = 0;
+  let rowsRead = header.row;
   const badQuote = (row) =>
     new CatalogFileError(
       `${path.basename(location)} cannot be read at row ${rowsRead + row + 1}: a quotation mark is out of place ` +
         "or never closed, or the row is too long. Correct the file and sync again.",
     );
   for await (const piece of textOf(location, signal)) {
-    const text = unfinished + piece;
-    parser ??= new Papa.Parser({ delimiter: text.match(/[,;\t|]/)?.[0], newline: "\n" });
+    const text = unfinished + piece.slice(charactersToSkip);
+    charactersToSkip = 0;
     const wholeLines = text.slice(0, text.lastIndexOf("\n") + 1);
     const { data, errors, meta } = parser.parse(wholeLines, 0, true);
     if (errors.length) throw badQuote(data.slice(0, errors[0].row).filter((cells) => !isBlank(cells)).length);

@@ -1,6 +1,6 @@
-import { fetchItemHistory } from "../services/itemHistory";
-import { clientFor, useSession } from "./session";
+import { fetchTransactionPage } from "../services/ledger";
+import { currentClient } from "./currentClient";
 
 /** The device holds only the organization's latest transactions, so an item's own come from the server. */
-export const loadItemHistory = async (itemId, limit) =>
-  (await fetchItemHistory(clientFor(useSession.getState().orgId), itemId, limit)).transactions;
+export const loadItemHistory = async (item, limit) =>
+  (await fetchTransactionPage(currentClient(), { item, limit })).transactions;

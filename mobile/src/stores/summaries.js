@@ -3,6 +3,7 @@ import { fetchLatestOfSection, fetchMatches, fetchSummary } from "../services/su
 import { prefixOf } from "../sync/keys";
 import { scopeOf } from "./engines";
 import { createPersistedStore } from "./persisted";
+import { currentClient } from "./currentClient";
 import { clientFor, isActive, refreshStatus, useSession } from "./session";
 
 // A browser makes six calls at a time. One is left to sync, and the rest wait here, where their time-out is not running.
@@ -64,7 +65,7 @@ export const searchEach = (orgIds, query, limit, options) =>
 
 /** Up to `limit` of each section's transactions, from the server. */
 export async function loadLatestTransactions(sectionIds, limit) {
-  const client = clientFor(useSession.getState().orgId);
+  const client = currentClient();
   const pages = await Promise.all(sectionIds.map((sectionId) => fetchLatestOfSection(client, sectionId, limit)));
   return pages.flatMap((page) => page.transactions);
 }

@@ -11,6 +11,8 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 // The real icons load their font first, and then update outside of any test step.
 jest.mock("@expo/vector-icons/Feather", () => "Icon");
+// On Android the real one asks for its native module as soon as it is imported.
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes) }));
 jest.mock("../../src/services/client.js", () => {
   const actual = jest.requireActual("../../src/services/client.js");

@@ -1,1 +1,0 @@
-export const fetchItemHistory = (client, item, limit) => client.get("/transactions", { params: { item, limit } });
