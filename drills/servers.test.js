@@ -108,4 +108,9 @@ test("an account that may not make triggers still serves, and verify says what i
   await ask(mariadb.url, `grant ${rights} on ${url.pathname.slice(1)}.* to plain@localhost identified by 'p@ss'`);
   const server = await start({ DATABASE_URL: `mysql://plain:p%40ss@${url.host}${url.pathname}` });
   expect(await server.run("verify")).toEqual(succeeded(/lacks the triggers/));
+
+  await ask(mariadb.url, `grant trigger on ${url.pathname.slice(1)}.* to plain@localhost`);
+  await ask(url.href, "delete from kysely_migration where name = '004-append-only-ledger'");
+  await server.restart();
+  expect(await server.run("verify")).toEqual(succeeded(/photos\.\nEverything agrees/));
 });
