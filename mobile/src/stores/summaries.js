@@ -4,7 +4,7 @@ import { prefixOf } from "../sync/keys";
 import { scopeOf } from "./engines";
 import { createPersistedStore } from "./persisted";
 import { currentClient } from "./currentClient";
-import { clientFor, isActive, refreshStatus, useSession } from "./session";
+import { clientFor, isActive, refreshStatus, tokenFor, useSession } from "./session";
 
 // A browser makes six calls at a time. One is left to sync, and the rest wait here, where their time-out is not running.
 const calls = new Semaphore(5);
@@ -45,6 +45,15 @@ async function askEach(orgIds, ask, { signal, onAnswer, priority }) {
   }
   const answers = await Promise.all(orgIds.map((orgId) => calls.runExclusive(() => askOne(orgId), 1, priority)));
   if (answers.some(({ error }) => error?.code === "not_a_member")) await Promise.allSettled([refreshStatus()]);
+}
+
+/** Fetches the tokens that the overview will need, which halves its first round. A failed one is fetched when needed. */
+export function prepareOverview() {
+  const { memberships, token } = useSession.getState();
+  const fetchToken = (orgId) => useSession.getState().token === token && tokenFor(orgId);
+  Promise.allSettled(
+    memberships.filter(isActive).map(({ orgId }) => calls.runExclusive(() => fetchToken(orgId), 1, -1)),
+  );
 }
 
 export async function summarizeEach(orgIds, options) {
