@@ -128,6 +128,30 @@ test("the list opens on one's own sections, and search and filters narrow it", a
   await text(page, "8 items").waitFor();
 });
 
+test("a long list shows six rows, draws only those near the screen, and keeps its place under an item", async () => {
+  const fields = { kind: "item.create", sectionId: org.main.id, category: "other", unitOfIssue: "EA", minLevel: 1 };
+  const changes = Array.from({ length: 500 }, (_, at) => ({
+    ...fields,
+    clientId: crypto.randomUUID(),
+    nomenclature: `PART ${1000 + at},WITH A NAME THAT IS FAR TOO LONG`,
+  }));
+  await app.api.call(lead, "POST", "/changes", { changes });
+  const { page } = await app.open(lead, { address: "/inventory" });
+  const sixth = await row(page, "PART 1005").boundingBox();
+  expect(sixth.y + sixth.height).toBeLessThan(844);
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 8800);
+  await row(page, "PART 1005").waitFor({ state: "detached" });
+  const farDown = row(page, (await row(page, "PART").first().innerText()).match(/PART \d+/)[0]);
+  await farDown.scrollIntoViewIfNeeded();
+  const place = await farDown.boundingBox();
+  await farDown.click();
+  await text(page, "Details").waitFor();
+  expect(await page.locator('[aria-label^="Issue PART"]').count()).toBeLessThan(60);
+  await button(page, "Back").click();
+  expect(await farDown.boundingBox()).toEqual(place);
+});
+
 test.each(["light", "dark"])("the inventory's screens are accessible in the %s theme", async (theme) => {
   const { wrench, meter } = await stockShelves();
   const loan = { itemId: wrench.id, type: "issue", quantity: 1, toFrom: "Test mechanic", jobRef: "WO-1042" };

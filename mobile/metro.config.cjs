@@ -4,4 +4,9 @@ const config = getDefaultConfig(__dirname);
 // The web app's barcode decoder is served from our own server, like the fonts.
 config.resolver.assetExts.push("wasm");
 
+// A module is run when it is first used, so the app starts without running every screen's libraries.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

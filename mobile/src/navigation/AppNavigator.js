@@ -10,10 +10,10 @@ import { usePolling } from "../hooks/usePolling";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { routesOf } from "./routes";
+import { stackOptions } from "./stackOptions";
 
 const STATUS_INTERVAL_MS = 30_000;
 const Stack = createNativeStackNavigator();
-const screenOptions = { headerShown: false, animation: "slide_from_right" };
 
 function describeStage(stage) {
   const routes = routesOf(stage);
@@ -54,7 +54,7 @@ export function AppNavigator(props) {
   return (
     <ShellContext value={shell}>
       <NavigationContainer linking={linking} theme={useNavigationTheme()} documentTitle={{ formatter }} {...props}>
-        <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Navigator {...stackOptions}>
           {routes.map(({ name, component, outlivesSession }) => (
             <Stack.Screen key={name} name={name} component={component} navigationKey={outlivesSession ? name : scope} />
           ))}

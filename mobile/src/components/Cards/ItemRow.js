@@ -1,41 +1,84 @@
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { themedStyles } from "../../context/theme";
 import { CATEGORY_ICONS } from "../../styles/icons";
+import { radius, space } from "../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { Button, ListRow, Row, Text } from "../Common";
+import { Text, Touchable } from "../Common";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
 import { ItemThumbnail } from "../Photos/ItemThumbnail";
 
-/** One line of the inventory. `onOpen` and `onIssue` take the item; without `onIssue` there is no shortcut. */
+const SHORTCUT_WIDTH = 66;
+
+/**
+ * One line of the inventory. `onOpen` and `onIssue` take the item; without `onIssue` there is no shortcut.
+ * Stock names are long, so the name has the row's whole width and the shortcut sits beneath its end.
+ */
 export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssue }) {
   const { t } = useTranslation();
-  const issueLabel = t("inventory.issueNamed", { name: item.nomenclature });
+  const styles = useStyles();
+  const clearOfShortcut = onIssue && styles.clearOfShortcut;
   return (
-    <ListRow
-      title={item.nomenclature}
-      subtitle={joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName)}
-      leading={<ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />}
-      action={
-        onIssue && (
-          <Button
-            compact
-            variant="secondary"
-            label={t("inventory.types.issue")}
-            fullLabel={issueLabel}
-            onPress={() => onIssue(item)}
-          />
-        )
-      }
-      onPress={() => onOpen(item)}
-    >
-      <Row wrap gap="sm" style={{ minHeight: 24, rowGap: 2 }}>
-        <Text variant="label" tone="accent">
-          {formatQuantity(item.quantity, item.unitOfIssue)}
-        </Text>
-        <LowStockPill item={item} />
-        <PendingPill row={item} />
-      </Row>
-    </ListRow>
+    <View>
+      <Touchable style={styles.row} onPress={() => onOpen(item)}>
+        <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />
+        <View style={styles.lines}>
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {item.nomenclature}
+          </Text>
+          <Text variant="small" tone="quiet" numberOfLines={1} style={clearOfShortcut}>
+            {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || " "}
+          </Text>
+          <View style={[styles.stock, clearOfShortcut]}>
+            <Text variant="label" tone="accent">
+              {formatQuantity(item.quantity, item.unitOfIssue)}
+            </Text>
+            <LowStockPill item={item} />
+            <PendingPill row={item} />
+          </View>
+        </View>
+      </Touchable>
+      {onIssue && (
+        <Touchable
+          label={t("inventory.issueNamed", { name: item.nomenclature })}
+          style={styles.shortcut}
+          onPress={() => onIssue(item)}
+        >
+          <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
+            {t("inventory.types.issue")}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 });
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  lines: { flex: 1, minWidth: 0 },
+  name: { fontSize: 15 },
+  stock: { minHeight: 26, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  clearOfShortcut: { marginRight: SHORTCUT_WIDTH },
+  shortcut: {
+    position: "absolute",
+    right: 7,
+    bottom: 7,
+    width: SHORTCUT_WIDTH,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.small,
+    backgroundColor: colors.tint,
+  },
+}));

@@ -68,7 +68,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
         <Banner slim title={item.nomenclature} subtitle={t("inventory.notesOnly")} />
       )}
       <FormText multiline form={form} name="notes" label={t("inventory.fields.notes")} />
-      <PhotoField draft={photos} item={item} />
+      <PhotoField draft={photos} />
       {discardDialog}
     </Page>
   );

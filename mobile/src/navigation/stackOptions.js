@@ -1,0 +1,1 @@
+export const stackOptions = { screenOptions: { headerShown: false, animation: "slide_from_right" } };
