@@ -7,8 +7,7 @@ import { createClient } from "../../mobile/src/services/client.js";
 
 const WRITERS = 4;
 const OPENING_STOCK = 20;
-// A call that fails with 200 had its answer cut off.
-const ALLOWED_FAILURES = [0, 200, 503];
+const ALLOWED_FAILURES = [0, 503];
 
 let isOver = false;
 afterAll(() => void (isOver = true));
