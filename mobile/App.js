@@ -1,5 +1,4 @@
 import { useFonts } from "expo-font";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import "./src/i18n";
 import { CrashBoundary, LoadState } from "./src/components/Common";
@@ -25,14 +24,12 @@ function Startup() {
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <ThemeProvider>
-          <CrashBoundary>
-            <Startup />
-          </CrashBoundary>
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <CrashBoundary>
+          <Startup />
+        </CrashBoundary>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

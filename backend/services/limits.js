@@ -14,7 +14,8 @@ export async function attempt(db, name, { max, seconds, code }) {
 /** A store for express-rate-limit that every process shares. */
 export const sharedHitStore = (db, prefix, windowMs) => ({
   async increment(key) {
-    const { hits, resetAt } = await countHit(db, prefix + key, windowMs);
+    // A proxy can hand on any text as an address.
+    const { hits, resetAt } = await countHit(db, `${prefix}${key}`.slice(0, 100), windowMs);
     return { totalHits: hits, resetTime: new Date(resetAt) };
   },
   decrement() {},

@@ -25,6 +25,7 @@ const KINDS = new Map([
 
 export const CHANGE_KINDS = [...KINDS.keys()];
 export const MAX_CHANGES_PER_REQUEST = 500;
+export const TRANSACTIONS_IN_FIRST_PULL = 1000;
 
 /** The names of the fields that a kind of change takes. */
 export const fieldsOfKind = (kind) => Object.keys(KINDS.get(kind).schema.entries);

@@ -1,6 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import "@formatjs/intl-pluralrules/polyfill.js";
-import "@formatjs/intl-pluralrules/locale-data/en.js";
+import "./services/pluralRules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import en from "./locales/en";

@@ -1,3 +1,4 @@
+import { TRANSACTIONS_IN_FIRST_PULL } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
 import { can, canSeeReview } from "#domain/permissions.js";
 import { inSnapshot } from "../../database/connection.js";
@@ -5,8 +6,7 @@ import { latestVersion, nthLatestVersion, nthVersionAfter, rowsBetween } from ".
 import { outcomes, SYNCED, transactions } from "../../database/tables.js";
 import { epochOf, readCursor, writeCursor } from "./cursor.js";
 
-const ROWS_PER_PAGE = 2000;
-const TRANSACTIONS_IN_FIRST_PULL = 1000;
+const ROWS_PER_PAGE = 1000;
 const NO_ROWS = Object.fromEntries(Object.keys(SYNCED).map((name) => [name, []]));
 
 const toResult = ({ clientId, status, version, refusal, reviewId }) => ({

@@ -1,8 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 
 function HiddenWhenCovered({ children }) {
-  return <View style={{ flex: 1, visibility: useIsFocused() ? "visible" : "hidden" }}>{children}</View>;
+  const isFocused = useIsFocused();
+  // The home screen lies beneath a bookmarked address, and need not be drawn until someone goes back to it.
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
+  return <View style={{ flex: 1, visibility: isFocused ? "visible" : "hidden" }}>{wasShown && children}</View>;
 }
 
 /**

@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 import { engineFor, useSnapshots } from "./engines";
 import { useSession } from "./session";
-
-const neverChanges = () => () => {};
 
 export const currentEngine = () => engineFor(useSession.getState().orgId);
 
@@ -13,7 +11,17 @@ export const currentEngine = () => engineFor(useSession.getState().orgId);
  */
 export function useSnapshot(select, orgId) {
   const onScreen = useSession((session) => session.orgId);
-  const subscribe = useIsFocused() ? useSnapshots.subscribe : neverChanges;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = [
+        useSnapshots.subscribe(() => navigation.isFocused() && notify()),
+        navigation.addListener("focus", notify),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation],
+  );
   return useSyncExternalStore(subscribe, () => select(engineFor(orgId ?? onScreen).snapshot()));
 }
 

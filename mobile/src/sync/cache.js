@@ -11,22 +11,23 @@ const select = (page, isWanted) =>
 
 const countRows = (page) => TABLES.reduce((sum, table) => sum + (page[table]?.length ?? 0), 0);
 
-/** Splits rows into `{text, count}` segments of a safe size, in table order. */
-function toSegments(page) {
-  const segments = [];
-  let open = null;
+/** Yields rows as `{text, count}` segments of a safe size, in table order. Each is made only when it is asked for. */
+function* toSegments(page) {
+  let [texts, characters, count] = [{}, 0, 0];
+  const toField = ([table, rows]) => `"${table}":[${rows.join(",")}]`;
+  const segment = () => ({ text: `{${Object.entries(texts).map(toField).join(",")}}`, count });
   for (const table of TABLES) {
     for (const row of page[table]) {
-      if (!open || open.characters > SEGMENT_CHARACTERS)
-        segments.push((open = { tables: {}, characters: 0, count: 0 }));
       const text = JSON.stringify(row);
-      (open.tables[table] ??= []).push(text);
-      open.characters += text.length;
-      open.count++;
+      (texts[table] ??= []).push(text);
+      characters += text.length;
+      count++;
+      if (characters < SEGMENT_CHARACTERS) continue;
+      yield segment();
+      [texts, characters, count] = [{}, 0, 0];
     }
   }
-  const toField = ([table, texts]) => `"${table}":[${texts.join(",")}]`;
-  return segments.map(({ tables, count }) => ({ text: `{${Object.entries(tables).map(toField).join(",")}}`, count }));
+  if (count) yield segment();
 }
 
 /**

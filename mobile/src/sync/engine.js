@@ -2,6 +2,7 @@ import { createCache } from "./cache.js";
 import { createExchange } from "./exchange.js";
 import { prefixOf } from "./keys.js";
 import { createLoop } from "./loop.js";
+import { createOverlayKeeper } from "./overlay.js";
 import { prepareEntry } from "./prepare.js";
 import { createQueue, isRefusedHereOnly } from "./queue.js";
 import { createView } from "./view.js";
@@ -22,8 +23,12 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   let stops = 0;
   let answeredAt = null;
 
-  const buildView = (loaded) =>
-    createView({ tables: cache.tables(), position: cache.position(), entries: queue.entries(), identity, loaded });
+  const overlayOf = createOverlayKeeper(identity);
+
+  function buildView(loaded) {
+    const [tables, position, entries] = [cache.tables(), cache.position(), queue.entries()];
+    return createView({ tables, position, entries, overlay: overlayOf(tables, position, entries), loaded });
+  }
 
   /** `online` is null until the first try. `error` is what paused the last round. */
   let snapshot = { view: buildView(false), online: null, error: null };
@@ -48,10 +53,12 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     });
   }
 
-  function refresh() {
+  /** With `briefly`, a long queue is read again only if there is a sign that another tab has written. */
+  function refresh({ briefly = false } = {}) {
     return underStorageLock(async () => {
-      const changes = [await cache.load(), await queue.load(), !snapshot.view.loaded];
-      if (changes.includes(true)) publish({ view: buildView(true) });
+      const hasNewRows = await cache.load();
+      const hasNewEntries = await queue.load({ onlyIfKeysDiffer: briefly && !hasNewRows });
+      if (hasNewRows || hasNewEntries || !snapshot.view.loaded) publish({ view: buildView(true) });
     });
   }
 
@@ -68,7 +75,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     const stopsBefore = stops;
     return underExchangeLock(async () => {
       try {
-        await refresh();
+        await refresh({ briefly: true });
         await exchange(() => stops > stopsBefore);
         report(null);
       } catch (error) {

@@ -1,4 +1,4 @@
-import { isLow } from "@benchstock/domain/items.js";
+import { isLow, isSerialized } from "@benchstock/domain/items.js";
 import { parseSearch, searchTextOfItem, searchTextOfSerial } from "@benchstock/domain/search.js";
 import { inListOrder } from "./tables.js";
 
@@ -11,31 +11,42 @@ function textOfSerial(serial) {
 
 function matcherFor({ query = "", category, sectionIds, low, niin: wantedNiin }, serialsOf) {
   const { terms, niin } = parseSearch(query);
-  const hasTerm = ({ row, text }, term) =>
-    text.includes(term) ||
-    (row.category === "serialized" && serialsOf(row.id).some((serial) => textOfSerial(serial).includes(term)));
-  return (listing) => {
-    const { row } = listing;
-    if (row.deletedAt || (category && row.category !== category) || (low && !isLow(row))) return false;
-    if ((sectionIds && !sectionIds.includes(row.sectionId)) || (wantedNiin && row.niin !== wantedNiin)) return false;
-    return terms.every((term) => hasTerm(listing, term)) || (niin !== null && row.niin === niin);
+  const isInASerial = (item, term) => serialsOf(item.id).some((serial) => textOfSerial(serial).includes(term));
+  function hasTerms(item, text) {
+    for (const term of terms)
+      if (!text.includes(term) && !(isSerialized(item) && isInASerial(item, term))) return false;
+    return true;
+  }
+  return (item, text) => {
+    if (item.deletedAt || (category && item.category !== category) || (low && !isLow(item))) return false;
+    if ((sectionIds && !sectionIds.includes(item.sectionId)) || (wantedNiin && item.niin !== wantedNiin)) return false;
+    return hasTerms(item, text) || (niin !== null && item.niin === niin);
   };
 }
 
-/** The live items that match, in list order, with the queue's versions merged in among the server's. */
+const isListedAlike = (a, b) =>
+  a.nomenclature === b.nomenclature && a.niin === b.niin && a.partNumber === b.partNumber && a.location === b.location;
+
+/** The live items that match, in list order. A queued version takes its item's place, unless it is new or renamed. */
 export function findItems(tables, overlay, filter) {
   const matches = matcherFor(filter, overlay.state.serialsOf);
-  const laidItems = overlay.laid.items;
-  const queued = [...laidItems.values()]
-    .map((row) => ({ row, text: searchTextOfItem(row) }))
-    .filter(matches)
-    .sort(inListOrder);
+  const standIns = new Map();
+  const relisted = [];
+  for (const row of overlay.laid.items.values()) {
+    const listing = tables.listingOf(row.id);
+    const keepsPlace = listing && isListedAlike(listing.row, row);
+    if (listing) standIns.set(listing, keepsPlace ? row : null);
+    if (!keepsPlace) relisted.push({ row, text: searchTextOfItem(row) });
+  }
+  const queued = relisted.filter(({ row, text }) => matches(row, text)).sort(inListOrder);
+
   const items = [];
   let next = 0;
   for (const listing of tables.listings()) {
-    if (!matches(listing) || laidItems.has(listing.row.id)) continue;
+    const standIn = standIns.size ? standIns.get(listing) : undefined;
+    if (standIn === null || !matches(standIn ?? listing.row, listing.text)) continue;
     while (next < queued.length && inListOrder(queued[next], listing) < 0) items.push(queued[next++].row);
-    items.push(listing.row);
+    items.push(standIn ?? listing.row);
   }
   while (next < queued.length) items.push(queued[next++].row);
   return items;

@@ -13,6 +13,10 @@ export const transactionsOnDevice = (view, filter) => view.transactions().filter
 
 const newestFirst = (a, b) => (a.occurredAt === b.occurredAt ? 0 : a.occurredAt < b.occurredAt ? 1 : -1);
 
+/** The latest few of some transactions from the device and some from the server, each once. */
+export const latestOf = (deviceRows, serverRows, count) =>
+  withDeviceRows({ transactions: serverRows ?? [], next: null }, deviceRows.slice(0, count)).slice(0, count);
+
 /**
  * The server's `{transactions, next}` with the device's rows that it lacks: those still queued, and those that came
  * since it answered. Each shows once. Sent rows that are older than the pages read so far wait for their own page.

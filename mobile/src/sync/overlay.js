@@ -33,7 +33,7 @@ const reviewOf = ({ change, item, outcome }, actor) => ({
  * Lays the queue over the server's rows, counting each change exactly once. Gives the rows that differ, look-ups that
  * see through to the rest, and the refusal that each unanswered change is heading for, if any.
  */
-export function layQueue(tables, entries, actor) {
+function createOverlay(tables, actor) {
   const laid = Object.fromEntries(TABLES.map((table) => [table, new Map()]));
   const addedSerialIds = new Map();
   const expectedRefusals = new Map();
@@ -73,10 +73,10 @@ export function layQueue(tables, entries, actor) {
     for (const [name, row] of Object.entries(effectOfChange(context))) layRow(TABLE_OF_ROW[name], row, entry);
   }
 
-  for (const entry of entries) {
+  function layEntry(entry) {
     const reviewId = entry.outcome?.reviewId;
     if (reviewId && !state.review(reviewId)) laid.reviews.set(reviewId, reviewOf(entry, actor));
-    if (!isUnanswered(entry) && !isAccepted(entry)) continue;
+    if (!isUnanswered(entry) && !isAccepted(entry)) return;
     try {
       layChange(entry);
     } catch (error) {
@@ -85,11 +85,27 @@ export function layQueue(tables, entries, actor) {
     }
   }
 
-  // Between two pages of a pull, an item can be older than its serials, or than a delivery that a change drew on.
-  for (const item of laid.items.values()) {
-    const onHand = isSerialized(item) && serialsOf(item.id).filter(({ status }) => status === "on_hand");
-    item.quantity = onHand ? onHand.length : Math.max(0, item.quantity);
+  function lay(entries) {
+    entries.forEach(layEntry);
+    // Between two pages of a pull, an item can be older than its serials, or than a delivery that a change drew on.
+    for (const item of laid.items.values()) {
+      const onHand = isSerialized(item) && serialsOf(item.id).filter(({ status }) => status === "on_hand");
+      item.quantity = onHand ? onHand.length : Math.max(0, item.quantity);
+    }
   }
 
-  return { laid, state, expectedRefusals };
+  return { laid, state, expectedRefusals, actor, lay };
+}
+
+/** Gives the overlay of some entries. When the queue has only grown since the last call, it lays just the new ones. */
+export function createOverlayKeeper(identity) {
+  let last = {};
+  return function overlayOf(tables, position, entries) {
+    const isSameBase = last.tables === tables && last.revision === tables.revision() && last.position === position;
+    const hasOnlyGrown = isSameBase && last.entries.every((entry, at) => entry === entries[at]);
+    const overlay = hasOnlyGrown ? last.overlay : createOverlay(tables, { ...identity, ...position?.membership });
+    overlay.lay(entries.slice(hasOnlyGrown ? last.entries.length : 0));
+    last = { tables, revision: tables.revision(), position, entries, overlay };
+    return overlay;
+  };
 }

@@ -36,11 +36,12 @@ export function createQueue(storage, prefix) {
   }
 
   /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
-  async function load() {
-    await readMeta();
-    const keys = await storage.keys(entryPrefix);
+  async function load({ onlyIfKeysDiffer = false } = {}) {
+    const [keys] = await Promise.all([storage.keys(entryPrefix), readMeta()]);
+    const hasSameKeys = keys.length === stored.size && keys.every((key) => stored.has(key));
+    if (hasSameKeys && onlyIfKeysDiffer) return false;
     const texts = await storage.getMany(keys);
-    if (keys.length === stored.size && keys.every((key, at) => stored.get(key)?.text === texts[at])) return false;
+    if (hasSameKeys && keys.every((key, at) => stored.get(key)?.text === texts[at])) return false;
     stored = new Map(keys.map((key, at) => [key, { text: texts[at], entry: JSON.parse(texts[at]) }]));
     sortEntries();
     return true;
@@ -61,8 +62,8 @@ export function createQueue(storage, prefix) {
   }
 
   async function add(fields) {
-    await readMeta();
-    const keysFromOtherTabs = (await storage.keys(entryPrefix)).filter((key) => !stored.has(key));
+    const [keys] = await Promise.all([storage.keys(entryPrefix), readMeta()]);
+    const keysFromOtherTabs = keys.filter((key) => !stored.has(key));
     const fromOtherTabs = keysFromOtherTabs.length ? await storage.getMany(keysFromOtherTabs) : [];
     const lastSeq = fromOtherTabs.reduce(
       (last, text) => Math.max(last, JSON.parse(text).seq),

@@ -14,17 +14,15 @@ export function createTables() {
   const listings = new Map();
   const list = [];
   let listIsSorted = true;
+  let revision = 0;
 
   function relist(row) {
-    const text = searchTextOfItem(row);
+    const relisted = { row, text: searchTextOfItem(row) };
     const listing = listings.get(row.id);
-    listIsSorted &&= listing?.text === text;
-    if (listing) {
-      Object.assign(listing, { row, text });
-    } else {
-      list.push({ row, text });
-      listings.set(row.id, list.at(-1));
-    }
+    listIsSorted &&= listing?.text === relisted.text;
+    if (listing) return void Object.assign(listing, relisted);
+    list.push(relisted);
+    listings.set(row.id, relisted);
   }
 
   const isNews = (table, row) => !(rows[table].get(row.id)?.version >= row.version);
@@ -46,13 +44,17 @@ export function createTables() {
   return {
     rows,
     isNews,
+    /** Rises whenever the rows may have changed. */
+    revision: () => revision,
     /** Takes `{items: [...], serials: [...], ...}`. */
     merge(page) {
       for (const table of TABLES) for (const row of page[table] ?? []) put(table, row);
       forgetOldTransactions();
+      revision++;
     },
     size: () => TABLES.reduce((sum, table) => sum + rows[table].size, 0),
     idsOfItem: (table, itemId) => byItem[table].get(itemId) ?? [],
+    listingOf: (itemId) => listings.get(itemId),
     /** Every item as `{row, text}` in list order. Moving stock does not disturb it. */
     listings() {
       if (!listIsSorted) list.sort(inListOrder);

@@ -1,6 +1,5 @@
 import { canSeeReview } from "@benchstock/domain/permissions.js";
 import { findItems } from "./itemSearch.js";
-import { layQueue } from "./overlay.js";
 import { setAsideIds } from "./push.js";
 import { isRefusedHereOnly, isUnanswered } from "./queue.js";
 
@@ -16,10 +15,8 @@ const newestFirst = (field) => (a, b) =>
  * What the screens show of one organization: the server's rows with the queue laid over them. A new view is made
  * after every change. A row that an unanswered change has touched has `pending: true`.
  */
-export function createView({ tables, position, entries, identity, loaded }) {
-  const actor = { ...identity, ...position?.membership };
-  const overlay = layQueue(tables, entries, actor);
-  const { laid, state } = overlay;
+export function createView({ tables, position, entries, overlay, loaded }) {
+  const { laid, state, actor } = overlay;
   const allOf = (table) => [
     ...[...tables.rows[table].values()].filter((row) => !laid[table].has(row.id)),
     ...laid[table].values(),

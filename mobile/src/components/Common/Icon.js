@@ -1,15 +1,16 @@
 import Feather from "@expo/vector-icons/Feather";
+import { memo } from "react";
 import { View } from "react-native";
 import { useColors } from "../../context/theme";
 import { toneColors } from "../../styles/palettes";
 import { size as sizes } from "../../styles/tokens";
 
 /** Decoration only: the text or label beside it carries the meaning. */
-export function Icon({ name, size = 22, tone = "accent" }) {
+export const Icon = memo(function Icon({ name, size = 22, tone = "accent" }) {
   return <Feather aria-hidden name={name} size={size} color={useColors()[tone]} />;
-}
+});
 
-export function IconSquare({ name, size = sizes.square, tone = "accent" }) {
+export const IconSquare = memo(function IconSquare({ name, size = sizes.square, tone = "accent" }) {
   const backgroundColor = toneColors(useColors(), tone).ground;
   const square = { width: size, height: size, borderRadius: size / 3, alignItems: "center", justifyContent: "center" };
   return (
@@ -17,4 +18,4 @@ export function IconSquare({ name, size = sizes.square, tone = "accent" }) {
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );
-}
+});

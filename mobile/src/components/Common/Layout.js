@@ -1,14 +1,20 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "../../styles/tokens";
 
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  fill: { flex: 1, minWidth: 0 },
+});
+
 /** Children one under another. `gap` names an entry of `space`. */
-export const Stack = ({ gap = "md", style, ...props }) => <View style={[{ gap: space[gap] }, style]} {...props} />;
+export const Stack = ({ gap = "md", style, ...props }) => <View style={[gaps[gap], style]} {...props} />;
 
 /** Children side by side. */
-export function Row({ gap = "md", wrap, style, ...props }) {
-  const row = { flexDirection: "row", alignItems: "center", gap: space[gap], flexWrap: wrap ? "wrap" : "nowrap" };
-  return <View style={[row, style]} {...props} />;
-}
+export const Row = ({ gap = "md", wrap, style, ...props }) => (
+  <View style={[styles.row, gaps[gap], wrap && styles.wrap, style]} {...props} />
+);
 
 /** Takes the room that is left in a Row. */
-export const Fill = ({ style, ...props }) => <View style={[{ flex: 1, minWidth: 0 }, style]} {...props} />;
+export const Fill = ({ style, ...props }) => <View style={[styles.fill, style]} {...props} />;

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useContext, useEffect } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
@@ -19,7 +19,6 @@ export function usePageTitle(title) {
 function Frame({ title, back, footer, floating = [], children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { StatusBanner } = useContext(ShellContext);
   const actions = floating.filter(Boolean);
   const bottomInset = footer ? 0 : insets.bottom;
@@ -30,7 +29,7 @@ function Frame({ title, back, footer, floating = [], children }) {
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <TopBar title={title} back={back} topInset={insets.top} />
-      {StatusBanner && isFocused && <StatusBanner />}
+      {StatusBanner && <StatusBanner />}
       <View role="main" style={styles.body}>
         {children(space.gutter + bottomInset + (actions.length ? FLOATING_CLEARANCE : 0))}
         {actions.length > 0 && <FloatingButtons actions={actions} bottom={bottomInset} />}
@@ -65,6 +64,7 @@ export function Page({ children, ...frame }) {
 }
 
 const RowGap = () => <View style={{ height: space.sm }} />;
+const STAY_PUT = { disabled: true };
 const idOf = (row) => row.id;
 
 /** A screen that is one long list. Children scroll above its rows; other props go to FlashList. */
@@ -75,7 +75,7 @@ export function ListPage({ title, back, footer, floating, empty, children, ...li
         <FlashList
           keyExtractor={idOf}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={STAY_PUT}
           ListHeaderComponent={<Stack style={{ paddingVertical: space.md }}>{children}</Stack>}
           ListEmptyComponent={empty}
           ItemSeparatorComponent={RowGap}

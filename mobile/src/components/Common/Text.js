@@ -1,17 +1,21 @@
-import { Text as NativeText } from "react-native";
-import { useColors } from "../../context/theme";
+import { StyleSheet, Text as NativeText } from "react-native";
+import { themedStyles } from "../../context/theme";
 import { typography } from "../../styles/tokens";
 
 const HEADINGS = new Set(["display", "title", "heading"]);
-const centered = { textAlign: "center" };
+
+// The web build works an inline style out at every render, and a sheet's only once.
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: "center" } });
+const TONES = ["text", "quiet", "accent", "onPrimary", "good", "caution", "bad"];
+const useTones = themedStyles((colors) => Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])));
 
 /** `variant` names an entry of `typography`, and `tone` a colour of the palette. */
 export function Text({ variant = "body", tone = "text", center, style, ...props }) {
-  const colors = useColors();
+  const tones = useTones();
   return (
     <NativeText
       role={HEADINGS.has(variant) ? "heading" : undefined}
-      style={[typography[variant], { color: colors[tone] }, center && centered, style]}
+      style={[styles[variant], tones[tone], center && styles.centered, style]}
       {...props}
     />
   );

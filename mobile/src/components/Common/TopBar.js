@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
-import { useContext, useState } from "react";
+import { memo, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ShellContext } from "../../context/shell";
@@ -15,7 +15,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** Home, and a place of the menu directly over it, show the menu button; the rest show Back. `back` overrides that. */
-export function TopBar({ title, back, topInset }) {
+export const TopBar = memo(function TopBar({ title, back, topInset }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -50,7 +50,7 @@ export function TopBar({ title, back, topInset }) {
       {menuOpen && <MenuCard onClose={() => setMenuOpen(false)} />}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderBottomColor: colors.hairline, borderBottomWidth: 1 },

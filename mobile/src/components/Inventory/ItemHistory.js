@@ -3,6 +3,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useLoad } from "../../hooks/useLoad";
 import { loadItemHistory } from "../../stores/itemHistory";
+import { latestOf } from "../../sync/ledger";
 import { TransactionRow } from "../Cards/TransactionRow";
 import { Button, Card, Text } from "../Common";
 
@@ -12,9 +13,7 @@ export function ItemHistory({ view, item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const fromServer = useLoad(useCallback(() => loadItemHistory(item.id, ROWS_SHOWN), [item.id]));
-  const onDevice = view.transactionsOf(item.id);
-  const older = (fromServer.data ?? []).filter(({ id }) => !onDevice.some((held) => held.id === id));
-  const latest = [...onDevice, ...older].sort((a, b) => b.occurredAt.localeCompare(a.occurredAt)).slice(0, ROWS_SHOWN);
+  const latest = latestOf(view.transactionsOf(item.id), fromServer.data, ROWS_SHOWN);
   const seeAll = () => navigation.navigate("Transactions", { item: item.id });
   return (
     <Card

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useColors } from "../../context/theme";
@@ -31,7 +32,7 @@ function Strip({ tone, icon, message, screen }) {
   );
 }
 
-export function SyncBanner() {
+export const SyncBanner = memo(function SyncBanner() {
   const { t } = useTranslation();
   const count = usePendingCount();
   const isOffline = useIsOffline();
@@ -67,4 +68,4 @@ export function SyncBanner() {
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
 import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
@@ -46,28 +46,31 @@ function InventoryList({ navigation, asked }) {
   const { actor } = view;
   const usual = usualFilter(actor);
   const [filter, setFilter] = useState({ ...usual, ...asked, low: String(asked.low) === "true" });
-  const applied = useDeferredValue(filter);
-  const items = useMemo(() => view.findItems(toItemFilter(applied, view.actor)), [view, applied]);
+  const items = useMemo(() => view.findItems(toItemFilter(filter, view.actor)), [view, filter]);
 
   const open = useCallback(({ id }) => navigation.navigate("ItemDetail", { itemId: id }), [navigation]);
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
   const add = canSomewhere(actor, "manageItems") ? () => navigation.navigate("ItemEditor") : undefined;
-  const spansSections = view.sections().length > 1 && toItemFilter(applied, actor).sectionIds?.length !== 1;
+  const spansSections = view.sections().length > 1 && toItemFilter(filter, actor).sectionIds?.length !== 1;
   const place = { [ALL]: t("inventory.allSections"), [MINE]: t("inventory.mySections") }[filter.section];
+  const renderItem = useCallback(
+    ({ item }) => (
+      <ItemRow
+        item={item}
+        sectionName={spansSections ? view.section(item.sectionId)?.name : undefined}
+        onOpen={open}
+        onIssue={can(view.actor, "issue", item.sectionId) ? issue : undefined}
+      />
+    ),
+    [view, spansSections, open, issue],
+  );
 
   return (
     <ListPage
       title={t("inventory.title")}
       data={items}
-      renderItem={({ item }) => (
-        <ItemRow
-          item={item}
-          sectionName={spansSections ? view.section(item.sectionId)?.name : undefined}
-          onOpen={open}
-          onIssue={can(actor, "issue", item.sectionId) ? issue : undefined}
-        />
-      )}
-      empty={<Nothing view={view} filter={applied} onChange={setFilter} onAdd={add} />}
+      renderItem={renderItem}
+      empty={<Nothing view={view} filter={filter} onChange={setFilter} onAdd={add} />}
       floating={[
         { icon: "maximize", label: t("inventory.scan"), onPress: () => navigation.navigate("Lookup") },
         add && { icon: "plus", label: t("inventory.add"), onPress: add },

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState, Fill, IconButton, Pill, Row, Stack, Text, usePageTitle } from "../../components/Common";
 import { PhotoActions } from "../../components/Photos/PhotoActions";
@@ -51,7 +51,7 @@ export function PhotoViewerScreen({ route }) {
     );
 
   return (
-    <View role="main" style={[styles.page, clearOfBars]}>
+    <GestureHandlerRootView role="main" style={[styles.page, clearOfBars]}>
       <Row style={styles.bar}>
         <IconButton icon="x" label={t("common.close")} onPress={goBack} />
         <Fill>
@@ -85,7 +85,7 @@ export function PhotoViewerScreen({ route }) {
           action={{ label: t("common.back"), onPress: goBack }}
         />
       )}
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -33,6 +33,8 @@ export async function openShards(storage, prefix) {
 
   async function rewrite(start, records) {
     const [before] = starts.includes(start) ? await read([start]) : [];
+    const makesOwnShard = before && records[0].niin > lastNiinOf(before) && records.length >= CATALOG_PAGE / 2;
+    if (makesOwnShard) return rewrite(records[0].niin, records);
     const entries = new Map([...(before ? entriesOf(before) : []), ...records.map(entryOf)].map((e) => [e.niin, e]));
     const pieces = inPieces([...entries.keys()].sort().map((niin) => entries.get(niin)));
     // The highest piece goes first, so that a record is never in neither shard.

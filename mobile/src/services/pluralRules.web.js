@@ -1,0 +1,1 @@
+// Browsers have Intl.PluralRules, so the web app is spared the polyfill.
