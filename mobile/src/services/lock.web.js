@@ -1,4 +1,10 @@
 import { createLocalLock } from "./localLock.js";
 
+/** Answers as soon as the work ends, without waiting for the browser to release the lock. */
+const webLock = (name, work) =>
+  new Promise((resolve, reject) => {
+    navigator.locks.request(name, () => Promise.resolve().then(work).then(resolve, reject)).catch(reject);
+  });
+
 /** Holds across tabs. Browsers give Web Locks only to localhost and HTTPS. */
-export const lock = navigator.locks ? (name, work) => navigator.locks.request(name, work) : createLocalLock();
+export const lock = navigator.locks ? webLock : createLocalLock();

@@ -33,7 +33,9 @@ export function engineFor(orgId) {
       lock,
       newId,
     });
-    engine.subscribe((snapshot) => engines.get(prefix) === engine && useSnapshots.setState({ [prefix]: snapshot }));
+    const announce = () => engines.get(prefix) === engine && useSnapshots.setState({ [prefix]: engine.snapshot() });
+    // Screens hear in a turn of their own, by when a confirmed form has closed and need not be drawn again.
+    engine.subscribe(() => setTimeout(announce));
     engines.set(prefix, engine);
   }
   return engines.get(prefix);

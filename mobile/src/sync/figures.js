@@ -13,7 +13,7 @@ const noFigures = () => ({
 function countBySection(view) {
   const sections = new Map();
   const onLoan = [];
-  for (const item of view.findItems()) {
+  for (const item of view.unsortedItems()) {
     let figures = sections.get(item.sectionId);
     if (!figures) sections.set(item.sectionId, (figures = noFigures()));
     figures.items++;

@@ -1,9 +1,12 @@
+import { isSerialized } from "@benchstock/domain/items.js";
 import { searchTextOfItem } from "@benchstock/domain/search.js";
 
 /** Serials come before items, so that an interrupted write never leaves an item newer than its serials. */
 export const TABLES = ["sections", "serials", "items", "photos", "transactions", "reviews"];
 
 const KEPT_TRANSACTIONS = 2000;
+
+export const toListing = (row) => ({ row, text: searchTextOfItem(row), hasSerials: isSerialized(row) });
 
 export const inListOrder = (a, b) => (a.text === b.text ? (a.row.id < b.row.id ? -1 : 1) : a.text < b.text ? -1 : 1);
 
@@ -17,7 +20,7 @@ export function createTables() {
   let revision = 0;
 
   function relist(row) {
-    const relisted = { row, text: searchTextOfItem(row) };
+    const relisted = toListing(row);
     const listing = listings.get(row.id);
     listIsSorted &&= listing?.text === relisted.text;
     if (listing) return void Object.assign(listing, relisted);
@@ -55,7 +58,7 @@ export function createTables() {
     size: () => TABLES.reduce((sum, table) => sum + rows[table].size, 0),
     idsOfItem: (table, itemId) => byItem[table].get(itemId) ?? [],
     listingOf: (itemId) => listings.get(itemId),
-    /** Every item as `{row, text}` in list order. Moving stock does not disturb it. */
+    /** Every item's listing, in list order. Moving stock does not disturb it. */
     listings() {
       if (!listIsSorted) list.sort(inListOrder);
       listIsSorted = true;

@@ -17,10 +17,11 @@ const newestFirst = (field) => (a, b) =>
  */
 export function createView({ tables, position, entries, overlay, loaded }) {
   const { laid, state, actor } = overlay;
-  const allOf = (table) => [
-    ...[...tables.rows[table].values()].filter((row) => !laid[table].has(row.id)),
-    ...laid[table].values(),
-  ];
+  function allOf(table) {
+    const fromServer = [...tables.rows[table].values()];
+    if (!laid[table].size) return fromServer;
+    return fromServer.filter((row) => !laid[table].has(row.id)).concat([...laid[table].values()]);
+  }
   const setAside = setAsideIds(entries);
 
   return {
@@ -45,6 +46,8 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     ),
     /** Takes any of `{query, category, sectionIds, low, niin}`. */
     findItems: (filter = {}) => findItems(tables, overlay, filter),
+    /** The live items in no order, which spares a count the sorting. */
+    unsortedItems: () => allOf("items").filter((item) => !item.deletedAt),
     serials: once(() => allOf("serials")),
     serialsOf: (itemId) =>
       state.serialsOf(itemId).sort((a, b) => a.serialNumber.localeCompare(b.serialNumber, "en", { numeric: true })),

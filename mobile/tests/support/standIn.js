@@ -7,7 +7,11 @@ import { switchOrganization } from "../../src/stores/session";
 import { connectTo } from "./network";
 
 /** One round with the server, whether or not it succeeds. */
-export const syncRound = () => act(() => Promise.allSettled([currentEngine().syncOnce()]));
+export const syncRound = () =>
+  act(async () => {
+    await Promise.allSettled([currentEngine().syncOnce()]);
+    await new Promise((resolve) => setTimeout(resolve));
+  });
 
 /** Puts the stand-in behind the app, with a new `unit` for each test. Its fields are there once the tests run. */
 export function standInForFile() {

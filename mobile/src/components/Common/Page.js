@@ -64,6 +64,7 @@ export function Page({ children, ...frame }) {
 }
 
 const RowGap = () => <View style={{ height: space.sm }} />;
+const DRAW_AHEAD = 120;
 const STAY_PUT = { disabled: true };
 const idOf = (row) => row.id;
 
@@ -74,6 +75,7 @@ export function ListPage({ title, back, footer, floating, empty, children, ...li
       {(paddingBottom) => (
         <FlashList
           keyExtractor={idOf}
+          drawDistance={DRAW_AHEAD}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={STAY_PUT}
           ListHeaderComponent={<Stack style={{ paddingVertical: space.md }}>{children}</Stack>}

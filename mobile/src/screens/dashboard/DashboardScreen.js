@@ -1,4 +1,5 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceField, Notice, Page } from "../../components/Common";
 import { useView } from "../../stores/inventory";
@@ -15,7 +16,8 @@ import { useSectionFilter } from "./useSectionFilter";
 
 export function DashboardScreen({ navigation }) {
   const { t } = useTranslation();
-  const view = useView();
+  // The whole page is a lot to draw at once, and this lets a tap in between.
+  const view = useDeferredValue(useView());
   const membership = useMembership();
   const filter = useSectionFilter(view);
   if (!membership) return null;
