@@ -16,7 +16,10 @@ export function createApp(services) {
   app.locals.services = services;
   app.locals.addressLimit = createAddressLimit(services);
   app.disable("x-powered-by").disable("etag").set("trust proxy", services.settings.trustedProxies);
-  app.use("/api", noSniff(), neverCache, largeBodiesInTurn(services), ...routers, answerUnknownRoute);
+  app.use(
+    "/api",
+    express.Router().use(noSniff(), neverCache, largeBodiesInTurn(services), ...routers, answerUnknownRoute),
+  );
   app.use(webApp(services.settings.webDir), answerUnknownRoute);
   app.use(answerError);
   return app;

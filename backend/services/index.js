@@ -4,12 +4,14 @@ import { createCatalogJobs } from "./catalog/jobs.js";
 import { createWriter } from "./changes/writer.js";
 import { createMailer } from "./mail.js";
 import { createPhotoStore } from "./photos/store.js";
+import { createClaimsCache } from "./sessions.js";
 
 export const newEpoch = () => randomBytes(8).toString("hex");
 
 /** What the service functions work with; each takes it as its first argument. `print` speaks to the operator. */
 export async function createServices({ db, settings, log, print }) {
   const secret = await installationValue(db, "signingSecret", randomBytes(32).toString("hex"));
+  const signingKey = createSecretKey(secret, "hex");
   const mailer = createMailer({ settings, log, print });
   const catalogJobs = createCatalogJobs({ db, settings, log });
   return {
@@ -19,7 +21,8 @@ export async function createServices({ db, settings, log, print }) {
     mailer,
     catalogJobs,
     epoch: await installationValue(db, "epoch", newEpoch()),
-    signingKey: createSecretKey(secret, "hex"),
+    signingKey,
+    claims: createClaimsCache(signingKey),
     writer: createWriter({ db, log }),
     photoStore: createPhotoStore(settings),
     async close() {

@@ -1,4 +1,5 @@
 import jwt from "jsonwebtoken";
+import { LRUCache } from "lru-cache";
 import { v4 as uuid } from "uuid";
 import { Refusal } from "#domain/errors.js";
 import { deleteExpired, deleteSessions, findCaller, insertSession, touchSession } from "../database/accounts.js";
@@ -18,9 +19,13 @@ export async function startSession(services, trx, userId) {
 
 export const endSession = ({ db }, sessionId) => inTransaction(db, (trx) => deleteSessions(trx, "id", sessionId));
 
-function claimsOf({ signingKey }, token) {
+/** A token's signature is checked once. Its session is still read on every request. */
+export const createClaimsCache = (signingKey) =>
+  new LRUCache({ max: 10_000, memoMethod: (token) => jwt.verify(token, signingKey, { algorithms: ["HS256"] }) });
+
+function claimsOf({ claims }, token = "") {
   try {
-    return jwt.verify(token, signingKey, { algorithms: ["HS256"] });
+    return claims.memo(token);
   } catch {
     throw new Refusal("signed_out");
   }

@@ -5,6 +5,16 @@ import { outageOf } from "../../database/engine.js";
 import { commitSubmissions, unstoredOutcome } from "./decide.js";
 import { toSubmission } from "./submission.js";
 
+const MAX_TURNS_TO_GATHER = 16;
+
+/** Waits for as long as each turn of the event loop brings more requests. A lone request waits one turn. */
+async function gather(waiting) {
+  for (let turns = 0, before = 0; waiting.length > before && turns < MAX_TURNS_TO_GATHER; turns++) {
+    before = waiting.length;
+    await nextTurn();
+  }
+}
+
 /**
  * The one write path. Requests that reach an organization together share one commit, since the wait for the disk is
  * most of a write's cost.
@@ -46,7 +56,7 @@ export function createWriter({ db, log }) {
 
   async function drain(orgId, waiting) {
     while (waiting.length) {
-      await nextTurn();
+      await gather(waiting);
       const group = [];
       for (let size = 0; waiting.length && size < MAX_CHANGES_PER_REQUEST; size += group.at(-1).submissions.length) {
         group.push(waiting.shift());
