@@ -1,0 +1,66 @@
+import fs from "node:fs";
+import path from "node:path";
+import zlib from "node:zlib";
+import { ROOT } from "../scripts/steps/run.js";
+import { writeDeviceStore } from "./support/deviceStore.js";
+import { eventually, fill, PASSWORD, setUpApp, signIn, text } from "./support/index.js";
+import { thumbnails } from "./support/photos.js";
+
+const FIXTURES = path.join(ROOT, "fixtures");
+const releases = fs.readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
+
+describe.each(releases)("what release %s stored", (release) => {
+  const app = setUpApp();
+  const read = (name) => fs.readFileSync(path.join(FIXTURES, release, name));
+  const about = JSON.parse(read("about.json"));
+  let admin;
+
+  beforeAll(async () => {
+    const { server, api } = app;
+    await server.stop();
+    fs.rmSync(server.dataDir, { recursive: true });
+    fs.cpSync(path.join(FIXTURES, release, "photos"), path.join(server.dataDir, "photos"), { recursive: true });
+    const file = path.join(server.dataDir, "benchstock.sqlite");
+    fs.writeFileSync(file, zlib.gunzipSync(read("benchstock.sqlite.gz")));
+    await server.start();
+    const account = await api.call(null, "POST", "/auth/signin", { email: about.admin, password: PASSWORD });
+    admin = await api.call(account, "POST", "/auth/org", { orgId: about.orgId });
+  });
+
+  test("opens whole on the server", async () => {
+    for (const [route, answer] of Object.entries(about.answers))
+      expect(await app.api.call(admin, "GET", route)).toMatchObject(answer);
+    const [{ id }] = about.answers["/changes"].photos;
+    const photo = await fetch(`${app.server.url}/api/photos/${id}`, {
+      headers: { Authorization: `Bearer ${admin.token}` },
+    });
+    expect(photo.headers.get("content-type")).toBe("image/jpeg");
+  });
+
+  test("opens whole on a device with no signal, and its queued work then lands", async () => {
+    const { page, goOffline, goOnline } = await app.open(null, { address: "/favicon.ico" });
+    // The store names its server, whose port differs in each run.
+    const port = (url) => new RegExp(`(:|%3A)${new URL(url).port}\\b(?=[/"\\\\])`, "g");
+    const stored = read("device.json")
+      .toString()
+      .replace(port(about.server), `$1${new URL(app.server.url).port}`);
+    await page.evaluate(writeDeviceStore, JSON.parse(stored));
+    await page.route("**/api/**", (route) => route.abort());
+    await page.goto(`/items/${about.oilId}`);
+    await goOffline();
+    await page.unrouteAll();
+    for (const shown of ["7.75 GL", "Offline – 2 changes pending"]) await text(page, shown).waitFor();
+    await eventually(async () => expect(await thumbnails(page).count()).toBe(2));
+    await page.goto("/edit-item");
+    await fill(page, { NIIN: "00999" });
+    await text(page, "MADE-UP PART").waitFor();
+    await fill(page, { NIIN: "" });
+
+    await goOnline();
+    await signIn(page, { email: about.lead, password: PASSWORD });
+    await eventually(async () => {
+      const { items, photos } = await app.api.call(admin, "GET", "/changes");
+      expect([items.find(({ id }) => id === about.oilId).quantity, photos.length]).toEqual([7.75, 2]);
+    });
+  });
+});
