@@ -7,7 +7,7 @@ import { checkScreen } from "./invariants.js";
 import { unreliableAdapter } from "./network.js";
 import { memoryStorage, openPhone } from "./phone.js";
 
-export class Crash extends Error {}
+class Crash extends Error {}
 
 /** One person's phone. Its stored values outlive the app, which can crash before any write. */
 export function createDevice(world, { member, token }) {

@@ -8,7 +8,7 @@ import { openSqliteFile, sqliteDialect } from "./sqlite.js";
 const MAX_TRIES = 40;
 
 /** Connects to a database as it is: `{mysqlUrl}`, `{sqlitePath}`, or `{sqlite}` that is already open. */
-export function connect({ mysqlUrl, sqlitePath, sqlite }) {
+function connect({ mysqlUrl, sqlitePath, sqlite }) {
   const dialect = mysqlUrl ? mysqlDialect(mysqlUrl) : sqliteDialect(sqlite ?? openSqliteFile(sqlitePath));
   return new Kysely({ dialect });
 }

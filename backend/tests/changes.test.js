@@ -62,6 +62,12 @@ describe("one id, one outcome", () => {
   });
 });
 
+test("JSON is refused past 8 levels, and brackets inside text are no levels", async () => {
+  const nested = (levels) => (levels ? [nested(levels - 1)] : 'a\\"[[[[[[[[[{{{');
+  await lead.post("/changes", { changes: nested(7) }).expect(200);
+  expect((await lead.post("/changes", { changes: nested(8) }).expect(400)).body.message).toMatch(/8 levels/);
+});
+
 describe("reviews", () => {
   async function refusedIssue() {
     const item = await unit.addItem({ quantity: 1 });

@@ -3,21 +3,22 @@ import { Refusal } from "#domain/errors.js";
 
 const MAX_NESTING = 8;
 
-function isTooDeep(value, depth = 0) {
-  if (typeof value !== "object" || value === null) return false;
-  if (depth === MAX_NESTING) return true;
-  for (const key in value) if (isTooDeep(value[key], depth + 1)) return true;
-  return false;
+const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\[]{}');
+
+/** Looks at the bytes, because parsing a body of nothing but brackets would hold up everyone else. */
+function refuseDeepNesting(_req, _res, bytes) {
+  let depth = 0;
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at];
+    if (byte === QUOTE) while (++at < bytes.length && bytes[at] !== QUOTE) at += Number(bytes[at] === BACKSLASH);
+    else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) depth--;
+    else if ((byte === OPEN_LIST || byte === OPEN_OBJECT) && ++depth > MAX_NESTING) {
+      throw new Refusal("malformed", { message: `JSON may be nested ${MAX_NESTING} levels deep.` });
+    }
+  }
 }
 
-function jsonUpTo(limit) {
-  const parseJson = express.json({ limit, type: () => true });
-  return (req, res, next) =>
-    parseJson(req, res, (error) => {
-      const tooDeep = !error && isTooDeep(req.body);
-      next(tooDeep ? new Refusal("malformed", { message: `JSON may be nested ${MAX_NESTING} levels deep.` }) : error);
-    });
-}
+const jsonUpTo = (limit) => express.json({ limit, type: () => true, verify: refuseDeepNesting });
 
 /** These come after a route's guard, so that a stranger's large body is never read. */
 export const json = jsonUpTo("100kb");

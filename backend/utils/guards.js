@@ -20,7 +20,7 @@ export const signedIn = guard(() => {});
 export const verified = guard(requireVerified);
 
 /** An active member with an organization-wide right. A right in a section is checked with the row it concerns. */
-export const allowedTo = (action) =>
+const allowedTo = (action) =>
   guard((caller) => {
     requireVerified(caller);
     requireActiveMember(caller);

@@ -5,7 +5,7 @@ const FAILURES_TO_SET_ASIDE = 3;
 /** These say that the server or the session is at fault, whatever was sent. */
 const BLAMELESS_STATUSES = [401, 403, 429, 503, 507];
 
-export const keepsFailing = (entry) => entry.failures >= FAILURES_TO_SET_ASIDE;
+const keepsFailing = (entry) => entry.failures >= FAILURES_TO_SET_ASIDE;
 
 /** A change that keeps failing waits, and so does every later change to its item. */
 export function setAsideIds(entries) {

@@ -5,7 +5,7 @@ const dateFormat = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
 
 export const formatDate = (time) => dateFormat.format(new Date(time));
-export const formatTime = (time) => timeFormat.format(new Date(time));
+const formatTime = (time) => timeFormat.format(new Date(time));
 export const formatDateTime = (time) => `${formatDate(time)}, ${formatTime(time)}`;
 
 /** How long ago a time was, such as "5 min ago". */

@@ -1,7 +1,7 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { useTranslation } from "react-i18next";
 import { formatQuantity } from "../../utils/quantities";
-import { Card, Fill, Notice, ProgressBar, Row, Text } from "../Common";
+import { Card, Fill, Notice, ProgressBar, Row, Stack, Text } from "../Common";
 import { LowStockPill, PendingPill } from "./ItemPills";
 
 /** The minimum sits a third of the way along the bar, until the stock outgrows that scale. */
@@ -17,15 +17,17 @@ export function StockCard({ item }) {
       : t("inventory.noMinimum");
   return (
     <Card>
-      <Row wrap gap="sm">
-        <Fill style={{ minWidth: 120 }}>
+      <Row gap="sm">
+        <Fill>
           <Text variant="small" tone="quiet">
             {t("inventory.onHand")}
           </Text>
           <Text variant="display">{formatQuantity(quantity, unitOfIssue)}</Text>
         </Fill>
-        <LowStockPill item={item} />
-        <PendingPill row={item} />
+        <Stack gap="xs" style={{ alignItems: "flex-end" }}>
+          <LowStockPill item={item} />
+          <PendingPill row={item} />
+        </Stack>
       </Row>
       <ProgressBar
         label={t("inventory.stockLevel")}

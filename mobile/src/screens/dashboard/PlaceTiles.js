@@ -23,13 +23,15 @@ export function PlaceTiles({ membership, filter: { section, sectionId }, waiting
         label={t("dashboard.places.transactions")}
         onPress={() => navigate("Transactions", { section: sectionId })}
       />
-      {can(membership, "administer") && (
+      {can(membership, "administer") ? (
         <Tile
           icon="users"
           label={t("dashboard.places.admin")}
           badge={waiting > 0 ? t("dashboard.waiting", { count: waiting }) : undefined}
           onPress={() => navigate("Admin")}
         />
+      ) : (
+        <Tile icon="printer" label={t("inspection.title")} onPress={() => navigate("Sheets")} />
       )}
       {isInSeveral && <Tile icon="globe" label={t("dashboard.overview.title")} onPress={() => navigate("Overview")} />}
     </TileGrid>
