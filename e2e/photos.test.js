@@ -203,7 +203,7 @@ test("a form whose session ends while it is open keeps its photo", async () => {
   await fill(page, { Quantity: "1", "Issued to": "Test mechanic" });
   await pick(page, "Take photo", photo);
   await app.api.call({ token }, "POST", "/auth/signout");
-  await expect(page.getByText("Your session has ended. Finish this form")).toBeShown();
+  await expect(text(page, /^Your session has ended. Finish this form/)).toBeShown();
   await button(page, "Confirm issue").click();
   await signIn(page, maintainer);
   expect((await arrived(1))[0].transactionId).toBeTruthy();

@@ -213,6 +213,14 @@ describe("All my organizations", () => {
     expect(await actionsOn(page)).toEqual([0, 0, 0]);
   });
 
+  test("signing out takes the saved figures off the device, also when they were not looked at since it started", async () => {
+    const { page } = await app.open(viewer, { address: "/overview" });
+    await eventually(async () => expect(await storedText(page)).toMatch(/openReviews/));
+    await page.goto("/inventory");
+    await signOut(page);
+    await eventually(async () => expect(await storedText(page)).not.toMatch(/openReviews|Alpha-1/));
+  });
+
   test("offline it shows what the device has, with its age, and says what it could not search", async () => {
     const { page, goOffline, goOnline } = await app.open(viewer, { address: "/overview" });
     await eventually(async () => expect(await storedText(page)).toMatch(/(?=.*Alpha-1)(?=.*openReviews)/));

@@ -5,6 +5,7 @@ import { startCatalog } from "./catalog";
 import { useCooldowns } from "./cooldowns";
 import { usePreferences } from "./preferences";
 import { useSession } from "./session";
+import { startSummaries } from "./summaries";
 import { startSync } from "./sync";
 
 /** Reads what the device has stored and starts the background work. It waits for no server. */
@@ -16,4 +17,5 @@ export async function startApp() {
   keepAppForOffline();
   startSync();
   startCatalog();
+  startSummaries();
 }

@@ -23,10 +23,12 @@ function saveSummaries(summaries) {
   return useSavedSummaries.setState({ saved: Object.fromEntries(keys.map((key) => [key, known[key]])) });
 }
 
-// Sign-out and removal take the figures off the device. They are a convenience, so a failed write is not shown.
-useSession.subscribe(({ memberships }, before) => {
-  if (memberships !== before.memberships) Promise.allSettled([useSavedSummaries.load().then(() => saveSummaries())]);
-});
+/** Reads the saved figures, and takes them off the device on sign-out and removal. A failed write is not shown. */
+export function startSummaries() {
+  const keepOwn = () => Promise.allSettled([useSavedSummaries.load().then(() => saveSummaries())]);
+  useSession.subscribe(({ memberships }, before) => memberships !== before.memberships && keepOwn());
+  keepOwn();
+}
 
 /**
  * Asks each organization with its own token, and calls `onAnswer(orgId, {data} or {error}, isLast)` for each.
