@@ -16,7 +16,11 @@ const sizeOf = ({ headers }) =>
 /** Roughly the memory that a body takes once it is read. */
 const roomFor = (req) => Math.min(ROOM.perRequest, sizeOf(req) * (req.is("multipart") ? 2 : 4));
 
-const createRoom = (bytes) => withTimeout(new Semaphore(bytes), WAIT_MS, new Refusal("busy", { retryAfter: 2 }));
+// The semaphore counts down through its whole value at every release, so that value must be small.
+const sharesOf = (bytes) => Math.ceil(bytes / (MB / 8));
+
+const createRoom = (bytes) =>
+  withTimeout(new Semaphore(sharesOf(bytes)), WAIT_MS, new Refusal("busy", { retryAfter: 2 }));
 
 /** Bounds the memory of many large requests at once: each waits, unread, until there is room for it. */
 export function largeBodiesInTurn(services) {
@@ -30,7 +34,7 @@ export function largeBodiesInTurn(services) {
     });
     // No route reads a stranger's large body, so a stranger is given no room to hold.
     for (const room of caller ? [ofUser.memo(caller.userId), shared] : []) {
-      const [, release] = await room.acquire(roomFor(req));
+      const [, release] = await room.acquire(sharesOf(roomFor(req)));
       if (res.closed) release();
       else res.once("close", release);
     }
