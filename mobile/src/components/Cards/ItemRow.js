@@ -11,6 +11,8 @@ import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
 import { ItemThumbnail } from "../Photos/ItemThumbnail";
 
 const SHORTCUT_WIDTH = 66;
+// A browser drops a line of plain space, and a long name would then run under the shortcut.
+const NO_FACTS = "\u00a0";
 
 /**
  * One line of the inventory. `onOpen` and `onIssue` take the item; without `onIssue` there is no shortcut.
@@ -29,7 +31,7 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
             {item.nomenclature}
           </Text>
           <Text variant="small" tone="quiet" numberOfLines={1} style={clearOfShortcut}>
-            {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || " "}
+            {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || NO_FACTS}
           </Text>
           <View style={[styles.stock, clearOfShortcut]}>
             <Text variant="label" tone="accent">
