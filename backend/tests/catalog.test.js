@@ -146,6 +146,23 @@ test("only an admin starts a job, one runs at a time, and it names nobody", asyn
   await unit.admin.get("/niin/sync/unknown").expect(404);
 });
 
+test("a job that ends while its row is on the way from the database reads as done, not as interrupted", async () => {
+  await placeCatalog(backend, { "a.csv": plainCsv(madeUpRecords(3000)) });
+  const { db } = backend.services;
+  const jobs = createCatalogJobs(backend.services);
+  const { id } = await jobs.start(unit.admin.user.id);
+  const slowAnswers = {
+    async executeQuery(query) {
+      const answer = await db.executeQuery(query);
+      await endOfJob(() => jobs.read(id));
+      await jobs.stop();
+      return answer;
+    },
+  };
+  const reader = createCatalogJobs({ ...backend.services, db: slowAnswers });
+  expect(await reader.read(id)).toMatchObject({ status: "done", error: null });
+});
+
 describe("a job that stopped at 40%", () => {
   let id;
   beforeEach(async () => {

@@ -38,15 +38,16 @@ function isAlive(job) {
   return !diedHere && Math.abs(Date.now() - job.aliveAt) < SILENT_FOR_DEAD_MS;
 }
 
+const looksDead = (job) => !job.finishedAt && !isAlive(job);
+
 const isoTime = (milliseconds) => milliseconds && new Date(milliseconds).toISOString();
 
 /** Every organization can read a job, so nothing here names who started it. */
 function present(job) {
   const { id, status, processed, total, skipped, error } = job;
-  const died = !job.finishedAt && !isAlive(job);
   return {
     ...{ id, status, processed, total, skipped, error },
-    ...(died && { status: "failed", error: INTERRUPTED }),
+    ...(looksDead(job) && { status: "failed", error: INTERRUPTED }),
     startedAt: isoTime(job.startedAt),
     finishedAt: isoTime(job.finishedAt),
   };
@@ -103,6 +104,12 @@ export function createCatalogJobs({ db, settings, log }) {
     });
   }
 
+  async function read(id) {
+    const job = found(await findJob(db, id));
+    // It may have ended well since its row was read. A job stores its end before it stops looking alive.
+    return present(looksDead(job) ? await findJob(db, id) : job);
+  }
+
   return {
     async start(startedBy) {
       const id = uuid();
@@ -116,11 +123,11 @@ export function createCatalogJobs({ db, settings, log }) {
       return present(await claiming);
     },
 
-    read: async (id) => present(found(await findJob(db, id))),
+    read,
 
     async overview() {
       const { jobId, records, syncedAt } = await catalogState(db);
-      return { job: jobId && present(await findJob(db, jobId)), records, syncedAt: isoTime(syncedAt) };
+      return { job: jobId && (await read(jobId)), records, syncedAt: isoTime(syncedAt) };
     },
 
     async stop() {
