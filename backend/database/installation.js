@@ -18,6 +18,10 @@ export const installationValue = async (db, name, valueIfUnset) =>
 
 const forget = (db, names) => db.deleteFrom("installation").where("name", "in", names).execute();
 
+/** Names an unbroken history of accounts and members. A database knows of them all that its lineage's backups do. */
+export const lineageOf = (db) => valueOf(db, "lineage");
+export const forgetLineage = (db) => forget(db, ["lineage"]);
+
 /** Why a database must not be served: "backup", "moved" or "incomplete". Undefined for one in service. */
 export const holdOn = async (db) => ((await allTables(db)).includes("installation") ? valueOf(db, "hold") : undefined);
 

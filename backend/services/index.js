@@ -11,6 +11,7 @@ export const newEpoch = () => randomBytes(8).toString("hex");
 /** What the service functions work with; each takes it as its first argument. `print` speaks to the operator. */
 export async function createServices({ db, settings, log, print }) {
   const secret = await installationValue(db, "signingSecret", randomBytes(32).toString("hex"));
+  await installationValue(db, "lineage", newEpoch());
   const signingKey = createSecretKey(secret, "hex");
   const mailer = createMailer({ settings, log, print });
   const catalogJobs = createCatalogJobs({ db, settings, log });

@@ -55,6 +55,49 @@ test("after a restore, two phones resend what the backup missed, and each change
   expect(await server.run("verify")).toEqual(succeeded(AGREES));
 });
 
+test("a restore keeps later removals, members and sections, unless the database that knew them is gone", async () => {
+  const server = await start();
+  const { admin, lead, maintainer } = await server.newUnit();
+  const backup = await server.backUp();
+  const setMember = ({ member }, fields) => admin.patch(`/members/${member.id}`, fields).expect(200);
+  const added = (await admin.post("/sections", { name: "Added later" }).expect(201)).body;
+  await setMember(maintainer, { status: "removed" });
+  await setMember(lead, { sectionIds: [added.id] });
+  const newcomer = (await server.newUnit()).admin;
+  const phone = openPhone({ server: server.url, person: lead });
+  await phone.syncOnce();
+  const fields = { sectionId: added.id, nomenclature: "BOLT", category: "bench_stock", unitOfIssue: "EA" };
+  const [itemId] = await confirm(phone, change("item.create", fields));
+  const statusOf = async ({ member }) =>
+    (await admin.get("/members")).body.members.find(({ id }) => id === member.id).status;
+  async function restoreAfter(mishap) {
+    await server.kill();
+    await mishap?.();
+    const result = await server.run("restore", backup, "--replace");
+    await server.start();
+    await server.signIn(admin);
+    return result;
+  }
+
+  for (let times = 0; times < 2; times++) {
+    expect(await restoreAfter()).toEqual(succeeded(/members were kept/));
+    expect(await statusOf(maintainer)).toBe("removed");
+    await Promise.all([lead, newcomer].map(server.signIn));
+    await phone.syncOnce();
+    await admin.get(`/items/${itemId}`).expect(200);
+    expect(await server.run("verify")).toEqual(succeeded(AGREES));
+  }
+
+  async function overwriteDatabase() {
+    await fs.rm(path.join(server.dataDir, "benchstock.sqlite-wal"), { force: true });
+    await fs.writeFile(path.join(server.dataDir, "benchstock.sqlite"), "not a database".repeat(100));
+  }
+  expect(await restoreAfter(overwriteDatabase)).toEqual(succeeded(/could not be read[^]*as they were at the backup/));
+  expect(await statusOf(maintainer)).toBe("active");
+  // What this database knows of members may be older than another backup's.
+  expect(await restoreAfter()).toEqual(succeeded(/as they were at the backup/));
+});
+
 test("a restore waits for the server to stop, replaces nothing unasked, and can be undone", async () => {
   const server = await start();
   const { addItem } = await server.newUnit();
