@@ -110,6 +110,8 @@ test("sections are created, renamed and deleted, and a refusal keeps the dialog"
   const { page } = await app.open(org.admin, { address: "/admin/sections" });
   await button(page, "New section").click();
   await fill(page, { "Section name": "main" });
+  await button(dialog(page), "Close").click();
+  await button(page, "Keep editing").click();
   await button(page, "Save").click();
   await expect(alert(page, "already has this name")).toBeShown();
   await fill(page, { "Section name": "Wheels" });

@@ -9,6 +9,7 @@ export { EmptyState } from "./EmptyState";
 export { Field } from "./Field";
 export { FilterCard } from "./FilterCard";
 export { FormChips, FormChoice, FormError, FormText, SubmitButton, useBoundField } from "./Form";
+export { FormDialog } from "./FormDialog";
 export { Icon, IconSquare } from "./Icon";
 export { Initial } from "./Initial";
 export { Fill, Row, Stack } from "./Layout";

@@ -1,17 +1,15 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useLeaveWarning } from "../../hooks/useLeaveWarning";
 import { holdUnsavedInput } from "../../stores/unsavedInput";
-import { ConfirmDialog } from "./Dialog";
+import { DiscardQuestion } from "./DiscardQuestion";
 
 /**
  * Asks before a screen is left with a changed form, and returns the dialog to render. Leaving from the form's own
  * `onSubmit` asks nothing. `alsoChanged` is for input kept outside the form, such as photos.
  */
 export function useDiscardGuard({ api }, alsoChanged = false) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   const changed = useStore(api.store, (state) => !state.isDefaultValue) || alsoChanged;
@@ -22,13 +20,8 @@ export function useDiscardGuard({ api }, alsoChanged = false) {
     else setHeldAction(data.action);
   });
   return (
-    <ConfirmDialog
-      danger
+    <DiscardQuestion
       visible={!!heldAction}
-      title={t("common.discard.title")}
-      message={t("common.discard.message")}
-      confirmLabel={t("common.discard.confirm")}
-      cancelLabel={t("common.discard.cancel")}
       onConfirm={() => {
         setHeldAction(null);
         navigation.dispatch(heldAction);

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import {
   Button,
   ConfirmDialog,
-  Dialog,
   EmptyState,
+  FormDialog,
   FormText,
   IconButton,
   ListPage,
@@ -30,13 +30,14 @@ function NameDialog({ section, onSaved, onClose }) {
     onSubmit: ({ name }) => (section ? renameSection(section.id, name) : createSection(name)).then(onSaved),
   });
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t(section ? "admin.sections.rename" : "admin.sections.create")}
       onClose={onClose}
       footer={<SubmitButton form={form} label={t("common.save")} />}
     >
       <FormText submits autoFocus form={form} name="name" label={t("admin.sections.name")} autoCapitalize="words" />
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { Dialog, FormText, SubmitButton, Text } from "../../components/Common";
+import { FormDialog, FormText, SubmitButton, Text } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { submitChange } from "../../stores/queue";
 
@@ -16,13 +16,14 @@ export function DismissDialog({ review, onClose }) {
     onSaved: onClose,
   });
   return (
-    <Dialog
+    <FormDialog
+      form={form}
       title={t("queue.dismiss.title")}
       onClose={onClose}
       footer={<SubmitButton form={form} variant="danger" label={t("queue.dismiss.action")} />}
     >
       <Text>{t("queue.dismiss.message")}</Text>
       <FormText submits form={form} name="note" label={t("inventory.fields.note")} />
-    </Dialog>
+    </FormDialog>
   );
 }
