@@ -31,9 +31,17 @@ test("a bookmarked address opens over the Dashboard, and the browser's back butt
   await page.waitForURL("/");
 });
 
-test("an organization's address shows only Sign in to someone signed out", async () => {
-  const { page } = await app.open(null, { address: "/profile" });
+test("an organization's address shows only Sign in to someone signed out, and opens once they are in", async () => {
+  const org = await app.api.createOrganization();
+  const item = await app.api.createItem(org, { quantity: 12 });
+  const { page } = await app.open(null, { address: `/items/${item.id}` });
   await expect(heading(page, "Sign in")).toBeShown();
+  await signIn(page, org.admin);
+  await page.getByRole("button", { name: org.name }).click();
+  await expect(text(page, "12 EA").first()).toBeShown();
+  await page.waitForURL(`/items/${item.id}`);
+  await button(page, "Back").click();
+  await page.waitForURL("/");
 });
 
 test("leaving a form asks first, by either back button", async () => {

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +11,7 @@ import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { routesOf } from "./routes";
 import { stackOptions } from "./stackOptions";
+import { useHeldAddress } from "./useHeldAddress";
 
 const STATUS_INTERVAL_MS = 30_000;
 const Stack = createNativeStackNavigator();
@@ -42,18 +43,27 @@ function useNavigationTheme() {
 }
 
 /** The one stack. Props go to the NavigationContainer. */
-export function AppNavigator(props) {
+export function AppNavigator({ ref, ...props }) {
   const { t } = useTranslation();
   const hasUnsavedInput = useHasUnsavedInput();
   const stage = useSession((session) => stageOf(session, hasUnsavedInput));
   // When this changes every screen is thrown away, so that none carries one organization's data into another.
   const scope = useSession((session) => `${stage} ${session.user?.id} ${session.orgId}`);
   const { routes, linking, shell } = useMemo(() => describeStage(stage), [stage]);
+  const ownRef = useNavigationContainerRef();
+  const navigation = ref ?? ownRef;
+  useHeldAddress(stage, { routes, linking }, navigation);
   const formatter = (options) => [options?.title, t("common.brand")].filter(Boolean).join(" · ");
   usePolling(refreshStatus, STATUS_INTERVAL_MS, stage !== "signedOut");
   return (
     <ShellContext value={shell}>
-      <NavigationContainer linking={linking} theme={useNavigationTheme()} documentTitle={{ formatter }} {...props}>
+      <NavigationContainer
+        ref={navigation}
+        linking={linking}
+        theme={useNavigationTheme()}
+        documentTitle={{ formatter }}
+        {...props}
+      >
         <Stack.Navigator {...stackOptions}>
           {routes.map(({ name, component, outlivesSession }) => (
             <Stack.Screen key={name} name={name} component={component} navigationKey={outlivesSession ? name : scope} />
