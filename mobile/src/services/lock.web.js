@@ -1,4 +1,4 @@
-import { createLocalLock } from "./localLock.js";
+import { databaseLock } from "./databaseLock";
 
 /** Answers as soon as the work ends, without waiting for the browser to release the lock. */
 const webLock = (name, work) =>
@@ -7,4 +7,4 @@ const webLock = (name, work) =>
   });
 
 /** Holds across tabs. Browsers give Web Locks only to localhost and HTTPS. */
-export const lock = navigator.locks ? webLock : createLocalLock();
+export const lock = navigator.locks ? webLock : databaseLock;
