@@ -1,3 +1,5 @@
+import sharp from "sharp";
+import { jpeg } from "../backend/tests/support/images.js";
 import {
   button,
   dialog,
@@ -11,6 +13,7 @@ import {
   signOut,
   text,
 } from "./support/index.js";
+import { asFile, pick, thumbnails } from "./support/photos.js";
 
 const app = setUpApp();
 let org, maintainer, lead;
@@ -205,9 +208,17 @@ test("one person's unsent changes wait for them, unseen by the next person on th
   await expectLedger(item, "issue", Array(2).fill({ userName: "Test maintainer" }));
 });
 
-test("two tabs share one queue", async () => {
+// A browser offers no Web Locks to a plain HTTP address on the unit's network.
+const withoutWebLocks = () => delete Navigator.prototype.locks;
+
+test.each([
+  ["with", () => {}],
+  ["without", withoutWebLocks],
+])("two tabs share one queue, %s Web Locks", async (_, prepareTab) => {
   const item = await app.api.createItem(org, { quantity: 10 });
   const { page, context, goOffline, goOnline } = await openItem(maintainer, item);
+  await context.addInitScript(prepareTab);
+  await page.reload();
   const other = await context.newPage();
   await other.goto(`/items/${item.id}`);
   await text(other, "10 EA").waitFor();
@@ -220,6 +231,23 @@ test("two tabs share one queue", async () => {
   for (const tab of [page, other]) await button(tab, "Sync: 0 pending, 0 to review").waitFor();
   for (const tab of [page, other]) await text(tab, "7 EA").waitFor();
   expect(await ledger(item, "issue")).toMatchObject([{ balance: 7 }, { balance: 9 }]);
+});
+
+test("without Web Locks, a tab waits while another is sending, and takes over when that one closes", async () => {
+  const item = await app.api.createItem(org, { quantity: 10 });
+  const { page, context } = await openItem(maintainer, item, { serviceWorkers: "block" });
+  await context.addInitScript(withoutWebLocks);
+  await page.reload();
+  const other = await context.newPage();
+  await page.route("**/api/changes", () => {});
+  await Promise.all([page.waitForRequest("**/api/changes"), issue(page, "1")]);
+  await other.goto(`/items/${item.id}`);
+  await issue(other, "2");
+  await text(other, "7 EA").waitFor();
+  await button(other, "Sync: 2 pending, 0 to review").waitFor();
+  expect(await ledger(item, "issue")).toEqual([]);
+  await page.close();
+  await expectLedger(item, "issue", [{ balance: 7 }, { balance: 9 }]);
 });
 
 test("a form outlives the end of its session, and its change lands after signing in", async () => {
@@ -243,11 +271,17 @@ test("a removed member exports what they could not send", async () => {
   await goOffline();
   await issue(page, "4", "=Test mechanic");
   await text(page, "6 EA").waitFor();
+  await pick(page, "Take photo", asFile(await jpeg()));
+  await thumbnails(page).waitFor();
   await app.api.call(org.admin, "PATCH", `/members/${maintainer.membershipId}`, { status: "removed" });
   await goOnline();
   await page.getByText("1 unsent change is for an organization that you no longer belong to").waitFor();
-  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export").click()]);
-  const saved = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
-  expect(saved).toContain('"BOLT,MACHINE",Issue 4 EA · =Test mechanic');
+  async function savedBy(label) {
+    const [download] = await Promise.all([page.waitForEvent("download"), button(page, label).click()]);
+    return Buffer.concat(await (await download.createReadStream()).toArray());
+  }
+  expect(String(await savedBy("Export"))).toContain('"BOLT,MACHINE",Issue 4 EA · =Test mechanic');
+  expect(await sharp(await savedBy("Export photos")).metadata()).toMatchObject({ format: "jpeg" });
+  await screenshot(page, "removed-member");
   expect(await ledger(item, "issue")).toEqual([]);
 });

@@ -251,7 +251,7 @@ describe("parents", () => {
     await other.round();
     expect([other.shown(), other.uploads()]).toEqual([[], 0]);
     expect(await unsentPhotosOnDevice(other.phone.storage)).toMatchObject([
-      { count: 1, scope: { userId: unit.lead.user.id } },
+      { photos: [{}], scope: { userId: unit.lead.user.id } },
     ]);
   });
 });

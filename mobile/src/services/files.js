@@ -8,3 +8,10 @@ export async function saveCsv(name, parts) {
   for await (const part of parts) file.write(part, { append: true });
   await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
 }
+
+/** Hands a file that `photoFolder.js` opened to the share sheet. */
+export async function saveJpeg(name, { uri }) {
+  const copy = new File(Paths.cache, name);
+  await new File(uri).copy(copy, { overwrite: true });
+  await shareAsync(copy.uri, { mimeType: "image/jpeg", UTI: "public.jpeg" });
+}

@@ -1,10 +1,22 @@
 const KEEP_FOR_DOWNLOAD_MS = 60_000;
+// Chromium drops downloads past ten a second.
+const BETWEEN_DOWNLOADS_MS = 200;
+
+function download(name, blob) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), KEEP_FOR_DOWNLOAD_MS);
+}
 
 /** Downloads a CSV file. `parts` yields its text piece by piece. */
 export async function saveCsv(name, parts) {
   const blobs = [];
   for await (const part of parts) blobs.push(new Blob([part]));
-  const href = URL.createObjectURL(new Blob(blobs, { type: "text/csv" }));
-  Object.assign(document.createElement("a"), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), KEEP_FOR_DOWNLOAD_MS);
+  download(name, new Blob(blobs, { type: "text/csv" }));
+}
+
+/** Downloads a file that `photoFolder.web.js` opened. */
+export async function saveJpeg(name, blob) {
+  download(name, blob);
+  await new Promise((resolve) => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
 }

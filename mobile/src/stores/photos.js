@@ -37,5 +37,5 @@ export const useWaitingPhotoCount = () => useLocalPhotos((photos) => photos.filt
 export const useFailedPhotoCount = () =>
   useLocalPhotos((photos) => photos.filter(({ state }) => state === "failed").length);
 
-/** Every photo queue on this device with unsent photos, as `{scope, count}`, whoever is signed in. */
+/** Every photo queue on this device with unsent photos, as `{scope, photos}`, whoever is signed in. */
 export const readUnsentPhotos = () => unsentPhotosOnDevice(storage);

@@ -1,6 +1,8 @@
 import { CSV_START, toCsvLines } from "@benchstock/domain/csv.js";
 import { i18n } from "../i18n";
-import { saveCsv } from "../services/files";
+import { saveCsv, saveJpeg } from "../services/files";
+import { openFolder } from "../services/photoFolder";
+import { unsentFolderOf } from "../sync/photos/records";
 import { describeChange } from "../utils/changes";
 
 /** Saves queue entries as a sheet that a lead can enter them from. */
@@ -13,4 +15,12 @@ export function exportUnsent(entries) {
     change.clientId,
   ]);
   return saveCsv("unsent-changes.csv", [CSV_START, toCsvLines([header, ...rows])]);
+}
+
+/** Saves each photo under the id of its change, as in the sheet, or else of its item. */
+export async function exportUnsentPhotos(photos) {
+  for (const [at, { scope, id, itemId, transactionId }] of photos.entries()) {
+    const file = await unsentFolderOf(scope, openFolder).open(id);
+    if (file) await saveJpeg(`unsent-${at + 1}-${transactionId ?? itemId}.jpg`, file);
+  }
 }

@@ -1,27 +1,38 @@
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { membershipOf, useSession } from "../../stores/session";
-import { exportUnsent } from "../../stores/unsentExport";
+import { exportUnsent, exportUnsentPhotos } from "../../stores/unsentExport";
 import { ErrorNotice, Notice } from "../Common";
 import { useOwnUnsent } from "./useUnsent";
 
-/** Unsent changes for an organization that the user was removed from. No server will take them, so they are exported. */
+function ExportOffer({ rows, messageKey, label, onExport }) {
+  const { t } = useTranslation();
+  const save = useAction(() => onExport(rows));
+  if (!rows.length) return null;
+  return (
+    <>
+      <Notice tone="caution" message={t(messageKey, { count: rows.length })} action={{ label, onPress: save.run }} />
+      <ErrorNotice error={save.error} onRetry={save.retry} />
+    </>
+  );
+}
+
+/** Unsent work for an organization that the user was removed from. No server will take it, so it is exported. */
 export function StrandedChanges() {
   const { t } = useTranslation();
   const session = useSession();
-  const entries = useOwnUnsent().flatMap(({ scope, entries = [] }) =>
-    membershipOf(session, scope.orgId) ? [] : entries,
-  );
-  const save = useAction(() => exportUnsent(entries));
-  if (!entries.length) return null;
+  const queues = useOwnUnsent().filter(({ scope }) => !membershipOf(session, scope.orgId));
+  const changes = queues.flatMap(({ entries }) => entries);
+  const photos = queues.flatMap((queue) => queue.photos.map((photo) => ({ ...photo, scope: queue.scope })));
   return (
     <>
-      <Notice
-        tone="caution"
-        message={t("queue.stranded", { count: entries.length })}
-        action={{ label: t("queue.export"), onPress: save.run }}
+      <ExportOffer rows={changes} messageKey="queue.stranded" label={t("queue.export")} onExport={exportUnsent} />
+      <ExportOffer
+        rows={photos}
+        messageKey="queue.strandedPhotos"
+        label={t("queue.exportPhotos")}
+        onExport={exportUnsentPhotos}
       />
-      <ErrorNotice error={save.error} onRetry={save.retry} />
     </>
   );
 }

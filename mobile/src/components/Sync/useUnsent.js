@@ -3,12 +3,10 @@ import { readUnsentPhotos } from "../../stores/photos";
 import { readUnsent } from "../../stores/queue";
 import { useSession } from "../../stores/session";
 
-const readBoth = async () => [
-  ...(await readUnsent()).map((queue) => ({ ...queue, count: queue.entries.length })),
-  ...(await readUnsentPhotos()),
-];
+const readBoth = async () =>
+  [...(await readUnsent()), ...(await readUnsentPhotos())].map((queue) => ({ entries: [], photos: [], ...queue }));
 
-/** The queues on this device that hold unsent work, whoever's it is, as `{scope, count, entries?}`. */
+/** The queues on this device that hold unsent work, whoever's it is, as `{scope, entries, photos}`. */
 export const useUnsent = () => useLoad(readBoth).data ?? [];
 
 export function useOwnUnsent() {
@@ -16,4 +14,4 @@ export function useOwnUnsent() {
   return useUnsent().filter(({ scope }) => scope.server === server && scope.userId === user?.id);
 }
 
-export const totalOf = (queues) => queues.reduce((sum, { count }) => sum + count, 0);
+export const totalOf = (queues) => queues.reduce((sum, { entries, photos }) => sum + entries.length + photos.length, 0);

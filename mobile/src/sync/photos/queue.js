@@ -1,7 +1,7 @@
 import { prefixOf } from "../keys.js";
 import { createLoop } from "../loop.js";
 import { createLibrary } from "./library.js";
-import { createRecords } from "./records.js";
+import { createRecords, unsentFolderOf } from "./records.js";
 import { standingOf } from "./standing.js";
 import { createUploader } from "./uploader.js";
 
@@ -29,7 +29,7 @@ export function createPhotoQueue({
 }) {
   const prefix = prefixOf(engine.scope);
   const records = createRecords(storage, engine.scope);
-  const folder = openFolder(`${prefix}unsent`, { lasting: true });
+  const folder = unsentFolderOf(engine.scope, openFolder);
   const listeners = new Set();
   const progress = new Map();
   let settled = [];

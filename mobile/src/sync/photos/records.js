@@ -31,14 +31,16 @@ export function createRecords(storage, scope) {
   };
 }
 
-/** Every queue on this device that holds unsent photos, as `{scope, count}`, whoever is signed in. */
+export const unsentFolderOf = (scope, openFolder) => openFolder(`${prefixOf(scope)}unsent`, { lasting: true });
+
+/** Every queue on this device that holds unsent photos, as `{scope, photos}`, whoever is signed in. */
 export async function unsentPhotosOnDevice(storage) {
   const waiting = [];
   for (const scope of await storedScopes(storage)) {
     const records = createRecords(storage, scope);
     await records.load();
-    const { length: count } = records.all().filter(({ sent }) => !sent);
-    if (count) waiting.push({ scope, count });
+    const photos = records.all().filter(({ sent }) => !sent);
+    if (photos.length) waiting.push({ scope, photos });
   }
   return waiting;
 }
