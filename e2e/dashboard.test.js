@@ -56,6 +56,22 @@ test("it opens on one's own section, the filter changes every figure, and each f
   expect(await latest(page).count()).toBe(2);
 });
 
+test("with several sections of one's own, each list opens on just those", async () => {
+  const [wheels, tracks] = await Promise.all(["Wheels", "Tracks"].map((name) => app.api.createSection(org, name)));
+  const tool = (nomenclature, { id }) =>
+    app.api.createItem(org, { nomenclature, sectionId: id, category: "tool", quantity: 1 });
+  await send([issue(await tool("JACK,HYDRAULIC", wheels)), issue(await tool("BAR,PINCH", tracks))]);
+  const { page } = await app.open(await app.api.addMember(org, { sectionIds: [wheels.id, tracks.id] }));
+  for (const figure of ["2 Signed out", "2 Items", "See all"]) {
+    await button(page, figure).click();
+    await page.waitForURL("**/*?section=mine");
+    for (const name of ["JACK,HYDRAULIC", "BAR,PINCH"]) await expect(text(page, name).first()).toBeShown();
+    expect(await text(page, "WRENCH,TORQUE").count()).toBe(0);
+    await screenshot(page, `own-sections-${figure.replaceAll(" ", "-")}`);
+    await page.goBack();
+  }
+});
+
 test("offline and after a restart, it counts an issue that has not been sent", async () => {
   const { page, goOffline } = await app.open(await app.api.addMember(org));
   await button(page, "1 Low stock").waitFor();

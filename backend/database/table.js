@@ -13,11 +13,17 @@ export const json = { encode: JSON.stringify, decode: JSON.parse };
 /** Runs SQL that both engines read alike. It skips the query builder, for the paths that every request takes. */
 export const query = async (db, text, parameters) => (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
 
-/** Narrows a query by each value that is given. Only the first is offered to an index, so list the rarest first. */
+/**
+ * Narrows a query by each value, or list of values, that is given.
+ * Only the first is offered to an index, so put the rarest first.
+ */
 export const whereEqual = (selection, values) =>
   Object.entries(values)
     .filter(([, value]) => value !== undefined)
-    .reduce((found, [column, value], at) => found.where(at ? sql`+${sql.ref(column)}` : column, "=", value), selection);
+    .reduce(
+      (found, [column, value], at) => found.where(at ? sql`+${sql.ref(column)}` : column, "in", [value].flat()),
+      selection,
+    );
 
 const quoted = (name) => `\`${name}\``;
 const placeholders = (count) => `(${"?,".repeat(count - 1)}?)`;

@@ -25,6 +25,7 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
     ...["low=true", "category=tool", `section=${sections.a.id}`, "updatedSince=2020-01-01"].map(
       (query) => `items?${query}`,
     ),
+    `transactions?section=${sections.a.id},${sections.b.id}`,
     ...["type=adjust", `user=${admin.user.id}`, `item=${item.id}&type=issue`].map((query) => `transactions?${query}`),
   ]) {
     await admin.get(`/${route}`).expect(200);

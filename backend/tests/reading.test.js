@@ -63,6 +63,12 @@ test("the log filters by when things happened, from inclusive and to exclusive",
   expect((await get(`/transactions?section=${unit.sections.b.id}`)).transactions).toMatchObject([{ itemId: fuse.id }]);
 });
 
+test("the log takes several sections at once", async () => {
+  const { a, b } = unit.sections;
+  expect(await get(`/transactions?section=${b.id},${a.id}`)).toEqual(await get("/transactions"));
+  await unit.viewer.get(`/transactions?section=${a.id},`).expect(422);
+});
+
 test("the summary counts live items, by section if asked", async () => {
   expect(await get("/summary")).toMatchObject({
     byCategory: { tool: 1, bench_stock: 1, serialized: 1, pol: 0 },

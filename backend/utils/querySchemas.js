@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { TRANSACTION_TYPES } from "#domain/changes/transaction.js";
 import { CATEGORIES } from "#domain/items.js";
+import { MAX_SECTIONS } from "#domain/organizations.js";
 import { idSchema, text, timeSchema } from "#domain/text.js";
 
 /** A query's fields, each of which may be left out or left empty. */
@@ -47,7 +48,12 @@ export const transactionFilters = {
   from: timeSchema,
   to: timeSchema,
   type: oneOf(TRANSACTION_TYPES),
-  section: idSchema,
+  section: v.pipe(
+    v.string("Give section ids, with commas between."),
+    v.transform((ids) => ids.split(",")),
+    v.array(idSchema),
+    v.maxLength(MAX_SECTIONS, "That is too many sections."),
+  ),
   user: idSchema,
   item: idSchema,
 };

@@ -3,5 +3,3 @@ const about = (orgId, params) => ({ params: { ...params, org: orgId } });
 
 export const fetchSummary = (client, orgId) => client.get("/summary", about(orgId));
 export const fetchMatches = (client, orgId, q, limit) => client.get("/sections/search", about(orgId, { q, limit }));
-export const fetchLatestOfSection = (client, section, limit) =>
-  client.get("/transactions", { params: { section, limit } });

@@ -10,6 +10,8 @@ import { dayOf } from "../utils/days";
 import { currentClient } from "./currentClient";
 import { useIsOffline, useView } from "./inventory";
 
+export const loadTransactions = (query) => fetchTransactionPage(currentClient(), query);
+
 async function* toCsv(batches) {
   const { header, lines } = ledgerCsv(Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC");
   yield header;
@@ -32,7 +34,7 @@ function useServerPages(fetchPage, isOffline) {
 export function useLedger(filter) {
   const view = useView();
   const isOffline = useIsOffline();
-  const fetchPage = useCallback((page) => fetchTransactionPage(currentClient(), { ...filter, ...page }), [filter]);
+  const fetchPage = useCallback((page) => loadTransactions({ ...filter, ...page }), [filter]);
   const { first, pages, older } = useServerPages(fetchPage, isOffline);
   const deviceRows = useMemo(() => transactionsOnDevice(view, filter), [view, filter]);
   const rows = useMemo(() => (pages ? withDeviceRows(pages, deviceRows) : deviceRows), [pages, deviceRows]);

@@ -1,9 +1,8 @@
 import { Semaphore } from "async-mutex";
-import { fetchLatestOfSection, fetchMatches, fetchSummary } from "../services/summaries";
+import { fetchMatches, fetchSummary } from "../services/summaries";
 import { prefixOf } from "../sync/keys";
 import { scopeOf } from "./engines";
 import { createPersistedStore } from "./persisted";
-import { currentClient } from "./currentClient";
 import { clientFor, isActive, refreshStatus, tokenFor, useSession } from "./session";
 
 // A browser makes six calls at a time. One is left to sync, and the rest wait here, where their time-out is not running.
@@ -73,10 +72,3 @@ export async function summarizeEach(orgIds, options) {
 /** Each answer's data is that of `groupBySection`, with at most `limit` items. */
 export const searchEach = (orgIds, query, limit, options) =>
   askEach(orgIds, (client, orgId) => fetchMatches(client, orgId, query, limit), { ...options, priority: 1 });
-
-/** Up to `limit` of each section's transactions, from the server. */
-export async function loadLatestTransactions(sectionIds, limit) {
-  const client = currentClient();
-  const pages = await Promise.all(sectionIds.map((sectionId) => fetchLatestOfSection(client, sectionId, limit)));
-  return pages.flatMap((page) => page.transactions);
-}

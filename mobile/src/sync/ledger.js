@@ -4,7 +4,7 @@ const matches = (row, { from, to, type, section, user, item }) =>
   (!from || row.occurredAt >= from) &&
   (!to || row.occurredAt < to) &&
   (!type || row.type === type) &&
-  (!section || row.sectionId === section) &&
+  (!section || section.includes(row.sectionId)) &&
   (!user || row.userId === user) &&
   (!item || row.itemId === item);
 

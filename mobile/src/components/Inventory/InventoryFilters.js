@@ -2,25 +2,18 @@ import { CATEGORIES } from "@benchstock/domain/items.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField } from "../Common";
-
-export const ALL = "all";
-export const MINE = "mine";
+import { ALL } from "../../hooks/useSectionChoice";
 
 /** The search, two one-tap filters, and a card with the rest. `usual` is what Clear goes back to. */
-export function InventoryFilters({ filter, usual, sections, onChange }) {
+export function InventoryFilters({ filter, usual, sectionOptions, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const set = (name) => (value) => onChange({ ...filter, [name]: value });
-  const hasOwnSections = usual.section === MINE;
+  const hasOwnSections = usual.section !== ALL;
   const activeCount = ["category", "section", "low"].filter((name) => filter[name] !== usual[name]).length;
   const categories = [
     { value: ALL, label: t("inventory.allCategories") },
     ...CATEGORIES.map((value) => ({ value, label: t(`inventory.categories.${value}`) })),
-  ];
-  const sectionOptions = [
-    ...(hasOwnSections ? [{ value: MINE, label: t("inventory.mySections") }] : []),
-    { value: ALL, label: t("inventory.allSections") },
-    ...sections.map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
     <>
@@ -64,7 +57,7 @@ export function InventoryFilters({ filter, usual, sections, onChange }) {
           <Chip
             label={t("inventory.allSections")}
             selected={filter.section === ALL}
-            onPress={() => set("section")(filter.section === ALL ? MINE : ALL)}
+            onPress={() => set("section")(filter.section === ALL ? usual.section : ALL)}
           />
         )}
         <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />

@@ -1,7 +1,8 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
-import { useDeferredValue } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceField, Notice, Page } from "../../components/Common";
+import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../stores/inventory";
 import { useMembership } from "../../stores/session";
 import { figuresOf } from "../../sync/figures";
@@ -12,18 +13,18 @@ import { HeadlineFigures } from "./HeadlineFigures";
 import { LatestTransactions } from "./LatestTransactions";
 import { PlaceTiles } from "./PlaceTiles";
 import { SectionBars } from "./SectionBars";
-import { useSectionFilter } from "./useSectionFilter";
 
 export function DashboardScreen({ navigation }) {
   const { t } = useTranslation();
   // The whole page is a lot to draw at once, and this lets a tap in between.
   const view = useDeferredValue(useView());
   const membership = useMembership();
-  const filter = useSectionFilter(view);
+  const [chosen, choose] = useState();
+  const { section, sectionIds, options } = useSectionChoice(view, chosen);
   if (!membership) return null;
 
   const isStocked = view.complete && figuresOf(view).items > 0;
-  const figures = isStocked && figuresOf(view, filter.sectionIds);
+  const figures = isStocked && figuresOf(view, sectionIds);
   const reviewCount = view.reviews().length;
   const floating = isStocked && [
     { icon: "maximize", label: t("dashboard.scan"), onPress: () => navigation.navigate("Lookup") },
@@ -40,9 +41,16 @@ export function DashboardScreen({ navigation }) {
         subtitle={joinFacts(membership.unitCode, t(`common.roles.${membership.role}`))}
       >
         {isStocked && view.sections().length > 1 && (
-          <ChoiceField compact hideLabel label={t("dashboard.section")} {...filter.choice} />
+          <ChoiceField
+            compact
+            hideLabel
+            label={t("dashboard.section")}
+            options={options}
+            value={section}
+            onChange={choose}
+          />
         )}
-        {isStocked && <HeadlineFigures figures={figures} filter={filter} />}
+        {isStocked && <HeadlineFigures figures={figures} section={section} />}
       </Banner>
       {reviewCount > 0 && (
         <Notice
@@ -53,10 +61,10 @@ export function DashboardScreen({ navigation }) {
       )}
       {!view.complete && view.loaded && <Downloading />}
       {view.complete && !isStocked && <FirstItem membership={membership} />}
-      <PlaceTiles membership={membership} filter={filter} waiting={view.organization?.pendingMembers} />
-      {isStocked && <CategoryCounts counts={figures.byCategory} section={filter.section} />}
+      <PlaceTiles membership={membership} section={section} waiting={view.organization?.pendingMembers} />
+      {isStocked && <CategoryCounts counts={figures.byCategory} section={section} />}
       {isStocked && <SectionBars view={view} />}
-      {isStocked && <LatestTransactions view={view} filter={filter} />}
+      {isStocked && <LatestTransactions view={view} section={section} sectionIds={sectionIds} />}
     </Page>
   );
 }

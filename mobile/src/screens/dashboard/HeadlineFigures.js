@@ -25,7 +25,7 @@ function Figure({ label, count, warns, onPress }) {
 }
 
 /** The three figures in the banner, each of which opens its list. */
-export function HeadlineFigures({ figures, filter: { section, sectionId } }) {
+export function HeadlineFigures({ figures, section }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
@@ -40,7 +40,7 @@ export function HeadlineFigures({ figures, filter: { section, sectionId } }) {
       <Figure
         label={t("dashboard.signedOut")}
         count={figures.signedOut}
-        onPress={() => navigate("SignedOut", { section: sectionId })}
+        onPress={() => navigate("SignedOut", { section })}
       />
     </Row>
   );

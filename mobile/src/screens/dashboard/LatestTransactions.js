@@ -5,7 +5,7 @@ import { Button, Fill, Row, Stack, Text } from "../../components/Common";
 import { space } from "../../styles/tokens";
 import { useLatestTransactions } from "./useLatestTransactions";
 
-export function LatestTransactions({ view, filter: { sectionIds, sectionId } }) {
+export function LatestTransactions({ view, section, sectionIds }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { transactions, mayLackOlder } = useLatestTransactions(view, sectionIds);
@@ -14,7 +14,7 @@ export function LatestTransactions({ view, filter: { sectionIds, sectionId } }) 
       compact
       variant="secondary"
       label={t("dashboard.seeAll")}
-      onPress={() => navigate("Transactions", { section: sectionId })}
+      onPress={() => navigate("Transactions", { section })}
     />
   );
   return (

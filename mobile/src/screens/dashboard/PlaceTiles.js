@@ -7,7 +7,7 @@ import { isActive, useSession } from "../../stores/session";
 import { prepareOverview } from "../../stores/summaries";
 
 /** `waiting` is the number of join requests. */
-export function PlaceTiles({ membership, filter: { section, sectionId }, waiting }) {
+export function PlaceTiles({ membership, section, waiting }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isInSeveral = useSession((session) => session.memberships.filter(isActive).length > 1);
@@ -21,7 +21,7 @@ export function PlaceTiles({ membership, filter: { section, sectionId }, waiting
       <Tile
         icon="list"
         label={t("dashboard.places.transactions")}
-        onPress={() => navigate("Transactions", { section: sectionId })}
+        onPress={() => navigate("Transactions", { section })}
       />
       {can(membership, "administer") ? (
         <Tile

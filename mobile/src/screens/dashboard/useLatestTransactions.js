@@ -2,7 +2,7 @@ import { TRANSACTIONS_IN_FIRST_PULL } from "@benchstock/domain/changes/index.js"
 import { useCallback } from "react";
 import { useLoad } from "../../hooks/useLoad";
 import { useIsOffline } from "../../stores/inventory";
-import { loadLatestTransactions } from "../../stores/summaries";
+import { loadTransactions } from "../../stores/ledger";
 import { latestOf } from "../../sync/ledger";
 
 const SHOWN = 10;
@@ -14,7 +14,7 @@ export function useLatestTransactions(view, sectionIds) {
   const held = onDevice.filter(({ sectionId }) => sectionIds?.includes(sectionId) ?? true).slice(0, SHOWN);
   // A device that holds fewer than a first pull brings has the whole ledger.
   const isShort = held.length < SHOWN && onDevice.length >= TRANSACTIONS_IN_FIRST_PULL;
-  const asked = isShort && !isOffline ? sectionIds.join() : null;
-  const { data } = useLoad(useCallback(async () => asked && loadLatestTransactions(asked.split(","), SHOWN), [asked]));
-  return { transactions: latestOf(held, data, SHOWN), mayLackOlder: isShort && !data };
+  const section = isShort && !isOffline ? sectionIds.join() : null;
+  const { data } = useLoad(useCallback(async () => section && loadTransactions({ section, limit: SHOWN }), [section]));
+  return { transactions: latestOf(held, data?.transactions, SHOWN), mayLackOlder: isShort && !data };
 }

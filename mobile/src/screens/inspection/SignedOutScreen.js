@@ -2,12 +2,11 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceField, EmptyState, ListPage, Text } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../stores/inventory";
 import { space } from "../../styles/tokens";
 import { loansByHolder } from "../../sync/loans";
 import { LoanRow } from "./LoanRow";
-
-const ALL = "all";
 
 const rowsOf = ({ holder, loans }) => [
   { id: `holder/${holder}`, type: "holder", holder },
@@ -17,10 +16,8 @@ const rowsOf = ({ holder, loans }) => [
 export function SignedOutScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = useView();
-  const sections = view.sections();
-  const wantedId = route.params?.section;
-  const sectionId = view.section(wantedId) && !view.section(wantedId).deletedAt ? wantedId : undefined;
-  const people = useMemo(() => (view.complete ? loansByHolder(view, sectionId && [sectionId]) : []), [view, sectionId]);
+  const { section, sectionIds, options } = useSectionChoice(view, route.params?.section ?? ALL);
+  const people = useMemo(() => (view.complete ? loansByHolder(view, sectionIds) : []), [view, sectionIds]);
   const rows = useMemo(() => people.flatMap(rowsOf), [people]);
   const title = t("inspection.signedOut.title");
   const summary = t("inspection.signedOut.summary", {
@@ -50,17 +47,14 @@ export function SignedOutScreen({ navigation, route }) {
       empty={view.complete ? nothingOut : <NotDownloaded view={view} />}
     >
       <Banner slim title={title} subtitle={people.length > 0 && summary} />
-      {sections.length > 1 && (
+      {view.sections().length > 1 && (
         <ChoiceField
           compact
           hideLabel
           label={t("inspection.section")}
-          options={[
-            { value: ALL, label: t("inventory.allSections") },
-            ...sections.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={sectionId ?? ALL}
-          onChange={(section) => navigation.setParams({ section })}
+          options={options}
+          value={section}
+          onChange={(chosen) => navigation.setParams({ section: chosen })}
         />
       )}
     </ListPage>

@@ -3,22 +3,16 @@ import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
 import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
-import { ALL, InventoryFilters, MINE } from "../../components/Inventory/InventoryFilters";
+import { InventoryFilters } from "../../components/Inventory/InventoryFilters";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../stores/inventory";
 import { joinFacts } from "../../utils/quantities";
 
-const usualFilter = ({ sectionIds }) => ({
-  query: "",
-  category: ALL,
-  section: sectionIds?.length ? MINE : ALL,
-  low: false,
-});
+const UNFILTERED = { query: "", category: ALL, section: ALL, low: false };
 
-function toItemFilter({ query, category, section, low }, actor) {
-  const sectionIds = section === MINE ? actor.sectionIds : [section];
-  return { query, low, category: category === ALL ? null : category, sectionIds: section === ALL ? null : sectionIds };
-}
+const findItems = (view, { query, category, low }, sectionIds) =>
+  view.findItems({ query, low, sectionIds, category: category === ALL ? null : category });
 
 function Nothing({ view, filter, onChange, onAdd }) {
   const { t } = useTranslation();
@@ -32,11 +26,10 @@ function Nothing({ view, filter, onChange, onAdd }) {
       />
     );
   }
-  const everywhere = { ...filter, section: ALL };
-  const count = view.findItems(toItemFilter(everywhere, view.actor)).length;
+  const count = findItems(view, filter).length;
   const action = count
-    ? { label: t("inventory.foundElsewhere", { count }), onPress: () => onChange(everywhere) }
-    : { label: t("common.clearFilters"), variant: "secondary", onPress: () => onChange(usualFilter({})) };
+    ? { label: t("inventory.foundElsewhere", { count }), onPress: () => onChange({ ...filter, section: ALL }) }
+    : { label: t("common.clearFilters"), variant: "secondary", onPress: () => onChange(UNFILTERED) };
   return <EmptyState icon="search" message={t("inventory.noMatch")} action={action} />;
 }
 
@@ -44,15 +37,20 @@ function InventoryList({ navigation, asked }) {
   const { t } = useTranslation();
   const view = useView();
   const { actor } = view;
-  const usual = usualFilter(actor);
-  const [filter, setFilter] = useState({ ...usual, ...asked, low: String(asked.low) === "true" });
-  const items = useMemo(() => view.findItems(toItemFilter(filter, view.actor)), [view, filter]);
+  const [chosen, setFilter] = useState({
+    ...UNFILTERED,
+    ...asked,
+    section: asked.section,
+    low: String(asked.low) === "true",
+  });
+  const { section, label, sectionIds, usual, options } = useSectionChoice(view, chosen.section);
+  const filter = { ...chosen, section };
+  const items = useMemo(() => findItems(view, chosen, sectionIds), [view, chosen, sectionIds]);
 
   const open = useCallback(({ id }) => navigation.navigate("ItemDetail", { itemId: id }), [navigation]);
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
   const add = canSomewhere(actor, "manageItems") ? () => navigation.navigate("ItemEditor") : undefined;
-  const spansSections = view.sections().length > 1 && toItemFilter(filter, actor).sectionIds?.length !== 1;
-  const place = { [ALL]: t("inventory.allSections"), [MINE]: t("inventory.mySections") }[filter.section];
+  const spansSections = view.sections().length > 1 && sectionIds?.length !== 1;
   const renderItem = useCallback(
     ({ item }) => (
       <ItemRow
@@ -78,17 +76,19 @@ function InventoryList({ navigation, asked }) {
     >
       <Banner
         slim
-        title={joinFacts(
-          place ?? view.section(filter.section)?.name,
-          filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""),
-        )}
+        title={joinFacts(label, filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""))}
         aside={
           <Text variant="label" tone="onPrimary">
             {t("inventory.count", { count: items.length })}
           </Text>
         }
       />
-      <InventoryFilters filter={filter} usual={usual} sections={view.sections()} onChange={setFilter} />
+      <InventoryFilters
+        filter={filter}
+        usual={{ ...UNFILTERED, section: usual }}
+        sectionOptions={options}
+        onChange={setFilter}
+      />
     </ListPage>
   );
 }

@@ -1,20 +1,18 @@
 import { TRANSACTION_TYPES } from "@benchstock/domain/changes/transaction.js";
 import { useTranslation } from "react-i18next";
 import { ChoiceField, FilterCard, Row } from "../../components/Common";
-import { useView } from "../../stores/inventory";
 import { useLedgerUsers } from "../../stores/ledger";
 import { DayField } from "./DayField";
 
 const half = { flexGrow: 1, flexBasis: 140 };
 
 /** `chosen` has `firstDay`, `lastDay`, `type`, `section` and `user`; `onChange` gets those that changed. */
-export function LedgerFilters({ chosen, active, onChange, onClear }) {
+export function LedgerFilters({ chosen, sectionOptions, active, onChange, onClear }) {
   const { t } = useTranslation();
-  const sections = useView().sections();
   const users = useLedgerUsers();
   const bound = (name) => ({ value: chosen[name], onChange: (value) => onChange({ [name]: value }), style: half });
-  const choice = (name, all, options) => (
-    <ChoiceField compact label={t(`ledger.${name}`)} options={[{ label: all }, ...options]} {...bound(name)} />
+  const choice = (name, options) => (
+    <ChoiceField compact label={t(`ledger.${name}`)} options={options} {...bound(name)} />
   );
   const backwards = chosen.firstDay > chosen.lastDay && t("ledger.backwards");
   return (
@@ -22,21 +20,15 @@ export function LedgerFilters({ chosen, active, onChange, onClear }) {
       <Row wrap gap="sm" style={{ alignItems: "flex-start" }}>
         <DayField label={t("ledger.from")} {...bound("firstDay")} />
         <DayField label={t("ledger.to")} error={backwards} {...bound("lastDay")} />
-        {choice(
-          "type",
-          t("ledger.allTypes"),
-          TRANSACTION_TYPES.map((value) => ({ value, label: t(`inventory.types.${value}`) })),
-        )}
-        {choice(
-          "section",
-          t("inventory.allSections"),
-          sections.map(({ id, name }) => ({ value: id, label: name })),
-        )}
-        {choice(
-          "user",
-          t("ledger.allUsers"),
-          users.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
-        )}
+        {choice("type", [
+          { label: t("ledger.allTypes") },
+          ...TRANSACTION_TYPES.map((value) => ({ value, label: t(`inventory.types.${value}`) })),
+        ])}
+        {choice("section", sectionOptions)}
+        {choice("user", [
+          { label: t("ledger.allUsers") },
+          ...users.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+        ])}
       </Row>
     </FilterCard>
   );

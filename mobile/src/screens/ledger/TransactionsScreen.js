@@ -14,6 +14,7 @@ import {
   Stack,
 } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
+import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../stores/inventory";
 import { useLedger } from "../../stores/ledger";
 import { space } from "../../styles/tokens";
@@ -22,13 +23,14 @@ import { LedgerFilters } from "./LedgerFilters";
 
 /** The filters that the screen was opened with, until they are changed here or it is opened with others. */
 function useChosenFilters({ section, item } = {}) {
-  const given = useMemo(() => ({ section: section === "all" ? undefined : section, item }), [section, item]);
+  const given = useMemo(() => ({ section, item }), [section, item]);
   const [edit, setEdit] = useState({});
   return [edit.given === given ? edit.chosen : given, (chosen) => setEdit({ given, chosen })];
 }
 
-const toFilter = ({ firstDay, lastDay, ...others }) => ({
+const toFilter = ({ firstDay, lastDay, ...others }, section) => ({
   ...others,
+  section,
   from: firstDay && startOfDay(firstDay).toISOString(),
   to: lastDay && startOfDay(lastDay, 1).toISOString(),
 });
@@ -47,10 +49,14 @@ export function TransactionsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = useView();
   const [chosen, setChosen] = useChosenFilters(route.params);
-  const filterCount = Object.values(chosen).filter(Boolean).length;
+  const sections = useSectionChoice(view, chosen.section ?? ALL);
+  const section = sections.sectionIds?.join();
+  const filterCount = Object.values({ ...chosen, section }).filter(Boolean).length;
   const isFiltered = filterCount > 0;
-  const [showsFilters, setShowsFilters] = useState(!!chosen.section);
-  const { rows, partial, first, older, exportCsv } = useLedger(useMemo(() => toFilter(chosen), [chosen]));
+  const [showsFilters, setShowsFilters] = useState((chosen.section ?? ALL) !== ALL);
+  const { rows, partial, first, older, exportCsv } = useLedger(
+    useMemo(() => toFilter(chosen, section), [chosen, section]),
+  );
   const exporting = useAction(exportCsv);
   const clear = () => setChosen({});
 
@@ -99,7 +105,8 @@ export function TransactionsScreen({ navigation, route }) {
       </Row>
       {showsFilters && (
         <LedgerFilters
-          chosen={chosen}
+          chosen={{ ...chosen, section: sections.section }}
+          sectionOptions={sections.options}
           active={isFiltered}
           onChange={(changes) => setChosen({ ...chosen, ...changes })}
           onClear={clear}
