@@ -1,6 +1,10 @@
+import os from "node:os";
+
 export default {
   roots: ["domain", "backend", "simulation"],
   testMatch: ["**/*.test.js"],
   transform: {},
   testTimeout: 120_000,
+  // Jest keeps a core for itself, which would leave a two-core machine one worker.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
 };

@@ -1,64 +1,26 @@
-import { sql } from "kysely";
 import { isLow } from "#domain/items.js";
-import { parseSearch } from "#domain/search.js";
 import { comparable } from "#domain/text.js";
-import { isSqlite } from "./engine.js";
-import { query, time, whereEqual } from "./table.js";
+import { searchCondition } from "./itemSearch.js";
 import { updateStockCounts } from "./stockCounts.js";
+import { time, whereEqual } from "./table.js";
 import { items, photos, reviews, serials } from "./tables.js";
-
-const contains = (column, term) => sql`instr(${sql.ref(column)}, ${term}) > 0`;
-
-function matchesSearch(eb, orgId, searched) {
-  const { terms, niin } = parseSearch(searched);
-  const inASerial = (term) =>
-    eb.exists(
-      eb
-        .selectFrom("serials")
-        .select("serials.itemId")
-        .where("serials.orgId", "=", orgId)
-        .whereRef("serials.itemId", "=", "items.id")
-        .where(contains("serials.searchText", term)),
-    );
-  const hasTerm = (term) =>
-    eb.or([contains("items.searchText", term), eb.and([eb("category", "=", "serialized"), inASerial(term)])]);
-  return eb.or([eb.and(terms.map(hasTerm)), ...(niin ? [eb("niin", "=", niin)] : [])]);
-}
-
-const minuteOf = (isoTime) => Math.floor(time.encode(isoTime) / 60_000);
-
-/**
- * Notes the first version that an organization wrote in each minute. That turns a time into a version, however the
- * clock has jumped, and spares every write an index on `updatedAt`.
- */
-export const noteMinute = (trx, orgId, now, firstVersion) =>
-  query(trx, `insert ${isSqlite(trx) ? "or ignore" : "ignore"} into minutes values (?, ?, ?)`, [
-    orgId,
-    minuteOf(now),
-    firstVersion,
-  ]);
-
-function changedSince(db, orgId, updatedSince) {
-  const firstVersion = db
-    .selectFrom("minutes")
-    .select((eb) => eb.fn.min("firstVersion").as("version"))
-    .where("orgId", "=", orgId)
-    .where("minute", ">=", minuteOf(updatedSince));
-  return items
-    .select(db, orgId)
-    .where("version", ">=", firstVersion)
-    .where("updatedAt", ">=", time.encode(updatedSince));
-}
+import { firstVersionSince } from "./writeTimes.js";
 
 /** In order of id or, with `updatedSince`, of version. `after` is the `{id, version}` of the last row already read. */
-export function findItems(db, orgId, { updatedSince, q, category, section, low, after, limit }) {
+export async function findItems(db, orgId, { updatedSince, q, category, section, low, after, limit }) {
   const order = updatedSince ? "version" : "id";
-  let found = updatedSince
-    ? changedSince(db, orgId, updatedSince)
-    : items.select(db, orgId).where("deletedAt", "is", null);
+  let found = items.select(db, orgId);
+  if (updatedSince) {
+    const first = await firstVersionSince(db, orgId, updatedSince);
+    if (!first) return [];
+    // One lower bound, so that a later page starts where the last one ended.
+    const from = Math.max(first, (after?.version ?? 0) + 1);
+    found = found.where("version", ">=", from).where("updatedAt", ">=", time.encode(updatedSince));
+  } else {
+    found = found.where("deletedAt", "is", null).$if(!!after, (rest) => rest.where("id", ">", after.id));
+  }
   found = whereEqual(found, { isLow: low ? 1 : undefined, category, sectionId: section });
-  if (after) found = found.where(order, ">", after[order]);
-  if (q) found = found.where((eb) => matchesSearch(eb, orgId, q));
+  if (q) found = found.where(await searchCondition(db, orgId, q));
   return items.all(found.orderBy(order).limit(limit));
 }
 

@@ -10,8 +10,8 @@ export const allTables = (db) =>
     mysql: "select table_name as name from information_schema.tables where table_schema = database() order by name",
   });
 
-/** Every table but the migrator's own. */
-export const dataTables = async (db) => (await allTables(db)).filter((name) => !name.startsWith("kysely_"));
+/** Every table but the migrator's own and the search index, which triggers fill. */
+export const dataTables = async (db) => (await allTables(db)).filter((name) => !/^(kysely_|searchIndex)/.test(name));
 
 export const keyColumns = (db, table) =>
   ask(

@@ -36,9 +36,9 @@ export async function up(db) {
   };
   const itemFilters = ["category", "sectionId", "isLow", "isOnLoan"].map((column) => ["orgId", column]);
   await createSyncedTable(db, "items", itemColumns, itemFilters);
-  await createTable(db, "minutes", {
-    columns: { orgId: "id", minute: "integer", firstVersion: "integer" },
-    key: ["orgId", "minute"],
+  await createTable(db, "writeTimes", {
+    columns: { orgId: "id", second: "integer", firstVersion: "integer" },
+    key: ["orgId", "second"],
   });
   await createTable(db, "stockCounts", {
     columns: { orgId: "id", sectionId: "id", category: "text(12)", items: "integer", low: "integer" },

@@ -1,7 +1,7 @@
 import { checkChange, effectOfChange } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
 import { asOnlyWriter } from "../../database/counter.js";
-import { noteMinute } from "../../database/inventory.js";
+import { noteWriteTime } from "../../database/writeTimes.js";
 import { forgottenReview, keepRefused, reviewFor } from "./reviews.js";
 import { loadWorkingSet } from "./workingSet.js";
 
@@ -61,7 +61,7 @@ export function commitSubmissions(db, orgId, submissions) {
     const now = new Date().toISOString();
     const decided = submissions.map((submission, at) => decide(state, submission, firstVersion + at, now));
     await state.flush();
-    await noteMinute(trx, orgId, now, firstVersion);
+    await noteWriteTime(trx, orgId, now, firstVersion);
     return decided;
   }
   return asOnlyWriter(db, orgId, decideAll, submissions.length);

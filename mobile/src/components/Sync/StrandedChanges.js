@@ -5,13 +5,17 @@ import { exportUnsent, exportUnsentPhotos } from "../../stores/unsentExport";
 import { ErrorNotice, Notice } from "../Common";
 import { useOwnUnsent } from "./useUnsent";
 
-function ExportOffer({ rows, messageKey, label, onExport }) {
+function ExportOffer({ rows, messageKey, fullLabel, onExport }) {
   const { t } = useTranslation();
   const save = useAction(() => onExport(rows));
   if (!rows.length) return null;
   return (
     <>
-      <Notice tone="caution" message={t(messageKey, { count: rows.length })} action={{ label, onPress: save.run }} />
+      <Notice
+        tone="caution"
+        message={t(messageKey, { count: rows.length })}
+        action={{ label: t("queue.export"), fullLabel, onPress: save.run }}
+      />
       <ErrorNotice error={save.error} onRetry={save.retry} />
     </>
   );
@@ -26,11 +30,11 @@ export function StrandedChanges() {
   const photos = queues.flatMap((queue) => queue.photos.map((photo) => ({ ...photo, scope: queue.scope })));
   return (
     <>
-      <ExportOffer rows={changes} messageKey="queue.stranded" label={t("queue.export")} onExport={exportUnsent} />
+      <ExportOffer rows={changes} messageKey="queue.stranded" onExport={exportUnsent} />
       <ExportOffer
         rows={photos}
         messageKey="queue.strandedPhotos"
-        label={t("queue.exportPhotos")}
+        fullLabel={t("queue.exportPhotos")}
         onExport={exportUnsentPhotos}
       />
     </>
