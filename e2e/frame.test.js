@@ -1,5 +1,6 @@
 import {
   button,
+  chooseOrganization,
   dialog,
   expectAccessible,
   field,
@@ -42,6 +43,33 @@ test("an organization's address shows only Sign in to someone signed out, and op
   await page.waitForURL(`/items/${item.id}`);
   await button(page, "Back").click();
   await page.waitForURL("/");
+});
+
+/** Runs in the page: holds up its next writes, as a slow disk would. */
+function stallStorage() {
+  return new Promise((resolve) => {
+    indexedDB.open("benchstock").onsuccess = ({ target }) => {
+      const store = target.result.transaction("values", "readwrite").objectStore("values");
+      const end = performance.now() + 1500;
+      const keepOpen = () => performance.now() < end && (store.get("").onsuccess = keepOpen);
+      resolve(!!keepOpen());
+    };
+  });
+}
+
+test("on a slow disk, a sign-in and the choice of organization are stored by the time that they show", async () => {
+  const org = await app.api.createOrganization();
+  const { page } = await app.open(null);
+  async function reloadRightAfter(step) {
+    await page.evaluate(stallStorage);
+    await step();
+    await page.reload();
+  }
+  await heading(page, "Sign in").waitFor();
+  await reloadRightAfter(() => signIn(page, org.admin).then(() => button(page, "Menu").waitFor()));
+  await heading(page, "Your organizations").waitFor();
+  await reloadRightAfter(() => chooseOrganization(page, org));
+  await expect(heading(page, org.name)).toBeShown();
 });
 
 test("leaving a form asks first, by either back button", async () => {

@@ -33,7 +33,15 @@ export function setUpApp({ settings, browserArgs } = {}) {
     },
   };
 
+  async function describePages() {
+    const pages = devices.flatMap(({ context }) => context.pages());
+    const describe = async (page) => `${page.url()}: ${await page.innerText("body", { timeout: 2000 }).catch(String)}`;
+    const lines = [...(await Promise.all(pages.map(describe))), ...problems];
+    return lines.map((line) => line.replace(/\s+/g, " ").slice(0, 600)).join("\n");
+  }
+
   beforeAll(async () => {
+    globalThis.describePages = describePages;
     browser = await launchBrowser(browserArgs);
     app.server = await startServer(settings);
     app.api = createApi(app.server);

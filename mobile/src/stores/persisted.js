@@ -9,16 +9,18 @@ const deviceStorage = createJSONStorage(() => ({
 }));
 
 /**
- * A zustand store that is kept on the device. `load()` reads it back. Its `setState` returns the write's promise,
- * so await it to learn of a failure.
+ * A zustand store that is kept on the device. `load()` reads it back. Its `setState` shows a change at once and
+ * returns the write's promise. `commit` writes first, for what a person would not expect a restart to undo.
  */
 export function createPersistedStore({ name, version, initial, ...options }) {
   let loadError;
+  const committing = new Set();
   const store = create(
     persist(() => initial, {
       name,
       version,
       storage: deviceStorage,
+      partialize: (state) => Object.assign({}, state, ...committing),
       skipHydration: true,
       onRehydrateStorage: () => (state, error) => (loadError = error),
       ...options,
@@ -27,6 +29,16 @@ export function createPersistedStore({ name, version, initial, ...options }) {
   store.load = async () => {
     await store.persist.rehydrate();
     if (loadError) throw loadError;
+  };
+  store.commit = async (fields) => {
+    committing.add(fields);
+    try {
+      await store.setState((unchanged) => unchanged);
+    } finally {
+      committing.delete(fields);
+      // A full disk must not keep anyone from signing in or out.
+      await store.setState(fields);
+    }
   };
   return store;
 }

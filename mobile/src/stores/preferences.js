@@ -3,4 +3,4 @@ import { createPersistedStore } from "./persisted";
 /** `scheme` is "light", "dark", or null to follow the system. */
 export const usePreferences = createPersistedStore({ name: "preferences", version: 1, initial: { scheme: null } });
 
-export const chooseScheme = (scheme) => usePreferences.setState({ scheme });
+export const chooseScheme = (scheme) => usePreferences.commit({ scheme });

@@ -13,7 +13,7 @@ export const useSession = createPersistedStore({
   initial: { server: defaultServer, mailDelivery: null, ...SIGNED_OUT },
 });
 
-const { getState, setState } = useSession;
+const { getState, setState, commit } = useSession;
 const signOutListeners = new Set();
 const clients = new Map();
 const tokenRequests = new Map();
@@ -123,7 +123,7 @@ export function updateMembership(orgId, fields) {
 }
 
 /** Needs no connection. */
-export const switchOrganization = (orgId) => setState({ orgId });
+export const switchOrganization = (orgId) => commit({ orgId });
 
 export const markEnded = () => storeIfChanged({ token: null, orgTokens: {}, ended: !!getState().user });
 
@@ -135,14 +135,14 @@ export function onSignOut(listener) {
 
 async function forgetUser() {
   for (const listener of signOutListeners) await listener(getState());
-  await setState(SIGNED_OUT);
+  await commit(SIGNED_OUT);
   sessionChannel.announce();
 }
 
 /** Opens the session that a sign-in or sign-up answered with. */
 export async function beginSession({ server, token, user, memberships = [] }) {
   if (getState().user && accountOf(getState()) !== accountOf({ server, user })) await forgetUser();
-  await setState({ server, token, user, ended: false, ...withMemberships(memberships), orgTokens: {} });
+  await commit({ server, token, user, ended: false, ...withMemberships(memberships), orgTokens: {} });
   sessionChannel.announce();
 }
 

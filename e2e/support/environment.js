@@ -1,0 +1,8 @@
+import { TestEnvironment } from "jest-environment-node";
+
+/** Adds what each open page showed to a failed test's report. */
+export default class extends TestEnvironment {
+  async handleTestEvent({ name, test }) {
+    if (name === "test_fn_failure") test.errors.push(await this.global.describePages?.());
+  }
+}
