@@ -10,12 +10,14 @@ const MINE = "mine";
  */
 export function useSectionChoice(view, wanted) {
   const { t } = useTranslation();
+  const sections = view.sections();
+  const ownIds = view.actor.sectionIds;
   return useMemo(() => {
-    const own = view.actor.sectionIds ?? [];
+    const own = ownIds ?? [];
     const options = [
       { value: ALL, label: t("inventory.allSections") },
       ...(own.length > 1 ? [{ value: MINE, label: t("inventory.mySections") }] : []),
-      ...view.sections().map(({ id, name }) => ({
+      ...sections.map(({ id, name }) => ({
         value: id,
         label: name,
         description: own.includes(id) ? t("dashboard.yourSection") : undefined,
@@ -26,5 +28,5 @@ export function useSectionChoice(view, wanted) {
     const label = options.find(({ value }) => value === section)?.label;
     const sectionIds = section === ALL ? undefined : section === MINE ? own : [section];
     return { section, label, sectionIds, usual, options };
-  }, [view, wanted, t]);
+  }, [sections, ownIds, wanted, t]);
 }

@@ -45,7 +45,7 @@ function useNavigationTheme() {
 /** The one stack. Props go to the NavigationContainer. */
 export function AppNavigator({ ref, ...props }) {
   const { t } = useTranslation();
-  const hasUnsavedInput = useHasUnsavedInput();
+  const hasUnsavedInput = useHasUnsavedInput(useSession((session) => session.ended));
   const stage = useSession((session) => stageOf(session, hasUnsavedInput));
   // When this changes every screen is thrown away, so that none carries one organization's data into another.
   const scope = useSession((session) => `${stage} ${session.user?.id} ${session.orgId}`);

@@ -15,7 +15,9 @@ export async function startApp() {
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
   keepAppForOffline();
-  startSync();
+  const firstRows = startSync();
   startCatalog();
   startSummaries();
+  // The first screen is then drawn once, and not first without its rows.
+  await firstRows;
 }

@@ -65,6 +65,7 @@ function followSnapshots(snapshots, before) {
   }
 }
 
+/** Resolves once the organization on screen has been read from the device. */
 export function startSync() {
   useSession.subscribe((session, before) => {
     const hasChanged = (field) => session[field] !== before[field];
@@ -79,4 +80,6 @@ export function startSync() {
   });
   startPhotos();
   inBackground(followSession());
+  const { token, orgId } = useSession.getState();
+  return inBackground(token && orgId && engineFor(orgId).refresh({ briefly: true }));
 }

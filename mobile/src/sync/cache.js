@@ -1,4 +1,4 @@
-import { createTables, TABLES } from "./tables.js";
+import { createTables, inListOrder, TABLES, toListing } from "./tables.js";
 
 // Android cannot read back a value past about 2 MB, and a character may take three bytes.
 const SEGMENT_CHARACTERS = 250_000;
@@ -54,7 +54,9 @@ export function createCache(storage, prefix, newId) {
 
   /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
   async function load() {
-    const stored = JSON.parse(await storage.get(positionKey));
+    const text = await storage.get(positionKey);
+    // An unchanged position stays the same object, so that the queue need not be laid over the rows again.
+    const stored = text === JSON.stringify(position) ? position : JSON.parse(text);
     const keys = stored ? await storage.keys(segmentPrefix) : [];
     const startOver = stored?.generation !== position?.generation;
     const counts = new Map(keys.map((key) => [key, rowsPerSegment.get(key)]));
@@ -92,7 +94,14 @@ export function createCache(storage, prefix, newId) {
     // The generation tells other tabs that the cache was cleared since they read it.
     const nextPosition = { ...fields, generation: position?.generation ?? newId() };
     const news = select(page, tables.isNews);
-    await append(news);
+    // A cold start then has only to merge sorted runs.
+    await append({
+      ...news,
+      items: news.items
+        .map(toListing)
+        .sort(inListOrder)
+        .map(({ row }) => row),
+    });
     await storage.set(positionKey, JSON.stringify(nextPosition));
     tables.merge(news);
     position = nextPosition;

@@ -7,6 +7,9 @@ import { prepareEntry } from "./prepare.js";
 import { createQueue, isRefusedHereOnly } from "./queue.js";
 import { createView } from "./view.js";
 
+// A request takes the processor from the screen that is about to show the change.
+const SHOW_BEFORE_SENDING_MS = 150;
+
 /**
  * Keeps one user's copy of one organization in step with one server.
  *
@@ -117,7 +120,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
         await queue.add(prepareEntry(snapshot.view, input, new Date(clock.now()).toISOString()));
         submittedIds.add(input.clientId);
       });
-      loop.wake();
+      clock.setTimeout(loop.wake, SHOW_BEFORE_SENDING_MS);
     },
 
     /** Asks the server to put a change that keeps failing into review instead of applying it. */

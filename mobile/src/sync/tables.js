@@ -17,6 +17,7 @@ export function createTables() {
   const listings = new Map();
   const list = [];
   let listIsSorted = true;
+  let liveSections;
   let revision = 0;
 
   function relist(row) {
@@ -34,6 +35,7 @@ export function createTables() {
     if (!isNews(table, row)) return;
     rows[table].set(row.id, row);
     if (table === "items") relist(row);
+    if (table === "sections") liveSections = undefined;
     const index = byItem[table];
     if (index) index.set(row.itemId, (index.get(row.itemId) ?? new Set()).add(row.id));
   }
@@ -57,6 +59,11 @@ export function createTables() {
     },
     size: () => TABLES.reduce((sum, table) => sum + rows[table].size, 0),
     idsOfItem: (table, itemId) => byItem[table].get(itemId) ?? [],
+    /** By name. It is the same list until a section changes. */
+    liveSections: () =>
+      (liveSections ??= [...rows.sections.values()]
+        .filter((section) => !section.deletedAt)
+        .sort((a, b) => a.name.localeCompare(b.name))),
     listingOf: (itemId) => listings.get(itemId),
     /** Every item's listing, in list order. Moving stock does not disturb it. */
     listings() {

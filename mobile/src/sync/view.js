@@ -39,11 +39,7 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     item: state.item,
     serial: state.serial,
     review: state.review,
-    sections: once(() =>
-      allOf("sections")
-        .filter((section) => !section.deletedAt)
-        .sort((a, b) => a.name.localeCompare(b.name)),
-    ),
+    sections: tables.liveSections,
     /** Takes any of `{query, category, sectionIds, low, niin}`. */
     findItems: (filter = {}) => findItems(tables, overlay, filter),
     /** The live items in no order, which spares a count the sorting. */

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { fonts, radius, size, space } from "../../styles/tokens";
@@ -7,6 +7,22 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const TONES = { primary: "onPrimary", secondary: "accent", plain: "accent", danger: "onPrimary", dangerPlain: "bad" };
+
+const SPINNER_AFTER_MS = 200;
+
+/** Most work is over sooner, and a spinner would only flash. */
+function useIsSlow(isWorking) {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!isWorking) return;
+    const timer = setTimeout(setSlow, SPINNER_AFTER_MS, true);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [isWorking]);
+  return isWorking && isSlow;
+}
 
 /**
  * Variants: primary, secondary, plain, danger, dangerPlain. While an async `onPress` runs, taps are ignored.
@@ -30,6 +46,7 @@ export function Button({
   const [waiting, setWaiting] = useState(false);
   const tone = disabled ? "quiet" : TONES[variant];
   const working = busy || waiting;
+  const isSlow = useIsSlow(working);
 
   async function press() {
     if (running.current || busy) return;
@@ -54,7 +71,7 @@ export function Button({
       style={[styles.button, styles[variant], compact && styles.compact, disabled && styles.disabled, style]}
       {...props}
     >
-      {working ? (
+      {isSlow ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} size={20} tone={tone} />

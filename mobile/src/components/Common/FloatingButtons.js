@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { themedStyles } from "../../context/theme";
 import { radius, size, space } from "../../styles/tokens";
 import { IconButton } from "./Button";
@@ -6,7 +7,7 @@ import { Row } from "./Layout";
 export const FLOATING_CLEARANCE = size.control + space.gutter;
 
 /** `actions` are `{ icon, label, onPress }`, the main one last. A page takes them as `floating`. */
-export function FloatingButtons({ actions, bottom }) {
+export const FloatingButtons = memo(function FloatingButtons({ actions, bottom }) {
   const styles = useStyles();
   return (
     <Row style={[styles.corner, { bottom: bottom + space.gutter }]}>
@@ -18,7 +19,7 @@ export function FloatingButtons({ actions, bottom }) {
       })}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   corner: { position: "absolute", right: space.gutter },

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useContext, useEffect } from "react";
+import { useContext, useEffect, useMemo } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ShellContext } from "../../context/shell";
@@ -16,11 +16,11 @@ export function usePageTitle(title) {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 }
 
-function Frame({ title, back, footer, floating = [], children }) {
+function Frame({ title, back, footer, floating, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { StatusBanner } = useContext(ShellContext);
-  const actions = floating.filter(Boolean);
+  const actions = useMemo(() => floating?.filter(Boolean) ?? [], [floating]);
   const bottomInset = footer ? 0 : insets.bottom;
   usePageTitle(title);
   return (
@@ -63,8 +63,11 @@ export function Page({ children, ...frame }) {
   );
 }
 
-const RowGap = () => <View style={{ height: space.sm }} />;
+const ROW_GAP = { height: space.sm };
+const gap = <View style={ROW_GAP} />;
+const RowGap = () => gap;
 const DRAW_AHEAD = 120;
+const FIRST_SCREENFUL = { initialDrawBatchSize: 8 };
 const STAY_PUT = { disabled: true };
 const idOf = (row) => row.id;
 
@@ -75,6 +78,7 @@ export function ListPage({ title, back, footer, floating, empty, children, ...li
       {(paddingBottom) => (
         <FlashList
           keyExtractor={idOf}
+          overrideProps={FIRST_SCREENFUL}
           drawDistance={DRAW_AHEAD}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={STAY_PUT}

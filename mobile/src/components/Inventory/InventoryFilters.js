@@ -1,13 +1,16 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField } from "../Common";
 import { ALL } from "../../hooks/useSectionChoice";
 
-/** The search, two one-tap filters, and a card with the rest. `usual` is what Clear goes back to. */
-export function InventoryFilters({ filter, usual, sectionOptions, onChange }) {
+export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false };
+
+/** The search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
+export const InventoryFilters = memo(function InventoryFilters({ filter, usualSection, sectionOptions, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const usual = { ...UNFILTERED, section: usualSection };
   const set = (name) => (value) => onChange({ ...filter, [name]: value });
   const hasOwnSections = usual.section !== ALL;
   const activeCount = ["category", "section", "low"].filter((name) => filter[name] !== usual[name]).length;
@@ -64,4 +67,4 @@ export function InventoryFilters({ filter, usual, sectionOptions, onChange }) {
       </Row>
     </>
   );
-}
+});

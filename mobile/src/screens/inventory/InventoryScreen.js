@@ -3,13 +3,11 @@ import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
 import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
-import { InventoryFilters } from "../../components/Inventory/InventoryFilters";
+import { InventoryFilters, UNFILTERED } from "../../components/Inventory/InventoryFilters";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../stores/inventory";
 import { joinFacts } from "../../utils/quantities";
-
-const UNFILTERED = { query: "", category: ALL, section: ALL, low: false };
 
 const findItems = (view, { query, category, low }, sectionIds) =>
   view.findItems({ query, low, sectionIds, category: category === ALL ? null : category });
@@ -36,7 +34,7 @@ function Nothing({ view, filter, onChange, onAdd }) {
 function InventoryList({ navigation, asked }) {
   const { t } = useTranslation();
   const view = useView();
-  const { actor } = view;
+  const { actor, section: sectionOf } = view;
   const [chosen, setFilter] = useState({
     ...UNFILTERED,
     ...asked,
@@ -44,23 +42,31 @@ function InventoryList({ navigation, asked }) {
     low: String(asked.low) === "true",
   });
   const { section, label, sectionIds, usual, options } = useSectionChoice(view, chosen.section);
-  const filter = { ...chosen, section };
+  const filter = useMemo(() => ({ ...chosen, section }), [chosen, section]);
   const items = useMemo(() => findItems(view, chosen, sectionIds), [view, chosen, sectionIds]);
 
   const open = useCallback(({ id }) => navigation.navigate("ItemDetail", { itemId: id }), [navigation]);
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
-  const add = canSomewhere(actor, "manageItems") ? () => navigation.navigate("ItemEditor") : undefined;
+  const add = useCallback(() => navigation.navigate("ItemEditor"), [navigation]);
+  const canAdd = canSomewhere(actor, "manageItems");
+  const floating = useMemo(
+    () => [
+      { icon: "maximize", label: t("inventory.scan"), onPress: () => navigation.navigate("Lookup") },
+      canAdd && { icon: "plus", label: t("inventory.add"), onPress: add },
+    ],
+    [t, navigation, canAdd, add],
+  );
   const spansSections = view.sections().length > 1 && sectionIds?.length !== 1;
   const renderItem = useCallback(
     ({ item }) => (
       <ItemRow
         item={item}
-        sectionName={spansSections ? view.section(item.sectionId)?.name : undefined}
+        sectionName={spansSections ? sectionOf(item.sectionId)?.name : undefined}
         onOpen={open}
-        onIssue={can(view.actor, "issue", item.sectionId) ? issue : undefined}
+        onIssue={can(actor, "issue", item.sectionId) ? issue : undefined}
       />
     ),
-    [view, spansSections, open, issue],
+    [actor, sectionOf, spansSections, open, issue],
   );
 
   return (
@@ -68,11 +74,8 @@ function InventoryList({ navigation, asked }) {
       title={t("inventory.title")}
       data={items}
       renderItem={renderItem}
-      empty={<Nothing view={view} filter={filter} onChange={setFilter} onAdd={add} />}
-      floating={[
-        { icon: "maximize", label: t("inventory.scan"), onPress: () => navigation.navigate("Lookup") },
-        add && { icon: "plus", label: t("inventory.add"), onPress: add },
-      ]}
+      empty={<Nothing view={view} filter={filter} onChange={setFilter} onAdd={canAdd ? add : undefined} />}
+      floating={floating}
     >
       <Banner
         slim
@@ -83,12 +86,7 @@ function InventoryList({ navigation, asked }) {
           </Text>
         }
       />
-      <InventoryFilters
-        filter={filter}
-        usual={{ ...UNFILTERED, section: usual }}
-        sectionOptions={options}
-        onChange={setFilter}
-      />
+      <InventoryFilters filter={filter} usualSection={usual} sectionOptions={options} onChange={setFilter} />
     </ListPage>
   );
 }
