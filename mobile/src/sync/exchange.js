@@ -3,6 +3,8 @@ import { isRefusedHereOnly, isUnanswered } from "./queue.js";
 
 const RETRY_SET_ASIDE_MS = 30_000;
 const NOTE_IDLE_PULL_MS = 60_000;
+// More would freeze the screen.
+const RETIRED_AT_ONCE = 200;
 const STATUSES_THAT_STOP_PULLS = [401, 403, 429];
 
 /**
@@ -32,7 +34,9 @@ export function createExchange({ queue, cache, transport, clock, write }) {
     }
     const isReflected = (entry) => !isRefusedHereOnly(entry) && entry.outcome?.version <= version;
     const reflected = more ? [] : queue.entries().filter(isReflected);
-    if (reflected.length) await queue.retire(reflected, now);
+    for (let from = 0; from < reflected.length; from += RETIRED_AT_ONCE) {
+      await queue.retire(reflected.slice(from, from + RETIRED_AT_ONCE), now);
+    }
     if (!more) await cache.compact();
     return !isIdle || outcomes.length > 0 || reflected.length > 0;
   }
