@@ -15,6 +15,8 @@ export function Text({ variant = "body", tone = "text", center, style, ...props 
   return (
     <NativeText
       role={HEADINGS.has(variant) ? "heading" : undefined}
+      // Any larger, and a long word would break in two.
+      maxFontSizeMultiplier={variant === "display" ? 1.3 : undefined}
       style={[styles[variant], tones[tone], center && styles.centered, style]}
       {...props}
     />

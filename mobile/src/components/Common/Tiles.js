@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { space } from "../../styles/tokens";
 import { cardSurface } from "./Card";
@@ -13,12 +14,13 @@ export const TileGrid = ({ children }) => (
   </Row>
 );
 
-/** Two to a line in a TileGrid. Beside the icon stands a figure, `value`, or a `badge` that asks for attention. */
+/** Two to a line, or one with large text. Beside the icon stands a figure, `value`, or a `badge` that asks for attention. */
 export function Tile({ icon, label, value, badge, tone = "accent", ...props }) {
   const styles = useStyles();
+  const flexBasis = useWindowDimensions().fontScale > 1.3 ? "100%" : "40%";
   const hasValue = value !== undefined;
   return (
-    <Touchable label={[value ?? badge, label].join(" ").trim()} style={styles.tile} {...props}>
+    <Touchable label={[value ?? badge, label].join(" ").trim()} style={[styles.tile, { flexBasis }]} {...props}>
       <Row wrap style={styles.top}>
         <IconSquare name={icon} tone={tone} />
         {hasValue && (
@@ -34,6 +36,6 @@ export function Tile({ icon, label, value, badge, tone = "accent", ...props }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  tile: { ...cardSurface(colors), flexBasis: "40%", flexGrow: 1, padding: 16, gap: space.sm },
+  tile: { ...cardSurface(colors), flexGrow: 1, padding: 16, gap: space.sm },
   top: { justifyContent: "space-between" },
 }));
