@@ -61,7 +61,7 @@ export function commitSubmissions(db, orgId, submissions) {
     const now = new Date().toISOString();
     const decided = submissions.map((submission, at) => decide(state, submission, firstVersion + at, now));
     await state.flush();
-    await noteWriteTime(trx, orgId, now, firstVersion);
+    if (decided.some(({ effect }) => effect?.item)) await noteWriteTime(trx, orgId, now, firstVersion);
     return decided;
   }
   return asOnlyWriter(db, orgId, decideAll, submissions.length);

@@ -120,7 +120,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
         await queue.add(prepareEntry(snapshot.view, input, new Date(clock.now()).toISOString()));
         submittedIds.add(input.clientId);
       });
-      clock.setTimeout(loop.wake, SHOW_BEFORE_SENDING_MS);
+      loop.wakeAfter(SHOW_BEFORE_SENDING_MS);
     },
 
     /** Asks the server to put a change that keeps failing into review instead of applying it. */

@@ -57,6 +57,9 @@ export function createLoop(work, clock) {
     },
     /** Tries now, unless the server asked for a pause. */
     wake,
+    wakeAfter(delay) {
+      if (intervalMs !== null) clock.setTimeout(wake, delay);
+    },
     async stop() {
       intervalMs = null;
       await running;
