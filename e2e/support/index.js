@@ -1,7 +1,7 @@
 import { createApi } from "./api.js";
 import { createDevice, launchBrowser } from "./device.js";
-import { button, chooseOrganization, heading, signIn } from "./page.js";
 import { startServer } from "./server.js";
+import { storeSession } from "./session.js";
 
 export { newEmail, PASSWORD } from "./api.js";
 export * from "./page.js";
@@ -22,13 +22,9 @@ export function setUpApp({ settings, browserArgs } = {}) {
       const device = await createDevice({ browser, browserArgs, serverUrl: app.server.url, problems, ...options });
       devices.push(device);
       const { page } = device;
-      if (user) {
-        await page.goto("/");
-        await signIn(page, user);
-        await button(page, "Menu").or(heading(page, "Verify your email")).waitFor();
-        if (user.org) await chooseOrganization(page, user.org);
-      }
-      if (address || !user) await page.goto(address ?? "/");
+      if (user) await storeSession(page, app, user);
+      await page.goto(address ?? "/");
+      if (user) await page.getByRole("main").first().waitFor();
       return device;
     },
   };

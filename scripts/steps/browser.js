@@ -2,7 +2,15 @@ import fs from "node:fs";
 import path from "node:path";
 import { installFromDebian, onPath, ROOT, run } from "./run.js";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chromium.exe", "chrome.exe"];
+// The headless shell has no windows to draw, and runs the tests in little more than half the time.
+const NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chromium.exe",
+  "chrome.exe",
+];
 
 /** The browser for the tests: the CHROMIUM setting, one on the PATH, or Playwright's own. */
 export async function findChromium() {
@@ -21,7 +29,7 @@ export async function installChromium() {
   if (await findChromium()) return;
   console.log("Installing Chromium for the browser tests. Set CHROMIUM to use a copy of your own.");
   if (isDebianRoot()) {
-    installFromDebian("chromium");
+    installFromDebian("chromium-headless-shell");
   } else {
     run(process.execPath, [
       path.join(ROOT, "node_modules/playwright-core/cli.js"),
