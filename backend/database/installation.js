@@ -18,7 +18,7 @@ export const installationValue = async (db, name, valueIfUnset) =>
 
 const forget = (db, names) => db.deleteFrom("installation").where("name", "in", names).execute();
 
-/** Names an unbroken history of accounts and members. A database knows of them all that its lineage's backups do. */
+/** Names an unbroken history of accounts and members. The live database is never behind a backup of its lineage. */
 export const lineageOf = (db) => valueOf(db, "lineage");
 export const forgetLineage = (db) => forget(db, ["lineage"]);
 

@@ -1,8 +1,11 @@
 import { sql } from "kysely";
 import { parseSearch } from "#domain/search.js";
 import { isSqlite } from "./engine.js";
+import { stockCounts } from "./stockCounts.js";
 import { query } from "./table.js";
 
+// The index holds every organization's items, so one with fewer than this is quicker to read through.
+const MANY_ITEMS = 20_000;
 // Past this many entries, reading items in order fills a page sooner than the index does.
 const COMMON = 2000;
 const COUNT_SQL = `select count(*) as entries from (select 1 from searchIndex where searchIndex match ? limit ${COMMON})`;
@@ -25,6 +28,9 @@ async function rarest(db, { terms, niin }) {
   return best.match;
 }
 
+const hasManyItems = async (db, orgId) =>
+  (await stockCounts(db, orgId)).reduce((sum, { items }) => sum + items, 0) >= MANY_ITEMS;
+
 const contains = (column, term) => sql`instr(${sql.ref(column)}, ${term}) > 0`;
 
 function matches(eb, orgId, { terms, niin }) {
@@ -45,7 +51,7 @@ function matches(eb, orgId, { terms, niin }) {
 /** Resolves to the condition that an item matches what was typed. MySQL has no index for parts of words. */
 export async function searchCondition(db, orgId, typed) {
   const search = parseSearch(typed);
-  const match = isSqlite(db) && (await rarest(db, search));
+  const match = isSqlite(db) && (await hasManyItems(db, orgId)) && (await rarest(db, search));
   const isIndexed = sql`items.id in (select itemId from searchIndex where searchIndex match ${match} and orgId = ${orgId})`;
   return (eb) => eb.and([...(match ? [isIndexed] : []), matches(eb, orgId, search)]);
 }

@@ -11,6 +11,10 @@ afterEach(() => jest.useRealTimers());
 const idsOf = (items) => items.map(({ id }) => id).sort();
 const find = async ({ viewer }, query) => idsOf((await viewer.get("/items").query(query).expect(200)).body.items);
 
+/** Only a large organization's searches use the index. */
+const countAsLarge = ({ organization }) =>
+  backend.services.db.updateTable("stockCounts").set({ items: 100_000 }).where("orgId", "=", organization.id).execute();
+
 test("a search finds what reading every item would, after renames and whatever another organization holds", async () => {
   const [unit, other] = [await newUnit(backend), await newUnit(backend, "Other test unit")];
   const pieces = fc.constantFrom("ab", "BA", "Ö", "🔧", '"', "*", "(", ":", "OR", "NEAR", "-", " ", "12");
@@ -34,6 +38,8 @@ test("a search finds what reading every item would, after renames and whatever a
     expect(await find(unit, { q })).toEqual(idsOf(expected));
     if (q.length > 2 && expected.length) hits++;
   });
+  await fc.assert(property, { seed: 7, numRuns: 100 });
+  await countAsLarge(unit);
   await fc.assert(property, { seed: 7, numRuns: 300 });
   expect(hits).toBeGreaterThan(20);
 });
@@ -46,6 +52,7 @@ test("a word that thousands of items have is found too, alone and with a rare on
   );
   const { clientId } = changes[2400];
   while (changes.length) await unit.admin.post("/changes", { changes: changes.splice(0, 500) }).expect(200);
+  await countAsLarge(unit);
   expect(await find(unit, { q: "washer", limit: 1000 })).toHaveLength(1000);
   expect(await find(unit, { q: "washer n2400n" })).toEqual([clientId]);
 });
