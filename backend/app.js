@@ -1,10 +1,10 @@
 import express from "express";
 import { noSniff } from "helmet";
+import { createAddressLimit } from "./middleware/addressLimit.js";
+import { answerError, answerUnknownRoute } from "./middleware/errors.js";
+import { largeBodiesInTurn } from "./middleware/largeBodies.js";
+import { webApp } from "./middleware/webApp.js";
 import { routers } from "./routes/index.js";
-import { createAddressLimit } from "./utils/addressLimit.js";
-import { answerError, answerUnknownRoute } from "./utils/errors.js";
-import { largeBodiesInTurn } from "./utils/largeBodies.js";
-import { webApp } from "./utils/webApp.js";
 
 function neverCache(_req, res, next) {
   res.setHeader("Cache-Control", "no-store");

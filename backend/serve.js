@@ -4,11 +4,11 @@ import { createApp } from "./app.js";
 import { refuseIfOnHold } from "./commands/holds.js";
 import { openDatabase } from "./database/connection.js";
 import { shareFolder } from "./database/folderLock.js";
+import { createLog } from "./log.js";
+import { urlOf } from "./network/address.js";
+import { listen } from "./network/listen.js";
 import { createServices } from "./services/index.js";
 import { sweepExpired } from "./services/sessions.js";
-import { urlOf } from "./utils/address.js";
-import { listen } from "./utils/listen.js";
-import { createLog } from "./utils/log.js";
 
 const SWEEP_EVERY_MS = 3600 * 1000;
 

@@ -2,7 +2,7 @@ import net from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import * as v from "valibot";
-import { OperatorError } from "./utils/operatorError.js";
+import { OperatorError } from "./operatorError.js";
 
 const BUILT_WEB_APP = fileURLToPath(new URL("../mobile/dist", import.meta.url));
 

@@ -1,4 +1,4 @@
-import { localAddress } from "../backend/utils/address.js";
+import { localAddress } from "../backend/network/address.js";
 import { prepare } from "./steps/prepare.js";
 import { expo, serve } from "./steps/run.js";
 

@@ -9,7 +9,7 @@ import { createApp } from "../backend/app.js";
 import { openDatabase } from "../backend/database/connection.js";
 import { openSqliteFile } from "../backend/database/sqlite.js";
 import { admit, foundUnit, makePerson } from "../backend/demo/people.js";
-import { applySingle } from "../backend/services/changes/single.js";
+import { applyOne } from "../backend/services/changes/applyOne.js";
 import { createServices, newEpoch } from "../backend/services/index.js";
 import { createSection, listSections } from "../backend/services/sections.js";
 import { readSettings } from "../backend/settings.js";
@@ -30,7 +30,7 @@ async function stockUnit(services) {
   const people = [];
   for (const role of PHONE_ROLES) people.push(await admit(services, unit, await person(role), { role, sectionIds }));
 
-  const apply = async (kind, fields) => (await applySingle(services, member, { kind, ...fields })).row;
+  const apply = async (kind, fields) => (await applyOne(services, member, { kind, ...fields })).row;
   const add = (nomenclature, category, quantity, sectionId = sectionIds[0]) =>
     apply("item.create", { nomenclature, category, quantity, sectionId, unitOfIssue: "EA", minLevel: 2 });
   const plenty = await add("PLENTY", "pol", 100_000);

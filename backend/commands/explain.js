@@ -1,5 +1,5 @@
 import { outageOf } from "../database/engine.js";
-import { OperatorError } from "../utils/operatorError.js";
+import { OperatorError } from "../operatorError.js";
 
 const DAMAGED = /^SQLITE_(CORRUPT|NOTADB)/;
 const BAD_FOLDER = /^(EACCES|EPERM|EROFS|EEXIST|ENOTDIR|SQLITE_CANTOPEN|SQLITE_READONLY)/;

@@ -1,5 +1,5 @@
 import { holdOn } from "../database/installation.js";
-import { OperatorError } from "../utils/operatorError.js";
+import { OperatorError } from "../operatorError.js";
 
 const WHY = {
   backup: 'This database is a backup. Put it into service with "benchstock restore".',

@@ -1,9 +1,9 @@
 import fs from "node:fs";
 import { claimFolder } from "../database/folderLock.js";
 import { holdOn, placeHold } from "../database/installation.js";
+import { OperatorError } from "../operatorError.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { embeddedDatabase } from "../settings.js";
-import { OperatorError } from "../utils/operatorError.js";
 import { refuseIfOnHold } from "./holds.js";
 import { copyPhotos } from "./photoFiles.js";
 import { fillMysql, withExistingDatabase } from "./stores.js";

@@ -4,10 +4,10 @@ import { fileDamage } from "../database/audit.js";
 import { claimFolder } from "../database/folderLock.js";
 import { forgetLineage, forgetSessionsAndEpoch, liftHold, lineageOf } from "../database/installation.js";
 import { migrate } from "../database/migrate.js";
-import { copyPeople } from "../database/people.js";
+import { restoreAccounts } from "../database/restoreAccounts.js";
+import { OperatorError } from "../operatorError.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { embeddedDatabase } from "../settings.js";
-import { OperatorError } from "../utils/operatorError.js";
 import { copyPhotos } from "./photoFiles.js";
 import { fillMysql, timeStamp, withExistingDatabase } from "./stores.js";
 
@@ -52,7 +52,7 @@ const keepPeople = (draft, present) =>
     const lineage = await lineageOf(draft);
     if (!lineage || lineage !== (await lineageOf(db))) return false;
     await migrate(draft);
-    await copyPeople(db, draft);
+    await restoreAccounts(db, draft);
     return true;
   }).catch((error) => {
     console.log(`The accounts and members in the present database could not be read: ${error.message}`);

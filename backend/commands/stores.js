@@ -4,7 +4,7 @@ import { copyDatabase } from "../database/copy.js";
 import { liftHold } from "../database/installation.js";
 import { appliedMigrations } from "../database/migrate.js";
 import { allTables } from "../database/schema.js";
-import { OperatorError } from "../utils/operatorError.js";
+import { OperatorError } from "../operatorError.js";
 
 /** The time, as part of a folder's name. */
 export const timeStamp = () => new Date().toISOString().replace(/[:.]/g, "-");

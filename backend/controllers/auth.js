@@ -4,7 +4,7 @@ import { parse } from "#domain/parse.js";
 import { idSchema } from "#domain/text.js";
 import * as accounts from "../services/accounts.js";
 import { endSession, organizationToken } from "../services/sessions.js";
-import { answering } from "../utils/handler.js";
+import { answering } from "./answering.js";
 
 const withBody = (status, schema, act) => answering(status, ({ services, body }) => act(services, parse(schema, body)));
 

@@ -2,8 +2,8 @@ import { parse } from "#domain/parse.js";
 import { niinSchema } from "#domain/stockNumber.js";
 import { text, timeSchema } from "#domain/text.js";
 import { listRecords, searchRecords } from "../services/catalog/reading.js";
-import { answering } from "../utils/handler.js";
-import { querySchema, wholeNumber } from "../utils/querySchemas.js";
+import { answering } from "./answering.js";
+import { querySchema, wholeNumber } from "./querySchemas.js";
 
 const pageQuery = querySchema({ updatedSince: timeSchema, page: wholeNumber(1, 1_000_000), after: niinSchema });
 const searchQuery = querySchema({ q: text(200) });

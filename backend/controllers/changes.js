@@ -2,9 +2,9 @@ import * as v from "valibot";
 import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
 import { parse } from "#domain/parse.js";
 import { idSchema, text } from "#domain/text.js";
+import { applyOne } from "../services/changes/applyOne.js";
 import * as exchange from "../services/changes/exchange.js";
-import { applySingle } from "../services/changes/single.js";
-import { answering } from "../utils/handler.js";
+import { answering } from "./answering.js";
 
 const cursorSchema = v.nullish(text(100, "Give the cursor as text."));
 
@@ -36,7 +36,7 @@ export const pullByQuery = answering(200, ({ services, caller, query }) => {
 
 /** The controller of a route that makes one change of a kind. */
 export const single = (kind) => async (req, res) => {
-  const { status, row } = await applySingle(req.app.locals.services, res.locals.member, {
+  const { status, row } = await applyOne(req.app.locals.services, res.locals.member, {
     ...req.body,
     ...req.params,
     kind,

@@ -4,9 +4,9 @@ import { IMPORT_FIELDS } from "#domain/importing.js";
 import { itemFields } from "#domain/items.js";
 import { parse } from "#domain/parse.js";
 import { canSomewhere } from "#domain/permissions.js";
+import { withUpload } from "../middleware/importUpload.js";
 import { importItems } from "../services/import/index.js";
 import { MAX_COLUMNS } from "../services/import/reading/header.js";
-import { withUpload } from "../utils/importUpload.js";
 
 const BAD_COLUMNS = `Give columns as JSON that maps a field to its column, from 0. The fields are ${IMPORT_FIELDS.join(", ")}.`;
 const isColumn = (index) => Number.isInteger(index) && index >= 0 && index < MAX_COLUMNS;

@@ -1,7 +1,7 @@
 import { parse } from "#domain/parse.js";
 import * as inventory from "../services/inventory.js";
-import { answering } from "../utils/handler.js";
-import { itemsQuery, summaryQuery, transactionsQuery } from "../utils/querySchemas.js";
+import { answering } from "./answering.js";
+import { itemsQuery, summaryQuery, transactionsQuery } from "./querySchemas.js";
 
 const withQuery = (schema, read) =>
   answering(200, ({ services, member, query }) => read(services, member, parse(schema, query)));

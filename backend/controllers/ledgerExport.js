@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { parse } from "#domain/parse.js";
 import { text } from "#domain/text.js";
 import { ledgerAsCsv } from "../services/ledgerExport.js";
-import { querySchema, transactionFilters } from "../utils/querySchemas.js";
+import { querySchema, transactionFilters } from "./querySchemas.js";
 
 function isTimeZone(timeZone) {
   try {

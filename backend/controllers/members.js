@@ -1,8 +1,8 @@
 import { memberUpdateSchema } from "#domain/organizations.js";
 import { parse } from "#domain/parse.js";
 import { listMemberEvents, listMembers, updateMember } from "../services/members.js";
-import { answering } from "../utils/handler.js";
-import { memberEventsQuery } from "../utils/querySchemas.js";
+import { answering } from "./answering.js";
+import { memberEventsQuery } from "./querySchemas.js";
 
 export const list = answering(200, async ({ services, member }) => ({ members: await listMembers(services, member) }));
 export const events = answering(200, ({ services, member, query }) =>

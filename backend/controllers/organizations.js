@@ -2,7 +2,7 @@ import { joinSchema, organizationSchema } from "#domain/organizations.js";
 import { parse } from "#domain/parse.js";
 import { requestToJoin } from "../services/members.js";
 import { createOrganization, readOrganization, regenerateJoinCode } from "../services/organizations.js";
-import { answering } from "../utils/handler.js";
+import { answering } from "./answering.js";
 
 export const create = answering(201, ({ services, caller, body }) =>
   createOrganization(services, caller, parse(organizationSchema, body)),

@@ -2,8 +2,8 @@ import { sectionSchema } from "#domain/organizations.js";
 import { parse } from "#domain/parse.js";
 import { text } from "#domain/text.js";
 import { createSection, deleteSection, listSections, renameSection, searchSections } from "../services/sections.js";
-import { answering } from "../utils/handler.js";
-import { querySchema } from "../utils/querySchemas.js";
+import { answering } from "./answering.js";
+import { querySchema } from "./querySchemas.js";
 
 const searchQuery = querySchema({ q: text(200) });
 

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
-import { OperatorError } from "../utils/operatorError.js";
+import { OperatorError } from "../operatorError.js";
 
 /** Locks an empty SQLite file, since the system lifts that lock when its process dies. Returns what releases it. */
 function lock(folder, statement, refusal) {

@@ -1,6 +1,6 @@
 import fs from "node:fs/promises";
 import { Migrator } from "kysely";
-import { OperatorError } from "../utils/operatorError.js";
+import { OperatorError } from "../operatorError.js";
 import { teachPlanner } from "./planner.js";
 import { allTables } from "./schema.js";
 

@@ -1,8 +1,8 @@
 import { Router } from "express";
 import * as auth from "../controllers/auth.js";
-import { limitedByAddress } from "../utils/addressLimit.js";
-import { json } from "../utils/body.js";
-import { signedIn, verified } from "../utils/guards.js";
+import { limitedByAddress } from "../middleware/addressLimit.js";
+import { json } from "../middleware/body.js";
+import { signedIn, verified } from "../middleware/guards.js";
 
 export default Router()
   .post("/auth/signup", limitedByAddress, json, auth.signUp)

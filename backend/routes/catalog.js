@@ -1,7 +1,7 @@
 import { Router } from "express";
 import * as catalog from "../controllers/catalog.js";
-import { compress } from "../utils/compress.js";
-import { admin, member } from "../utils/guards.js";
+import { compress } from "../middleware/compress.js";
+import { admin, member } from "../middleware/guards.js";
 
 export default Router()
   .get("/niin", member, compress, catalog.list)

@@ -1,8 +1,8 @@
 import { Router } from "express";
 import { pullByBody, pullByQuery, push, single } from "../controllers/changes.js";
-import { batchJson, json } from "../utils/body.js";
-import { compress } from "../utils/compress.js";
-import { member } from "../utils/guards.js";
+import { batchJson, json } from "../middleware/body.js";
+import { compress } from "../middleware/compress.js";
+import { member } from "../middleware/guards.js";
 
 export default Router()
   .post("/transactions", member, json, single("transaction"))

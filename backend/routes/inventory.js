@@ -1,7 +1,7 @@
 import { Router } from "express";
 import * as inventory from "../controllers/inventory.js";
-import { compress } from "../utils/compress.js";
-import { member } from "../utils/guards.js";
+import { compress } from "../middleware/compress.js";
+import { member } from "../middleware/guards.js";
 
 export default Router()
   .get("/items", member, compress, inventory.items)

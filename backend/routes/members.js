@@ -1,7 +1,7 @@
 import { Router } from "express";
 import * as members from "../controllers/members.js";
-import { json } from "../utils/body.js";
-import { admin, member } from "../utils/guards.js";
+import { json } from "../middleware/body.js";
+import { admin, member } from "../middleware/guards.js";
 
 export default Router()
   .get("/members", member, members.list)

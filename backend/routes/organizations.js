@@ -1,7 +1,7 @@
 import { Router } from "express";
 import * as organizations from "../controllers/organizations.js";
-import { json } from "../utils/body.js";
-import { admin, member, verified } from "../utils/guards.js";
+import { json } from "../middleware/body.js";
+import { admin, member, verified } from "../middleware/guards.js";
 
 export default Router()
   .post("/orgs", verified, json, organizations.create)

@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { MAX_PHOTO_BYTES } from "#domain/photos.js";
 import { download, upload } from "../controllers/photos.js";
-import { member } from "../utils/guards.js";
-import { fileUpTo } from "../utils/upload.js";
+import { member } from "../middleware/guards.js";
+import { fileUpTo } from "../middleware/upload.js";
 
 export default Router().get("/photos/:id", member, download).post("/photos", member, fileUpTo(MAX_PHOTO_BYTES), upload);

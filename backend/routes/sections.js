@@ -1,8 +1,8 @@
 import { Router } from "express";
 import * as sections from "../controllers/sections.js";
-import { json } from "../utils/body.js";
-import { compress } from "../utils/compress.js";
-import { admin, member } from "../utils/guards.js";
+import { json } from "../middleware/body.js";
+import { compress } from "../middleware/compress.js";
+import { admin, member } from "../middleware/guards.js";
 
 export default Router()
   .get("/sections", member, sections.list)

@@ -3,7 +3,7 @@ import { createReadStream } from "node:fs";
 import path from "node:path";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
-import { encodingOf } from "../../utils/delimitedText.js";
+import { encodingOf } from "../delimitedText.js";
 
 const MAX_ROW_CHARACTERS = 64 * 1024;
 const MAX_HEADER_ROW = 20;

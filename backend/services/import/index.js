@@ -3,8 +3,8 @@ import { found } from "#domain/errors.js";
 import { catalogRecordsFor } from "../../database/catalog.js";
 import { itemNamesAfter, serialNumbersOf } from "../../database/imports.js";
 import { sections } from "../../database/tables.js";
-import { runApart } from "./apart.js";
-import { inTurn } from "./turns.js";
+import { runApart } from "./childProcess.js";
+import { inTurn } from "./importQueue.js";
 
 /** All that an import's own process can ask of the server. */
 const hostFor = ({ db, writer }, member) => ({

@@ -1,6 +1,6 @@
+import { createLog } from "../../log.js";
+import { urlOf } from "../../network/address.js";
 import { readSettings } from "../../settings.js";
-import { urlOf } from "../../utils/address.js";
-import { createLog } from "../../utils/log.js";
 import { startBackend } from "../support/backend.js";
 import { apiAs } from "../support/unit.js";
 

@@ -5,9 +5,9 @@ import os from "node:os";
 import path from "node:path";
 import { createApp } from "../../app.js";
 import { openDatabase } from "../../database/connection.js";
+import { createLog } from "../../log.js";
 import { createServices } from "../../services/index.js";
 import { readSettings } from "../../settings.js";
-import { createLog } from "../../utils/log.js";
 
 /** In memory, or a database of its own on the MySQL server that TEST_DATABASE_URL names. */
 export async function scratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {

@@ -1,8 +1,8 @@
 import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
-import { decodeText, forEachRow } from "../../../utils/delimitedText.js";
-import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
+import { decodeText, forEachRow } from "../../delimitedText.js";
 import { tooManyRows, unreadable } from "../refusals.js";
+import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 const SAMPLE_CHARACTERS = 100_000;

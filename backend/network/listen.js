@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { OperatorError } from "./operatorError.js";
+import { OperatorError } from "../operatorError.js";
 
 // Longer than a phone's pause between pulls, or a request would race the closing of its connection.
 const KEEP_ALIVE_MS = 65_000;

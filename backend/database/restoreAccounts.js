@@ -4,7 +4,7 @@ import { pagesOf } from "./copy.js";
 const TABLES = ["users", "organizations", "memberships", "memberEvents"];
 
 /** Brings accounts, organizations, members and new sections from a later SQLite database into an earlier one. */
-export const copyPeople = (later, earlier) =>
+export const restoreAccounts = (later, earlier) =>
   inTransaction(earlier, async (trx) => {
     for (const table of TABLES) {
       for await (const page of pagesOf(later, table)) await trx.insertInto(table).orReplace().values(page).execute();

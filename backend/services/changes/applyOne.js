@@ -14,7 +14,7 @@ const ANSWERS = {
 };
 
 /** Applies one change. Resolves to `{status, row}`, or throws its refusal. */
-export async function applySingle({ db, writer }, actor, fields) {
+export async function applyOne({ db, writer }, actor, fields) {
   const input = fields.kind === "transaction" || fields.clientId != null ? fields : { ...fields, clientId: uuid() };
   const [{ status, refusal, effect }] = await writer.apply(actor, [input]);
   if (refusal) throw new Refusal(refusal.code, refusal);
