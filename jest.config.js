@@ -1,7 +1,7 @@
 import os from "node:os";
 
 export default {
-  roots: ["domain", "backend", "simulation"],
+  roots: ["domain", "backend", "simulation", "mobile/src"],
   testMatch: ["**/*.test.js"],
   transform: {},
   testTimeout: 120_000,

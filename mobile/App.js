@@ -1,11 +1,11 @@
 import { useFonts } from "expo-font";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import "./src/i18n";
+import { startApp } from "./src/actions/start";
 import { CrashBoundary, LoadState } from "./src/components/Common";
 import { ThemeProvider } from "./src/context/theme";
 import { useLoad } from "./src/hooks/useLoad";
 import { AppNavigator } from "./src/navigation/AppNavigator";
-import { startApp } from "./src/stores/start";
 import { fontFiles } from "./src/styles/fonts";
 
 // The notice on screen is for the user; the log keeps the cause.

@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
 
 // A module is run when it is first used, so the app starts without running every screen's libraries.
-// Work that must happen at start therefore belongs in stores/start.js, and not at the top of a module.
+// Work that must happen at start therefore belongs in actions/start.js, and not at the top of a module.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -1,6 +1,6 @@
 import { v7 as uuid } from "uuid";
 import { CATALOG_PAGE, catalogQuery } from "#domain/catalog.js";
-import { createLocalLock } from "../mobile/src/services/localLock.js";
+import { createLocalLock } from "../mobile/src/platform/localLock.js";
 import { createDeviceCatalog } from "../mobile/src/sync/catalog/deviceCatalog.js";
 import { downloadCatalog } from "../mobile/src/sync/catalog/download.js";
 import { systemClock as clock } from "../mobile/src/sync/loop.js";

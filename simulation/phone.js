@@ -1,7 +1,7 @@
 import { v7 as uuid } from "uuid";
+import { createLocalLock } from "../mobile/src/platform/localLock.js";
 import { changesTransport } from "../mobile/src/services/changes.js";
 import { createClient } from "../mobile/src/services/client.js";
-import { createLocalLock } from "../mobile/src/services/localLock.js";
 import { createSyncEngine } from "../mobile/src/sync/engine.js";
 import { systemClock } from "../mobile/src/sync/loop.js";
 

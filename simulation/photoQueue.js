@@ -1,5 +1,5 @@
 import { v7 as uuid } from "uuid";
-import { createLocalLock } from "../mobile/src/services/localLock.js";
+import { createLocalLock } from "../mobile/src/platform/localLock.js";
 import { photosTransport } from "../mobile/src/services/photos.js";
 import { systemClock } from "../mobile/src/sync/loop.js";
 import { createPhotoQueue } from "../mobile/src/sync/photos/queue.js";

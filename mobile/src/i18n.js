@@ -1,4 +1,4 @@
-import "./services/pluralRules";
+import "./platform/pluralRules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import en from "./locales/en";

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { scanFromPhoto } from "../src/services/barcodePhoto";
-import { saveCsv } from "../src/services/files";
+import { scanFromPhoto } from "../src/platform/barcodePhoto";
+import { saveCsv } from "../src/platform/files";
 import { useCatalog } from "../src/stores/catalog";
 import { answerWith } from "./support/network";
 import { fill, press, renderScreen, testSession } from "./support/render";
 
-jest.mock("../src/services/files");
-jest.mock("../src/services/barcodePhoto");
+jest.mock("../src/platform/files");
+jest.mock("../src/platform/barcodePhoto");
 jest.mock("expo-camera", () => ({
   CameraView: (props) => require("react").createElement("Camera", { testID: "camera", ...props }),
   useCameraPermissions: () => [{ granted: true, status: "granted" }],

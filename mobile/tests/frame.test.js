@@ -1,8 +1,8 @@
 import * as v from "valibot";
 import { i18n } from "../src/i18n";
 import { routesOf } from "../src/navigation/routes";
-import { newId } from "../src/services/ids";
-import { storage } from "../src/services/storage";
+import { newId } from "../src/platform/ids";
+import { storage } from "../src/platform/storage";
 import { palettes } from "../src/styles/palettes";
 import { describeError } from "../src/utils/errors";
 import { serverSchema } from "../src/utils/serverSchema";

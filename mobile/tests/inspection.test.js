@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { submitChange } from "../src/actions/queue";
+import { newId } from "../src/platform/ids";
 import { wrap } from "../src/screens/inspection/sheets/layout";
-import { newId } from "../src/services/ids";
-import { submitChange } from "../src/stores/queue";
 import { press, renderScreen } from "./support/render";
 import { standInForFile, syncRound } from "./support/standIn";
 

@@ -1,9 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
-import { newId } from "../src/services/ids";
-import { closeEngine, openEngines } from "../src/stores/engines";
-import { currentEngine } from "../src/stores/inventory";
+import { newId } from "../src/platform/ids";
+import { closeEngine, currentEngine, openEngines } from "../src/stores/engines";
 import { fill, press, renderScreen } from "./support/render";
 import { standInForFile, syncRound } from "./support/standIn";
 

@@ -1,4 +1,4 @@
-import { storage } from "../src/services/storage";
+import { storage } from "../src/platform/storage";
 import {
   beginSession,
   clientFor,

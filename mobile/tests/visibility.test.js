@@ -1,6 +1,6 @@
 import { act, screen, within } from "@testing-library/react-native";
-import { newId } from "../src/services/ids";
-import { submitChange } from "../src/stores/queue";
+import { submitChange } from "../src/actions/queue";
+import { newId } from "../src/platform/ids";
 import { refreshStatus } from "../src/stores/session";
 import { fill, press, renderScreen, testSession } from "./support/render";
 import { standInForFile, syncRound } from "./support/standIn";

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { confirmByTouch } from "../services/haptics";
-import { newId } from "../services/ids";
+import { confirmByTouch } from "../platform/haptics";
+import { newId } from "../platform/ids";
 import { useSchemaForm } from "./useSchemaForm";
 
 /** The id of a form's change. It is made when the form opens, so confirming twice saves once. */

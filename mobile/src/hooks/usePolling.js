@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { ignoreFailure } from "../platform/ignoreFailure";
 
 /** Calls `poll` now and then every `intervalMs` while the app is in front. A failed round waits for the next. */
 export function usePolling(poll, intervalMs, enabled = true) {
@@ -9,7 +10,7 @@ export function usePolling(poll, intervalMs, enabled = true) {
     async function round() {
       if (waiting || AppState.currentState === "background") return;
       waiting = true;
-      await Promise.allSettled([poll()]);
+      await ignoreFailure(poll());
       waiting = false;
     }
     round();

@@ -2,18 +2,18 @@ import { catalogQuery } from "@benchstock/domain/catalog.js";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { i18n } from "../i18n";
+import { onConnectivityHint } from "../platform/connectivity";
+import { newId } from "../platform/ids";
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { lock } from "../platform/lock";
+import { storage } from "../platform/storage";
 import { fetchCatalogPage, fetchCatalogStatus, searchServerCatalog, startCatalogJob } from "../services/catalog";
-import { onConnectivityHint } from "../services/connectivity";
-import { newId } from "../services/ids";
-import { lock } from "../services/lock";
-import { storage } from "../services/storage";
 import { createDeviceCatalog } from "../sync/catalog/deviceCatalog";
 import { downloadCatalog } from "../sync/catalog/download";
 import { createLoop, systemClock } from "../sync/loop";
 import { describeError } from "../utils/errors";
-import { currentClient } from "./currentClient";
-import { useSnapshots } from "./engines";
-import { stageOf, useSession } from "./session";
+import { onAnySnapshot } from "./engines";
+import { currentClient, stageOf, useSession } from "./session";
 
 const CHECK_EVERY_MS = 60_000;
 const NO_ROOM_PAUSE_MS = 24 * 3600 * 1000;
@@ -78,11 +78,11 @@ export async function findOnServer(typed) {
 export const surrenderCatalogSpace = catalog.surrender;
 
 /** The inventory's pull needs its room more than the catalog does. */
-function yieldToInventory(snapshots) {
-  const isOutOfRoom = (snapshot) =>
-    snapshot?.error && describeError(snapshot.error) === i18n.t("common.errors.storage");
+function yieldToInventory(engine) {
+  const { error } = engine.snapshot();
+  const isOutOfRoom = error && describeError(error) === i18n.t("common.errors.storage");
   const holdsAny = !!useCatalog.getState().device.edition;
-  if (holdsAny && Object.values(snapshots).some(isOutOfRoom)) Promise.allSettled([catalog.surrender()]);
+  if (holdsAny && isOutOfRoom) ignoreFailure(catalog.surrender());
 }
 
 /** Keeps the device's copy current in the background while the app is in front. */
@@ -95,7 +95,7 @@ export function startCatalog() {
     if (session.server !== before.server) useCatalog.setState({ status: null, error: null });
     if (isMember(session) && !isMember(before)) loop.wake();
   });
-  useSnapshots.subscribe(yieldToInventory);
+  onAnySnapshot(yieldToInventory);
   onConnectivityHint(loop.wake);
   loop.start(CHECK_EVERY_MS);
 }

@@ -1,4 +1,5 @@
 import { EMAIL_COOLDOWN_SECONDS } from "@benchstock/domain/accounts.js";
+import { ignoreFailure } from "../platform/ignoreFailure";
 import { createPersistedStore } from "./persisted";
 
 /** The running waits before another mail may be asked for, as `{ from, until }` by kind of mail and address. */
@@ -15,7 +16,7 @@ export async function startCooldown(key, seconds = EMAIL_COOLDOWN_SECONDS) {
   const running = Object.entries(useCooldowns.getState().waits).filter(([, wait]) => secondsLeft(wait, now));
   const waits = { ...Object.fromEntries(running), [key]: { from: now, until: now + seconds * 1000 } };
   // The mail has gone whether or not the device can remember the wait.
-  await Promise.allSettled([useCooldowns.setState({ waits })]);
+  await ignoreFailure(useCooldowns.setState({ waits }));
 }
 
 /** Asks for a mail, and then waits the usual time, or as long as the server's refusal says. */

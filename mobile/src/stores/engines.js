@@ -1,19 +1,26 @@
-import { create } from "zustand";
+import { newId } from "../platform/ids";
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { lock } from "../platform/lock";
+import { syncChannel } from "../platform/otherTabs";
+import { storage } from "../platform/storage";
 import { changesTransport } from "../services/changes";
-import { newId } from "../services/ids";
-import { lock } from "../services/lock";
-import { syncChannel } from "../services/otherTabs";
-import { storage } from "../services/storage";
 import { createSyncEngine } from "../sync/engine";
 import { prefixOf } from "../sync/keys";
 import { systemClock } from "../sync/loop";
 import { clientFor, membershipOf, nameOf, useSession } from "./session";
 
 const engines = new Map();
-syncChannel.listen((prefix) => Promise.allSettled([engines.get(prefix)?.refresh()]));
+syncChannel.listen((prefix) => ignoreFailure(engines.get(prefix)?.refresh()));
 
-/** The latest `{view, online, error}` of each open engine, by its storage prefix. */
-export const useSnapshots = create(() => ({}));
+const listeners = new Set();
+
+/** Calls `listener(engine)` when an engine has a new `{view, online, error}`, or has closed. */
+export function onAnySnapshot(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+const announce = (engine) => listeners.forEach((listener) => listener(engine));
 
 export const scopeOf = (orgId, { server, user } = useSession.getState()) => ({ server, userId: user?.id, orgId });
 
@@ -33,19 +40,22 @@ export function engineFor(orgId) {
       lock,
       newId,
     });
-    const announce = () => engines.get(prefix) === engine && useSnapshots.setState({ [prefix]: engine.snapshot() });
     // Screens hear in a turn of their own, by when a confirmed form has closed and need not be drawn again.
-    engine.subscribe(() => setTimeout(announce));
+    engine.subscribe(() => setTimeout(() => engines.get(prefix) === engine && announce(engine)));
     engines.set(prefix, engine);
   }
   return engines.get(prefix);
 }
 
+export const currentEngine = () => engineFor(useSession.getState().orgId);
+
+/** Pulls now, for a screen that has changed something outside the queue. */
+export const syncNow = () => currentEngine().wake();
+
 export const openEngines = () => [...engines.values()];
 
 export function closeEngine(engine) {
-  const prefix = prefixOf(engine.scope);
-  engines.delete(prefix);
-  useSnapshots.setState({ [prefix]: undefined });
+  engines.delete(prefixOf(engine.scope));
+  announce(engine);
   return engine.stop();
 }

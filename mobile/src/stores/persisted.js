@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { storage } from "../services/storage";
+import { storage } from "../platform/storage";
 
 const deviceStorage = createJSONStorage(() => ({
   getItem: (key) => storage.get(key),

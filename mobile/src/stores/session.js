@@ -1,7 +1,8 @@
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { sessionChannel } from "../platform/otherTabs";
+import { defaultServer } from "../platform/serverAddress";
 import { fetchOrganizationToken, fetchStatus, signOut as endOnServer } from "../services/accounts";
 import { ApiError, createClient } from "../services/client";
-import { sessionChannel } from "../services/otherTabs";
-import { defaultServer } from "../services/serverAddress";
 import { createPersistedStore } from "./persisted";
 
 const SIGNED_OUT = { token: null, orgTokens: {}, user: null, memberships: [], orgId: null, ended: false };
@@ -66,7 +67,7 @@ async function requestToken(sessionToken, orgId) {
   const { token } = await fetchOrganizationToken(accountClient(), orgId);
   // The token works whether or not the device has room to remember it.
   if (getState().token === sessionToken) {
-    Promise.allSettled([setState(({ orgTokens }) => ({ orgTokens: { ...orgTokens, [orgId]: token } }))]);
+    ignoreFailure(setState(({ orgTokens }) => ({ orgTokens: { ...orgTokens, [orgId]: token } })));
   }
   return token;
 }
@@ -150,5 +151,8 @@ export async function beginSession({ server, token, user, memberships = [] }) {
 export async function signOut() {
   const { server, token } = getState();
   await forgetUser();
-  if (token) Promise.allSettled([endOnServer(createClient({ server, getToken: () => token }))]);
+  if (token) ignoreFailure(endOnServer(createClient({ server, getToken: () => token })));
 }
+
+/** The client of the organization on screen. */
+export const currentClient = () => clientFor(useSession.getState().orgId);

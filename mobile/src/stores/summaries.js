@@ -1,4 +1,5 @@
 import { Semaphore } from "async-mutex";
+import { ignoreFailure } from "../platform/ignoreFailure";
 import { fetchMatches, fetchSummary } from "../services/summaries";
 import { prefixOf } from "../sync/keys";
 import { scopeOf } from "./engines";
@@ -24,7 +25,7 @@ function saveSummaries(summaries) {
 
 /** Reads the saved figures, and takes them off the device on sign-out and removal. A failed write is not shown. */
 export function startSummaries() {
-  const keepOwn = () => Promise.allSettled([useSavedSummaries.load().then(() => saveSummaries())]);
+  const keepOwn = () => ignoreFailure(useSavedSummaries.load().then(() => saveSummaries()));
   useSession.subscribe(({ memberships }, before) => memberships !== before.memberships && keepOwn());
   keepOwn();
 }
@@ -45,7 +46,7 @@ async function askEach(orgIds, ask, { signal, onAnswer, priority }) {
     return answer;
   }
   const answers = await Promise.all(orgIds.map((orgId) => calls.runExclusive(() => askOne(orgId), 1, priority)));
-  if (answers.some(({ error }) => error?.code === "not_a_member")) await Promise.allSettled([refreshStatus()]);
+  if (answers.some(({ error }) => error?.code === "not_a_member")) await ignoreFailure(refreshStatus());
 }
 
 /** Fetches the tokens that the overview will need, which halves its first round. A failed one is fetched when needed. */
@@ -66,7 +67,7 @@ export async function summarizeEach(orgIds, options) {
     return (summaries[key] = { items, low: lowStock, openReviews, at: Date.now() });
   }
   await askEach(orgIds, summarize, { ...options, priority: 0 });
-  await Promise.allSettled([saveSummaries(summaries)]);
+  await ignoreFailure(saveSummaries(summaries));
 }
 
 /** Each answer's data is that of `groupBySection`, with at most `limit` items. */

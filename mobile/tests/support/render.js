@@ -4,7 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ThemeProvider } from "../../src/context/theme";
 import { AppNavigator } from "../../src/navigation/AppNavigator";
 import { routesOf } from "../../src/navigation/routes";
-import { newId } from "../../src/services/ids";
+import { newId } from "../../src/platform/ids";
 import { chooseScheme } from "../../src/stores/preferences";
 import { stageOf, useSession } from "../../src/stores/session";
 

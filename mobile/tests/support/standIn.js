@@ -1,8 +1,8 @@
 import { act } from "@testing-library/react-native";
 import { startStandIn } from "../../../backend/tests/support/standIn.js";
+import { signIn } from "../../src/actions/accounts";
 import { createClient } from "../../src/services/client";
-import { signIn } from "../../src/stores/accounts";
-import { currentEngine } from "../../src/stores/inventory";
+import { currentEngine } from "../../src/stores/engines";
 import { switchOrganization } from "../../src/stores/session";
 import { connectTo } from "./network";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { asksForServer } from "../../services/serverAddress";
+import { asksForServer } from "../../platform/serverAddress";
 import { useSession } from "../../stores/session";
 import { serverSchema } from "../../utils/serverSchema";
 import { FormText } from "../Common";

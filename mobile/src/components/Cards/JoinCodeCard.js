@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
-import { canShareText, copyText, shareText } from "../../services/sharing";
+import { canShareText, copyText, shareText } from "../../platform/sharing";
 import { useSession } from "../../stores/session";
 import { radius, space } from "../../styles/tokens";
 import { Button, Card, ErrorNotice, Row, Text } from "../Common";

@@ -1,7 +1,7 @@
 import { catalogQuery, MAX_SUGGESTIONS, mergeSuggestions, recordMatches } from "@benchstock/domain/catalog.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useView } from "../../stores/inventory";
+import { useView } from "../../hooks/useSnapshot";
 import { Stack } from "../Common";
 import { CatalogRow } from "./CatalogRow";
 import { useCatalogMatches } from "./useCatalogMatches";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { loadItemHistory } from "../../actions/itemHistory";
 import { useLoad } from "../../hooks/useLoad";
-import { loadItemHistory } from "../../stores/itemHistory";
-import { latestOf } from "../../sync/ledger";
+import { latestOf } from "../../queries/ledger";
 import { TransactionRow } from "../Cards/TransactionRow";
 import { Button, Card, Text } from "../Common";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useIsOffline } from "../../stores/inventory";
+import { useIsOffline } from "../../hooks/useSnapshot";
 import { EmptyState, Page, Spinner } from "../Common";
 
 /** Stands in for rows that this device has not downloaded yet. */

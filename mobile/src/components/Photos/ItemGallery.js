@@ -1,9 +1,9 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
 import { useTranslation } from "react-i18next";
-import { useSnapshot } from "../../stores/inventory";
-import { confirmPhotos } from "../../stores/photoCapture";
-import { usePhotosOf } from "../../stores/photoLookups";
+import { confirmPhotos } from "../../actions/photoCapture";
+import { usePhotosOf } from "../../hooks/usePhotos";
+import { useSnapshot } from "../../hooks/useSnapshot";
 import { Card, Stack, Text } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoActions } from "./PhotoActions";

@@ -1,4 +1,4 @@
-import { useFirstPhotoOf } from "../../stores/photoLookups";
+import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { size } from "../../styles/tokens";
 import { IconSquare } from "../Common";
 import { Thumbnail } from "./Thumbnail";

@@ -2,12 +2,12 @@ import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { submitChange } from "../../actions/queue";
 import { useAction } from "../../hooks/useAction";
-import { newId } from "../../services/ids";
-import { useView } from "../../stores/inventory";
-import { usePhotosOf } from "../../stores/photoLookups";
-import { usePhotoQueue } from "../../stores/photoQueues";
-import { submitChange } from "../../stores/queue";
+import { usePhotoQueue } from "../../hooks/useLocalPhotos";
+import { usePhotosOf } from "../../hooks/usePhotos";
+import { useView } from "../../hooks/useSnapshot";
+import { newId } from "../../platform/ids";
 import { Button, ConfirmDialog, ErrorNotice, Row } from "../Common";
 import { isUploading } from "./photoStates";
 

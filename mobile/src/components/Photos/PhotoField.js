@@ -1,6 +1,6 @@
 import { photoLimitOf } from "@benchstock/domain/photos.js";
 import { useTranslation } from "react-i18next";
-import { usePhotosOf } from "../../stores/photoLookups";
+import { usePhotosOf } from "../../hooks/usePhotos";
 import { Field, Stack } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoGrid } from "./PhotoGrid";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useLocalPhotos } from "../../stores/photos";
+import { useLocalPhotos } from "../../hooks/useLocalPhotos";
 import { Row, Stack, Text } from "../Common";
 import { ThumbnailButton } from "./Thumbnail";
 

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
-import { usePhotoSource } from "../../stores/photoLookups";
+import { usePhotoSource } from "../../hooks/usePhotos";
 import { toneColors } from "../../styles/palettes";
 import { radius, size } from "../../styles/tokens";
 import { Icon, Touchable } from "../Common";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useFirstPhotoOf } from "../../stores/photoLookups";
+import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { space } from "../../styles/tokens";
 import { ThumbnailButton } from "./Thumbnail";
 

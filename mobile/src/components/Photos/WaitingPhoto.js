@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSnapshot } from "../../stores/inventory";
+import { useSnapshot } from "../../hooks/useSnapshot";
 import { formatDateTime } from "../../utils/dates";
 import { Fill, Pill, Row, Stack, Text } from "../Common";
 import { PhotoActions } from "./PhotoActions";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { isWaiting, useLocalPhotos } from "../../stores/photos";
+import { isWaiting, useLocalPhotos } from "../../hooks/useLocalPhotos";
 import { Card, Pill, Stack } from "../Common";
 import { WaitingPhoto } from "./WaitingPhoto";
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { capturePhotos } from "../../stores/photoCapture";
+import { capturePhotos } from "../../actions/photoCapture";
 
 /** Gets photos for a parent and hands each to `onDraft`. `finished()` resolves, to whether all went well, once none is being prepared. */
 export function usePhotoCapture(parent, onDraft) {

@@ -1,8 +1,9 @@
 import { Refusal } from "@benchstock/domain/errors.js";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { confirmPhotos } from "../../stores/photoCapture";
-import { usePhotoQueue } from "../../stores/photoQueues";
+import { confirmPhotos } from "../../actions/photoCapture";
+import { usePhotoQueue } from "../../hooks/useLocalPhotos";
+import { ignoreFailure } from "../../platform/ignoreFailure";
 import { usePhotoCapture } from "./usePhotoCapture";
 
 /**
@@ -24,7 +25,7 @@ export function usePhotoDraft(parent) {
     setDrafts(next);
   }
 
-  const abandon = (unwanted) => Promise.allSettled([queue.abandon(unwanted)]);
+  const abandon = (unwanted) => ignoreFailure(queue.abandon(unwanted));
   const capture = usePhotoCapture(parent, (draft) =>
     isOpen.current ? replace([...latest.current, draft]) : abandon([draft]),
   );
@@ -33,7 +34,7 @@ export function usePhotoDraft(parent) {
     isOpen.current = true;
     return () => {
       isOpen.current = false;
-      if (latest.current.length) Promise.allSettled([queue.abandon(latest.current)]);
+      if (latest.current.length) ignoreFailure(queue.abandon(latest.current));
     };
   }, [queue]);
 

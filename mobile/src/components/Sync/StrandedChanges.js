@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { exportUnsent, exportUnsentPhotos } from "../../actions/unsentExport";
 import { useAction } from "../../hooks/useAction";
 import { membershipOf, useSession } from "../../stores/session";
-import { exportUnsent, exportUnsentPhotos } from "../../stores/unsentExport";
 import { ErrorNotice, Notice } from "../Common";
 import { useOwnUnsent } from "./useUnsent";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useIsOffline } from "../../stores/inventory";
+import { useIsOffline } from "../../hooks/useSnapshot";
 import { IconButton } from "../Common";
 import { usePendingCount, useReviewCount } from "./useSyncCounts";
 

@@ -1,5 +1,5 @@
-import { useSnapshot } from "../../stores/inventory";
-import { useWaitingPhotoCount } from "../../stores/photos";
+import { useWaitingPhotoCount } from "../../hooks/useLocalPhotos";
+import { useSnapshot } from "../../hooks/useSnapshot";
 
 /** Unanswered changes and photos. */
 export const usePendingCount = () => useSnapshot(({ view }) => view.pending.length) + useWaitingPhotoCount();

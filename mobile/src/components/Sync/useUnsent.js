@@ -1,6 +1,6 @@
+import { readUnsentPhotos } from "../../actions/photos";
+import { readUnsent } from "../../actions/queue";
 import { useLoad } from "../../hooks/useLoad";
-import { readUnsentPhotos } from "../../stores/photos";
-import { readUnsent } from "../../stores/queue";
 import { useSession } from "../../stores/session";
 
 const readBoth = async () =>

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { loadJoinCode, loadRoster, regenerateJoinCode } from "../../actions/admin";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
 import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { CatalogSyncCard } from "../../components/Catalog/CatalogSyncCard";
 import { Banner, Button, Card, ConfirmDialog, ListRow, Page, Tile, TileGrid } from "../../components/Common";
-import { loadJoinCode, loadRoster, regenerateJoinCode } from "../../stores/admin";
 import { isActive, useMembership } from "../../stores/session";
 import { MemberRow } from "./MemberRow";
 import { ServerStatus } from "./ServerStatus";

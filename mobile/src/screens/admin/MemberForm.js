@@ -1,6 +1,7 @@
 import { ROLES } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { updateMember } from "../../actions/admin";
 import {
   Button,
   Card,
@@ -18,7 +19,6 @@ import {
 } from "../../components/Common";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues, useSchemaForm } from "../../hooks/useSchemaForm";
-import { updateMember } from "../../stores/admin";
 import { isActive, useSession } from "../../stores/session";
 import { rightsSchema, worksInSections } from "./rights";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { loadMemberEvents } from "../../actions/admin";
 import { Button, ErrorNotice, ListPage, ListRow, Stack, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
-import { loadMemberEvents } from "../../stores/admin";
 import { space } from "../../styles/tokens";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { loadRoster } from "../../actions/admin";
 import { EmptyState, Page } from "../../components/Common";
-import { loadRoster } from "../../stores/admin";
 import { MemberForm } from "./MemberForm";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";

@@ -1,8 +1,8 @@
 import { comparable } from "@benchstock/domain/text.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { loadRoster } from "../../actions/admin";
 import { EmptyState, ListPage, SearchField } from "../../components/Common";
-import { loadRoster } from "../../stores/admin";
 import { isActive } from "../../stores/session";
 import { MemberRow } from "./MemberRow";
 import { ServerStatus } from "./ServerStatus";

@@ -1,6 +1,7 @@
 import { sectionSchema } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createSection, deleteSection, loadRoster, renameSection } from "../../actions/admin";
 import {
   Button,
   ConfirmDialog,
@@ -14,9 +15,8 @@ import {
   SubmitButton,
 } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { createSection, deleteSection, loadRoster, renameSection } from "../../stores/admin";
-import { useView } from "../../stores/inventory";
-import { figuresOf } from "../../sync/figures";
+import { useView } from "../../hooks/useSnapshot";
+import { figuresOf } from "../../queries/figures";
 import { joinFacts } from "../../utils/quantities";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";

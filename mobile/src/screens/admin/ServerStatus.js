@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ErrorNotice, Notice, Spinner } from "../../components/Common";
-import { syncNow, useIsOffline } from "../../stores/inventory";
+import { useIsOffline } from "../../hooks/useSnapshot";
+import { syncNow } from "../../stores/engines";
 
 /** What an admin screen says of its load: that it needs a connection, why it failed, or that it is under way. */
 export function ServerStatus({ load }) {

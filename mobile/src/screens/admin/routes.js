@@ -1,8 +1,8 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { WaitingPill } from "../../components/Cards/WaitingPill";
-import { useView } from "../../stores/inventory";
-import { adminsOnly } from "./adminsOnly";
+import { useView } from "../../hooks/useSnapshot";
 import { AdminScreen } from "./AdminScreen";
+import { adminsOnly } from "./adminsOnly";
 import { MemberHistoryScreen } from "./MemberHistoryScreen";
 import { MemberScreen } from "./MemberScreen";
 import { MembersScreen } from "./MembersScreen";

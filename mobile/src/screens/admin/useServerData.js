@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useLoad } from "../../hooks/useLoad";
-import { useIsOffline, useSnapshot } from "../../stores/inventory";
+import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
 
 /** useLoad, run again when the screen is shown again, the connection returns, or a join request comes or goes. */
 export function useServerData(load) {

@@ -1,13 +1,13 @@
 import { forgotPasswordSchema } from "@benchstock/domain/accounts.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { requestPasswordReset } from "../../actions/accounts";
 import { EmailField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, Notice, SubmitButton } from "../../components/Common";
 import { useCooldown } from "../../hooks/useCooldown";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { requestPasswordReset } from "../../stores/accounts";
 
 export function ForgotPasswordScreen({ route }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { resetPasswordSchema } from "@benchstock/domain/accounts.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { resetPassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
 import { SubmitButton } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { resetPassword } from "../../stores/accounts";
 import { LinkPage } from "./LinkPage";
 
 export function ResetLinkScreen({ route }) {

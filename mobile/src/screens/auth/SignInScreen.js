@@ -1,11 +1,11 @@
 import { signInSchema } from "@benchstock/domain/accounts.js";
 import { useTranslation } from "react-i18next";
+import { signIn } from "../../actions/accounts";
 import { EmailField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, FormText, Notice, SubmitButton } from "../../components/Common";
 import { WaitingOnDevice } from "../../components/Sync/WaitingOnDevice";
-import { asksForServer } from "../../services/serverAddress";
-import { signIn } from "../../stores/accounts";
+import { asksForServer } from "../../platform/serverAddress";
 import { useSession } from "../../stores/session";
 
 export function SignInScreen({ navigation }) {

@@ -1,10 +1,10 @@
 import { signUpSchema } from "@benchstock/domain/accounts.js";
 import { useTranslation } from "react-i18next";
+import { signUp } from "../../actions/accounts";
 import { EmailField, NewPasswordField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, FormText, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { useGoBack } from "../../hooks/useGoBack";
-import { signUp } from "../../stores/accounts";
 
 export function SignUpScreen({ route }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { resendVerification } from "../../actions/accounts";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
 import { Button, ErrorNotice, Fill, IconSquare, Notice, Row, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useCooldown } from "../../hooks/useCooldown";
 import { usePolling } from "../../hooks/usePolling";
-import { resendVerification } from "../../stores/accounts";
 import { refreshStatus, useSession } from "../../stores/session";
 
 const POLL_MS = 3000;

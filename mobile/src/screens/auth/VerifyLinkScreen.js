@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { verifyEmail } from "../../actions/accounts";
 import { Button, ErrorNotice } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
-import { verifyEmail } from "../../stores/accounts";
 import { LinkPage } from "./LinkPage";
 
 /** Waits for a tap, because mail scanners open links too. */

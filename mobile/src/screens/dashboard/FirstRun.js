@@ -2,7 +2,8 @@ import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Card, EmptyState, ErrorNotice, Spinner, Text } from "../../components/Common";
-import { syncNow, useIsOffline, useSnapshot } from "../../stores/inventory";
+import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
+import { syncNow } from "../../stores/engines";
 
 /** Stands in for the figures until the first pull has finished, since a part of the stock would give wrong ones. */
 export function Downloading() {

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Card, Fill, Pill, Row, Text, Touchable } from "../../components/Common";
+import { figuresOf } from "../../queries/figures";
 import { space } from "../../styles/tokens";
-import { figuresOf } from "../../sync/figures";
 import { StockBar } from "./StockBar";
 
 const SHOWN_AT_FIRST = 6;

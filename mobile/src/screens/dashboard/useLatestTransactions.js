@@ -1,9 +1,9 @@
 import { TRANSACTIONS_IN_FIRST_PULL } from "@benchstock/domain/changes/index.js";
 import { useCallback } from "react";
+import { loadTransactions } from "../../hooks/useLedger";
 import { useLoad } from "../../hooks/useLoad";
-import { useIsOffline } from "../../stores/inventory";
-import { loadTransactions } from "../../stores/ledger";
-import { latestOf } from "../../sync/ledger";
+import { useIsOffline } from "../../hooks/useSnapshot";
+import { latestOf } from "../../queries/ledger";
 
 const SHOWN = 10;
 

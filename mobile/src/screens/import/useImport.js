@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
+import { commitImport, previewImport } from "../../actions/imports";
 import { useAction } from "../../hooks/useAction";
 import { useLoad } from "../../hooks/useLoad";
-import { commitImport, previewImport } from "../../stores/imports";
 import { useSession } from "../../stores/session";
 
 /**

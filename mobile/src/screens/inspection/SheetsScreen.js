@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { canSharePdf, exportSection, lastSyncedAt, printHtml, sharePdf } from "../../actions/inspection";
 import { Banner, Button, Card, ChoiceField, EmptyState, ErrorNotice, Page, Row, Text } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { useAction } from "../../hooks/useAction";
 import { useOneSection } from "../../hooks/useOneSection";
-import { canSharePdf, exportSection, lastSyncedAt, printHtml, sharePdf } from "../../stores/inspection";
-import { useView } from "../../stores/inventory";
+import { useView } from "../../hooks/useSnapshot";
 import { useMembership } from "../../stores/session";
 import { SHEET_NAMES, sheetHtml } from "./sheets";
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Banner, ChoiceField, EmptyState, ListPage, Text } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
-import { useView } from "../../stores/inventory";
+import { useView } from "../../hooks/useSnapshot";
+import { loansByHolder } from "../../queries/loans";
 import { space } from "../../styles/tokens";
-import { loansByHolder } from "../../sync/loans";
 import { LoanRow } from "./LoanRow";
 
 const rowsOf = ({ holder, loans }) => [

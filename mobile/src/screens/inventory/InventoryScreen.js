@@ -6,7 +6,7 @@ import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
 import { InventoryFilters, UNFILTERED } from "../../components/Inventory/InventoryFilters";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
-import { useView } from "../../stores/inventory";
+import { useView } from "../../hooks/useSnapshot";
 import { joinFacts } from "../../utils/quantities";
 
 const findItems = (view, { query, category, low }, sectionIds) =>

@@ -11,7 +11,7 @@ import { MissingPage } from "../../components/Inventory/NotHere";
 import { SerialList } from "../../components/Inventory/SerialList";
 import { StockCard } from "../../components/Inventory/StockCard";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
-import { useView } from "../../stores/inventory";
+import { useView } from "../../hooks/useSnapshot";
 import { joinFacts } from "../../utils/quantities";
 
 function whyReadOnly(item, actor) {

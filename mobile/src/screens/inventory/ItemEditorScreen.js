@@ -5,14 +5,14 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
 import { Banner, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { ItemFields } from "../../components/Inventory/ItemFields";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
-import { useView } from "../../stores/inventory";
-import { submitChange } from "../../stores/queue";
+import { useView } from "../../hooks/useSnapshot";
 
 const zeroIfEmpty = v.pipe(
   v.string(),

@@ -2,6 +2,7 @@ import { changesHands, requireDetails, RIGHT_FOR_TYPE } from "@benchstock/domain
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { submitChange } from "../../actions/queue";
 import { Banner, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { Remaining } from "../../components/Movement/Remaining";
@@ -10,8 +11,7 @@ import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../stores/inventory";
-import { submitChange } from "../../stores/queue";
+import { useView } from "../../hooks/useSnapshot";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { AdjustFields, HandOverFields, ReceiveFields } from "./MovementFields";
 import { movementSchema, openingValues, previewMovement, toMovement } from "./movementForm";

@@ -5,13 +5,13 @@ import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
 import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../stores/inventory";
-import { submitChange } from "../../stores/queue";
+import { useView } from "../../hooks/useSnapshot";
 
 const schema = v.object({ ...serialFields, note: noteSchema });
 

@@ -1,7 +1,7 @@
 import { TRANSACTION_TYPES } from "@benchstock/domain/changes/transaction.js";
 import { useTranslation } from "react-i18next";
 import { ChoiceField, FilterCard, Row } from "../../components/Common";
-import { useLedgerUsers } from "../../stores/ledger";
+import { useLedgerUsers } from "../../hooks/useLedger";
 import { DayField } from "./DayField";
 
 const half = { flexGrow: 1, flexBasis: 140 };

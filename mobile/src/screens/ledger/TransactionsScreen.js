@@ -14,9 +14,9 @@ import {
   Stack,
 } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
+import { useLedger } from "../../hooks/useLedger";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
-import { useView } from "../../stores/inventory";
-import { useLedger } from "../../stores/ledger";
+import { useView } from "../../hooks/useSnapshot";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
 import { LedgerFilters } from "./LedgerFilters";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Text } from "../../components/Common";
-import { scanFromPhoto } from "../../services/barcodePhoto";
+import { scanFromPhoto } from "../../platform/barcodePhoto";
 import { CameraProblem } from "./CameraProblem";
 
 /** Android's live scanner is ML Kit, which reports to Google. So this takes a still and decodes it on the phone. */

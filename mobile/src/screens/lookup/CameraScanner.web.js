@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../components/Common";
-import { scanFromVideo } from "../../services/barcodeVideo.web";
+import { scanFromVideo } from "../../platform/barcodeVideo.web";
 import { radius } from "../../styles/tokens";
 import { CameraProblem } from "./CameraProblem";
 

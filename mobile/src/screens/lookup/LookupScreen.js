@@ -3,8 +3,8 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Dialog, EmptyState, Page, SearchField } from "../../components/Common";
-import { useView } from "../../stores/inventory";
-import { lookUp } from "../../sync/lookup";
+import { useView } from "../../hooks/useSnapshot";
+import { lookUp } from "../../queries/lookup";
 import { CameraScanner } from "./CameraScanner";
 import { LookupResults } from "./LookupResults";
 

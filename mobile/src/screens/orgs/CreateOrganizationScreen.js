@@ -1,6 +1,7 @@
 import { organizationSchema } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createOrganization, openOrganization } from "../../actions/organizations";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
 import {
   Banner,
@@ -15,7 +16,6 @@ import {
 } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { createOrganization, openOrganization } from "../../stores/organizations";
 
 function OrganizationForm({ onCreated }) {
   const { t } = useTranslation();

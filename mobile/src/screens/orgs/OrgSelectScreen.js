@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { openOrganization } from "../../actions/organizations";
 import {
   Banner,
   Card,
@@ -15,7 +16,6 @@ import {
 } from "../../components/Common";
 import { StrandedChanges } from "../../components/Sync/StrandedChanges";
 import { useAction } from "../../hooks/useAction";
-import { openOrganization } from "../../stores/organizations";
 import { isActive, useSession } from "../../stores/session";
 import { useJoinRequests } from "./useJoinRequests";
 

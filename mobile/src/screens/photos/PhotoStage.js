@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { ErrorNotice, IconButton, Notice } from "../../components/Common";
-import { usePhotoSource } from "../../stores/photoLookups";
+import { usePhotoSource } from "../../hooks/usePhotos";
 import { palettes } from "../../styles/palettes";
 import { space } from "../../styles/tokens";
 import { useZoom } from "./useZoom";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
 import { FormDialog, FormText, SubmitButton, Text } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
-import { submitChange } from "../../stores/queue";
 
 const schema = v.object({ note: v.string() });
 

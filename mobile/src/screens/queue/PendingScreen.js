@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { withdrawChange } from "../../actions/queue";
+import { exportUnsent } from "../../actions/unsentExport";
 import {
   Banner,
   Button,
@@ -14,9 +16,8 @@ import {
 import { WaitingPhotos } from "../../components/Photos/WaitingPhotos";
 import { usePendingCount, useReviewCount } from "../../components/Sync/useSyncCounts";
 import { useAction } from "../../hooks/useAction";
-import { currentEngine, syncNow, useIsOffline, useSnapshot, useView } from "../../stores/inventory";
-import { withdrawChange } from "../../stores/queue";
-import { exportUnsent } from "../../stores/unsentExport";
+import { useIsOffline, useSnapshot, useView } from "../../hooks/useSnapshot";
+import { currentEngine, syncNow } from "../../stores/engines";
 import { describeChange } from "../../utils/changes";
 import { formatAge, formatDateTime } from "../../utils/dates";
 

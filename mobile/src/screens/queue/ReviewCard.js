@@ -1,11 +1,11 @@
 import { canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { forgetRefusal, submitChange } from "../../actions/queue";
 import { Button, Card, ErrorNotice, Fact, Notice, Row, Text } from "../../components/Common";
 import { ReviewPhotos } from "../../components/Photos/ReviewPhotos";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
-import { forgetRefusal, submitChange } from "../../stores/queue";
 import { describeChange } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { formatQuantity, joinFacts } from "../../utils/quantities";

@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, ListPage } from "../../components/Common";
 import { ownRefusalIds, usePendingCount } from "../../components/Sync/useSyncCounts";
-import { useView } from "../../stores/inventory";
+import { useView } from "../../hooks/useSnapshot";
 import { markReviewsSeen } from "../../stores/seenReviews";
 import { DismissDialog } from "./DismissDialog";
 import { RefusedHereCard, ReviewCard } from "./ReviewCard";

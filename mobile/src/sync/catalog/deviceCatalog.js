@@ -1,3 +1,4 @@
+import { ignoreFailure } from "../../platform/ignoreFailure.js";
 import { searchShards } from "./search.js";
 import { openShards } from "./shards.js";
 
@@ -46,7 +47,7 @@ export function createDeviceCatalog({ storage, lock, clock, newId, onState }) {
 
   async function giveUpSpace() {
     await erase();
-    await Promise.allSettled([save({ noRoomAt: clock.now() })]);
+    await ignoreFailure(save({ noRoomAt: clock.now() }));
   }
 
   return {

@@ -1,4 +1,5 @@
 import { Semaphore } from "async-mutex";
+import { ignoreFailure } from "../../platform/ignoreFailure.js";
 import { createFileCache } from "./cache.js";
 
 const CACHE_BYTES = { thumb: 40 * 2 ** 20, full: 100 * 2 ** 20 };
@@ -33,11 +34,11 @@ export function createLibrary({ prefix, openFolder, unsent, transport, isStopped
       // A photo that was taken here has no thumbnail yet, and stands in for it this once.
       const standIn = await caches.full.open(id);
       if (!standIn) return download(id, size, isWanted);
-      Promise.allSettled([download(id, size, isWanted)]);
+      ignoreFailure(download(id, size, isWanted));
       return standIn;
     },
     /** Caches a photo that has just been uploaded. With no room for it, it is downloaded when next wanted. */
-    keep: (id, bytes) => bytes && Promise.allSettled([caches.full.write(id, bytes)]),
+    keep: (id, bytes) => bytes && ignoreFailure(caches.full.write(id, bytes)),
     readKept: caches.full.read,
     empty: () => Promise.all([caches.thumb.empty(), caches.full.empty()]),
   };

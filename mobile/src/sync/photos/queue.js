@@ -2,7 +2,7 @@ import { prefixOf } from "../keys.js";
 import { createLoop } from "../loop.js";
 import { createLibrary } from "./library.js";
 import { createRecords, unsentFolderOf } from "./records.js";
-import { standingOf } from "./standing.js";
+import { withStatus } from "./status.js";
 import { createUploader } from "./uploader.js";
 
 const TIDY_EVERY_MS = 60_000;
@@ -44,7 +44,7 @@ export function createPhotoQueue({
     const { view } = engine.snapshot();
     const next = settled
       .filter(({ id, sent }) => !sent || !view.state.photo(id))
-      .map((record) => ({ ...standingOf(record, engine.snapshot()), progress: progress.get(record.id) }));
+      .map((record) => ({ ...withStatus(record, engine.snapshot()), progress: progress.get(record.id) }));
     const hasNews = ({ id, ready, state, sent }) => (ready ? !wasReady.has(id) : state === "uploaded" && !sent);
     if (JSON.stringify(next) === JSON.stringify(photos)) return;
     photos = next;
@@ -106,7 +106,7 @@ export function createPhotoQueue({
   }
 
   return {
-    /** The photos taken here that the pull has yet to bring back, oldest first, as `standingOf` gives them. */
+    /** The photos taken here that the pull has yet to bring back, oldest first, as `withStatus` gives them. */
     snapshot: () => photos,
     subscribe(listener) {
       listeners.add(listener);

@@ -1,4 +1,4 @@
-import { circumstancesOf, isLostByServer, standingOf } from "./standing.js";
+import { circumstancesOf, isLostByServer, withStatus } from "./status.js";
 
 const KEEP_SENT_MS = 30 * 24 * 3600 * 1000;
 // A file with no record is a draft, whose form may still be open in another tab.
@@ -66,7 +66,7 @@ export function createUploader({ engine, records, folder, library, transport, cl
     await reconcile();
     const ready = records
       .all()
-      .map((record) => standingOf(record, engine.snapshot()))
+      .map((record) => withStatus(record, engine.snapshot()))
       .filter(({ id, ready }) => ready && !isOpenDraft(id));
     return ready.reduce((best, photo) => ((photo.failures ?? 0) < (best.failures ?? 0) ? photo : best), ready[0]);
   }

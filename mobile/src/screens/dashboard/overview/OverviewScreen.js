@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, EmptyState, ListPage, Notice, SearchField, Text } from "../../../components/Common";
-import { useIsOffline } from "../../../stores/inventory";
+import { useIsOffline } from "../../../hooks/useSnapshot";
 import { space } from "../../../styles/tokens";
 import { MatchRow } from "./MatchRow";
 import { OrganizationHeading } from "./OrganizationHeading";

@@ -2,11 +2,11 @@ import { groupBySection } from "@benchstock/domain/matches.js";
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { engineFor, useSnapshots } from "../../../stores/engines";
-import { useIsOffline } from "../../../stores/inventory";
+import { useIsOffline, useOpenViews } from "../../../hooks/useSnapshot";
+import { figuresOf } from "../../../queries/figures";
+import { engineFor } from "../../../stores/engines";
 import { isActive, useSession } from "../../../stores/session";
 import { keyOf, searchEach, summarizeEach, useSavedSummaries } from "../../../stores/summaries";
-import { figuresOf } from "../../../sync/figures";
 import { useAnswers } from "./useAnswers";
 
 export const MATCHES_PER_ORGANIZATION = 50;
@@ -66,13 +66,13 @@ export function useOverview(typed) {
     ),
     round,
   );
-  const snapshots = useSnapshots();
+  const views = useOpenViews();
   const saved = useSavedSummaries((state) => state.saved);
 
   function describe(membership) {
     const { orgId } = membership;
     const { data, error } = (query ? matches : summaries)[orgId] ?? {};
-    const view = snapshots[keyOf(orgId)]?.view;
+    const view = views[keyOf(orgId)];
     if (error?.code === "not_a_member") return { membership, error };
     if (view?.complete && (!data || view.pending.length > 0)) {
       const onDevice = query ? matchesOnDevice(view, query) : summaryOnDevice(view);

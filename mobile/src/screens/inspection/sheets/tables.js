@@ -2,7 +2,7 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../../i18n";
-import { loansByHolder } from "../../../sync/loans";
+import { loansByHolder } from "../../../queries/loans";
 import { formatDateTime } from "../../../utils/dates";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 

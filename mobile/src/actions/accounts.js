@@ -1,12 +1,13 @@
+import { ignoreFailure } from "../platform/ignoreFailure";
 import * as accounts from "../services/accounts";
 import { createClient } from "../services/client";
-import { cooldownKey, sendWithCooldown, startCooldown } from "./cooldowns";
-import { accountClient, beginSession, refreshStatus, useSession } from "./session";
+import { cooldownKey, sendWithCooldown, startCooldown } from "../stores/cooldowns";
+import { accountClient, beginSession, refreshStatus, useSession } from "../stores/session";
 
 const guestClient = (server = useSession.getState().server) => createClient({ server });
 
 // The call before it has already succeeded, and polling catches up if this one fails.
-const catchUp = () => Promise.allSettled([useSession.getState().token && refreshStatus()]);
+const catchUp = () => ignoreFailure(useSession.getState().token && refreshStatus());
 
 export async function signIn({ server, ...credentials }) {
   const { token } = await accounts.signIn(guestClient(server), credentials);

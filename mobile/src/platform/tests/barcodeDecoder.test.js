@@ -1,5 +1,5 @@
-import { photoOfLabel } from "../e2e/support/labels.js";
-import { decodeBarcode } from "../mobile/src/services/barcodeDecoder.js";
+import { photoOfLabel } from "../../../../e2e/support/labels.js";
+import { decodeBarcode } from "../barcodeDecoder.js";
 
 const LABEL = "[)>\x1e06\x1dN5120012345678\x1d17V1TEST\x1dS4471\x1e\x04";
 

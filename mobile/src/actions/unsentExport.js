@@ -1,7 +1,7 @@
 import { CSV_START, toCsvLines } from "@benchstock/domain/csv.js";
 import { i18n } from "../i18n";
-import { saveCsv, saveJpeg } from "../services/files";
-import { openFolder } from "../services/photoFolder";
+import { saveCsv, saveJpeg } from "../platform/files";
+import { openFolder } from "../platform/photoFolder";
 import { unsentFolderOf } from "../sync/photos/records";
 import { describeChange } from "../utils/changes";
 

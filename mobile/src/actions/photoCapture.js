@@ -1,11 +1,11 @@
 import { Refusal } from "@benchstock/domain/errors.js";
-import { compressPhoto, releasePicked } from "../services/compressPhoto";
-import * as picker from "../services/photoPicker";
-import { storage } from "../services/storage";
+import { compressPhoto, releasePicked } from "../platform/compressPhoto";
+import { ignoreFailure } from "../platform/ignoreFailure";
+import * as picker from "../platform/photoPicker";
+import { storage } from "../platform/storage";
+import { surrenderCatalogSpace } from "../stores/catalog";
+import { currentEngine, engineFor, scopeOf } from "../stores/engines";
 import { prefixOf } from "../sync/keys";
-import { surrenderCatalogSpace } from "./catalog";
-import { engineFor, scopeOf } from "./engines";
-import { currentEngine } from "./inventory";
 import { photoQueueOf } from "./photoQueues";
 
 const PICKING_KEY = "photos/picking";
@@ -28,7 +28,7 @@ async function withRoomMade(queue, write) {
   } catch (error) {
     if (error instanceof Refusal) throw error;
     // These can be downloaded again, and a new photo cannot.
-    await Promise.allSettled([queue.emptyCache(), surrenderCatalogSpace()]);
+    await Promise.all([queue.emptyCache(), surrenderCatalogSpace()].map(ignoreFailure));
     return write();
   }
 }
@@ -66,8 +66,8 @@ async function pick(from, room) {
 
 async function pickAndOutlive(from, room, note) {
   if (!picker.pickerOutlivesApp) return pick(from, room);
-  await Promise.allSettled([storage.set(PICKING_KEY, JSON.stringify(note))]);
-  return pick(from, room).finally(() => Promise.allSettled([storage.removeMany([PICKING_KEY])]));
+  await ignoreFailure(storage.set(PICKING_KEY, JSON.stringify(note)));
+  return pick(from, room).finally(() => ignoreFailure(storage.removeMany([PICKING_KEY])));
 }
 
 /**

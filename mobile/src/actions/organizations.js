@@ -1,3 +1,4 @@
+import { ignoreFailure } from "../platform/ignoreFailure";
 import * as organizations from "../services/organizations";
 import {
   accountClient,
@@ -7,12 +8,12 @@ import {
   refreshStatus,
   switchOrganization,
   useSession,
-} from "./session";
+} from "../stores/session";
 
 // A failed refresh must not look like a failed request, or Retry would send the request twice.
 async function thenRefresh(request) {
   const answer = await request;
-  await Promise.allSettled([refreshStatus()]);
+  await ignoreFailure(refreshStatus());
   return answer;
 }
 

@@ -1,19 +1,17 @@
 import { AppState } from "react-native";
-import { onConnectivityHint } from "../services/connectivity";
-import { storage } from "../services/storage";
+import { onConnectivityHint } from "../platform/connectivity";
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { storage } from "../platform/storage";
+import { closeEngine, engineFor, onAnySnapshot, openEngines, scopeOf } from "../stores/engines";
+import { isActive, membershipOf, onSignOut, refreshStatus, updateMembership, useSession } from "../stores/session";
 import { prefixOf, storedScopes } from "../sync/keys";
-import { closeEngine, engineFor, openEngines, scopeOf, useSnapshots } from "./engines";
 import { startPhotos } from "./photos";
-import { isActive, membershipOf, onSignOut, refreshStatus, updateMembership, useSession } from "./session";
 
 const ON_SCREEN_MS = 5000;
 const OFF_SCREEN_MS = 60_000;
 
 const isCurrent = (scope) => prefixOf(scope) === prefixOf(scopeOf(scope.orgId));
 const storedOrgIds = async () => (await storedScopes(storage)).filter(isCurrent).map(({ orgId }) => orgId);
-
-// What fails here is tried again by the engine's own loop, or by the next call, and is shown in the banner.
-const inBackground = (work) => Promise.allSettled([work]);
 
 function intervalFor(orgId) {
   if (AppState.currentState === "background") return Infinity;
@@ -28,7 +26,7 @@ async function dropCache(orgId) {
 
 async function run(orgId) {
   const engine = engineFor(orgId);
-  await inBackground(engine.refresh());
+  await ignoreFailure(engine.refresh());
   const session = useSession.getState();
   if (session.token && membershipOf(session, orgId) && openEngines().includes(engine)) engine.start(intervalFor(orgId));
 }
@@ -37,8 +35,8 @@ async function run(orgId) {
 async function followSession() {
   const { token, orgId, user } = useSession.getState();
   for (const engine of openEngines()) {
-    if (!isCurrent(engine.scope)) inBackground(closeEngine(engine));
-    else if (!token) inBackground(engine.stop());
+    if (!isCurrent(engine.scope)) ignoreFailure(closeEngine(engine));
+    else if (!token) ignoreFailure(engine.stop());
   }
   if (!token || !user.emailVerified) return;
   if (orgId) await run(orgId);
@@ -53,33 +51,35 @@ async function followSession() {
   }
 }
 
+const lastErrors = new WeakMap();
+
 /** Passes on what a pull has learnt of the membership. */
-function followSnapshots(snapshots, before) {
-  for (const { scope } of openEngines()) {
-    const [now, earlier] = [snapshots[prefixOf(scope)], before[prefixOf(scope)]];
-    if (!now || !earlier) continue;
-    const { version, role, sectionIds } = now.view.actor;
-    const isNewer = version > membershipOf(useSession.getState(), scope.orgId)?.version;
-    if (isNewer) inBackground(updateMembership(scope.orgId, { version, role, sectionIds }));
-    if (now.error !== earlier.error && now.error?.code === "not_a_member") inBackground(refreshStatus());
-  }
+function followSnapshot(engine) {
+  if (!openEngines().includes(engine)) return;
+  const { orgId } = engine.scope;
+  const { view, error } = engine.snapshot();
+  const { version, role, sectionIds } = view.actor;
+  const isNewer = version > membershipOf(useSession.getState(), orgId)?.version;
+  if (isNewer) ignoreFailure(updateMembership(orgId, { version, role, sectionIds }));
+  if (error !== lastErrors.get(engine) && error?.code === "not_a_member") ignoreFailure(refreshStatus());
+  lastErrors.set(engine, error);
 }
 
 /** Resolves once the organization on screen has been read from the device. */
 export function startSync() {
   useSession.subscribe((session, before) => {
     const hasChanged = (field) => session[field] !== before[field];
-    if (["token", "orgId", "memberships", "user"].some(hasChanged)) inBackground(followSession());
+    if (["token", "orgId", "memberships", "user"].some(hasChanged)) ignoreFailure(followSession());
   });
-  useSnapshots.subscribe(followSnapshots);
-  AppState.addEventListener("change", () => inBackground(followSession()));
+  onAnySnapshot(followSnapshot);
+  AppState.addEventListener("change", () => ignoreFailure(followSession()));
   onConnectivityHint(() => openEngines().forEach((engine) => engine.wake()));
   onSignOut(async () => {
     await Promise.all(openEngines().map(closeEngine));
     for (const orgId of await storedOrgIds()) await dropCache(orgId);
   });
   startPhotos();
-  inBackground(followSession());
+  ignoreFailure(followSession());
   const { token, orgId } = useSession.getState();
-  return inBackground(token && orgId && engineFor(orgId).refresh({ briefly: true }));
+  return ignoreFailure(token && orgId && engineFor(orgId).refresh({ briefly: true }));
 }

@@ -1,8 +1,8 @@
 import { countItems, sendImport } from "../services/imports";
-import { engineFor } from "./engines";
-import { clientFor } from "./session";
+import { engineFor } from "../stores/engines";
+import { clientFor } from "../stores/session";
 
-export { pickSpreadsheet } from "../services/spreadsheetPicker";
+export { pickSpreadsheet } from "../platform/spreadsheetPicker";
 
 const PROGRESS_EVERY_MS = 700;
 

@@ -35,7 +35,7 @@ export const isLostByServer = ({ id, sent }, view) =>
  * A record with where it stands now: its `state` (pending, failed or uploaded), the `reason`, whether it is `ready` to
  * be sent, and the `reviewId` that it waits with. `transactionId` becomes that of the transaction it will go to.
  */
-export function standingOf(record, { view, online }) {
+export function withStatus(record, { view, online }) {
   const photo = { ...record, ...(record.transactionId ? followTransaction : followItem)(record, view) };
   if (view.state.photo(record.id) || (record.sent && !isLostByServer(record, view))) {
     return { ...photo, state: "uploaded", reason: undefined, reviewId: undefined };

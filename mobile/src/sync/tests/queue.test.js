@@ -1,11 +1,11 @@
 import { jest } from "@jest/globals";
-import { backendForFile } from "../backend/tests/support/backend.js";
-import { change, issue, turnIn } from "../backend/tests/support/changes.js";
-import { createSwitchboard } from "../backend/tests/support/switchboard.js";
-import { newUnit, PASSWORD } from "../backend/tests/support/unit.js";
-import { createLocalLock } from "../mobile/src/services/localLock.js";
-import { systemClock } from "../mobile/src/sync/loop.js";
-import { memoryStorage, openPhone } from "./phone.js";
+import { backendForFile } from "../../../../backend/tests/support/backend.js";
+import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
+import { createSwitchboard } from "../../../../backend/tests/support/switchboard.js";
+import { newUnit, PASSWORD } from "../../../../backend/tests/support/unit.js";
+import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
+import { createLocalLock } from "../../platform/localLock.js";
+import { systemClock } from "../loop.js";
 
 const backend = backendForFile();
 const hurriedClock = { ...systemClock, setTimeout: (run, delay) => setTimeout(run, delay / 100) };

@@ -1,8 +1,8 @@
+import { ignoreFailure } from "../platform/ignoreFailure";
 import * as admin from "../services/admin";
 import { fetchOrganization } from "../services/organizations";
-import { syncNow } from "./inventory";
-import { currentClient } from "./currentClient";
-import { refreshStatus, useSession } from "./session";
+import { syncNow } from "../stores/engines";
+import { currentClient, refreshStatus, useSession } from "../stores/session";
 
 const currentOrgId = () => useSession.getState().orgId;
 
@@ -26,7 +26,7 @@ export const loadJoinCode = async () => (await fetchOrganization(currentClient()
 
 export async function updateMember({ id, userId }, edits) {
   await thenSync(admin.updateMember(currentClient(), id, edits));
-  if (userId === useSession.getState().user?.id) await Promise.allSettled([refreshStatus()]);
+  if (userId === useSession.getState().user?.id) await ignoreFailure(refreshStatus());
 }
 
 export const createSection = (name) => thenSync(admin.createSection(currentClient(), name));

@@ -1,11 +1,11 @@
-import { watchServer } from "../services/connectivity";
-import { keepAppForOffline } from "../services/offlineShell";
-import { sessionChannel } from "../services/otherTabs";
-import { startCatalog } from "./catalog";
-import { useCooldowns } from "./cooldowns";
-import { usePreferences } from "./preferences";
-import { useSession } from "./session";
-import { startSummaries } from "./summaries";
+import { watchServer } from "../platform/connectivity";
+import { keepAppForOffline } from "../platform/offlineShell";
+import { sessionChannel } from "../platform/otherTabs";
+import { startCatalog } from "../stores/catalog";
+import { useCooldowns } from "../stores/cooldowns";
+import { usePreferences } from "../stores/preferences";
+import { useSession } from "../stores/session";
+import { startSummaries } from "../stores/summaries";
 import { startSync } from "./sync";
 
 /** Reads what the device has stored and starts the background work. It waits for no server. */

@@ -1,14 +1,15 @@
-import { newId } from "../services/ids";
-import { lock } from "../services/lock";
-import { syncChannel } from "../services/otherTabs";
-import { openFolder } from "../services/photoFolder";
+import { newId } from "../platform/ids";
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { lock } from "../platform/lock";
+import { syncChannel } from "../platform/otherTabs";
+import { openFolder } from "../platform/photoFolder";
+import { storage } from "../platform/storage";
 import { photosTransport } from "../services/photos";
-import { storage } from "../services/storage";
+import { openEngines } from "../stores/engines";
+import { clientFor, membershipOf, useSession } from "../stores/session";
 import { prefixOf } from "../sync/keys";
 import { systemClock } from "../sync/loop";
 import { createPhotoQueue } from "../sync/photos/queue";
-import { engineFor, openEngines } from "./engines";
-import { clientFor, membershipOf, useSession } from "./session";
 
 const queues = new Map();
 const running = new Set();
@@ -17,7 +18,7 @@ const openDrafts = new Set();
 const newsOf = (engine) => `${prefixOf(engine.scope)}photos`;
 
 syncChannel.listen((news) => {
-  for (const [engine, queue] of queues) if (newsOf(engine) === news) Promise.allSettled([queue.refresh()]);
+  for (const [engine, queue] of queues) if (newsOf(engine) === news) ignoreFailure(queue.refresh());
 });
 
 /** The photo queue that goes with a sync engine. It is opened when first asked for. */
@@ -31,13 +32,10 @@ export function photoQueueOf(engine) {
       ...{ storage, openFolder, lock, newId, openDrafts },
     });
     queues.set(engine, queue);
-    Promise.allSettled([queue.refresh()]);
+    ignoreFailure(queue.refresh());
   }
   return queues.get(engine);
 }
-
-/** The queue of the organization on screen. */
-export const usePhotoQueue = () => photoQueueOf(engineFor(useSession((session) => session.orgId)));
 
 /** A photo queue runs for as long as its engine is open. An organization that the user has left loses its cache. */
 export function followEngines() {
@@ -48,7 +46,7 @@ export function followEngines() {
     queues.delete(engine);
     running.delete(engine);
     queue.stop();
-    if (!membershipOf(session, engine.scope.orgId)) Promise.allSettled([queue.clearCache()]);
+    if (!membershipOf(session, engine.scope.orgId)) ignoreFailure(queue.clearCache());
   }
   for (const engine of open) {
     if (running.has(engine) || !session.token || !engine.snapshot().view.loaded) continue;

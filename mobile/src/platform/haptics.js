@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { ignoreFailure } from "./ignoreFailure";
 
 /** A tick that is felt through gloves. A device without one is no reason to fail a save. */
-export const confirmByTouch = () => Promise.allSettled([notificationAsync(NotificationFeedbackType.Success)]);
+export const confirmByTouch = () => ignoreFailure(notificationAsync(NotificationFeedbackType.Success));

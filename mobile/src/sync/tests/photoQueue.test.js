@@ -1,16 +1,17 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import sharp from "sharp";
 import { v7 as uuid } from "uuid";
-import { backendForFile } from "../backend/tests/support/backend.js";
-import { change, issue, turnIn } from "../backend/tests/support/changes.js";
-import { jpeg } from "../backend/tests/support/images.js";
-import { createSwitchboard } from "../backend/tests/support/switchboard.js";
-import { newUnit } from "../backend/tests/support/unit.js";
-import { photosTransport } from "../mobile/src/services/photos.js";
-import { createFileCache } from "../mobile/src/sync/photos/cache.js";
-import { unsentPhotosOnDevice } from "../mobile/src/sync/photos/records.js";
-import { memoryStorage, openPhone } from "./phone.js";
-import { memoryFolders, namesIn, openPhotoQueue } from "./photoQueue.js";
+import { backendForFile } from "../../../../backend/tests/support/backend.js";
+import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
+import { jpeg } from "../../../../backend/tests/support/images.js";
+import { createSwitchboard } from "../../../../backend/tests/support/switchboard.js";
+import { newUnit } from "../../../../backend/tests/support/unit.js";
+import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
+import { memoryFolders, namesIn, openPhotoQueue } from "../../../../simulation/photoQueue.js";
+import { ignoreFailure } from "../../platform/ignoreFailure.js";
+import { photosTransport } from "../../services/photos.js";
+import { createFileCache } from "../photos/cache.js";
+import { unsentPhotosOnDevice } from "../photos/records.js";
 
 const backend = backendForFile();
 const picture = await jpeg({ width: 400, height: 300 });
@@ -34,8 +35,8 @@ async function openDevice({ person = unit.lead, values = new Map(), files = new 
     transport: { ...transport, upload },
     ...overrides,
   });
-  const sync = () => Promise.allSettled([phone.syncOnce()]);
-  const send = () => Promise.allSettled([queue.uploadOnce()]);
+  const sync = () => ignoreFailure(phone.syncOnce());
+  const send = () => ignoreFailure(queue.uploadOnce());
   await sync();
   await queue.refresh();
   return {

@@ -1,14 +1,14 @@
 import { ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
 import { useCallback, useMemo, useState } from "react";
-import { useAction } from "../hooks/useAction";
-import { useLoad } from "../hooks/useLoad";
+import { saveCsv } from "../platform/files";
+import { allTransactions, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
 import { fetchMembers } from "../services/admin";
-import { saveCsv } from "../services/files";
 import { fetchTransactionPage } from "../services/ledger";
-import { allTransactions, transactionsOnDevice, withDeviceRows } from "../sync/ledger";
+import { currentClient } from "../stores/session";
 import { dayOf } from "../utils/days";
-import { currentClient } from "./currentClient";
-import { useIsOffline, useView } from "./inventory";
+import { useAction } from "./useAction";
+import { useLoad } from "./useLoad";
+import { useIsOffline, useView } from "./useSnapshot";
 
 export const loadTransactions = (query) => fetchTransactionPage(currentClient(), query);
 

@@ -1,9 +1,8 @@
 import { haveSameParent } from "@benchstock/domain/photos.js";
 import { useEffect, useRef, useState } from "react";
-import { sourceOf } from "../services/photoFolder";
-import { useIsOffline, useSnapshot, useView } from "./inventory";
-import { usePhotoQueue } from "./photoQueues";
-import { useLocalPhotos } from "./photos";
+import { sourceOf } from "../platform/photoFolder";
+import { useLocalPhotos, usePhotoQueue } from "./useLocalPhotos";
+import { useIsOffline, useSnapshot, useView } from "./useSnapshot";
 
 // Ids are made when a photo is taken and sort by time, so an upload never moves a photo's place.
 const inOrderTaken = (a, b) => (a.id < b.id ? -1 : 1);

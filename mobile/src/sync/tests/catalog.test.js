@@ -1,13 +1,19 @@
-import fc from "fast-check";
-import { catalogQuery, recordMatches } from "#domain/catalog.js";
-import { backendForFile } from "../backend/tests/support/backend.js";
-import { madeUpRecord, madeUpRecords, placeCatalog, plainCsv, syncAs } from "../backend/tests/support/catalog.js";
-import { issue } from "../backend/tests/support/changes.js";
-import { newUnit } from "../backend/tests/support/unit.js";
-import { fetchCatalogPage } from "../mobile/src/services/catalog.js";
-import { createLocalLock } from "../mobile/src/services/localLock.js";
-import { openCatalog, pagesOf } from "./deviceCatalog.js";
-import { memoryStorage, openPhone } from "./phone.js";
+import * as fc from "fast-check";
+import { catalogQuery, recordMatches } from "@benchstock/domain/catalog.js";
+import { backendForFile } from "../../../../backend/tests/support/backend.js";
+import {
+  madeUpRecord,
+  madeUpRecords,
+  placeCatalog,
+  plainCsv,
+  syncAs,
+} from "../../../../backend/tests/support/catalog.js";
+import { issue } from "../../../../backend/tests/support/changes.js";
+import { newUnit } from "../../../../backend/tests/support/unit.js";
+import { openCatalog, pagesOf } from "../../../../simulation/deviceCatalog.js";
+import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
+import { createLocalLock } from "../../platform/localLock.js";
+import { fetchCatalogPage } from "../../services/catalog.js";
 
 const backend = backendForFile();
 const MB = 1024 * 1024;

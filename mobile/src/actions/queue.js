@@ -1,8 +1,8 @@
 import { Refusal } from "@benchstock/domain/errors.js";
-import { storage } from "../services/storage";
+import { storage } from "../platform/storage";
+import { surrenderCatalogSpace } from "../stores/catalog";
+import { currentEngine } from "../stores/engines";
 import { unsentOnDevice } from "../sync/waiting";
-import { surrenderCatalogSpace } from "./catalog";
-import { currentEngine } from "./inventory";
 
 /** Saves a confirmed change to the queue. Once this resolves, the change is on screen and cannot be lost. */
 export async function submitChange(change) {

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useSyncExternalStore } from "react";
-import { engineFor, useSnapshots } from "./engines";
-import { useSession } from "./session";
-
-export const currentEngine = () => engineFor(useSession.getState().orgId);
+import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { engineFor, onAnySnapshot, openEngines } from "../stores/engines";
+import { useSession } from "../stores/session";
+import { prefixOf } from "../sync/keys";
 
 /**
  * Part of an organization's `{view, online, error}`, by default of the one on screen.
@@ -14,10 +13,7 @@ export function useSnapshot(select, orgId) {
   const navigation = useNavigation();
   const subscribe = useCallback(
     (notify) => {
-      const stops = [
-        useSnapshots.subscribe(() => navigation.isFocused() && notify()),
-        navigation.addListener("focus", notify),
-      ];
+      const stops = [onAnySnapshot(() => navigation.isFocused() && notify()), navigation.addListener("focus", notify)];
       return () => stops.forEach((stop) => stop());
     },
     [navigation],
@@ -31,5 +27,12 @@ export const useView = (orgId) => useSnapshot(({ view }) => view, orgId);
 /** Whether our server failed to answer the last try. */
 export const useIsOffline = () => useSnapshot(({ online }) => online === false);
 
-/** Pulls now, for a screen that has changed something outside the queue. */
-export const syncNow = () => currentEngine().wake();
+const openViews = () =>
+  Object.fromEntries(openEngines().map((engine) => [prefixOf(engine.scope), engine.snapshot().view]));
+
+/** The view of each organization that is open on this device, by its storage prefix. */
+export function useOpenViews() {
+  const [views, setViews] = useState(openViews);
+  useEffect(() => onAnySnapshot(() => setViews(openViews())), []);
+  return views;
+}

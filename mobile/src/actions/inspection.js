@@ -1,8 +1,8 @@
 import { inventoryCsv } from "@benchstock/domain/inventoryCsv.js";
-import { saveCsv } from "../services/files";
-import { currentEngine } from "./inventory";
+import { saveCsv } from "../platform/files";
+import { currentEngine } from "../stores/engines";
 
-export { canSharePdf, printHtml, sharePdf } from "../services/printing";
+export { canSharePdf, printHtml, sharePdf } from "../platform/printing";
 
 export const lastSyncedAt = () => currentEngine().syncedAt();
 

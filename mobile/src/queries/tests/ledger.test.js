@@ -1,4 +1,4 @@
-import { allTransactions, withDeviceRows } from "../mobile/src/sync/ledger.js";
+import { allTransactions, withDeviceRows } from "../ledger.js";
 
 const row = (id, day, pending) => ({ id, occurredAt: `2026-01-0${day}T00:00:00.000Z`, pending });
 const ids = (rows) => rows.map(({ id }) => id);
