@@ -2,24 +2,36 @@ import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 
-const APP_LAYERS = ["screens", "components", "stores", "sync", "services"];
-const BACKEND_LAYERS = ["routes", "controllers", "services", "database"];
+const APP_LAYERS = [
+  ...["navigation", "screens", "components", "context", "hooks", "actions", "stores"],
+  ...["queries", "utils", "styles", "sync", "services", "platform"],
+];
+const BACKEND_LAYERS = ["commands", "demo", "network", "routes", "controllers", "middleware", "services", "database"];
 const TESTS = ["**/tests/**", "**/*.test.js", "e2e/**"];
 
-const forbid = (files, patterns) => ({ files, rules: { "no-restricted-imports": ["error", { patterns }] } });
+const forbid = (files, patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { "no-restricted-imports": ["error", { patterns }] },
+});
 const upward = (layers, layer) =>
   layers.slice(0, layers.indexOf(layer)).map((above) => ({
-    regex: `^\\..*/${above}/`,
+    regex: `^(\\.\\./)+${above}/`,
     message: `Imports run one way: ${layers.join(", ")}, domain.`,
   }));
 
 const NO_CLIENT_OR_STORAGE = {
-  regex: "^axios$|async-storage|/services/(client|storage)",
-  message: "Go through a store.",
+  regex: "^axios$|async-storage|/services/client|/platform/storage",
+  message: "Go through an action or a store.",
 };
 const NO_REACT = { regex: "^(react|expo|@react|@expo|zustand)", message: "This code also runs under plain Node." };
 const NO_ENGINE = { regex: "^(kysely|better-sqlite3|mysql2)", message: "Only database/ knows an engine." };
-const ALSO_FORBIDDEN = { screens: [NO_CLIENT_OR_STORAGE], components: [NO_CLIENT_OR_STORAGE], sync: [NO_REACT] };
+const ALSO_FORBIDDEN = {
+  screens: [NO_CLIENT_OR_STORAGE],
+  components: [NO_CLIENT_OR_STORAGE],
+  queries: [NO_REACT],
+  sync: [NO_REACT],
+};
 
 const NOT_ON_HERMES = "Hermes lacks this, and tests under Node would not notice.";
 
@@ -44,13 +56,10 @@ export default [
   ...BACKEND_LAYERS.map((layer) =>
     forbid([`backend/${layer}/**`], [...upward(BACKEND_LAYERS, layer), ...(layer === "database" ? [] : [NO_ENGINE])]),
   ),
-  {
-    ...forbid(
-      ["domain/**"],
-      [{ regex: "^(?!\\.|(valibot|papaparse)$)|/(backend|mobile)/", message: "The rules do no I/O." }],
-    ),
-    ignores: TESTS,
-  },
+  forbid(
+    ["domain/**"],
+    [{ regex: "^(?!\\.|(valibot|papaparse)$)|/(backend|mobile)/", message: "The rules do no I/O." }],
+  ),
 
   {
     files: ["mobile/src/**", "domain/**"],
