@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import Database from "better-sqlite3";
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
@@ -37,29 +38,20 @@ class TransactionalAdapter extends SqliteAdapter {
 /** Kysely's own driver prepares every statement anew, and its plain BEGIN fails as busy beside a second process. */
 export function sqliteDialect(file) {
   const connection = connectionTo(file);
-  const waiting = [];
-  let inUse = false;
+  const inUse = new Mutex();
   const driver = {
     async init() {},
     async acquireConnection() {
-      if (inUse) await new Promise((resolve) => waiting.push(resolve));
-      inUse = true;
+      await inUse.acquire();
       return connection;
     },
-    async releaseConnection() {
-      if (waiting.length) waiting.shift()();
-      else inUse = false;
-    },
+    releaseConnection: async () => inUse.release(),
     beginTransaction: async (_, { accessMode }) =>
       connection.run(accessMode === "read only" ? "BEGIN" : "BEGIN IMMEDIATE"),
     commitTransaction: async () => connection.run("COMMIT"),
     // After a full disk, SQLite has already rolled back.
     rollbackTransaction: async () => file.inTransaction && connection.run("ROLLBACK"),
-    async destroy() {
-      await driver.acquireConnection();
-      file.close();
-      await driver.releaseConnection();
-    },
+    destroy: () => inUse.runExclusive(() => file.close()),
   };
   return {
     createDriver: () => driver,
