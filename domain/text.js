@@ -36,5 +36,34 @@ export const timeSchema = v.pipe(
   v.transform((milliseconds) => new Date(Math.min(Math.max(milliseconds, 0), END_OF_YEAR_9999)).toISOString()),
 );
 
-/** How people, serial numbers and names are compared: without regard to case or spacing. */
-export const comparable = (value) => value.trim().replace(/\s+/g, " ").toLowerCase();
+const NOT_ASCII = /[^\x20-\x7e]/;
+// Only Latin, Greek and Cyrillic letters lose their marks: in other scripts a mark makes another letter.
+const ACCENTED = /[\u00c0-\u052f\u1e00-\u1fff]/g;
+const PLAIN_FORMS = [
+  [/[\u0300-\u036f]|[\u00ad\u200b\u200e\u200f\u2060]/g, ""],
+  [/[\u00b4\u02b9\u02bb\u02bc\u2018-\u201b\u2032]/g, "'"],
+  [/[\u00ab\u00bb\u02ba\u201c-\u201f\u2033]/g, '"'],
+  [/[\u2010-\u2015\u2212]/g, "-"],
+];
+const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i", ς: "σ" };
+
+const withPlainCharacters = (lowerCase) =>
+  PLAIN_FORMS.reduce(
+    (written, [styled, plain]) => written.replace(styled, plain),
+    lowerCase.replace(ACCENTED, (letter) =>
+      letter.normalize("NFD").replace(/./, (base) => PLAIN_LETTERS[base] ?? base),
+    ),
+  );
+
+/**
+ * How people, serial numbers and names are compared: without regard to case, spacing, accents, or the style of
+ * quotation marks and dashes. An iPhone types a long dash for two hyphens. The result is at most twice as long.
+ */
+export function comparable(value) {
+  const lowerCase = value.toLowerCase();
+  return (NOT_ASCII.test(lowerCase) ? withPlainCharacters(lowerCase) : lowerCase)
+    .replace(/`/g, "'")
+    .replace(/--+/g, "-")
+    .replace(/\s+/g, " ")
+    .trim();
+}
