@@ -4,6 +4,7 @@ const CATALOGUE = {
   signed_out: [401, "Your session has ended. Sign in again."],
   wrong_credentials: [401, "The email or password is wrong."],
   unverified: [403, "Verify your email address first."],
+  https_required: [403, "This server answers only over HTTPS. Use its https:// address."],
   not_a_member: [403, "You are not an active member of this organization."],
   forbidden: [403, "Your role does not allow this in that section."],
   not_found: [404, "That was not found in this organization."],
