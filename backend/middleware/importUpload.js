@@ -4,6 +4,7 @@ import { promisify } from "node:util";
 import multer from "multer";
 import { invalidField, Refusal } from "#domain/errors.js";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from "#domain/importing.js";
+import { ignoreFailure } from "../ignoreFailure.js";
 
 const LIMITS = { fileSize: MAX_IMPORT_BYTES + 1, files: 1, fields: 10, fieldSize: 4096, fieldNestingDepth: 0 };
 const ROOM_FOR_FIELDS = 64 * 1024;
@@ -16,6 +17,7 @@ const tooLarge = () =>
 
 /** Removes what a process left behind when it died during an import. */
 async function removeAbandoned(folder) {
+  await fs.mkdir(folder, { recursive: true });
   for (const name of await fs.readdir(folder)) {
     const file = path.join(folder, name);
     if (Date.now() - (await fs.stat(file)).mtimeMs > ABANDONED_AFTER_MS) await fs.rm(file);
@@ -32,7 +34,7 @@ export async function withUpload(req, res, work) {
   if (Number(req.headers["content-length"]) > MAX_IMPORT_BYTES + ROOM_FOR_FIELDS) throw tooLarge();
   const dest = path.join(req.app.locals.services.settings.dataDir, "uploads");
   const receive = promisify(multer({ dest, limits: LIMITS }).single("file"));
-  await Promise.allSettled([removeAbandoned(dest)]);
+  await ignoreFailure(removeAbandoned(dest), req.app.locals.services.log, "abandoned uploads were not removed");
   await receive(req, res).catch((error) => Promise.reject(refusalOf(error)));
   if (!req.file) throw invalidField("file", "Choose a CSV or .xlsx file.");
   try {

@@ -11,6 +11,7 @@ import {
   updateJob,
 } from "../../database/catalogJobs.js";
 import { outageOf } from "../../database/engine.js";
+import { ignoreFailure } from "../../ignoreFailure.js";
 import { loadCatalog } from "./load.js";
 import { CatalogFileError } from "./rows.js";
 
@@ -72,7 +73,8 @@ export function createCatalogJobs({ db, settings, log }) {
         await work?.(trx, state);
         await updateJob(trx, job.id, { ...fields, aliveAt: Date.now() });
       });
-    const heartbeat = setInterval(() => Promise.allSettled([commit({})]), HEARTBEAT_MS);
+    const showLife = () => ignoreFailure(commit({}), log, "the catalog sync's heartbeat was not stored");
+    const heartbeat = setInterval(showLife, HEARTBEAT_MS);
     try {
       const folder = path.join(settings.dataDir, "catalog");
       const { total } = await loadCatalog({ folder, job, commit, log, signal: stopping.signal });
@@ -80,7 +82,8 @@ export function createCatalogJobs({ db, settings, log }) {
       await commit({ status: "done", total, finishedAt }, (trx) => updateCatalogState(trx, { syncedAt: finishedAt }));
     } catch (error) {
       // If even this cannot be stored, the job reads as interrupted.
-      await Promise.allSettled([commit({ status: "failed", error: describeFailure(error), finishedAt: Date.now() })]);
+      const failure = { status: "failed", error: describeFailure(error), finishedAt: Date.now() };
+      await ignoreFailure(commit(failure), log, "the catalog sync's failure was not stored");
     } finally {
       clearInterval(heartbeat);
     }
@@ -115,7 +118,7 @@ export function createCatalogJobs({ db, settings, log }) {
       const id = uuid();
       jobsOfThisProcess.add(id);
       const claiming = claim(id, startedBy);
-      const work = Promise.allSettled([claiming.then(run)]).then(() => {
+      const work = ignoreFailure(claiming.then(run), log, "a catalog sync did not start").then(() => {
         jobsOfThisProcess.delete(id);
         running.delete(work);
       });
