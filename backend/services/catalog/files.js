@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { LAYOUTS, layoutOf } from "./layouts.js";
-import { CatalogFileError, countLines, possibleHeaders } from "./rows.js";
+import { LAYOUTS } from "./layouts.js";
+import { CatalogFileError, countLines, findHeader } from "./rows.js";
 
 const FOLDER = "the server's catalog folder (DATA_DIR/catalog)";
 const WHAT_TO_PUT =
@@ -13,13 +13,12 @@ const CATALOG_FILE = /^[^.~].*\.(csv|tsv)$/i;
 
 async function describe(folder, name) {
   const location = path.join(folder, name);
-  for (const header of await possibleHeaders(location)) {
-    const layout = layoutOf(header.cells);
-    if (!layout) continue;
-    const { size, mtimeMs } = await fs.stat(location);
-    return { ...layout, location, header, identity: [name, size, mtimeMs] };
+  const header = await findHeader(location);
+  if (!header) {
+    throw new CatalogFileError(`${name} does not start with a catalog's header row. Put in its place ${WHAT_TO_PUT}.`);
   }
-  throw new CatalogFileError(`${name} does not start with a catalog's header row. Put in its place ${WHAT_TO_PUT}.`);
+  const { size, mtimeMs } = await fs.stat(location);
+  return { ...header.layout, location, header, identity: [name, size, mtimeMs] };
 }
 
 function requireWholePair(files) {
@@ -45,6 +44,6 @@ export async function findCatalogFiles(folder) {
 /** Counts lines, which is quick. It is too high only where a quoted value runs over several. */
 export async function countRows(files, signal) {
   let rows = 0;
-  for (const { location, header } of files) rows += (await countLines(location, signal)) - header.row;
+  for (const { location, header } of files) rows += (await countLines(location, signal)) - header.linesAbove - 1;
   return rows;
 }

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { CATALOG_PAGE } from "#domain/catalog.js";
 import { countRows, findCatalogFiles } from "./files.js";
-import { CatalogFileError, rowBatches } from "./rows.js";
+import { CatalogFileError, recordBatches } from "./rows.js";
 import { STORE_PAGE } from "./store.js";
 
 /** The rows of all files in pages, without the first `skip` of them. A page holds one file's rows. */
@@ -9,7 +9,7 @@ async function* pagesOf(files, skip, signal) {
   let toSkip = skip;
   for (const file of files) {
     let rows = [];
-    for await (const batch of rowBatches(file, signal)) {
+    for await (const batch of recordBatches(file, signal)) {
       const skipped = Math.min(toSkip, batch.length);
       toSkip -= skipped;
       for (const cells of batch.slice(skipped)) {

@@ -1,11 +1,9 @@
 import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
-import { decodeText, forEachRow } from "../../delimitedText.js";
+import { rowBatches, UnreadableText } from "../../delimitedText.js";
 import { tooManyRows, unreadable } from "../refusals.js";
 import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 
-const SEPARATORS = [",", ";", "\t", "|"];
-const SAMPLE_CHARACTERS = 100_000;
 // Older programs pad text with NUL, and end a file with Ctrl-Z.
 // eslint-disable-next-line no-control-regex
 const FILLER = /[\0\x1a]/g;
@@ -24,27 +22,25 @@ function rowCollector() {
   return { rows, add };
 }
 
-/** The separator that gives the best header. Title rows, and commas in names, mislead a count of characters. */
-function separatorOf(text) {
-  const scores = SEPARATORS.map((separator) => {
-    const { rows, add } = rowCollector();
-    forEachRow(text.slice(0, SAMPLE_CHARACTERS), { separator, limit: 10 * HEADER_SEARCH_ROWS }, add);
-    const { known = 0, cells = [] } = findHeader(rows) ?? {};
-    return known * 1000 + cells.length;
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))];
+function scoreOfHeader(firstRows) {
+  const { rows, add } = rowCollector();
+  for (const cells of firstRows) add({ cells });
+  const { known = 0, cells = [] } = findHeader(rows) ?? {};
+  return known * 1000 + cells.length;
 }
 
-function readDelimited(bytes) {
-  // A spreadsheet takes a first line like "sep=;" as a hint, and does not count it as a row.
-  const text = decodeText(bytes)?.replace(/^sep=.\r?\n/i, "");
-  if (text == null) throw unreadable();
-  const separator = separatorOf(text);
+async function readDelimited(bytes) {
   const { rows, add } = rowCollector();
-  forEachRow(text, { separator }, ({ row, cells, badQuotes }) => {
-    if (!badQuotes) return add({ row, cells });
-    throw invalidField("file", `Row ${row} has a quotation mark out of place. Remove it, or save the list as .xlsx.`);
-  });
+  let separator;
+  try {
+    for await (const batch of rowBatches([bytes], { scoreOf: scoreOfHeader })) {
+      batch.rows.forEach(add);
+      separator = batch.separator;
+    }
+  } catch (error) {
+    if (!(error instanceof UnreadableText)) throw error;
+    throw error.row ? invalidField("file", `${error.message} Remove it, or save the list as .xlsx.`) : unreadable();
+  }
   return { rows, separator, otherSheets: [] };
 }
 
