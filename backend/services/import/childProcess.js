@@ -8,10 +8,10 @@ const MEMORY_LIMITS = ["--max-old-space-size=256", "--max-semi-space-size=4"];
 const MAX_SILENCE_MS = 30_000;
 
 /**
- * Runs an import in a process of its own, which calls `host` for what needs the database. Whatever the file holds,
- * other requests go on meanwhile, and it can take only so much memory and time.
+ * Runs an import in a child process with limits on memory and time, so that no file can stall or crash the server.
+ * The child reaches the database by calling the functions of `host`.
  */
-export function runApart(request, host, log) {
+export function runInChildProcess(request, host, log) {
   const options = { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "ipc"] };
   const job = fork(JOB_PROCESS, [JSON.stringify(request)], options);
   const stop = () => job.kill("SIGKILL");

@@ -5,8 +5,8 @@ import { comparable } from "#domain/text.js";
 const VERSION_AT = 14;
 
 /**
- * The same id whenever the same thing is imported, so that the write path takes a second try for a repeat, even from
- * another process. It is a version 8 uuid, which nothing else here makes.
+ * An id made from the content, so importing the same thing twice gives the same id and the second change is seen as a
+ * repeat. It is a version 8 uuid, which tells it from the ids that phones make.
  */
 export function importedId(...parts) {
   const bytes = hash("sha256", parts.join("\n"), "buffer");
@@ -15,7 +15,7 @@ export function importedId(...parts) {
   return stringify(bytes);
 }
 
-/** The id of something that belongs to an item or a serial. It starts like its owner's, so it is stored nearby. */
+/** The id of something that belongs to an item or a serial. It shares its owner's first digits, to be indexed beside it. */
 export const importedIdUnder = (ownerId, name) => ownerId.slice(0, 8) + importedId(ownerId, name).slice(8);
 
 export const serialIdOf = (itemId, serialNumber) => importedIdUnder(itemId, comparable(serialNumber));

@@ -9,7 +9,7 @@ const running = new Mutex();
 const lines = new Map();
 
 /** Runs an import after the organization's earlier ones, so that it sees what they added. */
-export async function inTurn(orgId, work) {
+export async function queueImport(orgId, work) {
   const line = lines.get(orgId) ?? { mutex: new Mutex(), length: 0 };
   if (line.length >= MAX_WAITING_PER_ORGANIZATION) {
     const message = "Other imports of this organization are still waiting. Try again in a moment.";

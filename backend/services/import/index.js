@@ -3,10 +3,10 @@ import { found } from "#domain/errors.js";
 import { catalogRecordsFor } from "../../database/catalog.js";
 import { itemNamesAfter, serialNumbersOf } from "../../database/imports.js";
 import { sections } from "../../database/tables.js";
-import { runApart } from "./childProcess.js";
-import { inTurn } from "./importQueue.js";
+import { runInChildProcess } from "./childProcess.js";
+import { queueImport } from "./importQueue.js";
 
-/** All that an import's own process can ask of the server. */
+/** The database calls that the import's child process may make. */
 const hostFor = ({ db, writer }, member) => ({
   catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
   itemsAfter: (id) => itemNamesAfter(db, member.orgId, id),
@@ -20,5 +20,5 @@ export async function importItems(services, member, request) {
   const section = await sections.byId(services.db, member.orgId, request.sectionId);
   found(section && !section.deletedAt);
   requireRight(member, "import", section.id);
-  return inTurn(member.orgId, () => runApart(request, hostFor(services, member), services.log));
+  return queueImport(member.orgId, () => runInChildProcess(request, hostFor(services, member), services.log));
 }

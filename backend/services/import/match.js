@@ -18,7 +18,7 @@ async function loadStock(ask, sectionId) {
   return stock;
 }
 
-/** Gives each entry its `id`, and its `existing` item if the section has one. No item stands for two entries. */
+/** Gives each entry its `id`, and its `existing` item if the section has one. An item matches at most one entry. */
 function pairUp(entries, sectionId, { byId, byLikeness, goneIds }) {
   const claimed = new Set();
 

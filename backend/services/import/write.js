@@ -2,7 +2,7 @@ import { Refusal } from "#domain/errors.js";
 import { importedIdUnder, serialIdOf } from "./ids.js";
 import { stoppedPartWay } from "./refusals.js";
 
-// Small enough that other requests, which wait while SQLite writes, hardly notice.
+// Other requests wait while SQLite writes, so each commit is kept short.
 const CHANGES_PER_COMMIT = 200;
 const JOB_OF_IMPORTED_LOANS = "Imported";
 
@@ -16,7 +16,7 @@ function serialChanges(itemId, { serialNumber, status, condition, notes, holder,
 
 /** Yields `{entry, serial?, changes}` for each thing to add. A step's changes are committed together. */
 function* stepsOf(entries, sectionId) {
-  // In the order of their ids, a commit's rows share a few pages of each index and don't scatter over all of them.
+  // Sorting by id is faster: each commit then writes to a few pages of each index.
   for (const entry of entries.toSorted((a, b) => (a.id < b.id ? -1 : 1))) {
     const { id, item, serials, existing } = entry;
     if (!existing) yield { entry, changes: [{ kind: "item.create", clientId: id, sectionId, ...item }] };
@@ -27,7 +27,7 @@ function* stepsOf(entries, sectionId) {
 }
 
 function* batchesOf(steps) {
-  // Every refused change opens a review. The first goes alone, since after it the section can no longer be deleted.
+  // Commit one item first: a section that holds an item cannot be deleted during the import.
   let room = 1;
   let batch = [];
   for (const step of steps) {

@@ -27,7 +27,7 @@ export function itemRowsOf(rows, header, indexes) {
   }
 
   const kept = below.filter((row) => !repeatsHeader(row) && !isTotalOrFooter(row));
-  // Other text belongs to the list, and so is reported, until something sets it apart from the last item.
+  // Text directly under the last item may be a faulty item, so it is kept. After an empty row it is a footer.
   let end = kept.findLastIndex(isItemLike) + 1;
   while (end < kept.length && (end === 0 || kept[end].row === kept[end - 1].row + 1)) end++;
   return kept.filter(({ cells }, at) => at < end || filledCells(cells).length > 1);

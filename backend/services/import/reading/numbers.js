@@ -18,7 +18,7 @@ export function decimalMarkOf(numbers, separator) {
   if (shown.size) return shown.size === 1 ? [...shown][0] : undefined;
   // Spreadsheets separate with commas only where the comma is not the decimal mark.
   if (separator === ",") return ".";
-  // A column that shows 12 without decimals would not show 1.2 as 1,200, nor among semicolons as 1.200.
+  // If other cells have no decimals, 1,200 is not 1.2 padded with zeros, so its mark separates thousands.
   const [paddedThousands, decimalMark] = separator === ";" ? [/^\d+\.\d\d0$/, ","] : [/^\d+,\d\d0$/, "."];
   const has = (pattern) => numbers.some((written) => pattern.test(written));
   return has(/^\d+$/) && has(paddedThousands) ? decimalMark : undefined;

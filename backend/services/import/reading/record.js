@@ -28,7 +28,7 @@ const serialSchema = v.object({
 const mapValues = (cells, change) =>
   Object.fromEntries(Object.entries(cells).map(([key, cell]) => [key, change(cell)]));
 
-/** Our own export says exactly what it means, so nothing in it is interpreted. */
+/** Cells of our own export are read literally, without the guesses made for typed cells. */
 const exportedCells = (cells) => mapValues(cells, (cell) => cell.replace(/^'/, ""));
 
 function typedCells(cells) {
