@@ -58,7 +58,7 @@ export default [
   ),
   forbid(
     ["domain/**"],
-    [{ regex: "^(?!\\.|(valibot|papaparse)$)|/(backend|mobile)/", message: "The rules do no I/O." }],
+    [{ regex: "^(?!\\.|(valibot|papaparse|uuid)$)|/(backend|mobile)/", message: "The rules do no I/O." }],
   ),
 
   {

@@ -28,6 +28,8 @@ const CATALOGUE = {
   email_taken: [409, "An account with this email already exists. Sign in instead."],
   too_large: [413, "That is too large to send."],
   invalid: [422, "Some fields need correcting."],
+  app_outdated: [426, "This app is older than the server. Update the app. Your changes are kept."],
+  server_outdated: [426, "The server is older than this app. Ask whoever runs it to update it. Your changes are kept."],
   email_cooldown: [429, "Please wait before requesting another email."],
   too_many_tries: [429, "Too many tries. Wait a while, then try again."],
   server_error: [500, "The server had a problem. Nothing was saved; try again."],
