@@ -5,8 +5,7 @@ import { refuseIfOnHold } from "./commands/holds.js";
 import { openDatabase } from "./database/connection.js";
 import { shareFolder } from "./database/folderLock.js";
 import { createLog } from "./log.js";
-import { urlOf } from "./network/address.js";
-import { listen } from "./network/listen.js";
+import { openToDevices } from "./network/index.js";
 import { createServices } from "./services/index.js";
 import { sweepExpired } from "./services/sessions.js";
 
@@ -20,8 +19,7 @@ export async function serve(settings, { prepare } = {}) {
   const log = createLog(process.stdout);
   const services = await createServices({ db, settings, log, print: console.log });
   await prepare?.(services);
-  const { port, stop } = await listen(createApp(services), settings);
-  settings.publicUrl ??= urlOf(settings.host, port);
+  const stop = await openToDevices(createApp(services), services);
   const sweep = () =>
     sweepExpired(services).catch((error) => log.warn({ err: error }, "expired rows were not removed"));
   const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
@@ -29,7 +27,6 @@ export async function serve(settings, { prepare } = {}) {
   services.photoStore
     .exists("probe")
     .catch((error) => log.warn({ err: error }, "photos cannot be stored; check S3_URL and its keys"));
-  console.log(`Benchstock is at ${settings.publicUrl}`);
   return {
     url: settings.publicUrl,
     services,

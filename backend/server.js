@@ -1,3 +1,3 @@
 import { runCommand } from "./commands/index.js";
 
-await runCommand(["serve"]);
+await runCommand(["serve", ...process.argv.slice(2)]);

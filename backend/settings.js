@@ -2,6 +2,7 @@ import net from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import * as v from "valibot";
+import { trustedAuthorities } from "./network/trustedAuthorities.js";
 import { OperatorError } from "./operatorError.js";
 
 const BUILT_WEB_APP = fileURLToPath(new URL("../mobile/dist", import.meta.url));
@@ -19,9 +20,9 @@ function isSubnet(text) {
   return net.isIP(address) && (bits === undefined || (bits >= 1 && bits <= (net.isIPv4(address) ? 32 : 128)));
 }
 
-const required = (name) =>
+const neededWith = (other, name) =>
   v.forward(
-    v.check((env) => !env.S3_URL || !!env[name], "is needed with S3_URL."),
+    v.check((env) => !env[other] || !!env[name], `is needed with ${other}.`),
     [name],
   );
 
@@ -61,8 +62,10 @@ const schema = v.pipe(
       ),
     }),
   ),
-  required("S3_ACCESS_KEY"),
-  required("S3_SECRET_KEY"),
+  neededWith("S3_URL", "S3_ACCESS_KEY"),
+  neededWith("S3_URL", "S3_SECRET_KEY"),
+  neededWith("TLS_CERT", "TLS_KEY"),
+  neededWith("TLS_KEY", "TLS_CERT"),
 );
 
 function checked(given) {
@@ -74,18 +77,30 @@ function checked(given) {
 
 export const embeddedDatabase = (folder) => ({ sqlitePath: path.join(folder, "benchstock.sqlite") });
 
+/** Undefined for plain HTTP. With no files named, the server has an authority of its own. */
+function httpsOf(env, network) {
+  if (!network && !env.TLS_CERT) return undefined;
+  if (env.PUBLIC_URL && new URL(env.PUBLIC_URL).protocol !== "https:") {
+    throw new OperatorError("The setting PUBLIC_URL must start with https:// when the server uses HTTPS.");
+  }
+  return { certFile: env.TLS_CERT, keyFile: env.TLS_KEY };
+}
+
 /** `publicUrl` is left unset when it is to be the address that the server listens on. */
-export function readSettings(given) {
+export function readSettings(given, { network } = {}) {
   const env = checked(given);
   const dataDir = path.resolve(env.DATA_DIR ?? "data");
+  const ca = env.TRUSTED_CA && trustedAuthorities(env.TRUSTED_CA);
   return {
-    host: env.HOST ?? "127.0.0.1",
+    host: env.HOST ?? (network ? "0.0.0.0" : "127.0.0.1"),
+    https: httpsOf(env, network),
+    trustedAuthorities: ca,
     port: Number(env.PORT ?? 5000),
     publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     trustedProxies: env.TRUST_PROXY === "none" ? [] : listOf(env.TRUST_PROXY ?? "loopback"),
     dataDir,
     webDir: path.resolve(env.WEB_DIR ?? BUILT_WEB_APP),
-    database: env.DATABASE_URL ? { mysqlUrl: env.DATABASE_URL } : embeddedDatabase(dataDir),
+    database: env.DATABASE_URL ? { mysqlUrl: env.DATABASE_URL, ca } : embeddedDatabase(dataDir),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? "Benchstock <benchstock@localhost>",
     s3: env.S3_URL && {
@@ -93,6 +108,7 @@ export function readSettings(given) {
       accessKey: env.S3_ACCESS_KEY,
       secretKey: env.S3_SECRET_KEY,
       region: env.S3_REGION ?? "us-east-1",
+      ca,
     },
     catalogClasses: listOf(env.CATALOG_CLASSES ?? ""),
   };

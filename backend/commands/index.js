@@ -10,21 +10,43 @@ const SETTINGS_HELP = `
 Settings come from the environment, or from a .env file in the current folder.
 The data is in DATA_DIR, by default ./data. See docs/running.md for the rest.`;
 
-function currentSettings() {
+function currentSettings(options) {
   dotenv.config({ quiet: true });
-  return readSettings(process.env);
+  return readSettings(process.env, options);
 }
 
 /** Loads a command only when it is run, and hands it the settings before its own arguments. */
 const action =
-  (name) =>
+  (file, name = "default") =>
   async (...args) =>
-    (await import(`./${name}.js`)).default(currentSettings(), ...args);
+    (await import(`./${file}.js`))[name](currentSettings(args.at(-1).opts()), ...args);
+
+function defineAccounts(accounts) {
+  accounts.description("with no mail server: list who waits, verify accounts, reset a password");
+  accounts
+    .command("list", { isDefault: true })
+    .description("list the accounts that wait")
+    .action(action("accounts", "listWaiting"));
+  accounts
+    .command("verify")
+    .description("mark accounts as verified")
+    .argument("<email...>")
+    .action(action("accounts", "verifyAccounts"));
+  accounts
+    .command("reset")
+    .description("print a link that sets a new password, with its QR code")
+    .argument("<email>")
+    .action(action("accounts", "printResetLink"));
+}
 
 function defineProgram() {
   const program = new Command("benchstock").description(description).version(version);
   program.showHelpAfterError().addHelpText("afterAll", SETTINGS_HELP);
-  program.command("serve").description("serve the web app and the API").action(action("serve"));
+  program
+    .command("serve")
+    .description("serve the web app and the API")
+    .option("--network", "serve other devices, over HTTPS")
+    .action(action("serve"));
   program
     .command("demo")
     .description("serve a made-up unit from ./data-demo")
@@ -46,6 +68,7 @@ function defineProgram() {
     .argument("[backup]", "a backup to check, in place of the live data")
     .action(action("verify"));
   program.command("move").description("copy the data in DATA_DIR to DATABASE_URL and S3_URL").action(action("move"));
+  defineAccounts(program.command("accounts"));
   return program;
 }
 

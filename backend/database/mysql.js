@@ -12,24 +12,31 @@ const CONNECTION = {
   trace: false,
 };
 
+/** An address asks for TLS with `?ssl=true`, or with mysql2's own JSON in that place. */
+function optionsFor(uri, ca) {
+  const asked = new URL(uri).searchParams.get("ssl") ?? "";
+  if (asked !== "true" && !asked.startsWith("{")) return { uri, ...CONNECTION };
+  return { uri, ...CONNECTION, ssl: { ca, ...(asked === "true" ? { verifyIdentity: true } : JSON.parse(asked)) } };
+}
+
 /** Uses the first of the nodes that answers. */
-async function poolOver(urls) {
+async function poolOver(urls, ca) {
   const { createPool, createPoolCluster } = await import("mysql2");
-  if (urls.length === 1) return createPool({ uri: urls[0], ...CONNECTION });
+  if (urls.length === 1) return createPool(optionsFor(urls[0], ca));
   const nodes = createPoolCluster({
     defaultSelector: "ORDER",
     removeNodeErrorCount: 1,
     // The cluster retries until every node is marked as down, so a mark must outlast a round of time-outs.
     restoreNodeTimeout: (urls.length - 1) * CONNECTION.connectTimeout + RETRY_NODE_AFTER_MS,
   });
-  for (const uri of urls) nodes.add({ uri, ...CONNECTION });
+  for (const uri of urls) nodes.add(optionsFor(uri, ca));
   return nodes;
 }
 
-/** `urls` is one address, or those of a cluster's nodes with spaces between. */
-export function mysqlDialect(urls) {
+/** `urls` is one address, or those of a cluster's nodes with spaces between. `ca` lists the authorities to trust. */
+export function mysqlDialect(urls, ca) {
   return new MysqlDialect({
-    pool: () => poolOver(urls.split(/\s+/)),
+    pool: () => poolOver(urls.split(/\s+/), ca),
     async onCreateConnection(connection) {
       const run = (sql) => connection.executeQuery(CompiledQuery.raw(sql));
       // The server's own mode could cut long text short, or read mysql2's escapes as text.

@@ -9,6 +9,7 @@ import members from "./members.js";
 import organizations from "./organizations.js";
 import photos from "./photos.js";
 import sections from "./sections.js";
+import setup from "./setup.js";
 
 const health = Router().get("/health", (_req, res) => res.status(204).end());
 
@@ -25,4 +26,5 @@ export const routers = [
   catalog,
   ledgerExport,
   imports,
+  setup,
 ];

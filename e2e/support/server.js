@@ -9,7 +9,7 @@ import { eventually } from "./waiting.js";
 
 const SHIFT_CLOCK = new URL("shiftClock.js", import.meta.url).href;
 
-async function freePort() {
+export async function freePort() {
   const probe = net.createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
   const { port } = probe.address();
@@ -17,8 +17,8 @@ async function freePort() {
   return port;
 }
 
-/** The real backend as a child process, on a free port and an empty folder. */
-export async function startServer(settings = {}) {
+/** The real backend as a child process, on a free port and an empty folder. `args` go to its serve command. */
+export async function startServer(settings = {}, args = []) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-e2e-"));
   const port = await freePort();
   let child;
@@ -34,7 +34,7 @@ export async function startServer(settings = {}) {
       const { PATH, SystemRoot, WEB_DIR = path.join(ROOT, "mobile/dist") } = process.env;
       const env = { PATH, SystemRoot, WEB_DIR, HOST: "127.0.0.1", PORT: port, DATA_DIR: server.dataDir, ...settings };
       const preload = clockShiftMs ? ["--import", SHIFT_CLOCK] : [];
-      child = spawn(process.execPath, [...preload, path.join(ROOT, "backend/server.js")], {
+      child = spawn(process.execPath, [...preload, path.join(ROOT, "backend/server.js"), ...args], {
         cwd: folder,
         env: { ...env, CLOCK_SHIFT_MS: clockShiftMs },
       });

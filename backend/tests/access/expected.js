@@ -233,6 +233,7 @@ const newAddress = () => `${uuid()}@test.example`;
 /** The routes that need no organization. `call` also gets the callers' unit and another. */
 export const ACCOUNT_ROUTES = {
   "GET /health": { answers: anyone(204), call: (caller) => caller.get("/health") },
+  "GET /setup": { answers: withSession(200), call: (caller) => caller.get("/setup") },
   "POST /auth/signup": {
     answers: anyone(201),
     call: (caller) => caller.post("/auth/signup", { email: newAddress(), password: PASSWORD }),

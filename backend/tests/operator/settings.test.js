@@ -1,5 +1,6 @@
 import { createLog } from "../../log.js";
-import { urlOf } from "../../network/address.js";
+import { originOf, reachedAt } from "../../network/address.js";
+import { adviceFor } from "../../network/listen.js";
 import { readSettings } from "../../settings.js";
 import { startBackend } from "../support/backend.js";
 import { apiAs } from "../support/unit.js";
@@ -18,6 +19,8 @@ test.each([
   ["MAIL_FROM", "Supply"],
   ["S3_URL", "s3://stock"],
   ["CATALOG_CLASSES", "531"],
+  ["TRUSTED_CA", "no-such-file.pem"],
+  ["TRUSTED_CA", "package.json"],
 ])("a bad %s is refused by name, and not repeated: %s", (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(`The setting ${name} must`);
   expect(() => readSettings({ [name]: value })).not.toThrow("hidden");
@@ -43,8 +46,22 @@ test("a server on every interface gives phones its address on the network", () =
     vpn: [{ family: "IPv4", internal: false, address: "10.8.0.2" }],
     wifi: [{ family: "IPv4", internal: false, address: "192.168.1.20" }],
   };
-  expect(urlOf("0.0.0.0", 5000, interfaces)).toBe("http://192.168.1.20:5000");
-  expect(urlOf("::1", 5000, interfaces)).toBe("http://[::1]:5000");
+  expect(reachedAt("0.0.0.0", interfaces)).toBe("192.168.1.20");
+  expect(originOf("http", reachedAt("::1", interfaces), 5000)).toBe("http://[::1]:5000");
+});
+
+test("--network means HTTPS on every interface, unless HOST names one", () => {
+  const network = { network: true };
+  expect(readSettings({}, network)).toMatchObject({ host: "0.0.0.0", https: {} });
+  expect(readSettings({ HOST: "127.0.0.1" }, network)).toMatchObject({ host: "127.0.0.1", https: {} });
+  expect(readSettings({ PUBLIC_URL: "https://stock.example" }).https).toBeUndefined();
+  expect(() => readSettings({ PUBLIC_URL: "http://stock.example" }, network)).toThrow("must start with https://");
+  expect(() => readSettings({ TLS_CERT: "a.pem" })).toThrow("TLS_KEY is needed with TLS_CERT");
+});
+
+test("on a Mac, a taken port 5000 is laid to AirPlay", () => {
+  expect(adviceFor("EADDRINUSE", 5000, "darwin")).toMatch(/AirPlay/);
+  expect(adviceFor("EADDRINUSE", 5000, "linux")).not.toMatch(/AirPlay/);
 });
 
 test("a logged error leaves out its statement", () => {
