@@ -3,9 +3,9 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Dialog, EmptyState, Page, SearchField } from "../../components/Common";
+import { CameraScanner } from "../../components/Scanner/CameraScanner";
 import { useView } from "../../hooks/useSnapshot";
 import { lookUp } from "../../queries/lookup";
-import { CameraScanner } from "./CameraScanner";
 import { LookupResults } from "./LookupResults";
 
 // A handheld scanner types a label's control characters as Ctrl and a key, which a browser would drop or act on.

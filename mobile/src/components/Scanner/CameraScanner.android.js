@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Text } from "../../components/Common";
+import { Button, Text } from "../Common";
 import { scanFromPhoto } from "../../platform/barcodePhoto";
 import { CameraProblem } from "./CameraProblem";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Notice } from "../../components/Common";
+import { Notice } from "../Common";
 
 /** `cause` is denied, unavailable or noBarcode. */
 export function CameraProblem({ cause }) {

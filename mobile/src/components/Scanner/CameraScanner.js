@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Spinner, Text } from "../../components/Common";
+import { Spinner, Text } from "../Common";
 import { radius } from "../../styles/tokens";
 import { CameraProblem } from "./CameraProblem";
 

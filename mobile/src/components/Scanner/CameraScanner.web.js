@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Text } from "../../components/Common";
+import { Text } from "../Common";
 import { scanFromVideo } from "../../platform/barcodeVideo.web";
 import { radius } from "../../styles/tokens";
 import { CameraProblem } from "./CameraProblem";
