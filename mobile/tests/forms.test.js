@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 import * as v from "valibot";
-import { FormChoice, FormText, SubmitButton } from "../src/components/Common";
+import { FormChoice, FormDialog, FormText, SubmitButton } from "../src/components/Common";
 import { useSchemaForm } from "../src/hooks/useSchemaForm";
 import { ApiError } from "../src/services/client";
 import { fill, press, renderPart } from "./support/render";
@@ -67,4 +68,25 @@ test("a problem with a field that is not on screen is still shown", async () => 
   );
   await press("Save");
   expect(screen.getByText("Pick one.")).toBeOnTheScreen();
+});
+
+test("a form in a dialog asks about its text in that same dialog, which turns with the phone", async () => {
+  const onClose = jest.fn();
+  function TestDialog() {
+    const form = useSchemaForm({ schema, defaultValues: { name: "", bins: [] } });
+    return (
+      <FormDialog form={form} title="Rename" onClose={onClose}>
+        <FormText form={form} name="name" label="Name" />
+      </FormDialog>
+    );
+  }
+  await renderPart(<TestDialog />);
+  await fill({ Name: "Bolt" });
+  await press("Close");
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain("landscape");
+  await press("Keep editing");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Bolt");
+  await press("Close");
+  await press("Discard");
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -18,6 +18,7 @@ function findProblems(schema, values) {
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit }) {
   const [failure, setFailure] = useState(null);
+  const [failedAttempts, setFailedAttempts] = useState(0);
   const [boundFields] = useState(() => new Set());
   const submitting = useRef(false);
   const api = useForm({
@@ -35,14 +36,16 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     const { values } = api.state;
     try {
       await api.handleSubmit();
+      if (api.state.errorMap.onDynamic) setFailedAttempts((count) => count + 1);
     } catch (error) {
       setFailure({ error, values });
+      setFailedAttempts((count) => count + 1);
     } finally {
       submitting.current = false;
     }
   }
 
-  return { api, submit, failure, boundFields, setValue: api.setFieldValue, reset: api.reset };
+  return { api, submit, failure, failedAttempts, boundFields, setValue: api.setFieldValue, reset: api.reset };
 }
 
 /** What is typed now, for previews and fields that depend on others. */

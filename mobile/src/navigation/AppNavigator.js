@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@r
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { TapShield } from "../components/Common";
 import { SyncBanner } from "../components/Sync/SyncBanner";
 import { SyncButton } from "../components/Sync/SyncButton";
 import { ShellContext } from "../context/shell";
@@ -12,9 +13,15 @@ import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { routesOf } from "./routes";
 import { stackOptions } from "./stackOptions";
 import { useHeldAddress } from "./useHeldAddress";
+import { WindowLayout } from "./WindowLayout";
 
 const STATUS_INTERVAL_MS = 30_000;
 const Stack = createNativeStackNavigator();
+const layout = (props) => (
+  <TapShield>
+    <WindowLayout {...props} />
+  </TapShield>
+);
 
 function describeStage(stage) {
   const routes = routesOf(stage);
@@ -64,7 +71,7 @@ export function AppNavigator({ ref, ...props }) {
         documentTitle={{ formatter }}
         {...props}
       >
-        <Stack.Navigator {...stackOptions}>
+        <Stack.Navigator layout={layout} {...stackOptions}>
           {routes.map(({ name, component, outlivesSession }) => (
             <Stack.Screen key={name} name={name} component={component} navigationKey={outlivesSession ? name : scope} />
           ))}

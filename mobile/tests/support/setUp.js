@@ -13,6 +13,8 @@ jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").Fla
 jest.mock("@expo/vector-icons/Feather", () => "Icon");
 // On Android the real one asks for its native module as soon as it is imported.
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+// Text is looked for as it reads, without the unseen marks at which a line may break.
+jest.mock("../../src/platform/lineBreaks", () => ({ joinBreakably: (pieces) => pieces.join("") }));
 jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes) }));
 jest.mock("../../src/services/client.js", () => {
   const actual = jest.requireActual("../../src/services/client.js");

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView } from "react-native";
+import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { size, space } from "../../styles/tokens";
-import { Card, Stack, Text, usePageTitle } from "../Common";
+import { Card, FormArea, FormScroll, Stack, Text, usePageTitle } from "../Common";
 
 /** The frame of the screens that come before the app: the brand over one centered card. */
 export function AuthPage({ title, message, below, children }) {
@@ -13,26 +13,28 @@ export function AuthPage({ title, message, below, children }) {
   return (
     <SafeAreaView style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Stack gap="gutter" style={styles.column}>
-            <Stack gap="xs">
-              <Text variant="display" tone="accent" center maxFontSizeMultiplier={1.2} style={styles.brand}>
-                {t("common.brand")}
-              </Text>
-              <Text tone="quiet" center>
-                {t("auth.tagline")}
-              </Text>
-            </Stack>
-            <Card style={styles.card}>
+        <FormArea>
+          <FormScroll role="main" contentContainerStyle={styles.content}>
+            <Stack gap="gutter" style={styles.column}>
               <Stack gap="xs">
-                <Text variant="title">{title}</Text>
-                {!!message && <Text tone="quiet">{message}</Text>}
+                <Text variant="display" aria-level={1} tone="accent" center maxFontSizeMultiplier={1.2} style={styles.brand}>
+                  {t("common.brand")}
+                </Text>
+                <Text tone="quiet" center>
+                  {t("auth.tagline")}
+                </Text>
               </Stack>
-              {children}
-            </Card>
-            {below}
-          </Stack>
-        </ScrollView>
+              <Card style={styles.card}>
+                <Stack gap="xs">
+                  <Text variant="title">{title}</Text>
+                  {!!message && <Text tone="quiet">{message}</Text>}
+                </Stack>
+                {children}
+              </Card>
+              {below}
+            </Stack>
+          </FormScroll>
+        </FormArea>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

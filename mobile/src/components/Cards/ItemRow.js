@@ -16,7 +16,8 @@ const NO_FACTS = "\u00a0";
 
 /**
  * One line of the inventory. `onOpen` and `onIssue` take the item; without `onIssue` there is no shortcut.
- * Stock names are long, so the name has the row's whole width and the shortcut sits beneath its end.
+ * Stock names are long, and may differ only at the end, so the name wraps over the row's whole width and
+ * the shortcut sits beneath its end.
  */
 export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssue }) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
       <Touchable style={styles.row} onPress={() => onOpen(item)}>
         <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />
         <View style={styles.lines}>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
+          <Text variant="label" style={styles.name}>
             {item.nomenclature}
           </Text>
           <Text variant="small" tone="quiet" numberOfLines={1} style={clearOfShortcut}>

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { fonts, radius, size, space } from "../../styles/tokens";
 import { Icon } from "./Icon";
+import { useTapShield } from "./TapShield";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -42,16 +43,18 @@ export function Button({
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const shield = useTapShield();
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
   const tone = disabled ? "quiet" : TONES[variant];
   const working = busy || waiting;
   const isSlow = useIsSlow(working);
 
-  async function press() {
+  async function press(event) {
     if (running.current || busy) return;
     const outcome = onPress();
     if (!outcome?.then) return;
+    shield(event);
     running.current = true;
     setWaiting(true);
     try {

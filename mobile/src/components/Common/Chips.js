@@ -27,7 +27,7 @@ export function Chip({
       {...props}
     >
       {!!shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
-      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>

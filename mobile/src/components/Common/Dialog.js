@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
 import { size, space } from "../../styles/tokens";
 import { Button, IconButton } from "./Button";
 import { cardSurface } from "./Card";
+import { FormArea, FormScroll } from "./FormScroll";
 import { Fill, Row, Stack } from "./Layout";
 import { ErrorNotice } from "./Notice";
 import { Text } from "./Text";
+
+// An iPhone would otherwise turn the screen upright for each dialog.
+const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 
 /** A centered card over the dimmed page. Its body scrolls; `footer` stays in view. */
 export function Dialog({ visible = true, title, onClose, footer, children }) {
@@ -18,7 +22,14 @@ export function Dialog({ visible = true, title, onClose, footer, children }) {
   if (!visible) return null;
   const clearOfBars = { marginTop: insets.top + space.gutter, marginBottom: insets.bottom + space.gutter };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.card, clearOfBars]}>
@@ -28,14 +39,14 @@ export function Dialog({ visible = true, title, onClose, footer, children }) {
             </Fill>
             <IconButton icon="x" label={t("common.close")} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.inset, styles.body]}>
-            {children}
-          </ScrollView>
-          {!!footer && (
-            <Stack gap="sm" style={styles.inset}>
-              {footer}
-            </Stack>
-          )}
+          <FormArea>
+            <FormScroll contentContainerStyle={[styles.inset, styles.body]}>{children}</FormScroll>
+            {!!footer && (
+              <Stack gap="sm" style={styles.inset}>
+                {footer}
+              </Stack>
+            )}
+          </FormArea>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,4 +1,5 @@
 import { radius, size } from "../../styles/tokens";
+import { useMarkedField } from "./FormScroll";
 import { Stack } from "./Layout";
 import { Text } from "./Text";
 
@@ -19,8 +20,9 @@ export const inputStyles = (colors) => ({
 
 /** The label over an input, and its error or hint beneath. */
 export function Field({ label, hint, error, children, style }) {
+  const ref = useMarkedField(!!error);
   return (
-    <Stack gap="xs" style={style}>
+    <Stack ref={ref} gap="xs" style={style}>
       {!!label && <Text variant="label">{label}</Text>}
       {children}
       {!!(error || hint) && (

@@ -1,9 +1,9 @@
 import { useField, useStore } from "@tanstack/react-form";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { Chips } from "./Chips";
 import { ChoiceField } from "./ChoiceField";
+import { useScrollToMarked } from "./FormScroll";
 import { ErrorNotice, Notice } from "./Notice";
 import { TextField } from "./TextField";
 
@@ -30,26 +30,25 @@ export const FormChoice = ({ form, name, ...props }) => <ChoiceField {...useBoun
 
 export const FormChips = ({ form, name, ...props }) => <Chips {...useBoundField(form, name)} {...props} />;
 
-/** Whatever went wrong that no field shows. With `pointToFields`, also says that a field, maybe out of view, is marked. */
-export function FormError({ form, pointToFields }) {
-  const { t } = useTranslation();
+/** Whatever went wrong that no field shows. It also brings the first marked field into view. */
+export function FormError({ form }) {
   const problems = useStore(form.api.store, (state) => state.errorMap.onDynamic);
+  useScrollToMarked(form.failedAttempts);
   const error = form.failure?.error;
   const isBound = (name) => form.boundFields.has(name);
   const unbound = Object.keys(problems ?? {}).find((name) => !isBound(name));
   if (unbound !== undefined) return <Notice tone="bad" message={problems[unbound]} />;
   const refused = Object.keys(error?.details ?? {}).filter(isBound);
   if (error && refused.length === 0) return <ErrorNotice error={error} onRetry={form.submit} />;
-  if (pointToFields && (problems || error)) return <Notice tone="bad" message={t("common.errors.checkFields")} />;
   return null;
 }
 
 /** The form's error, if any, over the button that sends it. */
-export function SubmitButton({ form, pointToFields, ...props }) {
+export function SubmitButton({ form, ...props }) {
   const busy = useStore(form.api.store, (state) => state.isSubmitting);
   return (
     <>
-      <FormError form={form} pointToFields={pointToFields} />
+      <FormError form={form} />
       <Button busy={busy} onPress={form.submit} {...props} />
     </>
   );

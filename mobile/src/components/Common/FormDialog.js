@@ -1,15 +1,34 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "./Button";
 import { Dialog } from "./Dialog";
-import { DiscardQuestion } from "./DiscardQuestion";
+import { Stack } from "./Layout";
+import { Text } from "./Text";
 
-/** A Dialog that asks before it closes on a changed form. */
-export function FormDialog({ form, onClose, children, ...dialog }) {
+const hidden = { display: "none" };
+
+/** A Dialog that asks before it closes on a changed form. It asks in place: iOS cannot close two modals at once. */
+export function FormDialog({ form, title, footer, onClose, children, ...dialog }) {
+  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
+  const close = () => (form.api.state.isDefaultValue ? onClose() : setAsking(!isAsking));
+  const answers = (
+    <>
+      <Button variant="danger" label={t("common.discard.confirm")} onPress={onClose} />
+      <Button variant="secondary" label={t("common.discard.cancel")} onPress={() => setAsking(false)} />
+    </>
+  );
   return (
-    <Dialog {...dialog} onClose={() => (form.api.state.isDefaultValue ? onClose() : setAsking(true))}>
-      {children}
-      {/* iOS shows a second modal only from inside the first. */}
-      <DiscardQuestion visible={isAsking} onConfirm={onClose} onCancel={() => setAsking(false)} />
+    <Dialog
+      {...dialog}
+      title={isAsking ? t("common.discard.title") : title}
+      footer={isAsking ? answers : footer}
+      onClose={close}
+    >
+      {isAsking && <Text>{t("common.discard.message")}</Text>}
+      <Stack gap="sm" style={isAsking && hidden}>
+        {children}
+      </Stack>
     </Dialog>
   );
 }

@@ -32,9 +32,7 @@ export function ListRow(props) {
       <Body {...(onPress && { onPress })} style={[styles.body, variant === "bare" && styles.flush]} {...rest}>
         {leading ?? (!!icon && (variant === "tinted" ? <Icon name={icon} /> : <IconSquare name={icon} size={44} />))}
         <Fill>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="label">{title}</Text>
           {!!subtitle && (
             <Text variant="small" tone="quiet">
               {subtitle}

@@ -1,27 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { ShellContext } from "../../context/shell";
-import { useMembership } from "../../stores/session";
+import { useMenu } from "./useMenu";
 import { Dialog } from "./Dialog";
 import { ListRow } from "./ListRow";
 import { ThemeSwitch } from "./ThemeSwitch";
 
 export function MenuCard({ onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const membership = useMembership();
-  const places = useContext(ShellContext).places.filter(({ menu }) => menu.visible?.(membership) ?? true);
-
-  // A place sits directly on the home screen, so that hopping between places never piles up screens.
-  function open(name) {
-    onClose();
-    const { routes } = navigation.getState();
-    const [home] = routes;
-    if (routes[routes.length - 1].name === name) return;
-    navigation.reset({ routes: home.name === name ? [home] : [home, { name }] });
-  }
-
+  const { places, open } = useMenu(useNavigation());
   return (
     <Dialog title={t("common.menu")} onClose={onClose}>
       <ThemeSwitch hideLabel />
@@ -32,7 +18,10 @@ export function MenuCard({ onClose }) {
           icon={icon}
           title={t(label)}
           trailing={Badge && <Badge />}
-          onPress={() => open(name)}
+          onPress={() => {
+            onClose();
+            open(name);
+          }}
         />
       ))}
     </Dialog>

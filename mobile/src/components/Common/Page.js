@@ -1,80 +1,40 @@
-import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useContext, useEffect, useMemo } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ShellContext } from "../../context/shell";
-import { themedStyles } from "../../context/theme";
-import { pageColumn, size, space } from "../../styles/tokens";
-import { FLOATING_CLEARANCE, FloatingButtons } from "./FloatingButtons";
+import { StyleSheet, View } from "react-native";
+import { usePane } from "../../hooks/usePane";
+import { useIsWide } from "../../hooks/useWindowKind";
+import { space } from "../../styles/tokens";
+import { FormScroll } from "./FormScroll";
+import { Frame } from "./Frame";
 import { Stack } from "./Layout";
-import { TopBar } from "./TopBar";
+import { useSorted } from "./Table/columns";
+import { TablePage } from "./Table/TablePage";
 
-/** Names the browser's tab and history entry. */
-export function usePageTitle(title) {
-  const navigation = useNavigation();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-}
-
-function Frame({ title, back, footer, floating, children }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { StatusBanner } = useContext(ShellContext);
-  const actions = useMemo(() => floating?.filter(Boolean) ?? [], [floating]);
-  const bottomInset = footer ? 0 : insets.bottom;
-  usePageTitle(title);
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      <TopBar title={title} back={back} topInset={insets.top} />
-      {StatusBanner && <StatusBanner />}
-      <View role="main" style={styles.body}>
-        {children(space.gutter + bottomInset + (actions.length ? FLOATING_CLEARANCE : 0))}
-        {actions.length > 0 && <FloatingButtons actions={actions} bottom={bottomInset} />}
-      </View>
-      {!!footer && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-          <Stack gap="sm" style={styles.footerContent}>
-            {footer}
-          </Stack>
-        </View>
-      )}
-    </KeyboardAvoidingView>
-  );
-}
-
-/** A screen whose children scroll. `footer` is pinned above the keyboard; `floating` lists the corner's actions. */
+/**
+ * A screen whose children scroll. `footer` is pinned above the keyboard. `actions` go in a bar under the page or, in
+ * a wide window, in the top bar. With `fullWidth` it is not held to a column.
+ */
 export function Page({ children, ...frame }) {
-  const styles = useStyles();
+  const isInPane = !!usePane();
   return (
     <Frame {...frame}>
       {(paddingBottom) => (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <FormScroll tabIndex={0} contentContainerStyle={[styles.content, isInPane && styles.inPane, { paddingBottom }]}>
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
     </Frame>
   );
 }
 
-const ROW_GAP = { height: space.sm };
-const gap = <View style={ROW_GAP} />;
-const RowGap = () => gap;
+const RowGap = () => <View style={styles.rowGap} />;
 const DRAW_AHEAD = 120;
 const FIRST_SCREENFUL = { initialDrawBatchSize: 8 };
 const STAY_PUT = { disabled: true };
 const idOf = (row) => row.id;
 
-/** A screen that is one long list. Children scroll above its rows; other props go to FlashList. */
-export function ListPage({ title, back, footer, floating, empty, children, ...list }) {
+function CardsPage({ title, back, footer, actions, empty, children, ...list }) {
   return (
-    <Frame {...{ title, back, footer, floating }}>
+    <Frame {...{ title, back, footer, actions }}>
       {(paddingBottom) => (
         <FlashList
           keyExtractor={idOf}
@@ -82,7 +42,11 @@ export function ListPage({ title, back, footer, floating, empty, children, ...li
           drawDistance={DRAW_AHEAD}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={STAY_PUT}
-          ListHeaderComponent={<Stack style={{ paddingVertical: space.md }}>{children}</Stack>}
+          ListHeaderComponent={
+            <Stack gap="sm" style={styles.header}>
+              {children}
+            </Stack>
+          }
           ListEmptyComponent={empty}
           ItemSeparatorComponent={RowGap}
           contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom }}
@@ -93,10 +57,30 @@ export function ListPage({ title, back, footer, floating, empty, children, ...li
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  page: { flex: 1, backgroundColor: colors.page },
-  body: { flex: 1, width: "100%", maxWidth: size.page, alignSelf: "center" },
+function SortedTablePage({ table: { rows, sortedNote, ...table }, data, ListFooterComponent, ...page }) {
+  const sorted = useSorted(rows ?? data, table.columns);
+  const footer =
+    (sorted.sort && sortedNote) || ListFooterComponent ? (
+      <Stack gap="xs">
+        {sorted.sort && sortedNote}
+        {ListFooterComponent}
+      </Stack>
+    ) : null;
+  return <TablePage {...page} table={{ ...table, ...sorted, footer }} />;
+}
+
+/**
+ * A screen that is one long list. Children stand above its rows; other props go to FlashList.
+ * With `table`, a wide window shows a table instead. It is `{ columns, rows?, renderPane?, sortedNote? }`: `rows` if
+ * they are not `data`, `renderPane(row)` for the screen beside a chosen row, and a note to show while it is sorted.
+ */
+export function ListPage({ table, ...props }) {
+  return useIsWide() && table ? <SortedTablePage table={table} {...props} /> : <CardsPage {...props} />;
+}
+
+const styles = StyleSheet.create({
   content: { padding: space.gutter, gap: 14 },
-  footer: { backgroundColor: colors.card, borderTopColor: colors.hairline, borderTopWidth: 1 },
-  footerContent: { ...pageColumn, paddingVertical: space.md },
-}));
+  inPane: { paddingTop: 0 },
+  header: { paddingVertical: space.md },
+  rowGap: { height: 6 },
+});

@@ -1,5 +1,6 @@
 import { StyleSheet, Text as NativeText } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { joinBreakably } from "../../platform/lineBreaks";
 import { typography } from "../../styles/tokens";
 
 const HEADINGS = new Set(["display", "title", "heading"]);
@@ -9,16 +10,27 @@ const styles = StyleSheet.create({ ...typography, centered: { textAlign: "center
 const TONES = ["text", "quiet", "accent", "onPrimary", "good", "caution", "bad"];
 const useTones = themedStyles((colors) => Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])));
 
+// Stock names have no space after their commas, and a narrow line would break them inside a word. A comma
+// between digits is part of a number.
+const UP_TO_A_COMMA = /(?:\d,(?=\d)|[^,])+,*|,+/g;
+
+const breakable = (text) =>
+  typeof text === "string" && text.includes(",") ? joinBreakably(text.match(UP_TO_A_COMMA)) : text;
+
 /** `variant` names an entry of `typography`, and `tone` a colour of the palette. */
-export function Text({ variant = "body", tone = "text", center, style, ...props }) {
+export function Text({ variant = "body", tone = "text", center, style, children, ...props }) {
   const tones = useTones();
+  const role = "role" in props ? props.role : HEADINGS.has(variant) ? "heading" : undefined;
   return (
     <NativeText
-      role={HEADINGS.has(variant) ? "heading" : undefined}
+      role={role}
+      aria-level={role === "heading" ? 2 : undefined}
       // Any larger, and a long word would break in two.
       maxFontSizeMultiplier={variant === "display" ? 1.3 : undefined}
       style={[styles[variant], tones[tone], center && styles.centered, style]}
       {...props}
-    />
+    >
+      {props.numberOfLines === 1 || props.selectable ? children : breakable(children)}
+    </NativeText>
   );
 }

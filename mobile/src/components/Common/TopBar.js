@@ -5,8 +5,10 @@ import { View } from "react-native";
 import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useGoBack } from "../../hooks/useGoBack";
+import { useIsWide } from "../../hooks/useWindowKind";
 import { nameOf, useSession } from "../../stores/session";
 import { pageColumn, space } from "../../styles/tokens";
+import { ActionBar } from "./ActionBar";
 import { IconButton } from "./Button";
 import { Initial } from "./Initial";
 import { Fill, Row } from "./Layout";
@@ -15,11 +17,12 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 /** Home, and a place of the menu directly over it, show the menu button; the rest show Back. `back` overrides that. */
-export const TopBar = memo(function TopBar({ title, back, topInset }) {
+export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const route = useRoute();
+  const isWide = useIsWide();
   const goBack = useGoBack();
   const { places, StatusButton } = useContext(ShellContext);
   const userName = useSession((session) => (session.user ? nameOf(session.user) : ""));
@@ -27,27 +30,36 @@ export const TopBar = memo(function TopBar({ title, back, topInset }) {
   const depth = useNavigationState(({ routes }) => routes.findIndex(({ key }) => key === route.key));
   const showsBack = back ?? (depth > 1 || !places.some((place) => place.name === route.name));
   return (
-    <View style={[styles.bar, { paddingTop: topInset }]}>
-      <Row gap="sm" style={styles.content}>
+    <View role="banner" style={[styles.bar, { paddingTop: topInset }]}>
+      <Row gap="sm" style={[styles.content, isWide && styles.wide]}>
         {showsBack ? (
           <IconButton icon="arrow-left" label={t("common.back")} onPress={goBack} />
         ) : (
-          <IconButton icon="menu" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
+          !isWide && <IconButton icon="menu" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
         )}
         <Fill style={styles.titles}>
-          <Text variant="heading" role={undefined} tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {t("common.brand")}
-          </Text>
-          <Text variant="tag" role="heading" tone="quiet" numberOfLines={2} style={styles.title}>
+          {!isWide && (
+            <Text variant="heading" role={undefined} tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {t("common.brand")}
+            </Text>
+          )}
+          <Text
+            variant={isWide ? "heading" : "tag"}
+            role="heading" aria-level={1}
+            tone={isWide ? "accent" : "quiet"}
+            numberOfLines={2}
+            style={!isWide && styles.title}
+          >
             {title}
           </Text>
         </Fill>
+        {actions && <ActionBar actions={actions} />}
         <Touchable label={t("common.profile")} onPress={() => navigation.navigate("Profile")}>
           <Initial name={userName} />
         </Touchable>
         {StatusButton && <StatusButton />}
       </Row>
-      {menuOpen && <MenuCard onClose={() => setMenuOpen(false)} />}
+      {menuOpen && !isWide && <MenuCard onClose={() => setMenuOpen(false)} />}
     </View>
   );
 });
@@ -55,6 +67,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset }) {
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderBottomColor: colors.hairline, borderBottomWidth: 1 },
   content: { ...pageColumn, paddingVertical: space.sm },
+  wide: { maxWidth: "100%" },
   titles: { paddingLeft: space.xs },
   title: { fontSize: 14, marginTop: -2 },
 }));

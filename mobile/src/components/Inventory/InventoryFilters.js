@@ -1,13 +1,13 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField } from "../Common";
+import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField, Toolbar } from "../Common";
 import { ALL } from "../../hooks/useSectionChoice";
 
 export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false };
 
-/** The search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
-export const InventoryFilters = memo(function InventoryFilters({ filter, usualSection, sectionOptions, onChange }) {
+/** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
+export function InventoryFilters({ filter, usualSection, sectionOptions, onChange, children: banner }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const usual = { ...UNFILTERED, section: usualSection };
@@ -20,23 +20,36 @@ export const InventoryFilters = memo(function InventoryFilters({ filter, usualSe
   ];
   return (
     <>
-      <Row gap="sm">
-        <Fill>
-          <SearchField
-            label={t("inventory.search")}
-            placeholder={t("inventory.searchHint")}
-            value={filter.query}
-            onChange={set("query")}
+      <Toolbar>
+        {banner}
+        <Row gap="sm">
+          <Fill>
+            <SearchField
+              label={t("inventory.search")}
+              placeholder={t("inventory.searchHint")}
+              value={filter.query}
+              onChange={set("query")}
+            />
+          </Fill>
+          <IconButton
+            icon="filter"
+            label={t("common.filters")}
+            count={activeCount}
+            aria-expanded={isOpen}
+            onPress={() => setOpen(!isOpen)}
           />
-        </Fill>
-        <IconButton
-          icon="filter"
-          label={t("common.filters")}
-          count={activeCount}
-          aria-expanded={isOpen}
-          onPress={() => setOpen(!isOpen)}
-        />
-      </Row>
+        </Row>
+        <Row wrap gap="sm">
+          {hasOwnSections && (
+            <Chip
+              label={t("inventory.allSections")}
+              selected={filter.section === ALL}
+              onPress={() => set("section")(filter.section === ALL ? usual.section : ALL)}
+            />
+          )}
+          <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />
+        </Row>
+      </Toolbar>
       {isOpen && (
         <FilterCard active={activeCount > 0} onClear={() => onChange({ ...usual, query: filter.query })}>
           <ChoiceField
@@ -55,16 +68,6 @@ export const InventoryFilters = memo(function InventoryFilters({ filter, usualSe
           />
         </FilterCard>
       )}
-      <Row wrap gap="sm">
-        {hasOwnSections && (
-          <Chip
-            label={t("inventory.allSections")}
-            selected={filter.section === ALL}
-            onPress={() => set("section")(filter.section === ALL ? usual.section : ALL)}
-          />
-        )}
-        <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />
-      </Row>
     </>
   );
-});
+}

@@ -26,7 +26,7 @@ export function DashboardScreen({ navigation }) {
   const isStocked = view.complete && figuresOf(view).items > 0;
   const figures = isStocked && figuresOf(view, sectionIds);
   const reviewCount = view.reviews().length;
-  const floating = isStocked && [
+  const actions = isStocked && [
     { icon: "maximize", label: t("dashboard.scan"), onPress: () => navigation.navigate("Lookup") },
     canSomewhere(membership, "manageItems") && {
       icon: "plus",
@@ -35,7 +35,7 @@ export function DashboardScreen({ navigation }) {
     },
   ];
   return (
-    <Page title={t("common.home")} floating={floating || []}>
+    <Page title={t("common.home")} actions={actions || []}>
       <Banner
         title={membership.orgName}
         subtitle={joinFacts(membership.unitCode, t(`common.roles.${membership.role}`))}

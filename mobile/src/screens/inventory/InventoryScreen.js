@@ -8,6 +8,8 @@ import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
 import { joinFacts } from "../../utils/quantities";
+import { itemPane } from "./itemPane";
+import { useItemColumns } from "./useItemColumns";
 
 const findItems = (view, { query, category, low }, sectionIds) =>
   view.findItems({ query, low, sectionIds, category: category === ALL ? null : category });
@@ -49,13 +51,14 @@ function InventoryList({ navigation, asked }) {
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
   const add = useCallback(() => navigation.navigate("ItemEditor"), [navigation]);
   const canAdd = canSomewhere(actor, "manageItems");
-  const floating = useMemo(
+  const actions = useMemo(
     () => [
       { icon: "maximize", label: t("inventory.scan"), onPress: () => navigation.navigate("Lookup") },
       canAdd && { icon: "plus", label: t("inventory.add"), onPress: add },
     ],
     [t, navigation, canAdd, add],
   );
+  const columns = useItemColumns(view, issue);
   const spansSections = view.sections().length > 1 && sectionIds?.length !== 1;
   const renderItem = useCallback(
     ({ item }) => (
@@ -75,18 +78,20 @@ function InventoryList({ navigation, asked }) {
       data={items}
       renderItem={renderItem}
       empty={<Nothing view={view} filter={filter} onChange={setFilter} onAdd={canAdd ? add : undefined} />}
-      floating={floating}
+      actions={actions}
+      table={{ columns, renderPane: ({ id }) => itemPane({ itemId: id }) }}
     >
-      <Banner
-        slim
-        title={joinFacts(label, filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""))}
-        aside={
-          <Text variant="label" tone="onPrimary">
-            {t("inventory.count", { count: items.length })}
-          </Text>
-        }
-      />
-      <InventoryFilters filter={filter} usualSection={usual} sectionOptions={options} onChange={setFilter} />
+      <InventoryFilters filter={filter} usualSection={usual} sectionOptions={options} onChange={setFilter}>
+        <Banner
+          slim
+          title={joinFacts(label, filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""))}
+          aside={
+            <Text variant="label" tone="onPrimary">
+              {t("inventory.count", { count: items.length })}
+            </Text>
+          }
+        />
+      </InventoryFilters>
     </ListPage>
   );
 }

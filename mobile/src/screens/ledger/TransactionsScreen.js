@@ -12,14 +12,19 @@ import {
   Row,
   Spinner,
   Stack,
+  Text,
+  Toolbar,
 } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useLedger } from "../../hooks/useLedger";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { useIsWide } from "../../hooks/useWindowKind";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
+import { itemPane } from "../inventory/itemPane";
 import { LedgerFilters } from "./LedgerFilters";
+import { useLedgerColumns } from "./useLedgerColumns";
 
 /** The filters that the screen was opened with, until they are changed here or it is opened with others. */
 function useChosenFilters({ section, item } = {}) {
@@ -38,9 +43,9 @@ const toFilter = ({ firstDay, lastDay, ...others }, section) => ({
 function OlderRows({ older }) {
   const { t } = useTranslation();
   return (
-    <Stack style={{ paddingTop: space.md }}>
+    <Stack style={!useIsWide() && { paddingTop: space.md }}>
       <ErrorNotice error={older.error} onRetry={older.run} />
-      <Button variant="secondary" label={t("ledger.more")} busy={older.busy} onPress={older.run} />
+      <Button compact variant="secondary" label={t("ledger.more")} busy={older.busy} onPress={older.run} />
     </Stack>
   );
 }
@@ -58,6 +63,12 @@ export function TransactionsScreen({ navigation, route }) {
     useMemo(() => toFilter(chosen, section), [chosen, section]),
   );
   const exporting = useAction(exportCsv);
+  const columns = useLedgerColumns();
+  const sortedNote = older && (
+    <Text variant="small" tone="caution">
+      {t("common.table.sortedSoFar", { count: rows.length })}
+    </Text>
+  );
   const clear = () => setChosen({});
 
   const openItem = ({ itemId, serialId }) =>
@@ -79,30 +90,33 @@ export function TransactionsScreen({ navigation, route }) {
     <ListPage
       title={t("ledger.title")}
       data={rows}
+      table={{ columns, renderPane: itemPane, sortedNote }}
       renderItem={({ item }) => <TransactionRow showItem transaction={item} onPress={openItem(item)} />}
       empty={first.loading ? <Spinner /> : empty}
       ListFooterComponent={older && <OlderRows older={older} />}
     >
-      <Banner slim title={t("ledger.title")} />
-      <Row wrap gap="sm">
-        <Button
-          compact
-          variant="secondary"
-          icon="filter"
-          label={isFiltered ? t("ledger.filtersOn", { count: filterCount }) : t("common.filters")}
-          aria-expanded={showsFilters}
-          onPress={() => setShowsFilters(!showsFilters)}
-        />
-        <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
-        {!!chosen.item && (
-          <Chip
-            selected
-            icon="x"
-            label={t("ledger.onlyItem", { name: view.item(chosen.item)?.nomenclature ?? t("ledger.oneItem") })}
-            onPress={() => setChosen({ ...chosen, item: undefined })}
+      <Toolbar>
+        <Banner slim title={t("ledger.title")} />
+        <Row wrap gap="sm">
+          <Button
+            compact
+            variant="secondary"
+            icon="filter"
+            label={isFiltered ? t("ledger.filtersOn", { count: filterCount }) : t("common.filters")}
+            aria-expanded={showsFilters}
+            onPress={() => setShowsFilters(!showsFilters)}
           />
-        )}
-      </Row>
+          <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
+          {!!chosen.item && (
+            <Chip
+              selected
+              icon="x"
+              label={t("ledger.onlyItem", { name: view.item(chosen.item)?.nomenclature ?? t("ledger.oneItem") })}
+              onPress={() => setChosen({ ...chosen, item: undefined })}
+            />
+          )}
+        </Row>
+      </Toolbar>
       {showsFilters && (
         <LedgerFilters
           chosen={{ ...chosen, section: sections.section }}

@@ -12,17 +12,21 @@ const ROW_EXTRA = 2 * ROW_PADDING + 1;
 const CAPTION_HEIGHT = 25;
 /** The characters of a column that its padding and rule take. */
 const GUTTER = 1.5;
+const LONGEST_USUAL_WORD = 20;
 
 // East Asian characters and emoji are drawn about twice as wide.
 const widthOf = (text) => text.length + (text.match(/[\u2600-\ud7ff\uf900-\uffff]/g)?.length ?? 0);
 
+const wordsOf = (text) => text.match(/[^ ,-]+[,-]? ?|[ ,-]/g) ?? [];
+const flowingText = (cell) => String(cell ?? "").replace(/\s+/g, " ");
+
 /** Breaks text into lines of so many characters: after a space, comma or hyphen, or else inside a word. */
 export function wrap(text, width) {
   const fits = (line) => widthOf(line.trimEnd()) <= width;
-  const flowing = text.replace(/\s+/g, " ");
+  const flowing = flowingText(text);
   if (fits(flowing)) return [flowing];
   const lines = [""];
-  for (const word of flowing.match(/[^ ,-]+[,-]? ?|[ ,-]/g)) {
+  for (const word of wordsOf(flowing)) {
     for (const piece of fits(word) ? [word] : [...word]) {
       if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;
       else lines.push(piece);
@@ -33,10 +37,27 @@ export function wrap(text, width) {
 
 const heightOf = (cells) => ROW_EXTRA + LINE_HEIGHT * Math.max(...cells.map((lines) => lines.length));
 
-function withWidths(columns) {
-  const taken = columns.reduce((sum, { width }) => sum + (width ?? 0) + GUTTER, 0);
-  return columns.map((column) => {
-    const width = column.width ?? Math.floor(CHARACTERS_PER_LINE - taken);
+function longestWord(cells) {
+  let longest = 0;
+  for (const cell of new Set(cells)) {
+    for (const word of wordsOf(flowingText(cell))) longest = Math.max(longest, widthOf(word.trimEnd()));
+  }
+  return longest;
+}
+
+/** A column grows to hold its longest word, with room that the column of no set width can spare. */
+function withWidths({ columns, rows }) {
+  const widths = columns.map(({ width }) => width);
+  const rest = () => Math.floor(widths.reduce((left, width) => left - (width ?? 0) - GUTTER, CHARACTERS_PER_LINE));
+  const needs = columns.map(({ heading }, at) => longestWord([heading, ...rows.map((cells) => cells[at])]));
+  const kept = Math.min(needs[widths.findIndex((width) => !width)] ?? 0, LONGEST_USUAL_WORD);
+  const shortOf = (at) => needs[at] - widths[at];
+  const tooNarrow = [...widths.keys()].filter((at) => widths[at] && shortOf(at) > 0);
+  for (const at of tooNarrow.sort((a, b) => shortOf(a) - shortOf(b))) {
+    if (rest() - shortOf(at) >= kept) widths[at] = needs[at];
+  }
+  return columns.map((column, at) => {
+    const width = widths[at] ?? rest();
     return { ...column, width, points: (width + GUTTER) * CHARACTER_WIDTH };
   });
 }
@@ -48,8 +69,8 @@ export function paginate(facts, tables) {
   const pages = [[]];
   let room = height;
   for (const table of tables) {
-    const columns = withWidths(table.columns);
-    const wrapped = (cells) => cells.map((cell, at) => wrap(String(cell ?? ""), columns[at].width));
+    const columns = withWidths(table);
+    const wrapped = (cells) => cells.map((cell, at) => wrap(cell, columns[at].width));
     const headings = wrapped(columns.map(({ heading }) => heading));
     const headHeight = CAPTION_HEIGHT + heightOf(headings);
     const rows = table.rows.map(wrapped);

@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "../../context/theme";
+import { useMenu } from "./useMenu";
+import { useIsRoomy } from "../../hooks/useWindowKind";
+import { useMembership } from "../../stores/session";
+import { radius, space } from "../../styles/tokens";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+function Place({ menu: { icon, label, Badge }, isCurrent, isRoomy, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = isCurrent ? "onPrimary" : "accent";
+  return (
+    <Touchable
+      aria-current={isCurrent ? "page" : undefined}
+      onPress={onPress}
+      style={[styles.place, isRoomy && styles.roomyPlace, isCurrent && styles.current]}
+    >
+      <Icon name={icon} size={20} tone={tone} />
+      <Text variant="cellStrong" tone={isCurrent ? tone : "text"} style={isRoomy ? styles.roomyLabel : styles.label}>
+        {t(label)}
+      </Text>
+      {Badge && <Badge />}
+    </Touchable>
+  );
+}
+
+/** The menu of a wide window, which stays while screens change. On a tablet it is a narrow rail. */
+export function SideMenu({ state, navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isRoomy = useIsRoomy();
+  const orgName = useMembership()?.orgName;
+  const { places, open } = useMenu(navigation);
+  const current = state.routes
+    .map(({ name }) => name)
+    .filter((name) => places.some((place) => place.name === name))
+    .pop();
+  return (
+    <View
+      role="navigation"
+      aria-label={t("common.menu")}
+      style={[styles.side, { paddingTop: insets.top, paddingLeft: insets.left }]}
+    >
+      <ScrollView
+        style={isRoomy ? styles.roomy : styles.rail}
+        contentContainerStyle={[styles.places, { paddingBottom: insets.bottom + space.sm }]}
+      >
+        {isRoomy && (
+          <View style={styles.brand}>
+            <Text variant="title" role={undefined} tone="accent">
+              {t("common.brand")}
+            </Text>
+            <Text variant="tag" tone="quiet">
+              {orgName}
+            </Text>
+          </View>
+        )}
+        {places.map(({ name, menu }) => (
+          <Place key={name} menu={menu} isCurrent={name === current} isRoomy={isRoomy} onPress={() => open(name)} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  side: { backgroundColor: colors.card, borderRightColor: colors.hairline, borderRightWidth: 1 },
+  rail: { width: 104 },
+  roomy: { width: 228 },
+  places: { padding: space.sm, gap: 2 },
+  brand: { paddingHorizontal: space.md, paddingBottom: space.md },
+  place: { alignItems: "center", gap: 2, paddingVertical: space.sm, borderRadius: radius.small },
+  roomyPlace: { flexDirection: "row", gap: 10, paddingHorizontal: space.md },
+  current: { backgroundColor: colors.primary },
+  label: { fontSize: 12, lineHeight: 15, textAlign: "center" },
+  roomyLabel: { flex: 1, fontSize: 15 },
+}));

@@ -1,0 +1,113 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { themedStyles } from "../../../context/theme";
+import { radius, space } from "../../../styles/tokens";
+import { fittingColumns } from "./columns";
+import { Headings } from "./Headings";
+import { TableRow } from "./TableRow";
+import { useRowKeys } from "./useRowKeys";
+
+const EDGE = space.sm;
+const STAY_PUT = { disabled: true };
+const FIRST_SCREENFUL = { initialDrawBatchSize: 24 };
+const idOf = (row) => row.id;
+
+function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, empty, footer }) {
+  const styles = useStyles();
+  const list = useRef(null);
+  const { currentId, onKeyDown, takeFocus, onFocus } = useRowKeys({ rows, list, chosenId, onChoose });
+  const isStacked = columns.some(({ ownLine }) => ownLine);
+  const shared = { columns, scale, isStacked, style: isStacked ? styles.stackedLine : styles.line };
+  function sortFromTop(next) {
+    onSort(next);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+  return (
+    <View style={styles.fill}>
+      <View
+        role="grid"
+        aria-label={label}
+        aria-rowcount={rows.length + 1}
+        onKeyDown={onKeyDown}
+        style={rows.length > 0 && styles.fill}
+      >
+        <Headings {...shared} sort={sort} onSort={rows.length ? sortFromTop : onSort} />
+        {rows.length > 0 && (
+          <FlashList
+            ref={list}
+            role="rowgroup"
+            data={rows}
+            keyExtractor={idOf}
+            overrideProps={FIRST_SCREENFUL}
+            drawDistance={100}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={STAY_PUT}
+            renderItem={({ item: row, index }) => (
+              <TableRow
+                {...{ row, index, onChoose, onFocus }}
+                {...shared}
+                isChosen={row.id === chosenId}
+                takeFocus={row.id === currentId ? takeFocus : undefined}
+              />
+            )}
+          />
+        )}
+      </View>
+      {rows.length === 0 && <ScrollView>{empty}</ScrollView>}
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+/**
+ * A dense table that fills its parent, and draws only the rows in view. Each of `rows` has an `id`. `useSorted` gives
+ * `rows`, `sort` and `onSort`. With `onChoose(row or null)`, a row can be chosen by a press or by Enter.
+ *
+ * A column is `{ key, label, width }` with `text(row)` or `render(row)`, and any of:
+ * - `sortBy(row)`, which gives a text or a number, and makes its heading sort
+ * - `grow`, its share of the room that is left
+ * - `optional`, a number: the highest is the first to go when the table is narrow
+ * - `isNumber`, `strong`, `tone`, `shortLabel`, `hideLabel`, `ownLine`
+ *
+ * Keep `columns` and `onChoose` the same between renders, so that rows are not drawn again.
+ */
+export function Table({ columns, ...props }) {
+  const styles = useStyles();
+  const { fontScale: scale } = useWindowDimensions();
+  const [frameWidth, setFrameWidth] = useState(0);
+  const { shown, width } = useMemo(
+    () => fittingColumns(columns, (frameWidth - 2 * EDGE) / scale),
+    [columns, frameWidth, scale],
+  );
+  const gridWidth = Math.max(frameWidth, width * scale + 2 * EDGE);
+  return (
+    <View style={styles.frame}>
+      <ScrollView
+        horizontal
+        testID="table"
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={gridWidth > frameWidth}
+        onLayout={({ nativeEvent }) => setFrameWidth(Math.floor(nativeEvent.layout.width))}
+        contentContainerStyle={{ width: gridWidth }}
+      >
+        {frameWidth > 0 && <Grid {...props} columns={shown} scale={scale} />}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: {
+    flex: 1,
+    overflow: "hidden",
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  fill: { flex: 1 },
+  line: { flexDirection: "row", paddingHorizontal: EDGE },
+  stackedLine: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: EDGE },
+  footer: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

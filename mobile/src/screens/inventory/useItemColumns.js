@@ -1,0 +1,79 @@
+import { isLow } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { CellButton, CellText, IconSquare, namedColumn, Row } from "../../components/Common";
+import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills";
+import { Thumbnail } from "../../components/Photos/Thumbnail";
+import { useFirstPhotoOf } from "../../hooks/usePhotos";
+import { CATEGORY_ICONS } from "../../styles/icons";
+import { formatQuantity } from "../../utils/quantities";
+
+const PICTURE = 26;
+
+function NameCell({ item }) {
+  const photo = useFirstPhotoOf({ itemId: item.id });
+  const icon = CATEGORY_ICONS[item.category];
+  return (
+    <>
+      {photo ? <Thumbnail photo={photo} side={PICTURE} icon={icon} /> : <IconSquare name={icon} size={PICTURE} />}
+      <CellText strong>{item.nomenclature}</CellText>
+    </>
+  );
+}
+
+const StatusCell = ({ item }) => (
+  <Row wrap gap="xs" style={{ flex: 1 }}>
+    <LowStockPill item={item} />
+    <PendingPill row={item} />
+  </Row>
+);
+
+const numberOf = ({ niin, partNumber }) => (niin ? formatNiin(niin) : partNumber);
+
+/** The inventory's table. `onIssue` takes an item. */
+export function useItemColumns(view, onIssue) {
+  const { t } = useTranslation();
+  const { actor } = view;
+  const sections = view.sections();
+  return useMemo(() => {
+    const sectionNames = new Map(sections.map(({ id, name }) => [id, name]));
+    const issueButton = (item) =>
+      can(actor, "issue", item.sectionId) && (
+        <CellButton
+          text={t("inventory.types.issue")}
+          label={t("inventory.issueNamed", { name: item.nomenclature })}
+          onPress={() => onIssue(item)}
+        />
+      );
+    return [
+      namedColumn("item", 212, {
+        grow: 4,
+        sortBy: (item) => item.nomenclature,
+        render: (item) => <NameCell item={item} />,
+      }),
+      namedColumn("number", 112, { optional: 3, text: numberOf, sortBy: (item) => item.niin ?? item.partNumber }),
+      namedColumn("bin", 76, { optional: 2, grow: 1, text: (item) => item.location }),
+      namedColumn("section", 100, { optional: 5, grow: 1, text: (item) => sectionNames.get(item.sectionId) }),
+      namedColumn("category", 100, {
+        optional: 7,
+        tone: "quiet",
+        text: (item) => t(`inventory.categories.${item.category}`),
+      }),
+      namedColumn("onHand", 100, {
+        isNumber: true,
+        strong: true,
+        text: (item) => formatQuantity(item.quantity, item.unitOfIssue),
+        sortBy: (item) => item.quantity,
+      }),
+      namedColumn("minimum", 96, { optional: 6, isNumber: true, tone: "quiet", text: (item) => item.minLevel || null }),
+      namedColumn("status", 112, {
+        optional: 1,
+        sortBy: (item) => (isLow(item) ? item.quantity / item.minLevel : null),
+        render: (item) => <StatusCell item={item} />,
+      }),
+      namedColumn("action", 72, { optional: 4, hideLabel: true, render: issueButton }),
+    ];
+  }, [t, actor, sections, onIssue]);
+}

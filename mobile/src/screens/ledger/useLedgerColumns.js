@@ -1,0 +1,52 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { CellText, Icon, namedColumn } from "../../components/Common";
+import { PendingPill } from "../../components/Inventory/ItemPills";
+import { TRANSACTION_ICONS } from "../../styles/icons";
+import { formatDateTime } from "../../utils/dates";
+import { formatDelta, joinFacts } from "../../utils/quantities";
+
+/** The log's table. */
+export function useLedgerColumns() {
+  const { t } = useTranslation();
+  return useMemo(() => {
+    const typeOf = ({ type }) => t(`inventory.types.${type}`);
+    const typeCell = (row) => (
+      <>
+        <Icon name={TRANSACTION_ICONS[row.type]} size={15} />
+        <CellText>{typeOf(row)}</CellText>
+      </>
+    );
+    const itemCell = (row) => (
+      <>
+        <CellText strong>{row.nomenclature}</CellText>
+        <PendingPill row={row} />
+      </>
+    );
+    return [
+      namedColumn("when", 142, {
+        optional: 1,
+        tone: "quiet",
+        text: (row) => formatDateTime(row.occurredAt),
+        sortBy: (row) => Date.parse(row.occurredAt),
+      }),
+      namedColumn("type", 94, { optional: 3, sortBy: typeOf, render: typeCell }),
+      namedColumn("item", 180, { grow: 8, sortBy: (row) => row.nomenclature, render: itemCell }),
+      namedColumn("change", 90, {
+        isNumber: true,
+        strong: true,
+        text: (row) => formatDelta(row.delta, row.unitOfIssue),
+        sortBy: (row) => row.delta,
+      }),
+      namedColumn("person", 124, { optional: 2, grow: 1, text: (row) => row.toFrom }),
+      namedColumn("job", 92, { optional: 4, grow: 1, text: (row) => row.jobRef }),
+      namedColumn("details", 130, {
+        optional: 5,
+        grow: 2,
+        tone: "quiet",
+        text: (row) => joinFacts(row.serialNumber && t("inventory.serialNumbered", row), row.note),
+      }),
+      namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: (row) => row.userName }),
+    ];
+  }, [t]);
+}
