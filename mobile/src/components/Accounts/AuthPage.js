@@ -17,7 +17,14 @@ export function AuthPage({ title, message, below, children }) {
           <FormScroll role="main" contentContainerStyle={styles.content}>
             <Stack gap="gutter" style={styles.column}>
               <Stack gap="xs">
-                <Text variant="display" aria-level={1} tone="accent" center maxFontSizeMultiplier={1.2} style={styles.brand}>
+                <Text
+                  variant="display"
+                  aria-level={1}
+                  tone="accent"
+                  center
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.brand}
+                >
                   {t("common.brand")}
                 </Text>
                 <Text tone="quiet" center>

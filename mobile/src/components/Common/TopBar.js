@@ -45,7 +45,8 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
           )}
           <Text
             variant={isWide ? "heading" : "tag"}
-            role="heading" aria-level={1}
+            role="heading"
+            aria-level={1}
             tone={isWide ? "accent" : "quiet"}
             numberOfLines={2}
             style={!isWide && styles.title}

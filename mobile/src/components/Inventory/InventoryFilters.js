@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField, Toolbar } from "../Common";
 import { ALL } from "../../hooks/useSectionChoice";
+import { isItemCondition } from "../../queries/items";
 
-export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false };
+export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, only: undefined };
 
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
 export function InventoryFilters({ filter, usualSection, sectionOptions, onChange, children: banner }) {
@@ -13,7 +14,7 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
   const usual = { ...UNFILTERED, section: usualSection };
   const set = (name) => (value) => onChange({ ...filter, [name]: value });
   const hasOwnSections = usual.section !== ALL;
-  const activeCount = ["category", "section", "low"].filter((name) => filter[name] !== usual[name]).length;
+  const activeCount = ["category", "section", "low", "only"].filter((name) => filter[name] !== usual[name]).length;
   const categories = [
     { value: ALL, label: t("inventory.allCategories") },
     ...CATEGORIES.map((value) => ({ value, label: t(`inventory.categories.${value}`) })),
@@ -48,6 +49,14 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
             />
           )}
           <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />
+          {isItemCondition(filter.only) && (
+            <Chip
+              selected
+              icon="x"
+              label={t(`dashboard.figures.${filter.only}`)}
+              onPress={() => set("only")(undefined)}
+            />
+          )}
         </Row>
       </Toolbar>
       {isOpen && (

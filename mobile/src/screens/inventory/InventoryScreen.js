@@ -7,12 +7,13 @@ import { InventoryFilters, UNFILTERED } from "../../components/Inventory/Invento
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { listItems } from "../../queries/items";
 import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "./itemPane";
 import { useItemColumns } from "./useItemColumns";
 
-const findItems = (view, { query, category, low }, sectionIds) =>
-  view.findItems({ query, low, sectionIds, category: category === ALL ? null : category });
+const findItems = (view, { query, category, low, only }, sectionIds) =>
+  listItems(view, { query, low, only, sectionIds, category: category === ALL ? null : category });
 
 function Nothing({ view, filter, onChange, onAdd }) {
   const { t } = useTranslation();
