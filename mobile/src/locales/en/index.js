@@ -10,6 +10,7 @@ import ledger from "./ledger.json";
 import orgs from "./orgs.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
+import units from "./units.json";
 
 export default {
   admin,
@@ -24,4 +25,5 @@ export default {
   orgs,
   photos,
   queue,
+  units,
 };
