@@ -1,3 +1,4 @@
+import { readLabelCode } from "./labelCodes.js";
 import { niinOf } from "./stockNumber.js";
 
 export const GROUP_SEPARATOR = "\x1d";
@@ -46,12 +47,34 @@ function readEnvelope(payload) {
   return reading;
 }
 
+// A scanner may add its symbology's code, such as ]C1, or leave on the stars that start and stop Code 39.
+const SCANNER_MARKS = /^\][a-z][\da-z](.+)$|^\*(.+)\*$/i;
+const CAPTIONED =
+  /^(?:(nsn|niin)|(s\/?n|ser(?:ial)?)|p\/?n|bin)(?: (?:no|number))?[\s:#.]+((?:[a-z]{1,3} )?[^\s\d]*\d.*)$/i;
+
+export function withoutScannerMarks(payload) {
+  const [, afterCode, betweenStars] = payload.trim().match(SCANNER_MARKS) ?? [];
+  return afterCode || betweenStars ? withoutScannerMarks(afterCode ?? betweenStars) : payload.trim();
+}
+
+/** Text as it is copied from a tag, such as `S/N 4471`: the `number`, and `of` "niin", "serial" or "other" if it says. */
+export function readCaption(payload) {
+  const written = withoutScannerMarks(payload);
+  const [, niin, serial, number] = written.match(CAPTIONED) ?? [];
+  return number ? { number, of: niin ? "niin" : serial ? "serial" : "other" } : { number: written };
+}
+
+function readPlainText(payload) {
+  const { number, of = "niin" } = readCaption(payload);
+  return of === "serial" ? { serial: number } : { niin: of === "niin" && niinOf(number) };
+}
+
 /** What a scanned or typed payload names: `{niin}`, `{serial}`, both, or null. */
 export function readBarcode(payload) {
   if (payload.length > MAX_PAYLOAD) return null;
-  const reading = isLabelData(payload) ? readEnvelope(payload) : { niin: niinOf(payload) };
+  const reading = isLabelData(payload) ? readEnvelope(payload) : readPlainText(payload);
   return reading.niin || reading.serial ? reading : null;
 }
 
 /** A label carries several barcodes. Of those that a camera sees at once, this is the one to use. */
-export const bestPayload = (payloads) => payloads.find(readBarcode) ?? payloads[0];
+export const bestPayload = (payloads) => payloads.find(readLabelCode) ?? payloads.find(readBarcode) ?? payloads[0];

@@ -1,11 +1,21 @@
-const SHOWN = ["id", "nomenclature", "niin", "partNumber", "location", "quantity", "minLevel", "unitOfIssue"];
+const SHOWN = [
+  "id",
+  "nomenclature",
+  "shopName",
+  "fsc",
+  "niin",
+  "partNumber",
+  "location",
+  "quantity",
+  "minLevel",
+  "unitOfIssue",
+];
 
 const briefly = (item) => Object.fromEntries(SHOWN.map((field) => [field, item[field]]));
-const byName = (a, b) => a.nomenclature.localeCompare(b.nomenclature);
 
 /** A search's first `limit` items as `{sections: [{id, name, items}], more}`, alike from the server and a device. */
 export function groupBySection(items, sections, limit) {
-  const shown = items.slice(0, limit).sort(byName);
+  const shown = items.slice(0, limit);
   const grouped = sections.map(({ id, name }) => ({
     id,
     name,

@@ -1,22 +1,42 @@
-import { niinOf } from "./stockNumber.js";
+import { comparable } from "./text.js";
 
-const MAX_TERMS = 8;
+const MAX_WORDS = 8;
+
+// An item's search text has a line for each field. Folded text has none of these three characters.
+export const FIELD = "\n";
+export const BEFORE_NIIN = "\t";
+export const BEFORE_NOTES = "\r";
 
 // Marks inside a word go, so that 01-234-5678, A-03 and MECHANIC'S are found with or without them.
 export const foldForSearch = (written) =>
-  written
-    .toLowerCase()
-    .replace(/[-'\u2010-\u2015\u2019]/g, "")
-    .replace(/[\s,;]+/g, " ");
+  comparable(written)
+    .replace(/[-']/g, "")
+    .replace(/[ ,;]+/g, " ")
+    .trim();
 
-/** What a search is matched against. It starts with the name, so it also gives the list its order. */
-export const searchTextOfItem = ({ nomenclature, niin, partNumber, location }) =>
-  foldForSearch(`${nomenclature} ${niin ?? ""} ${partNumber ?? ""} ${location}`);
+export const wordsOf = (typed) => foldForSearch(typed).split(" ", MAX_WORDS).filter(Boolean);
 
-export const searchTextOfSerial = ({ serialNumber }) => foldForSearch(serialNumber);
+/** Folded text with no spaces or marks at all, since part numbers, serials and bins are written every way. */
+export const bareCode = (folded) => folded.replace(/[ -/:-@[-`{-~]/g, "");
 
-/** An item matches a query when every term stands in its search text or a serial's, or when it has the `niin`. */
-export function parseSearch(query) {
-  const folded = foldForSearch(query).trim();
-  return { terms: folded ? folded.split(" ").slice(0, MAX_TERMS) : [], niin: niinOf(query) };
+const line = (written) => (written ? foldForSearch(written) + FIELD : "");
+
+function linesOfCode(written) {
+  if (!written) return "";
+  const folded = foldForSearch(written);
+  const bare = bareCode(folded);
+  return folded + FIELD + (bare === folded ? "" : bare + FIELD);
 }
+
+/** What a search is matched against. The server stores it, so a change to its form needs a migration. */
+export const searchTextOfItem = ({ nomenclature, shopName, fsc, niin, partNumber, location, notes }) =>
+  FIELD +
+  line(nomenclature) +
+  line(shopName) +
+  (niin ? (fsc ?? "") + BEFORE_NIIN + niin + FIELD : "") +
+  linesOfCode(partNumber) +
+  linesOfCode(location) +
+  (notes ? BEFORE_NOTES + foldForSearch(notes) : "");
+
+/** A serialized item is searched with these put before its own text. */
+export const searchTextOfSerial = ({ serialNumber }) => FIELD + linesOfCode(serialNumber);

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import { parseSearch } from "#domain/search.js";
+import { wordsOf } from "#domain/search.js";
+import { niinOf } from "#domain/stockNumber.js";
 import { isSqlite } from "./engine.js";
 import { stockCounts } from "./stockCounts.js";
 import { query } from "./table.js";
@@ -50,7 +51,7 @@ function matches(eb, orgId, { terms, niin }) {
 
 /** Resolves to the condition that an item matches what was typed. MySQL has no index for parts of words. */
 export async function searchCondition(db, orgId, typed) {
-  const search = parseSearch(typed);
+  const search = { terms: wordsOf(typed), niin: niinOf(typed) };
   const match = isSqlite(db) && (await hasManyItems(db, orgId)) && (await rarest(db, search));
   const isIndexed = sql`items.id in (select itemId from searchIndex where searchIndex match ${match} and orgId = ${orgId})`;
   return (eb) => eb.and([...(match ? [isIndexed] : []), matches(eb, orgId, search)]);

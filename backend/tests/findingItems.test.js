@@ -1,6 +1,6 @@
 import { jest } from "@jest/globals";
 import fc from "fast-check";
-import { parseSearch, searchTextOfItem, searchTextOfSerial } from "#domain/search.js";
+import { searchTextOfItem, searchTextOfSerial, wordsOf } from "#domain/search.js";
 import { backendForFile } from "./support/backend.js";
 import { change } from "./support/changes.js";
 import { newUnit } from "./support/unit.js";
@@ -33,7 +33,7 @@ test("a search finds what reading every item would, after renames and whatever a
   const property = fc.asyncProperty(words(4), async (q) => {
     const expected = items.filter((item) => {
       const texts = [searchTextOfItem(item), ...item.serials.map(searchTextOfSerial)];
-      return parseSearch(q).terms.every((term) => texts.some((text) => text.includes(term)));
+      return wordsOf(q).every((term) => texts.some((text) => text.includes(term)));
     });
     expect(await find(unit, { q })).toEqual(idsOf(expected));
     if (q.length > 2 && expected.length) hits++;

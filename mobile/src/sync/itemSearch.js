@@ -1,57 +1,73 @@
-import { isLow } from "@benchstock/domain/items.js";
-import { parseSearch, searchTextOfSerial } from "@benchstock/domain/search.js";
+import { isLow, isSerialized } from "@benchstock/domain/items.js";
+import { nearSearch } from "@benchstock/domain/nearSearch.js";
+import { binKeyOf, sortedByKey } from "@benchstock/domain/order.js";
+import { searchTextOfItem, searchTextOfSerial } from "@benchstock/domain/search.js";
+import { exactSearch, NO_MATCH, RANKS } from "@benchstock/domain/searchQuery.js";
 import { inListOrder, toListing } from "./tables.js";
 
-const serialTexts = new WeakMap();
-
-function textOfSerial(serial) {
-  if (!serialTexts.has(serial)) serialTexts.set(serial, searchTextOfSerial(serial));
-  return serialTexts.get(serial);
+/** A row never changes, so what is worked out from it is kept, from when it is first needed. */
+function perRow(workOut) {
+  const kept = new WeakMap();
+  return (row) => kept.get(row) ?? kept.set(row, workOut(row)).get(row);
 }
 
-/** A listing's text is tried first, so that a miss never has to fetch its row from memory. */
-function matcherFor({ query = "", category, sectionIds, low, niin: wantedNiin }, serialsOf) {
-  const { terms, niin } = parseSearch(query);
-  const isInASerial = (item, term) => serialsOf(item.id).some((serial) => textOfSerial(serial).includes(term));
-  function hasTerms({ row, text, hasSerials }) {
-    for (const term of terms) if (!text.includes(term) && !(hasSerials && isInASerial(row, term))) return false;
-    return true;
-  }
-  return (listing, item) => {
-    if (!hasTerms(listing) && (niin === null || item.niin !== niin)) return false;
-    if (item.deletedAt || (category && item.category !== category) || (low && !isLow(item))) return false;
-    return (!sectionIds || sectionIds.includes(item.sectionId)) && (!wantedNiin || item.niin === wantedNiin);
-  };
-}
+const textOfItem = perRow(searchTextOfItem);
+const textOfSerial = perRow(searchTextOfSerial);
+const keptBinKeyOf = perRow(binKeyOf);
 
-const isListedAlike = (a, b) =>
-  a.nomenclature === b.nomenclature &&
-  a.niin === b.niin &&
-  a.partNumber === b.partNumber &&
-  a.location === b.location &&
-  a.category === b.category;
+const matcherFor =
+  ({ category, sectionIds, low, niin }) =>
+  (item) =>
+    !item.deletedAt &&
+    (!niin || item.niin === niin) &&
+    (!category || item.category === category) &&
+    (!low || isLow(item)) &&
+    (!sectionIds || sectionIds.includes(item.sectionId));
 
-/** The live items that match, in list order. A queued version takes its item's place, unless it is new or renamed. */
-export function findItems(tables, overlay, filter) {
-  const matches = matcherFor(filter, overlay.state.serialsOf);
+const isListedAlike = (a, b) => a.nomenclature === b.nomenclature && a.location === b.location;
+
+/** In list order. A queued version takes its item's place, unless it is new or renamed. */
+function itemsThat(matches, tables, overlay) {
   const standIns = new Map();
   const relisted = [];
   for (const row of overlay.laid.items.values()) {
     const listing = tables.listingOf(row.id);
     const keepsPlace = listing && isListedAlike(listing.row, row);
     if (listing) standIns.set(listing, keepsPlace ? row : null);
-    if (!keepsPlace) relisted.push(toListing(row));
+    if (!keepsPlace && matches(row)) relisted.push(toListing(row));
   }
-  const queued = relisted.filter((listing) => matches(listing, listing.row)).sort(inListOrder);
+  const queued = relisted.sort(inListOrder);
 
   const items = [];
   let next = 0;
   for (const listing of tables.listings()) {
     const standIn = standIns.size ? standIns.get(listing) : undefined;
-    if (standIn === null || !matches(listing, standIn ?? listing.row)) continue;
+    if (standIn === null || !matches(standIn ?? listing.row)) continue;
     while (next < queued.length && inListOrder(queued[next], listing) < 0) items.push(queued[next++].row);
     items.push(standIn ?? listing.row);
   }
   while (next < queued.length) items.push(queued[next++].row);
   return items;
+}
+
+function bestFirst(items, search, { serialsOf }) {
+  const byRank = Object.values(RANKS).map(() => []);
+  for (const item of items) {
+    const ofSerials = isSerialized(item) ? serialsOf(item.id).map(textOfSerial).join("") : "";
+    const rank = search.rank(ofSerials + textOfItem(item));
+    if (rank !== NO_MATCH) byRank[rank].push(item);
+  }
+  return [].concat(...byRank);
+}
+
+/**
+ * The live items that match: the best for the `query` first, and otherwise by name. With `near`, those that nearly
+ * match. With `byBin`, in the order of their bins instead.
+ */
+export function findItems(tables, overlay, { query = "", near, byBin, ...filter }) {
+  const search = near ? nearSearch(query) : exactSearch(query);
+  if (near && !search) return [];
+  const listed = itemsThat(matcherFor(filter), tables, overlay);
+  const found = search ? bestFirst(listed, search, overlay.state) : listed;
+  return byBin ? sortedByKey(found, keptBinKeyOf) : found;
 }

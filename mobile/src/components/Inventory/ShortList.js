@@ -1,4 +1,4 @@
-import { foldForSearch, parseSearch } from "@benchstock/domain/search.js";
+import { foldForSearch, wordsOf } from "@benchstock/domain/search.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SearchField, Text } from "../Common";
@@ -9,16 +9,17 @@ const ROWS_SHOWN = 12;
 export function ShortList({ rows, searchLabel, textOf, isPinned = () => false, children: renderRow }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  if (rows.length <= ROWS_SHOWN) return rows.map(renderRow);
-  const { terms } = parseSearch(query);
-  const matches = rows.filter((row) => terms.every((term) => foldForSearch(textOf(row)).includes(term)));
-  const pinned = rows.filter((row) => isPinned(row) && !matches.slice(0, ROWS_SHOWN).includes(row));
+  const [pinned, others] = [rows.filter(isPinned), rows.filter((row) => !isPinned(row))];
+  if (rows.length <= ROWS_SHOWN) return [...pinned, ...others].map(renderRow);
+  const terms = wordsOf(query);
+  const matches = others.filter((row) => terms.every((term) => foldForSearch(textOf(row)).includes(term)));
+  const shown = [...pinned, ...matches.slice(0, Math.max(ROWS_SHOWN - pinned.length, 1))];
   return (
     <>
       <SearchField label={searchLabel} value={query} onChange={setQuery} />
-      {[...pinned, ...matches.slice(0, ROWS_SHOWN)].map(renderRow)}
+      {shown.map(renderRow)}
       <Text variant="small" tone="quiet">
-        {t("inventory.shownOf", { shown: Math.min(matches.length, ROWS_SHOWN), total: rows.length })}
+        {t("inventory.shownOf", { shown: shown.length, total: rows.length })}
       </Text>
     </>
   );

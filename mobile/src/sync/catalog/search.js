@@ -1,5 +1,5 @@
-import { MAX_SUGGESTIONS, mergeSuggestions } from "@benchstock/domain/catalog.js";
-import { recordsWithPrefix, recordsWithTerms } from "./shard.js";
+import { likelyStartsOf, MAX_SUGGESTIONS, mergeSuggestions, searchTextOfName } from "@benchstock/domain/catalog.js";
+import { LINE_START, recordsWithPrefix, recordsWithTerms } from "./shard.js";
 
 function collect(shards, find) {
   const records = [];
@@ -17,9 +17,15 @@ export async function searchShards(shards, { prefix, terms }) {
     return collect(near, (shard, limit) => recordsWithPrefix(shard, prefix, limit));
   }
   const all = await shards.all();
-  const anywhere = collect(all, (shard, limit) => recordsWithTerms(shard, terms, { limit }));
-  if (terms.length > 1 || anywhere.length < MAX_SUGGESTIONS) return anywhere;
-  // "oil" should offer OIL before it fills the list with COIL.
-  const leading = collect(all, (shard, limit) => recordsWithTerms(shard, terms, { limit, atStart: true }));
-  return mergeSuggestions(leading, anywhere);
+  const holding = (wanted) => collect(all, (shard, limit) => recordsWithTerms(shard, wanted, limit));
+  const anywhere = holding(terms);
+  // With room to spare, every match is already here. Otherwise "oil" must offer OIL before COIL fills the list.
+  const startingWith = (start) =>
+    anywhere.length < MAX_SUGGESTIONS
+      ? anywhere.filter(({ nomenclature }) => searchTextOfName(nomenclature).startsWith(start))
+      : holding([LINE_START + start, ...terms]);
+  const likeliest = [];
+  for (const start of likelyStartsOf(terms))
+    if (mergeSuggestions(likeliest).length < MAX_SUGGESTIONS) likeliest.push(...startingWith(start));
+  return mergeSuggestions(likeliest, anywhere);
 }

@@ -6,6 +6,10 @@ import { searchTextOfName } from "@benchstock/domain/catalog.js";
  * Every line starts with a line break, and both texts end with one.
  */
 
+export const LINE_START = "\n";
+// 0.1.0 stored names with their accents.
+const UNFOLDED = /[^\n -_a-~]+/g;
+
 const toText = (lines) => `\n${lines.join("\n")}\n`;
 const toLines = (text) => text.slice(1, -1).split("\n");
 
@@ -13,7 +17,7 @@ export const encodeShard = ({ rows, names }) => `${rows}\f${names}`;
 
 export function decodeShard(stored) {
   const divide = stored.indexOf("\f");
-  return { rows: stored.slice(0, divide), names: stored.slice(divide + 1) };
+  return { rows: stored.slice(0, divide), names: stored.slice(divide + 1).replace(UNFOLDED, searchTextOfName) };
 }
 
 export const entryOf = ({ niin, fsc, unitOfIssue, nomenclature }) => ({
@@ -63,9 +67,9 @@ function linesHolding(names, terms, limit) {
   return starts;
 }
 
-/** With `atStart`, the name must also begin with the first term. */
-export function recordsWithTerms({ rows, names }, terms, { limit, atStart }) {
-  const starts = linesHolding(names, atStart ? [`\n${terms[0]}`, ...terms.slice(1)] : terms, limit);
+/** A term that begins with LINE_START must begin the name. */
+export function recordsWithTerms({ rows, names }, terms, limit) {
+  const starts = linesHolding(names, terms, limit);
   const lines = starts.length ? rows.split("\n") : [];
   return starts.map((start) => recordOf(lines[names.slice(0, start).split("\n").length]));
 }
