@@ -66,7 +66,8 @@ async function print({ page, context }, title) {
   await button(page, `Print: ${title}`).click();
   const paper = await context.newPage();
   await paper.setContent(await sent);
-  await expect(page.locator("iframe")).toBeGone({ state: "detached" });
+  // A phone draws the frame after it has said that it printed.
+  expect(await page.locator("iframe").count()).toBe(1);
   const content = await paper.locator("body").innerText();
   for (const format of ["A4", "Letter"]) {
     const pdf = await paper.pdf({ format, path: path.join(ROOT, "e2e/screenshots", `${title}.pdf`) });

@@ -31,6 +31,7 @@ describe.each(["light", "dark"])("in the %s theme", (theme) => {
 test("a phone signs in to the server whose address is typed", async () => {
   const { user, memberships } = testSession();
   const requests = answerWith({
+    "GET /health": () => ({ status: 204 }),
     "POST /auth/signin": () => ({ data: { token: "new-token", user } }),
     "GET /auth/status": () => ({ data: { user, memberships } }),
   });
@@ -42,7 +43,7 @@ test("a phone signs in to the server whose address is typed", async () => {
   await fill({ "Server address": "192.168.1.20:5000/" });
   await press("Sign in");
   expect(await screen.findByText("Test Motor Pool")).toBeOnTheScreen();
-  expect(requests[0]).toMatchObject({ baseURL: "http://192.168.1.20:5000/api", body: { email: "test@unit.example" } });
+  expect(requests[1]).toMatchObject({ baseURL: "http://192.168.1.20:5000/api", body: { email: "test@unit.example" } });
   expect(useSession.getState()).toMatchObject({ server: "http://192.168.1.20:5000", token: "new-token" });
 });
 

@@ -23,19 +23,31 @@ function hashSources() {
   return hash.digest("hex");
 }
 
+/** The sizes that mobile/public names. */
+async function addIcons(folder) {
+  const { default: sharp } = await import("sharp");
+  fs.mkdirSync(path.join(folder, "icons"));
+  for (const size of [180, 192, 512]) {
+    await sharp(path.join(MOBILE, "src/assets/icon.svg"))
+      .resize(size)
+      .toFile(path.join(folder, "icons", `${size}.png`));
+  }
+}
+
 async function addServiceWorker(folder) {
   const { generateSW } = await import("workbox-build");
   const { warnings } = await generateSW({
     swDest: path.join(folder, "sw.js"),
     globDirectory: folder,
-    globPatterns: ["**/*.{html,js,css,ttf,png,ico,wasm}"],
+    globPatterns: ["**/*.{html,js,css,ttf,png,ico,wasm,webmanifest}"],
     // Workbox leaves out node_modules by default, and Expo files the fonts under that name.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     navigateFallback: "/index.html",
-    navigateFallbackDenylist: [/^\/api(\/|\?|$)/],
+    navigateFallbackDenylist: [/^\/(api|start)(\/|\?|$)/],
     inlineWorkboxRuntime: true,
     sourcemap: false,
+    // A new worker takes over once it has stored the whole app, so any reload is an update. The page offers one.
     clientsClaim: true,
     skipWaiting: true,
   });
@@ -51,6 +63,7 @@ export async function buildWebApp() {
   // Built aside and then swapped in, so that a running server never serves half a build.
   const draft = path.join(MOBILE, ".expo", `web-${process.pid}`);
   run(...expo(["export", "--platform", "web", "--output-dir", draft]));
+  await addIcons(draft);
   await addServiceWorker(draft);
   fs.writeFileSync(path.join(draft, STAMP), sources);
   fs.rmSync(DIST, { recursive: true, force: true });

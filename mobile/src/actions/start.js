@@ -1,11 +1,11 @@
 import { watchServer } from "../platform/connectivity";
-import { keepAppForOffline } from "../platform/offlineShell";
 import { sessionChannel } from "../platform/otherTabs";
 import { startCatalog } from "../stores/catalog";
 import { useCooldowns } from "../stores/cooldowns";
 import { usePreferences } from "../stores/preferences";
 import { useSession } from "../stores/session";
 import { startSummaries } from "../stores/summaries";
+import { startDevice } from "./device";
 import { startSync } from "./sync";
 
 /** Reads what the device has stored and starts the background work. It waits for no server. */
@@ -14,7 +14,7 @@ export async function startApp() {
   watchServer(useSession.getState().server);
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
-  keepAppForOffline();
+  startDevice();
   const firstRows = startSync();
   startCatalog();
   startSummaries();

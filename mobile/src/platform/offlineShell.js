@@ -1,2 +1,4 @@
-/** A phone has the app installed. */
+/** A phone has the app installed, and takes its updates from outside. */
 export function keepAppForOffline() {}
+export const canReloadApp = false;
+export const reloadApp = undefined;

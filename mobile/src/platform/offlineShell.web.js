@@ -1,5 +1,46 @@
-/** Lets the app start with no connection. Browsers offer this only on HTTPS and localhost. */
-export function keepAppForOffline() {
-  if (__DEV__) return;
-  navigator.serviceWorker?.register("/sw.js").catch((error) => console.warn("The app cannot start offline.", error));
+import { ignoreFailure } from "./ignoreFailure";
+
+const LOOK_FOR_UPDATE_EVERY_MS = 15 * 60 * 1000;
+const WAIT_FOR_UPDATE_MS = 20_000;
+// Browsers offer this only on HTTPS and localhost.
+const workers = __DEV__ ? undefined : navigator.serviceWorker;
+
+const storeApp = () => workers.register("/sw.js");
+const storeNewerApp = async () => (await storeApp()).update();
+
+/**
+ * Lets the app start with no connection. `onUpdate` is called once a newer app is stored whole: the next load then
+ * runs it. An update replaces only the app's files, and never touches the queue.
+ */
+export function keepAppForOffline(onUpdate) {
+  if (!workers) return;
+  // The first worker to take over a fresh page is no update. A forced reload leaves a page without its worker.
+  let hasStoredApp = !!workers.controller;
+  ignoreFailure(workers.getRegistration().then((registration) => (hasStoredApp ||= !!registration?.active)));
+  workers.addEventListener("controllerchange", () => {
+    if (hasStoredApp) onUpdate();
+    hasStoredApp = true;
+  });
+  // A Home Screen app can stay open for weeks with no page load, which is when a browser would look by itself.
+  const look = () => document.hidden || ignoreFailure(storeNewerApp());
+  setInterval(look, LOOK_FOR_UPDATE_EVERY_MS);
+  document.addEventListener("visibilitychange", look);
+  ignoreFailure(storeApp());
+}
+
+async function newestAppStored() {
+  const { installing, waiting } = await storeNewerApp();
+  const worker = installing ?? waiting;
+  while (worker && !["activated", "redundant"].includes(worker.state)) {
+    await new Promise((resolve) => worker.addEventListener("statechange", resolve, { once: true }));
+  }
+}
+
+export const canReloadApp = true;
+
+/** Reloads into the newest app that can be had. */
+export async function reloadApp() {
+  const patience = new Promise((resolve) => setTimeout(resolve, WAIT_FOR_UPDATE_MS));
+  if (workers) await Promise.race([ignoreFailure(newestAppStored()), patience]);
+  window.location.reload();
 }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 const EXTENSION = ".jpg";
+const SPARE_BYTES = 1024 * 1024;
 
 /**
  * JPEG files by name. The system may empty a folder that is not `lasting`.
@@ -25,6 +26,9 @@ export function openFolder(folderName, { lasting }) {
         const file = fileOf(unfinished);
         file.write(bytes);
         await file.move(fileOf(name), { overwrite: true });
+      } catch (error) {
+        // iOS gives the cause only in the phone's language.
+        throw Paths.availableDiskSpace < bytes.length + SPARE_BYTES ? new Error("The disk is full.") : error;
       } finally {
         await remove(unfinished);
       }

@@ -6,7 +6,7 @@ export const sharePdf = undefined;
 
 /** Prints from a frame, since expo-print would print the app's own page. No script can run in the frame. */
 export async function printHtml(html) {
-  // Not every browser says when it has finished with the last one.
+  // A frame stays until the next print, because a phone's browser draws it after print() and "afterprint".
   document.getElementById(FRAME_ID)?.remove();
   const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, tabIndex: -1, ariaHidden: "true" });
   frame.id = FRAME_ID;
@@ -16,6 +16,5 @@ export async function printHtml(html) {
     frame.onload = resolve;
     document.body.append(frame);
   });
-  frame.contentWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
   frame.contentWindow.print();
 }

@@ -21,9 +21,6 @@ async function inTransaction(mode, makeRequests) {
   return results;
 }
 
-// Asks the browser not to evict unsent changes when the disk runs low. Plain HTTP has no such API.
-navigator.storage?.persist?.();
-
 /** The browser's twin of storage.js, on IndexedDB, because localStorage holds only 5 MB. */
 export const storage = {
   get: async (key) => (await storage.getMany([key]))[0],

@@ -1,4 +1,5 @@
 import { i18n } from "../i18n";
+import { isStorageFull } from "../platform/storageFull";
 
 // Our refusals have lower-case codes and a message written for a person; the platform's errors have neither.
 const isRefusal = ({ code, status }) => /^[a-z_]+$/.test(code ?? "") && code !== "server_error" && !(status >= 500);
@@ -6,8 +7,7 @@ const isRefusal = ({ code, status }) => /^[a-z_]+$/.test(code ?? "") && code !==
 /** Any error, in words for a person. */
 export function describeError(error) {
   if (error.status === 0) return i18n.t("common.errors.unreachable");
-  if (error.name === "QuotaExceededError" || /disk is full/i.test(error.message))
-    return i18n.t("common.errors.storage");
+  if (!error.status && isStorageFull(error)) return i18n.t("common.errors.storage");
   if (isRefusal(error)) return error.message;
   return i18n.t(error.status ? "common.errors.server" : "common.errors.unknown");
 }

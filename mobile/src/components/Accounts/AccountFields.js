@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { callGivenServer } from "../../actions/serverCheck";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { asksForServer } from "../../platform/serverAddress";
 import { useSession } from "../../stores/session";
 import { serverSchema } from "../../utils/serverSchema";
 import { FormText } from "../Common";
 
-const verbatim = { autoCapitalize: "none", autoCorrect: false };
+export { ServerField } from "./ServerField";
 
 /** A form for someone who is not signed in, which also names the server. */
 export function useGuestForm({ schema, defaultValues, onSubmit }) {
@@ -14,29 +15,23 @@ export function useGuestForm({ schema, defaultValues, onSubmit }) {
   return useSchemaForm({
     schema: v.object({ ...schema.entries, server: asksForServer ? serverSchema : v.string() }),
     defaultValues: { server, ...defaultValues },
-    onSubmit,
+    onSubmit: (values) =>
+      asksForServer ? callGivenServer(values.server, (server) => onSubmit({ ...values, server })) : onSubmit(values),
   });
-}
-
-export function ServerField({ form }) {
-  const { t } = useTranslation();
-  if (!asksForServer) return null;
-  return (
-    <FormText
-      form={form}
-      name="server"
-      label={t("auth.server.label")}
-      hint={t("auth.server.hint")}
-      inputMode="url"
-      {...verbatim}
-    />
-  );
 }
 
 export function EmailField(props) {
   const { t } = useTranslation();
   return (
-    <FormText name="email" label={t("auth.email")} inputMode="email" autoComplete="email" {...verbatim} {...props} />
+    <FormText
+      name="email"
+      label={t("auth.email")}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
   );
 }
 

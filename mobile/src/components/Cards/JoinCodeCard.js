@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { printPoster } from "../../actions/poster";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
 import { canShareText, copyText, shareText } from "../../platform/sharing";
@@ -18,6 +19,7 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
     setCopiedCode(joinCode);
   });
   const share = useAction(() => shareText(t("orgs.joinCode.invitation", { orgName, server, joinCode })));
+  const poster = useAction(() => printPoster({ orgName, joinCode }));
   const copied = copiedCode === joinCode;
   return (
     <Card title={t("orgs.joinCode.title")}>
@@ -53,6 +55,8 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
           />
         )}
       </Row>
+      <ErrorNotice error={poster.error} />
+      <Button variant="secondary" icon="printer" label={t("device.poster.print")} onPress={poster.run} />
       {children}
     </Card>
   );

@@ -3,6 +3,7 @@ import auth from "./auth.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
 import dashboard from "./dashboard.json";
+import device from "./device.json";
 import importing from "./import.json";
 import inspection from "./inspection.json";
 import inventory from "./inventory.json";
@@ -18,6 +19,7 @@ export default {
   catalog,
   common,
   dashboard,
+  device,
   import: importing,
   inspection,
   inventory,

@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { photoOfLabel } from "../../../../e2e/support/labels.js";
 import { decodeBarcode } from "../barcodeDecoder.js";
 
@@ -6,11 +7,14 @@ const LABEL = "[)>\x1e06\x1dN5120012345678\x1d17V1TEST\x1dS4471\x1e\x04";
 test.each([
   ["code39", "5120012345678"],
   ["code128", "5120012345678"],
+  ["code128", "BIN-A4"],
   ["pdf417", LABEL],
   ["datamatrix", LABEL],
   ["qrcode", LABEL],
-])("Android's decoder reads a photo of %s", async (symbology, payload) => {
-  expect(decodeBarcode(await photoOfLabel(symbology, payload))).toBe(payload);
+])("Android's decoder reads a photo of %s, level or upright", async (symbology, payload) => {
+  const photo = await photoOfLabel(symbology, payload);
+  expect(decodeBarcode(photo)).toBe(payload);
+  expect(decodeBarcode(await sharp(photo).rotate(90).toBuffer())).toBe(payload);
 });
 
 test("a photo with no barcode of ours gives nothing", async () => {

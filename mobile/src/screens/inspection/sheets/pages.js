@@ -1,3 +1,4 @@
+import { escapeHtml } from "@benchstock/domain/html.js";
 import { i18n } from "../../../i18n";
 import { CHARACTER_WIDTH, CHARACTERS_PER_LINE, FONT_SIZE, LINE_HEIGHT, paginate, ROW_PADDING } from "./layout";
 
@@ -21,8 +22,7 @@ const STYLE = `
 `;
 
 /** All text goes through here, so that none of it becomes markup. */
-const element = (name, text, attributes = "") =>
-  `<${name}${attributes}>${text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`)}</${name}>`;
+const element = (name, text, attributes = "") => `<${name}${attributes}>${escapeHtml(text)}</${name}>`;
 
 function tableHtml({ caption, columns, headings, rows }) {
   const rowHtml = (name, cells) =>

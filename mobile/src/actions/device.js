@@ -1,0 +1,23 @@
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { stayAboveKeyboard } from "../platform/keyboardSpace";
+import { keepAppForOffline } from "../platform/offlineShell";
+import { askToKeepStorage, isStorageKept } from "../platform/storageSafety";
+import { useDevice } from "../stores/device";
+
+export { reloadApp } from "../platform/offlineShell";
+
+const noteStorage = (isKept) => useDevice.setState({ mayBeErased: !isKept });
+
+/** Resolves to whether the browser agreed. */
+export async function protectStorage() {
+  const isKept = await askToKeepStorage();
+  noteStorage(isKept);
+  return isKept;
+}
+
+export function startDevice() {
+  keepAppForOffline(() => useDevice.setState({ hasUpdate: true }));
+  stayAboveKeyboard();
+  // Firefox's question can go unanswered for good, so the present state is noted first.
+  ignoreFailure(isStorageKept().then(noteStorage).then(protectStorage));
+}

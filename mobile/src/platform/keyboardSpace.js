@@ -1,0 +1,2 @@
+/** On a phone, KeyboardAvoidingView does this. */
+export function stayAboveKeyboard() {}

@@ -1,0 +1,3 @@
+/** A phone erases an app's data only with the app. */
+export const askToKeepStorage = async () => true;
+export const isStorageKept = async () => true;
