@@ -1,5 +1,5 @@
 // These scripts run before anything is installed, so they import only Node's own modules at the top.
-import { spawn, spawnSync } from "node:child_process";
+import { execSync, spawn, spawnSync } from "node:child_process";
 import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -29,6 +29,9 @@ export function run(command, args, options) {
 /** On Windows npm is a batch file, which only a shell can start. */
 export const npm = (args, env) =>
   process.platform === "win32" ? run(`npm ${args.join(" ")}`, [], { shell: true, env }) : run("npm", args, { env });
+
+/** What an npm command prints. It goes through a shell, so `args` must be plain words. */
+export const npmOutput = (args) => execSync(`npm ${args.join(" ")}`, { cwd: ROOT, encoding: "utf8" });
 
 export const onPath = (name) =>
   process.env.PATH.split(path.delimiter)

@@ -4,8 +4,6 @@ import { keepAppForOffline } from "../platform/offlineShell";
 import { askToKeepStorage, isStorageKept } from "../platform/storageSafety";
 import { useDevice } from "../stores/device";
 
-export { reloadApp } from "../platform/offlineShell";
-
 const noteStorage = (isKept) => useDevice.setState({ mayBeErased: !isKept });
 
 /** Resolves to whether the browser agreed. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { reloadApp } from "../../actions/device";
+import { reloadApp } from "../../platform/offlineShell";
 import { useDevice } from "../../stores/device";
 import { useHasUnsavedInput } from "../../stores/unsavedInput";
 import { Strip } from "../Sync/Strip";

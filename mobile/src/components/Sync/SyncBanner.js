@@ -1,35 +1,30 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useColors } from "../../context/theme";
 import { useFailedPhotoCount } from "../../hooks/useLocalPhotos";
 import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
+import { canReloadApp, reloadApp } from "../../platform/offlineShell";
 import { useSeenReviews } from "../../stores/seenReviews";
 import { useSession } from "../../stores/session";
-import { toneColors } from "../../styles/palettes";
-import { pageColumn, space } from "../../styles/tokens";
-import { Fill, Icon, Notice, Text, Touchable } from "../Common";
+import { useHasUnsavedInput } from "../../stores/unsavedInput";
+import { Notice } from "../Common";
+import { DeviceStrips } from "../Device/DeviceStrips";
+import { Strip } from "./Strip";
 import { ownRefusalIds, usePendingCount } from "./useSyncCounts";
 
-const line = { ...pageColumn, flexDirection: "row", alignItems: "center", gap: space.sm };
+const VERSION_MISMATCHES = ["app_outdated", "server_outdated"];
 
-function Strip({ tone, icon, message, screen }) {
-  const navigation = useNavigation();
-  const backgroundColor = toneColors(useColors(), tone).ground;
-  return (
-    <View role="status" aria-live="polite" style={{ backgroundColor }}>
-      <Touchable style={line} onPress={() => navigation.navigate(screen)}>
-        <Icon name={icon} size={18} tone={tone} />
-        <Fill>
-          <Text variant="label" tone={tone}>
-            {message}
-          </Text>
-        </Fill>
-        <Icon name="chevron-right" size={18} tone={tone} />
-      </Touchable>
-    </View>
-  );
+/** The server answers, but takes no changes. When the versions differ, it says which side to update. */
+function PausedStrip({ count }) {
+  const { t } = useTranslation();
+  const code = useSnapshot(({ error }) => error?.code);
+  const reason = useSnapshot(({ error }) => error?.message);
+  const needsReload = code === "app_outdated" && canReloadApp;
+  const isTyping = useHasUnsavedInput(needsReload);
+  if (needsReload && !isTyping) {
+    return <Strip tone="caution" icon="download" message={t("device.outdated")} onPress={reloadApp} />;
+  }
+  const message = VERSION_MISMATCHES.includes(code) ? reason : t("queue.banner.paused", { count });
+  return <Strip tone="caution" icon="pause-circle" screen="Pending" message={message} />;
 }
 
 export const SyncBanner = memo(function SyncBanner() {
@@ -47,9 +42,7 @@ export const SyncBanner = memo(function SyncBanner() {
       {isOffline && (
         <Strip tone="caution" icon="cloud-off" screen="Pending" message={t("queue.banner.offline", { count })} />
       )}
-      {isPaused && (
-        <Strip tone="caution" icon="pause-circle" screen="Pending" message={t("queue.banner.paused", { count })} />
-      )}
+      {isPaused && <PausedStrip count={count} />}
       {unseenCount > 0 && (
         <Strip
           tone="bad"
@@ -66,6 +59,7 @@ export const SyncBanner = memo(function SyncBanner() {
           message={t("photos.failedCount", { count: failedPhotoCount })}
         />
       )}
+      <DeviceStrips hasWaitingWork={count > 0 && (isOffline || isPaused)} />
     </>
   );
 });
