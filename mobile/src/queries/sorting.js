@@ -1,11 +1,9 @@
-import { comparable } from "@benchstock/domain/text.js";
+import { sortKey } from "@benchstock/domain/order.js";
 
-const padded = (digits) => digits.padStart(12, "0");
 const keysOfColumns = new WeakMap();
 
 /** Text sorts without regard to case, and its numbers by value: A-2 before A-10. */
-const keyOf = (value) =>
-  typeof value === "string" ? comparable(value).replace(/\d+/g, padded) || null : (value ?? null);
+const keyOf = (value) => (typeof value === "string" ? sortKey(value) || null : (value ?? null));
 
 /** Each text's key is worked out once for as long as its column lives. */
 function keyMaker(column) {

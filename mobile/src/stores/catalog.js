@@ -69,9 +69,11 @@ export async function findOnDevice(typed) {
 /** Up to 20 records from the server, if the device lacks part of the catalog. */
 export async function findOnServer(typed) {
   const { server, asOf, partial, download } = await catalog.state();
-  const isWhole = server === useSession.getState().server && Date.parse(asOf) > 0 && !partial && !download;
-  if (isWhole || !catalogQuery(typed)) return [];
-  return searchServerCatalog(currentClient(), typed);
+  const isWhole = server === useSession.getState().server && !!asOf && !partial && !download;
+  if ((isWhole && Date.parse(asOf) > 0) || !catalogQuery(typed)) return [];
+  const asked = searchServerCatalog(currentClient(), typed);
+  // A server that last had no catalog may have one by now. While it cannot be asked, its last word stands.
+  return isWhole ? asked.catch(() => []) : asked;
 }
 
 /** Deletes the device's catalog to make room for unsent work. */

@@ -29,7 +29,7 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
         <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />
         <View style={styles.lines}>
           <Text variant="label" style={styles.name}>
-            {item.nomenclature}
+            {joinFacts(item.nomenclature, item.shopName)}
           </Text>
           <Text variant="small" tone="quiet" numberOfLines={1} style={clearOfShortcut}>
             {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || NO_FACTS}

@@ -12,13 +12,13 @@ const OWN_FIRST = MAX_SUGGESTIONS / 2;
 function ownRecords(view, asked) {
   const records = new Map();
   for (const item of view.findItems({ query: asked.prefix ?? asked.terms.join(" ") })) {
-    if (item.niin && recordMatches(item, asked)) records.set(item.niin, item);
+    if (item.niin && recordMatches(item, asked)) records.set(item.niin + item.unitOfIssue, item);
     if (records.size === MAX_SUGGESTIONS) break;
   }
   return [...records.values()];
 }
 
-/** Up to 20 records for what is typed; `onPick({niin, nomenclature, unitOfIssue})`. The unit may be empty. */
+/** Up to 20 records for what is typed; `onPick({fsc, niin, nomenclature, unitOfIssue})`. The unit may be empty. */
 export function NiinSuggestions({ query, onPick }) {
   const { t } = useTranslation();
   const view = useView();
@@ -30,10 +30,15 @@ export function NiinSuggestions({ query, onPick }) {
   if (!suggestions.length) return null;
   return (
     <Stack gap="xs" role="group" aria-label={t("catalog.suggestions")}>
-      {suggestions.map(({ niin, nomenclature, unitOfIssue }) => {
-        const record = { niin, nomenclature, unitOfIssue };
-        return <CatalogRow key={niin} variant="tinted" record={record} onPress={() => onPick(record)} />;
-      })}
+      {suggestions.map((record) => (
+        <CatalogRow
+          key={record.niin + record.unitOfIssue}
+          variant="tinted"
+          record={record}
+          note={own.includes(record) && t("catalog.own")}
+          onPress={() => onPick({ ...record, fsc: record.fsc ?? listed.find(({ niin }) => niin === record.niin)?.fsc })}
+        />
+      ))}
     </Stack>
   );
 }

@@ -6,7 +6,8 @@ import { useCatalogMatches } from "./useCatalogMatches";
 export function UnverifiedNiin({ niin }) {
   const { t } = useTranslation();
   const isWhole = /^\d{9}$/.test(niin ?? "");
-  const { records, settled } = useCatalogMatches(isWhole ? niin : "");
+  const { records, settled, unchecked } = useCatalogMatches(isWhole ? niin : "");
   if (!isWhole || !settled || records.length) return null;
+  if (unchecked) return <Pill tone="quiet" icon="clock" label={t("catalog.unchecked")} />;
   return <Pill tone="caution" icon="alert-triangle" label={t("catalog.unverified")} />;
 }

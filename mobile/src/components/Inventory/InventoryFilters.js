@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField, Toolbar } from "../Common";
 import { ALL } from "../../hooks/useSectionChoice";
+import { useIsWide } from "../../hooks/useWindowKind";
 import { isItemCondition } from "../../queries/items";
 
 export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, only: undefined };
@@ -10,6 +11,8 @@ export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, 
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
 export function InventoryFilters({ filter, usualSection, sectionOptions, onChange, children: banner }) {
   const { t } = useTranslation();
+  // A wide window sorts by its table's headings.
+  const isWide = useIsWide();
   const [isOpen, setOpen] = useState(false);
   const usual = { ...UNFILTERED, section: usualSection };
   const set = (name) => (value) => onChange({ ...filter, [name]: value });
@@ -49,6 +52,9 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
             />
           )}
           <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />
+          {!isWide && (
+            <Chip label={t("inventory.byBin")} selected={!!filter.byBin} onPress={() => set("byBin")(!filter.byBin)} />
+          )}
           {isItemCondition(filter.only) && (
             <Chip
               selected
@@ -60,7 +66,10 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
         </Row>
       </Toolbar>
       {isOpen && (
-        <FilterCard active={activeCount > 0} onClear={() => onChange({ ...usual, query: filter.query })}>
+        <FilterCard
+          active={activeCount > 0}
+          onClear={() => onChange({ ...usual, query: filter.query, byBin: filter.byBin })}
+        >
           <ChoiceField
             compact
             label={t("inventory.fields.category")}

@@ -1,18 +1,21 @@
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { formatNiin, formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { spellOutUnit } from "../../utils/units";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
 import { Card, Fact, Row } from "../Common";
 
 export function ItemFacts({ item, sectionName }) {
   const { t } = useTranslation();
   const facts = {
-    niin: item.niin && formatNiin(item.niin),
+    niin: !item.fsc && item.niin && formatNiin(item.niin),
+    nsn: item.fsc && formatStockNumber(item),
+    shopName: item.shopName,
     partNumber: item.partNumber,
     sectionId: sectionName,
     location: item.location,
     category: t(`inventory.categories.${item.category}`),
-    unitOfIssue: item.unitOfIssue,
+    unitOfIssue: spellOutUnit(item.unitOfIssue),
   };
   return (
     <Card title={t("inventory.details")}>

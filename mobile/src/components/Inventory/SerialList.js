@@ -2,6 +2,7 @@ import { RIGHT_FOR_TYPE } from "@benchstock/domain/changes/transaction.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useColors } from "../../context/theme";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { joinFacts } from "../../utils/quantities";
 import { Button, Card, ListRow, Pill, Stack, Text } from "../Common";
@@ -14,59 +15,71 @@ const NEXT_MOVES = { on_hand: "issue", issued: "turn_in" };
 export const serialFacts = ({ holder, jobRef, condition }) => joinFacts(holder, jobRef, condition);
 export const serialText = (serial) => joinFacts(serial.serialNumber, serialFacts(serial));
 
-/** `pointedAtId` is the serial that a scan led here for. */
-export function SerialList({ view, item, pointedAtId }) {
+const mayDo = ({ actor }, item, action) => !item.deletedAt && can(actor, action, item.sectionId);
+
+function SerialRow({ view, item, serial }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const may = (action) => !item.deletedAt && can(view.actor, action, item.sectionId);
-  const go = (screen, serialId) => () => navigation.navigate(screen, { itemId: item.id, serialId });
-  const serials = view.serialsOf(item.id);
+  const { navigate } = useNavigation();
+  const go = (screen) => () => navigate(screen, { itemId: item.id, serialId: serial.id });
+  const type = NEXT_MOVES[serial.status];
+  return (
+    <ListRow
+      variant="bare"
+      title={serial.serialNumber}
+      subtitle={joinFacts(serialFacts(serial), serial.notes)}
+      onPress={mayDo(view, item, "editSerials") ? go("SerialEditor") : undefined}
+      trailing={
+        <Stack gap="xs" style={{ alignItems: "flex-end", paddingRight: 8 }}>
+          <Pill tone={TONES[serial.status]} label={t(`inventory.serialStatuses.${serial.status}`)} />
+          <PendingPill row={serial} />
+        </Stack>
+      }
+      action={
+        type &&
+        mayDo(view, item, RIGHT_FOR_TYPE[type]) && (
+          <Button
+            compact
+            variant="secondary"
+            label={t(`inventory.types.${type}`)}
+            fullLabel={joinFacts(t(`inventory.types.${type}`), serial.serialNumber)}
+            onPress={go(MOVEMENT_SCREENS[type])}
+          />
+        )
+      }
+    />
+  );
+}
 
-  function renderSerial(serial) {
-    const type = NEXT_MOVES[serial.status];
-    const label = type && joinFacts(t(`inventory.types.${type}`), serial.serialNumber);
-    return (
-      <ListRow
-        key={serial.id}
-        variant={serial.id === pointedAtId ? "card" : "bare"}
-        title={serial.serialNumber}
-        subtitle={joinFacts(serialFacts(serial), serial.notes)}
-        onPress={may("editSerials") ? go("SerialEditor", serial.id) : undefined}
-        trailing={
-          <Stack gap="xs" style={{ alignItems: "flex-end", paddingRight: 8 }}>
-            <Pill tone={TONES[serial.status]} label={t(`inventory.serialStatuses.${serial.status}`)} />
-            <PendingPill row={serial} />
-          </Stack>
-        }
-        action={
-          type &&
-          may(RIGHT_FOR_TYPE[type]) && (
-            <Button
-              compact
-              variant="secondary"
-              label={t(`inventory.types.${type}`)}
-              fullLabel={label}
-              onPress={go(MOVEMENT_SCREENS[type], serial.id)}
-            />
-          )
-        }
-      />
-    );
-  }
+/** The serial that a scan or a search led here for. It goes at the top of the page, however many there are. */
+export function LookedUpSerial(props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Card title={t("inventory.lookedUpSerial")} style={{ borderColor: colors.accent, borderWidth: 2 }}>
+      <SerialRow {...props} />
+    </Card>
+  );
+}
 
-  const add = may("editSerials") && (
-    <Button compact variant="secondary" icon="plus" label={t("inventory.addSerial")} onPress={go("SerialEditor")} />
+/** `without` is a serial that the page shows elsewhere. */
+export function SerialList({ view, item, without }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const serials = view.serialsOf(item.id).filter(({ id }) => id !== without?.id);
+  const add = mayDo(view, item, "editSerials") && (
+    <Button
+      compact
+      variant="secondary"
+      icon="plus"
+      label={t("inventory.addSerial")}
+      onPress={() => navigate("SerialEditor", { itemId: item.id })}
+    />
   );
   return (
-    <Card title={t("inventory.serials")} aside={add}>
-      {!serials.length && <Text tone="quiet">{t("inventory.noSerials")}</Text>}
-      <ShortList
-        rows={serials}
-        searchLabel={t("inventory.searchSerials")}
-        textOf={serialText}
-        isPinned={({ id }) => id === pointedAtId}
-      >
-        {renderSerial}
+    <Card title={t(without ? "inventory.otherSerials" : "inventory.serials")} aside={add}>
+      {!serials.length && <Text tone="quiet">{t(without ? "inventory.noOtherSerials" : "inventory.noSerials")}</Text>}
+      <ShortList rows={serials} searchLabel={t("inventory.searchSerials")} textOf={serialText}>
+        {(serial) => <SerialRow key={serial.id} {...{ view, item, serial }} />}
       </ShortList>
     </Card>
   );

@@ -9,11 +9,11 @@ const ROWS_SHOWN = 12;
 export function ShortList({ rows, searchLabel, textOf, isPinned = () => false, children: renderRow }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const [pinned, others] = [rows.filter(isPinned), rows.filter((row) => !isPinned(row))];
-  if (rows.length <= ROWS_SHOWN) return [...pinned, ...others].map(renderRow);
+  if (rows.length <= ROWS_SHOWN) return rows.map(renderRow);
   const terms = wordsOf(query);
-  const matches = others.filter((row) => terms.every((term) => foldForSearch(textOf(row)).includes(term)));
-  const shown = [...pinned, ...matches.slice(0, Math.max(ROWS_SHOWN - pinned.length, 1))];
+  const matches = rows.filter((row) => terms.every((term) => foldForSearch(textOf(row)).includes(term)));
+  const first = matches.slice(0, ROWS_SHOWN);
+  const shown = [...rows.filter((row) => isPinned(row) && !first.includes(row)), ...first];
   return (
     <>
       <SearchField label={searchLabel} value={query} onChange={setQuery} />

@@ -2,7 +2,7 @@ import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
-import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
+import { Banner, EmptyState, ListPage, Notice, Text } from "../../components/Common";
 import { InventoryFilters, UNFILTERED } from "../../components/Inventory/InventoryFilters";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
@@ -12,8 +12,16 @@ import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "./itemPane";
 import { useItemColumns } from "./useItemColumns";
 
-const findItems = (view, { query, category, low, only }, sectionIds) =>
-  listItems(view, { query, low, only, sectionIds, category: category === ALL ? null : category });
+const findItems = (view, { query, category, low, only, byBin }, sectionIds, { near } = {}) =>
+  listItems(view, { query, low, only, byBin, near, sectionIds, category: category === ALL ? null : category });
+
+/** Near matches are shown only when no section has an exact one. */
+function search(view, filter, sectionIds) {
+  const items = findItems(view, filter, sectionIds);
+  if (items.length || findItems(view, filter).length) return { items, near: false };
+  const nearly = findItems(view, filter, sectionIds, { near: true });
+  return { items: nearly, near: nearly.length > 0 };
+}
 
 function Nothing({ view, filter, onChange, onAdd }) {
   const { t } = useTranslation();
@@ -46,7 +54,7 @@ function InventoryList({ navigation, asked }) {
   });
   const { section, label, sectionIds, usual, options } = useSectionChoice(view, chosen.section);
   const filter = useMemo(() => ({ ...chosen, section }), [chosen, section]);
-  const items = useMemo(() => findItems(view, chosen, sectionIds), [view, chosen, sectionIds]);
+  const { items, near } = useMemo(() => search(view, chosen, sectionIds), [view, chosen, sectionIds]);
 
   const open = useCallback(({ id }) => navigation.navigate("ItemDetail", { itemId: id }), [navigation]);
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
@@ -93,6 +101,7 @@ function InventoryList({ navigation, asked }) {
           }
         />
       </InventoryFilters>
+      {near && <Notice tone="caution" icon="search" message={t("inventory.near")} />}
     </ListPage>
   );
 }

@@ -1,6 +1,6 @@
 import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
 import { Banner, Notice, Page } from "../../components/Common";
 import { AlsoStockedIn } from "../../components/Inventory/AlsoStockedIn";
@@ -8,7 +8,7 @@ import { DeleteItemButton, MainActions, OtherActions } from "../../components/In
 import { ItemFacts } from "../../components/Inventory/ItemFacts";
 import { ItemHistory } from "../../components/Inventory/ItemHistory";
 import { MissingPage } from "../../components/Inventory/NotHere";
-import { SerialList } from "../../components/Inventory/SerialList";
+import { LookedUpSerial, SerialList } from "../../components/Inventory/SerialList";
 import { StockCard } from "../../components/Inventory/StockCard";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { useView } from "../../hooks/useSnapshot";
@@ -29,19 +29,21 @@ export function ItemDetailScreen({ route }) {
   if (!item) return <MissingPage title={title} view={view} />;
 
   const sectionName = view.section(item.sectionId)?.name;
+  const lookedUp = view.serial(serialId)?.itemId === item.id ? view.serial(serialId) : null;
   const readOnly = whyReadOnly(item, view.actor);
   return (
     <Page title={title} footer={!readOnly && <MainActions item={item} />}>
       <Banner
         slim
         title={item.nomenclature}
-        subtitle={joinFacts(item.niin && formatNiin(item.niin), sectionName, item.location)}
+        subtitle={joinFacts(item.shopName, formatStockNumber(item), sectionName, item.location)}
       />
       {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
+      {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
       {!readOnly && <OtherActions item={item} actor={view.actor} />}
       <AlsoStockedIn view={view} item={item} />
-      {isSerialized(item) && <SerialList view={view} item={item} pointedAtId={serialId} />}
+      {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       <ItemGallery item={item} />
       <ItemFacts item={item} sectionName={sectionName} />
       <ItemHistory view={view} item={item} />

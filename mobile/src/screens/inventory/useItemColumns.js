@@ -1,6 +1,6 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { CellButton, CellText, IconSquare, namedColumn, Row } from "../../components/Common";
@@ -8,7 +8,7 @@ import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills"
 import { Thumbnail } from "../../components/Photos/Thumbnail";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { CATEGORY_ICONS } from "../../styles/icons";
-import { formatQuantity } from "../../utils/quantities";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 const PICTURE = 26;
 
@@ -18,7 +18,7 @@ function NameCell({ item }) {
   return (
     <>
       {photo ? <Thumbnail photo={photo} side={PICTURE} icon={icon} /> : <IconSquare name={icon} size={PICTURE} />}
-      <CellText strong>{item.nomenclature}</CellText>
+      <CellText strong>{joinFacts(item.nomenclature, item.shopName)}</CellText>
     </>
   );
 }
@@ -30,7 +30,7 @@ const StatusCell = ({ item }) => (
   </Row>
 );
 
-const numberOf = ({ niin, partNumber }) => (niin ? formatNiin(niin) : partNumber);
+const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
 /** The inventory's table. `onIssue` takes an item. */
 export function useItemColumns(view, onIssue) {
@@ -53,7 +53,7 @@ export function useItemColumns(view, onIssue) {
         sortBy: (item) => item.nomenclature,
         render: (item) => <NameCell item={item} />,
       }),
-      namedColumn("number", 112, { optional: 3, text: numberOf, sortBy: (item) => item.niin ?? item.partNumber }),
+      namedColumn("number", 148, { optional: 3, text: numberOf, sortBy: (item) => item.niin ?? item.partNumber }),
       namedColumn("bin", 76, { optional: 2, grow: 1, text: (item) => item.location }),
       namedColumn("section", 100, { optional: 5, grow: 1, text: (item) => sectionNames.get(item.sectionId) }),
       namedColumn("category", 100, {

@@ -1,7 +1,7 @@
-import { isLabelData, lostItsSeparators } from "@benchstock/domain/barcodes.js";
+import { isLabelData, lostItsSeparators, readCaption } from "@benchstock/domain/barcodes.js";
 import { mergeSuggestions } from "@benchstock/domain/catalog.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { formatNiin, fscOf } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
@@ -40,32 +40,43 @@ function SerialRow({ view, serial: { id, itemId, serialNumber, status, holder } 
   );
 }
 
-function NothingFound({ typed, reading: { niin, serial }, onAdd }) {
+function whyNothing(typed, { reading, label }, unchecked) {
+  if (label) return label.isOurs ? (label.kind === "bin" ? "emptyBin" : "goneLabel") : "foreignLabel";
+  if (reading.niin) return unchecked ? "noNiinYet" : "noNiin";
+  if (reading.serial) return "noSerial";
+  if (isLabelData(typed)) return lostItsSeparators(typed) ? "noSeparators" : "noNumber";
+  return "noItem";
+}
+
+function NothingFound({ typed, found, unchecked, onAdd }) {
   const { t } = useTranslation();
-  let cause = "noItem";
-  if (niin) cause = "noNiin";
-  else if (serial) cause = "noSerial";
-  else if (isLabelData(typed)) cause = lostItsSeparators(typed) ? "noSeparators" : "noNumber";
+  const { niin, serial } = found.reading;
+  const cause = whyNothing(typed, found, unchecked);
+  const fsc = fscOf(readCaption(typed).number) ?? undefined;
   return (
     <EmptyState
       icon="search"
       title={t("catalog.lookup.nothing")}
       message={t(`catalog.lookup.${cause}`, { niin: niin && formatNiin(niin), serial })}
-      action={niin && onAdd && { label: t("catalog.lookup.add"), icon: "plus", onPress: () => onAdd({ niin }) }}
+      action={niin && onAdd && { label: t("catalog.lookup.add"), icon: "plus", onPress: () => onAdd({ niin, fsc }) }}
     />
   );
 }
 
 /** `found` is what `lookUp` made of `typed`. */
-export function LookupResults({ view, typed, found: { reading, serials, items, catalogText } }) {
+export function LookupResults({ view, typed, found }) {
+  const { reading, serials, items, near, bin, catalogText } = found;
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const catalog = useCatalogMatches(catalogText);
   const records = mergeSuggestions(catalog.records);
-  const add =
-    canSomewhere(view.actor, "manageItems") && (({ fsc, updatedAt, ...known }) => navigate("ItemEditor", known));
+  const add = canSomewhere(view.actor, "manageItems") && (({ updatedAt, ...known }) => navigate("ItemEditor", known));
   if (!serials.length && !items.length && !records.length) {
-    return catalog.settled ? <NothingFound typed={typed} reading={reading} onAdd={add} /> : <Spinner />;
+    return catalog.settled ? (
+      <NothingFound typed={typed} found={found} unchecked={catalog.unchecked} onAdd={add} />
+    ) : (
+      <Spinner />
+    );
   }
   return (
     <>
@@ -78,7 +89,7 @@ export function LookupResults({ view, typed, found: { reading, serials, items, c
         </Group>
       )}
       {items.length > 0 && (
-        <Group title={t("catalog.lookup.items")}>
+        <Group title={t(`catalog.lookup.${bin ? "inBin" : near ? "nearItems" : "items"}`, bin)}>
           {items.slice(0, SHOWN_ROWS).map((item) => (
             <ItemRow
               key={item.id}
@@ -91,7 +102,9 @@ export function LookupResults({ view, typed, found: { reading, serials, items, c
             <Button
               variant="secondary"
               label={t("catalog.lookup.moreItems", { count: items.length })}
-              onPress={() => navigate("Inventory", { query: catalogText, section: "all" })}
+              onPress={() =>
+                navigate("Inventory", { query: bin?.location ?? catalogText, section: bin?.sectionId ?? "all" })
+              }
             />
           )}
         </Group>
@@ -100,7 +113,7 @@ export function LookupResults({ view, typed, found: { reading, serials, items, c
         <Group title={t(add ? "catalog.lookup.addFromCatalog" : "catalog.lookup.inCatalog")}>
           {records.map((record) => (
             <CatalogRow
-              key={record.niin}
+              key={record.niin + record.unitOfIssue}
               record={record}
               icon={add ? "plus" : "book-open"}
               onPress={add ? () => add(record) : undefined}
