@@ -16,6 +16,12 @@ export const foldForSearch = (written) =>
 
 export const wordsOf = (typed) => foldForSearch(typed).split(" ", MAX_WORDS).filter(Boolean);
 
+/** The rows of a short list whose text holds every word that was typed. */
+export function rowsHolding(typed, rows, textOf) {
+  const words = wordsOf(typed);
+  return rows.filter((row) => words.every((word) => foldForSearch(textOf(row)).includes(word)));
+}
+
 /** Folded text with no spaces or marks at all, since part numbers, serials and bins are written every way. */
 export const bareCode = (folded) => folded.replace(/[ -/:-@[-`{-~]/g, "");
 

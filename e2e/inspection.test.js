@@ -15,6 +15,7 @@ import {
   setUpApp,
   text,
 } from "./support/index.js";
+import { pagesInPdf, printedBy } from "./support/printing.js";
 
 const app = setUpApp();
 let org, lead;
@@ -56,22 +57,15 @@ async function lookAt(page, name) {
 
 /** Prints a sheet, and checks that paper of either size breaks its pages where they are numbered. Gives its text. */
 async function print({ page, context }, title) {
-  // A headless browser has no print dialog, so this takes its place.
-  const sent = page.evaluate(async () => {
-    const { target } = await new Promise((resolve) => document.addEventListener("load", resolve, true));
-    await new Promise((resolve) => (target.contentWindow.print = resolve));
-    target.contentWindow.dispatchEvent(new Event("afterprint"));
-    return target.srcdoc;
-  });
-  await button(page, `Print: ${title}`).click();
+  const html = await printedBy(page, button(page, `Print: ${title}`));
   const paper = await context.newPage();
-  await paper.setContent(await sent);
+  await paper.setContent(html);
   // A phone draws the frame after it has said that it printed.
   expect(await page.locator("iframe").count()).toBe(1);
   const content = await paper.locator("body").innerText();
   for (const format of ["A4", "Letter"]) {
     const pdf = await paper.pdf({ format, path: path.join(ROOT, "e2e/screenshots", `${title}.pdf`) });
-    const pages = pdf.toString("latin1").match(/\/Type \/Page\b/g).length;
+    const pages = pagesInPdf(pdf);
     expect(content).toContain(`Page ${pages} of ${pages}`);
     expect(content.match(/Signature/g)).toHaveLength(pages);
   }

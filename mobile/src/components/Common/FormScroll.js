@@ -2,17 +2,20 @@ import { createContext, useContext, useEffect, useRef, useState } from "react";
 import { ScrollView } from "react-native";
 import { space } from "../../styles/tokens";
 
+const LAYOUT_MS = 50;
+
 function createScroller() {
   const scroller = {
     marked: new Set(),
     scrollView: null,
     shown: { top: 0, height: 0 },
-    async showFirstMarked() {
+    showFirstMarked: () => scroller.showFirst([...scroller.marked]),
+    async showFirst(fields) {
       const content = scroller.scrollView?.getInnerViewRef();
-      if (!content || !scroller.marked.size) return;
+      if (!content || !fields.length) return;
       const placeOf = (field) =>
         new Promise((resolve) => field.measureLayout(content, (_x, top, _width, height) => resolve({ top, height })));
-      const [first] = (await Promise.all([...scroller.marked].map(placeOf))).sort((a, b) => a.top - b.top);
+      const [first] = (await Promise.all(fields.map(placeOf))).sort((a, b) => a.top - b.top);
       const { top, height } = scroller.shown;
       const isInView = first.top >= top && first.top + first.height <= top + height;
       if (!isInView) scroller.scrollView?.scrollTo({ y: first.top - space.gutter });
@@ -63,7 +66,14 @@ export function useScrollToMarked(attempts) {
   useEffect(() => {
     if (!attempts || !scroller) return;
     // The errors, and any notice over the button, must be laid out first.
-    const timer = setTimeout(scroller.showFirstMarked, 50);
+    const timer = setTimeout(scroller.showFirstMarked, LAYOUT_MS);
     return () => clearTimeout(timer);
   }, [attempts, scroller]);
+}
+
+/** `[ref, reveal]`: `reveal()` brings the view with that ref back into sight, once the next render is laid out. */
+export function useReveal() {
+  const scroller = useContext(ScrollerContext);
+  const ref = useRef(null);
+  return [ref, () => setTimeout(() => ref.current && scroller.showFirst([ref.current]), LAYOUT_MS)];
 }

@@ -12,6 +12,7 @@ export { FormChips, FormChoice, FormError, FormText, SubmitButton, useBoundField
 export { FormDialog } from "./FormDialog";
 export { FormArea, FormScroll } from "./FormScroll";
 export { usePageTitle } from "./Frame";
+export { useReveal } from "./FormScroll";
 export { Icon, IconSquare } from "./Icon";
 export { Initial } from "./Initial";
 export { Fill, Row, Stack } from "./Layout";

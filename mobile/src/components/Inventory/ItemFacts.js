@@ -1,12 +1,14 @@
 import { formatNiin, formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { spellOutUnit } from "../../utils/units";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
-import { Card, Fact, Row } from "../Common";
+import { Button, Card, Fact, Row } from "../Common";
 
 export function ItemFacts({ item, sectionName }) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const facts = {
     niin: !item.fsc && item.niin && formatNiin(item.niin),
     nsn: item.fsc && formatStockNumber(item),
@@ -17,8 +19,17 @@ export function ItemFacts({ item, sectionName }) {
     category: t(`inventory.categories.${item.category}`),
     unitOfIssue: spellOutUnit(item.unitOfIssue),
   };
+  const printLabel = !item.deletedAt && (
+    <Button
+      compact
+      variant="secondary"
+      icon="tag"
+      label={t("labels.forItem")}
+      onPress={() => navigate("Labels", { itemId: item.id })}
+    />
+  );
   return (
-    <Card title={t("inventory.details")}>
+    <Card title={t("inventory.details")} aside={printLabel}>
       <Row wrap style={{ alignItems: "flex-start" }}>
         {Object.entries(facts)
           .filter(([, value]) => value)

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { NiinSuggestions } from "../Catalog/NiinSuggestions";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
-import { Fill, FormChips, FormChoice, FormText, Row, TextField } from "../Common";
+import { Fill, FormChips, FormChoice, FormText, Row, Stack, TextField, useReveal } from "../Common";
 
 const CODE = { autoCapitalize: "characters", autoCorrect: false };
 
@@ -14,6 +14,7 @@ export function ItemFields({ form, item, sections }) {
   const { t } = useTranslation();
   const values = useFormValues(form);
   const [suggestingFor, setSuggestingFor] = useState(null);
+  const [filledFields, revealFilledFields] = useReveal();
   const named = (name) => ({ form, name, label: t(`inventory.fields.${name}`) });
   const niin = niinOf(values.niin);
   const isFixed = !!item?.hasHistory;
@@ -24,6 +25,7 @@ export function ItemFields({ form, item, sections }) {
     form.setValue("nomenclature", record.nomenclature);
     if (!isFixed && record.unitOfIssue) form.setValue("unitOfIssue", record.unitOfIssue);
     setSuggestingFor(null);
+    revealFilledFields();
   }
 
   const withSuggestions = (name, props) => (
@@ -42,9 +44,11 @@ export function ItemFields({ form, item, sections }) {
   const lockedBecause = isSerialized(values) ? "serialized" : item && "existing";
   return (
     <>
-      {withSuggestions("niin", { inputMode: "numeric", hint: t("inventory.hints.niin") })}
-      {!!niin && <UnverifiedNiin niin={niin} />}
-      {withSuggestions("nomenclature", CODE)}
+      <Stack ref={filledFields}>
+        {withSuggestions("niin", { inputMode: "numeric", hint: t("inventory.hints.niin") })}
+        {!!niin && <UnverifiedNiin niin={niin} />}
+        {withSuggestions("nomenclature", CODE)}
+      </Stack>
       <FormChips
         {...named("category")}
         options={categories.map((value) => ({ value, label: t(`inventory.categories.${value}`) }))}

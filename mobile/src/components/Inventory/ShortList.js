@@ -1,4 +1,4 @@
-import { foldForSearch, wordsOf } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/search.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SearchField, Text } from "../Common";
@@ -10,9 +10,7 @@ export function ShortList({ rows, searchLabel, textOf, isPinned = () => false, c
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   if (rows.length <= ROWS_SHOWN) return rows.map(renderRow);
-  const terms = wordsOf(query);
-  const matches = rows.filter((row) => terms.every((term) => foldForSearch(textOf(row)).includes(term)));
-  const first = matches.slice(0, ROWS_SHOWN);
+  const first = rowsHolding(query, rows, textOf).slice(0, ROWS_SHOWN);
   const shown = [...rows.filter((row) => isPinned(row) && !first.includes(row)), ...first];
   return (
     <>

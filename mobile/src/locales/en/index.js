@@ -7,6 +7,7 @@ import device from "./device.json";
 import importing from "./import.json";
 import inspection from "./inspection.json";
 import inventory from "./inventory.json";
+import labels from "./labels.json";
 import ledger from "./ledger.json";
 import orgs from "./orgs.json";
 import photos from "./photos.json";
@@ -23,6 +24,7 @@ export default {
   import: importing,
   inspection,
   inventory,
+  labels,
   ledger,
   orgs,
   photos,

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { canSharePdf, exportSection, lastSyncedAt, printHtml, sharePdf } from "../../actions/inspection";
 import { Banner, Button, Card, ChoiceField, EmptyState, ErrorNotice, Page, Row, Text } from "../../components/Common";
@@ -35,6 +36,7 @@ function PaperCard({ title, about, actions }) {
 
 function SectionPapers({ view, section }) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const membership = useMembership();
   function actionsOf(name) {
     const html = () => sheetHtml(name, { view, section, membership, syncedAt: lastSyncedAt(), now: Date.now() });
@@ -51,6 +53,11 @@ function SectionPapers({ view, section }) {
           actions={actionsOf(name)}
         />
       ))}
+      <PaperCard
+        title={t("labels.title")}
+        about={t("labels.about")}
+        actions={[{ icon: "tag", name: "labels.open", run: () => navigate("Labels") }]}
+      />
       <PaperCard
         title={t("inspection.export.title")}
         about={t("inspection.export.about")}

@@ -1,3 +1,4 @@
+import { LabelsScreen } from "./labels/LabelsScreen";
 import { SheetsScreen } from "./SheetsScreen";
 import { SignedOutScreen } from "./SignedOutScreen";
 
@@ -14,4 +15,5 @@ export default [
     component: SheetsScreen,
     menu: { icon: "printer", label: "inspection.title", order: 50 },
   },
+  { name: "Labels", path: "labels", component: LabelsScreen },
 ];

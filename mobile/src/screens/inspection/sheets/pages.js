@@ -1,5 +1,5 @@
-import { escapeHtml } from "@benchstock/domain/html.js";
 import { i18n } from "../../../i18n";
+import { element, htmlDocument } from "./html";
 import { CHARACTER_WIDTH, CHARACTERS_PER_LINE, FONT_SIZE, LINE_HEIGHT, paginate, ROW_PADDING } from "./layout";
 
 const STYLE = `
@@ -21,9 +21,6 @@ const STYLE = `
   footer p { width: 31%; border-top: 0.75pt solid #000; }
 `;
 
-/** All text goes through here, so that none of it becomes markup. */
-const element = (name, text, attributes = "") => `<${name}${attributes}>${escapeHtml(text)}</${name}>`;
-
 function tableHtml({ caption, columns, headings, rows }) {
   const rowHtml = (name, cells) =>
     `<tr>${cells.map((lines, at) => element(name, lines.join("\n"), columns[at].isNumber ? ' class="number"' : "")).join("")}</tr>`;
@@ -41,6 +38,5 @@ export function pagesHtml({ title, facts, tables }) {
     const top = `<header>${element("h1", title)}${number}</header>${paragraphs(facts)}`;
     return `<section>${top}${parts.map(tableHtml).join("")}<footer>${signature}</footer></section>`;
   });
-  const head = `<meta charset="utf-8">${element("title", title)}<style>${STYLE}</style>`;
-  return `<!doctype html><html lang="en"><head>${head}</head><body>${pages.join("\n")}</body></html>`;
+  return htmlDocument({ title, style: STYLE, body: pages.join("\n") });
 }
