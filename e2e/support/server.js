@@ -9,7 +9,7 @@ import { eventually } from "./waiting.js";
 
 const SHIFT_CLOCK = new URL("shiftClock.js", import.meta.url).href;
 
-export async function freePort() {
+async function freePort() {
   const probe = net.createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
   const { port } = probe.address();
@@ -20,7 +20,7 @@ export async function freePort() {
 /** The real backend as a child process, on a free port and an empty folder. `args` go to its serve command. */
 export async function startServer(settings = {}, args = []) {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-e2e-"));
-  const port = await freePort();
+  const port = settings.PORT ?? (await freePort());
   let child;
 
   const server = {
