@@ -1,9 +1,10 @@
 import { readBarcode } from "@benchstock/domain/barcodes.js";
 import * as zxing from "@zxing/library";
 import decodeJpeg from "jpeg-js/lib/decoder.js";
+import decodeQr from "qr/decode.js";
 
 const { BinaryBitmap, HybridBinarizer, RGBLuminanceSource, DecodeHintType } = zxing;
-const { Code128Reader, Code39Reader, DataMatrixReader, PDF417Reader, QRCodeReader } = zxing;
+const { Code128Reader, Code39Reader, DataMatrixReader, PDF417Reader } = zxing;
 
 const QUICKLY = new Map();
 const THOROUGHLY = new Map([[DecodeHintType.TRY_HARDER, true]]);
@@ -13,7 +14,7 @@ const BARS = [Code39Reader, Code128Reader];
  * lying down or upside down.
  */
 const ATTEMPTS = [
-  { readers: [DataMatrixReader, QRCodeReader], hints: THOROUGHLY, sides: ["asTaken"] },
+  { readers: [DataMatrixReader], hints: THOROUGHLY, sides: ["asTaken"] },
   { readers: BARS, hints: QUICKLY, sides: ["asTaken", "turned"] },
   { readers: [PDF417Reader, ...BARS], hints: THOROUGHLY, sides: ["asTaken", "turned"] },
 ];
@@ -41,9 +42,20 @@ function read(Reader, bitmap, hints) {
   }
 }
 
+// ZXing's reader misses up to one in ten QR codes, however sharp, and always the same ones.
+function readQrCode(picture) {
+  try {
+    return decodeQr(picture);
+  } catch {
+    return null;
+  }
+}
+
 /** The payload of the barcode in a JPEG's bytes, or null. It is plain JavaScript, since Hermes has no WebAssembly. */
 export function decodeBarcode(jpeg) {
   const picture = decodeJpeg(jpeg, { useTArray: true });
+  const qrPayload = readQrCode(picture);
+  if (qrPayload) return qrPayload;
   const bitmaps = {};
   let otherBars = null;
   for (const { readers, hints, sides } of ATTEMPTS) {

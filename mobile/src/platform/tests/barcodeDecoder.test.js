@@ -11,6 +11,7 @@ test.each([
   ["pdf417", LABEL],
   ["datamatrix", LABEL],
   ["qrcode", LABEL],
+  ["qrcode", "BSIC132A86C01A2EB16E17977E6BF7450ADDAD7C82C"],
 ])("Android's decoder reads a photo of %s, level or upright", async (symbology, payload) => {
   const photo = await photoOfLabel(symbology, payload);
   expect(decodeBarcode(photo)).toBe(payload);
