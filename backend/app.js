@@ -3,6 +3,7 @@ import { noSniff } from "helmet";
 import { createAddressLimit } from "./middleware/addressLimit.js";
 import { answerError, answerUnknownRoute } from "./middleware/errors.js";
 import { largeBodiesInTurn } from "./middleware/largeBodies.js";
+import { nameProtocol } from "./middleware/protocol.js";
 import { webApp } from "./middleware/webApp.js";
 import { routers } from "./routes/index.js";
 
@@ -18,7 +19,9 @@ export function createApp(services) {
   app.disable("x-powered-by").disable("etag").set("trust proxy", services.settings.trustedProxies);
   app.use(
     "/api",
-    express.Router().use(noSniff(), neverCache, largeBodiesInTurn(services), ...routers, answerUnknownRoute),
+    express
+      .Router()
+      .use(noSniff(), neverCache, nameProtocol, largeBodiesInTurn(services), ...routers, answerUnknownRoute),
   );
   app.use(webApp(services.settings.webDir), answerUnknownRoute);
   app.use(answerError);

@@ -32,9 +32,17 @@ export function can(membership, action, sectionId) {
 export const canSomewhere = (membership, action) =>
   can(membership, action) || !!membership?.sectionIds.some((sectionId) => can(membership, action, sectionId));
 
-export const canSeeReview = (membership, review) =>
-  review.userId === membership.userId || can(membership, "settleReviews", review.sectionId);
+/** A review whose item never reached the server has no section, so it is for any lead. */
+const leadsReview = (membership, { sectionId, subjects }) =>
+  sectionId
+    ? (subjects ?? [{ sectionId }]).some((subject) => can(membership, "settleReviews", subject.sectionId))
+    : canSomewhere(membership, "settleReviews");
 
-/** A refused transaction means that stock has probably moved, so its author alone cannot wave it away. */
+export const canSeeReview = (membership, review) =>
+  review.userId === membership.userId || leadsReview(membership, review);
+
+const MOVES_NO_STOCK = /^(item|serial|photo|person|order)\./;
+
+/** Any other refused change means that stock has probably moved, so its author alone cannot wave it away. */
 export const canDismissReview = (membership, review) =>
-  review.kind === "transaction" ? can(membership, "settleReviews", review.sectionId) : canSeeReview(membership, review);
+  (MOVES_NO_STOCK.test(review.kind) ? canSeeReview : leadsReview)(membership, review);

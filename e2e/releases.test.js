@@ -9,6 +9,21 @@ import { thumbnails } from "./support/photos.js";
 const FIXTURES = path.join(ROOT, "fixtures");
 const releases = fs.readdirSync(FIXTURES).filter((name) => /^\d/.test(name));
 
+/** Puts a device's store back to where its last answered change had been applied, but the reply was lost. */
+function loseLastReply(store) {
+  const values = new Map(store.benchstock.values);
+  const keyWith = (part) => [...values.keys()].find((key) => key.includes(part));
+  const { outcome, ...entry } = Object.values(JSON.parse(values.get(keyWith("/answered/"))).entries).at(-1);
+  values.set(keyWith("/queue/").replace(/[^/]+$/, entry.change.clientId), JSON.stringify(entry));
+  values.delete(keyWith("/answered/"));
+  const position = JSON.parse(values.get(keyWith("/cursor")));
+  const cursor = position.cursor.replace(/\.\d+/, `.${outcome.version - 1}`);
+  values.set(keyWith("/cursor"), JSON.stringify({ ...position, cursor }));
+  const isLater = ([key, text]) =>
+    key.includes("/rows/") && Object.values(JSON.parse(text)).flat().some(({ version }) => version >= outcome.version);
+  return { ...store, benchstock: { ...store.benchstock, values: [...values].filter((pair) => !isLater(pair)) } };
+}
+
 describe.each(releases)("what release %s stored", (release) => {
   const app = setUpApp();
   const read = (name) => fs.readFileSync(path.join(FIXTURES, release, name));
@@ -37,19 +52,19 @@ describe.each(releases)("what release %s stored", (release) => {
     expect(photo.headers.get("content-type")).toBe("image/jpeg");
   });
 
-  test("opens whole on a device with no signal, and its queued work then lands", async () => {
+  test("opens whole on a device with no signal, and its queued work lands once, though a reply was lost", async () => {
     const { page, goOffline, goOnline } = await app.open(null, { address: "/favicon.ico" });
     // The store names its server, whose port differs in each run.
     const port = (url) => new RegExp(`(:|%3A)${new URL(url).port}\\b(?=[/"\\\\])`, "g");
     const stored = read("device.json")
       .toString()
       .replace(port(about.server), `$1${new URL(app.server.url).port}`);
-    await page.evaluate(writeDeviceStore, JSON.parse(stored));
+    await page.evaluate(writeDeviceStore, loseLastReply(JSON.parse(stored)));
     await page.route("**/api/**", (route) => route.abort());
     await page.goto(`/items/${about.oilId}`);
     await goOffline();
     await page.unrouteAll();
-    for (const shown of ["7.75 GL", "Offline – 2 changes pending"]) await text(page, shown).waitFor();
+    for (const shown of ["7.75 GL", "Offline – 3 changes pending"]) await text(page, shown).waitFor();
     await eventually(async () => expect(await thumbnails(page).count()).toBe(2));
     await page.goto("/edit-item");
     await fill(page, { NIIN: "00999" });

@@ -1,8 +1,10 @@
+import { RECORDS } from "#domain/records.js";
 import assert from "node:assert/strict";
-import { can, canSeeReview } from "#domain/permissions.js";
+import { TABLE_OF_LIST } from "../backend/database/records.js";
 
 const thousandths = (quantity) => Math.round(quantity * 1000);
-const deltaOf = ({ type, quantity }) => (type === "issue" ? -1 : 1) * thousandths(quantity);
+const deltaOf = ({ kind, type, quantity }) =>
+  (type === "issue" || kind === "transfer" ? -1 : 1) * thousandths(quantity);
 const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 const outcomesIn = (sqlite) => byKey(sqlite.prepare("select * from outcomes").all(), "clientId");
 
@@ -25,14 +27,14 @@ export function checkScreen(world, device, view) {
     .pluck()
     .get(item.id, item.version);
 
-  for (const change of own.filter(({ itemId, kind }) => itemId === item.id && kind === "transaction")) {
+  for (const change of own.filter(({ itemId, quantity }) => itemId === item.id && quantity)) {
     const [outcome, entry] = [outcomes.get(change.clientId), pending.get(change.clientId)];
     const isRefusedHere = view.refusedHereOnly.some((refused) => refused.change.clientId === change.clientId);
     assert.ok(outcome || entry || isRefusedHere, "a confirmed change is neither on the server nor pending");
     if (entry?.expectedRefusal) {
       const { replaces, undoes } = entry.change;
       assert.ok(
-        entry.refusedAs || replaces || undoes || !can(view.actor, "issue", item.sectionId),
+        entry.refusedAs || replaces || undoes || entry.expectedRefusal.code === "forbidden",
         "a good change is not shown",
       );
     }
@@ -45,7 +47,7 @@ export function checkScreen(world, device, view) {
 
 function checkLedger(sqlite) {
   const balances = new Map();
-  for (const { itemId, delta, balance } of sqlite.prepare("select * from transactions order by version").all()) {
+  for (const { itemId, delta, balance } of sqlite.prepare("select * from transactions order by version, line").all()) {
     balances.set(itemId, (balances.get(itemId) ?? 0) + delta);
     assert.equal(balance, balances.get(itemId), "a balance is not the sum of the ledger");
     assert.ok(balance >= 0, "stock went negative");
@@ -70,6 +72,21 @@ function checkLedger(sqlite) {
   );
 }
 
+/** Each transfer is one line out and one line in, in the same commit, so it never changes the organization's total. */
+function checkTransfers(world) {
+  const { sqlite } = world.server;
+  const outcomes = outcomesIn(sqlite);
+  const linesOf = sqlite.prepare("select * from transactions where version = ? order by line");
+  for (const { kind, clientId, quantity = 1 } of world.devices.flatMap(({ confirmed }) => confirmed)) {
+    const outcome = outcomes.get(clientId);
+    if (kind !== "transfer" || outcome?.status !== 201) continue;
+    const lines = linesOf.all(outcome.version);
+    const moved = thousandths(quantity ?? 1);
+    assert.equal(lines.map(({ delta }) => delta).join(), `${-moved},${moved}`, "a transfer changed the total");
+    assert.notEqual(lines[0].sectionId, lines[1].sectionId);
+  }
+}
+
 function checkNothingLostOrDoubled(world) {
   const { sqlite } = world.server;
   const outcomes = outcomesIn(sqlite);
@@ -86,6 +103,7 @@ function checkNothingLostOrDoubled(world) {
         assert.equal(timesPosted.get(clientId), Number(isAccepted), "an outcome and the ledger differ");
       assert.ok(isAccepted || reviews.has(outcome?.reviewId) || shownRefused.has(clientId), "a change was lost");
       world.count(isAccepted ? "accepted changes" : "refused changes");
+      if (isAccepted) world.count(`kind ${kind}`);
       const original = replaces ?? reviewId;
       if (!isAccepted || !original) continue;
       assert.ok(!settled.has(original) && !(outcomes.get(original)?.status < 300), "a review was settled twice");
@@ -94,37 +112,25 @@ function checkNothingLostOrDoubled(world) {
   }
 }
 
-function checkPhonesAgree({ server: { sqlite }, devices }) {
-  const rowsOf = (sql) => sqlite.prepare(sql).all();
-  const sorted = (rows) => [...rows].map((row) => JSON.stringify(row)).sort();
-  for (const { phone } of devices) {
-    const view = phone.view();
-    assert.deepEqual(view.pending, [], "a queue is stuck");
-    assert.deepEqual(
-      sorted(
-        view
-          .findItems()
-          .map(({ id, version, quantity, holdings }) => [id, version, thousandths(quantity), JSON.stringify(holdings)]),
-      ),
-      sorted(rowsOf("select id, version, quantity, holdings from items where deletedAt is null").map(Object.values)),
-    );
-    assert.deepEqual(
-      sorted(view.serials().map(({ id, status, holder }) => [id, status, holder])),
-      sorted(rowsOf("select id, status, holder from serials").map(Object.values)),
-    );
-    assert.deepEqual(
-      sorted(view.transactions().map(({ id }) => id)),
-      sorted(rowsOf("select id from transactions").map(({ id }) => id)),
-    );
-    const visible = rowsOf("select * from reviews where state = 'open'").filter((review) =>
-      canSeeReview(view.actor, review),
-    );
-    assert.deepEqual(sorted(view.reviews().map(({ id }) => id)), sorted(visible.map(({ id }) => id)));
+/** Every phone holds every record that it should, each as the server has it. */
+async function checkPhonesAgree(world) {
+  const { services, unit } = world.server;
+  const byId = (rows) => Object.fromEntries(JSON.parse(JSON.stringify(rows)).map((row) => [row.id, row]));
+  for (const { list, isVisibleTo = () => true, keepsOpenOnly } of Object.values(RECORDS)) {
+    const onServer = await TABLE_OF_LIST[list].where(services.db, unit.admin.orgId, "true");
+    if (onServer.length) world.count(`record ${list}`);
+    for (const { phone } of world.devices) {
+      const view = phone.view();
+      const isKept = (row) => isVisibleTo(view.actor, row) && !(keepsOpenOnly && row.deletedAt);
+      assert.deepEqual(view.pending, [], "a queue is stuck");
+      assert.deepEqual(byId(view.all(list).filter(isKept)), byId(onServer.filter(isKept)), `a phone's ${list} differ`);
+    }
   }
 }
 
-export function checkEnd(world) {
+export async function checkEnd(world) {
   checkNothingLostOrDoubled(world);
   checkLedger(world.server.sqlite);
-  checkPhonesAgree(world);
+  checkTransfers(world);
+  await checkPhonesAgree(world);
 }

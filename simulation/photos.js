@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { v7 as uuid } from "uuid";
-import { idOfNewRow } from "#domain/changes/item.js";
+import { idOfNewRow } from "#domain/changes/shared.js";
 import { jpeg } from "../backend/tests/support/images.js";
 import { checkPhotos } from "./photoInvariants.js";
 import { memoryFolders, openPhotoQueue } from "./photoQueue.js";

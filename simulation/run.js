@@ -134,6 +134,6 @@ export async function runSeed(server, seed, { counts = {}, beforeDelivery } = {}
   while (world.step < STEPS && !world.violations.length) await world.takeStep();
   if (!world.violations.length) await settle(world);
   if (world.violations.length) throw world.violations[0];
-  checkEnd(world);
+  await checkEnd(world);
   await world.photos.check();
 }

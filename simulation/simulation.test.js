@@ -1,3 +1,5 @@
+import { CHANGE_KINDS } from "#domain/changes/index.js";
+import { LISTS } from "#domain/records.js";
 import { runSeed } from "./run.js";
 import { startSimulatedServer } from "./server.js";
 
@@ -16,6 +18,8 @@ test("five phones lose and double nothing, through every kind of fault", async (
   expect(Object.keys(counts)).toEqual(
     expect.arrayContaining([...faults, "role changes", "removals", "restores", "refused changes"]),
   );
+  const declared = [...CHANGE_KINDS.map((kind) => `kind ${kind}`), ...LISTS.map((list) => `record ${list}`)];
+  expect(declared.filter((name) => !counts[name])).toEqual([]);
 });
 
 test("the simulation notices when the server's duplicate check finds nothing", async () => {

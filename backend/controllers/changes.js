@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
 import { parse } from "#domain/parse.js";
 import { idSchema, text } from "#domain/text.js";
+import { isApp } from "../middleware/protocol.js";
 import { applyOne } from "../services/changes/applyOne.js";
 import * as exchange from "../services/changes/exchange.js";
 import { answering } from "./answering.js";
@@ -21,9 +22,10 @@ const pullSchema = v.object({
   unanswered: v.optional(v.array(idSchema, "Give a list of ids."), []),
 });
 
-export const push = answering(200, ({ services, member, body }) =>
-  exchange.push(services, member, parse(pushSchema, body)),
-);
+export async function push(req, res) {
+  const batch = { ...parse(pushSchema, req.body), isApp: isApp(req) };
+  res.json(await exchange.push(req.app.locals.services, res.locals.member, batch));
+}
 
 export const pullByBody = answering(200, ({ services, caller, body }) =>
   exchange.pull(services, caller, parse(pullSchema, body)),
@@ -35,7 +37,7 @@ export const pullByQuery = answering(200, ({ services, caller, query }) => {
 });
 
 /** The controller of a route that makes one change of a kind. */
-export const single = (kind) => async (req, res) => {
+export const oneChange = (kind) => async (req, res) => {
   const { status, row } = await applyOne(req.app.locals.services, res.locals.member, {
     ...req.body,
     ...req.params,

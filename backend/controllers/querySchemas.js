@@ -60,9 +60,10 @@ export const transactionFilters = {
 
 export const transactionsQuery = querySchema({
   ...transactionFilters,
-  after: position(/^(\d{1,15})\.(\d{1,15})$/, (milliseconds, version) => ({
+  after: position(/^(\d{1,15})\.(\d{1,15})(?:\.(\d{1,9}))?$/, (milliseconds, version, line = 0) => ({
     occurredAt: new Date(Number(milliseconds)).toISOString(),
     version: Number(version),
+    line: Number(line),
   })),
 });
 

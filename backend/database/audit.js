@@ -27,7 +27,7 @@ const BALANCES_SQL = `
   select o.name as organization, t.id, t.nomenclature, t.balance as recorded, t.expected
   from (
     select orgId, id, nomenclature, balance,
-      delta + coalesce(lag(balance) over (partition by orgId, itemId order by version), 0) as expected
+      delta + coalesce(lag(balance) over (partition by orgId, itemId order by version, line), 0) as expected
     from transactions
   ) t
   join organizations o on o.id = t.orgId

@@ -1,6 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { isSqlite } from "./engine.js";
-import { query } from "./table.js";
+import { defineTable, query } from "./table.js";
 
 const ROWS_PER_STATEMENT = 250;
 const ROWS_PER_SLICE = 20_000;
@@ -10,9 +9,7 @@ const marks = (count) => `(${"?,".repeat(count - 1)}?)`;
 
 /** A table that all organizations share. Its first column is its key. */
 function sharedTable(name, columns) {
-  const [key, ...others] = columns;
-  const sqliteUpsert = `on conflict (${key}) do update set ${others.map((column) => `${column} = excluded.${column}`)}`;
-  const mysqlUpsert = `on duplicate key update ${others.map((column) => `${column} = values(${column})`)}`;
+  const [key] = columns;
   const where = (db, condition, values) => query(db, `select ${columns} from ${name} where ${condition}`, values);
   return {
     where,
@@ -24,16 +21,7 @@ function sharedTable(name, columns) {
       }
       return found;
     },
-    async save(db, rows) {
-      for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
-        const some = rows.slice(from, from + ROWS_PER_STATEMENT);
-        const values = [];
-        for (const row of some) for (const column of columns) values.push(row[column]);
-        const tuples = Array(some.length).fill(marks(columns.length));
-        const ending = isSqlite(db) ? sqliteUpsert : mysqlUpsert;
-        await query(db, `insert into ${name} (${columns}) values ${tuples} ${ending}`, values);
-      }
-    },
+    save: defineTable(name, { key: [key], plain: columns }).save,
     /** Yields `[after, upTo]` ranges of keys. A long scan is made of these, and other requests run between them. */
     async *slices(db, after = "") {
       const sql = `select ${key} from ${name} where ${key} > ? order by ${key} limit 1 offset ${ROWS_PER_SLICE - 1}`;

@@ -14,10 +14,15 @@ export const asOnlyWriter = (db, orgId, work, count = 1) =>
     return work(trx, (await latestVersion(trx, orgId)) - count + 1);
   });
 
-/** The version of a table's nth row after `since`, if there is one. */
-export async function nthVersionAfter(db, table, orgId, since, n) {
-  const sql = `select version from ${table.name} where orgId = ? and version > ? order by version limit 1 offset ${n - 1}`;
-  return (await query(db, sql, [orgId, since]))[0]?.version;
+/** The rows after the version `since`. With `closedSince`, those that were closed by that version are left out. */
+const after = ({ since, closedSince }) =>
+  closedSince ? ["version > ? and (deletedAt is null or version > ?)", [since, closedSince]] : ["version > ?", [since]];
+
+/** The version of the nth row in a range, if there is one. */
+export async function nthVersionAfter(db, table, orgId, range, n) {
+  const [condition, values] = after(range);
+  const sql = `select version from ${table.name} where orgId = ? and ${condition} order by version limit 1 offset ${n - 1}`;
+  return (await query(db, sql, [orgId, ...values]))[0]?.version;
 }
 
 export async function nthLatestVersion(db, table, orgId, n) {
@@ -25,5 +30,7 @@ export async function nthLatestVersion(db, table, orgId, n) {
   return (await query(db, sql, [orgId]))[0]?.version;
 }
 
-export const rowsBetween = (db, table, orgId, since, upTo) =>
-  table.where(db, orgId, "version > ? and version <= ? order by version", [since, upTo]);
+export function rowsBetween(db, table, orgId, range) {
+  const [condition, values] = after(range);
+  return table.where(db, orgId, `${condition} and version <= ? order by version`, [...values, range.upTo]);
+}

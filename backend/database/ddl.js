@@ -22,13 +22,31 @@ export async function createTable(db, name, { columns, key, unique = [], indexes
   let table = db.schema.createTable(name).ifNotExists().addPrimaryKeyConstraint(`${name}_key`, key);
   for (const [column, type] of Object.entries(columns)) table = table.addColumn(column, sql.raw(columnType(db, type)));
   await table.modifyEnd(isSqlite(db) ? sql`without rowid` : sql`character set utf8mb4 collate utf8mb4_bin`).execute();
-  for (const indexed of [...unique, ...indexes]) {
-    const index = db.schema
-      .createIndex([name, ...indexed].join("_"))
-      .on(name)
-      .columns(indexed);
-    await (unique.includes(indexed) ? index.unique() : index).execute().catch((error) => {
-      if (error.code !== "ER_DUP_KEYNAME") throw error;
-    });
+  for (const indexed of unique) await createIndex(db, name, indexed, { isUnique: true });
+  for (const indexed of indexes) await createIndex(db, name, indexed);
+}
+
+const unless = (code) => (error) => (error.code === code ? undefined : Promise.reject(error));
+
+/** With `ifGiven`, SQLite indexes only the rows that have a value in that column, so the others cost nothing. */
+export function createIndex(db, table, columns, { isUnique, ifGiven } = {}) {
+  let index = db.schema
+    .createIndex([table, ...columns].join("_"))
+    .on(table)
+    .columns(columns);
+  if (isUnique) index = index.unique();
+  if (ifGiven && isSqlite(db)) index = index.where(sql.ref(ifGiven), "is not", null);
+  return index.execute().catch(unless("ER_DUP_KEYNAME"));
+}
+
+/** Adds columns to a table with rows. An integer that may not be null starts as 0; any other column must allow null. */
+export async function addColumns(db, table, columns) {
+  for (const [column, type] of Object.entries(columns)) {
+    const definition = columnType(db, type) + (type === "integer" ? " default 0" : "");
+    await db.schema
+      .alterTable(table)
+      .addColumn(column, sql.raw(definition))
+      .execute()
+      .catch(unless("ER_DUP_FIELDNAME"));
   }
 }

@@ -1,13 +1,22 @@
-import { SqliteAdapter } from "kysely";
+import { sql, SqliteAdapter } from "kysely";
 import { Refusal } from "#domain/errors.js";
 
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
-/** Finishes an insert so that it updates the row with the same key. The table must have no other unique key. */
-export const orUpdate = (db, insert, keyColumns, updates) =>
-  isSqlite(db)
-    ? insert.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(updates))
-    : insert.onDuplicateKeyUpdate(updates);
+/** What follows an insert's values to update the row with the same key. The table must have no other unique key. */
+const whenKeyExists = (db, key) =>
+  isSqlite(db) ? ` on conflict (${key}) do update set ` : " on duplicate key update ";
+
+/** The end of an insert's SQL that overwrites some columns of the row with the same key. */
+export const orOverwrite = (db, key, columns) =>
+  whenKeyExists(db, key) +
+  columns.map((column) => `${column} = ${isSqlite(db) ? `excluded.${column}` : `values(${column})`}`);
+
+/** Finishes an insert so that it updates the row with the same key, column by column in the order given. */
+export function orUpdate(db, insert, key, updates) {
+  const assignments = Object.entries(updates).map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
+  return insert.modifyEnd(sql`${sql.raw(whenKeyExists(db, key))}${sql.join(assignments)}`);
+}
 
 export const isDuplicate = ({ code }) =>
   ["SQLITE_CONSTRAINT_UNIQUE", "SQLITE_CONSTRAINT_PRIMARYKEY", "ER_DUP_ENTRY"].includes(code);

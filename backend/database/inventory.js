@@ -1,5 +1,4 @@
 import { isLow } from "#domain/items.js";
-import { comparable } from "#domain/text.js";
 import { searchCondition } from "./itemSearch.js";
 import { updateStockCounts } from "./stockCounts.js";
 import { time, whereEqual } from "./table.js";
@@ -54,11 +53,6 @@ export async function saveItems(trx, orgId, stored, changed) {
 
 export const serialsOfItem = (db, orgId, itemId) =>
   serials.where(db, orgId, "itemId = ? order by comparableNumber", [itemId]);
-
-export const serialsNumbered = (db, orgId, itemId, numbers) =>
-  serials.all(
-    serials.select(db, orgId).where("itemId", "=", itemId).where("comparableNumber", "in", numbers.map(comparable)),
-  );
 
 export const photosOfItem = (db, orgId, itemId) =>
   photos.where(db, orgId, "itemId = ? and transactionId is null and deletedAt is null", [itemId]);

@@ -1,6 +1,6 @@
 import { CompiledQuery, sql } from "kysely";
 import { fromThousandths, toThousandths } from "#domain/quantity.js";
-import { isSqlite } from "./engine.js";
+import { isSqlite, orOverwrite } from "./engine.js";
 
 const ROWS_PER_STATEMENT = 100;
 
@@ -56,8 +56,6 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
 
   const selectSql = `select ${columns.map(quoted)} from ${quoted(name)} where orgId = ? and `;
   const insertSql = `insert into ${quoted(name)} (${written.map(quoted)}) values `;
-  const sqliteUpsert = ` on conflict (${key}) do update set ${updated.map((column) => `${column} = excluded.${column}`)}`;
-  const mysqlUpsert = ` on duplicate key update ${updated.map((column) => `${column} = values(${column})`)}`;
 
   function decode(row) {
     for (const [column, codec] of codecs) if (row[column] !== null) row[column] = codec.decode(row[column]);
@@ -72,7 +70,7 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
   }
 
   const allEncoders = written.map(encoderOf);
-  const save = (db, rows) => write(db, rows, insertSql, allEncoders, isSqlite(db) ? sqliteUpsert : mysqlUpsert);
+  const save = (db, rows) => write(db, rows, insertSql, allEncoders, orOverwrite(db, key, updated));
 
   /**
    * Gives a function that saves only some columns of rows that exist. SQLite rewrites every index on a column that a
@@ -99,12 +97,26 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     return rows;
   }
 
+  /** The rows whose columns hold one of some lists of values. Each list is a query of its own, so it finds its index. */
+  async function whereAny(db, orgId, names, lists) {
+    const selectOne = (values) =>
+      selectSql +
+      names.map((column, at) => `${quoted(column)} ${values[at] === null ? "is null" : "= ?"}`).join(" and ");
+    const rows = [];
+    for (const chunk of inChunks(lists)) {
+      const values = chunk.flatMap((list) => [orgId, ...list.filter((value) => value !== null)]);
+      for (const row of await query(db, chunk.map(selectOne).join(" union all "), values)) rows.push(decode(row));
+    }
+    return rows;
+  }
+
   return {
     name,
     columns,
     decode,
     where,
     whereIn,
+    whereAny,
     byId: async (db, orgId, id) => (await where(db, orgId, "id = ?", [id]))[0],
     /** A query for an organization's rows, to narrow and then hand to `all`. */
     select: (db, orgId) => db.selectFrom(name).select(columns).where(`${name}.orgId`, "=", orgId),

@@ -1,6 +1,6 @@
 import { isLow } from "#domain/items.js";
+import { RECORDS } from "#domain/records.js";
 import { searchTextOfItem, searchTextOfSerial } from "#domain/search.js";
-import { comparable } from "#domain/text.js";
 import { defineTable, flag, json, quantity, time } from "./table.js";
 
 const names = (list) => list.split(" ");
@@ -35,7 +35,10 @@ export const items = defineTable("items", {
 export const serials = defineTable("serials", {
   plain: names("id orgId version itemId serialNumber status condition notes holder jobRef issueId"),
   coded: { issuedAt: time, updatedAt: time },
-  derived: { comparableNumber: ({ serialNumber }) => comparable(serialNumber), searchText: searchTextOfSerial },
+  derived: {
+    comparableNumber: RECORDS.serial.lookUps.serialsNumbered.comparableNumber,
+    searchText: searchTextOfSerial,
+  },
 });
 
 export const photos = defineTable("photos", {
@@ -45,10 +48,10 @@ export const photos = defineTable("photos", {
 });
 
 export const transactions = defineTable("transactions", {
-  key: ["orgId", "version"],
+  key: ["orgId", "version", "line"],
   plain: [
-    ...names("id orgId version itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
-    ...names("nomenclature niin unitOfIssue serialNumber serialStatus"),
+    ...names("id orgId version line itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
+    ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
   ],
   coded: { quantity, delta: quantity, balance: quantity, occurredAt: time, createdAt: time },
   extend: (transaction) => (transaction.clientId = transaction.id),
@@ -59,7 +62,7 @@ export const reviews = defineTable("reviews", {
     ...names("id orgId version state kind code message userId userName itemId sectionId nomenclature"),
     ...names("settledBy settledByName settledNote"),
   ],
-  coded: { change: json, lastAttempt: json, createdAt: time, deletedAt: time },
+  coded: { change: json, lastAttempt: json, subjects: json, createdAt: time, deletedAt: time },
 });
 
 export const outcomes = defineTable("outcomes", {
@@ -79,6 +82,3 @@ export const memberEvents = defineTable("memberEvents", {
   plain: names("orgId version action actorId actorName userId userName role"),
   coded: { sectionNames: json, createdAt: time },
 });
-
-/** The tables that a pull reads, by their names in its answer. */
-export const SYNCED = { sections, items, serials, photos, transactions, reviews };

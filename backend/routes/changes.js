@@ -1,18 +1,19 @@
 import { Router } from "express";
-import { pullByBody, pullByQuery, push, single } from "../controllers/changes.js";
+import { KINDS } from "#domain/changes/index.js";
+import { oneChange, pullByBody, pullByQuery, push } from "../controllers/changes.js";
 import { batchJson, json } from "../middleware/body.js";
 import { compress } from "../middleware/compress.js";
 import { member } from "../middleware/guards.js";
+import { sameProtocol } from "../middleware/protocol.js";
 
-export default Router()
-  .post("/transactions", member, json, single("transaction"))
-  .get("/changes", member, compress, pullByQuery)
-  .post("/changes", member, batchJson, push)
-  .post("/changes/pull", member, batchJson, compress, pullByBody)
-  .post("/items", member, json, single("item.create"))
-  .patch("/items/:itemId", member, json, single("item.update"))
-  .delete("/items/:itemId", member, json, single("item.delete"))
-  .post("/items/:itemId/serials", member, json, single("serial.create"))
-  .patch("/serials/:serialId", member, json, single("serial.update"))
-  .delete("/photos/:photoId", member, json, single("photo.delete"))
-  .post("/reviews/:reviewId/dismiss", member, json, single("review.dismiss"));
+const router = Router()
+  .get("/changes", member, sameProtocol, compress, pullByQuery)
+  .post("/changes", member, sameProtocol, batchJson, push)
+  .post("/changes/pull", member, sameProtocol, batchJson, compress, pullByBody);
+
+for (const { name, route } of KINDS.values()) {
+  const [method, path] = route.split(" ");
+  router[method.toLowerCase()](path, member, json, oneChange(name));
+}
+
+export default router;

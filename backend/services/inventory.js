@@ -29,7 +29,7 @@ export async function listTransactions({ db }, { orgId }, filter) {
     "transactions",
     rows,
     filter.limit,
-    ({ occurredAt, version }) => `${Date.parse(occurredAt)}.${version}`,
+    ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`,
   );
 }
 

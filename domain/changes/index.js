@@ -1,31 +1,22 @@
 /**
  * Every write to the inventory is a change. These functions decide one on the server and preview it on the phone.
  *
- * A context is `{state, actor, change, now}`. `actor` is a membership with its `displayName`. `state` looks rows up:
- * `section(id)`, `item(id)`, `serial(id)`, `serialNumbered(itemId, serialNumber)`, `photo(id)` and `review(id)`.
+ * A context is `{state, actor, change, now}`. `actor` is a membership with its `displayName`, and `state` looks up the
+ * records of `records.js`.
  */
 import { invalidField } from "../errors.js";
+import { idFrom } from "../ids.js";
 import { parse } from "../parse.js";
-import { createItem, deleteItem, idOfNewRow, updateItem } from "./item.js";
-import { deletePhoto } from "./photo.js";
-import { checkReplacement, dismissReview, settle } from "./review.js";
-import { createSerial, updateSerial } from "./serial.js";
-import { transaction } from "./transaction.js";
+import { RECORDS } from "../records.js";
+import * as declared from "./kinds.js";
+import { checkReplacement, settle } from "./reviews.js";
 
-const KINDS = new Map([
-  ["transaction", transaction],
-  ["item.create", createItem],
-  ["item.update", updateItem],
-  ["item.delete", deleteItem],
-  ["serial.create", createSerial],
-  ["serial.update", updateSerial],
-  ["photo.delete", deletePhoto],
-  ["review.dismiss", dismissReview],
-]);
-
+export const KINDS = new Map(Object.values(declared).map((kind) => [kind.name, kind]));
 export const CHANGE_KINDS = [...KINDS.keys()];
 export const MAX_CHANGES_PER_REQUEST = 500;
-export const TRANSACTIONS_IN_FIRST_PULL = 1000;
+export const TRANSACTIONS_IN_FIRST_PULL = RECORDS.transaction.keepsLatest;
+
+export const kindOf = (change) => KINDS.get(change.kind);
 
 /** The names of the fields that a kind of change takes. */
 export const fieldsOfKind = (kind) => Object.keys(KINDS.get(kind).schema.entries);
@@ -39,25 +30,46 @@ export function parseChange(input) {
   return change;
 }
 
-/** Throws the Refusal that the change earns against this state, if any. */
-export function checkChange(context) {
-  if (context.change.replaces) checkReplacement(context);
-  KINDS.get(context.change.kind).check(context);
+/** Asks the state for every row that deciding the change will read. */
+export function readForChange(state, change) {
+  state.review(change.replaces);
+  kindOf(change).reads(state, change);
 }
 
-/** The rows that the change writes: any of `{item, serial, transaction, photo, review}`. */
+/** What a change is about, with the names that a person needs when the rows are not at hand. */
+export const subjectsOfChange = (state, change) =>
+  kindOf(change)
+    .subjects(state, change)
+    .map(({ itemId = null, ...given }) => {
+      const { sectionId = null, nomenclature = null, unitOfIssue } = { ...state.item(itemId), ...given };
+      return { itemId, sectionId, nomenclature, unitOfIssue, serialNumber: given.serialNumber };
+    });
+
+/** Throws the Refusal that the change earns against this state, if any. */
+export function checkChange(context) {
+  const { state, change } = context;
+  if (change.replaces) checkReplacement(context, subjectsOfChange(state, change));
+  kindOf(change).check(context, kindOf(change).right(change));
+}
+
+/** A change's first transaction keeps the change's id. */
+export const idOfLine = ({ clientId }, line) => (line ? idFrom(clientId, line) : clientId);
+
+/** The rows that the change writes, as a list of `[record, row]`. Of two versions of a row, the later one stands. */
 export function effectOfChange(context) {
   const { state, change } = context;
-  const effect = KINDS.get(change.kind).effect(context);
-  const replaced = change.replaces && state.review(change.replaces);
-  if (replaced) effect.review = settle(context, replaced, "replaced");
+  const effect = kindOf(change).effect(context);
+  let line = 0;
+  for (const [record, row] of effect) {
+    if (record !== "transaction") continue;
+    row.id = row.clientId = idOfLine(change, line);
+    row.line = line++;
+  }
+  const replaced = state.review(change.replaces);
+  if (replaced) effect.push(["review", settle(context, replaced, "replaced")]);
   return effect;
 }
 
-/** The id of the item that a change concerns, as far as the state can tell. */
-export function itemIdOfChange(state, change) {
-  if (change.kind === "item.create") return idOfNewRow(change);
-  if (change.itemId) return change.itemId;
-  const row = state.serial(change.serialId) ?? state.photo(change.photoId) ?? state.review(change.reviewId);
-  return row?.itemId ?? null;
-}
+/** A row as an effect leaves it, if the effect writes it. */
+export const rowOfEffect = (effect, record, id) =>
+  effect.filter(([name, row]) => name === record && row.id === id).at(-1)?.[1];

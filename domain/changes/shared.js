@@ -2,7 +2,6 @@ import * as v from "valibot";
 import { found, invalidField, Refusal } from "../errors.js";
 import { isLent } from "../items.js";
 import { can } from "../permissions.js";
-import { addQuantities } from "../quantity.js";
 import { idSchema, optionalText, timeSchema } from "../text.js";
 
 export const changeSchema = (fields) =>
@@ -21,6 +20,9 @@ export const partial = (fields) => v.partial(v.object(fields)).entries;
 export const given = (fields, change) =>
   Object.fromEntries(Object.keys(fields).flatMap((name) => (change[name] === undefined ? [] : [[name, change[name]]])));
 
+/** A new row that is given no id takes its change's. */
+export const idOfNewRow = (change) => change.id ?? change.clientId;
+
 export const noteSchema = optionalText(500);
 
 export function requireNote(note) {
@@ -37,6 +39,25 @@ export function requireWhole(item, quantity, field = "quantity") {
   }
 }
 
+export function requireSection({ state, actor }, sectionId, action) {
+  const section = state.section(sectionId);
+  if (!section || section.deletedAt) throw new Refusal("not_found", { message: "That section does not exist." });
+  requireRight(actor, action, sectionId);
+}
+
+/** Reads an item with its section, whose name goes into the ledger. */
+export function readItem(state, itemId) {
+  const item = state.item(itemId);
+  state.section(item?.sectionId);
+  return item;
+}
+
+/** The subjects of a change to one item, or to one of its serials. */
+export function itemOrSerial(state, { itemId, serialId }) {
+  const serial = state.serial(serialId);
+  return [{ itemId: itemId ?? serial?.itemId, serialNumber: serial?.serialNumber }];
+}
+
 /** The item that a change acts on, if it is there to act on and the actor has the right. */
 export function actionableItem({ state, actor }, itemId, action) {
   const item = found(state.item(itemId));
@@ -47,36 +68,3 @@ export function actionableItem({ state, actor }, itemId, action) {
 
 /** A phone's clock may run ahead; the ledger's may not. */
 export const timeOf = ({ change, now }) => (change.occurredAt && change.occurredAt < now ? change.occurredAt : now);
-
-/** The only way that a quantity moves: a transaction, and the item with that transaction's balance. */
-export function post(context, item, { type, quantity, delta, serial }) {
-  const { state, actor, change, now } = context;
-  const balance = addQuantities(item.quantity, delta);
-  return {
-    item: { ...item, quantity: balance, hasHistory: true, updatedAt: now },
-    transaction: {
-      id: change.clientId,
-      clientId: change.clientId,
-      itemId: item.id,
-      serialId: serial?.id ?? null,
-      type,
-      quantity,
-      delta,
-      balance,
-      toFrom: change.toFrom ?? "",
-      jobRef: change.jobRef ?? null,
-      note: change.note ?? null,
-      userId: actor.userId,
-      userName: actor.displayName,
-      sectionId: item.sectionId,
-      sectionName: state.section(item.sectionId)?.name ?? "",
-      nomenclature: item.nomenclature,
-      niin: item.niin,
-      unitOfIssue: item.unitOfIssue,
-      serialNumber: serial?.serialNumber ?? null,
-      serialStatus: serial?.status ?? null,
-      occurredAt: timeOf(context),
-      createdAt: now,
-    },
-  };
-}

@@ -2,9 +2,20 @@ import * as v from "valibot";
 import { found, invalidField, invalidFields, Refusal } from "../errors.js";
 import { lend, MAX_HOLDINGS, takeBack } from "../holdings.js";
 import { isLent, isSerialized } from "../items.js";
-import { addQuantities, MAX_QUANTITY, quantitySchema, signedQuantitySchema } from "../quantity.js";
+import { quantitySchema, signedQuantitySchema } from "../quantity.js";
 import { idSchema, optionalText } from "../text.js";
-import { actionableItem, changeSchema, noteSchema, post, requireNote, requireWhole, timeOf } from "./shared.js";
+import { post, requireRoomFor } from "./post.js";
+import { NOT_LENT, requireQuantityOrSerial, serialOfItem, unavailable } from "./serials.js";
+import {
+  actionableItem,
+  changeSchema,
+  itemOrSerial,
+  noteSchema,
+  readItem,
+  requireNote,
+  requireWhole,
+  timeOf,
+} from "./shared.js";
 
 /** The right that each type of transaction needs. */
 export const RIGHT_FOR_TYPE = { issue: "issue", turn_in: "turnIn", adjust: "adjust", receive: "receive" };
@@ -38,12 +49,9 @@ export function requireDetails(change, item) {
 
 function checkFields(change) {
   const { type, quantity, serialId, expected } = change;
-  if (serialId) {
-    if ((quantity ?? 1) !== 1) throw invalidField("quantity", "A serial moves one at a time.");
-  } else if (quantity == null) {
-    throw invalidField("quantity", "Enter a quantity, or choose a serial.");
-  } else if (type === "adjust" ? quantity === 0 && expected == null : quantity <= 0) {
-    // A count that confirms the balance is an adjustment of zero.
+  requireQuantityOrSerial(change);
+  // A count that confirms the balance is an adjustment of zero.
+  if (!serialId && (type === "adjust" ? quantity === 0 && expected == null : quantity <= 0)) {
     throw invalidField("quantity", "Enter more than zero.");
   }
   requireDetails(change);
@@ -59,13 +67,10 @@ function standingIssue(state, clientId) {
 
 function checkSerial({ state, change }, item, issueId) {
   if (!changesHands(change)) throw invalidField("type", "Add or edit this item's serials instead.");
-  if (!change.serialId) throw invalidField("serialId", "Choose a serial.");
-  const serial = state.serial(change.serialId);
-  if (serial?.itemId !== item.id) throw new Refusal("not_found");
+  const serial = serialOfItem(state, item, change.serialId);
   const isSameLoan = !issueId || issueId === serial.issueId;
   if (change.type === "issue" ? serial.status === "on_hand" : serial.status === "issued" && isSameLoan) return;
-  const whereItIs = serial.status === "issued" ? `issued to ${serial.holder}` : serial.status.replace("_", " ");
-  throw new Refusal("serial_unavailable", { message: `Serial ${serial.serialNumber} is ${whereItIs}.` });
+  throw unavailable(serial);
 }
 
 function checkQuantity({ change }, item) {
@@ -76,27 +81,20 @@ function checkQuantity({ change }, item) {
       message: `This was counted against ${change.expected}, but the record had moved to ${item.quantity}.`,
     });
   }
-  const balance = addQuantities(item.quantity, deltaOf(change));
-  if (balance < 0) {
-    const message = `Only ${item.quantity} ${item.unitOfIssue} on hand.`;
-    throw new Refusal("insufficient_stock", { message, details: { quantity: message } });
-  }
-  if (balance > MAX_QUANTITY) throw invalidField("quantity", "That would put more than 999,999,999 on hand.");
+  requireRoomFor(item, deltaOf(change));
   if (change.type === "issue" && item.holdings.length >= MAX_HOLDINGS) {
     throw new Refusal("item_in_use", { message: `This tool has ${MAX_HOLDINGS} open loans. Turn some in first.` });
   }
 }
 
-function check(context) {
+function check(context, right) {
   const { state, change } = context;
-  const item = actionableItem(context, change.itemId, RIGHT_FOR_TYPE[change.type]);
+  const item = actionableItem(context, change.itemId, right);
   requireDetails(change, item);
   const issueId = change.type === "turn_in" && change.undoes && standingIssue(state, change.undoes);
   if (isSerialized(item)) checkSerial(context, item, issueId);
   else checkQuantity(context, item);
 }
-
-export const NOT_LENT = { holder: null, jobRef: null, issuedAt: null, issueId: null };
 
 function moveSerial(context, item) {
   const { state, change, now } = context;
@@ -108,18 +106,17 @@ function moveSerial(context, item) {
   const serial = { ...found(state.serial(change.serialId)), ...custody, updatedAt: now };
   const delta = { issued: -1, on_hand: 1, unserviceable: 0 }[serial.status];
   const serialsOut = item.serialsOut + (isIssue ? 1 : -1);
-  return { ...post(context, { ...item, serialsOut }, { type, quantity: 1, delta, serial }), serial };
+  return [["serial", serial], ...post(context, { ...item, serialsOut }, { type, quantity: 1, delta, serial })];
 }
 
 function moveQuantity(context, before) {
   const { change } = context;
   const effect = post(context, before, { type: change.type, quantity: change.quantity, delta: deltaOf(change) });
-  const { item, transaction } = effect;
+  const [[, item], [, transaction]] = effect;
   if (change.type === "issue" && isLent(item)) item.holdings = lend(item.holdings, change, transaction.occurredAt);
   if (change.type === "turn_in" && item.holdings.length) item.holdings = takeBack(item.holdings, change);
-  // The last count may already include a movement that happened before it.
-  if (item.countedAt && transaction.occurredAt < item.countedAt) item.needsRecount = true;
-  else if (change.type === "adjust") Object.assign(item, { countedAt: transaction.occurredAt, needsRecount: false });
+  const isLatestCount = change.type === "adjust" && !(transaction.occurredAt < item.countedAt);
+  if (isLatestCount) Object.assign(item, { countedAt: transaction.occurredAt, needsRecount: false });
   return effect;
 }
 
@@ -128,4 +125,17 @@ function effect(context) {
   return context.change.serialId ? moveSerial(context, item) : moveQuantity(context, item);
 }
 
-export const transaction = { schema, checkFields, check, effect };
+export const transaction = {
+  name: "transaction",
+  route: "POST /transactions",
+  status: 201,
+  answer: ({ clientId }) => ["transaction", clientId],
+  right: ({ type }) => RIGHT_FOR_TYPE[type],
+  reads: (state, { itemId, serialId, undoes }) => [
+    readItem(state, itemId),
+    state.serial(serialId),
+    state.review(undoes),
+  ],
+  subjects: itemOrSerial,
+  ...{ schema, checkFields, check, effect },
+};

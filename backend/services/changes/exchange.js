@@ -1,13 +1,11 @@
-import { TRANSACTIONS_IN_FIRST_PULL } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
-import { can, canSeeReview } from "#domain/permissions.js";
+import { can } from "#domain/permissions.js";
+import { PROTOCOL } from "#domain/protocol.js";
 import { inSnapshot } from "../../database/connection.js";
-import { latestVersion, nthLatestVersion, nthVersionAfter, rowsBetween } from "../../database/counter.js";
-import { outcomes, SYNCED, transactions } from "../../database/tables.js";
+import { outcomes } from "../../database/tables.js";
 import { epochOf, readCursor, writeCursor } from "./cursor.js";
-
-const ROWS_PER_PAGE = 1000;
-const NO_ROWS = Object.fromEntries(Object.keys(SYNCED).map((name) => [name, []]));
+import { NO_ROWS, readRows } from "./pages.js";
+import { requireKnownFields } from "./submission.js";
 
 const toResult = ({ clientId, status, version, refusal, reviewId }) => ({
   clientId,
@@ -18,36 +16,16 @@ const toResult = ({ clientId, status, version, refusal, reviewId }) => ({
   reviewId: reviewId ?? undefined,
 });
 
-export async function push({ writer, epoch }, member, { cursor, changes }) {
+export async function push({ writer, epoch }, member, { cursor, changes, isApp }) {
+  if (isApp) changes.forEach(requireKnownFields);
   if (cursor && epochOf(cursor) !== epoch) throw new Refusal("reset");
   return { epoch, results: (await writer.apply(member, changes, { queued: true })).map(toResult) };
 }
 
 async function readPage(snapshot, member, position, unanswered) {
-  const { orgId } = member;
-  const latest = await latestVersion(snapshot, orgId);
-  const since = position?.version ?? 0;
-  const floor =
-    position?.floor ?? (await nthLatestVersion(snapshot, transactions, orgId, TRANSACTIONS_IN_FIRST_PULL + 1)) ?? 0;
-  const startOf = (table) => (table === transactions ? Math.max(since, floor) : since);
-
-  // The page ends at a version, so it never splits a change.
-  let version = latest;
-  for (const table of latest - since > ROWS_PER_PAGE ? Object.values(SYNCED) : []) {
-    version = Math.min(
-      version,
-      (await nthVersionAfter(snapshot, table, orgId, startOf(table), ROWS_PER_PAGE)) ?? latest,
-    );
-  }
-
-  const rows = {};
-  for (const [name, table] of Object.entries(SYNCED)) {
-    rows[name] = await rowsBetween(snapshot, table, orgId, startOf(table), version);
-  }
-  rows.reviews = rows.reviews.filter((review) => canSeeReview(member, review));
-  const answered = await outcomes.whereIn(snapshot, orgId, "clientId", unanswered);
-  const own = answered.filter(({ userId }) => userId === member.userId).map(toResult);
-  return { version, floor, more: version < latest, outcomes: own, rows };
+  const page = await readRows(snapshot, member, position);
+  const answered = await outcomes.whereIn(snapshot, member.orgId, "clientId", unanswered);
+  return { ...page, outcomes: answered.filter(({ userId }) => userId === member.userId).map(toResult) };
 }
 
 /** The rows that changed after a cursor, and the outcomes of the named changes, all as of one moment. */
@@ -63,6 +41,7 @@ export async function pull({ db, epoch }, { member, organization }, { since, una
   const { name, unitCode, pendingMembers } = organization;
   return {
     cursor: writeCursor({ ...page, epoch, rights: member.version }),
+    protocol: PROTOCOL,
     epoch,
     version: page.version,
     more: page.more,

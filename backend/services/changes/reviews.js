@@ -1,4 +1,4 @@
-import { itemIdOfChange } from "#domain/changes/index.js";
+import { subjectsOfChange } from "#domain/changes/index.js";
 import { timeOf } from "#domain/changes/shared.js";
 import { isRefusalCode, Refusal } from "#domain/errors.js";
 import { canSeeReview } from "#domain/permissions.js";
@@ -10,8 +10,8 @@ const opensReview = ({ status, code }, queued) =>
 
 function reviewFields(context, { code, message }) {
   const { state, actor, change, now } = context;
-  const itemId = itemIdOfChange(state, change);
-  const { sectionId, nomenclature } = state.item(itemId) ?? change;
+  const subjects = subjectsOfChange(state, change);
+  const { itemId, sectionId, nomenclature } = subjects[0];
   return {
     kind: change.kind,
     change: { ...change, occurredAt: timeOf(context) },
@@ -22,37 +22,40 @@ function reviewFields(context, { code, message }) {
     itemId,
     sectionId,
     nomenclature,
+    subjects: subjects.length > 1 ? subjects : null,
     createdAt: now,
   };
 }
 
 /** The review that holds a refused change, new or amended; null if this refusal has none. */
-export function reviewFor(context, refusal, { queued }) {
+export function reviewFor(context, refusal, { queued, resent }) {
   const { state, actor, change } = context;
   if (change.kind === "review.dismiss" || !opensReview(refusal, queued)) return null;
   const replaced = change.replaces && state.review(change.replaces);
   const fields = reviewFields(context, refusal);
-  if (!replaced) return { id: change.clientId, state: "open", ...state.review(change.clientId), ...fields };
+  if (!replaced) return { id: change.clientId, state: "open", ...(resent && state.review(change.clientId)), ...fields };
   if (replaced.state !== "open" || !canSeeReview(actor, replaced)) return null;
   const { change: attempt, code, message, userName } = fields;
   return { ...replaced, lastAttempt: { change: attempt, code, message, userName } };
 }
 
 /** Throws for a change that must go to review whatever the stock now allows. */
-export function keepRefused({ state, change }, { refusedAs }) {
-  if (!refusedAs && !state.review(change.clientId)) return;
+export function keepRefused({ state, change }, { refusedAs, resent }) {
+  if (!refusedAs && !(resent && state.review(change.clientId))) return;
   const asked = typeof refusedAs === "string" && isRefusalCode(refusedAs) && new Refusal(refusedAs);
   throw asked && opensReview(asked, true) ? asked : new Refusal("withdrawn");
 }
+
+export const reviewSettledBy = (change) => change.replaces ?? change.reviewId;
 
 /**
  * After a restore, phones resend in no particular order, so a change can arrive ahead of the review that it settled.
  * This gives that review's placeholder, which keeps the refused change from counting as well when it does arrive.
  */
-export function forgottenReview(context) {
+export function forgottenReview(context, knownOutcomes) {
   const { state, change } = context;
-  const id = change.replaces ?? change.reviewId;
+  const id = reviewSettledBy(change);
   if (!id || state.review(id)) return null;
-  if (state.outcome(id)) throw new Refusal("already_settled");
+  if (knownOutcomes.has(id)) throw new Refusal("already_settled");
   return { id, state: "open", ...reviewFields(context, new Refusal("withdrawn")) };
 }

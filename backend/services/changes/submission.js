@@ -1,10 +1,6 @@
-import { hash } from "node:crypto";
-import { fieldsOfKind, parseChange } from "#domain/changes/index.js";
+import { KINDS, parseChange } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
-
-/** Tells a repeat from another change under the same id: by its fields as they were sent, in any order. */
-const fingerprintOf = (input) =>
-  hash("sha256", JSON.stringify(fieldsOfKind(input.kind).map((field) => input[field])), "base64url").slice(0, 22);
+import { fingerprintOf } from "./fingerprint.js";
 
 /**
  * A change as the writer takes it, or `{clientId, refusal}` when it is malformed.
@@ -21,5 +17,15 @@ export function toSubmission(actor, input, { queued }) {
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { clientId: typeof input?.clientId === "string" ? input.clientId : null, refusal: error };
+  }
+}
+
+const ABOUT_SENDING = ["refusedAs", "resent"];
+
+/** Our own app sends only what its schema gave, so anything else comes from a newer app, and must not be dropped. */
+export function requireKnownFields(input) {
+  const fields = KINDS.get(input?.kind)?.schema.entries;
+  if (!fields || Object.keys(input).some((name) => !(name in fields) && !ABOUT_SENDING.includes(name))) {
+    throw new Refusal("server_outdated");
   }
 }

@@ -1,95 +1,95 @@
-import { idOfNewRow } from "#domain/changes/item.js";
-import { comparable } from "#domain/text.js";
-import { saveItems, serialsNumbered } from "../../database/inventory.js";
-import { items, outcomes, photos, reviews, sections, serials, transactions } from "../../database/tables.js";
+import { RECORDS } from "#domain/records.js";
+import { createRowSets, createState, lookUpKey } from "#domain/rowSet.js";
+import { rowsLike, rowsWithIds, saveRows } from "../../database/records.js";
 
-const TABLE_OF_ROW = { serial: serials, photo: photos, review: reviews };
+const BY_ID = "id";
 
-async function loadBy(trx, orgId, table, column, wanted) {
-  const values = new Set(wanted.filter(Boolean));
-  const rows = values.size ? await table.whereIn(trx, orgId, column, values) : [];
-  return new Map(rows.map((row) => [row[column], row]));
+function entryOf(map, key, create) {
+  if (!map.has(key)) map.set(key, create());
+  return map.get(key);
 }
 
-/** Adds the serials that already hold a number which one of the changes asks for. */
-async function loadRivalSerials(trx, orgId, changes, loaded) {
-  const itemIdOfNewSerial = new Map();
-  const numbersByItem = new Map();
-  for (const change of changes) {
-    if (!change.serialNumber) continue;
-    const itemId = change.itemId ?? loaded.get(change.serialId)?.itemId ?? itemIdOfNewSerial.get(change.serialId);
-    if (change.kind === "serial.create") itemIdOfNewSerial.set(idOfNewRow(change), itemId);
-    if (itemId) numbersByItem.set(itemId, [...(numbersByItem.get(itemId) ?? []), change.serialNumber]);
+function refuseUndeclared({ list }) {
+  throw new Error(`A change read ${list} that its kind does not declare.`);
+}
+
+/** Reads the rows that some changes declare, lets the changes be decided in memory, and writes the results in sets. */
+export function createWorkingSet(trx, orgId) {
+  const rows = createRowSets();
+  const changed = new Map();
+  const before = new Map();
+  /** For each list by id, and for each look-up: the keys that have been read, and those still `wanted`. */
+  const sources = new Map();
+  const waiting = new Set();
+
+  const sourceOf = (list, lookUp) =>
+    entryOf(sources, lookUp === BY_ID ? list : lookUp, () => ({ list, lookUp, read: new Set(), wanted: new Map() }));
+
+  const stateThat = (onUnread) =>
+    createState({
+      byId(list, id) {
+        const row = rows[list].get(id);
+        const source = row ? null : sourceOf(list, BY_ID);
+        if (source && !source.read.has(id)) onUnread(source, id, id);
+        return row;
+      },
+      find(list, lookUp, example) {
+        const [source, key] = [sourceOf(list, lookUp), lookUpKey(lookUp, example)];
+        if (!source.read.has(key)) onUnread(source, key, example);
+        return rows[list].find(lookUp, example);
+      },
+    });
+
+  const noting = stateThat((source, key, example) => {
+    source.wanted.set(key, example);
+    waiting.add(source);
+  });
+
+  async function fetch({ list, lookUp, read, wanted }) {
+    const asked = [...wanted.values()];
+    const found = await (lookUp === BY_ID
+      ? rowsWithIds(trx, orgId, list, asked)
+      : rowsLike(trx, orgId, list, lookUp, asked));
+    for (const row of found) if (!rows[list].has(row.id)) rows[list].put(row);
+    for (const key of wanted.keys()) read.add(key);
+    wanted.clear();
   }
-  for (const [itemId, numbers] of numbersByItem) {
-    for (const serial of await serialsNumbered(trx, orgId, itemId, numbers)) loaded.set(serial.id, serial);
+
+  /** Whether `reads(state)` asks for anything that has not been loaded. */
+  function lacks(reads) {
+    reads(noting);
+    return waiting.size > 0;
   }
-}
-
-async function loadRows(trx, orgId, submissions) {
-  const changes = submissions.map(({ change }) => change);
-  const resent = submissions.filter((submission) => submission.resent).map(({ change }) => change);
-  const named = (field, among = changes) => among.map((change) => change[field]);
-  const newIds = (kind) => changes.filter((change) => change.kind === kind).map(idOfNewRow);
-  const load = (table, ...ids) => loadBy(trx, orgId, table, "id", ids.flat());
-
-  const settledIds = [...named("replaces", resent), ...named("reviewId", resent)];
-  const outcome = await loadBy(trx, orgId, outcomes, "clientId", [...named("clientId"), ...settledIds]);
-  const review = await load(reviews, named("replaces"), named("reviewId"), named("undoes"), named("clientId", resent));
-  const photo = await load(photos, named("photoId"));
-  const serial = await load(serials, named("serialId"), newIds("serial.create"));
-  await loadRivalSerials(trx, orgId, changes, serial);
-  const parents = named("itemId", [...serial.values(), ...photo.values()]);
-  const item = await load(items, named("itemId"), newIds("item.create"), parents);
-  const section = await load(sections, named("sectionId"), named("sectionId", [...item.values()]));
-  return { outcome, review, photo, serial, item, section };
-}
-
-/** Reads every row that some changes could touch, lets them be decided in memory, and writes the results in sets. */
-export async function loadWorkingSet(trx, orgId, submissions) {
-  const stored = await loadRows(trx, orgId, submissions);
-  const changed = { item: new Map(), serial: new Map(), photo: new Map(), review: new Map(), outcome: new Map() };
-  const posted = [];
-  const lookUp = (name) => (id) => changed[name].get(id) ?? stored[name].get(id);
-  const serial = lookUp("serial");
-
-  const numberKey = (itemId, serialNumber) => itemId + comparable(serialNumber);
-  const serialIdsByNumber = new Map();
-  const noteNumber = (row) => serialIdsByNumber.set(numberKey(row.itemId, row.serialNumber), row.id);
-  stored.serial.forEach(noteNumber);
 
   return {
-    section: (id) => stored.section.get(id),
-    item: lookUp("item"),
-    photo: lookUp("photo"),
-    review: lookUp("review"),
-    outcome: lookUp("outcome"),
-    serial,
-    serialNumbered(itemId, serialNumber) {
-      const holder = serial(serialIdsByNumber.get(numberKey(itemId, serialNumber)));
-      return holder && comparable(holder.serialNumber) === comparable(serialNumber) ? holder : undefined;
+    state: stateThat(refuseUndeclared),
+    lacks,
+
+    /** Loads what `reads(state)` asks for, and then what those rows lead it to ask for. */
+    async load(reads) {
+      while (lacks(reads)) {
+        for (const source of waiting) await fetch(source);
+        waiting.clear();
+      }
     },
 
-    /** Takes the new rows of an effect. */
+    /** Takes the rows of an effect. */
     apply(effect, version) {
-      for (const name in effect) {
-        const row = effect[name];
+      for (const [record, row] of effect) {
+        const { list } = RECORDS[record];
+        const written = entryOf(changed, list, () => new Map());
+        if (!written.has(row.id)) entryOf(before, list, () => new Map()).set(row.id, rows[list].get(row.id));
         row.orgId = orgId;
         row.version = version;
-        if (name === "transaction") posted.push(row);
-        else changed[name].set(row.id, row);
+        written.set(row.id, row);
+        rows[list].put(row);
       }
-      if (effect.serial) noteNumber(effect.serial);
     },
-    record: (outcome) => changed.outcome.set(outcome.clientId, outcome),
+
+    hasChanged: (list) => changed.has(list),
 
     async flush() {
-      for (const [name, table] of Object.entries(TABLE_OF_ROW)) {
-        if (changed[name].size) await table.save(trx, [...changed[name].values()]);
-      }
-      await transactions.insert(trx, posted);
-      await outcomes.insert(trx, [...changed.outcome.values()]);
-      await saveItems(trx, orgId, stored.item, changed.item.values());
+      for (const [list, written] of changed) await saveRows(trx, orgId, list, [...written.values()], before.get(list));
     },
   };
 }

@@ -1,10 +1,17 @@
 import { CHANGE_KINDS } from "#domain/changes/index.js";
+import { readdirSync } from "node:fs";
 import { routers } from "../../routes/index.js";
 import { backendForFile } from "../support/backend.js";
 import { issue } from "../support/changes.js";
 import { newUnit } from "../support/unit.js";
-import { ACCOUNT_ROUTES, CHANGES, ORGANIZATION_ROUTES, OUTSIDERS_GET } from "./expected.js";
+import { OUTSIDERS_GET } from "./expected.js";
 import { newCallers, OUTSIDERS, placeIn, ROLES, watch } from "./places.js";
+
+const files = readdirSync(new URL(".", import.meta.url)).filter((name) => name.startsWith("expected"));
+const expectations = await Promise.all(files.map((name) => import(`./${name}`)));
+const [ACCOUNT_ROUTES, CHANGES, ORGANIZATION_ROUTES] = ["ACCOUNT_ROUTES", "CHANGES", "ORGANIZATION_ROUTES"].map(
+  (name) => Object.assign({}, ...expectations.map((file) => file[name])),
+);
 
 const FOREIGN = "FOREIGN";
 const backend = backendForFile();

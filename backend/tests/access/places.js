@@ -2,7 +2,8 @@ import { v7 as uuid } from "uuid";
 import { updateUser } from "../../database/accounts.js";
 import { latestVersion, rowsBetween } from "../../database/counter.js";
 import { findOrganization } from "../../database/organizations.js";
-import { items, memberships, photos, sections, serials, transactions } from "../../database/tables.js";
+import { TABLE_OF_LIST } from "../../database/records.js";
+import { memberships, reviews } from "../../database/tables.js";
 import { requestToJoin } from "../../services/members.js";
 import { issue } from "../support/changes.js";
 import { jpeg } from "../support/images.js";
@@ -61,8 +62,10 @@ export async function watch({ services: { db } }, { organization: { id } }) {
   const since = await latestVersion(db, id);
   const before = await findOrganization(db, "id", id);
   return async () => {
-    const tables = [sections, items, serials, photos, transactions, memberships];
-    const rows = await Promise.all(tables.map((table) => rowsBetween(db, table, id, since, Number.MAX_SAFE_INTEGER)));
+    const tables = [...Object.values(TABLE_OF_LIST).filter((table) => table !== reviews), memberships];
+    const rows = await Promise.all(
+      tables.map((table) => rowsBetween(db, table, id, { since, upTo: Number.MAX_SAFE_INTEGER })),
+    );
     const after = await findOrganization(db, "id", id);
     return [...rows.flat(), ...(after.joinCode === before.joinCode ? [] : [after])];
   };

@@ -39,7 +39,13 @@ export async function plausibleFields(unit) {
     ...{ orgId: organization.id, name: "Other", unitCode: "TEST", role: "lead", sectionIds: [sections.a.id] },
     ...{ sectionId: sections.a.id, section: sections.a.id, nomenclature: "NUT", category: "bench_stock" },
     ...{ unitOfIssue: "EA", type: "issue", quantity: 1, toFrom: "Test mechanic", jobRef: "WO-1", note: "Counted" },
-    ...{ serialNumber: "M-2", itemId: item.id, photoId: photo.id, reviewId: refused.clientId },
+    ...{
+      serialNumber: "M-2",
+      itemId: item.id,
+      toSectionId: sections.b.id,
+      photoId: photo.id,
+      reviewId: refused.clientId,
+    },
   };
   const ids = [item, meter, meter.serials[0], photo, organization, viewer.member, sections.b].map(({ id }) => id);
   const files = [await jpeg(), Buffer.from("nomenclature,ui,qty\nNUT,EA,4\n")];

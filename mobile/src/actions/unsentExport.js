@@ -8,7 +8,7 @@ import { describeChange } from "../utils/changes";
 /** Saves queue entries as a sheet that a lead can enter them from. */
 export function exportUnsent(entries) {
   const header = ["time", "item", "change", "id"].map((column) => i18n.t(`queue.columns.${column}`));
-  const rows = entries.map(({ change, item }) => [
+  const rows = entries.map(({ change, subjects: [item] }) => [
     change.occurredAt,
     item.nomenclature,
     describeChange(change, item),

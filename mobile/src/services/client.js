@@ -1,3 +1,4 @@
+import { PROTOCOL, PROTOCOL_HEADER } from "@benchstock/domain/protocol.js";
 import { create, isAxiosError } from "axios";
 
 const STALL_MS = 10_000;
@@ -26,6 +27,7 @@ function watchForStall(config) {
       report?.(event);
     };
   }
+  config.signal?.addEventListener("abort", () => controller.abort());
   config.signal = controller.signal;
   config.stopWatching = () => {
     finished = true;
@@ -35,9 +37,12 @@ function watchForStall(config) {
   return config;
 }
 
-function toApiError({ response, message }) {
+function toApiError({ request, response, message }) {
   // An answer that was cut off has its status and no more.
-  if (!response || response.status < 300) return new ApiError({ status: 0, code: "unreachable", message });
+  if (!response || response.status < 300) {
+    // React Native puts the system's reason, such as an untrusted certificate, where the answer would be.
+    return new ApiError({ status: 0, code: "unreachable", message: (!response && request?.responseText) || message });
+  }
   const retryAfter = Number(response.headers["retry-after"]) || undefined;
   return new ApiError({ code: "server_error", message, ...response.data, status: response.status, retryAfter });
 }
@@ -47,7 +52,11 @@ function toApiError({ response, message }) {
  * `getToken` may be async. `adapter` replaces the network, as the stand-in does.
  */
 export function createClient({ server, getToken, adapter }) {
-  const client = create({ baseURL: `${server}/api`, ...(adapter && { adapter }) });
+  const client = create({
+    baseURL: `${server}/api`,
+    headers: { [PROTOCOL_HEADER]: PROTOCOL },
+    ...(adapter && { adapter }),
+  });
   client.interceptors.request.use(async (config) => {
     const token = await getToken?.();
     if (token) config.headers.Authorization = `Bearer ${token}`;

@@ -1,4 +1,7 @@
-import { createTables, inListOrder, TABLES, toListing } from "./tables.js";
+import { PROTOCOL } from "@benchstock/domain/protocol.js";
+import { LISTS } from "@benchstock/domain/records.js";
+import { inListOrder, toListing } from "./listings.js";
+import { createTables } from "./tables.js";
 
 // Android cannot read back a value past about 2 MB, and a character may take three bytes.
 const SEGMENT_CHARACTERS = 250_000;
@@ -6,17 +9,20 @@ const SEGMENTS_PER_READ = 8;
 const SMALL_SEGMENT_ROWS = 100;
 const MAX_SMALL_SEGMENTS = 40;
 
-const select = (page, isWanted) =>
-  Object.fromEntries(TABLES.map((table) => [table, (page[table] ?? []).filter((row) => isWanted(table, row))]));
+/** An app drops the records that it does not know, so one that knows more must pull everything again. */
+const FILLED_BY = `${PROTOCOL}: ${LISTS}`;
 
-const countRows = (page) => TABLES.reduce((sum, table) => sum + (page[table]?.length ?? 0), 0);
+const select = (page, isWanted) =>
+  Object.fromEntries(LISTS.map((table) => [table, (page[table] ?? []).filter((row) => isWanted(table, row))]));
+
+const countRows = (page) => LISTS.reduce((sum, table) => sum + (page[table]?.length ?? 0), 0);
 
 /** Yields rows as `{text, count}` segments of a safe size, in table order. Each is made only when it is asked for. */
 function* toSegments(page) {
   let [texts, characters, count] = [{}, 0, 0];
   const toField = ([table, rows]) => `"${table}":[${rows.join(",")}]`;
   const segment = () => ({ text: `{${Object.entries(texts).map(toField).join(",")}}`, count });
-  for (const table of TABLES) {
+  for (const table of LISTS) {
     for (const row of page[table]) {
       const text = JSON.stringify(row);
       (texts[table] ??= []).push(text);
@@ -58,10 +64,10 @@ export function createCache(storage, prefix, newId) {
     // An unchanged position stays the same object, so that the queue need not be laid over the rows again.
     const stored = text === JSON.stringify(position) ? position : JSON.parse(text);
     const keys = stored ? await storage.keys(segmentPrefix) : [];
-    const startOver = stored?.generation !== position?.generation;
+    const startOver = stored?.generation !== position?.generation || stored?.purge !== position?.purge;
     const counts = new Map(keys.map((key) => [key, rowsPerSegment.get(key)]));
     const pages = [];
-    for await (const segments of readSegments(keys.filter((key) => !rowsPerSegment.has(key)))) {
+    for await (const segments of readSegments(keys.filter((key) => startOver || !rowsPerSegment.has(key)))) {
       for (const [key, page] of segments) {
         counts.set(key, countRows(page));
         pages.push(page);
@@ -92,7 +98,7 @@ export function createCache(storage, prefix, newId) {
   async function store(page, fields) {
     if (!position) await clear();
     // The generation tells other tabs that the cache was cleared since they read it.
-    const nextPosition = { ...fields, generation: position?.generation ?? newId() };
+    const nextPosition = { ...(position ?? { generation: newId(), filledBy: FILLED_BY }), ...fields };
     const news = select(page, tables.isNews);
     // A cold start then has only to merge sorted runs.
     await append({
@@ -117,7 +123,7 @@ export function createCache(storage, prefix, newId) {
     }
     for await (const segments of readSegments(keys)) {
       const joined = Object.fromEntries(
-        TABLES.map((table) => [table, segments.flatMap(([, page]) => page[table] ?? [])]),
+        LISTS.map((table) => [table, segments.flatMap(([, page]) => page[table] ?? [])]),
       );
       await append(select(joined, isKept));
       await storage.removeMany(segments.map(([key]) => key));
@@ -125,11 +131,23 @@ export function createCache(storage, prefix, newId) {
     }
   }
 
+  /** A closed row goes only once it is the last version stored, or a crash could leave an open one behind. */
+  async function rewriteAll() {
+    await rewrite([...rowsPerSegment.keys()]);
+    if (!tables.closedCount()) return;
+    // Another tab may still hold such a row as open, and must read everything again.
+    const purged = { ...position, purge: newId() };
+    await storage.set(positionKey, JSON.stringify(purged));
+    position = purged;
+    tables.forgetClosed();
+    await rewrite([...rowsPerSegment.keys()]);
+  }
+
   /** Keeps the stored rows within about twice the live ones, in few segments. */
   async function compact() {
     const keys = [...rowsPerSegment.keys()];
     const storedRows = keys.reduce((sum, key) => sum + rowsPerSegment.get(key), 0);
-    if (storedRows > 2 * tables.size() + SMALL_SEGMENT_ROWS) return rewrite(keys);
+    if (storedRows > 2 * (tables.size() - tables.closedCount()) + SMALL_SEGMENT_ROWS) return rewriteAll();
     const small = keys.filter((key) => rowsPerSegment.get(key) < SMALL_SEGMENT_ROWS);
     if (small.length > MAX_SMALL_SEGMENTS) await rewrite(small);
   }
@@ -140,6 +158,8 @@ export function createCache(storage, prefix, newId) {
     compact,
     clear,
     tables: () => tables,
+    /** Whether another version of the app filled it. */
+    isOutdated: () => !!position && position.filledBy !== FILLED_BY,
     /** `{cursor, complete, membership, organization, syncedAt}` of the last stored page, or null. */
     position: () => position,
   };

@@ -1,20 +1,12 @@
 import { checkChange, effectOfChange } from "@benchstock/domain/changes/index.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { isSerialized } from "@benchstock/domain/items.js";
-import { comparable } from "@benchstock/domain/text.js";
+import { RECORDS } from "@benchstock/domain/records.js";
+import { createRowSets, createState } from "@benchstock/domain/rowSet.js";
 import { isAccepted, isUnanswered } from "./queue.js";
-import { TABLES } from "./tables.js";
-
-const TABLE_OF_ROW = {
-  item: "items",
-  serial: "serials",
-  photo: "photos",
-  transaction: "transactions",
-  review: "reviews",
-};
 
 /** Stands in for a review until the pull brings the server's own. */
-const reviewOf = ({ change, item, outcome }, actor) => ({
+const reviewOf = ({ change, subjects, outcome }, actor) => ({
   id: outcome.reviewId,
   state: "open",
   kind: change.kind,
@@ -23,9 +15,8 @@ const reviewOf = ({ change, item, outcome }, actor) => ({
   message: outcome.message,
   userId: actor.userId,
   userName: actor.displayName,
-  itemId: item.id,
-  nomenclature: item.nomenclature,
-  sectionId: item.sectionId,
+  ...subjects[0],
+  subjects,
   createdAt: change.occurredAt,
 });
 
@@ -34,32 +25,22 @@ const reviewOf = ({ change, item, outcome }, actor) => ({
  * see through to the rest, and the refusal that each unanswered change is heading for, if any.
  */
 function createOverlay(tables, actor) {
-  const laid = Object.fromEntries(TABLES.map((table) => [table, new Map()]));
-  const addedSerialIds = new Map();
+  const laid = createRowSets();
   const expectedRefusals = new Map();
 
-  const lookUp = (table) => (id) => laid[table].get(id) ?? tables.rows[table].get(id);
-  const serialsOf = (itemId) =>
-    [...tables.idsOfItem("serials", itemId), ...(addedSerialIds.get(itemId) ?? [])].map(lookUp("serials"));
-  const state = {
-    section: lookUp("sections"),
-    item: lookUp("items"),
-    serial: lookUp("serials"),
-    photo: lookUp("photos"),
-    review: lookUp("reviews"),
-    transaction: lookUp("transactions"),
-    serialsOf,
-    serialNumbered: (itemId, number) =>
-      serialsOf(itemId).find((serial) => comparable(serial.serialNumber) === comparable(number)),
-  };
+  const state = createState({
+    byId: (list, id) => laid[list].get(id) ?? tables.rows[list].get(id),
+    find(list, lookUp, example) {
+      const fromServer = tables.rows[list].find(lookUp, example);
+      if (!laid[list].size) return fromServer;
+      return fromServer.filter(({ id }) => !laid[list].has(id)).concat(laid[list].find(lookUp, example));
+    },
+  });
 
-  function layRow(table, row, entry) {
-    const fromServer = tables.rows[table].get(row.id);
+  function layRow(list, row, entry) {
+    const fromServer = tables.rows[list].get(row.id);
     if (entry.outcome && fromServer?.version >= entry.outcome.version) return;
-    if (table === "serials" && !state.serial(row.id)) {
-      addedSerialIds.set(row.itemId, [...(addedSerialIds.get(row.itemId) ?? []), row.id]);
-    }
-    laid[table].set(row.id, { ...row, pending: !entry.outcome });
+    laid[list].put({ ...row, pending: !entry.outcome });
   }
 
   function layChange(entry) {
@@ -70,12 +51,12 @@ function createOverlay(tables, actor) {
       if (expectedRefusals.has(change.undoes)) throw new Refusal("issue_refused");
       checkChange(context);
     }
-    for (const [name, row] of Object.entries(effectOfChange(context))) layRow(TABLE_OF_ROW[name], row, entry);
+    for (const [record, row] of effectOfChange(context)) layRow(RECORDS[record].list, row, entry);
   }
 
   function layEntry(entry) {
     const reviewId = entry.outcome?.reviewId;
-    if (reviewId && !state.review(reviewId)) laid.reviews.set(reviewId, reviewOf(entry, actor));
+    if (reviewId && !state.review(reviewId)) laid.reviews.put(reviewOf(entry, actor));
     if (!isUnanswered(entry) && !isAccepted(entry)) return;
     try {
       layChange(entry);
@@ -89,7 +70,7 @@ function createOverlay(tables, actor) {
     entries.forEach(layEntry);
     // Between two pages of a pull, an item can be older than its serials, or than a delivery that a change drew on.
     for (const item of laid.items.values()) {
-      const onHand = isSerialized(item) && serialsOf(item.id).filter(({ status }) => status === "on_hand");
+      const onHand = isSerialized(item) && state.serialsOf(item.id).filter(({ status }) => status === "on_hand");
       item.quantity = onHand ? onHand.length : Math.max(0, item.quantity);
     }
   }

@@ -1,4 +1,4 @@
-import { checkChange, effectOfChange, itemIdOfChange, parseChange } from "@benchstock/domain/changes/index.js";
+import { checkChange, effectOfChange, parseChange, subjectsOfChange } from "@benchstock/domain/changes/index.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { comparable } from "@benchstock/domain/text.js";
 
@@ -16,10 +16,7 @@ export function prepareEntry(view, input, now) {
   const change = parseChange({ ...input, occurredAt: input.occurredAt ?? now });
   if (change.type === "turn_in") change.undoes ??= issueUndoneBy(view, change);
   checkChange({ state: view.state, actor: view.actor, change, now });
-  const id = itemIdOfChange(view.state, change);
-  const { nomenclature, unitOfIssue, sectionId } = view.item(id) ?? change;
-  const serialNumber = view.serial(change.serialId)?.serialNumber;
-  return { change, item: { id, nomenclature, unitOfIssue, sectionId, serialNumber } };
+  return { change, subjects: subjectsOfChange(view.state, change) };
 }
 
 /** What a change would do if it were confirmed now: `{effect}` or `{refusal}`. */

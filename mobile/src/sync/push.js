@@ -3,17 +3,23 @@ import { isUnanswered } from "./queue.js";
 const BATCH_SIZE = 200;
 const FAILURES_TO_SET_ASIDE = 3;
 /** These say that the server or the session is at fault, whatever was sent. */
-const BLAMELESS_STATUSES = [401, 403, 429, 503, 507];
+const BLAMELESS_STATUSES = [401, 403, 426, 429, 503, 507];
 
 const keepsFailing = (entry) => entry.failures >= FAILURES_TO_SET_ASIDE;
 
-/** A change that keeps failing waits, and so does every later change to its item. */
+const subjectIdsOf = ({ change, subjects }) => [
+  change.clientId,
+  ...subjects.map(({ itemId, sectionId }) => itemId ?? sectionId).filter(Boolean),
+];
+
+/** A change that keeps failing waits, and so does every later change to any of its subjects. */
 export function setAsideIds(entries) {
-  const heldItemIds = new Set();
+  const heldIds = new Set();
   const ids = new Set();
   for (const entry of entries.filter(isUnanswered)) {
-    if (keepsFailing(entry)) heldItemIds.add(entry.item.id);
-    if (heldItemIds.has(entry.item.id)) ids.add(entry.change.clientId);
+    if (!keepsFailing(entry) && !(heldIds.size && subjectIdsOf(entry).some((id) => heldIds.has(id)))) continue;
+    for (const id of subjectIdsOf(entry)) heldIds.add(id);
+    ids.add(entry.change.clientId);
   }
   return ids;
 }
@@ -59,10 +65,11 @@ export function createPusher({ queue, transport, record }) {
 
   /** Tries each set-aside change alone. Its failing again is no reason to pause the rest. */
   async function retrySetAside() {
-    const triedItemIds = new Set();
+    const earlierIds = new Set();
     for (const entry of queue.entries().filter(isUnanswered)) {
-      if (keepsFailing(entry) && !triedItemIds.has(entry.item.id)) await send([entry]);
-      triedItemIds.add(entry.item.id);
+      const ids = subjectIdsOf(entry);
+      if (keepsFailing(entry) && !ids.some((id) => earlierIds.has(id))) await send([entry]);
+      for (const id of ids) earlierIds.add(id);
     }
   }
 

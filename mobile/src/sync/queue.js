@@ -1,3 +1,5 @@
+import { upgradeEntry } from "./upgrade.js";
+
 const KEEP_ANSWERED_MS = 30 * 24 * 3600 * 1000;
 const ANSWERED_PER_KEY = 50;
 
@@ -9,8 +11,8 @@ export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry
 /**
  * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
  *
- * An entry is `{seq, change, item, outcome?, failures?, refusedAs?, resent?}`; `item` names what the change is about,
- * for when the cache is gone.
+ * An entry is `{seq, change, subjects, outcome?, failures?, refusedAs?, resent?}`; `subjects` names what the change is
+ * about, for when the cache is gone.
  */
 export function createQueue(storage, prefix) {
   const entryPrefix = `${prefix}queue/`;
@@ -42,7 +44,7 @@ export function createQueue(storage, prefix) {
     if (hasSameKeys && onlyIfKeysDiffer) return false;
     const texts = await storage.getMany(keys);
     if (hasSameKeys && keys.every((key, at) => stored.get(key)?.text === texts[at])) return false;
-    stored = new Map(keys.map((key, at) => [key, { text: texts[at], entry: JSON.parse(texts[at]) }]));
+    stored = new Map(keys.map((key, at) => [key, { text: texts[at], entry: upgradeEntry(JSON.parse(texts[at])) }]));
     sortEntries();
     return true;
   }
@@ -107,10 +109,29 @@ export function createQueue(storage, prefix) {
   async function resendAll(epoch) {
     await save(entries.filter((entry) => !isRefusedHereOnly(entry)).map(forResending));
     for (const key of await storage.keys(answeredPrefix)) {
-      await save(Object.values((await readAnswered(key)).entries).map(forResending));
+      await save(
+        Object.values((await readAnswered(key)).entries)
+          .map(upgradeEntry)
+          .map(forResending),
+      );
       await storage.removeMany([key]);
     }
     await writeMeta({ epoch });
+  }
+
+  /** Takes `[clientId, fields]` pairs, and leaves alone any entry that is already answered. */
+  const amend = (amendments) =>
+    save(
+      amendments.flatMap(([clientId, fields]) => {
+        const entry = stored.get(entryPrefix + clientId)?.entry;
+        return entry && isUnanswered(entry) ? [{ ...entry, ...fields }] : [];
+      }),
+    );
+
+  /** Stores the outcomes that a push or a pull brought. */
+  async function takeAnswer({ epoch, outcomes }) {
+    if (!meta.epoch) await writeMeta({ epoch });
+    await amend(outcomes.map(({ clientId, ...outcome }) => [clientId, { outcome }]));
   }
 
   return {
@@ -121,16 +142,9 @@ export function createQueue(storage, prefix) {
     resendAll,
     entries: () => entries,
     entry: (clientId) => stored.get(entryPrefix + clientId)?.entry,
-    /** Takes `[clientId, fields]` pairs, and leaves alone any entry that is already answered. */
-    amend: (amendments) =>
-      save(
-        amendments.flatMap(([clientId, fields]) => {
-          const entry = stored.get(entryPrefix + clientId)?.entry;
-          return entry && isUnanswered(entry) ? [{ ...entry, ...fields }] : [];
-        }),
-      ),
+    amend,
+    takeAnswer,
     /** The life of the server's database that the answers came from. */
     epoch: () => meta.epoch,
-    adoptEpoch: (epoch) => writeMeta({ epoch }),
   };
 }

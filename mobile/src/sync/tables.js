@@ -1,50 +1,38 @@
-import { isSerialized } from "@benchstock/domain/items.js";
-import { searchTextOfItem } from "@benchstock/domain/search.js";
+import { LISTS, RECORDS } from "@benchstock/domain/records.js";
+import { createRowSets } from "@benchstock/domain/rowSet.js";
+import { createListings } from "./listings.js";
 
-/** Serials come before items, so that an interrupted write never leaves an item newer than its serials. */
-export const TABLES = ["sections", "serials", "items", "photos", "transactions", "reviews"];
+export { inListOrder, toListing } from "./listings.js";
 
-const KEPT_TRANSACTIONS = 2000;
-
-export const toListing = (row) => ({ row, text: searchTextOfItem(row), hasSerials: isSerialized(row) });
-
-export const inListOrder = (a, b) => (a.text === b.text ? (a.row.id < b.row.id ? -1 : 1) : a.text < b.text ? -1 : 1);
+const TRIMMED = Object.values(RECORDS).filter(({ keepsLatest }) => keepsLatest);
+const OPEN_ONLY = Object.values(RECORDS).filter(({ keepsOpenOnly }) => keepsOpenOnly);
 
 /** The server's rows, in memory. A row never replaces a newer one. */
 export function createTables() {
-  const rows = Object.fromEntries(TABLES.map((table) => [table, new Map()]));
-  const byItem = { serials: new Map(), photos: new Map() };
-  const listings = new Map();
-  const list = [];
-  let listIsSorted = true;
+  const rows = createRowSets();
+  const listings = createListings();
   let liveSections;
   let revision = 0;
 
-  function relist(row) {
-    const relisted = toListing(row);
-    const listing = listings.get(row.id);
-    listIsSorted &&= listing?.text === relisted.text;
-    if (listing) return void Object.assign(listing, relisted);
-    list.push(relisted);
-    listings.set(row.id, relisted);
+  const isNews = (list, row) => !(rows[list].get(row.id)?.version >= row.version);
+
+  function put(list, row) {
+    if (!isNews(list, row)) return;
+    rows[list].put(row);
+    if (list === "items") listings.put(row);
+    if (list === "sections") liveSections = undefined;
   }
 
-  const isNews = (table, row) => !(rows[table].get(row.id)?.version >= row.version);
-
-  function put(table, row) {
-    if (!isNews(table, row)) return;
-    rows[table].set(row.id, row);
-    if (table === "items") relist(row);
-    if (table === "sections") liveSections = undefined;
-    const index = byItem[table];
-    if (index) index.set(row.itemId, (index.get(row.itemId) ?? new Set()).add(row.id));
+  function forgetOldest({ list, keepsLatest }) {
+    if (rows[list].size < keepsLatest * 3) return;
+    const newestFirst = [...rows[list].values()].sort((a, b) => b.version - a.version);
+    for (const { id } of newestFirst.slice(keepsLatest * 2)) rows[list].drop(id);
   }
 
-  function forgetOldTransactions() {
-    if (rows.transactions.size < KEPT_TRANSACTIONS * 1.5) return;
-    const newestFirst = [...rows.transactions.values()].sort((a, b) => b.version - a.version);
-    for (const { id } of newestFirst.slice(KEPT_TRANSACTIONS)) rows.transactions.delete(id);
-  }
+  const closedRows = () =>
+    OPEN_ONLY.flatMap(({ list }) =>
+      [...rows[list].values()].filter((row) => row.deletedAt).map(({ id }) => [list, id]),
+    );
 
   return {
     rows,
@@ -53,23 +41,20 @@ export function createTables() {
     revision: () => revision,
     /** Takes `{items: [...], serials: [...], ...}`. */
     merge(page) {
-      for (const table of TABLES) for (const row of page[table] ?? []) put(table, row);
-      forgetOldTransactions();
+      for (const list of LISTS) for (const row of page[list] ?? []) put(list, row);
+      TRIMMED.forEach(forgetOldest);
       revision++;
     },
-    size: () => TABLES.reduce((sum, table) => sum + rows[table].size, 0),
-    idsOfItem: (table, itemId) => byItem[table].get(itemId) ?? [],
+    size: () => LISTS.reduce((sum, list) => sum + rows[list].size, 0),
+    /** How many rows are closed, of the records that a device keeps only while they are open. */
+    closedCount: () => closedRows().length,
+    forgetClosed: () => closedRows().forEach(([list, id]) => rows[list].drop(id)),
     /** By name. It is the same list until a section changes. */
     liveSections: () =>
       (liveSections ??= [...rows.sections.values()]
         .filter((section) => !section.deletedAt)
         .sort((a, b) => a.name.localeCompare(b.name))),
-    listingOf: (itemId) => listings.get(itemId),
-    /** Every item's listing, in list order. Moving stock does not disturb it. */
-    listings() {
-      if (!listIsSorted) list.sort(inListOrder);
-      listIsSorted = true;
-      return list;
-    },
+    listingOf: listings.of,
+    listings: listings.inOrder,
   };
 }

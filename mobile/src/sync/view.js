@@ -35,6 +35,8 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     /** Changes whenever the cache is built anew, as after a restore. */
     generation: position?.generation ?? null,
     state,
+    /** Every row of a record, by the name of its list, in no order. */
+    all: allOf,
     section: state.section,
     item: state.item,
     serial: state.serial,
@@ -48,7 +50,7 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     serialsOf: (itemId) =>
       state.serialsOf(itemId).sort((a, b) => a.serialNumber.localeCompare(b.serialNumber, "en", { numeric: true })),
     /** Uploaded photos of the item and of its transactions. */
-    photosOf: (itemId) => [...tables.idsOfItem("photos", itemId)].map(state.photo).filter((photo) => !photo.deletedAt),
+    photosOf: (itemId) => state.photosOf(itemId).filter((photo) => !photo.deletedAt),
     /** Those on this device, which are the organization's latest. */
     transactions: once(() => allOf("transactions").sort(newestFirst("occurredAt"))),
     transactionsOf: (itemId) =>

@@ -1,17 +1,20 @@
-import { itemFields, serialFields } from "@benchstock/domain/items.js";
+import { fieldsOfKind } from "@benchstock/domain/changes/index.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { i18n } from "../i18n";
 import { formatQuantity, joinFacts } from "./quantities";
 
 export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Adjust", receive: "Receive" };
 
-const TYPED_FIELDS = [...new Set([...Object.keys(itemFields), "quantity", ...Object.keys(serialFields), "note"])];
+/** What moves: a serial, or a quantity in its unit. */
+const amountOf = ({ serialId, quantity }, { unitOfIssue, serialNumber }) =>
+  serialId
+    ? i18n.t("inventory.serialNumbered", { serialNumber: serialNumber ?? "?" })
+    : formatQuantity(quantity, unitOfIssue);
 
-function describeMovement(change, { unitOfIssue, serialNumber }) {
-  const { type, quantity, expected, toFrom, jobRef, note, serialId, serialStatus } = change;
+function describeMovement(change, about) {
+  const { type, quantity, expected, toFrom, jobRef, note, serialStatus } = change;
   const isCount = type === "adjust" && expected != null;
-  const amount = formatQuantity(isCount ? addQuantities(expected, quantity) : quantity, unitOfIssue);
-  const what = serialId ? i18n.t("inventory.serialNumbered", { serialNumber: serialNumber ?? "?" }) : amount;
+  const what = amountOf(isCount ? { quantity: addQuantities(expected, quantity) } : change, about);
   return joinFacts(
     i18n.t(`queue.movements.${isCount ? "count" : type}`, { what, expected }),
     toFrom,
@@ -20,6 +23,14 @@ function describeMovement(change, { unitOfIssue, serialNumber }) {
     note,
   );
 }
+
+function describeTransfer(change, about, sectionNameOf) {
+  const section = sectionNameOf?.(change.toSectionId) ?? "?";
+  return joinFacts(i18n.t("transfer.described", { what: amountOf(change, about), section }), change.note);
+}
+
+/** Any other kind is described by its name and each of its fields that has a label. */
+const OWN_WORDS = { transaction: describeMovement, transfer: describeTransfer };
 
 function describeField(name, value, sectionNameOf) {
   const words = {
@@ -32,12 +43,13 @@ function describeField(name, value, sectionNameOf) {
 
 /** Everything that was typed for a change, in one line. `about` gives `unitOfIssue` and `serialNumber`. */
 export function describeChange(change, about, sectionNameOf) {
-  if (change.kind === "transaction") return describeMovement(change, about);
+  if (change.kind in OWN_WORDS) return OWN_WORDS[change.kind](change, about, sectionNameOf);
+  const labelled = fieldsOfKind(change.kind).filter((name) => i18n.exists(`inventory.fields.${name}`));
   const isGiven = (name) =>
     change.kind.endsWith(".update") && name !== "note" ? change[name] !== undefined : change[name];
   return joinFacts(
     i18n.t(`queue.kinds.${change.kind.replace(".", "_")}`),
     about.serialNumber && i18n.t("inventory.serialNumbered", about),
-    ...TYPED_FIELDS.filter(isGiven).map((name) => describeField(name, change[name], sectionNameOf)),
+    ...labelled.filter(isGiven).map((name) => describeField(name, change[name], sectionNameOf)),
   );
 }

@@ -1,3 +1,4 @@
+import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { useTranslation } from "react-i18next";
 import { formatQuantity } from "../../utils/quantities";
 import { Fill, Row, Text } from "../Common";
@@ -6,7 +7,7 @@ import { LowStockPill } from "../Inventory/ItemPills";
 /** The stock that will remain, from a preview's `{effect}` or `{refusal}`. */
 export function Remaining({ item, preview }) {
   const { t } = useTranslation();
-  const after = preview?.effect?.item;
+  const after = preview?.effect && rowOfEffect(preview.effect, "item", item.id);
   const isShort = preview?.refusal?.code === "insufficient_stock";
   const quantity = formatQuantity((after ?? item).quantity, item.unitOfIssue);
   return (

@@ -1,4 +1,4 @@
-import { idOfNewRow } from "@benchstock/domain/changes/item.js";
+import { idOfNewRow } from "@benchstock/domain/changes/shared.js";
 import { isSerialized, itemFields } from "@benchstock/domain/items.js";
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";

@@ -1,5 +1,4 @@
-import { idOfNewRow } from "@benchstock/domain/changes/item.js";
-import { noteSchema } from "@benchstock/domain/changes/shared.js";
+import { idOfNewRow, noteSchema } from "@benchstock/domain/changes/shared.js";
 import { SERIAL_STATUSES, serialFields } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";

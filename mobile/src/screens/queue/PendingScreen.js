@@ -23,7 +23,8 @@ import { formatAge, formatDateTime } from "../../utils/dates";
 
 function PendingRow({ view, entry, onWithdraw }) {
   const { t } = useTranslation();
-  const { change, item, setAside, expectedRefusal } = entry;
+  const { change, subjects, setAside, expectedRefusal } = entry;
+  const [item] = subjects;
   return (
     <ListRow
       icon={setAside ? "alert-triangle" : "clock"}

@@ -83,7 +83,8 @@ export function ReviewCard({ view, review, onDismiss }) {
 }
 
 /** A refusal that the server keeps no review of, such as a second attempt to settle one. */
-export function RefusedHereCard({ view, entry: { change, item, outcome } }) {
+export function RefusedHereCard({ view, entry: { change, subjects, outcome } }) {
+  const [item] = subjects;
   const { t } = useTranslation();
   const clear = useAction(() => forgetRefusal(change.clientId));
   return (

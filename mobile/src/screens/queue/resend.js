@@ -1,27 +1,29 @@
-import { RIGHT_FOR_TYPE } from "@benchstock/domain/changes/transaction.js";
+import { kindOf } from "@benchstock/domain/changes/index.js";
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 
-const WAYS = {
-  transaction: ({ type }) => ({ right: RIGHT_FOR_TYPE[type], screen: MOVEMENT_SCREENS[type] }),
-  "item.update": () => ({ right: "editNotes", screen: "ItemEditor" }),
-  "item.delete": () => ({ right: "manageItems" }),
-  "serial.create": () => ({ right: "editSerials", screen: "SerialEditor" }),
-  "serial.update": ({ serialId }) => ({ right: "editSerials", screen: "SerialEditor", params: { serialId } }),
-  "photo.delete": () => ({ right: "removePhoto" }),
+/** The form that corrects a kind of change. One that has none is resent as it is. */
+const FORMS = {
+  transaction: ({ type }) => MOVEMENT_SCREENS[type],
+  transfer: () => "Transfer",
+  "item.update": () => "ItemEditor",
+  "serial.create": () => "SerialEditor",
+  "serial.update": () => "SerialEditor",
 };
 
 /**
- * How the member can send a refused change again: `{screen, params}` of the form that corrects it, `{}` when there is
- * nothing to correct, or null when they cannot.
+ * How the member can send a refused change again: `{screen, params}` of the form that corrects it, no `screen` when
+ * there is nothing to correct, or null when they cannot.
  */
-export function wayToResend(view, review) {
-  const reviewId = review.id;
-  if (review.kind === "item.create") {
+export function wayToResend(view, { id: reviewId, kind, change, itemId, sectionId }) {
+  if (kind === "item.create") {
     return canSomewhere(view.actor, "manageItems") ? { screen: "ItemEditor", params: { reviewId } } : null;
   }
-  const item = view.item(review.itemId);
-  const { right, screen, params } = WAYS[review.kind]?.(review.change) ?? {};
-  if (!right || !item || item.deletedAt || !can(view.actor, right, item.sectionId)) return null;
-  return { screen, params: { itemId: item.id, reviewId, ...params } };
+  const item = view.item(itemId);
+  if (itemId && (!item || item.deletedAt)) return null;
+  // The editor offers a maintainer the notes alone.
+  const right = kind === "item.update" ? "editNotes" : kindOf(change).right(change);
+  if (!can(view.actor, right, item?.sectionId ?? sectionId)) return null;
+  const serial = kind === "serial.update" && { serialId: change.serialId };
+  return { screen: FORMS[kind]?.(change), params: { itemId, reviewId, ...serial } };
 }

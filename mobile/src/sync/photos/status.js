@@ -17,7 +17,8 @@ function followTransaction({ transactionId, replaces }, view) {
 
 function followItem({ itemId }, view) {
   // A queued removal may be what makes room for this photo.
-  const comesFirst = ({ change, item }) => item.id === itemId && ["item.create", "photo.delete"].includes(change.kind);
+  const comesFirst = ({ change, subjects }) =>
+    subjects.at(-1).itemId === itemId && ["item.create", "transfer", "photo.delete"].includes(change.kind);
   if (view.pending.some(comesFirst)) return waitingFor("change");
   if (view.item(itemId) || !view.complete) return {};
   const review = view.reviews().find((review) => review.kind === "item.create" && review.itemId === itemId);

@@ -8,7 +8,12 @@ import { columnsOf } from "./tables";
 /** What a section's figures may not yet reflect: a `summary`, a `table` of each change, and `marked(item)`. */
 export function openChangesOf(view, section) {
   const describe = (change, about) => describeChange(change, about, (id) => view.section(id)?.name);
-  const ofEntry = (state, { change, item }) => ({ state, item, change, words: describe(change, item) });
+  const ofEntry = (state, { change, subjects: [about] }) => ({
+    state,
+    item: { ...about, id: about.itemId },
+    change,
+    words: describe(change, about),
+  });
 
   function ofReview({ change, itemId, nomenclature, sectionId, userName, message }) {
     const item = { ...view.item(itemId), id: itemId, nomenclature, sectionId };
@@ -25,7 +30,7 @@ export function openChangesOf(view, section) {
       .filter(({ needsRecount }) => needsRecount)
       .map((item) => ({ state: "recount", item, words: i18n.t("inspection.open.recountReason") })),
   ].filter(({ item, change }) =>
-    [item.sectionId, change?.sectionId, view.item(item.id)?.sectionId].includes(section.id),
+    [item.sectionId, change?.sectionId, change?.toSectionId, view.item(item.id)?.sectionId].includes(section.id),
   );
 
   const unsent = changes.filter(({ state }) => state.startsWith("unsent")).length;

@@ -1,0 +1,56 @@
+import * as v from "valibot";
+import { invalidField, Refusal } from "../errors.js";
+import { isSerialized, itemFields } from "../items.js";
+import { quantitySchema } from "../quantity.js";
+import { idSchema } from "../text.js";
+import { post } from "./post.js";
+import { changeSchema, idOfNewRow, requireSection, requireWhole } from "./shared.js";
+
+const BLANK = { minLevel: 0, location: "", notes: "" };
+
+/** An item with no stock yet, which takes from `fields` whatever describes an item. */
+export function newItem({ actor, now }, id, fields) {
+  const item = { id };
+  for (const name in itemFields) item[name] = fields[name] ?? BLANK[name] ?? null;
+  return Object.assign(item, {
+    quantity: 0,
+    hasHistory: false,
+    countedAt: null,
+    needsRecount: false,
+    serialsOut: 0,
+    holdings: [],
+    createdBy: actor.userId,
+    updatedAt: now,
+    deletedAt: null,
+  });
+}
+
+export const createItem = {
+  name: "item.create",
+  route: "POST /items",
+  status: 201,
+  answer: (change) => ["item", idOfNewRow(change)],
+  schema: changeSchema({ id: v.nullish(idSchema), ...itemFields, quantity: v.nullish(quantitySchema) }),
+  right: () => "manageItems",
+  reads: (state, change) => [state.item(idOfNewRow(change)), state.section(change.sectionId)],
+  subjects: (_, change) => [{ ...change, itemId: idOfNewRow(change) }],
+
+  checkFields(change) {
+    requireWhole(change, change.quantity ?? 0);
+    if (isSerialized(change) && change.quantity) {
+      throw invalidField("quantity", "A serialized item's quantity comes from its serials.");
+    }
+  },
+
+  check(context, right) {
+    requireSection(context, context.change.sectionId, right);
+    if (context.state.item(idOfNewRow(context.change))) throw new Refusal("id_taken");
+  },
+
+  effect(context) {
+    const { change } = context;
+    const item = newItem(context, idOfNewRow(change), change);
+    const { quantity } = change;
+    return quantity ? post(context, item, { type: "receive", quantity, delta: quantity }) : [["item", item]];
+  },
+};

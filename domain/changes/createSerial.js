@@ -1,0 +1,50 @@
+import * as v from "valibot";
+import { found, invalidField, Refusal } from "../errors.js";
+import { isSerialized, serialFields } from "../items.js";
+import { idSchema } from "../text.js";
+import { post } from "./post.js";
+import { countOnHand, NOT_LENT, refuseIssuedStatus, requireUnusedNumber } from "./serials.js";
+import { actionableItem, changeSchema, given, idOfNewRow, itemOrSerial, readItem } from "./shared.js";
+
+const BLANK = { status: "on_hand", condition: "", notes: "", ...NOT_LENT };
+
+export const createSerial = {
+  name: "serial.create",
+  route: "POST /items/:itemId/serials",
+  status: 201,
+  answer: (change) => ["serial", idOfNewRow(change)],
+  schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...serialFields }),
+  checkFields: refuseIssuedStatus,
+  right: () => "editSerials",
+  subjects: itemOrSerial,
+
+  reads(state, change) {
+    readItem(state, change.itemId);
+    state.serial(idOfNewRow(change));
+    state.serialsNumbered(change);
+  },
+
+  check(context, right) {
+    const { state, change } = context;
+    const item = actionableItem(context, change.itemId, right);
+    if (!isSerialized(item)) throw invalidField("itemId", "Only a serialized item has serials.");
+    if (state.serial(idOfNewRow(change))) throw new Refusal("id_taken");
+    requireUnusedNumber(state, change);
+  },
+
+  effect(context) {
+    const { state, change, now } = context;
+    const item = found(state.item(change.itemId));
+    const serial = {
+      id: idOfNewRow(change),
+      itemId: item.id,
+      ...BLANK,
+      ...given(serialFields, change),
+      updatedAt: now,
+    };
+    const stock = countOnHand(serial)
+      ? post(context, item, { type: "receive", quantity: 1, delta: 1, serial })
+      : [["item", { ...item, hasHistory: true, updatedAt: now }]];
+    return [["serial", serial], ...stock];
+  },
+};

@@ -1,0 +1,22 @@
+import { found, Refusal } from "../errors.js";
+import { canDismissReview } from "../permissions.js";
+import { idSchema } from "../text.js";
+import { openReview, settle } from "./reviews.js";
+import { changeSchema, noteSchema, requireNote } from "./shared.js";
+
+export const dismissReview = {
+  name: "review.dismiss",
+  route: "POST /reviews/:reviewId/dismiss",
+  status: 204,
+  schema: changeSchema({ reviewId: idSchema, note: noteSchema }),
+  checkFields: ({ note }) => requireNote(note),
+  right: () => "settleReviews",
+  reads: (state, { reviewId }) => state.item(state.review(reviewId)?.itemId),
+  subjects: (state, { reviewId }) => [{ itemId: state.review(reviewId)?.itemId }],
+
+  check({ state, actor, change }) {
+    if (!canDismissReview(actor, openReview(state, change.reviewId))) throw new Refusal("forbidden");
+  },
+
+  effect: (context) => [["review", settle(context, found(context.state.review(context.change.reviewId)), "dismissed")]],
+};

@@ -1,0 +1,20 @@
+/**
+ * Every kind of change. Each declares:
+ *
+ * - `name`, its `kind` in a batch; `route` and `status`, its own call; `schema` and `checkFields(change)`.
+ * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
+ * - `right(change)`: what its author must be allowed in the section.
+ * - `reads(state, change)`: asks for every row that the rest will read. It runs again as rows arrive, so it may follow
+ *   one row to the next. On the server, reading any other row throws.
+ * - `subjects(state, change)`: what it is about, as a list of `{itemId?, sectionId?}`.
+ * - `check(context)`: throws the Refusal that it earns, if any.
+ * - `effect(context)`: the rows that it writes, as a list of `[record, row]`.
+ */
+export { createItem } from "./createItem.js";
+export { createSerial } from "./createSerial.js";
+export { deleteItem } from "./deleteItem.js";
+export { deletePhoto } from "./deletePhoto.js";
+export { dismissReview } from "./dismissReview.js";
+export { transaction } from "./transaction.js";
+export { updateItem } from "./updateItem.js";
+export { updateSerial } from "./updateSerial.js";

@@ -1,0 +1,32 @@
+/**
+ * Every record that is synced to devices. This drives the server's working set and pull, and a device's tables.
+ *
+ * - `list`: its name in a pull's answer, in a device's storage, and in the database.
+ * - `lookUps`: ways to find rows other than by id. Each maps a column to its value for a row, and is asked by example,
+ *   as in `state.serialsNumbered({itemId, serialNumber})`, or by its first column alone, as in `state.serialsOf(itemId)`.
+ * - `isVisibleTo(member, row)`: who is sent a row. Without it, every member is.
+ * - `keepsLatest`: a first pull brings only this many rows, and a device keeps two to three times as many.
+ * - `keepsOpenOnly`: a device forgets a row once it has `deletedAt`.
+ */
+import { canSeeReview } from "./permissions.js";
+import { comparable } from "./text.js";
+
+const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (row) => row[field] ?? null]));
+
+/** A device stores them in this order, so that an interrupted write never leaves an item newer than its serials. */
+export const RECORDS = {
+  section: { list: "sections" },
+  serial: {
+    list: "serials",
+    lookUps: {
+      serialsOf: by("itemId"),
+      serialsNumbered: { ...by("itemId"), comparableNumber: ({ serialNumber }) => comparable(serialNumber) },
+    },
+  },
+  item: { list: "items", lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category") } },
+  photo: { list: "photos", lookUps: { photosOf: by("itemId") } },
+  transaction: { list: "transactions", keepsLatest: 1000 },
+  review: { list: "reviews", isVisibleTo: canSeeReview },
+};
+
+export const LISTS = Object.values(RECORDS).map(({ list }) => list);
