@@ -41,6 +41,18 @@ function serialEdit({ random, view, item }) {
   return { kind: "serial.update", serialId: serial.id, status, expectedStatus: serial.status, note: "Inspected" };
 }
 
+function transfer({ random, view, sectionIds }, item) {
+  const common = { kind: "transfer", itemId: item.id, toSectionId: sectionIds.find((id) => id !== item.sectionId) };
+  if (item.category !== "serialized") return { ...common, quantity: random.between(1, 2) };
+  const serial = random.pick(view.serialsOf(item.id).filter(({ status }) => status === "on_hand"));
+  return serial && { ...common, serialId: serial.id };
+}
+
+function photoRemoval({ random, view }) {
+  const photo = random.pick(view.all("photos").filter(({ transactionId, deletedAt }) => !transactionId && !deletedAt));
+  return photo && { kind: "photo.delete", photoId: photo.id };
+}
+
 function settlement({ random, view }) {
   const inOrder = [...view.reviews()].sort((a, b) => a.change.occurredAt.localeCompare(b.change.occurredAt));
   const review = random.pick(inOrder);
@@ -56,6 +68,8 @@ const INTENTIONS = [
   [24, (scene) => movement(scene, "issue", scene.item)],
   [12, (scene) => movement(scene, "turn_in", scene.item)],
   [4, (scene) => movement(scene, "receive", scene.item)],
+  [7, (scene) => transfer(scene, scene.item)],
+  [2, (scene) => scene.plenty && transfer(scene, scene.plenty)],
   [4, count],
   [4, newItem],
   [
@@ -70,6 +84,7 @@ const INTENTIONS = [
   [1, ({ item }) => ({ kind: "item.delete", itemId: item.id })],
   [8, (scene) => serialEdit({ ...scene, item: scene.view.findItems({ category: "serialized" })[0] ?? scene.item })],
   [16, settlement],
+  [3, photoRemoval],
   [3, (scene) => ({ ...movement(scene, "issue", scene.plenty ?? scene.item), toFrom: POISON })],
 ];
 
@@ -77,7 +92,7 @@ const INTENTIONS = [
 export function nextIntention(world, view) {
   const { random, step } = world;
   const { plentyId, sectionIds } = world.server.unit;
-  const item = random.pick(view.findItems().filter(({ id }) => id !== plentyId));
+  const item = random.pick(view.findItems().filter(({ nomenclature }) => nomenclature !== "PLENTY"));
   const fields =
     item && random.weighted(INTENTIONS)({ random, view, item, plenty: view.item(plentyId), sectionIds, step });
   return fields ? { ...fields, clientId: uuid() } : null;

@@ -16,5 +16,6 @@ export { deleteItem } from "./deleteItem.js";
 export { deletePhoto } from "./deletePhoto.js";
 export { dismissReview } from "./dismissReview.js";
 export { transaction } from "./transaction.js";
+export { transfer } from "./transfer.js";
 export { updateItem } from "./updateItem.js";
 export { updateSerial } from "./updateSerial.js";

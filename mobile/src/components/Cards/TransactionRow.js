@@ -10,7 +10,8 @@ import { TransactionThumbnail } from "../Photos/TransactionThumbnail";
 export function TransactionRow({ transaction, showItem, ...props }) {
   const { t } = useTranslation();
   const { type, toFrom, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
-  const what = toFrom ? t(`inventory.ledgerLine.${type}`, { person: toFrom }) : t(`inventory.types.${type}`);
+  const texts = transaction.transferId ? "transfer" : "inventory";
+  const what = toFrom ? t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : t(`inventory.types.${type}`);
   const serial = serialNumber && t("inventory.serialNumbered", { serialNumber });
   const status =
     serial && !["issued", "on_hand"].includes(serialStatus) && t(`inventory.serialStatuses.${serialStatus}`);

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { formatQuantity } from "../../utils/quantities";
-import { Card, ListRow, Text } from "../Common";
+import { Button, Card, ListRow, Text } from "../Common";
+import { transferTargets } from "./transferTargets";
 
 /** The same NIIN in the organization's other sections. */
 export function AlsoStockedIn({ view, item }) {
@@ -11,6 +12,8 @@ export function AlsoStockedIn({ view, item }) {
     ? view.findItems({ niin: item.niin }).filter(({ sectionId }) => sectionId !== item.sectionId)
     : [];
   if (!others.length) return null;
+  const canBringHere = (other) =>
+    other.quantity > 0 && transferTargets(view, other).some(({ id }) => id === item.sectionId);
   return (
     <Card title={t("inventory.alsoStockedIn")}>
       {others.map((other) => (
@@ -21,6 +24,17 @@ export function AlsoStockedIn({ view, item }) {
           title={view.section(other.sectionId)?.name}
           subtitle={other.location && t("inventory.binNamed", { location: other.location })}
           trailing={<Text variant="label">{formatQuantity(other.quantity, other.unitOfIssue)}</Text>}
+          action={
+            canBringHere(other) && (
+              <Button
+                compact
+                variant="secondary"
+                label={t("transfer.bringHere")}
+                fullLabel={t("transfer.bringFrom", view.section(other.sectionId))}
+                onPress={() => navigation.navigate("Transfer", { itemId: other.id, toSectionId: item.sectionId })}
+              />
+            )
+          }
           onPress={() => navigation.push("ItemDetail", { itemId: other.id })}
         />
       ))}

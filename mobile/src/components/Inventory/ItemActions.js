@@ -6,9 +6,11 @@ import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
+import { useView } from "../../hooks/useSnapshot";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { Button, ConfirmDialog, Row } from "../Common";
+import { transferTargets } from "./transferTargets";
 
 const grow = { flexGrow: 1 };
 
@@ -36,6 +38,7 @@ export const MainActions = ({ item }) => (
 );
 
 export function OtherActions({ item, actor }) {
+  const view = useView();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const may = (action) => can(actor, action, item.sectionId);
@@ -47,6 +50,16 @@ export function OtherActions({ item, actor }) {
         .map((type) => (
           <MovementButton key={type} compact item={item} type={type} variant="secondary" />
         ))}
+      {item.quantity > 0 && transferTargets(view, item).length > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          icon="shuffle"
+          label={t("transfer.title")}
+          onPress={() => navigation.navigate("Transfer", { itemId: item.id })}
+          style={grow}
+        />
+      )}
       {may("editNotes") && (
         <Button compact variant="secondary" icon="edit-2" label={t("inventory.edit")} onPress={edit} style={grow} />
       )}

@@ -13,6 +13,7 @@ import orgs from "./orgs.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
 import units from "./units.json";
+import transfer from "./transfer.json";
 
 export default {
   admin,
@@ -30,4 +31,5 @@ export default {
   photos,
   queue,
   units,
+  transfer,
 };

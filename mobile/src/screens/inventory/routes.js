@@ -4,6 +4,7 @@ import { ItemDetailScreen } from "./ItemDetailScreen";
 import { ItemEditorScreen } from "./ItemEditorScreen";
 import { movementScreen } from "./MovementScreen";
 import { SerialEditorScreen } from "./SerialEditorScreen";
+import { TransferScreen } from "./TransferScreen";
 
 export default [
   {
@@ -15,6 +16,7 @@ export default [
   { name: "ItemDetail", path: "items/:itemId", component: ItemDetailScreen },
   { name: "ItemEditor", path: "edit-item", component: ItemEditorScreen },
   { name: "SerialEditor", path: "items/:itemId/serial", component: SerialEditorScreen },
+  { name: "Transfer", path: "items/:itemId/transfer", component: TransferScreen },
   ...Object.entries(MOVEMENT_SCREENS).map(([type, name]) => ({
     name,
     path: `items/:itemId/${type.replace("_", "-")}`,

@@ -1,0 +1,118 @@
+import { destinationOf } from "@benchstock/domain/changes/transfer.js";
+import { isSerialized } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { Banner, FormChoice, FormText, Notice, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { transferTargets } from "../../components/Inventory/transferTargets";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { QuantityField } from "../../components/Movement/QuantityField";
+import { Remaining } from "../../components/Movement/Remaining";
+import { SerialField } from "../../components/Movement/SerialField";
+import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useView } from "../../hooks/useSnapshot";
+import { i18n } from "../../i18n";
+import { previewChange } from "../../sync/prepare";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+
+const chosen = (message) => v.pipe(v.string(), v.nonEmpty(i18n.t(message)));
+
+const schemaFor = (item) =>
+  v.object({
+    ...(isSerialized(item)
+      ? { serialId: chosen("inventory.movement.chooseSerial") }
+      : { quantity: typedQuantitySchema }),
+    toSectionId: chosen("transfer.chooseSection"),
+    note: v.string(),
+  });
+
+const onlyOne = (rows) => (rows.length === 1 ? rows[0].id : "");
+
+/** Says which item the stock will join. */
+function Destination({ form, view, item, clientId }) {
+  const { t } = useTranslation();
+  const { toSectionId } = useFormValues(form);
+  if (!toSectionId) return null;
+  const { nomenclature, quantity, location } = destinationOf(view.state, item, { toSectionId, clientId });
+  const there = nomenclature && joinFacts(nomenclature, formatQuantity(quantity, item.unitOfIssue), location);
+  return <Notice icon="map-pin" message={t(there ? "transfer.joins" : "transfer.makesItem", { there })} />;
+}
+
+function Footer({ form, view, item, common }) {
+  const { t } = useTranslation();
+  const { success, output } = v.safeParse(schemaFor(item), useFormValues(form));
+  const canPreview = success && !view.state.transaction(common.clientId);
+  return (
+    <>
+      <Remaining item={item} preview={canPreview ? previewChange(view, { ...common, ...output }) : null} />
+      <SubmitButton form={form} icon="check" label={t("transfer.confirm")} />
+    </>
+  );
+}
+
+function TransferForm({ view, item, review, params, title }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const attempt = attemptOf(review);
+  const common = { kind: "transfer", clientId, itemId: item.id, replaces: review?.id, occurredAt: attempt?.occurredAt };
+  const sections = transferTargets(view, item);
+  const serials = view.serialsOf(item.id).filter(({ status }) => status === "on_hand");
+  const form = useChangeForm({
+    schema: schemaFor(item),
+    initialValues: () => ({
+      quantity: String(attempt?.quantity ?? 1),
+      serialId: attempt?.serialId ?? params.serialId ?? onlyOne(serials),
+      toSectionId: attempt?.toSectionId ?? params.toSectionId ?? onlyOne(sections),
+      note: attempt?.note ?? "",
+    }),
+    save: (values) => submitChange({ ...common, ...values }),
+    onSaved: useGoBack(),
+  });
+  const discardDialog = useDiscardGuard(form);
+  return (
+    <Page title={title} footer={<Footer {...{ form, view, item, common }} />}>
+      <Banner slim title={item.nomenclature} subtitle={t("transfer.from", view.section(item.sectionId))} />
+      {isSerialized(item) ? (
+        <SerialField
+          form={form}
+          serials={serials}
+          whenNone={t("inventory.movement.noSerials.issue")}
+          onPick={({ id }) => form.setValue("serialId", id)}
+        />
+      ) : (
+        <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+      )}
+      <FormChoice
+        form={form}
+        name="toSectionId"
+        label={t("transfer.toSection")}
+        options={sections.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <Destination {...{ form, view, item, clientId }} />
+      <FormText
+        form={form}
+        name="note"
+        label={t("inventory.fields.note")}
+        placeholder={t("inventory.movement.optional")}
+      />
+      {discardDialog}
+    </Page>
+  );
+}
+
+export function TransferScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const title = t("transfer.title");
+  const { page, rows } = useFormGate({
+    title,
+    view,
+    rows: { item: view.item(params.itemId), ...(params.reviewId && { review: view.review(params.reviewId) }) },
+    isAllowed: ({ item }) => can(view.actor, "manageItems", item.sectionId),
+  });
+  return page ?? <TransferForm {...rows} {...{ view, params, title }} />;
+}
