@@ -44,7 +44,8 @@ test("it opens on one's own section, the filter changes every figure, and each f
   await expect(text(page, "WRENCH,TORQUE")).toBeShown();
   await page.goBack();
   await expectList("1 low in Generators", ["FUSE,CARTRIDGE"]);
-  await expectList("Generators: 1 healthy, 1 low", ["ANTIFREEZE", "FUSE,CARTRIDGE"]);
+  await expectList("1 healthy in Generators", ["ANTIFREEZE"]);
+  await expect(page.getByRole("img", { name: "1 issue in the last 30 days" })).toBeShown();
   expect(await latest(page).count()).toBe(5);
 
   await filterBy(page, "All sections");
@@ -104,7 +105,7 @@ test.each(["light", "dark"])("it is accessible in the %s theme, stocked and empt
   await expectAccessible(page);
   await screenshot(page, `dashboard-${theme}`);
   await send([issue(bolt, { quantity: 11 })]);
-  await text(page, "1 change needs review").waitFor();
+  await button(page, "1 Open reviews").waitFor();
   await heading(page, "Stock by section").evaluate((title) => title.scrollIntoView());
   await screenshot(page, `dashboard-lower-${theme}`);
 

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import Papa from "papaparse";
 import {
   button,
   chooseOrganization,
@@ -36,8 +38,8 @@ beforeEach(async () => {
 
 const edit = (org, member, edits) => app.api.call(org.admin, "PATCH", `/members/${member.membershipId}`, edits);
 const actionsOn = (page) => Promise.all(["Issue", "Turn-in", "Edit"].map((name) => button(page, name).count()));
-const card = (page, org) => page.getByTestId(`summary-${org.id}`);
-const figure = (page, org, name) => card(page, org).getByRole("group", { name, exact: true });
+const row = (page, org) => page.getByRole("row").filter({ hasText: org.name });
+const figure = (page, place, name) => button(page, `${name} in ${place.name}`);
 
 async function memberOfAlphaAndBravo(role) {
   const inAlpha = await app.api.addMember(alpha, { role });
@@ -187,9 +189,9 @@ describe("All my organizations", () => {
     await app.api.createItem(bravo, { sectionId, nomenclature: "BELT,V", niin: NIIN, location: "G-11", quantity: 6 });
     const { page } = await app.open(viewer, { theme });
     await openFromMenu(page, "All my organizations");
-    await expect(figure(page, alpha, "Low stock: 1")).toBeShown();
-    await expect(figure(page, bravo, "Items: 2")).toBeShown();
-    expect(await page.getByTestId(/^summary-/).count()).toBe(2);
+    await expect(figure(page, alpha, "1 Low stock")).toBeShown();
+    await expect(figure(page, bravo, "0 Low stock")).toBeShown();
+    expect(await button(page, /^Open Test/).count()).toBe(2);
     await expectAccessible(page);
     await screenshot(page, `overview-${theme}`);
 
@@ -213,6 +215,61 @@ describe("All my organizations", () => {
     expect(await actionsOn(page)).toEqual([0, 0, 0]);
   });
 
+  test("the table sorts, opens into sections and exports, and each cell opens its list in that unit", async () => {
+    const generators = await app.api.createSection(bravo, "=Generators");
+    await app.api.createItem(bravo, { sectionId: generators.id, nomenclature: "FUSE,CARTRIDGE" });
+    const overIssue = {
+      kind: "transaction",
+      type: "issue",
+      itemId: bravo.belt.id,
+      quantity: 99,
+      toFrom: "Test driver",
+    };
+    const changes = Array.from({ length: 10 }, () => ({ ...overIssue, clientId: randomUUID() }));
+    await app.api.call(bravo.admin, "POST", "/changes", { changes });
+    const { page } = await app.open(viewer, { address: "/overview", viewport: { width: 1440, height: 900 } });
+    await figure(page, bravo, "10 Open reviews").waitFor();
+    await button(page, "Sort by Open reviews").click();
+    await row(page, bravo).getByRole("button", { expanded: false }).click();
+    await expect(text(page.locator('[aria-rowindex="3"]'), "Main")).toBeShown();
+    await expectAccessible(page);
+
+    const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export CSV").click()]);
+    const { data } = Papa.parse(await fs.readFile(await download.path(), "utf8"), {
+      header: true,
+      skipEmptyLines: true,
+    });
+    expect(data.map((line) => [line.Organization, line.Section, line["Open reviews"], line["Out of stock"]])).toEqual([
+      ["Test Bravo", "All sections", "10", "1"],
+      ["Test Bravo", "Main", "10", "0"],
+      ["Test Bravo", "'=Generators", "0", "1"],
+      ["Test Alpha", "All sections", "0", "0"],
+      ["Test Alpha", "Main", "0", "0"],
+    ]);
+
+    await figure(page, { name: "=Generators, Test Bravo" }, "1 Out of stock").click();
+    await expect(text(page, "FUSE,CARTRIDGE")).toBeShown();
+    await expect(text(page, "1 item")).toBeShown();
+    await button(page, "Back").click();
+    await figure(page, { name: "Main, Test Bravo" }, "10 Open reviews").click();
+    await expect(text(page, /^10 open reviews are shown only to/)).toBeShown();
+    await button(page.getByRole("navigation"), "Dashboard").click();
+    await expect(button(page, "10 Open reviews")).toBeShown();
+  });
+
+  test("a search result shows an issue that was made from it", async () => {
+    const { page } = await app.open(alpha.admin, { address: "/overview" });
+    await fill(page, { [SEARCH]: "belt" });
+    await button(page, /BELT,V.*2 EA/).click();
+    await button(page, "Issue").click();
+    await fill(page, { "Issued to": "Test driver" });
+    await button(page, /^Confirm/).click();
+    await eventually(async () => expect((await app.api.call(alpha.admin, "GET", "/items")).items[0].quantity).toBe(1));
+    await button(page, /^Sync.* 0 pending/).waitFor();
+    await button(page, "Back").click();
+    await expect(button(page, /BELT,V.*1 EA/)).toBeShown({ timeout: 3000 });
+  });
+
   test("signing out takes the saved figures off the device, also when they were not looked at since it started", async () => {
     const { page } = await app.open(viewer, { address: "/overview" });
     await eventually(async () => expect(await storedText(page)).toMatch(/openReviews/));
@@ -229,8 +286,8 @@ describe("All my organizations", () => {
     await page.reload();
     await text(page, "Offline. This is what the device has.").waitFor();
     for (const org of [alpha, bravo]) {
-      await expect(figure(page, org, "Items: 1")).toBeShown();
-      await expect(text(card(page, org), "On this device, updated 3 h ago")).toBeShown();
+      await expect(figure(page, org, "0 Out of stock")).toBeShown();
+      await expect(text(row(page, org), "On this device, updated 3 h ago")).toBeShown();
     }
     await screenshot(page, "overview-offline");
     await fill(page, { [SEARCH]: "v belt" });
@@ -246,8 +303,8 @@ describe("All my organizations", () => {
     const ofBravo = (url) => url.searchParams.get("org") === bravo.id;
     await page.context().route(ofBravo, (route) => route.fulfill({ status: 503, json: { code: "busy" } }));
     await openFromMenu(page, "All my organizations");
-    await expect(card(page, bravo).getByRole("alert")).toBeShown();
-    await expect(figure(page, alpha, "Items: 1")).toBeShown();
+    await expect(page.getByRole("alert").filter({ hasText: bravo.name })).toBeShown();
+    await expect(figure(page, alpha, "1 Low stock")).toBeShown();
     await fill(page, { [SEARCH]: NIIN });
     await expect(text(page, "Searched 1 of 2 organizations")).toBeShown();
     await expect(text(page, "2 EA")).toBeShown();
@@ -258,7 +315,7 @@ describe("All my organizations", () => {
 
   test("an organization that has removed the viewer leaves the overview", async () => {
     const { page } = await app.open(viewer, { address: "/overview" });
-    await figure(page, bravo, "Items: 1").waitFor();
+    await figure(page, bravo, "0 Low stock").waitFor();
     const { members } = await app.api.call(bravo.admin, "GET", "/members");
     await edit(bravo, { membershipId: members.find(({ userId }) => userId === viewer.id).id }, { status: "removed" });
     await fill(page, { [SEARCH]: NIIN });

@@ -1,7 +1,7 @@
 import { parse } from "#domain/parse.js";
 import * as inventory from "../services/inventory.js";
 import { answering } from "./answering.js";
-import { itemsQuery, summaryQuery, transactionsQuery } from "./querySchemas.js";
+import { itemsQuery, transactionsQuery } from "./querySchemas.js";
 
 const withQuery = (schema, read) =>
   answering(200, ({ services, member, query }) => read(services, member, parse(schema, query)));
@@ -10,7 +10,6 @@ const listNamed = (name, read) =>
 
 export const items = withQuery(itemsQuery, inventory.listItems);
 export const transactions = withQuery(transactionsQuery, inventory.listTransactions);
-export const summary = withQuery(summaryQuery, inventory.summarize);
 export const reviews = listNamed("reviews", inventory.listReviews);
 export const signedOut = listNamed("holdings", inventory.listSignedOut);
 export const item = answering(200, ({ services, member, params }) => inventory.readItem(services, member, params.id));

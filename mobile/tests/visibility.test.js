@@ -1,4 +1,4 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { submitChange } from "../src/actions/queue";
 import { newId } from "../src/platform/ids";
 import { refreshStatus } from "../src/stores/session";
@@ -67,9 +67,8 @@ test("the overview of a viewer in A and B, not in C, has A and B only", async ()
   }
   await standIn.enterAs(viewer);
   await renderScreen("Overview");
-  expect(
-    await within(screen.getByTestId(`summary-${b.organization.id}`)).findByLabelText("Low stock: 1"),
-  ).toBeVisible();
+  fireEvent(screen.getByTestId("table"), "layout", { nativeEvent: { layout: { width: 750 } } });
+  expect(await findButton("1 Low stock in Test B")).toBeVisible();
   expect(screen.queryByText("Test C")).toBeNull();
 
   await fill({ "Search all by NIIN or name": "belt" });

@@ -1,40 +1,49 @@
-import { signedOut } from "@benchstock/domain/holdings.js";
-import { CATEGORIES, hasSignedOut, isLow } from "@benchstock/domain/items.js";
+import { countItems } from "./itemCounts.js";
+import { loansByHolder } from "./loans.js";
+import { listReviews } from "./reviews.js";
 
-const figuresOfViews = new WeakMap();
-
-const noFigures = () => ({
-  items: 0,
-  low: 0,
-  signedOut: 0,
-  byCategory: Object.fromEntries(CATEGORIES.map((category) => [category, 0])),
+const ofItems = (name, params) => ({
+  screen: "Inventory",
+  params,
+  count: (view, sectionIds) => countItems(view, name, sectionIds),
+});
+const ofList = (list, screen, params) => ({
+  screen,
+  params,
+  count: (view, sectionIds) => list(view, sectionIds).length,
 });
 
-function countBySection(view) {
-  const sections = new Map();
-  const onLoan = [];
-  for (const item of view.unsortedItems()) {
-    let figures = sections.get(item.sectionId);
-    if (!figures) sections.set(item.sectionId, (figures = noFigures()));
-    figures.items++;
-    figures.byCategory[item.category]++;
-    if (isLow(item)) figures.low++;
-    if (hasSignedOut(item)) onLoan.push(item);
-  }
-  const serials = onLoan.flatMap((item) => view.state.serialsOf(item.id));
-  for (const { itemId } of signedOut(onLoan, serials)) sections.get(view.item(itemId).sectionId).signedOut++;
-  return sections;
+const listLoans = (view, sectionIds) => loansByHolder(view, sectionIds).flatMap(({ loans }) => loans);
+
+/**
+ * The figures of the Dashboard and of the table of organizations, in their order there. `name` is the figure's field
+ * in `GET /summary`, and its key under `dashboard.figures`. It opens `screen` with `params` and the section.
+ * One with a `tone` asks for action.
+ */
+export const FIGURES = [
+  { name: "openReviews", icon: "alert-circle", tone: "bad", ...ofList(listReviews, "Reviews") },
+  { name: "countsAsked", icon: "clipboard", tone: "caution", ...ofItems("countsAsked", { only: "countsAsked" }) },
+  { name: "outOfStock", icon: "slash", tone: "bad", ...ofItems("outOfStock", { only: "outOfStock" }) },
+  { name: "lowStock", icon: "trending-down", tone: "caution", ...ofItems("lowStock", { low: "true" }) },
+  { name: "signedOut", icon: "user-check", ...ofList(listLoans, "SignedOut") },
+  { name: "items", icon: "package", ...ofItems("items") },
+];
+
+/** Every figure of some sections, or of all, by name. */
+export const figuresOf = (view, sectionIds) =>
+  Object.fromEntries(FIGURES.map(({ name, count }) => [name, count(view, sectionIds)]));
+
+/** How many open reviews the member may not read, by the server's last `summary`. */
+export function unreadableReviews(summary, sectionIds) {
+  const parts = sectionIds ? summary?.sections.filter(({ id }) => sectionIds.includes(id)) : summary && [summary];
+  return (parts ?? []).reduce((sum, part) => sum + part.unreadableReviews, 0);
 }
 
-/** `{items, low, signedOut, byCategory}` of some sections, or of all. A view's items are counted only once. */
-export function figuresOf(view, sectionIds) {
-  if (!figuresOfViews.has(view)) figuresOfViews.set(view, countBySection(view));
-  const sections = figuresOfViews.get(view);
-  const total = noFigures();
-  for (const sectionId of sectionIds ?? sections.keys()) {
-    const figures = sections.get(sectionId) ?? noFigures();
-    for (const name of ["items", "low", "signedOut"]) total[name] += figures[name];
-    for (const category of CATEGORIES) total.byCategory[category] += figures.byCategory[category];
+/** What `GET /summary` would say, with the queue counted in. `last` is what it last said, if anything. */
+export function summaryOf(view, last) {
+  function figuresIn(sectionIds) {
+    const figures = figuresOf(view, sectionIds);
+    return { ...figures, openReviews: figures.openReviews + unreadableReviews(last, sectionIds) };
   }
-  return total;
+  return { ...figuresIn(), sections: view.sections().map(({ id, name }) => ({ id, name, ...figuresIn([id]) })) };
 }

@@ -3,3 +3,4 @@ const about = (orgId, params) => ({ params: { ...params, org: orgId } });
 
 export const fetchSummary = (client, orgId) => client.get("/summary", about(orgId));
 export const fetchMatches = (client, orgId, q, limit) => client.get("/sections/search", about(orgId, { q, limit }));
+export const fetchDailyTotals = (client, params) => client.get("/summary/daily", { params });

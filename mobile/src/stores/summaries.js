@@ -11,8 +11,19 @@ const calls = new Semaphore(5);
 
 export const keyOf = (orgId) => prefixOf(scopeOf(orgId));
 
-/** The last `{items, low, openReviews, at}` that the server gave for each organization, by `keyOf`. */
-export const useSavedSummaries = createPersistedStore({ name: "summaries", version: 1, initial: { saved: {} } });
+// Version 1 kept three figures, and counted only the reviews that the member could read.
+const fromVersion1 = ([key, { items, low, at }]) => [
+  key,
+  { items, lowStock: low, unreadableReviews: 0, sections: [], at },
+];
+
+/** The figures that the server last gave for each organization, and `at` what time, by `keyOf`. */
+export const useSavedSummaries = createPersistedStore({
+  name: "summaries",
+  version: 2,
+  initial: { saved: {} },
+  migrate: ({ saved }) => ({ saved: Object.fromEntries(Object.entries(saved).map(fromVersion1)) }),
+});
 
 function saveSummaries(summaries) {
   const known = { ...useSavedSummaries.getState().saved, ...summaries };
@@ -37,12 +48,12 @@ export function startSummaries() {
 async function askEach(orgIds, ask, { signal, onAnswer, priority }) {
   let unanswered = orgIds.length;
   async function askOne(orgId) {
-    if (signal.aborted) return {};
+    if (signal?.aborted) return {};
     const answer = await ask(clientFor(orgId), orgId).then(
       (data) => ({ data }),
       (error) => ({ error }),
     );
-    if (!signal.aborted) onAnswer(orgId, answer, --unanswered === 0);
+    if (!signal?.aborted) onAnswer?.(orgId, answer, --unanswered === 0);
     return answer;
   }
   const answers = await Promise.all(orgIds.map((orgId) => calls.runExclusive(() => askOne(orgId), 1, priority)));
@@ -62,9 +73,8 @@ export async function summarizeEach(orgIds, options) {
   const summaries = {};
   async function summarize(client, orgId) {
     const key = keyOf(orgId);
-    const { byCategory, lowStock, openReviews } = await fetchSummary(client, orgId);
-    const items = Object.values(byCategory).reduce((sum, count) => sum + count, 0);
-    return (summaries[key] = { items, low: lowStock, openReviews, at: Date.now() });
+    const { byCategory, recent, ...figures } = await fetchSummary(client, orgId);
+    return (summaries[key] = { ...figures, at: Date.now() });
   }
   await askEach(orgIds, summarize, { ...options, priority: 0 });
   await ignoreFailure(saveSummaries(summaries));

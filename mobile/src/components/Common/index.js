@@ -4,6 +4,7 @@ export { Card, Fact } from "./Card";
 export { Chip, Chips } from "./Chips";
 export { ChoiceField } from "./ChoiceField";
 export { CrashBoundary } from "./CrashBoundary";
+export { DayChart } from "./DayChart";
 export { ConfirmDialog, Dialog } from "./Dialog";
 export { EmptyState } from "./EmptyState";
 export { Field } from "./Field";

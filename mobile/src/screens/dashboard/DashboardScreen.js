@@ -1,31 +1,65 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, ChoiceField, Notice, Page } from "../../components/Common";
+import { StyleSheet } from "react-native";
+import { Banner, ChoiceField, Page, Row, Stack } from "../../components/Common";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { useUnreadableReviews } from "../../hooks/useUnreadableReviews";
+import { useIsRoomy, useIsWide } from "../../hooks/useWindowKind";
 import { figuresOf } from "../../queries/figures";
-import { useMembership } from "../../stores/session";
+import { countItems } from "../../queries/itemCounts";
+import { isActive, useMembership, useSession } from "../../stores/session";
+import { prepareOverview } from "../../stores/summaries";
 import { joinFacts } from "../../utils/quantities";
-import { CategoryCounts } from "./CategoryCounts";
 import { Downloading, FirstItem } from "./FirstRun";
-import { HeadlineFigures } from "./HeadlineFigures";
+import { IssuesChart } from "./IssuesChart";
 import { LatestTransactions } from "./LatestTransactions";
+import { NeedsAction } from "./NeedsAction";
 import { PlaceTiles } from "./PlaceTiles";
 import { SectionBars } from "./SectionBars";
+import { StockCounts } from "./StockCounts";
+
+function Figures({ view, section, sectionIds, places }) {
+  const isRoomy = useIsRoomy();
+  // A viewer can read no review, and is there to know that there are some.
+  const unreadable = useUnreadableReviews(sectionIds, view.actor.role === "viewer");
+  const own = figuresOf(view, sectionIds);
+  const figures = { ...own, openReviews: own.openReviews + unreadable };
+  const Columns = isRoomy ? Row : Stack;
+  return (
+    <>
+      <NeedsAction figures={figures} section={section} />
+      {places}
+      <Columns style={isRoomy && styles.columns}>
+        <Stack style={isRoomy && styles.column}>
+          <IssuesChart view={view} sectionIds={sectionIds} />
+          <StockCounts {...{ view, figures, section, sectionIds }} />
+          <SectionBars view={view} />
+        </Stack>
+        <Stack style={isRoomy && styles.column}>
+          <LatestTransactions {...{ view, section, sectionIds }} />
+        </Stack>
+      </Columns>
+    </>
+  );
+}
 
 export function DashboardScreen({ navigation }) {
   const { t } = useTranslation();
   // The whole page is a lot to draw at once, and this lets a tap in between.
   const view = useDeferredValue(useView());
   const membership = useMembership();
+  const [isWide, isRoomy] = [useIsWide(), useIsRoomy()];
   const [chosen, choose] = useState();
   const { section, sectionIds, options } = useSectionChoice(view, chosen);
+  const isInSeveral = useSession((session) => session.memberships.filter(isActive).length > 1);
+  useEffect(() => {
+    if (isInSeveral) prepareOverview();
+  }, [isInSeveral]);
   if (!membership) return null;
 
-  const isStocked = view.complete && figuresOf(view).items > 0;
-  const figures = isStocked && figuresOf(view, sectionIds);
-  const reviewCount = view.reviews().length;
+  const isStocked = view.complete && countItems(view, "items") > 0;
   const actions = isStocked && [
     { icon: "maximize", label: t("dashboard.scan"), onPress: () => navigation.navigate("Lookup") },
     canSomewhere(membership, "manageItems") && {
@@ -34,37 +68,39 @@ export function DashboardScreen({ navigation }) {
       onPress: () => navigation.navigate("ItemEditor"),
     },
   ];
+  const sectionChoice = isStocked && view.sections().length > 1 && (
+    <ChoiceField
+      compact
+      hideLabel
+      label={t("dashboard.section")}
+      options={options}
+      value={section}
+      onChange={choose}
+      style={isWide && styles.choice}
+    />
+  );
+  // A wide window has these places in its menu.
+  const places = !isWide && (
+    <PlaceTiles {...{ membership, section, isInSeveral }} waiting={view.organization?.pendingMembers} />
+  );
   return (
-    <Page title={t("common.home")} actions={actions || []}>
+    <Page title={t("common.home")} actions={actions || []} fullWidth={isRoomy && isStocked}>
       <Banner
         title={membership.orgName}
         subtitle={joinFacts(membership.unitCode, t(`common.roles.${membership.role}`))}
+        aside={isWide && sectionChoice}
       >
-        {isStocked && view.sections().length > 1 && (
-          <ChoiceField
-            compact
-            hideLabel
-            label={t("dashboard.section")}
-            options={options}
-            value={section}
-            onChange={choose}
-          />
-        )}
-        {isStocked && <HeadlineFigures figures={figures} section={section} />}
+        {!isWide && sectionChoice}
       </Banner>
-      {reviewCount > 0 && (
-        <Notice
-          tone="caution"
-          title={t("dashboard.reviews", { count: reviewCount })}
-          action={{ label: t("dashboard.review"), onPress: () => navigation.navigate("Reviews") }}
-        />
-      )}
       {!view.complete && view.loaded && <Downloading />}
       {view.complete && !isStocked && <FirstItem membership={membership} />}
-      <PlaceTiles membership={membership} section={section} waiting={view.organization?.pendingMembers} />
-      {isStocked && <CategoryCounts counts={figures.byCategory} section={section} />}
-      {isStocked && <SectionBars view={view} />}
-      {isStocked && <LatestTransactions view={view} section={section} sectionIds={sectionIds} />}
+      {isStocked ? <Figures {...{ view, section, sectionIds, places }} /> : places}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { width: 230 },
+  columns: { alignItems: "flex-start" },
+  column: { flex: 1 },
+});

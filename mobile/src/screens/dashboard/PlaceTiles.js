@@ -1,19 +1,12 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Tile, TileGrid } from "../../components/Common";
-import { isActive, useSession } from "../../stores/session";
-import { prepareOverview } from "../../stores/summaries";
 
 /** `waiting` is the number of join requests. */
-export function PlaceTiles({ membership, section, waiting }) {
+export function PlaceTiles({ membership, section, isInSeveral, waiting }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const isInSeveral = useSession((session) => session.memberships.filter(isActive).length > 1);
-  useEffect(() => {
-    if (isInSeveral) prepareOverview();
-  }, [isInSeveral]);
   return (
     <TileGrid>
       <Tile icon="package" label={t("dashboard.places.inventory")} onPress={() => navigate("Inventory", { section })} />

@@ -1,46 +1,40 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button, Card, Fill, Pill, Row, Text, Touchable } from "../../components/Common";
-import { figuresOf } from "../../queries/figures";
-import { space } from "../../styles/tokens";
+import { countItems } from "../../queries/itemCounts";
 import { StockBar } from "./StockBar";
 
 const SHOWN_AT_FIRST = 6;
 
-function SectionBar({ section: { id, name }, items, low }) {
+function SectionBar({ view, section: { id, name } }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const healthy = items ? t("dashboard.healthy", { count: items - low }) : t("dashboard.noItems");
-  const lowCount = t("dashboard.low", { count: low });
+  const [items, healthy, low] = ["items", "healthy", "lowStock"].map((what) => countItems(view, what, [id]));
+  const count = (what, number, params, pill) => {
+    const label = t(`dashboard.${what}`, { count: number });
+    return (
+      <Touchable
+        label={t("dashboard.countIn", { label, section: name })}
+        onPress={() => navigate("Inventory", { section: id, ...params })}
+        style={styles.count}
+      >
+        <Pill label={label} {...pill} />
+      </Touchable>
+    );
+  };
   return (
-    <Row>
-      <Touchable
-        label={`${name}: ${healthy}, ${lowCount}`}
-        onPress={() => navigate("Inventory", { section: id })}
-        style={styles.section}
-      >
-        <Row gap="sm">
-          <Fill>
-            <Text variant="label" numberOfLines={2}>
-              {name}
-            </Text>
-          </Fill>
-          <Text variant="small" tone="quiet">
-            {healthy}
-          </Text>
-        </Row>
-        <StockBar items={items} low={low} />
-      </Touchable>
-      <Touchable
-        label={t("dashboard.lowIn", { count: low, section: name })}
-        onPress={() => navigate("Inventory", { section: id, low: "true" })}
-        style={styles.low}
-      >
-        <Pill tone={low ? "caution" : "quiet"} icon={low ? "alert-triangle" : undefined} label={lowCount} />
-      </Touchable>
-    </Row>
+    <View>
+      <Row wrap gap="sm">
+        <Fill style={styles.name}>
+          <Text variant="label">{name}</Text>
+        </Fill>
+        {count("healthy", healthy, { only: "healthy" }, { tone: healthy ? "good" : "quiet" })}
+        {count("low", low, { low: "true" }, low ? { tone: "caution", icon: "alert-triangle" } : { tone: "quiet" })}
+      </Row>
+      <StockBar items={items} low={items - healthy} />
+    </View>
   );
 }
 
@@ -54,7 +48,7 @@ export function SectionBars({ view }) {
   return (
     <Card title={t("dashboard.bySection")}>
       {shown.map((section) => (
-        <SectionBar key={section.id} section={section} {...figuresOf(view, [section.id])} />
+        <SectionBar key={section.id} section={section} view={view} />
       ))}
       {shown.length < sections.length && (
         <Button
@@ -68,7 +62,4 @@ export function SectionBars({ view }) {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { flex: 1, justifyContent: "center", gap: space.xs },
-  low: { minWidth: 80, alignItems: "flex-end", justifyContent: "center" },
-});
+const styles = StyleSheet.create({ name: { minWidth: 110 }, count: { justifyContent: "center" } });

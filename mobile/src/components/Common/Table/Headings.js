@@ -7,19 +7,18 @@ import { Touchable } from "../Touchable";
 import { placeOf, ROW_HEIGHT } from "./cells";
 import { nextSort } from "./columns";
 
-function Heading({ column, scale, isStacked, sort, onSort }) {
+function Heading({ column, scale, sort, onSort }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { key, label, shortLabel = label, hideLabel, isNumber, sortBy } = column;
+  const { key, label, hideLabel, isNumber, isCentered, sortBy } = column;
   const direction = sort?.key === key ? (sort.descending ? "descending" : "ascending") : undefined;
-  const isCentered = isStacked && isNumber;
   const words = (
     <Text
       variant="tag"
       tone="accent"
       style={[styles.words, isNumber && styles.number, isCentered && styles.small, hideLabel && styles.unseen]}
     >
-      {shortLabel}
+      {label}
     </Text>
   );
   return (
@@ -55,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
   row: { backgroundColor: colors.tint },
   button: { flex: 1, minWidth: 0, minHeight: ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: 2 },
   reversed: { flexDirection: "row-reverse" },
-  centered: { flexDirection: "column", justifyContent: "flex-start", gap: 0, alignSelf: "stretch" },
+  centered: { flexDirection: "column", justifyContent: "center", gap: 0, alignSelf: "stretch" },
   flush: { paddingLeft: 0, paddingRight: 0 },
   words: { flexShrink: 1, paddingVertical: 2 },
   number: { textAlign: "right" },

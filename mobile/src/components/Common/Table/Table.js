@@ -18,7 +18,7 @@ function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, e
   const list = useRef(null);
   const { currentId, onKeyDown, takeFocus, onFocus } = useRowKeys({ rows, list, chosenId, onChoose });
   const isStacked = columns.some(({ ownLine }) => ownLine);
-  const shared = { columns, scale, isStacked, style: isStacked ? styles.stackedLine : styles.line };
+  const shared = { columns, scale, style: isStacked ? styles.stackedLine : styles.line };
   function sortFromTop(next) {
     onSort(next);
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -68,7 +68,7 @@ function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, e
  * - `sortBy(row)`, which gives a text or a number, and makes its heading sort
  * - `grow`, its share of the room that is left
  * - `optional`, a number: the highest is the first to go when the table is narrow
- * - `isNumber`, `strong`, `tone`, `shortLabel`, `hideLabel`, `ownLine`
+ * - `isNumber`, `isCentered`, `strong`, `tone`, `hideLabel`, `ownLine`
  *
  * Keep `columns` and `onChoose` the same between renders, so that rows are not drawn again.
  */
@@ -108,6 +108,6 @@ const useStyles = themedStyles((colors) => ({
   },
   fill: { flex: 1 },
   line: { flexDirection: "row", paddingHorizontal: EDGE },
-  stackedLine: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: EDGE },
+  stackedLine: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: EDGE, paddingVertical: space.xs },
   footer: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -6,8 +6,11 @@ import { radius, space } from "../../../styles/tokens";
 import { Frame } from "../Frame";
 import { Table } from "./Table";
 
-/** A screen that is one Table under its children. `common.table.renderPane(row)` draws a screen beside the chosen row. */
-export function TablePage({ title, back, footer, actions, empty, table: { renderPane, ...table }, children }) {
+/**
+ * A screen that is one Table under its children. `common.table.renderPane(row)` draws a screen beside the chosen row.
+ * `instead` takes the table's place while the children stay, as for what their search finds.
+ */
+export function TablePage({ title, back, footer, actions, empty, instead, table: { renderPane, ...table }, children }) {
   const styles = useStyles();
   // The row is kept, so that its pane stays when an issue or a turn-in takes it off the list.
   const [chosen, choose] = useState(null);
@@ -25,7 +28,7 @@ export function TablePage({ title, back, footer, actions, empty, table: { render
             {children}
           </ScrollView>
           <View style={[styles.split, { paddingBottom }]}>
-            <Table label={title} empty={empty} {...table} {...choice} />
+            {instead || <Table label={title} empty={empty} {...table} {...choice} />}
             {!!chosen && (
               <View key={chosen.id} style={styles.pane}>
                 <PaneContext value={pane}>{renderPane(chosen)}</PaneContext>

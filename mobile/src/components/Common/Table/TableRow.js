@@ -16,7 +16,7 @@ const alignRight = { textAlign: "right" };
 
 /** `takeFocus(view)` is given to the row that the arrow keys are on, which may be drawn only after a scroll. */
 export const TableRow = memo(function TableRow(props) {
-  const { row, index, columns, scale, isStacked, isChosen, takeFocus, onChoose, onFocus, style } = props;
+  const { row, index, columns, scale, isChosen, takeFocus, onChoose, onFocus, style } = props;
   const styles = useStyles();
   const ref = useRef(null);
   useEffect(() => takeFocus?.(ref.current), [takeFocus, row.id]);
@@ -36,11 +36,7 @@ export const TableRow = memo(function TableRow(props) {
       {isChosen && <View style={styles.marker} />}
       <TabStopContext value={tabIndex}>
         {columns.map((column) => (
-          <View
-            key={column.key}
-            role="cell"
-            style={[placeOf(column, scale), isStacked && column.isNumber && styles.centered]}
-          >
+          <View key={column.key} role="cell" style={[placeOf(column, scale), column.isCentered && styles.centered]}>
             <Cell column={column} row={row} />
           </View>
         ))}

@@ -1,16 +1,11 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ListRow, Pill, Stack, Text } from "../../../components/Common";
-import { useSession } from "../../../stores/session";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 
-/** Only an item of the organization on screen opens; another's row already says how many there are, and where. */
-export function MatchRow({ orgId, item }) {
+export function MatchRow({ orgId, item, onOpen }) {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const isCurrent = useSession((session) => session.orgId === orgId);
   const { id, nomenclature, niin, partNumber, location, quantity, unitOfIssue } = item;
   return (
     <ListRow
@@ -22,7 +17,7 @@ export function MatchRow({ orgId, item }) {
           {isLow(item) && <Pill tone="caution" icon="alert-triangle" label={t("inventory.lowStock")} />}
         </Stack>
       }
-      onPress={isCurrent ? () => navigate("ItemDetail", { itemId: id }) : undefined}
+      onPress={() => onOpen(orgId, "ItemDetail", { itemId: id })}
     />
   );
 }

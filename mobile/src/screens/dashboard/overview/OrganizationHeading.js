@@ -1,19 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, ErrorNotice, Fill, Icon, Row, Stack, Text } from "../../../components/Common";
-import { useAction } from "../../../hooks/useAction";
-import { switchOrganization, useSession } from "../../../stores/session";
+import { Button, Fill, Icon, Row, Stack, Text } from "../../../components/Common";
+import { useSession } from "../../../stores/session";
+import { space } from "../../../styles/tokens";
 import { formatAge } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
 
 /** An organization's name, the user's role in it, a button that opens it, and the age of what the device holds. */
-export function OrganizationHeading({ membership: { orgId, orgName, unitCode, role }, asOf, style }) {
+export function OrganizationHeading({ membership: { orgId, orgName, unitCode, role }, asOf, onOpen }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isCurrent = useSession((session) => session.orgId === orgId);
-  const open = useAction(() => (isCurrent ? navigation.popToTop() : switchOrganization(orgId)));
   return (
-    <Stack gap="xs" style={style}>
+    <Stack gap="xs" style={{ paddingTop: space.sm }}>
       <Row>
         <Fill>
           <Text variant="heading">{orgName}</Text>
@@ -26,7 +23,7 @@ export function OrganizationHeading({ membership: { orgId, orgName, unitCode, ro
           variant="secondary"
           label={t("dashboard.overview.open")}
           aria-label={t("dashboard.overview.openNamed", { orgName })}
-          onPress={open.run}
+          onPress={() => onOpen(orgId, "Dashboard")}
         />
       </Row>
       {!!asOf && (
@@ -37,7 +34,6 @@ export function OrganizationHeading({ membership: { orgId, orgName, unitCode, ro
           </Text>
         </Row>
       )}
-      <ErrorNotice error={open.error} onRetry={open.retry} />
     </Stack>
   );
 }

@@ -1,13 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, EmptyState, ListPage, Notice, SearchField, Text } from "../../../components/Common";
+import { Banner, Button, ErrorNotice, Notice, SearchField, TablePage, Text, Toolbar } from "../../../components/Common";
+import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
-import { space } from "../../../styles/tokens";
-import { MatchRow } from "./MatchRow";
-import { OrganizationHeading } from "./OrganizationHeading";
-import { matchRows, summaryRows } from "./rows";
-import { SummaryCard } from "./SummaryCard";
-import { MATCHES_PER_ORGANIZATION, useOverview } from "./useOverview";
+import { saveCsv } from "../../../platform/files";
+import { dayOf } from "../../../utils/days";
+import { Matches } from "./Matches";
+import { tableRows, toCsv } from "./tableRows";
+import { useFigureColumns } from "./useFigureColumns";
+import { useOpenInUnit } from "./useOpenInUnit";
+import { useOverview } from "./useOverview";
+import { useTableChoices } from "./useTableChoices";
 
 const LONGEST_QUERY = 200;
 
@@ -38,45 +41,52 @@ function SearchStatus({ organizations, onRetry }) {
   );
 }
 
+function NoAnswer({ organizations, onRetry }) {
+  const { t } = useTranslation();
+  const names = organizations.filter(({ error }) => error).map(({ membership }) => membership.orgName);
+  if (!names.length) return null;
+  const retry = { label: t("common.retry"), onPress: onRetry };
+  return <Notice tone="bad" title={t("dashboard.overview.noAnswer")} message={names.join(", ")} action={retry} />;
+}
+
 export function OverviewScreen() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const isOffline = useIsOffline();
   const { query, organizations, retry } = useOverview(typed);
-  const isSettled = organizations.every(({ data, error }) => data || error);
-  const draw = {
-    summary: (row) => <SummaryCard {...row} isOffline={isOffline} onRetry={retry} />,
-    organization: (row) => <OrganizationHeading {...row} style={{ paddingTop: space.md }} />,
-    section: ({ name }) => (
-      <Text variant="label" role="heading" tone="accent">
-        {name}
-      </Text>
-    ),
-    item: (row) => <MatchRow {...row} />,
-    more: () => <Text tone="quiet">{t("dashboard.overview.more", { count: MATCHES_PER_ORGANIZATION })}</Text>,
-  };
-  const noMatch = (
-    <EmptyState
-      icon="search"
-      title={t("dashboard.overview.noMatch")}
-      message={t("dashboard.overview.noMatchMessage")}
-    />
+  const { sort, onSort, isOpen, onToggle } = useTableChoices();
+  const opening = useAction(useOpenInUnit());
+  const columns = useFigureColumns(onToggle, opening.run);
+  const exporting = useAction(() =>
+    saveCsv(`organizations-${dayOf(new Date())}.csv`, [toCsv(tableRows(organizations, columns, sort, () => true))]),
+  );
+  const exportButton = !query && (
+    <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
   );
   return (
-    <ListPage
+    <TablePage
       title={t("dashboard.overview.title")}
-      data={query ? matchRows(organizations) : summaryRows(organizations)}
-      getItemType={({ kind }) => kind}
-      renderItem={({ item: row }) => draw[row.kind](row)}
-      empty={isSettled ? noMatch : null}
+      table={{ columns, sort, onSort, rows: query ? [] : tableRows(organizations, columns, sort, isOpen) }}
+      instead={!!query && <Matches organizations={organizations} onOpen={opening.run} />}
     >
-      <Banner
-        slim
-        title={t("dashboard.overview.heading", { count: organizations.length })}
-        subtitle={t(isOffline ? "dashboard.overview.offline" : "dashboard.overview.subtitle")}
-      />
-      <SearchField label={t("dashboard.overview.search")} value={typed} onChange={setTyped} maxLength={LONGEST_QUERY} />
+      <Toolbar>
+        <Banner
+          slim
+          title={t("dashboard.overview.heading", { count: organizations.length })}
+          subtitle={isOffline && t("dashboard.overview.offline")}
+          aside={exportButton}
+        />
+        <SearchField
+          label={t("dashboard.overview.search")}
+          value={typed}
+          onChange={setTyped}
+          maxLength={LONGEST_QUERY}
+        />
+      </Toolbar>
       {!!query && <SearchStatus organizations={organizations} onRetry={retry} />}
-    </ListPage>
+      {!query && !isOffline && <NoAnswer organizations={organizations} onRetry={retry} />}
+      <ErrorNotice error={opening.error} onRetry={opening.retry} />
+      <ErrorNotice error={exporting.error} onRetry={exporting.run} />
+    </TablePage>
   );
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useIsOffline, useOpenViews } from "../../../hooks/useSnapshot";
-import { figuresOf } from "../../../queries/figures";
+import { summaryOf } from "../../../queries/figures";
 import { engineFor } from "../../../stores/engines";
 import { isActive, useSession } from "../../../stores/session";
 import { keyOf, searchEach, summarizeEach, useSavedSummaries } from "../../../stores/summaries";
@@ -34,7 +34,13 @@ function useRound() {
   return [`${count} ${useIsOffline()}`, retry];
 }
 
-const summaryOnDevice = (view) => ({ ...figuresOf(view), openReviews: view.reviews().length });
+const summariesOfViews = new WeakMap();
+
+function summaryOnDevice(view, last) {
+  const held = summariesOfViews.get(view);
+  if (!held || held.last !== last) summariesOfViews.set(view, { last, summary: summaryOf(view, last) });
+  return summariesOfViews.get(view).summary;
+}
 
 const lastSearches = new WeakMap();
 
@@ -48,7 +54,8 @@ function matchesOnDevice(view, query) {
 
 /**
  * Every active membership with `{data, error, asOf}`: its summary or, with a query, its matches. The data is the
- * server's or, with `asOf`, the device's, which stands in until the server answers and while changes wait to be sent.
+ * server's or the device's, and has `asOf` when it may be behind. The device's stands in until the server answers and
+ * while changes wait to be sent. It always serves the organization on screen, where it is the fresher.
  */
 export function useOverview(typed) {
   const query = useSettled(typed.trim());
@@ -66,6 +73,8 @@ export function useOverview(typed) {
     ),
     round,
   );
+  const currentId = useSession((session) => session.orgId);
+  const isOffline = useIsOffline();
   const views = useOpenViews();
   const saved = useSavedSummaries((state) => state.saved);
 
@@ -74,12 +83,15 @@ export function useOverview(typed) {
     const { data, error } = (query ? matches : summaries)[orgId] ?? {};
     const view = views[keyOf(orgId)];
     if (error?.code === "not_a_member") return { membership, error };
-    if (view?.complete && (!data || view.pending.length > 0)) {
-      const onDevice = query ? matchesOnDevice(view, query) : summaryOnDevice(view);
-      return { membership, error, data: onDevice, asOf: engineFor(orgId).syncedAt() };
+    const isCurrent = orgId === currentId;
+    const about = { membership, error, isCurrent };
+    const last = query ? undefined : (data ?? saved[keyOf(orgId)]);
+    if (view?.complete && (isCurrent || !data || view.pending.length > 0)) {
+      const onDevice = query ? matchesOnDevice(view, query) : summaryOnDevice(view, last);
+      const isFresh = isCurrent && !isOffline && !error;
+      return { ...about, data: onDevice, asOf: isFresh ? undefined : engineFor(orgId).syncedAt() };
     }
-    const last = !query && !data && saved[keyOf(orgId)];
-    return last ? { membership, error, data: last, asOf: last.at } : { membership, error, data };
+    return last && !data ? { ...about, data: last, asOf: last.at } : { ...about, data };
   }
 
   return { query, organizations: memberships.map(describe), retry };

@@ -1,6 +1,3 @@
-export const summaryRows = (organizations) =>
-  organizations.map((organization) => ({ kind: "summary", id: organization.membership.orgId, ...organization }));
-
 const sectionRows = (orgId, { id, name, items }) => [
   { kind: "section", id: `${orgId} ${id}`, name },
   ...items.map((item) => ({ kind: "item", id: `${orgId} ${item.id}`, orgId, item })),

@@ -1,0 +1,32 @@
+import * as v from "valibot";
+import { parse } from "#domain/parse.js";
+import { idSchema, timeSchema } from "#domain/text.js";
+import { summarize, totalsByDay } from "../services/summary.js";
+import { answering } from "./answering.js";
+import { summaryQuery, transactionFilters, wholeNumber } from "./querySchemas.js";
+
+const MOST_DAYS = 92;
+const GIVE_STARTS = "Give the time at which each day starts, in order, with commas between.";
+
+const dailyQuery = v.object(
+  {
+    starts: v.pipe(
+      v.string(GIVE_STARTS),
+      v.transform((times) => times.split(",")),
+      v.maxLength(MOST_DAYS, `Ask for at most ${MOST_DAYS} days.`),
+      v.array(timeSchema),
+      v.check((times) => times.every((start, day) => day === 0 || start > times[day - 1]), GIVE_STARTS),
+    ),
+    item: v.optional(idSchema),
+    section: v.optional(transactionFilters.section),
+    throughVersion: v.optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)),
+  },
+  GIVE_STARTS,
+);
+
+export const figures = answering(200, ({ services, member, query }) =>
+  summarize(services, member, parse(summaryQuery, query)),
+);
+export const daily = answering(200, ({ services, member, query }) =>
+  totalsByDay(services, member, parse(dailyQuery, query)),
+);

@@ -1,0 +1,38 @@
+import { CATEGORIES } from "#domain/items.js";
+import { inSnapshot } from "../database/connection.js";
+import { dailyTotals } from "../database/dailyTotals.js";
+import { FIGURES } from "../database/figures.js";
+import { findTransactions } from "../database/ledger.js";
+import { stockCounts } from "../database/stockCounts.js";
+import { listSections } from "./sections.js";
+
+const RECENT_TRANSACTIONS = 10;
+
+const sum = (rows, field) => rows.reduce((total, row) => total + Number(row[field]), 0);
+
+/** The figures of one section or of all, and again of each of those `sections`. They are read at one moment. */
+export const summarize = ({ db }, member, { section }) =>
+  inSnapshot(db, async (snapshot) => {
+    const inSection = (rows, id) => rows.filter(({ sectionId }) => !id || sectionId === id);
+    const counted = [];
+    for (const [name, count] of Object.entries(FIGURES))
+      counted.push([name, await count(snapshot, member, Date.now())]);
+    const figuresIn = (id) =>
+      Object.fromEntries(counted.map(([name, rows]) => [name, sum(inSection(rows, id), "figure")]));
+
+    const stock = inSection(await stockCounts(snapshot, member.orgId), section);
+    const itemsOf = (category) =>
+      sum(
+        stock.filter((row) => row.category === category),
+        "items",
+      );
+    const sections = (await listSections({ db: snapshot }, member)).filter(({ id }) => !section || id === section);
+    return {
+      ...figuresIn(section),
+      byCategory: Object.fromEntries(CATEGORIES.map((category) => [category, itemsOf(category)])),
+      sections: sections.map(({ id, name }) => ({ id, name, ...figuresIn(id) })),
+      recent: await findTransactions(snapshot, member.orgId, { section, limit: RECENT_TRANSACTIONS }),
+    };
+  });
+
+export const totalsByDay = async ({ db }, { orgId }, filter) => ({ totals: await dailyTotals(db, orgId, filter) });

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { useDailyTotals } from "../../hooks/useDailyTotals";
+import { stockLevels } from "../../queries/dailyTotals";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { Card, DayChart, Text } from "../Common";
+
+const DAYS = 90;
+
+export function StockChart({ view, item }) {
+  const { t } = useTranslation();
+  const { starts, totals, loading } = useDailyTotals(view, DAYS, { item: item.id });
+  const levels = stockLevels(item.quantity, totals);
+  // An issue dated before the receipt that covered it would dip under zero, where no shelf can go.
+  const known = levels.filter((level) => level !== null).map((level) => Math.max(0, level));
+  const format = (quantity) => formatQuantity(quantity, item.unitOfIssue);
+  const range = t("dashboard.charts.stockRange", {
+    count: known.length,
+    lowest: format(Math.min(...known)),
+    highest: format(Math.max(...known)),
+  });
+  return (
+    <Card title={t("dashboard.charts.stock")}>
+      <DayChart joined label={range} values={levels} mark={item.minLevel} {...{ starts, loading, format }} />
+      <Text variant="small" tone="quiet">
+        {joinFacts(range, item.minLevel > 0 && t("dashboard.charts.minimumLine"))}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import * as fc from "fast-check";
+import { CATEGORIES } from "@benchstock/domain/items.js";
+import { backendForFile } from "../../../../backend/tests/support/backend.js";
+import { adjust, change, issue, receive } from "../../../../backend/tests/support/changes.js";
+import { newUnit } from "../../../../backend/tests/support/unit.js";
+import { openPhone } from "../../../../simulation/phone.js";
+import { FIGURES, figuresOf, summaryOf, unreadableReviews } from "../figures.js";
+import { countItems } from "../itemCounts.js";
+import { listItems } from "../items.js";
+import { loansByHolder } from "../loans.js";
+import { listReviews } from "../reviews.js";
+
+const backend = backendForFile();
+const ROLES = ["admin", "lead", "maintainer", "viewer"];
+const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
+
+/** What each screen lists for the params that a figure opens it with. */
+const LISTS = {
+  Inventory: (view, sectionIds, { low, ...params } = {}) =>
+    listItems(view, { sectionIds, low: low === "true", ...params }),
+  Reviews: listReviews,
+  SignedOut: (view, sectionIds) => loansByHolder(view, sectionIds).flatMap(({ loans }) => loans),
+};
+
+/** Many are refused, for the stock or for the role, and so open reviews. */
+const STEPS = {
+  issue: (item) => [issue(item, 1)],
+  overIssue: (item) => [issue(item, 99)],
+  receive: (item) => [receive(item, 2)],
+  lateIssue: (item) => [
+    adjust(item, 1, { expected: item.quantity, occurredAt: hoursAgo(1) }),
+    issue(item, 1, { occurredAt: hoursAgo(2) }),
+  ],
+  move: (item, sections) => [
+    change("item.update", { itemId: item.id, sectionId: sections.find((id) => id !== item.sectionId) }),
+  ],
+  raiseMinimum: (item) => [change("item.update", { itemId: item.id, minLevel: 9 })],
+  delete: (item) => [change("item.delete", { itemId: item.id })],
+  unknownItem: () => [issue({ id: change().clientId }, 1)],
+};
+
+const story = fc.record({
+  items: fc.array(
+    fc.record({
+      section: fc.nat(2),
+      category: fc.constantFrom("bench_stock", "tool", "tool", "pol"),
+      quantity: fc.nat(3),
+      minLevel: fc.nat(2),
+    }),
+    { minLength: 12, maxLength: 12 },
+  ),
+  steps: fc.array(
+    fc.record({
+      role: fc.constantFrom("admin", ...ROLES),
+      step: fc.constantFrom(...Object.keys(STEPS)),
+      item: fc.nat(11),
+    }),
+    { minLength: 40, maxLength: 40 },
+  ),
+});
+
+const seen = new Set();
+
+function expectFiguresToEqualLists(view, sectionIds) {
+  const lengths = FIGURES.map(({ name, screen, params }) => [name, LISTS[screen](view, sectionIds, params).length]);
+  expect(figuresOf(view, sectionIds)).toEqual(Object.fromEntries(lengths));
+  for (const [name, length] of lengths) if (length) seen.add(name);
+  for (const params of [{ only: "healthy" }, ...CATEGORIES.map((category) => ({ category }))]) {
+    expect(countItems(view, params.only ?? params.category, sectionIds)).toBe(
+      LISTS.Inventory(view, sectionIds, params).length,
+    );
+  }
+}
+
+async function check({ items: wanted, steps }) {
+  const unit = await newUnit(backend);
+  const third = (await unit.admin.post("/sections", { name: "Section C" })).body;
+  const sections = [unit.sections.a.id, unit.sections.b.id, third.id];
+  const items = [];
+  for (const { section, ...fields } of wanted)
+    items.push(await unit.addItem({ ...fields, sectionId: sections[section] }));
+  for (const { role, step, item } of steps) {
+    await unit[role].post("/changes", { changes: STEPS[step](await unit.readItem(items[item]), sections) }).expect(200);
+  }
+
+  const filters = [undefined, sections.slice(0, 2), ...sections.map((id) => [id])];
+  const adminsView = await viewOf(unit.admin);
+  for (const role of ROLES) {
+    const phone = openPhone({ server: backend.url, person: unit[role] });
+    await phone.syncOnce();
+    const summary = (await unit[role].get("/summary").expect(200)).body;
+    expect(summary).toMatchObject(summaryOf(phone.view(), summary));
+    for (const sectionIds of filters) {
+      expectFiguresToEqualLists(phone.view(), sectionIds);
+      const open = listReviews(phone.view(), sectionIds).length + unreadableReviews(summary, sectionIds);
+      expect(open).toBe(listReviews(adminsView, sectionIds).length);
+    }
+    const { id, name, ...figures } = summary.sections[1];
+    expect((await unit[role].get(`/summary?section=${id}`)).body).toMatchObject(figures);
+
+    // Offline: what is queued counts on both sides.
+    await Promise.allSettled(items.map((item) => phone.submit(issue(item, 1))));
+    for (const sectionIds of filters) expectFiguresToEqualLists(phone.view(), sectionIds);
+  }
+}
+
+async function viewOf(person) {
+  const phone = openPhone({ server: backend.url, person });
+  await phone.syncOnce();
+  return phone.view();
+}
+
+test("for each role and section filter, every figure equals its list, on the device and from the server", async () => {
+  await fc.assert(fc.asyncProperty(story, check), { seed: 14, numRuns: 4, endOnFailure: true });
+  expect([...seen].sort()).toEqual(FIGURES.map(({ name }) => name).sort());
+});

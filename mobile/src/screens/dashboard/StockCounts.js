@@ -1,0 +1,68 @@
+import { CATEGORIES } from "@benchstock/domain/items.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, Fill, IconSquare, Row, Text, Touchable } from "../../components/Common";
+import { FIGURES } from "../../queries/figures";
+import { countItems } from "../../queries/itemCounts";
+import { CATEGORY_ICONS } from "../../styles/icons";
+import { size, space } from "../../styles/tokens";
+
+const PLAIN = FIGURES.filter(({ tone }) => !tone);
+
+function Count({ icon, label, count, onPress }) {
+  const { t } = useTranslation();
+  const value = t("dashboard.count", { count });
+  return (
+    <Touchable label={`${value} ${label}`} onPress={onPress} style={styles.count}>
+      <IconSquare name={icon} size={size.touch} />
+      <Fill>
+        <Text variant="heading" role={undefined} tone={count ? "text" : "quiet"}>
+          {value}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {label}
+        </Text>
+      </Fill>
+    </Touchable>
+  );
+}
+
+/** The figures that ask for nothing, and the items of each category. */
+export function StockCounts({ view, figures, section, sectionIds }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Card title={t("dashboard.stock")}>
+      <Row wrap>
+        {PLAIN.map(({ name, icon, screen, params }) => (
+          <Count
+            key={name}
+            icon={icon}
+            label={t(`dashboard.figures.${name}`)}
+            count={figures[name]}
+            onPress={() => navigate(screen, { section, ...params })}
+          />
+        ))}
+      </Row>
+      <Text variant="label" role="heading">
+        {t("dashboard.byCategory")}
+      </Text>
+      <Row wrap>
+        {CATEGORIES.map((category) => (
+          <Count
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={t(`inventory.categories.${category}`)}
+            count={countItems(view, category, sectionIds)}
+            onPress={() => navigate("Inventory", { section, category })}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { width: "47%", minWidth: 120, flexDirection: "row", alignItems: "center", gap: space.sm },
+});

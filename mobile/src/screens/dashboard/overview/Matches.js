@@ -1,0 +1,49 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyState, Fill, Text } from "../../../components/Common";
+import { space } from "../../../styles/tokens";
+import { MatchRow } from "./MatchRow";
+import { matchRows } from "./matchRows";
+import { OrganizationHeading } from "./OrganizationHeading";
+import { MATCHES_PER_ORGANIZATION } from "./useOverview";
+
+const RowGap = () => <View style={{ height: space.sm }} />;
+const STAY_PUT = { disabled: true };
+
+/** What a search found, by organization and then by section. */
+export function Matches({ organizations, onOpen }) {
+  const { t } = useTranslation();
+  const isSettled = organizations.every(({ data, error }) => data || error);
+  const draw = {
+    organization: (row) => <OrganizationHeading {...row} onOpen={onOpen} />,
+    section: ({ name }) => (
+      <Text variant="label" role="heading" tone="accent">
+        {name}
+      </Text>
+    ),
+    item: (row) => <MatchRow {...row} onOpen={onOpen} />,
+    more: () => <Text tone="quiet">{t("dashboard.overview.more", { count: MATCHES_PER_ORGANIZATION })}</Text>,
+  };
+  const noMatch = (
+    <EmptyState
+      icon="search"
+      title={t("dashboard.overview.noMatch")}
+      message={t("dashboard.overview.noMatchMessage")}
+    />
+  );
+  return (
+    <Fill>
+      <FlashList
+        data={matchRows(organizations)}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item: row }) => draw[row.kind](row)}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STAY_PUT}
+        ItemSeparatorComponent={RowGap}
+        ListEmptyComponent={isSettled ? noMatch : null}
+      />
+    </Fill>
+  );
+}

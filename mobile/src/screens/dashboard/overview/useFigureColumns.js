@@ -1,0 +1,107 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { CellButton, CellText, Fill, Icon } from "../../../components/Common";
+import { useColors } from "../../../context/theme";
+import { ALL } from "../../../hooks/useSectionChoice";
+import { useIsRoomy } from "../../../hooks/useWindowKind";
+import { FIGURES } from "../../../queries/figures";
+import { toneColors } from "../../../styles/palettes";
+import { space } from "../../../styles/tokens";
+import { formatAge } from "../../../utils/dates";
+import { joinFacts } from "../../../utils/quantities";
+
+function UnitCell({ row: { id, name, membership, figures, error, asOf, isCurrent, isOpen }, onToggle, onOpen }) {
+  const { t } = useTranslation();
+  const state = figures
+    ? asOf && t("dashboard.overview.asOf", { age: formatAge(asOf) })
+    : t(error ? "dashboard.overview.nothingHeld" : "dashboard.overview.asking");
+  return (
+    <>
+      <CellButton plain aria-expanded={isOpen} onPress={() => onToggle(id)} style={styles.toggle}>
+        <Icon name={isOpen ? "chevron-down" : "chevron-right"} size={18} />
+        <Fill>
+          <CellText strong style={styles.tight}>
+            {name}
+          </CellText>
+          <CellText tone="quiet" style={styles.tight}>
+            {joinFacts(membership.unitCode, t(`common.roles.${membership.role}`), isCurrent && t("orgs.current"))}
+          </CellText>
+          {!!state && (
+            <CellText tone="caution" style={styles.tight}>
+              {state}
+            </CellText>
+          )}
+        </Fill>
+      </CellButton>
+      <CellButton
+        text={t("dashboard.overview.open")}
+        label={t("dashboard.overview.openNamed", { orgName: name })}
+        onPress={() => onOpen(id, "Dashboard")}
+      />
+    </>
+  );
+}
+
+function FigureCell({ row: { name, membership, section, figures }, figure, onOpen }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const count = figures?.[figure.name];
+  if (count === undefined) return <CellText tone="quiet">–</CellText>;
+  const value = t("dashboard.count", { count });
+  const tone = count > 0 && figure.tone;
+  const place = section === ALL ? name : `${name}, ${membership.orgName}`;
+  return (
+    <CellButton
+      plain
+      label={t("dashboard.overview.cell", { value, figure: t(`dashboard.figures.${figure.name}`), place })}
+      onPress={() => onOpen(membership.orgId, figure.screen, { section, ...figure.params })}
+      style={[styles.figure, tone && { backgroundColor: toneColors(colors, tone).ground }]}
+    >
+      <CellText strong={!!tone} tone={tone || (count ? "text" : "quiet")}>
+        {value}
+      </CellText>
+    </CellButton>
+  );
+}
+
+/** The organization and then each figure. Where that is too wide, the name takes a line above its figures. */
+export function useFigureColumns(onToggle, onOpen) {
+  const { t } = useTranslation();
+  const isRoomy = useIsRoomy();
+  return useMemo(
+    () => [
+      {
+        key: "name",
+        label: t("dashboard.overview.columns.organization"),
+        ...(isRoomy ? { width: 260, grow: 8 } : { width: 0, ownLine: true }),
+        sortBy: (row) => row.name,
+        render: (row) =>
+          row.section === ALL ? (
+            <UnitCell {...{ row, onToggle, onOpen }} />
+          ) : (
+            <CellText style={styles.section}>{row.name}</CellText>
+          ),
+      },
+      ...FIGURES.map((figure) => ({
+        key: figure.name,
+        label: t(`dashboard.figures.${figure.name}`),
+        width: isRoomy ? 84 : 54,
+        grow: 1,
+        isNumber: true,
+        isCentered: true,
+        optional: figure.tone ? undefined : 1,
+        sortBy: (row) => row.figures?.[figure.name],
+        render: (row) => <FigureCell {...{ row, figure, onOpen }} />,
+      })),
+    ],
+    [t, isRoomy, onToggle, onOpen],
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flex: 1, gap: space.xs, paddingVertical: space.xs },
+  tight: { paddingVertical: 0 },
+  section: { paddingLeft: 22 },
+  figure: { flex: 1, maxWidth: 72, marginVertical: 2 },
+});

@@ -1,0 +1,21 @@
+import { NavigationContainerRefContext, useRoute } from "@react-navigation/native";
+import { useCallback, useContext } from "react";
+import { switchOrganization, useSession } from "../../../stores/session";
+
+/** Gives `open(orgId, screen, params)`, which shows a screen of any of the user's organizations. Back returns here. */
+export function useOpenInUnit() {
+  const root = useContext(NavigationContainerRefContext);
+  const route = useRoute();
+  return useCallback(
+    async (orgId, name, params) => {
+      const here = { name: route.name, params: route.params };
+      const isCurrent = orgId === useSession.getState().orgId;
+      if (isCurrent && name !== "Dashboard") return root.navigate(name, params);
+      if (!isCurrent) await switchOrganization(orgId);
+      // A switch throws every screen away, and the new ones can be opened only once that has been drawn.
+      await new Promise((resolve) => setTimeout(resolve));
+      root.reset({ routes: [{ name: "Dashboard" }, ...(name === "Dashboard" ? [] : [here, { name, params }])] });
+    },
+    [root, route],
+  );
+}
