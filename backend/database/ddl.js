@@ -28,14 +28,18 @@ export async function createTable(db, name, { columns, key, unique = [], indexes
 
 const unless = (code) => (error) => (error.code === code ? undefined : Promise.reject(error));
 
-/** With `ifGiven`, SQLite indexes only the rows that have a value in that column, so the others cost nothing. */
-export function createIndex(db, table, columns, { isUnique, ifGiven } = {}) {
+/**
+ * With `ifGiven`, SQLite indexes only the rows that have a value in that column, so the others cost nothing.
+ * With `ifEqual`, only those whose last column has that value.
+ */
+export function createIndex(db, table, columns, { isUnique, ifGiven, ifEqual } = {}) {
   let index = db.schema
     .createIndex([table, ...columns].join("_"))
     .on(table)
     .columns(columns);
   if (isUnique) index = index.unique();
   if (ifGiven && isSqlite(db)) index = index.where(sql.ref(ifGiven), "is not", null);
+  if (ifEqual !== undefined && isSqlite(db)) index = index.where(sql.ref(columns.at(-1)), "=", sql.lit(ifEqual));
   return index.execute().catch(unless("ER_DUP_KEYNAME"));
 }
 

@@ -27,8 +27,12 @@ const ofItems =
 function unreadableReviews(db, member) {
   if (can(member, "settleReviews")) return [];
   const led = member.sectionIds.filter((sectionId) => can(member, "settleReviews", sectionId));
-  const conditions = ["state = 'open' and userId != ?", ...led.map(() => "coalesce(sectionId, '') != ?")];
-  return counting(db, member.orgId, "reviews", conditions.join(" and "), [member.userId, ...led]);
+  const conditions = [
+    "state = 'open' and userId != ?",
+    ...led.map(() => "sectionId != ? and coalesce(subjects, '') not like ?"),
+  ];
+  const values = [member.userId, ...led.flatMap((sectionId) => [sectionId, `%${sectionId}%`])];
+  return counting(db, member.orgId, "reviews", conditions.join(" and "), values);
 }
 
 async function openLoans(db, { orgId }) {

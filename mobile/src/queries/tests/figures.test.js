@@ -34,6 +34,9 @@ const STEPS = {
   move: (item, sections) => [
     change("item.update", { itemId: item.id, sectionId: sections.find((id) => id !== item.sectionId) }),
   ],
+  overTransfer: (item, sections) => [
+    change("transfer", { itemId: item.id, toSectionId: sections.find((id) => id !== item.sectionId), quantity: 99 }),
+  ],
   raiseMinimum: (item) => [change("item.update", { itemId: item.id, minLevel: 9 })],
   delete: (item) => [change("item.delete", { itemId: item.id })],
   unknownItem: () => [issue({ id: change().clientId }, 1)],

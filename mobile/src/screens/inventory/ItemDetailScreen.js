@@ -10,6 +10,7 @@ import { ItemHistory } from "../../components/Inventory/ItemHistory";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { LookedUpSerial, SerialList } from "../../components/Inventory/SerialList";
 import { StockCard } from "../../components/Inventory/StockCard";
+import { StockChart } from "../../components/Inventory/StockChart";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { useView } from "../../hooks/useSnapshot";
 import { joinFacts } from "../../utils/quantities";
@@ -46,6 +47,7 @@ export function ItemDetailScreen({ route }) {
       {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       <ItemGallery item={item} />
       <ItemFacts item={item} sectionName={sectionName} />
+      {item.hasHistory && <StockChart view={view} item={item} />}
       <ItemHistory view={view} item={item} />
       {!readOnly && can(view.actor, "manageItems", item.sectionId) && <DeleteItemButton item={item} />}
     </Page>

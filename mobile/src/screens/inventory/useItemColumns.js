@@ -1,4 +1,4 @@
-import { isLow } from "@benchstock/domain/items.js";
+import { CATEGORIES, isLow } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
@@ -39,6 +39,7 @@ export function useItemColumns(view, onIssue) {
   const sections = view.sections();
   return useMemo(() => {
     const sectionNames = new Map(sections.map(({ id, name }) => [id, name]));
+    const categoryNames = new Map(CATEGORIES.map((category) => [category, t(`inventory.categories.${category}`)]));
     const issueButton = (item) =>
       can(actor, "issue", item.sectionId) && (
         <CellButton
@@ -59,7 +60,7 @@ export function useItemColumns(view, onIssue) {
       namedColumn("category", 100, {
         optional: 7,
         tone: "quiet",
-        text: (item) => t(`inventory.categories.${item.category}`),
+        text: (item) => categoryNames.get(item.category),
       }),
       namedColumn("onHand", 100, {
         isNumber: true,

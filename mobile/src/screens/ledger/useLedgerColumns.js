@@ -30,7 +30,7 @@ export function useLedgerColumns() {
         text: (row) => formatDateTime(row.occurredAt),
         sortBy: (row) => Date.parse(row.occurredAt),
       }),
-      namedColumn("type", 94, { optional: 3, sortBy: typeOf, render: typeCell }),
+      namedColumn("type", 94, { optional: 3, sortBy: (row) => row.type, render: typeCell }),
       namedColumn("item", 180, { grow: 8, sortBy: (row) => row.nomenclature, render: itemCell }),
       namedColumn("change", 90, {
         isNumber: true,

@@ -2,21 +2,27 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, ListPage } from "../../components/Common";
+import { ReviewScope } from "../../components/Sync/ReviewScope";
 import { ownRefusalIds, usePendingCount } from "../../components/Sync/useSyncCounts";
+import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { useUnreadableReviews } from "../../hooks/useUnreadableReviews";
+import { listReviews } from "../../queries/reviews";
 import { markReviewsSeen } from "../../stores/seenReviews";
 import { DismissDialog } from "./DismissDialog";
 import { RefusedHereCard, ReviewCard } from "./ReviewCard";
 
 const idOf = (row) => row.id ?? row.change.clientId;
 
-export function ReviewsScreen({ navigation }) {
+export function ReviewsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = useView();
   const pendingCount = usePendingCount();
   const [dismissing, setDismissing] = useState(null);
   useFocusEffect(useCallback(() => markReviewsSeen(ownRefusalIds(view)), [view]));
-  const rows = [...view.refusedHereOnly, ...view.reviews()];
+  const choice = useSectionChoice(view, route.params?.section ?? ALL);
+  const rows = listReviews(view, choice.sectionIds);
+  const unreadable = useUnreadableReviews(choice.sectionIds, view.actor.role !== "admin");
   // The list reuses its rows, and a card holds the id of its own resend.
   const renderRow = ({ item: row }) =>
     row.outcome ? (
@@ -32,17 +38,20 @@ export function ReviewsScreen({ navigation }) {
         keyExtractor={idOf}
         renderItem={renderRow}
         empty={
-          <EmptyState
-            icon="check-circle"
-            tone="good"
-            title={t("queue.noReviews.title")}
-            message={t("queue.noReviews.message")}
-          />
+          unreadable === 0 ? (
+            <EmptyState
+              icon="check-circle"
+              tone="good"
+              title={t("queue.noReviews.title")}
+              message={t("queue.noReviews.message")}
+            />
+          ) : null
         }
       >
         {rows.length > 0 && (
           <Banner slim title={t("queue.reviewCount", { count: rows.length })} subtitle={t("queue.reviewsIntro")} />
         )}
+        <ReviewScope choice={choice} unreadable={unreadable} />
         {pendingCount > 0 && (
           <Button
             compact
