@@ -1,0 +1,25 @@
+/** A due date is a calendar day such as `2027-03-31`, never a time, so it reads the same in every time zone. */
+import * as v from "valibot";
+
+export const DUE_REASONS = ["calibration", "inspection", "shelf_life"];
+export const DUE_SOON_DAYS = 30;
+
+export function addDays(day, days) {
+  const date = new Date(day);
+  date.setUTCDate(date.getUTCDate() + days);
+  return date.toISOString().slice(0, 10);
+}
+
+const NOT_A_DAY = "Enter a real day, such as 2027-03-31.";
+
+export const daySchema = v.pipe(
+  v.string(NOT_A_DAY),
+  v.regex(/^[12]\d{3}-\d\d-\d\d$/, NOT_A_DAY),
+  v.check((day) => !Number.isNaN(Date.parse(day)) && addDays(day, 0) === day, NOT_A_DAY),
+);
+
+/** The same on an item and on a serial. */
+export const dueFields = {
+  dueOn: v.nullish(daySchema),
+  dueFor: v.nullish(v.picklist(DUE_REASONS, "Choose calibration, inspection or shelf_life.")),
+};
