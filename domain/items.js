@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { quantitySchema } from "./quantity.js";
-import { niinSchema } from "./stockNumber.js";
+import { fscSchema, niinSchema } from "./stockNumber.js";
 import { idSchema, optionalText, requiredText, text } from "./text.js";
 
 export const CATEGORIES = ["bench_stock", "tool", "pol", "serialized", "other"];
@@ -18,6 +18,8 @@ export const itemFields = {
   category: v.picklist(CATEGORIES, "Choose a category."),
   unitOfIssue: v.pipe(requiredText(12, "Enter the unit of issue, such as EA."), v.toUpperCase()),
   niin: v.nullish(niinSchema),
+  fsc: v.nullish(fscSchema),
+  shopName: optionalText(80),
   partNumber: optionalText(60),
   minLevel: v.optional(quantitySchema),
   location: v.optional(text(60)),

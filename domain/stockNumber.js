@@ -38,3 +38,12 @@ export const niinSchema = v.pipe(
   v.check((written) => written === "" || niinOf(written) !== null, NOT_A_NIIN),
   v.transform(niinOf),
 );
+
+const NOT_A_CLASS = "A supply class has exactly 4 digits.";
+
+export const fscSchema = v.pipe(
+  v.string(NOT_A_CLASS),
+  v.trim(),
+  v.regex(/^(\d{4})?$/, NOT_A_CLASS),
+  v.transform((written) => written || null),
+);

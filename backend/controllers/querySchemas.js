@@ -41,10 +41,15 @@ export const itemsQuery = querySchema({
     oneOf(["true", "1", "false", "0"]),
     v.transform((value) => value === "true" || value === "1"),
   ),
-  after: position(/^(\d{1,15})\.([\da-f-]{36})$/, (version, id) => ({ version: Number(version), id })),
+  after: position(/^(\d{1,15})\.([\da-f-]{36})(?:\.([\w-]+))?$/, (number, id, key = "") => ({
+    number: Number(number),
+    id,
+    key: Buffer.from(key, "base64url").toString(),
+  })),
 });
 
 export const transactionFilters = {
+  q: text(200),
   from: timeSchema,
   to: timeSchema,
   type: oneOf(TRANSACTION_TYPES),

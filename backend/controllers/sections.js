@@ -1,7 +1,8 @@
 import { sectionSchema } from "#domain/organizations.js";
 import { parse } from "#domain/parse.js";
 import { text } from "#domain/text.js";
-import { createSection, deleteSection, listSections, renameSection, searchSections } from "../services/sections.js";
+import { searchSections } from "../services/findItems.js";
+import { createSection, deleteSection, listSections, renameSection } from "../services/sections.js";
 import { answering } from "./answering.js";
 import { querySchema } from "./querySchemas.js";
 

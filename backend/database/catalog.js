@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { likelyStartsOf } from "#domain/catalog.js";
 import { defineTable, query } from "./table.js";
 
 const ROWS_PER_STATEMENT = 250;
@@ -81,11 +82,11 @@ export async function recordsAfter(db, filter, { after, skip, limit }) {
 export const recordsStartingWith = (db, prefix, limit) =>
   niinRecords.where(db, "niin >= ? and niin < ? order by niin limit ?", [prefix, prefix + LAST_TEXT, limit]);
 
-/** Yields batches of the names that hold every term: first those that start with one, then all of them. */
+/** Yields batches of the names that hold every term: first the likeliest, then all of them. */
 export async function* namesHolding(db, terms, limit) {
   const holdsTerms = terms.map(() => "instr(searchText, ?) > 0").join(" and ");
   const sql = `searchText >= ? and searchText <= ? and ${holdsTerms} order by searchText limit ?`;
   const within = (range) => niinNames.where(db, sql, [...range, ...terms, limit]);
-  for (const term of terms) yield await within([term, term + LAST_TEXT]);
+  for (const start of new Set([...likelyStartsOf(terms), ...terms])) yield await within([start, start + LAST_TEXT]);
   for await (const slice of niinNames.slices(db)) yield await within(slice);
 }

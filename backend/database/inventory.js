@@ -1,26 +1,26 @@
 import { isLow } from "#domain/items.js";
-import { searchCondition } from "./itemSearch.js";
 import { updateStockCounts } from "./stockCounts.js";
 import { time, whereEqual } from "./table.js";
 import { items, photos, reviews, serials } from "./tables.js";
 import { firstVersionSince } from "./writeTimes.js";
 
+/** Narrows a query of items by the filters of `GET /items`, except for its search. */
+export function whereItemsMatch(selection, { updatedSince, category, section, low }) {
+  const inTime = updatedSince
+    ? selection.where("updatedAt", ">=", time.encode(updatedSince))
+    : selection.where("deletedAt", "is", null);
+  return whereEqual(inTime, { isLow: low ? 1 : undefined, category, sectionId: section });
+}
+
 /** In order of id or, with `updatedSince`, of version. `after` is the `{id, version}` of the last row already read. */
-export async function findItems(db, orgId, { updatedSince, q, category, section, low, after, limit }) {
-  const order = updatedSince ? "version" : "id";
-  let found = items.select(db, orgId);
-  if (updatedSince) {
-    const first = await firstVersionSince(db, orgId, updatedSince);
-    if (!first) return [];
-    // One lower bound, so that a later page starts where the last one ended.
-    const from = Math.max(first, (after?.version ?? 0) + 1);
-    found = found.where("version", ">=", from).where("updatedAt", ">=", time.encode(updatedSince));
-  } else {
-    found = found.where("deletedAt", "is", null).$if(!!after, (rest) => rest.where("id", ">", after.id));
-  }
-  found = whereEqual(found, { isLow: low ? 1 : undefined, category, sectionId: section });
-  if (q) found = found.where(await searchCondition(db, orgId, q));
-  return items.all(found.orderBy(order).limit(limit));
+export async function findItems(db, orgId, { after, limit, ...filter }) {
+  const found = whereItemsMatch(items.select(db, orgId), filter).limit(limit);
+  if (!filter.updatedSince)
+    return items.all(found.$if(!!after, (rest) => rest.where("id", ">", after.id)).orderBy("id"));
+  const first = await firstVersionSince(db, orgId, filter.updatedSince);
+  if (!first) return [];
+  // One lower bound, so that a later page starts where the last one ended.
+  return items.all(found.where("version", ">=", Math.max(first, (after?.version ?? 0) + 1)).orderBy("version"));
 }
 
 const STOCK_COLUMNS = [

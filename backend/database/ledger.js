@@ -1,17 +1,24 @@
+import { ledgerTermsOf } from "#domain/ledgerSearch.js";
+import { holdsOneOf } from "./holdsOneOf.js";
 import { time, whereEqual } from "./table.js";
 import { outcomes, transactions } from "./tables.js";
 
+/** Narrows a query of transactions by the filters of `GET /transactions`. */
+export function whereTransactionsMatch(selection, { from, to, type, section, user, item, q = "" }) {
+  let found = selection;
+  if (from) found = found.where("occurredAt", ">=", time.encode(from));
+  if (to) found = found.where("occurredAt", "<", time.encode(to));
+  for (const spellings of ledgerTermsOf(q)) found = found.where(holdsOneOf("searchText", spellings));
+  return whereEqual(found, { itemId: item, userId: user, type, sectionId: section });
+}
+
 /** Newest first. `after` is the `{occurredAt, version, line}` of the last row already read. */
-export function findTransactions(db, orgId, { from, to, type, section, user, item, after, limit }) {
-  let found = transactions
-    .select(db, orgId)
+export function findTransactions(db, orgId, { after, limit, ...filter }) {
+  let found = whereTransactionsMatch(transactions.select(db, orgId), filter)
     .orderBy("occurredAt", "desc")
     .orderBy("version", "desc")
     .orderBy("line", "desc")
     .limit(limit);
-  if (from) found = found.where("occurredAt", ">=", time.encode(from));
-  if (to) found = found.where("occurredAt", "<", time.encode(to));
-  found = whereEqual(found, { itemId: item, userId: user, type, sectionId: section });
   if (after) {
     const occurredAt = time.encode(after.occurredAt);
     found = found

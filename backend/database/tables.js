@@ -1,4 +1,5 @@
 import { isLow } from "#domain/items.js";
+import { searchTextOfTransaction } from "#domain/ledgerSearch.js";
 import { RECORDS } from "#domain/records.js";
 import { searchTextOfItem, searchTextOfSerial } from "#domain/search.js";
 import { defineTable, flag, json, quantity, time } from "./table.js";
@@ -13,7 +14,7 @@ export const sections = defineTable("sections", {
 export const items = defineTable("items", {
   plain: [
     ...names("id orgId version sectionId niin partNumber nomenclature category unitOfIssue"),
-    ...names("location notes serialsOut createdBy"),
+    ...names("shopName fsc location notes serialsOut createdBy"),
   ],
   coded: {
     quantity,
@@ -54,6 +55,7 @@ export const transactions = defineTable("transactions", {
     ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
   ],
   coded: { quantity, delta: quantity, balance: quantity, occurredAt: time, createdAt: time },
+  derived: { searchText: searchTextOfTransaction },
   extend: (transaction) => (transaction.clientId = transaction.id),
 });
 

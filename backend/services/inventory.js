@@ -3,18 +3,17 @@ import { signedOut } from "#domain/holdings.js";
 import { CATEGORIES } from "#domain/items.js";
 import { canSeeReview } from "#domain/permissions.js";
 import { inSnapshot } from "../database/connection.js";
+import { latestVersion } from "../database/counter.js";
 import * as inventory from "../database/inventory.js";
 import { findTransactions } from "../database/ledger.js";
+import { searchTransactions, totalTransactions } from "../database/ledgerSearch.js";
 import { stockCounts } from "../database/stockCounts.js";
 import { items } from "../database/tables.js";
 import { toPage } from "./paging.js";
 
 const RECENT_TRANSACTIONS = 10;
 
-export async function listItems({ db }, { orgId }, filter) {
-  const rows = await inventory.findItems(db, orgId, { ...filter, limit: filter.limit + 1 });
-  return toPage("items", rows, filter.limit, ({ id, version }) => `${version}.${id}`);
-}
+export { listItems } from "./findItems.js";
 
 export const readItem = ({ db }, { orgId }, id) =>
   inSnapshot(db, async (snapshot) => ({
@@ -23,14 +22,15 @@ export const readItem = ({ db }, { orgId }, id) =>
     photos: await inventory.photosOfItem(snapshot, orgId, id),
   }));
 
-export async function listTransactions({ db }, { orgId }, filter) {
-  const rows = await findTransactions(db, orgId, { ...filter, limit: filter.limit + 1 });
-  return toPage(
-    "transactions",
-    rows,
-    filter.limit,
-    ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`,
-  );
+const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`;
+
+/** The first page of a search also has the `totals` of all its pages, as they stood at the version `totalsAt`. */
+export async function listTransactions({ db }, { orgId }, { limit, ...filter }) {
+  const rows = await searchTransactions(db, orgId, { ...filter, limit: limit + 1 });
+  const page = toPage("transactions", rows, limit, positionOf);
+  if (!filter.q || filter.after) return page;
+  const totalsAt = await latestVersion(db, orgId);
+  return { ...page, totals: await totalTransactions(db, orgId, filter, totalsAt), totalsAt };
 }
 
 export const listReviews = async ({ db }, member) =>

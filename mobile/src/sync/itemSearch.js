@@ -3,7 +3,7 @@ import { nearSearch } from "@benchstock/domain/nearSearch.js";
 import { binKeyOf, sortedByKey } from "@benchstock/domain/order.js";
 import { searchTextOfItem, searchTextOfSerial } from "@benchstock/domain/search.js";
 import { exactSearch, NO_MATCH, RANKS } from "@benchstock/domain/searchQuery.js";
-import { inListOrder, toListing } from "./tables.js";
+import { inListOrder, isListedAlike, toListing } from "./listings.js";
 
 /** A row never changes, so what is worked out from it is kept, from when it is first needed. */
 function perRow(workOut) {
@@ -23,8 +23,6 @@ const matcherFor =
     (!category || item.category === category) &&
     (!low || isLow(item)) &&
     (!sectionIds || sectionIds.includes(item.sectionId));
-
-const isListedAlike = (a, b) => a.nomenclature === b.nomenclature && a.location === b.location;
 
 /** In list order. A queued version takes its item's place, unless it is new or renamed. */
 function itemsThat(matches, tables, overlay) {

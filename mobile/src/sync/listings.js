@@ -1,11 +1,13 @@
-import { isSerialized } from "@benchstock/domain/items.js";
-import { searchTextOfItem } from "@benchstock/domain/search.js";
+import { compareKeys, listKeyOf } from "@benchstock/domain/order.js";
 
-export const toListing = (row) => ({ row, text: searchTextOfItem(row), hasSerials: isSerialized(row) });
+export const toListing = (row) => ({ row, key: listKeyOf(row) });
 
-export const inListOrder = (a, b) => (a.text === b.text ? (a.row.id < b.row.id ? -1 : 1) : a.text < b.text ? -1 : 1);
+export const inListOrder = (a, b) => compareKeys(a.key, b.key);
 
-/** Each item with the text that it is searched and ordered by. */
+/** Whether two versions of an item have one place in the list. Moving stock does not disturb it. */
+export const isListedAlike = (a, b) => a.nomenclature === b.nomenclature && a.location === b.location;
+
+/** The items in the order of the inventory. They are keyed and sorted when the list is first asked for. */
 export function createListings() {
   const byId = new Map();
   const list = [];
@@ -13,19 +15,20 @@ export function createListings() {
 
   return {
     put(row) {
-      const relisted = toListing(row);
-      const listing = byId.get(row.id);
-      isSorted &&= listing?.text === relisted.text;
-      if (listing) return void Object.assign(listing, relisted);
-      list.push(relisted);
-      byId.set(row.id, relisted);
+      const listing = byId.get(row.id) ?? {};
+      if (!listing.row) {
+        list.push(listing);
+        byId.set(row.id, listing);
+      }
+      if (!listing.row || !isListedAlike(listing.row, row)) [listing.key, isSorted] = [null, false];
+      listing.row = row;
     },
     of: (itemId) => byId.get(itemId),
-    /** Moving stock does not disturb the order. */
     inOrder() {
-      if (!isSorted) list.sort(inListOrder);
+      if (isSorted) return list;
+      for (const listing of list) listing.key ??= listKeyOf(listing.row);
       isSorted = true;
-      return list;
+      return list.sort(inListOrder);
     },
   };
 }

@@ -1,8 +1,7 @@
+import { sortedBy } from "@benchstock/domain/order.js";
 import { LISTS, RECORDS } from "@benchstock/domain/records.js";
 import { createRowSets } from "@benchstock/domain/rowSet.js";
 import { createListings } from "./listings.js";
-
-export { inListOrder, toListing } from "./listings.js";
 
 const TRIMMED = Object.values(RECORDS).filter(({ keepsLatest }) => keepsLatest);
 const OPEN_ONLY = Object.values(RECORDS).filter(({ keepsOpenOnly }) => keepsOpenOnly);
@@ -51,9 +50,10 @@ export function createTables() {
     forgetClosed: () => closedRows().forEach(([list, id]) => rows[list].drop(id)),
     /** By name. It is the same list until a section changes. */
     liveSections: () =>
-      (liveSections ??= [...rows.sections.values()]
-        .filter((section) => !section.deletedAt)
-        .sort((a, b) => a.name.localeCompare(b.name))),
+      (liveSections ??= sortedBy(
+        [...rows.sections.values()].filter((section) => !section.deletedAt),
+        "name",
+      )),
     listingOf: listings.of,
     listings: listings.inOrder,
   };

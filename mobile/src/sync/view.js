@@ -1,3 +1,4 @@
+import { sortedBy } from "@benchstock/domain/order.js";
 import { canSeeReview } from "@benchstock/domain/permissions.js";
 import { findItems } from "./itemSearch.js";
 import { setAsideIds } from "./push.js";
@@ -47,8 +48,7 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     /** The live items in no order, which spares a count the sorting. */
     unsortedItems: () => allOf("items").filter((item) => !item.deletedAt),
     serials: once(() => allOf("serials")),
-    serialsOf: (itemId) =>
-      state.serialsOf(itemId).sort((a, b) => a.serialNumber.localeCompare(b.serialNumber, "en", { numeric: true })),
+    serialsOf: (itemId) => sortedBy(state.serialsOf(itemId), "serialNumber"),
     /** Uploaded photos of the item and of its transactions. */
     photosOf: (itemId) => state.photosOf(itemId).filter((photo) => !photo.deletedAt),
     /** Those on this device, which are the organization's latest. */

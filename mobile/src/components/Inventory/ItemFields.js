@@ -1,16 +1,17 @@
 import { CATEGORIES, isSerialized } from "@benchstock/domain/items.js";
-import { niinOf } from "@benchstock/domain/stockNumber.js";
+import { fscOf, niinOf } from "@benchstock/domain/stockNumber.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { NiinSuggestions } from "../Catalog/NiinSuggestions";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
 import { Fill, FormChips, FormChoice, FormText, Row, Stack, TextField, useReveal } from "../Common";
+import { SameNiinNotice } from "./SameNiin";
 
 const CODE = { autoCapitalize: "characters", autoCorrect: false };
 
 /** Every field of an item but its notes. `item` is the one being edited, if any; `sections` are those on offer. */
-export function ItemFields({ form, item, sections }) {
+export function ItemFields({ form, itemId, item, sections }) {
   const { t } = useTranslation();
   const values = useFormValues(form);
   const [suggestingFor, setSuggestingFor] = useState(null);
@@ -22,10 +23,18 @@ export function ItemFields({ form, item, sections }) {
 
   function fillFrom(record) {
     form.setValue("niin", record.niin);
+    form.setValue("fsc", record.fsc ?? fscOf(values.niin) ?? "");
     form.setValue("nomenclature", record.nomenclature);
     if (!isFixed && record.unitOfIssue) form.setValue("unitOfIssue", record.unitOfIssue);
     setSuggestingFor(null);
     revealFilledFields();
+  }
+
+  /** The supply class belongs to the NIIN, so it follows what is typed. */
+  function typeNiin(typed) {
+    const known = [{ niin, fsc: values.fsc }, item].find((source) => source?.niin === niinOf(typed));
+    form.setValue("fsc", fscOf(typed) ?? known?.fsc ?? "");
+    form.setValue("niin", typed);
   }
 
   const withSuggestions = (name, props) => (
@@ -45,10 +54,11 @@ export function ItemFields({ form, item, sections }) {
   return (
     <>
       <Stack ref={filledFields}>
-        {withSuggestions("niin", { inputMode: "numeric", hint: t("inventory.hints.niin") })}
+        {withSuggestions("niin", { inputMode: "numeric", onChange: typeNiin, hint: t("inventory.hints.niin") })}
         {!!niin && <UnverifiedNiin niin={niin} />}
         {withSuggestions("nomenclature", CODE)}
       </Stack>
+      <SameNiinNotice {...{ form, itemId, item }} />
       <FormChips
         {...named("category")}
         options={categories.map((value) => ({ value, label: t(`inventory.categories.${value}`) }))}
@@ -75,7 +85,11 @@ export function ItemFields({ form, item, sections }) {
         <Fill>{plain("minLevel", { inputMode: "decimal", placeholder: "0" })}</Fill>
         <Fill>{plain("location", CODE)}</Fill>
       </Row>
-      {plain("partNumber", CODE)}
+      {plain("shopName", { hint: t("inventory.hints.shopName") })}
+      <Row style={{ alignItems: "flex-start" }}>
+        <Fill>{plain("partNumber", CODE)}</Fill>
+        <Fill>{plain("fsc", { inputMode: "numeric", maxLength: 4 })}</Fill>
+      </Row>
     </>
   );
 }

@@ -6,8 +6,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
 import { ItemFields } from "../../components/Inventory/ItemFields";
+import { SaveItemButton } from "../../components/Inventory/SameNiin";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
@@ -39,7 +40,10 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
     const common = { clientId, replaces: review?.id };
     if (!opened)
       return { kind: "item.create", ...common, id: itemId, ...fields, quantity: isSerialized(fields) ? 0 : quantity };
-    const edits = changedFields(opened, fields);
+    // A row that 0.1.0 cached lacks the newer fields.
+    const edits = changedFields({ fsc: null, shopName: null, ...opened }, fields);
+    // A new NIIN that comes without a supply class loses the old one.
+    if ("niin" in edits) edits.fsc = fields.fsc;
     return (review || Object.keys(edits).length > 0) && { kind: "item.update", ...common, itemId, ...edits };
   }
 
@@ -61,9 +65,9 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
   const editsAll = !item || can(view.actor, "manageItems", item.sectionId);
 
   return (
-    <Page title={title} footer={<SubmitButton pointToFields form={form} icon="check" label={t("common.save")} />}>
+    <Page title={title} footer={<SaveItemButton {...{ form, itemId, item }} />}>
       {editsAll ? (
-        <ItemFields form={form} item={item} sections={sections} />
+        <ItemFields {...{ form, itemId, item, sections }} />
       ) : (
         <Banner slim title={item.nomenclature} subtitle={t("inventory.notesOnly")} />
       )}
@@ -77,7 +81,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
 export function ItemEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = useView();
-  const { itemId, reviewId, niin, nomenclature, unitOfIssue } = route.params ?? {};
+  const { itemId, reviewId, fsc, niin, nomenclature, unitOfIssue } = route.params ?? {};
   const title = t(itemId ? "inventory.editItem" : "inventory.add");
   const { page, rows } = useFormGate({
     title,
@@ -86,6 +90,6 @@ export function ItemEditorScreen({ navigation, route }) {
     isAllowed: ({ item }) =>
       item ? can(view.actor, "editNotes", item.sectionId) : canSomewhere(view.actor, "manageItems"),
   });
-  const prefill = { niin, nomenclature, unitOfIssue: unitOfIssue || "EA" };
+  const prefill = { fsc, niin, nomenclature, unitOfIssue: unitOfIssue || "EA" };
   return page ?? <ItemForm {...rows} {...{ view, prefill, title, navigation }} />;
 }

@@ -1,0 +1,54 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { sql } from "kysely";
+import { addToTotals, MAX_TOTALS } from "#domain/ledgerSearch.js";
+import { findTransactions, whereTransactionsMatch } from "./ledger.js";
+import { quantity, time } from "./table.js";
+
+// No index finds parts of words, so the ledger is read in stretches of time, and other requests run between them.
+const ROWS_PER_STRETCH = 10_000;
+
+/** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
+async function* stretchesOf(db, orgId, filter) {
+  const times = db.selectFrom("transactions").select("occurredAt").where("orgId", "=", orgId);
+  for (let { to } = filter; ; await nextTurn()) {
+    const inRange = whereTransactionsMatch(times, { from: filter.from, to });
+    const edge = await inRange.orderBy("occurredAt", "desc").limit(1).offset(ROWS_PER_STRETCH).executeTakeFirst();
+    const from = edge ? time.decode(edge.occurredAt) : filter.from;
+    yield { ...filter, from, to };
+    if (!edge) return;
+    to = from;
+  }
+}
+
+/** Like `findTransactions`, for a filter that may have a `q`. */
+export async function searchTransactions(db, orgId, { limit, ...filter }) {
+  if (!filter.q) return findTransactions(db, orgId, { ...filter, limit });
+  const afterLast = filter.after && time.encode(filter.after.occurredAt) + 1;
+  const to = afterLast && !(time.encode(filter.to) < afterLast) ? time.decode(afterLast) : filter.to;
+  const rows = [];
+  for await (const stretch of stretchesOf(db, orgId, { ...filter, to })) {
+    rows.push(...(await findTransactions(db, orgId, { ...stretch, limit: limit - rows.length })));
+    if (rows.length === limit) break;
+  }
+  return rows;
+}
+
+/** The totals of every matching transaction up to a `version`, or null when they meet too many items. */
+export async function totalTransactions(db, orgId, filter, version) {
+  const sums = db
+    .selectFrom("transactions")
+    .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
+    .where("orgId", "=", orgId)
+    .where(sql`+version`, "<=", version)
+    .groupBy(["nomenclature", "unitOfIssue", "type", "itemId"]);
+  let totals = [];
+  for await (const stretch of stretchesOf(db, orgId, filter)) {
+    const rows = await whereTransactionsMatch(sums, stretch).execute();
+    totals = addToTotals(
+      totals,
+      rows.map((row) => ({ ...row, quantity: quantity.decode(Number(row.thousandths)) })),
+    );
+    if (totals.length > MAX_TOTALS) return null;
+  }
+  return totals;
+}

@@ -1,0 +1,55 @@
+import { readCaption } from "./barcodes.js";
+import { addQuantities } from "./quantity.js";
+import { foldForSearch } from "./search.js";
+import { niinOf } from "./stockNumber.js";
+import { comparable } from "./text.js";
+
+/** Totals are given for a search that meets at most this many items. */
+export const MAX_TOTALS = 1000;
+
+const MAX_TERMS = 8;
+// People give the last four of a document number or a NIIN.
+const END_OF_A_NUMBER = /^ \d{4,} $/;
+
+/** Each number has a space on either side, so that it matches whole: the totals of WO-12 must leave out WO-120. */
+function withNumbersApart(written) {
+  const apart = written.replace(/\d+/g, " $& ");
+  return (/^\W*\d/.test(written) ? " " : "") + foldForSearch(apart) + (/\d\W*$/.test(written) ? " " : "");
+}
+
+/** A number with dashes in it is found with them or without. */
+const formsOf = (written) => [...new Set([withNumbersApart(written), withNumbersApart(foldForSearch(written))])];
+
+/** The server stores this, so a change to its form needs a migration. */
+export const searchTextOfTransaction = ({ jobRef, toFrom, note, nomenclature, niin, serialNumber }) =>
+  [jobRef, toFrom, note, nomenclature, niin, serialNumber].filter(Boolean).flatMap(formsOf).join("\n");
+
+/** For each thing that was typed, the ways in which it may stand in a transaction's search text. */
+export function ledgerTermsOf(typed) {
+  const { number } = readCaption(typed);
+  const spellingsOf = (word) =>
+    [...formsOf(word), niinOf(word) && ` ${niinOf(word)} `]
+      .filter((form) => form?.trim())
+      .map((form) => (END_OF_A_NUMBER.test(form) ? form.slice(1) : form));
+  const words = comparable(number).split(/[ ,;]+/);
+  return words
+    .map(spellingsOf)
+    .filter((spellings) => spellings.length)
+    .slice(0, MAX_TERMS);
+}
+
+/**
+ * Adds transactions, or sums of them, to totals. A total is `{itemId, nomenclature, unitOfIssue, byType}`, where
+ * `byType` has the quantity for each type of transaction that the item had.
+ */
+export function addToTotals(totals, transactions) {
+  const byItem = new Map(totals.map((total) => [total.itemId, total]));
+  for (const { itemId, nomenclature, unitOfIssue, type, quantity } of transactions) {
+    const total = byItem.get(itemId) ?? { itemId, nomenclature, unitOfIssue, byType: {} };
+    byItem.set(itemId, {
+      ...total,
+      byType: { ...total.byType, [type]: addQuantities(total.byType[type] ?? 0, quantity) },
+    });
+  }
+  return [...byItem.values()];
+}
