@@ -33,8 +33,8 @@ export const sortedByKey = (rows, keyOf) =>
 /** A copy in the order of one text field. */
 export const sortedBy = (rows, field) => sortedByKey(rows, (row) => sortKey(row[field]));
 
-/** The inventory's order: by name, then by bin. */
-export const listKeyOf = ({ nomenclature, location, id }) => `${sortKey(nomenclature)}\n${sortKey(location)}\n${id}`;
-
 /** A walk along the shelves: A-2 before A 10, and items with no bin last. */
 export const binKeyOf = ({ location }) => (location ? sortKey(location).replaceAll(" ", "") : "\uffff");
+
+/** The inventory's order: by name, then by bin. */
+export const listKeyOf = (item) => `${sortKey(item.nomenclature)}\n${binKeyOf(item)}\n${item.id}`;

@@ -1,4 +1,5 @@
 import { parse } from "#domain/parse.js";
+import { listItems } from "../services/findItems.js";
 import * as inventory from "../services/inventory.js";
 import { answering } from "./answering.js";
 import { itemsQuery, transactionsQuery } from "./querySchemas.js";
@@ -8,7 +9,7 @@ const withQuery = (schema, read) =>
 const listNamed = (name, read) =>
   answering(200, async ({ services, member }) => ({ [name]: await read(services, member) }));
 
-export const items = withQuery(itemsQuery, inventory.listItems);
+export const items = withQuery(itemsQuery, listItems);
 export const transactions = withQuery(transactionsQuery, inventory.listTransactions);
 export const reviews = listNamed("reviews", inventory.listReviews);
 export const signedOut = listNamed("holdings", inventory.listSignedOut);

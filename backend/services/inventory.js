@@ -1,19 +1,12 @@
 import { found } from "#domain/errors.js";
 import { signedOut } from "#domain/holdings.js";
-import { CATEGORIES } from "#domain/items.js";
 import { canSeeReview } from "#domain/permissions.js";
 import { inSnapshot } from "../database/connection.js";
 import { latestVersion } from "../database/counter.js";
 import * as inventory from "../database/inventory.js";
-import { findTransactions } from "../database/ledger.js";
 import { searchTransactions, totalTransactions } from "../database/ledgerSearch.js";
-import { stockCounts } from "../database/stockCounts.js";
 import { items } from "../database/tables.js";
 import { toPage } from "./paging.js";
-
-const RECENT_TRANSACTIONS = 10;
-
-export { listItems } from "./findItems.js";
 
 export const readItem = ({ db }, { orgId }, id) =>
   inSnapshot(db, async (snapshot) => ({
@@ -40,18 +33,3 @@ export const listSignedOut = ({ db }, { orgId }) =>
   inSnapshot(db, async (snapshot) =>
     signedOut(await inventory.itemsOnLoan(snapshot, orgId), await inventory.issuedSerials(snapshot, orgId)),
   );
-
-export async function summarize(services, member, { section }) {
-  const { db } = services;
-  const summary = { byCategory: Object.fromEntries(CATEGORIES.map((category) => [category, 0])), lowStock: 0 };
-  for (const count of await stockCounts(db, member.orgId)) {
-    if (section && count.sectionId !== section) continue;
-    summary.byCategory[count.category] += count.items;
-    summary.lowStock += count.low;
-  }
-  return {
-    ...summary,
-    openReviews: (await listReviews(services, member)).length,
-    recent: await findTransactions(db, member.orgId, { section, limit: RECENT_TRANSACTIONS }),
-  };
-}
