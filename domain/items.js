@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { dueFields } from "./dueDates.js";
 import { quantitySchema } from "./quantity.js";
 import { fscSchema, niinSchema } from "./stockNumber.js";
 import { idSchema, optionalText, requiredText, text } from "./text.js";
@@ -22,8 +23,10 @@ export const itemFields = {
   shopName: optionalText(80),
   partNumber: optionalText(60),
   minLevel: v.optional(quantitySchema),
+  stockTo: v.nullish(quantitySchema),
   location: v.optional(text(60)),
   notes: v.optional(text(1000)),
+  ...dueFields,
 };
 
 export const serialFields = {
@@ -31,4 +34,5 @@ export const serialFields = {
   status: v.optional(v.picklist(SERIAL_STATUSES, "Choose a status.")),
   condition: v.optional(text(60)),
   notes: v.optional(text(1000)),
+  ...dueFields,
 };

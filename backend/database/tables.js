@@ -14,11 +14,12 @@ export const sections = defineTable("sections", {
 export const items = defineTable("items", {
   plain: [
     ...names("id orgId version sectionId niin partNumber nomenclature category unitOfIssue"),
-    ...names("shopName fsc location notes serialsOut createdBy"),
+    ...names("shopName fsc location notes dueOn dueFor serialsOut createdBy"),
   ],
   coded: {
     quantity,
     minLevel: quantity,
+    stockTo: quantity,
     hasHistory: flag,
     needsRecount: flag,
     holdings: json,
@@ -34,7 +35,7 @@ export const items = defineTable("items", {
 });
 
 export const serials = defineTable("serials", {
-  plain: names("id orgId version itemId serialNumber status condition notes holder jobRef issueId"),
+  plain: names("id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId"),
   coded: { issuedAt: time, updatedAt: time },
   derived: {
     comparableNumber: RECORDS.serial.lookUps.serialsNumbered.comparableNumber,

@@ -23,6 +23,6 @@ export function useChangeForm({ schema, initialValues, save, onSaved }) {
 /** The latest attempt at a refused change, which the form that corrects it starts from. */
 export const attemptOf = (review) => review?.lastAttempt?.change ?? review?.change;
 
-/** The fields whose values differ from what a form opened with. An edit sends only these. */
+/** The fields whose values differ from what a form opened with. An edit sends only these. A cached row may lack newer fields. */
 export const changedFields = (before, after) =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]));
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== (before[name] ?? null)));

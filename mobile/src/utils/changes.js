@@ -36,6 +36,7 @@ function describeField(name, value, sectionNameOf) {
   const words = {
     sectionId: () => sectionNameOf?.(value) ?? "?",
     category: () => i18n.t(`inventory.categories.${value}`),
+    dueFor: () => value && i18n.t(`due.reasons.${value}`),
     status: () => i18n.t(`inventory.serialStatuses.${value}`),
   };
   return `${i18n.t(`inventory.fields.${name}`)}: ${words[name]?.() ?? (value === 0 ? 0 : value || i18n.t("queue.cleared"))}`;

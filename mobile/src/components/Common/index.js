@@ -5,6 +5,7 @@ export { Chip, Chips } from "./Chips";
 export { ChoiceField } from "./ChoiceField";
 export { CrashBoundary } from "./CrashBoundary";
 export { DayChart } from "./DayChart";
+export { DayField } from "./DayField";
 export { ConfirmDialog, Dialog } from "./Dialog";
 export { EmptyState } from "./EmptyState";
 export { Field } from "./Field";

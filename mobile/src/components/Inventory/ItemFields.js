@@ -6,6 +6,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { NiinSuggestions } from "../Catalog/NiinSuggestions";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
 import { Fill, FormChips, FormChoice, FormText, Row, Stack, TextField, useReveal } from "../Common";
+import { DueFields } from "../Due/DueFields";
 import { SameNiinNotice } from "./SameNiin";
 
 const CODE = { autoCapitalize: "characters", autoCorrect: false };
@@ -83,13 +84,15 @@ export function ItemFields({ form, itemId, item, sections }) {
       </Row>
       <Row style={{ alignItems: "flex-start" }}>
         <Fill>{plain("minLevel", { inputMode: "decimal", placeholder: "0" })}</Fill>
-        <Fill>{plain("location", CODE)}</Fill>
+        <Fill>{plain("stockTo", { inputMode: "decimal", placeholder: t("reorder.twiceMinimum") })}</Fill>
       </Row>
+      {plain("location", CODE)}
       {plain("shopName", { hint: t("inventory.hints.shopName") })}
       <Row style={{ alignItems: "flex-start" }}>
         <Fill>{plain("partNumber", CODE)}</Fill>
         <Fill>{plain("fsc", { inputMode: "numeric", maxLength: 4 })}</Fill>
       </Row>
+      <DueFields form={form} />
     </>
   );
 }

@@ -2,8 +2,10 @@ import admin from "./admin.json";
 import auth from "./auth.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
+import counts from "./counts.json";
 import dashboard from "./dashboard.json";
 import device from "./device.json";
+import due from "./due.json";
 import importing from "./import.json";
 import inspection from "./inspection.json";
 import inventory from "./inventory.json";
@@ -12,6 +14,7 @@ import ledger from "./ledger.json";
 import orgs from "./orgs.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
+import reorder from "./reorder.json";
 import units from "./units.json";
 import transfer from "./transfer.json";
 
@@ -20,8 +23,10 @@ export default {
   auth,
   catalog,
   common,
+  counts,
   dashboard,
   device,
+  due,
   import: importing,
   inspection,
   inventory,
@@ -30,6 +35,7 @@ export default {
   orgs,
   photos,
   queue,
+  reorder,
   units,
   transfer,
 };

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
+import { dueFormFields, nullIfEmpty } from "../../components/Due/DueFields";
 import { ItemFields } from "../../components/Inventory/ItemFields";
 import { SaveItemButton } from "../../components/Inventory/SameNiin";
 import { useFormGate } from "../../components/Inventory/useFormGate";
@@ -40,20 +41,27 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
     const common = { clientId, replaces: review?.id };
     if (!opened)
       return { kind: "item.create", ...common, id: itemId, ...fields, quantity: isSerialized(fields) ? 0 : quantity };
-    // A row that 0.1.0 cached lacks the newer fields.
-    const edits = changedFields({ fsc: null, shopName: null, ...opened }, fields);
+    const edits = changedFields(opened, fields);
     // A new NIIN that comes without a supply class loses the old one.
     if ("niin" in edits) edits.fsc = fields.fsc;
     return (review || Object.keys(edits).length > 0) && { kind: "item.update", ...common, itemId, ...edits };
   }
 
   const form = useChangeForm({
-    schema: v.object({
-      ...itemFields,
-      sectionId: v.pipe(v.string(), v.nonEmpty(t("inventory.chooseSection"))),
-      minLevel: zeroIfEmpty,
-      quantity: zeroIfEmpty,
-    }),
+    schema: v.pipe(
+      v.object({
+        ...itemFields,
+        ...dueFormFields,
+        sectionId: v.pipe(v.string(), v.nonEmpty(t("inventory.chooseSection"))),
+        minLevel: zeroIfEmpty,
+        stockTo: nullIfEmpty(typedQuantitySchema),
+        quantity: zeroIfEmpty,
+      }),
+      v.forward(
+        v.check(({ stockTo, minLevel }) => !stockTo || stockTo >= minLevel, t("reorder.underMinimum")),
+        ["stockTo"],
+      ),
+    ),
     initialValues: toFormValues({ ...(item ?? { ...blank, ...prefill }), ...attempt }),
     save(values) {
       const change = toChange(values);

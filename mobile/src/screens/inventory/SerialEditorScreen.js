@@ -6,20 +6,21 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { DueFields, dueFormFields, dueFormValues } from "../../components/Due/DueFields";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 
-const schema = v.object({ ...serialFields, note: noteSchema });
+const schema = v.object({ ...serialFields, ...dueFormFields, note: noteSchema });
 
 function SerialForm({ item, serial, review, title }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const [opened] = useState(serial);
   const attempt = attemptOf(review);
-  const { serialNumber = "", status = "on_hand", condition = "", notes = "", note } = { ...serial, ...attempt };
+  const { serialNumber = "", status = "on_hand", condition = "", notes = "", note, ...due } = { ...serial, ...attempt };
 
   async function save({ note, ...fields }) {
     const common = { clientId, replaces: review?.id };
@@ -43,7 +44,7 @@ function SerialForm({ item, serial, review, title }) {
     });
   }
 
-  const initialValues = { serialNumber, status, condition, notes, note: note ?? "" };
+  const initialValues = { serialNumber, status, condition, notes, note: note ?? "", ...dueFormValues(due) };
   const form = useChangeForm({ schema, initialValues, save, onSaved: useGoBack() });
   const discardDialog = useDiscardGuard(form);
   const changesStatus = useFormValues(form).status !== opened?.status && !!opened;
@@ -61,6 +62,7 @@ function SerialForm({ item, serial, review, title }) {
       />
       {changesStatus && <FormText {...named("note")} hint={t("inventory.hints.statusNote")} />}
       <FormText {...named("condition")} />
+      <DueFields form={form} />
       <FormText multiline {...named("notes")} />
       {discardDialog}
     </Page>

@@ -1,8 +1,7 @@
 import { TRANSACTION_TYPES } from "@benchstock/domain/changes/transaction.js";
 import { useTranslation } from "react-i18next";
-import { ChoiceField, FilterCard, Row } from "../../components/Common";
+import { ChoiceField, DayField, FilterCard, Row } from "../../components/Common";
 import { useLedgerUsers } from "../../hooks/useLedger";
-import { DayField } from "./DayField";
 
 const half = { flexGrow: 1, flexBasis: 140 };
 
@@ -18,8 +17,8 @@ export function LedgerFilters({ chosen, sectionOptions, active, onChange, onClea
   return (
     <FilterCard active={active} onClear={onClear}>
       <Row wrap gap="sm" style={{ alignItems: "flex-start" }}>
-        <DayField label={t("ledger.from")} {...bound("firstDay")} />
-        <DayField label={t("ledger.to")} error={backwards} {...bound("lastDay")} />
+        <DayField label={t("ledger.from")} placeholder={t("ledger.anyDay")} {...bound("firstDay")} />
+        <DayField label={t("ledger.to")} placeholder={t("ledger.anyDay")} error={backwards} {...bound("lastDay")} />
         {choice("type", [
           { label: t("ledger.allTypes") },
           ...TRANSACTION_TYPES.map((value) => ({ value, label: t(`inventory.types.${value}`) })),

@@ -1,7 +1,6 @@
-import { Field } from "../../components/Common";
-import { inputStyles } from "../../components/Common/Field";
 import { useColors } from "../../context/theme";
 import { fonts, space } from "../../styles/tokens";
+import { Field, inputStyles } from "./Field";
 
 /** Picks a day, such as `2026-07-02`, with the browser's date input. */
 export function DayField({ label, value = "", error, onChange, style }) {

@@ -2,18 +2,20 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { Button, Dialog, Field } from "../../components/Common";
 import { useColors } from "../../context/theme";
 import { formatDate } from "../../utils/dates";
 import { dayOf, startOfDay } from "../../utils/days";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+import { Field } from "./Field";
 
 /** Picks a day, such as `2026-07-02`, with the platform's calendar. */
-export function DayField({ label, value, error, onChange, style }) {
+export function DayField({ label, value, error, placeholder, onChange, style }) {
   const { t } = useTranslation();
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const shown = value ? formatDate(startOfDay(value)) : t("ledger.anyDay");
+  const shown = value ? formatDate(startOfDay(value)) : placeholder;
   const date = value ? startOfDay(value) : new Date();
 
   function pick(picked) {

@@ -1,0 +1,49 @@
+import { DUE_REASONS, dueFields } from "@benchstock/domain/dueDates.js";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { DayField, FormChips, IconButton, Row, useBoundField } from "../Common";
+
+/** A form holds text, and empty text stands for none. */
+export const nullIfEmpty = (schema) =>
+  v.pipe(
+    v.string(),
+    v.transform((typed) => typed.trim() || null),
+    v.nullable(schema),
+  );
+
+export const dueFormFields = { dueOn: nullIfEmpty(dueFields.dueOn), dueFor: nullIfEmpty(dueFields.dueFor) };
+export const dueFormValues = ({ dueOn, dueFor }) => ({ dueOn: dueOn ?? "", dueFor: dueFor ?? "" });
+
+/** A form's `dueOn` and, once there is a day, its `dueFor`. */
+export function DueFields({ form, label }) {
+  const { t } = useTranslation();
+  const { value, error, onChange } = useBoundField(form, "dueOn");
+
+  function remove() {
+    onChange("");
+    form.setValue("dueFor", "");
+  }
+
+  return (
+    <>
+      <Row gap="sm" style={{ alignItems: "flex-end" }}>
+        <DayField
+          label={label ?? t("inventory.fields.dueOn")}
+          placeholder={t("due.noDate")}
+          {...{ value, error }}
+          onChange={(day = "") => onChange(day)}
+          style={{ flex: 1 }}
+        />
+        {!!value && <IconButton icon="x" label={t("due.remove")} onPress={remove} />}
+      </Row>
+      {!!value && (
+        <FormChips
+          form={form}
+          name="dueFor"
+          label={t("inventory.fields.dueFor")}
+          options={DUE_REASONS.map((reason) => ({ value: reason, label: t(`due.reasons.${reason}`) }))}
+        />
+      )}
+    </>
+  );
+}
