@@ -1,8 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { createApp } from "./app.js";
-import { refuseIfOnHold } from "./commands/holds.js";
-import { openDatabase } from "./database/connection.js";
+import { openForService } from "./commands/openForService.js";
 import { shareFolder } from "./database/folderLock.js";
 import { createLog } from "./log.js";
 import { openToDevices } from "./network/index.js";
@@ -14,7 +13,7 @@ const SWEEP_EVERY_MS = 3600 * 1000;
 /** Opens the stores and listens. `prepare(services)` runs in between. Resolves to `{url, services, close}`. */
 export async function serve(settings, { prepare } = {}) {
   const releaseFolder = shareFolder(settings.dataDir);
-  const db = await openDatabase(settings.database, refuseIfOnHold);
+  const db = await openForService(settings);
   await fs.mkdir(path.join(settings.dataDir, "catalog"), { recursive: true, mode: 0o700 });
   const log = createLog(process.stdout);
   const services = await createServices({ db, settings, log, print: console.log });
@@ -23,6 +22,7 @@ export async function serve(settings, { prepare } = {}) {
   const sweep = () =>
     sweepExpired(services).catch((error) => log.warn({ err: error }, "expired rows were not removed"));
   const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
+  services.backups.start();
   // Stock can be issued without photos, so a bucket that is down does not stop the start.
   services.photoStore
     .exists("probe")

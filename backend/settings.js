@@ -99,6 +99,7 @@ export function readSettings(given, { network } = {}) {
     publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     trustedProxies: env.TRUST_PROXY === "none" ? [] : listOf(env.TRUST_PROXY ?? "loopback"),
     dataDir,
+    backupDir: path.resolve(env.BACKUP_DIR ?? path.join(dataDir, "backups")),
     webDir: path.resolve(env.WEB_DIR ?? BUILT_WEB_APP),
     database: env.DATABASE_URL ? { mysqlUrl: env.DATABASE_URL, ca } : embeddedDatabase(dataDir),
     smtpUrl: env.SMTP_URL,

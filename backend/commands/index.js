@@ -3,6 +3,7 @@ import { Command } from "commander";
 import dotenv from "dotenv";
 import { readSettings } from "../settings.js";
 import { explain } from "./explain.js";
+import { finishInterruptedRestore } from "./swapInRestored.js";
 
 const { version, description } = JSON.parse(fs.readFileSync(new URL("../../package.json", import.meta.url)));
 
@@ -12,7 +13,9 @@ The data is in DATA_DIR, by default ./data. See docs/running.md for the rest.`;
 
 function currentSettings(options) {
   dotenv.config({ quiet: true });
-  return readSettings(process.env, options);
+  const settings = readSettings(process.env, options);
+  finishInterruptedRestore(settings.dataDir);
+  return settings;
 }
 
 /** Loads a command only when it is run, and hands it the settings before its own arguments. */
@@ -54,18 +57,19 @@ function defineProgram() {
   program
     .command("backup")
     .description("copy the database and the photos, also while serving")
-    .argument("<folder>", "where to put the backup, which gets a dated folder of its own")
+    .argument("[folder]", "where the backup gets a dated folder of its own; BACKUP_DIR by default")
     .action(action("backup"));
   program
     .command("restore")
     .description("put a backup into service; everyone signs in again")
-    .argument("<backup>", "a folder that backup made")
+    .argument("[backup]", "a backup, or a folder of backups to take the newest from; BACKUP_DIR by default")
     .option("--replace", "set aside the embedded database that is there now")
+    .option("--accept-loss", "go on though that database has changes that would not come back")
     .action(action("restore"));
   program
     .command("verify")
     .description("recompute every quantity and check every photo")
-    .argument("[backup]", "a backup to check, in place of the live data")
+    .argument("[backup]", "a backup, or a folder of backups, to check in place of the live data")
     .action(action("verify"));
   program.command("move").description("copy the data in DATA_DIR to DATABASE_URL and S3_URL").action(action("move"));
   defineAccounts(program.command("accounts"));

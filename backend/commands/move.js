@@ -2,15 +2,18 @@ import fs from "node:fs";
 import { claimFolder } from "../database/folderLock.js";
 import { holdOn, placeHold } from "../database/installation.js";
 import { OperatorError } from "../operatorError.js";
+import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { embeddedDatabase } from "../settings.js";
 import { refuseIfOnHold } from "./holds.js";
-import { copyPhotos } from "./photoFiles.js";
 import { fillMysql, withExistingDatabase } from "./stores.js";
 
 async function movePhotos(db, settings) {
   if (!settings.s3) return;
-  const count = await copyPhotos(db, createPhotoStore({ dataDir: settings.dataDir }), createPhotoStore(settings));
+  const folder = createPhotoStore({ dataDir: settings.dataDir });
+  const { count, failed } = await copyPhotos(db, folder, createPhotoStore(settings));
+  // A lost photo is no reason to leave the ledger unmoved.
+  if (failed.length) console.error(describeMissing(failed));
   console.log(`Copied ${count} photos to the bucket in S3_URL.`);
 }
 

@@ -1,94 +1,103 @@
 import fs from "node:fs";
 import path from "node:path";
 import { fileDamage } from "../database/audit.js";
+import { withDatabase } from "../database/connection.js";
 import { claimFolder } from "../database/folderLock.js";
-import { forgetLineage, forgetSessionsAndEpoch, liftHold, lineageOf } from "../database/installation.js";
-import { migrate } from "../database/migrate.js";
-import { restoreAccounts } from "../database/restoreAccounts.js";
+import { forgetLineage, forgetSessionsAndEpoch, lineageOf } from "../database/installation.js";
+import { appliedMigrations, migrate } from "../database/migrate.js";
+import { countMissedChanges } from "../database/missedChanges.js";
+import { isBehind, restoreAccounts } from "../database/restoreAccounts.js";
 import { OperatorError } from "../operatorError.js";
+import * as backups from "../services/backups/folder.js";
+import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";
 import { createPhotoStore } from "../services/photos/store.js";
-import { embeddedDatabase } from "../settings.js";
-import { copyPhotos } from "./photoFiles.js";
-import { fillMysql, timeStamp, withExistingDatabase } from "./stores.js";
+import { chooseBackup } from "./chooseBackup.js";
+import { describeResending, keptByDevicesSince, refuseLosses } from "./restoreLosses.js";
+import { fillMysql, withExistingDatabase } from "./stores.js";
+import { swapInRestored } from "./swapInRestored.js";
 
 const PEOPLE_KEPT = "Accounts, passwords and members were kept from the database that was there.";
 const PEOPLE_OF_BACKUP = "Accounts, members and sections are as they were at the backup, so have admins check them.";
 
-/** A database that was not closed cleanly keeps its latest commits in a second file. */
-const filesOfDatabaseIn = (folder) =>
-  ["", "-wal", "-shm"].map((ending) => embeddedDatabase(folder).sqlitePath + ending).filter(fs.existsSync);
-
-function transferDatabase(transfer, from, to) {
-  fs.mkdirSync(to, { recursive: true });
-  for (const file of filesOfDatabaseIn(from)) transfer(file, path.join(to, path.basename(file)));
-}
-
-function copyPrivately(file, copy) {
-  fs.copyFileSync(file, copy);
-  fs.chmodSync(copy, 0o600);
-}
-
-function checkRequest(settings, backup, replace) {
-  if (!fs.existsSync(embeddedDatabase(backup).sqlitePath) || path.resolve(backup).endsWith(".unfinished")) {
-    throw new OperatorError(`${backup} is not a finished backup. Name one of the dated folders that backup makes.`);
-  }
-  if (settings.database.sqlitePath && filesOfDatabaseIn(settings.dataDir).length && !replace) {
-    throw new OperatorError(`${settings.dataDir} already holds data. Add --replace to set it aside and restore.`);
-  }
-}
-
-function putIntoService(draft, dataDir) {
-  if (filesOfDatabaseIn(dataDir).length) {
-    const aside = path.join(dataDir, `replaced-${timeStamp()}`);
-    transferDatabase(fs.renameSync, dataDir, aside);
-    console.log(`The database that was there is now in ${aside}`);
-  }
-  transferDatabase(fs.renameSync, draft, dataDir);
-}
+/** A start that was refused for want of data leaves a database with no tables. One that cannot be read may hold any. */
+const holdsData = async ({ sqlitePath }) =>
+  !!sqlitePath &&
+  fs.existsSync(sqlitePath) &&
+  withDatabase({ sqlitePath }, appliedMigrations).then(
+    ({ length }) => length > 0,
+    () => true,
+  );
 
 /** Phones resend stock changes, but nothing resends a removal or a new password. Resolves to whether those were kept. */
-const keepPeople = (draft, present) =>
-  withExistingDatabase(present, async (db) => {
-    const lineage = await lineageOf(draft);
-    if (!lineage || lineage !== (await lineageOf(db))) return false;
-    await migrate(draft);
-    await restoreAccounts(db, draft);
-    return true;
-  }).catch((error) => {
+async function keepPeople(draft, present, settings) {
+  const lineage = await lineageOf(draft);
+  if (!lineage || lineage !== (await lineageOf(present)) || (await isBehind(present, draft))) return false;
+  await migrate(draft, await appliedMigrations(present));
+  const photoStore = createPhotoStore(settings);
+  await restoreAccounts(present, draft, ({ storageKey }) => photoStore.exists(storageKey));
+  return true;
+}
+
+/** Resolves to `{keptPeople?, missed?}`, as far as the present database can be read. */
+async function learnFromPresent(draft, settings) {
+  const learnt = {};
+  try {
+    learnt.keptPeople = await withExistingDatabase(settings.database, (present) =>
+      keepPeople(draft, present, settings),
+    );
+  } catch (error) {
     console.log(`The accounts and members in the present database could not be read: ${error.message}`);
-    return false;
-  });
+  }
+  try {
+    learnt.missed = await countMissedChanges(draft, settings.database.sqlitePath, keptByDevicesSince());
+  } catch (error) {
+    console.log(`What the backup lacks could not be counted: ${error.message}`);
+  }
+  return learnt;
+}
+
+async function restorePhotos(db, backup, settings) {
+  const { failed } = await copyPhotos(db, backups.photoStoreOf(backup), createPhotoStore(settings));
+  // A lost photo is no reason to leave the ledger unrestored.
+  if (failed.length) console.error(describeMissing(failed));
+}
 
 /** Works on a draft, so that the backup is only ever read and a failure leaves the present database in place. */
-async function restoreThrough(draft, backup, settings) {
+async function restoreThrough(draft, backup, settings, { replaces, acceptLoss }) {
   const { database, dataDir } = settings;
-  transferDatabase(copyPrivately, backup, draft);
-  const replaces = database.sqlitePath && fs.existsSync(database.sqlitePath);
-  let keptPeople;
-  await withExistingDatabase(embeddedDatabase(draft), async (db) => {
+  backups.copyDatabaseFiles(backup.folder, draft);
+  const { keptPeople, missed } = await withExistingDatabase(backups.databaseOfBackup(draft), async (db) => {
     if ((await fileDamage(db)).length) throw new OperatorError("This backup is damaged. Restore another.");
-    keptPeople = replaces && (await keepPeople(db, database));
-    if (!keptPeople) await forgetLineage(db);
+    const learnt = replaces ? await learnFromPresent(db, settings) : {};
+    if (learnt.missed && !acceptLoss) refuseLosses(learnt.missed);
+    if (!learnt.keptPeople) await forgetLineage(db);
     await forgetSessionsAndEpoch(db);
-    await liftHold(db);
-    const restorePhotos = () => copyPhotos(db, createPhotoStore({ dataDir: backup }), createPhotoStore(settings));
-    await (database.mysqlUrl ? fillMysql(db, database, restorePhotos) : restorePhotos());
+    const withPhotos = () => restorePhotos(db, backup, settings);
+    await (database.mysqlUrl ? fillMysql(db, database, withPhotos) : withPhotos());
+    return learnt;
   });
-  if (database.sqlitePath) putIntoService(draft, dataDir);
-  console.log("Restored. Start the server and have everyone sign in: their devices resend what the backup missed.");
+  if (database.mysqlUrl) for (const file of backups.filesOfDatabaseIn(draft)) fs.rmSync(file);
+  // An authority that came with other data, as from a trial start on a new machine, is not the one that phones trust.
+  if (!keptPeople || !fs.existsSync(backups.authorityIn(dataDir))) backups.copyAuthority(backup.folder, draft);
+  swapInRestored(draft, dataDir);
+  console.log("Restored. Start the server and have everyone sign in, on each device that they used.");
+  console.log(describeResending(backup, missed));
   console.log(keptPeople ? PEOPLE_KEPT : PEOPLE_OF_BACKUP);
 }
 
-export default async function restore(settings, backup, { replace }) {
+export default async function restore(settings, given = settings.backupDir, { replace, acceptLoss }) {
   const releaseFolder = claimFolder(settings.dataDir);
   const draft = path.join(settings.dataDir, "restoring");
-  const discardDraft = () => fs.rmSync(draft, { recursive: true, force: true });
   try {
-    checkRequest(settings, backup, replace);
-    discardDraft();
-    await restoreThrough(draft, backup, settings);
+    const backup = chooseBackup(given);
+    const replaces = await holdsData(settings.database);
+    if (replaces && !replace) {
+      throw new OperatorError(`${settings.dataDir} already holds data. Add --replace to set it aside and restore.`);
+    }
+    backups.removeFolder(draft);
+    await restoreThrough(draft, backup, settings, { replaces, acceptLoss });
   } finally {
-    discardDraft();
+    backups.removeFolder(draft);
     releaseFolder();
   }
 }

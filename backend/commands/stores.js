@@ -6,17 +6,19 @@ import { appliedMigrations } from "../database/migrate.js";
 import { allTables } from "../database/schema.js";
 import { OperatorError } from "../operatorError.js";
 
-/** The time, as part of a folder's name. */
-export const timeStamp = () => new Date().toISOString().replace(/[:.]/g, "-");
-
 /** Like `withDatabase`, but it never makes a database. Nor does it upgrade one, which an older server may be using. */
-export function withExistingDatabase(source, work) {
+export async function withExistingDatabase(source, work) {
   const place = source.sqlitePath ?? "the database in DATABASE_URL";
   const noData = new OperatorError(`There is no Benchstock data at ${place}.`);
   if (source.sqlitePath && !fs.existsSync(source.sqlitePath)) throw noData;
-  return withDatabase(source, async (db) => {
+  async function workIfMade(db) {
     if (!(await appliedMigrations(db)).length) throw noData;
     return work(db);
+  }
+  return withDatabase(source, workIfMade).catch((error) => {
+    // The file that lets processes share it did not fit on the disk, so no server has it open.
+    if (error.code === "SQLITE_IOERR_SHMSIZE") return withDatabase({ ...source, alone: true }, workIfMade);
+    throw error;
   });
 }
 

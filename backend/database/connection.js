@@ -3,13 +3,14 @@ import { Kysely } from "kysely";
 import { isDeadlock } from "./engine.js";
 import { migrate } from "./migrate.js";
 import { mysqlDialect } from "./mysql.js";
+import { teachPlanner } from "./planner.js";
 import { openSqliteFile, sqliteDialect } from "./sqlite.js";
 
 const MAX_TRIES = 40;
 
 /** Connects to a database as it is: `{mysqlUrl}`, `{sqlitePath}`, or `{sqlite}` that is already open. */
-function connect({ mysqlUrl, sqlitePath, sqlite }) {
-  const dialect = mysqlUrl ? mysqlDialect(mysqlUrl) : sqliteDialect(sqlite ?? openSqliteFile(sqlitePath));
+function connect({ mysqlUrl, ca, sqlitePath, sqlite, ...options }) {
+  const dialect = mysqlUrl ? mysqlDialect(mysqlUrl, ca) : sqliteDialect(sqlite ?? openSqliteFile(sqlitePath, options));
   return new Kysely({ dialect });
 }
 
@@ -29,6 +30,7 @@ export async function openDatabase(source, check) {
   try {
     await check?.(db);
     await migrate(db);
+    await teachPlanner(db);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -1,6 +1,6 @@
 import { inSnapshot, inTransaction, withDatabase } from "./connection.js";
 import { isSqlite } from "./engine.js";
-import { placeHold } from "./installation.js";
+import { NOT_BACKED_UP, placeHold } from "./installation.js";
 import { appliedMigrations, migrate } from "./migrate.js";
 import { dataTables, keyColumns } from "./schema.js";
 import { query } from "./table.js";
@@ -44,27 +44,50 @@ async function insertAll(db, table, rows) {
   }
 }
 
-/** Copies one moment of a database into an empty one of either engine, which is left on hold as incomplete. */
-export async function copyDatabase(source, target) {
+/** Gives an empty database the tables of another, and resolves to their names. */
+async function copyTables(source, target) {
   await migrate(target, await appliedMigrations(source));
   const tables = await dataTables(source);
   // A migration may have put in rows of its own.
   for (const table of tables) await target.deleteFrom(table).execute();
+  return tables;
+}
+
+/** Copies one moment of a database into an empty one of either engine, which is left on hold as incomplete. */
+export async function copyDatabase(source, target, leftOut = { tables: [], values: ["hold"] }) {
+  const tables = await copyTables(source, target);
   await placeHold(target, "incomplete");
+  const wanted = (table, page) =>
+    table === "installation" ? page.filter(({ name }) => !leftOut.values.includes(name)) : page;
   await inSnapshot(source, async (snapshot) => {
-    for (const table of tables) {
-      for await (const page of pagesOf(snapshot, table)) {
-        await insertAll(target, table, table === "installation" ? page.filter(({ name }) => name !== "hold") : page);
-      }
+    for (const table of tables.filter((name) => !leftOut.tables.includes(name))) {
+      for await (const page of pagesOf(snapshot, table)) await insertAll(target, table, wanted(table, page));
     }
   });
 }
 
-/** Writes one moment of a database to a new SQLite file. */
-export async function copyToFile(db, sqlitePath) {
-  if (isSqlite(db)) await query(db, "vacuum into ?", [sqlitePath]);
-  else await withDatabase({ sqlitePath }, (file) => copyDatabase(db, file));
+/** Has SQLite copy each table and its indexes by itself, which is many times faster than row by row. */
+async function copyWithinSqlite(source, copy, leftOut) {
+  const tables = await withDatabase(copy, async (target) => {
+    const names = await copyTables(source, target);
+    await placeHold(target, "incomplete");
+    return names;
+  });
+  const values = `where name not in (${leftOut.values.map(() => "?")})`;
+  await query(source, "attach ? as copy", [copy.sqlitePath]);
+  await inSnapshot(source, async (snapshot) => {
+    for (const table of tables.filter((name) => !leftOut.tables.includes(name))) {
+      const all = `insert into copy."${table}" select * from main."${table}"`;
+      if (table === "installation") await query(snapshot, `${all} ${values}`, leftOut.values);
+      else await query(snapshot, all, []);
+    }
+  });
+  await query(source, "detach copy", []);
 }
 
-/** Has SQLite overwrite what is deleted from now on, which would otherwise stay readable in the file. */
-export const wipeWhatIsDeleted = (file) => query(file, "pragma secure_delete = on", []);
+/** Writes one moment of a database to a new SQLite file, on hold as a backup. No secret is ever written to it. */
+export async function copyToBackup(db, copy) {
+  if (isSqlite(db)) await copyWithinSqlite(db, copy, NOT_BACKED_UP);
+  else await withDatabase(copy, (file) => copyDatabase(db, file, NOT_BACKED_UP));
+  await withDatabase(copy, (file) => placeHold(file, "backup"));
+}

@@ -21,3 +21,7 @@ export const shareFolder = (folder) =>
   lock(folder, "BEGIN; SELECT 1 FROM sqlite_master", `A restore or a move is under way in ${folder}. Wait for it.`);
 
 export const claimFolder = (folder) => lock(folder, "BEGIN EXCLUSIVE", `Benchstock is using ${folder}. Stop it first.`);
+
+/** Keeps two servers that were given one folder of backups from thinning it under each other. */
+export const claimBackupFolder = (folder) =>
+  lock(folder, "BEGIN EXCLUSIVE", `Another backup is under way in ${folder}.`);

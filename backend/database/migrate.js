@@ -17,6 +17,12 @@ export async function appliedMigrations(db) {
   throw new OperatorError("This database was made by a newer Benchstock. Install that version or a later one.");
 }
 
+/** Whether a database that has tables still lacks some of this program's migrations. */
+export async function needsUpgrade(db) {
+  const { length } = await appliedMigrations(db);
+  return length > 0 && length < (await knownMigrations()).length;
+}
+
 /** Applies those of the named migrations that a database lacks: by default, all that there are. */
 export async function migrate(db, names) {
   const wanted = names ?? (await knownMigrations());

@@ -6,6 +6,13 @@ const ROWS = 1_000_000;
 /** The rows in all, then for each value of the first column, of the first two, and so on. */
 const statisticOf = (columns) => [ROWS, ROWS, ...Array(columns - 2).fill(10), 1].join(" ");
 
+async function storedStatistics(db) {
+  const [table] = await query(db, "select name from sqlite_schema where name = 'sqlite_stat1'", []);
+  return table
+    ? (await query(db, "select tbl, idx, stat from sqlite_stat1 order by rowid", [])).map(Object.values)
+    : [];
+}
+
 /**
  * Left to itself, SQLite assumes that `orgId = ?` leaves about ten rows, and so reads an organization's whole table in
  * place of an index. Fixed statistics tell it otherwise, and give every installation the same plans.
@@ -19,11 +26,14 @@ export async function teachPlanner(db) {
     where t.type = 'table' group by i.name having max(c.seqno = 0 and c.name = 'orgId')`,
     [],
   );
+  const wanted = indexes.map(({ tableName, name, columns }) => [tableName, name, statisticOf(columns)]);
+  // Every start comes here, and one on a full disk cannot write.
+  if (String(await storedStatistics(db)) === String(wanted)) return;
   await query(db, "analyze sqlite_schema", []);
-  await query(db, "delete from sqlite_stat1", []);
-  for (const { tableName, name, columns } of indexes) {
-    await query(db, "insert into sqlite_stat1 values (?, ?, ?)", [tableName, name, statisticOf(columns)]);
-  }
+  await db.transaction().execute(async (trx) => {
+    await query(trx, "delete from sqlite_stat1", []);
+    for (const row of wanted) await query(trx, "insert into sqlite_stat1 values (?, ?, ?)", row);
+  });
   // This makes the open connection read them.
   await query(db, "analyze sqlite_schema", []);
 }

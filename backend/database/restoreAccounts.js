@@ -3,8 +3,23 @@ import { pagesOf } from "./copy.js";
 
 const TABLES = ["users", "organizations", "memberships", "memberEvents"];
 
-/** Brings accounts, organizations, members and new sections from a later SQLite database into an earlier one. */
-export const restoreAccounts = (later, earlier) =>
+/** Whether a database has been rolled back to before its own backup, and so knows less than that does. */
+export async function isBehind(present, backup) {
+  const versions = new Map();
+  for await (const page of pagesOf(present, "organizations", ["version"])) {
+    for (const { id, version } of page) versions.set(id, version);
+  }
+  for await (const page of pagesOf(backup, "organizations", ["version"])) {
+    if (page.some(({ id, version }) => !(versions.get(id) >= version))) return true;
+  }
+  return false;
+}
+
+/**
+ * Brings what devices cannot be relied on to resend from a later SQLite database into an earlier one: accounts,
+ * organizations, members, new sections, and the new photos for which `isStored(photo)` holds.
+ */
+export const restoreAccounts = (later, earlier, isStored) =>
   inTransaction(earlier, async (trx) => {
     for (const table of TABLES) {
       for await (const page of pagesOf(later, table)) await trx.insertInto(table).orReplace().values(page).execute();
@@ -13,5 +28,11 @@ export const restoreAccounts = (later, earlier) =>
     for await (const page of pagesOf(later, "sections")) {
       const live = page.map((section) => ({ ...section, deletedAt: null }));
       await trx.insertInto("sections").orIgnore().values(live).execute();
+    }
+    for await (const page of pagesOf(later, "photos")) {
+      for (const photo of page) {
+        if (photo.deletedAt || (await isStored(photo)))
+          await trx.insertInto("photos").orIgnore().values(photo).execute();
+      }
     }
   });

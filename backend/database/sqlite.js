@@ -3,12 +3,26 @@ import Database from "better-sqlite3";
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
-/** `source` is a file's path, `:memory:`, or a serialized database. */
-export function openSqliteFile(source) {
+/**
+ * `source` is a file's path, `:memory:`, or a serialized database.
+ *
+ * - `isCopy`: nobody serves it, so it is kept as one file, and its checks sort on disk and not in memory.
+ * - `alone`: no other process may open it meanwhile. It then needs no room on its disk to be read.
+ */
+export function openSqliteFile(source, { isCopy, alone } = {}) {
   const file = new Database(source);
-  file.pragma("journal_mode = WAL");
+  try {
+    if (alone) file.pragma("locking_mode = EXCLUSIVE");
+    file.pragma(`journal_mode = ${isCopy ? "DELETE" : "WAL"}`);
+  } catch (error) {
+    file.close();
+    throw error;
+  }
   // A reopened WAL database falls back to NORMAL, which can lose an acknowledged commit.
   file.pragma("synchronous = FULL");
+  // On macOS, an ordinary sync leaves the commit in the drive's cache.
+  file.pragma("fullfsync = ON");
+  if (isCopy) return file;
   // A statement that writes many rows keeps an undo journal, which would otherwise go to a temporary file.
   file.pragma("temp_store = MEMORY");
   // A batch rewrites much the same pages as the last one, so rarer checkpoints copy far less in all.

@@ -1,5 +1,6 @@
 import { Router } from "express";
 import auth from "./auth.js";
+import backups from "./backups.js";
 import catalog from "./catalog.js";
 import changes from "./changes.js";
 import imports from "./imports.js";
@@ -27,4 +28,5 @@ export const routers = [
   ledgerExport,
   imports,
   setup,
+  backups,
 ];

@@ -1,5 +1,6 @@
 import { createSecretKey, randomBytes } from "node:crypto";
 import { installationValue } from "../database/installation.js";
+import { createBackupSchedule } from "./backups/schedule.js";
 import { createCatalogJobs } from "./catalog/jobs.js";
 import { createWriter } from "./changes/writer.js";
 import { createMailer } from "./mail.js";
@@ -15,19 +16,21 @@ export async function createServices({ db, settings, log, print }) {
   const signingKey = createSecretKey(secret, "hex");
   const mailer = createMailer({ settings, log, print });
   const catalogJobs = createCatalogJobs({ db, settings, log });
+  const backups = createBackupSchedule({ db, settings, log });
   return {
     db,
     settings,
     log,
     mailer,
     catalogJobs,
+    backups,
     epoch: await installationValue(db, "epoch", newEpoch()),
     signingKey,
     claims: createClaimsCache(signingKey),
     writer: createWriter({ db, log }),
     photoStore: createPhotoStore(settings),
     async close() {
-      await Promise.all([catalogJobs.stop(), mailer.settled()]);
+      await Promise.all([catalogJobs.stop(), backups.stop(), mailer.settled()]);
       await db.destroy();
     },
   };

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import supertest from "supertest";
 import { CHANGE_KINDS } from "#domain/changes/index.js";
-import { auditRecords } from "../commands/verify.js";
 import { foundUnit } from "../demo/people.js";
 import { routers } from "../routes/index.js";
+import { auditRecords } from "../services/auditRecords.js";
 import { startBackend } from "./support/backend.js";
 import { badRequests, plausibleFields } from "./support/badRequests.js";
 import { contentsOf } from "./support/contents.js";

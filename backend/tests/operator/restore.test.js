@@ -109,7 +109,9 @@ test("a restore waits for the server to stop, replaces nothing unasked, and can 
   expect(await server.run("restore", backup, "--replace")).toEqual(refused(/is using .* Stop it first/));
   await server.kill();
   expect(await server.run("restore", backup)).toEqual(refused(/already holds data/));
-  expect(await server.run("restore", path.dirname(backup), "--replace")).toEqual(refused(/not a finished backup/));
+  expect(await server.run("restore", path.join(backup, "photos"), "--replace")).toEqual(
+    refused(/not a finished backup/),
+  );
   expect(await server.run("verify")).toEqual(succeeded(/Checked 1 items/));
 
   const { output } = await server.run("restore", backup, "--replace");

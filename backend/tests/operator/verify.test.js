@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
-import { auditRecords } from "../../commands/verify.js";
 import { query } from "../../database/table.js";
+import { auditRecords } from "../../services/auditRecords.js";
 import { keysOfPhoto } from "../../services/photos/store.js";
 import { startBackend } from "../support/backend.js";
 import { issue } from "../support/changes.js";
@@ -47,7 +47,7 @@ describe("the records", () => {
 describe("the command", () => {
   const start = installationsPerTest();
 
-  test("names each photo file that is missing or cut short, and a backup still takes the rest", async () => {
+  test("names each photo file that is missing or cut short, and a backup fails but keeps the rest", async () => {
     const server = await start();
     const { admin, addItem } = await server.newUnit();
     const { full, thumb } = keysOfPhoto(await addPhoto(admin, await addItem()));
@@ -56,7 +56,9 @@ describe("the command", () => {
     await fs.rm(fileOf(thumb));
     const result = await server.run("verify");
     for (const expected of [full, thumb, "Problems found: 2"]) expect(result).toEqual(refused(expected));
-    expect(await server.run("verify", await server.backUp())).toEqual(refused("Problems found: 2"));
+    const backups = `${server.dataDir}-backups`;
+    expect(await server.run("backup", backups)).toEqual(refused(/Photo files missing: 1\.\nThe rest was backed up/));
+    expect(await server.run("verify", backups)).toEqual(refused(/Checked 1 items[^]*Problems found: 2/));
   });
 
   test("does not pass a folder with no data", async () => {

@@ -11,9 +11,9 @@ const CLI = fileURLToPath(new URL("../../cli.js", import.meta.url));
 const NO_SETTINGS_HERE = fileURLToPath(new URL(".", import.meta.url));
 
 /** Runs the real command with only the settings in `env`. Resolves to `{status, output}`. */
-export const benchstock = (args, env) =>
+export const benchstock = (args, env, options) =>
   new Promise((resolve) =>
-    execFile(process.execPath, [CLI, ...args], { cwd: NO_SETTINGS_HERE, env }, (error, ...printed) =>
+    execFile(process.execPath, [CLI, ...args], { cwd: NO_SETTINGS_HERE, env, ...options }, (error, ...printed) =>
       resolve({ status: error ? (error.code ?? error.signal) : 0, output: printed.join("") }),
     ),
   );

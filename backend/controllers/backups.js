@@ -1,0 +1,3 @@
+import { answering } from "./answering.js";
+
+export const status = answering(200, ({ services }) => services.backups.status());

@@ -1,0 +1,28 @@
+import os from "node:os";
+import { withDatabase } from "../../database/connection.js";
+import { outageOf } from "../../database/engine.js";
+import { shareFolder } from "../../database/folderLock.js";
+import { makeAutomaticBackup } from "./automatic.js";
+import { NoRoom } from "./room.js";
+
+os.setPriority(os.constants.priority.PRIORITY_LOW);
+process.on("disconnect", () => process.exit());
+
+async function backUp({ settings, madeAt }) {
+  // A server that is killed leaves this process behind for a moment, and a restore must wait for it.
+  const release = shareFolder(settings.dataDir);
+  try {
+    return await withDatabase(settings.database, (db) => makeAutomaticBackup(db, settings, { madeAt }));
+  } finally {
+    release();
+  }
+}
+
+// The settings come as a message, since any user can read a command line.
+process.once("message", async (request) => {
+  const outcome = await backUp(request).catch((error) => {
+    const isFull = error instanceof NoRoom || outageOf(error)?.code === "disk_full";
+    return { problem: { code: isFull ? "no_room" : "failed", message: error.message } };
+  });
+  process.send(outcome, () => process.exit());
+});
