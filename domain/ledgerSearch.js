@@ -10,6 +10,7 @@ export const MAX_TOTALS = 1000;
 const MAX_TERMS = 8;
 // People give the last four of a document number or a NIIN.
 const END_OF_A_NUMBER = /^ \d{4,} $/;
+const DASH_IN_A_NUMBER = /\d[^\w\s]+\d/;
 
 /** Each number has a space on either side, so that it matches whole: the totals of WO-12 must leave out WO-120. */
 function withNumbersApart(written) {
@@ -18,7 +19,10 @@ function withNumbersApart(written) {
 }
 
 /** A number with dashes in it is found with them or without. */
-const formsOf = (written) => [...new Set([withNumbersApart(written), withNumbersApart(foldForSearch(written))])];
+const formsOf = (written) =>
+  DASH_IN_A_NUMBER.test(written)
+    ? [withNumbersApart(written), withNumbersApart(foldForSearch(written))]
+    : [withNumbersApart(written)];
 
 /** The server stores this, so a change to its form needs a migration. */
 export const searchTextOfTransaction = ({ jobRef, toFrom, note, nomenclature, niin, serialNumber }) =>

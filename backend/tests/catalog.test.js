@@ -124,6 +124,12 @@ test("search starts at three characters, gives at most 20, and reads words in an
   expect(await found("%%%")).toEqual([]);
 });
 
+test("o ring offers O-RING first, however many other names hold those letters", async () => {
+  const names = [...Array.from({ length: 30 }, (_, at) => `OIL,BEARING ${at}`), "SOLDERING IRON", "O-RING"];
+  await load({ "a.csv": plainCsv(madeUpRecords(32).map((record, at) => ({ ...record, nomenclature: names[at] }))) });
+  expect((await found("o ring"))[0].nomenclature).toBe("O-RING");
+});
+
 test("past 500,000 records devices get only the listed classes, and search still has them all", async () => {
   await load({ "a.csv": plainCsv(madeUpRecords(8)) });
   const whole = await get("/niin");

@@ -1,4 +1,11 @@
+import { addToTotals, ledgerTermsOf, searchTextOfTransaction } from "@benchstock/domain/ledgerSearch.js";
+import { sortedBy } from "@benchstock/domain/order.js";
+import { holdsEach } from "@benchstock/domain/searchQuery.js";
+import { perRow } from "../sync/perRow.js";
+
 const EXPORT_PAGE = 1000;
+
+const searchTextOf = perRow(searchTextOfTransaction);
 
 const matches = (row, { from, to, type, section, user, item }) =>
   (!from || row.occurredAt >= from) &&
@@ -9,7 +16,25 @@ const matches = (row, { from, to, type, section, user, item }) =>
   (!item || row.itemId === item);
 
 /** The device's transactions, queued ones too, that pass the filter of `GET /transactions`. */
-export const transactionsOnDevice = (view, filter) => view.transactions().filter((row) => matches(row, filter));
+export function transactionsOnDevice(view, { q = "", ...filter }) {
+  const terms = ledgerTermsOf(q);
+  return view
+    .transactions()
+    .filter((row) => matches(row, filter) && (!terms.length || holdsEach(searchTextOf(row), terms)));
+}
+
+/**
+ * A search's totals, by name: those of the server's first `page`, with the device's rows that they lack because they
+ * are queued or came later. With no page, the device's alone. Null when the search meets too many items.
+ */
+export function totalsOf(page, deviceRows) {
+  const { totals = [], totalsAt, transactions = [] } = page ?? {};
+  if (!totals) return null;
+  // The server's row tells of one that it has applied and the device still takes for queued.
+  const rows = new Map([...deviceRows, ...transactions].map((row) => [row.id, row]));
+  const uncounted = [...rows.values()].filter(({ version }) => !(version <= totalsAt));
+  return sortedBy(addToTotals(totals, uncounted), "nomenclature");
+}
 
 const newestFirst = (a, b) => (a.occurredAt === b.occurredAt ? 0 : a.occurredAt < b.occurredAt ? 1 : -1);
 

@@ -4,12 +4,7 @@ import { binKeyOf, sortedByKey } from "@benchstock/domain/order.js";
 import { searchTextOfItem, searchTextOfSerial } from "@benchstock/domain/search.js";
 import { exactSearch, NO_MATCH, RANKS } from "@benchstock/domain/searchQuery.js";
 import { inListOrder, isListedAlike, toListing } from "./listings.js";
-
-/** A row never changes, so what is worked out from it is kept, from when it is first needed. */
-function perRow(workOut) {
-  const kept = new WeakMap();
-  return (row) => kept.get(row) ?? kept.set(row, workOut(row)).get(row);
-}
+import { perRow } from "./perRow.js";
 
 const textOfItem = perRow(searchTextOfItem);
 const textOfSerial = perRow(searchTextOfSerial);

@@ -87,6 +87,21 @@ test("names that start with the word come first", async () => {
   expect((await catalog.find("oil"))[0].nomenclature).toBe("OIL,TEST");
 });
 
+test.each([2, 50])("o ring offers O-RING before SOLDERING IRON, among %i records", async (count) => {
+  const catalog = openCatalog({ storage: memoryStorage() });
+  const nameOf = (n) => (n === count - 1 ? "O-RING" : "SOLDERING IRON");
+  await catalog.download(pagesOf(count, (n) => ({ ...madeUpRecord(n), nomenclature: nameOf(n) })));
+  expect((await catalog.find("o ring"))[0].nomenclature).toBe("O-RING");
+});
+
+test("a name that 0.1.0 stored with its accent is found without it", async () => {
+  const storage = memoryStorage();
+  await openCatalog({ storage }).download(pagesOf(1, (n) => ({ ...madeUpRecord(n), nomenclature: "CLÉ" })));
+  for (const [key, value] of storage.values) storage.values.set(key, value.replace("\ncle\n", "\nclé\n"));
+  expect([...storage.values.values()].join()).toContain("clé");
+  expect(await openCatalog({ storage }).find("cle")).toMatchObject([{ nomenclature: "CLÉ" }]);
+});
+
 test("another edition replaces the copy, another server sees none of it, and another tab sees it all", async () => {
   const device = { storage: memoryStorage(), lock: createLocalLock() };
   const [catalog, otherTab] = [openCatalog(device), openCatalog(device)];

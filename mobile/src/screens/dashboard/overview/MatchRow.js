@@ -1,16 +1,16 @@
 import { isLow } from "@benchstock/domain/items.js";
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
 import { ListRow, Pill, Stack, Text } from "../../../components/Common";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 
 export function MatchRow({ orgId, item, onOpen }) {
   const { t } = useTranslation();
-  const { id, nomenclature, niin, partNumber, location, quantity, unitOfIssue } = item;
+  const { id, nomenclature, shopName, partNumber, location, quantity, unitOfIssue } = item;
   return (
     <ListRow
-      title={nomenclature}
-      subtitle={joinFacts(niin ? formatNiin(niin) : partNumber, location && t("dashboard.overview.bin", { location }))}
+      title={joinFacts(nomenclature, shopName)}
+      subtitle={joinFacts(formatStockNumber(item) ?? partNumber, location && t("dashboard.overview.bin", { location }))}
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <Text variant="label">{formatQuantity(quantity, unitOfIssue)}</Text>

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { EmptyState, Fill, Text } from "../../../components/Common";
+import { EmptyState, Fill, Notice, Text } from "../../../components/Common";
 import { space } from "../../../styles/tokens";
 import { MatchRow } from "./MatchRow";
 import { matchRows } from "./matchRows";
@@ -23,6 +23,7 @@ export function Matches({ organizations, onOpen }) {
       </Text>
     ),
     item: (row) => <MatchRow {...row} onOpen={onOpen} />,
+    near: () => <Notice tone="caution" icon="search" message={t("inventory.near")} />,
     more: () => <Text tone="quiet">{t("dashboard.overview.more", { count: MATCHES_PER_ORGANIZATION })}</Text>,
   };
   const noMatch = (

@@ -2,8 +2,10 @@ import { groupBySection } from "@benchstock/domain/matches.js";
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
+import { useSettled } from "../../../hooks/useSettled";
 import { useIsOffline, useOpenViews } from "../../../hooks/useSnapshot";
 import { summaryOf } from "../../../queries/figures";
+import { searchItems } from "../../../queries/lookup";
 import { engineFor } from "../../../stores/engines";
 import { isActive, useSession } from "../../../stores/session";
 import { keyOf, searchEach, summarizeEach, useSavedSummaries } from "../../../stores/summaries";
@@ -11,16 +13,6 @@ import { useAnswers } from "./useAnswers";
 
 export const MATCHES_PER_ORGANIZATION = 50;
 const REFRESH_MS = 60_000;
-const TYPING_PAUSE_MS = 150;
-
-function useSettled(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return text && settled;
-}
 
 /** A value that changes whenever the server should be asked again. */
 function useRound() {
@@ -46,7 +38,8 @@ const lastSearches = new WeakMap();
 
 function matchesOnDevice(view, query) {
   if (lastSearches.get(view)?.query !== query) {
-    const matches = groupBySection(view.findItems({ query }), view.sections(), MATCHES_PER_ORGANIZATION);
+    const { items, near } = searchItems(view, { query });
+    const matches = { ...groupBySection(items, view.sections(), MATCHES_PER_ORGANIZATION), near };
     lastSearches.set(view, { query, matches });
   }
   return lastSearches.get(view).matches;
