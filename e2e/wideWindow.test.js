@@ -58,7 +58,7 @@ test("a desktop shows 18 rows, and a keyboard alone sorts them, opens one beside
   await tabTo(button(page, "Confirm issue"));
   await press("Enter");
   await expect(heading(pane(page), "7 EA")).toBeShown();
-  await tabTo(rowAt(page, 119));
+  await expect(button(pane(page), "Issue").and(page.locator(":focus"))).toBeShown();
   await press("Escape");
   await expect(pane(page)).toBeGone();
 

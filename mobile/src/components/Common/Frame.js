@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePane } from "../../hooks/usePane";
 import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
+import { useFocusOnReturn } from "../../hooks/useFocusOnReturn";
 import { useIsWide } from "../../hooks/useWindowKind";
-import { pageColumn, size, space } from "../../styles/tokens";
+import { pageColumn, space } from "../../styles/tokens";
 import { ActionBar } from "./ActionBar";
 import { IconButton } from "./Button";
 import { FormArea } from "./FormScroll";
@@ -36,13 +37,14 @@ function Footer({ bottomInset = 0, slim, children }) {
   );
 }
 
-function WindowFrame({ title, back, footer, actions: given, fullWidth, children }) {
+function WindowFrame({ title, back, footer, actions: given, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const { StatusBanner } = useContext(ShellContext);
   const actions = useMemo(() => given?.filter(Boolean) ?? [], [given]);
   const hasBar = actions.length > 0 && !isWide;
+  const focusListeners = useFocusOnReturn();
   usePageTitle(title);
   return (
     <KeyboardAvoidingView
@@ -56,7 +58,7 @@ function WindowFrame({ title, back, footer, actions: given, fullWidth, children 
         actions={isWide && actions.length ? actions : undefined}
       />
       {StatusBanner && <StatusBanner />}
-      <View role="main" style={[styles.body, !fullWidth && styles.column]}>
+      <View role="main" style={styles.body} {...focusListeners}>
         {children(space.gutter + (footer || hasBar ? 0 : insets.bottom))}
       </View>
       {(!!footer || hasBar) && (
@@ -96,8 +98,7 @@ export function Frame(props) {
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  body: { flex: 1, width: "100%", alignSelf: "center" },
-  column: { maxWidth: size.page },
+  body: { flex: 1 },
   footer: { backgroundColor: colors.card, borderTopColor: colors.hairline, borderTopWidth: 1 },
   footerContent: { ...pageColumn, paddingVertical: space.md },
   slim: { paddingVertical: 6 },

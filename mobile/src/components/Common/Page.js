@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { usePane } from "../../hooks/usePane";
 import { useIsWide } from "../../hooks/useWindowKind";
-import { space } from "../../styles/tokens";
+import { pageColumn, space } from "../../styles/tokens";
 import { FormScroll } from "./FormScroll";
 import { Frame } from "./Frame";
 import { Stack } from "./Layout";
@@ -13,12 +13,20 @@ import { TablePage } from "./Table/TablePage";
  * A screen whose children scroll. `footer` is pinned above the keyboard. `actions` go in a bar under the page or, in
  * a wide window, in the top bar. With `fullWidth` it is not held to a column.
  */
-export function Page({ children, ...frame }) {
+export function Page({ fullWidth, children, ...frame }) {
   const isInPane = !!usePane();
   return (
     <Frame {...frame}>
       {(paddingBottom) => (
-        <FormScroll tabIndex={0} contentContainerStyle={[styles.content, isInPane && styles.inPane, { paddingBottom }]}>
+        <FormScroll
+          tabIndex={0}
+          contentContainerStyle={[
+            styles.content,
+            !fullWidth && pageColumn,
+            isInPane && styles.inPane,
+            { paddingBottom },
+          ]}
+        >
           {children}
         </FormScroll>
       )}
@@ -49,7 +57,7 @@ function CardsPage({ title, back, footer, actions, empty, children, ...list }) {
           }
           ListEmptyComponent={empty}
           ItemSeparatorComponent={RowGap}
-          contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom }}
+          contentContainerStyle={{ ...pageColumn, paddingBottom }}
           {...list}
         />
       )}

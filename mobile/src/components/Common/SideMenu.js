@@ -37,10 +37,9 @@ export function SideMenu({ state, navigation }) {
   const isRoomy = useIsRoomy();
   const orgName = useMembership()?.orgName;
   const { places, open } = useMenu(navigation);
-  const current = state.routes
-    .map(({ name }) => name)
-    .filter((name) => places.some((place) => place.name === name))
-    .pop();
+  // Home lies beneath every screen, so it counts only when it is alone.
+  const opened = state.routes.slice(state.routes.length > 1 ? 1 : 0).map(({ name }) => name);
+  const current = opened.filter((name) => places.some((place) => place.name === name)).pop();
   return (
     <View
       role="navigation"

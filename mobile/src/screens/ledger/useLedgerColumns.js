@@ -1,10 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { CellText, Icon, namedColumn } from "../../components/Common";
+import { CellButton, CellText, Icon, namedColumn } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
+import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { formatDelta, joinFacts } from "../../utils/quantities";
+
+function PhotoButton({ transaction: { id: transactionId, itemId } }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const photo = useFirstPhotoOf({ itemId, transactionId });
+  if (!photo) return null;
+  const open = () => navigate("PhotoViewer", { itemId, transactionId, photoId: photo.id });
+  return (
+    <CellButton label={t("photos.ofTransaction")} onPress={open}>
+      <Icon name="image" size={16} />
+    </CellButton>
+  );
+}
 
 /** The log's table. */
 export function useLedgerColumns() {
@@ -21,6 +36,7 @@ export function useLedgerColumns() {
       <>
         <CellText strong>{row.nomenclature}</CellText>
         <PendingPill row={row} />
+        <PhotoButton transaction={row} />
       </>
     );
     return [

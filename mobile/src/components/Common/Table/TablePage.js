@@ -17,7 +17,7 @@ export function TablePage({ title, back, footer, actions, empty, instead, table:
   const pane = useMemo(() => ({ onClose: () => choose(null) }), []);
   const choice = renderPane && { chosenId: chosen?.id, onChoose: choose };
   return (
-    <Frame fullWidth {...{ title, back, footer, actions }}>
+    <Frame {...{ title, back, footer, actions }}>
       {(paddingBottom) => (
         <>
           <ScrollView
