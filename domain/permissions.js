@@ -11,9 +11,11 @@ const RIGHTS = {
   turnIn: sectionWork,
   addPhoto: sectionWork,
   editNotes: sectionWork,
+  count: sectionWork,
   manageItems: leadWork,
   adjust: leadWork,
   receive: leadWork,
+  order: leadWork,
   editSerials: leadWork,
   removePhoto: leadWork,
   import: leadWork,
@@ -41,7 +43,7 @@ const leadsReview = (membership, { sectionId, subjects }) =>
 export const canSeeReview = (membership, review) =>
   review.userId === membership.userId || leadsReview(membership, review);
 
-const MOVES_NO_STOCK = /^(item|serial|photo|person|order)\./;
+const MOVES_NO_STOCK = /^(item|serial|photo|person|order)\.|^count\.(start|finish)$/;
 
 /** Any other refused change means that stock has probably moved, so its author alone cannot wave it away. */
 export const canDismissReview = (membership, review) =>

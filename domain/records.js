@@ -4,6 +4,7 @@
  * - `list`: its name in a pull's answer, in a device's storage, and in the database.
  * - `lookUps`: ways to find rows other than by id. Each maps a column to its value for a row, and is asked by example,
  *   as in `state.serialsNumbered({itemId, serialNumber})`, or by its first column alone, as in `state.serialsOf(itemId)`.
+ *   One with `[ABOVE]: column` finds only the rows that are past the example in that column.
  * - `isVisibleTo(member, row)`: who is sent a row. Without it, every member is.
  * - `keepsLatest`: a first pull brings only this many rows, and a device keeps two to three times as many.
  * - `keepsOpenOnly`: a device forgets a row once it has `deletedAt`.
@@ -11,6 +12,7 @@
 import { canSeeReview } from "./permissions.js";
 import { comparable } from "./text.js";
 
+export const ABOVE = Symbol("above");
 const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (row) => row[field] ?? null]));
 
 /** A device stores them in this order, so that an interrupted write never leaves an item newer than its serials. */
@@ -25,7 +27,14 @@ export const RECORDS = {
   },
   item: { list: "items", lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category") } },
   photo: { list: "photos", lookUps: { photosOf: by("itemId") } },
-  transaction: { list: "transactions", keepsLatest: 1000 },
+  transaction: {
+    list: "transactions",
+    keepsLatest: 1000,
+    lookUps: {
+      movementsAfter: { ...by("itemId"), [ABOVE]: "occurredAt" },
+      movementsPostedSince: { ...by("itemId"), [ABOVE]: "version" },
+    },
+  },
   review: { list: "reviews", isVisibleTo: canSeeReview },
 };
 

@@ -1,4 +1,4 @@
-import { RECORDS } from "./records.js";
+import { ABOVE, RECORDS } from "./records.js";
 
 /** A look-up's columns with their values for a row or an example. */
 export function lookUpValues(lookUp, example) {
@@ -7,7 +7,11 @@ export function lookUpValues(lookUp, example) {
   return columns.map((column) => lookUp[column](row));
 }
 
-export const lookUpKey = (lookUp, example) => lookUpValues(lookUp, example).join("\n");
+const indexKey = (lookUp, example) => lookUpValues(lookUp, example).join("\n");
+
+/** The same for two examples that ask for the same rows. */
+export const lookUpKey = (lookUp, example) =>
+  indexKey(lookUp, example) + (lookUp[ABOVE] ? `\n${example[lookUp[ABOVE]]}` : "");
 
 /** One record's rows in memory: a Map by id, changed only by `put` and `drop`. An index is built when first used. */
 export function createRowSet() {
@@ -15,13 +19,13 @@ export function createRowSet() {
   const indexes = new Map();
 
   function enter(index, lookUp, row) {
-    const key = lookUpKey(lookUp, row);
+    const key = indexKey(lookUp, row);
     index.set(key, (index.get(key) ?? new Map()).set(row.id, row));
   }
 
   function unindex(id) {
     const row = indexes.size && rows.get(id);
-    if (row) for (const [lookUp, index] of indexes) index.get(lookUpKey(lookUp, row)).delete(id);
+    if (row) for (const [lookUp, index] of indexes) index.get(indexKey(lookUp, row)).delete(id);
   }
 
   return Object.assign(rows, {
@@ -40,7 +44,9 @@ export function createRowSet() {
         for (const row of rows.values()) enter(index, lookUp, row);
         indexes.set(lookUp, index);
       }
-      return [...(indexes.get(lookUp).get(lookUpKey(lookUp, example))?.values() ?? [])];
+      const alike = [...(indexes.get(lookUp).get(indexKey(lookUp, example))?.values() ?? [])];
+      const bound = lookUp[ABOVE];
+      return bound ? alike.filter((row) => row[bound] > example[bound]) : alike;
     },
   });
 }

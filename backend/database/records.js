@@ -1,4 +1,4 @@
-import { RECORDS } from "#domain/records.js";
+import { ABOVE, RECORDS } from "#domain/records.js";
 import { lookUpValues } from "#domain/rowSet.js";
 import { saveItems } from "./inventory.js";
 import { transactionsWithIds } from "./ledger.js";
@@ -11,13 +11,11 @@ export const rowsWithIds = (db, orgId, list, ids) =>
   list === "transactions" ? transactionsWithIds(db, orgId, ids) : TABLE_OF_LIST[list].whereIn(db, orgId, "id", ids);
 
 /** The rows that one of a record's look-ups finds for any of the examples. */
-export const rowsLike = (db, orgId, list, lookUp, examples) =>
-  TABLE_OF_LIST[list].whereAny(
-    db,
-    orgId,
-    Object.keys(lookUp),
-    examples.map((example) => lookUpValues(lookUp, example)),
-  );
+export function rowsLike(db, orgId, list, lookUp, examples) {
+  const above = lookUp[ABOVE];
+  const lists = examples.map((example) => lookUpValues(lookUp, example).concat(above ? example[above] : []));
+  return TABLE_OF_LIST[list].whereAny(db, orgId, Object.keys(lookUp), lists, above);
+}
 
 /** `before` maps an id to its row as it was stored. */
 export function saveRows(trx, orgId, list, rows, before) {

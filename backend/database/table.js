@@ -97,14 +97,20 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     return rows;
   }
 
-  /** The rows whose columns hold one of some lists of values. Each list is a query of its own, so it finds its index. */
-  async function whereAny(db, orgId, names, lists) {
+  /**
+   * The rows whose columns hold one of some lists of values. Each list is a query of its own, so it finds its index.
+   * With `above`, each list ends with a value that this column must exceed.
+   */
+  async function whereAny(db, orgId, names, lists, above) {
+    const [bound, encodeBound] = [above ? ` and ${quoted(above)} > ?` : "", coded[above]?.encode];
+    const encoded = (list) => (encodeBound ? [...list.slice(0, -1), encodeBound(list.at(-1))] : list);
     const selectOne = (values) =>
       selectSql +
-      names.map((column, at) => `${quoted(column)} ${values[at] === null ? "is null" : "= ?"}`).join(" and ");
+      names.map((column, at) => `${quoted(column)} ${values[at] === null ? "is null" : "= ?"}`).join(" and ") +
+      bound;
     const rows = [];
     for (const chunk of inChunks(lists)) {
-      const values = chunk.flatMap((list) => [orgId, ...list.filter((value) => value !== null)]);
+      const values = chunk.flatMap((list) => [orgId, ...encoded(list).filter((value) => value !== null)]);
       for (const row of await query(db, chunk.map(selectOne).join(" union all "), values)) rows.push(decode(row));
     }
     return rows;
