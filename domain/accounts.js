@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { requiredText, text } from "./text.js";
+import { idSchema, requiredText, text } from "./text.js";
 
 export const EMAIL_COOLDOWN_SECONDS = 60;
 
@@ -25,8 +25,22 @@ const newPassword = v.pipe(
 
 const linkToken = requiredText(200, "This link is incomplete.");
 
-export const signUpSchema = v.object({ email: emailSchema, password: newPassword, displayName: v.nullish(text(80)) });
-export const signInSchema = v.object({ email: emailSchema, password: anyPassword });
+/** A random id that a device keeps to itself and its server. A device that has signed in before cannot be locked out. */
+const deviceId = v.optional(idSchema);
+
+export const signUpSchema = v.object({
+  email: emailSchema,
+  password: newPassword,
+  displayName: v.nullish(text(80)),
+  deviceId,
+});
+export const signInSchema = v.object({ email: emailSchema, password: anyPassword, deviceId });
 export const forgotPasswordSchema = v.object({ email: emailSchema });
 export const resetPasswordSchema = v.object({ token: linkToken, password: newPassword });
 export const verifyEmailSchema = v.object({ token: linkToken });
+export const linkSchema = v.object({
+  kind: v.picklist(["verify", "reset"], "Give verify or reset."),
+  token: linkToken,
+});
+export const profileSchema = v.object({ displayName: requiredText(80, "Enter your name.") });
+export const changePasswordSchema = v.object({ currentPassword: anyPassword, password: newPassword });

@@ -6,11 +6,15 @@ export const JOIN_CODE_LENGTH = 8;
 /** Without 0, O, 1, I, L, 5, S, 2, Z, 8, B, U and V, which are mistaken for each other on a whiteboard. */
 export const JOIN_CODE_ALPHABET = "34679ACDEFGHJKMNPQRTWXY";
 export const MAX_SECTIONS = 200;
+export const MAX_ORGANIZATIONS_CREATED = 100;
 
 export const organizationSchema = v.object({
   name: requiredText(80, "Enter the organization's name."),
   unitCode: requiredText(20, "Enter the unit code."),
 });
+
+export const newOrganizationSchema = v.object({ ...organizationSchema.entries, clientId: v.optional(idSchema) });
+export const organizationUpdateSchema = v.partial(organizationSchema);
 
 export const joinSchema = v.object({
   joinCode: v.pipe(
@@ -22,7 +26,13 @@ export const joinSchema = v.object({
 
 export const sectionSchema = v.object({ name: requiredText(60, "Enter the section's name.") });
 
+/** The membership's version that the sender saw. */
+const expectedVersion = v.optional(v.pipe(v.number("Give a version."), v.safeInteger("Give a version.")));
+
+export const leaveSchema = v.object({ expectedVersion });
+
 export const memberUpdateSchema = v.object({
+  expectedVersion,
   status: v.optional(v.picklist(["active", "removed"], "Choose active or removed.")),
   role: v.optional(v.picklist(ROLES, "Choose a role.")),
   sectionIds: v.optional(

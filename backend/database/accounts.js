@@ -13,21 +13,24 @@ export const updateUser = (db, id, fields) => db.updateTable("users").set(fields
 export const findUser = (db, column, value) =>
   db.selectFrom("users").selectAll().where(column, "=", value).executeTakeFirst();
 
-/** It writes the user's row, so that a change of password waits for this transaction or is seen by it. */
-export async function stillHasPassword(trx, { id, passwordHash }) {
-  await trx
-    .updateTable("users")
-    .set({ passwordHash })
-    .where("id", "=", id)
-    .where("passwordHash", "=", passwordHash)
-    .execute();
-  return (await findUser(trx, "id", id)).passwordHash === passwordHash;
+/** Reads a user, and has their other writers wait for this transaction. */
+export async function lockUser(trx, id) {
+  await query(trx, "update users set createdAt = createdAt where id = ?", [id]);
+  return findUser(trx, "id", id);
 }
 
 export const insertSession = (db, session) => db.insertInto("sessions").values(session).execute();
 export const touchSession = (db, id, lastUsedAt) =>
   db.updateTable("sessions").set({ lastUsedAt }).where("id", "=", id).execute();
 export const deleteSessions = (db, column, value) => db.deleteFrom("sessions").where(column, "=", value).execute();
+export const deleteOtherSessions = (db, userId, keptId) =>
+  db.deleteFrom("sessions").where("userId", "=", userId).where("id", "!=", keptId).execute();
+
+/** A use that the clock puts in the future counts as one now. */
+export async function deleteUnusedSessions(trx, { now, unusedSince }) {
+  await trx.updateTable("sessions").set({ lastUsedAt: now }).where("lastUsedAt", ">", now).execute();
+  await trx.deleteFrom("sessions").where("lastUsedAt", "<", unusedSince).execute();
+}
 
 const CALLER_SQL = `
   select s.userId, s.lastUsedAt, u.emailVerified, u.displayName, m.id, m.role, m.status, m.sectionIds, m.version,
@@ -52,24 +55,4 @@ export async function findCaller(db, sessionId, orgId) {
     member: id && { id, orgId, userId, displayName, role, status, sectionIds: json.decode(row.sectionIds), version },
     organization: id && { name, unitCode, pendingMembers, version: row.orgVersion },
   };
-}
-
-export const insertLink = (db, link) => db.insertInto("links").values(link).execute();
-
-/** Uses up a live link, and with it the user's other links of that kind. Resolves to the user's id, or null. */
-export async function redeemLink(trx, kind, tokenHash) {
-  const link = await trx.selectFrom("links").selectAll().where("tokenHash", "=", tokenHash).executeTakeFirst();
-  if (link?.kind !== kind || link.expiresAt <= Date.now()) return null;
-  const { numDeletedRows } = await trx
-    .deleteFrom("links")
-    .where("userId", "=", link.userId)
-    .where("kind", "=", kind)
-    .executeTakeFirst();
-  return numDeletedRows ? link.userId : null;
-}
-
-export async function deleteExpired(trx, { now, sessionsUnusedSince }) {
-  await trx.deleteFrom("limits").where("resetAt", "<", now).execute();
-  await trx.deleteFrom("links").where("expiresAt", "<", now).execute();
-  await trx.deleteFrom("sessions").where("lastUsedAt", "<", sessionsUnusedSince).execute();
 }

@@ -1,4 +1,4 @@
-import { time } from "./table.js";
+import { query, time } from "./table.js";
 import { memberEvents, memberships, sections } from "./tables.js";
 
 const MEMBERSHIP_COLUMNS = memberships.columns.map((column) => `memberships.${column}`);
@@ -20,6 +20,16 @@ export async function findOrganization(db, column, value) {
     .executeTakeFirst();
   return row && { ...row, createdAt: time.decode(row.createdAt) };
 }
+
+/** Found through the founder's membership, whose row stays after they leave. */
+export async function countOrganizationsCreatedBy(db, userId) {
+  const sql = `select count(*) as count from memberships join organizations on organizations.id = orgId
+    where userId = ? and createdBy = userId`;
+  return (await query(db, sql, [userId]))[0].count;
+}
+
+export const findMembership = async (db, orgId, userId) =>
+  (await memberships.whereIn(db, orgId, "userId", [userId]))[0];
 
 export const membershipsOfUser = (db, userId) =>
   memberships.all(

@@ -6,5 +6,7 @@ import { admin, member, verified } from "../middleware/guards.js";
 export default Router()
   .post("/orgs", verified, json, organizations.create)
   .post("/orgs/join", verified, json, organizations.join)
+  .post("/orgs/:id/leave", verified, json, organizations.leave)
   .get("/orgs/:id", member, organizations.read)
+  .patch("/orgs/:id", admin, json, organizations.rename)
   .post("/orgs/:id/joincode/regenerate", admin, organizations.regenerate);

@@ -1,19 +1,31 @@
 import { v7 as uuid } from "uuid";
-import { Refusal } from "#domain/errors.js";
-import { deleteSessions, findUser, insertUser, stillHasPassword, toUser, updateUser } from "../database/accounts.js";
+import { invalidField, Refusal } from "#domain/errors.js";
+import {
+  deleteOtherSessions,
+  deleteSessions,
+  findUser,
+  insertUser,
+  lockUser,
+  toUser,
+  updateUser,
+} from "../database/accounts.js";
 import { inTransaction } from "../database/connection.js";
 import { isDuplicate } from "../database/engine.js";
 import { clearHits } from "../database/limits.js";
+import { deleteLinks, verificationMailOf } from "../database/links.js";
 import { membershipsOfUser } from "../database/organizations.js";
 import { attempt, EMAIL_COOLDOWN, WRONG_GUESSES } from "./limits.js";
-import { mailLink, useLink } from "./links.js";
+import { mailResetLink, mailVerificationLink, useLink } from "./links.js";
+import { recordNewName } from "./members.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
 import { startSession } from "./sessions.js";
+import { forgiveAllGuesses, guessLimitOf, recognize, remember } from "./signInSources.js";
 
-const signInLimitOf = (email) => `signin:${email}`;
+/** A reset may have ended every session while a password was being checked. */
+const stillHasPassword = async (trx, { id, passwordHash }) => (await lockUser(trx, id)).passwordHash === passwordHash;
 
 /** Creates an account and its first session. */
-export async function createAccount(services, { email, password, displayName, emailVerified = false }) {
+export async function createAccount(services, { email, password, displayName, emailVerified = false, ...source }) {
   const user = {
     id: uuid(),
     email,
@@ -25,6 +37,7 @@ export async function createAccount(services, { email, password, displayName, em
   try {
     return await inTransaction(services.db, async (trx) => {
       await insertUser(trx, user);
+      await remember(trx, user, source);
       return { token: await startSession(services, trx, user.id), user: toUser(user) };
     });
   } catch (error) {
@@ -35,7 +48,7 @@ export async function createAccount(services, { email, password, displayName, em
 export async function sendVerification(services, userId) {
   const user = await findUser(services.db, "id", userId);
   await attempt(services.db, `verify:${user.email}`, EMAIL_COOLDOWN);
-  if (!user.emailVerified) await mailLink(services, "verify", user);
+  if (!user.emailVerified) await mailVerificationLink(services, user);
 }
 
 export async function signUp(services, fields) {
@@ -44,25 +57,30 @@ export async function signUp(services, fields) {
   return account;
 }
 
-export async function signIn(services, { email, password }) {
+export async function signIn(services, { email, password, ...source }) {
   const { db } = services;
-  await attempt(db, signInLimitOf(email), WRONG_GUESSES);
+  const limit = guessLimitOf(email, await recognize(db, email, source));
+  await attempt(db, limit, WRONG_GUESSES);
   const user = await findUser(db, "email", email);
   if (!(await passwordMatches(password, user?.passwordHash))) throw new Refusal("wrong_credentials");
   const token = await inTransaction(db, async (trx) => {
-    // A reset may have ended every session while the old password was being checked.
     if (!(await stillHasPassword(trx, user))) throw new Refusal("wrong_credentials");
+    await remember(trx, user, source);
     return startSession(services, trx, user.id);
   });
-  await clearHits(db, signInLimitOf(email));
+  await clearHits(db, [limit]);
   return { token, user: toUser(user) };
 }
 
-export const accountStatus = async ({ db, mailer }, userId) => ({
-  user: toUser(await findUser(db, "id", userId)),
-  memberships: await membershipsOfUser(db, userId),
-  mailDelivery: mailer.delivery,
-});
+export async function accountStatus({ db, mailer }, userId) {
+  const user = toUser(await findUser(db, "id", userId));
+  return {
+    user,
+    memberships: await membershipsOfUser(db, userId),
+    mailDelivery: mailer.delivery,
+    verificationMail: user.emailVerified ? undefined : await verificationMailOf(db, userId),
+  };
+}
 
 export const verifyEmail = ({ db }, { token }) =>
   inTransaction(db, async (trx) => updateUser(trx, await useLink(trx, "verify", token), { emailVerified: 1 }));
@@ -70,7 +88,7 @@ export const verifyEmail = ({ db }, { token }) =>
 export async function sendPasswordReset(services, { email }) {
   await attempt(services.db, `reset:${email}`, EMAIL_COOLDOWN);
   const user = await findUser(services.db, "email", email);
-  if (user) await mailLink(services, "reset", user);
+  if (user) await mailResetLink(services, user);
 }
 
 export async function resetPassword({ db }, { token, password }) {
@@ -82,5 +100,34 @@ export async function resetPassword({ db }, { token, password }) {
     await deleteSessions(trx, "userId", userId);
     return findUser(trx, "id", userId);
   });
-  await clearHits(db, signInLimitOf(email));
+  await forgiveAllGuesses(db, email);
+}
+
+/** Ends the account's other sessions and its reset links. */
+export async function changePassword({ db }, { userId, sessionId }, { currentPassword, password }) {
+  const limit = `password:${sessionId}`;
+  const wrongPassword = () => invalidField("currentPassword", "This is not your current password.");
+  await attempt(db, limit, WRONG_GUESSES);
+  const user = await findUser(db, "id", userId);
+  const isTheirs = (given) => passwordMatches(given, user.passwordHash);
+  // When a change is repeated after a lost answer, the new password is already the current one.
+  if (!(await isTheirs(currentPassword)) && !(await isTheirs(password))) throw wrongPassword();
+  const passwordHash = await hashPassword(password);
+  await inTransaction(db, async (trx) => {
+    if (!(await stillHasPassword(trx, user))) throw wrongPassword();
+    await updateUser(trx, userId, { passwordHash });
+    await deleteOtherSessions(trx, userId, sessionId);
+    await deleteLinks(trx, userId, "reset");
+  });
+  await clearHits(db, [limit]);
+  await forgiveAllGuesses(db, user.email);
+}
+
+export async function changeDisplayName(services, caller, { displayName }) {
+  const { db } = services;
+  if (displayName !== caller.displayName) {
+    await recordNewName(services, caller, displayName);
+    await inTransaction(db, (trx) => updateUser(trx, caller.userId, { displayName }));
+  }
+  return toUser(await findUser(db, "id", caller.userId));
 }

@@ -4,9 +4,11 @@ import { can } from "#domain/permissions.js";
 import { asOnlyWriter } from "../database/counter.js";
 import { takeBackHit } from "../database/limits.js";
 import {
+  findMembership,
   findOrganization,
   latestMemberEvents,
   liveSections,
+  membershipsOfUser,
   membersOf,
   recountPendingMembers,
 } from "../database/organizations.js";
@@ -25,18 +27,31 @@ export const newMembership = (orgId, { userId, displayName }) => ({
   createdAt: new Date().toISOString(),
 });
 
-/** Saves a membership together with the record of who changed it. */
-export async function recordMembership(trx, member, { action, actor, version, sectionNames = [] }) {
+function recordEvent(trx, member, { action, actor, version, sectionNames = [] }) {
   const { orgId, userId, displayName: userName, role } = member;
   const by = { actorId: actor.userId, actorName: actor.displayName, createdAt: new Date().toISOString() };
+  return memberEvents.insert(trx, [{ orgId, version, action, userId, userName, role, sectionNames, ...by }]);
+}
+
+/** Saves a membership together with the record of who changed it. */
+export async function recordMembership(trx, member, event) {
   await memberships.save(trx, [member]);
-  await memberEvents.insert(trx, [{ orgId, version, action, userId, userName, role, sectionNames, ...by }]);
-  await recountPendingMembers(trx, orgId);
+  await recordEvent(trx, member, event);
+  await recountPendingMembers(trx, member.orgId);
+}
+
+/** The ledger keeps a name as it was, so each organization's history says who is now called what. */
+export async function recordNewName({ db }, actor, displayName) {
+  for (const member of await membershipsOfUser(db, actor.userId)) {
+    await asOnlyWriter(db, member.orgId, (trx, version) =>
+      recordEvent(trx, { ...member, displayName }, { action: "renamed", actor, version }),
+    );
+  }
 }
 
 /** The actor may have been demoted while their request waited its turn as the organization's only writer. */
 export async function requireStillAdmin(trx, { orgId, userId }) {
-  const [actor] = await memberships.whereIn(trx, orgId, "userId", [userId]);
+  const actor = await findMembership(trx, orgId, userId);
   if (!can(actor, "administer")) throw new Refusal("forbidden", { message: "Your role does not allow this." });
 }
 
@@ -50,7 +65,7 @@ export async function requestToJoin({ db }, caller, { joinCode }) {
   }
   await takeBackHit(db, limitName);
   return asOnlyWriter(db, organization.id, async (trx, version) => {
-    const [earlier] = await memberships.whereIn(trx, organization.id, "userId", [caller.userId]);
+    const earlier = await findMembership(trx, organization.id, caller.userId);
     if (earlier && earlier.status !== "removed") throw new Refusal("already_requested");
     const member = { ...newMembership(organization.id, caller), ...(earlier && { id: earlier.id }), version };
     await recordMembership(trx, member, { action: "requested", actor: caller, version });
@@ -71,28 +86,52 @@ export async function listMemberEvents({ db }, { orgId }, { after, limit }) {
   return toPage("events", rows, limit, ({ version }) => String(version));
 }
 
-function actionBetween(before, after) {
+function actionBetween(before, after, actor) {
   if (before.status === after.status) return "changed";
   if (after.status === "active") return "approved";
+  if (actor.userId === before.userId) return before.status === "pending" ? "withdrew" : "left";
   return before.status === "pending" ? "rejected" : "removed";
 }
 
 const rightsOf = ({ status, role, sectionIds }) => [status, role, ...[...sectionIds].sort()].join();
 
+/** The membership with its edits, unless they were made on an older one or would leave no admin among `members`. */
+function edited(members, before, { expectedVersion = before.version, ...edits }, version) {
+  if (expectedVersion !== before.version) throw new Refusal("out_of_date");
+  if (before.status === "removed" && !edits.status) {
+    throw new Refusal("out_of_date", { message: "This person is no longer a member." });
+  }
+  if (before.status === "removed" && edits.status === "removed") return before;
+  const after = { ...before, ...edits, sectionIds: [...new Set(edits.sectionIds ?? before.sectionIds)], version };
+  if (!members.some((member) => can(member === before ? after : member, "administer"))) throw new Refusal("last_admin");
+  return after;
+}
+
+async function saveIfChanged(trx, actor, before, after) {
+  const live = await liveSections(trx, after.orgId);
+  const sectionNames = after.sectionIds.map((id) => found(live.find((section) => section.id === id)).name);
+  if (rightsOf(before) === rightsOf(after)) return before;
+  const action = actionBetween(before, after, actor);
+  await recordMembership(trx, after, { action, actor, version: after.version, sectionNames });
+  return after;
+}
+
 export function updateMember({ db }, actor, id, edits) {
   return asOnlyWriter(db, actor.orgId, async (trx, version) => {
     const members = await membersOf(trx, actor.orgId);
     const before = found(members.find((member) => member.id === id));
-    const after = { ...before, ...edits, sectionIds: [...new Set(edits.sectionIds ?? before.sectionIds)], version };
-    const remaining = members.map((member) => (member === before ? after : member));
-    if (!remaining.some((member) => can(member, "administer"))) throw new Refusal("last_admin");
+    const after = edited(members, before, edits, version);
     await requireStillAdmin(trx, actor);
-    const live = await liveSections(trx, actor.orgId);
-    const sectionNames = after.sectionIds.map(
-      (sectionId) => found(live.find((section) => section.id === sectionId)).name,
-    );
-    if (rightsOf(before) === rightsOf(after)) return before;
-    await recordMembership(trx, after, { action: actionBetween(before, after), actor, version, sectionNames });
-    return after;
+    return saveIfChanged(trx, actor, before, after);
+  });
+}
+
+/** Ends the caller's own membership, or withdraws their request. A repeat does nothing. */
+export async function leaveOrganization({ db }, caller, orgId, { expectedVersion }) {
+  if (found(await findMembership(db, orgId, caller.userId)).status === "removed") return;
+  await asOnlyWriter(db, orgId, async (trx, version) => {
+    const members = await membersOf(trx, orgId);
+    const before = members.find(({ userId }) => userId === caller.userId);
+    await saveIfChanged(trx, caller, before, edited(members, before, { expectedVersion, status: "removed" }, version));
   });
 }

@@ -1,11 +1,18 @@
 import { randomInt } from "node:crypto";
-import { v7 as uuid } from "uuid";
-import { found } from "#domain/errors.js";
-import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from "#domain/organizations.js";
+import { v5 as derivedId, v7 as uuid } from "uuid";
+import { found, Refusal } from "#domain/errors.js";
+import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, MAX_ORGANIZATIONS_CREATED } from "#domain/organizations.js";
 import { can } from "#domain/permissions.js";
+import { lockUser } from "../database/accounts.js";
 import { inTransaction } from "../database/connection.js";
 import { asOnlyWriter } from "../database/counter.js";
-import { findOrganization, insertOrganization, updateOrganization } from "../database/organizations.js";
+import {
+  countOrganizationsCreatedBy,
+  findMembership,
+  findOrganization,
+  insertOrganization,
+  updateOrganization,
+} from "../database/organizations.js";
 import { sections } from "../database/tables.js";
 import { newMembership, recordMembership, requireStillAdmin } from "./members.js";
 
@@ -15,9 +22,25 @@ async function unusedJoinCode(trx) {
   return (await findOrganization(trx, "joinCode", joinCode)) ? unusedJoinCode(trx) : joinCode;
 }
 
-export function createOrganization({ db }, caller, { name, unitCode }) {
+function asSeenBy(member, { joinCode, ...organization }) {
+  if (!can(member, "read")) throw new Refusal("not_a_member");
+  return can(member, "administer") ? { ...organization, joinCode } : organization;
+}
+
+async function checkQuota(trx, { userId }) {
+  if ((await countOrganizationsCreatedBy(trx, userId)) < MAX_ORGANIZATIONS_CREATED) return;
+  const message = `An account can create ${MAX_ORGANIZATIONS_CREATED} organizations. Have someone else create this one.`;
+  throw new Refusal("quota_reached", { message });
+}
+
+/** The id follows from the caller and their `clientId`, so a repeat finds the first organization. */
+export function createOrganization({ db }, caller, { name, unitCode, clientId }) {
+  const id = clientId ? derivedId(clientId, caller.userId) : uuid();
   return inTransaction(db, async (trx) => {
-    const id = uuid();
+    await lockUser(trx, caller.userId);
+    const earlier = await findOrganization(trx, "id", id);
+    if (earlier) return asSeenBy(await findMembership(trx, id, caller.userId), earlier);
+    await checkQuota(trx, caller);
     const joinCode = await unusedJoinCode(trx);
     const organization = {
       id,
@@ -37,8 +60,17 @@ export function createOrganization({ db }, caller, { name, unitCode }) {
 
 export async function readOrganization({ db }, member, id) {
   found(id === member.orgId);
-  const { joinCode, ...organization } = await findOrganization(db, "id", id);
-  return can(member, "administer") ? { ...organization, joinCode } : organization;
+  return asSeenBy(member, await findOrganization(db, "id", id));
+}
+
+/** Takes `name`, `unitCode` or both. */
+export function renameOrganization({ db }, member, id, fields) {
+  found(id === member.orgId);
+  return asOnlyWriter(db, id, async (trx) => {
+    await requireStillAdmin(trx, member);
+    if (Object.keys(fields).length) await updateOrganization(trx, id, fields);
+    return findOrganization(trx, "id", id);
+  });
 }
 
 export function regenerateJoinCode({ db }, member, id) {

@@ -65,7 +65,9 @@ export const deleteSection = ({ db }, actor, id) =>
   writeSection(db, actor, async (live, trx, version) => {
     const section = sectionAmong(live, id);
     const counts = await stockCounts(trx, actor.orgId);
-    if (counts.some((count) => count.sectionId === id && count.items > 0)) throw new Refusal("section_in_use");
+    const isInUse = counts.some((count) => count.sectionId === id && count.items > 0);
+    if (isInUse) throw new Refusal("section_in_use");
+    if (live.length === 1) throw new Refusal("last_section");
     await unassign(trx, actor, section, { live, version });
     return { ...section, deletedAt: new Date().toISOString() };
   });

@@ -2,8 +2,11 @@ import jwt from "jsonwebtoken";
 import { LRUCache } from "lru-cache";
 import { v4 as uuid } from "uuid";
 import { Refusal } from "#domain/errors.js";
-import { deleteExpired, deleteSessions, findCaller, insertSession, touchSession } from "../database/accounts.js";
+import { deleteSessions, deleteUnusedSessions, findCaller, insertSession, touchSession } from "../database/accounts.js";
 import { inTransaction } from "../database/connection.js";
+import { deleteEndedWindows } from "../database/limits.js";
+import { ignoreFailure } from "../ignoreFailure.js";
+import { deleteDeadLinks } from "./links.js";
 
 const SESSION_MS = 30 * 24 * 3600 * 1000;
 const NOTE_USE_EVERY_MS = 3600 * 1000;
@@ -38,9 +41,9 @@ export async function callerOf(services, token) {
   const caller = await findCaller(db, sid, org);
   const now = Date.now();
   if (!caller || now - caller.lastUsedAt > SESSION_MS) throw new Refusal("signed_out");
-  if (now - caller.lastUsedAt > NOTE_USE_EVERY_MS) {
+  if (Math.abs(now - caller.lastUsedAt) > NOTE_USE_EVERY_MS) {
     // Reading still works on a full disk.
-    await touchSession(db, sid, now).catch((error) => log.warn({ err: error }, "a session's use was not recorded"));
+    await ignoreFailure(touchSession(db, sid, now), log, "a session's use was not recorded");
   }
   return caller;
 }
@@ -54,7 +57,10 @@ export async function organizationToken(services, sessionId, orgId) {
   return tokenFor(services, sessionId, orgId);
 }
 
-export function sweepExpired({ db }) {
-  const now = Date.now();
-  return inTransaction(db, (trx) => deleteExpired(trx, { now, sessionsUnusedSince: now - SESSION_MS }));
-}
+export const sweepExpired = ({ db }) =>
+  inTransaction(db, async (trx) => {
+    const now = Date.now();
+    await deleteEndedWindows(trx);
+    await deleteDeadLinks(trx);
+    await deleteUnusedSessions(trx, { now, unusedSince: now - SESSION_MS });
+  });

@@ -179,6 +179,15 @@ describe("links", () => {
     await verify(token).expect(422);
   });
 
+  test("a link can be checked without using it up, and a used one says so", async () => {
+    const token = await resetToken((await signUp()).email);
+    const check = (kind) => post("/auth/link/check", { kind, token });
+    await check("verify").expect(422);
+    await check("reset").expect(204);
+    await reset(token).expect(204);
+    expect((await check("reset").expect(422)).body.message).toMatch(/already used/);
+  });
+
   test("a reset link lasts an hour and a verification link a day", async () => {
     const [early, late] = [await signUp(), await signUp()];
     const resets = [await resetToken(early.email), await resetToken(late.email)];

@@ -41,6 +41,8 @@ async function signUp() {
   return { email, ...apiAs(backend, token) };
 }
 
+const verificationMailOf = async (account) => (await account.get("/auth/status")).body.verificationMail;
+
 async function expectNeutralAnswers(email) {
   for (const address of [email, `${uuid()}@test.example`]) {
     await post("/auth/password/forgot", { email: address }).expect(204, "");
@@ -65,25 +67,27 @@ test("a slow mail server holds up no answer, and gets the mails in the end", asy
   const gate = new EventEmitter();
   const opened = once(gate, "open");
   greet = (accept) => opened.then(() => accept());
-  const { email } = await signUp();
+  const { email, ...account } = await signUp();
   await expectNeutralAnswers(email);
-  expect(inbox).toEqual([]);
+  expect([inbox, await verificationMailOf(account)]).toEqual([[], "sending"]);
   gate.emit("open");
   await delivered();
   expect(inbox.map(({ recipients }) => recipients)).toEqual([[email], [email]]);
 });
 
-test("a mail server that turns mail away loses no account, and Resend works once it is back", async () => {
+test("a mail server that turns mail away loses no account, its owner is told, and Resend works once it is back", async () => {
   greet = (accept) => accept(new Error("Out of service"));
   const account = await signUp();
   await expectNeutralAnswers(account.email);
   await delivered();
   expect(backend.logs.map(({ msg }) => msg)).toEqual(["a mail was not sent", "a mail was not sent"]);
+  expect(await verificationMailOf(account)).toBe("failed");
 
   greet = (accept) => accept();
   pass(60);
   await account.post("/auth/verify/resend").expect(204);
   await delivered();
+  expect(await verificationMailOf(account)).toBe("sent");
   await post("/auth/verify", { token: tokenIn(inbox[0]) }).expect(204);
 });
 

@@ -1,4 +1,5 @@
 import { v7 as uuid } from "uuid";
+import { giveEveryOrganizationASection } from "../database/migrations/009-accounts-and-photos.js";
 import { regenerateJoinCode } from "../services/organizations.js";
 import { createSection } from "../services/sections.js";
 import { backendForFile } from "./support/backend.js";
@@ -141,6 +142,34 @@ describe("members", () => {
     });
   });
 
+  test.each([
+    ["demoted", "active", { role: "viewer" }],
+    ["removed", "active", { status: "removed" }],
+    ["approved", "pending", { status: "active", role: "maintainer" }],
+    ["rejected", "pending", { status: "removed" }],
+  ])("a form that was open while another admin %s the person saves nothing", async (_, status, meanwhile) => {
+    const seen = status === "active" ? unit.lead.member : (await (await newcomer()).join()).body;
+    const { version } = (await edit(seen, { ...meanwhile, expectedVersion: seen.version }).expect(200)).body;
+    const before = [await read(admin, "/members"), await historyOf(1)];
+    const form = { status: "active", role: "lead", sectionIds: [unit.sections.b.id] };
+    expect((await edit(seen, { ...form, expectedVersion: seen.version }).expect(409)).body.code).toBe("out_of_date");
+    expect([await read(admin, "/members"), await historyOf(1)]).toEqual(before);
+    await edit(seen, { ...form, expectedVersion: version }).expect(200);
+  });
+
+  test("of two forms saved at once, one wins", async () => {
+    const { member } = unit.viewer;
+    const save = (role) => edit(member, { role, expectedVersion: member.version });
+    expect((await Promise.all([save("lead"), save("admin")])).map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  test("a removed person is given no role, even by a client that names no version", async () => {
+    await edit(unit.viewer.member, { status: "removed" }).expect(200);
+    await edit(unit.viewer.member, { role: "admin" }).expect(409);
+    await edit(unit.viewer.member, { status: "removed", role: "admin" }).expect(200);
+    expect(await historyOf(1)).toMatchObject([{ action: "removed", role: "viewer" }]);
+  });
+
   test("a bad edit changes nothing", async () => {
     const { member } = unit.viewer;
     await edit(member, { role: "owner" }).expect(422);
@@ -201,6 +230,21 @@ describe("sections", () => {
     await admin.delete(`/sections/${id}`).expect(404);
     expect(await unit.ledgerOf(item)).toMatchObject([{ sectionName: "Section B" }]);
     await admin.post("/sections", { name: "Renamed" }).expect(201);
+  });
+
+  test("the last one stays, also when the last two are deleted at once", async () => {
+    const answers = await Promise.all(Object.values(unit.sections).map(({ id }) => admin.delete(`/sections/${id}`)));
+    expect(answers.map(({ body }) => body.code).sort()).toEqual(["last_section", undefined]);
+    expect((await read(admin, "/sections")).sections).toHaveLength(1);
+  });
+
+  test("the upgrade gives one to an organization that had deleted its last", async () => {
+    const { db } = backend.services;
+    const { cursor } = await read(admin, "/changes");
+    await db.updateTable("sections").set({ deletedAt: 1 }).where("orgId", "=", unit.organization.id).execute();
+    await giveEveryOrganizationASection(db);
+    await giveEveryOrganizationASection(db);
+    expect((await read(admin, `/changes?since=${cursor}`)).sections).toMatchObject([{ name: "Main", deletedAt: null }]);
   });
 
   test("a search groups live matches by section, and says when it left some out", async () => {

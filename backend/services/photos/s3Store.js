@@ -1,15 +1,18 @@
 import { S3mini } from "s3mini";
+import { Agent, fetch } from "undici";
 
 const TIMEOUT_MS = 30_000;
 
-/** `url` includes the bucket, which must exist. */
-export function createS3Store({ url, accessKey, secretKey, region }) {
+/** `url` includes the bucket, which must exist. `ca` lists the authorities to trust, if not the usual ones. */
+export function createS3Store({ url, accessKey, secretKey, region, ca }) {
+  const dispatcher = new Agent({ connect: { ca } });
   const bucket = new S3mini({
     endpoint: url,
     accessKeyId: accessKey,
     secretAccessKey: secretKey,
     region,
     requestAbortTimeout: TIMEOUT_MS,
+    fetch: (address, init) => fetch(address, { ...init, dispatcher }),
   });
   return {
     async put(key, bytes) {
