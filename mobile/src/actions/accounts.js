@@ -2,6 +2,7 @@ import { ignoreFailure } from "../platform/ignoreFailure";
 import * as accounts from "../services/accounts";
 import { createClient } from "../services/client";
 import { cooldownKey, sendWithCooldown, startCooldown } from "../stores/cooldowns";
+import { deviceIdFor } from "../stores/deviceId";
 import { accountClient, beginSession, refreshStatus, useSession } from "../stores/session";
 
 const guestClient = (server = useSession.getState().server) => createClient({ server });
@@ -10,21 +11,26 @@ const guestClient = (server = useSession.getState().server) => createClient({ se
 const catchUp = () => ignoreFailure(useSession.getState().token && refreshStatus());
 
 export async function signIn({ server, ...credentials }) {
-  const { token } = await accounts.signIn(guestClient(server), credentials);
+  const { token } = await accounts.signIn(guestClient(server), { ...credentials, deviceId: await deviceIdFor(server) });
   const status = await accounts.fetchStatus(createClient({ server, getToken: () => token }));
   await beginSession({ server, token, ...status });
 }
 
 export async function signUp({ server, ...account }) {
-  const { token, user } = await accounts.signUp(guestClient(server), account);
+  const { token, user } = await accounts.signUp(guestClient(server), {
+    ...account,
+    deviceId: await deviceIdFor(server),
+  });
   await startCooldown(cooldownKey("verify", user.email));
   await beginSession({ server, token, user });
 }
 
-export const resendVerification = () =>
-  sendWithCooldown(cooldownKey("verify", useSession.getState().user.email), () =>
-    accounts.resendVerification(accountClient()),
-  );
+export async function resendVerification() {
+  const key = cooldownKey("verify", useSession.getState().user.email);
+  await sendWithCooldown(key, () => accounts.resendVerification(accountClient()));
+  await ignoreFailure(useSession.setState({ verificationMail: "sending" }));
+  await catchUp();
+}
 
 export const requestPasswordReset = ({ server, email }) =>
   sendWithCooldown(cooldownKey("reset", email), () => accounts.requestPasswordReset(guestClient(server), email));
@@ -36,5 +42,14 @@ export async function verifyEmail(token) {
 
 export async function resetPassword(reset) {
   await accounts.resetPassword(guestClient(), reset);
+  await catchUp();
+}
+
+export const checkLink = (link) => accounts.checkLink(guestClient(), link);
+
+export const changePassword = (passwords) => accounts.changePassword(accountClient(), passwords);
+
+export async function changeDisplayName(fields) {
+  await accounts.updateProfile(accountClient(), fields);
   await catchUp();
 }

@@ -1,6 +1,6 @@
 import { ignoreFailure } from "../platform/ignoreFailure";
 import * as admin from "../services/admin";
-import { fetchOrganization } from "../services/organizations";
+import { fetchOrganization, updateOrganization } from "../services/organizations";
 import { syncNow } from "../stores/engines";
 import { currentClient, refreshStatus, useSession } from "../stores/session";
 
@@ -22,10 +22,12 @@ export async function loadRoster() {
 }
 
 export const loadMemberEvents = (after) => admin.fetchMemberEvents(currentClient(), after);
-export const loadJoinCode = async () => (await fetchOrganization(currentClient(), currentOrgId())).joinCode;
+export const loadOrganization = () => fetchOrganization(currentClient(), currentOrgId());
+export const renameOrganization = (fields) => thenSync(updateOrganization(currentClient(), currentOrgId(), fields));
 
-export async function updateMember({ id, userId }, edits) {
-  await thenSync(admin.updateMember(currentClient(), id, edits));
+/** Refused as `out_of_date` unless the member is still as the caller saw them. */
+export async function updateMember({ id, userId, version }, edits) {
+  await thenSync(admin.updateMember(currentClient(), id, { ...edits, expectedVersion: version }));
   if (userId === useSession.getState().user?.id) await ignoreFailure(refreshStatus());
 }
 

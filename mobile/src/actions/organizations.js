@@ -2,8 +2,7 @@ import { ignoreFailure } from "../platform/ignoreFailure";
 import * as organizations from "../services/organizations";
 import {
   accountClient,
-  clientFor,
-  isActive,
+  forgetMembership,
   membershipOf,
   refreshStatus,
   switchOrganization,
@@ -17,19 +16,22 @@ async function thenRefresh(request) {
   return answer;
 }
 
-/** An earlier try may have worked though its answer was lost, so the user's own organization of that name is reused. */
-export async function createOrganization({ name, unitCode }) {
+/** The user's memberships and requests, as the server has them now. */
+export async function loadMemberships() {
   await refreshStatus();
-  const founded = useSession
-    .getState()
-    .memberships.find(
-      (held) => isActive(held) && held.role === "admin" && held.orgName === name && held.unitCode === unitCode,
-    );
-  if (founded) return organizations.fetchOrganization(clientFor(founded.orgId), founded.orgId);
-  return thenRefresh(organizations.createOrganization(accountClient(), { name, unitCode }));
+  return useSession.getState().memberships;
 }
 
+/** Takes `{name, unitCode, clientId}`. A repeat of the `clientId` gives the first organization. */
+export const createOrganization = (fields) => thenRefresh(organizations.createOrganization(accountClient(), fields));
+
 export const joinOrganization = (joinCode) => thenRefresh(organizations.joinOrganization(accountClient(), joinCode));
+
+/** Leaves, or withdraws a request. A request that has been approved meanwhile stays. */
+export async function leaveOrganization({ orgId, status, version }) {
+  await organizations.leaveOrganization(accountClient(), orgId, status === "pending" ? version : undefined);
+  await ignoreFailure(forgetMembership(orgId));
+}
 
 export async function openOrganization(orgId) {
   if (!membershipOf(useSession.getState(), orgId)) await refreshStatus();

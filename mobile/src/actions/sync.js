@@ -52,8 +52,9 @@ async function followSession() {
 }
 
 const lastErrors = new WeakMap();
+const lastNames = new WeakMap();
 
-/** Passes on what a pull has learnt of the membership. */
+/** Passes on what a pull has learnt of the membership and the organization. */
 function followSnapshot(engine) {
   if (!openEngines().includes(engine)) return;
   const { orgId } = engine.scope;
@@ -63,6 +64,10 @@ function followSnapshot(engine) {
   if (isNewer) ignoreFailure(updateMembership(orgId, { version, role, sectionIds }));
   if (error !== lastErrors.get(engine) && error?.code === "not_a_member") ignoreFailure(refreshStatus());
   lastErrors.set(engine, error);
+  // The cache may be older than the session, so a new name is only a reason to ask.
+  const names = view.organization && `${view.organization.name}\n${view.organization.unitCode}`;
+  if (names && lastNames.get(engine) && names !== lastNames.get(engine)) ignoreFailure(refreshStatus());
+  lastNames.set(engine, names);
 }
 
 /** Resolves once the organization on screen has been read from the device. */

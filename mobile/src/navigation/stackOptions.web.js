@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
+import { OnlyOpenForms } from "./OnlyOpenForms";
 
 function HiddenWhenCovered({ children }) {
   const isFocused = useIsFocused();
@@ -16,5 +17,9 @@ function HiddenWhenCovered({ children }) {
  */
 export const stackOptions = {
   screenOptions: { headerShown: false, presentation: "transparentModal" },
-  screenLayout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+  screenLayout: (screen) => (
+    <HiddenWhenCovered>
+      <OnlyOpenForms {...screen} />
+    </HiddenWhenCovered>
+  ),
 };

@@ -5,9 +5,21 @@ import { fetchOrganizationToken, fetchStatus, signOut as endOnServer } from "../
 import { ApiError, createClient } from "../services/client";
 import { createPersistedStore } from "./persisted";
 
-const SIGNED_OUT = { token: null, orgTokens: {}, user: null, memberships: [], orgId: null, ended: false };
+const SIGNED_OUT = {
+  token: null,
+  orgTokens: {},
+  user: null,
+  memberships: [],
+  departures: [],
+  orgId: null,
+  ended: false,
+  verificationMail: null,
+};
 
-/** An ended session has no `token` but keeps its user, so that signing in again carries on where it stopped. */
+/**
+ * An ended session has no `token` but keeps its user, so that signing in again carries on where it stopped.
+ * `departures` are the memberships and requests that have ended and that the user is yet to be told of.
+ */
 export const useSession = createPersistedStore({
   name: "session",
   version: 1,
@@ -95,10 +107,12 @@ async function storeIfChanged(update) {
 }
 
 function withMemberships(memberships) {
-  const { orgId, orgTokens } = getState();
+  const { orgId, orgTokens, departures, memberships: before } = getState();
   const isMember = (id) => !!membershipOf({ memberships }, id);
+  const hasGone = (earlier) => !memberships.some((held) => held.orgId === earlier.orgId);
   return {
     memberships,
+    departures: [...departures, ...before].filter(hasGone),
     orgId: isMember(orgId) ? orgId : null,
     orgTokens: Object.fromEntries(Object.entries(orgTokens).filter(([id]) => isMember(id))),
   };
@@ -111,16 +125,28 @@ let statusApplied = 0;
 export async function refreshStatus() {
   const { token } = getState();
   const turn = ++statusAsked;
-  const { user, memberships, mailDelivery } = await fetchStatus(accountClient());
+  const { user, memberships, mailDelivery, verificationMail = null } = await fetchStatus(accountClient());
   if (getState().token !== token || turn < statusApplied) return;
   statusApplied = turn;
-  await storeIfChanged({ user, mailDelivery, ...withMemberships(memberships) });
+  await storeIfChanged({ user, mailDelivery, verificationMail, ...withMemberships(memberships) });
 }
 
 /** Takes in news of one membership, such as the role and sections that a pull brought. */
 export function updateMembership(orgId, fields) {
   const memberships = getState().memberships.map((held) => (held.orgId === orgId ? { ...held, ...fields } : held));
   return storeIfChanged(withMemberships(memberships));
+}
+
+const without = (orgId, memberships) => memberships.filter((membership) => membership.orgId !== orgId);
+
+export const forgetDeparture = (orgId) => setState(({ departures }) => ({ departures: without(orgId, departures) }));
+
+/** For a membership that the user has ended themselves, and so need not be told of. */
+export function forgetMembership(orgId) {
+  // An answer that is still on its way would bring the membership back.
+  statusApplied = ++statusAsked;
+  const update = withMemberships(without(orgId, getState().memberships));
+  return setState({ ...update, departures: without(orgId, update.departures) });
 }
 
 /** Needs no connection. */

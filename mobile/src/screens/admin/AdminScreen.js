@@ -1,61 +1,28 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { loadJoinCode, loadRoster, regenerateJoinCode } from "../../actions/admin";
-import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
+import { loadOrganization, loadRoster } from "../../actions/admin";
 import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { CatalogSyncCard } from "../../components/Catalog/CatalogSyncCard";
-import { Banner, Button, Card, ConfirmDialog, ListRow, Page, Tile, TileGrid } from "../../components/Common";
+import { Banner, Button, Card, ListRow, Page, Tile, TileGrid } from "../../components/Common";
 import { isActive, useMembership } from "../../stores/session";
+import { JoinCode } from "./JoinCode";
 import { MemberRow } from "./MemberRow";
+import { RenameOrganization } from "./RenameOrganization";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";
 
 const REQUESTS_SHOWN = 5;
 
 async function loadAdministration() {
-  const [roster, joinCode] = await Promise.all([loadRoster(), loadJoinCode()]);
-  return { ...roster, joinCode };
-}
-
-function JoinCode({ orgName, joinCode, onRegenerated }) {
-  const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  async function regenerate() {
-    onRegenerated(await regenerateJoinCode());
-    setAsking(false);
-  }
-  return (
-    <JoinCodeCard orgName={orgName} joinCode={joinCode}>
-      <Button
-        variant="plain"
-        icon="refresh-cw"
-        label={t("admin.joinCode.regenerate")}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        visible={asking}
-        title={t("admin.joinCode.question")}
-        message={t("admin.joinCode.consequence")}
-        confirmLabel={t("admin.joinCode.confirm")}
-        onConfirm={regenerate}
-        onCancel={() => setAsking(false)}
-      />
-    </JoinCodeCard>
-  );
+  const [roster, organization] = await Promise.all([loadRoster(), loadOrganization()]);
+  return { ...roster, organization };
 }
 
 export function AdminScreen({ navigation: { navigate } }) {
   const { t } = useTranslation();
-  const { orgName } = useMembership();
+  const membership = useMembership();
   const load = useServerData(loadAdministration);
-  // A new code shows at once, and until a load that began after it has succeeded.
-  const [regenerated, setRegenerated] = useState(null);
-  if (regenerated && !load.loading && !load.error) setRegenerated(null);
-  function showRegenerated(answer) {
-    setRegenerated(answer);
-    load.retry();
-  }
-  const { members, sections, joinCode } = { ...load.data, ...regenerated };
+  const { members, sections, organization } = load.data ?? {};
+  const orgName = organization?.name ?? membership.orgName;
   const requests = members?.filter((member) => !isActive(member)) ?? [];
   return (
     <Page title={t("admin.title")}>
@@ -91,7 +58,8 @@ export function AdminScreen({ navigation: { navigate } }) {
         subtitle={t("admin.history.subtitle")}
         onPress={() => navigate("MemberHistory")}
       />
-      {!!joinCode && <JoinCode orgName={orgName} joinCode={joinCode} onRegenerated={showRegenerated} />}
+      {organization && <RenameOrganization organization={organization} reload={load.reload} />}
+      {!!organization?.joinCode && <JoinCode orgName={orgName} joinCode={organization.joinCode} reload={load.reload} />}
       <CatalogSyncCard />
     </Page>
   );

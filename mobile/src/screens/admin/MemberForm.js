@@ -2,6 +2,7 @@ import { ROLES } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { updateMember } from "../../actions/admin";
+import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import {
   Button,
   Card,
@@ -19,7 +20,7 @@ import {
 } from "../../components/Common";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues, useSchemaForm } from "../../hooks/useSchemaForm";
-import { isActive, useSession } from "../../stores/session";
+import { isActive, useMembership } from "../../stores/session";
 import { rightsSchema, worksInSections } from "./rights";
 
 function SectionChips({ form, sections }) {
@@ -37,6 +38,26 @@ function SectionChips({ form, sections }) {
   );
 }
 
+function EndButton({ member, onConfirm }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const words = isActive(member) ? "admin.remove" : "admin.reject";
+  return (
+    <>
+      <Button variant="dangerPlain" icon="user-x" label={t(`${words}.action`)} onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title={t(`${words}.question`, { name: member.displayName })}
+        message={t(`${words}.consequence`)}
+        confirmLabel={t(`${words}.confirm`)}
+        onConfirm={onConfirm}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
 function usualRights(member, sections) {
   const onlySection = sections.length === 1 ? [sections[0].id] : [];
   return isActive(member)
@@ -45,18 +66,21 @@ function usualRights(member, sections) {
 }
 
 /** Approves or rejects a request, or changes or removes a member. */
-export function MemberForm({ member, sections, children }) {
+export function MemberForm({ member, sections, reload, children }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isSelf = useSession((session) => session.user?.id === member.userId);
-  const [asking, setAsking] = useState(false);
+  const own = useMembership();
   const [defaultValues] = useState(() => usualRights(member, sections));
   const isRequest = !isActive(member);
 
   async function save(edits) {
-    await updateMember(member, edits);
-    // Someone who has left their organization has no screen to go back to.
-    if (useSession.getState().orgId === member.orgId) goBack();
+    try {
+      await updateMember(member, edits);
+    } catch (error) {
+      if (error.code === "out_of_date") await reload();
+      throw error;
+    }
+    goBack();
   }
 
   const form = useSchemaForm({
@@ -68,7 +92,6 @@ export function MemberForm({ member, sections, children }) {
     },
   });
   const { role } = useFormValues(form);
-  const ending = isRequest ? "reject" : isSelf ? "leave" : "remove";
   const footer = <SubmitButton form={form} label={t(isRequest ? "admin.member.approve" : "common.save")} />;
   return (
     <Page title={t(isRequest ? "admin.member.request" : "admin.member.title")} footer={footer}>
@@ -90,16 +113,11 @@ export function MemberForm({ member, sections, children }) {
         />
         {worksInSections(role) && <SectionChips form={form} sections={sections} />}
       </Card>
-      <Button variant="dangerPlain" icon="user-x" label={t(`admin.${ending}.action`)} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={asking}
-        title={t(`admin.${ending}.question`, { name: member.displayName })}
-        message={t(`admin.${ending}.consequence`)}
-        confirmLabel={t(`admin.${ending}.confirm`)}
-        onConfirm={() => save({ status: "removed" })}
-        onCancel={() => setAsking(false)}
-      />
+      {own.id === member.id ? (
+        <LeaveButton membership={own} />
+      ) : (
+        <EndButton member={member} onConfirm={() => save({ status: "removed" })} />
+      )}
     </Page>
   );
 }

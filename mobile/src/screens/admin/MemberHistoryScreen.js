@@ -16,6 +16,9 @@ const ICONS = {
   changed: "edit-2",
   rejected: "user-x",
   removed: "user-minus",
+  withdrew: "user-x",
+  left: "log-out",
+  renamed: "user",
 };
 const GIVE_RIGHTS = ["approved", "changed"];
 
@@ -34,14 +37,20 @@ function EventRow({ event: { action, actorName, userName, role, sectionNames, cr
   );
 }
 
+/** The latest page, followed by the events that were already on show, unless that would leave a gap. */
+function withOlder(latest, shown) {
+  const at = shown?.events.findIndex(({ version }) => version === latest.events.at(-1).version);
+  return at >= 0 ? { events: [...latest.events, ...shown.events.slice(at + 1)], next: shown.next } : latest;
+}
+
 export function MemberHistoryScreen() {
   const { t } = useTranslation();
   const load = useServerData(loadMemberEvents);
   const [longer, setLonger] = useState(null);
-  const { events = [], next } = (longer?.first === load.data ? longer : load.data) ?? {};
+  const { events = [], next } = load.data ? withOlder(load.data, longer) : {};
   const older = useAction(async () => {
     const page = await loadMemberEvents(next);
-    setLonger({ first: load.data, events: [...events, ...page.events], next: page.next });
+    setLonger({ events: [...events, ...page.events], next: page.next });
   });
   return (
     <ListPage

@@ -1,21 +1,28 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadRoster } from "../../actions/admin";
-import { EmptyState, Page } from "../../components/Common";
+import { EmptyState, Notice, Page } from "../../components/Common";
 import { MemberForm } from "./MemberForm";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";
+
+/** A change to the member starts the form again, so that it never shows or saves rights that are out of date. */
+function FollowingForm({ member, load }) {
+  const { t } = useTranslation();
+  const [firstVersion] = useState(member.version);
+  return (
+    <MemberForm key={member.version} member={member} sections={load.data.sections} reload={load.reload}>
+      <ServerStatus load={load} />
+      {member.version !== firstVersion && <Notice tone="caution" message={t("admin.member.changedMeanwhile")} />}
+    </MemberForm>
+  );
+}
 
 export function MemberScreen({ route }) {
   const { t } = useTranslation();
   const load = useServerData(loadRoster);
   const member = load.data?.members.find(({ id }) => id === route.params.memberId);
-  if (member) {
-    return (
-      <MemberForm member={member} sections={load.data.sections}>
-        <ServerStatus load={load} />
-      </MemberForm>
-    );
-  }
+  if (member) return <FollowingForm key={member.id} member={member} load={load} />;
   return (
     <Page title={t("admin.member.title")}>
       <ServerStatus load={load} />

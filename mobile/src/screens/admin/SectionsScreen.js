@@ -5,7 +5,6 @@ import { createSection, deleteSection, loadRoster, renameSection } from "../../a
 import {
   Button,
   ConfirmDialog,
-  EmptyState,
   FormDialog,
   FormText,
   IconButton,
@@ -24,9 +23,10 @@ import { useServerData } from "./useServerData";
 /** Renames a section, or with none, creates one. */
 function NameDialog({ section, onSaved, onClose }) {
   const { t } = useTranslation();
+  const [defaultValues] = useState({ name: section?.name ?? "" });
   const form = useSchemaForm({
     schema: sectionSchema,
-    defaultValues: { name: section?.name ?? "" },
+    defaultValues,
     onSubmit: ({ name }) => (section ? renameSection(section.id, name) : createSection(name)).then(onSaved),
   });
   return (
@@ -65,36 +65,40 @@ function SectionRow({ section: { id, name }, members, onRename, onDelete }) {
 export function SectionsScreen() {
   const { t } = useTranslation();
   const load = useServerData(loadRoster);
-  const [{ dialog, section }, setTask] = useState({});
+  const [{ dialog, sectionId }, setTask] = useState({});
   const close = () => setTask({});
+  const sections = load.data?.sections ?? [];
+  // Another admin may have renamed or deleted it since the dialog opened.
+  const section = sections.find(({ id }) => id === sectionId);
   function showChange() {
     close();
-    load.retry();
+    load.reload();
   }
   return (
     <>
       <ListPage
         title={t("admin.sections.title")}
-        data={load.data?.sections ?? []}
+        data={sections}
         renderItem={({ item }) => (
           <SectionRow
             section={item}
             members={load.data.members}
-            onRename={() => setTask({ dialog: "name", section: item })}
-            onDelete={() => setTask({ dialog: "delete", section: item })}
+            onRename={() => setTask({ dialog: "name", sectionId: item.id })}
+            onDelete={() => setTask({ dialog: "delete", sectionId: item.id })}
           />
         )}
-        empty={load.loaded ? <EmptyState icon="layers" message={t("admin.sections.none")} /> : null}
         footer={<Button icon="plus" label={t("admin.sections.create")} onPress={() => setTask({ dialog: "name" })} />}
       >
         <ServerStatus load={load} />
       </ListPage>
-      {dialog === "name" && <NameDialog section={section} onSaved={showChange} onClose={close} />}
-      {dialog === "delete" && (
+      {dialog === "name" && (section || !sectionId) && (
+        <NameDialog section={section} onSaved={showChange} onClose={close} />
+      )}
+      {dialog === "delete" && section && (
         <ConfirmDialog
           danger
           title={t("admin.sections.deleteQuestion", { name: section.name })}
-          message={t("admin.sections.deleteConsequence")}
+          message={t(sections.length > 1 ? "admin.sections.deleteConsequence" : "admin.sections.lastOne")}
           confirmLabel={t("common.delete")}
           onConfirm={() => deleteSection(section.id).then(showChange)}
           onCancel={close}

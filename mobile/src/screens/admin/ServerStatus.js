@@ -9,12 +9,12 @@ export function ServerStatus({ load }) {
   const isOffline = useIsOffline();
   function retry() {
     syncNow();
-    load.retry();
+    return load.reload();
   }
   if (isOffline || load.error?.status === 0) {
     const action = { label: t("common.retry"), onPress: retry };
     return <Notice tone="caution" icon="cloud-off" message={t("admin.needsConnection")} action={action} />;
   }
-  if (load.error) return <ErrorNotice error={load.error} onRetry={load.retry} />;
+  if (load.error) return <ErrorNotice error={load.error} onRetry={load.reload} />;
   return load.loaded ? null : <Spinner />;
 }

@@ -1,20 +1,28 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
-import { useLoad } from "../../hooks/useLoad";
-import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
+import { useCallback, useRef, useState } from "react";
+import { usePolling } from "../../hooks/usePolling";
+import { useIsOffline } from "../../hooks/useSnapshot";
 
-/** useLoad, run again when the screen is shown again, the connection returns, or a join request comes or goes. */
+const FOLLOW_EVERY_MS = 3000;
+
+/**
+ * What `load` gives, as `{data, loaded, error, reload}`. It is loaded again every few seconds while the screen shows, so
+ * that another admin's changes appear. `reload` never rejects, and resolves once the screen has its answer.
+ */
 export function useServerData(load) {
-  const result = useLoad(load);
-  const isFocused = useIsFocused();
-  const isOffline = useIsOffline();
-  const canLoad = isFocused && !isOffline;
-  const waiting = useSnapshot(({ view }) => view.organization?.pendingMembers);
-  const isFirstRun = useRef(true);
-  const { retry } = result;
-  useEffect(() => {
-    if (canLoad && !isFirstRun.current) retry();
-    isFirstRun.current = false;
-  }, [canLoad, waiting, retry]);
-  return result;
+  const [result, setResult] = useState({ loaded: false });
+  const turns = useRef({ asked: 0, shown: 0 });
+  const reload = useCallback(async () => {
+    const turn = ++turns.current.asked;
+    const news = await load().then(
+      (data) => ({ data, loaded: true, error: undefined }),
+      (error) => ({ error }),
+    );
+    if (turn < turns.current.shown) return;
+    turns.current.shown = turn;
+    setResult((last) => ({ ...last, ...news }));
+  }, [load]);
+  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
+  usePolling(reload, FOLLOW_EVERY_MS, isFocused && !isOffline);
+  return { ...result, reload };
 }

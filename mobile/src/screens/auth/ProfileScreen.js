@@ -1,26 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
-import { Button, Card, Fact, Fill, Initial, Page, Row, Text, ThemeSwitch } from "../../components/Common";
-import { nameOf, useMembership, useSession } from "../../stores/session";
+import { Button, Card, Fact, Page, Text, ThemeSwitch } from "../../components/Common";
+import { useMembership, useSession } from "../../stores/session";
+import { AccountCard } from "./AccountCard";
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
-  const server = useSession((session) => session.server);
   const membership = useMembership();
   if (!user) return null;
   return (
     <Page title={t("common.profile")}>
-      <Card>
-        <Row>
-          <Initial name={nameOf(user)} size={64} />
-          <Fill>
-            <Text variant="title">{nameOf(user)}</Text>
-            <Text tone="quiet">{user.email}</Text>
-          </Fill>
-        </Row>
-        <Fact label={t("auth.server.label")}>{server}</Fact>
-      </Card>
+      <AccountCard user={user} />
       <Card title={t("auth.profile.organization")}>
         {membership ? (
           <>
@@ -36,6 +28,7 @@ export function ProfileScreen({ navigation }) {
           label={t(membership ? "auth.profile.switch" : "auth.profile.choose")}
           onPress={() => navigation.navigate("OrgSelect", undefined, { pop: true })}
         />
+        {membership && <LeaveButton compact membership={membership} />}
       </Card>
       <Card title={t("common.theme.label")}>
         <ThemeSwitch hideLabel />

@@ -21,6 +21,7 @@ export function ResetLinkScreen({ route }) {
   });
   return (
     <LinkPage
+      kind="reset"
       title={t("auth.resetLink.title")}
       message={t("auth.resetLink.message")}
       token={token}

@@ -11,10 +11,18 @@ import { refreshStatus, useSession } from "../../stores/session";
 
 const POLL_MS = 3000;
 
+const TONES = { sending: "accent", sent: "good", failed: "bad" };
+
+function MailOutcome({ mail }) {
+  const { t } = useTranslation();
+  return !!mail && <Notice tone={TONES[mail]} message={t(`auth.verify.mail.${mail}`)} />;
+}
+
 export function VerifyEmailScreen() {
   const { t } = useTranslation();
   const email = useSession((session) => session.user?.email ?? "");
   const inFolder = useSession((session) => session.mailDelivery === "folder");
+  const mail = useSession((session) => session.verificationMail);
   const seconds = useCooldown("verify", email);
   const [resent, setResent] = useState(false);
   const resend = useAction(async () => {
@@ -39,7 +47,7 @@ export function VerifyEmailScreen() {
       </Row>
       {inFolder && <Notice tone="caution" message={t("auth.verify.inFolder")} />}
       <Text tone="quiet">{t("auth.verify.movesOn")}</Text>
-      {resent && <Notice tone="good" message={t("auth.verify.resent")} />}
+      {(resent || mail === "failed") && <MailOutcome mail={mail} />}
       <ErrorNotice error={resend.error} onRetry={resend.retry} />
       <Button
         icon="send"

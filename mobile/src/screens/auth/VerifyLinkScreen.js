@@ -16,6 +16,7 @@ export function VerifyLinkScreen({ route }) {
   });
   return (
     <LinkPage
+      kind="verify"
       title={t("auth.verifyLink.title")}
       message={t("auth.verifyLink.message")}
       token={token}

@@ -1,44 +1,39 @@
+import { invalidField } from "@benchstock/domain/errors.js";
 import { organizationSchema } from "@benchstock/domain/organizations.js";
-import { useState } from "react";
+import { comparable } from "@benchstock/domain/text.js";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { createOrganization, openOrganization } from "../../actions/organizations";
+import { createOrganization, loadMemberships, openOrganization } from "../../actions/organizations";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
-import {
-  Banner,
-  Button,
-  Card,
-  ErrorNotice,
-  FormText,
-  Page,
-  SubmitButton,
-  Text,
-  useDiscardGuard,
-} from "../../components/Common";
+import { Banner, Button, Card, ErrorNotice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { newId } from "../../platform/ids";
+import { OrganizationFields } from "./OrganizationFields";
+
+const isNamed = (membership, { name, unitCode }) =>
+  comparable(membership.orgName) === comparable(name) && comparable(membership.unitCode) === comparable(unitCode);
 
 function OrganizationForm({ onCreated }) {
   const { t } = useTranslation();
+  const [clientId] = useState(newId);
+  // Read once, so that what an earlier try of this form made, with its answer lost, is not taken for another's.
+  const heldBefore = useRef(null);
   const form = useSchemaForm({
     schema: organizationSchema,
     defaultValues: { name: "", unitCode: "" },
-    onSubmit: async (fields) => onCreated(await createOrganization(fields)),
+    async onSubmit(fields) {
+      heldBefore.current ??= await loadMemberships();
+      if (heldBefore.current.some((held) => isNamed(held, fields))) throw invalidField("name", t("orgs.create.exists"));
+      onCreated(await createOrganization({ ...fields, clientId }));
+    },
   });
   const discardGuard = useDiscardGuard(form);
   return (
     <Page title={t("orgs.create.title")} footer={<SubmitButton form={form} label={t("orgs.create.action")} />}>
       <Card>
         <Text tone="quiet">{t("orgs.create.message")}</Text>
-        <FormText form={form} name="name" label={t("orgs.create.name")} autoCapitalize="words" />
-        <FormText
-          submits
-          form={form}
-          name="unitCode"
-          label={t("orgs.create.unitCode")}
-          hint={t("orgs.create.unitCodeHint")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <OrganizationFields form={form} />
       </Card>
       {discardGuard}
     </Page>

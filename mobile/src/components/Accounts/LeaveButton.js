@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { leaveOrganization } from "../../actions/organizations";
+import { Button, ConfirmDialog, Notice } from "../Common";
+import { totalOf, useOwnUnsent } from "../Sync/useUnsent";
+
+function UnsentHere({ orgId }) {
+  const { t } = useTranslation();
+  const count = totalOf(useOwnUnsent().filter(({ scope }) => scope.orgId === orgId));
+  return count > 0 && <Notice tone="caution" message={t("orgs.leave.unsent", { count })} />;
+}
+
+/** Ends the user's own membership or, while it is pending, withdraws their request. */
+export function LeaveButton({ membership, ...props }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const { orgId, orgName, status } = membership;
+  const words = status === "pending" ? "orgs.withdraw" : "orgs.leave";
+  return (
+    <>
+      <Button
+        variant="dangerPlain"
+        icon="user-x"
+        label={t(`${words}.action`)}
+        onPress={() => setAsking(true)}
+        {...props}
+      />
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title={t(`${words}.question`, { orgName })}
+        message={t(`${words}.consequence`)}
+        confirmLabel={t(`${words}.confirm`)}
+        onConfirm={() => leaveOrganization(membership)}
+        onCancel={() => setAsking(false)}
+      >
+        <UnsentHere orgId={orgId} />
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { changePasswordSchema, profileSchema } from "@benchstock/domain/accounts.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { changeDisplayName, changePassword } from "../../actions/accounts";
+import { NewPasswordField } from "../../components/Accounts/AccountFields";
+import {
+  Button,
+  Card,
+  Fact,
+  Fill,
+  FormDialog,
+  FormText,
+  Initial,
+  Notice,
+  Row,
+  SubmitButton,
+  Text,
+} from "../../components/Common";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { nameOf, useSession } from "../../stores/session";
+
+const GROW = { flexGrow: 1 };
+
+function NameDialog({ displayName, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: profileSchema,
+    defaultValues: { displayName },
+    onSubmit: (fields) => changeDisplayName(fields).then(onClose),
+  });
+  const footer = <SubmitButton form={form} label={t("common.save")} />;
+  return (
+    <FormDialog form={form} title={t("auth.profile.changeName")} onClose={onClose} footer={footer}>
+      <FormText
+        submits
+        autoFocus
+        form={form}
+        name="displayName"
+        label={t("auth.signUp.name")}
+        hint={t("auth.profile.nameHint")}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+    </FormDialog>
+  );
+}
+
+function PasswordDialog({ onChanged, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: changePasswordSchema,
+    defaultValues: { currentPassword: "", password: "" },
+    onSubmit: (passwords) => changePassword(passwords).then(onChanged),
+  });
+  const footer = <SubmitButton form={form} label={t("auth.resetLink.action")} />;
+  return (
+    <FormDialog form={form} title={t("auth.profile.changePassword")} onClose={onClose} footer={footer}>
+      <Text tone="quiet">{t("auth.profile.passwordHint")}</Text>
+      <FormText
+        secret
+        autoFocus
+        form={form}
+        name="currentPassword"
+        label={t("auth.profile.currentPassword")}
+        autoComplete="current-password"
+      />
+      <NewPasswordField form={form} label={t("auth.resetLink.password")} />
+    </FormDialog>
+  );
+}
+
+/** Who is signed in and where, with the ways to change their name and password. */
+export function AccountCard({ user }) {
+  const { t } = useTranslation();
+  const server = useSession((session) => session.server);
+  const [shown, show] = useState(null);
+  const close = () => show(null);
+  const button = (label, icon, dialog) => (
+    <Button compact variant="secondary" style={GROW} icon={icon} label={t(label)} onPress={() => show(dialog)} />
+  );
+  return (
+    <Card>
+      <Row>
+        <Initial name={nameOf(user)} size={64} />
+        <Fill>
+          <Text variant="title">{nameOf(user)}</Text>
+          <Text tone="quiet">{user.email}</Text>
+        </Fill>
+      </Row>
+      <Fact label={t("auth.server.label")}>{server}</Fact>
+      {shown === "passwordChanged" && <Notice tone="good" message={t("auth.profile.passwordChanged")} />}
+      <Row wrap gap="sm">
+        {button("auth.profile.changeName", "edit-2", "name")}
+        {button("auth.profile.changePassword", "lock", "password")}
+      </Row>
+      {shown === "name" && <NameDialog displayName={user.displayName} onClose={close} />}
+      {shown === "password" && <PasswordDialog onChanged={() => show("passwordChanged")} onClose={close} />}
+    </Card>
+  );
+}
