@@ -5,6 +5,8 @@ export const LONG_EDGE = 1600;
 /** What the app compresses at, from 0 to 1. */
 export const JPEG_QUALITY = 0.8;
 export const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+/** For one account, in all its organizations. */
+export const PHOTO_QUOTA = { kept: 50_000, perDay: 2000 };
 /** The side of a square thumbnail, in pixels. */
 export const THUMBNAIL_SIDE = 256;
 

@@ -4,12 +4,16 @@ import { invalidField } from "#domain/errors.js";
 import { parse } from "#domain/parse.js";
 import { idSchema } from "#domain/text.js";
 import { addPhoto, readPhoto } from "../services/photos/photos.js";
+import { withdrawPhoto } from "../services/photos/withdrawal.js";
+import { answering } from "./answering.js";
 
 const uploadSchema = v.object({
   id: v.optional(idSchema, () => uuid()),
   itemId: v.optional(idSchema),
   transactionId: v.optional(idSchema),
+  withdrawalKey: v.optional(idSchema),
 });
+const withdrawalSchema = v.object({ id: idSchema, withdrawalKey: idSchema });
 
 const sizeQuery = v.object({ size: v.optional(v.picklist(["full", "thumb"], "Give full or thumb."), "full") });
 
@@ -25,3 +29,7 @@ export async function download(req, res) {
   const bytes = await readPhoto(req.app.locals.services, res.locals.member, wanted);
   res.type("image/jpeg").send(bytes);
 }
+
+export const withdraw = answering(204, ({ services, member, params, body }) =>
+  withdrawPhoto(services, member, parse(withdrawalSchema, { ...body, id: params.id })),
+);

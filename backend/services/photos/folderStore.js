@@ -41,5 +41,13 @@ export function createFolderStore(root) {
     read: (key) => fs.readFile(fileOf(key)).catch(unlessMissing(null)),
     exists: (key) => fs.access(fileOf(key)).then(() => true, unlessMissing(false)),
     remove: (key) => fs.rm(fileOf(key), { force: true }),
+    async removeHalfWritten(before) {
+      for await (const entry of await fs.opendir(root, { recursive: true }).catch(unlessMissing([]))) {
+        if (!entry.name.endsWith(".part")) continue;
+        const file = path.join(entry.parentPath, entry.name);
+        const stats = await fs.stat(file).catch(unlessMissing(null));
+        if (stats && stats.mtimeMs < before) await fs.rm(file, { force: true });
+      }
+    },
   };
 }

@@ -1,12 +1,19 @@
 import { v7 as uuid } from "uuid";
 import { found, invalidField, Refusal } from "#domain/errors.js";
-import { checkNewPhoto, haveSameParent } from "#domain/photos.js";
+import { checkNewPhoto, haveSameParent, PHOTO_QUOTA } from "#domain/photos.js";
+import { inTransaction } from "../../database/connection.js";
 import { asOnlyWriter } from "../../database/counter.js";
 import { findTransaction } from "../../database/ledger.js";
-import { photosOfParent } from "../../database/photos.js";
+import { finishUpload, noteUpload } from "../../database/photoFiles.js";
+import { countPhotosBy, photosOfParent } from "../../database/photos.js";
 import { items, photos } from "../../database/tables.js";
+import { ignoreFailure } from "../../ignoreFailure.js";
+import { clearUpload } from "./clearing.js";
 import { cleanImage } from "./image.js";
 import { keysOfPhoto } from "./store.js";
+import { keepWithdrawalKey, refuseIfWithdrawn } from "./withdrawal.js";
+
+const DAY_MS = 24 * 3600 * 1000;
 
 /** Resolves to `{earlier}` for a repeat, or to the `{parent}` that has room for the photo. */
 async function admit(db, member, upload) {
@@ -16,6 +23,7 @@ async function admit(db, member, upload) {
     if (earlier.createdBy !== member.userId || !haveSameParent(earlier, upload)) throw new Refusal("id_taken");
     return { earlier };
   }
+  await refuseIfWithdrawn(db, member, upload);
   const { transactionId = null } = upload;
   const transaction = transactionId && found(await findTransaction(db, orgId, transactionId));
   const parent = { itemId: transaction?.itemId ?? upload.itemId, transactionId };
@@ -36,41 +44,48 @@ async function putFiles(photoStore, keys, image) {
   for (const put of puts) if (put.status === "rejected") throw put.reason;
 }
 
-/** A commit can succeed though its answer is lost, so the database is asked before any file goes. */
-async function removeUnlessUsed({ db, photoStore, log }, { orgId, id, storageKey }) {
-  try {
-    if ((await photos.byId(db, orgId, id))?.storageKey === storageKey) return;
-    await Promise.all(Object.values(keysOfPhoto({ storageKey })).map(photoStore.remove));
-  } catch (error) {
-    log.warn({ err: error, storageKey }, "an unused photo file was not removed");
-  }
+async function checkQuota(db, { userId }) {
+  const now = Date.now();
+  const { kept, recent } = await countPhotosBy(db, userId, { from: now - DAY_MS, to: now });
+  const refuse = (most) => new Refusal("quota_reached", { message: `An account can ${most}.` });
+  if (kept >= PHOTO_QUOTA.kept) throw refuse(`keep ${PHOTO_QUOTA.kept.toLocaleString("en")} photos`);
+  if (recent >= PHOTO_QUOTA.perDay) throw refuse(`add ${PHOTO_QUOTA.perDay.toLocaleString("en")} photos in 24 hours`);
 }
 
-/** Stores the files and then the row. Each try has keys of its own, so one that loses a race harms no other. */
+/**
+ * Notes the upload, stores the files, and then exchanges the note for the photo's row. Each try has storage keys of its
+ * own, so one that loses a race harms no other.
+ */
 export async function addPhoto(services, member, upload, bytes) {
-  const { db, photoStore } = services;
+  const { db, photoStore, log } = services;
   const { orgId, userId } = member;
   const { earlier } = await admit(db, member, upload);
   if (earlier) return earlier;
+  await checkQuota(db, member);
 
   const image = await cleanImage(bytes);
-  const photo = { id: upload.id, orgId, storageKey: `${orgId}/${uuid()}.jpg` };
+  const storageKey = `${orgId}/${uuid()}.jpg`;
   async function insertRow(trx, version) {
     const { earlier, parent } = await admit(trx, member, upload);
     if (earlier) return earlier;
+    if (!(await finishUpload(trx, storageKey))) throw new Refusal("busy");
     const { width, height } = image;
-    const createdAt = new Date().toISOString();
-    await photos.insert(trx, [{ ...photo, ...parent, version, width, height, createdBy: userId, createdAt }]);
-    return photos.byId(trx, orgId, photo.id);
+    const created = { createdBy: userId, createdAt: new Date().toISOString() };
+    await photos.insert(trx, [{ id: upload.id, orgId, storageKey, ...parent, version, width, height, ...created }]);
+    await keepWithdrawalKey(trx, member, upload);
+    return photos.byId(trx, orgId, upload.id);
   }
 
+  const note = { storageKey, orgId, photoId: upload.id };
+  await inTransaction(db, (trx) => noteUpload(trx, note));
   let stored;
   try {
-    await putFiles(photoStore, keysOfPhoto(photo), image);
+    await putFiles(photoStore, keysOfPhoto(note), image);
     stored = await asOnlyWriter(db, orgId, insertRow);
     return stored;
   } finally {
-    if (stored?.storageKey !== photo.storageKey) await removeUnlessUsed(services, photo);
+    const isUnused = stored?.storageKey !== storageKey;
+    if (isUnused) await ignoreFailure(clearUpload(services, note), log, "an unused photo file was not removed yet");
   }
 }
 

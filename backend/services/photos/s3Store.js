@@ -27,5 +27,7 @@ export function createS3Store({ url, accessKey, secretKey, region, ca }) {
     async remove(key) {
       await bucket.deleteObject(key);
     },
+    // A bucket stores an object whole or not at all.
+    async removeHalfWritten() {},
   };
 }

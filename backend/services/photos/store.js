@@ -15,6 +15,7 @@ export const keysOfPhoto = ({ storageKey }) => ({
  * - `read(key)` resolves to a Buffer, or to null if there is no such file.
  * - `exists(key)` resolves to true or false.
  * - `remove(key)` accepts a file that is already gone.
+ * - `removeHalfWritten(before)` removes what a `put` left when its process was killed, if that was before a time.
  */
 export const createPhotoStore = ({ s3, dataDir }) =>
   s3 ? createS3Store(s3) : createFolderStore(path.join(dataDir, "photos"));
