@@ -80,7 +80,6 @@ test("a verification link does nothing until it is confirmed, and the waiting de
 test("a verification link works in the browser that is signed in, and a wrong one says so", async () => {
   const user = await app.api.createUser({ verified: false });
   const { page } = await app.open(user, { address: "/verify?token=not-a-real-token" });
-  await button(page, "Confirm my email").click();
   await expect(page.getByRole("alert").filter({ hasText: /link/ })).toBeShown();
 
   await page.goto(await app.api.latestLink(user.email, "verify"));
@@ -135,6 +134,10 @@ test("Forgot Password answers alike for known and unknown addresses, and its lin
   await button(page, "Continue").click();
   await signIn(page, { ...user, password: "a-new-password-7" });
   await expect(heading(page, "Your organizations")).toBeShown();
+
+  await page.goto(await app.api.latestLink(user.email, "reset"));
+  await expect(text(page, /^This link has expired or was already used/)).toBeShown();
+  await expect(field(page, "New password")).toBeGone();
 
   await elsewhere.page.reload();
   await expect(text(elsewhere.page, /^Your session has ended/)).toBeShown();

@@ -87,6 +87,7 @@ test("an admin who is not the last can leave", async () => {
   await button(page, "Leave organization").click();
   await button(dialog(page), "Leave").click();
   await expect(heading(page, "Your organizations")).toBeShown();
+  await expect(page.getByText("no longer a member")).toBeGone();
   expect(await membershipsOf(org.admin)).toEqual([]);
 });
 
@@ -140,6 +141,37 @@ test("a regenerated join code shows at once, and the old one is dead", async () 
   await expect(app.api.requestToJoin(user, org)).rejects.toThrow("404");
   await app.api.requestToJoin(user, { joinCode: await page.getByTestId("join-code").innerText() });
   await expect(heading(page, "Join requests")).toBeShown();
+});
+
+test("Admin, Sections and an open member's form follow another admin, and so does a lost Regenerate", async () => {
+  const lead = await app.api.addMember(org, { role: "lead" });
+  const otherAdmin = (...request) => app.api.call(org.admin, ...request);
+  const { page } = await app.open(org.admin, { address: "/admin" });
+  await text(page, org.joinCode).waitFor();
+  const { joinCode } = await otherAdmin("POST", `/orgs/${org.id}/joincode/regenerate`);
+  await expect(text(page, joinCode)).toBeShown();
+
+  await page.route("**/regenerate", (route) =>
+    otherAdmin("POST", `/orgs/${org.id}/joincode/regenerate`).then(() => route.abort()),
+  );
+  await button(page, "Regenerate code").click();
+  await button(dialog(page), "Regenerate").click();
+  await expect(dialog(page)).toBeGone();
+  await expect(text(page, (await otherAdmin("GET", `/orgs/${org.id}`)).joinCode)).toBeShown();
+
+  await row(page, /Sections$/).click();
+  await button(page, "Delete Main").click();
+  await expect(text(page, /^This is the only section/)).toBeShown();
+  await otherAdmin("PATCH", `/sections/${org.main.id}`, { name: "Wheels" });
+  await expect(heading(page, "Delete Wheels?")).toBeShown();
+
+  await page.goto(`/admin/members/${lead.membershipId}`);
+  await heading(page, "Test lead").waitFor();
+  await otherAdmin("PATCH", `/members/${lead.membershipId}`, { role: "viewer" });
+  await expect(page.getByRole("radio", { name: "Viewer", checked: true })).toBeShown();
+  await screenshot(page, "member-changed");
+  await otherAdmin("PATCH", `/members/${lead.membershipId}`, { status: "removed" });
+  await expect(text(page, /^This person is no longer a member/)).toBeShown();
 });
 
 test("Admin says that it needs a connection, and loads by itself once there is one", async () => {

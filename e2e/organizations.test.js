@@ -1,4 +1,14 @@
-import { button, chooseOrganization, field, fill, heading, openFromMenu, setUpApp, text } from "./support/index.js";
+import {
+  button,
+  chooseOrganization,
+  dialog,
+  field,
+  fill,
+  heading,
+  openFromMenu,
+  setUpApp,
+  text,
+} from "./support/index.js";
 
 const app = setUpApp();
 
@@ -61,6 +71,40 @@ test("a wrong join code keeps the form, and a rejected request says so", async (
   await answerRequest(org, user, { status: "removed" });
   await expect(text(page, /did not approve your request/)).toBeShown();
   await expect(text(page, "Waiting for approval")).toBeGone();
+});
+
+test("people correct their own mistakes: a request, a name, a password and an organization's name", async () => {
+  const [org, wrongUnit] = await Promise.all([app.api.createOrganization(), app.api.createOrganization()]);
+  const { page } = await app.open(org.admin, { address: "/organizations" });
+  await askToJoin(page, wrongUnit.joinCode);
+  await button(page, "Withdraw request").click();
+  await button(dialog(page), "Withdraw").click();
+  await expect(text(page, "Waiting for approval")).toBeGone();
+  await expect(page.getByText("did not approve")).toBeGone();
+
+  await button(page, "Profile").click();
+  await button(page, "Change name").click();
+  await fill(page, { "Display name": "SGT Example" });
+  await button(page, "Save").click();
+  await expect(heading(page, "SGT Example")).toBeShown();
+  await button(page, "Change password").click();
+  await fill(page, { "Current password": "not-the-one-1", "New password": "a-new-password-7" });
+  await button(page, "Set password").click();
+  await expect(text(page, "This is not your current password.")).toBeShown();
+  await fill(page, { "Current password": org.admin.password });
+  await button(page, "Set password").click();
+  await expect(text(page, "Your password is changed.")).toBeShown();
+
+  await page.goto("/admin");
+  await page.getByRole("button", { name: "Rename organization" }).click();
+  await fill(page, { "Organization name": "Test Bravo" });
+  await button(page, "Save").click();
+  await page.getByRole("button", { name: "Member history" }).click();
+  await expect(text(page, "Test Admin is now called SGT Example")).toBeShown();
+  await button(page, "Profile").click();
+  await expect(text(page, "Test Bravo")).toBeShown();
+  const { token } = await app.api.call(null, "POST", "/auth/signin", { ...org.admin, password: "a-new-password-7" });
+  expect((await app.api.call({ token }, "GET", "/auth/status")).memberships).toMatchObject([{ orgName: "Test Bravo" }]);
 });
 
 test("the app starts with no connection, and switches organization there", async () => {

@@ -5,7 +5,7 @@ import { photos } from "./tables.js";
 
 export const photosOfParent = (db, orgId, { itemId, transactionId }) =>
   transactionId
-    ? photos.where(db, orgId, "itemId = ? and transactionId = ?", [itemId, transactionId])
+    ? photos.where(db, orgId, "itemId = ? and transactionId = ? and deletedAt is null", [itemId, transactionId])
     : photosOfItem(db, orgId, itemId);
 
 /** In all organizations: how many of a user's photos are `kept`, and how many, kept or not, are `recent`. */

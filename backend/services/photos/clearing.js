@@ -51,8 +51,7 @@ async function clearRemovedPhotos({ db, photoStore }, now) {
 }
 
 /** Safe to cut short, and to run in several processes at once. */
-export async function clearPhotoFiles(services) {
-  const now = Date.now();
+export async function clearPhotoFiles(services, now = Date.now()) {
   await clearRemovedPhotos(services, now);
   await clearUnfinishedUploads(services, now);
   await inTransaction(services.db, (trx) => deleteWithdrawalsBefore(trx, now - KEEP_WITHDRAWALS_MS));

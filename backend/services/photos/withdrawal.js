@@ -25,7 +25,7 @@ export const withdrawPhoto = ({ db }, member, { id, withdrawalKey }) =>
     const keyHash = hashOf(withdrawalKey);
     const photo = await photos.byId(trx, member.orgId, id);
     if (!photo) return saveWithdrawal(trx, member, id, { keyHash, withdrawnAt: Date.now() });
-    if ((await findWithdrawal(trx, member, id))?.keyHash !== keyHash) {
+    if (photo.createdBy !== member.userId || (await findWithdrawal(trx, member, id))?.keyHash !== keyHash) {
       throw new Refusal("forbidden", { message: "Only the device that sent a photo can take it back." });
     }
     if (!photo.deletedAt) await photos.save(trx, [{ ...photo, version, deletedAt: new Date().toISOString() }]);
