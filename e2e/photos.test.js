@@ -93,7 +93,8 @@ test("a small photo is not enlarged; a clear PNG and 48 megapixels work; the res
   expect((await sharp(await storedBytes(rows[1])).stats()).channels[0].min).toBe(255);
 
   const webp = asFile(await picture().webp().toBuffer(), "photo.webp", "image/webp");
-  await pick(page, "Choose photo", webp, webp, webp);
+  await pick(page, "Choose photo", webp, asFile(Buffer.from("%PDF-1.4"), "manual.pdf", "application/pdf"), webp, webp);
+  await expect(page.getByText("manual.pdf was not added")).toBeShown();
   await expect(page.getByText("no room for all of them")).toBeShown();
   await arrived(5);
   await expect(button(page, "Take photo")).toBeGone();

@@ -178,6 +178,48 @@ describe("files on the phone", () => {
   });
 });
 
+describe("after Android killed the app behind the camera, with nothing handed over", () => {
+  const onAndroid = Platform.OS === "android" ? test : test.skip;
+  const pickerFolder = () => new Directory(Paths.cache, "ImagePicker");
+
+  /** Leaves the picker's folder with an older original, a launch that took nothing, and the new photo. */
+  async function killAfterTakingAPhoto() {
+    await signIn();
+    await renderScreen("ItemDetail", { params });
+    picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    picker.getPendingResultAsync.mockResolvedValue(null);
+    await press("Take photo");
+    pickerFolder().create();
+    const contents = { older: '{"width":1,"height":1}', empty: "", taken: '{"width":4032,"height":3024}' };
+    for (const [name, content] of Object.entries(contents)) new File(pickerFolder(), name).write(content);
+    jest.spyOn(File.prototype, "lastModified", "get").mockImplementation(function () {
+      return Date.now() - (this.name === "older" ? 3_600_000 : 0);
+    });
+  }
+
+  onAndroid("the photo is found in the picker's folder, once, and no original stays", async () => {
+    await killAfterTakingAPhoto();
+    await act(recoverPickedPhotos);
+    await act(recoverPickedPhotos);
+    expect([queue().snapshot(), pickerFolder().list()]).toMatchObject([[{ reason: "interrupted" }], []]);
+    await press("Add to the item");
+    await act(queue().uploadOnce);
+    expect(uploads).toMatchObject([{ content: "jpeg 1600x1200" }]);
+  });
+
+  onAndroid("a photo whose decoding ends the app is tried at two starts, and then given up", async () => {
+    await killAfterTakingAPhoto();
+    const endsTheApp = jest.fn(() => new Promise(() => {}));
+    ImageManipulator.manipulate.mockImplementation(() => ({ renderAsync: endsTheApp }));
+    for (const start of [1, 2]) {
+      recoverPickedPhotos();
+      await waitFor(() => expect(endsTheApp).toHaveBeenCalledTimes(start));
+    }
+    await act(recoverPickedPhotos);
+    expect([endsTheApp.mock.calls.length, pickerFolder().list()]).toEqual([2, []]);
+  });
+});
+
 describe("taking a photo", () => {
   test("a denied camera is explained, with the library and the settings on offer", async () => {
     picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });

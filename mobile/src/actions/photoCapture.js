@@ -9,17 +9,19 @@ import { prefixOf } from "../sync/keys";
 import { photoQueueOf } from "./photoQueues";
 
 const PICKING_KEY = "photos/picking";
+// A photo that is too large to decode would otherwise end the app at every start.
+const TRIES_TO_RECOVER = 2;
 
-/** `reason` names the words for it, under `photos.problems`. */
+/** `reason` names the words for it, under `photos.problems`. `fileName` is the file at fault, where it has a name. */
 export class CaptureError extends Error {
-  constructor(reason, cause) {
+  constructor(reason, { cause, fileName } = {}) {
     super(reason, { cause });
-    this.reason = reason;
+    Object.assign(this, { reason, fileName });
   }
 }
 
-const failAs = (reason) => (cause) => {
-  throw new CaptureError(reason, cause);
+const failAs = (reason, fileName) => (cause) => {
+  throw new CaptureError(reason, { cause, fileName });
 };
 
 async function withRoomMade(queue, write) {
@@ -43,19 +45,20 @@ export function confirmPhotos(drafts, { itemId, transactionId, replaces }, submi
   return withRoomMade(queue, () => queue.confirm(drafts, { itemId, transactionId, replaces, nomenclature }, submit));
 }
 
-/** One at a time, since each is decoded at full size. A bad file does not cost the others. */
+/** One at a time, since each is decoded at full size. A bad file takes no room. Resolves to what went wrong. */
 async function makeDrafts(queue, picked, { room, onDraft }) {
-  let problem = picked.length > room ? new CaptureError("tooMany") : null;
+  const problems = [];
   for (const [at, image] of picked.entries()) {
     try {
-      if (at < room) await onDraft(await store(queue, await compressPhoto(image).catch(failAs("unreadable"))));
+      if (at - problems.length >= room) throw new CaptureError("tooMany");
+      await onDraft(await store(queue, await compressPhoto(image).catch(failAs("unreadable", image.fileName))));
     } catch (error) {
-      problem = error;
+      problems.push(error);
     } finally {
       releasePicked(image);
     }
   }
-  if (problem) throw problem;
+  return problems;
 }
 
 async function pick(from, room) {
@@ -64,34 +67,43 @@ async function pick(from, room) {
   return picker.pickFromCamera().catch(failAs("cameraFailed"));
 }
 
-async function pickAndOutlive(from, room, note) {
-  if (!picker.pickerOutlivesApp) return pick(from, room);
+/** The note stays until the photos are stored, since the system may also close the app while it compresses one. */
+async function withNoteForNextStart(note, work) {
+  if (!picker.pickerOutlivesApp) return work();
   await ignoreFailure(storage.set(PICKING_KEY, JSON.stringify(note)));
-  return pick(from, room).finally(() => ignoreFailure(storage.removeMany([PICKING_KEY])));
+  return work().finally(() => ignoreFailure(storage.removeMany([PICKING_KEY])));
 }
 
 /**
  * Gets up to `room` photos `from` the "camera" or the "library", and hands each to `onDraft` once it is compressed and
- * in lasting storage. `onPicked()` says that the picker has closed and the work has begun.
+ * in lasting storage. `onPicked()` says that the picker has closed and the work has begun. Resolves to a list of errors.
  */
-export async function capturePhotos({ from, parent, room, onPicked, onDraft }) {
+export function capturePhotos({ from, parent, room, onPicked, onDraft }) {
   const engine = currentEngine();
-  const picked = await pickAndOutlive(from, room, { scope: engine.scope, parent, room });
-  if (picked.length) onPicked();
-  await makeDrafts(photoQueueOf(engine), picked, {
-    room,
-    onDraft: (draft) => onDraft({ ...draft, orgId: engine.scope.orgId }),
-  });
+  const { scope } = engine;
+  async function capture() {
+    const picked = await pick(from, room);
+    if (picked.length) onPicked();
+    return makeDrafts(photoQueueOf(engine), picked, {
+      room,
+      onDraft: (draft) => onDraft({ ...draft, orgId: scope.orgId }),
+    });
+  }
+  return withNoteForNextStart({ scope, parent, room, launchedAt: Date.now() }, capture).catch((error) => [error]);
 }
 
 /** Keeps a photo that was taken while the system had closed the app. Its form is gone, so a person decides on it. */
 export async function recoverPickedPhotos() {
   const note = JSON.parse(await storage.get(PICKING_KEY));
   if (!note) return;
-  await storage.removeMany([PICKING_KEY]);
-  const { scope, parent, room } = note;
-  if (prefixOf(scope) !== prefixOf(scopeOf(scope.orgId))) return;
-  const queue = photoQueueOf(engineFor(scope.orgId));
-  const onDraft = (draft) => queue.confirm([draft], { itemId: parent.itemId, interrupted: true }, () => {});
-  await makeDrafts(queue, await picker.pickedWhileClosed(), { room, onDraft });
+  const { scope, parent, room, launchedAt = 0, tries = 0 } = note;
+  await withNoteForNextStart({ ...note, tries: tries + 1 }, async () => {
+    const picked = await picker.pickedWhileClosed(launchedAt);
+    if (tries >= TRIES_TO_RECOVER || prefixOf(scope) !== prefixOf(scopeOf(scope.orgId))) {
+      return picked.forEach(releasePicked);
+    }
+    const queue = photoQueueOf(engineFor(scope.orgId));
+    const onDraft = (draft) => queue.confirm([draft], { itemId: parent.itemId, interrupted: true }, () => {});
+    await makeDrafts(queue, picked, { room, onDraft });
+  });
 }

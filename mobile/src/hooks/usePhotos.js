@@ -1,11 +1,15 @@
 import { haveSameParent } from "@benchstock/domain/photos.js";
 import { useEffect, useRef, useState } from "react";
 import { sourceOf } from "../platform/photoFolder";
+import { retryDelay, systemClock } from "../sync/loop";
+import { isRetryable } from "../utils/errors";
 import { useLocalPhotos, usePhotoQueue } from "./useLocalPhotos";
 import { useIsOffline, useSnapshot, useView } from "./useSnapshot";
 
 // Ids are made when a photo is taken and sort by time, so an upload never moves a photo's place.
 const inOrderTaken = (a, b) => (a.id < b.id ? -1 : 1);
+
+const mayPass = (error) => isRetryable(error) || error.status === 429;
 
 const uploadedOf = (view, parent) =>
   view
@@ -33,7 +37,10 @@ export function useFirstPhotoOf(parent) {
   return localId ? { id: localId, state } : null;
 }
 
-/** A photo at the size "thumb" or "full", as `{source, onError, error, retry}`. It tries again when the connection returns. */
+/**
+ * A photo at the size "thumb" or "full", as `{source, onError, error, retry}`. After a fault it tries again by itself,
+ * ever more slowly, and at once when the connection returns.
+ */
 export function usePhotoSource(id, size) {
   const queue = usePhotoQueue();
   const isOffline = useIsOffline();
@@ -63,6 +70,12 @@ export function usePhotoSource(id, size) {
       setResult({});
     };
   }, [queue, id, size, attempt]);
+
+  useEffect(() => {
+    if (!error || isOffline || !mayPass(error)) return;
+    const timer = setTimeout(setAttempt, retryDelay(attempt + 1, systemClock), attempt + 1);
+    return () => clearTimeout(timer);
+  }, [error, isOffline, attempt]);
 
   // A file can leave its folder, uploaded or evicted, between being found and being drawn.
   const soughtAgain = useRef(null);

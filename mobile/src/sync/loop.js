@@ -9,7 +9,7 @@ export const systemClock = {
 };
 
 /** Jitter keeps a whole unit's phones from returning at the same instant. */
-const retryDelay = (failures, clock) =>
+export const retryDelay = (failures, clock) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.5 + clock.random() / 2);
 
 /** Runs `work` one at a time: at an interval while it succeeds, and with backoff, without end, while it fails. */

@@ -5,8 +5,10 @@ import { Button, ErrorNotice, Notice, Row } from "../Common";
 /** The camera and library buttons of a `usePhotoCapture`, while there is `room`, and whatever went wrong. */
 export function AddPhoto({ capture, room }) {
   const { t } = useTranslation();
-  const { error, isPreparing } = capture;
-  const isDenied = error?.reason === "cameraDenied";
+  const { problems = [], isPreparing } = capture;
+  const isDenied = problems.some(({ reason }) => reason === "cameraDenied");
+  const describe = ({ reason, fileName }) => t(`photos.problems.${fileName ? "unreadableFile" : reason}`, { fileName });
+  const messages = new Set(problems.filter(({ reason }) => reason).map(describe));
   const button = (label, icon, onPress) => (
     <Button compact variant="secondary" style={styles.button} disabled={isPreparing} {...{ label, icon, onPress }} />
   );
@@ -14,11 +16,10 @@ export function AddPhoto({ capture, room }) {
   const pickFrom = (source) => () => void capture.start(source, room);
   return (
     <>
-      {error?.reason ? (
-        <Notice tone={isDenied ? "caution" : "bad"} message={t(`photos.problems.${error.reason}`)} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
+      {[...messages].map((message) => (
+        <Notice key={message} tone={isDenied ? "caution" : "bad"} message={message} />
+      ))}
+      <ErrorNotice error={problems.find(({ reason }) => !reason)} />
       {room > 0 && (
         <Row wrap gap="sm">
           {button(t("photos.take"), "camera", pickFrom("camera"))}

@@ -12,14 +12,11 @@ export function usePhotoCapture(parent, onDraft) {
       preparing.current = outcome;
       setStatus({ isPreparing: true });
     }
-    const outcome = capturePhotos({ from, parent, room, onPicked, onDraft }).then(
-      () => null,
-      (error) => error,
-    );
-    const error = await outcome;
+    const outcome = capturePhotos({ from, parent, room, onPicked, onDraft });
+    const problems = await outcome;
     preparing.current = null;
-    setStatus({ error });
+    setStatus({ problems });
   }
 
-  return { ...status, start, finished: async () => !(await preparing.current) };
+  return { ...status, start, finished: async () => !(await preparing.current)?.length };
 }
