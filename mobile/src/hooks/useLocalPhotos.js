@@ -12,10 +12,17 @@ export function useLocalPhotos(select = (photos) => photos) {
   return useSyncExternalStore(queue.subscribe, () => select(queue.snapshot()));
 }
 
+/** The photos that were removed on this device: `hidden` though the cached rows have them, and `untold` to the server. */
+export function usePhotoRemovals(select = (removals) => removals) {
+  const queue = usePhotoQueue();
+  return useSyncExternalStore(queue.subscribe, () => select(queue.removals()));
+}
+
 export const isWaiting = ({ state }) => state !== "uploaded";
 
-/** How many photos of the organization on screen are not yet uploaded. */
-export const useWaitingPhotoCount = () => useLocalPhotos((photos) => photos.filter(isWaiting).length);
+/** How many photos of the organization on screen are not yet uploaded, or not yet withdrawn. */
+export const useWaitingPhotoCount = () =>
+  useLocalPhotos((photos) => photos.filter(isWaiting).length) + usePhotoRemovals(({ untold }) => untold.length);
 
 /** How many of those ask for a person's attention. */
 export const useFailedPhotoCount = () =>

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { sourceOf } from "../platform/photoFolder";
 import { retryDelay, systemClock } from "../sync/loop";
 import { isRetryable } from "../utils/errors";
-import { useLocalPhotos, usePhotoQueue } from "./useLocalPhotos";
+import { useLocalPhotos, usePhotoQueue, usePhotoRemovals } from "./useLocalPhotos";
 import { useIsOffline, useSnapshot, useView } from "./useSnapshot";
 
 // Ids are made when a photo is taken and sort by time, so an upload never moves a photo's place.
@@ -11,10 +11,10 @@ const inOrderTaken = (a, b) => (a.id < b.id ? -1 : 1);
 
 const mayPass = (error) => isRetryable(error) || error.status === 429;
 
-const uploadedOf = (view, parent) =>
+const uploadedOf = (view, parent, { hidden }) =>
   view
     .photosOf(parent.itemId)
-    .filter((photo) => haveSameParent(photo, parent))
+    .filter((photo) => haveSameParent(photo, parent) && !hidden.includes(photo.id))
     .sort(inOrderTaken);
 
 /** A form that corrects a refused change also shows the photos that wait with that review. */
@@ -23,14 +23,19 @@ const localOf = (photos, parent) =>
 
 /** The photos of `{itemId}` or `{itemId, transactionId}`, uploaded or not, each with its `state`. */
 export function usePhotosOf(parent) {
-  const uploaded = uploadedOf(useView(), parent).map((row) => ({ ...row, state: "uploaded", isOnServer: true }));
+  const uploaded = uploadedOf(useView(), parent, usePhotoRemovals()).map((row) => ({
+    ...row,
+    state: "uploaded",
+    isOnServer: true,
+  }));
   const local = localOf(useLocalPhotos(), parent).filter(({ id }) => !uploaded.some((row) => row.id === id));
   return [...uploaded, ...local].sort(inOrderTaken);
 }
 
 /** The first of those as `{id, state}`, or null. It is for list rows: one draws again only when these two change. */
 export function useFirstPhotoOf(parent) {
-  const uploadedId = useSnapshot(({ view }) => uploadedOf(view, parent)[0]?.id);
+  const removals = usePhotoRemovals();
+  const uploadedId = useSnapshot(({ view }) => uploadedOf(view, parent, removals)[0]?.id);
   const localId = useLocalPhotos((photos) => localOf(photos, parent)[0]?.id);
   const state = useLocalPhotos((photos) => localOf(photos, parent)[0]?.state);
   if (uploadedId) return { id: uploadedId, state: "uploaded" };

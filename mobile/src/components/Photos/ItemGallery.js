@@ -8,16 +8,18 @@ import { Card, Stack, Text } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoActions } from "./PhotoActions";
 import { PhotoGrid } from "./PhotoGrid";
+import { describeCount } from "./photoStates";
 import { PhotoStatus } from "./PhotoStatus";
 import { usePhotoCapture } from "./usePhotoCapture";
+import { useRemovalQuestion } from "./useRemovalQuestion";
 
-function Failure({ photo, number, total }) {
+function Failure({ photo, number, total, onRemove }) {
   const { t } = useTranslation();
   return (
     <Stack gap="xs">
       <Text variant="label">{t("photos.numbered", { number, total })}</Text>
       <PhotoStatus photo={photo} />
-      <PhotoActions photo={photo} />
+      <PhotoActions photo={photo} onRemove={onRemove} />
     </Stack>
   );
 }
@@ -29,6 +31,7 @@ export function ItemGallery({ item }) {
   const photos = usePhotosOf(parent);
   const capture = usePhotoCapture(parent, (draft) => confirmPhotos([draft], parent));
   const mayAdd = useSnapshot(({ view }) => can(view.actor, "addPhoto", item.sectionId)) && !item.deletedAt;
+  const { ask, question } = useRemovalQuestion();
   const limit = photoLimitOf(parent);
   const note = (words) => (
     <Text variant="small" tone="quiet">
@@ -36,18 +39,18 @@ export function ItemGallery({ item }) {
     </Text>
   );
   return (
-    <Card
-      title={t("photos.title")}
-      aside={photos.length > 0 && note(t("photos.countOf", { count: photos.length, limit }))}
-    >
+    <Card title={t("photos.title")} aside={photos.length > 0 && note(describeCount(t, photos, limit))}>
       {!photos.length && !capture.isPreparing && note(t(mayAdd ? "photos.noneHint" : "photos.none"))}
       <PhotoGrid photos={photos} isPreparing={capture.isPreparing} />
       {photos.map(
         (photo, at) =>
-          photo.state === "failed" && <Failure key={photo.id} photo={photo} number={at + 1} total={photos.length} />,
+          photo.state === "failed" && (
+            <Failure key={photo.id} photo={photo} number={at + 1} total={photos.length} onRemove={ask} />
+          ),
       )}
       {mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />}
       {mayAdd && photos.length >= limit && note(t("photos.full", { limit }))}
+      {question}
     </Card>
   );
 }

@@ -1,18 +1,16 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { submitChange } from "../../actions/queue";
+import { exportUnsentPhotos } from "../../actions/unsentExport";
 import { useAction } from "../../hooks/useAction";
 import { usePhotoQueue } from "../../hooks/useLocalPhotos";
 import { usePhotosOf } from "../../hooks/usePhotos";
 import { useView } from "../../hooks/useSnapshot";
-import { newId } from "../../platform/ids";
-import { Button, ConfirmDialog, ErrorNotice, Row } from "../Common";
-import { isUploading } from "./photoStates";
+import { currentEngine } from "../../stores/engines";
+import { Button, ErrorNotice, Row } from "../Common";
 
-/** Why a photo has no parent to go to. Sending it again cannot help, but its item can take it. */
-const ORPHANED = ["dismissed", "changeRefused", "interrupted", "noItem"];
+/** The failures that the server decided or a network caused. For the others, sending the photo again cannot help. */
+const WORTH_A_RETRY = ["fault", "refused", "tooLarge", "noParent", "quota"];
 
 function useAllowedActions(photo) {
   const view = useView();
@@ -22,29 +20,26 @@ function useAllowedActions(photo) {
   const may = (action) => !!item && !item.deletedAt && can(view.actor, action, item.sectionId);
   if (photo.state === "uploaded") return { remove: photo.isOnServer && !photo.transactionId && may("removePhoto") };
   const hasFailed = photo.state === "failed";
-  const isLoose = photo.transactionId ? !["fault", "fileGone"].includes(photo.reason) : photo.reason === "interrupted";
+  const isLoose = photo.transactionId
+    ? !["fault", "fileGone", "quota"].includes(photo.reason)
+    : photo.reason === "interrupted";
   return {
-    retry: hasFailed && !ORPHANED.includes(photo.reason),
+    retry: hasFailed && WORTH_A_RETRY.includes(photo.reason),
     moveToItem: hasFailed && isLoose && hasRoom && may("addPhoto"),
-    remove: hasFailed || !!photo.reviewId || (!photo.transactionId && !isUploading(photo)),
+    save: hasFailed && photo.reason !== "fileGone",
+    remove: hasFailed || !!photo.reviewId || !photo.transactionId,
   };
 }
 
-/** What may be done with a confirmed photo, as buttons; nothing if that is nothing. */
-export function PhotoActions({ photo }) {
+/** What may be done with a confirmed photo, as buttons; nothing if that is nothing. `onRemove` gets the photo. */
+export function PhotoActions({ photo, onRemove }) {
   const { t } = useTranslation();
   const queue = usePhotoQueue();
   const allowed = useAllowedActions(photo);
   const action = useAction((act) => act(photo.id));
-  const [isAsking, setIsAsking] = useState(false);
   if (!Object.values(allowed).some(Boolean)) return null;
 
-  async function remove() {
-    if (photo.isOnServer) await submitChange({ kind: "photo.delete", clientId: newId(), photoId: photo.id });
-    else await queue.remove(photo.id);
-    setIsAsking(false);
-  }
-
+  const save = () => exportUnsentPhotos([{ ...photo, scope: currentEngine().scope }]);
   const button = (label, icon, onPress, variant = "secondary") => (
     <Button compact {...{ label: t(label), icon, onPress, variant }} />
   );
@@ -54,17 +49,9 @@ export function PhotoActions({ photo }) {
       <Row wrap gap="sm">
         {allowed.retry && button("common.retry", "refresh-cw", () => action.run(queue.retry))}
         {allowed.moveToItem && button("photos.keepOnItem", "plus", () => action.run(queue.moveToItem))}
-        {allowed.remove && button("photos.remove", "trash-2", () => setIsAsking(true), "dangerPlain")}
+        {allowed.save && button("photos.saveCopy", "download", () => action.run(save))}
+        {allowed.remove && button("photos.remove", "trash-2", () => onRemove(photo), "dangerPlain")}
       </Row>
-      <ConfirmDialog
-        danger
-        visible={isAsking}
-        title={t("photos.confirmRemove.title")}
-        message={t(photo.isOnServer ? "photos.confirmRemove.uploaded" : "photos.confirmRemove.unsent")}
-        confirmLabel={t("photos.remove")}
-        onConfirm={remove}
-        onCancel={() => setIsAsking(false)}
-      />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { usePhotosOf } from "../../hooks/usePhotos";
 import { Field, Stack } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoGrid } from "./PhotoGrid";
+import { describeCount } from "./photoStates";
 
 /** The photos of a form: those that its item or review already has, and the `draft`'s new ones. */
 export function PhotoField({ draft }) {
@@ -14,10 +15,7 @@ export function PhotoField({ draft }) {
   const limit = photoLimitOf(parent);
   const isItems = !parent.transactionId;
   return (
-    <Field
-      label={t(isItems ? "photos.title" : "photos.optional")}
-      hint={isItems && t("photos.countOf", { count: photos.length, limit })}
-    >
+    <Field label={t(isItems ? "photos.title" : "photos.optional")} hint={isItems && describeCount(t, photos, limit)}>
       <Stack gap="sm">
         <PhotoGrid photos={photos} isPreparing={capture.isPreparing} onRemoveDraft={draft.remove} />
         <AddPhoto capture={capture} room={limit - photos.length} />

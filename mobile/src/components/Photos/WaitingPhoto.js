@@ -8,7 +8,7 @@ import { PhotoStatus } from "./PhotoStatus";
 import { ThumbnailButton } from "./Thumbnail";
 
 /** An unsent photo: what it is of, why it waits and, once it has failed, what can be done. */
-export function WaitingPhoto({ photo }) {
+export function WaitingPhoto({ photo, onRemove }) {
   const { t } = useTranslation();
   const itemName = useSnapshot(({ view }) => view.item(photo.itemId)?.nomenclature);
   const kind = t(photo.transactionId ? "photos.forTransaction" : "photos.forItem");
@@ -30,7 +30,7 @@ export function WaitingPhoto({ photo }) {
         <Pill {...describeState(t, photo)} />
       </Row>
       <PhotoStatus photo={photo} />
-      {photo.state === "failed" && <PhotoActions photo={photo} />}
+      {photo.state === "failed" && <PhotoActions photo={photo} onRemove={onRemove} />}
     </Stack>
   );
 }

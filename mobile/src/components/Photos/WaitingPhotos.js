@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { isWaiting, useLocalPhotos } from "../../hooks/useLocalPhotos";
-import { Card, Pill, Stack } from "../Common";
+import { isWaiting, useLocalPhotos, usePhotoRemovals } from "../../hooks/useLocalPhotos";
+import { Card, Pill, Stack, Text } from "../Common";
+import { useRemovalQuestion } from "./useRemovalQuestion";
 import { WaitingPhoto } from "./WaitingPhoto";
 
 const failedFirst = (a, b) => (b.state === "failed") - (a.state === "failed");
@@ -9,14 +10,21 @@ const failedFirst = (a, b) => (b.state === "failed") - (a.state === "failed");
 export function WaitingPhotos() {
   const { t } = useTranslation();
   const photos = useLocalPhotos().filter(isWaiting).sort(failedFirst);
-  if (!photos.length) return null;
+  const removed = usePhotoRemovals().untold.length;
+  const { ask, question } = useRemovalQuestion();
   return (
-    <Card title={t("photos.waitingTitle")} aside={<Pill label={String(photos.length)} />}>
-      <Stack gap="gutter">
-        {photos.map((photo) => (
-          <WaitingPhoto key={photo.id} photo={photo} />
-        ))}
-      </Stack>
-    </Card>
+    <>
+      {photos.length + removed > 0 && (
+        <Card title={t("photos.waitingTitle")} aside={<Pill label={String(photos.length + removed)} />}>
+          <Stack gap="gutter">
+            {photos.map((photo) => (
+              <WaitingPhoto key={photo.id} photo={photo} onRemove={ask} />
+            ))}
+            {removed > 0 && <Text tone="quiet">{t("photos.removalWaits", { count: removed })}</Text>}
+          </Stack>
+        </Card>
+      )}
+      {question}
+    </>
   );
 }

@@ -14,5 +14,14 @@ export function describeState(t, photo) {
   return { ...LOOKS[state], label: t(`photos.states.${state}`, { percent: Math.round(photo.progress * 100) }) };
 }
 
-export const describeReason = (t, { reason, message }) =>
-  t(`photos.reasons.${reason === "fault" && message ? "serverFault" : reason}`, { message });
+export function describeReason(t, { reason, message, transactionId }) {
+  if (reason === "fault" && message) return t("photos.reasons.serverFault", { message });
+  if (reason === "noRoom" && transactionId) return t("photos.reasons.noRoomOnTransaction");
+  return t(`photos.reasons.${reason}`, { message });
+}
+
+/** "3 of 5". Other devices can fill an item while a photo waits here, which is then counted apart. */
+export const describeCount = (t, photos, limit) =>
+  photos.length > limit
+    ? t("photos.countOver", { count: photos.length - limit, limit })
+    : t("photos.countOf", { count: photos.length, limit });

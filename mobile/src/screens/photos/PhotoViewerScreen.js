@@ -6,6 +6,7 @@ import { EmptyState, Fill, IconButton, Pill, Row, Stack, Text, usePageTitle } fr
 import { PhotoActions } from "../../components/Photos/PhotoActions";
 import { describeState } from "../../components/Photos/photoStates";
 import { PhotoStatus } from "../../components/Photos/PhotoStatus";
+import { useRemovalQuestion } from "../../components/Photos/useRemovalQuestion";
 import { themedStyles } from "../../context/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usePhotosOf } from "../../hooks/usePhotos";
@@ -34,6 +35,7 @@ export function PhotoViewerScreen({ route }) {
   const confirmed = usePhotosOf({ itemId, transactionId });
   const photos = draft ? [{ id: photoId, state: "draft" }] : confirmed;
   const { photo, at, step } = useShownPhoto(photos, photoId);
+  const { ask, question } = useRemovalQuestion();
   const title = useSnapshot(({ view }) => view.item(itemId)?.nomenclature) ?? t("photos.photo");
   const name = photo && t("photos.numbered", { number: at + 1, total: photos.length });
   const time = photo?.takenAt ?? photo?.createdAt;
@@ -75,7 +77,7 @@ export function PhotoViewerScreen({ route }) {
               {stepButton(-1, "chevron-left", "photos.viewer.previous")}
               {stepButton(1, "chevron-right", "photos.viewer.next")}
             </Row>
-            {!draft && <PhotoActions key={photo.id} photo={photo} />}
+            {!draft && <PhotoActions key={photo.id} photo={photo} onRemove={ask} />}
           </Stack>
         </>
       ) : (
@@ -85,6 +87,7 @@ export function PhotoViewerScreen({ route }) {
           action={{ label: t("common.back"), onPress: goBack }}
         />
       )}
+      {question}
     </GestureHandlerRootView>
   );
 }

@@ -1,7 +1,8 @@
 import { prefixOf } from "../keys.js";
 import { createLoop } from "../loop.js";
 import { createLibrary } from "./library.js";
-import { createRecords, unsentFolderOf } from "./records.js";
+import { createRecords, isUnsent, unsentFolderOf } from "./records.js";
+import { asRemoved, createWithdrawer, removalsAmong } from "./removals.js";
 import { withStatus } from "./status.js";
 import { createUploader } from "./uploader.js";
 
@@ -10,8 +11,8 @@ const TIDY_EVERY_MS = 60_000;
 /**
  * One user's photos in one organization, from the form to the server. It follows that organization's sync `engine`.
  *
- * - `openFolder(name, {lasting})` gives files by name; `services/photoFolder.js` describes it.
- * - `transport`: `upload(photo, file, onProgress)` and `download(id, size)`.
+ * - `openFolder(name, {lasting})` gives files by name; `platform/photoFolder.js` describes it.
+ * - `transport`: `upload(photo, file, onProgress, signal)`, `withdraw(photo)` and `download(id, size)`.
  * - `lock` and `onStored` are as the engine's.
  * - `openDrafts` holds the ids of the photos on open forms, which can outlive a queue.
  */
@@ -34,22 +35,39 @@ export function createPhotoQueue({
   const progress = new Map();
   let settled = [];
   let photos = [];
+  let removals = { hidden: [], untold: [] };
+  let wasOnline = null;
   let stopped = false;
   const isStopped = () => stopped;
   const isOpenDraft = (id) => openDrafts.has(id);
   const library = createLibrary({ prefix, openFolder, unsent: folder, transport, isStopped, cacheBytes });
 
-  function publish() {
+  function publishPhotos() {
     const wasReady = new Set(photos.filter(({ ready }) => ready).map(({ id }) => id));
     const { view } = engine.snapshot();
     const next = settled
-      .filter(({ id, sent }) => !sent || !view.state.photo(id))
+      .filter(({ id, sent, removed }) => !removed && (!sent || !view.state.photo(id)))
       .map((record) => ({ ...withStatus(record, engine.snapshot()), progress: progress.get(record.id) }));
     const hasNews = ({ id, ready, state, sent }) => (ready ? !wasReady.has(id) : state === "uploaded" && !sent);
-    if (JSON.stringify(next) === JSON.stringify(photos)) return;
+    if (JSON.stringify(next) === JSON.stringify(photos)) return false;
     photos = next;
-    for (const listener of listeners) listener(photos);
-    if (photos.some(hasNews)) loop.wake();
+    if (photos.some(hasNews)) uploads.wake();
+    return true;
+  }
+
+  function publishRemovals() {
+    const { view, online } = engine.snapshot();
+    const next = removalsAmong(settled, view);
+    const isDue = (id) => !removals.untold.includes(id) || (online && !wasOnline);
+    if (next.untold.some(isDue)) withdrawals.wake();
+    wasOnline = online;
+    if (JSON.stringify(next) === JSON.stringify(removals)) return false;
+    removals = next;
+    return true;
+  }
+
+  function publish() {
+    if ([publishPhotos(), publishRemovals()].includes(true)) for (const listener of listeners) listener(photos);
   }
 
   function write(work) {
@@ -60,6 +78,7 @@ export function createPhotoQueue({
         return await work();
       } finally {
         settled = records.all().filter(({ id }) => !isOpenDraft(id));
+        uploader.abortIfRemoved();
         publish();
         if (JSON.stringify(records.all()) !== before) onStored?.();
       }
@@ -72,20 +91,24 @@ export function createPhotoQueue({
     publish();
   }
 
-  const parts = { engine, records, folder, library, transport, clock, write, onProgress, isOpenDraft };
-  const uploadReady = createUploader(parts);
+  const parts = { engine, records, folder, library, transport, clock, newId, write, onProgress, isOpenDraft };
+  const uploader = createUploader(parts);
+  const withdrawOnce = createWithdrawer(parts);
 
   async function uploadOnce() {
-    if ((await lock(`${prefix}uploads`, () => uploadReady(isStopped))) === "again") loop.wake();
+    if ((await lock(`${prefix}uploads`, () => uploader.uploadReady(isStopped))) === "again") uploads.wake();
   }
 
-  const loop = createLoop(uploadOnce, clock);
+  const uploads = createLoop(uploadOnce, clock);
+  // A loop of its own, so that a removal never waits for an upload.
+  const withdrawals = createLoop(withdrawOnce, clock);
   engine.subscribe(publish);
 
   /** It does not wait for an upload, which may take minutes. */
   function stop() {
     stopped = true;
-    loop.stop();
+    uploads.stop();
+    withdrawals.stop();
   }
 
   async function discard(ids) {
@@ -96,18 +119,30 @@ export function createPhotoQueue({
     }
   }
 
+  async function remove(id) {
+    const record = records.get(id);
+    if (record?.withdrawalKey) {
+      await records.save([asRemoved(record, clock.now())]);
+      await folder.remove(id);
+    } else if (isUnsent(record)) {
+      await discard([id]);
+    }
+  }
+
   /** Gives an unsent photo a fresh start, with any `fields` changed. */
   async function retry(id, fields) {
     await write(async () => {
       const { failures, fault, refusal, interrupted, ...record } = records.get(id) ?? {};
-      if (record.id && !record.sent) await records.save([{ ...record, ...fields }]);
+      if (isUnsent(records.get(id))) await records.save([{ ...record, ...fields }]);
     });
-    loop.wake();
+    uploads.wake();
   }
 
   return {
     /** The photos taken here that the pull has yet to bring back, oldest first, as `withStatus` gives them. */
     snapshot: () => photos,
+    /** The photos removed here, as `removalsAmong` gives them. */
+    removals: () => removals,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -115,9 +150,11 @@ export function createPhotoQueue({
     /** Reads the device's storage: at start, and when another tab has written. */
     refresh: () => write(() => {}),
     uploadOnce,
+    withdrawOnce,
     start() {
       stopped = false;
-      loop.start(TIDY_EVERY_MS);
+      uploads.start(TIDY_EVERY_MS);
+      withdrawals.start(Infinity);
     },
     stop,
     open: library.open,
@@ -154,8 +191,8 @@ export function createPhotoQueue({
     /** Deletes those of a form's photos that were never confirmed. It waits for a save that is under way. */
     abandon: (drafts) => write(() => discard(drafts.map(({ id }) => id).filter(isOpenDraft))),
 
-    /** Deletes an unsent photo, at a person's word. */
-    remove: (id) => write(() => discard([id])),
+    /** Removes a photo that a person saw as unsent. That holds even if its upload is under way, or has just ended. */
+    remove: (id) => write(() => remove(id)),
     retry,
     /** Makes the photo of a transaction that came to nothing one of the item's own. */
     moveToItem: (id) => retry(id, { transactionId: undefined, replaces: undefined }),
@@ -164,7 +201,7 @@ export function createPhotoQueue({
     async clearCache() {
       stop();
       await write(async () => {
-        await records.remove(records.all().flatMap(({ id, sent }) => (sent ? [id] : [])));
+        await records.remove(records.all().flatMap(({ id, sent, removed }) => (sent || removed?.toldIn ? [id] : [])));
         await library.empty();
       });
     },

@@ -5,7 +5,8 @@ import { prefixOf, storedScopes } from "../keys.js";
  *
  * A record is `{id, itemId, transactionId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?, sent?}`.
  * One that is `interrupted` was never confirmed, and waits for a person's word.
- * `sent` is `{at, generation}`; such a record is kept for a while in case the server is restored.
+ * It gets a `withdrawalKey` before its first upload. `sent` is `{at, generation}` and `removed` is `{at, toldIn?}`, the
+ * generation in which the server was told. Such records are kept for a while in case the server is restored.
  */
 export function createRecords(storage, scope) {
   const prefix = `${prefixOf(scope)}photos/`;
@@ -31,6 +32,8 @@ export function createRecords(storage, scope) {
   };
 }
 
+export const isUnsent = (record) => !!record && !record.sent && !record.removed;
+
 export const unsentFolderOf = (scope, openFolder) => openFolder(`${prefixOf(scope)}unsent`, { lasting: true });
 
 /** Every queue on this device that holds unsent photos, as `{scope, photos}`, whoever is signed in. */
@@ -39,7 +42,7 @@ export async function unsentPhotosOnDevice(storage) {
   for (const scope of await storedScopes(storage)) {
     const records = createRecords(storage, scope);
     await records.load();
-    const photos = records.all().filter(({ sent }) => !sent);
+    const photos = records.all().filter(isUnsent);
     if (photos.length) waiting.push({ scope, photos });
   }
   return waiting;
