@@ -48,11 +48,6 @@ function transfer({ random, view, sectionIds }, item) {
   return serial && { ...common, serialId: serial.id };
 }
 
-function photoRemoval({ random, view }) {
-  const photo = random.pick(view.all("photos").filter(({ transactionId, deletedAt }) => !transactionId && !deletedAt));
-  return photo && { kind: "photo.delete", photoId: photo.id };
-}
-
 function settlement({ random, view }) {
   const inOrder = [...view.reviews()].sort((a, b) => a.change.occurredAt.localeCompare(b.change.occurredAt));
   const review = random.pick(inOrder);
@@ -84,7 +79,6 @@ const INTENTIONS = [
   [1, ({ item }) => ({ kind: "item.delete", itemId: item.id })],
   [8, (scene) => serialEdit({ ...scene, item: scene.view.findItems({ category: "serialized" })[0] ?? scene.item })],
   [16, settlement],
-  [3, photoRemoval],
   [3, (scene) => ({ ...movement(scene, "issue", scene.plenty ?? scene.item), toFrom: POISON })],
 ];
 

@@ -12,27 +12,43 @@ function transactionOf({ transactionId, replaces }, lookUp) {
 }
 
 /** A photo that is not on the server must say so, and for a reason that the server's records bear out. */
-function checkWaiting(photo, shown, lookUp) {
+function checkWaiting(photo, shown, { lookUp, countLive }) {
   assert.ok(shown, "a photo is neither on the server nor shown as waiting");
   const { itemId, transactionId } = photo.parent;
   const parent = transactionId ? lookUp("transactions", transactionOf(photo.parent, lookUp)) : lookUp("items", itemId);
   if (shown.reason === "review") assert.equal(lookUp("reviews", shown.reviewId).state, "open");
   else assert.equal(shown.state, "failed", `a photo is stuck waiting for its ${shown.reason}`);
-  assert.ok(!parent || shown.reason === "refused", `a photo whose parent is there was not sent: ${shown.reason}`);
+  const isBorneOut = {
+    refused: () => true,
+    itemDeleted: () => parent.deletedAt,
+    noRoom: () =>
+      countLive(transactionId ? { itemId: parent.itemId, transactionId: parent.id } : { itemId }) >=
+      photoLimitOf(photo.parent),
+  }[shown.reason];
+  assert.ok(!parent || isBorneOut?.(), `a photo whose parent is there was not sent: ${shown.reason}`);
 }
 
 async function checkServer({ sqlite, services }, taken) {
   for (const row of sqlite.prepare("select * from photos").all()) {
-    assert.ok(["confirmed", "confirming"].includes(taken.get(row.id)?.fate), "a photo that nobody confirmed was sent");
+    assert.ok(
+      !["draft", "abandoned", undefined].includes(taken.get(row.id)?.fate),
+      "a photo that nobody confirmed was sent",
+    );
     for (const key of Object.values(keysOfPhoto(row)))
       assert.ok(await services.photoStore.exists(key), "a row has no file");
   }
-  const parents = sqlite.prepare("select transactionId, count(*) as count from photos group by itemId, transactionId");
+  const parents = sqlite.prepare(
+    "select transactionId, count(*) as count from photos where deletedAt is null group by itemId, transactionId",
+  );
   for (const parent of parents.all()) assert.ok(parent.count <= photoLimitOf(parent), "a parent has too many photos");
 }
 
 export async function checkPhotos(world, { taken, filesOf, queueOf }) {
   const lookUp = (table, id) => world.server.sqlite.prepare(`select * from ${table} where id = ?`).get(id ?? "");
+  const live = world.server.sqlite.prepare(
+    "select count(*) from photos where itemId = ? and transactionId is ? and deletedAt is null",
+  );
+  const countLive = ({ itemId, transactionId = null }) => live.pluck().get(itemId, transactionId);
   // By then the drafts that a crash left behind must have gone.
   world.pass(TWO_DAYS_MS);
   for (const device of world.devices) await device.sync();
@@ -48,7 +64,11 @@ export async function checkPhotos(world, { taken, filesOf, queueOf }) {
       .find((waiting) => waiting.id === id && waiting.state !== "uploaded");
     const hasFile = namesIn(filesOf.get(device), "unsent").includes(id);
     assert.equal(hasFile, !!shown, "a waiting photo has no file, or a file has no waiting photo");
-    if (row) {
+    if (fate === "removed") {
+      assert.ok(!shown && (!row || row.deletedAt), "a photo that was removed is published, or still waits");
+      if (row) world.count("photos withdrawn from the server");
+    } else if (row) {
+      assert.ok(!row.deletedAt || fate === "removing" || photo.isUnwanted, "a photo that nobody removed is gone");
       assert.ok(!shown, "an uploaded photo still shows as waiting");
       assert.equal(row.transactionId, transactionOf(parent, lookUp), "a photo went to the wrong transaction");
       assert.equal(
@@ -61,7 +81,7 @@ export async function checkPhotos(world, { taken, filesOf, queueOf }) {
       );
     } else if (fate === "confirmed" || shown) {
       assert.notEqual(fate, "abandoned", "an abandoned photo is queued");
-      checkWaiting(photo, shown, lookUp);
+      checkWaiting(photo, shown, { lookUp, countLive });
       world.count(`photos waiting: ${shown.reason}`);
     }
   }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { v7 as uuid } from "uuid";
 import { idOfNewRow } from "#domain/changes/shared.js";
 import { jpeg } from "../backend/tests/support/images.js";
+import { photosTransport } from "../mobile/src/services/photos.js";
 import { checkPhotos } from "./photoInvariants.js";
 import { memoryFolders, openPhotoQueue } from "./photoQueue.js";
 
@@ -17,7 +18,8 @@ function parentOf(change) {
 
 /**
  * Where photos join a run. Each photo that is taken is noted in `taken` with its `fate`: "draft" until its form is
- * confirmed, "confirming" if the app crashed during that, and then "confirmed" or "abandoned".
+ * confirmed, "confirming" if the app crashed during that, and then "confirmed" or "abandoned". One that a person removes is
+ * "removing" until that is stored, and then "removed".
  */
 export function joinPhotos(world) {
   const { random, clock } = world;
@@ -41,6 +43,38 @@ export function joinPhotos(world) {
     taken.set(draft.id, { ...draft, device, parent, fate: "draft" });
     world.count("photos taken");
     return draft;
+  }
+
+  async function removeAWaitingPhoto(device, { isUploading }) {
+    const { life } = device;
+    const queue = queueOf.get(device);
+    const isWanted = ({ state, progress }) => state !== "uploaded" && isUploading === (progress !== undefined);
+    const photo = taken.get(random.pick(queue.snapshot().filter(isWanted))?.id);
+    if (!photo || life.isOver) return;
+    photo.fate = "removing";
+    await queue.remove(photo.id);
+    photo.fate = "removed";
+    world.count(isUploading ? "photos removed during their upload" : "photos removed while waiting");
+  }
+
+  /** Left to chance, a phone seldom has an uploaded photo to remove. */
+  async function removeAnUploadedPhoto(device) {
+    const rows = device.phone.view().all("photos");
+    const photo = random.pick(rows.filter(({ transactionId, deletedAt }) => !transactionId && !deletedAt));
+    if (photo) await device.confirm({ kind: "photo.delete", photoId: photo.id, clientId: uuid() });
+  }
+
+  /** Now and then the photo is removed once its upload has left, and the server may hear of that first. */
+  function transportOf(device) {
+    const transport = photosTransport(device.phone.client);
+    async function upload(...request) {
+      if (!world.isCalm && random.chance(0.15)) {
+        await removeAWaitingPhoto(device, { isUploading: true });
+        if (random.chance(0.5)) await device.attempt(() => queueOf.get(device).withdrawOnce());
+      }
+      return transport.upload(...request);
+    }
+    return { ...transport, upload };
   }
 
   /** Left to chance, few reviews that hold a photo are settled. A correction here draws on the item that never runs out. */
@@ -76,11 +110,13 @@ export function joinPhotos(world) {
         if (lasting && isRemoval) world.watch(() => checkRemoval(name));
       }
       phone.client.interceptors.response.use(noteAcknowledged);
-      queueOf.set(device, openPhotoQueue(phone, { clock, openFolder: memoryFolders({ files, clock, beforeWrite }) }));
+      const openFolder = memoryFolders({ files, clock, beforeWrite });
+      queueOf.set(device, openPhotoQueue(phone, { clock, openFolder, transport: transportOf(device) }));
       await queueOf.get(device).refresh();
     },
 
     async confirm(device, change, submit) {
+      if (change.kind === "photo.delete") taken.get(change.photoId).isUnwanted = true;
       const parent = parentOf(change);
       if (!parent || !random.chance(parent.transactionId ? 0.3 : 0.7)) return submit();
       const { life } = device;
@@ -105,10 +141,17 @@ export function joinPhotos(world) {
 
     async sync(device) {
       await device.attempt(() => queueOf.get(device).uploadOnce());
-      if (!world.isCalm) await settleAReview(device);
+      await device.attempt(() => queueOf.get(device).withdrawOnce());
+      if (world.isCalm) return;
+      if (random.chance(0.1)) await device.attempt(() => removeAWaitingPhoto(device, { isUploading: false }));
+      if (random.chance(0.2)) await removeAnUploadedPhoto(device);
+      await settleAReview(device);
     },
 
-    isSettled: () => [...queueOf.values()].every((queue) => !queue.snapshot().some(({ ready }) => ready)),
+    isSettled: () =>
+      [...queueOf.values()].every(
+        (queue) => !queue.snapshot().some(({ ready }) => ready) && !queue.removals().untold.length,
+      ),
 
     async check() {
       for (const device of world.devices) await settleAReview(device);

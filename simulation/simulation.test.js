@@ -18,6 +18,9 @@ test("five phones lose and double nothing, through every kind of fault", async (
   expect(Object.keys(counts)).toEqual(
     expect.arrayContaining([...faults, "role changes", "removals", "restores", "refused changes"]),
   );
+  expect(Object.keys(counts)).toEqual(
+    expect.arrayContaining(["photos removed during their upload", "photos withdrawn from the server"]),
+  );
   const declared = [...CHANGE_KINDS.map((kind) => `kind ${kind}`), ...LISTS.map((list) => `record ${list}`)];
   expect(declared.filter((name) => !counts[name])).toEqual([]);
 });

@@ -1,16 +1,6 @@
 import { v7 as uuid } from "uuid";
-import { createTable } from "../ddl.js";
+import { createIndex, createTable } from "../ddl.js";
 import { query } from "../table.js";
-
-const indexPhotos = (db, columns) =>
-  db.schema
-    .createIndex(["photos", ...columns].join("_"))
-    .on("photos")
-    .columns(columns)
-    .execute()
-    .catch((error) => {
-      if (error.code !== "ER_DUP_KEYNAME") throw error;
-    });
 
 /** 0.1.0 let an admin delete the last section. */
 export async function giveEveryOrganizationASection(db) {
@@ -44,7 +34,7 @@ export async function up(db) {
     key: ["orgId", "photoId", "userId"],
     indexes: [["withdrawnAt"]],
   });
-  await indexPhotos(db, ["deletedAt"]);
-  await indexPhotos(db, ["createdBy", "deletedAt", "createdAt"]);
+  await createIndex(db, "photos", ["deletedAt"], { ifGiven: "deletedAt" });
+  await createIndex(db, "photos", ["createdBy", "deletedAt", "createdAt"]);
   await giveEveryOrganizationASection(db);
 }

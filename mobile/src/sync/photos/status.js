@@ -1,7 +1,13 @@
+import { haveSameParent, photoLimitOf } from "@benchstock/domain/photos.js";
+
 const FAILURES_TO_SHOW = 3;
 
 const waitingFor = (reason, fields) => ({ state: "pending", reason, ...fields });
 const failedBy = (reason) => ({ state: "failed", reason });
+
+/** These say nothing of the photo: every upload would get the same. */
+export const pausesQueue = ({ status, code }) =>
+  [401, 426, 429].includes(status) || ["unverified", "not_a_member"].includes(code);
 
 /** A refused transaction's photo stays with its review, and then goes to whichever change settled that. */
 function followTransaction({ transactionId, replaces }, view) {
@@ -20,13 +26,20 @@ function followItem({ itemId }, view) {
   const comesFirst = ({ change, subjects }) =>
     subjects.at(-1).itemId === itemId && ["item.create", "transfer", "photo.delete"].includes(change.kind);
   if (view.pending.some(comesFirst)) return waitingFor("change");
+  if (view.item(itemId)?.deletedAt) return failedBy("itemDeleted");
   if (view.item(itemId) || !view.complete) return {};
   const review = view.reviews().find((review) => review.kind === "item.create" && review.itemId === itemId);
   return review ? waitingFor("review", { reviewId: review.id }) : failedBy("noItem");
 }
 
+const siblingsOf = (photo, view) => view.photosOf(photo.itemId).filter((other) => haveSameParent(other, photo));
+
 /** What the server's answer depended on. A refusal is tried again when any of it changes. */
-export const circumstancesOf = ({ transactionId }, view) => [view.generation, view.actor.version, transactionId].join();
+export function circumstancesOf({ itemId, transactionId }, view) {
+  // Removed photos count, since one may have come and gone between two pulls.
+  const latestPhoto = Math.max(0, ...view.state.photosOf(itemId).map(({ version }) => version));
+  return [view.generation, view.actor.version, transactionId, view.item(itemId)?.sectionId, latestPhoto].join();
+}
 
 /** Whether the server confirmed this photo and, rebuilt from a backup, no longer has it. */
 export const isLostByServer = ({ id, sent }, view) =>
@@ -36,17 +49,19 @@ export const isLostByServer = ({ id, sent }, view) =>
  * A record with where it stands now: its `state` (pending, failed or uploaded), the `reason`, whether it is `ready` to
  * be sent, and the `reviewId` that it waits with. `transactionId` becomes that of the transaction it will go to.
  */
-export function withStatus(record, { view, online }) {
+export function withStatus(record, { view, online, error }) {
   const photo = { ...record, ...(record.transactionId ? followTransaction : followItem)(record, view) };
   if (view.state.photo(record.id) || (record.sent && !isLostByServer(record, view))) {
     return { ...photo, state: "uploaded", reason: undefined, reviewId: undefined };
   }
   if (photo.state) return photo;
   if (record.interrupted) return { ...photo, ...failedBy("interrupted") };
+  if (siblingsOf(photo, view).length >= photoLimitOf(photo)) return { ...photo, ...failedBy("noRoom") };
   if (record.refusal?.circumstances === circumstancesOf(photo, view)) {
     return { ...photo, ...failedBy(record.refusal.reason), message: record.refusal.message };
   }
   if (online === false || !view.complete) return { ...photo, ...waitingFor("connection") };
+  if (error && pausesQueue(error)) return { ...photo, ...waitingFor("paused"), message: error.message, ready: true };
   if (record.failures >= FAILURES_TO_SHOW)
     return { ...photo, ...failedBy("fault"), message: record.fault, ready: true };
   return { ...photo, ...waitingFor("turn"), ready: true };

@@ -6,8 +6,6 @@ const KEEP_SETTLED_MS = 30 * 24 * HOUR_MS;
 const ALWAYS_KEPT = 300;
 // A file with no record is a draft, whose form may still be open in another tab.
 const KEEP_DRAFT_MS = 24 * HOUR_MS;
-/** These can end with nothing to see in the cached rows. */
-const PASSING_REFUSALS = ["quota", "noRoom"];
 
 /** Keeps a queue's records and files in line with the server. The caller holds the photo lock. */
 export function createUpkeep({ engine, records, folder, library, clock, isOpenDraft }) {
@@ -28,7 +26,8 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
 
   async function followUnsent({ refusal, ...record }) {
     if (view().state.photo(record.id)) await markSent(record, view().generation);
-    else if (PASSING_REFUSALS.includes(refusal?.reason) && ageOf(refusal) > HOUR_MS) await records.save([record]);
+    // The end of a quota's day shows in no row.
+    else if (refusal?.reason === "quota" && ageOf(refusal) > HOUR_MS) await records.save([record]);
   }
 
   async function followSent(record) {

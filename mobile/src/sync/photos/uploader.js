@@ -1,14 +1,10 @@
 import { ignoreFailure } from "../../platform/ignoreFailure.js";
 import { isUnsent } from "./records.js";
-import { circumstancesOf, withStatus } from "./status.js";
+import { circumstancesOf, pausesQueue, withStatus } from "./status.js";
 import { createUpkeep } from "./upkeep.js";
 
 const REASON_OF_CODE = { photo_limit: "noRoom", item_deleted: "itemDeleted", quota_reached: "quota" };
 const REASON_OF_STATUS = { 404: "noParent", 413: "tooLarge" };
-const PAUSING_CODES = ["unverified", "not_a_member", "app_outdated", "server_outdated"];
-
-/** These say nothing of the photo: every upload would get the same. */
-const pausesQueue = ({ status, code }) => [401, 429].includes(status) || PAUSING_CODES.includes(code);
 
 /** Why the server refused a photo, or null for a fault that another try may get past. */
 function reasonFor({ status, code }) {

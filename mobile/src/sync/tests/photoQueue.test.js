@@ -3,56 +3,20 @@ import sharp from "sharp";
 import { v7 as uuid } from "uuid";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
 import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
-import { jpeg } from "../../../../backend/tests/support/images.js";
-import { createSwitchboard } from "../../../../backend/tests/support/switchboard.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
-import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
-import { memoryFolders, namesIn, openPhotoQueue } from "../../../../simulation/photoQueue.js";
-import { ignoreFailure } from "../../platform/ignoreFailure.js";
-import { photosTransport } from "../../services/photos.js";
+import { memoryStorage } from "../../../../simulation/phone.js";
+import { memoryFolders, namesIn } from "../../../../simulation/photoQueue.js";
 import { createFileCache } from "../photos/cache.js";
 import { unsentPhotosOnDevice } from "../photos/records.js";
+import { openPhotoDevice, picture } from "./photoDevice.js";
 
 const backend = backendForFile();
-const picture = await jpeg({ width: 400, height: 300 });
 let unit, item;
 
 beforeAll(async () => (unit = await newUnit(backend)));
 beforeEach(async () => (item = await unit.addItem({ quantity: 5 })));
 
-/** A phone that has synced once. Uploads of the ids in `doomed` never get through. */
-async function openDevice({ person = unit.lead, values = new Map(), files = new Map(), ...overrides } = {}) {
-  const line = createSwitchboard();
-  const phone = openPhone({ server: backend.url, person, adapter: line.adapter, storage: memoryStorage(values) });
-  const doomed = new Set();
-  const transport = photosTransport(phone.client);
-  function upload(photo, ...rest) {
-    if (doomed.has(photo.id)) line.forceNext(500, { route: "/photos" });
-    return transport.upload(photo, ...rest);
-  }
-  const queue = openPhotoQueue(phone, {
-    openFolder: memoryFolders({ files }),
-    transport: { ...transport, upload },
-    ...overrides,
-  });
-  const sync = () => ignoreFailure(phone.syncOnce());
-  const send = () => ignoreFailure(queue.uploadOnce());
-  await sync();
-  await queue.refresh();
-  return {
-    ...{ line, phone, queue, values, files, doomed, sync, send },
-    round: () => sync().then(send).then(sync),
-    shown: () => queue.snapshot().map(({ state, reason }) => `${state}: ${reason}`),
-    uploads: () => line.calls.filter((call) => call === "POST /photos").length,
-    /** Confirms a photo, with a transaction or else for the item. Resolves to its id. */
-    async take(transaction, bytes = picture) {
-      const draft = await queue.addDraft(bytes);
-      const parent = { itemId: item.id, transactionId: transaction?.clientId, replaces: transaction?.replaces };
-      await queue.confirm([draft], parent, () => transaction && phone.submit(transaction));
-      return draft.id;
-    },
-  };
-}
+const openDevice = (overrides) => openPhotoDevice({ server: backend.url, person: unit.lead, item, ...overrides });
 
 const onServer = async () => (await unit.admin.get("/changes")).body.photos.filter(({ itemId }) => itemId === item.id);
 const idsOnServer = async () => (await onServer()).map(({ id }) => id);
