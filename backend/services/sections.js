@@ -1,26 +1,14 @@
 import { v7 as uuid } from "uuid";
 import { found, invalidField, Refusal } from "#domain/errors.js";
 import { MAX_SECTIONS } from "#domain/organizations.js";
-import { groupBySection } from "#domain/matches.js";
 import { comparable } from "#domain/text.js";
-import { inSnapshot } from "../database/connection.js";
 import { asOnlyWriter } from "../database/counter.js";
-import { findItems } from "../database/inventory.js";
 import { liveSections, membersOf, updateOrganization } from "../database/organizations.js";
 import { stockCounts } from "../database/stockCounts.js";
 import { memberships, sections } from "../database/tables.js";
 import { recordMembership, requireStillAdmin } from "./members.js";
 
 export const listSections = ({ db }, { orgId }) => liveSections(db, orgId);
-
-export const searchSections = ({ db }, { orgId }, { q, limit }) =>
-  inSnapshot(db, async (snapshot) =>
-    groupBySection(
-      await findItems(snapshot, orgId, { q, limit: limit + 1 }),
-      await liveSections(snapshot, orgId),
-      limit,
-    ),
-  );
 
 /** Saves the section that `decide(liveSections, trx, version)` gives. */
 function writeSection(db, actor, decide) {
