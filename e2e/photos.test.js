@@ -29,7 +29,7 @@ beforeEach(async () => {
 async function open(user = org.admin, options) {
   const address = `/items/${item.id}`;
   const device = await onOwnLink(app.server.url, (link) => app.open(user, { address, ...link, ...options }));
-  await heading(device.page, "Photos").waitFor();
+  if (!options?.address) await heading(device.page, "Photos").waitFor();
   return device;
 }
 
@@ -231,6 +231,45 @@ test("a second tab shows a waiting photo, and uploads it when the first has clos
   await device.page.close();
   await device.goOnline();
   await arrived(1);
+});
+
+test("a thumbnail outlasts a 503, and a photo that is removed while its retry is in flight stays removed", async () => {
+  await pick((await open()).page, "Take photo", photo);
+  const [first] = await arrived(1);
+  const { page, context, link } = await open(await app.api.addMember(org), { address: "/", serviceWorkers: "block" });
+  await context.route("**/photos/*?size=thumb", (route) => route.fulfill({ status: 503, json: {} }), { times: 1 });
+  await page.goto(`/items/${item.id}`);
+  await expect(thumbnails(page)).toBeShown();
+
+  link.spoilUploads(Array(99).fill("halfway"));
+  await pick(page, "Take photo", photo);
+  await button(page, "Remove").click();
+  link.spoilUploads([]);
+  await arrived(2, 30_000);
+  await button(dialog(page), "Remove").click();
+  await expect(tile(page, 1, 1, "Uploaded")).toBeShown();
+  await eventually(async () => expect((await photosOnServer()).filter((row) => !row.deletedAt)).toEqual([first]));
+});
+
+test("a photo that its item has no room for, and one whose item was deleted, each say what to do", async () => {
+  const device = await open(await app.api.addMember(org));
+  const { page } = device;
+  await device.goOffline();
+  await pick(page, "Take photo", photo);
+  await pick((await open()).page, "Choose photo", ...Array(5).fill(asFile(await jpeg())));
+  await arrived(5);
+  await device.goOnline();
+  await expect(text(page, "5 of 5, 1 waiting")).toBeShown();
+  await text(page, /^This item already has 5 photos/).scrollIntoViewIfNeeded();
+  await screenshot(page, "photos-no-room");
+
+  await app.api.call(org.admin, "DELETE", `/items/${item.id}`);
+  await page.goto("/pending");
+  await expect(text(page, /^Its item was deleted/)).toBeShown();
+  await expect(button(page, "Retry")).toBeGone();
+  await screenshot(page, "photos-item-deleted");
+  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Save a copy").click()]);
+  expect(await sharp(await download.path()).metadata()).toMatchObject({ format: "jpeg", width: 1200 });
 });
 
 test("the viewer swipes, pinches and removes", async () => {

@@ -1,3 +1,4 @@
+import { PROTOCOL } from "@benchstock/domain/protocol.js";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
@@ -75,6 +76,7 @@ function manipulate(uri) {
 function serve(photos = []) {
   const membership = useSession.getState().memberships[0];
   const page = {
+    protocol: PROTOCOL,
     cursor: "1",
     epoch: "e",
     version: 1,
