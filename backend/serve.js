@@ -6,9 +6,7 @@ import { shareFolder } from "./database/folderLock.js";
 import { createLog } from "./log.js";
 import { openToDevices } from "./network/index.js";
 import { createServices } from "./services/index.js";
-import { sweepExpired } from "./services/sessions.js";
-
-const SWEEP_EVERY_MS = 3600 * 1000;
+import { startSweeping } from "./services/sweeping.js";
 
 /** Opens the stores and listens. `prepare(services)` runs in between. Resolves to `{url, services, close}`. */
 export async function serve(settings, { prepare } = {}) {
@@ -19,9 +17,7 @@ export async function serve(settings, { prepare } = {}) {
   const services = await createServices({ db, settings, log, print: console.log });
   await prepare?.(services);
   const stop = await openToDevices(createApp(services), services);
-  const sweep = () =>
-    sweepExpired(services).catch((error) => log.warn({ err: error }, "expired rows were not removed"));
-  const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
+  const stopSweeping = startSweeping(services);
   services.backups.start();
   // Stock can be issued without photos, so a bucket that is down does not stop the start.
   services.photoStore
@@ -31,7 +27,7 @@ export async function serve(settings, { prepare } = {}) {
     url: settings.publicUrl,
     services,
     async close() {
-      clearInterval(sweeper);
+      stopSweeping();
       await stop();
       await services.close();
       releaseFolder();

@@ -1,7 +1,7 @@
 import { inTransaction } from "./connection.js";
 import { pagesOf } from "./copy.js";
 
-const TABLES = ["users", "organizations", "memberships", "memberEvents"];
+const TABLES = ["users", "knownSources", "organizations", "memberships", "memberEvents", "photoWithdrawals"];
 
 /** Whether a database has been rolled back to before its own backup, and so knows less than that does. */
 export async function isBehind(present, backup) {

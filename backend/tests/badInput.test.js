@@ -69,7 +69,8 @@ test.each(CASES.map((route) => [Object.values(route).join(" "), route]))(
       expect([status, ...(body.results ?? []).map((result) => result.status)].filter((code) => code >= 500)).toEqual(
         [],
       );
-      expect(ofNeighbour(after)).toBe(ofNeighbour(earlier));
+      // The caller is in both organizations, and each keeps a record of their new name.
+      if (route.path !== "/auth/profile" || status >= 400) expect(ofNeighbour(after)).toBe(ofNeighbour(earlier));
       if (status >= 400) expect(body).toMatchObject({ code: expect.any(String), message: expect.any(String) });
       if (status >= 400 || route.method === "get") expect(records(after, status)).toBe(records(earlier, status));
     };

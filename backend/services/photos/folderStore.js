@@ -1,18 +1,12 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
+import { flushFolder } from "../flushFolder.js";
 
 const unlessMissing = (value) => (error) => {
   if (error.code === "ENOENT") return value;
   throw error;
 };
-
-/** A file's name is on the disk only once its folder has been flushed. Windows does that unasked. */
-export async function flushFolder(folder) {
-  if (process.platform === "win32") return;
-  const handle = await fs.open(folder);
-  await handle.sync().finally(() => handle.close());
-}
 
 async function makeFolder(folder) {
   const firstMade = await fs.mkdir(folder, { recursive: true, mode: 0o700 });
