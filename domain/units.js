@@ -72,3 +72,8 @@ export function unitCodeOf(written) {
   const letters = written.toLowerCase().replace(/[\s.]/g, "");
   return CODE_OF_WORD.get(letters) ?? (/^[a-z]{2}$/.test(letters) ? letters : written).toUpperCase();
 }
+
+export const UNIT_CODES = Object.keys(WORDS_BY_CODE);
+
+/** Whether text is one of the usual units, as a code or a word. */
+export const isKnownUnit = (written) => Object.hasOwn(WORDS_BY_CODE, unitCodeOf(written));
