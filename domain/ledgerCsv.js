@@ -1,7 +1,22 @@
 import { CSV_START, toCsvLines } from "./csv.js";
 import { formatNiin } from "./stockNumber.js";
 
-const TYPE_NAMES = { issue: "Issue", turn_in: "Turn-in", adjust: "Adjust", receive: "Receive" };
+const TYPE_NAMES = {
+  issue: "Issue",
+  turn_in: "Turn-in",
+  adjust: "Adjust",
+  receive: "Receive",
+  lost: "Lost",
+  broken: "Broken",
+  write_off: "Write-off",
+};
+const STATUS_NAMES = {
+  on_hand: "On hand",
+  issued: "Issued",
+  unserviceable: "Unserviceable",
+  lost: "Lost",
+  turned_in: "Left the unit",
+};
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -29,8 +44,12 @@ function localClock(timeZone) {
   };
 }
 
-/** The ledger as CSV: its `header`, and `lines(transactions)` for each batch. A queued row has no recorded time. */
-export function ledgerCsv(timeZone) {
+/**
+ * The ledger as a table: its `header`, and `rowsOf(transactions, itemOf)` for each batch. A queued row has no recorded
+ * time. Rows are in the order of what happened, and a late entry's balance in the order of recording; so the top
+ * balance need not be the stock, which has a column of its own.
+ */
+export function ledgerTable(timeZone) {
   const localTime = localClock(timeZone);
   const columns = [
     [`Occurred (${timeZone})`, (row) => localTime(row.occurredAt)],
@@ -39,17 +58,29 @@ export function ledgerCsv(timeZone) {
     ["Section", (row) => row.sectionName],
     ["Nomenclature", (row) => row.nomenclature],
     ["NIIN", (row) => row.niin && formatNiin(row.niin)],
+    ["Part number", (_, item) => item?.partNumber],
     ["Serial", (row) => row.serialNumber],
+    ["Serial status", (row) => STATUS_NAMES[row.serialStatus]],
     ["Quantity", (row) => row.quantity],
+    ["Change", (row) => row.delta],
     ["Unit", (row) => row.unitOfIssue],
-    ["Balance", (row) => row.balance],
+    ["Balance when recorded", (row) => row.balance],
+    ["On hand now", (_, item) => (item?.deletedAt ? 0 : item?.quantity)],
     ["To or from", (row) => row.toFrom],
     ["Job reference", (row) => row.jobRef],
     ["Note", (row) => row.note],
     ["User", (row) => row.userName],
   ];
+  const cellsOf = (row, item) => columns.map(([, valueOf]) => valueOf(row, item));
   return {
-    header: CSV_START + toCsvLines([columns.map(([title]) => title)]),
-    lines: (transactions) => toCsvLines(transactions.map((row) => columns.map(([, valueOf]) => valueOf(row)))),
+    header: columns.map(([title]) => title),
+    rowsOf: (transactions, itemOf) => transactions.map((row) => cellsOf(row, itemOf(row.itemId))),
   };
+}
+
+/** Yields the ledger as CSV, from `batches` of transactions. `itemOf(id)` gives an item of the latest batch. */
+export async function* ledgerCsv(timeZone, batches, itemOf) {
+  const { header, rowsOf } = ledgerTable(timeZone);
+  yield CSV_START + toCsvLines([header]);
+  for await (const transactions of batches) yield toCsvLines(rowsOf(transactions, itemOf));
 }

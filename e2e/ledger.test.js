@@ -25,6 +25,8 @@ async function choose(page, label, option) {
   await dialog(page).getByRole("radio", { name: option, exact: true }).click();
 }
 
+const BALANCE = "Balance when recorded";
+
 async function exportCsv(page) {
   const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export CSV").click()]);
   const { data } = Papa.parse(await fs.readFile(await download.path(), "utf8"), { header: true, skipEmptyLines: true });
@@ -73,7 +75,7 @@ test("the export has every row, also those that the device does not hold", async
   }
   const { page } = await app.open(lead, { address: "/transactions" });
   const { rows } = await exportCsv(page);
-  expect(rows.map(({ Balance }) => Number(Balance))).toEqual(Array.from({ length: 2501 }, (_, at) => 2550 - at));
+  expect(rows.map((row) => Number(row[BALANCE]))).toEqual(Array.from({ length: 2501 }, (_, at) => 2550 - at));
 });
 
 test("offline, a queued issue shows once with a warning, and still once after it is sent", async () => {
@@ -96,5 +98,5 @@ test("offline, a queued issue shows once with a warning, and still once after it
   await expect(page.getByText(/which may be partial/)).toBeGone();
   await expect(text(page, "Pending")).toBeGone();
   await expectIssues(page, ["Queued"]);
-  expect((await exportCsv(page)).rows).toMatchObject([{ Quantity: "2", Balance: "48" }, { Balance: "50" }]);
+  expect((await exportCsv(page)).rows).toMatchObject([{ Quantity: "2", [BALANCE]: "48" }, { [BALANCE]: "50" }]);
 });

@@ -1,19 +1,24 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { ledgerCsv } from "#domain/ledgerCsv.js";
 import { latestVersion } from "../database/counter.js";
-import { findTransactions } from "../database/ledger.js";
+import { searchTransactions } from "../database/ledgerSearch.js";
+import { items } from "../database/tables.js";
 
 const ROWS_PER_READ = 500;
 
 /** Yields the CSV of every matching transaction, newest first, as the ledger stood when the export began. */
-export async function* ledgerAsCsv({ db }, { orgId }, { tz = "UTC", ...filter }) {
-  const { header, lines } = ledgerCsv(tz);
-  const upTo = await latestVersion(db, orgId);
-  yield header;
-  for (let after; ; await nextTurn()) {
-    const rows = await findTransactions(db, orgId, { ...filter, after, limit: ROWS_PER_READ });
-    yield lines(rows.filter(({ version }) => version <= upTo));
-    if (rows.length < ROWS_PER_READ) return;
-    after = rows.at(-1);
+export function ledgerAsCsv({ db }, { orgId }, { tz = "UTC", ...filter }) {
+  let itemsOfBatch;
+  async function* batches() {
+    const upTo = await latestVersion(db, orgId);
+    for (let after; ; await nextTurn()) {
+      const rows = await searchTransactions(db, orgId, { ...filter, after, limit: ROWS_PER_READ });
+      const named = await items.whereIn(db, orgId, "id", new Set(rows.map(({ itemId }) => itemId)));
+      itemsOfBatch = new Map(named.map((item) => [item.id, item]));
+      yield rows.filter(({ version }) => version <= upTo);
+      if (rows.length < ROWS_PER_READ) return;
+      after = rows.at(-1);
+    }
   }
+  return ledgerCsv(tz, batches(), (id) => itemsOfBatch.get(id));
 }

@@ -24,10 +24,29 @@ test("a row keeps its NIIN's zeros, its text as text, and its times in the reade
   await unit.lead.post("/changes", { changes }).expect(200);
   const rows = await exported(unit.viewer, "to=2026-03-09&tz=America/Chicago");
   expect(rows).toMatchObject([
-    { "Occurred (America/Chicago)": "2026-03-08 03:00:00", Type: "Adjust", Quantity: "-1", Balance: "6.5" },
+    {
+      "Occurred (America/Chicago)": "2026-03-08 03:00:00",
+      Type: "Adjust",
+      Quantity: "-1",
+      "Balance when recorded": "6.5",
+    },
     { "Occurred (America/Chicago)": "2026-03-08 01:59:00", Type: "Issue", Quantity: "2.5", Unit: "EA" },
   ]);
   expect(rows[1]).toMatchObject({ NIIN: "00-123-4567", "To or from": "'=1+1", Note: fields.note, User: "Test lead" });
+});
+
+test("the changes add up to the stock, which a late entry does not hide", async () => {
+  const unit = await newUnit(backend);
+  const item = await unit.addItem({ partNumber: "P-1", quantity: 10 });
+  const changes = [issue(item, 2), issue(item, 3, { occurredAt: "2026-01-01T00:00:00Z" })];
+  await unit.lead.post("/changes", { changes }).expect(200);
+  const rows = await exported(unit.viewer);
+  expect(rows.reduce((sum, { Change }) => sum + Number(Change), 0)).toBe(5);
+  expect(rows[0]).toMatchObject({ "Part number": "P-1", "Balance when recorded": "8", "On hand now": "5" });
+
+  const meter = await unit.addSerialized(["S1"]);
+  await unit.lead.post("/transactions", issue(meter, meter.serials[0])).expect(201);
+  expect((await exported(unit.viewer))[0]).toMatchObject({ Serial: "S1", "Serial status": "Issued", Change: "-1" });
 });
 
 test("every matching row comes once, and none of another organization's", async () => {
@@ -38,7 +57,7 @@ test("every matching row comes once, and none of another organization's", async 
     await unit.admin.post("/changes", { changes }).expect(200);
   }
   await unit.maintainer.post("/transactions", issue(item, 1)).expect(201);
-  const balances = (await exported(unit.viewer, "type=receive")).map(({ Balance }) => Number(Balance));
+  const balances = (await exported(unit.viewer, "type=receive")).map((row) => Number(row["Balance when recorded"]));
   expect(balances).toEqual(Array.from({ length: 1200 }, (_, at) => 1200 - at));
   expect(await exported(unit.viewer, `user=${unit.maintainer.user.id}`)).toHaveLength(1);
   expect(await exported(unit.viewer, `section=${unit.sections.b.id}`)).toEqual([]);

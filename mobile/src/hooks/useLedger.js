@@ -1,6 +1,5 @@
-import { ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
 import { useCallback, useMemo, useState } from "react";
-import { saveCsv } from "../platform/files";
+import { exportLedger } from "../actions/ledgerExport";
 import { allTransactions, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
 import { fetchMembers } from "../services/admin";
 import { fetchTransactionPage } from "../services/ledger";
@@ -11,12 +10,6 @@ import { useLoad } from "./useLoad";
 import { useIsOffline, useView } from "./useSnapshot";
 
 export const loadTransactions = (query) => fetchTransactionPage(currentClient(), query);
-
-async function* toCsv(batches) {
-  const { header, lines } = ledgerCsv(Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC");
-  yield header;
-  for await (const rows of batches) yield lines(rows);
-}
 
 /** The server's pages so far as one, or undefined. */
 function useServerPages(fetchPage, isOffline) {
@@ -40,12 +33,12 @@ export function useLedger(filter) {
   const rows = useMemo(() => (pages ? withDeviceRows(pages, deviceRows) : deviceRows), [pages, deviceRows]);
   const partial = isOffline || !!first.error;
 
-  function exportCsv() {
-    const name = `transactions-${dayOf(new Date())}${partial ? "-partial" : ""}.csv`;
-    return saveCsv(name, toCsv(partial ? [deviceRows] : allTransactions(fetchPage, deviceRows)));
+  function exportAs(format) {
+    const name = `transactions-${dayOf(new Date())}${partial ? "-partial" : ""}`;
+    return exportLedger({ name, format }, partial ? [deviceRows] : allTransactions(fetchPage, deviceRows), view.item);
   }
 
-  return { rows, partial, first, older: pages?.next ? older : null, exportCsv };
+  return { rows, partial, first, older: pages?.next ? older : null, exportAs };
 }
 
 /** `{userId, displayName}` of the members, and of anyone else whom the device's transactions name. */

@@ -1,3 +1,5 @@
+import { workbookOf, XLSX_TYPE } from "./workbook";
+
 const KEEP_FOR_DOWNLOAD_MS = 60_000;
 // Chromium drops downloads past ten a second.
 const BETWEEN_DOWNLOADS_MS = 200;
@@ -13,6 +15,11 @@ export async function saveCsv(name, parts) {
   const blobs = [];
   for await (const part of parts) blobs.push(new Blob([part]));
   download(name, new Blob(blobs, { type: "text/csv" }));
+}
+
+/** Downloads rows as an .xlsx file. */
+export async function saveXlsx(name, tabName, rows) {
+  download(name, new Blob([await workbookOf(tabName, rows)], { type: XLSX_TYPE }));
 }
 
 /** Downloads a file that `photoFolder.web.js` opened. */

@@ -59,10 +59,10 @@ export function TransactionsScreen({ navigation, route }) {
   const filterCount = Object.values({ ...chosen, section }).filter(Boolean).length;
   const isFiltered = filterCount > 0;
   const [showsFilters, setShowsFilters] = useState((chosen.section ?? ALL) !== ALL);
-  const { rows, partial, first, older, exportCsv } = useLedger(
+  const { rows, partial, first, older, exportAs } = useLedger(
     useMemo(() => toFilter(chosen, section), [chosen, section]),
   );
-  const exporting = useAction(exportCsv);
+  const exporting = useAction(exportAs);
   const columns = useLedgerColumns();
   const sortedNote = older && (
     <Text variant="small" tone="caution">
@@ -106,7 +106,20 @@ export function TransactionsScreen({ navigation, route }) {
             aria-expanded={showsFilters}
             onPress={() => setShowsFilters(!showsFilters)}
           />
-          <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
+          <Button
+            compact
+            variant="secondary"
+            icon="download"
+            label={t("ledger.export")}
+            onPress={() => exporting.run("csv")}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label={t("ledger.xlsx")}
+            fullLabel={t("ledger.exportXlsx")}
+            onPress={() => exporting.run("xlsx")}
+          />
           {!!chosen.item && (
             <Chip
               selected
@@ -126,7 +139,7 @@ export function TransactionsScreen({ navigation, route }) {
           onClear={clear}
         />
       )}
-      <ErrorNotice error={exporting.error} onRetry={exporting.run} />
+      <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
       <ErrorNotice error={first.error} onRetry={first.retry} />
       {partial && <Notice tone="caution" message={t("ledger.partial")} />}
     </ListPage>

@@ -1,0 +1,24 @@
+import { Refusal } from "@benchstock/domain/errors.js";
+import { ledgerCsv, ledgerTable } from "@benchstock/domain/ledgerCsv.js";
+import { i18n } from "../i18n";
+import { saveCsv, saveXlsx } from "../platform/files";
+
+// A workbook is built whole in memory, unlike a CSV file.
+const MAX_WORKBOOK_ROWS = 50_000;
+
+async function workbookRows(timeZone, batches, itemOf) {
+  const { header, rowsOf } = ledgerTable(timeZone);
+  const rows = [header];
+  for await (const transactions of batches) {
+    if (rows.push(...rowsOf(transactions, itemOf)) - 1 <= MAX_WORKBOOK_ROWS) continue;
+    throw new Refusal("too_large", { message: i18n.t("ledger.tooLongForWorkbook", { rows: MAX_WORKBOOK_ROWS }) });
+  }
+  return rows;
+}
+
+/** Saves `batches` of transactions as `name.csv` or `name.xlsx`, with times in this device's zone. */
+export async function exportLedger({ name, format }, batches, itemOf) {
+  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC";
+  if (format === "csv") return saveCsv(`${name}.csv`, ledgerCsv(timeZone, batches, itemOf));
+  return saveXlsx(`${name}.xlsx`, i18n.t("ledger.title"), await workbookRows(timeZone, batches, itemOf));
+}
