@@ -7,5 +7,5 @@ export const CSV_START = "\ufeff";
 const READ_AS_FORMULA = /^[=+\-@\t\r]/;
 
 /** Rows as CSV lines. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
-export const toCsvLines = (rows) =>
-  rows.length ? `${Papa.unparse(rows, { escapeFormulae: READ_AS_FORMULA })}\r\n` : "";
+export const toCsvLines = (rows, delimiter = ",") =>
+  rows.length ? `${Papa.unparse(rows, { delimiter, escapeFormulae: READ_AS_FORMULA })}\r\n` : "";

@@ -2,27 +2,37 @@ export const MAX_IMPORT_ROWS = 50_000;
 export const MAX_IMPORT_MEGABYTES = 20;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
-/** What a column can hold, with the headings that name it. Where two columns could, the earlier heading wins. */
-export const IMPORT_HEADINGS = {
-  niin: ["NSN", "NIIN", "Stock number", "National stock number", "NSN/NIIN", "NIIN/NSN", "Stock"],
-  partNumber: ["Part number", "P/N", "Mfr part number"],
-  nomenclature: ["Nomenclature", "Item name", "Noun", "Item description", "Description", "Item", "Name"],
-  unitOfIssue: ["Unit of issue", "U/I", "UOI", "Unit of measure", "UOM", "U/M", "Unit"],
-  quantity: ["On hand", "Qty on hand", "Quantity on hand", "On hand qty", "OH qty", "QOH", "O/H", "Quantity", "Qty"],
-  minLevel: ["Min", "Minimum", "Min level", "Minimum level", "Min qty", "Reorder point", "ROP"],
-  location: ["Bin", "Bin number", "Bin location", "Location/bin", "Location", "Loc"],
-  category: ["Category"],
-  notes: ["Notes", "Remarks", "Note", "Remark", "Comments"],
-  serialNumber: ["Serial number", "Serial numbers", "Serial", "Serials", "S/N"],
-  serialStatus: ["Serial status", "Status"],
-  condition: ["Condition"],
-  serialNotes: ["Serial notes"],
-  holder: ["Issued to", "Holder"],
-  jobRef: ["Job reference", "Work order"],
-  exportId: ["Benchstock ID"],
+/** What a column can hold, with the heading that an export and a report give it. */
+export const IMPORT_TITLES = {
+  niin: "NSN",
+  fsc: "FSC",
+  partNumber: "Part number",
+  nomenclature: "Nomenclature",
+  nameDetail: "Size or variant",
+  shopName: "Shop name",
+  unitOfIssue: "Unit of issue",
+  quantity: "Quantity",
+  minLevel: "Min",
+  stockTo: "Stock to",
+  location: "Bin",
+  category: "Category",
+  section: "Section",
+  notes: "Notes",
+  dueOn: "Due date",
+  dueFor: "Due for",
+  serialNumber: "Serial number",
+  serialStatus: "Status",
+  condition: "Condition",
+  serialNotes: "Serial notes",
+  serialDueOn: "Serial due date",
+  serialDueFor: "Serial due for",
+  holder: "Issued to",
+  jobRef: "Job reference",
+  dueBack: "Due back",
+  exportId: "Benchstock ID",
 };
 
-export const IMPORT_FIELDS = Object.keys(IMPORT_HEADINGS);
+export const IMPORT_FIELDS = Object.keys(IMPORT_TITLES);
 
 /** A number as a spreadsheet shortens it, such as 5.31E+12. */
 export const isScientific = (written) => /^\d([.,]\d+e\+?|e\+)\d+$/i.test(written);

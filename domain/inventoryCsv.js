@@ -1,30 +1,63 @@
 import { CSV_START, toCsvLines } from "./csv.js";
-import { IMPORT_FIELDS, IMPORT_HEADINGS, isScientific } from "./importing.js";
-import { formatNiin } from "./stockNumber.js";
+import { IMPORT_FIELDS, IMPORT_TITLES, isScientific } from "./importing.js";
+import { formatStockNumber } from "./stockNumber.js";
 
-const HEADER = IMPORT_FIELDS.map((field) => (field === "niin" ? "NIIN" : IMPORT_HEADINGS[field][0]));
+// The whole NSN and the whole name each have one column, and an export is one section's.
+const FIELDS = IMPORT_FIELDS.filter((field) => !["fsc", "nameDetail", "section"].includes(field));
+const SAFE_IN_A_SPREADSHEET = ["niin", "dueOn", "serialDueOn", "dueBack", "exportId"];
+const ROWS_PER_PART = 1000;
 
-// The import drops one leading apostrophe from every cell of an export, and distrusts bare scientific notation.
-const asCell = (value) =>
-  typeof value === "string" && (value.startsWith("'") || isScientific(value)) ? `'${value}` : value;
+const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
+const TAKEN_FOR_A_VALUE = new RegExp(
+  `^(?=.*\\d)([\\d\\s.,/:%$€£()+-]|(?<=\\d)e(?=[\\d+-])|${MONTH}|(?<=[\\d ])[ap]m?$)+$|^(true|false|#.+[!?a])$`,
+  "i",
+);
+const SURVIVES_AS_A_NUMBER = /^(0|[1-9]\d{0,10})$/;
 
-const itemCells = (item) => ({ ...item, niin: item.niin && formatNiin(item.niin), exportId: item.id });
+/** The import drops one leading apostrophe from every cell of an export, and distrusts bare scientific notation. */
+const needsMarkAnywhere = (text) => text.startsWith("'") || isScientific(text);
 
-const serialCells = ({ serialNumber, status, condition, notes, holder, jobRef }) => ({
-  ...{ serialNumber, condition, holder, jobRef },
-  serialStatus: status,
-  serialNotes: notes,
-  quantity: status === "on_hand" ? 1 : 0,
+/** A spreadsheet that opens a CSV file turns `00123` into 123, and the bin `3-4` into a date. */
+const needsMarkInCsv = (text) =>
+  needsMarkAnywhere(text) || (text.length <= 60 && TAKEN_FOR_A_VALUE.test(text) && !SURVIVES_AS_A_NUMBER.test(text));
+
+const cellsOf = (row, needsMark) =>
+  FIELDS.map((field) => {
+    const value = row[field];
+    return typeof value === "string" && !SAFE_IN_A_SPREADSHEET.includes(field) && needsMark(value)
+      ? `'${value}`
+      : value;
+  });
+
+const serialCells = ({ serialNumber, status, condition, notes, dueOn, dueFor }) => ({
+  ...{ serialNumber, serialStatus: status, condition, serialNotes: notes, serialDueOn: dueOn, serialDueFor: dueFor },
+  quantity: status === "turned_in" ? 0 : 1,
 });
 
-/** Yields the text of a CSV file that imports back as the same items: a row for each item, or for each serial. */
-export function* inventoryCsv(items, serialsOf) {
-  const rows = items.flatMap((item) => {
-    const serials = serialsOf(item.id);
-    return serials.length ? serials.map((serial) => ({ ...itemCells(item), ...serialCells(serial) })) : itemCells(item);
-  });
+const awayCells = ({ status, holder, jobRef, dueBack }) => ({ serialStatus: status, holder, jobRef, dueBack });
+
+function rowsOf(item, serials, away) {
+  const own = { ...item, niin: formatStockNumber(item), exportId: item.id };
+  if (!serials.length) return [own, ...away.map((part) => ({ ...own, ...awayCells(part), quantity: part.quantity }))];
+  const awayOfSerial = new Map(away.map((part) => [part.serialId, awayCells(part)]));
+  return serials.map((serial) => ({ ...own, ...serialCells(serial), ...awayOfSerial.get(serial.id) }));
+}
+
+const HEADER = FIELDS.map((field) => IMPORT_TITLES[field]);
+const allRows = ({ items, serialsOf, awayOf }) =>
+  items.flatMap((item) => rowsOf(item, serialsOf(item.id), awayOf(item.id)));
+
+/**
+ * A workbook's rows that import back as the same `items`: one for each item or serial, and one for each loan or loss of
+ * a tool. `awayOf(itemId)` gives those as `{status, quantity, serialId?, holder?, jobRef?, dueBack?}`.
+ */
+export const inventoryRows = (stock) => [HEADER, ...allRows(stock).map((row) => cellsOf(row, needsMarkAnywhere))];
+
+/** Yields the same rows as the text of a CSV file. */
+export function* inventoryCsv(stock) {
+  const rows = allRows(stock);
   yield CSV_START + toCsvLines([HEADER]);
-  for (let from = 0; from < rows.length; from += 1000) {
-    yield toCsvLines(rows.slice(from, from + 1000).map((row) => IMPORT_FIELDS.map((field) => asCell(row[field]))));
+  for (let from = 0; from < rows.length; from += ROWS_PER_PART) {
+    yield toCsvLines(rows.slice(from, from + ROWS_PER_PART).map((row) => cellsOf(row, needsMarkInCsv)));
   }
 }

@@ -6,7 +6,7 @@ import { MAX_PHOTO_BYTES } from "#domain/photos.js";
 import { change } from "../backend/tests/support/changes.js";
 import { jpeg } from "../backend/tests/support/images.js";
 import { AGREES, installationsPerTest, succeeded } from "../backend/tests/support/installation.js";
-import { csvOf, importAs, sheetXml, workbookOf } from "../backend/tests/support/spreadsheets.js";
+import { csvOf, importAs, workbookOfXml } from "../backend/tests/support/spreadsheets.js";
 import { peakMemoryOf } from "./support/memory.js";
 import { say } from "./support/programs.js";
 
@@ -90,8 +90,8 @@ const LOADS = {
     const largest = csvOf([["Item", "UI", "Qty", "Notes"], ...Array.from({ length: MAX_IMPORT_ROWS }, row)]);
     const files = [
       largest,
-      workbookOf({ Stock: sheetXml(" ".repeat(70 * MB)) }),
-      workbookOf({ Stock: sheetXml('<row r="900000000"><c r="A900000000"><v>1</v></c></row>') }),
+      workbookOfXml(" ".repeat(70 * MB)),
+      workbookOfXml('<row r="900000000"><c r="A900000000"><v>1</v></c></row>'),
       largest,
     ];
     expect(await statusesOf(files.length, (at) => importAs(admin, sections.a.id, files[at]))).toEqual([200, 413]);

@@ -1,6 +1,6 @@
 import fs from "node:fs/promises";
 import path from "node:path";
-import { csvOf, workbookOf } from "../backend/tests/support/spreadsheets.js";
+import { csvOf, withPart, workbookOf } from "../backend/tests/support/spreadsheets.js";
 import { ROOT } from "../scripts/steps/run.js";
 import {
   button,
@@ -45,6 +45,11 @@ async function chooseFile(page, name, content) {
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: /^Choose (a|another) file$/ }).click();
   await (await chooser).setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+}
+
+async function downloadOf(page, name) {
+  const [download] = await Promise.all([page.waitForEvent("download"), page.getByRole("button", { name }).click()]);
+  return fs.readFile(await download.path());
 }
 
 async function lookAt(page, name) {
@@ -101,7 +106,7 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
   await button(page, "Print: Serial register").waitFor();
   await lookAt(page, "sheets");
   const inventory = await print(device, "Inventory by bin");
-  expect(inventory).toContain(MARKUP);
+  expect(inventory.replace(/\s+/g, " ")).toContain(MARKUP);
   expect(inventory).toMatch(/B-9\t[^]*B-10\t[^]*T-1\t\* WRENCH,TORQUE\t01-000-0001\tEA\t1\t2\t/);
   expect(inventory).toMatch(/Unsent changes on this device: 1[^]*Unsent, in\sthe figures\tWRENCH,TORQUE/);
   expect(await print(device, "Signed-out list")).toMatch(/Test mechanic\t\* WRENCH,TORQUE[^\t]*\t2 EA\tWO-7/);
@@ -122,30 +127,44 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
   });
 });
 
-test("a workbook's unknown columns are matched by hand, and the export of it adds nothing again", async () => {
+test("a workbook's tab and columns are chosen by hand, and its edited export updates the items", async () => {
   const { page } = await app.open(lead, { address: "/import" });
-  const rows = [
-    ["Thing", "UI", "Have"],
-    ["BOLT,MACHINE", "EA", 4],
-  ];
-  await chooseFile(page, "list.xlsx", workbookOf({ Stock: rows }));
-  await button(page, "Change").click();
-  for (const [column, meaning] of Object.entries({ Thing: "Nomenclature", Have: "Quantity" })) {
-    await button(page, `${column}: Leave out`).click();
-    await dialog(page).getByRole("radio", { name: meaning }).click();
+  const rows = [["Thing", "Got"], ...Array.from({ length: 12 }, (_, at) => [`BOLT ${at + 1}`, 4]), ["NUT", "some"]];
+  await chooseFile(page, "list.xlsx", workbookOf({ Cover: [["Test list"]], Stock: rows }));
+  async function choose(name, option) {
+    await button(page, name).click();
+    await dialog(page).getByRole("radio", { name: option, exact: true }).click();
   }
-  await text(page, "1 row read · 1 new item · total quantity 4").waitFor();
+  await choose("Tab: Cover", "Stock");
+  await button(page, "Change").click();
+  await choose("Thing: Leave out", "Nomenclature");
+  await choose("Got: Leave out", "Quantity");
+  await choose("Unit where none is given: EA, each", "BX, box");
+  await button(page, "Next page").click();
+  await text(page, "BOLT 12").waitFor();
   await lookAt(page, "import-columns");
-  await button(page, "Import 1 item").click();
+  expect(String(await downloadOf(page, "Save the rows to correct"))).toMatch(/14,.*not a number.*,NUT,some/);
+  await button(page, "Import 12 items").click();
   await button(page, "Open the inventory").click();
-  await button(page, "Issue BOLT,MACHINE").waitFor();
+  await button(page, "Issue BOLT 1").waitFor();
   await button(page, "Back").click();
 
   await openFromMenu(page, "Inspection sheets");
-  const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Export CSV" }).click();
-  const exported = await fs.readFile(await (await download).path());
+  const exported = await downloadOf(page, /^Export .xlsx/);
+  const edit = (part, from, to) => (file) => withPart(file, part, (xml) => xml.replace(from, to));
+  const renamed = edit("xl/sharedStrings.xml", ">BOLT 1<", ">HEX BOLT<")(exported);
   await page.goto("/import");
-  await chooseFile(page, "inventory-main.csv", exported);
-  await expect(text(page, "1 row is already in")).toBeShown();
+  await chooseFile(
+    page,
+    "inventory-main.xlsx",
+    edit("xl/worksheets/sheet1.xml", /(?<=r="F2"[^>]*><v>)4/, "9")(renamed),
+  );
+  await choose("Where the quantity differs: Keep the recorded quantity", "Record the file's as a count");
+  await text(page, "12 rows read · 0 new items · 1 changed · 1 counted · 11 the same").waitFor();
+  await text(page, "Nomenclature: BOLT 1 → HEX BOLT").scrollIntoViewIfNeeded();
+  await lookAt(page, "import-changes");
+  await button(page, "Update 1 item").click();
+  await text(page, "Imported into Main").waitFor();
+  const { items } = await app.api.call(lead, "GET", "/items?q=hex");
+  expect(items).toMatchObject([{ quantity: 9, unitOfIssue: "BX" }]);
 });

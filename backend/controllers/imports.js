@@ -7,24 +7,29 @@ import { canSomewhere } from "#domain/permissions.js";
 import { withUpload } from "../middleware/importUpload.js";
 import { importItems } from "../services/import/index.js";
 import { MAX_COLUMNS } from "../services/import/reading/header.js";
+import { wholeNumber } from "./querySchemas.js";
 
 const BAD_COLUMNS = `Give columns as JSON that maps a field to its column, from 0. The fields are ${IMPORT_FIELDS.join(", ")}.`;
 const isColumn = (index) => Number.isInteger(index) && index >= 0 && index < MAX_COLUMNS;
 
+const BAD_ANSWERS = "Give answers as JSON that maps a question's id to one of its options.";
+
+const flag = v.pipe(
+  v.optional(v.any(), ""),
+  v.transform((given) => given === "true"),
+);
+const jsonMap = (key, value, message) =>
+  v.optional(v.pipe(v.string(message), v.parseJson(undefined, message), v.record(key, value, message)));
+
 const formSchema = v.object({
   sectionId: itemFields.sectionId,
   category: v.optional(itemFields.category, "bench_stock"),
-  commit: v.pipe(
-    v.optional(v.any(), ""),
-    v.transform((commit) => commit === "true"),
-  ),
-  columns: v.optional(
-    v.pipe(
-      v.string(BAD_COLUMNS),
-      v.parseJson(undefined, BAD_COLUMNS),
-      v.record(v.picklist(IMPORT_FIELDS, BAD_COLUMNS), v.custom(isColumn, BAD_COLUMNS), BAD_COLUMNS),
-    ),
-  ),
+  commit: flag,
+  whole: flag,
+  sheet: v.optional(v.string("Give a tab's name.")),
+  columns: jsonMap(v.picklist(IMPORT_FIELDS, BAD_COLUMNS), v.custom(isColumn, BAD_COLUMNS), BAD_COLUMNS),
+  answers: jsonMap(v.string(), v.string(BAD_ANSWERS), BAD_ANSWERS),
+  seenVersion: v.optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)),
 });
 
 export async function items(req, res) {

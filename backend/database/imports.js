@@ -1,15 +1,22 @@
+import { fromThousandths } from "#domain/quantity.js";
 import { query } from "./table.js";
+import { items } from "./tables.js";
 
 const ITEMS_PER_PAGE = 1000;
 
 /** The next page of an organization's items, deleted ones too, with only what tells one from another. */
-export const itemNamesAfter = (db, orgId, afterId) =>
-  query(
+export async function itemNamesAfter(db, orgId, afterId) {
+  const rows = await query(
     db,
-    "select id, sectionId, deletedAt, category, niin, partNumber, nomenclature, unitOfIssue, location from items " +
-      `where orgId = ? and id > ? order by id limit ${ITEMS_PER_PAGE}`,
+    "select id, sectionId, deletedAt, category, niin, partNumber, nomenclature, unitOfIssue, location, quantity " +
+      `from items where orgId = ? and id > ? order by id limit ${ITEMS_PER_PAGE}`,
     [orgId, afterId],
   );
+  return rows.map((row) => ({ ...row, quantity: fromThousandths(row.quantity) }));
+}
 
-export const serialNumbersOf = (db, orgId, itemId) =>
-  query(db, "select id, comparableNumber from serials where orgId = ? and itemId = ?", [orgId, itemId]);
+/** Whole items, each with how many of it are `away`: signed out, lost or broken. */
+export async function itemsWithIds(db, orgId, ids) {
+  const found = await items.whereIn(db, orgId, "id", ids);
+  return found.map((item) => ({ ...item, away: item.holdings.reduce((sum, { quantity }) => sum + quantity, 0) }));
+}

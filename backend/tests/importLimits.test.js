@@ -3,7 +3,7 @@ import path from "node:path";
 import fc from "fast-check";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from "#domain/importing.js";
 import { backendForFile } from "./support/backend.js";
-import { importAs, sheetXml, workbookOf } from "./support/spreadsheets.js";
+import { importAs, workbookOfXml } from "./support/spreadsheets.js";
 import { newUnit } from "./support/unit.js";
 
 const FILE = "Item,UI,Qty\nBOLT,EA,4";
@@ -46,12 +46,12 @@ test("the limit of bytes is exact", async () => {
 });
 
 test("a small workbook that unpacks to far more is refused", async () => {
-  const file = workbookOf({ Stock: sheetXml(" ".repeat(70 * 1024 * 1024)) });
+  const file = workbookOfXml(" ".repeat(70 * 1024 * 1024));
   expect((await preview(file).expect(413)).body.message).toContain("unpacks");
 });
 
 test("a file that exhausts the reader is refused, and the server goes on", async () => {
-  await preview(workbookOf({ Stock: sheetXml('<row r="900000000"><c r="A900000000"><v>1</v></c></row>') })).expect(413);
+  await preview(workbookOfXml('<row r="900000000"><c r="A900000000"><v>1</v></c></row>')).expect(413);
   await preview(FILE).expect(200);
 });
 

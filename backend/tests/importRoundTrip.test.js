@@ -4,6 +4,7 @@ import { inventoryCsv } from "#domain/inventoryCsv.js";
 import { CATEGORIES, isLent, isSerialized, SERIAL_STATUSES } from "#domain/items.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue } from "./support/changes.js";
+import { exportableStockOf } from "./support/importing.js";
 import { importAs } from "./support/spreadsheets.js";
 import { newUnit } from "./support/unit.js";
 
@@ -67,11 +68,6 @@ function changesOf({ serials, quantity, ...fields }, sectionId) {
   return [change("item.create", item), ...serials.flatMap(ofSerial)];
 }
 
-async function stockOf(unit) {
-  const { items, serials } = (await unit.admin.get("/changes").expect(200)).body;
-  return { items, serialsOf: (itemId) => serials.filter((serial) => serial.itemId === itemId) };
-}
-
 function contentOf({ items, serialsOf }) {
   const OWN = ["id", "orgId", "itemId", "sectionId", "issueId", "createdBy", "version", "updatedAt", "issuedAt"];
   const written = (row) => JSON.stringify(row, (key, value) => (OWN.includes(key) ? undefined : value));
@@ -84,12 +80,19 @@ test("an export imports back unchanged, and adds nothing to where it came from",
   for (const item of [...items, ...items.slice(0, 30)]) {
     await backend.services.writer.apply(source.admin.member, changesOf(item, source.sections.a.id));
   }
-  const stock = await stockOf(source);
+  const stock = await exportableStockOf(source);
   expect(stock.items.length).toBeGreaterThan(400);
-  const file = [...inventoryCsv(stock.items, stock.serialsOf)].join("");
+  const file = [...inventoryCsv(stock)].join("");
   const importInto = async (unit) => (await importAs(unit.lead, unit.sections.a.id, file).expect(200)).body;
 
   expect(await importInto(target)).toMatchObject({ problems: [], warnings: [] });
-  expect(contentOf(await stockOf(target))).toEqual(contentOf(stock));
-  for (const unit of [source, target]) expect(await importInto(unit)).toMatchObject({ itemCount: 0, serialCount: 0 });
+  expect(contentOf(await exportableStockOf(target))).toEqual(contentOf(stock));
+  for (const unit of [source, target])
+    expect(await importInto(unit)).toMatchObject({
+      itemCount: 0,
+      serialCount: 0,
+      changed: [],
+      possiblySame: [],
+      warnings: [],
+    });
 });

@@ -15,6 +15,8 @@ const standIn = standInForFile();
 
 const ANSWER = {
   ...{ rowsRead: 2, itemCount: 1, serialCount: 0, totalQuantity: 4, headerRow: 1, warnings: [] },
+  ...{ version: 7, changed: [], same: [], possiblySame: [] },
+  questions: [{ id: "unit", kind: "unit", options: ["EA", "BX"], answer: "EA", row: 2, count: 1 }],
   columns: [
     { index: 0, heading: "Item", field: "nomenclature" },
     { index: 1, heading: "Have", field: null },
@@ -31,23 +33,27 @@ async function chooseFile(size) {
   await press("Choose a file");
 }
 
-test("a lead previews a file, corrects a column, and confirms again after a lost connection", async () => {
+test("a lead previews a file, corrects a column and a unit, and confirms again after a lost connection", async () => {
   await chooseFile(100);
   for (const shown of ["BOLT", "Row 3 · Item", "Left out: Have"]) expect(await screen.findByText(shown)).toBeVisible();
   await press("Change");
   await press("Have: Leave out");
   await press("Quantity", "radio");
-  expect(sendImport.mock.calls.map(([, { commit }]) => commit)).toEqual([undefined, undefined]);
+  await press("Unit where none is given: EA, each");
+  await press("BX, box", "radio");
+  expect(sendImport.mock.calls.map(([, { commit }]) => commit)).toEqual([undefined, undefined, undefined]);
 
   sendImport.mockRejectedValueOnce({ status: 0 });
   await press("Import 1 item");
-  expect(await screen.findByText(/Importing again adds only the rest/)).toBeVisible();
+  expect(await screen.findByText(/Importing again does only the rest/)).toBeVisible();
   await press("Import 1 item");
   expect(await screen.findByText("Imported into Main")).toBeVisible();
   expect(sendImport.mock.lastCall[1]).toMatchObject({
     file: { uri: "file:///list.csv" },
     sectionId: standIn.unit.sections.a.id,
     columns: { nomenclature: 0, quantity: 1 },
+    answers: { unit: "BX" },
+    seenVersion: 7,
     commit: true,
   });
 });

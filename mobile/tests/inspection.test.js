@@ -65,14 +65,14 @@ test("a sheet holds only its section, keeps text as text, and lists what is unse
   const html = await printed("Inventory by bin");
   expect(html).toContain("* &#60;script&#62;X");
   expect(html).toMatch(/Unsettled: 1.*Refused, not in the figures.*Test driver/);
-  expect(html).not.toMatch(/<script|ELSEWHERE|Others' refused/);
+  expect(html).not.toMatch(/<script|ELSEWHERE|Others.+ refused/);
 });
 
 test("a sheet says when its printer cannot see everyone's refusals, and can be shared as a PDF", async () => {
   await standIn.enterAs(standIn.unit.maintainer);
   await renderScreen("Sheets");
   await syncRound();
-  expect(await printed("Low-stock list")).toMatch(/Page 1 of 1.*Others' refused.*No item is at or below/);
+  expect(await printed("Low-stock list")).toMatch(/Page 1 of 1.*Others.+ refused.*No item is at or below/);
 
   printToFileAsync.mockRejectedValueOnce(new Error("Test fault")).mockResolvedValue({ uri: "file:///sheet.pdf" });
   await press("Share PDF: Serial register");

@@ -9,11 +9,11 @@ const MAX_SILENCE_MS = 30_000;
 
 /**
  * Runs an import in a child process with limits on memory and time, so that no file can stall or crash the server.
- * The child reaches the database by calling the functions of `host`.
+ * The child reaches the database only through `calls`.
  */
-export function runInChildProcess(request, host, log) {
+export function runInChildProcess(calls, log) {
   const options = { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "ipc"] };
-  const job = fork(JOB_PROCESS, [JSON.stringify(request)], options);
+  const job = fork(JOB_PROCESS, options);
   const stop = () => job.kill("SIGKILL");
   let watchdog = setTimeout(stop, MAX_SILENCE_MS);
   let hasWritten = false;
@@ -28,7 +28,7 @@ export function runInChildProcess(request, host, log) {
   async function answerCall({ call, input }) {
     clearTimeout(watchdog);
     hasWritten ||= call === "apply";
-    job.send(await host[call](input));
+    job.send(await calls[call](input));
     watchdog = setTimeout(stop, MAX_SILENCE_MS).unref();
   }
 

@@ -1,17 +1,43 @@
-/** Collects what an import has to say about rows. A problem's row is left out; a warning's row is imported. */
-export function createFindings(columns) {
-  const headings = new Map(columns.map(({ field, heading }) => [field, heading]));
-  const lists = { problems: [], warnings: [] };
-  const addTo = (list) => (row, field, message, code) =>
-    void list.push({ row, column: (field && (headings.get(field) ?? field)) ?? null, message, code });
+import { IMPORT_TITLES } from "#domain/importing.js";
+import { Refusal } from "#domain/errors.js";
+
+/** Collects what an import has to say about rows. A problem's row is left out; a warning's row is not. */
+export function createFindings() {
+  const problems = [];
+  const warnings = [];
+  const addTo = (list) => (row, field, message, code) => void list.push({ row, field, message, code });
+  const problem = addTo(problems);
   return {
-    problem: addTo(lists.problems),
-    warning: addTo(lists.warnings),
-    alreadyThere: (row, message) => addTo(lists.problems)(row, null, message, "already_there"),
-    hasColumn: (field) => headings.has(field),
-    inRowOrder() {
-      for (const list of Object.values(lists)) list.sort((a, b) => a.row - b.row);
-      return lists;
+    problem,
+    warning: addTo(warnings),
+
+    /** The rows that `work(row)` accepts. A Refusal that it throws becomes that row's problem. */
+    accepted: (rows, work) =>
+      rows.filter((source) => {
+        try {
+          return work(source) !== false;
+        } catch (error) {
+          const isRowsFault = error instanceof Refusal && !error.details.answers;
+          if (!isRowsFault) throw error;
+          problem(source.row, ...Object.entries(error.details)[0]);
+          return false;
+        }
+      }),
+
+    rowsWithProblems: () => new Set(problems.map(({ row }) => row)),
+
+    /** The problems that a person can correct in the file. */
+    faults: () => problems.filter(({ code }) => !code),
+
+    /** Both lists in row order, each finding with its column's heading. */
+    report(columns) {
+      const headings = new Map(columns.map(({ field, heading }) => [field, heading]));
+      const present = ({ row, field, message, code }) => {
+        const column = field ? headings.get(field) || IMPORT_TITLES[field] : null;
+        return { row, column: column ?? null, message, code };
+      };
+      const inOrder = (list) => list.sort((a, b) => a.row - b.row).map(present);
+      return { problems: inOrder(problems), warnings: inOrder(warnings) };
     },
   };
 }

@@ -1,24 +1,38 @@
 import { requireRight } from "#domain/changes/shared.js";
 import { found } from "#domain/errors.js";
+import { can } from "#domain/permissions.js";
 import { catalogRecordsFor } from "../../database/catalog.js";
-import { itemNamesAfter, serialNumbersOf } from "../../database/imports.js";
-import { sections } from "../../database/tables.js";
+import { latestVersion } from "../../database/counter.js";
+import { itemNamesAfter, itemsWithIds } from "../../database/imports.js";
+import { serials } from "../../database/tables.js";
+import { listSections } from "../sections.js";
 import { runInChildProcess } from "./childProcess.js";
 import { queueImport } from "./importQueue.js";
 
-/** The database calls that the import's child process may make. */
-const hostFor = ({ db, writer }, member) => ({
-  catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
-  itemsAfter: (id) => itemNamesAfter(db, member.orgId, id),
-  serialsOf: (itemId) => serialNumbersOf(db, member.orgId, itemId),
-  apply: async (changes) =>
-    (await writer.apply(member, changes)).map(({ status, refusal, effect }) => ({ status, refusal, isNew: !!effect })),
-});
+/** The calls by which an import learns what is asked of it and reaches the database, if the member may import. */
+export async function callsFor({ db, writer }, member, request) {
+  const { orgId } = member;
+  const sections = (await listSections({ db }, member)).map(({ id, name }) => {
+    return { id, name, mayImport: can(member, "import", id) };
+  });
+  requireRight(member, "import", found(sections.find(({ id }) => id === request.sectionId)).id);
+  return {
+    request: async () => ({ ...request, sections, version: await latestVersion(db, orgId) }),
+    catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
+    itemsAfter: (id) => itemNamesAfter(db, orgId, id),
+    itemsWithIds: (ids) => itemsWithIds(db, orgId, ids),
+    serialsOf: (itemIds) => serials.whereIn(db, orgId, "itemId", itemIds),
+    apply: async (changes) =>
+      (await writer.apply(member, changes)).map(({ status, refusal, effect }) => ({
+        status,
+        refusal,
+        isNew: !!effect,
+      })),
+  };
+}
 
-/** Adds the items in the file at `path` to a section, or without `commit` says what that would do. Gives JSON text. */
+/** Imports the file at `path`, or without `commit` says what that would do. Gives JSON text. */
 export async function importItems(services, member, request) {
-  const section = await sections.byId(services.db, member.orgId, request.sectionId);
-  found(section && !section.deletedAt);
-  requireRight(member, "import", section.id);
-  return queueImport(member.orgId, () => runInChildProcess(request, hostFor(services, member), services.log));
+  const calls = await callsFor(services, member, request);
+  return queueImport(member.orgId, () => runInChildProcess(calls, services.log));
 }

@@ -1,52 +1,53 @@
 import fs from "node:fs/promises";
-import { fromThousandths, toThousandths } from "#domain/quantity.js";
+import { findDifferences } from "./differences.js";
+import { fillIn } from "./fillIn.js";
 import { createFindings } from "./findings.js";
-import { withoutExisting } from "./match.js";
+import { matchEntries } from "./match.js";
 import { mergeRecords } from "./merge.js";
+import { findOwners } from "./owners.js";
+import { createTally, previewOf, reportKnownRows } from "./preview.js";
+import { problemRowsCsv } from "./problemRows.js";
+import { createQuestions } from "./questions.js";
 import { readSheet } from "./reading/sheet.js";
-import { partsOf, writeEntries } from "./write.js";
+import { placeRecords, settleOtherSections } from "./sections.js";
+import { stepsOf } from "./steps.js";
+import { loadSerials, loadStock } from "./stock.js";
+import { writeEntries } from "./write.js";
 
-const PREVIEW_LENGTH = 20;
-
-const onHandIn = ({ entry, serial }) => (serial ? Number(serial.status === "on_hand") : entry.item.quantity);
-
-function previewOf(entry) {
-  const quantity = partsOf(entry).reduce((sum, part) => sum + onHandIn(part), 0);
-  const { niin = null, partNumber = null, location = "", ...item } = entry.item;
-  return { row: entry.rows[0], niin, partNumber, location, ...item, quantity, serialCount: entry.serials?.size ?? 0 };
+/** Reads the file into an entry for each of its items. The rows themselves are let go when this returns. */
+async function readEntries(request, ask, context) {
+  const { layout, table, usualUnit, records } = await readSheet(await fs.readFile(request.path), request, context);
+  const placed = placeRecords(await fillIn(ask, records, usualUnit, context), request, context);
+  const stock = await loadStock(ask, new Set(placed.map(({ sectionId }) => sectionId)));
+  const wanted = settleOtherSections(placed, stock, request, context);
+  if (wanted.some(({ serials }) => serials)) await loadSerials(ask, stock);
+  findOwners(wanted, stock);
+  const entries = mergeRecords(wanted, { ...context, hasQuantities: "quantity" in table.indexes });
+  matchEntries(entries, stock, context.questions);
+  const problemRows = request.whole ? problemRowsCsv(table, context.findings.faults()) : undefined;
+  return { entries, sheet: { rowsRead: table.rows.length, ...layout, problemRows } };
 }
 
-/** Reads the file and decides what it would add. The rows themselves are let go before the writing starts. */
-async function plan({ path, columns, sectionId, category }, ask) {
-  const { records, otherSheets, ...sheet } = await readSheet(await fs.readFile(path), columns);
-  const findings = createFindings(sheet.columns);
-  for (const name of otherSheets)
-    findings.warning(null, null, `The sheet “${name}” was not read. Import it by itself.`);
-  if (!findings.hasColumn("quantity") && !findings.hasColumn("serialNumber")) {
-    findings.warning(sheet.headerRow, null, "No column holds the quantity, so every item starts at 0.");
-  }
-  const merged = await mergeRecords(ask, records, category, findings);
-  const entries = await withoutExisting(ask, sectionId, merged, findings);
-  return { sheet: { rowsRead: records.length, ...sheet }, entries, findings };
-}
+const USUAL_PREVIEW_LENGTH = 20;
 
-/** Previews or commits an import. `ask(call, input)` reaches the database, through the calls of `hostFor`. */
-export async function runImport(request, ask) {
-  const { sectionId, commit } = request;
-  const { sheet, entries, findings } = await plan(request, ask);
-  const added = { itemCount: 0, serialCount: 0, thousandths: 0 };
-  function onAdded(part) {
-    added[part.serial ? "serialCount" : "itemCount"]++;
-    added.thousandths += toThousandths(onHandIn(part));
-  }
-  if (commit) await writeEntries(ask, { entries, sectionId, findings, onAdded });
-  else entries.flatMap(partsOf).forEach(onAdded);
-  const { thousandths, ...counts } = added;
+/** Previews or commits an import. `ask(call, input)` makes one of the calls of `callsFor`. */
+export async function runImport(ask) {
+  const request = await ask("request");
+  const findings = createFindings();
+  const questions = createQuestions(request.answers);
+  const context = { findings, questions, usualCategory: request.category, seenVersion: request.seenVersion };
+  const { entries, sheet } = await readEntries(request, ask, context);
+  await findDifferences(ask, entries, context);
+  reportKnownRows(entries, findings);
+  const tally = createTally();
+  if (request.commit) await writeEntries(ask, entries, { findings, onDone: tally.add });
+  else entries.flatMap(stepsOf).forEach(tally.add);
   return {
     ...sheet,
-    ...counts,
-    totalQuantity: fromThousandths(thousandths),
-    preview: entries.slice(0, PREVIEW_LENGTH).map(previewOf),
-    ...findings.inRowOrder(),
+    ...tally.totals(),
+    version: request.version,
+    questions: questions.close(findings),
+    ...previewOf(entries, request.whole && !request.commit ? Infinity : USUAL_PREVIEW_LENGTH),
+    ...findings.report(sheet.columns),
   };
 }

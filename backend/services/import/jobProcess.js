@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { Refusal } from "#domain/errors.js";
 import { runImport } from "./job.js";
 
-/** Calls the server's `host`, one call at a time. */
+/** Makes one of the server's calls. Only one is under way at a time. */
 async function ask(call, input) {
   process.send({ call, input });
   return (await once(process, "message"))[0];
@@ -10,7 +10,7 @@ async function ask(call, input) {
 
 process.on("disconnect", () => process.exit());
 try {
-  process.send({ answer: JSON.stringify(await runImport(JSON.parse(process.argv[2]), ask)) });
+  process.send({ answer: JSON.stringify(await runImport(ask)) });
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
   process.send({ refusal: error.toJSON() });

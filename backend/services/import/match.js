@@ -1,81 +1,150 @@
 import { isSerialized } from "#domain/items.js";
-import { importedId, isImportedId, serialIdOf } from "./ids.js";
-import { likenessOf } from "./merge.js";
+import { groupBy } from "./groupBy.js";
+import { importedId } from "./ids.js";
+import { differencesBetween, isSameKind, MAX_SURE_DIFFERENCES, traitsOf } from "./likeness.js";
+import { LEAVE_OUT } from "./questions.js";
 
-/** The section's items, by id and by likeness, and the ids of imported items that were deleted or are elsewhere. */
-async function loadStock(ask, sectionId) {
-  const stock = { byId: new Map(), byLikeness: new Map(), goneIds: new Set() };
-  for (let page, after = ""; (page = await ask("itemsAfter", after)).length; after = page.at(-1).id) {
-    for (const row of page) {
-      const { id, category } = row;
-      if (row.sectionId === sectionId && !row.deletedAt) {
-        const item = { id, category, likeness: likenessOf(row) };
-        stock.byId.set(id, item);
-        if (!stock.byLikeness.get(item.likeness)?.push(item)) stock.byLikeness.set(item.likeness, [item]);
-      } else if (isImportedId(id)) stock.goneIds.add(id);
+// Among more candidates than this, no single one is sure anyway.
+const MAX_CANDIDATES = 20;
+
+/** The ids that an entry's content gives, in order. A later one is for when the first has been deleted or moved. */
+function* idsOf({ sectionId, likeness, exportId }) {
+  for (let round = 0; ; round++) yield importedId(sectionId, likeness, exportId ?? "", round);
+}
+
+function firstId(entry, isWanted) {
+  for (const id of idsOf(entry)) if (isWanted(id)) return id;
+}
+
+const traitsOfEntry = (entry) =>
+  (entry.traits ??= traitsOf({ ...entry.stated, nomenclature: entry.filled.nomenclature }));
+const placeOf = ({ sectionId }, { bin }, inBin) => `${sectionId}\n${inBin ? bin : ""}\n`;
+
+/**
+ * Gives a function that finds an entry's items of the same kind, in its bin or in any. Names are filed by which numbers
+ * they have, so that thousands of washers with different NIINs are never compared with each other.
+ */
+function finderOf(items, inBin) {
+  const keysOf = ({ niin, part, name, words }, shelves) => [
+    ...(niin ? [`niin ${niin}`] : []),
+    ...(part ? [`part ${part}`] : []),
+    ...shelves.flatMap((shelf) => [`name ${shelf} ${name}`, `words ${shelf} ${words}`]),
+  ];
+  const shelfOf = ({ niin, part }) => (niin ? 1 : 0) + (part ? 2 : 0);
+  const filed = items.flatMap((item) =>
+    keysOf(item.traits, [shelfOf(item.traits)]).map((key) => ({ item, key: placeOf(item, item.traits, inBin) + key })),
+  );
+  const index = groupBy(filed, ({ key }) => key);
+  return (entry) => {
+    const traits = traitsOfEntry(entry);
+    const shelves = [0, 1, 2, 3].filter((shelf) => !(shelf & shelfOf(traits)));
+    const found = keysOf(traits, shelves).flatMap(
+      (key) => index.get(placeOf(entry, traits, inBin) + key)?.slice(0, MAX_CANDIDATES) ?? [],
+    );
+    return [...new Set(found.map(({ item }) => item))].filter((item) => isSameKind(traits, item.traits));
+  };
+}
+
+const distance = (entry, item) =>
+  differencesBetween(traitsOfEntry(entry), item.traits) + 2 * (isSerialized(entry) !== isSerialized(item));
+
+/** Pairs entries with items, each at most once. */
+function createPairing(entries, stock) {
+  const claimed = new Map(entries.filter(({ existing }) => existing).map((entry) => [entry.existing, entry]));
+  return {
+    claimed,
+    openEntries: () => entries.filter(({ existing, suspect }) => !existing && !suspect),
+    openItems: () => [...stock.byId.values()].filter((item) => !claimed.has(item)),
+    claim(entry, item, facts) {
+      if (!item || entry.existing || claimed.has(item)) return;
+      claimed.set(item, Object.assign(entry, { existing: item }, facts));
+    },
+  };
+}
+
+function pairAlike({ openEntries, openItems, claim }, stock) {
+  const isHereOrFree = (entry) => (id) => stock.byId.get(id)?.sectionId === entry.sectionId || !stock.spentIds.has(id);
+  for (const entry of openEntries()) {
+    entry.id = firstId(entry, isHereOrFree(entry));
+    if (stock.byId.get(entry.id)?.likeness === entry.likeness) claim(entry, stock.byId.get(entry.id));
+  }
+  const placed = ({ sectionId, likeness }) => sectionId + likeness;
+  const alike = groupBy(openItems(), placed);
+  for (const entry of openEntries()) claim(entry, alike.get(placed(entry))?.pop());
+  // The item that this very row once made may have been renamed, or moved to another bin.
+  for (const entry of openEntries()) claim(entry, stock.byId.get(entry.id), { isEditedSince: true });
+}
+
+/** Pairs an entry and an item that differ a little, where neither has another so close. */
+function pairClose({ openEntries, openItems, claim, claimed }) {
+  // In a list that matches nothing else, another bin with another quantity may well be more stock.
+  const mayBeMoreStock = ({ traits, quantity = 0 }, item) =>
+    !claimed.size && !!traits.bin && !!item.traits.bin && traits.bin !== item.traits.bin && quantity !== item.quantity;
+  for (let allowed = 0; allowed <= MAX_SURE_DIFFERENCES; allowed++) {
+    for (const inBin of [true, false]) {
+      const [entries, items] = [openEntries(), openItems()];
+      if (!entries.length || !items.length) return;
+      const find = finderOf(items, inBin);
+      const isClose = ({ entry, item }) => distance(entry, item) <= allowed && !mayBeMoreStock(entry, item);
+      const pairs = entries.flatMap((entry) => find(entry).map((item) => ({ entry, item }))).filter(isClose);
+      const [ofEntry, ofItem] = [groupBy(pairs, ({ entry }) => entry), groupBy(pairs, ({ item }) => item)];
+      for (const { entry, item } of pairs) {
+        if (ofEntry.get(entry).length === 1 && ofItem.get(item).length === 1) claim(entry, item, { isJudged: true });
+      }
     }
   }
-  return stock;
 }
 
-/** Gives each entry its `id`, and its `existing` item if the section has one. An item matches at most one entry. */
-function pairUp(entries, sectionId, { byId, byLikeness, goneIds }) {
-  const claimed = new Set();
+/** Gives an entry its `suspect`: an item that it may be, although too much differs or several are as close. */
+function findSuspects({ openEntries, openItems, claimed }) {
+  const [entries, items] = [openEntries(), openItems()];
+  if (!entries.length) return;
+  // Where the file gives an item less than it has, the rest may have moved to this row.
+  const shrunk = [...claimed].filter(([item, { quantity }]) => quantity < item.quantity).map(([item]) => item);
+  const find = finderOf([...items, ...shrunk], false);
+  for (const entry of entries) [entry.suspect] = find(entry).sort((a, b) => distance(entry, a) - distance(entry, b));
 
-  function firstId({ likeness, exportId }, isSpent) {
-    for (let round = 0; ; round++) {
-      const id = importedId(sectionId, likeness, exportId ?? "", round);
-      if (!goneIds.has(id) && !isSpent?.(id)) return id;
-    }
-  }
-
-  function claim(entry, item) {
-    if (!item || entry.existing || claimed.has(item)) return;
-    claimed.add(item);
-    Object.assign(entry, { existing: item, id: item.id });
-  }
-
-  const ownItem = (entry) => byId.get(entry.exportId) ?? byId.get(entry.id);
+  // A corrected name or number leaves a bin and a quantity that only one row and one item have.
+  const spot = ({ sectionId, quantity }, { bin }) => `${sectionId}\n${bin}\n${quantity}`;
+  const spotOf = (entry) => spot(entry, traitsOfEntry(entry));
+  const [rowsAt, itemsAt] = [groupBy(entries, spotOf), groupBy(items, (item) => spot(item, item.traits))];
   for (const entry of entries) {
-    entry.id = firstId(entry);
-    if (ownItem(entry)?.likeness === entry.likeness) claim(entry, ownItem(entry));
-  }
-  for (const entry of entries) {
-    const alike = byLikeness.get(entry.likeness);
-    while (!entry.existing && alike?.length) claim(entry, alike.pop());
-  }
-  for (const entry of entries) {
-    // Its own item may have been renamed, or moved to another bin.
-    claim(entry, ownItem(entry));
-    if (!entry.existing && byId.has(entry.id)) entry.id = firstId(entry, (id) => byId.has(id));
+    const [item, other] = itemsAt.get(spotOf(entry)) ?? [];
+    const isOnlyPair = item && !other && rowsAt.get(spotOf(entry)).length === 1;
+    if (isOnlyPair && (entry.traits.name === item.traits.name || (entry.traits.bin && claimed.size)))
+      entry.suspect ??= item;
   }
 }
 
-/** An import that was cut short can leave an item with only some of its serials. */
-const mayLackSerials = ({ existing, serials }) =>
-  existing && serials && isSerialized(existing) && isImportedId(existing.id);
+/** What to do with a row that may already be in: leave it out, unless the person says that such rows are new. */
+export const settleDoubt = (questions, row) =>
+  questions.settle("doubts", null, row, () => ({ options: [LEAVE_OUT, "new"], usual: LEAVE_OUT })).answer;
 
-async function dropKnownSerials(ask, entry, findings) {
-  const stored = await ask("serialsOf", entry.id);
-  const known = new Set(stored.flatMap(({ id, comparableNumber }) => [id, comparableNumber]));
-  for (const [number, { row, serialNumber }] of entry.serials) {
-    if (!known.has(number) && !known.has(serialIdOf(entry.id, number))) continue;
-    entry.serials.delete(number);
-    findings.alreadyThere(row, `This section already has serial ${serialNumber}, so it was left alone.`);
-  }
-}
-
-function describeExisting({ existing, likeness, serials }) {
-  if (existing.likeness !== likeness) return "This section already has this item, under another name, number or bin.";
-  return `This section already has this item, so it was left alone.${serials ? " Add any new serials on the item." : ""}`;
-}
-
-/** The entries that have something to add to the section, each with its item's `id`. The others are reported. */
-export async function withoutExisting(ask, sectionId, entries, findings) {
-  pairUp(entries, sectionId, await loadStock(ask, sectionId));
+/** Applies the person's answers. Each entry that had a choice keeps it in `choice`. */
+function settleDoubts(entries, { claimed, claim }, questions) {
   for (const entry of entries) {
-    if (mayLackSerials(entry)) await dropKnownSerials(ask, entry, findings);
-    else if (entry.existing) for (const row of entry.rows) findings.alreadyThere(row, describeExisting(entry));
+    const [row] = entry.rows;
+    const offer = (options, usual) =>
+      (entry.choice = { id: `match:${row}`, options, answer: questions.answerTo(`match:${row}`, options, usual) })
+        .answer;
+    if (entry.isJudged && offer(["same", "new"], "same") === "new") entry.existing = undefined;
+    if (!entry.suspect || entry.existing) continue;
+    const mayBeSame = !claimed.has(entry.suspect) && isSerialized(entry) === isSerialized(entry.suspect);
+    const answer = offer([LEAVE_OUT, "new", ...(mayBeSame ? ["same"] : [])], settleDoubt(questions, row));
+    if (answer === "same") claim(entry, entry.suspect);
+    entry.isLeftOut = answer === LEAVE_OUT;
   }
-  return entries.filter((entry) => !entry.existing || (mayLackSerials(entry) && entry.serials.size > 0));
+}
+
+/** Gives each entry its item's `id`, and the `existing` item if the section has it. A doubtful one `isLeftOut`. */
+export function matchEntries(entries, stock, questions) {
+  const pairing = createPairing(entries, stock);
+  pairAlike(pairing, stock);
+  pairClose(pairing);
+  findSuspects(pairing);
+  settleDoubts(entries, pairing, questions);
+  const isFree = (id) => !stock.spentIds.has(id);
+  for (const entry of entries) {
+    entry.id = entry.existing?.id ?? (entry.id && isFree(entry.id) ? entry.id : firstId(entry, isFree));
+  }
 }

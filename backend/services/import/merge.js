@@ -1,121 +1,139 @@
 import * as v from "valibot";
 import { requireWhole } from "#domain/changes/shared.js";
-import { invalidField, Refusal } from "#domain/errors.js";
-import { isSerialized, itemFields } from "#domain/items.js";
+import { invalidField } from "#domain/errors.js";
+import { isLent, isSerialized, itemFields } from "#domain/items.js";
 import { addQuantities, MAX_QUANTITY } from "#domain/quantity.js";
 import { comparable } from "#domain/text.js";
-import { unitCodeOf } from "#domain/units.js";
+import { likenessOf } from "./likeness.js";
 
-const NIINS_PER_CALL = 1000;
+const NOT_IN_STOCK = { issued: "issued", unserviceable: "unserviceable", lost: "lost", turned_in: "no longer held" };
 
-/** Items are alike when their number, name, unit and bin are. */
-export const likenessOf = ({ niin, partNumber, nomenclature, unitOfIssue, location }) =>
-  [niin ?? "", partNumber ?? "", nomenclature, unitCodeOf(unitOfIssue), location ?? ""].map(comparable).join("\n");
-
-const lacksWords = ({ item }) => item?.niin && !(item.nomenclature && item.unitOfIssue);
-
-async function fillFromCatalog(ask, records) {
-  const lacking = records.filter(lacksWords).map(({ item }) => item);
-  for (let from = 0; from < lacking.length; from += NIINS_PER_CALL) {
-    const items = lacking.slice(from, from + NIINS_PER_CALL);
-    const niins = items.map(({ niin }) => niin);
-    const catalog = new Map(await ask("catalogRecords", niins));
-    for (const item of items) {
-      item.nomenclature ||= catalog.get(item.niin)?.nomenclature;
-      item.unitOfIssue ||= catalog.get(item.niin)?.unitOfIssue;
-    }
-  }
-}
-
-function requireWords({ niin, nomenclature, unitOfIssue }) {
-  const advice = niin ? ", and the NIIN catalog has none for it" : "";
-  if (!nomenclature) throw invalidField("nomenclature", `This row has no item name${advice}.`);
-  if (!unitOfIssue) throw invalidField("unitOfIssue", `This row has no unit of issue${advice}.`);
-}
-
-function addSerials(entry, { row, serials }) {
+function addSerials(entry, { serials }, seen) {
+  // One serial cannot be in two bins, so it is looked for among all rows of the same number and name.
+  const kind = entry.exportId ? entry.key : entry.likeness.slice(0, entry.likeness.lastIndexOf("\n"));
   const added = new Map();
   for (const serial of serials) {
-    const number = comparable(serial.serialNumber);
-    const twin = entry.serials.get(number) ?? added.get(number);
+    const key = `${kind}\n${comparable(serial.serialNumber)}`;
+    const twin = seen.get(key) ?? added.get(key);
     if (twin) throw invalidField("serialNumber", `Serial ${serial.serialNumber} is already in row ${twin.row}.`);
-    added.set(number, { ...serial, row });
+    added.set(key, serial);
   }
-  added.forEach((serial, number) => entry.serials.set(number, serial));
-}
-
-function addQuantity({ item }, quantity) {
-  if (isSerialized(item) && quantity) {
-    throw invalidField("serialNumber", "This item is serialized, so each one on hand needs its serial number.");
+  for (const [key, serial] of added) {
+    seen.set(key, serial);
+    entry.serials.push(serial);
   }
-  requireWhole(item, quantity);
-  const sum = addQuantities(item.quantity, quantity);
-  if (sum > MAX_QUANTITY) throw invalidField("quantity", "With the rows above, this is more than 999,999,999.");
-  item.quantity = sum;
 }
 
-function addNotes({ item }, { row, item: { notes } }, findings) {
-  if (!notes || `\n${item.notes}\n`.includes(`\n${notes}\n`)) return;
-  const joined = `${item.notes}\n${notes}`.trim();
-  if (v.is(itemFields.notes, joined)) item.notes = joined;
-  else findings.warning(row, "notes", "These notes do not fit beside those of the item's other rows.");
+function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, { findings, hasQuantities }) {
+  const amount = quantity ?? (status === "on_hand" ? 0 : 1);
+  if (isSerialized(entry) && amount) {
+    throw invalidField("serialNumber", "This item is serialized, so each one needs its serial number.");
+  }
+  requireWhole(entry, amount);
+  const owned = addQuantities(entry.owned, amount);
+  if (owned > MAX_QUANTITY) throw invalidField("quantity", "With the rows above, this is more than 999,999,999.");
+  if (quantity === undefined && hasQuantities && !isCopy) {
+    findings.warning(row, "quantity", `The quantity is empty, so it counts as ${amount}.`);
+  }
+  if (status === "on_hand") {
+    if (quantity !== undefined) entry.quantity = addQuantities(entry.quantity ?? 0, quantity);
+  } else if (isLent(entry) && status !== "turned_in") {
+    if (amount) entry.away.push({ row, status, quantity: amount, loan, condition });
+  } else {
+    const message = `These ${amount} are ${NOT_IN_STOCK[status]}, so they are not counted as on hand.`;
+    return findings.warning(row, "serialStatus", message);
+  }
+  entry.owned = owned;
 }
 
-function addRecord(entry, record, findings) {
-  const { category, quantity, minLevel = 0 } = record.item;
-  if (category && category !== entry.item.category) {
+function joinNotes(kept = "", notes, onTooLong) {
+  if (`\n${kept}\n`.includes(`\n${notes}\n`)) return kept;
+  const joined = `${kept}\n${notes}`.trim();
+  return v.is(itemFields.notes, joined) ? joined : (onTooLong(), kept);
+}
+
+/** Typed rows add to each other. Rows of an export repeat their item, so its first row counts, as in a merged cell. */
+function addFields({ stated, rows }, { row, item, exportId, condition, status }, { findings }) {
+  const warn = (field, message) => findings.warning(row, field, message);
+  const addNotes = (notes) =>
+    (stated.notes = joinNotes(stated.notes, notes, () =>
+      warn("notes", "These notes do not fit beside the item's others."),
+    ));
+  for (const field in item) {
+    const [kept, value] = [stated[field], item[field]];
+    if (value === undefined || value === kept) continue;
+    if (kept === undefined) stated[field] = value;
+    else if (!exportId && field === "notes") addNotes(value);
+    else if (!exportId && typeof value === "number") stated[field] = Math.max(kept, value);
+    else if (comparable(String(kept ?? "")) !== comparable(String(value ?? ""))) {
+      warn(
+        field,
+        `Row ${rows[0]} is the same item and says otherwise. An item has one value here, so the first is used.`,
+      );
+    }
+  }
+  if (condition && status === "on_hand") addNotes(`Condition: ${condition}`);
+}
+
+function addRecord(entry, record, context) {
+  const { category } = record.item;
+  if (category && category !== entry.category && !record.exportId) {
     throw invalidField("category", "Another row gives this item a different category.");
   }
-  if (record.serials) addSerials(entry, record);
-  else addQuantity(entry, quantity ?? 0);
-  if (!record.serials && quantity === undefined && findings.hasColumn("quantity")) {
-    findings.warning(record.row, "quantity", "The quantity is empty or a formula error, so it counts as 0.");
-  }
-  entry.item.minLevel = Math.max(entry.item.minLevel, minLevel);
-  addNotes(entry, record, findings);
+  if (record.serials) addSerials(entry, record, context.seenSerials);
+  else addQuantity(entry, record, context);
+  addFields(entry, record, context);
   entry.rows.push(record.row);
 }
 
-function judging(findings, judge) {
-  return (record) => {
-    try {
-      if (!record.fault) judge(record);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      record.fault = { field: Object.keys(error.details)[0], message: error.message };
-      findings.problem(record.row, record.fault.field, error.message);
+/** Any of an item's rows may settle its category. What is lent or broken is a tool, since only tools are tracked so. */
+function categoryOf({ records, serials, existing }, { usualCategory, findings }) {
+  if (serials) return "serialized";
+  const named = records.find(({ item }) => item.category)?.item.category ?? existing?.category;
+  if (named) return named;
+  const usual = records.find((record) => record.usualCategory)?.usualCategory ?? usualCategory;
+  const away = records.find(({ status }) => status !== "on_hand" && status !== "turned_in");
+  if (!away || isLent({ category: usual }) || !records.every(({ quantity }) => Number.isInteger(quantity ?? 0)))
+    return usual;
+  findings.warning(
+    away.row,
+    "serialStatus",
+    `Some of this item is ${NOT_IN_STOCK[away.status]}, so it is taken for a tool.`,
+  );
+  return "tool";
+}
+
+function groupIntoEntries(records) {
+  const ownerOfKey = new Map();
+  for (const record of records) {
+    record.likeness = likenessOf({ ...record.item, ...record.filled });
+    record.key = `${record.sectionId}\n${record.exportId ?? ""}\n${record.likeness}`;
+    if (record.owner) ownerOfKey.set(record.key, record.owner);
+  }
+  const entries = new Map();
+  for (const record of records) {
+    const { key, likeness, sectionId, exportId, filled, suspect, owner: existing = ownerOfKey.get(key) } = record;
+    if (!entries.has(existing ?? key)) {
+      const sums = { stated: {}, quantity: undefined, owned: 0, away: [], rows: [], records: [] };
+      entries.set(existing ?? key, { key, likeness, sectionId, exportId, filled, suspect, existing, ...sums });
     }
-  };
+    const entry = entries.get(existing ?? key);
+    entry.records.push(record);
+    if (record.serials) entry.serials ??= [];
+  }
+  return [...entries.values()];
 }
 
 /**
- * Adds alike rows together, into entries of `{likeness, exportId, item, serials, rows}`. Items of an export stay apart,
- * however alike. `usualCategory` is for those whose rows name none.
+ * Adds the rows of each item together. An entry has the fields that they `stated`, its `category`, the `quantity` on
+ * hand if any row gives one, what is `away` on loan, lost or broken, its `serials`, and the `existing` item if known.
  */
-export async function mergeRecords(ask, records, usualCategory, findings) {
-  const entries = new Map();
-
-  function findEntry(record) {
-    const { item, exportId, serials } = record;
-    requireWords(item);
-    const likeness = likenessOf(item);
-    const key = likeness + (exportId ?? "");
-    const blank = { quantity: 0, minLevel: 0, notes: "" };
-    if (!entries.has(key)) entries.set(key, { likeness, exportId, item: { ...item, ...blank }, rows: [] });
-    const entry = (record.entry = entries.get(key));
-    if (serials) entry.serials ??= new Map();
-    entry.item.category = entry.serials ? "serialized" : (entry.item.category ?? item.category);
-  }
-
-  function add(record) {
-    record.entry.item.category ??= usualCategory;
-    addRecord(record.entry, record, findings);
-  }
-
-  for (const { row, fault } of records) if (fault) findings.problem(row, fault.field, fault.message);
-  await fillFromCatalog(ask, records);
-  // Any of an item's rows may settle its category, so all are seen before any is added.
-  records.forEach(judging(findings, findEntry));
-  records.forEach(judging(findings, add));
-  return [...entries.values()].filter(({ rows }) => rows.length);
+export function mergeRecords(records, context) {
+  const merging = { ...context, seenSerials: new Map() };
+  return groupIntoEntries(records).filter((entry) => {
+    entry.category = categoryOf(entry, context);
+    context.findings.accepted(entry.records, (record) => addRecord(entry, record, merging));
+    entry.records = undefined;
+    return entry.rows.length > 0;
+  });
 }

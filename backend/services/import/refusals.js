@@ -7,7 +7,10 @@ export const tooLarge = (reason) =>
 export const tooManyRows = () => tooLarge(`This file has more than ${MAX_IMPORT_ROWS.toLocaleString("en-US")} rows.`);
 
 export const unreadable = () =>
-  invalidField("file", "This file could not be read. Save it as CSV or as .xlsx, without a password, and try again.");
+  invalidField(
+    "file",
+    "This file could not be read. Save it as CSV, .xlsx, .xls or .ods, without a password, and try again.",
+  );
 
 export const stoppedPartWay = () =>
   new Refusal("server_error", { message: "The import stopped part way. Run it again to add the rest." });

@@ -1,42 +1,32 @@
-import { strToU8, zipSync } from "fflate";
+import { utils, write } from "@e965/xlsx";
+import { strToU8, unzipSync, zipSync } from "fflate";
 import Papa from "papaparse";
 
 export const csvOf = (rows, options) => Papa.unparse(rows, options);
 
-const SCHEMAS = "http://schemas.openxmlformats.org";
-const escaped = (text) => text.replace(/[&<]/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
-function cellXml(value, column, row) {
-  const address = String.fromCharCode(65 + column) + row;
-  if (typeof value === "number") return `<c r="${address}"><v>${value}</v></c>`;
-  return value ? `<c r="${address}" t="inlineStr"><is><t>${escaped(value)}</t></is></c>` : "";
+/** A workbook of tabs, each given by name as rows, or as `{rows, merges?, isHidden?}`. A cell may be SheetJS's object. */
+export function workbookOf(tabsByName, bookType = "xlsx") {
+  const book = utils.book_new();
+  for (const [name, tab] of Object.entries(tabsByName)) {
+    const { rows = tab, merges = [], isHidden } = tab;
+    const sheet = utils.aoa_to_sheet(rows, { dense: true });
+    utils.book_append_sheet(book, { ...sheet, "!merges": merges.map(utils.decode_range) }, name);
+    utils.book_set_sheet_visibility(book, name, isHidden ? 1 : 0);
+  }
+  return write(book, { type: "buffer", bookType, bookSST: true, compression: true });
 }
 
-export const sheetXml = (rowsXml) =>
-  `<worksheet xmlns="${SCHEMAS}/spreadsheetml/2006/main"><sheetData>${rowsXml}</sheetData></worksheet>`;
+/** A zipped workbook with the text of one part changed. */
+export function withPart(workbook, name, change) {
+  const parts = unzipSync(workbook);
+  return Buffer.from(zipSync({ ...parts, [name]: strToU8(change(Buffer.from(parts[name]).toString())) }, { level: 1 }));
+}
 
-const rowXml = (cells, at) =>
-  `<row r="${at + 1}">${cells.map((value, column) => cellXml(value, column, at + 1)).join("")}</row>`;
-
-/** An .xlsx file of sheets, each given by name as rows of up to 26 cells, or as its XML. */
-export function workbookOf(sheetsByName) {
-  const sheets = Object.entries(sheetsByName);
-  const each = (write) => sheets.map(([name], at) => write(at + 1, name)).join("");
-  const type = `${SCHEMAS}/officeDocument/2006/relationships`;
-  const listed = each((id, name) => `<sheet name="${name}" sheetId="${id}" r:id="rId${id}"/>`);
-  const linked = each(
-    (id) => `<Relationship Id="rId${id}" Type="${type}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
+/** An .xlsx file whose rows are this XML. */
+export const workbookOfXml = (rowsXml) =>
+  withPart(workbookOf({ Stock: [["Item"]] }), "xl/worksheets/sheet1.xml", (xml) =>
+    xml.replace(/(?<=<sheetData>).*(?=<\/sheetData>)/, rowsXml),
   );
-  const files = {
-    "xl/workbook.xml": `<workbook xmlns:r="${type}"><sheets>${listed}</sheets></workbook>`,
-    "xl/_rels/workbook.xml.rels": `<Relationships>${linked}</Relationships>`,
-  };
-  sheets.forEach(([, rows], at) => {
-    files[`xl/worksheets/sheet${at + 1}.xml`] = Array.isArray(rows) ? sheetXml(rows.map(rowXml).join("")) : rows;
-  });
-  const entries = Object.entries(files).map(([name, xml]) => [name, strToU8(xml)]);
-  return Buffer.from(zipSync(Object.fromEntries(entries), { level: 1 }));
-}
 
 /** Supertest's request to import a file as a person of `newUnit`. It commits unless the fields say otherwise. */
 export const importAs = (person, sectionId, file, fields) =>

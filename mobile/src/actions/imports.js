@@ -1,3 +1,4 @@
+import { saveCsv } from "../platform/files";
 import { countItems, sendImport } from "../services/imports";
 import { engineFor } from "../stores/engines";
 import { clientFor } from "../stores/session";
@@ -7,6 +8,8 @@ export { pickSpreadsheet } from "../platform/spreadsheetPicker";
 const PROGRESS_EVERY_MS = 700;
 
 export const previewImport = (orgId, request, onSent) => sendImport(clientFor(orgId), request, onSent);
+
+export const saveProblemRows = (csv) => saveCsv("rows-to-correct.csv", [csv]);
 
 /** Imports a file. `onProgress` gets `{sent}` while the file travels, then `{added}` as the section's items grow. */
 export async function commitImport(orgId, request, onProgress) {

@@ -1,13 +1,19 @@
-import { inventoryCsv } from "@benchstock/domain/inventoryCsv.js";
-import { saveCsv } from "../platform/files";
+import { signedOut } from "@benchstock/domain/holdings.js";
+import { inventoryCsv, inventoryRows } from "@benchstock/domain/inventoryCsv.js";
+import { saveCsv, saveXlsx } from "../platform/files";
 import { currentEngine } from "../stores/engines";
 
 export { canSharePdf, printHtml, sharePdf } from "../platform/printing";
 
 export const lastSyncedAt = () => currentEngine().syncedAt();
 
-/** Saves a section's items as this device shows them. */
-export function exportSection(view, { id, name }) {
-  const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.csv`;
-  return saveCsv(fileName, inventoryCsv(view.findItems({ sectionIds: [id] }), view.serialsOf));
+/** Saves a section's items as this device shows them. `format` is "csv" or "xlsx". */
+export function exportSection(view, { id, name }, format) {
+  const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.${format}`;
+  const awayOf = (itemId) =>
+    signedOut([view.item(itemId)], view.serialsOf(itemId)).map((loan) => ({ ...loan, status: "issued" }));
+  const stock = { items: view.findItems({ sectionIds: [id] }), serialsOf: view.serialsOf, awayOf };
+  return format === "csv"
+    ? saveCsv(fileName, inventoryCsv(stock))
+    : saveXlsx(fileName, "Inventory", inventoryRows(stock));
 }

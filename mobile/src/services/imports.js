@@ -2,15 +2,12 @@
 const IMPORT_STALL_MS = 5 * 60_000;
 
 /** Previews a file, or with `commit` imports it. `onSent` gets the fraction of the file that has been sent. */
-export function sendImport(client, { file, sectionId, category, columns, commit }, onSent) {
+export function sendImport(client, { file, ...fields }, onSent) {
   const form = new FormData();
-  const fields = {
-    sectionId,
-    category,
-    commit: String(!!commit),
-    ...(columns && { columns: JSON.stringify(columns) }),
-  };
-  for (const [name, value] of Object.entries({ ...fields, file })) form.append(name, value);
+  for (const [name, value] of Object.entries({ ...fields, whole: true })) {
+    if (value !== undefined) form.append(name, typeof value === "string" ? value : JSON.stringify(value));
+  }
+  form.append("file", file);
   return client.post("/imports/items", form, {
     headers: { "Content-Type": "multipart/form-data" },
     stallMs: IMPORT_STALL_MS,

@@ -1,34 +1,87 @@
-import { niinOf } from "#domain/stockNumber.js";
-import { filledCells } from "./header.js";
+import { isStockNumber, quoted, splitUnit } from "./cells.js";
+import { filledCells, holdsFigures, knownFieldsIn } from "./header.js";
 
-const TOTAL = /^((grand|sub)[ -]?)?totals?\b|\b(sub-?)?totals?:?$/i;
-const BARE_TOTAL = /^((grand|sub)[ -]?)?totals?:?$/i;
+export const NUMBER_FIELDS = ["quantity", "minLevel", "stockTo"];
+export const DATE_FIELDS = ["dueOn", "serialDueOn", "dueBack"];
+
+const REPEAT = "It repeats the headings.";
+const SURE_TOTAL =
+  /^((grand|sub|page)[ -]?)?(totals?|sum)( (items|lines|count|qty|quantity|on hand|for .*))?$|^(sub-?)?totals? ?[:(-]|\b(sub-?)?totals?:$/i;
+const POSSIBLE_TOTAL = /^((grand|sub)[ -]?)?totals?\b|\b(sub-?)?totals?$/i;
 const FOOTER =
-  /^\W*(page \d|end of|as of|(prepared|printed|generated|exported|counted|approved|inventoried) (by|on|at)\b|(signature|signed|source|date|notes?) ?:|(cui|fouo|unclassified|signature)\W*$)/i;
+  /^\W*(page \d|end of (report|list|data|file|inventory)|as of|(prepared|printed|generated|exported|counted|approved|inventoried) (by|on|at)\b|(signature|signed|source|date|notes?) ?:|(cui|fouo|unclassified|signature)\W*$)/i;
 
-/** The rows under a header, as `{row, cells, values, written}`, without totals, footers and repeats of the header. */
-export function itemRowsOf(rows, header, indexes) {
-  const columns = Object.entries(indexes);
-  const below = rows.slice(header.at + 1).map((row) => ({
-    ...row,
-    written: Object.fromEntries(columns.map(([field, index]) => [field, row.cells[index] ?? ""])),
-  }));
-  const isIdentified = ({ niin = "", serialNumber, exportId }) =>
-    !!(niinOf(niin) || /^\d{7,8}$/.test(niin) || serialNumber || exportId);
-  const isItemLike = ({ written }) =>
-    isIdentified(written) || !!written.unitOfIssue || (!!written.nomenclature && /^\d/.test(written.quantity));
-  const repeatsHeader = ({ written }) => columns.every(([field, index]) => written[field] === header.cells[index]);
+/** A row's cells by field. A workbook's numbers and dates are taken by their value, whatever their format. */
+function writtenIn({ cells, values }, columns) {
+  const written = {};
+  for (const [field, index] of columns) {
+    const value = values?.[index];
+    const isOfType = value !== undefined && (typeof value === "number" ? NUMBER_FIELDS : DATE_FIELDS).includes(field);
+    written[field] = isOfType ? String(value) : (cells[index] ?? "");
+  }
+  return written;
+}
 
-  function isTotalOrFooter(row) {
-    const labels = filledCells(row.cells).slice(0, 2);
-    if (isIdentified(row.written)) return false;
-    if (row.written.unitOfIssue) return BARE_TOTAL.test(labels[0]) || (!row.written.quantity && FOOTER.test(labels[0]));
-    return labels.some((label) => TOTAL.test(label)) || FOOTER.test(labels[0]);
+const isIdentified = ({ niin = "", serialNumber, exportId }) => !!(isStockNumber(niin) || serialNumber || exportId);
+const amountOf = ({ quantity = "" }) => Number(splitUnit(quantity).number.replace(",", ".")) || 0;
+
+/** Gives a function that says, for each row in turn, why it is no item. */
+function judgeOfRows(header, indexes) {
+  const columns = Object.values(indexes);
+  const sums = { all: 0, group: 0 };
+
+  function isTotal({ cells, written }) {
+    const labels = filledCells(cells).slice(0, 2);
+    if (labels.some((label) => SURE_TOTAL.test(label))) return true;
+    if (!labels.some((label) => POSSIBLE_TOTAL.test(label))) return false;
+    // "Total station" is an instrument, and "Hardware total" is not. Only a total equals the rows above it.
+    const isSum = [sums.all, sums.group].some((sum) => sum > 0 && Math.abs(sum - amountOf(written)) < 0.001);
+    return !written.unitOfIssue && (isSum || /totals?$/i.test(labels[0]));
   }
 
-  const kept = below.filter((row) => !repeatsHeader(row) && !isTotalOrFooter(row));
-  // Text directly under the last item may be a faulty item, so it is kept. After an empty row it is a footer.
-  let end = kept.findLastIndex(isItemLike) + 1;
-  while (end < kept.length && (end === 0 || kept[end].row === kept[end - 1].row + 1)) end++;
-  return kept.filter(({ cells }, at) => at < end || filledCells(cells).length > 1);
+  function whyNoItem(row) {
+    const { cells, written } = row;
+    if (columns.every((index) => cells[index] && cells[index] === header.cells[index])) return REPEAT;
+    if (isIdentified(written)) return undefined;
+    const filled = filledCells(cells);
+    if (isTotal(row)) return "It was taken for a total.";
+    if (!amountOf(written) && FOOTER.test(filled[0])) return "It was taken for a footer.";
+    const isNameInPlainList = written.nomenclature && !("quantity" in indexes);
+    if (filled.length === 1 && !isNameInPlainList) return "It has only one cell, like a heading or a note.";
+  }
+
+  return (row) => {
+    const reason = whyNoItem(row);
+    const amount = reason ? 0 : amountOf(row.written);
+    sums.all += amount;
+    sums.group = reason ? 0 : sums.group + amount;
+    return reason;
+  };
+}
+
+const startsAnotherTable = ({ cells }) => !holdsFigures(cells) && knownFieldsIn(cells) > 2;
+
+/**
+ * The rows under a header that are meant as items, each with its cells by field in `written`. Every other filled row
+ * is told to `onSkipped(row, message)`. A row under a second, different header has that header's row in `under`.
+ */
+export function itemRowsOf(rows, header, indexes, onSkipped) {
+  const skip = ({ row, cells }, reason) =>
+    onSkipped(row, `${quoted(filledCells(cells).join(" "))} is no item. ${reason}`);
+  const columns = Object.entries(indexes);
+  const whyNoItem = judgeOfRows(header, indexes);
+  const itemRows = [];
+  let under;
+  for (const row of rows.slice(0, header.firstAt)) skip(row, "It stands above the headings.");
+  for (const row of rows.slice(header.at + 1)) {
+    row.written = writtenIn(row, columns);
+    const reason = whyNoItem(row);
+    if (reason === REPEAT) under = undefined;
+    if (reason) skip(row, reason);
+    else if (!amountOf(row.written) && startsAnotherTable(row)) {
+      under = row.row;
+      skip(row, "It heads another table.");
+    } else itemRows.push(Object.assign(row, { under }));
+  }
+  return itemRows;
 }

@@ -5,79 +5,139 @@ import { parse } from "#domain/parse.js";
 import { quantitySchema } from "#domain/quantity.js";
 import { idSchema, optionalText } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
-import {
-  readCategory,
-  readNumber,
-  readSerialStatus,
-  readStockNumber,
-  refuseShortened,
-  unlessNone,
-  unmarked,
-} from "./cells.js";
+import { isFormulaError, isNothing, quoted, readStockNumber, refuseShortened, splitUnit, unmarked } from "./cells.js";
+import { NUMBER_FIELDS } from "./itemRows.js";
 
 const { sectionId, ...fieldsInAFile } = itemFields;
-const itemSchema = v.partial(v.object({ ...fieldsInAFile, quantity: quantitySchema }));
-const serialSchema = v.object({
-  serialNumber: serialFields.serialNumber,
-  condition: serialFields.condition,
-  serialNotes: serialFields.notes,
-  holder: optionalText(80),
-  jobRef: optionalText(60),
-});
+const rowSchema = v.partial(
+  v.object({
+    ...fieldsInAFile,
+    quantity: quantitySchema,
+    condition: serialFields.condition,
+    serialNotes: serialFields.notes,
+    holder: optionalText(80),
+    jobRef: optionalText(60),
+  }),
+);
+const serialNumberSchema = v.object({ serialNumber: serialFields.serialNumber });
 
-const mapValues = (cells, change) =>
-  Object.fromEntries(Object.entries(cells).map(([key, cell]) => [key, change(cell)]));
+// In these, "unknown" or "none" may be just what the writer means to say.
+const FREE_TEXT = ["nomenclature", "notes", "serialNotes", "condition", "serialStatus", "section"];
 
-/** Cells of our own export are read literally, without the guesses made for typed cells. */
-const exportedCells = (cells) => mapValues(cells, (cell) => cell.replace(/^'/, ""));
-
-function typedCells(cells) {
-  const typed = mapValues(cells, unmarked);
-  for (const field of ["niin", "partNumber", "serialNumber", "minLevel"]) typed[field] &&= unlessNone(typed[field]);
-  if (/^[\d.,]+$/.test(typed.unitOfIssue))
-    throw invalidField("unitOfIssue", "This is a number, not a unit such as EA.");
-  typed.unitOfIssue &&= unitCodeOf(typed.unitOfIssue);
-  typed.nomenclature &&= typed.nomenclature.replace(/\s+/g, " ");
-  const notesAreTheSerials = typed.serialNumber && typed.serialNotes === undefined;
-  return notesAreTheSerials ? { ...typed, serialNotes: typed.notes, notes: undefined } : typed;
+/** Cells of our own export are read literally, and an empty one clears its field. */
+function exportedCells(written) {
+  const cells = {};
+  for (const field in written) cells[field] = written[field].replace(/^'/, "");
+  return cells;
 }
 
-function readSerials(cells, quantity) {
-  const status = readSerialStatus(cells.serialStatus ?? "") ?? (cells.holder ? "issued" : "on_hand");
-  const numbers = quantity > 1 ? cells.serialNumber.split(/[,;\n]/) : [cells.serialNumber];
+/** In a typed list an empty cell says nothing, so it is left out. */
+function typedCells(written, warn) {
+  const cells = {};
+  for (const field in written) {
+    const cell = unmarked(written[field]);
+    if (isFormulaError(cell)) warn(field, `This cell shows the error ${cell}, and is taken as empty.`);
+    else if (cell && (FREE_TEXT.includes(field) || !isNothing(cell))) cells[field] = cell;
+  }
+  if (/^0+$/.test(cells.serialNumber)) delete cells.serialNumber;
+  if (/^[\d.,]+$/.test(cells.unitOfIssue))
+    throw invalidField("unitOfIssue", "This is a number, not a unit such as EA.");
+  cells.unitOfIssue &&= unitCodeOf(cells.unitOfIssue);
+  cells.nomenclature &&= [cells.nomenclature, cells.nameDetail].filter(Boolean).join(", ").replace(/\s+/g, " ");
+  if (!cells.serialNumber) return cells;
+  // Where a list has no columns of the serial's own, what its row says is about that serial.
+  if (!("serialNotes" in written)) [cells.serialNotes, cells.notes] = [cells.notes];
+  if (!("serialDueOn" in written)) [cells.serialDueOn, cells.serialDueFor, cells.dueOn] = [cells.dueOn, cells.dueFor];
+  return cells;
+}
+
+/** The row's numbers, and its unit, which may stand beside them as in `2 boxes`. */
+function readAmounts(cells, readNumber) {
+  const amounts = { unitOfIssue: cells.unitOfIssue || undefined };
+  for (const field of NUMBER_FIELDS) {
+    if (!cells[field]) continue;
+    const { number, unit } = splitUnit(cells[field]);
+    if (unit && unit !== unitCodeOf((amounts.unitOfIssue ??= unit))) {
+      throw invalidField(field, `${quoted(cells[field])} is not in this row's unit, ${amounts.unitOfIssue}.`);
+    }
+    amounts[field] = readNumber(field, number);
+  }
+  if (cells.minLevel === "") amounts.minLevel = 0;
+  if (cells.stockTo === "") amounts.stockTo = null;
+  return amounts;
+}
+
+function readNumbers(cells) {
+  const { niin, fsc, localNumber } = readStockNumber(cells.niin);
+  const hasTwoNumbers = localNumber && cells.partNumber && localNumber !== cells.partNumber;
+  return {
+    niin: cells.niin === "" ? null : niin,
+    fsc: fsc ?? (niin && /^\d{4}\b/.exec(cells.fsc)?.[0]),
+    partNumber: cells.partNumber || (localNumber ?? cells.partNumber),
+    notes: hasTwoNumbers ? `Stock number ${localNumber}\n${cells.notes ?? ""}` : cells.notes,
+  };
+}
+
+function readSerialNumbers(cell, quantity, status) {
+  const numbers = quantity > 1 ? cell.split(/[,;\n]/).filter((number) => number.trim()) : [cell];
   if (quantity !== undefined && quantity !== numbers.length && (quantity !== 0 || status === "on_hand")) {
     throw invalidField("quantity", `The quantity is ${quantity}, but the serial numbers count ${numbers.length}.`);
   }
-  if (status === "issued" && !cells.holder) {
-    throw invalidField("serialStatus", "An issued serial needs its holder, in a column headed “Issued to”.");
-  }
-  return numbers.map((serialNumber) => {
-    const { serialNotes, ...serial } = parse(serialSchema, { ...cells, serialNumber });
-    return { ...serial, status, notes: serialNotes };
-  });
+  return numbers.map((serialNumber) => parse(serialNumberSchema, { serialNumber }).serialNumber);
+}
+
+/** A quantity that is merged over several rows counts once, and not against each row's serial. */
+function quantityOf({ row, quantityMergedFrom }, { serialNumber }, quantity, warn) {
+  if (!quantityMergedFrom) return quantity;
+  if (serialNumber) return /[,;\n]/.test(serialNumber) ? quantity : undefined;
+  if (quantityMergedFrom === row) return quantity;
+  warn("quantity", `This quantity is merged with that of row ${quantityMergedFrom}, and is counted there.`);
+  return 0;
 }
 
 /**
- * What one row says, as `{item, serials?, exportId?}`. `written` holds the row's cells by field, and `markOf(field)`
- * gives a cell's decimal mark. Throws a Refusal that names the field at fault.
+ * What one row says: `{row, exportId?, section?, item, usualCategory?, quantity?, status, loan?, serials?}`. `item`
+ * holds only the fields that the row gives. `meaning` reads what depends on the rest of the file; see `meanings.js`.
+ * Throws a Refusal that names the field at fault.
  */
-export function readRecord(written, markOf) {
-  const exportId = v.is(idSchema, written.exportId) ? written.exportId.toLowerCase() : undefined;
+export function readRecord(source, meaning) {
+  const { row, written } = source;
+  const warn = (field, message) => meaning.warn(row, field, message);
+  const exportId = written.exportId && v.is(idSchema, written.exportId) ? written.exportId.toLowerCase() : undefined;
   for (const field of ["partNumber", "serialNumber"]) refuseShortened(field, written[field] ?? "");
-  const cells = exportId ? exportedCells(written) : typedCells(written);
-  const { niin, localNumber } = readStockNumber(cells.niin);
-  const numberIn = (field) => readNumber(field, cells[field], markOf(field) ?? (exportId && "."));
-  const hasTwoNumbers = localNumber && cells.partNumber && localNumber !== cells.partNumber;
-  const item = parse(itemSchema, {
-    niin,
-    partNumber: cells.partNumber || localNumber,
-    nomenclature: cells.nomenclature || undefined,
-    unitOfIssue: cells.unitOfIssue || undefined,
-    category: cells.serialNumber ? "serialized" : readCategory(cells.category ?? ""),
-    quantity: numberIn("quantity"),
-    minLevel: numberIn("minLevel"),
-    location: cells.location,
-    notes: hasTwoNumbers ? `Stock number ${localNumber}\n${cells.notes ?? ""}` : cells.notes,
+  const cells = exportId ? exportedCells(written) : typedCells(written, warn);
+  const { category, usualCategory } = cells.serialNumber ? { category: "serialized" } : meaning.category(row, cells);
+  const {
+    quantity: stated,
+    condition,
+    serialNotes,
+    holder,
+    jobRef,
+    ...item
+  } = parse(rowSchema, {
+    ...readAmounts(cells, (field, number) => meaning.number(source, field, number, !!exportId)),
+    ...readNumbers(cells),
+    ...meaning.due(row, cells, "dueOn", "dueFor"),
+    ...{ category, nomenclature: cells.nomenclature || undefined, shopName: cells.shopName, location: cells.location },
+    ...{ condition: cells.condition, serialNotes: cells.serialNotes, holder: cells.holder, jobRef: cells.jobRef },
   });
-  return { item, exportId, serials: cells.serialNumber ? readSerials(cells, item.quantity) : undefined };
+  const status = meaning.status(row, cells, !!exportId);
+  if (status === "issued" && !holder) {
+    throw invalidField("serialStatus", "What is signed out needs its holder, in a column headed “Issued to”.");
+  }
+  if (holder && status === "on_hand") warn("holder", `This row is on hand, so no loan to ${holder} is opened.`);
+  const loan =
+    holder && status !== "on_hand" ? { holder, jobRef, dueBack: meaning.day(row, cells, "dueBack") } : undefined;
+  const quantity = quantityOf(source, cells, stated, warn);
+  const record = { row, exportId, section: cells.section, item, usualCategory, quantity, status, loan };
+  if (!cells.serialNumber) return { ...record, condition };
+  const facts = {
+    status,
+    loan,
+    condition,
+    notes: serialNotes,
+    ...meaning.due(row, cells, "serialDueOn", "serialDueFor"),
+  };
+  const serialOf = (serialNumber) => ({ row, serialNumber, ...facts });
+  return { ...record, serials: readSerialNumbers(cells.serialNumber, quantity, status).map(serialOf) };
 }

@@ -2,12 +2,13 @@ import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
 import { rowBatches, UnreadableText } from "../../delimitedText.js";
 import { tooManyRows, unreadable } from "../refusals.js";
-import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
+import { findHeader, HEADER_SEARCH_ROWS, ROWS_IN_A_SPREADSHEET } from "./header.js";
 
 // Older programs pad text with NUL, and end a file with Ctrl-Z.
 // eslint-disable-next-line no-control-regex
 const FILLER = /[\0\x1a]/g;
-const ROWS_IN_A_SPREADSHEET = 1_048_576;
+// An .xls file is binary or, from some reporting systems, XML or a web page.
+const UNZIPPED_WORKBOOK = /^\xd0\xcf.\xe0\xa1\xb1|^(\xef\xbb\xbf)?<(\?xml|!doctype html|html|table)/i;
 const COLUMNS_IN_A_SPREADSHEET = 16_384;
 
 /** Collects the rows that hold anything, with their cells trimmed. */
@@ -22,10 +23,14 @@ function rowCollector() {
   return { rows, add };
 }
 
-function scoreOfHeader(firstRows) {
+function collect(sourceRows) {
   const { rows, add } = rowCollector();
-  for (const cells of firstRows) add({ cells });
-  const { known = 0, cells = [] } = findHeader(rows) ?? {};
+  sourceRows.forEach(add);
+  return rows;
+}
+
+function scoreOfHeader(firstRows) {
+  const { known = 0, cells = [] } = findHeader(collect(firstRows.map((cells) => ({ cells })))) ?? {};
   return known * 1000 + cells.length;
 }
 
@@ -41,31 +46,27 @@ async function readDelimited(bytes) {
     if (!(error instanceof UnreadableText)) throw error;
     throw error.row ? invalidField("file", `${error.message} Remove it, or save the list as .xlsx.`) : unreadable();
   }
-  return { rows, separator, otherSheets: [] };
+  return { rows, separator };
 }
 
-function textOfCell(value) {
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? "";
-  // A spreadsheet shows 15 digits. Any beyond those are the noise of binary fractions, or were never typed.
-  if (typeof value !== "number") return String(value ?? "");
-  return Math.abs(value) < 1e15 ? String(Number(value.toPrecision(15))) : value.toExponential();
-}
-
-async function readWorkbook(bytes) {
-  const { sheetsOf } = await import("./workbook.js");
-  const sheets = (await sheetsOf(bytes)).map(({ sheet, data }) => {
-    const headerRows = data.slice(0, 10 * HEADER_SEARCH_ROWS).map((values) => ({ cells: values.map(textOfCell) }));
-    return { name: sheet, data, listsItems: findHeader(headerRows)?.known > 1 };
-  });
-  const chosen = sheets.find(({ listsItems }) => listsItems) ?? sheets.find(({ data }) => data.length);
-  const { rows, add } = rowCollector();
-  chosen?.data.forEach((values, at) => add({ row: at + 1, cells: values.map(textOfCell), values }));
-  return { rows, otherSheets: sheets.filter((sheet) => sheet.listsItems && sheet !== chosen).map(({ name }) => name) };
+async function readWorkbook(bytes, isZipped, chosenName) {
+  const { tabsOf } = await import("./workbook.js");
+  const filled = tabsOf(bytes, isZipped).filter(({ rows }) => rows.some(({ cells }) => cells.some(Boolean)));
+  const visible = filled.filter(({ isHidden }) => !isHidden);
+  const listsItems = ({ rows }) => findHeader(collect(rows.slice(0, 10 * HEADER_SEARCH_ROWS)))?.known > 1;
+  const sheets = visible.map(({ name }) => name);
+  const chosen = chosenName ? visible[sheets.indexOf(chosenName)] : (visible.find(listsItems) ?? visible[0]);
+  if (chosenName && !chosen) throw invalidField("sheet", "The workbook has no visible tab of that name.");
+  const unread = filled.filter((tab) => tab !== chosen).map(({ name, isHidden }) => ({ name, isHidden }));
+  return { rows: collect(chosen?.rows ?? []), sheet: chosen?.name, sheets, unread };
 }
 
 /**
- * A CSV file or a workbook as `{rows, separator?, otherSheets}`. A row is `{row, cells, values?}`: its number, its
- * text, and in a workbook its typed values. `otherSheets` names further sheets that list items.
+ * A CSV file as `{rows, separator}`, or one tab of a workbook as `{rows, sheet, sheets, unread}`. A row is
+ * `{row, cells}`, and in a workbook also has the `values` behind its text and the columns that are `mergedFrom` a row.
  */
-export const readTable = async (bytes) =>
-  bytes.toString("latin1", 0, 4) === "PK\x03\x04" ? readWorkbook(bytes) : readDelimited(bytes);
+export async function readTable(bytes, sheetName) {
+  const start = bytes.toString("latin1", 0, 200);
+  const isZipped = start.startsWith("PK\x03\x04");
+  return isZipped || UNZIPPED_WORKBOOK.test(start) ? readWorkbook(bytes, isZipped, sheetName) : readDelimited(bytes);
+}

@@ -48,7 +48,7 @@ export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled
   return (
     <Card title={t("import.columns.title")} aside={toggle}>
       <Text variant="small" tone="quiet">
-        {t("import.columns.headerRow", { row: headerRow })}
+        {headerRow ? t("import.columns.headerRow", { row: headerRow }) : t("import.columns.noHeader")}
       </Text>
       {isOpen ? columns.map(choiceOf) : columns.filter((column) => !leftOut.includes(column)).map(lineOf)}
       {!isOpen && leftOut.length > 0 && (

@@ -1,12 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button, Card, Text } from "../../components/Common";
+import { saveProblemRows } from "../../actions/imports";
+import { Button, Card, ErrorNotice, Text } from "../../components/Common";
+import { useAction } from "../../hooks/useAction";
 import { joinFacts } from "../../utils/quantities";
 
 const MORE_AT_A_TIME = 100;
 
-function FindingList({ name, findings, shownAtFirst, tone }) {
+function FindingList({ name, findings, shownAtFirst, tone, children }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(shownAtFirst);
   if (!findings.length) return null;
@@ -34,20 +36,39 @@ function FindingList({ name, findings, shownAtFirst, tone }) {
           onPress={() => setShown(shown + MORE_AT_A_TIME)}
         />
       )}
+      {children}
     </Card>
   );
 }
 
-const isAlreadyThere = ({ code }) => code === "already_there";
-
-/** What an import has to say about rows, with those that need correcting first. */
-export function Findings({ answer: { problems, warnings } }) {
-  const faults = problems.filter((problem) => !isAlreadyThere(problem));
+function SaveProblemRows({ csv }) {
+  const { t } = useTranslation();
+  const save = useAction(() => saveProblemRows(csv));
   return (
     <>
-      <FindingList name="problems" tone="bad" shownAtFirst={10} findings={faults} />
-      <FindingList name="warnings" tone="caution" shownAtFirst={3} findings={warnings} />
-      <FindingList name="known" tone="quiet" shownAtFirst={3} findings={problems.filter(isAlreadyThere)} />
+      <ErrorNotice error={save.error} onRetry={save.retry} />
+      <Button compact variant="secondary" icon="download" label={t("import.findings.save")} onPress={save.run} />
+    </>
+  );
+}
+
+export const isLeftOut = ({ code }) => code !== "already_there";
+
+// Before the import, the questions and the preview show these, each with its choice.
+const SHOWN_AS_A_CHOICE = ["assumed", "differs", "possibly_there"];
+
+/** What an import has to say about rows, with those that need correcting first. */
+export function Findings({ answer: { problems, warnings, problemRows }, isDone }) {
+  const isShown = ({ code }) => isDone || !SHOWN_AS_A_CHOICE.includes(code);
+  const isSkipped = ({ code }) => code === "no_item";
+  const toCheck = warnings.filter((warning) => isShown(warning) && !isSkipped(warning));
+  return (
+    <>
+      <FindingList name="problems" tone="bad" shownAtFirst={10} findings={problems.filter(isLeftOut).filter(isShown)}>
+        {!!problemRows && <SaveProblemRows csv={problemRows} />}
+      </FindingList>
+      <FindingList name="warnings" tone="caution" shownAtFirst={3} findings={toCheck} />
+      <FindingList name="skipped" tone="quiet" shownAtFirst={3} findings={warnings.filter(isSkipped)} />
     </>
   );
 }

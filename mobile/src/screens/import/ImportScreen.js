@@ -11,25 +11,28 @@ import { useOneSection } from "../../hooks/useOneSection";
 import { useView } from "../../hooks/useSnapshot";
 import { useSession } from "../../stores/session";
 import { ColumnMatches } from "./ColumnMatches";
+import { Confirm } from "./Confirm";
 import { Findings } from "./Findings";
 import { ImportedPage } from "./ImportedPage";
 import { PreviewCard } from "./PreviewCard";
 import { Progress } from "./Progress";
+import { Questions } from "./Questions";
 import { useImport } from "./useImport";
 
 const LIMITS = { rows: MAX_IMPORT_ROWS, megabytes: MAX_IMPORT_MEGABYTES };
 
-function ImportForm({ sections, actor }) {
+function ImportForm({ sections, view }) {
   const { t } = useTranslation();
-  const { section, choice } = useOneSection(sections, actor);
+  const { section, choice } = useOneSection(sections, view.actor);
   const [category, setCategory] = useState("bench_stock");
-  const [{ picked, columns }, setSource] = useState({});
+  const [{ picked, sheet, columns, answers }, setSource] = useState({});
   const isTooLarge = picked?.size > MAX_IMPORT_BYTES;
   const request = useMemo(
-    () => (picked && !isTooLarge ? { file: picked.file, sectionId: section.id, category, columns } : null),
-    [picked, isTooLarge, section.id, category, columns],
+    () =>
+      picked && !isTooLarge ? { file: picked.file, sectionId: section.id, category, sheet, columns, answers } : null,
+    [picked, isTooLarge, section.id, category, sheet, columns, answers],
   );
-  const { preview, header, commit, progress, result } = useImport(request);
+  const { preview, layout, answer, commit, progress, result } = useImport(request);
   const pick = useAction(async () => {
     const chosen = await pickSpreadsheet();
     if (!chosen) return;
@@ -38,32 +41,27 @@ function ImportForm({ sections, actor }) {
   });
   if (result) return <ImportedPage result={result} section={section} onAnother={() => setSource({})} />;
 
-  const { data } = preview;
   const isBusy = commit.busy || (!!request && preview.loading);
-  const confirmLabel = data?.itemCount
-    ? t("import.confirm", { count: data.itemCount })
-    : t("import.confirmSerials", { count: data?.serialCount ?? 0 });
   const footer = isBusy ? (
-    <Progress {...progress} total={data?.itemCount} />
+    <Progress {...progress} total={answer?.itemCount} />
   ) : (
-    data?.itemCount + data?.serialCount > 0 && (
-      <>
-        {data.problems.length > 0 && (
-          <Text variant="small" tone="caution">
-            {t("import.leftOut", { count: data.problems.length })}
-          </Text>
-        )}
-        <ErrorNotice error={commit.error} />
-        {commit.error && <Text variant="small">{t("import.interrupted")}</Text>}
-        <Button icon="check" label={confirmLabel} onPress={() => commit.run()} />
-      </>
-    )
+    preview.data && <Confirm answer={preview.data} commit={commit} />
   );
+  function chooseSection(id) {
+    // Answers about what is already there do not hold for another section.
+    setSource({ picked, sheet, columns });
+    choice.onChange(id);
+  }
+  const choosing = {
+    answers,
+    disabled: commit.busy,
+    onAnswer: (id, value) => setSource({ picked, sheet, columns, answers: { ...answers, [id]: value } }),
+  };
   return (
     <Page title={t("import.title")} footer={footer}>
       <Banner slim title={t("import.heading")} subtitle={t("import.limits", LIMITS)} />
       <Card>
-        <ChoiceField label={t("import.section")} disabled={commit.busy} {...choice} />
+        <ChoiceField label={t("import.section")} disabled={commit.busy} {...choice} onChange={chooseSection} />
         <ChoiceField
           label={t("import.category")}
           hint={t("import.categoryHint")}
@@ -80,20 +78,38 @@ function ImportForm({ sections, actor }) {
           disabled={commit.busy}
           onPress={() => void pick.run()}
         />
+        {layout?.sheets?.length > 1 && (
+          <ChoiceField
+            label={t("import.tab")}
+            disabled={commit.busy}
+            options={layout.sheets.map((name) => ({ value: name, label: name }))}
+            value={sheet ?? layout.sheet}
+            onChange={(name) => setSource({ picked, sheet: name })}
+          />
+        )}
       </Card>
       {isTooLarge && <Notice tone="bad" message={t("import.tooLarge", LIMITS)} />}
       <ErrorNotice error={pick.error} />
       <ErrorNotice error={preview.error} onRetry={preview.retry} />
-      {header && (
+      {layout && (
         <ColumnMatches
-          header={header}
+          header={layout}
           chosen={columns}
           disabled={commit.busy}
-          onChange={(changed) => setSource({ picked, columns: changed })}
+          onChange={(changed) => setSource({ picked, sheet, columns: changed })}
         />
       )}
-      {data && <Findings answer={data} />}
-      {data && <PreviewCard answer={data} />}
+      {answer && (
+        <>
+          <Questions questions={answer.questions} view={view} {...choosing} />
+          <Findings answer={answer} />
+          <PreviewCard
+            answer={answer}
+            sectionNameOf={(id) => id !== section.id && view.section(id)?.name}
+            {...choosing}
+          />
+        </>
+      )}
     </Page>
   );
 }
@@ -103,7 +119,7 @@ export function ImportScreen() {
   const view = useView();
   const orgId = useSession((session) => session.orgId);
   const sections = view.sections().filter(({ id }) => can(view.actor, "import", id));
-  if (sections.length) return <ImportForm key={orgId} sections={sections} actor={view.actor} />;
+  if (sections.length) return <ImportForm key={orgId} sections={sections} view={view} />;
   return view.complete ? (
     <NotAllowedPage title={t("import.title")} />
   ) : (

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Notice, Page } from "../../components/Common";
 import { Findings } from "./Findings";
-import { Totals } from "./PreviewCard";
+import { Totals } from "./Totals";
 
 export function ImportedPage({ result, section, onAnother }) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function ImportedPage({ result, section, onAnother }) {
         <Button label={t("import.openInventory")} onPress={() => navigate("Inventory", { section: section.id })} />
         <Button variant="secondary" label={t("import.another")} onPress={onAnother} />
       </Card>
-      <Findings answer={result} />
+      <Findings isDone answer={result} />
     </Page>
   );
 }

@@ -1,49 +1,69 @@
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, ListRow, Text } from "../../components/Common";
-import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { Card, Chips, Fill, IconButton, Row, Text } from "../../components/Common";
+import { PreviewRow } from "./PreviewRow";
+import { Totals } from "./Totals";
 
-export function Totals({ answer: { rowsRead, itemCount, serialCount, totalQuantity } }) {
+const LISTS = ["possiblySame", "changed", "preview", "same"];
+const PAGE_LENGTH = 10;
+
+function Pager({ from, total, onTurn }) {
   const { t } = useTranslation();
+  const to = Math.min(from + PAGE_LENGTH, total);
   return (
-    <Text variant="label">
-      {joinFacts(
-        t("import.totals.rows", { count: rowsRead }),
-        t("import.totals.items", { count: itemCount }),
-        serialCount > 0 && t("import.totals.serials", { count: serialCount }),
-        t("import.totals.quantity", { quantity: formatQuantity(totalQuantity) }),
-      )}
-    </Text>
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        label={t("import.preview.previous")}
+        disabled={from === 0}
+        onPress={() => onTurn(from - PAGE_LENGTH)}
+      />
+      <Fill>
+        <Text center aria-live="polite">
+          {t("import.preview.page", { from: from + 1, to, total })}
+        </Text>
+      </Fill>
+      <IconButton
+        icon="chevron-right"
+        label={t("import.preview.next")}
+        disabled={to === total}
+        onPress={() => onTurn(to)}
+      />
+    </Row>
   );
 }
 
-export function PreviewCard({ answer }) {
+/** Every item of the file, a page at a time, by what would happen to it. */
+export function PreviewCard({ answer, sectionNameOf, ...choosing }) {
   const { t } = useTranslation();
-  const { preview, itemCount } = answer;
+  const [place, setPlace] = useState({});
+  const names = LISTS.filter((name) => answer[name].length > 0);
+  const name = names.includes(place.name) ? place.name : names[0];
+  const list = answer[name] ?? [];
+  const from = name === place.name && place.from < list.length ? place.from : 0;
   return (
     <Card title={t("import.preview.title")}>
       <Totals answer={answer} />
-      {preview.length === 0 && <Text tone="quiet">{t("import.preview.nothing")}</Text>}
-      {preview.map((item) => (
-        <ListRow
-          key={item.row}
-          variant="bare"
-          title={item.nomenclature}
-          subtitle={joinFacts(
-            item.niin ? formatNiin(item.niin) : item.partNumber,
-            item.location,
-            t(`inventory.categories.${item.category}`),
-          )}
-          trailing={
-            <Text variant="label" tone="accent">
-              {formatQuantity(item.quantity, item.unitOfIssue)}
-            </Text>
-          }
+      {name ? (
+        <Chips
+          hideLabel
+          label={t("import.preview.show")}
+          options={names.map((value) => ({
+            value,
+            label: t(`import.preview.lists.${value}`, { count: answer[value].length }),
+          }))}
+          value={name}
+          onChange={(chosen) => setPlace({ name: chosen, from: 0 })}
         />
-      ))}
-      {itemCount > preview.length && (
-        <Text tone="quiet">{t("import.preview.more", { count: itemCount - preview.length })}</Text>
+      ) : (
+        <Text tone="quiet">{t("import.preview.nothing")}</Text>
       )}
+      {list.length > PAGE_LENGTH && (
+        <Pager from={from} total={list.length} onTurn={(next) => setPlace({ name, from: next })} />
+      )}
+      {list.slice(from, from + PAGE_LENGTH).map((item) => (
+        <PreviewRow key={item.row} item={item} sectionName={sectionNameOf(item.sectionId)} {...choosing} />
+      ))}
     </Card>
   );
 }

@@ -5,40 +5,34 @@ import { useLoad } from "../../hooks/useLoad";
 import { useSession } from "../../stores/session";
 
 /**
- * Previews a `request` whenever it changes, and imports it on `commit.run()`. `header` is the file's
- * `{headerRow, columns}`, which stays while a corrected request is read.
+ * Previews a `request` whenever it changes, and imports it on `commit.run()`. While the same file is read with another
+ * choice, its last `answer` and its `layout` of tabs and columns stay on screen.
  */
 export function useImport(request) {
   const orgId = useSession((session) => session.orgId);
   const [progress, setProgress] = useState({});
-  const [lastRead, setLastRead] = useState({});
   const [imported, setImported] = useState({});
-
   const preview = useLoad(
-    useCallback(async () => {
-      if (!request) return undefined;
-      const keepHeader = (header) => header?.columns && setLastRead({ file: request.file, header });
-      try {
-        const answer = await previewImport(orgId, request, (sent) => setProgress({ request, sent }));
-        keepHeader(answer);
-        return answer;
-      } catch (error) {
-        keepHeader(error.details);
-        throw error;
-      }
-    }, [orgId, request]),
+    useCallback(
+      async () => (request ? previewImport(orgId, request, (sent) => setProgress({ request, sent })) : undefined),
+      [orgId, request],
+    ),
   );
+
+  const [lastRead, setLastRead] = useState({});
+  const layout = preview.data ?? (preview.error?.details?.columns && preview.error.details);
+  if (layout && layout !== lastRead.layout) setLastRead({ file: request.file, layout, answer: preview.data });
+  const shown = request && lastRead.file === request.file ? lastRead : {};
 
   const commit = useAction(async () => {
     setProgress({});
-    const result = await commitImport(orgId, request, (step) => setProgress({ request, ...step }));
+    const confirmed = { ...request, seenVersion: preview.data.version };
+    const result = await commitImport(orgId, confirmed, (step) => setProgress({ request, ...step }));
     setImported({ request, result });
   });
 
   return {
-    preview,
-    commit,
-    header: request && lastRead.file === request.file ? lastRead.header : undefined,
+    ...{ preview, commit, layout: shown.layout, answer: preview.error ? undefined : shown.answer },
     progress: progress.request === request ? progress : {},
     result: imported.request === request ? imported.result : undefined,
   };

@@ -61,7 +61,11 @@ function SectionPapers({ view, section }) {
       <PaperCard
         title={t("inspection.export.title")}
         about={t("inspection.export.about")}
-        actions={[{ icon: "download", name: "inspection.export.action", run: () => exportSection(view, section) }]}
+        actions={["csv", "xlsx"].map((format) => ({
+          icon: "download",
+          name: `inspection.export.${format}`,
+          run: () => exportSection(view, section, format),
+        }))}
       />
     </>
   );

@@ -1,0 +1,207 @@
+import fs from "node:fs";
+import fc from "fast-check";
+import { IMPORT_FIELDS } from "#domain/importing.js";
+import { backendForFile } from "./support/backend.js";
+import { importerForEachTest, lines } from "./support/importing.js";
+import { csvOf } from "./support/spreadsheets.js";
+
+const importer = importerForEachTest(backendForFile());
+const { importing, stock } = importer;
+
+const sheet = (name) => fs.readFileSync(new URL(`sheets/${name}.csv`, import.meta.url));
+const said = ({ warnings }) => warnings.map(({ message }) => message).join("\n");
+const answersOf = ({ questions }) => Object.fromEntries(questions.map(({ id, answer }) => [id, answer]));
+const previewing = (file, fields) => importing(file, { commit: false, ...fields });
+
+test.each(
+  Object.entries({
+    "no-unit": [
+      { quantity: 200, unitOfIssue: "EA" },
+      { nomenclature: "HOSE CLAMP", partNumber: "HC-20", quantity: 12, unitOfIssue: "EA", location: "A-1" },
+    ],
+    "supply-system-headings": [
+      { niin: "001234567", unitOfIssue: "HD", quantity: 3, location: "A01B2", minLevel: 1 },
+      { niin: "012345678", nomenclature: "FILTER ELEMENT,FLUID", quantity: 12, location: "A01A1", minLevel: 4 },
+    ],
+    "authorized-and-on-hand": [{ quantity: 3 }],
+    "stock-means-quantity": [
+      { nomenclature: "RIVET", quantity: 1234567, niin: null, partNumber: null },
+      { nomenclature: "WRENCH", quantity: 14, niin: null },
+    ],
+    "unit-means-company": [{ unitOfIssue: "EA", quantity: 3 }],
+    "unit-in-quantity": [
+      { quantity: 2.5, unitOfIssue: "GL" },
+      { quantity: 2, unitOfIssue: "BX" },
+      { quantity: 3, unitOfIssue: "EA" },
+    ],
+    "own-categories": [{ category: "pol" }, { category: "bench_stock" }, { category: "tool" }],
+    "null-serials": [
+      { category: "bench_stock", quantity: 1 },
+      { category: "bench_stock", quantity: 2 },
+    ],
+    "names-like-footers": [6, 0, 2, 5].map((quantity) => ({ quantity })),
+  }),
+)("%s.csv needs no further input, and adds nothing the second time", async (name, items) => {
+  expect(await importing(sheet(name))).toMatchObject({ problems: [] });
+  expect(await stock()).toMatchObject(items);
+  expect(await importing(sheet(name))).toMatchObject({ itemCount: 0, changed: [], sameCount: items.length });
+});
+
+test.each([
+  ["Nomen,QTY O/H,Auth Qty,Bin Loc", "NUT,3,4,A", "nomenclature quantity stockTo location"],
+  ["ItemName,QtyOnHand,ReorderLevel,MfgPartNo", "NUT,3,1,N-1", "nomenclature quantity minLevel partNumber"],
+  ["Gear,Size,# in stock,Qty (on order)", "BOOTS,9,3,5", "nomenclature nameDetail quantity -"],
+  ["S/N,Item,Description,Total", "1,X-100,NUT,3", "- partNumber nomenclature quantity"],
+  ["Material,Units,Count", "Safety wire,rolls,3", "nomenclature unitOfIssue quantity"],
+  ["Stock,Name,On hand,Qty", "5120-01-234-5678,NUT,yes,3", "niin nomenclature - quantity"],
+  ["Stock No,Noun,Qty,Min", "1001,NUT,3,as needed", "partNumber nomenclature quantity -"],
+  ["Ref,Tool,Pack,Qty,Type", "5120-01-234-5678,AWL,each,3,curved", "niin nomenclature unitOfIssue quantity -"],
+  ["Item,Qty,Borrower,Due,Cal due", "JACK,1,SGT Example,2027-02-01,2027-03-31", "nomenclature quantity holder - dueOn"],
+  ["Item,Qty,Borrower,Due", "JACK,1,SGT Example,2027-02-01", "nomenclature quantity holder dueBack"],
+])("the headings %s over %s are believed as %s", async (header, row, fields) => {
+  const { columns } = await previewing(lines(header, row));
+  expect(columns.map(({ field }) => field ?? "-").join(" ")).toBe(fields);
+});
+
+test("a column that is doubted, or that has a rival, is named", async () => {
+  expect(said(await previewing(sheet("two-quantities")))).toMatch(
+    /Two columns could be “Quantity”.*column D.*column E/,
+  );
+  expect(said(await previewing(sheet("unit-means-company")))).toMatch(/“Unit” in column C.*left out/);
+});
+
+test("a header may take two rows, and a second column of words keeps alike names apart", async () => {
+  await importing(lines("Item,Description,Quantity,", ",,Auth,OH", "Wrench,1/2 in,4,3", "Wrench,3/4 in,4,2"));
+  expect(await stock()).toMatchObject([
+    { nomenclature: "Wrench, 1/2 in", quantity: 3 },
+    { nomenclature: "Wrench, 3/4 in", quantity: 2 },
+  ]);
+});
+
+test("a list with no headings loses no row when its columns are matched by hand", async () => {
+  await importing(lines("BOLT,4", "NUT,5"), { columns: { nomenclature: 0, quantity: 1 } });
+  expect(await stock()).toMatchObject([{ quantity: 4 }, { quantity: 5 }]);
+});
+
+test("a missing unit and each unknown word are asked once, and the answer counts for all their rows", async () => {
+  const file = lines("Item,Qty,Category", "AWL,1,Hand tools", "SAW,2,hand  Tools", "RAG,3,Cleaning");
+  const preview = await previewing(file);
+  expect(answersOf(preview)).toEqual({ unit: "EA", "category:hand tools": "tool", "category:cleaning": "bench_stock" });
+  expect(said(preview)).toContain("EA is assumed");
+  await expect(importing(file, { answers: { unit: "dozens" } })).rejects.toMatchObject({ status: 422 });
+  await expect(importing(file, { answers: { "category:cleaning": "x" } })).rejects.toMatchObject({ status: 422 });
+  await importing(file, { answers: { unit: "KT", "category:hand tools": "other" } });
+  expect((await stock()).map(({ unitOfIssue, category }) => `${unitOfIssue} ${category}`)).toEqual([
+    "KT other",
+    "KT bench_stock",
+    "KT other",
+  ]);
+});
+
+test("a unit in the heading is suggested, and a quantity in another unit than its row's is reported", async () => {
+  expect(answersOf(await previewing(lines("Item,Qty (gal)", "OIL,2")))).toEqual({ unit: "GL" });
+  const { problems } = await previewing(lines("Item,UI,Qty", "SCREW,HD,50 EA", "RAG,EA,3 missing", "NUT,EA,x3"));
+  expect(problems.map(({ row }) => row)).toEqual([2, 3]);
+});
+
+test("rows go to the sections that they name, and an unknown or forbidden one is asked about", async () => {
+  const { a, b } = importer.unit.sections;
+  const file = sheet("two-sections");
+  const asLead = await previewing(file);
+  expect(asLead).toMatchObject({
+    itemCount: 0,
+    problems: { length: 2 },
+    questions: [{ options: [a.id, "leave_out"] }, {}],
+  });
+  await expect(importing(file, { answers: { "section:section b": b.id } })).rejects.toMatchObject({ status: 422 });
+
+  await importer.unit.admin.patch(`/sections/${a.id}`, { name: "Section A" }).expect(200);
+  await importing(file, { as: "admin" });
+  expect(Object.fromEntries((await stock()).map((item) => [item.sectionId, item.quantity]))).toEqual({
+    [a.id]: 4,
+    [b.id]: 3,
+  });
+});
+
+test("stock that is not on the shelf is never counted as on hand", async () => {
+  const file = lines(
+    "Item,UI,Qty,Category,Status,Condition",
+    "FILTER,EA,5,Bench stock,In stock,worn",
+    "FILTER,EA,2,Bench stock,On order,",
+    "FILTER,EA,3,Bench stock,,Damaged",
+    "FILTER,EA,7,Bench stock,Reserved,",
+  );
+  const answer = await importing(file, { answers: { "status:reserved": "turned_in" } });
+  expect(await stock()).toMatchObject([{ quantity: 5, notes: "Condition: worn" }]);
+  expect(answer.warnings.filter(({ code }) => !code).map(({ row }) => row)).toEqual([3, 4, 5]);
+});
+
+test("totals, group headings, footers and a second table are reported, and are no items", async () => {
+  const answer = await importing(
+    lines(
+      "Test list,,",
+      "Item,Qty,Bin",
+      "HARDWARE,,",
+      "NUT,4,A",
+      "BOLT,6,A",
+      "Hardware total,10,",
+      "TOTAL STATION,1,B",
+      "Total of everything,11,",
+      "Counted by:,Test lead,",
+      "Bin,Qty,Nomenclature",
+      "C,2,AWL",
+    ),
+  );
+  expect(answer).toMatchObject({ itemCount: 3, totalQuantity: 11, problems: [{ row: 11 }] });
+  expect(answer.warnings.filter(({ code }) => code === "no_item").map(({ row }) => row)).toEqual([1, 3, 6, 8, 9, 10]);
+});
+
+test("the rows with problems come as a file that can be corrected and imported", async () => {
+  const { problemRows } = await importing(lines("Item;Qty", "NUT;1.200", "OIL;2,5", "NUT;some", "=PIN;few"));
+  expect(problemRows).toMatch(/^.Row;Problem;Item;Qty\r\n2;None.*\r\n4;.*not a number.*\r\n5;.*;"'=PIN";few\r\n$/);
+  await importing(problemRows.replace(/some\r/, "3\r").replace(/few\r/, "1\r"), { answers: { counts: "count" } });
+  expect((await stock()).map(({ nomenclature, quantity }) => `${nomenclature} ${quantity}`)).toEqual([
+    "=PIN 1",
+    "NUT 1203",
+    "OIL 2.5",
+  ]);
+});
+
+test("every filled row is an item or is in the report, which shows no name from the code", async () => {
+  const cell = fc.constantFrom(
+    ...["", "", "NUT", "Total", "Page 1", "3", "2 boxes", "EA", "N/A", "Broken", "Out", "S1", "012345678", "3/4/27"],
+    ...["Item", "Qty", "x".repeat(70), "#REF!", "Section B"],
+  );
+  const headings = [
+    "NSN",
+    "Qty",
+    "UI",
+    "Serial",
+    "Status",
+    "Issued to",
+    "Due date",
+    "Category",
+    "Section",
+    "Bin",
+    "Min",
+  ];
+  const codeName = new RegExp(IMPORT_FIELDS.filter((field) => /[A-Z]/.test(field)).join("|") + "|undefined|null");
+  const rows = fc.array(fc.array(cell, { maxLength: 5 }), { maxLength: 8 });
+  const isAccountedFor = async (header, body) => {
+    const table = [["Nomenclature", ...header], ["BOLT"], ...body];
+    const answer = await previewing(csvOf(table)).catch((error) => error);
+    if (answer.status === 422) return;
+    const findings = [...answer.problems, ...answer.warnings];
+    const reported = new Set(
+      [...answer.problems, ...answer.warnings.filter(({ code }) => code === "no_item")].map(({ row }) => row),
+    );
+    const inItems = answer.preview.reduce((sum, { rowCount }) => sum + rowCount, 0);
+    const headerRows = table
+      .slice(0, answer.headerRow)
+      .filter((cells, at) => cells.some(Boolean) && !reported.has(at + 1));
+    expect(inItems + reported.size + headerRows.length).toBe(table.filter((cells) => cells.some(Boolean)).length);
+    expect(findings.map(({ column, message }) => `${column ?? ""} ${message}`).join()).not.toMatch(codeName);
+  };
+  const header = fc.shuffledSubarray(headings, { minLength: 4, maxLength: 4 });
+  await fc.assert(fc.asyncProperty(header, rows, isAccountedFor), { seed: 16, numRuns: 200 });
+});

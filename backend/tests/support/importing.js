@@ -1,0 +1,56 @@
+import fs from "node:fs/promises";
+import path from "node:path";
+import { v7 as uuid } from "uuid";
+import { callsFor } from "../../services/import/index.js";
+import { runImport } from "../../services/import/job.js";
+import { newUnit } from "./unit.js";
+
+/** An import without its upload and its child process, which cost far more than a small file does. It commits. */
+export async function importDirectly({ services, dataDir }, { member }, sectionId, file, fields) {
+  const location = path.join(dataDir, uuid());
+  await fs.writeFile(location, file);
+  const request = { path: location, sectionId, category: "bench_stock", commit: true, whole: true, ...fields };
+  const calls = await callsFor(services, member, request);
+  const asJson = (value) => value && JSON.parse(JSON.stringify(value));
+  return asJson(await runImport(async (call, input) => asJson(await calls[call](asJson(input)))));
+}
+
+/** All of an organization's records, as a device would hold them. */
+export async function recordsOf({ admin }) {
+  const records = {};
+  for (let page, cursor = ""; !page || page.more; cursor = `?since=${page.cursor}`) {
+    page = (await admin.get(`/changes${cursor}`).expect(200)).body;
+    for (const [name, rows] of Object.entries(page)) if (Array.isArray(rows)) (records[name] ??= []).push(...rows);
+  }
+  return records;
+}
+
+export const lines = (...rows) => rows.join("\r\n");
+
+/** Gives each test a new `unit`, with `importing(file, fields)` into its first section and its `stock()` by name. */
+export function importerForEachTest(backend) {
+  const importer = {
+    importing: (file, { as = "lead", sectionId = importer.unit.sections.a.id, ...fields } = {}) =>
+      importDirectly(backend, importer.unit[as], sectionId, file, fields),
+    async stock() {
+      const { items } = (await importer.unit.admin.get("/items?limit=1000").expect(200)).body;
+      const keyOf = ({ nomenclature, location }) => `${nomenclature} ${location}`;
+      return items.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+    },
+  };
+  beforeEach(async () => (importer.unit = await newUnit(backend)));
+  // A refused change would open one, for something that nobody did at the shelf.
+  afterEach(async () => expect((await importer.unit.admin.get("/reviews")).body.reviews).toEqual([]));
+  return importer;
+}
+
+/** What the app gives to an export, for the whole organization. */
+export async function exportableStockOf(unit) {
+  const { items, serials } = await recordsOf(unit);
+  const serialsOf = (itemId) => serials.filter((serial) => serial.itemId === itemId);
+  const awayOf = (itemId) =>
+    serialsOf(itemId)
+      .filter(({ holder }) => holder)
+      .map((serial) => ({ ...serial, serialId: serial.id }));
+  return { items, serialsOf, awayOf };
+}

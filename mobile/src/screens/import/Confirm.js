@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { Button, ErrorNotice, Text } from "../../components/Common";
+import { isLeftOut } from "./Findings";
+
+function labelOf({ itemCount, serialCount, changed }, t) {
+  const updated = changed.filter(({ changes, count }) => changes.length > 0 || count?.answer === "count").length;
+  if (updated && itemCount) return t("import.confirmBoth", { added: itemCount, updated });
+  if (updated) return t("import.confirmChanges", { count: updated });
+  if (itemCount) return t("import.confirm", { count: itemCount });
+  return serialCount > 0 && t("import.confirmSerials", { count: serialCount });
+}
+
+/** The button that imports what the preview shows. */
+export function Confirm({ answer, commit }) {
+  const { t } = useTranslation();
+  const label = labelOf(answer, t);
+  if (!label) return <Text tone="quiet">{t("import.nothingToDo")}</Text>;
+  const leftOut = answer.problems.filter(isLeftOut).length;
+  return (
+    <>
+      {leftOut > 0 && (
+        <Text variant="small" tone="caution">
+          {t("import.leftOut", { count: leftOut })}
+        </Text>
+      )}
+      <ErrorNotice error={commit.error} />
+      {commit.error && <Text variant="small">{t("import.interrupted")}</Text>}
+      <Button icon="check" label={label} onPress={() => commit.run()} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { Card, ChoiceField, Text } from "../../components/Common";
+import { formatDate } from "../../utils/dates";
+import { startOfDay } from "../../utils/days";
+import { spellOutUnit } from "../../utils/units";
+
+function labelOfOption(option, { kind, readings }, { t, view }) {
+  if (kind === "unit") return spellOutUnit(option);
+  if (kind === "category") return t(`inventory.categories.${option}`);
+  if (kind === "dateOrder") return formatDate(startOfDay(readings[option]));
+  if (kind === "section" && option !== "leave_out") return view.section(option)?.name ?? "";
+  return t(`import.questions.options.${option}`);
+}
+
+/** What the file leaves open, each with an answer already chosen. */
+export function Questions({ questions, answers, view, disabled, onAnswer }) {
+  const { t } = useTranslation();
+  if (!questions.length) return null;
+  return (
+    <Card title={t("import.questions.title")}>
+      <Text variant="small" tone="quiet">
+        {t("import.questions.hint")}
+      </Text>
+      {questions.map((question) => {
+        const { id, kind, subject, example, options, answer, row, count } = question;
+        return (
+          <ChoiceField
+            key={id}
+            label={t(`import.questions.labels.${kind}`, { subject, example })}
+            hint={t("import.questions.rows", { row, count })}
+            options={options.map((value) => ({ value, label: labelOfOption(value, question, { t, view }) }))}
+            value={answers?.[id] ?? answer}
+            disabled={disabled}
+            onChange={(value) => onAnswer(id, value)}
+          />
+        );
+      })}
+    </Card>
+  );
+}
