@@ -10,12 +10,14 @@ export const MAX_TOTALS = 1000;
 const MAX_TERMS = 8;
 // People give the last four of a document number or a NIIN.
 const END_OF_A_NUMBER = /^ \d{4,} $/;
+const DIGIT = /\d/;
 const DASH_IN_A_NUMBER = /\d[^\w\s]+\d/;
 
 /** Each number has a space on either side, so that it matches whole: the totals of WO-12 must leave out WO-120. */
 function withNumbersApart(written) {
-  const apart = written.replace(/\d+/g, " $& ");
-  return (/^\W*\d/.test(written) ? " " : "") + foldForSearch(apart) + (/\d\W*$/.test(written) ? " " : "");
+  if (!DIGIT.test(written)) return foldForSearch(written);
+  const apart = foldForSearch(written.replace(/\d+/g, " $& "));
+  return (DIGIT.test(apart[0]) ? " " : "") + apart + (DIGIT.test(apart.at(-1)) ? " " : "");
 }
 
 /** A number with dashes in it is found with them or without. */
@@ -25,8 +27,12 @@ const formsOf = (written) =>
     : [withNumbersApart(written)];
 
 /** The server stores this, so a change to its form needs a migration. */
-export const searchTextOfTransaction = ({ jobRef, toFrom, note, nomenclature, niin, serialNumber }) =>
-  [jobRef, toFrom, note, nomenclature, niin, serialNumber].filter(Boolean).flatMap(formsOf).join("\n");
+export function searchTextOfTransaction({ jobRef, toFrom, note, nomenclature, niin, serialNumber }) {
+  let text = niin ? ` ${niin} ` : "";
+  for (const field of [jobRef, toFrom, note, nomenclature, serialNumber])
+    if (field) text += `\n${formsOf(field).join("\n")}`;
+  return text;
+}
 
 /** For each thing that was typed, the ways in which it may stand in a transaction's search text. */
 export function ledgerTermsOf(typed) {

@@ -36,12 +36,13 @@ export const timeSchema = v.pipe(
   v.transform((milliseconds) => new Date(Math.min(Math.max(milliseconds, 0), END_OF_YEAR_9999)).toISOString()),
 );
 
-const NOT_ASCII = /[^\x20-\x7e]/;
+// Most text has none of this, and every item is folded when the app starts.
+const NEEDS_FOLDING = /[^ -_a-~]|--| {2}/;
 // Only Latin, Greek and Cyrillic letters lose their marks: in other scripts a mark makes another letter.
 const ACCENTED = /[\u00c0-\u052f\u1e00-\u1fff]/g;
 const PLAIN_FORMS = [
   [/[\u0300-\u036f]|[\u00ad\u200b\u200e\u200f\u2060]/g, ""],
-  [/[\u00b4\u02b9\u02bb\u02bc\u2018-\u201b\u2032]/g, "'"],
+  [/[`\u00b4\u02b9\u02bb\u02bc\u2018-\u201b\u2032]/g, "'"],
   [/[\u00ab\u00bb\u02ba\u201c-\u201f\u2033]/g, '"'],
   [/[\u2010-\u2015\u2212]/g, "-"],
 ];
@@ -61,9 +62,6 @@ const withPlainCharacters = (lowerCase) =>
  */
 export function comparable(value) {
   const lowerCase = value.toLowerCase();
-  return (NOT_ASCII.test(lowerCase) ? withPlainCharacters(lowerCase) : lowerCase)
-    .replace(/`/g, "'")
-    .replace(/--+/g, "-")
-    .replace(/\s+/g, " ")
-    .trim();
+  if (!NEEDS_FOLDING.test(lowerCase)) return lowerCase.trim();
+  return withPlainCharacters(lowerCase).replace(/--+/g, "-").replace(/\s+/g, " ").trim();
 }

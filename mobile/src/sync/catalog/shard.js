@@ -7,17 +7,17 @@ import { searchTextOfName } from "@benchstock/domain/catalog.js";
  */
 
 export const LINE_START = "\n";
-// 0.1.0 stored names with their accents.
+// 0.1.0 stored names with their accents, and with no page break after them.
 const UNFOLDED = /[^\n -_a-~]+/g;
 
 const toText = (lines) => `\n${lines.join("\n")}\n`;
 const toLines = (text) => text.slice(1, -1).split("\n");
 
-export const encodeShard = ({ rows, names }) => `${rows}\f${names}`;
+export const encodeShard = ({ rows, names }) => `${rows}\f${names}\f`;
 
 export function decodeShard(stored) {
-  const divide = stored.indexOf("\f");
-  return { rows: stored.slice(0, divide), names: stored.slice(divide + 1).replace(UNFOLDED, searchTextOfName) };
+  const [rows, names, rest] = stored.split("\f");
+  return { rows, names: rest === undefined ? names.replace(UNFOLDED, searchTextOfName) : names };
 }
 
 export const entryOf = ({ niin, fsc, unitOfIssue, nomenclature }) => ({

@@ -97,7 +97,7 @@ test.each([2, 50])("o ring offers O-RING before SOLDERING IRON, among %i records
 test("a name that 0.1.0 stored with its accent is found without it", async () => {
   const storage = memoryStorage();
   await openCatalog({ storage }).download(pagesOf(1, (n) => ({ ...madeUpRecord(n), nomenclature: "CLÉ" })));
-  for (const [key, value] of storage.values) storage.values.set(key, value.replace("\ncle\n", "\nclé\n"));
+  for (const [key, value] of storage.values) storage.values.set(key, value.replace("\ncle\n\f", "\nclé\n"));
   expect([...storage.values.values()].join()).toContain("clé");
   expect(await openCatalog({ storage }).find("cle")).toMatchObject([{ nomenclature: "CLÉ" }]);
 });
