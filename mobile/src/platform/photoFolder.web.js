@@ -1,30 +1,18 @@
-import { openDB } from "idb";
+import { openDatabase } from "./database.web";
 
 // The facts are stored apart from the bytes, so that a folder is listed without reading its files.
-const STORES = ["bytes", "facts"];
-let connection;
-
-const disconnect = () => (connection = undefined);
-
-async function database() {
-  const upgrade = (db) => STORES.forEach((store) => db.createObjectStore(store));
-  connection ??= openDB("benchstock-photos", 1, { upgrade, terminated: disconnect });
-  connection.catch(disconnect);
-  return connection;
-}
+const inTransaction = openDatabase("benchstock-photos", ["bytes", "facts"]);
+const ask = async (makeRequest) => (await inTransaction("readonly", (...stores) => [makeRequest(...stores)]))[0];
 
 /** The browser's twin of photoFolder.js, on IndexedDB. */
 export function openFolder(folderName, { lasting }) {
   const keyOf = (name) => `${folderName}/${name}`;
 
   async function change(makeRequests) {
-    const transaction = (await database()).transaction(STORES, "readwrite", {
-      durability: lasting ? "strict" : "relaxed",
-    });
-    await Promise.all([...makeRequests(...STORES.map((store) => transaction.objectStore(store))), transaction.done]);
+    await inTransaction("readwrite", makeRequests, lasting ? "strict" : "relaxed");
   }
 
-  const read = async (name) => (await (await database()).get("bytes", keyOf(name))) ?? null;
+  const read = async (name) => (await ask((bytes) => bytes.get(keyOf(name)))) ?? null;
 
   return {
     write: (name, content) =>
@@ -37,7 +25,7 @@ export function openFolder(folderName, { lasting }) {
       const content = await read(name);
       return content && new Blob([content], { type: "image/jpeg" });
     },
-    list: async () => (await database()).getAll("facts", IDBKeyRange.bound(keyOf(""), keyOf("\uffff"))),
+    list: () => ask((_, facts) => facts.getAll(IDBKeyRange.bound(keyOf(""), keyOf("\uffff")))),
     remove: (name) => change((...stores) => stores.map((store) => store.delete(keyOf(name)))),
   };
 }

@@ -1,25 +1,6 @@
-import { openDB } from "idb";
+import { openDatabase } from "./database.web";
 
-const STORE = "values";
-let connection;
-
-function database() {
-  connection ??= openDB("benchstock", 1, {
-    upgrade: (db) => db.createObjectStore(STORE),
-    terminated: () => (connection = undefined),
-  }).catch((error) => {
-    connection = undefined;
-    throw error;
-  });
-  return connection;
-}
-
-async function inTransaction(mode, makeRequests) {
-  // "strict" answers only once a write is on disk, so a confirmed change outlives a power cut.
-  const transaction = (await database()).transaction(STORE, mode, { durability: "strict" });
-  const [results] = await Promise.all([Promise.all(makeRequests(transaction.store)), transaction.done]);
-  return results;
-}
+const inTransaction = openDatabase("benchstock", ["values"]);
 
 /** The browser's twin of storage.js, on IndexedDB, because localStorage holds only 5 MB. */
 export const storage = {
@@ -39,5 +20,8 @@ export const storage = {
     await inTransaction("readwrite", (store) => keys.map((key) => store.delete(key)));
   },
 
-  keys: async (prefix = "") => (await database()).getAllKeys(STORE, IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+  async keys(prefix = "") {
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    return (await inTransaction("readonly", (store) => [store.getAllKeys(range)]))[0];
+  },
 };
