@@ -6,7 +6,10 @@ install();
 npm(["run", "lint"]);
 npm(["test"]);
 // The other drills take too long, or need root.
-npm(["run", "drill", "--", "servers", "kills", "prebuild"], { ...installServers(), KILLS: "10" });
+npm(["run", "drill", "--", "servers", "kills", "prebuild", "firstPhone", "privateAuthority"], {
+  ...installServers(),
+  KILLS: "10",
+});
 npm(["run", "drill", "--", "package", "--testNamePattern=tarball"], { REUSE_SQLITE: "1" });
 // The phone bundles catch imports that only the web accepts. Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];

@@ -4,14 +4,18 @@ import path from "node:path";
 import { S3mini } from "s3mini";
 import { freePorts, scratchFolder, startProgram } from "./programs.js";
 
-/** SeaweedFS on loopback, from the WEED setting or the PATH. Resolves to the S3 settings of a bucket in it. */
-export async function startSeaweed() {
+/**
+ * SeaweedFS on loopback, from the WEED setting or the PATH. Resolves to the S3 settings of a bucket in it, which is
+ * reached over TLS if `tls` names the files of a `cert` and its `key`.
+ */
+export async function startSeaweed({ tls } = {}) {
   const folder = await scratchFolder();
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];
   const identity = { name: "drill", credentials: [{ accessKey, secretKey }], actions: ["Admin", "Read", "Write"] };
   await fs.writeFile(path.join(folder, "s3.json"), JSON.stringify({ identities: [identity] }));
 
   const listeners = ["master", "volume", "filer", "s3"].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
+  if (tls) listeners.push("s3.port.https");
   const ports = Object.fromEntries((await freePorts(listeners.length)).map((port, at) => [listeners[at], port]));
   const options = {
     ...ports,
@@ -26,6 +30,7 @@ export async function startSeaweed() {
     s3: true,
     "s3.config": "s3.json",
     "s3.port.iceberg": 0,
+    ...(tls && { "s3.cert.file": tls.cert, "s3.key.file": tls.key }),
   };
   const endpoint = `http://127.0.0.1:${ports["s3.port"]}/photos`;
   const bucket = new S3mini({ endpoint, accessKeyId: accessKey, secretAccessKey: secretKey, region: "us-east-1" });
@@ -37,5 +42,6 @@ export async function startSeaweed() {
       await bucket.putObject("ready", "yes");
     },
   });
-  return { S3_URL: endpoint, S3_ACCESS_KEY: accessKey, S3_SECRET_KEY: secretKey };
+  const S3_URL = tls ? `https://127.0.0.1:${ports["s3.port.https"]}/photos` : endpoint;
+  return { S3_URL, S3_ACCESS_KEY: accessKey, S3_SECRET_KEY: secretKey };
 }

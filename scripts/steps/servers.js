@@ -4,9 +4,10 @@ import { installFromDebian, onPath, ROOT, run } from "./run.js";
 
 const TOOLS = path.join(ROOT, "node_modules", ".cache", "seaweedfs");
 
-/** Installs MariaDB and SeaweedFS unless they are there. Returns the settings that lead the drills to them. */
+/** Installs MariaDB, SeaweedFS and certutil unless they are there. Returns the settings that lead the drills to them. */
 export function installServers() {
   if (!onPath("mariadb-install-db")) installFromDebian("mariadb-server");
+  if (!onPath("certutil")) installFromDebian("libnss3-tools");
   const found = process.env.WEED ?? onPath("weed");
   const own = path.join(TOOLS, "bin", "weed");
   if (!found && !fs.existsSync(own)) {

@@ -54,16 +54,13 @@ export const renderPage = ({ address, fingerprint }, userAgent) => `<!doctype ht
   </header>
   ${fingerprint ? trustSection(fingerprint, userAgent) : ""}
   <section>
-    <h2>Open the app</h2>
+    <h2>Install the app</h2>
     ${fingerprint ? TRUST_CHECK : ""}
     ${address.startsWith("https:") ? "" : WITHOUT_HTTPS}
-    <p>Read the last step first, then open <b>${escapeHtml(address)}</b>.</p>
-    <a id="app" class="button" href="${escapeHtml(address)}/">Open Benchstock</a>
-  </section>
-  <section>
-    <h2>Add it to the Home Screen</h2>
-    <p>Do this before you sign in. A browser is less likely to erase the unsent work of an installed app.</p>
+    <p>Open <b>${escapeHtml(address)}</b>, and add it to the Home Screen before you sign in. A browser is less likely
+      to erase the unsent work of an installed app.</p>
     ${stepsByDevice("install", userAgent)}
+    <a id="app" class="button" href="${escapeHtml(address)}/">Open Benchstock</a>
   </section>
 </main>
 </body>

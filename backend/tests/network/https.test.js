@@ -7,7 +7,7 @@ import { addressInCode } from "#domain/firstTime.js";
 import { startServer } from "../../../e2e/support/server.js";
 import { terminalCode } from "../../network/terminalCode.js";
 import { authorityOf, getSecurely, privateAuthority } from "../support/https.js";
-import { benchstock, refused } from "../support/installation.js";
+import { benchstock, refused, succeeded } from "../support/installation.js";
 import { apiAs, PASSWORD } from "../support/unit.js";
 
 const portOf = ({ url }) => new URL(url).port;
@@ -61,6 +61,21 @@ describe("with an authority of its own", () => {
     const silent = net.connect(port, "127.0.0.1").on("error", () => {});
     await once(silent, "connect");
     await server.stop();
+    await server.start();
+    expect((await getSecurely({ port, ca })).status).toBe(204);
+  });
+
+  test("it is still trusted after a restore on a new machine, even one that has made an authority of its own", async () => {
+    const env = { DATA_DIR: server.dataDir };
+    const backups = `${server.dataDir}-elsewhere`;
+    expect(await benchstock(["backup", backups], env)).toEqual(succeeded(/Backed up/));
+    await server.stop();
+    fs.rmSync(server.dataDir, { recursive: true });
+    await server.start();
+    await server.stop();
+    expect(authorityOf(server)).not.toBe(ca);
+    const backup = fs.readdirSync(backups).find((name) => name.startsWith("benchstock-"));
+    expect(await benchstock(["restore", path.join(backups, backup), "--replace"], env)).toEqual(succeeded(/Restored/));
     await server.start();
     expect((await getSecurely({ port, ca })).status).toBe(204);
   });

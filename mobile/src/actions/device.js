@@ -4,6 +4,8 @@ import { keepAppForOffline } from "../platform/offlineShell";
 import { askToKeepStorage, isStorageKept } from "../platform/storageSafety";
 import { useDevice } from "../stores/device";
 
+export { isInIosBrowser } from "../platform/storageSafety";
+
 const noteStorage = (isKept) => useDevice.setState({ mayBeErased: !isKept });
 
 /** Resolves to whether the browser agreed. */
