@@ -4,6 +4,7 @@ import { signIn } from "../../actions/accounts";
 import { EmailField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, FormText, Notice, SubmitButton } from "../../components/Common";
+import { HomeScreenHint } from "../../components/Device/HomeScreenHint";
 import { WaitingOnDevice } from "../../components/Sync/WaitingOnDevice";
 import { asksForServer } from "../../platform/serverAddress";
 import { useSession } from "../../stores/session";
@@ -30,6 +31,7 @@ export function SignInScreen({ navigation }) {
       below={<Button variant="secondary" label={t("auth.signIn.createAccount")} onPress={() => open("SignUp")} />}
     >
       {ended && <Notice tone="caution" message={t("auth.signIn.ended")} />}
+      <HomeScreenHint />
       <WaitingOnDevice />
       <ServerField form={form} />
       <EmailField form={form} />
