@@ -69,6 +69,7 @@ export default [
       "no-restricted-properties": [
         "error",
         ...["toSorted", "groupBy", "toArray"].map((property) => ({ property, message: NOT_ON_HERMES })),
+        { property: "localeCompare", message: "Hermes builds a collator for each call. Use domain/order.js." },
       ],
       "no-restricted-syntax": [
         "error",

@@ -1,6 +1,7 @@
+import { sortedBy } from "@benchstock/domain/order.js";
 import { useCallback, useMemo, useState } from "react";
 import { exportLedger } from "../actions/ledgerExport";
-import { allTransactions, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
+import { allTransactions, totalsOf, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
 import { fetchMembers } from "../services/admin";
 import { fetchTransactionPage } from "../services/ledger";
 import { currentClient } from "../stores/session";
@@ -32,13 +33,19 @@ export function useLedger(filter) {
   const deviceRows = useMemo(() => transactionsOnDevice(view, filter), [view, filter]);
   const rows = useMemo(() => (pages ? withDeviceRows(pages, deviceRows) : deviceRows), [pages, deviceRows]);
   const partial = isOffline || !!first.error;
+  // Until the server has answered, the device's totals could pass for the whole.
+  const hasTotals = !!filter.q && (partial || !!first.data);
+  const totals = useMemo(
+    () => (hasTotals ? totalsOf(first.data, deviceRows) : []),
+    [hasTotals, first.data, deviceRows],
+  );
 
   function exportAs(format) {
     const name = `transactions-${dayOf(new Date())}${partial ? "-partial" : ""}`;
     return exportLedger({ name, format }, partial ? [deviceRows] : allTransactions(fetchPage, deviceRows), view.item);
   }
 
-  return { rows, partial, first, older: pages?.next ? older : null, exportAs };
+  return { rows, totals, partial, first, older: pages?.next ? older : null, exportAs };
 }
 
 /** `{userId, displayName}` of the members, and of anyone else whom the device's transactions name. */
@@ -52,6 +59,6 @@ export function useLedgerUsers() {
       if (status !== "pending") names.set(userId, displayName);
     }
     const users = [...names].map(([userId, displayName]) => ({ userId, displayName }));
-    return users.sort((a, b) => a.displayName.localeCompare(b.displayName));
+    return sortedBy(users, "displayName");
   }, [view, members.data]);
 }

@@ -1,3 +1,4 @@
+import { sortedBy } from "@benchstock/domain/order.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,7 @@ import { MemberRow } from "./MemberRow";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";
 
-const requestsFirst = (a, b) => isActive(a) - isActive(b) || a.displayName.localeCompare(b.displayName);
+const requestsFirst = (members) => sortedBy(members, "displayName").sort((a, b) => isActive(a) - isActive(b));
 
 export function MembersScreen() {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function MembersScreen() {
   return (
     <ListPage
       title={t("admin.members.title")}
-      data={members.filter(matches).sort(requestsFirst)}
+      data={requestsFirst(members.filter(matches))}
       renderItem={({ item }) => <MemberRow member={item} sections={sections} />}
       empty={load.loaded ? <EmptyState icon="search" message={t("admin.members.noMatch")} /> : null}
     >

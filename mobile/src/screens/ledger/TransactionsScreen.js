@@ -10,6 +10,7 @@ import {
   ListPage,
   Notice,
   Row,
+  SearchField,
   Spinner,
   Stack,
   Text,
@@ -18,13 +19,17 @@ import {
 import { useAction } from "../../hooks/useAction";
 import { useLedger } from "../../hooks/useLedger";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
+import { useSettled } from "../../hooks/useSettled";
 import { useView } from "../../hooks/useSnapshot";
 import { useIsWide } from "../../hooks/useWindowKind";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
 import { itemPane } from "../inventory/itemPane";
 import { LedgerFilters } from "./LedgerFilters";
+import { Totals } from "./Totals";
 import { useLedgerColumns } from "./useLedgerColumns";
+
+const LONGEST_QUERY = 200;
 
 /** The filters that the screen was opened with, until they are changed here or it is opened with others. */
 function useChosenFilters({ section, item } = {}) {
@@ -56,11 +61,13 @@ export function TransactionsScreen({ navigation, route }) {
   const [chosen, setChosen] = useChosenFilters(route.params);
   const sections = useSectionChoice(view, chosen.section ?? ALL);
   const section = sections.sectionIds?.join();
+  const [typed, setTyped] = useState(route.params?.q ?? "");
+  const q = useSettled(typed.trim()) || undefined;
   const filterCount = Object.values({ ...chosen, section }).filter(Boolean).length;
   const isFiltered = filterCount > 0;
   const [showsFilters, setShowsFilters] = useState((chosen.section ?? ALL) !== ALL);
-  const { rows, partial, first, older, exportAs } = useLedger(
-    useMemo(() => toFilter(chosen, section), [chosen, section]),
+  const { rows, totals, partial, first, older, exportAs } = useLedger(
+    useMemo(() => toFilter({ ...chosen, q }, section), [chosen, q, section]),
   );
   const exporting = useAction(exportAs);
   const columns = useLedgerColumns();
@@ -70,21 +77,26 @@ export function TransactionsScreen({ navigation, route }) {
     </Text>
   );
   const clear = () => setChosen({});
+  function showAll() {
+    clear();
+    setTyped("");
+  }
 
   const openItem = ({ itemId, serialId }) =>
     view.item(itemId) && !view.item(itemId).deletedAt
       ? () => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) })
       : undefined;
-  const empty = isFiltered ? (
-    <EmptyState
-      icon="search"
-      title={t("ledger.noMatch")}
-      message={t("ledger.noMatchHint")}
-      action={{ label: t("ledger.showAll"), variant: "secondary", onPress: clear }}
-    />
-  ) : (
-    <EmptyState icon="list" title={t("ledger.empty")} message={t("ledger.emptyHint")} />
-  );
+  const empty =
+    isFiltered || q ? (
+      <EmptyState
+        icon="search"
+        title={t("ledger.noMatch")}
+        message={t("ledger.noMatchHint")}
+        action={{ label: t("ledger.showAll"), variant: "secondary", onPress: showAll }}
+      />
+    ) : (
+      <EmptyState icon="list" title={t("ledger.empty")} message={t("ledger.emptyHint")} />
+    );
 
   return (
     <ListPage
@@ -97,6 +109,13 @@ export function TransactionsScreen({ navigation, route }) {
     >
       <Toolbar>
         <Banner slim title={t("ledger.title")} />
+        <SearchField
+          label={t("ledger.search")}
+          placeholder={t("ledger.searchHint")}
+          maxLength={LONGEST_QUERY}
+          value={typed}
+          onChange={setTyped}
+        />
         <Row wrap gap="sm">
           <Button
             compact
@@ -142,6 +161,7 @@ export function TransactionsScreen({ navigation, route }) {
       <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
       <ErrorNotice error={first.error} onRetry={first.retry} />
       {partial && <Notice tone="caution" message={t("ledger.partial")} />}
+      <Totals key={q} totals={totals} />
     </ListPage>
   );
 }

@@ -33,8 +33,8 @@ const kindsFor = (item) => [isSerialized(item) && "serial", "item", item.locatio
 
 function PrintButtons({ labels, paper, skipped }) {
   const { t } = useTranslation();
-  const action = useAction(async (send) =>
-    send(await labelsHtml({ title: t("labels.title"), labels, paper, skipped }), paper.page),
+  const action = useAction((send) =>
+    send(labelsHtml({ title: t("labels.title"), labels, paper, skipped }), paper.page),
   );
   const disabled = !labels.length || labels.length > MAX_LABELS;
   return (

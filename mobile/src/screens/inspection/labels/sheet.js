@@ -1,3 +1,5 @@
+// Metro runs a module when it is first used, so this is no part of the app's start.
+import { encode } from "uqr";
 import { element, htmlDocument } from "../sheets/html";
 import { labelsPerSheet } from "./papers";
 
@@ -66,9 +68,7 @@ const styleOf = ({ page, width, height, columns, left, top, gap }, { side }) => 
 `;
 
 /** A printable document of `labels` on a `paper`, after `skipped` places that have been used already. */
-export async function labelsHtml({ title, labels, paper, skipped }) {
-  // Loaded only now, so that it is no part of the app's start.
-  const { encode } = await import("uqr");
+export function labelsHtml({ title, labels, paper, skipped }) {
   const layout = layoutOf(paper);
   const cells = [
     ...Array(skipped).fill("<span></span>"),
