@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { openDatabase } from "../database/connection.js";
+import { refuseIfReadOnly } from "../database/folderLock.js";
 import { beginUpgrade, endUpgrade, isUpgrading } from "../database/installation.js";
 import { appliedMigrations, needsUpgrade } from "../database/migrate.js";
 import { OperatorError } from "../operatorError.js";
@@ -9,20 +10,11 @@ import { backupsIn, filesOfDatabaseIn } from "../services/backups/folder.js";
 import { explain } from "./explain.js";
 import { refuseIfOnHold } from "./holds.js";
 
-/** SQLite opens a file that it may not write without a word, and every change would then fail. */
-function refuseIfReadOnly({ dataDir, database, s3 }) {
-  const files = database.sqlitePath ? filesOfDatabaseIn(dataDir) : [];
-  for (const place of [dataDir, ...files, ...(s3 ? [] : [path.join(dataDir, "photos")])].filter(fs.existsSync)) {
-    try {
-      fs.accessSync(place, fs.constants.W_OK);
-    } catch ({ code }) {
-      const why = code === "EROFS" ? "its disk is mounted read-only" : "this user may not change it";
-      throw new OperatorError(
-        `${place} is read-only: ${why}. No change could be saved, so the server has not started.`,
-      );
-    }
-  }
-}
+const placesWritten = ({ dataDir, database, s3 }) => [
+  dataDir,
+  ...(database.sqlitePath ? filesOfDatabaseIn(dataDir) : []),
+  ...(s3 ? [] : [path.join(dataDir, "photos")]),
+];
 
 /** A server that is restarted after its data was lost would otherwise serve nothing, and back that up. */
 function refuseIfDataWasLost({ backupDir }) {
@@ -46,7 +38,7 @@ async function backUpBeforeUpgrade(db, settings) {
 
 /** Opens the database for a server, and upgrades it, unless serving it could lose changes. */
 export async function openForService(settings) {
-  refuseIfReadOnly(settings);
+  placesWritten(settings).filter(fs.existsSync).forEach(refuseIfReadOnly);
   const db = await openDatabase(settings.database, async (found) => {
     await refuseIfOnHold(found);
     if (!(await appliedMigrations(found)).length) refuseIfDataWasLost(settings);

@@ -3,9 +3,20 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import { OperatorError } from "../operatorError.js";
 
+/** SQLite opens a file that it may not write without a word, and every change would then fail. */
+export function refuseIfReadOnly(place) {
+  try {
+    fs.accessSync(place, fs.constants.W_OK);
+  } catch ({ code }) {
+    const why = code === "EROFS" ? "its disk is mounted read-only" : "this user may not change it";
+    throw new OperatorError(`${place} is read-only: ${why}. Nothing could be saved there.`);
+  }
+}
+
 /** Locks an empty SQLite file, since the system lifts that lock when its process dies. Returns what releases it. */
 function lock(folder, statement, refusal) {
   fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
+  refuseIfReadOnly(folder);
   const file = new Database(path.join(folder, "in-use.lock"), { timeout: 0 });
   try {
     file.pragma("journal_mode = MEMORY");

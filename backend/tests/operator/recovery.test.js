@@ -1,0 +1,162 @@
+import fs from "node:fs";
+import path from "node:path";
+import { jest } from "@jest/globals";
+import { withDatabase } from "../../database/connection.js";
+import { installationValue, placeHold } from "../../database/installation.js";
+import { query } from "../../database/table.js";
+import { makeBackup } from "../../services/backups/make.js";
+import { issue } from "../support/changes.js";
+import { addPhoto, AGREES, benchstock, refused, succeeded } from "../support/installation.js";
+import { dataFolderPerTest, fillAsFirstRelease } from "../support/onDisk.js";
+import { newUnit } from "../support/unit.js";
+
+const place = dataFolderPerTest();
+const onUnix = process.platform === "win32" ? test.skip : test;
+const preload = (file) => `--import ${new URL(file, import.meta.url)}`;
+
+const backUp = async ({ services }) => (await makeBackup(services.db, place.settings, place.backupDir)).folder;
+const runKilledAt = (KILL_AT, ...args) =>
+  benchstock(args, { ...place.env, KILL_AT, NODE_OPTIONS: preload("../support/killAt.js") });
+const runDaysLater = (days, ...args) =>
+  benchstock(args, {
+    ...place.env,
+    CLOCK_SHIFT_MS: days * 24 * 3600 * 1000,
+    NODE_OPTIONS: preload("../../../e2e/support/shiftClock.js"),
+  });
+
+/** Runs the command as a user who may read everything under `folder` and change none of it. */
+async function runWithReadOnly(folder, ...args) {
+  const setModes = (forFolders, forFiles) => {
+    for (const name of ["", ...fs.readdirSync(folder, { recursive: true })]) {
+      const entry = path.join(folder, name);
+      fs.chmodSync(entry, fs.statSync(entry).isDirectory() ? forFolders : forFiles);
+    }
+  };
+  fs.chmodSync(place.root, 0o755);
+  setModes(0o555, 0o444);
+  const nobody = process.getuid() === 0 ? { uid: 65534 } : {};
+  return benchstock(args, { ...place.env, PORT: 0 }, nobody).finally(() => setModes(0o700, 0o600));
+}
+
+function writeAuthority(text) {
+  fs.mkdirSync(path.join(place.dataDir, "tls"), { recursive: true });
+  fs.writeFileSync(path.join(place.dataDir, "tls", "authority.crt"), text);
+}
+const authority = () => fs.readFileSync(path.join(place.dataDir, "tls", "authority.crt"), "utf8");
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a restore counts what would not come back, and goes on only when told to", async () => {
+  const backend = await place.open();
+  const { admin, lead, maintainer, sections, addItem } = await newUnit(backend);
+  const item = await addItem({ quantity: 1000 });
+  const backup = await backUp(backend);
+  const issues = (count) => ({ changes: Array.from({ length: count }, () => issue(item, 1)) });
+  await lead.post("/changes", issues(299)).expect(200);
+  await maintainer.post("/changes", issues(2)).expect(200);
+  await admin.patch(`/members/${maintainer.member.id}`, { status: "removed" }).expect(200);
+  await admin
+    .post("/imports/items")
+    .field({ sectionId: sections.a.id, category: "bench_stock", commit: "true" })
+    .attach("file", Buffer.from("nomenclature,ui,qty\nNUT,EA,4\n"), "stock.csv")
+    .expect(200);
+  await addPhoto(admin, item);
+  await backend.close();
+
+  const others = "  2 by people who would not be members after the restore\n  1 from imports";
+  expect(await runDaysLater(60, "restore", backup, "--replace")).toEqual(
+    refused(`299 older than 30 days.*\n${others}`),
+  );
+  expect(await place.run("restore", backup, "--replace")).toEqual(refused(`come back:\n${others}`));
+  expect(await place.run("verify")).toEqual(succeeded(/2 items, 303 transactions/));
+  expect(await place.run("restore", backup, "--replace", "--accept-loss")).toEqual(succeeded(/to resend: 299\./));
+  expect(await place.run("verify")).toEqual(succeeded(/1 items, 1 transactions and 1 photos\.\nEverything agrees/));
+
+  fs.rmSync(place.database.sqlitePath);
+  expect(await runDaysLater(60, "restore", backup)).toEqual(succeeded(/Any change made between .* is lost/));
+});
+
+test("a database that was rolled back to before its backup does not bring a removed member back", async () => {
+  let backend = await place.open();
+  const { maintainer } = await newUnit(backend);
+  await backend.close();
+  const earlier = fs.readFileSync(place.database.sqlitePath);
+  backend = await place.open();
+  const { admin } = await newUnit(backend);
+  await query(backend.services.db, "update memberships set status = 'removed' where userId = ?", [maintainer.user.id]);
+  await backUp(backend);
+  await backend.close();
+  fs.writeFileSync(place.database.sqlitePath, earlier);
+
+  expect(await place.run("restore", "--replace")).toEqual(succeeded(/as they were at the backup/));
+  const statusOf = ({ user }) =>
+    withDatabase(place.database, (db) => query(db, "select status from memberships where userId = ?", [user.id]));
+  expect([await statusOf(maintainer), await statusOf(admin)]).toEqual([
+    [{ status: "removed" }],
+    [{ status: "active" }],
+  ]);
+});
+
+onUnix.each([1, 2, 3, 4, 5])("a restore that is killed at rename %i is undone or finished", async (nth) => {
+  const original = await place.open();
+  await (await newUnit(original)).addItem();
+  writeAuthority("trusted");
+  const backup = (await makeBackup(original.services.db, place.settings, place.root)).folder;
+  await original.close();
+  fs.rmSync(place.dataDir, { recursive: true });
+  await (await place.open()).close();
+  writeAuthority("from a trial start");
+
+  expect((await runKilledAt(`renameSync:${nth}`, "restore", backup, "--replace")).status).toBe("SIGKILL");
+  const [items, kept] = nth === 1 ? [0, "from a trial start"] : [1, "trusted"];
+  expect(await place.run("verify")).toEqual(succeeded(`Checked ${items} items`));
+  expect(authority()).toBe(kept);
+});
+
+onUnix("a backup that is killed after copying the database has never held a secret", async () => {
+  const backend = await place.open();
+  const { admin } = await newUnit(backend);
+  writeAuthority("trusted");
+  expect((await runKilledAt("writeFileSync:1", "backup")).status).toBe("SIGKILL");
+  const [unfinished] = fs.readdirSync(place.backupDir);
+  const file = fs.readFileSync(path.join(place.backupDir, unfinished, "benchstock.sqlite"));
+  const secret = await installationValue(backend.services.db, "signingSecret");
+  expect([admin.user.email, secret, admin.caller.sessionId].map((text) => file.includes(text))).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  await backend.close();
+  expect(await place.run("restore", "--replace")).toEqual(refused(/not a finished backup, and holds none/));
+});
+
+onUnix("a backup of release 0.1.0 is checked on read-only media, and restores", async () => {
+  const media = path.join(place.root, "media");
+  const backup = path.join(media, "benchstock-2027-01-06T02-00-00-000Z");
+  fillAsFirstRelease(backup);
+  await withDatabase({ sqlitePath: path.join(backup, "benchstock.sqlite") }, (db) => placeHold(db, "backup"));
+  expect(await runWithReadOnly(media, "verify", backup)).toEqual(succeeded(AGREES));
+  expect(await place.run("restore", media)).toEqual(succeeded(/Restored/));
+  jest.spyOn(console, "log").mockImplementation(() => {});
+  await place.open();
+  expect(await place.run("verify")).toEqual(succeeded(/4 items, .* and 1 photos\.\nEverything agrees/));
+});
+
+onUnix("a server does not start on a read-only folder", async () => {
+  await (await place.open()).close();
+  expect(await runWithReadOnly(place.dataDir, "serve")).toEqual(
+    refused(/data is read-only: this user may not change it/),
+  );
+});
+
+test("a start sets the planner's statistics that a kill left unset, and commits reach the drive on macOS", async () => {
+  const statistics = ({ services }) => query(services.db, "select * from sqlite_stat1", []);
+  const first = await place.open();
+  const wanted = await statistics(first);
+  await query(first.services.db, "delete from sqlite_stat1", []);
+  await first.close();
+  const second = await place.open();
+  expect(wanted.length).toBeGreaterThan(20);
+  expect(await statistics(second)).toEqual(wanted);
+  expect(await query(second.services.db, "pragma fullfsync", [])).toEqual([{ fullfsync: 1 }]);
+});
