@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
+import { listOf } from "#domain/lists.js";
 import { parse } from "#domain/parse.js";
 import { idSchema, text } from "#domain/text.js";
 import { isApp } from "../middleware/protocol.js";
@@ -7,19 +8,26 @@ import { applyOne } from "../services/changes/applyOne.js";
 import * as exchange from "../services/changes/exchange.js";
 import { answering } from "./answering.js";
 
+const MAX_UNANSWERED = 50_000;
+
 const cursorSchema = v.nullish(text(100, "Give the cursor as text."));
 
 const pushSchema = v.object({
   cursor: cursorSchema,
-  changes: v.pipe(
-    v.custom(Array.isArray, "Give a list of changes."),
-    v.maxLength(MAX_CHANGES_PER_REQUEST, `Send at most ${MAX_CHANGES_PER_REQUEST} changes at a time.`),
+  changes: listOf(
+    v.unknown(),
+    MAX_CHANGES_PER_REQUEST,
+    "Give a list of changes.",
+    `Send at most ${MAX_CHANGES_PER_REQUEST} changes at a time.`,
   ),
 });
 
 const pullSchema = v.object({
   since: cursorSchema,
-  unanswered: v.optional(v.array(idSchema, "Give a list of ids."), []),
+  unanswered: v.optional(
+    listOf(idSchema, MAX_UNANSWERED, "Give a list of ids.", `Name at most ${MAX_UNANSWERED} changes.`),
+    [],
+  ),
 });
 
 export async function push(req, res) {

@@ -2,7 +2,7 @@ import { parse } from "#domain/parse.js";
 import { listItems } from "../services/findItems.js";
 import * as inventory from "../services/inventory.js";
 import { answering } from "./answering.js";
-import { itemsQuery, transactionsQuery } from "./querySchemas.js";
+import { itemQuery, itemsQuery, pageByIdQuery, transactionsQuery } from "./querySchemas.js";
 
 const withQuery = (schema, read) =>
   answering(200, ({ services, member, query }) => read(services, member, parse(schema, query)));
@@ -11,6 +11,8 @@ const listNamed = (name, read) =>
 
 export const items = withQuery(itemsQuery, listItems);
 export const transactions = withQuery(transactionsQuery, inventory.listTransactions);
-export const reviews = listNamed("reviews", inventory.listReviews);
+export const reviews = withQuery(pageByIdQuery, inventory.listReviews);
 export const signedOut = listNamed("holdings", inventory.listSignedOut);
-export const item = answering(200, ({ services, member, params }) => inventory.readItem(services, member, params.id));
+export const item = answering(200, ({ services, member, params, query }) =>
+  inventory.readItem(services, member, params.id, parse(itemQuery, query)),
+);

@@ -1,15 +1,21 @@
 import * as v from "valibot";
 import { TRANSACTION_TYPES } from "#domain/changes/transaction.js";
 import { CATEGORIES } from "#domain/items.js";
+import { listOf } from "#domain/lists.js";
 import { MAX_SECTIONS } from "#domain/organizations.js";
 import { idSchema, text, timeSchema } from "#domain/text.js";
 
+const MOST_ROWS = 1000;
+
 /** A query's fields, each of which may be left out or left empty. */
-export const querySchema = (fields) =>
+export const querySchema = (fields, usualLimit = 100) =>
   v.pipe(
     v.any(),
     v.transform((query) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""))),
-    v.object({ ...v.partial(v.object(fields)).entries, limit: v.optional(wholeNumber(1, 1000), "100") }),
+    v.object({
+      ...v.partial(v.object(fields)).entries,
+      limit: v.optional(wholeNumber(1, MOST_ROWS), String(usualLimit)),
+    }),
   );
 
 export function wholeNumber(min, max) {
@@ -22,6 +28,13 @@ export function wholeNumber(min, max) {
     v.maxValue(max, message),
   );
 }
+
+export const withCommas = (element, most, notAList, tooLong) =>
+  v.pipe(
+    v.string(notAList),
+    v.transform((list) => list.split(",")),
+    listOf(element, most, notAList, tooLong),
+  );
 
 const oneOf = (options) => v.picklist(options, `Give one of ${options.join(", ")}.`);
 const NOT_A_POSITION = "Pass the last page's next.";
@@ -53,12 +66,7 @@ export const transactionFilters = {
   from: timeSchema,
   to: timeSchema,
   type: oneOf(TRANSACTION_TYPES),
-  section: v.pipe(
-    v.string("Give section ids, with commas between."),
-    v.transform((ids) => ids.split(",")),
-    v.array(idSchema),
-    v.maxLength(MAX_SECTIONS, "That is too many sections."),
-  ),
+  section: withCommas(idSchema, MAX_SECTIONS, "Give section ids, with commas between.", "That is too many sections."),
   user: idSchema,
   item: idSchema,
 };
@@ -71,6 +79,13 @@ export const transactionsQuery = querySchema({
     line: Number(line),
   })),
 });
+
+// Release 0.1.0 gave these lists whole, so their pages are as long as a page may be.
+export const pageByIdQuery = querySchema({ after: position(/^([\da-f-]{36})$/, String) }, MOST_ROWS);
+export const itemQuery = querySchema(
+  { after: position(/^([\w-]{1,700})$/, (key) => Buffer.from(key, "base64url").toString()) },
+  MOST_ROWS,
+);
 
 export const summaryQuery = querySchema({ section: idSchema });
 export const memberEventsQuery = querySchema({ after: wholeNumber(0, Number.MAX_SAFE_INTEGER) });

@@ -3,7 +3,7 @@ import { parse } from "#domain/parse.js";
 import { idSchema, timeSchema } from "#domain/text.js";
 import { summarize, totalsByDay } from "../services/summary.js";
 import { answering } from "./answering.js";
-import { summaryQuery, transactionFilters, wholeNumber } from "./querySchemas.js";
+import { summaryQuery, transactionFilters, wholeNumber, withCommas } from "./querySchemas.js";
 
 const MOST_DAYS = 92;
 const GIVE_STARTS = "Give the time at which each day starts, in order, with commas between.";
@@ -11,10 +11,7 @@ const GIVE_STARTS = "Give the time at which each day starts, in order, with comm
 const dailyQuery = v.object(
   {
     starts: v.pipe(
-      v.string(GIVE_STARTS),
-      v.transform((times) => times.split(",")),
-      v.maxLength(MOST_DAYS, `Ask for at most ${MOST_DAYS} days.`),
-      v.array(timeSchema),
+      withCommas(timeSchema, MOST_DAYS, GIVE_STARTS, `Ask for at most ${MOST_DAYS} days.`),
       v.check((times) => times.every((start, day) => day === 0 || start > times[day - 1]), GIVE_STARTS),
     ),
     item: v.optional(idSchema),

@@ -28,19 +28,28 @@ export async function createTable(db, name, { columns, key, unique = [], indexes
 
 const unless = (code) => (error) => (error.code === code ? undefined : Promise.reject(error));
 
+const nameOfIndex = (table, columns) => [table, ...columns].join("_");
+
 /**
  * With `ifGiven`, SQLite indexes only the rows that have a value in that column, so the others cost nothing.
  * With `ifEqual`, only those whose last column has that value.
  */
-export function createIndex(db, table, columns, { isUnique, ifGiven, ifEqual } = {}) {
-  let index = db.schema
-    .createIndex([table, ...columns].join("_"))
-    .on(table)
-    .columns(columns);
+export function createIndex(
+  db,
+  table,
+  columns,
+  { name = nameOfIndex(table, columns), isUnique, ifGiven, ifEqual } = {},
+) {
+  let index = db.schema.createIndex(name).on(table).columns(columns);
   if (isUnique) index = index.unique();
   if (ifGiven && isSqlite(db)) index = index.where(sql.ref(ifGiven), "is not", null);
   if (ifEqual !== undefined && isSqlite(db)) index = index.where(sql.ref(columns.at(-1)), "=", sql.lit(ifEqual));
   return index.execute().catch(unless("ER_DUP_KEYNAME"));
+}
+
+export function dropIndex(db, table, columns) {
+  const index = db.schema.dropIndex(nameOfIndex(table, columns));
+  return (isSqlite(db) ? index.ifExists() : index.on(table)).execute().catch(unless("ER_CANT_DROP_FIELD_OR_KEY"));
 }
 
 /** Adds columns to a table with rows. An integer that may not be null starts as 0; any other column must allow null. */

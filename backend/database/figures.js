@@ -1,6 +1,6 @@
 import { signedOut } from "#domain/holdings.js";
-import { can } from "#domain/permissions.js";
 import { issuedSerials, itemsOnLoan } from "./inventory.js";
+import { countOpenReviews, countUnreadableReviews } from "./reviews.js";
 import { items } from "./tables.js";
 import { query } from "./table.js";
 
@@ -23,18 +23,6 @@ const ofItems =
   (db, { orgId }) =>
     counting(db, orgId, "items", `${condition} and deletedAt is null`);
 
-/** The open reviews that `canSeeReview` keeps from a member. */
-function unreadableReviews(db, member) {
-  if (can(member, "settleReviews")) return [];
-  const led = member.sectionIds.filter((sectionId) => can(member, "settleReviews", sectionId));
-  const conditions = [
-    "state = 'open' and userId != ?",
-    ...led.map(() => "sectionId != ? and coalesce(subjects, '') not like ?"),
-  ];
-  const values = [member.userId, ...led.flatMap((sectionId) => [sectionId, `%${sectionId}%`])];
-  return counting(db, member.orgId, "reviews", conditions.join(" and "), values);
-}
-
 async function openLoans(db, { orgId }) {
   const loans = signedOut(await itemsOnLoan(db, orgId), await issuedSerials(db, orgId));
   const lent = await items.whereIn(db, orgId, "id", new Set(loans.map(({ itemId }) => itemId)));
@@ -47,8 +35,8 @@ async function openLoans(db, { orgId }) {
  * have any. None reads more rows than it counts. `FIGURES` in the app has the list that each must equal.
  */
 export const FIGURES = {
-  openReviews: (db, { orgId }) => counting(db, orgId, "reviews", "state = 'open'"),
-  unreadableReviews,
+  openReviews: countOpenReviews,
+  unreadableReviews: countUnreadableReviews,
   countsAsked: ofItems("needsRecount = 1"),
   outOfStock: ofItems("quantity = 0 and (category not in ('tool', 'serialized') or minLevel > 0)"),
   lowStock: runningTotal("low"),

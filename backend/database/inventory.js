@@ -1,7 +1,7 @@
 import { isLow } from "#domain/items.js";
 import { updateStockCounts } from "./stockCounts.js";
 import { time, whereEqual } from "./table.js";
-import { items, photos, reviews, serials } from "./tables.js";
+import { items, photos, serials } from "./tables.js";
 import { firstVersionSince } from "./writeTimes.js";
 
 /** Narrows a query of items by the filters of `GET /items`, except for its search. */
@@ -51,12 +51,16 @@ export async function saveItems(trx, orgId, stored, changed) {
   await updateStockCounts(trx, orgId, stored, edited);
 }
 
-export const serialsOfItem = (db, orgId, itemId) =>
-  serials.where(db, orgId, "itemId = ? order by comparableNumber", [itemId]);
+/** In order of serial number. `after` is the comparable form of the last one already read. */
+export const serialsOfItem = (db, orgId, itemId, { after = "", limit }) =>
+  serials.where(db, orgId, "itemId = ? and comparableNumber > ? order by comparableNumber limit ?", [
+    itemId,
+    after,
+    limit,
+  ]);
 
 export const photosOfItem = (db, orgId, itemId) =>
   photos.where(db, orgId, "itemId = ? and transactionId is null and deletedAt is null", [itemId]);
 
 export const itemsOnLoan = (db, orgId) => items.where(db, orgId, "isOnLoan = 1");
 export const issuedSerials = (db, orgId) => serials.where(db, orgId, "status = 'issued'");
-export const openReviews = (db, orgId) => reviews.where(db, orgId, "state = 'open'");

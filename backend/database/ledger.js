@@ -1,20 +1,16 @@
-import { ledgerTermsOf } from "#domain/ledgerSearch.js";
-import { holdsOneOf } from "./holdsOneOf.js";
-import { time, whereEqual } from "./table.js";
+import { ledgerFilter } from "./ledgerFilter.js";
+import { time } from "./table.js";
 import { outcomes, transactions } from "./tables.js";
 
-/** Narrows a query of transactions by the filters of `GET /transactions`. */
-export function whereTransactionsMatch(selection, { from, to, type, section, user, item, q = "" }) {
-  let found = selection;
-  if (from) found = found.where("occurredAt", ">=", time.encode(from));
-  if (to) found = found.where("occurredAt", "<", time.encode(to));
-  for (const spellings of ledgerTermsOf(q)) found = found.where(holdsOneOf("searchText", spellings));
-  return whereEqual(found, { itemId: item, userId: user, type, sectionId: section });
-}
+const newestFirst = (one, other) =>
+  Date.parse(other.occurredAt) - Date.parse(one.occurredAt) || other.version - one.version || other.line - one.line;
 
 /** Newest first. `after` is the `{occurredAt, version, line}` of the last row already read. */
-export function findTransactions(db, orgId, { after, limit, ...filter }) {
-  let found = whereTransactionsMatch(transactions.select(db, orgId), filter)
+export async function findTransactions(db, orgId, { after, limit, ...filter }) {
+  const matching = await ledgerFilter(db, orgId, filter);
+  // Only keys are merged and sorted, and the index has those.
+  let found = matching()
+    .select(["version", "line"])
     .orderBy("occurredAt", "desc")
     .orderBy("version", "desc")
     .orderBy("line", "desc")
@@ -30,7 +26,8 @@ export function findTransactions(db, orgId, { after, limit, ...filter }) {
         ]),
       );
   }
-  return transactions.all(found);
+  const keys = (await found.execute()).map(({ version, line }) => [version, line]);
+  return (await transactions.whereAny(db, orgId, ["version", "line"], keys)).sort(newestFirst);
 }
 
 /** The ledger has no index on ids. A change's first transaction has the change's id, so its outcome leads to it. */

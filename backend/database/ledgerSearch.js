@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { sql } from "kysely";
 import { addToTotals, MAX_TOTALS } from "#domain/ledgerSearch.js";
-import { findTransactions, whereTransactionsMatch } from "./ledger.js";
+import { findTransactions } from "./ledger.js";
+import { ledgerFilter } from "./ledgerFilter.js";
 import { quantity, time } from "./table.js";
 
 // No index finds parts of words, so the ledger is read in stretches of time, and other requests run between them.
@@ -9,9 +9,9 @@ const ROWS_PER_STRETCH = 10_000;
 
 /** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
 async function* stretchesOf(db, orgId, filter) {
-  const times = db.selectFrom("transactions").select("occurredAt").where("orgId", "=", orgId);
+  const inTime = await ledgerFilter(db, orgId, { item: filter.item });
   for (let { to } = filter; ; await nextTurn()) {
-    const inRange = whereTransactionsMatch(times, { from: filter.from, to });
+    const inRange = inTime({ from: filter.from, to }).select("occurredAt");
     const edge = await inRange.orderBy("occurredAt", "desc").limit(1).offset(ROWS_PER_STRETCH).executeTakeFirst();
     const from = edge ? time.decode(edge.occurredAt) : filter.from;
     yield { ...filter, from, to };
@@ -35,15 +35,14 @@ export async function searchTransactions(db, orgId, { limit, ...filter }) {
 
 /** The totals of every matching transaction up to a `version`, or null when they meet too many items. */
 export async function totalTransactions(db, orgId, filter, version) {
-  const sums = db
-    .selectFrom("transactions")
-    .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
-    .where("orgId", "=", orgId)
-    .where(sql`+version`, "<=", version)
-    .groupBy(["nomenclature", "unitOfIssue", "type", "itemId"]);
+  const matching = await ledgerFilter(db, orgId, filter);
   let totals = [];
   for await (const stretch of stretchesOf(db, orgId, filter)) {
-    const rows = await whereTransactionsMatch(sums, stretch).execute();
+    const rows = await matching(stretch)
+      .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
+      .where("version", "<=", version)
+      .groupBy(["nomenclature", "unitOfIssue", "type", "itemId"])
+      .execute();
     totals = addToTotals(
       totals,
       rows.map((row) => ({ ...row, quantity: quantity.decode(Number(row.thousandths)) })),

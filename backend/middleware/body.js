@@ -1,5 +1,6 @@
 import express from "express";
 import { Refusal } from "#domain/errors.js";
+import { roomForBatch } from "./largeBodies.js";
 
 const MAX_NESTING = 8;
 
@@ -22,4 +23,4 @@ const jsonUpTo = (limit) => express.json({ limit, type: () => true, verify: refu
 
 /** These come after a route's guard, so that a stranger's large body is never read. */
 export const json = jsonUpTo("100kb");
-export const batchJson = jsonUpTo("2mb");
+export const batchJson = [roomForBatch, jsonUpTo("2mb")];

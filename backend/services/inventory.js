@@ -1,19 +1,24 @@
 import { found } from "#domain/errors.js";
 import { signedOut } from "#domain/holdings.js";
-import { canSeeReview } from "#domain/permissions.js";
+import { comparable } from "#domain/text.js";
 import { inSnapshot } from "../database/connection.js";
 import { latestVersion } from "../database/counter.js";
 import * as inventory from "../database/inventory.js";
 import { searchTransactions, totalTransactions } from "../database/ledgerSearch.js";
+import { findOpenReviews } from "../database/reviews.js";
 import { items } from "../database/tables.js";
 import { toPage } from "./paging.js";
 
-export const readItem = ({ db }, { orgId }, id) =>
-  inSnapshot(db, async (snapshot) => ({
-    ...found(await items.byId(snapshot, orgId, id)),
-    serials: await inventory.serialsOfItem(snapshot, orgId, id),
-    photos: await inventory.photosOfItem(snapshot, orgId, id),
-  }));
+const positionOfSerial = ({ serialNumber }) => Buffer.from(comparable(serialNumber)).toString("base64url");
+
+/** The item, with its photos and a page of its serials. */
+export const readItem = ({ db }, { orgId }, id, { after, limit }) =>
+  inSnapshot(db, async (snapshot) => {
+    const item = found(await items.byId(snapshot, orgId, id));
+    const serials = await inventory.serialsOfItem(snapshot, orgId, id, { after, limit: limit + 1 });
+    const photos = await inventory.photosOfItem(snapshot, orgId, id);
+    return { ...item, ...toPage("serials", serials, limit, positionOfSerial), photos };
+  });
 
 const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`;
 
@@ -26,8 +31,10 @@ export async function listTransactions({ db }, { orgId }, { limit, ...filter }) 
   return { ...page, totals: await totalTransactions(db, orgId, filter, totalsAt), totalsAt };
 }
 
-export const listReviews = async ({ db }, member) =>
-  (await inventory.openReviews(db, member.orgId)).filter((review) => canSeeReview(member, review));
+export async function listReviews({ db }, member, { after, limit }) {
+  const rows = await inSnapshot(db, (snapshot) => findOpenReviews(snapshot, member, { after, limit: limit + 1 }));
+  return toPage("reviews", rows, limit, ({ id }) => id);
+}
 
 export const listSignedOut = ({ db }, { orgId }) =>
   inSnapshot(db, async (snapshot) =>

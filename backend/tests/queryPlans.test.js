@@ -26,7 +26,12 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
       (query) => `items?${query}`,
     ),
     `transactions?section=${sections.a.id},${sections.b.id}`,
-    ...["type=adjust", `user=${admin.user.id}`, `item=${item.id}&type=issue`].map((query) => `transactions?${query}`),
+    ...[
+      "type=adjust",
+      `user=${admin.user.id}`,
+      `item=${item.id}&type=issue`,
+      `type=issue&section=${sections.b.id}`,
+    ].map((query) => `transactions?${query}`),
   ]) {
     await admin.get(`/${route}`).expect(200);
   }

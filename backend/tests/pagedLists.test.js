@@ -1,0 +1,92 @@
+import fc from "fast-check";
+import { canSeeReview } from "#domain/permissions.js";
+import { backendForFile } from "./support/backend.js";
+import { adjust, change, issue, receive } from "./support/changes.js";
+import { newUnit } from "./support/unit.js";
+
+const backend = backendForFile();
+
+async function everyPage(person, route, list, limit) {
+  const rows = [];
+  for (let after = ""; after !== null;) {
+    const { body } = await person.get(route).query({ limit, after }).expect(200);
+    expect(body[list].length).toBeLessThanOrEqual(limit);
+    rows.push(...body[list]);
+    after = body.next;
+  }
+  return rows;
+}
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+test("any combination of the log's filters gives, page by page, what filtering the whole log gives", async () => {
+  const { admin, lead, sections, addItem } = await newUnit(backend);
+  const gone = (await admin.post("/sections", { name: "Closed since" })).body;
+  const items = await Promise.all(
+    [sections.a, sections.b, gone].map(({ id }) => addItem({ sectionId: id, quantity: 99 })),
+  );
+  const dayOf = (at) => `2020-01-0${1 + (at % 5)}T00:00:00.000Z`;
+  const moves = (item) =>
+    Array.from({ length: 12 }, (_, at) => [issue, receive, adjust][at % 3](item, 1, { occurredAt: dayOf(at) }));
+  await admin.post("/changes", { changes: items.flatMap(moves) }).expect(200);
+  await admin.patch(`/items/${items[2].id}`, { sectionId: sections.a.id }).expect(200);
+  await admin.delete(`/sections/${gone.id}`).expect(204);
+  await lead.post("/changes", { changes: [items[0], items[2]].flatMap(moves) }).expect(200);
+  const all = await everyPage(admin, "/transactions", "transactions", 1000);
+  expect(all).toHaveLength(63);
+
+  const filters = fc.record(
+    {
+      item: fc.constantFrom(...idsOf(items)),
+      user: fc.constantFrom(admin.user.id, lead.user.id),
+      type: fc.constantFrom("issue", "receive", "turn_in"),
+      section: fc.subarray(idsOf([sections.a, sections.b, gone]), { minLength: 1 }),
+      from: fc.constantFrom(dayOf(1), dayOf(2)),
+      to: fc.constant(dayOf(4)),
+    },
+    { requiredKeys: [] },
+  );
+  async function holds(filter) {
+    const { item, user, type, section, from = "", to = "9" } = filter;
+    const expected = all.filter(
+      (row) =>
+        [item ?? row.itemId, user ?? row.userId, type ?? row.type].join() ===
+          [row.itemId, row.userId, row.type].join() &&
+        (!section || section.includes(row.sectionId)) &&
+        row.occurredAt >= from &&
+        row.occurredAt < to,
+    );
+    const route = `/transactions?${new URLSearchParams(filter)}`;
+    expect(idsOf(await everyPage(admin, route, "transactions", 7))).toEqual(idsOf(expected));
+  }
+  await fc.assert(fc.asyncProperty(filters, holds), { seed: 17, numRuns: 80 });
+});
+
+test("each role pages through the reviews that are its to see, and the summary counts the rest", async () => {
+  const { admin, lead, maintainer, viewer, sections, addItem } = await newUnit(backend);
+  const [own, other] = [await addItem(), await addItem({ sectionId: sections.b.id })];
+  const changes = () => [
+    ...[own, other, { id: sections.a.id }].map((item) => issue(item, 5)),
+    change("transfer", { itemId: other.id, toSectionId: sections.a.id, quantity: 5 }),
+  ];
+  const people = [admin, lead, maintainer, viewer];
+  for (const person of people) await person.post("/changes", { changes: changes() }).expect(200);
+  const all = (await admin.get("/reviews")).body.reviews;
+  expect(all).toHaveLength(16);
+
+  for (const person of people) {
+    const visible = all.filter((review) => canSeeReview(person.member, review));
+    expect(idsOf(await everyPage(person, "/reviews", "reviews", 3))).toEqual(idsOf(visible));
+    expect((await person.get("/summary")).body).toMatchObject({
+      openReviews: 16,
+      unreadableReviews: 16 - visible.length,
+    });
+  }
+});
+
+test("an item's serials come in pages", async () => {
+  const { admin, addSerialized } = await newUnit(backend);
+  const item = await addSerialized(["A/1", "É 2", "b&3", "C=4", "D5"]);
+  expect([item.serials.length, item.next]).toEqual([5, null]);
+  expect(await everyPage(admin, `/items/${item.id}`, "serials", 2)).toEqual(item.serials);
+});
