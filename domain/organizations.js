@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { listOf } from "./lists.js";
 import { idSchema, requiredText } from "./text.js";
 
 export const ROLES = ["viewer", "maintainer", "lead", "admin"];
@@ -35,7 +36,5 @@ export const memberUpdateSchema = v.object({
   expectedVersion,
   status: v.optional(v.picklist(["active", "removed"], "Choose active or removed.")),
   role: v.optional(v.picklist(ROLES, "Choose a role.")),
-  sectionIds: v.optional(
-    v.pipe(v.array(idSchema, "Choose sections."), v.maxLength(MAX_SECTIONS, "That is too many sections.")),
-  ),
+  sectionIds: v.optional(listOf(idSchema, MAX_SECTIONS, "Choose sections.", "That is too many sections.")),
 });

@@ -94,7 +94,7 @@ test("a serial column makes serials, and rows that break a rule are reported wit
   const [meter, pliers] = await stock();
   expect(pliers).toMatchObject({ category: "tool", quantity: 2 });
   expect(await unit.readItem(meter)).toMatchObject({ category: "serialized", quantity: 3, serials: { length: 4 } });
-  expect(await read("/reviews")).toEqual({ reviews: [] });
+  expect(await read("/reviews")).toEqual({ reviews: [], next: null });
 });
 
 test("columns can be matched by hand, also where no heading is known", async () => {
@@ -117,7 +117,7 @@ describe("importing again", () => {
   async function expectLongFileOnce() {
     const items = await stock();
     expect([items.length, items.reduce((sum, { quantity }) => sum + quantity, 0)]).toEqual([301, 900]);
-    expect(await read("/reviews")).toEqual({ reviews: [] });
+    expect(await read("/reviews")).toEqual({ reviews: [], next: null });
   }
 
   test("adds nothing and reports each row, also after the items were edited", async () => {

@@ -1,5 +1,6 @@
 import admin from "./admin.json";
 import auth from "./auth.json";
+import backups from "./backups.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
 import counts from "./counts.json";
@@ -21,6 +22,7 @@ import transfer from "./transfer.json";
 export default {
   admin,
   auth,
+  backups,
   catalog,
   common,
   counts,

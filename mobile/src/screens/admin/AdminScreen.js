@@ -4,6 +4,7 @@ import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { CatalogSyncCard } from "../../components/Catalog/CatalogSyncCard";
 import { Banner, Button, Card, ListRow, Page, Tile, TileGrid } from "../../components/Common";
 import { isActive, useMembership } from "../../stores/session";
+import { BackupCard } from "./BackupCard";
 import { JoinCode } from "./JoinCode";
 import { MemberRow } from "./MemberRow";
 import { RenameOrganization } from "./RenameOrganization";
@@ -60,6 +61,7 @@ export function AdminScreen({ navigation: { navigate } }) {
       />
       {organization && <RenameOrganization organization={organization} reload={load.reload} />}
       {!!organization?.joinCode && <JoinCode orgName={orgName} joinCode={organization.joinCode} reload={load.reload} />}
+      <BackupCard />
       <CatalogSyncCard />
     </Page>
   );

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { loadBackupStatus } from "../../actions/backups";
+import { Card, Fact, Notice, Text } from "../../components/Common";
+import { formatDateTime } from "../../utils/dates";
+import { useServerData } from "./useServerData";
+
+export function BackupCard() {
+  const { t } = useTranslation();
+  const { data } = useServerData(loadBackupStatus);
+  if (!data) return null;
+  const { lastGoodAt, problem, sharesDisk } = data;
+  return (
+    <Card title={t("backups.title")}>
+      <Fact label={t("backups.lastGood")}>{lastGoodAt ? formatDateTime(lastGoodAt) : t("backups.none")}</Fact>
+      <Text tone="quiet">{t("backups.schedule")}</Text>
+      {!!problem && (
+        <Notice
+          tone="bad"
+          title={t("backups.failed", { time: formatDateTime(problem.at) })}
+          message={`${t(`backups.problems.${problem.code}`, { count: problem.count })} ${t("backups.tellOperator")}`}
+        />
+      )}
+      {sharesDisk && (
+        <Notice tone="caution" title={t("backups.sharesDisk.title")} message={t("backups.sharesDisk.message")} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export const fetchBackupStatus = (client) => client.get("/backups");
