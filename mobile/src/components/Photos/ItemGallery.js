@@ -49,7 +49,7 @@ export function ItemGallery({ item }) {
           ),
       )}
       {mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />}
-      {mayAdd && photos.length >= limit && note(t("photos.full", { limit }))}
+      {mayAdd && photos.length === limit && note(t("photos.full", { limit }))}
       {question}
     </Card>
   );
