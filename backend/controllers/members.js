@@ -2,9 +2,11 @@ import { memberUpdateSchema } from "#domain/organizations.js";
 import { parse } from "#domain/parse.js";
 import { listMemberEvents, listMembers, updateMember } from "../services/members.js";
 import { answering } from "./answering.js";
-import { memberEventsQuery } from "./querySchemas.js";
+import { memberEventsQuery, pageByIdQuery } from "./querySchemas.js";
 
-export const list = answering(200, async ({ services, member }) => ({ members: await listMembers(services, member) }));
+export const list = answering(200, ({ services, member, query }) =>
+  listMembers(services, member, parse(pageByIdQuery, query)),
+);
 export const events = answering(200, ({ services, member, query }) =>
   listMemberEvents(services, member, parse(memberEventsQuery, query)),
 );

@@ -42,14 +42,21 @@ export const membershipsOfUser = (db, userId) =>
       .orderBy("organizations.name"),
   );
 
-export const membersOf = (db, orgId) =>
+const nameAndIdOf = (db, userId) => db.selectFrom("users").select(["displayName", "id"]).where("id", "=", userId);
+
+/** In order of name. `after` is the `userId` of the last one already read. */
+export const membersOf = (db, orgId, { status, after, limit } = {}) =>
   memberships.all(
     db
       .selectFrom("memberships")
       .innerJoin("users", "users.id", "memberships.userId")
       .select([...MEMBERSHIP_COLUMNS, "displayName", "email"])
       .where("orgId", "=", orgId)
-      .orderBy("displayName"),
+      .$if(!!status, (members) => members.where("status", "=", status))
+      .$if(!!after, (rest) => rest.where((eb) => eb(eb.refTuple("displayName", "userId"), ">", nameAndIdOf(db, after))))
+      .orderBy("displayName")
+      .orderBy("userId")
+      .$if(!!limit, (page) => page.limit(limit)),
   );
 
 export const latestMemberEvents = (db, orgId, { before, limit }) =>

@@ -73,12 +73,11 @@ export async function requestToJoin({ db }, caller, { joinCode }) {
   });
 }
 
-export async function listMembers({ db }, member) {
-  const members = await membersOf(db, member.orgId);
-  if (can(member, "administer")) return members;
-  return members
-    .filter(({ status }) => status === "active")
-    .map(({ userId, displayName }) => ({ userId, displayName }));
+export async function listMembers({ db }, member, { after, limit }) {
+  const isAdmin = can(member, "administer");
+  const rows = await membersOf(db, member.orgId, { status: isAdmin ? undefined : "active", after, limit: limit + 1 });
+  const shown = isAdmin ? rows : rows.map(({ userId, displayName }) => ({ userId, displayName }));
+  return toPage("members", shown, limit, ({ userId }) => userId);
 }
 
 export async function listMemberEvents({ db }, { orgId }, { after, limit }) {

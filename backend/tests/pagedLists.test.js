@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import * as v from "valibot";
+import { listOf } from "#domain/lists.js";
 import { canSeeReview } from "#domain/permissions.js";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive } from "./support/changes.js";
@@ -89,4 +91,38 @@ test("an item's serials come in pages", async () => {
   const item = await addSerialized(["A/1", "É 2", "b&3", "C=4", "D5"]);
   expect([item.serials.length, item.next]).toEqual([5, null]);
   expect(await everyPage(admin, `/items/${item.id}`, "serials", 2)).toEqual(item.serials);
+});
+
+test("members come in pages, also those who share a name", async () => {
+  const { admin, viewer, enroll } = await newUnit(backend);
+  await Promise.all([enroll("lead"), enroll("lead")]);
+  await admin.patch(`/members/${(await enroll("lead")).member.id}`, { status: "removed" }).expect(200);
+  for (const [person, count] of [
+    [admin, 7],
+    [viewer, 6],
+  ]) {
+    const { members, next } = (await person.get("/members")).body;
+    expect([members.length, next]).toEqual([count, null]);
+    expect(await everyPage(person, "/members", "members", 1)).toEqual(members);
+  }
+});
+
+test("a list is refused by its length, or else by its first wrong element, without reading the rest", () => {
+  let looked = 0;
+  const schema = v.object({
+    ids: listOf(
+      v.custom(() => !++looked, "Wrong."),
+      5,
+      "Not a list.",
+      "Too long.",
+    ),
+  });
+  const refusalOf = (ids) =>
+    v.safeParse(schema, { ids }, { abortPipeEarly: true }).issues.map(({ message }) => message);
+  expect([{ length: 1 }, Array(6).fill(1), Array(5).fill(1)].map(refusalOf)).toEqual([
+    ["Not a list."],
+    ["Too long."],
+    ["Wrong."],
+  ]);
+  expect(looked).toBe(1);
 });

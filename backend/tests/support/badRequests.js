@@ -10,6 +10,7 @@ const ODD_VALUES = [
   ...["", " ", "\0", "\ud800", "é", "🔧".repeat(30), "İ".repeat(60), "ß".repeat(12), "ﷺ".repeat(60), "x".repeat(5000)],
   ...["'", "\\", "?", "%", "..", "__proto__", "constructor", "=1+1", "-1", "1e3", "9".repeat(15), "9".repeat(400)],
   ...["0000-00-00", "2027-02-30T25:00Z", "9999-12-31T23:59:59-23:59", "999999999999999.999999999999999", "a.0.0.0"],
+  ...[1, null, {}].map((wrong) => Array(2000).fill(wrong)),
 ];
 const ODD_HEADERS = [
   { "Content-Type": "application/json; charset=klingon" },
@@ -21,7 +22,7 @@ const ODD_HEADERS = [
   { Authorization: "Bearer a.b.c" },
 ];
 const ODD_BODIES = ["", "{", "null", '"text"', '{"__proto__":{"a":1}}', "[".repeat(20_000) + "]".repeat(20_000)];
-const OTHER_NAMES =
+export const OTHER_NAMES =
   `id serialId status expected undoes replaces occurredAt since cursor unanswered changes clientId q low
   from to user item after limit page updatedSince tz size columns transactionId niin partNumber notes location minLevel
   condition displayName`.split(/\s+/);

@@ -1,4 +1,13 @@
-export const fetchMembers = (client) => client.get("/members");
+export async function fetchMembers(client) {
+  const members = [];
+  for (let after; after !== null;) {
+    const page = await client.get("/members", { params: { after } });
+    members.push(...page.members);
+    after = page.next ?? null;
+  }
+  return { members };
+}
+
 export const fetchMemberEvents = (client, after) => client.get("/members/events", { params: { after } });
 export const updateMember = (client, id, edits) => client.patch(`/members/${id}`, edits);
 
