@@ -5,13 +5,13 @@ import { fscSchema, niinSchema } from "./stockNumber.js";
 import { idSchema, optionalText, requiredText, text } from "./text.js";
 
 export const CATEGORIES = ["bench_stock", "tool", "pol", "serialized", "other"];
-export const SERIAL_STATUSES = ["on_hand", "issued", "unserviceable", "turned_in"];
+export const SERIAL_STATUSES = ["on_hand", "issued", "unserviceable", "lost", "turned_in"];
 
 export const isLow = ({ quantity, minLevel }) => minLevel > 0 && quantity <= minLevel;
 export const isSerialized = ({ category }) => category === "serialized";
 /** Tools and serialized items are lent: they move in whole numbers and against a job reference. */
 export const isLent = ({ category }) => category === "tool" || category === "serialized";
-export const hasSignedOut = ({ serialsOut, holdings }) => serialsOut > 0 || holdings.length > 0;
+export const hasSignedOut = ({ quantityOut }) => quantityOut > 0;
 
 export const itemFields = {
   sectionId: idSchema,

@@ -15,6 +15,9 @@ import { comparable } from "./text.js";
 export const ABOVE = Symbol("above");
 const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (row) => row[field] ?? null]));
 
+const isOpen = ({ deletedAt }) => Number(!deletedAt);
+const openBy = (...fields) => ({ ...by(...fields), isOpen });
+
 /** A device stores them in this order, so that an interrupted write never leaves an item newer than its serials. */
 export const RECORDS = {
   section: { list: "sections" },
@@ -25,16 +28,36 @@ export const RECORDS = {
       serialsNumbered: { ...by("itemId"), comparableNumber: ({ serialNumber }) => comparable(serialNumber) },
     },
   },
+  person: { list: "people", lookUps: { peopleNamed: { comparableName: ({ name }) => comparable(name) } } },
+  loan: {
+    list: "loans",
+    keepsOpenOnly: true,
+    lookUps: {
+      loansOf: openBy("personId"),
+      loansOfItem: openBy("personId", "itemId"),
+      loansForJob: { ...openBy("personId", "itemId"), comparableJob: ({ jobRef }) => comparable(jobRef ?? "") },
+      // No kind reads this one, so the server has no index for it.
+      loansOn: openBy("itemId"),
+    },
+  },
+  incident: { list: "incidents", keepsOpenOnly: true, lookUps: { incidentsOf: openBy("itemId") } },
+  unrecordedReturn: {
+    list: "unrecordedReturns",
+    keepsOpenOnly: true,
+    lookUps: { unrecordedReturnsOf: openBy("itemId") },
+  },
   item: { list: "items", lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category") } },
   photo: { list: "photos", lookUps: { photosOf: by("itemId") } },
   transaction: {
     list: "transactions",
     keepsLatest: 1000,
     lookUps: {
+      transactionsUndoing: by("undoes"),
       movementsAfter: { ...by("itemId"), [ABOVE]: "occurredAt" },
       movementsPostedSince: { ...by("itemId"), [ABOVE]: "version" },
     },
   },
+  edit: { list: "edits", keepsLatest: 500, lookUps: { editsOf: by("itemId") } },
   review: { list: "reviews", isVisibleTo: canSeeReview },
 };
 

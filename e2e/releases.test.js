@@ -20,7 +20,10 @@ function loseLastReply(store) {
   const cursor = position.cursor.replace(/\.\d+/, `.${outcome.version - 1}`);
   values.set(keyWith("/cursor"), JSON.stringify({ ...position, cursor }));
   const isLater = ([key, text]) =>
-    key.includes("/rows/") && Object.values(JSON.parse(text)).flat().some(({ version }) => version >= outcome.version);
+    key.includes("/rows/") &&
+    Object.values(JSON.parse(text))
+      .flat()
+      .some(({ version }) => version >= outcome.version);
   return { ...store, benchstock: { ...store.benchstock, values: [...values].filter((pair) => !isLater(pair)) } };
 }
 
@@ -43,6 +46,9 @@ describe.each(releases)("what release %s stored", (release) => {
   });
 
   test("opens whole on the server", async () => {
+    // A tool's loans have left its row, and `/signed-out` shows that they are all there.
+    for (const item of about.answers["/changes"].items)
+      for (const field of ["holdings", "serialsOut"]) delete item[field];
     for (const [route, answer] of Object.entries(about.answers))
       expect(await app.api.call(admin, "GET", route)).toMatchObject(answer);
     const [{ id }] = about.answers["/changes"].photos;

@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
 import { listOf } from "#domain/lists.js";
 import { parse } from "#domain/parse.js";
-import { idSchema, text } from "#domain/text.js";
+import { idSchema, text, timeSchema } from "#domain/text.js";
 import { isApp } from "../middleware/protocol.js";
 import { applyOne } from "../services/changes/applyOne.js";
 import * as exchange from "../services/changes/exchange.js";
@@ -14,6 +14,7 @@ const cursorSchema = v.nullish(text(100, "Give the cursor as text."));
 
 const pushSchema = v.object({
   cursor: cursorSchema,
+  sentAt: v.nullish(timeSchema),
   changes: listOf(
     v.unknown(),
     MAX_CHANGES_PER_REQUEST,

@@ -6,13 +6,10 @@ import { itemQuery, itemsQuery, pageByIdQuery, transactionsQuery } from "./query
 
 const withQuery = (schema, read) =>
   answering(200, ({ services, member, query }) => read(services, member, parse(schema, query)));
-const listNamed = (name, read) =>
-  answering(200, async ({ services, member }) => ({ [name]: await read(services, member) }));
 
 export const items = withQuery(itemsQuery, listItems);
 export const transactions = withQuery(transactionsQuery, inventory.listTransactions);
 export const reviews = withQuery(pageByIdQuery, inventory.listReviews);
-export const signedOut = listNamed("holdings", inventory.listSignedOut);
 export const item = answering(200, ({ services, member, params, query }) =>
   inventory.readItem(services, member, params.id, parse(itemQuery, query)),
 );

@@ -14,7 +14,7 @@ export const querySchema = (fields, usualLimit = 100) =>
     v.transform((query) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""))),
     v.object({
       ...v.partial(v.object(fields)).entries,
-      limit: v.optional(wholeNumber(1, MOST_ROWS), String(usualLimit)),
+      limit: v.optional(wholeNumber(1, Math.max(MOST_ROWS, usualLimit)), String(usualLimit)),
     }),
   );
 
@@ -38,7 +38,7 @@ export const withCommas = (element, most, notAList, tooLong) =>
 
 const oneOf = (options) => v.picklist(options, `Give one of ${options.join(", ")}.`);
 const NOT_A_POSITION = "Pass the last page's next.";
-const position = (pattern, read) =>
+export const position = (pattern, read) =>
   v.pipe(
     v.string(NOT_A_POSITION),
     v.regex(pattern, NOT_A_POSITION),

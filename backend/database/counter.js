@@ -25,9 +25,9 @@ export async function nthVersionAfter(db, table, orgId, range, n) {
   return (await query(db, sql, [orgId, ...values]))[0]?.version;
 }
 
-export async function nthLatestVersion(db, table, orgId, n) {
-  const sql = `select version from ${table.name} where orgId = ? order by version desc limit 1 offset ${n - 1}`;
-  return (await query(db, sql, [orgId]))[0]?.version;
+export async function nthLatestVersion(db, table, orgId, upTo, n) {
+  const sql = `select version from ${table.name} where orgId = ? and version <= ? order by version desc limit 1 offset ${n - 1}`;
+  return (await query(db, sql, [orgId, upTo]))[0]?.version;
 }
 
 export function rowsBetween(db, table, orgId, range) {

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { isSqlite } from "./engine.js";
+import { columnsOf } from "./schema.js";
 
 const TYPES = {
   id: { sqlite: "text", mysql: "varchar(36)" },
@@ -61,5 +62,25 @@ export async function addColumns(db, table, columns) {
       .addColumn(column, sql.raw(definition))
       .execute()
       .catch(unless("ER_DUP_FIELDNAME"));
+  }
+}
+
+/** A record's table: keyed by id, and read by version for the pull. Each index starts with the organization. */
+export const createSyncedTable = (db, name, columns, indexes = []) =>
+  createTable(db, name, {
+    columns: { orgId: "id", id: "id", version: "integer", ...columns },
+    key: ["orgId", "id"],
+    indexes: [["version"], ...indexes].map((indexed) => ["orgId", ...indexed]),
+  });
+
+/** Drops those of some columns that a table still has, after the `indexes` on them. */
+export async function dropColumns(db, table, columns, { indexes = [] } = {}) {
+  for (const indexed of indexes) {
+    const index = db.schema.dropIndex([table, ...indexed].join("_"));
+    await (isSqlite(db) ? index : index.on(table)).execute().catch(unless("ER_CANT_DROP_FIELD_OR_KEY"));
+  }
+  const present = await columnsOf(db, table);
+  for (const column of columns.filter((name) => present.includes(name))) {
+    await db.schema.alterTable(table).dropColumn(column).execute();
   }
 }

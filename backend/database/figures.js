@@ -1,7 +1,4 @@
-import { signedOut } from "#domain/holdings.js";
-import { issuedSerials, itemsOnLoan } from "./inventory.js";
 import { countOpenReviews, countUnreadableReviews } from "./reviews.js";
-import { items } from "./tables.js";
 import { query } from "./table.js";
 
 /** Counts an organization's rows that meet a condition, by section. */
@@ -23,12 +20,16 @@ const ofItems =
   (db, { orgId }) =>
     counting(db, orgId, "items", `${condition} and deletedAt is null`);
 
-async function openLoans(db, { orgId }) {
-  const loans = signedOut(await itemsOnLoan(db, orgId), await issuedSerials(db, orgId));
-  const lent = await items.whereIn(db, orgId, "id", new Set(loans.map(({ itemId }) => itemId)));
-  const sectionIds = new Map(lent.map(({ id, sectionId }) => [id, sectionId]));
-  return loans.map(({ itemId }) => ({ sectionId: sectionIds.get(itemId), figure: 1 }));
-}
+/** Counts the open loans or incidents that meet a condition, by their item's section. */
+const ofOpen =
+  (table, condition = "true", valuesAt = () => []) =>
+  (db, { orgId }, now) =>
+    query(
+      db,
+      `select i.sectionId, count(*) as figure from ${table} r join items i on i.orgId = r.orgId and i.id = r.itemId
+      where r.orgId = ? and r.isOpen = 1 and ${condition} group by i.sectionId`,
+      [orgId, ...valuesAt(now)],
+    );
 
 /**
  * The figures of `GET /summary`. Each is `(db, member, now)`, and gives `{sectionId, figure}` for the sections that
@@ -40,6 +41,6 @@ export const FIGURES = {
   countsAsked: ofItems("needsRecount = 1"),
   outOfStock: ofItems("quantity = 0 and (category not in ('tool', 'serialized') or minLevel > 0)"),
   lowStock: runningTotal("low"),
-  signedOut: openLoans,
+  signedOut: ofOpen("loans"),
   items: runningTotal("items"),
 };

@@ -18,5 +18,5 @@ export async function itemNamesAfter(db, orgId, afterId) {
 /** Whole items, each with how many of it are `away`: signed out, lost or broken. */
 export async function itemsWithIds(db, orgId, ids) {
   const found = await items.whereIn(db, orgId, "id", ids);
-  return found.map((item) => ({ ...item, away: item.holdings.reduce((sum, { quantity }) => sum + quantity, 0) }));
+  return found.map((item) => ({ ...item, away: item.quantityOut + item.quantityMissing }));
 }

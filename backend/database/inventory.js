@@ -23,24 +23,12 @@ export async function findItems(db, orgId, { after, limit, ...filter }) {
   return items.all(found.where("version", ">=", Math.max(first, (after?.version ?? 0) + 1)).orderBy("version"));
 }
 
-const STOCK_COLUMNS = [
-  "version",
-  "updatedAt",
-  "quantity",
-  "hasHistory",
-  "countedAt",
-  "needsRecount",
-  "serialsOut",
-  "holdings",
-];
+const STOCK_COLUMNS = ["version", "updatedAt", "quantity", "hasHistory", "countedAt", "needsRecount", "quantityOut"];
 const OTHER_COLUMNS = items.columns.filter((column) => !STOCK_COLUMNS.includes(column));
 const saveStock = items.updaterOf(STOCK_COLUMNS);
 
 const onlyStockMoved = (before, after) =>
-  !!before &&
-  OTHER_COLUMNS.every((column) => before[column] === after[column]) &&
-  isLow(before) === isLow(after) &&
-  !before.holdings.length === !after.holdings.length;
+  !!before && OTHER_COLUMNS.every((column) => before[column] === after[column]) && isLow(before) === isLow(after);
 
 /** Saves items and their running totals. `stored` maps an id to the item as it was. */
 export async function saveItems(trx, orgId, stored, changed) {
@@ -61,6 +49,3 @@ export const serialsOfItem = (db, orgId, itemId, { after = "", limit }) =>
 
 export const photosOfItem = (db, orgId, itemId) =>
   photos.where(db, orgId, "itemId = ? and transactionId is null and deletedAt is null", [itemId]);
-
-export const itemsOnLoan = (db, orgId) => items.where(db, orgId, "isOnLoan = 1");
-export const issuedSerials = (db, orgId) => serials.where(db, orgId, "status = 'issued'");

@@ -13,6 +13,17 @@ export const allTables = (db) =>
 /** Every table but the migrator's own and the search index of a database from 0.1.0. */
 export const dataTables = async (db) => (await allTables(db)).filter((name) => !/^(kysely_|searchIndex)/.test(name));
 
+export const columnsOf = (db, table) =>
+  ask(
+    db,
+    {
+      sqlite: "select name from pragma_table_info(?)",
+      mysql:
+        "select column_name as name from information_schema.columns where table_schema = database() and table_name = ?",
+    },
+    [table],
+  );
+
 export const keyColumns = (db, table) =>
   ask(
     db,

@@ -14,7 +14,7 @@ export const sections = defineTable("sections", {
 export const items = defineTable("items", {
   plain: [
     ...names("id orgId version sectionId niin partNumber nomenclature category unitOfIssue"),
-    ...names("shopName fsc location notes dueOn dueFor serialsOut createdBy"),
+    ...names("shopName fsc location notes dueOn dueFor createdBy"),
   ],
   coded: {
     quantity,
@@ -22,7 +22,10 @@ export const items = defineTable("items", {
     stockTo: quantity,
     hasHistory: flag,
     needsRecount: flag,
-    holdings: json,
+    isInDoubt: flag,
+    quantityOut: quantity,
+    quantityMissing: quantity,
+    quantityUnrecorded: quantity,
     countedAt: time,
     updatedAt: time,
     deletedAt: time,
@@ -30,17 +33,49 @@ export const items = defineTable("items", {
   derived: {
     searchText: searchTextOfItem,
     isLow: (item) => Number(isLow(item)),
-    isOnLoan: (item) => Number(item.holdings.length > 0),
   },
 });
 
 export const serials = defineTable("serials", {
-  plain: names("id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId"),
+  plain: names(
+    "id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId incidentId",
+  ),
   coded: { issuedAt: time, updatedAt: time },
   derived: {
     comparableNumber: RECORDS.serial.lookUps.serialsNumbered.comparableNumber,
     searchText: searchTextOfSerial,
   },
+});
+
+const { isOpen, comparableJob } = RECORDS.loan.lookUps.loansForJob;
+
+export const people = defineTable("people", {
+  plain: names("id orgId version name mergedInto"),
+  coded: { retiredAt: time },
+  derived: RECORDS.person.lookUps.peopleNamed,
+});
+
+export const loans = defineTable("loans", {
+  plain: names("id orgId version itemId serialId personId holder jobRef"),
+  coded: { quantity, issued: quantity, isCarriedOver: flag, since: time, dueAt: time, closedAt: time, deletedAt: time },
+  derived: { isOpen, comparableJob },
+});
+
+export const incidents = defineTable("incidents", {
+  plain: names("id orgId version itemId serialId cause note userName loanId personId holder jobRef"),
+  coded: { quantity, reported: quantity, isCarriedOver: flag, since: time, deletedAt: time },
+  derived: { isOpen },
+});
+
+export const unrecordedReturns = defineTable("unrecordedReturns", {
+  plain: names("id orgId version itemId serialId personId"),
+  coded: { quantity, since: time, deletedAt: time },
+  derived: { isOpen },
+});
+
+export const edits = defineTable("edits", {
+  plain: names("id orgId version itemId serialId serialNumber userId userName"),
+  coded: { fields: json, occurredAt: time },
 });
 
 export const photos = defineTable("photos", {
@@ -54,8 +89,17 @@ export const transactions = defineTable("transactions", {
   plain: [
     ...names("id orgId version line itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
     ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
+    ...names("personId loanId undoes correctedByName"),
   ],
-  coded: { quantity, delta: quantity, balance: quantity, occurredAt: time, createdAt: time },
+  coded: {
+    quantity,
+    delta: quantity,
+    balance: quantity,
+    outDelta: quantity,
+    missingDelta: quantity,
+    occurredAt: time,
+    createdAt: time,
+  },
   derived: { searchText: searchTextOfTransaction },
   extend: (transaction) => (transaction.clientId = transaction.id),
 });

@@ -1,5 +1,6 @@
 import { fromThousandths } from "#domain/quantity.js";
 import * as audit from "../database/audit.js";
+import * as custody from "../database/auditCustody.js";
 import { inSnapshot } from "../database/connection.js";
 
 const mismatch = (what, source) => (row) =>
@@ -14,6 +15,20 @@ const CHECKS = [
   [
     audit.wrongStockCounts,
     (row) => `${row.organization}: section ${row.sectionId} miscounts its ${row.category} items.`,
+  ],
+  [custody.outAgainstLoans, mismatch("the number out of item", "its open loans come to")],
+  [custody.outAgainstLedger, mismatch("the number out of item", "its ledger adds up to")],
+  [custody.missingAgainstIncidents, mismatch("the number lost or broken of item", "its unsettled reports come to")],
+  [custody.missingAgainstLedger, mismatch("the number lost or broken of item", "its ledger adds up to")],
+  [
+    custody.toolsFromNowhere,
+    (row) =>
+      `${row.organization}: issues and turn-ins of item ${row.id} (${row.nomenclature}) ` +
+      `changed the number owned by ${fromThousandths(row.expected)}.`,
+  ],
+  [
+    custody.serialsAgainstCustody,
+    (row) => `${row.organization}: serial ${row.serialNumber} (${row.id}) disagrees with its loan or its report.`,
   ],
   [audit.organizationsWithoutAdmin, (row) => `${row.organization} has no admin.`],
 ];

@@ -1,5 +1,4 @@
 import { found } from "#domain/errors.js";
-import { signedOut } from "#domain/holdings.js";
 import { comparable } from "#domain/text.js";
 import { inSnapshot } from "../database/connection.js";
 import { latestVersion } from "../database/counter.js";
@@ -35,8 +34,3 @@ export async function listReviews({ db }, member, { after, limit }) {
   const rows = await inSnapshot(db, (snapshot) => findOpenReviews(snapshot, member, { after, limit: limit + 1 }));
   return toPage("reviews", rows, limit, ({ id }) => id);
 }
-
-export const listSignedOut = ({ db }, { orgId }) =>
-  inSnapshot(db, async (snapshot) =>
-    signedOut(await inventory.itemsOnLoan(snapshot, orgId), await inventory.issuedSerials(snapshot, orgId)),
-  );

@@ -1,7 +1,7 @@
 import { jest } from "@jest/globals";
 import Database from "better-sqlite3";
 import { backendForFile } from "./support/backend.js";
-import { change, issue } from "./support/changes.js";
+import { change, issue, turnIn } from "./support/changes.js";
 import { newUnit } from "./support/unit.js";
 
 const prepare = jest.spyOn(Database.prototype, "prepare");
@@ -20,8 +20,14 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
   await admin.post("/changes", {
     changes: [issue(plain, 1), issue(plain, 9), change("serial.update", rename), ...newSerials],
   });
+  const tool = await unit.addItem({ category: "tool", quantity: 3 });
+  const lent = issue(tool, 3);
+  const lost = change("incident.report", { loanId: lent.clientId, cause: "lost", quantity: 1, note: "Lost" });
+  for (const sent of [lent, turnIn(tool, 1), turnIn(tool, 1, { unrecorded: true }), lost]) {
+    expect((await admin.post("/changes", { changes: [sent] })).body.results).toMatchObject([{ status: 201 }]);
+  }
   for (const route of [
-    ...["changes", "reviews", "signed-out", `summary?section=${sections.a.id}`],
+    ...["changes", "reviews", "signed-out", "incidents", `items/${tool.id}/edits`, `summary?section=${sections.a.id}`],
     ...["low=true", "category=tool", `section=${sections.a.id}`, "updatedSince=2020-01-01"].map(
       (query) => `items?${query}`,
     ),
@@ -46,7 +52,7 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
       ({ detail }) => `${detail}: ${sql}`,
     ),
   );
-  const large = "(items|serials|photos|transactions|reviews|outcomes)";
+  const large = "(items|serials|photos|transactions|reviews|outcomes|loans|incidents|people|edits|unrecordedReturns)";
   expect(steps.filter((step) => step.includes("INDEX")).length).toBeGreaterThan(10);
   expect(steps.filter((step) => step.match(`^(SCAN ${large}|SEARCH ${large} [^(]*\\(orgId=\\?\\))`))).toEqual([]);
 });

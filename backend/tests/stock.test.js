@@ -186,7 +186,7 @@ describe("items", () => {
     await post(maintainer, turnIn(tool, 1)).expect(201);
     await lead.delete(`/items/${tool.id}`).expect(204);
     expect((await post(maintainer, issue(tool, 1))).body.code).toBe("item_deleted");
-    expect(await unit.ledgerOf(tool)).toHaveLength(4);
+    expect(await unit.ledgerOf(tool)).toHaveLength(5);
   });
 
   test("the log still names a member who was removed, and an item that was renamed", async () => {

@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { invalidField, Refusal } from "../errors.js";
 import { isSerialized, itemFields } from "../items.js";
 import { quantitySchema } from "../quantity.js";
+import { fscOf } from "../stockNumber.js";
 import { idSchema } from "../text.js";
 import { post } from "./post.js";
 import { changeSchema, idOfNewRow, requireSection, requireWhole } from "./shared.js";
@@ -17,12 +18,20 @@ export function newItem({ actor, now }, id, fields) {
     hasHistory: false,
     countedAt: null,
     needsRecount: false,
-    serialsOut: 0,
-    holdings: [],
+    isInDoubt: false,
+    quantityOut: 0,
+    quantityMissing: 0,
+    quantityUnrecorded: 0,
     createdBy: actor.userId,
     updatedAt: now,
     deletedAt: null,
   });
+}
+
+/** A whole NSN gives the supply class as well as the NIIN. */
+export function withSupplyClass(input) {
+  const fsc = typeof input.niin === "string" && fscOf(input.niin);
+  return fsc ? { ...input, fsc } : input;
 }
 
 export const createItem = {
@@ -31,6 +40,7 @@ export const createItem = {
   status: 201,
   answer: (change) => ["item", idOfNewRow(change)],
   schema: changeSchema({ id: v.nullish(idSchema), ...itemFields, quantity: v.nullish(quantitySchema) }),
+  complete: withSupplyClass,
   right: () => "manageItems",
   reads: (state, change) => [state.item(idOfNewRow(change)), state.section(change.sectionId)],
   subjects: (_, change) => [{ ...change, itemId: idOfNewRow(change) }],

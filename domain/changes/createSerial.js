@@ -1,12 +1,20 @@
 import * as v from "valibot";
+import { custodyOf } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { isSerialized, serialFields } from "../items.js";
 import { idSchema } from "../text.js";
-import { post } from "./post.js";
-import { countOnHand, NOT_LENT, refuseIssuedStatus, requireUnusedNumber } from "./serials.js";
+import { moveSerial, refuseDerivedStatus, requireUnusedNumber } from "./serials.js";
 import { actionableItem, changeSchema, given, idOfNewRow, itemOrSerial, readItem } from "./shared.js";
 
-const BLANK = { status: "on_hand", condition: "", notes: "", ...NOT_LENT };
+const BLANK = {
+  status: "on_hand",
+  condition: "",
+  notes: "",
+  dueOn: null,
+  dueFor: null,
+  ...custodyOf(null),
+  incidentId: null,
+};
 
 export const createSerial = {
   name: "serial.create",
@@ -14,7 +22,7 @@ export const createSerial = {
   status: 201,
   answer: (change) => ["serial", idOfNewRow(change)],
   schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...serialFields }),
-  checkFields: refuseIssuedStatus,
+  checkFields: refuseDerivedStatus,
   right: () => "editSerials",
   subjects: itemOrSerial,
 
@@ -42,9 +50,12 @@ export const createSerial = {
       ...given(serialFields, change),
       updatedAt: now,
     };
-    const stock = countOnHand(serial)
-      ? post(context, item, { type: "receive", quantity: 1, delta: 1, serial })
-      : [["item", { ...item, hasHistory: true, updatedAt: now }]];
-    return [["serial", serial], ...stock];
+    if (serial.status !== "turned_in") {
+      return moveSerial(context, item, { ...serial, status: null }, serial.status, { type: "receive" });
+    }
+    return [
+      ["serial", serial],
+      ["item", { ...item, hasHistory: true, updatedAt: now }],
+    ];
   },
 };

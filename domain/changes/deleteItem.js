@@ -1,22 +1,54 @@
+import * as v from "valibot";
 import { found, Refusal } from "../errors.js";
-import { hasSignedOut } from "../items.js";
+import { hasSignedOut, isSerialized } from "../items.js";
+import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
-import { actionableItem, changeSchema, itemOrSerial } from "./shared.js";
+import { recordEdit } from "./history.js";
+import { inTurn, post } from "./post.js";
+import { moveSerial } from "./serials.js";
+import { settle } from "./settleIncident.js";
+import { actionableItem, changeSchema, itemOrSerial, readItem } from "./shared.js";
+
+const NOTE = "The item was deleted";
+
+/** The steps that write off what is lost or broken, and adjust what is on hand to zero. */
+function emptying(context, item) {
+  const { state } = context;
+  const writeOff = (incident) => (current) => settle(context, current, incident, { result: "written_off" });
+  const remove = (serial) => (current) => moveSerial(context, current, serial, "turned_in", { type: "adjust" });
+  const zero = (current) => post(context, current, { type: "adjust", quantity: -item.quantity, delta: -item.quantity });
+  const onHand = state.serialsOf(item.id).filter(({ status }) => status === "on_hand");
+  const stock = isSerialized(item) ? onHand.map(remove) : item.quantity ? [zero] : [];
+  return [...state.incidentsOf(item.id).map(writeOff), ...stock];
+}
 
 export const deleteItem = {
   name: "item.delete",
   route: "DELETE /items/:itemId",
   status: 204,
-  schema: changeSchema({ itemId: idSchema }),
+  schema: changeSchema({ itemId: idSchema, expected: v.nullish(quantitySchema) }),
   right: () => "manageItems",
-  reads: (state, { itemId }) => state.item(itemId),
+  reads: (state, { itemId }) => [readItem(state, itemId), state.serialsOf(itemId), state.incidentsOf(itemId)],
   subjects: itemOrSerial,
 
   check(context, right) {
-    if (hasSignedOut(actionableItem(context, context.change.itemId, right))) throw new Refusal("item_in_use");
+    const { itemId, expected } = context.change;
+    const item = actionableItem(context, itemId, right);
+    const { quantity, unitOfIssue } = item;
+    if (hasSignedOut(item)) throw new Refusal("item_in_use");
+    if (quantity > (expected ?? quantity)) {
+      throw new Refusal("stock_moved", { message: `More has come in since: ${quantity} ${unitOfIssue} are on hand.` });
+    }
   },
 
-  effect: ({ state, change, now }) => [
-    ["item", { ...found(state.item(change.itemId)), updatedAt: now, deletedAt: now }],
-  ],
+  effect(context) {
+    const { state, change, now } = context;
+    const before = found(state.item(change.itemId));
+    const noted = { ...context, change: { ...change, note: NOTE } };
+    const remove = (item) => [["item", { ...item, updatedAt: now, deletedAt: now }]];
+    return [
+      ...inTurn(before, [...emptying(noted, before), remove]),
+      ...recordEdit(context, { itemId: before.id, before, edits: { deletedAt: now } }),
+    ];
+  },
 };

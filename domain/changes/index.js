@@ -25,7 +25,7 @@ export const fieldsOfKind = (kind) => Object.keys(KINDS.get(kind).schema.entries
 export function parseChange(input) {
   const kind = KINDS.get(input?.kind);
   if (!kind) throw invalidField("kind", `A change's kind is one of ${CHANGE_KINDS.join(", ")}.`);
-  const change = parse(kind.schema, input);
+  const change = parse(kind.schema, kind.complete?.(input) ?? input);
   kind.checkFields?.(change);
   return change;
 }

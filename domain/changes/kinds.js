@@ -2,6 +2,7 @@
  * Every kind of change. Each declares:
  *
  * - `name`, its `kind` in a batch; `route` and `status`, its own call; `schema` and `checkFields(change)`.
+ * - `complete(input)`, if given, fills in fields that follow from others before the schema reads them.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  * - `right(change)`: what its author must be allowed in the section.
  * - `reads(state, change)`: asks for every row that the rest will read. It runs again as rows arrive, so it may follow
@@ -11,11 +12,17 @@
  * - `effect(context)`: the rows that it writes, as a list of `[record, row]`.
  */
 export { createItem } from "./createItem.js";
+export { createPerson } from "./createPerson.js";
 export { createSerial } from "./createSerial.js";
 export { deleteItem } from "./deleteItem.js";
 export { deletePhoto } from "./deletePhoto.js";
 export { dismissReview } from "./dismissReview.js";
+export { mergePerson } from "./mergePerson.js";
+export { reportIncident } from "./reportIncident.js";
+export { settleIncident } from "./settleIncident.js";
 export { transaction } from "./transaction.js";
 export { transfer } from "./transfer.js";
 export { updateItem } from "./updateItem.js";
+export { updateLoan } from "./updateLoan.js";
+export { updatePerson } from "./updatePerson.js";
 export { updateSerial } from "./updateSerial.js";

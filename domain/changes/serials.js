@@ -1,11 +1,15 @@
+import { custodyOf, newIncident } from "../custody.js";
 import { invalidField, Refusal } from "../errors.js";
+import { linkTo, reduced } from "./loans.js";
+import { post } from "./post.js";
+import { timeOf } from "./shared.js";
 
-export const NOT_LENT = { holder: null, jobRef: null, issuedAt: null, issueId: null };
+const CAUSE_OF_STATUS = { unserviceable: "broken", lost: "lost" };
 
-export const countOnHand = ({ status }) => (status === "on_hand" ? 1 : 0);
-
-export function refuseIssuedStatus({ status }) {
+/** These follow from a transaction or a report, and cannot be set by an edit. */
+export function refuseDerivedStatus({ status }) {
   if (status === "issued") throw invalidField("status", "Only an issue makes a serial issued.");
+  if (status === "lost") throw invalidField("status", "Report the serial as lost instead.");
 }
 
 export function requireUnusedNumber(state, serial) {
@@ -33,4 +37,36 @@ export function unavailable({ serialNumber, status, holder }) {
 export function requireQuantityOrSerial({ quantity, serialId }) {
   if (serialId && (quantity ?? 1) !== 1) throw invalidField("quantity", "A serial moves one at a time.");
   if (!serialId && quantity == null) throw invalidField("quantity", "Enter a quantity, or choose a serial.");
+}
+
+/** Reads a serial with the loan or the incident that it is on. */
+export function readSerial(state, serialId) {
+  const serial = state.serial(serialId);
+  state.loan(serial?.issueId);
+  state.incident(serial?.incidentId);
+  return serial;
+}
+
+/**
+ * The one place where a serial's status changes. It closes the loan or the incident that the serial was on, opens the
+ * one that it is now on, and posts the `line`. An issue gives its new `loan`.
+ */
+export function moveSerial(context, item, before, status, { loan, ...line }) {
+  const { state, actor, change, now } = context;
+  const [oldLoan, oldIncident] = [state.loan(before.issueId), state.incident(before.incidentId)];
+  const cause = CAUSE_OF_STATUS[status];
+  const serial = { ...before, status, ...custodyOf(loan), incidentId: cause ? change.clientId : null, updatedAt: now };
+  const effect = [["serial", serial]];
+  if (oldLoan) effect.push(["loan", reduced(context, oldLoan, 1)]);
+  if (oldIncident) effect.push(["incident", reduced(context, oldIncident, 1)]);
+  if (loan) effect.push(["loan", loan]);
+  if (cause) {
+    const report = { cause, quantity: 1, note: change.note, since: timeOf(context), userName: actor.displayName };
+    const ids = { id: serial.incidentId, itemId: item.id, serialId: serial.id };
+    effect.push(["incident", newIncident({ ...ids, ...report, loan: oldLoan })]);
+  }
+  const gain = (...statuses) => statuses.includes(status) - statuses.includes(before.status);
+  const deltas = { delta: gain("on_hand"), outDelta: gain("issued"), missingDelta: gain("unserviceable", "lost") };
+  const quantity = line.type === "adjust" ? deltas.delta : 1;
+  return [...effect, ...post(context, item, { serial, quantity, ...deltas, ...linkTo(loan ?? oldLoan), ...line })];
 }

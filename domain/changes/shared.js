@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { found, invalidField, Refusal } from "../errors.js";
 import { isLent } from "../items.js";
 import { can } from "../permissions.js";
+import { quantitySchema } from "../quantity.js";
 import { idSchema, optionalText, timeSchema } from "../text.js";
 
 export const changeSchema = (fields) =>
@@ -24,6 +25,12 @@ export const given = (fields, change) =>
 export const idOfNewRow = (change) => change.id ?? change.clientId;
 
 export const noteSchema = optionalText(500);
+
+export const toolCountSchema = v.pipe(
+  quantitySchema,
+  v.integer("Enter a whole number."),
+  v.minValue(1, "Enter 1 or more."),
+);
 
 export function requireNote(note) {
   if (!note || note.length < 3) throw invalidField("note", "Say why, in at least 3 characters.");

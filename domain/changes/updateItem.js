@@ -1,7 +1,9 @@
 import * as v from "valibot";
-import { found, invalidField } from "../errors.js";
-import { isSerialized, itemFields } from "../items.js";
+import { found, invalidField, Refusal } from "../errors.js";
+import { isLent, isSerialized, itemFields } from "../items.js";
 import { idSchema } from "../text.js";
+import { withSupplyClass } from "./createItem.js";
+import { recordEdit } from "./history.js";
 import { actionableItem, changeSchema, given, itemOrSerial, partial, requireSection, requireWhole } from "./shared.js";
 
 const editsOnlyNotes = (change) => Object.keys(given(itemFields, change)).every((field) => field === "notes");
@@ -16,6 +18,7 @@ export const updateItem = {
     ...partial(itemFields),
     quantity: v.optional(v.never("A quantity changes only by a transaction.")),
   }),
+  complete: withSupplyClass,
   right: (change) => (editsOnlyNotes(change) ? "editNotes" : "manageItems"),
   reads: (state, { itemId, sectionId }) => [state.item(itemId), state.section(sectionId)],
   subjects: itemOrSerial,
@@ -25,6 +28,10 @@ export const updateItem = {
     const after = { ...before, ...given(itemFields, context.change) };
     if (after.sectionId !== before.sectionId) requireSection(context, after.sectionId, right);
     requireWhole(after, after.quantity, "category");
+    if (!isLent(after) && before.quantityOut + before.quantityMissing > 0) {
+      const message = "Some of these are signed out, lost or broken, so this must stay a tool until they are settled.";
+      throw new Refusal("item_in_use", { message, details: { category: message } });
+    }
     if (!before.hasHistory) return;
     if (after.unitOfIssue !== before.unitOfIssue) {
       throw invalidField("unitOfIssue", "The unit of issue is fixed once an item has transactions.");
@@ -34,7 +41,15 @@ export const updateItem = {
     }
   },
 
-  effect: ({ state, change, now }) => [
-    ["item", { ...found(state.item(change.itemId)), ...given(itemFields, change), updatedAt: now }],
-  ],
+  effect(context) {
+    const { state, change, now } = context;
+    const before = found(state.item(change.itemId));
+    const edits = given(itemFields, change);
+    // A supply class belongs to its NIIN.
+    if (edits.niin !== undefined && edits.niin !== before.niin) edits.fsc ??= null;
+    return [
+      ["item", { ...before, ...edits, updatedAt: now }],
+      ...recordEdit(context, { itemId: before.id, before, edits }),
+    ];
+  },
 };

@@ -1,8 +1,8 @@
 import { found, Refusal } from "../errors.js";
 import { serialFields } from "../items.js";
 import { idSchema } from "../text.js";
-import { post } from "./post.js";
-import { countOnHand, NOT_LENT, refuseIssuedStatus, requireUnusedNumber } from "./serials.js";
+import { recordEdit } from "./history.js";
+import { moveSerial, readSerial, refuseDerivedStatus, requireUnusedNumber } from "./serials.js";
 import {
   actionableItem,
   changeSchema,
@@ -29,7 +29,7 @@ export const updateSerial = {
   subjects: itemOrSerial,
 
   reads(state, { serialId, serialNumber }) {
-    const serial = state.serial(serialId);
+    const serial = readSerial(state, serialId);
     readItem(state, serial?.itemId);
     state.serialsNumbered(serial && serialNumber && { ...serial, serialNumber });
   },
@@ -40,7 +40,7 @@ export const updateSerial = {
     actionableItem(context, serial.itemId, right);
     if (change.serialNumber) requireUnusedNumber(state, { ...serial, serialNumber: change.serialNumber });
     if ((change.status ?? serial.status) === serial.status) return;
-    refuseIssuedStatus(change);
+    refuseDerivedStatus(change);
     requireNote(change.note);
     if ((change.expectedStatus ?? serial.status) !== serial.status) {
       throw new Refusal("stock_moved", { message: `Serial ${serial.serialNumber} has changed status since.` });
@@ -50,13 +50,10 @@ export const updateSerial = {
   effect(context) {
     const { state, change, now } = context;
     const before = found(state.serial(change.serialId));
-    const edited = { ...before, ...given(serialFields, change), updatedAt: now };
-    if (edited.status === before.status) return [["serial", edited]];
-    const serial = { ...edited, ...NOT_LENT };
-    const item = found(state.item(serial.itemId));
-    const serialsOut = item.serialsOut - (before.status === "issued" ? 1 : 0);
-    const delta = countOnHand(serial) - countOnHand(before);
-    const adjustment = { type: "adjust", quantity: delta, delta, serial };
-    return [["serial", serial], ...post(context, { ...item, serialsOut }, adjustment)];
+    const { status = before.status, ...edits } = given(serialFields, change);
+    const serial = { ...before, ...edits, updatedAt: now };
+    const history = recordEdit(context, { itemId: serial.itemId, serial, before, edits });
+    if (status === before.status) return [["serial", serial], ...history];
+    return [...moveSerial(context, found(state.item(serial.itemId)), serial, status, { type: "adjust" }), ...history];
   },
 };

@@ -4,7 +4,6 @@ import * as v from "valibot";
 import { CHANGE_KINDS, fieldsOfKind, parseChange } from "../changes/index.js";
 import { toCsvLines } from "../csv.js";
 import { Refusal } from "../errors.js";
-import { lend, takeBack } from "../holdings.js";
 import { isLow } from "../items.js";
 import { addQuantities, quantitySchema, readingsOfQuantity } from "../quantity.js";
 import { formatNiin, niinOf } from "../stockNumber.js";
@@ -57,30 +56,6 @@ test("a NIIN is found in its dashed form and in an NSN, and in nothing shorter",
         niin,
         null,
       ]);
-    }),
-  );
-});
-
-test("what each person holds is what they took less what they brought back", () => {
-  const movement = fc.record({
-    isIssue: fc.boolean(),
-    toFrom: fc.constantFrom("A", "a ", "B"),
-    jobRef: fc.constantFrom("WO-1", "WO-2"),
-    quantity: fc.integer({ min: 1, max: 4 }),
-  });
-  fc.assert(
-    fc.property(fc.array(movement), (movements) => {
-      const personOf = (name) => name.trim().toUpperCase();
-      const expected = { A: 0, B: 0 };
-      let holdings = [];
-      for (const { isIssue, ...moved } of movements) {
-        holdings = isIssue ? lend(holdings, moved, "") : takeBack(holdings, moved);
-        const person = personOf(moved.toFrom);
-        expected[person] = Math.max(0, expected[person] + (isIssue ? moved.quantity : -moved.quantity));
-      }
-      const held = { A: 0, B: 0 };
-      for (const { holder, quantity } of holdings) held[personOf(holder)] += quantity;
-      expect(held).toEqual(expected);
     }),
   );
 });

@@ -46,7 +46,8 @@ const item = {
   niin: null,
   location: "",
   notes: "",
-  holdings: [],
+  quantityOut: 0,
+  quantityMissing: 0,
 };
 const params = { itemId: item.id };
 let uploads, held;

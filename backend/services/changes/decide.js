@@ -1,4 +1,5 @@
 import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/changes/index.js";
+import { isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { asOnlyWriter } from "../../database/counter.js";
 import { outcomes } from "../../database/tables.js";
@@ -62,7 +63,7 @@ export function commitSubmissions(db, orgId, submissions) {
   async function decideAll(trx, firstVersion) {
     const rows = createWorkingSet(trx, orgId);
     const known = await knownOutcomes(trx, orgId, submissions);
-    const commit = { rows, known, fresh: [], now: new Date().toISOString() };
+    const commit = { rows, known, fresh: [], now: isoTime(Date.now()) };
     await rows.load((state) => submissions.forEach((submission) => read(state, submission)));
     const decided = [];
     for (const submission of submissions) {

@@ -1,3 +1,4 @@
+import { clockError, isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
 import { PROTOCOL } from "#domain/protocol.js";
@@ -16,10 +17,12 @@ const toResult = ({ clientId, status, version, refusal, reviewId }) => ({
   reviewId: reviewId ?? undefined,
 });
 
-export async function push({ writer, epoch }, member, { cursor, changes, isApp }) {
+export async function push({ writer, epoch }, member, { cursor, changes, sentAt, isApp }) {
   if (isApp) changes.forEach(requireKnownFields);
   if (cursor && epochOf(cursor) !== epoch) throw new Refusal("reset");
-  return { epoch, results: (await writer.apply(member, changes, { queued: true })).map(toResult) };
+  const nowMs = Date.now();
+  const clock = sentAt && { error: clockError({ askedMs: Date.parse(sentAt), serverMs: nowMs }), nowMs };
+  return { epoch, results: (await writer.apply(member, changes, { queued: true, clock })).map(toResult) };
 }
 
 async function readPage(snapshot, member, position, unanswered) {
@@ -42,6 +45,7 @@ export async function pull({ db, epoch }, { member, organization }, { since, una
   return {
     cursor: writeCursor({ ...page, epoch, rights: member.version }),
     protocol: PROTOCOL,
+    now: isoTime(Date.now()),
     epoch,
     version: page.version,
     more: page.more,

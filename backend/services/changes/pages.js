@@ -7,34 +7,31 @@ const SYNCED = Object.values(RECORDS).map((record) => ({ ...record, table: TABLE
 
 export const NO_ROWS = Object.fromEntries(LISTS.map((list) => [list, []]));
 
-/** The version up to which a first pull leaves out history: old transactions, and rows that were already closed. */
-async function floorOfFirstPull(snapshot, orgId) {
-  const { list, keepsLatest } = RECORDS.transaction;
-  return (await nthLatestVersion(snapshot, TABLE_OF_LIST[list], orgId, keepsLatest + 1)) ?? 0;
+/** A first pull leaves out what was history at its `start`: all but the latest rows, or those already closed. */
+async function rangeOf(snapshot, orgId, { table, keepsLatest, keepsOpenOnly }, { since, start }) {
+  if (since >= start) return { since };
+  const oldest = keepsLatest && (await nthLatestVersion(snapshot, table, orgId, start, keepsLatest));
+  return { since: oldest ? Math.max(since, oldest - 1) : since, closedSince: keepsOpenOnly && start };
 }
 
 /** The next page of each record's rows after a position, which is null for a first pull. */
 export async function readRows(snapshot, member, position) {
   const { orgId } = member;
   const latest = await latestVersion(snapshot, orgId);
-  const since = position?.version ?? 0;
-  const floor = position?.floor ?? (await floorOfFirstPull(snapshot, orgId));
-  const rangeOf = ({ keepsLatest, keepsOpenOnly }) => ({
-    since: keepsLatest ? Math.max(since, floor) : since,
-    closedSince: keepsOpenOnly && floor > since ? floor : undefined,
-  });
+  const { version: since = 0, start = latest } = position ?? {};
+  const ranges = new Map();
+  for (const record of SYNCED) ranges.set(record, await rangeOf(snapshot, orgId, record, { since, start }));
 
   // The page ends at a version, so it never splits a change.
   let version = latest;
-  for (const record of latest - since > ROWS_PER_PAGE ? SYNCED : []) {
-    const end = await nthVersionAfter(snapshot, record.table, orgId, rangeOf(record), ROWS_PER_PAGE);
-    version = Math.min(version, end ?? latest);
+  for (const [{ table }, range] of latest - since > ROWS_PER_PAGE ? ranges : []) {
+    version = Math.min(version, (await nthVersionAfter(snapshot, table, orgId, range, ROWS_PER_PAGE)) ?? latest);
   }
 
   const rows = {};
-  for (const record of SYNCED) {
-    const found = await rowsBetween(snapshot, record.table, orgId, { ...rangeOf(record), upTo: version });
-    rows[record.list] = record.isVisibleTo ? found.filter((row) => record.isVisibleTo(member, row)) : found;
+  for (const [{ list, table, isVisibleTo }, range] of ranges) {
+    const found = await rowsBetween(snapshot, table, orgId, { ...range, upTo: version });
+    rows[list] = isVisibleTo ? found.filter((row) => isVisibleTo(member, row)) : found;
   }
-  return { version, floor, more: version < latest, rows };
+  return { version, start, more: version < latest, rows };
 }

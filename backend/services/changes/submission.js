@@ -1,6 +1,21 @@
 import { KINDS, parseChange } from "#domain/changes/index.js";
+import { correctedTime, isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { fingerprintOf } from "./fingerprint.js";
+
+const lastSyncOf = ({ lastSync }) =>
+  Number.isSafeInteger(lastSync?.error) && Number.isSafeInteger(lastSync.at) && lastSync.at > 0 ? lastSync : undefined;
+
+function correctTimes(change, clock) {
+  if (!change.occurredAt) return;
+  const read = Date.parse(change.occurredAt);
+  const corrected = correctedTime(read, clock);
+  change.occurredAt = isoTime(corrected);
+  // A loan is not due before it is made, unless the same wrong clock set its date.
+  if (change.dueAt < change.occurredAt && Date.parse(change.dueAt) >= read) {
+    change.dueAt = isoTime(Date.parse(change.dueAt) + corrected - read);
+  }
+}
 
 /**
  * A change as the writer takes it, or `{clientId, refusal}` when it is malformed.
@@ -8,10 +23,12 @@ import { fingerprintOf } from "./fingerprint.js";
  * - `queued`: it came from a phone's queue, so nobody is at a form to correct it.
  * - `refusedAs`: the phone asks for a review and not for the change, after withdrawing it or after a restore.
  * - `resent`: it was confirmed before the server was restored.
+ * - `clock`: what `correctedTime` needs to know of the sender's clock, if it said what that read.
  */
-export function toSubmission(actor, input, { queued }) {
+export function toSubmission(actor, input, { queued, clock }) {
   try {
     const change = parseChange(input);
+    if (clock && input.isServerTime !== true) correctTimes(change, { ...clock, lastSync: lastSyncOf(input) });
     const { refusedAs, resent } = input;
     return { actor, change, fingerprint: fingerprintOf(input), queued, refusedAs, resent: resent === true };
   } catch (error) {
@@ -20,7 +37,7 @@ export function toSubmission(actor, input, { queued }) {
   }
 }
 
-const ABOUT_SENDING = ["refusedAs", "resent"];
+const ABOUT_SENDING = ["refusedAs", "resent", "lastSync", "isServerTime"];
 
 /** Our own app sends only what its schema gave, so anything else comes from a newer app, and must not be dropped. */
 export function requireKnownFields(input) {

@@ -80,8 +80,8 @@ export function createWriter({ db, log }) {
    * Applies a member's changes in order. Resolves to an outcome for each, `{clientId, status, version?, refusal?,
    * reviewId?, effect?}`, ending early at the first that fails with a 500.
    */
-  async function apply(actor, inputs, { queued = false } = {}) {
-    const submissions = inputs.map((input) => toSubmission(actor, input, { queued }));
+  async function apply(actor, inputs, { queued = false, clock } = {}) {
+    const submissions = inputs.map((input) => toSubmission(actor, input, { queued, clock }));
     const wellFormed = submissions.filter(({ refusal }) => !refusal);
     const decided = wellFormed.length ? await commit(actor.orgId, wellFormed) : [];
     const outcomes = [];

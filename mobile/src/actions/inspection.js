@@ -1,4 +1,3 @@
-import { signedOut } from "@benchstock/domain/holdings.js";
 import { inventoryCsv, inventoryRows } from "@benchstock/domain/inventoryCsv.js";
 import { saveCsv, saveXlsx } from "../platform/files";
 import { currentEngine } from "../stores/engines";
@@ -10,8 +9,7 @@ export const lastSyncedAt = () => currentEngine().syncedAt();
 /** Saves a section's items as this device shows them. `format` is "csv" or "xlsx". */
 export function exportSection(view, { id, name }, format) {
   const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.${format}`;
-  const awayOf = (itemId) =>
-    signedOut([view.item(itemId)], view.serialsOf(itemId)).map((loan) => ({ ...loan, status: "issued" }));
+  const awayOf = (itemId) => view.state.loansOn(itemId).map((loan) => ({ ...loan, status: "issued" }));
   const stock = { items: view.findItems({ sectionIds: [id] }), serialsOf: view.serialsOf, awayOf };
   return format === "csv"
     ? saveCsv(fileName, inventoryCsv(stock))

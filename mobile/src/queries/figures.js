@@ -1,5 +1,5 @@
 import { countItems } from "./itemCounts.js";
-import { loansByHolder } from "./loans.js";
+import { listLoans } from "./loans.js";
 import { listReviews } from "./reviews.js";
 
 const ofItems = (name, params) => ({
@@ -12,8 +12,6 @@ const ofList = (list, screen, params) => ({
   params,
   count: (view, sectionIds) => list(view, sectionIds).length,
 });
-
-const listLoans = (view, sectionIds) => loansByHolder(view, sectionIds).flatMap(({ loans }) => loans);
 
 /**
  * The figures of the Dashboard and of the table of organizations, in their order there. `name` is the figure's field

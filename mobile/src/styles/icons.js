@@ -4,4 +4,8 @@ export const TRANSACTION_ICONS = {
   turn_in: "corner-down-left",
   adjust: "sliders",
   receive: "truck",
+  lost: "help-circle",
+  broken: "alert-triangle",
+  restock: "rotate-ccw",
+  write_off: "x-circle",
 };

@@ -2,6 +2,7 @@ import { PROTOCOL } from "@benchstock/domain/protocol.js";
 import { LISTS } from "@benchstock/domain/records.js";
 import { inListOrder, toListing } from "./listings.js";
 import { createTables } from "./tables.js";
+import { upgradeTables } from "./upgrade.js";
 
 // Android cannot read back a value past about 2 MB, and a character may take three bytes.
 const SEGMENT_CHARACTERS = 250_000;
@@ -76,6 +77,7 @@ export function createCache(storage, prefix, newId) {
     const differs = startOver || pages.length > 0 || stored?.cursor !== position?.cursor;
     if (startOver) tables = createTables();
     pages.forEach(tables.merge);
+    if (pages.length && !stored.filledBy) upgradeTables(tables);
     [rowsPerSegment, position] = [counts, stored];
     return differs;
   }
@@ -160,7 +162,7 @@ export function createCache(storage, prefix, newId) {
     tables: () => tables,
     /** Whether another version of the app filled it. */
     isOutdated: () => !!position && position.filledBy !== FILLED_BY,
-    /** `{cursor, complete, membership, organization, syncedAt}` of the last stored page, or null. */
+    /** `{cursor, complete, membership, organization, lastSync, syncedAt}` of the last stored page, or null. */
     position: () => position,
   };
 }

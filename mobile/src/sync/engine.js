@@ -30,7 +30,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
 
   function buildView(loaded) {
     const [tables, position, entries] = [cache.tables(), cache.position(), queue.entries()];
-    return createView({ tables, position, entries, overlay: overlayOf(tables, position, entries), loaded });
+    return createView({ tables, position, entries, overlay: overlayOf(tables, position, entries), loaded, clock });
   }
 
   /** `online` is null until the first try. `error` is what paused the last round. */
@@ -117,7 +117,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
       if (!snapshot.view.loaded) await refresh();
       await write(async () => {
         if (submittedIds.has(input.clientId) || queue.entry(input.clientId)) return false;
-        await queue.add(prepareEntry(snapshot.view, input, new Date(clock.now()).toISOString()));
+        await queue.add(prepareEntry(snapshot.view, input));
         submittedIds.add(input.clientId);
       });
       loop.wakeAfter(SHOW_BEFORE_SENDING_MS);

@@ -13,7 +13,7 @@ const STATUSES_THAT_STOP_PULLS = [401, 403, 426, 429];
 export function createExchange({ queue, cache, transport, clock, write }) {
   let setAsideTriedAt = -Infinity;
 
-  const pusher = createPusher({ queue, transport, record: (answer) => write(() => queue.takeAnswer(answer)) });
+  const pusher = createPusher({ queue, transport, clock, record: (answer) => write(() => queue.takeAnswer(answer)) });
   const puller = createPuller({ queue, cache, transport, clock, write });
 
   function blame(clientId) {

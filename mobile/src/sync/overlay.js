@@ -1,8 +1,10 @@
 import { checkChange, effectOfChange } from "@benchstock/domain/changes/index.js";
+import { isoTime } from "@benchstock/domain/clock.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { RECORDS } from "@benchstock/domain/records.js";
 import { createRowSets, createState } from "@benchstock/domain/rowSet.js";
+import { onServerClock } from "./prepare.js";
 import { isAccepted, isUnanswered } from "./queue.js";
 
 /** Stands in for a review until the pull brings the server's own. */
@@ -22,9 +24,10 @@ const reviewOf = ({ change, subjects, outcome }, actor) => ({
 
 /**
  * Lays the queue over the server's rows, counting each change exactly once. Gives the rows that differ, look-ups that
- * see through to the rest, and the refusal that each unanswered change is heading for, if any.
+ * see through to the rest, and the refusal that each unanswered change is heading for, if any. `now` is the time
+ * of the last pull.
  */
-function createOverlay(tables, actor) {
+function createOverlay(tables, actor, now) {
   const laid = createRowSets();
   const expectedRefusals = new Map();
 
@@ -44,11 +47,11 @@ function createOverlay(tables, actor) {
   }
 
   function layChange(entry) {
-    const { change } = entry;
-    const context = { state, actor, change, now: change.occurredAt };
+    const change = onServerClock(entry);
+    const context = { state, actor, change, now: change.occurredAt > now ? change.occurredAt : now };
     if (isUnanswered(entry)) {
       if (entry.refusedAs) throw new Refusal(entry.refusedAs);
-      if (expectedRefusals.has(change.undoes)) throw new Refusal("issue_refused");
+      if (expectedRefusals.has(change.undoes ?? change.loanId)) throw new Refusal("issue_refused");
       checkChange(context);
     }
     for (const [record, row] of effectOfChange(context)) layRow(RECORDS[record].list, row, entry);
@@ -72,6 +75,7 @@ function createOverlay(tables, actor) {
     for (const item of laid.items.values()) {
       const onHand = isSerialized(item) && state.serialsOf(item.id).filter(({ status }) => status === "on_hand");
       item.quantity = onHand ? onHand.length : Math.max(0, item.quantity);
+      item.quantityOut = Math.max(0, item.quantityOut);
     }
   }
 
@@ -84,7 +88,9 @@ export function createOverlayKeeper(identity) {
   return function overlayOf(tables, position, entries) {
     const isSameBase = last.tables === tables && last.revision === tables.revision() && last.position === position;
     const hasOnlyGrown = isSameBase && last.entries.every((entry, at) => entry === entries[at]);
-    const overlay = hasOnlyGrown ? last.overlay : createOverlay(tables, { ...identity, ...position?.membership });
+    const overlay = hasOnlyGrown
+      ? last.overlay
+      : createOverlay(tables, { ...identity, ...position?.membership }, isoTime(position?.lastSync?.at ?? 0));
     overlay.lay(entries.slice(hasOnlyGrown ? last.entries.length : 0));
     last = { tables, revision: tables.revision(), position, entries, overlay };
     return overlay;

@@ -1,3 +1,4 @@
+import { clockError } from "@benchstock/domain/clock.js";
 import { requireSameProtocol } from "@benchstock/domain/protocol.js";
 import { isRefusedHereOnly, isUnanswered } from "./queue.js";
 
@@ -12,22 +13,22 @@ export function createPuller({ queue, cache, transport, clock, write }) {
   let refill = null;
 
   async function storeRows(page) {
-    const { cursor, more, membership, organization } = page;
+    const { cursor, more, membership, organization, lastSync } = page;
     const before = cache.position();
     const now = clock.now();
-    const isIdle = cursor === before?.cursor;
+    const isIdle = cursor === before?.cursor && lastSync.error === before.lastSync?.error;
     if (!isIdle || Math.abs(now - before.syncedAt) > NOTE_IDLE_PULL_MS) {
       const complete = !more || !!before?.complete;
-      await cache.store(page, { cursor, complete, membership, organization, syncedAt: now });
+      await cache.store(page, { cursor, complete, membership, organization, lastSync, syncedAt: now });
     }
     return !isIdle;
   }
 
-  async function retireReflected({ version }) {
+  async function retireReflected({ version, lastSync }) {
     const isReflected = (entry) => !isRefusedHereOnly(entry) && entry.outcome?.version <= version;
     const reflected = queue.entries().filter(isReflected);
     for (let from = 0; from < reflected.length; from += RETIRED_AT_ONCE) {
-      await queue.retire(reflected.slice(from, from + RETIRED_AT_ONCE), clock.now());
+      await queue.retire(reflected.slice(from, from + RETIRED_AT_ONCE), { here: clock.now(), onServer: lastSync.at });
     }
     return reflected.length > 0;
   }
@@ -51,6 +52,7 @@ export function createPuller({ queue, cache, transport, clock, write }) {
   /** Resolves to "restored", "more" or "done". */
   async function pullPage() {
     if (cache.isOutdated()) refill ??= [];
+    const askedMs = clock.now();
     const page = await transport.pull({
       since: (refill ? refill.at(-1) : cache.position())?.cursor,
       unanswered: queue
@@ -60,6 +62,8 @@ export function createPuller({ queue, cache, transport, clock, write }) {
     });
     requireSameProtocol({ server: page.protocol ?? 1 });
     hasAnswered = true;
+    const [serverMs, known] = [Date.parse(page.now), cache.position()?.lastSync?.error];
+    page.lastSync = { at: serverMs, error: clockError({ askedMs, answeredMs: clock.now(), serverMs, known }) };
     if (queue.epoch() && page.epoch !== queue.epoch()) {
       refill = null;
       await write(async () => {

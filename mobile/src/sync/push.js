@@ -1,3 +1,4 @@
+import { isoTime } from "@benchstock/domain/clock.js";
 import { isUnanswered } from "./queue.js";
 
 const BATCH_SIZE = 200;
@@ -24,17 +25,27 @@ export function setAsideIds(entries) {
   return ids;
 }
 
-const asSent = ({ change, refusedAs, resent }) => ({ ...change, refusedAs, resent });
+const asSent = ({ change, refusedAs, resent, lastSync, isServerTime }) => ({
+  ...change,
+  refusedAs,
+  resent,
+  lastSync,
+  isServerTime,
+});
 
 /** Sends the queue in order. `record(answer)` stores the outcomes in an answer. */
-export function createPusher({ queue, transport, record }) {
+export function createPusher({ queue, transport, clock, record }) {
   let isHunting = false;
 
   /** Resolves to null, or to the failure and the change that it can be laid to. */
   async function send(batch) {
     const ids = batch.map(({ change }) => change.clientId);
     try {
-      const answer = await transport.push({ cursor: queue.epoch() ?? undefined, changes: batch.map(asSent) });
+      const answer = await transport.push({
+        cursor: queue.epoch() ?? undefined,
+        sentAt: isoTime(clock.now()),
+        changes: batch.map(asSent),
+      });
       const outcomes = answer.results.filter(({ status }) => status < 500);
       await record({ epoch: answer.epoch, outcomes });
       if (outcomes.length === batch.length) return null;

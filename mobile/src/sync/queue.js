@@ -11,7 +11,7 @@ export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry
 /**
  * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
  *
- * An entry is `{seq, change, subjects, outcome?, failures?, refusedAs?, resent?}`; `subjects` names what the change is
+ * An entry is `{seq, change, subjects, lastSync?, isServerTime?, outcome?, failures?, refusedAs?, resent?}`; `subjects` names what the change is
  * about, for when the cache is gone.
  */
 export function createQueue(storage, prefix) {
@@ -76,9 +76,11 @@ export function createQueue(storage, prefix) {
 
   const readAnswered = async (key) => JSON.parse(await storage.get(key)) ?? { entries: {} };
 
+  /** Either clock may be wrong, so both must say that the time is up. */
   async function dropExpired(now) {
     for (const key of (await storage.keys(answeredPrefix)).sort()) {
-      if (now - (await readAnswered(key)).retiredAt < KEEP_ANSWERED_MS) return;
+      const { retiredAt, retiredOnServerAt = retiredAt } = await readAnswered(key);
+      if (Math.min(Math.abs(now.here - retiredAt), now.onServer - retiredOnServerAt) < KEEP_ANSWERED_MS) return;
       await storage.removeMany([key]);
     }
   }
@@ -89,7 +91,8 @@ export function createQueue(storage, prefix) {
     const records = new Map();
     for (const entry of done) {
       const key = answeredKeyOf(entry);
-      if (!records.has(key)) records.set(key, { ...(await readAnswered(key)), retiredAt: now });
+      if (!records.has(key))
+        records.set(key, { ...(await readAnswered(key)), retiredAt: now.here, retiredOnServerAt: now.onServer });
       records.get(key).entries[entry.change.clientId] = entry;
     }
     await storage.setMany([...records].map(([key, record]) => [key, JSON.stringify(record)]));

@@ -1,3 +1,7 @@
+import { carryOver } from "@benchstock/domain/carriedOver.js";
+import { isLent } from "@benchstock/domain/items.js";
+import { RECORDS } from "@benchstock/domain/records.js";
+
 // What release 0.1.0 stored is brought up to date as it is read.
 
 /** An entry named one `item`, and now has `subjects`. */
@@ -5,4 +9,20 @@ export function upgradeEntry({ item, ...entry }) {
   if (!item) return entry;
   const { id, ...names } = item;
   return { ...entry, subjects: [{ itemId: id, ...names }] };
+}
+
+const { serialsOf } = RECORDS.serial.lookUps;
+const NOTHING_LENT = { quantityOut: 0, quantityMissing: 0, quantityUnrecorded: 0 };
+
+/** Gives a cache its loans, people and incidents, so that tools can come back before the next pull. */
+export function upgradeTables(tables) {
+  const { items, serials } = tables.rows;
+  for (const item of items.values()) {
+    Object.assign(item, NOTHING_LENT, { isInDoubt: item.needsRecount });
+    if (!isLent(item) && !item.holdings?.length) continue;
+    const { itemFields, ...records } = carryOver({ holdings: [], ...item }, serials.find(serialsOf, item.id));
+    Object.assign(item, itemFields);
+    for (const { id, serialId } of records.incidents) serials.get(serialId).incidentId = id;
+    tables.merge(records);
+  }
 }

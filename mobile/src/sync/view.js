@@ -1,3 +1,5 @@
+import { isoTime } from "@benchstock/domain/clock.js";
+import { oldestFirst } from "@benchstock/domain/custody.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { canSeeReview } from "@benchstock/domain/permissions.js";
 import { findItems } from "./itemSearch.js";
@@ -16,13 +18,17 @@ const newestFirst = (field) => (a, b) =>
  * What the screens show of one organization: the server's rows with the queue laid over them. A new view is made
  * after every change. A row that an unanswered change has touched has `pending: true`.
  */
-export function createView({ tables, position, entries, overlay, loaded }) {
+export function createView({ tables, position, entries, overlay, loaded, clock }) {
   const { laid, state, actor } = overlay;
   function allOf(table) {
     const fromServer = [...tables.rows[table].values()];
     if (!laid[table].size) return fromServer;
     return fromServer.filter((row) => !laid[table].has(row.id)).concat([...laid[table].values()]);
   }
+  const openOf = (list) =>
+    allOf(list)
+      .filter(({ deletedAt }) => !deletedAt)
+      .sort(oldestFirst);
   const setAside = setAsideIds(entries);
 
   return {
@@ -35,6 +41,11 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     organization: position?.organization ?? null,
     /** Changes whenever the cache is built anew, as after a restore. */
     generation: position?.generation ?? null,
+    /** `{at, error}`: the server's time at the last pull, and what this device's clock lacked of it. */
+    lastSync: position?.lastSync,
+    deviceNow: clock.now,
+    /** The time by the server's clock, as far as this device can tell. */
+    now: () => isoTime(clock.now() + (position?.lastSync?.error ?? 0)),
     state,
     /** Every row of a record, by the name of its list, in no order. */
     all: allOf,
@@ -47,6 +58,16 @@ export function createView({ tables, position, entries, overlay, loaded }) {
     findItems: (filter = {}) => findItems(tables, overlay, filter),
     /** The live items in no order, which spares a count the sorting. */
     unsortedItems: () => allOf("items").filter((item) => !item.deletedAt),
+    /** The roster by name, with those who have left the unit. */
+    people: once(() =>
+      sortedBy(
+        allOf("people").filter(({ mergedInto }) => !mergedInto),
+        "name",
+      ),
+    ),
+    /** The open loans, and the unsettled incidents, oldest first. */
+    loans: once(() => openOf("loans")),
+    incidents: once(() => openOf("incidents")),
     serials: once(() => allOf("serials")),
     serialsOf: (itemId) => sortedBy(state.serialsOf(itemId), "serialNumber"),
     /** Uploaded photos of the item and of its transactions. */

@@ -21,13 +21,13 @@ export function RepeatLastIssue({ item, last, onFill }) {
 }
 
 /** Fills a turn-in from who holds the tool. */
-export function Holders({ item, onFill }) {
+export function Holders({ item, loans, onFill }) {
   const { t } = useTranslation();
   return (
     <Field label={t("inventory.movement.holders")}>
       <Stack gap="sm">
         <ShortList
-          rows={item.holdings}
+          rows={loans}
           searchLabel={t("inventory.movement.searchHolders")}
           textOf={({ holder, jobRef }) => joinFacts(holder, jobRef)}
         >

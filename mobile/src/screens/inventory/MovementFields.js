@@ -25,7 +25,9 @@ export function HandOverFields({ form, view, item, type }) {
   return (
     <>
       {type === "issue" && recent.lastIssue && <RepeatLastIssue item={item} last={recent.lastIssue} onFill={fill} />}
-      {type === "turn_in" && item.holdings.length > 0 && <Holders item={item} onFill={fill} />}
+      {type === "turn_in" && !isSerialized(item) && item.quantityOut > 0 && (
+        <Holders item={item} loans={view.state.loansOn(item.id)} onFill={fill} />
+      )}
       {isSerialized(item) ? (
         <SerialField
           form={form}

@@ -49,7 +49,7 @@ function SerialForm({ item, serial, review, title }) {
   const discardDialog = useDiscardGuard(form);
   const changesStatus = useFormValues(form).status !== opened?.status && !!opened;
   const named = (name) => ({ form, name, label: t(`inventory.fields.${name}`) });
-  const statuses = SERIAL_STATUSES.filter((value) => value !== "issued" || opened?.status === "issued");
+  const statuses = SERIAL_STATUSES.filter((value) => !["issued", "lost"].includes(value) || opened?.status === value);
 
   return (
     <Page title={title} footer={<SubmitButton pointToFields form={form} icon="check" label={t("common.save")} />}>

@@ -23,7 +23,8 @@ export function wayToResend(view, { id: reviewId, kind, change, itemId, sectionI
   if (itemId && (!item || item.deletedAt)) return null;
   // The editor offers a maintainer the notes alone.
   const right = kind === "item.update" ? "editNotes" : kindOf(change).right(change);
-  if (!can(view.actor, right, item?.sectionId ?? sectionId)) return null;
+  const inSection = item?.sectionId ?? sectionId;
+  if (!(inSection ? can(view.actor, right, inSection) : canSomewhere(view.actor, right))) return null;
   const serial = kind === "serial.update" && { serialId: change.serialId };
   return { screen: FORMS[kind]?.(change), params: { itemId, reviewId, ...serial } };
 }

@@ -18,7 +18,7 @@ export const columnsOf = (widths) =>
   }));
 
 const numberOf = ({ niin, partNumber }) => (niin ? formatNiin(niin) : partNumber);
-const outOf = ({ holdings, serialsOut }) => holdings.reduce((sum, { quantity }) => sum + quantity, serialsOut);
+const outOf = ({ quantityOut }) => quantityOut;
 
 /** In the order of a walk along the shelves, with unshelved items last. */
 const itemsByBin = (view, { id }, filter) =>

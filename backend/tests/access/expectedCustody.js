@@ -1,0 +1,94 @@
+import { v7 as uuid } from "uuid";
+import { change, issue } from "../support/changes.js";
+
+const NOT_THERE = [404, 404, 404, 404];
+const sectionWork = (ok) => ({ own: [403, ok, ok, ok], other: [403, 403, 403, ok], foreign: NOT_THERE });
+const leadWork = (ok) => ({ own: [403, 403, ok, ok], other: [403, 403, 403, ok], foreign: NOT_THERE });
+/** The roster belongs to no section. */
+const rosterWork = (ok) => ({ own: [403, 403, ok, ok], foreign: NOT_THERE });
+const everyMember = { own: [200, 200, 200, 200], other: [200, 200, 200, 200], foreign: NOT_THERE };
+
+const made = async (request) => (await request.expect(201)).body;
+
+/** The issue of a new tool to a new person. */
+async function lent(place) {
+  const tool = await place.item({ category: "tool" });
+  return made(place.admin.post("/transactions", issue(tool, 1, { toFrom: `${tool.nomenclature} ${uuid()}` })));
+}
+
+const report = (fields) => change("incident.report", { cause: "lost", note: "In the field", ...fields });
+const reported = async (place) => made(place.admin.post("/incidents", report({ loanId: (await lent(place)).id })));
+const personIn = async (place) => (await lent(place)).personId;
+
+export const CHANGES = {
+  "incident.report": {
+    route: "POST /incidents",
+    cases: {
+      "of a loan": { ...sectionWork(201), aim: async (place) => report({ loanId: (await lent(place)).id }) },
+      "from the shelf": {
+        ...sectionWork(201),
+        aim: async (place) => report({ itemId: (await place.item({ category: "tool" })).id }),
+      },
+    },
+  },
+  "incident.settle": {
+    route: "POST /incidents/:incidentId/settle",
+    cases: {
+      "write-off": {
+        ...leadWork(200),
+        aim: async (place) =>
+          change("incident.settle", { incidentId: (await reported(place)).id, result: "written_off", note: "DOC-1" }),
+      },
+    },
+  },
+  "loan.update": {
+    route: "PATCH /loans/:loanId",
+    cases: {
+      "no due time": {
+        ...sectionWork(200),
+        aim: async (place) => change("loan.update", { loanId: (await lent(place)).id, dueAt: null }),
+      },
+    },
+  },
+  "person.create": {
+    route: "POST /people",
+    cases: { person: { own: [403, 204, 204, 204], aim: () => change("person.create", { name: uuid() }) } },
+  },
+  "person.update": {
+    route: "PATCH /people/:personId",
+    cases: {
+      rename: {
+        ...rosterWork(200),
+        aim: async (place) => change("person.update", { personId: await personIn(place), name: uuid() }),
+      },
+    },
+  },
+  "person.merge": {
+    route: "POST /people/:personId/merge",
+    cases: {
+      merge: {
+        ...rosterWork(204),
+        aim: async (place, own) =>
+          change("person.merge", { personId: await personIn(own), intoId: await personIn(place) }),
+      },
+    },
+  },
+};
+
+const list = (address) => ({
+  own: [200, 200, 200, 200],
+  foreign: [200, 200, 200, 200],
+  aim: reported,
+  call: (caller) => caller.get(address),
+});
+
+export const ORGANIZATION_ROUTES = {
+  "GET /incidents": list("/incidents"),
+  "GET /people": list("/people"),
+  "GET /people/:id/loans": { ...everyMember, aim: personIn, call: (caller, id) => caller.get(`/people/${id}/loans`) },
+  "GET /items/:id/edits": {
+    ...everyMember,
+    aim: (place) => place.item(),
+    call: (caller, { id }) => caller.get(`/items/${id}/edits`),
+  },
+};

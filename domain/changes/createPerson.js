@@ -1,0 +1,31 @@
+import * as v from "valibot";
+import { idOfName, newPerson } from "../custody.js";
+import { Refusal } from "../errors.js";
+import { idSchema } from "../text.js";
+import { personNamed, personNameSchema, requireRosterRight } from "./people.js";
+import { changeSchema } from "./shared.js";
+
+/** The id that the name gives may belong to someone who has since been renamed. */
+const freeId = (state, { id, name, clientId }) => id ?? (state.person(idOfName(name)) ? clientId : idOfName(name));
+
+/** Adding a name that is already there changes nothing, so two phones end with one person. */
+export const createPerson = {
+  name: "person.create",
+  route: "POST /people",
+  status: 204,
+  schema: changeSchema({ id: v.nullish(idSchema), name: personNameSchema }),
+  right: () => "issue",
+  reads: (state, change) => [personNamed(state, change.name), state.person(freeId(state, change))],
+  subjects: (_, { name }) => [{ nomenclature: name }],
+
+  check(context, right) {
+    const { state, change } = context;
+    requireRosterRight(context, right);
+    if (!personNamed(state, change.name) && state.person(freeId(state, change))) throw new Refusal("id_taken");
+  },
+
+  effect({ state, change }) {
+    const person = personNamed(state, change.name) ?? newPerson(freeId(state, change), change.name);
+    return [["person", { ...person, retiredAt: null }]];
+  },
+};

@@ -1,0 +1,37 @@
+import { found, invalidField } from "../errors.js";
+import { idSchema } from "../text.js";
+import { passLoans, personWithId, readHeldBy, requireRosterRight } from "./people.js";
+import { changeSchema } from "./shared.js";
+
+const bothOf = (state, { personId, intoId }) => [personId, intoId].map((id) => personWithId(state, id));
+
+/** The merged entry stays, so that its name and its id still lead to the person. */
+export const mergePerson = {
+  name: "person.merge",
+  route: "POST /people/:personId/merge",
+  status: 204,
+  schema: changeSchema({ personId: idSchema, intoId: idSchema }),
+  right: () => "managePeople",
+  reads: (state, change) => readHeldBy(state, bothOf(state, change)[0]),
+  subjects: (state, { personId }) => [{ nomenclature: state.person(personId)?.name }],
+
+  checkFields({ personId, intoId }) {
+    if (personId === intoId) throw invalidField("intoId", "Choose another person.");
+  },
+
+  check(context, right) {
+    bothOf(context.state, context.change).forEach((person) => found(person));
+    requireRosterRight(context, right);
+  },
+
+  effect(context) {
+    const [from, into] = bothOf(context.state, context.change).map((person) => found(person));
+    // Two leads may have merged the same pair, each the other way round.
+    if (from.id === into.id) return [];
+    return [
+      ["person", { ...from, mergedInto: into.id }],
+      ["person", { ...into, retiredAt: from.retiredAt && into.retiredAt }],
+      ...passLoans(context, from, into),
+    ];
+  },
+};

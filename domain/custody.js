@@ -1,0 +1,41 @@
+import { idFrom } from "./ids.js";
+import { addQuantities } from "./quantity.js";
+import { comparable } from "./text.js";
+
+export const CAUSES = ["lost", "broken"];
+
+/** A tool is on the shelf, with a person, or lost or broken until a lead settles it. */
+export const quantityOwned = ({ quantity, quantityOut, quantityMissing }) => quantity + quantityOut + quantityMissing;
+
+export const totalOf = (rows) => rows.reduce((sum, { quantity }) => addQuantities(sum, quantity), 0);
+
+/** `now` is an ISO time. */
+export const isOverdue = ({ dueAt, deletedAt }, now) => !deletedAt && !!dueAt && dueAt < now;
+
+export const oldestFirst = (a, b) => (a.since === b.since ? (a.id < b.id ? -1 : 1) : a.since < b.since ? -1 : 1);
+
+/** Two offline phones that add one name then add one person. */
+export const idOfName = (name) => idFrom("person", comparable(name));
+
+export const newPerson = (id, name) => ({ id, name, retiredAt: null, mergedInto: null });
+
+/** `quantity` is what is still out, and `issued` what was. */
+export const newLoan = ({ id, itemId, serialId = null, person, jobRef = null, quantity, since, dueAt = null }) => ({
+  ...{ id, itemId, serialId, personId: person.id, holder: person.name, jobRef },
+  ...{ quantity, issued: quantity, since, dueAt, isCarriedOver: false, closedAt: null, deletedAt: null },
+});
+
+/** `quantity` is what is still unsettled, and `reported` what was. A tool missing from the shelf has no `loan`. */
+export const newIncident = ({ id, itemId, serialId = null, loan, cause, quantity, note, since, userName = "" }) => ({
+  ...{ id, itemId, serialId, cause, quantity, reported: quantity, note: note ?? "", since, userName },
+  ...{ loanId: loan?.id ?? null, personId: loan?.personId ?? null, holder: loan?.holder ?? null },
+  ...{ jobRef: loan?.jobRef ?? null, isCarriedOver: false, deletedAt: null },
+});
+
+/** A serial's holder is its loan's, and is copied from there alone. */
+export const custodyOf = (loan) => ({
+  holder: loan?.holder ?? null,
+  jobRef: loan?.jobRef ?? null,
+  issuedAt: loan?.since ?? null,
+  issueId: loan?.id ?? null,
+});
