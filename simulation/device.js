@@ -3,6 +3,7 @@ import { Refusal } from "#domain/errors.js";
 import { inTransaction } from "../backend/database/connection.js";
 import { organizationToken, startSession } from "../backend/services/sessions.js";
 import { ApiError } from "../mobile/src/services/client.js";
+import { createDeviceClock } from "./clocks.js";
 import { checkScreen } from "./invariants.js";
 import { unreliableAdapter } from "./network.js";
 import { memoryStorage, openPhone } from "./phone.js";
@@ -21,7 +22,7 @@ export function createDevice(world, { member, token }) {
       if (life.isOver) throw new Crash();
     });
     const adapter = unreliableAdapter(world, () => life.isOver || device.isOffline);
-    const phone = openPhone({ server: world.server.url, person, storage, adapter, clock: world.clock });
+    const phone = openPhone({ server: world.server.url, person, storage, adapter, clock: device.clock });
     Object.assign(device, { life, phone });
     phone.subscribe(({ view }) => life.isOver || world.watch(() => checkScreen(world, device, view)));
     await phone.refresh();
@@ -48,7 +49,9 @@ export function createDevice(world, { member, token }) {
   const device = {
     member,
     values: new Map(),
+    clock: createDeviceClock(world),
     confirmed: [],
+    confirmedAt: new Map(),
     isOffline: false,
     isSyncing: false,
     launch,
@@ -61,6 +64,7 @@ export function createDevice(world, { member, token }) {
         device.confirming = change;
         await phone.submit(change).finally(() => (device.confirming = null));
         device.confirmed.push(change);
+        device.confirmedAt.set(change, world.clock.now());
       };
       await attempt((phone) => world.photos.confirm(device, change, () => submit(phone)));
     },

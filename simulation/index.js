@@ -1,11 +1,17 @@
+import { takeBack } from "#domain/changes/takeBack.js";
 import { parseArgs } from "node:util";
 import { runSeed } from "./run.js";
 import { startSimulatedServer } from "./server.js";
 
 const { values } = parseArgs({
-  options: { from: { type: "string", default: "1" }, seeds: { type: "string", default: "200" } },
+  options: {
+    from: { type: "string", default: "1" },
+    seeds: { type: "string", default: "200" },
+    "without-loan-check": { type: "boolean" },
+  },
 });
 const [from, seeds] = [Number(values.from), Number(values.seeds)];
+if (values["without-loan-check"]) takeBack.check = () => {};
 const server = await startSimulatedServer();
 const counts = {};
 let failures = 0;

@@ -1,8 +1,9 @@
+import { isLent } from "#domain/items.js";
 import { v7 as uuid } from "uuid";
 import { addQuantities } from "#domain/quantity.js";
+import { CUSTODY_INTENTIONS, HOLDERS, whichLoan } from "./custodyIntentions.js";
 import { POISON } from "./server.js";
-
-const HOLDERS = ["Mechanic A", "Mechanic B"];
+import { SHELF_ITEMS } from "./shelf.js";
 
 function movement({ random, view }, type, item) {
   const common = { kind: "transaction", type, itemId: item.id, toFrom: random.pick(HOLDERS), jobRef: "WO-1" };
@@ -13,6 +14,11 @@ function movement({ random, view }, type, item) {
     view.serialsOf(item.id).filter(({ status }) => status === (type === "issue" ? "on_hand" : "issued")),
   );
   return serial && { ...common, serialId: serial.id, serialStatus: random.chance(0.2) ? "unserviceable" : undefined };
+}
+
+function turnIn(scene) {
+  const fields = movement(scene, "turn_in", scene.item);
+  return fields && { ...fields, ...(isLent(scene.item) && whichLoan(scene)) };
 }
 
 function count({ random, item }) {
@@ -61,7 +67,8 @@ const INTENTIONS = [
   [14, (scene) => scene.plenty && movement(scene, "issue", scene.plenty)],
   [6, (scene) => scene.plenty && movement(scene, "turn_in", scene.plenty)],
   [24, (scene) => movement(scene, "issue", scene.item)],
-  [12, (scene) => movement(scene, "turn_in", scene.item)],
+  [12, turnIn],
+  ...CUSTODY_INTENTIONS,
   [4, (scene) => movement(scene, "receive", scene.item)],
   [7, (scene) => transfer(scene, scene.item)],
   [2, (scene) => scene.plenty && transfer(scene, scene.plenty)],
@@ -76,8 +83,8 @@ const INTENTIONS = [
       sectionId: random.pick(sectionIds),
     }),
   ],
-  [1, ({ item }) => ({ kind: "item.delete", itemId: item.id })],
-  [8, (scene) => serialEdit({ ...scene, item: scene.view.findItems({ category: "serialized" })[0] ?? scene.item })],
+  [2, ({ item }) => ({ kind: "item.delete", itemId: item.id })],
+  [8, (scene) => serialEdit({ ...scene, item: scene.view.findItems({ query: "SERIALIZED" })[0] ?? scene.item })],
   [16, settlement],
   [3, (scene) => ({ ...movement(scene, "issue", scene.plenty ?? scene.item), toFrom: POISON })],
 ];
@@ -86,8 +93,12 @@ const INTENTIONS = [
 export function nextIntention(world, view) {
   const { random, step } = world;
   const { plentyId, sectionIds } = world.server.unit;
-  const item = random.pick(view.findItems().filter(({ nomenclature }) => nomenclature !== "PLENTY"));
+  const items = view
+    .findItems()
+    .filter(({ nomenclature }) => nomenclature !== "PLENTY" && !(nomenclature in SHELF_ITEMS));
+  const item = random.pick(items);
+  const tool = random.pick(items.filter(isLent)) ?? item;
   const fields =
-    item && random.weighted(INTENTIONS)({ random, view, item, plenty: view.item(plentyId), sectionIds, step });
+    item && random.weighted(INTENTIONS)({ random, view, item, tool, plenty: view.item(plentyId), sectionIds, step });
   return fields ? { ...fields, clientId: uuid() } : null;
 }

@@ -1,13 +1,15 @@
 import assert from "node:assert/strict";
 import { ROLES } from "#domain/organizations.js";
 import { updateMember } from "../backend/services/members.js";
+import { checkTimes, withSimulatedTime } from "./clocks.js";
 import { createDevice } from "./device.js";
 import { nextIntention } from "./intentions.js";
 import { checkEnd } from "./invariants.js";
 import { joinPhotos } from "./photos.js";
 import { createRandom } from "./random.js";
+import { createShelf } from "./shelf.js";
 
-const STEPS = 70;
+const STEPS = 80;
 const MAX_ROUNDS_TO_SETTLE = 60;
 
 const setRights = ({ server }, device, rights) =>
@@ -47,8 +49,10 @@ async function backUpOrRestore(world) {
 const deliverLate = ({ lateRequests, random }) => lateRequests.splice(random.between(0, lateRequests.length), 1)[0]?.();
 
 const EVENTS = [
-  [46, act],
-  [26, (_, device) => device.sync()],
+  [40, act],
+  [22, (world, device) => world.shelf.act(device)],
+  [0.5, (_, device) => device.clock.set()],
+  [30, (_, device) => device.sync()],
   [4, (_, device) => (device.isOffline = !device.isOffline)],
   [6, (world, device) => device.crashAfter(world.random.between(0, 8))],
   [6, deliverLate],
@@ -59,9 +63,8 @@ const EVENTS = [
   [2, backUpOrRestore],
 ];
 
-function createWorld(server, seed, counts) {
+function createWorld(server, seed, counts, { now, pass }) {
   const random = createRandom(seed);
-  let now = Date.now() - 24 * 3600 * 1000;
   let depth = 0;
   const world = {
     server,
@@ -70,9 +73,9 @@ function createWorld(server, seed, counts) {
     isCalm: true,
     lateRequests: [],
     violations: [],
-    clock: { now: () => now, random: random.fraction, clearTimeout() {} },
+    clock: { now, random: random.fraction, clearTimeout() {} },
     count: (name) => (counts[name] = (counts[name] ?? 0) + 1),
-    pass: (milliseconds) => (now += milliseconds),
+    pass,
     /** Keeps a failed check from being swallowed by the code that it watches. */
     watch(check) {
       try {
@@ -94,6 +97,7 @@ function createWorld(server, seed, counts) {
     },
   };
   world.photos = joinPhotos(world);
+  world.shelf = createShelf(world);
   world.devices = server.unit.people.map((person) => createDevice(world, person));
   return world;
 }
@@ -122,10 +126,7 @@ async function settle(world) {
   for (const device of world.devices) await device.sync();
 }
 
-/** Runs one seed, adding what happened to `counts`. Throws if a promise of the product is broken. */
-export async function runSeed(server, seed, { counts = {}, beforeDelivery } = {}) {
-  await server.startOver();
-  const world = Object.assign(createWorld(server, seed, counts), { beforeDelivery });
+async function run(world) {
   for (const device of world.devices) {
     await device.launch();
     await device.sync();
@@ -134,6 +135,14 @@ export async function runSeed(server, seed, { counts = {}, beforeDelivery } = {}
   while (world.step < STEPS && !world.violations.length) await world.takeStep();
   if (!world.violations.length) await settle(world);
   if (world.violations.length) throw world.violations[0];
+  await world.shelf.check();
   await checkEnd(world);
+  checkTimes(world);
   await world.photos.check();
+}
+
+/** Runs one seed, adding what happened to `counts`. Throws if a promise of the product is broken. */
+export async function runSeed(server, seed, { counts = {}, beforeDelivery } = {}) {
+  await server.startOver();
+  await withSimulatedTime((time) => run(Object.assign(createWorld(server, seed, counts, time), { beforeDelivery })));
 }

@@ -13,6 +13,7 @@ import { applyOne } from "../backend/services/changes/applyOne.js";
 import { createServices, newEpoch } from "../backend/services/index.js";
 import { createSection, listSections } from "../backend/services/sections.js";
 import { readSettings } from "../backend/settings.js";
+import { SHELF_ITEMS } from "./shelf.js";
 
 export const POISON = "Always fails";
 const PHONE_ROLES = ["admin", "lead", "lead", "maintainer", "maintainer"];
@@ -39,7 +40,17 @@ async function stockUnit(services) {
   await add("TOOL", "tool", 3);
   const serialized = await add("SERIALIZED", "serialized", 0);
   for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
-  return { admin: member, people, sectionIds, plentyId: plenty.id };
+  const shelfTools = [];
+  for (const [name, owned] of Object.entries(SHELF_ITEMS)) {
+    const { id: itemId } = await (owned.length ? add(name, "serialized", 0) : add(name, "tool", owned));
+    for (const serialNumber of owned.length ? owned : Array(owned)) {
+      shelfTools.push({
+        itemId,
+        serialId: serialNumber && (await apply("serial.create", { itemId, serialNumber })).id,
+      });
+    }
+  }
+  return { admin: member, people, sectionIds, shelfTools, plentyId: plenty.id };
 }
 
 /** The real backend on an in-memory database, which can be backed up, restored, and put back to its start. */

@@ -1,0 +1,46 @@
+import assert from "node:assert/strict";
+
+const HOUR = 3600 * 1000;
+const ERRORS = [
+  [6, 0],
+  [1, 2 * HOUR],
+  [1, -24 * HOUR],
+  [1, -27 * 365 * 24 * HOUR],
+];
+// An estimate of a clock's error is off by as long as a request took, and the world moves while one is on its way.
+const LONGEST_REQUEST_MS = 15 * 60 * 1000;
+
+/** A phone's clock, which may be wrong by hours or years, and may be set at any moment. */
+export function createDeviceClock({ random, clock }) {
+  const own = {
+    ...clock,
+    error: random.weighted(ERRORS),
+    wasSet: false,
+    now: () => clock.now() + own.error,
+    set: () => Object.assign(own, { error: random.weighted(ERRORS), wasSet: true }),
+  };
+  return own;
+}
+
+/** Runs `work` with the server, which shares this process, on a clock that `work` moves. */
+export async function withSimulatedTime(work) {
+  const realNow = Date.now;
+  let now = realNow() + 1000;
+  Date.now = () => now;
+  try {
+    return await work({ now: () => now, pass: (milliseconds) => (now += milliseconds) });
+  } finally {
+    Date.now = realNow;
+  }
+}
+
+/** The ledger dates each transaction when it happened, whatever its phone's clock said. */
+export function checkTimes({ server: { sqlite }, devices }) {
+  const dateOf = sqlite.prepare("select occurredAt from transactions where id = ?").pluck();
+  for (const { confirmedAt } of devices.filter(({ clock }) => !clock.wasSet)) {
+    for (const [{ clientId, occurredAt }, time] of confirmedAt) {
+      const dated = occurredAt ? time : (dateOf.get(clientId) ?? time);
+      assert.ok(Math.abs(dated - time) < LONGEST_REQUEST_MS, "a transaction took a wrong clock's date");
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import { oppositeOf } from "#domain/changes/undo.js";
+
+export const HOLDERS = ["Mechanic A", "Mechanic B", "Mechanic C"];
+
+const isMechanic = ({ name }) => name.startsWith("Mechanic");
+const loanOf = ({ random, view, item }) => random.pick(view.state.loansOn(item.id));
+
+/** A tool comes back on its loan, on its holder's name alone, or as one that was never signed out. */
+export function whichLoan(scene) {
+  const loan = !scene.random.chance(0.3) && loanOf(scene);
+  return loan ? { undoes: loan.id, serialId: loan.serialId, quantity: 1 } : { unrecorded: scene.random.chance(0.5) };
+}
+
+function report(scene) {
+  const { random, view, item } = scene;
+  const fields = { kind: "incident.report", itemId: item.id, cause: random.pick(["lost", "broken"]), note: "Reported" };
+  const loan = loanOf(scene);
+  return loan ? { ...fields, loanId: loan.id } : { ...fields, serialId: random.pick(view.serialsOf(item.id))?.id };
+}
+
+function settle({ random, view, item }) {
+  const incident = random.pick(view.state.incidentsOf(item.id));
+  const result = random.pick(["restocked", "written_off"]);
+  return incident && { kind: "incident.settle", incidentId: incident.id, result, note: "Settled" };
+}
+
+function undo({ random, view, item, plenty }) {
+  const onPlenty = view.transactionsOf(plenty?.id).filter(({ type }) => type !== "receive");
+  const transaction = random.pick([...view.transactionsOf(item.id), ...onPlenty]);
+  return transaction && oppositeOf(transaction, { note: "Undone" });
+}
+
+function extend({ random, view }) {
+  const loan = random.pick(view.loans());
+  return loan && { kind: "loan.update", loanId: loan.id, dueAt: random.chance(0.5) ? null : view.now() };
+}
+
+function editRoster({ random, view, step }) {
+  const person = random.pick(view.people());
+  const [from, into] = [0, 1].map(() => random.pick(view.people().filter(isMechanic)));
+  return random.pick([
+    { kind: "person.create", name: random.pick(HOLDERS) },
+    person && { kind: "person.update", personId: person.id, name: `${person.name.slice(0, 40)} ${step}` },
+    person && { kind: "person.update", personId: person.id, isRetired: true },
+    from && { kind: "person.merge", personId: from.id, intoId: into.id },
+    from && { kind: "person.merge", personId: into.id, intoId: from.id },
+  ]);
+}
+
+/** These act on a tool, whichever item the scene has. */
+const onTool = (intention) => (scene) => intention({ ...scene, item: scene.tool });
+
+export const CUSTODY_INTENTIONS = [
+  [5, onTool(report)],
+  [7, onTool(settle)],
+  [6, undo],
+  [3, extend],
+  [10, editRoster],
+];
