@@ -9,6 +9,7 @@ import {
   eventually,
   expectAccessible,
   fill,
+  heading,
   screenshot,
   signIn,
   text,
@@ -62,7 +63,7 @@ test("a new browser trusts the server, starts with it stopped, and its issue and
   await signIn(page, mechanic);
   await chooseOrganization(page, org);
   await page.goto(`${address}/items/${item.id}`);
-  await text(page, "10 EA").waitFor();
+  await heading(page, "10 EA").waitFor();
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
 
   await server.stop();

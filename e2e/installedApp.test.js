@@ -4,7 +4,17 @@ import path from "node:path";
 import sharp from "sharp";
 import { decodeBarcode } from "../mobile/src/platform/barcodeDecoder.js";
 import { ROOT } from "../scripts/steps/run.js";
-import { button, dialog, eventually, expectAccessible, fill, screenshot, setUpApp, text } from "./support/index.js";
+import {
+  button,
+  dialog,
+  eventually,
+  expectAccessible,
+  fill,
+  heading,
+  screenshot,
+  setUpApp,
+  text,
+} from "./support/index.js";
 
 const WEB_DIR = fs.mkdtempSync(path.join(os.tmpdir(), "benchstock-web-"));
 fs.cpSync(process.env.WEB_DIR ?? path.join(ROOT, "mobile/dist"), WEB_DIR, { recursive: true });
@@ -26,7 +36,7 @@ test("work that waits is explained, and outlives an update that is offered when 
   const org = await app.api.createOrganization();
   const item = await app.api.createItem(org, { quantity: 10 });
   const { page, goOffline, goOnline } = await app.open(org.admin, { address: `/items/${item.id}` });
-  await text(page, "10 EA").waitFor();
+  await heading(page, "10 EA").waitFor();
   await goOffline();
   await button(page, "Issue").click();
   await fill(page, { Quantity: "3", "Issued to": "Test mechanic" });

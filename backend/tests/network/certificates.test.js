@@ -8,6 +8,7 @@ import { jest } from "@jest/globals";
 import { constraintsIn } from "../../network/certificates.js";
 import { isPermitted } from "../../network/names.js";
 import { ownCertificate } from "../../network/ownCertificate.js";
+import { trustedAuthorities } from "../../network/trustedAuthorities.js";
 import { unitCertificate } from "../../network/unitCertificate.js";
 import { authorityOf, privateAuthority, signWithKeyOf } from "../support/https.js";
 
@@ -113,4 +114,14 @@ test("the unit's certificate is read again once renewed, and its faults are name
   jest.spyOn(Date, "now").mockReturnValue(Date.now() + 400 * DAY_MS);
   expect((await current()).fault).toMatch(/expired/);
   unit.remove();
+});
+
+test("TRUSTED_CA reads a file as Windows saves it, and adds to the public authorities", async () => {
+  const { certificate } = (await open()).authority;
+  const file = path.join(dataDir, "unit.cer");
+  const asPem = `\ufeffThe unit's root\n${certificate}`.replaceAll("\n", "\r\n");
+  for (const content of [asPem, new X509Certificate(certificate).raw]) {
+    fs.writeFileSync(file, content);
+    expect(trustedAuthorities(file)).toEqual([...tls.rootCertificates, certificate]);
+  }
 });
