@@ -36,6 +36,8 @@ const ofOpen =
  * have any. None reads more rows than it counts. `FIGURES` in the app has the list that each must equal.
  */
 export const FIGURES = {
+  overdueLoans: ofOpen("loans", "r.dueAt < ?", (now) => [now]),
+  incidents: ofOpen("incidents"),
   openReviews: countOpenReviews,
   unreadableReviews: countUnreadableReviews,
   countsAsked: ofItems("needsRecount = 1"),

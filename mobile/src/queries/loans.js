@@ -1,9 +1,10 @@
-/** The open loans of some sections, or of all, oldest first. Each has its `item` and any `serial`. */
-export const listLoans = (view, sectionIds) =>
-  view
-    .loans()
-    .map((loan) => ({ ...loan, item: view.item(loan.itemId), serial: view.serial(loan.serialId) }))
+const withItems = (view, rows, sectionIds) =>
+  rows
+    .map((row) => ({ ...row, item: view.item(row.itemId), serial: view.serial(row.serialId) }))
     .filter(({ item }) => item && (!sectionIds || sectionIds.includes(item.sectionId)));
+
+/** The open loans of some sections, or of all, oldest first. Each has its `item` and any `serial`. */
+export const listLoans = (view, sectionIds) => withItems(view, view.loans(), sectionIds);
 
 /** Those loans as `{personId, holder, loans}` for each person. Whoever has the oldest loan comes first. */
 export function loansByHolder(view, sectionIds) {
@@ -15,3 +16,10 @@ export function loansByHolder(view, sectionIds) {
   }
   return [...people.values()];
 }
+
+/** Those of the open loans that are past their time. */
+export const listOverdueLoans = (view, sectionIds, now = Date.now()) =>
+  listLoans(view, sectionIds).filter(({ dueAt }) => dueAt && Date.parse(dueAt) < now);
+
+/** What is lost or broken and not yet settled, oldest first. Each has its `item` and any `serial`. */
+export const listIncidents = (view, sectionIds) => withItems(view, view.incidents(), sectionIds);

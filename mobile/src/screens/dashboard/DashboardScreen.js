@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, ChoiceField, Page, Row, Stack } from "../../components/Common";
+import { useMinute } from "../../hooks/useMinute";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
 import { useUnreadableReviews } from "../../hooks/useUnreadableReviews";
@@ -24,6 +25,7 @@ function Figures({ view, section, sectionIds, places }) {
   const isRoomy = useIsRoomy();
   // A viewer can read no review, and is there to know that there are some.
   const unreadable = useUnreadableReviews(sectionIds, view.actor.role === "viewer");
+  useMinute();
   const own = figuresOf(view, sectionIds);
   const figures = { ...own, openReviews: own.openReviews + unreadable };
   const Columns = isRoomy ? Row : Stack;

@@ -3,6 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useSettled } from "../../../hooks/useSettled";
+import { useMinute } from "../../../hooks/useMinute";
 import { useIsOffline, useOpenViews } from "../../../hooks/useSnapshot";
 import { summaryOf } from "../../../queries/figures";
 import { searchItems } from "../../../queries/lookup";
@@ -28,9 +29,10 @@ function useRound() {
 
 const summariesOfViews = new WeakMap();
 
-function summaryOnDevice(view, last) {
+function summaryOnDevice(view, last, minute) {
   const held = summariesOfViews.get(view);
-  if (!held || held.last !== last) summariesOfViews.set(view, { last, summary: summaryOf(view, last) });
+  if (held?.minute !== minute || held.last !== last)
+    summariesOfViews.set(view, { last, minute, summary: summaryOf(view, last) });
   return summariesOfViews.get(view).summary;
 }
 
@@ -68,6 +70,7 @@ export function useOverview(typed) {
   );
   const currentId = useSession((session) => session.orgId);
   const isOffline = useIsOffline();
+  const minute = useMinute();
   const views = useOpenViews();
   const saved = useSavedSummaries((state) => state.saved);
 
@@ -80,7 +83,7 @@ export function useOverview(typed) {
     const about = { membership, error, isCurrent };
     const last = query ? undefined : (data ?? saved[keyOf(orgId)]);
     if (view?.complete && (isCurrent || !data || view.pending.length > 0)) {
-      const onDevice = query ? matchesOnDevice(view, query) : summaryOnDevice(view, last);
+      const onDevice = query ? matchesOnDevice(view, query) : summaryOnDevice(view, last, minute);
       const isFresh = isCurrent && !isOffline && !error;
       return { ...about, data: onDevice, asOf: isFresh ? undefined : engineFor(orgId).syncedAt() };
     }
