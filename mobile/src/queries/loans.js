@@ -1,3 +1,5 @@
+import { isOverdue } from "@benchstock/domain/custody.js";
+
 const withItems = (view, rows, sectionIds) =>
   rows
     .map((row) => ({ ...row, item: view.item(row.itemId), serial: view.serial(row.serialId) }))
@@ -18,8 +20,8 @@ export function loansByHolder(view, sectionIds) {
 }
 
 /** Those of the open loans that are past their time. */
-export const listOverdueLoans = (view, sectionIds, now = Date.now()) =>
-  listLoans(view, sectionIds).filter(({ dueAt }) => dueAt && Date.parse(dueAt) < now);
+export const listOverdueLoans = (view, sectionIds, now = new Date().toISOString()) =>
+  listLoans(view, sectionIds).filter((loan) => isOverdue(loan, now));
 
 /** What is lost or broken and not yet settled, oldest first. Each has its `item` and any `serial`. */
 export const listIncidents = (view, sectionIds) => withItems(view, view.incidents(), sectionIds);
