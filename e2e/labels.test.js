@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -83,6 +84,7 @@ test("every label printed offline scans to its own record, and to nothing in ano
   const items = [];
   for (const fields of stock) items.push(await app.api.createItem(org, fields));
   for (const number of ["TEST-1", "TEST-2"]) await app.api.createSerial(org, items.at(-1), number);
+  await app.api.call(org.admin, "POST", "/people", { clientId: randomUUID(), name: "SGT O’Example" });
   const [ours, theirs] = [await viewOf(org.admin), await viewOf(other.admin)];
 
   const device = await app.open(org.admin, { address: "/sheets" });
@@ -123,8 +125,13 @@ test("every label printed offline scans to its own record, and to nothing in ano
   expect(serials[1]).toEqual(["MULTIMETER,DIGITAL", "S/N TEST-2", "01-000-0002", "Bin T-1"]);
   const bins = await print("Bins", "Letter, 30", ({ bin }) => [bin.location]);
   expect(bins.map(([name]) => name.toUpperCase())).toEqual(["A-1", "A-2", "FLAMMABLES LOCKER, SHELF 3", "T-1"]);
+  const people = await print("People", "Letter, 30", ({ person }) => [person.name]);
+  expect(people).toEqual([["SGT O’Example", "Test Motor Pool"]]);
 
   await page.goto("/lookup");
+  await field(page, "NIIN, NSN, serial or name").fill(codes.at(-1));
+  await text(page, "SGT O’Example").waitFor();
+  await field(page, "NIIN, NSN, serial or name").fill("");
   await field(page, "NIIN, NSN, serial or name").pressSequentially(`${codes[0]}\n`);
   await heading(page, "NUT,PLAIN,HEXAGON").waitFor();
   const outsider = await app.open(other.admin, { address: "/lookup" });

@@ -1,4 +1,5 @@
 import { found } from "#domain/errors.js";
+import { addToTotals } from "#domain/ledgerSearch.js";
 import { comparable } from "#domain/text.js";
 import { inSnapshot } from "../database/connection.js";
 import { latestVersion } from "../database/counter.js";
@@ -23,11 +24,18 @@ const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}
 
 /** The first page of a search also has the `totals` of all its pages, as they stood at the version `totalsAt`. */
 export async function listTransactions({ db }, { orgId }, { limit, ...filter }) {
+  const totalsAt = filter.q && !filter.after ? await latestVersion(db, orgId) : null;
   const rows = await searchTransactions(db, orgId, { ...filter, limit: limit + 1 });
   const page = toPage("transactions", rows, limit, positionOf);
-  if (!filter.q || filter.after) return page;
-  const totalsAt = await latestVersion(db, orgId);
-  return { ...page, totals: await totalTransactions(db, orgId, filter, totalsAt), totalsAt };
+  if (totalsAt === null) return page;
+  // One page that holds every match spares a second pass over the ledger.
+  const totals = page.next
+    ? await totalTransactions(db, orgId, filter, totalsAt)
+    : addToTotals(
+        [],
+        rows.filter(({ version }) => version <= totalsAt),
+      );
+  return { ...page, totals, totalsAt };
 }
 
 export async function listReviews({ db }, member, { after, limit }) {

@@ -1,4 +1,5 @@
 import { isLabelData, readBarcode, readCaption, withoutScannerMarks } from "@benchstock/domain/barcodes.js";
+import { personWithId } from "@benchstock/domain/changes/people.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { isLabelOf, readLabelCode } from "@benchstock/domain/labelCodes.js";
 import { bareCode, foldForSearch } from "@benchstock/domain/search.js";
@@ -43,7 +44,10 @@ const FOUND_BY_LABEL = {
     const [{ sectionId, location } = {}] = items;
     return location && { items, bin: { sectionId, location }, target: onlyOne(items.map(targetOfItem)) };
   },
-  person: () => null,
+  person(view, id) {
+    const person = personWithId(view.state, id);
+    return person && { person };
+  },
 };
 
 function lookUpLabel(view, label) {

@@ -4,14 +4,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { size } from "../../styles/tokens";
+import { spellOutUnit } from "../../utils/units";
 import { Field, Fill, IconButton, Row, TextField, useBoundField } from "../Common";
+import { CountIn } from "./CountIn";
+import { usePieces } from "./usePieces";
 
 const stepper = { width: size.control + 10, height: size.control };
 
 /** A number to type, between two buttons that a gloved thumb can use instead. */
-export function QuantityField({ form, item, label }) {
+function Stepper({ label, unit, isWhole, value, onChange, error: formError }) {
   const { t } = useTranslation();
-  const { value, onChange, error: formError } = useBoundField(form, "quantity");
   const [unclear, setUnclear] = useState(null);
   const error = unclear?.value === value ? unclear.message : formError;
   const step = (by) => () => {
@@ -20,7 +22,7 @@ export function QuantityField({ form, item, label }) {
     else onChange(String(Math.max(0, addQuantities(output, by))));
   };
   return (
-    <Field label={`${label} (${item.unitOfIssue})`} error={error}>
+    <Field label={`${label} (${unit})`} error={error}>
       <Row gap="sm">
         <IconButton icon="minus" label={t("inventory.movement.less")} onPress={step(-1)} style={stepper} />
         <Fill>
@@ -28,7 +30,7 @@ export function QuantityField({ form, item, label }) {
             hideLabel
             selectTextOnFocus
             figure
-            inputMode={isLent(item) ? "numeric" : "decimal"}
+            inputMode={isWhole ? "numeric" : "decimal"}
             aria-invalid={!!error}
             {...{ label, value, onChange }}
           />
@@ -36,5 +38,23 @@ export function QuantityField({ form, item, label }) {
         <IconButton icon="plus" label={t("inventory.movement.more")} onPress={step(1)} style={stepper} />
       </Row>
     </Field>
+  );
+}
+
+export function QuantityField({ form, item, label }) {
+  const field = useBoundField(form, "quantity");
+  return <Stepper {...field} label={label} unit={spellOutUnit(item.unitOfIssue)} isWhole={isLent(item)} />;
+}
+
+/** For what is handed over. Stock that comes by the pair, hundred or thousand can be counted in pieces. */
+export function HandOverQuantityField({ form, item, label }) {
+  const { t } = useTranslation();
+  const { countIn, ...field } = usePieces(item, useBoundField(form, "quantity"));
+  const unit = countIn.value ? t("units.inPieces") : spellOutUnit(item.unitOfIssue);
+  return (
+    <>
+      <Stepper {...field} label={label} unit={unit} isWhole={countIn.value || isLent(item)} />
+      <CountIn item={item} {...countIn} />
+    </>
   );
 }

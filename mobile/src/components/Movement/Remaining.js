@@ -1,6 +1,6 @@
 import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { useTranslation } from "react-i18next";
-import { formatQuantity } from "../../utils/quantities";
+import { formatWithPieces } from "../../utils/units";
 import { Fill, Row, Text } from "../Common";
 import { LowStockPill } from "../Inventory/ItemPills";
 
@@ -9,7 +9,7 @@ export function Remaining({ item, preview }) {
   const { t } = useTranslation();
   const after = preview?.effect && rowOfEffect(preview.effect, "item", item.id);
   const isShort = preview?.refusal?.code === "insufficient_stock";
-  const quantity = formatQuantity((after ?? item).quantity, item.unitOfIssue);
+  const quantity = formatWithPieces((after ?? item).quantity, item);
   return (
     <Row role="status" aria-live="polite" style={{ minHeight: 24 }}>
       <Fill>

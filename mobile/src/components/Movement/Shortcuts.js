@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/dates";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { formatWithPieces } from "../../utils/units";
 import { Field, ListRow, Stack } from "../Common";
 import { ShortList } from "../Inventory/ShortList";
 
@@ -14,7 +15,7 @@ export function RepeatLastIssue({ item, last, onFill }) {
       icon="repeat"
       chevron={false}
       title={t("inventory.movement.repeat")}
-      subtitle={joinFacts(!serialId && formatQuantity(quantity, item.unitOfIssue), toFrom, jobRef)}
+      subtitle={joinFacts(!serialId && formatWithPieces(quantity, item), toFrom, jobRef)}
       onPress={() => onFill({ quantity, toFrom, jobRef })}
     />
   );

@@ -132,6 +132,26 @@ describe("a scan", () => {
   });
 });
 
+test("a person's label follows them through a merge", async () => {
+  const add = async (name) => (await unit.admin.post("/people", change("person.create", { name })).expect(201)).body;
+  const [printed, kept] = [await add("SPC Example"), await add("SGT Example")];
+  await unit.admin.post(`/people/${printed.id}/merge`, change("person.merge", { intoId: kept.id })).expect(200);
+  await phone.syncOnce();
+  expect(lookUp(phone.view(), labelCode(unit.organization.id, "person", printed.id)).person.id).toBe(kept.id);
+});
+
+test("a whole NSN sets the supply class, which goes when the NIIN changes", async () => {
+  const { id, fsc } = await unit.addItem({ niin: "5310-01-999-0001" });
+  const classAfter = async (fields) => (await unit.admin.patch(`/items/${id}`, fields).expect(200)).body.fsc;
+  expect([fsc, await classAfter({ niin: "019990001" }), await classAfter({ niin: "019990002" })]).toEqual([
+    "5310",
+    "5310",
+    null,
+  ]);
+  expect(await classAfter({ niin: "5306019990002" })).toBe("5306");
+  await unit.admin.delete(`/items/${id}`).expect(204);
+});
+
 test("the start of an NSN is not saved as a NIIN", async () => {
   const { body } = await unit.admin.patch(`/items/${stock.key.id}`, { niin: "5120-00-001" }).expect(422);
   expect(JSON.stringify(body)).toContain("9 digits");

@@ -2,7 +2,7 @@ import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FormChips, FormText, Notice } from "../../components/Common";
-import { QuantityField } from "../../components/Movement/QuantityField";
+import { HandOverQuantityField, QuantityField } from "../../components/Movement/QuantityField";
 import { RecentField } from "../../components/Movement/RecentField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { Holders, RepeatLastIssue } from "../../components/Movement/Shortcuts";
@@ -36,7 +36,7 @@ export function HandOverFields({ form, view, item, type }) {
           onPick={(serial) => fill(valuesOfSerial(serial))}
         />
       ) : (
-        <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+        <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}
       {isSerialized(item) && type === "turn_in" && (
         <FormChips form={form} name="serialStatus" label={t("inventory.fields.condition")} options={conditions} />

@@ -1,5 +1,6 @@
 import { changesHands, requireDetails, RIGHT_FOR_TYPE } from "@benchstock/domain/changes/transaction.js";
 import { can } from "@benchstock/domain/permissions.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
@@ -12,7 +13,8 @@ import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
-import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { joinFacts } from "../../utils/quantities";
+import { formatWithPieces } from "../../utils/units";
 import { AdjustFields, HandOverFields, ReceiveFields } from "./MovementFields";
 import { movementSchema, openingValues, previewMovement, toMovement } from "./movementForm";
 
@@ -49,11 +51,15 @@ function MovementForm({ view, item, review, type, params, title }) {
   });
   const discardDialog = useDiscardGuard(form, photos.changed);
   const Fields = FIELDS[type];
-  const onHand = t("inventory.movement.now", { quantity: formatQuantity(item.quantity, item.unitOfIssue) });
+  const onHand = t("inventory.movement.now", { quantity: formatWithPieces(item.quantity, item) });
 
   return (
     <Page title={title} footer={<Footer form={form} view={view} subject={subject} />}>
-      <Banner slim title={item.nomenclature} subtitle={joinFacts(onHand, item.location)} />
+      <Banner
+        slim
+        title={item.nomenclature}
+        subtitle={joinFacts(formatStockNumber(item) ?? item.partNumber, onHand, item.location)}
+      />
       <Fields form={form} view={view} item={item} type={type} seen={seen} onSee={setSeen} />
       {changesHands({ type }) && <PhotoField draft={photos} />}
       {discardDialog}

@@ -1,4 +1,5 @@
 import { isSerialized } from "@benchstock/domain/items.js";
+import { quantityOfPieces, usuallyInPieces } from "@benchstock/domain/pieces.js";
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { comparable } from "@benchstock/domain/text.js";
 import * as v from "valibot";
@@ -40,9 +41,10 @@ export function openingValues({ view, item, type, attempt, params }) {
     ...(serial && valuesOfSerial(serial)),
     ...attempt,
   };
+  const one = usuallyInPieces(item) ? quantityOfPieces(item, 1) : 1;
   const counted = attempt?.expected == null ? "" : addQuantities(attempt.expected, attempt.quantity);
   return {
-    quantity: String(type === "adjust" ? counted : (known.quantity ?? (type === "receive" ? "" : 1))),
+    quantity: String(type === "adjust" ? counted : (known.quantity ?? (type === "receive" ? "" : one))),
     serialId: serial ? serial.id : "",
     serialStatus: known.serialStatus ?? "on_hand",
     toFrom: known.toFrom ?? "",

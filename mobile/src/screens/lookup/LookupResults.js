@@ -40,6 +40,20 @@ function SerialRow({ view, serial: { id, itemId, serialNumber, status, holder } 
   );
 }
 
+function PersonRow({ view, person: { id, name } }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const count = view.loans().filter(({ personId }) => personId === id).length;
+  return (
+    <ListRow
+      icon="user"
+      title={name}
+      subtitle={t("catalog.lookup.loans", { count })}
+      onPress={() => navigate("SignedOut", { person: id })}
+    />
+  );
+}
+
 function whyNothing(typed, { reading, label }, unchecked) {
   if (label) return label.isOurs ? (label.kind === "bin" ? "emptyBin" : "goneLabel") : "foreignLabel";
   if (reading.niin) return unchecked ? "noNiinYet" : "noNiin";
@@ -71,6 +85,7 @@ export function LookupResults({ view, typed, found }) {
   const catalog = useCatalogMatches(catalogText);
   const records = mergeSuggestions(catalog.records);
   const add = canSomewhere(view.actor, "manageItems") && (({ updatedAt, ...known }) => navigate("ItemEditor", known));
+  if (found.person) return <PersonRow view={view} person={found.person} />;
   if (!serials.length && !items.length && !records.length) {
     return catalog.settled ? (
       <NothingFound typed={typed} found={found} unchecked={catalog.unchecked} onAdd={add} />

@@ -41,6 +41,15 @@ const LABELS_OF = {
       lines: [view.section(sectionId)?.name],
     }));
   },
+
+  person(view, { query }) {
+    const inUnit = view.people().filter(({ retiredAt }) => !retiredAt);
+    return rowsHolding(query, inUnit, ({ name }) => name).map(({ id, name }) => ({
+      id,
+      title: name,
+      lines: [view.organization?.name],
+    }));
+  },
 };
 
 export const LABEL_KINDS = Object.keys(LABELS_OF);
