@@ -8,7 +8,7 @@ import { quantity, time } from "./table.js";
 const ROWS_PER_STRETCH = 10_000;
 
 /** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
-async function* stretchesOf(db, orgId, filter) {
+export async function* stretchesOf(db, orgId, filter) {
   const inTime = await ledgerFilter(db, orgId, { item: filter.item });
   for (let { to } = filter; ; await nextTurn()) {
     const inRange = inTime({ from: filter.from, to }).select("occurredAt");

@@ -4,7 +4,11 @@ import { query } from "./table.js";
 const ROWS = 1_000_000;
 
 /** The rows in all, then for each value of the first column, of the first two, and so on. */
-const statisticOf = (columns) => [ROWS, ROWS, ...Array(columns - 2).fill(10), 1].join(" ");
+function statisticOf(name, columns) {
+  // A filter of the ledger leaves a great many rows, and SQLite would otherwise not trouble to seek by the next one.
+  const rowsAt = (at) => (name.startsWith("transactions_by") ? Math.max(10, ROWS / 10 ** (at + 1)) : 10);
+  return [ROWS, ROWS, ...Array.from({ length: columns - 2 }, (_, at) => rowsAt(at)), 1].join(" ");
+}
 
 async function storedStatistics(db) {
   const [table] = await query(db, "select name from sqlite_schema where name = 'sqlite_stat1'", []);
@@ -26,7 +30,7 @@ export async function teachPlanner(db) {
     where t.type = 'table' group by i.name having max(c.seqno = 0 and c.name = 'orgId')`,
     [],
   );
-  const wanted = indexes.map(({ tableName, name, columns }) => [tableName, name, statisticOf(columns)]);
+  const wanted = indexes.map(({ tableName, name, columns }) => [tableName, name, statisticOf(name, columns)]);
   // Every start comes here, and one on a full disk cannot write.
   if (String(await storedStatistics(db)) === String(wanted)) return;
   await query(db, "analyze sqlite_schema", []);

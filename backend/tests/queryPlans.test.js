@@ -52,6 +52,10 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
       ({ detail }) => `${detail}: ${sql}`,
     ),
   );
+  // A filter of the ledger seeks each run that it merges, or else reads only the item's own index.
+  const ofFilters = steps.filter((step) => /^SEARCH .* transactions_by/.test(step));
+  expect(ofFilters.length).toBeGreaterThan(4);
+  expect(ofFilters.filter((step) => !/^[^:]*COVERING[^:]*(sectionId=\? AND type=\?|itemId=\?)/.test(step))).toEqual([]);
   const large = "(items|serials|photos|transactions|reviews|outcomes|loans|incidents|people|edits|unrecordedReturns)";
   expect(steps.filter((step) => step.includes("INDEX")).length).toBeGreaterThan(10);
   expect(steps.filter((step) => step.match(`^(SCAN ${large}|SEARCH ${large} [^(]*\\(orgId=\\?\\))`))).toEqual([]);

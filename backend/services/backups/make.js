@@ -13,6 +13,7 @@ import { createPhotoStore } from "../photos/store.js";
 import * as backups from "./folder.js";
 import { copyPhotos, describeMissing } from "./photoFiles.js";
 import { NoRoom, requireRoom } from "./room.js";
+import { whileFlushing } from "./steadyFlush.js";
 
 async function checkRecords(copy) {
   // The audit knows only today's tables.
@@ -50,13 +51,14 @@ export async function makeBackup(
 ) {
   const folder = path.resolve(parent, `${isAutomatic ? "automatic" : "benchstock"}-${backups.timeStamp(madeAt)}`);
   const draft = folder + backups.UNFINISHED;
+  const file = backups.databaseOfBackup(draft);
   fs.mkdirSync(draft, { recursive: true, mode: 0o700 });
   try {
     requireRoom(draft, await sizeOfDatabase(db));
     // The database comes first: a photo's files are stored before its row, and outlive its removal by a day.
-    await copyToBackup(db, backups.databaseOfBackup(draft));
+    await whileFlushing(file.sqlitePath, () => copyToBackup(db, file));
     backups.copyAuthority(settings.dataDir, draft);
-    const { photos, problem, installation } = await withDatabase(backups.databaseOfBackup(draft), async (copy) => {
+    const { photos, problem, installation } = await withDatabase(file, async (copy) => {
       const inRecords = await checkRecords(copy);
       const { count, problem } = await backUpPhotos(copy, settings, { folder: draft, isAutomatic });
       return { photos: count, problem: inRecords || problem || undefined, installation: await installationIdOf(copy) };
