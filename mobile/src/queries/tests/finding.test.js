@@ -133,11 +133,13 @@ describe("a scan", () => {
 });
 
 test("a person's label follows them through a merge", async () => {
-  const add = async (name) => (await unit.admin.post("/people", change("person.create", { name })).expect(201)).body;
-  const [printed, kept] = [await add("SPC Example"), await add("SGT Example")];
-  await unit.admin.post(`/people/${printed.id}/merge`, change("person.merge", { intoId: kept.id })).expect(200);
+  const [printed, kept] = ["SPC Example", "SGT Example"].map((name) => change("person.create", { name }));
+  const merge = change("person.merge", { personId: printed.clientId, intoId: kept.clientId });
+  await unit.admin.post("/changes", { changes: [printed, kept, merge] }).expect(200);
   await phone.syncOnce();
-  expect(lookUp(phone.view(), labelCode(unit.organization.id, "person", printed.id)).person.id).toBe(kept.id);
+  expect(lookUp(phone.view(), labelCode(unit.organization.id, "person", printed.clientId)).person.id).toBe(
+    kept.clientId,
+  );
 });
 
 test("a whole NSN sets the supply class, which goes when the NIIN changes", async () => {
