@@ -133,13 +133,11 @@ describe("a scan", () => {
 });
 
 test("a person's label follows them through a merge", async () => {
-  const [printed, kept] = ["SPC Example", "SGT Example"].map((name) => change("person.create", { name }));
-  const merge = change("person.merge", { personId: printed.clientId, intoId: kept.clientId });
-  await unit.admin.post("/changes", { changes: [printed, kept, merge] }).expect(200);
+  for (const name of ["SGT Example", "SPC Example"]) await phone.submit(change("person.create", { name }));
+  const [kept, printed] = phone.view().people();
+  await phone.submit(change("person.merge", { personId: printed.id, intoId: kept.id }));
   await phone.syncOnce();
-  expect(lookUp(phone.view(), labelCode(unit.organization.id, "person", printed.clientId)).person.id).toBe(
-    kept.clientId,
-  );
+  expect(lookUp(phone.view(), labelCode(unit.organization.id, "person", printed.id)).person.id).toBe(kept.id);
 });
 
 test("a whole NSN sets the supply class, which goes when the NIIN changes", async () => {
