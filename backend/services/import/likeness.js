@@ -2,7 +2,7 @@ import { comparable } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
 
 /** Items are alike when their number, name, unit and bin are. An imported item's id is made from this. */
-export const likenessOf = ({ niin, partNumber, nomenclature, unitOfIssue, location }) =>
+export const likenessOf = ({ niin, partNumber, location }, { nomenclature, unitOfIssue }) =>
   [niin ?? "", partNumber ?? "", nomenclature, unitCodeOf(unitOfIssue), location ?? ""].map(comparable).join("\n");
 
 /** Text without its spaces and punctuation, except a point or a slash inside a number: `1/2` is not `12`. */
@@ -15,14 +15,26 @@ export const codeKeyOf = (code) =>
 const wordsOf = (name) => (comparable(name).match(/[\p{L}\d./#+]+/gu) ?? []).sort().join(" ");
 
 /** What is compared to tell whether a row and an item are the same. An unknown value is empty. */
-export const traitsOf = ({ niin, partNumber, nomenclature, unitOfIssue, location }) => ({
-  niin: niin ?? "",
-  part: partNumber ? codeKeyOf(partNumber) : "",
-  name: bare(nomenclature),
-  words: wordsOf(nomenclature ?? ""),
-  unit: unitOfIssue ? unitCodeOf(unitOfIssue) : "",
-  bin: location ? codeKeyOf(location) : "",
-});
+class Traits {
+  #nomenclature;
+  #words;
+
+  constructor({ niin, partNumber, unitOfIssue, location }, nomenclature) {
+    this.#nomenclature = nomenclature;
+    this.niin = niin ?? "";
+    this.part = partNumber ? codeKeyOf(partNumber) : "";
+    this.name = bare(nomenclature);
+    this.unit = unitOfIssue ? unitCodeOf(unitOfIssue) : "";
+    this.bin = location ? codeKeyOf(location) : "";
+  }
+
+  /** The name's words in order of spelling. Few comparisons need them. */
+  get words() {
+    return (this.#words ??= wordsOf(this.#nomenclature));
+  }
+}
+
+export const traitsOf = (fields, nomenclature) => new Traits(fields, nomenclature);
 
 const shares = (a, b, trait) => !!a[trait] && a[trait] === b[trait];
 const differs = (a, b, trait) => !!a[trait] && !!b[trait] && a[trait] !== b[trait];

@@ -1,11 +1,9 @@
 import { isSerialized } from "#domain/items.js";
+import { candidatesAmong } from "./candidates.js";
 import { groupBy } from "./groupBy.js";
 import { importedId } from "./ids.js";
-import { differencesBetween, isSameKind, MAX_SURE_DIFFERENCES, traitsOf } from "./likeness.js";
+import { differencesBetween, MAX_SURE_DIFFERENCES, traitsOf } from "./likeness.js";
 import { LEAVE_OUT } from "./questions.js";
-
-// Among more candidates than this, no single one is sure anyway.
-const MAX_CANDIDATES = 20;
 
 /** The ids that an entry's content gives, in order. A later one is for when the first has been deleted or moved. */
 function* idsOf({ sectionId, likeness, exportId }) {
@@ -16,34 +14,7 @@ function firstId(entry, isWanted) {
   for (const id of idsOf(entry)) if (isWanted(id)) return id;
 }
 
-const traitsOfEntry = (entry) =>
-  (entry.traits ??= traitsOf({ ...entry.stated, nomenclature: entry.filled.nomenclature }));
-const placeOf = ({ sectionId }, { bin }, inBin) => `${sectionId}\n${inBin ? bin : ""}\n`;
-
-/**
- * Gives a function that finds an entry's items of the same kind, in its bin or in any. Names are filed by which numbers
- * they have, so that thousands of washers with different NIINs are never compared with each other.
- */
-function finderOf(items, inBin) {
-  const keysOf = ({ niin, part, name, words }, shelves) => [
-    ...(niin ? [`niin ${niin}`] : []),
-    ...(part ? [`part ${part}`] : []),
-    ...shelves.flatMap((shelf) => [`name ${shelf} ${name}`, `words ${shelf} ${words}`]),
-  ];
-  const shelfOf = ({ niin, part }) => (niin ? 1 : 0) + (part ? 2 : 0);
-  const filed = items.flatMap((item) =>
-    keysOf(item.traits, [shelfOf(item.traits)]).map((key) => ({ item, key: placeOf(item, item.traits, inBin) + key })),
-  );
-  const index = groupBy(filed, ({ key }) => key);
-  return (entry) => {
-    const traits = traitsOfEntry(entry);
-    const shelves = [0, 1, 2, 3].filter((shelf) => !(shelf & shelfOf(traits)));
-    const found = keysOf(traits, shelves).flatMap(
-      (key) => index.get(placeOf(entry, traits, inBin) + key)?.slice(0, MAX_CANDIDATES) ?? [],
-    );
-    return [...new Set(found.map(({ item }) => item))].filter((item) => isSameKind(traits, item.traits));
-  };
-}
+const traitsOfEntry = (entry) => (entry.traits ??= traitsOf(entry.stated, entry.filled.nomenclature));
 
 const distance = (entry, item) =>
   differencesBetween(traitsOfEntry(entry), item.traits) + 2 * (isSerialized(entry) !== isSerialized(item));
@@ -75,20 +46,30 @@ function pairAlike({ openEntries, openItems, claim }, stock) {
   for (const entry of openEntries()) claim(entry, stock.byId.get(entry.id), { isEditedSince: true });
 }
 
+/** Ways to choose among several items of a kind, in the order in which they are tried. */
+const TIE_BREAKS = [
+  ({ entry, item }) => entry.traits.bin === item.traits.bin,
+  ({ entry, item }) => entry.quantity === item.quantity,
+  () => true,
+];
+
 /** Pairs an entry and an item that differ a little, where neither has another so close. */
 function pairClose({ openEntries, openItems, claim, claimed }) {
+  const [entries, items] = [openEntries(), openItems()];
+  if (!entries.length || !items.length) return;
+  const find = candidatesAmong(items);
+  const pairs = entries.flatMap((entry) =>
+    find(entry.sectionId, traitsOfEntry(entry)).map((item) => ({ entry, item, distance: distance(entry, item) })),
+  );
   // In a list that matches nothing else, another bin with another quantity may well be more stock.
-  const mayBeMoreStock = ({ traits, quantity = 0 }, item) =>
+  const mayBeMoreStock = ({ entry: { traits, quantity = 0 }, item }) =>
     !claimed.size && !!traits.bin && !!item.traits.bin && traits.bin !== item.traits.bin && quantity !== item.quantity;
+  const isOpen = (pair) => !pair.entry.existing && !claimed.has(pair.item) && !mayBeMoreStock(pair);
   for (let allowed = 0; allowed <= MAX_SURE_DIFFERENCES; allowed++) {
-    for (const inBin of [true, false]) {
-      const [entries, items] = [openEntries(), openItems()];
-      if (!entries.length || !items.length) return;
-      const find = finderOf(items, inBin);
-      const isClose = ({ entry, item }) => distance(entry, item) <= allowed && !mayBeMoreStock(entry, item);
-      const pairs = entries.flatMap((entry) => find(entry).map((item) => ({ entry, item }))).filter(isClose);
-      const [ofEntry, ofItem] = [groupBy(pairs, ({ entry }) => entry), groupBy(pairs, ({ item }) => item)];
-      for (const { entry, item } of pairs) {
+    for (const tieBreak of TIE_BREAKS) {
+      const close = pairs.filter((pair) => pair.distance <= allowed && tieBreak(pair) && isOpen(pair));
+      const [ofEntry, ofItem] = [groupBy(close, ({ entry }) => entry), groupBy(close, ({ item }) => item)];
+      for (const { entry, item } of close) {
         if (ofEntry.get(entry).length === 1 && ofItem.get(item).length === 1) claim(entry, item, { isJudged: true });
       }
     }
@@ -98,11 +79,15 @@ function pairClose({ openEntries, openItems, claim, claimed }) {
 /** Gives an entry its `suspect`: an item that it may be, although too much differs or several are as close. */
 function findSuspects({ openEntries, openItems, claimed }) {
   const [entries, items] = [openEntries(), openItems()];
-  if (!entries.length) return;
   // Where the file gives an item less than it has, the rest may have moved to this row.
   const shrunk = [...claimed].filter(([item, { quantity }]) => quantity < item.quantity).map(([item]) => item);
-  const find = finderOf([...items, ...shrunk], false);
-  for (const entry of entries) [entry.suspect] = find(entry).sort((a, b) => distance(entry, a) - distance(entry, b));
+  if (!entries.length || items.length + shrunk.length === 0) return;
+  const find = candidatesAmong([...items, ...shrunk]);
+  for (const entry of entries) {
+    [entry.suspect] = find(entry.sectionId, traitsOfEntry(entry)).sort(
+      (a, b) => distance(entry, a) - distance(entry, b),
+    );
+  }
 
   // A corrected name or number leaves a bin and a quantity that only one row and one item have.
   const spot = ({ sectionId, quantity }, { bin }) => `${sectionId}\n${bin}\n${quantity}`;

@@ -106,7 +106,7 @@ function categoryOf({ records, serials, existing }, { usualCategory, findings })
 function groupIntoEntries(records) {
   const ownerOfKey = new Map();
   for (const record of records) {
-    record.likeness = likenessOf({ ...record.item, ...record.filled });
+    record.likeness = likenessOf(record.item, record.filled);
     record.key = `${record.sectionId}\n${record.exportId ?? ""}\n${record.likeness}`;
     if (record.owner) ownerOfKey.set(record.key, record.owner);
   }
@@ -114,8 +114,8 @@ function groupIntoEntries(records) {
   for (const record of records) {
     const { key, likeness, sectionId, exportId, filled, suspect, owner: existing = ownerOfKey.get(key) } = record;
     if (!entries.has(existing ?? key)) {
-      const sums = { stated: {}, quantity: undefined, owned: 0, away: [], rows: [], records: [] };
-      entries.set(existing ?? key, { key, likeness, sectionId, exportId, filled, suspect, existing, ...sums });
+      const entry = { key, likeness, sectionId, exportId, filled, suspect, existing, stated: {}, owned: 0 };
+      entries.set(existing ?? key, Object.assign(entry, { away: [], rows: [], records: [] }));
     }
     const entry = entries.get(existing ?? key);
     entry.records.push(record);

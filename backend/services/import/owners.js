@@ -1,7 +1,7 @@
 import { groupBy } from "./groupBy.js";
 import { codeKeyOf, differencesBetween, isSameKind, traitsOf } from "./likeness.js";
 
-const traitsOfRecord = ({ item, filled }) => traitsOf({ ...item, nomenclature: filled.nomenclature });
+const traitsOfRecord = ({ item, filled }) => traitsOf(item, filled.nomenclature);
 
 /** A serial is one thing, so its row is about the item that has it, whatever bin the row gives. */
 function findBySerial(records, stock) {

@@ -15,7 +15,7 @@ function sectionNamed(sections, name) {
 /** The records that have a section to go to, each with its `sectionId`: the one that it names, or the chosen one. */
 export function placeRecords(records, { sections, sectionId }, { questions, findings }) {
   const options = [...sections.filter(({ mayImport }) => mayImport).map(({ id }) => id), LEAVE_OUT];
-  const namesOneSection = new Set(records.map(({ section }) => comparable(section ?? ""))).size === 1;
+  const namesOneSection = new Set(records.map(({ section }) => section?.toLowerCase())).size === 1;
 
   function questionAbout(name) {
     const named = sectionNamed(sections, name);

@@ -4,7 +4,8 @@ import { importedIdUnder, serialIdOf } from "./ids.js";
 const IMPORTED = "Imported";
 
 /** A new item's fields. Its quantity is what is on hand. */
-export const newItemOf = ({ stated, filled, category, quantity = 0 }) => ({ ...stated, ...filled, category, quantity });
+export const newItemOf = ({ stated, filled, category, quantity = 0 }) =>
+  Object.assign({}, stated, filled, { category, quantity });
 
 function issueOf(clientId, subject, { holder, jobRef, dueBack }) {
   // Noon in Greenwich is the same day almost everywhere.
@@ -34,7 +35,7 @@ function awayChanges(clientId, subject, { status, loan, condition }) {
 
 function creationOf(entry) {
   const { id, sectionId, owned, away } = entry;
-  const creation = { kind: "item.create", clientId: id, sectionId, ...newItemOf(entry), quantity: owned };
+  const creation = Object.assign(newItemOf(entry), { kind: "item.create", clientId: id, sectionId, quantity: owned });
   const leaving = away.flatMap((part, at) =>
     awayChanges(importedIdUnder(id, `away ${at}`), { itemId: id, quantity: part.quantity }, part),
   );

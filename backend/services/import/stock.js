@@ -15,11 +15,11 @@ class StockedItem {
 
   constructor(row) {
     Object.assign(this, row);
-    this.likeness = likenessOf(row);
+    this.likeness = likenessOf(row, row);
   }
 
   get traits() {
-    return (this.#traits ??= traitsOf(this));
+    return (this.#traits ??= traitsOf(this, this.nomenclature));
   }
 }
 

@@ -14,7 +14,7 @@ function* batchesOf(entries) {
     for (const step of stepsOf(entry)) {
       if (entry.isRefused) break;
       const changes = changesOf(step);
-      batch.push({ ...step, changes });
+      batch.push(Object.assign(step, { changes }));
       size += changes.length;
       // Commit a section's first item at once: a section that holds an item cannot be deleted during the import.
       if (size < CHANGES_PER_COMMIT && sectionsBegun.has(entry.sectionId)) continue;

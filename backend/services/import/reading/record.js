@@ -1,7 +1,6 @@
 import * as v from "valibot";
 import { invalidField } from "#domain/errors.js";
 import { itemFields, serialFields } from "#domain/items.js";
-import { parse } from "#domain/parse.js";
 import { quantitySchema } from "#domain/quantity.js";
 import { idSchema, optionalText } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
@@ -9,17 +8,23 @@ import { isFormulaError, isNothing, quoted, readStockNumber, refuseShortened, sp
 import { NUMBER_FIELDS } from "./itemRows.js";
 
 const { sectionId, ...fieldsInAFile } = itemFields;
-const rowSchema = v.partial(
-  v.object({
-    ...fieldsInAFile,
-    quantity: quantitySchema,
-    condition: serialFields.condition,
-    serialNotes: serialFields.notes,
-    holder: optionalText(80),
-    jobRef: optionalText(60),
-  }),
-);
-const serialNumberSchema = v.object({ serialNumber: serialFields.serialNumber });
+const SCHEMAS = {
+  ...fieldsInAFile,
+  quantity: quantitySchema,
+  condition: serialFields.condition,
+  serialNotes: serialFields.notes,
+  holder: optionalText(80),
+  jobRef: optionalText(60),
+  serialNumber: serialFields.serialNumber,
+};
+
+/** A value as its field's rule leaves it. Most rows fill few fields, so each is checked by itself. */
+function checked(field, value) {
+  if (value === undefined) return undefined;
+  const { success, output, issues } = v.safeParse(SCHEMAS[field], value);
+  if (!success) throw invalidField(field, issues[0].message);
+  return output;
+}
 
 // In these, "unknown" or "none" may be just what the writer means to say.
 const FREE_TEXT = ["nomenclature", "notes", "serialNotes", "condition", "serialStatus", "section"];
@@ -83,7 +88,7 @@ function readSerialNumbers(cell, quantity, status) {
   if (quantity !== undefined && quantity !== numbers.length && (quantity !== 0 || status === "on_hand")) {
     throw invalidField("quantity", `The quantity is ${quantity}, but the serial numbers count ${numbers.length}.`);
   }
-  return numbers.map((serialNumber) => parse(serialNumberSchema, { serialNumber }).serialNumber);
+  return numbers.map((serialNumber) => checked("serialNumber", serialNumber));
 }
 
 /** A quantity that is merged over several rows counts once, and not against each row's serial. */
@@ -93,6 +98,17 @@ function quantityOf({ row, quantityMergedFrom }, { serialNumber }, quantity, war
   if (quantityMergedFrom === row) return quantity;
   warn("quantity", `This quantity is merged with that of row ${quantityMergedFrom}, and is counted there.`);
   return 0;
+}
+
+function readLoan(row, cells, status, meaning) {
+  const holder = checked("holder", cells.holder);
+  if (!holder) {
+    if (status !== "issued") return undefined;
+    throw invalidField("serialStatus", "What is signed out needs its holder, in a column headed “Issued to”.");
+  }
+  if (status === "on_hand")
+    return meaning.warn(row, "holder", `This row is on hand, so no loan to ${holder} is opened.`);
+  return { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: meaning.day(row, cells, "dueBack") };
 }
 
 /**
@@ -107,37 +123,27 @@ export function readRecord(source, meaning) {
   for (const field of ["partNumber", "serialNumber"]) refuseShortened(field, written[field] ?? "");
   const cells = exportId ? exportedCells(written) : typedCells(written, warn);
   const { category, usualCategory } = cells.serialNumber ? { category: "serialized" } : meaning.category(row, cells);
-  const {
-    quantity: stated,
-    condition,
-    serialNotes,
-    holder,
-    jobRef,
-    ...item
-  } = parse(rowSchema, {
-    ...readAmounts(cells, (field, number) => meaning.number(source, field, number, !!exportId)),
-    ...readNumbers(cells),
-    ...meaning.due(row, cells, "dueOn", "dueFor"),
-    ...{ category, nomenclature: cells.nomenclature || undefined, shopName: cells.shopName, location: cells.location },
-    ...{ condition: cells.condition, serialNotes: cells.serialNotes, holder: cells.holder, jobRef: cells.jobRef },
-  });
-  const status = meaning.status(row, cells, !!exportId);
-  if (status === "issued" && !holder) {
-    throw invalidField("serialStatus", "What is signed out needs its holder, in a column headed “Issued to”.");
-  }
-  if (holder && status === "on_hand") warn("holder", `This row is on hand, so no loan to ${holder} is opened.`);
-  const loan =
-    holder && status !== "on_hand" ? { holder, jobRef, dueBack: meaning.day(row, cells, "dueBack") } : undefined;
-  const quantity = quantityOf(source, cells, stated, warn);
-  const record = { row, exportId, section: cells.section, item, usualCategory, quantity, status, loan };
-  if (!cells.serialNumber) return { ...record, condition };
-  const facts = {
-    status,
-    loan,
-    condition,
-    notes: serialNotes,
-    ...meaning.due(row, cells, "serialDueOn", "serialDueFor"),
+  const amounts = readAmounts(cells, (field, number) => meaning.number(source, field, number, !!exportId));
+  const words = {
+    category,
+    nomenclature: cells.nomenclature || undefined,
+    shopName: cells.shopName,
+    location: cells.location,
   };
-  const serialOf = (serialNumber) => ({ row, serialNumber, ...facts });
-  return { ...record, serials: readSerialNumbers(cells.serialNumber, quantity, status).map(serialOf) };
+  const item = {};
+  for (const part of [readNumbers(cells), words, amounts, meaning.due(row, cells, "dueOn", "dueFor")]) {
+    for (const field in part)
+      if (part[field] !== undefined && field !== "quantity") item[field] = checked(field, part[field]);
+  }
+  const quantity = quantityOf(source, cells, checked("quantity", amounts.quantity), warn);
+  const condition = checked("condition", cells.condition);
+  const status = meaning.status(row, cells, !!exportId);
+  const loan = readLoan(row, cells, status, meaning);
+  const record = { row, exportId, section: cells.section, item, usualCategory, quantity, status, loan, condition };
+  if (!cells.serialNumber) return record;
+  const notes = checked("serialNotes", cells.serialNotes);
+  const { dueOn, dueFor } = meaning.due(row, cells, "serialDueOn", "serialDueFor");
+  const serialOf = (serialNumber) => ({ row, serialNumber, status, loan, condition, notes, dueOn, dueFor });
+  record.serials = readSerialNumbers(cells.serialNumber, quantity, status).map(serialOf);
+  return record;
 }
