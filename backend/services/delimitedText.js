@@ -9,7 +9,7 @@ const SEPARATORS = [",", ";", "\t", "|"];
 // A spreadsheet takes a first line like "sep=;" as a hint, and does not count it as a row.
 const SEPARATOR_HINT = /^sep=.\r?\n/i;
 const SAMPLE = { characters: 100_000, rows: 1000 };
-const CHARACTERS_PER_PIECE = 2 ** 20;
+const BYTES_PER_PIECE = 2 ** 20;
 
 /** Bytes that are no text, or text with a quotation mark out of place in `row`. */
 export class UnreadableText extends Error {
@@ -42,9 +42,10 @@ export async function* textOf(chunks) {
   let decoder;
   for await (const bytes of atWholeCharacters(chunks)) {
     if (!isAscii(bytes) || bytes.includes(0)) decoder ??= decoderFor(bytes);
-    const text = decoder?.write(bytes) ?? bytes.toString("latin1");
-    for (let from = 0; from < text.length; from += CHARACTERS_PER_PIECE) {
-      yield text.slice(from, from + CHARACTERS_PER_PIECE);
+    for (let from = 0; from < bytes.length; from += BYTES_PER_PIECE) {
+      const piece = bytes.subarray(from, from + BYTES_PER_PIECE);
+      const text = decoder?.write(piece) ?? piece.toString("latin1");
+      if (text) yield text;
     }
   }
 }

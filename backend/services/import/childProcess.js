@@ -4,24 +4,25 @@ import { Refusal } from "#domain/errors.js";
 import { stoppedPartWay, tooLarge, unreadable } from "./refusals.js";
 
 const JOB_PROCESS = fileURLToPath(new URL("jobProcess.js", import.meta.url));
-const MEMORY_LIMITS = ["--max-old-space-size=256", "--max-semi-space-size=4"];
+const MEMORY_LIMITS = ["--max-old-space-size=192", "--max-semi-space-size=4"];
 const MAX_SILENCE_MS = 30_000;
 
 /**
  * Runs an import in a child process with limits on memory and time, so that no file can stall or crash the server.
- * The child reaches the database only through `calls`.
+ * The child reaches the database only through `calls`. Resolves to its answer, as the bytes of JSON.
  */
 export function runInChildProcess(calls, log) {
-  const options = { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "ipc"] };
+  const options = { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "pipe", "ipc"] };
   const job = fork(JOB_PROCESS, options);
   const stop = () => job.kill("SIGKILL");
   let watchdog = setTimeout(stop, MAX_SILENCE_MS);
   let hasWritten = false;
   let complaint = "";
-  let outcome;
+  let failure;
+  const answer = [];
 
-  function finish(ending) {
-    outcome ??= ending;
+  function fail(error) {
+    failure ??= error;
     stop();
   }
 
@@ -38,17 +39,18 @@ export function runInChildProcess(calls, log) {
     return signal ? tooLarge("This file holds too much to read.") : unreadable();
   }
 
+  job.stdio[3].on("data", (bytes) => answer.push(bytes));
   job.stderr.on("data", (text) => (complaint ||= String(text)));
-  job.on("error", (error) => finish({ error }));
+  job.on("error", fail);
   job.on("message", (message) => {
-    if (message.call) answerCall(message).catch((error) => finish({ error }));
-    else finish(message.refusal ? { error: new Refusal(message.refusal.code, message.refusal) } : message);
+    if (message.call) answerCall(message).catch(fail);
+    else fail(new Refusal(message.refusal.code, message.refusal));
   });
   return new Promise((resolve, reject) =>
-    job.on("close", (_, signal) => {
+    job.on("close", (code, signal) => {
       clearTimeout(watchdog);
-      if (outcome?.answer) resolve(outcome.answer);
-      else reject(outcome?.error ?? deathOf(signal));
+      if (code === 0 && !failure) resolve(Buffer.concat(answer));
+      else reject(failure ?? deathOf(signal));
     }),
   );
 }

@@ -31,7 +31,7 @@ export async function callsFor({ db, writer }, member, request) {
   };
 }
 
-/** Imports the file at `path`, or without `commit` says what that would do. Gives JSON text. */
+/** Imports the file at `path`, or without `commit` says what that would do. Gives JSON. */
 export async function importItems(services, member, request) {
   const calls = await callsFor(services, member, request);
   return queueImport(member.orgId, () => runInChildProcess(calls, services.log));

@@ -23,9 +23,8 @@ async function readEntries(request, ask, context) {
   if (wanted.some(({ serials }) => serials)) await loadSerials(ask, stock);
   findOwners(wanted, stock);
   const entries = mergeRecords(wanted, { ...context, hasQuantities: "quantity" in table.indexes });
-  matchEntries(entries, stock, context.questions);
   const problemRows = request.whole ? problemRowsCsv(table, context.findings.faults()) : undefined;
-  return { entries, sheet: { rowsRead: table.rows.length, ...layout, problemRows } };
+  return { entries, stock, sheet: { rowsRead: table.rows.length, ...layout, problemRows } };
 }
 
 const USUAL_PREVIEW_LENGTH = 20;
@@ -36,7 +35,8 @@ export async function runImport(ask) {
   const findings = createFindings();
   const questions = createQuestions(request.answers);
   const context = { findings, questions, usualCategory: request.category, seenVersion: request.seenVersion };
-  const { entries, sheet } = await readEntries(request, ask, context);
+  const { entries, stock, sheet } = await readEntries(request, ask, context);
+  matchEntries(entries, stock, questions);
   await findDifferences(ask, entries, context);
   reportKnownRows(entries, findings);
   const tally = createTally();

@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { Socket } from "node:net";
 import { Refusal } from "#domain/errors.js";
 import { runImport } from "./job.js";
 
@@ -8,9 +9,11 @@ async function ask(call, input) {
   return (await once(process, "message"))[0];
 }
 
-process.on("disconnect", () => process.exit());
+process.on("disconnect", () => process.exit(1));
 try {
-  process.send({ answer: JSON.stringify(await runImport(ask)) });
+  // A long answer costs the server less as bytes on a pipe than as a message, which it would parse.
+  const answer = JSON.stringify(await runImport(ask));
+  new Socket({ fd: 3 }).end(answer, () => process.exit());
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
   process.send({ refusal: error.toJSON() });

@@ -1,6 +1,6 @@
 import { fromThousandths, toThousandths } from "#domain/quantity.js";
 import { quoted, shortened } from "./reading/cells.js";
-import { newItemOf } from "./steps.js";
+import { newItemOf, stepsOf } from "./steps.js";
 
 const SHOWN_LENGTH = 120;
 const brief = (value) => (typeof value === "string" ? shortened(value, SHOWN_LENGTH) : value);
@@ -48,25 +48,33 @@ function outcomeOf({ isLeftOut, existing, changes, serials, count }) {
   return changes.length || serials?.length || count ? "changed" : "same";
 }
 
-const briefItem = ({ id, niin, partNumber, nomenclature, location, quantity, unitOfIssue }) => ({
-  ...{ id, niin, partNumber, nomenclature, location, quantity, unitOfIssue },
-});
+function briefItem({ id, niin = null, fsc, partNumber = null, nomenclature, location = "", quantity, unitOfIssue }) {
+  return { id, niin, fsc, partNumber, nomenclature, location, quantity, unitOfIssue };
+}
 
 function describeEntry(entry) {
   const { rows, sectionId, existing, suspect, serials = [], changes, count, choice } = entry;
-  const tally = createTally();
-  for (const step of [{ entry }, ...serials.map((serial) => ({ entry, serial }))]) tally.add(step);
-  const { totalQuantity, onLoan, lostOrBroken, serialCount } = tally.totals();
-  const { niin = null, partNumber = null, location = "", minLevel = 0, notes = "", ...item } = newItemOf(entry);
-  const common = { row: rows[0], rowCount: rows.length, sectionId, niin, partNumber, location, choice };
-  if (!existing) {
-    const amounts = { quantity: totalQuantity, onLoan, lostOrBroken, serialCount };
-    return { ...common, ...item, minLevel, notes: brief(notes), ...amounts, like: suspect && briefItem(suspect) };
+  const shown = { row: rows[0], rowCount: rows.length, sectionId, choice, serialCount: serials.length };
+  if (existing) {
+    const listed = changes.map((change) => ({ ...change, from: brief(change.from), to: brief(change.to) }));
+    return Object.assign(briefItem(existing), shown, { count, changes: listed });
   }
-  return {
-    ...{ ...common, ...briefItem(existing), count, serialCount },
-    changes: changes.map((change) => ({ ...change, from: brief(change.from), to: brief(change.to) })),
-  };
+  const tally = createTally();
+  for (const step of stepsOf({ ...entry, isLeftOut: false })) tally.add(step);
+  const { totalQuantity: quantity, onLoan, lostOrBroken } = tally.totals();
+  const item = newItemOf(entry);
+  const { category, minLevel = 0, stockTo, dueOn } = item;
+  const like = suspect && briefItem(suspect);
+  return Object.assign(briefItem(item), shown, {
+    category,
+    minLevel,
+    stockTo,
+    dueOn,
+    quantity,
+    onLoan,
+    lostOrBroken,
+    like,
+  });
 }
 
 /** The first `length` entries of each outcome, and how many are the same or possibly the same. */

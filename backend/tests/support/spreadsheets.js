@@ -13,7 +13,7 @@ export function workbookOf(tabsByName, bookType = "xlsx") {
     utils.book_append_sheet(book, { ...sheet, "!merges": merges.map(utils.decode_range) }, name);
     utils.book_set_sheet_visibility(book, name, isHidden ? 1 : 0);
   }
-  return write(book, { type: "buffer", bookType, bookSST: true, compression: true });
+  return write(book, { type: "buffer", bookType, bookSST: bookType === "xlsx", compression: true });
 }
 
 /** A zipped workbook with the text of one part changed. */

@@ -22,7 +22,10 @@ function openZipped(bytes) {
   const hidden = hiddenInOpenDocument(parts.get("content.xml"));
   const container = CFB.utils.cfb_new();
   for (const [name, content] of parts) CFB.utils.cfb_add(container, name, content, { unsafe: true });
-  return { book: parseParts(container, { ...OPTIONS }), hidden };
+  const book = parseParts(container, { ...OPTIONS });
+  // The library would keep a second copy of every text until it reads another workbook.
+  book.Strings?.splice(0);
+  return { book, hidden };
 }
 
 // A spreadsheet keeps 15 digits. Any beyond those are the noise of binary fractions, or were never typed.
