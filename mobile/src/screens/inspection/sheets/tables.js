@@ -6,7 +6,7 @@ import { loansByHolder } from "../../../queries/loans";
 import { formatDateTime } from "../../../utils/dates";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 
-const NUMBER_COLUMNS = ["onHand", "out", "minimum", "short"];
+const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "short"];
 const binOrder = new Intl.Collator("en", { numeric: true });
 
 /** Columns from the width of each in characters. Those that are not given one share the rest of the line. */
@@ -18,7 +18,6 @@ export const columnsOf = (widths) =>
   }));
 
 const numberOf = ({ niin, partNumber }) => (niin ? formatNiin(niin) : partNumber);
-const outOf = ({ quantityOut }) => quantityOut;
 
 /** In the order of a walk along the shelves, with unshelved items last. */
 const itemsByBin = (view, { id }, filter) =>
@@ -31,10 +30,17 @@ const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 9 };
 
 /** Each sheet's `{columns, rows}`. `marked(item)` is an item's name, with a mark if a change to it is open. */
 export const TABLES = {
-  inventory: (view, section, marked) => ({
-    columns: columnsOf({ ...STOCK_COLUMNS, out: 4, count: 9 }),
-    rows: itemsByBin(view, section).map((item) => [...stockCells(item, marked), outOf(item) || "", ""]),
-  }),
+  inventory(view, section, marked) {
+    const items = itemsByBin(view, section);
+    // The page is narrow, so a column that would be empty leaves its room to the names.
+    const hasMissing = items.some(({ quantityMissing }) => quantityMissing > 0);
+    const awayCells = ({ quantityOut, quantityMissing }) =>
+      hasMissing ? [quantityOut, quantityMissing] : [quantityOut];
+    return {
+      columns: columnsOf({ ...STOCK_COLUMNS, out: 4, ...(hasMissing && { missing: 7 }), count: hasMissing ? 6 : 9 }),
+      rows: items.map((item) => [...stockCells(item, marked), ...awayCells(item).map((count) => count || ""), ""]),
+    };
+  },
 
   signedOut: (view, section, marked) => ({
     columns: columnsOf({ holder: 18, item: null, serialOrQuantity: 15, job: 13, since: 13 }),
