@@ -5,6 +5,7 @@ import { formatStockNumber } from "./stockNumber.js";
 // The whole NSN and the whole name each have one column, and an export is one section's.
 const FIELDS = IMPORT_FIELDS.filter((field) => !["fsc", "nameDetail", "section"].includes(field));
 const SAFE_IN_A_SPREADSHEET = ["niin", "dueOn", "serialDueOn", "dueBack", "exportId"];
+const MAX_CONDITION_LENGTH = 60;
 const ROWS_PER_PART = 1000;
 
 const MONTH = "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*";
@@ -34,22 +35,34 @@ const serialCells = ({ serialNumber, status, condition, notes, dueOn, dueFor }) 
   quantity: status === "turned_in" ? 0 : 1,
 });
 
-const awayCells = ({ status, holder, jobRef, dueBack }) => ({ serialStatus: status, holder, jobRef, dueBack });
+const loanCells = ({ holder, jobRef, quantity, dueAt }, dayOf) => ({
+  ...{ serialStatus: "issued", quantity, holder, jobRef },
+  dueBack: dueAt && dayOf(new Date(dueAt)),
+});
 
-function rowsOf(item, serials, away) {
+const incidentCells = ({ cause, holder, jobRef, quantity, note, serialId }) => ({
+  ...{ serialStatus: cause === "lost" ? "lost" : "unserviceable", quantity, holder, jobRef },
+  ...(!serialId && { condition: note.slice(0, MAX_CONDITION_LENGTH).replace(/\p{Cs}$/u, "") }),
+});
+
+function rowsOf(item, { serialsOf, loansOn, incidentsOf, dayOf }) {
   const own = { ...item, niin: formatStockNumber(item), exportId: item.id };
-  if (!serials.length) return [own, ...away.map((part) => ({ ...own, ...awayCells(part), quantity: part.quantity }))];
-  const awayOfSerial = new Map(away.map((part) => [part.serialId, awayCells(part)]));
+  const away = [
+    ...loansOn(item.id).map((loan) => [loan.serialId, loanCells(loan, dayOf)]),
+    ...incidentsOf(item.id).map((incident) => [incident.serialId, incidentCells(incident)]),
+  ];
+  const serials = serialsOf(item.id);
+  if (!serials.length) return [own, ...away.map(([, cells]) => ({ ...own, ...cells }))];
+  const awayOfSerial = new Map(away);
   return serials.map((serial) => ({ ...own, ...serialCells(serial), ...awayOfSerial.get(serial.id) }));
 }
 
 const HEADER = FIELDS.map((field) => IMPORT_TITLES[field]);
-const allRows = ({ items, serialsOf, awayOf }) =>
-  items.flatMap((item) => rowsOf(item, serialsOf(item.id), awayOf(item.id)));
+const allRows = (stock) => stock.items.flatMap((item) => rowsOf(item, stock));
 
 /**
  * A workbook's rows that import back as the same `items`: one for each item or serial, and one for each loan or loss of
- * a tool. `awayOf(itemId)` gives those as `{status, quantity, serialId?, holder?, jobRef?, dueBack?}`.
+ * a tool. `serialsOf`, `loansOn` and `incidentsOf` give an item's open rows, and `dayOf(date)` a local day.
  */
 export const inventoryRows = (stock) => [HEADER, ...allRows(stock).map((row) => cellsOf(row, needsMarkAnywhere))];
 

@@ -8,6 +8,7 @@ const TYPE_NAMES = {
   receive: "Receive",
   lost: "Lost",
   broken: "Broken",
+  restock: "Restock",
   write_off: "Write-off",
 };
 const STATUS_NAMES = {

@@ -1,6 +1,5 @@
 import { fromThousandths } from "#domain/quantity.js";
 import { query } from "./table.js";
-import { items } from "./tables.js";
 
 const ITEMS_PER_PAGE = 1000;
 
@@ -13,10 +12,4 @@ export async function itemNamesAfter(db, orgId, afterId) {
     [orgId, afterId],
   );
   return rows.map((row) => ({ ...row, quantity: fromThousandths(row.quantity) }));
-}
-
-/** Whole items, each with how many of it are `away`: signed out, lost or broken. */
-export async function itemsWithIds(db, orgId, ids) {
-  const found = await items.whereIn(db, orgId, "id", ids);
-  return found.map((item) => ({ ...item, away: item.quantityOut + item.quantityMissing }));
 }

@@ -42,6 +42,8 @@ describe("a list", () => {
     await importer.unit.addItem({ nomenclature: "rag", unitOfIssue: "Box", partNumber: "R-1", quantity: 2 });
     expect(await importing(FIRST)).toMatchObject({ itemCount: 0, changedCount: 2 });
     expect(await stock()).toMatchObject([{ notes: "Keep dry", location: "A" }, { partNumber: "R-1" }]);
+    await importing(lines("NSN,Item,Condition", '012345678,"WASHER,FLAT",Rusty'));
+    expect((await stock())[0].notes).toBe("Keep dry\nCondition: Rusty");
   });
 
   test.each([

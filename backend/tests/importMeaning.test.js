@@ -23,7 +23,8 @@ test.each(
       { niin: "001234567", unitOfIssue: "HD", quantity: 3, location: "A01B2", minLevel: 1 },
       { niin: "012345678", nomenclature: "FILTER ELEMENT,FLUID", quantity: 12, location: "A01A1", minLevel: 4 },
     ],
-    "authorized-and-on-hand": [{ quantity: 3 }],
+    "authorized-and-on-hand": [{ quantity: 3, stockTo: 4, fsc: "5120", niin: "012345678" }],
+    "tools-out-and-broken": [{ quantity: 4, quantityOut: 2, quantityMissing: 1 }],
     "stock-means-quantity": [
       { nomenclature: "RIVET", quantity: 1234567, niin: null, partNumber: null },
       { nomenclature: "WRENCH", quantity: 14, niin: null },
@@ -134,6 +135,42 @@ test("stock that is not on the shelf is never counted as on hand", async () => {
   const answer = await importing(file, { answers: { "status:reserved": "turned_in" } });
   expect(await stock()).toMatchObject([{ quantity: 5, notes: "Condition: worn" }]);
   expect(answer.warnings.filter(({ code }) => !code).map(({ row }) => row)).toEqual([3, 4, 5]);
+});
+
+test("what is signed out opens a loan, what is broken or lost is listed, and neither happens twice", async () => {
+  const file = lines(
+    "Item,Qty,Serial,Status,Condition,Signed out to,Due back,Cal due",
+    "JACK,4,,,Good,,,",
+    "JACK,2,,,,SGT Example,31 Mar 2027,",
+    "JACK,1,,,Needs repair,,,",
+    "METER,1,S1,In use,,Test mechanic,,1 Jan 2020",
+    "METER,1,S2,Missing,,,,",
+  );
+  await importing(file);
+  expect(await importing(file)).toMatchObject({ sameCount: 2, onLoan: 0 });
+  const read = async (route) => (await importer.unit.admin.get(route).expect(200)).body;
+  expect(await stock()).toMatchObject([
+    { category: "tool", quantity: 4, quantityOut: 2, quantityMissing: 1 },
+    { quantity: 0, quantityOut: 1, quantityMissing: 1, dueOn: null },
+  ]);
+  expect((await read("/signed-out")).holdings).toContainEqual(
+    expect.objectContaining({ holder: "SGT Example", dueAt: expect.stringMatching(/^2027-03-31/) }),
+  );
+  expect((await read("/incidents")).incidents.map(({ cause }) => cause).sort()).toEqual(["broken", "lost"]);
+});
+
+test("a date that can be read two ways follows the file's other dates, or else is asked about", async () => {
+  const daysIn = async (dates, answers) => {
+    const file = lines("Item,Qty,Expires", ...dates.map((date, at) => `OIL ${at},1,${date}`));
+    const { preview, questions } = await previewing(file, { answers });
+    return [...preview.map(({ dueOn }) => dueOn), questions.some(({ id }) => id === "dateOrder")];
+  };
+  expect(await daysIn(["3/4/27", "31/3/27"])).toEqual(["2027-04-03", "2027-03-31", false]);
+  expect(await daysIn(["3/4/27", "5/5/27"])).toEqual(["2027-03-04", "2027-05-05", true]);
+  expect(await daysIn(["3/4/27"], { dateOrder: "dayFirst" })).toEqual(["2027-04-03", true]);
+  await importing(lines("Item,Qty,Expires,Common name", "OIL,1,2027-04-03,Slick"));
+  expect(await stock()).toMatchObject([{ dueOn: "2027-04-03", dueFor: "shelf_life", shopName: "Slick" }]);
+  expect(await importing(lines("Item,Qty,Expires", "OIL,1,03/04/2027"))).toMatchObject({ sameCount: 1 });
 });
 
 test("totals, group headings, footers and a second table are reported, and are no items", async () => {

@@ -1,10 +1,12 @@
-import { hasSignedOut, isLent, isSerialized } from "#domain/items.js";
+import { totalOf } from "#domain/custody.js";
+import { isLent, isSerialized } from "#domain/items.js";
 import { comparable } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
 import { groupBy } from "./groupBy.js";
 import { isImportedId, serialIdOf } from "./ids.js";
 import { codeKeyOf } from "./likeness.js";
 import { settleDoubt } from "./match.js";
+import { joinNotes } from "./merge.js";
 import { quoted } from "./reading/cells.js";
 import { askInChunks } from "./stock.js";
 
@@ -12,13 +14,15 @@ const IDENTIFYING = ["niin", "fsc", "partNumber", "nomenclature", "unitOfIssue",
 const SERIAL_COLUMNS = { condition: "condition", notes: "serialNotes", dueOn: "serialDueOn", dueFor: "serialDueFor" };
 const STATUS_WORDS = { on_hand: "on hand", turned_in: "out of the unit" };
 
+const awayOf = ({ quantityOut, quantityMissing }) => quantityOut + quantityMissing;
 const isPlainNumber = (text) => /^[\d.,]+$/.test(text);
 const spaced = (text) => text.replace(/\s+/g, " ");
 
 /** Whether a cell says what is stored, allowing for what a spreadsheet or a typist does to it. */
-function saysTheSame(field, written, stored, isExport) {
+function saysTheSame(field, written, stored, { isExport, isDateOrderOpen }) {
   if ((written ?? "") === (stored ?? "")) return true;
   if (typeof written !== "string" || typeof stored !== "string") return false;
+  if (field === "dueOn") return isDateOrderOpen && written.replace(/-(..)-(..)/, "-$2-$1") === stored;
   const hasLostZeros =
     isPlainNumber(stored) && written.length < stored.length && codeKeyOf(written) === codeKeyOf(stored);
   if (hasLostZeros) return true;
@@ -29,10 +33,10 @@ function saysTheSame(field, written, stored, isExport) {
     : comparable(written) === comparable(stored);
 }
 
-function editsOf(fields, written, stored, isExport) {
+function editsOf(fields, written, stored, reading) {
   const edits = {};
   for (const field of fields) {
-    if (written[field] !== undefined && !saysTheSame(field, written[field], stored[field], isExport))
+    if (written[field] !== undefined && !saysTheSame(field, written[field], stored[field], reading))
       edits[field] = written[field];
   }
   return edits;
@@ -52,12 +56,14 @@ function objectionTo(field, to, { isEditedSince }, item) {
   }
   if (isLent(after) && !Number.isInteger(item.quantity))
     return "The category stays: tools are counted in whole numbers.";
-  if (!isLent(after) && hasSignedOut(item))
-    return "The category stays: some of this tool is signed out, lost or broken.";
+  if (!isLent(after) && awayOf(item) > 0) return "The category stays: some of this tool is signed out, lost or broken.";
 }
 
 function compareFields(entry, item, findings) {
-  const edits = editsOf(Object.keys(entry.stated), entry.stated, item, !!entry.exportId);
+  const { stated, hasNotes, reading } = entry;
+  // A condition is kept as a note, and must not take the place of the item's own.
+  if (stated.notes && !hasNotes) stated.notes = joinNotes(item.notes, stated.notes) ?? item.notes;
+  const edits = editsOf(Object.keys(stated), stated, item, reading);
   for (const [field, to] of Object.entries(edits)) {
     const objection = objectionTo(field, to, entry, item);
     if (objection) {
@@ -90,7 +96,7 @@ function pairSerials(entry) {
 
 function compareSerial(entry, written, stored, findings) {
   const { serialNumber } = stored;
-  const edits = editsOf(Object.keys(SERIAL_COLUMNS), written, stored, !!entry.exportId);
+  const edits = editsOf(Object.keys(SERIAL_COLUMNS), written, stored, entry.reading);
   for (const [field, to] of Object.entries(edits)) {
     entry.changes.push({ field: SERIAL_COLUMNS[field], serialNumber, from: stored[field], to });
   }
@@ -146,16 +152,17 @@ function compareQuantity(entry, item, { findings, questions, seenVersion }) {
 }
 
 function compareWhatIsAway(entry, item, findings) {
-  const inFile = entry.away.reduce((sum, { quantity }) => sum + quantity, 0);
-  if (inFile && inFile !== item.away) {
-    const message = `The file has ${inFile} signed out, lost or broken, and the record ${item.away}. Record any movement on the item.`;
+  const inFile = totalOf(entry.away);
+  if (inFile && inFile !== awayOf(item)) {
+    const message = `The file has ${inFile} signed out, lost or broken, and the record ${awayOf(item)}. Record any movement on the item.`;
     findings.warning(entry.away[0].row, "serialStatus", message);
   }
   entry.away = [];
 }
 
 function compare(entry, item, context) {
-  Object.assign(entry, { changes: [], serialEdits: [], version: item.version });
+  const reading = { isExport: !!entry.exportId, isDateOrderOpen: context.questions.isOpen("dateOrder") };
+  Object.assign(entry, { changes: [], serialEdits: [], version: item.version, reading });
   compareFields(entry, item, context.findings);
   compareQuantity(entry, item, context);
   compareWhatIsAway(entry, item, context.findings);

@@ -3,8 +3,8 @@ import { found } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
 import { catalogRecordsFor } from "../../database/catalog.js";
 import { latestVersion } from "../../database/counter.js";
-import { itemNamesAfter, itemsWithIds } from "../../database/imports.js";
-import { serials } from "../../database/tables.js";
+import { itemNamesAfter } from "../../database/imports.js";
+import { items, serials } from "../../database/tables.js";
 import { listSections } from "../sections.js";
 import { runInChildProcess } from "./childProcess.js";
 import { queueImport } from "./importQueue.js";
@@ -20,7 +20,7 @@ export async function callsFor({ db, writer }, member, request) {
     request: async () => ({ ...request, sections, version: await latestVersion(db, orgId) }),
     catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
     itemsAfter: (id) => itemNamesAfter(db, orgId, id),
-    itemsWithIds: (ids) => itemsWithIds(db, orgId, ids),
+    itemsWithIds: (ids) => items.whereIn(db, orgId, "id", ids),
     serialsOf: (itemIds) => serials.whereIn(db, orgId, "itemId", itemIds),
     apply: async (changes) =>
       (await writer.apply(member, changes)).map(({ status, refusal, effect }) => ({

@@ -46,19 +46,21 @@ function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, 
   entry.owned = owned;
 }
 
-function joinNotes(kept = "", notes, onTooLong) {
+/** Both notes, unless they are too long together. */
+export function joinNotes(kept = "", notes) {
   if (`\n${kept}\n`.includes(`\n${notes}\n`)) return kept;
   const joined = `${kept}\n${notes}`.trim();
-  return v.is(itemFields.notes, joined) ? joined : (onTooLong(), kept);
+  return v.is(itemFields.notes, joined) ? joined : undefined;
 }
 
 /** Typed rows add to each other. Rows of an export repeat their item, so its first row counts, as in a merged cell. */
-function addFields({ stated, rows }, { row, item, exportId, condition, status }, { findings }) {
+function addFields({ stated, rows }, { row, item, exportId, condition, status, serials }, { findings }) {
   const warn = (field, message) => findings.warning(row, field, message);
-  const addNotes = (notes) =>
-    (stated.notes = joinNotes(stated.notes, notes, () =>
-      warn("notes", "These notes do not fit beside the item's others."),
-    ));
+  function addNotes(notes) {
+    const joined = joinNotes(stated.notes, notes);
+    if (joined) stated.notes = joined;
+    else warn("notes", "These notes do not fit beside the item's others.");
+  }
   for (const field in item) {
     const [kept, value] = [stated[field], item[field]];
     if (value === undefined || value === kept) continue;
@@ -72,7 +74,8 @@ function addFields({ stated, rows }, { row, item, exportId, condition, status },
       );
     }
   }
-  if (condition && status === "on_hand") addNotes(`Condition: ${condition}`);
+  // Only a serial has a condition of its own.
+  if (condition && status === "on_hand" && !serials) addNotes(`Condition: ${condition}`);
 }
 
 function addRecord(entry, record, context) {
@@ -83,6 +86,7 @@ function addRecord(entry, record, context) {
   if (record.serials) addSerials(entry, record, context.seenSerials);
   else addQuantity(entry, record, context);
   addFields(entry, record, context);
+  entry.hasNotes ||= record.item.notes !== undefined;
   entry.rows.push(record.row);
 }
 

@@ -52,6 +52,8 @@ export function createQuestions(answers = {}) {
   return {
     answerTo,
     settle,
+    /** Whether a question was met and has only its usual answer. */
+    isOpen: (id) => asked.get(id)?.isAnswered === false,
     /** The questions to show. What was assumed is also told to `findings`. */
     close(findings) {
       const questions = [...asked.values()];

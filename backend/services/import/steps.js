@@ -2,6 +2,7 @@ import { addQuantities } from "#domain/quantity.js";
 import { importedIdUnder, serialIdOf } from "./ids.js";
 
 const IMPORTED = "Imported";
+const MIN_NOTE_LENGTH = 3;
 
 /** A new item's fields. Its quantity is what is on hand. */
 export const newItemOf = ({ stated, filled, category, quantity = 0 }) =>
@@ -23,14 +24,12 @@ function issueOf(clientId, subject, { holder, jobRef, dueBack }) {
 
 /** Takes things that were just received off the shelf: onto a loan, or onto the list of what is lost or broken. */
 function awayChanges(clientId, subject, { status, loan, condition }) {
-  const issue = issueOf(clientId, subject, loan ?? { holder: IMPORTED });
-  if (status === "issued") return [issue];
+  const issue = loan ? [issueOf(clientId, subject, loan)] : [];
+  if (status === "issued") return issue;
   const cause = status === "lost" ? "lost" : "broken";
-  const note = condition ? `${IMPORTED}: ${condition}` : IMPORTED;
-  return [
-    issue,
-    { kind: "incident.report", clientId: importedIdUnder(clientId, cause), loanId: clientId, cause, note },
-  ];
+  const report = { kind: "incident.report", clientId: importedIdUnder(clientId, cause), cause };
+  const note = condition?.length >= MIN_NOTE_LENGTH ? condition : [IMPORTED, condition].filter(Boolean).join(": ");
+  return [...issue, { ...report, ...(loan ? { loanId: clientId } : subject), note }];
 }
 
 function creationOf(entry) {
@@ -46,7 +45,8 @@ function serialCreationOf(itemId, serial) {
   const { row, status, loan, ...fields } = serial;
   const serialId = serialIdOf(itemId, serial.serialNumber);
   const creation = { kind: "serial.create", clientId: serialId, itemId, ...fields };
-  if (status !== "issued" && status !== "lost") return [{ ...creation, status }];
+  const isReceivedAsItIs = status === "turned_in" || (status !== "lost" && !loan);
+  if (isReceivedAsItIs) return [{ ...creation, status }];
   return [creation, ...awayChanges(importedIdUnder(serialId, "issue"), { itemId, serialId }, serial)];
 }
 

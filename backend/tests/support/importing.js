@@ -16,7 +16,7 @@ export async function importDirectly({ services, dataDir }, { member }, sectionI
 }
 
 /** All of an organization's records, as a device would hold them. */
-export async function recordsOf({ admin }) {
+async function recordsOf({ admin }) {
   const records = {};
   for (let page, cursor = ""; !page || page.more; cursor = `?since=${page.cursor}`) {
     page = (await admin.get(`/changes${cursor}`).expect(200)).body;
@@ -46,11 +46,8 @@ export function importerForEachTest(backend) {
 
 /** What the app gives to an export, for the whole organization. */
 export async function exportableStockOf(unit) {
-  const { items, serials } = await recordsOf(unit);
-  const serialsOf = (itemId) => serials.filter((serial) => serial.itemId === itemId);
-  const awayOf = (itemId) =>
-    serialsOf(itemId)
-      .filter(({ holder }) => holder)
-      .map((serial) => ({ ...serial, serialId: serial.id }));
-  return { items, serialsOf, awayOf };
+  const { items, serials, loans, incidents } = await recordsOf(unit);
+  const ofItem = (rows) => (itemId) => rows.filter((row) => row.itemId === itemId && !row.deletedAt);
+  const dayOf = (date) => date.toISOString().slice(0, 10);
+  return { items, serialsOf: ofItem(serials), loansOn: ofItem(loans), incidentsOf: ofItem(incidents), dayOf };
 }

@@ -1,6 +1,7 @@
 import { inventoryCsv, inventoryRows } from "@benchstock/domain/inventoryCsv.js";
 import { saveCsv, saveXlsx } from "../platform/files";
 import { currentEngine } from "../stores/engines";
+import { dayOf } from "../utils/days";
 
 export { canSharePdf, printHtml, sharePdf } from "../platform/printing";
 
@@ -9,8 +10,8 @@ export const lastSyncedAt = () => currentEngine().syncedAt();
 /** Saves a section's items as this device shows them. `format` is "csv" or "xlsx". */
 export function exportSection(view, { id, name }, format) {
   const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.${format}`;
-  const awayOf = (itemId) => view.state.loansOn(itemId).map((loan) => ({ ...loan, status: "issued" }));
-  const stock = { items: view.findItems({ sectionIds: [id] }), serialsOf: view.serialsOf, awayOf };
+  const { loansOn, incidentsOf } = view.state;
+  const stock = { items: view.findItems({ sectionIds: [id] }), serialsOf: view.serialsOf, loansOn, incidentsOf, dayOf };
   return format === "csv"
     ? saveCsv(fileName, inventoryCsv(stock))
     : saveXlsx(fileName, "Inventory", inventoryRows(stock));

@@ -73,14 +73,13 @@ export function meaningsIn(table, { questions, findings, usualCategory }) {
     status: statusReader(table, questions),
 
     due(row, cells, dayField, reasonField) {
-      if (cells[dayField] === "") return { dueOn: null, dueFor: null };
-      const dueOn = day(row, cells, dayField);
-      if (!dueOn) return {};
+      const dueOn = cells[dayField] === "" ? null : day(row, cells, dayField);
       const reason = cells[reasonField];
-      if (reason && !guessDueReason(reason)) {
+      const dueFor = reason === "" ? null : reason && guessDueReason(reason);
+      if (reason && !dueFor) {
         warn(row, reasonField, `${quoted(reason)} is not calibration, inspection or shelf life, and is left out.`);
       }
-      return { dueOn, dueFor: guessDueReason(reason ?? "") ?? reasonInHeading };
+      return { dueOn, dueFor: dueFor === undefined && dueOn ? reasonInHeading : dueFor };
     },
 
     /** A guess is only the `usualCategory` of a new item: it never changes an item that is there. */

@@ -52,7 +52,8 @@ function typedCells(written, warn) {
   if (!cells.serialNumber) return cells;
   // Where a list has no columns of the serial's own, what its row says is about that serial.
   if (!("serialNotes" in written)) [cells.serialNotes, cells.notes] = [cells.notes];
-  if (!("serialDueOn" in written)) [cells.serialDueOn, cells.serialDueFor, cells.dueOn] = [cells.dueOn, cells.dueFor];
+  if (!("serialDueOn" in written))
+    [cells.serialDueOn, cells.serialDueFor, cells.dueOn, cells.dueFor] = [cells.dueOn, cells.dueFor];
   return cells;
 }
 

@@ -1,4 +1,4 @@
-import { IMPORT_FIELDS } from "@benchstock/domain/importing.js";
+import { IMPORT_FIELDS, IMPORT_TITLES } from "@benchstock/domain/importing.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, ChoiceField, Text } from "../../components/Common";
@@ -16,6 +16,8 @@ export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled
   const nameOf = ({ heading, index }) => heading || t("import.columns.numbered", { number: index + 1 });
   const options = [LEFT_OUT, ...IMPORT_FIELDS].map((value) => ({ value, label: t(`import.fields.${value}`) }));
   const leftOut = columns.filter(({ index }) => fieldAt(index) === LEFT_OUT);
+  const asHeaded = columns.filter(({ index, heading }) => heading === IMPORT_TITLES[fieldAt(index)]);
+  const renamed = columns.filter((column) => !leftOut.includes(column) && !asHeaded.includes(column));
 
   function match(index, field) {
     const others = matches.filter(([other, column]) => other !== field && column !== index);
@@ -50,7 +52,10 @@ export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled
       <Text variant="small" tone="quiet">
         {headerRow ? t("import.columns.headerRow", { row: headerRow }) : t("import.columns.noHeader")}
       </Text>
-      {isOpen ? columns.map(choiceOf) : columns.filter((column) => !leftOut.includes(column)).map(lineOf)}
+      {isOpen ? columns.map(choiceOf) : renamed.map(lineOf)}
+      {!isOpen && asHeaded.length > 0 && (
+        <Text>{t("import.columns.asHeaded", { headings: asHeaded.map(nameOf).join(", ") })}</Text>
+      )}
       {!isOpen && leftOut.length > 0 && (
         <Text variant="small" tone="quiet">
           {t("import.columns.leftOut", { headings: leftOut.map(nameOf).join(", ") })}

@@ -16,11 +16,16 @@ export function Confirm({ answer, commit }) {
   const label = labelOf(answer, t);
   if (!label) return <Text tone="quiet">{t("import.nothingToDo")}</Text>;
   const leftOut = answer.problems.filter(isLeftOut).length;
+  const assumed = answer.questions.filter(({ isAnswered }) => !isAnswered).length;
+  const cautions = [
+    assumed > 0 && t("import.assumed", { count: assumed }),
+    leftOut > 0 && t("import.leftOut", { count: leftOut }),
+  ].filter(Boolean);
   return (
     <>
-      {leftOut > 0 && (
+      {cautions.length > 0 && (
         <Text variant="small" tone="caution">
-          {t("import.leftOut", { count: leftOut })}
+          {cautions.join(" ")}
         </Text>
       )}
       <ErrorNotice error={commit.error} />

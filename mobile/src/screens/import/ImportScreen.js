@@ -91,6 +91,7 @@ function ImportForm({ sections, view }) {
       {isTooLarge && <Notice tone="bad" message={t("import.tooLarge", LIMITS)} />}
       <ErrorNotice error={pick.error} />
       <ErrorNotice error={preview.error} onRetry={preview.retry} />
+      {answer && <Questions questions={answer.questions} view={view} {...choosing} />}
       {layout && (
         <ColumnMatches
           header={layout}
@@ -101,7 +102,6 @@ function ImportForm({ sections, view }) {
       )}
       {answer && (
         <>
-          <Questions questions={answer.questions} view={view} {...choosing} />
           <Findings answer={answer} />
           <PreviewCard
             answer={answer}
