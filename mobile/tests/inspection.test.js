@@ -60,7 +60,9 @@ test("a sheet holds only its section, keeps text as text, and lists what is unse
   const tool = await addTool({ nomenclature: "<script>X</script>" });
   await addTool({ nomenclature: "ELSEWHERE", sectionId: sections.b.id });
   await expect(lend(tool, "Test driver", { quantity: 9 })).rejects.toMatchObject({ status: 409 });
-  await standIn.as(lead).post("/incidents", { itemId: tool.id, cause: "broken", quantity: 2, note: "Bent" });
+  await standIn
+    .as(lead)
+    .post("/incidents", { clientId: newId(), itemId: tool.id, cause: "broken", quantity: 2, note: "Bent" });
   await standIn.enterAs(lead);
   await renderScreen("Sheets");
   const html = await printed("Inventory by bin");

@@ -33,7 +33,7 @@ function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, 
   const owned = addQuantities(entry.owned, amount);
   if (owned > MAX_QUANTITY) throw invalidField("quantity", "With the rows above, this is more than 999,999,999.");
   if (quantity === undefined && hasQuantities && !isCopy) {
-    findings.warning(row, "quantity", `The quantity is empty, so it counts as ${amount}.`);
+    findings.warning(row, "quantity", `No quantity is given, so it counts as ${amount}.`);
   }
   if (status === "on_hand") {
     if (quantity !== undefined) entry.quantity = addQuantities(entry.quantity ?? 0, quantity);
