@@ -18,6 +18,7 @@ import queue from "./queue.json";
 import reorder from "./reorder.json";
 import units from "./units.json";
 import transfer from "./transfer.json";
+import unsent from "./unsent.json";
 
 export default {
   admin,
@@ -40,4 +41,5 @@ export default {
   reorder,
   units,
   transfer,
+  unsent,
 };
