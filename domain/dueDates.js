@@ -23,3 +23,12 @@ export const dueFields = {
   dueOn: v.nullish(daySchema),
   dueFor: v.nullish(v.picklist(DUE_REASONS, "Choose calibration, inspection or shelf_life.")),
 };
+
+/** Overdue begins the day after. `today` is the reader's own calendar day. */
+export const isPastDue = ({ dueOn }, today) => !!dueOn && dueOn < today;
+
+/** What is overdue is due soon too. */
+export const lastDayDueSoon = (today) => addDays(today, DUE_SOON_DAYS);
+
+/** A serial that is lost or has left the unit needs no calibration. */
+export const GONE_STATUSES = ["lost", "turned_in"];

@@ -36,6 +36,7 @@ export const RECORDS = {
       loansOf: openBy("personId"),
       loansOfItem: openBy("personId", "itemId"),
       loansForJob: { ...openBy("personId", "itemId"), comparableJob: ({ jobRef }) => comparable(jobRef ?? "") },
+      loansStillOut: { isOpen },
       // No kind reads this one, so the server has no index for it.
       loansOn: openBy("itemId"),
     },
@@ -46,7 +47,13 @@ export const RECORDS = {
     keepsOpenOnly: true,
     lookUps: { unrecordedReturnsOf: openBy("itemId") },
   },
-  item: { list: "items", lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category") } },
+  item: {
+    list: "items",
+    lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category"), itemsInSection: by("sectionId") },
+  },
+  order: { list: "orders", keepsOpenOnly: true, lookUps: { ordersOf: openBy("itemId") } },
+  countLine: { list: "countLines", keepsOpenOnly: true, lookUps: { linesOfCount: by("countId") } },
+  count: { list: "counts", keepsOpenOnly: true, lookUps: { countsKeptIn: openBy("sectionId") } },
   photo: { list: "photos", lookUps: { photosOf: by("itemId") } },
   transaction: {
     list: "transactions",

@@ -1,6 +1,7 @@
 import { isLent } from "#domain/items.js";
 import { v7 as uuid } from "uuid";
 import { addQuantities } from "#domain/quantity.js";
+import { COUNT_INTENTIONS } from "./countIntentions.js";
 import { CUSTODY_INTENTIONS, HOLDERS, whichLoan } from "./custodyIntentions.js";
 import { POISON } from "./server.js";
 import { SHELF_ITEMS } from "./shelf.js";
@@ -69,6 +70,7 @@ const INTENTIONS = [
   [24, (scene) => movement(scene, "issue", scene.item)],
   [12, turnIn],
   ...CUSTODY_INTENTIONS,
+  ...COUNT_INTENTIONS,
   [4, (scene) => movement(scene, "receive", scene.item)],
   [7, (scene) => transfer(scene, scene.item)],
   [2, (scene) => scene.plenty && transfer(scene, scene.plenty)],

@@ -13,6 +13,7 @@ import { applyOne } from "../backend/services/changes/applyOne.js";
 import { createServices, newEpoch } from "../backend/services/index.js";
 import { createSection, listSections } from "../backend/services/sections.js";
 import { readSettings } from "../backend/settings.js";
+import { beginCountsAndOrders } from "./countIntentions.js";
 import { SHELF_ITEMS } from "./shelf.js";
 
 export const POISON = "Always fails";
@@ -35,9 +36,10 @@ async function stockUnit(services) {
   const add = (nomenclature, category, quantity, sectionId = sectionIds[0]) =>
     apply("item.create", { nomenclature, category, quantity, sectionId, unitOfIssue: "EA", minLevel: 2 });
   const plenty = await add("PLENTY", "pol", 100_000);
-  await add("SCARCE", "bench_stock", 3);
+  const scarce = await add("SCARCE", "bench_stock", 3);
   await add("SCARCE ELSEWHERE", "bench_stock", 4, sectionIds[1]);
-  await add("TOOL", "tool", 3);
+  const tool = await add("TOOL", "tool", 4);
+  await apply("incident.report", { clientId: uuid(), itemId: tool.id, cause: "broken", note: "Cracked" });
   const serialized = await add("SERIALIZED", "serialized", 0);
   for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
   const shelfTools = [];
@@ -50,6 +52,7 @@ async function stockUnit(services) {
       });
     }
   }
+  await beginCountsAndOrders(apply, scarce);
   return { admin: member, people, sectionIds, shelfTools, plentyId: plenty.id };
 }
 

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { TRANSACTION_TYPES } from "#domain/changes/transaction.js";
+import { daySchema } from "#domain/dueDates.js";
 import { CATEGORIES } from "#domain/items.js";
 import { listOf } from "#domain/lists.js";
 import { MAX_SECTIONS } from "#domain/organizations.js";
@@ -87,5 +88,5 @@ export const itemQuery = querySchema(
   MOST_ROWS,
 );
 
-export const summaryQuery = querySchema({ section: idSchema });
+export const summaryQuery = querySchema({ section: idSchema, today: daySchema });
 export const memberEventsQuery = querySchema({ after: wholeNumber(0, Number.MAX_SAFE_INTEGER) });

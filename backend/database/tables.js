@@ -73,6 +73,32 @@ export const unrecordedReturns = defineTable("unrecordedReturns", {
   derived: { isOpen },
 });
 
+export const counts = defineTable("counts", {
+  plain: [
+    ...names("id orgId version sectionId sectionName state scope category fromBin toBin startedByName finishedByName"),
+    ...names("witness lineCount differenceCount uncountedCount unpostedCount postedByName note"),
+  ],
+  coded: {
+    ...{ itemIds: json, counterNames: json, isBlind: flag, loansAccounted: flag },
+    ...{ startedAt: time, finishedAt: time, postedAt: time, deletedAt: time },
+  },
+  derived: { isOpen },
+});
+
+export const countLines = defineTable("countLines", {
+  plain: names("id orgId version countId itemId nomenclature niin location unitOfIssue userName result"),
+  coded: {
+    ...{ counted: quantity, expected: quantity, difference: quantity, posted: quantity },
+    ...{ serials: json, loans: json, countedAt: time, deletedAt: time },
+  },
+});
+
+export const orders = defineTable("orders", {
+  plain: names("id orgId version itemId state documentNumber userName"),
+  coded: { quantity, received: quantity, orderedAt: time, deletedAt: time },
+  derived: { isOpen },
+});
+
 export const edits = defineTable("edits", {
   plain: names("id orgId version itemId serialId serialNumber userId userName"),
   coded: { fields: json, occurredAt: time },
@@ -89,7 +115,7 @@ export const transactions = defineTable("transactions", {
   plain: [
     ...names("id orgId version line itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
     ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
-    ...names("personId loanId undoes correctedByName"),
+    ...names("personId loanId undoes correctedByName orderId pastDueOn"),
   ],
   coded: {
     quantity,

@@ -3,6 +3,7 @@ import auth from "./auth.js";
 import backups from "./backups.js";
 import catalog from "./catalog.js";
 import changes from "./changes.js";
+import counts from "./counts.js";
 import imports from "./imports.js";
 import inventory from "./inventory.js";
 import ledgerExport from "./ledgerExport.js";
@@ -19,6 +20,7 @@ export const routers = [
   changes,
   inventory,
   photos,
+  counts,
   health,
   auth,
   organizations,

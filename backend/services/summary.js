@@ -1,5 +1,6 @@
 import { CATEGORIES } from "#domain/items.js";
 import { inSnapshot } from "../database/connection.js";
+import { lastCountTimes } from "../database/counts.js";
 import { dailyTotals } from "../database/dailyTotals.js";
 import { FIGURES } from "../database/figures.js";
 import { findTransactions } from "../database/ledger.js";
@@ -11,14 +12,21 @@ const RECENT_TRANSACTIONS = 10;
 const sum = (rows, field) => rows.reduce((total, row) => total + Number(row[field]), 0);
 
 /** The figures of one section or of all, and again of each of those `sections`. They are read at one moment. */
-export const summarize = ({ db }, member, { section }) =>
+export const summarize = ({ db }, member, { section, today = new Date().toISOString().slice(0, 10) }) =>
   inSnapshot(db, async (snapshot) => {
     const inSection = (rows, id) => rows.filter(({ sectionId }) => !id || sectionId === id);
     const counted = [];
     for (const [name, count] of Object.entries(FIGURES))
-      counted.push([name, await count(snapshot, member, Date.now())]);
-    const figuresIn = (id) =>
-      Object.fromEntries(counted.map(([name, rows]) => [name, sum(inSection(rows, id), "figure")]));
+      counted.push([name, await count(snapshot, member, Date.now(), today)]);
+    const lastCounts = await lastCountTimes(snapshot, member.orgId);
+    const figuresIn = (id) => ({
+      ...Object.fromEntries(counted.map(([name, rows]) => [name, sum(inSection(rows, id), "figure")])),
+      lastCountAt:
+        inSection(lastCounts, id)
+          .map(({ finishedAt }) => finishedAt)
+          .sort()
+          .at(-1) ?? null,
+    });
 
     const stock = inSection(await stockCounts(snapshot, member.orgId), section);
     const itemsOf = (category) =>

@@ -2,6 +2,7 @@ import { jest } from "@jest/globals";
 import Database from "better-sqlite3";
 import { backendForFile } from "./support/backend.js";
 import { change, issue, turnIn } from "./support/changes.js";
+import { finishAndPost, minutesAgo, startCount } from "./support/counts.js";
 import { newUnit } from "./support/unit.js";
 
 const prepare = jest.spyOn(Database.prototype, "prepare");
@@ -26,7 +27,13 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
   for (const sent of [lent, turnIn(tool, 1), turnIn(tool, 1, { unrecorded: true }), lost]) {
     expect((await admin.post("/changes", { changes: [sent] })).body.results).toMatchObject([{ status: 201 }]);
   }
+  const count = await startCount(unit, { scope: "shift" });
+  await count.line(plain, 2, { occurredAt: minutesAgo(1) }).expect(201);
+  await admin.post("/transactions", issue(plain, 1)).expect(201);
+  await finishAndPost(count);
+  await unit.addItem({ minLevel: 1 });
   for (const route of [
+    ...["counts", `counts/${count.id}`, `reorder?section=${sections.a.id}`],
     ...["changes", "reviews", "signed-out", "incidents", `items/${tool.id}/edits`, `summary?section=${sections.a.id}`],
     ...["low=true", "category=tool", `section=${sections.a.id}`, "updatedSince=2020-01-01"].map(
       (query) => `items?${query}`,
@@ -53,10 +60,11 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
     ),
   );
   // A filter of the ledger seeks each run that it merges, or else reads only the item's own index.
-  const ofFilters = steps.filter((step) => /^SEARCH .* transactions_by/.test(step));
+  const ofFilters = steps.filter((step) => /^SEARCH .* transactions_by/.test(step) && !/`itemId` = \?/.test(step));
   expect(ofFilters.length).toBeGreaterThan(4);
   expect(ofFilters.filter((step) => !/^[^:]*COVERING[^:]*(sectionId=\? AND type=\?|itemId=\?)/.test(step))).toEqual([]);
-  const large = "(items|serials|photos|transactions|reviews|outcomes|loans|incidents|people|edits|unrecordedReturns)";
+  const large =
+    "(items|serials|photos|transactions|reviews|outcomes|loans|incidents|people|edits|unrecordedReturns|counts|countLines|orders)";
   expect(steps.filter((step) => step.includes("INDEX")).length).toBeGreaterThan(10);
   expect(steps.filter((step) => step.match(`^(SCAN ${large}|SEARCH ${large} [^(]*\\(orgId=\\?\\))`))).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { custodyOf } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { isSerialized, serialFields } from "../items.js";
 import { idSchema } from "../text.js";
+import { checkOrderOfReceipt, settleOrder } from "./orders.js";
 import { moveSerial, refuseDerivedStatus, requireUnusedNumber } from "./serials.js";
 import { actionableItem, changeSchema, given, idOfNewRow, itemOrSerial, readItem } from "./shared.js";
 
@@ -21,7 +22,7 @@ export const createSerial = {
   route: "POST /items/:itemId/serials",
   status: 201,
   answer: (change) => ["serial", idOfNewRow(change)],
-  schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...serialFields }),
+  schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...serialFields, orderId: v.nullish(idSchema) }),
   checkFields: refuseDerivedStatus,
   right: () => "editSerials",
   subjects: itemOrSerial,
@@ -30,6 +31,7 @@ export const createSerial = {
     readItem(state, change.itemId);
     state.serial(idOfNewRow(change));
     state.serialsNumbered(change);
+    state.order(change.orderId);
   },
 
   check(context, right) {
@@ -38,6 +40,7 @@ export const createSerial = {
     if (!isSerialized(item)) throw invalidField("itemId", "Only a serialized item has serials.");
     if (state.serial(idOfNewRow(change))) throw new Refusal("id_taken");
     requireUnusedNumber(state, change);
+    checkOrderOfReceipt(context);
   },
 
   effect(context) {
@@ -51,7 +54,8 @@ export const createSerial = {
       updatedAt: now,
     };
     if (serial.status !== "turned_in") {
-      return moveSerial(context, item, { ...serial, status: null }, serial.status, { type: "receive" });
+      const receipt = moveSerial(context, item, { ...serial, status: null }, serial.status, { type: "receive" });
+      return [...receipt, ...settleOrder(context, change.orderId, 1)];
     }
     return [
       ["serial", serial],

@@ -11,15 +11,20 @@
  * - `check(context)`: throws the Refusal that it earns, if any.
  * - `effect(context)`: the rows that it writes, as a list of `[record, row]`.
  */
+export { countBin, countLine } from "./countLines.js";
 export { createItem } from "./createItem.js";
 export { createPerson } from "./createPerson.js";
 export { createSerial } from "./createSerial.js";
 export { deleteItem } from "./deleteItem.js";
 export { deletePhoto } from "./deletePhoto.js";
 export { dismissReview } from "./dismissReview.js";
+export { finishCount } from "./finishCount.js";
 export { mergePerson } from "./mergePerson.js";
+export { cancelOrder, createOrder } from "./orders.js";
+export { postCount } from "./postCount.js";
 export { reportIncident } from "./reportIncident.js";
 export { settleIncident } from "./settleIncident.js";
+export { startCount } from "./startCount.js";
 export { transaction } from "./transaction.js";
 export { transfer } from "./transfer.js";
 export { updateItem } from "./updateItem.js";

@@ -1,14 +1,21 @@
 import { Refusal } from "../errors.js";
 import { standingId } from "./loans.js";
+import { checkOrderOfReceipt, settleOrder } from "./orders.js";
 import { post, requireRoomFor } from "./post.js";
 import { counted } from "./recount.js";
 import { checkUndo, readUndone } from "./undo.js";
 
 const deltaOf = ({ type, quantity }) => (type === "issue" ? -quantity : quantity);
 
+/** A receipt's order, which undoing the receipt opens again. */
+const orderIdOf = (state, change) => {
+  const { original } = readUndone(state, change);
+  return change.orderId ?? (change.type === "adjust" ? original?.orderId : null);
+};
+
 /** A transaction that opens and closes no loan: any of a consumable's, and a tool's receipt or adjustment. */
 export const moveStock = {
-  reads: readUndone,
+  reads: (state, change) => state.order(orderIdOf(state, change)),
 
   check(context, item) {
     const { change } = context;
@@ -18,6 +25,7 @@ export const moveStock = {
         message: `This was counted against ${change.expected}, but the record had moved to ${item.quantity}.`,
       });
     }
+    checkOrderOfReceipt(context);
     requireRoomFor(item, deltaOf(change));
   },
 
@@ -27,6 +35,10 @@ export const moveStock = {
     const undoes = standingId(state, change.undoes) ?? null;
     const [[, item], line] = post(context, before, { type, quantity, delta: deltaOf(change), undoes });
     const isCount = type === "adjust" && !undoes;
-    return [["item", isCount ? counted(item, line[1].occurredAt, now) : item], line];
+    return [
+      ["item", isCount ? counted(item, line[1].occurredAt, now) : item],
+      line,
+      ...settleOrder(context, orderIdOf(state, change), quantity),
+    ];
   },
 };

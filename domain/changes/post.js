@@ -55,6 +55,8 @@ export function post(context, item, { delta, outDelta = 0, missingDelta = 0, ser
     loanId: null,
     undoes: null,
     transferId: null,
+    orderId: change.orderId ?? null,
+    pastDueOn: change.pastDueOn ?? null,
     occurredAt: timeOf(context),
     createdAt: now,
     ...fields,

@@ -1,8 +1,10 @@
 import * as v from "valibot";
+import { daySchema } from "../dueDates.js";
 import { found, invalidField, invalidFields } from "../errors.js";
 import { isLent, isSerialized } from "../items.js";
 import { quantitySchema, signedQuantitySchema } from "../quantity.js";
 import { idSchema, optionalText, timeSchema } from "../text.js";
+import { countItem } from "./countItem.js";
 import { lend } from "./lend.js";
 import { loanNamed, requireStanding } from "./loans.js";
 import { moveStock } from "./moveStock.js";
@@ -37,6 +39,9 @@ const schema = changeSchema({
   dueAt: v.nullish(timeSchema),
   serialStatus: v.nullish(v.picklist(["on_hand", "unserviceable"], "Choose serviceable or unserviceable.")),
   expected: v.nullish(quantitySchema),
+  counted: v.nullish(quantitySchema),
+  orderId: v.nullish(idSchema),
+  pastDueOn: v.nullish(daySchema),
   undoes: v.nullish(idSchema),
   isUndo: flag,
   unrecorded: flag,
@@ -54,8 +59,21 @@ export function requireDetails(change, item) {
   if (details.toFrom || details.jobRef) throw invalidFields(details);
 }
 
+const TYPE_FOR_FIELD = { counted: "adjust", orderId: "receive", pastDueOn: "issue" };
+
+function checkCount(change) {
+  const other = ["quantity", "expected", "serialId", "undoes"].find((field) => change[field] != null);
+  if (other) throw invalidField(other, `Give counted or ${other}, not both.`);
+  requireDetails(change);
+}
+
 function checkFields(change) {
   const { type, quantity, serialId, expected } = change;
+  for (const field in TYPE_FOR_FIELD) {
+    if (change[field] == null || type === TYPE_FOR_FIELD[field]) continue;
+    throw invalidField(field, `This goes only with the type ${TYPE_FOR_FIELD[field]}.`);
+  }
+  if (change.counted != null) return checkCount(change);
   requireQuantityOrSerial(change);
   // A count that confirms the balance is an adjustment of zero.
   if (!serialId && (type === "adjust" ? quantity === 0 && expected == null : quantity <= 0)) {
@@ -67,6 +85,7 @@ function checkFields(change) {
 /** Which rules apply. A turn-in that names a loan follows the loan's, though the item has since stopped being a tool. */
 function rulesFor(state, change, item) {
   if (change.type === "turn_in" && (isLent(item) || loanNamed(state, change.undoes))) return takeBack;
+  if (change.counted != null) return countItem;
   return change.type === "issue" && isLent(item) ? lend : moveStock;
 }
 
@@ -80,7 +99,7 @@ function reads(state, change) {
 function checkWhatMoves(change, item) {
   if (!isSerialized(item)) {
     if (change.serialId) throw invalidField("serialId", "This item has no serials.");
-    return requireWhole(item, change.quantity);
+    return change.counted == null ? requireWhole(item, change.quantity) : requireWhole(item, change.counted, "counted");
   }
   if (!changesHands(change)) throw invalidField("type", "Add or edit this item's serials instead.");
   if (!change.serialId) throw invalidField("serialId", "Choose a serial.");

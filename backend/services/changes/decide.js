@@ -17,7 +17,7 @@ function read(state, { change, resent }) {
 
 function decideNew({ rows, known, now }, submission, version) {
   const { actor, change } = submission;
-  const context = { state: rows.state, actor, change, now };
+  const context = { state: rows.state, actor, change, now, queued: submission.queued };
   try {
     const placeholder = submission.resent && forgottenReview(context, known);
     if (placeholder) rows.apply([["review", placeholder]], version);

@@ -1,0 +1,26 @@
+import { parse } from "#domain/parse.js";
+import { idSchema } from "#domain/text.js";
+import { listCounts, readCount } from "../services/counts.js";
+import { listReorder } from "../services/reorder.js";
+import { answering } from "./answering.js";
+import { position, querySchema, transactionFilters } from "./querySchemas.js";
+
+const { section } = transactionFilters;
+
+const countsQuery = querySchema({
+  section,
+  after: position(/^(\d{1,15})\.([\da-f-]{36})$/, (milliseconds, id) => ({
+    finishedAt: new Date(Number(milliseconds)).toISOString(),
+    id,
+  })),
+});
+
+const reorderQuery = querySchema({ section, after: idSchema });
+
+export const count = answering(200, ({ services, member, params }) => readCount(services, member, params.id));
+export const counts = answering(200, ({ services, member, query }) =>
+  listCounts(services, member, parse(countsQuery, query)),
+);
+export const reorder = answering(200, ({ services, member, query }) =>
+  listReorder(services, member, parse(reorderQuery, query)),
+);

@@ -1,0 +1,42 @@
+import { isLent } from "../items.js";
+import { binKeyOf, sortedByKey } from "../order.js";
+
+export const SCOPES = ["all", "category", "bins", "oldest", "shift"];
+
+export const isShiftCheck = ({ scope }) => scope === "shift";
+
+export const keyOfBin = (location) => binKeyOf({ location });
+
+function inBins({ fromBin, toBin }) {
+  const [first, last] = [keyOfBin(fromBin), keyOfBin(toBin)];
+  // A range that ends at shelf B takes in B-1 and B-2.
+  const isInRange = (key) => key >= first && (key <= last || key.startsWith(last));
+  const answers = new Map([["", false]]);
+  return ({ location }) => answers.get(location) ?? answers.set(location, isInRange(keyOfBin(location))).get(location);
+}
+
+function among(ids) {
+  const chosen = new Set(ids);
+  return ({ id }) => chosen.has(id);
+}
+
+const TESTS = {
+  all: () => () => true,
+  category: (count) => (item) => item.category === count.category,
+  bins: inBins,
+  oldest: ({ itemIds }) => among(itemIds),
+  shift: () => isLent,
+};
+
+/** Those of a section's items that a count asks for. */
+export function itemsInScope(count, items) {
+  const isAsked = TESTS[count.scope](count);
+  return items.filter((item) => !item.deletedAt && isAsked(item));
+}
+
+/** The tenth counted longest ago. Those never counted come first, a shelf at a time. */
+export function oldestTenth(items) {
+  const live = items.filter(({ deletedAt }) => !deletedAt);
+  const inOrder = sortedByKey(live, (item) => `${item.countedAt ?? ""}\n${binKeyOf(item)}\n${item.id}`);
+  return inOrder.slice(0, Math.ceil(live.length / 10)).map(({ id }) => id);
+}
