@@ -9,7 +9,7 @@ import { useIsOffline } from "./useSnapshot";
 /** `{starts, totals, loading}` of the last `dayCount` days, today last. See `dailyTotals` for `item` and `sectionIds`. */
 export function useDailyTotals(view, dayCount, { item, sectionIds }) {
   const isOffline = useIsOffline();
-  const today = dayOf(new Date());
+  const today = dayOf(new Date(view.now()));
   const starts = useMemo(
     () => Array.from({ length: dayCount }, (_, day) => startOfDay(today, day + 1 - dayCount).toISOString()),
     [today, dayCount],

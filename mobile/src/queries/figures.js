@@ -1,5 +1,5 @@
 import { countItems } from "./itemCounts.js";
-import { listLoans } from "./loans.js";
+import { listIncidents, listLoans, listOverdueLoans } from "./loans.js";
 import { listReviews } from "./reviews.js";
 
 const ofItems = (name, params) => ({
@@ -19,6 +19,8 @@ const ofList = (list, screen, params) => ({
  * One with a `tone` asks for action.
  */
 export const FIGURES = [
+  { name: "overdueLoans", icon: "clock", tone: "bad", ...ofList(listOverdueLoans, "SignedOut", { only: "overdue" }) },
+  { name: "incidents", icon: "alert-triangle", tone: "bad", ...ofList(listIncidents, "Incidents") },
   { name: "openReviews", icon: "alert-circle", tone: "bad", ...ofList(listReviews, "Reviews") },
   { name: "countsAsked", icon: "clipboard", tone: "caution", ...ofItems("countsAsked", { only: "countsAsked" }) },
   { name: "outOfStock", icon: "slash", tone: "bad", ...ofItems("outOfStock", { only: "outOfStock" }) },

@@ -7,7 +7,7 @@ import { openPhone } from "../../../../simulation/phone.js";
 import { FIGURES, figuresOf, summaryOf, unreadableReviews } from "../figures.js";
 import { countItems } from "../itemCounts.js";
 import { listItems } from "../items.js";
-import { loansByHolder } from "../loans.js";
+import { listIncidents, listLoans, listOverdueLoans } from "../loans.js";
 import { listReviews } from "../reviews.js";
 
 const backend = backendForFile();
@@ -19,12 +19,19 @@ const LISTS = {
   Inventory: (view, sectionIds, { low, ...params } = {}) =>
     listItems(view, { sectionIds, low: low === "true", ...params }),
   Reviews: listReviews,
-  SignedOut: (view, sectionIds) => loansByHolder(view, sectionIds).flatMap(({ loans }) => loans),
+  SignedOut: (view, sectionIds, { only } = {}) => (only === "overdue" ? listOverdueLoans : listLoans)(view, sectionIds),
+  Incidents: (view, sectionIds) => listIncidents(view, sectionIds),
 };
 
 /** Many are refused, for the stock or for the role, and so open reviews. */
 const STEPS = {
   issue: (item) => [issue(item, 1)],
+  lendPastDue: (item) => [issue(item, 1, { occurredAt: hoursAgo(9), dueAt: hoursAgo(3) })],
+  lendUntilTomorrow: (item) => [issue(item, 1, { dueAt: hoursAgo(-24) })],
+  lendAndLose(item) {
+    const loan = issue(item, 1);
+    return [loan, change("incident.report", { loanId: loan.clientId, cause: "lost", note: "Left in the field" })];
+  },
   overIssue: (item) => [issue(item, 99)],
   receive: (item) => [receive(item, 2)],
   lateIssue: (item) => [
@@ -82,6 +89,11 @@ async function check({ items: wanted, steps }) {
   const items = [];
   for (const { section, ...fields } of wanted)
     items.push(await unit.addItem({ ...fields, sectionId: sections[section] }));
+  // Each step also happens once for certain, so that no figure is only ever zero.
+  for (const [at, step] of Object.values(STEPS).entries()) {
+    const tool = await unit.addItem({ category: "tool", quantity: 3, sectionId: sections[at % 3] });
+    await unit.admin.post("/changes", { changes: step(tool, sections) }).expect(200);
+  }
   for (const { role, step, item } of steps) {
     await unit[role].post("/changes", { changes: STEPS[step](await unit.readItem(items[item]), sections) }).expect(200);
   }
