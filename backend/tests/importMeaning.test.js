@@ -58,6 +58,8 @@ test.each([
   ["Stock No,Noun,Qty,Min", "1001,NUT,3,as needed", "partNumber nomenclature quantity -"],
   ["Ref,Tool,Pack,Qty,Type", "5120-01-234-5678,AWL,each,3,curved", "niin nomenclature unitOfIssue quantity -"],
   ["Item,Qty,Borrower,Due,Cal due", "JACK,1,SGT Example,2027-02-01,2027-03-31", "nomenclature quantity holder - dueOn"],
+  ["Matl No.,Matl Desc,Unrestricted-Use Stock,Reorder Pt", "012345678,NUT,3,1", "niin nomenclature quantity minLevel"],
+  ["Name,Item,Stock level,On hand,Who", "SGT Example,JACK,5,1,SGT Example", "- nomenclature stockTo quantity holder"],
   ["Item,Qty,Borrower,Due", "JACK,1,SGT Example,2027-02-01", "nomenclature quantity holder dueBack"],
 ])("the headings %s over %s are believed as %s", async (header, row, fields) => {
   const { columns } = await previewing(lines(header, row));
@@ -69,6 +71,34 @@ test("a column that is doubted, or that has a rival, is named", async () => {
     /Two columns could be “Quantity”.*column D.*column E/,
   );
   expect(said(await previewing(sheet("unit-means-company")))).toMatch(/“Unit” in column C.*left out/);
+});
+
+test("a column that is left out is named where it would change what is on hand", async () => {
+  expect(said(await previewing(lines("Item,Qty,Qty out", "JACK,7,2")))).toMatch(/“Qty out”.*not taken off/);
+  expect(said(await previewing(lines("Item,Qty,Platoon", "JACK,4,1st", "JACK,3,2nd")))).toMatch(/differ in “Platoon”/);
+});
+
+test.each([
+  ["Serviceable", "Yes", "No"],
+  ["Broken?", "", "x"],
+  ["Status", "N/A", "Not available"],
+  ["Cond", "A", "F"],
+])("under %s, %j is on hand and %j is not", async (heading, good, bad) => {
+  const answer = await previewing(lines(`Item,Qty,${heading}`, `JACK,4,${good}`, `JACK,1,${bad}`));
+  expect(answer).toMatchObject({ totalQuantity: 4, lostOrBroken: 1 });
+});
+
+test("a vague column of people opens loans only where some rows have one, and Out with 0 is out of stock", async () => {
+  expect(await previewing(lines("Item,Qty,User", "JACK,4,Test lead", "SAW,1,Test lead"))).toMatchObject({ onLoan: 0 });
+  expect(await previewing(lines("Item,Qty,User", "JACK,4,", "SAW,1,Test lead"))).toMatchObject({ onLoan: 1 });
+  expect(await previewing(lines("Item,Qty,Status", "RAG,0,Out"))).toMatchObject({ itemCount: 1, problems: [] });
+});
+
+test("a name alone heads a group, unless the person says otherwise or the list is not yet counted", async () => {
+  const file = lines("Item,Qty", "TOOLS,", "JACK,4", "SAW,1");
+  expect(await previewing(file)).toMatchObject({ itemCount: 2 });
+  expect(await previewing(file, { answers: { loneNames: "items" } })).toMatchObject({ itemCount: 3 });
+  expect(await previewing(lines("Item,Qty", "AWL,", "JACK,", "SAW,1"))).toMatchObject({ itemCount: 3 });
 });
 
 test("a header may take two rows, and a second column of words keeps alike names apart", async () => {
@@ -128,7 +158,7 @@ test("stock that is not on the shelf is never counted as on hand", async () => {
   const file = lines(
     "Item,UI,Qty,Category,Status,Condition",
     "FILTER,EA,5,Bench stock,In stock,worn",
-    "FILTER,EA,2,Bench stock,On order,",
+    "FILTER,EA,2,Bench stock,Disposed,",
     "FILTER,EA,3,Bench stock,,Damaged",
     "FILTER,EA,7,Bench stock,Reserved,",
   );

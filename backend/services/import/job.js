@@ -4,6 +4,7 @@ import { fillIn } from "./fillIn.js";
 import { createFindings } from "./findings.js";
 import { matchEntries } from "./match.js";
 import { mergeRecords } from "./merge.js";
+import { warnOfHiddenDifferences } from "./mergedRows.js";
 import { findOwners } from "./owners.js";
 import { createTally, previewOf, reportKnownRows } from "./preview.js";
 import { problemRowsCsv } from "./problemRows.js";
@@ -23,6 +24,7 @@ async function readEntries(request, ask, context) {
   if (wanted.some(({ serials }) => serials)) await loadSerials(ask, stock);
   findOwners(wanted, stock);
   const entries = mergeRecords(wanted, { ...context, hasQuantities: "quantity" in table.indexes });
+  warnOfHiddenDifferences(entries, table, layout.columns, context.findings);
   const problemRows = request.whole ? problemRowsCsv(table, context.findings.faults()) : undefined;
   return { entries, stock, sheet: { rowsRead: table.rows.length, ...layout, problemRows } };
 }

@@ -67,7 +67,10 @@ function addFields({ stated, rows }, { row, item, exportId, condition, status, s
     if (kept === undefined) stated[field] = value;
     else if (!exportId && field === "notes") addNotes(value);
     else if (!exportId && typeof value === "number") stated[field] = Math.max(kept, value);
-    else if (comparable(String(kept ?? "")) !== comparable(String(value ?? ""))) {
+    else if (!exportId && field === "dueOn") {
+      stated.dueOn = kept < value ? kept : value;
+      warn(field, `Row ${rows[0]} is the same item with another date. An item has one, so the earliest is used.`);
+    } else if (comparable(String(kept ?? "")) !== comparable(String(value ?? ""))) {
       warn(
         field,
         `Row ${rows[0]} is the same item and says otherwise. An item has one value here, so the first is used.`,

@@ -15,6 +15,7 @@ const DECISIONS = {
   category: ({ subject, answer }) => `The category ${quoted(subject)} is taken as ${inWords(answer)}.`,
   status: ({ subject, answer }) => `The status ${quoted(subject)} is taken as ${inWords(answer)}.`,
   condition: ({ subject, answer }) => `The condition ${quoted(subject)} is taken as ${inWords(answer)}.`,
+  holder: ({ subject, answer }) => `A row with a name under ${quoted(subject)} is taken as ${inWords(answer)}.`,
   dateOrder: ({ example, answer }) =>
     `Dates such as ${quoted(example)} can be read two ways, and are read ${answer === "dayFirst" ? "day" : "month"} first.`,
 };

@@ -13,7 +13,7 @@ export const quoted = (written) => `“${shortened(written, QUOTED_LENGTH)}”`;
 export const unmarked = (cell) => cell.replace(/^="(.*)"$/, "$1").replace(/^'(?=[=+\-@]|\d[\d-]*$)/, "");
 
 const NOTHING =
-  /^[(<[]?(n[/.]?a\.?|nil|none|null|nan|nsl|nsn|cnr|unk(nown)?|tbd|blank|not (applicable|available|listed|serial[a-z]*)|(no|non)[ -]?(serial[a-z ]*|s\/?n|nsn)|\\N|[-–—?]+)[)>\]]?$/i;
+  /^[(<[]?(n[/.]?a\.?|nil|none|null|nan|nsl|nsn|cnr|unk(nown)?|tbd|blank|various|not (applicable|available|listed|serial[a-z]*)|(no|non)[ -]?(serial[a-z ]*|s\/?n|nsn)|\\N|[-–—?]+)[)>\]]?$/i;
 
 /** The ways that people and databases write "there is none". */
 export const isNothing = (written) => NOTHING.test(written);
@@ -50,10 +50,17 @@ export function readStockNumber(written) {
   throw invalidField("niin", `${quoted(written)} is no stock number. A NIIN has 9 digits and an NSN has 13.`);
 }
 
+// Beside a number these can only be units.
+const SHORT_UNITS = new Map(
+  Object.entries({ pc: "EA", unit: "EA", pr: "PR", pk: "PG", l: "LI", m: "MR", kg: "KG", tin: "CN" }),
+);
+
 /** `2 boxes` is `{number: "2", unit: "BX"}`, and `x3` is `{number: "3"}`. */
 export function splitUnit(written) {
   const [, number, word] = /^([\d.,][\d.,\s']{0,20}?) ?(\p{L}[\p{L} .]{0,14})$/u.exec(written) ?? [];
-  if (word && isKnownUnit(word)) return { number, unit: unitCodeOf(word) };
+  const unit =
+    word && (isKnownUnit(word) ? unitCodeOf(word) : SHORT_UNITS.get(word.toLowerCase().replace(/s?\.?$/, "")));
+  if (unit) return { number, unit };
   return { number: written.replace(/^[x×] ?(?=\d+$)|(?<=\d) ?[x×]$/i, "") };
 }
 

@@ -4,7 +4,7 @@ import { isStockNumber, isNothing, mayBeStockNumber, quoted, splitUnit, unmarked
 import { isDate } from "./dates.js";
 import { MAX_COLUMNS, namesItems } from "./header.js";
 import { meaningsOf, wordsOfHeading } from "./headings.js";
-import { knownCategory, knownStatus } from "./words.js";
+import { guessStatus, knownCategory, knownStatus, yesOrNo } from "./words.js";
 
 const SAMPLE_ROWS = 2000;
 
@@ -14,9 +14,10 @@ const always = () => true;
 const isAmount = (value) => /^[\d.,\s']+$/.test(splitUnit(value).number);
 const isWords = (value) =>
   /\p{L}{2}/u.test(value) && (/\s/.test(value) || !/^[\p{L}\d]*[-_./]?\d[\w./-]*$/u.test(value));
-const isYesOrNo = (value) => /^(y(es)?|no?|true|false|x)$/i.test(value);
+const isYesOrNo = (value) => yesOrNo(value) !== undefined;
 const isLineNumbers = (values) => values.every((value, at) => Number(value) === at + 1);
 const isCodes = (values) => !isLineNumbers(values) && !values.every(isYesOrNo);
+const isNames = most((value) => /\p{L}{2}/u.test(value) && !isYesOrNo(value) && !isDate(value));
 
 /** Whether a column's values fit a field: first under a plain heading, then under a vague one. */
 const FITS = {
@@ -31,10 +32,10 @@ const FITS = {
   stockTo: [some(isAmount), most(isAmount)],
   category: [always, most(knownCategory)],
   serialNumber: [isCodes, isCodes],
-  serialStatus: [always, most(knownStatus)],
+  serialStatus: [always, most((value) => knownStatus(value) || guessStatus(value) || isYesOrNo(value))],
   dueOn: [some(isDate), most(isDate)],
   dueBack: [some(isDate), most(isDate)],
-  holder: [isCodes, isCodes],
+  holder: [isCodes, isNames],
 };
 
 function fits(values, { field, isPlain }) {
@@ -123,7 +124,12 @@ function doubtAbout(column, columns) {
     const both = `${nameOfColumn(rival)} and ${nameOfColumn(column)}`;
     return `Two columns could be ${title(wanted)}: ${both}. The first is used, and the second ${outcome}.`;
   }
-  if (wanted && !field) return `The ${nameOfColumn(column)} ${outcome}.`;
+  if (wanted && !field) return `${nameOfColumn(column)} ${outcome}.`;
+  if (!field && meanings[0].field === "serialStatus" && most(isAmount)(values)) {
+    const advice = "Give what is out or broken a row of its own, with a status.";
+    return `${nameOfColumn(column)} is left out, and is not taken off the quantity on hand. ${advice}`;
+  }
+  if (!field && isLineNumbers(values)) return `${nameOfColumn(column)} seems to number the lines, and is left out.`;
   const example = quoted(values[0]);
   return `The values of ${nameOfColumn(column)}, such as ${example}, do not fit ${title(meanings[0].field)}, so it ${outcome}.`;
 }

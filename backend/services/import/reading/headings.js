@@ -41,16 +41,19 @@ const VAGUE = [
   ["material", "niin nomenclature partNumber nameDetail"],
   ["material number, item number, item code, product code", "niin partNumber"],
   ["stock", "quantity niin partNumber"],
-  ["count, balance, available, have, inventory, units, total", "quantity unitOfIssue"],
+  ["count, counted, actual, balance, have, inventory, amount, units, total", "quantity unitOfIssue"],
+  ["available, serviceable", "quantity serialStatus"],
+  ["stock level, level", "quantity stockTo"],
   ["unit", "unitOfIssue"],
   ["size, variant, color, colour", "nameDetail"],
   ["model", "partNumber"],
   ["required, par, RO, target", "stockTo"],
-  ["shelf, drawer, cabinet, rack, where", "location"],
+  ["shelf, drawer, cabinet, rack, storage, place, where", "location"],
   ["type, class, supply class, class of supply, group", "category fsc"],
   ["shop", "section"],
-  ["state", "serialStatus"],
-  ["assigned to", "holder"],
+  ["state, working, usable", "serialStatus"],
+  ["issued, out, checked out, signed out, on loan", "serialStatus holder"],
+  ["assigned to, signed for by, who, with, person, user", "holder"],
   ["due", "dueOn"],
 ];
 
@@ -63,9 +66,10 @@ const SUGGESTIVE = [
   ["serialNumber", /\bserial number\b/],
   ["partNumber", /\bpart number\b/],
   ["dueOn", /\b(due|expiration)\b/],
+  ["serialStatus", /^(?!.*\b(date|by|time)\b).*\b(status|issued|out|broken|damaged|unserviceable|lost|missing)\b/],
   ["minLevel", /\b(minimum|reorder (point|level))\b/],
   ["stockTo", /\b(maximum|authorized)\b/],
-  ["quantity", /\b(quantity|on hand|in stock|count)\b/],
+  ["quantity", /\b(quantity|on hand|in stock|unrestricted|count)\b/],
   ["nomenclature", /\b(nomenclature|description|(item|gear|equipment|material|asset) name)\b/],
   ["location", /\b(bin|location)\b/],
   ["notes", /\b(notes|remarks|comments)\b/],
@@ -77,6 +81,7 @@ const WHOLE_WORDS = {
   ...{ auth: "authorized", authorised: "authorized", req: "required", reqd: "required", cond: "condition" },
   ...{ desc: "description", descr: "description", nomen: "nomenclature", cal: "calibration", insp: "inspection" },
   ...{ exp: "expiration", expiry: "expiration", mfg: "mfr", manufacturer: "mfr", cat: "category", of: "" },
+  ...{ matl: "material", mat: "material", pt: "point", lvl: "level", stk: "stock", bal: "balance" },
 };
 
 /** A heading as lower-case whole words: `QtyO/H` and `Quantity on-hand` are both `quantity on hand`. */
@@ -106,7 +111,9 @@ for (const [field, headings] of Object.entries(PLAIN)) {
   learn(headings, (rank) => [{ field, rank, isPlain: true }, ...others]);
 }
 VAGUE.forEach(([headings, fields], line) =>
-  learn(headings, () => fields.split(" ").map((field, at) => ({ field, rank: LAST_RANK * (at + 1) + line }))),
+  learn(headings, (place) =>
+    fields.split(" ").map((field, at) => ({ field, rank: LAST_RANK * (at + 1) + line + place / 100 })),
+  ),
 );
 
 const lookUp = (words) => keysOf(words).reduce((found, key) => found ?? MEANINGS.get(key), undefined);

@@ -1,3 +1,4 @@
+import { isKnownUnit } from "#domain/units.js";
 import { isStockNumber, quoted, splitUnit } from "./cells.js";
 import { filledCells, holdsFigures, knownFieldsIn } from "./header.js";
 
@@ -26,7 +27,7 @@ const isIdentified = ({ niin = "", serialNumber, exportId }) => !!(isStockNumber
 const amountOf = ({ quantity = "" }) => Number(splitUnit(quantity).number.replace(",", ".")) || 0;
 
 /** Gives a function that says, for each row in turn, why it is no item. */
-function judgeOfRows(header, indexes) {
+function judgeOfRows(header, indexes, isLoneNameAnItem) {
   const columns = Object.values(indexes);
   const sums = { all: 0, group: 0 };
 
@@ -45,9 +46,10 @@ function judgeOfRows(header, indexes) {
     if (isIdentified(written)) return undefined;
     const filled = filledCells(cells);
     if (isTotal(row)) return "It was taken for a total.";
-    if (!amountOf(written) && FOOTER.test(filled[0])) return "It was taken for a footer.";
-    const isNameInPlainList = written.nomenclature && !("quantity" in indexes);
-    if (filled.length === 1 && !isNameInPlainList) return "It has only one cell, like a heading or a note.";
+    if (!amountOf(written) && !isKnownUnit(written.unitOfIssue ?? "") && FOOTER.test(filled[0]))
+      return "It was taken for a footer.";
+    if (filled.length > 1 || (written.nomenclature && isLoneNameAnItem(row))) return undefined;
+    return "It has only one cell, like a heading or a note.";
   }
 
   return (row) => {
@@ -63,17 +65,24 @@ const startsAnotherTable = ({ cells }) => !holdsFigures(cells) && knownFieldsIn(
 
 /**
  * The rows under a header that are meant as items, each with its cells by field in `written`. Every other filled row
- * is told to `onSkipped(row, message)`. A row under a second, different header has that header's row in `under`.
+ * is told to `findings`. A row under a second, different header has that header's row in `under`.
  */
-export function itemRowsOf(rows, header, indexes, onSkipped) {
+export function itemRowsOf(rows, header, indexes, { findings, questions }) {
   const skip = ({ row, cells }, reason) =>
-    onSkipped(row, `${quoted(filledCells(cells).join(" "))} is no item. ${reason}`);
+    findings.warning(row, null, `${quoted(filledCells(cells).join(" "))} is no item. ${reason}`, "no_item");
+  const below = rows.slice(header.at + 1);
+  // A few names alone head groups of items. Where most rows are so, the list has not been counted yet.
+  const usualOfLoneNames = () =>
+    below.filter(({ cells }) => filledCells(cells).length === 1).length * 2 > below.length ? "items" : "headings";
+  const loneNames = () => ({ options: ["headings", "items"], usual: usualOfLoneNames() });
+  const isLoneNameAnItem = ({ row }) =>
+    !("quantity" in indexes) || questions.settle("loneNames", null, row, loneNames).answer === "items";
   const columns = Object.entries(indexes);
-  const whyNoItem = judgeOfRows(header, indexes);
+  const whyNoItem = judgeOfRows(header, indexes, isLoneNameAnItem);
   const itemRows = [];
   let under;
   for (const row of rows.slice(0, header.firstAt)) skip(row, "It stands above the headings.");
-  for (const row of rows.slice(header.at + 1)) {
+  for (const row of below) {
     row.written = writtenIn(row, columns);
     const reason = whyNoItem(row);
     if (reason === REPEAT) under = undefined;

@@ -2,7 +2,7 @@ import { invalidField } from "#domain/errors.js";
 import { CATEGORIES } from "#domain/items.js";
 import { isNothing, quoted, readNumber, splitUnit } from "./cells.js";
 import { dateOrderOf, readingsOfDate } from "./dates.js";
-import { wordsOfHeading } from "./headings.js";
+import { meaningsOf, wordsOfHeading } from "./headings.js";
 import { DATE_FIELDS, NUMBER_FIELDS } from "./itemRows.js";
 import { decimalMarkOf } from "./numbers.js";
 import {
@@ -13,6 +13,8 @@ import {
   knownStatus,
   STATUSES,
   statusOfCondition,
+  statusOfYesOrNo,
+  yesOrNo,
 } from "./words.js";
 
 function numberReader({ rows, indexes, separator }) {
@@ -46,15 +48,31 @@ function dayReader({ rows, indexes }, questions, warn) {
   };
 }
 
-function statusReader({ rows }, questions) {
+function statusReader({ rows, header, indexes }, questions) {
+  const heading = header.cells[indexes.serialStatus] ?? "";
+  const guess = (word) => (yesOrNo(word) === undefined ? guessStatus(word) : statusOfYesOrNo(yesOrNo(word), heading));
   const hasConditionCodes = rows.some(({ written }) => /^a$/i.test(written.condition));
   const ask = (kind, row, word, usual) =>
     questions.settle(kind, word, row, () => ({ options: STATUSES, usual })).answer;
-  return (row, { serialStatus: word, condition, holder }, isExport) => {
-    const unstated = holder ? "issued" : "on_hand";
-    const stated =
-      word && !isNothing(word) && (knownStatus(word) ?? ask("status", row, word, guessStatus(word) ?? unstated));
-    const status = stated || unstated;
+  // "User" or "Assigned to" may name whoever looks after a shelf, most likely so if every row has one.
+  const isHolderVague = meaningsOf(header.cells[indexes.holder] ?? "").some(({ isPlain }) => !isPlain);
+  const holderQuestion = () => ({
+    options: ["issued", "on_hand"],
+    usual: rows.every(({ written }) => written.holder) ? "on_hand" : "issued",
+  });
+  const withHolder = (row) =>
+    isHolderVague ? questions.settle("holder", header.cells[indexes.holder], row, holderQuestion).answer : "issued";
+
+  function statedIn(row, { serialStatus: word, holder, quantity, serialNumber }) {
+    if (!word || (isNothing(word) && !guess(word))) return holder ? withHolder(row) : "on_hand";
+    const status = knownStatus(word) ?? ask("status", row, word, guess(word) ?? (holder ? "issued" : "on_hand"));
+    const isOutOfStock = status === "issued" && !holder && !serialNumber && quantity === "0";
+    return isOutOfStock ? "on_hand" : status;
+  }
+
+  return (row, cells, isExport) => {
+    const { condition } = cells;
+    const status = statedIn(row, cells);
     const byCondition =
       status === "on_hand" && !isExport && condition && statusOfCondition(condition, hasConditionCodes);
     return byCondition ? ask("condition", row, condition, byCondition) : status;

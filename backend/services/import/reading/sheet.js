@@ -56,8 +56,7 @@ export async function readSheet(bytes, choices, context) {
   if (!("quantity" in indexes || "serialNumber" in indexes)) {
     findings.warning(header.row, null, "No column holds the quantity, so every new item starts at 0.");
   }
-  const onSkipped = (row, message) => findings.warning(row, null, message, "no_item");
-  const table = { header, indexes, separator, rows: itemRowsOf(rows, header, indexes, onSkipped) };
+  const table = { header, indexes, separator, rows: itemRowsOf(rows, header, indexes, context) };
   if (table.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   const usualUnit = unitInHeading(header.cells[indexes.quantity]);
   return { layout, table, usualUnit, records: recordsOf(table, context) };

@@ -41,14 +41,25 @@ export const knownStatus = dictionary({
 });
 
 const OUT_OF_ORDER =
-  /\b(un-?ser|unsvc|u\/s\b|broke|damaged|defect|faulty|inop|nmc|deadlined?\b|dead\b|condemned|bad\b|repair\b|(not|non)\W?(work|func|serv|oper|usab)|unusable|out of (service|order))/;
+  /\b(un-?ser|unsvc|u\/s\b|broke|damaged|defect|faulty|inop|nmc|deadlined?\b|dead\b|condemned|bad\b|repair\b|(not|non)\W?(work|func|serv|oper|usab)|unusable|unavail|not avail|dnu\b|do not use|out of (service|order))/;
 
 export const guessStatus = guesser({
   lost: /\b(lost|missing|stolen)/,
   unserviceable: OUT_OF_ORDER,
-  turned_in: /\b(dispos|scrap|retired|transferred|sold\b|written off|drmo|(on|back) ?order)/,
+  turned_in: /\b(dispos|scrap|retired|transferred|sold\b|written off|drmo)/,
   issued: /\b(issued|(signed|checked|loaned) ?out|in use|assigned|on loan)/,
 });
+
+/** True, false, or undefined for any other text. */
+export const yesOrNo = (written) =>
+  /^(y(es)?|true|x)$/i.test(written) ? true : /^(no?|false)$/i.test(written) ? false : undefined;
+
+/** The status to suggest for a yes or a no under a heading such as "Serviceable" or "Checked out". */
+export function statusOfYesOrNo(isYes, heading) {
+  const named = knownStatus(heading) ?? guessStatus(heading) ?? "on_hand";
+  if (named === "on_hand") return isYes ? named : "unserviceable";
+  return isYes ? named : "on_hand";
+}
 
 /**
  * The status to suggest for a condition that may mean "not usable"; nothing for any other. `isCode` says that the
