@@ -1,5 +1,6 @@
 import { inTransaction } from "./connection.js";
 import { pagesOf } from "./copy.js";
+import { allTables } from "./schema.js";
 
 const TABLES = ["users", "knownSources", "organizations", "memberships", "memberEvents", "photoWithdrawals"];
 
@@ -17,17 +18,20 @@ export async function isBehind(present, backup) {
 
 /**
  * Brings what devices cannot be relied on to resend from a later SQLite database into an earlier one: accounts,
- * organizations, members, new sections, and the new photos for which `isStored(photo)` holds.
+ * organizations, members, sections, and the new photos for which `isStored(photo)` holds.
  */
 export const restoreAccounts = (later, earlier, isStored) =>
   inTransaction(earlier, async (trx) => {
-    for (const table of TABLES) {
+    // Both may be from an earlier release, which lacks some.
+    for (const table of (await allTables(later)).filter((name) => TABLES.includes(name))) {
       for await (const page of pagesOf(later, table)) await trx.insertInto(table).orReplace().values(page).execute();
     }
     // No section is deleted here: the earlier items, and the changes that phones will resend, may still be in it.
     for await (const page of pagesOf(later, "sections")) {
-      const live = page.map((section) => ({ ...section, deletedAt: null }));
-      await trx.insertInto("sections").orIgnore().values(live).execute();
+      for (const section of page) {
+        const insert = trx.insertInto("sections").values({ ...section, deletedAt: null });
+        await (section.deletedAt ? insert.orIgnore() : insert.orReplace()).execute();
+      }
     }
     for await (const page of pagesOf(later, "photos")) {
       for (const photo of page) {

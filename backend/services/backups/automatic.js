@@ -31,15 +31,14 @@ function makeRoom(parent, own, size) {
 async function removeUnlistedPhotos(parent) {
   const root = path.join(sharedPhotosIn(parent).dataDir, "photos");
   if (!fs.existsSync(root)) return;
-  const files = fs.readdirSync(root, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
-  const unlisted = new Set(files.map(({ parentPath, name }) => path.join(parentPath, name)));
+  const unlisted = new Set(fs.readdirSync(root, { recursive: true }).filter((name) => /\.(jpg|part)$/.test(name)));
   for (const { folder } of automaticIn(parent)) {
     if (!unlisted.size) return;
     await withDatabase(databaseOfBackup(folder), (db) =>
-      checkPhotoFiles(db, (key) => unlisted.delete(path.join(root, key)) || true),
+      checkPhotoFiles(db, (key) => unlisted.delete(path.normalize(key)) || true),
     );
   }
-  for (const file of unlisted) fs.rmSync(file);
+  for (const name of unlisted) fs.rmSync(path.join(root, name));
 }
 
 /** Makes a backup in BACKUP_DIR, and thins the installation's earlier ones. Those made by hand are never touched. */

@@ -8,7 +8,7 @@ const JOB_PROCESS = fileURLToPath(new URL("jobProcess.js", import.meta.url));
  * Resolves to `{folder?, problem?, warning?}`, and never rejects. `signal` ends the process.
  */
 export function runBackupJob({ dataDir, backupDir, database, s3 }, madeAt, signal) {
-  const execArgv = ["--max-old-space-size=128", "--max-semi-space-size=2"];
+  const execArgv = ["--max-old-space-size=256", "--max-semi-space-size=2"];
   const job = fork(JOB_PROCESS, {
     execArgv,
     stdio: ["ignore", "ignore", "pipe", "ipc"],

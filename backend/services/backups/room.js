@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { OperatorError } from "../../operatorError.js";
 
-const MOST_KEPT_FREE = 2 * 2 ** 30;
+const MOST_KEPT_FREE = 500 * 2 ** 20;
 
 export class NoRoom extends OperatorError {
   constructor(folder) {
@@ -9,7 +9,7 @@ export class NoRoom extends OperatorError {
   }
 }
 
-/** The bytes that backups may still take. A tenth of the disk, or 2 GB if that is less, is left for everything else. */
+/** The bytes that backups may still take. A tenth of the disk, or 500 MB if that is less, is left for everything else. */
 export function roomIn(folder) {
   const { bavail, blocks, bsize } = fs.statfsSync(folder);
   return bavail * bsize - Math.min((blocks * bsize) / 10, MOST_KEPT_FREE);

@@ -137,6 +137,8 @@ onUnix("a backup of release 0.1.0 is checked on read-only media, and restores", 
   await withDatabase({ sqlitePath: path.join(backup, "benchstock.sqlite") }, (db) => placeHold(db, "backup"));
   expect(await runWithReadOnly(media, "verify", backup)).toEqual(succeeded(AGREES));
   expect(await place.run("restore", media)).toEqual(succeeded(/Restored/));
+  fillAsFirstRelease(place.dataDir);
+  expect(await place.run("restore", backup, "--replace")).toEqual(succeeded(/members were kept/));
   jest.spyOn(console, "log").mockImplementation(() => {});
   await place.open();
   expect(await place.run("verify")).toEqual(succeeded(/4 items, .* and 1 photos\.\nEverything agrees/));

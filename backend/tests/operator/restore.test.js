@@ -57,10 +57,11 @@ test("after a restore, two phones resend what the backup missed, and each change
 
 test("a restore keeps later removals, members and sections, unless the database that knew them is gone", async () => {
   const server = await start();
-  const { admin, lead, maintainer } = await server.newUnit();
+  const { admin, lead, maintainer, sections } = await server.newUnit();
   const backup = await server.backUp();
   const setMember = ({ member }, fields) => admin.patch(`/members/${member.id}`, fields).expect(200);
   const added = (await admin.post("/sections", { name: "Added later" }).expect(201)).body;
+  await admin.patch(`/sections/${sections.a.id}`, { name: "Renamed later" }).expect(200);
   await setMember(maintainer, { status: "removed" });
   await setMember(lead, { sectionIds: [added.id] });
   const newcomer = (await server.newUnit()).admin;
@@ -82,6 +83,7 @@ test("a restore keeps later removals, members and sections, unless the database 
   for (let times = 0; times < 2; times++) {
     expect(await restoreAfter()).toEqual(succeeded(/members were kept/));
     expect(await statusOf(maintainer)).toBe("removed");
+    expect((await admin.get("/sections")).text).toContain("Renamed later");
     await Promise.all([lead, newcomer].map(server.signIn));
     await phone.syncOnce();
     await admin.get(`/items/${itemId}`).expect(200);
