@@ -1,4 +1,5 @@
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { jpeg } from "../backend/tests/support/images.js";
 import { eventually } from "../e2e/support/waiting.js";
 import { OTHER_NAME, OUR_NAME, startForgedSite, startOnNetwork, startWithApi, trustIn } from "./support/network.js";
@@ -86,7 +87,9 @@ describe.each([
     for (let quantity = 1; quantity <= 12; quantity++) {
       const item = await server.api.createItem(org, { quantity });
       await browser.open(`${address}/items/${item.id}`);
-      await browser.see("Benchstock");
+      await eventually(async () => expect(await browser.run("return document.body.innerText")).toMatch(/\w/));
+      // Each page is left at another moment of its first sync.
+      await sleep(quantity * 25);
     }
   });
 
