@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { TapShield } from "../components/Common";
+import { Confirmation } from "../components/Loans/Confirmation";
 import { SyncBanner } from "../components/Sync/SyncBanner";
 import { SyncButton } from "../components/Sync/SyncButton";
 import { ShellContext } from "../context/shell";
@@ -32,7 +33,7 @@ function describeStage(stage) {
     linking: { prefixes: ["benchstock://"], config: { initialRouteName: routes[0].name, screens } },
     shell: {
       places: routes.filter((route) => route.menu).sort((a, b) => a.menu.order - b.menu.order),
-      ...(stage === "member" && { StatusBanner: SyncBanner, StatusButton: SyncButton }),
+      ...(stage === "member" && { StatusBanner: SyncBanner, StatusButton: SyncButton, Confirmation }),
     },
   };
 }

@@ -5,6 +5,7 @@ import importing from "../screens/import/routes";
 import inspection from "../screens/inspection/routes";
 import inventory from "../screens/inventory/routes";
 import ledger from "../screens/ledger/routes";
+import loans from "../screens/loans/routes";
 import lookup from "../screens/lookup/routes";
 import orgs from "../screens/orgs/routes";
 import photos from "../screens/photos/routes";
@@ -17,7 +18,7 @@ import queue from "../screens/queue/routes";
  * - `outlivesSession` keeps the screen open when the stage changes.
  * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key.
  */
-const routes = [auth, orgs, dashboard, inventory, queue, photos, lookup, ledger, inspection, importing, admin].flat();
+const routes = [auth, orgs, dashboard, inventory, queue, photos, lookup, ledger, loans, inspection, importing, admin].flat();
 
 const HOMES = { signedOut: "SignIn", unverified: "VerifyEmail", noOrganization: "OrgSelect", member: "Dashboard" };
 

@@ -1,4 +1,6 @@
-import { isOverdue } from "@benchstock/domain/custody.js";
+import { personWithId } from "@benchstock/domain/changes/people.js";
+import { isOverdue, oldestFirst } from "@benchstock/domain/custody.js";
+import { rowsHolding } from "@benchstock/domain/search.js";
 
 const withItems = (view, rows, sectionIds) =>
   rows
@@ -8,10 +10,27 @@ const withItems = (view, rows, sectionIds) =>
 /** The open loans of some sections, or of all, oldest first. Each has its `item` and any `serial`. */
 export const listLoans = (view, sectionIds) => withItems(view, view.loans(), sectionIds);
 
-/** Those loans as `{personId, holder, loans}` for each person. Whoever has the oldest loan comes first. */
-export function loansByHolder(view, sectionIds) {
+export const loansOfItem = (view, itemId) => withItems(view, view.state.loansOn(itemId)).sort(oldestFirst);
+
+export const loansOfPerson = (view, personId) => withItems(view, view.state.loansOf(personId)).sort(oldestFirst);
+
+/** One loan, for as long as it is open. */
+export function loanWithId(view, id) {
+  const loan = view.state.loan(id);
+  return loan && !loan.deletedAt ? withItems(view, [loan])[0] : undefined;
+}
+
+export const serialsOnHand = (view, itemId) => view.serialsOf(itemId).filter(({ status }) => status === "on_hand");
+
+export const textOfLoan = ({ holder, jobRef, item, serial }) =>
+  [holder, jobRef, serial?.serialNumber, item.nomenclature, item.shopName, item.niin, item.partNumber].join(" ");
+
+export const searchLoans = (query, loans) => rowsHolding(query, loans, textOfLoan);
+
+/** Some loans as `{personId, holder, loans}` for each person, in the order of each one's first. */
+export function groupByHolder(loans) {
   const people = new Map();
-  for (const loan of listLoans(view, sectionIds)) {
+  for (const loan of loans) {
     const { personId, holder } = loan;
     if (!people.has(personId)) people.set(personId, { personId, holder, loans: [] });
     people.get(personId).loans.push(loan);
@@ -19,9 +38,23 @@ export function loansByHolder(view, sectionIds) {
   return [...people.values()];
 }
 
+export const loansByHolder = (view, sectionIds) => groupByHolder(listLoans(view, sectionIds));
+
 /** Those of the open loans that are past their time. */
-export const listOverdueLoans = (view, sectionIds, now = new Date().toISOString()) =>
+export const listOverdueLoans = (view, sectionIds, now = view.now()) =>
   listLoans(view, sectionIds).filter((loan) => isOverdue(loan, now));
 
 /** What is lost or broken and not yet settled, oldest first. Each has its `item` and any `serial`. */
 export const listIncidents = (view, sectionIds) => withItems(view, view.incidents(), sectionIds);
+
+/** A person's closed loans, newest first: some of the server's, and those whose issue is still on the device. */
+export function pastLoansOf(view, personId, serverLoans = []) {
+  const { state } = view;
+  const issued = view
+    .transactions()
+    .filter((line) => line.type === "issue" && line.loanId && personWithId(state, line.personId)?.id === personId)
+    .map((line) => ({ ...line, id: line.loanId, issued: line.quantity, since: line.occurredAt }));
+  const known = new Map([...issued, ...serverLoans].map((loan) => [loan.id, state.loan(loan.id) ?? loan]));
+  const closed = [...known.values()].filter(({ id }) => !loanWithId(view, id));
+  return withItems(view, closed).sort(oldestFirst).reverse();
+}

@@ -41,7 +41,7 @@ function WindowFrame({ title, back, footer, actions: given, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const { StatusBanner } = useContext(ShellContext);
+  const { StatusBanner, Confirmation } = useContext(ShellContext);
   const actions = useMemo(() => given?.filter(Boolean) ?? [], [given]);
   const hasBar = actions.length > 0 && !isWide;
   const focusListeners = useFocusOnReturn();
@@ -61,6 +61,7 @@ function WindowFrame({ title, back, footer, actions: given, children }) {
       <View role="main" style={styles.body} {...focusListeners}>
         {children(space.gutter + (footer || hasBar ? 0 : insets.bottom))}
       </View>
+      {Confirmation && <Confirmation bottomInset={footer || hasBar ? 0 : insets.bottom} />}
       {(!!footer || hasBar) && (
         <Footer bottomInset={insets.bottom} slim={!footer}>
           {footer}

@@ -7,7 +7,7 @@ import { PickRow } from "./PickRow";
 /** Chooses among the serials that can move. `onPick` gets the serial. */
 export function SerialField({ form, serials, whenNone, onPick }) {
   const { t } = useTranslation();
-  const { value, error } = useBoundField(form, "serialId");
+  const { value, onChange, error } = useBoundField(form, "serialId");
   const label = t("inventory.movement.serial");
   const isPicked = ({ id }) => id === value;
   return (
@@ -21,7 +21,7 @@ export function SerialField({ form, serials, whenNone, onPick }) {
               title={serial.serialNumber}
               subtitle={serialFacts(serial)}
               isPicked={isPicked(serial)}
-              onPress={() => onPick(serial)}
+              onPress={() => (onPick ? onPick(serial) : onChange(serial.id))}
             />
           )}
         </ShortList>

@@ -1,14 +1,7 @@
 import { LabelsScreen } from "./labels/LabelsScreen";
 import { SheetsScreen } from "./SheetsScreen";
-import { SignedOutScreen } from "./SignedOutScreen";
 
 export default [
-  {
-    name: "SignedOut",
-    path: "signed-out",
-    component: SignedOutScreen,
-    menu: { icon: "user-check", label: "inspection.signedOut.title", order: 35 },
-  },
   {
     name: "Sheets",
     path: "sheets",

@@ -1,0 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { undoTransactions } from "../../actions/undo";
+import { useAction } from "../../hooks/useAction";
+import { useView } from "../../hooks/useSnapshot";
+import { canUndo } from "../../queries/undo";
+import { hideConfirmation, useConfirmation } from "../../stores/confirmation";
+import { pageColumn, space } from "../../styles/tokens";
+import { formatWithPieces } from "../../utils/units";
+import { ErrorNotice, Notice, Stack } from "../Common";
+
+const SHOWN_MS = 15_000;
+
+function describe(t, view, [line, ...others]) {
+  if (line.undoes) return t("loans.confirmed.undone", { count: others.length + 1, name: line.nomenclature });
+  if (others.length) return t("loans.confirmed.several", { count: others.length + 1 });
+  const amount = line.serialNumber
+    ? t("inventory.serialNumbered", line)
+    : formatWithPieces(line.quantity, view.item(line.itemId));
+  return t(`loans.confirmed.${line.type}`, { amount, name: line.nomenclature, person: line.toFrom });
+}
+
+function Message({ ids, bottomInset }) {
+  const { t } = useTranslation();
+  const view = useView();
+  // One that the server has refused is no longer among the rows, and the banner speaks of it.
+  const lines = ids.map((id) => view.state.transaction(id)).filter(Boolean);
+  const undo = useAction(() => undoTransactions(lines));
+  if (!lines.length) return null;
+  const action = lines.some((line) => canUndo(view, line)) && { label: t("loans.undo.action"), onPress: undo.run };
+  return (
+    <Stack gap="xs" style={[styles.place, { marginBottom: bottomInset }]}>
+      <ErrorNotice error={undo.error} />
+      <Notice tone="good" message={describe(t, view, lines)} action={action} style={styles.notice} />
+    </Stack>
+  );
+}
+
+/** The message at the foot of a page that says what was just saved. `showConfirmation` raises it. */
+export function Confirmation({ bottomInset }) {
+  const ids = useConfirmation((confirmation) => confirmation.ids);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    const timer = ids.length && setTimeout(hideConfirmation, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [ids]);
+  return isFocused && ids.length > 0 ? <Message key={ids[0]} {...{ ids, bottomInset }} /> : null;
+}
+
+const styles = StyleSheet.create({
+  place: { ...pageColumn, paddingVertical: space.sm },
+  notice: { paddingVertical: space.sm },
+});

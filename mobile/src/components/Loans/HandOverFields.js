@@ -1,0 +1,36 @@
+import { isLent } from "@benchstock/domain/items.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { likelyJobs } from "../../queries/people";
+import { Notice, useBoundField } from "../Common";
+import { RecentField } from "../Movement/RecentField";
+import { PersonField } from "./PersonField";
+
+/** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. */
+export function PersonAndJob({ form, view, item, type, enrolls }) {
+  const { t } = useTranslation();
+  // Read once, so that a pull cannot move a choice under someone's finger.
+  const [jobs] = useState(() => likelyJobs(view));
+  const person = useBoundField(form, "toFrom");
+  return (
+    <>
+      <PersonField label={t(`inventory.movement.person.${type}`)} {...{ view, enrolls }} {...person} />
+      <RecentField
+        form={form}
+        name="jobRef"
+        recent={jobs}
+        label={t("inventory.fields.jobRef")}
+        placeholder={t(isLent(item) ? "inventory.movement.required" : "inventory.movement.optional")}
+        autoCapitalize="characters"
+      />
+    </>
+  );
+}
+
+/** Why the serial that a form was opened for cannot move, unless its status is one of those `allowed`. */
+export function StuckSerial({ serial, allowed }) {
+  const { t } = useTranslation();
+  if (!serial || allowed.includes(serial.status)) return null;
+  const names = { serial: t("inventory.serialNumbered", serial), holder: serial.holder };
+  return <Notice tone="caution" message={t(`loans.cannotMove.${serial.status}`, names)} />;
+}

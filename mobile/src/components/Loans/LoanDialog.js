@@ -1,0 +1,64 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { submitChange } from "../../actions/queue";
+import { useAction } from "../../hooks/useAction";
+import { newId } from "../../platform/ids";
+import { dayOf } from "../../utils/days";
+import { dueAtOf, dueChoiceOf, endOfDay } from "../../utils/dueBack";
+import { DayField, Dialog, ErrorNotice, ListRow } from "../Common";
+import { DueBackField } from "./DueBackField";
+import { LoanRow } from "./LoanRow";
+
+/** A tap saves the new time. */
+function DueChange({ view, loan }) {
+  const { t } = useTranslation();
+  const change = useAction((dueAt) => submitChange({ kind: "loan.update", clientId: newId(), loanId: loan.id, dueAt }));
+  const setDue = (dueAt) => dueAt !== loan.dueAt && change.run(dueAt);
+  return (
+    <>
+      <DueBackField
+        value={dueChoiceOf(loan.dueAt, view.now())}
+        onChange={(choice) => setDue(dueAtOf(choice, view.now()))}
+      />
+      <DayField
+        label={t("loans.due.otherDay")}
+        placeholder={t("common.choose")}
+        value={loan.dueAt ? dayOf(new Date(loan.dueAt)) : ""}
+        // A browser reports each digit of a year as it is typed.
+        onChange={(day) => day >= dayOf(new Date(loan.since)) && setDue(endOfDay(day))}
+      />
+      <ErrorNotice error={change.error} onRetry={change.retry} />
+    </>
+  );
+}
+
+/** All that can be done with a loan besides turning it in. */
+export function LoanDialog({ view, loan, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: loanId, item, itemId, serialId, personId } = loan;
+  const may = (right) => can(view.actor, right, item.sectionId);
+  const link = (screen, params) => ({
+    variant: "tinted",
+    onPress() {
+      onClose();
+      navigation.navigate(screen, params);
+    },
+  });
+  return (
+    <Dialog title={item.nomenclature} onClose={onClose}>
+      <LoanRow byHolder variant="bare" view={view} loan={loan} />
+      {may("issue") && <DueChange view={view} loan={loan} />}
+      {may("turnIn") && (
+        <ListRow icon="alert-triangle" title={t("loans.report.action")} {...link("Report", { itemId, loanId })} />
+      )}
+      <ListRow icon="user" title={t("loans.allOf", { name: loan.holder })} {...link("Person", { personId })} />
+      <ListRow
+        icon="package"
+        title={t("loans.openItem")}
+        {...link("ItemDetail", { itemId, ...(serialId && { serialId }) })}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,39 @@
+import { isOverdue } from "@benchstock/domain/custody.js";
+import { useTranslation } from "react-i18next";
+import { formatAge } from "../../utils/dates";
+import { describeDue } from "../../utils/dueBack";
+import { amountOf } from "../../utils/loans";
+import { joinFacts } from "../../utils/quantities";
+import { ListRow, Pill, Row, Text } from "../Common";
+import { PendingPill } from "../Inventory/ItemPills";
+
+export function OverduePill() {
+  const { t } = useTranslation();
+  return <Pill tone="bad" icon="alert-circle" label={t("loans.overdue")} />;
+}
+
+/**
+ * One loan of `queries/loans.js`. It is titled by its item or, `byHolder`, by who has it. Other props go to ListRow,
+ * or to the row that `as` names.
+ */
+export function LoanRow({ view, loan, byHolder, as: Base = ListRow, ...props }) {
+  const { t } = useTranslation();
+  const now = view.now();
+  const since = t("loans.outSince", { age: formatAge(loan.since, Date.parse(now)) });
+  const isLate = isOverdue(loan, now);
+  return (
+    <Base
+      title={byHolder ? loan.holder : loan.item.nomenclature}
+      subtitle={joinFacts(amountOf(loan), loan.jobRef)}
+      {...props}
+    >
+      <Text variant="small" tone={isLate ? "bad" : "quiet"}>
+        {joinFacts(since, loan.dueAt && describeDue(loan.dueAt, now))}
+      </Text>
+      <Row wrap gap="xs">
+        {isLate && <OverduePill />}
+        <PendingPill row={loan} />
+      </Row>
+    </Base>
+  );
+}

@@ -1,0 +1,67 @@
+import { idFrom } from "@benchstock/domain/ids.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { loansOfPerson, loanWithId } from "../../queries/loans";
+import { personFields } from "../../queries/people";
+import { showConfirmation } from "../../stores/confirmation";
+import { turnInOf } from "../../utils/loans";
+import { FormDialog, Icon, SubmitButton, Text, useBoundField } from "../Common";
+import { LoanRow } from "./LoanRow";
+import { PersonField } from "./PersonField";
+
+/** What the member may take back of all that a person holds. */
+export const returnableLoans = (view, personId) =>
+  loansOfPerson(view, personId).filter(({ item }) => can(view.actor, "turnIn", item.sectionId));
+
+/** Turns in a person's loans together. Any that did not come back can be unticked. */
+export function TurnInAllDialog({ view, person, onClose }) {
+  const { t } = useTranslation();
+  const formId = useClientId();
+  // A loan that is made while this is open has not been looked at, so it is left out.
+  const [listedIds] = useState(() => returnableLoans(view, person.id).map(({ id }) => id));
+  const loans = listedIds.map((id) => loanWithId(view, id)).filter(Boolean);
+  const form = useChangeForm({
+    schema: v.object({ toFrom: v.string(), keptIds: v.array(v.string()) }),
+    initialValues: { toFrom: person.name, keptIds: [] },
+    async save({ toFrom, keptIds }) {
+      for (const loan of loans.filter(({ id }) => !keptIds.includes(id))) {
+        await submitChange(turnInOf(loan, { clientId: idFrom(formId, loan.id), ...personFields(view, toFrom) }));
+      }
+      showConfirmation(listedIds.map((id) => idFrom(formId, id)));
+    },
+    onSaved: onClose,
+  });
+  const { keptIds } = useFormValues(form);
+  const isTicked = ({ id }) => !keptIds.includes(id);
+  const toggle = (loan) =>
+    form.setValue("keptIds", isTicked(loan) ? [...keptIds, loan.id] : keptIds.filter((id) => id !== loan.id));
+  const count = loans.filter(isTicked).length;
+  return (
+    <FormDialog
+      form={form}
+      title={t("loans.all.title", { name: person.name })}
+      onClose={onClose}
+      footer={<SubmitButton form={form} icon="check" disabled={!count} label={t("loans.all.confirm", { count })} />}
+    >
+      <Text tone="quiet">{t("loans.all.hint")}</Text>
+      {loans.map((loan) => (
+        <LoanRow
+          key={loan.id}
+          role="checkbox"
+          aria-checked={isTicked(loan)}
+          variant={isTicked(loan) ? "tinted" : "card"}
+          leading={<Icon name={isTicked(loan) ? "check-square" : "square"} />}
+          chevron={false}
+          onPress={() => toggle(loan)}
+          {...{ view, loan }}
+        />
+      ))}
+      <PersonField view={view} label={t("inventory.movement.person.turn_in")} {...useBoundField(form, "toFrom")} />
+    </FormDialog>
+  );
+}

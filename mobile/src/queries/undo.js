@@ -1,0 +1,22 @@
+import { personWithId } from "@benchstock/domain/changes/people.js";
+import { oppositeOf } from "@benchstock/domain/changes/undo.js";
+import { idFrom } from "@benchstock/domain/ids.js";
+import { previewChange } from "../sync/prepare.js";
+
+const NOTES = { receive: "Receipt undone" };
+
+/** The change, but for its `clientId`, that undoes a transaction; or null. A tool goes back out as it was lent. */
+export function undoOf({ state }, transaction) {
+  const holder = personWithId(state, transaction.personId)?.name;
+  const change = oppositeOf(transaction, { holder, note: NOTES[transaction.type] });
+  return change?.type === "issue" ? { ...change, dueAt: state.loan(transaction.loanId)?.dueAt } : change;
+}
+
+/** Whether the member could undo a transaction now. Of one that is too old to be on the device, nothing can be said. */
+export function canUndo(view, { id }) {
+  const transaction = view.state.transaction(id);
+  const change = transaction && undoOf(view, transaction);
+  return !!change && !previewChange(view, { ...change, clientId: idFrom(id, "preview") }).refusal;
+}
+
+export const isUndone = (view, { id }) => view.state.transactionsUndoing(id).length > 0;

@@ -1,0 +1,110 @@
+import { requireDetails } from "@benchstock/domain/changes/transaction.js";
+import { Refusal } from "@benchstock/domain/errors.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { Banner, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { Remaining } from "../../components/Movement/Remaining";
+import { PhotoField } from "../../components/Photos/PhotoField";
+import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
+import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useView } from "../../hooks/useSnapshot";
+import { hideConfirmation, showConfirmation } from "../../stores/confirmation";
+import { previewChange } from "../../sync/prepare";
+import { describeShare } from "../../utils/loans";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+
+/** Stand-ins for what has no effect on the stock, so that a quantity is previewed before the rest is filled in. */
+const UNFILLED = { toFrom: "-", jobRef: "-", cause: "lost", note: "---" };
+
+/** A screen whose `Form` gets the subject `{view, item, review, params, title}`, once the member may use it. */
+export const itemFormScreen = ({ titleKey, right, Form }) =>
+  function ItemFormScreen({ route: { params } }) {
+    const { t } = useTranslation();
+    const view = useView();
+    const title = t(titleKey);
+    const { page, rows } = useFormGate({
+      title,
+      view,
+      rows: { item: view.item(params.itemId), ...(params.reviewId && { review: view.review(params.reviewId) }) },
+      isAllowed: ({ item }) => can(view.actor, right, item.sectionId),
+    });
+    return page ?? <Form {...rows} {...{ view, params, title }} />;
+  };
+
+/**
+ * The form of an issue, a turn-in or a report, with its photo. `openingValues(subject)` fills it, and
+ * `toChange(subject, values)` gives the change's own fields or throws a Refusal.
+ */
+export function useHandOverForm(subject, { schema, openingValues, toChange }) {
+  const { view, item, review } = subject;
+  const clientId = useClientId();
+  const goBack = useGoBack();
+  const photos = usePhotoDraft({ itemId: item.id, transactionId: clientId, replaces: review?.id });
+  useEffect(hideConfirmation, []);
+
+  const changeOf = (values) => ({
+    // What is corrected still happened when it did.
+    ...{ clientId, replaces: review?.id, occurredAt: attemptOf(review)?.occurredAt },
+    ...toChange(subject, values),
+  });
+
+  function preview(typed) {
+    const { success, output } = v.safeParse(schema, { ...typed, ...UNFILLED });
+    // Once the change is saved the view includes it, and a preview would count it again.
+    if (!success || view.state.transaction(clientId)) return null;
+    try {
+      return previewChange(view, changeOf(output));
+    } catch (refusal) {
+      if (refusal instanceof Refusal) return { refusal };
+      throw refusal;
+    }
+  }
+
+  const form = useChangeForm({
+    schema,
+    initialValues: () => openingValues(subject),
+    save(values) {
+      const change = changeOf(values);
+      requireDetails(change, item);
+      return photos.saveWith(() => submitChange(change));
+    },
+    onSaved() {
+      goBack();
+      showConfirmation([clientId]);
+    },
+  });
+  return { form, photos, preview };
+}
+
+function Footer({ form, item, preview, confirmLabel }) {
+  return (
+    <>
+      <Remaining item={item} preview={preview(useFormValues(form))} />
+      <SubmitButton form={form} icon="check" label={confirmLabel} />
+    </>
+  );
+}
+
+/** Takes the subject, and what useHandOverForm gives. */
+export function HandOverPage({ title, photos, children, ...footer }) {
+  const { t } = useTranslation();
+  const { form, item } = footer;
+  const discardDialog = useDiscardGuard(form, photos.changed);
+  const onHand = t("inventory.movement.now", { quantity: formatQuantity(item.quantity, item.unitOfIssue) });
+  const facts = joinFacts(formatStockNumber(item) ?? item.partNumber, describeShare(item) ?? onHand, item.location);
+  return (
+    <Page title={title} footer={<Footer {...footer} />}>
+      <Banner slim title={item.nomenclature} subtitle={facts} />
+      {children}
+      <PhotoField draft={photos} />
+      {discardDialog}
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { loadLoansOfPerson } from "../../actions/history";
+import { Button, Card, ListRow, Text } from "../../components/Common";
+import { useLoad } from "../../hooks/useLoad";
+import { pastLoansOf } from "../../queries/loans";
+import { formatDateTime } from "../../utils/dates";
+import { amountOf } from "../../utils/loans";
+import { joinFacts } from "../../utils/quantities";
+
+const PAGE = 20;
+const MOST = 500;
+
+/** A person's closed loans: the server's, and those that the device knows of. */
+export function HasHeld({ view, person, onOpen }) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(PAGE);
+  const fromServer = useLoad(useCallback(() => loadLoansOfPerson(person.id, limit), [person.id, limit]));
+  const loans = pastLoansOf(view, person.id, fromServer.data?.loans);
+  const hasMore = limit < MOST && (loans.length > limit || !!fromServer.data?.next);
+  return (
+    <Card title={t("loans.people.hasHeld")}>
+      {loans.slice(0, limit).map((loan) => (
+        <ListRow
+          key={loan.id}
+          variant="bare"
+          title={loan.item.nomenclature}
+          subtitle={joinFacts(amountOf({ ...loan, quantity: loan.issued }), loan.jobRef)}
+          onPress={() => onOpen(loan)}
+        >
+          <Text variant="small" tone="quiet">
+            {[loan.since, loan.closedAt].filter(Boolean).map(formatDateTime).join(" – ")}
+          </Text>
+        </ListRow>
+      ))}
+      {!loans.length && !fromServer.loading && <Text tone="quiet">{t("loans.people.heldNothing")}</Text>}
+      {!!fromServer.error && (
+        <Text variant="small" tone="quiet">
+          {t("loans.people.partial")}
+        </Text>
+      )}
+      {hasMore && <Button compact variant="secondary" label={t("ledger.more")} onPress={() => setLimit(limit * 5)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, Card, EmptyState, ListPage, ListRow, Pill, Row, Text } from "../../components/Common";
+import { PendingPill } from "../../components/Inventory/ItemPills";
+import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { TransactionThumbnail } from "../../components/Photos/TransactionThumbnail";
+import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
+import { useView } from "../../hooks/useSnapshot";
+import { listIncidents } from "../../queries/loans";
+import { TRANSACTION_ICONS } from "../../styles/icons";
+import { formatDateTime } from "../../utils/dates";
+import { amountOf } from "../../utils/loans";
+import { joinFacts } from "../../utils/quantities";
+import { SectionFilter } from "./SectionFilter";
+import { SettleDialog } from "./SettleDialog";
+
+const RESULTS = ["restocked", "written_off"];
+
+function IncidentCard({ view, incident, onOpen, onSettle }) {
+  const { t } = useTranslation();
+  const { item, cause, holder, jobRef, note, since, userName } = incident;
+  const where = holder ? t("loans.incidents.with", { holder }) : t("loans.incidents.onShelf");
+  const settleButton = (result) => (
+    <Button
+      key={result}
+      compact
+      variant="secondary"
+      style={{ flexGrow: 1 }}
+      label={t(`loans.settle.${result}.action`)}
+      fullLabel={joinFacts(t(`loans.settle.${result}.action`), item.nomenclature, amountOf(incident))}
+      onPress={() => onSettle({ incident, result })}
+    />
+  );
+  return (
+    <Card>
+      <ListRow
+        variant="bare"
+        title={item.nomenclature}
+        subtitle={joinFacts(amountOf(incident), where, jobRef)}
+        onPress={onOpen}
+        action={<TransactionThumbnail transaction={incident} />}
+      />
+      <Row wrap gap="sm">
+        <Pill tone="bad" icon={TRANSACTION_ICONS[cause]} label={t(`inventory.types.${cause}`)} />
+        <PendingPill row={incident} />
+        <Text variant="small" tone="quiet">
+          {joinFacts(formatDateTime(since), userName)}
+        </Text>
+      </Row>
+      {!!note && <Text>{note}</Text>}
+      {can(view.actor, "adjust", item.sectionId) && <Row wrap gap="sm">{RESULTS.map(settleButton)}</Row>}
+    </Card>
+  );
+}
+
+/** What is lost or broken and not yet settled. Params: `section`. */
+export function IncidentsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const choice = useSectionChoice(view, route.params?.section ?? ALL);
+  const [settling, setSettling] = useState(null);
+  const incidents = view.complete ? listIncidents(view, choice.sectionIds) : [];
+  const title = t("loans.incidents.title");
+  const open = ({ itemId, serialId }) => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) });
+  const nothing = <EmptyState icon="check" title={t("loans.empty.incidents")} message={t("loans.emptyHint.incidents")} />;
+  return (
+    <>
+      <ListPage
+        title={title}
+        data={incidents}
+        renderItem={({ item: incident }) => (
+          <IncidentCard view={view} incident={incident} onOpen={() => open(incident)} onSettle={setSettling} />
+        )}
+        empty={view.complete ? nothing : <NotDownloaded view={view} />}
+      >
+        <Banner slim title={title} subtitle={incidents.length > 0 && t("loans.incidents.summary", { count: incidents.length })} />
+        {view.sections().length > 1 && <SectionFilter choice={choice} />}
+      </ListPage>
+      {settling && <SettleDialog {...settling} onClose={() => setSettling(null)} />}
+    </>
+  );
+}

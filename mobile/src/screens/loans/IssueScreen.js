@@ -1,0 +1,60 @@
+import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useBoundField } from "../../components/Common";
+import { DueBackField } from "../../components/Loans/DueBackField";
+import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
+import { HandOverQuantityField } from "../../components/Movement/QuantityField";
+import { SerialField } from "../../components/Movement/SerialField";
+import { RepeatLastIssue } from "../../components/Movement/Shortcuts";
+import { attemptOf } from "../../hooks/useChangeForm";
+import { serialsOnHand } from "../../queries/loans";
+import { personFields } from "../../queries/people";
+import { dueAtOf, dueChoiceOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
+import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
+import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
+
+const schema = handOverSchema("due");
+
+function openingValues(subject) {
+  const { view, item, review } = subject;
+  const attempt = attemptOf(review);
+  return {
+    ...typedValues(item, attempt),
+    serialId: openingSerialId(subject, serialsOnHand(view, item.id)),
+    due: attempt ? dueChoiceOf(attempt.dueAt, view.now()) : USUAL_DUE_CHOICE,
+  };
+}
+
+const toChange = ({ view, item }, { quantity, serialId, toFrom, jobRef, note, due }) => ({
+  ...{ kind: "transaction", type: "issue", itemId: item.id, jobRef, note },
+  ...personFields(view, toFrom),
+  ...(isSerialized(item) ? { serialId: serialId || undefined, quantity: 1 } : { quantity }),
+  ...(isLent(item) && { dueAt: dueAtOf(due, view.now()) }),
+});
+
+function IssueForm(subject) {
+  const { t } = useTranslation();
+  const { view, item } = subject;
+  const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
+  const { form } = handOver;
+  const due = useBoundField(form, "due");
+  const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
+  const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
+  return (
+    <HandOverPage {...subject} {...handOver} confirmLabel={t("inventory.movement.confirm.issue")}>
+      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand"]} />
+      {last && <RepeatLastIssue item={item} last={last} onFill={fill} />}
+      {isSerialized(item) ? (
+        <SerialField form={form} serials={serialsOnHand(view, item.id)} whenNone={t("inventory.movement.noSerials.issue")} />
+      ) : (
+        <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+      )}
+      <PersonAndJob type="issue" enrolls={isLent(item)} {...{ form, view, item }} />
+      {isLent(item) && <DueBackField {...due} />}
+    </HandOverPage>
+  );
+}
+
+/** Params: `itemId`, and any of `serialId` and `reviewId`. */
+export const IssueScreen = itemFormScreen({ titleKey: "inventory.types.issue", right: "issue", Form: IssueForm });

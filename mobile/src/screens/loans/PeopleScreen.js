@@ -1,0 +1,50 @@
+import { isOverdue } from "@benchstock/domain/custody.js";
+import { canSomewhere } from "@benchstock/domain/permissions.js";
+import { rowsHolding } from "@benchstock/domain/search.js";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, EmptyState, Initial, ListPage, ListRow, SearchField } from "../../components/Common";
+import { PendingPill } from "../../components/Inventory/ItemPills";
+import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { OverduePill } from "../../components/Loans/LoanRow";
+import { useView } from "../../hooks/useSnapshot";
+import { listPeople } from "../../queries/people";
+import { NameDialog } from "./NameDialog";
+
+export function PeopleScreen({ navigation }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const [query, setQuery] = useState("");
+  const [isAdding, setAdding] = useState(false);
+  const people = useMemo(() => rowsHolding(query, listPeople(view), ({ name }) => name), [view, query]);
+  const title = t("loans.people.title");
+  const because = query ? "name" : "people";
+
+  const renderRow = ({ item: person }) => (
+    <ListRow
+      leading={<Initial name={person.name} />}
+      title={person.name}
+      subtitle={person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: person.loans.length })}
+      trailing={person.loans.some((loan) => isOverdue(loan, view.now())) ? <OverduePill /> : <PendingPill row={person} />}
+      onPress={() => navigation.navigate("Person", { personId: person.id })}
+    />
+  );
+
+  const nobody = <EmptyState icon="users" title={t(`loans.empty.${because}`)} message={t("loans.emptyHint.people")} />;
+  const add = { icon: "user-plus", label: t("loans.people.add"), onPress: () => setAdding(true) };
+  return (
+    <>
+      <ListPage
+        title={title}
+        data={people}
+        renderItem={renderRow}
+        empty={view.complete ? nobody : <NotDownloaded view={view} />}
+        actions={[canSomewhere(view.actor, "issue") && add]}
+      >
+        <Banner slim title={title} subtitle={t("loans.people.about")} />
+        <SearchField label={t("loans.people.search")} value={query} onChange={setQuery} />
+      </ListPage>
+      {isAdding && <NameDialog view={view} typed={query} onClose={() => setAdding(false)} />}
+    </>
+  );
+}

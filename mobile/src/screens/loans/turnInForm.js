@@ -1,0 +1,95 @@
+import { loanNamed, standingId } from "@benchstock/domain/changes/loans.js";
+import { invalidField } from "@benchstock/domain/errors.js";
+import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import { NO_LOAN } from "../../components/Loans/LoanField";
+import { attemptOf } from "../../hooks/useChangeForm";
+import { i18n } from "../../i18n";
+import { loansOfItem, loanWithId, serialsOnHand } from "../../queries/loans";
+import { personFields } from "../../queries/people";
+import { isUndone } from "../../queries/undo";
+import { turnInOf } from "../../utils/loans";
+import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
+
+/** The `loanId` of a form that opened with nothing out. It counts as NO_LOAN only until a pull brings a loan. */
+const NOTHING_OUT = "nothing out";
+
+export const schema = handOverSchema("loanId", "serialStatus");
+
+export const isUnrecorded = ({ item }, { loanId }) =>
+  isLent(item) && (loanId === NO_LOAN || (loanId === NOTHING_OUT && !item.quantityOut));
+
+/** What a turn-in takes from its loan. */
+export function valuesOfLoan(loan) {
+  const { quantity, toFrom, jobRef } = turnInOf(loan);
+  return { quantity: String(quantity), toFrom, jobRef };
+}
+
+/** What keeps a refused turn-in from being sent as it was: its issue is "open" or "dismissed" in review, or "closed". */
+export function obstacleOf({ view, item, review }) {
+  const undoes = attemptOf(review)?.undoes;
+  if (!undoes) return null;
+  const reviewState = view.review(undoes)?.state;
+  if (reviewState && reviewState !== "replaced") return reviewState;
+  const id = standingId(view.state, undoes);
+  return (isLent(item) ? !loanWithId(view, id) : isUndone(view, { id })) ? "closed" : null;
+}
+
+/** The serials that may come back with no loan. That of a refused turn-in may have gone out again since. */
+export function unrecordedSerials(subject) {
+  const wanted = wantedSerial(subject);
+  const isOutAgain = subject.review && wanted?.status === "issued";
+  return [...(isOutAgain ? [wanted] : []), ...serialsOnHand(subject.view, subject.item.id)];
+}
+
+/** The loan that is chosen at first. One that was asked for and has closed is never swapped for another choice. */
+function openingLoanId(subject) {
+  const { view, item, review, params } = subject;
+  const attempt = attemptOf(review);
+  const serial = wantedSerial(subject);
+  const loans = loansOfItem(view, item.id);
+  if (attempt?.unrecorded) return NO_LOAN;
+  if (attempt?.undoes) return obstacleOf(subject) ? "" : (loanNamed(view.state, attempt.undoes)?.id ?? "");
+  if (params.loanId) return params.loanId;
+  if (serial) return serial.issueId ?? (serial.status === "on_hand" ? NO_LOAN : "");
+  if (review) return "";
+  return loans.length > 1 ? "" : (loans[0]?.id ?? NOTHING_OUT);
+}
+
+export function openingValues(subject) {
+  const { view, item, review } = subject;
+  const attempt = attemptOf(review);
+  const loanId = openingLoanId(subject);
+  const loan = loanWithId(view, loanId);
+  return {
+    ...typedValues(item, attempt ?? (loan && valuesOfLoan(loan))),
+    loanId,
+    serialId: openingSerialId(subject, unrecordedSerials(subject)),
+    serialStatus: attempt?.serialStatus ?? "on_hand",
+  };
+}
+
+/** A consumable's turn-in names an issue only as its Undo, and stops doing so once that can never land. */
+function undoneIssue(subject) {
+  const { undoes, isUndo } = attemptOf(subject.review) ?? {};
+  return ["dismissed", "closed"].includes(obstacleOf(subject)) ? {} : { undoes, isUndo };
+}
+
+function closedLoan({ view, review }, { loanId, serialStatus }) {
+  const loan = view.state.loan(loanId);
+  if (!loan) throw invalidField("loanId", i18n.t("loans.turnInForm.choose"));
+  return {
+    undoes: loan.id,
+    ...(loan.serialId && { serialId: loan.serialId, serialStatus, quantity: 1 }),
+    // A loan cannot close before it began.
+    ...(attemptOf(review)?.occurredAt < loan.since && { occurredAt: undefined }),
+  };
+}
+
+export function toChange(subject, values) {
+  const { view, item } = subject;
+  const { quantity, serialId, toFrom, jobRef, note } = values;
+  const change = { kind: "transaction", type: "turn_in", itemId: item.id, quantity, jobRef, note, ...personFields(view, toFrom) };
+  if (!isLent(item)) return { ...change, ...undoneIssue(subject) };
+  if (!isUnrecorded(subject, values)) return { ...change, ...closedLoan(subject, values) };
+  return { ...change, unrecorded: true, ...(isSerialized(item) && { serialId: serialId || undefined, quantity: 1 }) };
+}

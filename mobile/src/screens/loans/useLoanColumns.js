@@ -1,0 +1,53 @@
+import { isOverdue } from "@benchstock/domain/custody.js";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { CellButton, CellText, Icon, namedColumn } from "../../components/Common";
+import { PendingPill } from "../../components/Inventory/ItemPills";
+import { OverduePill } from "../../components/Loans/LoanRow";
+import { turnInAction } from "../../components/Loans/OpenLoanRow";
+import { formatDateTime } from "../../utils/dates";
+import { formatDueTime } from "../../utils/dueBack";
+import { amountOf } from "../../utils/loans";
+
+const timeOf = (time) => (time ? Date.parse(time) : null);
+
+/** The table of what is signed out. `onOpen` takes a loan. */
+export function useLoanColumns(view, onOpen) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return useMemo(() => {
+    const column = (key, width, fields) => ({ key, width, label: t(`loans.columns.${key}`), sortBy: fields.text, ...fields });
+    const holderCell = ({ holder, personId }) => (
+      <CellButton plain text={holder} style={{ flexShrink: 1 }} onPress={() => navigation.navigate("Person", { personId })} />
+    );
+    const itemCell = (loan) => (
+      <>
+        <CellText strong>{loan.item.nomenclature}</CellText>
+        {isOverdue(loan, view.now()) && <OverduePill />}
+        <PendingPill row={loan} />
+      </>
+    );
+    function actionCell(loan) {
+      const turnIn = turnInAction(t, navigation, view, loan);
+      return (
+        <>
+          {turnIn && <CellButton text={turnIn.label} label={turnIn.fullLabel} onPress={turnIn.onPress} />}
+          <CellButton plain label={t("loans.more", { name: loan.item.nomenclature })} onPress={() => onOpen(loan)}>
+            <Icon name="more-horizontal" size={18} />
+          </CellButton>
+        </>
+      );
+    }
+    return [
+      column("holder", 130, { grow: 1, sortBy: (loan) => loan.holder, render: holderCell }),
+      namedColumn("item", 220, { grow: 4, sortBy: (loan) => loan.item.nomenclature, render: itemCell }),
+      column("amount", 110, { optional: 1, grow: 1, text: amountOf }),
+      namedColumn("job", 92, { optional: 4, grow: 1, text: (loan) => loan.jobRef }),
+      namedColumn("section", 100, { optional: 6, text: ({ item }) => view.section(item.sectionId)?.name }),
+      column("since", 142, { optional: 5, tone: "quiet", text: ({ since }) => formatDateTime(since), sortBy: ({ since }) => timeOf(since) }),
+      column("due", 110, { optional: 3, text: ({ dueAt }) => dueAt && formatDueTime(dueAt), sortBy: ({ dueAt }) => timeOf(dueAt) }),
+      namedColumn("action", 140, { optional: 2, hideLabel: true, render: actionCell }),
+    ];
+  }, [t, navigation, view, onOpen]);
+}

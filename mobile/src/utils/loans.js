@@ -1,0 +1,35 @@
+import { quantityOwned } from "@benchstock/domain/custody.js";
+import { i18n } from "../i18n";
+import { formatQuantity } from "./quantities";
+
+const HOLDERS_NAMED = 2;
+
+/** What a loan or an incident is of, given its `item` and any `serial`: the serial, or a quantity. */
+export const amountOf = ({ item, serial, quantity }) =>
+  serial ? i18n.t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue);
+
+/** "1 of 3 in", for a tool that is not all on the shelf. Otherwise null. */
+export function describeShare(item) {
+  const owned = quantityOwned(item);
+  return owned > item.quantity ? i18n.t("loans.where.share", { quantity: item.quantity, owned }) : null;
+}
+
+/** "out to SGT Example, 1 lost or broken", from an item's open loans. */
+export function describeAway(item, loans) {
+  const holders = [...new Set(loans.map(({ holder }) => holder))];
+  const [first, second] = holders;
+  const key = holders.length > HOLDERS_NAMED ? "many" : second ? "two" : "one";
+  const parts = [
+    first && i18n.t(`loans.where.${key}`, { first, second, others: holders.length - 1 }),
+    item.quantityMissing > 0 && i18n.t("loans.where.missing", { quantity: item.quantityMissing }),
+  ];
+  return parts.filter(Boolean).join(", ");
+}
+
+/** The turn-in that closes a loan, carried back by its holder unless `fields` say otherwise. */
+export const turnInOf = ({ id, itemId, serialId, quantity, holder, personId, jobRef }, fields) => ({
+  ...{ kind: "transaction", type: "turn_in", itemId, serialId, quantity, undoes: id },
+  // A loan that was imported may have no job, and a tool's turn-in needs one.
+  ...{ toFrom: holder, personId, jobRef: jobRef ?? i18n.t("loans.noJob") },
+  ...fields,
+});
