@@ -1,4 +1,4 @@
 import { createContext } from "react";
 
-/** What the navigator lends to every page frame: the routes of the menu, and the sync banner and button. */
-export const ShellContext = createContext({ places: [], StatusBanner: null, StatusButton: null });
+/** What the navigator lends every page frame: the menu's routes, the sync banner and button, and the confirming message. */
+export const ShellContext = createContext({ places: [], StatusBanner: null, StatusButton: null, Confirmation: null });

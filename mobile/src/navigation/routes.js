@@ -18,7 +18,20 @@ import queue from "../screens/queue/routes";
  * - `outlivesSession` keeps the screen open when the stage changes.
  * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key.
  */
-const routes = [auth, orgs, dashboard, inventory, queue, photos, lookup, ledger, loans, inspection, importing, admin].flat();
+const routes = [
+  auth,
+  orgs,
+  dashboard,
+  inventory,
+  queue,
+  photos,
+  lookup,
+  ledger,
+  loans,
+  inspection,
+  importing,
+  admin,
+].flat();
 
 const HOMES = { signedOut: "SignIn", unverified: "VerifyEmail", noOrganization: "OrgSelect", member: "Dashboard" };
 

@@ -29,7 +29,14 @@ export function LoanField({ form, view, item, label, noLoan, onPick }) {
   }
 
   const rowOf = (loan) => (
-    <LoanRow key={loan.id} byHolder as={PickRow} isPicked={loan === chosen} onPress={() => pick(loan)} {...{ view, loan }} />
+    <LoanRow
+      key={loan.id}
+      byHolder
+      as={PickRow}
+      isPicked={loan === chosen}
+      onPress={() => pick(loan)}
+      {...{ view, loan }}
+    />
   );
   return (
     <Field label={label} error={error}>
@@ -38,13 +45,23 @@ export function LoanField({ form, view, item, label, noLoan, onPick }) {
         {isFolded ? (
           chosen && rowOf(chosen)
         ) : (
-          <ShortList rows={loans} searchLabel={t("loans.searchHolders")} textOf={textOfLoan} isPinned={(loan) => loan === chosen}>
+          <ShortList
+            rows={loans}
+            searchLabel={t("loans.searchHolders")}
+            textOf={textOfLoan}
+            isPinned={(loan) => loan === chosen}
+          >
             {rowOf}
           </ShortList>
         )}
         {noLoan && !(isFolded && chosen) && <PickRow {...noLoan} isPicked={value === NO_LOAN} onPress={() => pick()} />}
         {isFolded && (
-          <Button compact variant="secondary" label={t("loans.otherLoans", { count: loans.length })} onPress={() => setUnfolded(true)} />
+          <Button
+            compact
+            variant="secondary"
+            label={t("loans.otherLoans", { count: loans.length })}
+            onPress={() => setUnfolded(true)}
+          />
         )}
       </Stack>
     </Field>

@@ -32,6 +32,10 @@ export function OpenLoanRow({ onOpen, ...row }) {
   const { t } = useTranslation();
   const turnIn = turnInAction(t, useNavigation(), row.view, row.loan);
   return (
-    <LoanRow {...row} onPress={() => onOpen(row.loan)} action={turnIn && <Button compact variant="secondary" {...turnIn} />} />
+    <LoanRow
+      {...row}
+      onPress={() => onOpen(row.loan)}
+      action={turnIn && <Button compact variant="secondary" {...turnIn} />}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { InventoryScreen } from "./InventoryScreen";
 import { ItemDetailScreen } from "./ItemDetailScreen";
 import { ItemEditorScreen } from "./ItemEditorScreen";
@@ -17,9 +16,6 @@ export default [
   { name: "ItemEditor", path: "edit-item", component: ItemEditorScreen },
   { name: "SerialEditor", path: "items/:itemId/serial", component: SerialEditorScreen },
   { name: "Transfer", path: "items/:itemId/transfer", component: TransferScreen },
-  ...Object.entries(MOVEMENT_SCREENS).map(([type, name]) => ({
-    name,
-    path: `items/:itemId/${type.replace("_", "-")}`,
-    component: movementScreen(type),
-  })),
+  { name: "Adjust", path: "items/:itemId/adjust", component: movementScreen("adjust") },
+  { name: "Receive", path: "items/:itemId/receive", component: movementScreen("receive") },
 ];

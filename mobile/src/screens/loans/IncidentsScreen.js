@@ -49,7 +49,11 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
         </Text>
       </Row>
       {!!note && <Text>{note}</Text>}
-      {can(view.actor, "adjust", item.sectionId) && <Row wrap gap="sm">{RESULTS.map(settleButton)}</Row>}
+      {can(view.actor, "adjust", item.sectionId) && (
+        <Row wrap gap="sm">
+          {RESULTS.map(settleButton)}
+        </Row>
+      )}
     </Card>
   );
 }
@@ -63,7 +67,9 @@ export function IncidentsScreen({ navigation, route }) {
   const incidents = view.complete ? listIncidents(view, choice.sectionIds) : [];
   const title = t("loans.incidents.title");
   const open = ({ itemId, serialId }) => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) });
-  const nothing = <EmptyState icon="check" title={t("loans.empty.incidents")} message={t("loans.emptyHint.incidents")} />;
+  const nothing = (
+    <EmptyState icon="check" title={t("loans.empty.incidents")} message={t("loans.emptyHint.incidents")} />
+  );
   return (
     <>
       <ListPage
@@ -74,7 +80,11 @@ export function IncidentsScreen({ navigation, route }) {
         )}
         empty={view.complete ? nothing : <NotDownloaded view={view} />}
       >
-        <Banner slim title={title} subtitle={incidents.length > 0 && t("loans.incidents.summary", { count: incidents.length })} />
+        <Banner
+          slim
+          title={title}
+          subtitle={incidents.length > 0 && t("loans.incidents.summary", { count: incidents.length })}
+        />
         {view.sections().length > 1 && <SectionFilter choice={choice} />}
       </ListPage>
       {settling && <SettleDialog {...settling} onClose={() => setSettling(null)} />}

@@ -46,7 +46,11 @@ function IssueForm(subject) {
       <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand"]} />
       {last && <RepeatLastIssue item={item} last={last} onFill={fill} />}
       {isSerialized(item) ? (
-        <SerialField form={form} serials={serialsOnHand(view, item.id)} whenNone={t("inventory.movement.noSerials.issue")} />
+        <SerialField
+          form={form}
+          serials={serialsOnHand(view, item.id)}
+          whenNone={t("inventory.movement.noSerials.issue")}
+        />
       ) : (
         <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}

@@ -11,7 +11,12 @@ import { namesLike } from "../../queries/people";
 /** The others on the roster, those with a like name first. */
 function candidatesFor(view, person) {
   const others = view.people().filter(({ id }) => id !== person.id);
-  const alike = new Set(namesLike(person.name, others.map(({ name }) => name)));
+  const alike = new Set(
+    namesLike(
+      person.name,
+      others.map(({ name }) => name),
+    ),
+  );
   return [...others.filter(({ name }) => alike.has(name)), ...others.filter(({ name }) => !alike.has(name))];
 }
 
@@ -34,8 +39,15 @@ export function MergeDialog({ view, person, onClose }) {
   return (
     <Dialog title={t("loans.people.merge")} onClose={onClose} footer={footer}>
       <Text>{t("loans.people.mergeHint", person)}</Text>
-      <ShortList rows={candidatesFor(view, person)} searchLabel={t("loans.people.search")} textOf={({ name }) => name} isPinned={isPicked}>
-        {(other) => <PickRow key={other.id} title={other.name} isPicked={isPicked(other)} onPress={() => setInto(other)} />}
+      <ShortList
+        rows={candidatesFor(view, person)}
+        searchLabel={t("loans.people.search")}
+        textOf={({ name }) => name}
+        isPinned={isPicked}
+      >
+        {(other) => (
+          <PickRow key={other.id} title={other.name} isPicked={isPicked(other)} onPress={() => setInto(other)} />
+        )}
       </ShortList>
     </Dialog>
   );

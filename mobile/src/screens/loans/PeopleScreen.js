@@ -25,7 +25,9 @@ export function PeopleScreen({ navigation }) {
       leading={<Initial name={person.name} />}
       title={person.name}
       subtitle={person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: person.loans.length })}
-      trailing={person.loans.some((loan) => isOverdue(loan, view.now())) ? <OverduePill /> : <PendingPill row={person} />}
+      trailing={
+        person.loans.some((loan) => isOverdue(loan, view.now())) ? <OverduePill /> : <PendingPill row={person} />
+      }
       onPress={() => navigation.navigate("Person", { personId: person.id })}
     />
   );

@@ -22,9 +22,17 @@ const DIALOGS = { rename: NameDialog, merge: MergeDialog, turnInAll: TurnInAllDi
 function LeadActions({ view, person, onOpen }) {
   const { t } = useTranslation();
   const isRetired = !person.retiredAt;
-  const retire = useAction(() => submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isRetired }));
+  const retire = useAction(() =>
+    submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isRetired }),
+  );
   const button = (name, icon, onPress) => (
-    <Button compact variant="secondary" style={{ flexGrow: 1 }} label={t(`loans.people.${name}`)} {...{ icon, onPress }} />
+    <Button
+      compact
+      variant="secondary"
+      style={{ flexGrow: 1 }}
+      label={t(`loans.people.${name}`)}
+      {...{ icon, onPress }}
+    />
   );
   return (
     <>

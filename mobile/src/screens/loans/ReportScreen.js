@@ -55,7 +55,11 @@ function ReportForm(subject) {
       <FormChips form={form} name="cause" label={t("loans.report.cause")} options={causes} />
       <LoanField {...{ form, view, item }} label={t("loans.report.where")} noLoan={shelf} />
       {isSerialized(item) && isOnShelf && (
-        <SerialField form={form} serials={serialsOnHand(view, item.id)} whenNone={t("inventory.movement.noSerials.issue")} />
+        <SerialField
+          form={form}
+          serials={serialsOnHand(view, item.id)}
+          whenNone={t("inventory.movement.noSerials.issue")}
+        />
       )}
       {!isSerialized(item) && <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
       <FormText multiline form={form} name="note" label={t("loans.report.note")} />

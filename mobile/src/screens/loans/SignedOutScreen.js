@@ -1,6 +1,19 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Chip, EmptyState, Fill, Icon, ListPage, Row, SearchField, Text, Toolbar, Touchable } from "../../components/Common";
+import {
+  Banner,
+  Button,
+  Chip,
+  EmptyState,
+  Fill,
+  Icon,
+  ListPage,
+  Row,
+  SearchField,
+  Text,
+  Toolbar,
+  Touchable,
+} from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
 import { returnableLoans, TurnInAllDialog } from "../../components/Loans/TurnInAll";
@@ -63,7 +76,10 @@ export function SignedOutScreen({ navigation, route: { params = {} } }) {
   const loans = useMemo(() => people.flatMap((person) => person.loans), [people]);
   const rows = useMemo(() => people.flatMap(rowsOf), [people]);
   const title = t("loans.title");
-  const summary = t("loans.summary", { count: loans.length, people: t("loans.people.count", { count: people.length }) });
+  const summary = t("loans.summary", {
+    count: loans.length,
+    people: t("loans.people.count", { count: people.length }),
+  });
 
   const renderRow = ({ item: row }) =>
     row.isPerson ? (
@@ -88,8 +104,17 @@ export function SignedOutScreen({ navigation, route: { params = {} } }) {
         table={{ columns, rows: loans, renderPane: itemPane }}
         empty={<Nothing view={view} because={query ? "query" : onlyOverdue ? "overdue" : "all"} />}
         actions={[
-          { icon: "alert-triangle", label: t("loans.incidents.title"), onPress: () => navigation.navigate("Incidents") },
-          { icon: "users", label: t("loans.people.title"), variant: "secondary", onPress: () => navigation.navigate("People") },
+          {
+            icon: "alert-triangle",
+            label: t("loans.incidents.title"),
+            onPress: () => navigation.navigate("Incidents"),
+          },
+          {
+            icon: "users",
+            label: t("loans.people.title"),
+            variant: "secondary",
+            onPress: () => navigation.navigate("People"),
+          },
         ]}
       >
         <Toolbar>

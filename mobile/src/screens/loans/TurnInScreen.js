@@ -10,17 +10,33 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { loanWithId } from "../../queries/loans";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
-import { isUnrecorded, obstacleOf, openingValues, schema, toChange, unrecordedSerials, valuesOfLoan } from "./turnInForm";
+import {
+  isUnrecorded,
+  obstacleOf,
+  openingValues,
+  schema,
+  toChange,
+  unrecordedSerials,
+  valuesOfLoan,
+} from "./turnInForm";
 
 function SerialCondition({ form }) {
   const { t } = useTranslation();
   const isDamaged = useFormValues(form).serialStatus === "unserviceable";
-  const options = ["on_hand", "unserviceable"].map((value) => ({ value, label: t(`inventory.movement.conditions.${value}`) }));
+  const options = ["on_hand", "unserviceable"].map((value) => ({
+    value,
+    label: t(`inventory.movement.conditions.${value}`),
+  }));
   return (
     <>
       <FormChips form={form} name="serialStatus" label={t("inventory.fields.condition")} options={options} />
       {isDamaged && (
-        <FormText form={form} name="note" label={t("loans.turnInForm.damage")} placeholder={t("inventory.movement.optional")} />
+        <FormText
+          form={form}
+          name="note"
+          label={t("loans.turnInForm.damage")}
+          placeholder={t("inventory.movement.optional")}
+        />
       )}
     </>
   );
@@ -51,9 +67,15 @@ function WhatComesBack({ form, subject }) {
           {...{ form, view, item }}
         />
       )}
-      {unrecorded && <Notice tone="caution" message={t(`loans.turnInForm.${isSerialized(item) ? "serialOnHand" : "adds"}`)} />}
+      {unrecorded && (
+        <Notice tone="caution" message={t(`loans.turnInForm.${isSerialized(item) ? "serialOnHand" : "adds"}`)} />
+      )}
       {isSerialized(item) && unrecorded && (
-        <SerialField form={form} serials={unrecordedSerials(subject)} whenNone={t("inventory.movement.noSerials.turn_in")} />
+        <SerialField
+          form={form}
+          serials={unrecordedSerials(subject)}
+          whenNone={t("inventory.movement.noSerials.turn_in")}
+        />
       )}
       {isSerialized(item) && !unrecorded && <SerialCondition form={form} />}
     </>
@@ -77,7 +99,9 @@ function TurnInForm(subject) {
       {isLent(item) && <WhatComesBack form={form} subject={subject} />}
       {!isSerialized(item) && <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
       <PersonAndJob type="turn_in" enrolls={isUnrecorded(subject, values)} {...{ form, view, item }} />
-      {loan && !review && <Button compact variant="dangerPlain" icon="alert-triangle" label={t("loans.report.action")} onPress={report} />}
+      {loan && !review && (
+        <Button compact variant="dangerPlain" icon="alert-triangle" label={t("loans.report.action")} onPress={report} />
+      )}
     </HandOverPage>
   );
 }

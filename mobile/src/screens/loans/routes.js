@@ -1,8 +1,10 @@
 import { IncidentsScreen } from "./IncidentsScreen";
+import { IssueScreen } from "./IssueScreen";
 import { PeopleScreen } from "./PeopleScreen";
 import { PersonScreen } from "./PersonScreen";
 import { ReportScreen } from "./ReportScreen";
 import { SignedOutScreen } from "./SignedOutScreen";
+import { TurnInScreen } from "./TurnInScreen";
 
 export default [
   {
@@ -14,5 +16,7 @@ export default [
   { name: "Incidents", path: "lost-and-broken", component: IncidentsScreen },
   { name: "People", path: "people", component: PeopleScreen },
   { name: "Person", path: "people/:personId", component: PersonScreen },
+  { name: "Issue", path: "items/:itemId/issue", component: IssueScreen },
+  { name: "TurnIn", path: "items/:itemId/turn-in", component: TurnInScreen },
   { name: "Report", path: "items/:itemId/report", component: ReportScreen },
 ];

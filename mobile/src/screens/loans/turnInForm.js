@@ -88,7 +88,15 @@ function closedLoan({ view, review }, { loanId, serialStatus }) {
 export function toChange(subject, values) {
   const { view, item } = subject;
   const { quantity, serialId, toFrom, jobRef, note } = values;
-  const change = { kind: "transaction", type: "turn_in", itemId: item.id, quantity, jobRef, note, ...personFields(view, toFrom) };
+  const change = {
+    kind: "transaction",
+    type: "turn_in",
+    itemId: item.id,
+    quantity,
+    jobRef,
+    note,
+    ...personFields(view, toFrom),
+  };
   if (!isLent(item)) return { ...change, ...undoneIssue(subject) };
   if (!isUnrecorded(subject, values)) return { ...change, ...closedLoan(subject, values) };
   return { ...change, unrecorded: true, ...(isSerialized(item) && { serialId: serialId || undefined, quantity: 1 }) };

@@ -17,9 +17,20 @@ export function useLoanColumns(view, onOpen) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return useMemo(() => {
-    const column = (key, width, fields) => ({ key, width, label: t(`loans.columns.${key}`), sortBy: fields.text, ...fields });
+    const column = (key, width, fields) => ({
+      key,
+      width,
+      label: t(`loans.columns.${key}`),
+      sortBy: fields.text,
+      ...fields,
+    });
     const holderCell = ({ holder, personId }) => (
-      <CellButton plain text={holder} style={{ flexShrink: 1 }} onPress={() => navigation.navigate("Person", { personId })} />
+      <CellButton
+        plain
+        text={holder}
+        style={{ flexShrink: 1 }}
+        onPress={() => navigation.navigate("Person", { personId })}
+      />
     );
     const itemCell = (loan) => (
       <>
@@ -45,8 +56,17 @@ export function useLoanColumns(view, onOpen) {
       column("amount", 110, { optional: 1, grow: 1, text: amountOf }),
       namedColumn("job", 92, { optional: 4, grow: 1, text: (loan) => loan.jobRef }),
       namedColumn("section", 100, { optional: 6, text: ({ item }) => view.section(item.sectionId)?.name }),
-      column("since", 142, { optional: 5, tone: "quiet", text: ({ since }) => formatDateTime(since), sortBy: ({ since }) => timeOf(since) }),
-      column("due", 110, { optional: 3, text: ({ dueAt }) => dueAt && formatDueTime(dueAt), sortBy: ({ dueAt }) => timeOf(dueAt) }),
+      column("since", 142, {
+        optional: 5,
+        tone: "quiet",
+        text: ({ since }) => formatDateTime(since),
+        sortBy: ({ since }) => timeOf(since),
+      }),
+      column("due", 110, {
+        optional: 3,
+        text: ({ dueAt }) => dueAt && formatDueTime(dueAt),
+        sortBy: ({ dueAt }) => timeOf(dueAt),
+      }),
       namedColumn("action", 140, { optional: 2, hideLabel: true, render: actionCell }),
     ];
   }, [t, navigation, view, onOpen]);
