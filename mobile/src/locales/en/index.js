@@ -12,6 +12,7 @@ import inspection from "./inspection.json";
 import inventory from "./inventory.json";
 import labels from "./labels.json";
 import ledger from "./ledger.json";
+import loans from "./loans.json";
 import orgs from "./orgs.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
@@ -35,6 +36,7 @@ export default {
   inventory,
   labels,
   ledger,
+  loans,
   orgs,
   photos,
   queue,
