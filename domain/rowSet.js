@@ -61,10 +61,24 @@ const ENTRIES = Object.entries(RECORDS).map(([name, { list, lookUps = {} }]) => 
  * `byId(list, id)` and `find(list, lookUp, example)` say where the rows come from.
  */
 export function createState({ byId, find }) {
-  const state = {};
+  const state = { source: { byId, find } };
   for (const [name, list, lookUps] of ENTRIES) {
     state[name] = (id) => (id ? byId(list, id) : undefined);
     for (const [title, lookUp] of lookUps) state[title] = (example) => (example ? find(list, lookUp, example) : []);
   }
   return state;
+}
+
+/** Empty row sets, and a state that sees whatever is put in them in place of the rows of a source. */
+export function layOver(source) {
+  const laid = createRowSets();
+  const state = createState({
+    byId: (list, id) => laid[list].get(id) ?? source.byId(list, id),
+    find(list, lookUp, example) {
+      const below = source.find(list, lookUp, example);
+      if (!laid[list].size) return below;
+      return below.filter(({ id }) => !laid[list].has(id)).concat(laid[list].find(lookUp, example));
+    },
+  });
+  return { laid, state };
 }

@@ -46,10 +46,19 @@ export function createDevice(world, { member, token }) {
     return succeeded;
   }
 
+  async function submit(phone, changes) {
+    // The screen changes before the save resolves, and is checked at that moment.
+    device.confirming = changes;
+    await phone.submit(...changes).finally(() => (device.confirming = []));
+    device.confirmed.push(...changes);
+    for (const change of changes) device.confirmedAt.set(change, world.clock.now());
+  }
+
   const device = {
     member,
     values: new Map(),
     clock: createDeviceClock(world),
+    confirming: [],
     confirmed: [],
     confirmedAt: new Map(),
     isOffline: false,
@@ -58,16 +67,8 @@ export function createDevice(world, { member, token }) {
     attempt,
     crashAfter: (writes) => (writesUntilCrash = writes),
 
-    async confirm(change) {
-      const submit = async (phone) => {
-        // The screen changes before the save resolves, and is checked at that moment.
-        device.confirming = change;
-        await phone.submit(change).finally(() => (device.confirming = null));
-        device.confirmed.push(change);
-        device.confirmedAt.set(change, world.clock.now());
-      };
-      await attempt((phone) => world.photos.confirm(device, change, () => submit(phone)));
-    },
+    confirm: (change) => attempt((phone) => world.photos.confirm(device, change, () => submit(phone, [change]))),
+    confirmTogether: (changes) => attempt((phone) => submit(phone, changes)),
 
     async sync() {
       if (device.isSyncing) return;

@@ -22,7 +22,7 @@ export function checkScreen(world, device, view) {
   const sqlite = world.server.databaseOf(epochOf(device));
   const outcomes = outcomesIn(sqlite);
   const pending = new Map(view.pending.map((entry) => [entry.change.clientId, entry]));
-  const own = [...device.confirmed, ...(pending.has(device.confirming?.clientId) ? [device.confirming] : [])];
+  const own = [...device.confirmed, ...device.confirming.filter(({ clientId }) => pending.has(clientId))];
   let expected = sqlite
     .prepare("select sum(delta) from transactions where itemId = ? and version <= ?")
     .pluck()

@@ -3,6 +3,7 @@ import { ROLES } from "#domain/organizations.js";
 import { updateMember } from "../backend/services/members.js";
 import { checkTimes, withSimulatedTime } from "./clocks.js";
 import { createDevice } from "./device.js";
+import { joinHandovers } from "./handovers.js";
 import { nextIntention } from "./intentions.js";
 import { checkEnd } from "./invariants.js";
 import { joinPhotos } from "./photos.js";
@@ -51,6 +52,7 @@ const deliverLate = ({ lateRequests, random }) => lateRequests.splice(random.bet
 const EVENTS = [
   [40, act],
   [22, (world, device) => world.shelf.act(device)],
+  [6, (world, device) => world.handovers.act(device)],
   [0.5, (_, device) => device.clock.set()],
   [30, (_, device) => device.sync()],
   [4, (_, device) => (device.isOffline = !device.isOffline)],
@@ -97,6 +99,7 @@ function createWorld(server, seed, counts, { now, pass }) {
     },
   };
   world.photos = joinPhotos(world);
+  world.handovers = joinHandovers(world);
   world.shelf = createShelf(world);
   world.devices = server.unit.people.map((person) => createDevice(world, person));
   return world;
@@ -137,6 +140,7 @@ async function run(world) {
   if (world.violations.length) throw world.violations[0];
   await world.shelf.check();
   await checkEnd(world);
+  world.handovers.check();
   checkTimes(world);
   await world.photos.check();
 }

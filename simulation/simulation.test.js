@@ -18,6 +18,7 @@ const MUST_HAPPEN = [
   ...["role changes", "removals", "restores", "refused changes"],
   ...["photos removed during their upload", "photos withdrawn from the server"],
   ...["turn-ins before their issue had synced", "turn-ins of too many", "loans closed twice"],
+  ...["handovers cut short by a crash", "handovers with a line refused alone"],
   ...CHANGE_KINDS.map((kind) => `kind ${kind}`),
   ...LISTS.map((list) => `record ${list}`),
 ];

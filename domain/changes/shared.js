@@ -11,6 +11,7 @@ export const changeSchema = (fields) =>
     clientId: idSchema,
     occurredAt: v.nullish(timeSchema),
     replaces: v.nullish(idSchema),
+    handoverId: v.nullish(idSchema),
     ...fields,
   });
 

@@ -4,18 +4,20 @@ import { surrenderCatalogSpace } from "../stores/catalog";
 import { currentEngine } from "../stores/engines";
 import { unsentOnDevice } from "../sync/waiting";
 
-/** Saves a confirmed change to the queue. Once this resolves, the change is on screen and cannot be lost. */
-export async function submitChange(change) {
+/** Saves confirmed changes to the queue, all or none. Once this resolves, they are on screen and cannot be lost. */
+export async function submitChanges(changes) {
   const engine = currentEngine();
   try {
-    await engine.submit(change);
+    await engine.submit(...changes);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     // The catalog can be downloaded again, and this change cannot.
     await surrenderCatalogSpace();
-    await engine.submit(change);
+    await engine.submit(...changes);
   }
 }
+
+export const submitChange = (change) => submitChanges([change]);
 
 export const withdrawChange = (clientId) => currentEngine().withdraw(clientId);
 export const forgetRefusal = (clientId) => currentEngine().forget(clientId);

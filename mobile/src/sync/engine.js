@@ -3,7 +3,7 @@ import { createExchange } from "./exchange.js";
 import { prefixOf } from "./keys.js";
 import { createLoop } from "./loop.js";
 import { createOverlayKeeper } from "./overlay.js";
-import { prepareEntry } from "./prepare.js";
+import { prepareEntries } from "./prepare.js";
 import { createQueue, isRefusedHereOnly } from "./queue.js";
 import { createView } from "./view.js";
 
@@ -112,13 +112,14 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     wake: loop.wake,
     stop,
 
-    /** Saves a confirmed change, then shows it. Rejects with a Refusal, or with the storage's error. */
-    async submit(input) {
+    /** Saves confirmed changes, all or none, then shows them. Rejects with a Refusal, or with the storage's error. */
+    async submit(...inputs) {
       if (!snapshot.view.loaded) await refresh();
       await write(async () => {
-        if (submittedIds.has(input.clientId) || queue.entry(input.clientId)) return false;
-        await queue.add(prepareEntry(snapshot.view, input));
-        submittedIds.add(input.clientId);
+        const fresh = inputs.filter(({ clientId }) => !submittedIds.has(clientId) && !queue.entry(clientId));
+        if (!fresh.length) return false;
+        await queue.add(prepareEntries(snapshot.view, fresh));
+        for (const { clientId } of fresh) submittedIds.add(clientId);
       });
       loop.wakeAfter(SHOW_BEFORE_SENDING_MS);
     },

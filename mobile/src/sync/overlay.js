@@ -3,7 +3,7 @@ import { isoTime } from "@benchstock/domain/clock.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { RECORDS } from "@benchstock/domain/records.js";
-import { createRowSets, createState } from "@benchstock/domain/rowSet.js";
+import { layOver } from "@benchstock/domain/rowSet.js";
 import { onServerClock } from "./prepare.js";
 import { isAccepted, isUnanswered } from "./queue.js";
 
@@ -28,17 +28,11 @@ const reviewOf = ({ change, subjects, outcome }, actor) => ({
  * of the last pull.
  */
 function createOverlay(tables, actor, now) {
-  const laid = createRowSets();
-  const expectedRefusals = new Map();
-
-  const state = createState({
-    byId: (list, id) => laid[list].get(id) ?? tables.rows[list].get(id),
-    find(list, lookUp, example) {
-      const fromServer = tables.rows[list].find(lookUp, example);
-      if (!laid[list].size) return fromServer;
-      return fromServer.filter(({ id }) => !laid[list].has(id)).concat(laid[list].find(lookUp, example));
-    },
+  const { laid, state } = layOver({
+    byId: (list, id) => tables.rows[list].get(id),
+    find: (list, lookUp, example) => tables.rows[list].find(lookUp, example),
   });
+  const expectedRefusals = new Map();
 
   function layRow(list, row, entry) {
     const fromServer = tables.rows[list].get(row.id);

@@ -18,6 +18,7 @@ export function createQueue(storage, prefix) {
   const entryPrefix = `${prefix}queue/`;
   const answeredPrefix = `${prefix}answered/`;
   const metaKey = `${prefix}meta`;
+  const unfinishedKey = `${prefix}unfinished`;
   const keyOf = (entry) => entryPrefix + entry.change.clientId;
 
   let stored = new Map();
@@ -37,9 +38,16 @@ export function createQueue(storage, prefix) {
     meta = { ...meta, ...fields };
   }
 
+  /** The keys of the entries that stand, and those left by an `add` that was cut short, which count for nothing. */
+  async function readKeys() {
+    const [keys, listed] = await Promise.all([storage.keys(entryPrefix), storage.get(unfinishedKey), readMeta()]);
+    const unfinished = new Set(JSON.parse(listed));
+    return { keys: keys.filter((key) => !unfinished.has(key)), unfinished: [...unfinished] };
+  }
+
   /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
   async function load({ onlyIfKeysDiffer = false } = {}) {
-    const [keys] = await Promise.all([storage.keys(entryPrefix), readMeta()]);
+    const { keys } = await readKeys();
     const hasSameKeys = keys.length === stored.size && keys.every((key) => stored.has(key));
     if (hasSameKeys && onlyIfKeysDiffer) return false;
     const texts = await storage.getMany(keys);
@@ -49,10 +57,18 @@ export function createQueue(storage, prefix) {
     return true;
   }
 
-  async function save(changed) {
+  /** No platform writes several keys as one. They are listed as unfinished first, and stand once that list is gone. */
+  async function setAllOrNone(pairs) {
+    if (pairs.length === 1) return storage.setMany(pairs);
+    await storage.set(unfinishedKey, JSON.stringify(pairs.map(([key]) => key)));
+    await storage.setMany(pairs);
+    await storage.removeMany([unfinishedKey]);
+  }
+
+  async function save(changed, setMany = storage.setMany) {
     if (!changed.length) return;
     const texts = changed.map((entry) => JSON.stringify(entry));
-    await storage.setMany(changed.map((entry, at) => [keyOf(entry), texts[at]]));
+    await setMany(changed.map((entry, at) => [keyOf(entry), texts[at]]));
     changed.forEach((entry, at) => stored.set(keyOf(entry), { text: texts[at], entry }));
     sortEntries();
   }
@@ -63,15 +79,25 @@ export function createQueue(storage, prefix) {
     sortEntries();
   }
 
-  async function add(fields) {
-    const [keys] = await Promise.all([storage.keys(entryPrefix), readMeta()]);
+  /** Stores new entries, all or none. One that another tab has stored is left as it is. */
+  async function add(added) {
+    const { keys, unfinished } = await readKeys();
+    if (unfinished.length) {
+      await storage.removeMany(unfinished);
+      await storage.removeMany([unfinishedKey]);
+    }
     const keysFromOtherTabs = keys.filter((key) => !stored.has(key));
     const fromOtherTabs = keysFromOtherTabs.length ? await storage.getMany(keysFromOtherTabs) : [];
     const lastSeq = fromOtherTabs.reduce(
       (last, text) => Math.max(last, JSON.parse(text).seq),
       entries.at(-1)?.seq ?? 0,
     );
-    await save([{ seq: Math.max(lastSeq, meta.retiredSeq) + 1, ...fields }]);
+    const firstSeq = Math.max(lastSeq, meta.retiredSeq) + 1;
+    const fresh = added.filter((fields) => !keysFromOtherTabs.includes(keyOf(fields)));
+    await save(
+      fresh.map((fields, at) => ({ seq: firstSeq + at, ...fields })),
+      setAllOrNone,
+    );
   }
 
   const readAnswered = async (key) => JSON.parse(await storage.get(key)) ?? { entries: {} };

@@ -1,0 +1,45 @@
+import assert from "node:assert/strict";
+import { v7 as uuid } from "uuid";
+import { HOLDERS } from "./custodyIntentions.js";
+import { SHELF_ITEMS } from "./shelf.js";
+
+function linesOf({ random }, view) {
+  const common = { kind: "transaction", type: "issue", handoverId: uuid(), toFrom: random.pick(HOLDERS) };
+  const isPlain = ({ nomenclature, category, quantity }) =>
+    !(nomenclature in SHELF_ITEMS) && category !== "serialized" && quantity >= 1;
+  return view
+    .findItems()
+    .filter((item) => isPlain(item) && random.chance(0.7))
+    .map(({ id }) => ({ ...common, clientId: uuid(), itemId: id, quantity: 1, jobRef: "WO-2" }));
+}
+
+/** People hand over several things at once, and the app often dies while it stores them. */
+export function joinHandovers(world) {
+  const handovers = [];
+
+  return {
+    async act(device) {
+      const lines = linesOf(world, device.phone.view());
+      if (lines.length < 2) return;
+      const { life } = device;
+      if (world.random.chance(0.4)) device.crashAfter(world.random.between(0, lines.length + 2));
+      const isStored = await device.confirmTogether(lines);
+      const pendingIds = new Set(device.phone.view().pending.map(({ change }) => change.clientId));
+      const waiting = lines.filter(({ clientId }) => pendingIds.has(clientId));
+      assert.equal(waiting.length, isStored ? lines.length : 0, "part of a handover was stored");
+      if (life.isOver) world.count("handovers cut short by a crash");
+      // The list outlives the app, so the same lines may be confirmed again.
+      const isRetried = !isStored && world.random.chance(0.5) && (await device.confirmTogether(lines));
+      handovers.push({ lines, isStored: isStored || isRetried });
+    },
+
+    check() {
+      const statusOf = world.server.sqlite.prepare("select status from outcomes where clientId = ?").pluck();
+      for (const { lines, isStored } of handovers) {
+        const statuses = lines.map(({ clientId }) => statusOf.get(clientId)).filter(Boolean);
+        assert.equal(statuses.length, isStored ? lines.length : 0, "part of a handover reached the server");
+        if (statuses.includes(201) && statuses.includes(409)) world.count("handovers with a line refused alone");
+      }
+    },
+  };
+}
