@@ -26,6 +26,8 @@ const CATALOGUE = {
   name_taken: [409, "Someone of that name is already on the roster."],
   still_holding: [409, "This person still holds something. Turn it in first."],
   already_settled: [409, "This review has already been settled."],
+  waiting: [409, "The server lost this, and an earlier change has yet to come back from another device. It is applied by itself when that does, or after a day."],
+  exported: [409, "This change was exported, and may have been entered by hand. Check the log before you resend it."],
   withdrawn: [409, "This change could not be applied and was withdrawn for review."],
   reset: [409, "The server was restored from a backup. Sync again from the start."],
   photo_limit: [409, "An item takes 5 photos and a transaction 1."],
