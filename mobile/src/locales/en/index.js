@@ -3,6 +3,7 @@ import auth from "./auth.json";
 import backups from "./backups.json";
 import catalog from "./catalog.json";
 import common from "./common.json";
+import counter from "./counter.json";
 import counts from "./counts.json";
 import dashboard from "./dashboard.json";
 import device from "./device.json";
@@ -27,6 +28,7 @@ export default {
   backups,
   catalog,
   common,
+  counter,
   counts,
   dashboard,
   device,
