@@ -12,6 +12,10 @@ export const totalOf = (rows) => rows.reduce((sum, { quantity }) => addQuantitie
 /** `now` is an ISO time. */
 export const isOverdue = ({ dueAt, deletedAt }, now) => !deletedAt && !!dueAt && dueAt < now;
 
+/** Whether a line of the ledger turned in more of a tool than it took off loans. */
+export const isUnrecordedLine = ({ type, quantity, outDelta }) =>
+  type === "turn_in" && outDelta != null && quantity + outDelta > 0;
+
 export const oldestFirst = (a, b) => (a.since === b.since ? (a.id < b.id ? -1 : 1) : a.since < b.since ? -1 : 1);
 
 /** Two offline phones that add one name then add one person. */

@@ -1,4 +1,4 @@
-import { isLent, isLow } from "./items.js";
+import { isLent, isLow, isSerialized } from "./items.js";
 
 /** The conditions that items are counted by, and that the inventory can be narrowed to. */
 export const ITEM_CONDITIONS = {
@@ -6,5 +6,6 @@ export const ITEM_CONDITIONS = {
   // A tool's shelf is empty whenever it is lent, which needs no action unless it has a minimum.
   outOfStock: (item) => item.quantity === 0 && (!isLent(item) || item.minLevel > 0),
   lowStock: isLow,
+  withoutSerials: (item) => !isSerialized(item),
   healthy: (item) => !isLow(item) && !ITEM_CONDITIONS.outOfStock(item),
 };

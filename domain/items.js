@@ -11,6 +11,8 @@ export const isLow = ({ quantity, minLevel }) => minLevel > 0 && quantity <= min
 export const isSerialized = ({ category }) => category === "serialized";
 /** Tools and serialized items are lent: they move in whole numbers and against a job reference. */
 export const isLent = ({ category }) => category === "tool" || category === "serialized";
+/** The categories that a filter by one finds. A serialized item is a tool as well. */
+export const categoriesUnder = (category) => (category === "tool" ? ["tool", "serialized"] : [category]);
 export const hasSignedOut = ({ quantityOut }) => quantityOut > 0;
 
 export const itemFields = {

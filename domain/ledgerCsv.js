@@ -1,4 +1,5 @@
 import { CSV_START, toCsvLines } from "./csv.js";
+import { isUnrecordedLine } from "./custody.js";
 import { formatNiin } from "./stockNumber.js";
 
 const TYPE_NAMES = {
@@ -45,6 +46,16 @@ function localClock(timeZone) {
   };
 }
 
+/** Rows come newest first, so an Undo is met before the line that it undid. */
+function remarkFinder() {
+  const undoneIds = new Set();
+  return (row) => {
+    if (row.undoes) undoneIds.add(row.undoes);
+    if (undoneIds.delete(row.id)) return "Undone";
+    return row.undoes ? "Undo" : isUnrecordedLine(row) ? "Unrecorded" : null;
+  };
+}
+
 /**
  * The ledger as a table: its `header`, and `rowsOf(transactions, itemOf)` for each batch. A queued row has no recorded
  * time. Rows are in the order of what happened, and a late entry's balance in the order of recording; so the top
@@ -71,6 +82,8 @@ export function ledgerTable(timeZone) {
     ["Job reference", (row) => row.jobRef],
     ["Note", (row) => row.note],
     ["User", (row) => row.userName],
+    ["Corrected by", (row) => row.correctedByName],
+    ["Remark", remarkFinder()],
   ];
   const cellsOf = (row, item) => columns.map(([, valueOf]) => valueOf(row, item));
   return {

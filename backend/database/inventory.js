@@ -1,4 +1,4 @@
-import { isLow } from "#domain/items.js";
+import { categoriesUnder, isLow } from "#domain/items.js";
 import { updateStockCounts } from "./stockCounts.js";
 import { time, whereEqual } from "./table.js";
 import { items, photos, serials } from "./tables.js";
@@ -9,7 +9,11 @@ export function whereItemsMatch(selection, { updatedSince, category, section, lo
   const inTime = updatedSince
     ? selection.where("updatedAt", ">=", time.encode(updatedSince))
     : selection.where("deletedAt", "is", null);
-  return whereEqual(inTime, { isLow: low ? 1 : undefined, category, sectionId: section });
+  return whereEqual(inTime, {
+    isLow: low ? 1 : undefined,
+    category: category && categoriesUnder(category),
+    sectionId: section,
+  });
 }
 
 /** In order of id or, with `updatedSince`, of version. `after` is the `{id, version}` of the last row already read. */

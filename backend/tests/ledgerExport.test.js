@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { backendForFile } from "./support/backend.js";
-import { adjust, issue, receive } from "./support/changes.js";
+import { adjust, issue, receive, turnIn } from "./support/changes.js";
 import { apiAs, newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
@@ -47,6 +47,22 @@ test("the changes add up to the stock, which a late entry does not hide", async 
   const meter = await unit.addSerialized(["S1"]);
   await unit.lead.post("/transactions", issue(meter, meter.serials[0])).expect(201);
   expect((await exported(unit.viewer))[0]).toMatchObject({ Serial: "S1", "Serial status": "Issued", Change: "-1" });
+});
+
+test("the log says what was undone, what came back unrecorded, and who corrected a refused change", async () => {
+  const unit = await newUnit(backend);
+  const tool = await unit.addItem({ category: "tool", quantity: 1 });
+  const refused = issue(tool, 2);
+  await unit.maintainer.post("/transactions", refused).expect(409);
+  const corrected = issue(tool, 1, { replaces: refused.clientId });
+  const undo = turnIn(tool, 1, { undoes: corrected.clientId, isUndo: true });
+  await unit.lead.post("/changes", { changes: [corrected, undo, turnIn(tool, 1, { unrecorded: true })] }).expect(200);
+  expect(await exported(unit.viewer)).toMatchObject([
+    { Type: "Turn-in", Remark: "Unrecorded" },
+    { Type: "Turn-in", Remark: "Undo" },
+    { Type: "Issue", Remark: "Undone", User: "Test maintainer", "Corrected by": "Test lead" },
+    { Type: "Receive", Remark: "", "Corrected by": "" },
+  ]);
 });
 
 test("every matching row comes once, and none of another organization's", async () => {

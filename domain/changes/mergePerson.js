@@ -13,7 +13,9 @@ export const mergePerson = {
   schema: changeSchema({ personId: idSchema, intoId: idSchema }),
   right: () => "managePeople",
   reads: (state, change) => readHeldBy(state, bothOf(state, change)[0]),
-  subjects: (state, { personId }) => [{ nomenclature: state.person(personId)?.name }],
+  subjects: (state, { personId, intoId }) => [
+    { nomenclature: [personId, intoId].map((id) => state.person(id)?.name ?? "?").join(" → ") },
+  ],
 
   checkFields({ personId, intoId }) {
     if (personId === intoId) throw invalidField("intoId", "Choose another person.");

@@ -1,18 +1,14 @@
 import { newId } from "../platform/ids";
-import { isUndone, undoOf } from "../queries/undo";
+import { undoOf } from "../queries/undo";
 import { showConfirmation } from "../stores/confirmation";
 import { currentEngine } from "../stores/engines";
-import { submitChange } from "./queue";
+import { submitChanges } from "./queue";
 
-/** Posts the opposite of each transaction, and confirms that. A second try goes on from where the first failed. */
+/** Posts the opposite of each transaction, all or none, and confirms that. */
 export async function undoTransactions(transactions) {
-  const ids = [];
-  for (const transaction of transactions) {
-    const { view } = currentEngine().snapshot();
-    if (transactions.length > 1 && isUndone(view, transaction)) continue;
-    const clientId = newId();
-    await submitChange({ ...undoOf(view, transaction), clientId });
-    ids.push(clientId);
-  }
-  showConfirmation(ids);
+  const { view } = currentEngine().snapshot();
+  const handoverId = transactions.length > 1 ? newId() : undefined;
+  const changes = transactions.map((transaction) => ({ ...undoOf(view, transaction), clientId: newId(), handoverId }));
+  await submitChanges(changes);
+  showConfirmation(changes.map(({ clientId }) => clientId));
 }

@@ -1,4 +1,4 @@
-import { isLow, isSerialized } from "@benchstock/domain/items.js";
+import { categoriesUnder, isLow, isSerialized } from "@benchstock/domain/items.js";
 import { nearSearch } from "@benchstock/domain/nearSearch.js";
 import { binKeyOf, sortedByKey } from "@benchstock/domain/order.js";
 import { searchTextOfItem, searchTextOfSerial } from "@benchstock/domain/search.js";
@@ -10,14 +10,15 @@ const textOfItem = perRow(searchTextOfItem);
 const textOfSerial = perRow(searchTextOfSerial);
 const keptBinKeyOf = perRow(binKeyOf);
 
-const matcherFor =
-  ({ category, sectionIds, low, niin }) =>
-  (item) =>
+function matcherFor({ category, sectionIds, low, niin }) {
+  const categories = category && categoriesUnder(category);
+  return (item) =>
     !item.deletedAt &&
     (!niin || item.niin === niin) &&
-    (!category || item.category === category) &&
+    (!categories || categories.includes(item.category)) &&
     (!low || isLow(item)) &&
     (!sectionIds || sectionIds.includes(item.sectionId));
+}
 
 /** In list order. A queued version takes its item's place, unless it is new or renamed. */
 function itemsThat(matches, tables, overlay) {

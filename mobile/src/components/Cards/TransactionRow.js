@@ -1,17 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
-import { formatDelta, joinFacts } from "../../utils/quantities";
+import { authorsOfLine, describeLine } from "../../utils/ledgerLines";
+import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
 import { ListRow, Stack, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 import { TransactionThumbnail } from "../Photos/TransactionThumbnail";
+import { RemarkPill } from "./RemarkPill";
 
-/** One line of the ledger. With `showItem` it leads with the item's name. Other props go to ListRow. */
-export function TransactionRow({ transaction, showItem, ...props }) {
+/** One line of the ledger. With `showItem` it leads with the item's name. A `control` goes under its figure. */
+export function TransactionRow({ transaction, showItem, control, ...props }) {
   const { t } = useTranslation();
-  const { type, toFrom, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
-  const texts = transaction.transferId ? "transfer" : "inventory";
-  const what = toFrom ? t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : t(`inventory.types.${type}`);
+  const { type, quantity, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
+  const what = describeLine(transaction);
+  // What is lost while out, or written off, was not on the shelf, so the figure does not say how much.
+  const amount = !delta && !serialNumber && quantity > 0 && formatQuantity(quantity, unitOfIssue);
   const serial = serialNumber && t("inventory.serialNumbered", { serialNumber });
   const status =
     serial && !["issued", "on_hand"].includes(serialStatus) && t(`inventory.serialStatuses.${serialStatus}`);
@@ -19,18 +22,20 @@ export function TransactionRow({ transaction, showItem, ...props }) {
     <ListRow
       icon={TRANSACTION_ICONS[type]}
       title={showItem ? transaction.nomenclature : what}
-      subtitle={joinFacts(showItem && what, serial, status, jobRef, note)}
+      subtitle={joinFacts(showItem && what, amount, serial, status, jobRef, note)}
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <Text variant="label">{formatDelta(delta, unitOfIssue)}</Text>
+          <RemarkPill transaction={transaction} />
           <PendingPill row={transaction} />
+          {control}
         </Stack>
       }
       action={<TransactionThumbnail transaction={transaction} />}
       {...props}
     >
       <Text variant="small" tone="quiet">
-        {joinFacts(formatDateTime(transaction.occurredAt), transaction.userName)}
+        {joinFacts(formatDateTime(transaction.occurredAt), authorsOfLine(transaction))}
       </Text>
     </ListRow>
   );

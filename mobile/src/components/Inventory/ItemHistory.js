@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { loadItemHistory } from "../../actions/itemHistory";
 import { useLoad } from "../../hooks/useLoad";
 import { latestOf } from "../../queries/ledger";
+import { canUndo } from "../../queries/undo";
 import { TransactionRow } from "../Cards/TransactionRow";
 import { Button, Card, Text } from "../Common";
+import { UndoButton } from "../Loans/UndoButton";
 
 const ROWS_SHOWN = 10;
 
@@ -21,7 +23,12 @@ export function ItemHistory({ view, item }) {
       aside={<Button compact variant="secondary" label={t("inventory.seeAll")} onPress={seeAll} />}
     >
       {latest.map((transaction) => (
-        <TransactionRow key={transaction.id} variant="bare" transaction={transaction} />
+        <TransactionRow
+          key={transaction.id}
+          variant="bare"
+          transaction={transaction}
+          control={canUndo(view, transaction) && <UndoButton transaction={transaction} />}
+        />
       ))}
       {!item.hasHistory && <Text tone="quiet">{t("inventory.noHistory")}</Text>}
       {item.hasHistory && fromServer.error && latest.length < ROWS_SHOWN && (

@@ -1,4 +1,5 @@
 import { RIGHT_FOR_TYPE } from "@benchstock/domain/changes/transaction.js";
+import { isOverdue } from "@benchstock/domain/custody.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -6,10 +7,11 @@ import { useColors } from "../../context/theme";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { joinFacts } from "../../utils/quantities";
 import { Button, Card, ListRow, Pill, Stack, Text } from "../Common";
+import { OverduePill } from "../Loans/LoanRow";
 import { PendingPill } from "./ItemPills";
 import { ShortList } from "./ShortList";
 
-const TONES = { on_hand: "good", issued: "accent", unserviceable: "bad", turned_in: "quiet" };
+const TONES = { on_hand: "good", issued: "accent", unserviceable: "bad", lost: "bad", turned_in: "quiet" };
 const NEXT_MOVES = { on_hand: "issue", issued: "turn_in" };
 
 export const serialFacts = ({ holder, jobRef, condition }) => joinFacts(holder, jobRef, condition);
@@ -31,6 +33,7 @@ function SerialRow({ view, item, serial }) {
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end", paddingRight: 8 }}>
           <Pill tone={TONES[serial.status]} label={t(`inventory.serialStatuses.${serial.status}`)} />
+          {isOverdue(view.state.loan(serial.issueId) ?? {}, view.now()) && <OverduePill />}
           <PendingPill row={serial} />
         </Stack>
       }

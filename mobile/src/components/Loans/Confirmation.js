@@ -27,9 +27,10 @@ function Message({ ids, bottomInset }) {
   const view = useView();
   // One that the server has refused is no longer among the rows, and the banner speaks of it.
   const lines = ids.map((id) => view.state.transaction(id)).filter(Boolean);
-  const undo = useAction(() => undoTransactions(lines));
+  const undoable = lines.filter((line) => canUndo(view, line));
+  const undo = useAction(() => undoTransactions(undoable));
   if (!lines.length) return null;
-  const action = lines.some((line) => canUndo(view, line)) && { label: t("loans.undo.action"), onPress: undo.run };
+  const action = undoable.length > 0 && { label: t("loans.undo.action"), onPress: undo.run };
   return (
     <Stack gap="xs" style={[styles.place, { marginBottom: bottomInset }]}>
       <ErrorNotice error={undo.error} />

@@ -3,7 +3,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { submitChange } from "../../actions/queue";
+import { submitChanges } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { loansOfPerson, loanWithId } from "../../queries/loans";
@@ -21,7 +21,7 @@ export const returnableLoans = (view, personId) =>
 /** Turns in a person's loans together. Any that did not come back can be unticked. */
 export function TurnInAllDialog({ view, person, onClose }) {
   const { t } = useTranslation();
-  const formId = useClientId();
+  const handoverId = useClientId();
   // A loan that is made while this is open has not been looked at, so it is left out.
   const [listedIds] = useState(() => returnableLoans(view, person.id).map(({ id }) => id));
   const loans = listedIds.map((id) => loanWithId(view, id)).filter(Boolean);
@@ -29,10 +29,12 @@ export function TurnInAllDialog({ view, person, onClose }) {
     schema: v.object({ toFrom: v.string(), keptIds: v.array(v.string()) }),
     initialValues: { toFrom: person.name, keptIds: [] },
     async save({ toFrom, keptIds }) {
-      for (const loan of loans.filter(({ id }) => !keptIds.includes(id))) {
-        await submitChange(turnInOf(loan, { clientId: idFrom(formId, loan.id), ...personFields(view, toFrom) }));
-      }
-      showConfirmation(listedIds.map((id) => idFrom(formId, id)));
+      const shared = { handoverId, ...personFields(view, toFrom) };
+      const changes = loans
+        .filter(({ id }) => !keptIds.includes(id))
+        .map((loan) => turnInOf(loan, { clientId: idFrom(handoverId, loan.id), ...shared }));
+      await submitChanges(changes);
+      showConfirmation(changes.map(({ clientId }) => clientId));
     },
     onSaved: onClose,
   });

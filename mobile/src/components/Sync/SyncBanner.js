@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useFailedPhotoCount } from "../../hooks/useLocalPhotos";
 import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
 import { canReloadApp, reloadApp } from "../../platform/offlineShell";
+import { unreadDismissalIds, useReadDismissals } from "../../stores/readDismissals";
 import { useSeenReviews } from "../../stores/seenReviews";
 import { useSession } from "../../stores/session";
 import { useHasUnsavedInput } from "../../stores/unsavedInput";
@@ -34,6 +35,9 @@ export const SyncBanner = memo(function SyncBanner() {
   const isPaused = useSnapshot(({ error }) => !!error) && !isOffline;
   const seen = useSeenReviews();
   const unseenCount = useSnapshot(({ view }) => ownRefusalIds(view).filter((id) => !seen[id]).length);
+  const read = useReadDismissals();
+  const dismissedCount = useSnapshot(({ view }) => unreadDismissalIds(view, read).length);
+  const setAsideCount = useSnapshot(({ view }) => view.pending.filter(({ setAside }) => setAside).length);
   const failedPhotoCount = useFailedPhotoCount();
   const hasEnded = useSession((session) => session.ended);
   if (hasEnded) return <Notice tone="caution" message={t("queue.banner.ended")} style={{ borderRadius: 0 }} />;
@@ -43,6 +47,22 @@ export const SyncBanner = memo(function SyncBanner() {
         <Strip tone="caution" icon="cloud-off" screen="Pending" message={t("queue.banner.offline", { count })} />
       )}
       {isPaused && <PausedStrip count={count} />}
+      {setAsideCount > 0 && !isOffline && !isPaused && (
+        <Strip
+          tone="caution"
+          icon="alert-triangle"
+          screen="Pending"
+          message={t("loans.reviews.setAside", { count: setAsideCount })}
+        />
+      )}
+      {dismissedCount > 0 && (
+        <Strip
+          tone="caution"
+          icon="x-circle"
+          screen="SettledReviews"
+          message={t("loans.reviews.dismissedBanner", { count: dismissedCount })}
+        />
+      )}
       {unseenCount > 0 && (
         <Strip
           tone="bad"
@@ -59,7 +79,7 @@ export const SyncBanner = memo(function SyncBanner() {
           message={t("photos.failedCount", { count: failedPhotoCount })}
         />
       )}
-      <DeviceStrips hasWaitingWork={count > 0 && (isOffline || isPaused)} />
+      <DeviceStrips hasWaitingWork={count > 0 && (isOffline || isPaused || setAsideCount > 0)} />
     </>
   );
 });

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { RemarkPill } from "../../components/Cards/RemarkPill";
 import { CellButton, CellText, Icon, namedColumn } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
+import { authorsOfLine } from "../../utils/ledgerLines";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 
 function PhotoButton({ transaction: { id: transactionId, itemId } }) {
@@ -35,6 +37,7 @@ export function useLedgerColumns() {
     const itemCell = (row) => (
       <>
         <CellText strong>{row.nomenclature}</CellText>
+        <RemarkPill transaction={row} />
         <PendingPill row={row} />
         <PhotoButton transaction={row} />
       </>
@@ -62,7 +65,7 @@ export function useLedgerColumns() {
         tone: "quiet",
         text: (row) => joinFacts(row.serialNumber && t("inventory.serialNumbered", row), row.note),
       }),
-      namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: (row) => row.userName }),
+      namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: authorsOfLine }),
     ];
   }, [t]);
 }

@@ -13,15 +13,21 @@ import { wayToResend } from "./resend";
 
 const grow = { flexGrow: 1 };
 
+/** The unit and the serial that one of a review's attempts is about. */
+export function aboutOf(view, { itemId }, change) {
+  const { serialId } = view.state.loan(change.loanId) ?? view.state.incident(change.incidentId) ?? change;
+  return { unitOfIssue: view.item(itemId)?.unitOfIssue, serialNumber: view.serial(serialId)?.serialNumber };
+}
+
 /** What was typed, by whom, and why it was refused. */
-function Attempt({ view, label, change, about, userName, message }) {
+export function Attempt({ view, label, change, about, userName, message, tone = "bad" }) {
   const { t } = useTranslation();
   return (
     <>
       <Fact label={joinFacts(label, userName, formatDateTime(change.occurredAt))}>
         {describeChange(change, about, (id) => view.section(id)?.name)}
       </Fact>
-      <Notice tone="bad" title={t("queue.refusedBecause")} message={message} />
+      <Notice tone={tone} icon="alert-circle" title={t("queue.refusedBecause")} message={message} />
     </>
   );
 }
@@ -31,26 +37,25 @@ export function ReviewCard({ view, review, onDismiss }) {
   const navigation = useNavigation();
   const clientId = useClientId();
   const item = view.item(review.itemId);
-  const aboutOf = ({ serialId }) => ({
-    unitOfIssue: item?.unitOfIssue,
-    serialNumber: view.serial(serialId)?.serialNumber,
-  });
   const way = wayToResend(view, review);
   const resend = useAction(() => submitChange({ ...review.change, clientId, replaces: review.id }));
   const mayDismiss = canDismissReview(view.actor, review);
   const stockNow = item && (item.deletedAt ? t("queue.itemDeleted") : formatQuantity(item.quantity, item.unitOfIssue));
   return (
     <Card title={review.nomenclature ?? item?.nomenclature ?? t("queue.unknownItem")}>
-      <Attempt view={view} {...review} about={aboutOf(review.change)} />
+      <Attempt view={view} {...review} about={aboutOf(view, review, review.change)} />
       {review.lastAttempt && (
         <Attempt
           view={view}
           label={t("queue.resent")}
           {...review.lastAttempt}
-          about={aboutOf(review.lastAttempt.change)}
+          about={aboutOf(view, review, review.lastAttempt.change)}
         />
       )}
       {!!stockNow && <Fact label={t("queue.stockNow")}>{stockNow}</Fact>}
+      {!!review.itemId && !item && review.kind !== "item.create" && (
+        <Text tone="quiet">{t("loans.reviews.itemRefused")}</Text>
+      )}
       <ReviewPhotos review={review} />
       <ErrorNotice error={resend.error} onRetry={resend.retry} />
       <Row wrap gap="sm">

@@ -37,6 +37,14 @@ export function ReviewsScreen({ navigation, route }) {
         data={rows}
         keyExtractor={idOf}
         renderItem={renderRow}
+        actions={[
+          {
+            icon: "archive",
+            variant: "secondary",
+            label: t("loans.reviews.title"),
+            onPress: () => navigation.navigate("SettledReviews"),
+          },
+        ]}
         empty={
           unreadable === 0 ? (
             <EmptyState

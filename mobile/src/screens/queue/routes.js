@@ -2,6 +2,7 @@ import { Pill } from "../../components/Common";
 import { useReviewCount } from "../../components/Sync/useSyncCounts";
 import { PendingScreen } from "./PendingScreen";
 import { ReviewsScreen } from "./ReviewsScreen";
+import { SettledReviewsScreen } from "./SettledReviewsScreen";
 
 function ReviewBadge() {
   const count = useReviewCount();
@@ -10,6 +11,7 @@ function ReviewBadge() {
 
 export default [
   { name: "Pending", path: "pending", component: PendingScreen },
+  { name: "SettledReviews", path: "reviews/settled", component: SettledReviewsScreen },
   {
     name: "Reviews",
     path: "reviews",

@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { undoTransactions } from "../../actions/undo";
+import { describeLine } from "../../utils/ledgerLines";
+import { formatDelta, joinFacts } from "../../utils/quantities";
+import { Button, ConfirmDialog, Text } from "../Common";
+
+/** Undoes a line of a history, after asking. */
+export function UndoButton({ transaction }) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const what = joinFacts(describeLine(transaction), formatDelta(transaction.delta, transaction.unitOfIssue));
+  async function undo() {
+    await undoTransactions([transaction]);
+    setAsking(false);
+  }
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        label={t("loans.undo.action")}
+        fullLabel={joinFacts(t("loans.undo.action"), what)}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        title={t("loans.undo.title")}
+        message={t("loans.undo.message")}
+        confirmLabel={t("loans.undo.action")}
+        onConfirm={undo}
+        onCancel={() => setAsking(false)}
+      >
+        <Text variant="label">{what}</Text>
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { isOverdue } from "@benchstock/domain/custody.js";
+import { useSnapshot } from "../../hooks/useSnapshot";
+import { describeAway, describeShare } from "../../utils/loans";
+import { Row, Text } from "../Common";
+import { OverduePill } from "./LoanRow";
+
+function Whereabouts({ item, share, variant = "small", style }) {
+  const away = useSnapshot(({ view }) => describeAway(item, view.state.loansOn(item.id)));
+  const isLate = useSnapshot(({ view }) => view.state.loansOn(item.id).some((loan) => isOverdue(loan, view.now())));
+  return (
+    <Row wrap gap="xs" style={style}>
+      <Text variant={variant} tone="accent" style={{ flexShrink: 1 }}>
+        {[share, away].filter(Boolean).join(", ")}
+      </Text>
+      {isLate && <OverduePill />}
+    </Row>
+  );
+}
+
+/** "1 of 3 in, out to SGT Example". Nothing for an item that is all on the shelf. */
+export function WhoHasIt({ item, ...props }) {
+  const share = describeShare(item);
+  return share && <Whereabouts item={item} share={share} {...props} />;
+}

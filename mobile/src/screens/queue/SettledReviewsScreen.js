@@ -1,0 +1,43 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Card, EmptyState, ListPage, Notice } from "../../components/Common";
+import { useView } from "../../hooks/useSnapshot";
+import { listSettledReviews } from "../../queries/reviews";
+import { markDismissalsRead } from "../../stores/readDismissals";
+import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { aboutOf, Attempt } from "./ReviewCard";
+
+function SettledCard({ view, review }) {
+  const { t } = useTranslation();
+  const { state, settledByName: name, settledNote, deletedAt } = review;
+  return (
+    <Card title={review.nomenclature ?? t("queue.unknownItem")}>
+      <Notice
+        tone={state === "dismissed" ? "caution" : "good"}
+        title={t(`loans.reviews.${state}`, { name })}
+        message={joinFacts(state === "dismissed" && settledNote, formatDateTime(deletedAt))}
+      />
+      <Attempt view={view} {...review} tone="quiet" about={aboutOf(view, review, review.change)} />
+    </Card>
+  );
+}
+
+/** The reviews that were dismissed or corrected: a member's own, and for a lead those of their sections. */
+export function SettledReviewsScreen() {
+  const { t } = useTranslation();
+  const view = useView();
+  useFocusEffect(useCallback(() => void markDismissalsRead(view), [view]));
+  const title = t("loans.reviews.title");
+  return (
+    <ListPage
+      title={title}
+      data={listSettledReviews(view)}
+      renderItem={({ item: review }) => <SettledCard view={view} review={review} />}
+      empty={<EmptyState icon="archive" message={t("loans.reviews.empty")} />}
+    >
+      <Banner slim title={title} subtitle={t("loans.reviews.about")} />
+    </ListPage>
+  );
+}

@@ -1,0 +1,18 @@
+import { isUnrecordedLine } from "@benchstock/domain/custody.js";
+import { i18n } from "../i18n";
+
+/** What a transaction did, such as "Issued to SGT Example". */
+export function describeLine({ type, toFrom, transferId }) {
+  const texts = transferId ? "transfer" : "inventory";
+  return toFrom ? i18n.t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : i18n.t(`inventory.types.${type}`);
+}
+
+/** Who did it, and who corrected it if it was refused first. */
+export const authorsOfLine = ({ userName, correctedByName }) =>
+  correctedByName ? i18n.t("loans.ledger.correctedBy", { userName, correctedByName }) : userName;
+
+/** The word that sets a line apart from an ordinary one, if any does. */
+export function remarkOnLine(line, isUndone) {
+  const remark = isUndone ? "undone" : line.undoes ? "undo" : isUnrecordedLine(line) ? "unrecorded" : null;
+  return remark && i18n.t(`loans.ledger.${remark}`);
+}
