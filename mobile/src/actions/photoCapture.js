@@ -1,11 +1,10 @@
-import { Refusal } from "@benchstock/domain/errors.js";
 import { compressPhoto, releasePicked } from "../platform/compressPhoto";
 import { ignoreFailure } from "../platform/ignoreFailure";
 import * as picker from "../platform/photoPicker";
 import { storage } from "../platform/storage";
-import { surrenderCatalogSpace } from "../stores/catalog";
 import { currentEngine, engineFor, scopeOf } from "../stores/engines";
 import { prefixOf } from "../sync/keys";
+import { withRoomMade } from "./makeRoom";
 import { photoQueueOf } from "./photoQueues";
 
 const PICKING_KEY = "photos/picking";
@@ -24,25 +23,14 @@ const failAs = (reason, fileName) => (cause) => {
   throw new CaptureError(reason, { cause, fileName });
 };
 
-async function withRoomMade(queue, write) {
-  try {
-    return await write();
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    // These can be downloaded again, and a new photo cannot.
-    await Promise.all([queue.emptyCache(), surrenderCatalogSpace()].map(ignoreFailure));
-    return write();
-  }
-}
-
-const store = (queue, bytes) => withRoomMade(queue, () => queue.addDraft(bytes)).catch(failAs("noSpace"));
+const store = (queue, bytes) => withRoomMade(() => queue.addDraft(bytes)).catch(failAs("noSpace"));
 
 /** Queues drafts for a parent, together with any change that `submit` saves. */
 export function confirmPhotos(drafts, { itemId, transactionId, replaces }, submit = () => {}) {
   const engine = engineFor(drafts[0].orgId);
   const queue = photoQueueOf(engine);
   const nomenclature = engine.snapshot().view.item(itemId)?.nomenclature;
-  return withRoomMade(queue, () => queue.confirm(drafts, { itemId, transactionId, replaces, nomenclature }, submit));
+  return withRoomMade(() => queue.confirm(drafts, { itemId, transactionId, replaces, nomenclature }, submit));
 }
 
 /** One at a time, since each is decoded at full size. A bad file takes no room. Resolves to what went wrong. */

@@ -3,7 +3,6 @@ import { storage } from "../platform/storage";
 import { closeEngine, engineFor, onAnySnapshot, scopeOf } from "../stores/engines";
 import { onSignOut } from "../stores/session";
 import { prefixOf, storedScopes } from "../sync/keys";
-import { unsentPhotosOnDevice } from "../sync/photos/records";
 import { recoverPickedPhotos } from "./photoCapture";
 import { followEngines, photoQueueOf } from "./photoQueues";
 
@@ -21,6 +20,3 @@ export function startPhotos() {
   onSignOut(clearCaches);
   ignoreFailure(recoverPickedPhotos());
 }
-
-/** Every photo queue on this device with unsent photos, as `{scope, photos}`, whoever is signed in. */
-export const readUnsentPhotos = () => unsentPhotosOnDevice(storage);

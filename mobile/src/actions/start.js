@@ -7,6 +7,7 @@ import { useSession } from "../stores/session";
 import { startSummaries } from "../stores/summaries";
 import { startDevice } from "./device";
 import { startSync } from "./sync";
+import { startCarryingOver } from "./unsentWork";
 
 /** Reads what the device has stored and starts the background work. It waits for no server. */
 export async function startApp() {
@@ -16,6 +17,7 @@ export async function startApp() {
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
   startDevice();
   const firstRows = startSync();
+  startCarryingOver();
   startCatalog();
   startSummaries();
   // The first screen is then drawn once, and not first without its rows.

@@ -5,6 +5,7 @@ import { storage } from "../platform/storage";
 import { closeEngine, engineFor, onAnySnapshot, openEngines, scopeOf } from "../stores/engines";
 import { isActive, membershipOf, onSignOut, refreshStatus, updateMembership, useSession } from "../stores/session";
 import { prefixOf, storedScopes } from "../sync/keys";
+import { freeCatalogAndPhotos } from "./makeRoom";
 import { startPhotos } from "./photos";
 
 const ON_SCREEN_MS = 5000;
@@ -49,6 +50,13 @@ async function followSession() {
   for (const membership of session.memberships.filter(isActive).filter(isWorkedIn)) {
     if (membership.orgId !== session.orgId && useSession.getState().token === token) await run(membership.orgId);
   }
+}
+
+/** Removes all that can be downloaded again, and starts downloading. Unsent work stays. */
+export async function freeEveryCache() {
+  await freeCatalogAndPhotos();
+  for (const orgId of await storedOrgIds()) await engineFor(orgId).clearCache();
+  await followSession();
 }
 
 const lastErrors = new WeakMap();

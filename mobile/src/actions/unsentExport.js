@@ -4,9 +4,12 @@ import { saveCsv, saveJpeg } from "../platform/files";
 import { openFolder } from "../platform/photoFolder";
 import { unsentFolderOf } from "../sync/photos/records";
 import { describeChange } from "../utils/changes";
+import { holdExported } from "./unsentWork";
 
-/** Saves queue entries as a sheet that a lead can enter them from. */
-export function exportUnsent(entries) {
+/** Saves the changes of some `{scope, entries}` as a sheet that a lead can enter them from. They are held first. */
+export async function exportUnsent(queues) {
+  await holdExported(queues);
+  const entries = queues.flatMap((queue) => queue.entries);
   const header = ["time", "item", "change", "id"].map((column) => i18n.t(`queue.columns.${column}`));
   const rows = entries.map(({ change, subjects: [item] }) => [
     change.occurredAt,

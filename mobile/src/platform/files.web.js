@@ -1,3 +1,4 @@
+import { getDocumentAsync } from "expo-document-picker";
 import { workbookOf, XLSX_TYPE } from "./workbook";
 
 const KEEP_FOR_DOWNLOAD_MS = 60_000;
@@ -26,4 +27,12 @@ export async function saveXlsx(name, tabName, rows) {
 export async function saveJpeg(name, blob) {
   download(name, blob);
   await new Promise((resolve) => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
+}
+
+export const saveJson = (name, text) => download(name, new Blob([text], { type: "application/json" }));
+
+/** Resolves to the text of a file that the user chooses, or to null. */
+export async function pickText() {
+  const { assets } = await getDocumentAsync({ base64: false });
+  return assets?.length ? assets[0].file.text() : null;
 }

@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { exportUnsent, exportUnsentPhotos } from "../../actions/unsentExport";
 import { useAction } from "../../hooks/useAction";
 import { membershipOf, useSession } from "../../stores/session";
-import { ErrorNotice, Notice } from "../Common";
+import { ErrorNotice, Notice, Text } from "../Common";
+import { StrandedList } from "./StrandedList";
 import { useOwnUnsent } from "./useUnsent";
 
 function ExportOffer({ rows, messageKey, fullLabel, onExport }) {
@@ -21,7 +22,7 @@ function ExportOffer({ rows, messageKey, fullLabel, onExport }) {
   );
 }
 
-/** Unsent work for an organization that the user was removed from. No server will take it, so it is exported. */
+/** Unsent work for an organization that the user is not in. No server will take it, so it is read or exported. */
 export function StrandedChanges() {
   const { t } = useTranslation();
   const session = useSession();
@@ -30,13 +31,15 @@ export function StrandedChanges() {
   const photos = queues.flatMap((queue) => queue.photos.map((photo) => ({ ...photo, scope: queue.scope })));
   return (
     <>
-      <ExportOffer rows={changes} messageKey="queue.stranded" onExport={exportUnsent} />
+      <ExportOffer rows={changes} messageKey="queue.stranded" onExport={() => exportUnsent(queues)} />
       <ExportOffer
         rows={photos}
         messageKey="queue.strandedPhotos"
         fullLabel={t("queue.exportPhotos")}
         onExport={exportUnsentPhotos}
       />
+      {queues.length > 0 && <Text tone="quiet">{t("unsent.ifAdmitted")}</Text>}
+      {changes.length > 0 && <StrandedList entries={changes} />}
     </>
   );
 }

@@ -2,8 +2,10 @@ import { useTranslation } from "react-i18next";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
 import { Button, Card, Fact, Page, Text, ThemeSwitch } from "../../components/Common";
+import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { useMembership, useSession } from "../../stores/session";
 import { AccountCard } from "./AccountCard";
+import { NewAddress } from "./NewAddress";
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
@@ -32,6 +34,10 @@ export function ProfileScreen({ navigation }) {
       </Card>
       <Card title={t("common.theme.label")}>
         <ThemeSwitch hideLabel />
+      </Card>
+      <Card title={t("unsent.device")}>
+        <FreeSpaceButton />
+        <NewAddress />
       </Card>
       <SignOutButton />
     </Page>

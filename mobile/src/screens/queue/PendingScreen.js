@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { withdrawChange } from "../../actions/queue";
-import { exportUnsent } from "../../actions/unsentExport";
 import {
   Banner,
   Button,
@@ -14,12 +13,15 @@ import {
   Text,
 } from "../../components/Common";
 import { WaitingPhotos } from "../../components/Photos/WaitingPhotos";
+import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { usePendingCount, useReviewCount } from "../../components/Sync/useSyncCounts";
 import { useAction } from "../../hooks/useAction";
 import { useIsOffline, useSnapshot, useView } from "../../hooks/useSnapshot";
 import { currentEngine, syncNow } from "../../stores/engines";
 import { describeChange } from "../../utils/changes";
 import { formatAge, formatDateTime } from "../../utils/dates";
+import { isOutOfRoom } from "../../utils/errors";
+import { ExportButton } from "./ExportButton";
 
 function PendingRow({ view, entry, onWithdraw }) {
   const { t } = useTranslation();
@@ -57,7 +59,6 @@ export function PendingScreen({ navigation }) {
   const isOffline = useIsOffline();
   const error = useSnapshot((snapshot) => snapshot.error);
   const withdraw = useAction(withdrawChange);
-  const save = useAction(() => exportUnsent(view.pending));
   const syncedAt = currentEngine().syncedAt();
   return (
     <ListPage
@@ -82,12 +83,11 @@ export function PendingScreen({ navigation }) {
         subtitle={syncedAt ? t("queue.lastSynced", { age: formatAge(syncedAt) }) : t("queue.neverSynced")}
       />
       {count > 0 && isOffline && <Text tone="quiet">{t("queue.safeOffline")}</Text>}
-      <ErrorNotice error={withdraw.error ?? save.error ?? (isOffline ? null : error)} />
+      <ErrorNotice error={withdraw.error ?? (isOffline ? null : error)} />
       <Row wrap gap="sm">
         <Button compact variant="secondary" icon="refresh-cw" label={t("queue.syncNow")} onPress={syncNow} />
-        {view.pending.length > 0 && (
-          <Button compact variant="secondary" icon="download" label={t("queue.export")} onPress={save.run} />
-        )}
+        {view.pending.length > 0 && <ExportButton entries={view.pending} />}
+        {isOutOfRoom(error) && <FreeSpaceButton compact />}
         {reviewCount > 0 && (
           <Button
             compact

@@ -1,0 +1,75 @@
+import { ignoreFailure } from "../platform/ignoreFailure";
+import { lock } from "../platform/lock";
+import { syncChannel } from "../platform/otherTabs";
+import { openFolder } from "../platform/photoFolder";
+import { storage } from "../platform/storage";
+import { openEngines, scopeOf } from "../stores/engines";
+import { useSession } from "../stores/session";
+import { noteUnsentChanged } from "../stores/unsentWork";
+import { carryOver, holdAsExported, ownScopes, rememberOwner } from "../sync/carryOver";
+import { prefixOf } from "../sync/keys";
+import { unsentPhotosOnDevice } from "../sync/photos/records";
+import { unsentOnDevice } from "../sync/waiting";
+import { packWork, unpackWork } from "../sync/workFile";
+import { withRoomMade } from "./makeRoom";
+import { photoQueueOf } from "./photoQueues";
+
+const device = { storage, lock, openFolder };
+
+/** The queues on this device that hold unsent work, whoever's it is, as `{scope, entries, photos}`. */
+export async function readUnsent() {
+  const queues = [...(await unsentOnDevice(storage)), ...(await unsentPhotosOnDevice(storage))];
+  return queues.map((queue) => ({ entries: [], photos: [], ...queue }));
+}
+
+/** Those of them that are the session's user's, also from an earlier address or account. */
+export async function readOwnUnsent(session = useSession.getState()) {
+  const own = session.user ? (await ownScopes(storage, session)).map(prefixOf) : [];
+  return (await readUnsent()).filter(({ scope }) => own.includes(prefixOf(scope)));
+}
+
+/** Has every tab's engine and screens take in what was written to these scopes behind their backs. */
+async function showChanged(scopes) {
+  const prefixes = scopes.map(prefixOf);
+  for (const prefix of prefixes) for (const news of [prefix, `${prefix}photos`]) syncChannel.announce(news);
+  for (const engine of openEngines().filter(({ scope }) => prefixes.includes(prefixOf(scope)))) {
+    await engine.refresh();
+    await photoQueueOf(engine).refresh();
+    engine.wake();
+  }
+  noteUnsentChanged();
+}
+
+async function followOwner() {
+  const session = useSession.getState();
+  if (!session.user) return;
+  await ignoreFailure(rememberOwner(storage, session.user));
+  if (!session.token) return;
+  const orgIds = await withRoomMade(() => carryOver(device, session));
+  await showChanged(orgIds.map((orgId) => scopeOf(orgId, session)));
+}
+
+/** Keeps unsent work with its author through a change of the server's address, or of their account. */
+export function startCarryingOver() {
+  useSession.subscribe((session, before) => {
+    if (["token", "user", "memberships"].some((field) => session[field] !== before[field]))
+      ignoreFailure(followOwner());
+  });
+  ignoreFailure(followOwner());
+}
+
+/** Keeps the changes of some `{scope, entries}` from being applied until a person has decided. */
+export async function holdExported(queues) {
+  for (const { scope, entries } of queues) await withRoomMade(() => holdAsExported(device, scope, entries));
+  await showChanged(queues.map(({ scope }) => scope));
+}
+
+export const packOwnWork = async () => packWork(device, useSession.getState().user, await readOwnUnsent());
+
+/** Resolves to `{count}`, or to `{problem}`. */
+export async function unpackOwnWork(text) {
+  const session = useSession.getState();
+  const { orgIds = [], ...result } = await withRoomMade(() => unpackWork(device, session, text));
+  await showChanged(orgIds.map((orgId) => scopeOf(orgId, session)));
+  return result;
+}

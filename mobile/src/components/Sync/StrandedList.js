@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { describeChange } from "../../utils/changes";
+import { formatDateTime } from "../../utils/dates";
+import { Button, Dialog, ListRow, Pill, Text } from "../Common";
+
+// The export has them all.
+const MOST_SHOWN = 100;
+
+/** Lets the author read changes that cannot be sent. */
+export function StrandedList({ entries }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button compact variant="secondary" icon="list" label={t("unsent.show")} onPress={() => setIsOpen(true)} />
+      <Dialog visible={isOpen} title={t("unsent.title")} onClose={() => setIsOpen(false)}>
+        {entries.slice(0, MOST_SHOWN).map(({ change, subjects: [item], refusedAs }) => (
+          <ListRow
+            key={change.clientId}
+            variant="bare"
+            title={item.nomenclature ?? t("queue.unknownItem")}
+            subtitle={describeChange(change, item)}
+          >
+            <Text variant="small" tone="quiet">
+              {formatDateTime(change.occurredAt)}
+            </Text>
+            {refusedAs === "exported" && <Pill tone="quiet" label={t("unsent.exported")} />}
+          </ListRow>
+        ))}
+        {entries.length > MOST_SHOWN && (
+          <Text tone="quiet">{t("unsent.more", { count: entries.length - MOST_SHOWN })}</Text>
+        )}
+      </Dialog>
+    </>
+  );
+}

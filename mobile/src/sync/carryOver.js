@@ -1,0 +1,118 @@
+import { prefixOf, storedScopes } from "./keys.js";
+import { createRecords, isUnsent, unsentFolderOf } from "./photos/records.js";
+import { createQueue } from "./queue.js";
+
+// Work is stored under the address and the account that it was made with. Either can change while the person and the
+// organization stay the same: the server moves, or a restore loses a new account and its owner signs up again.
+
+const ADDED_AT_ONCE = 500;
+
+const ownerKey = (userId) => `owners/${userId}`;
+const isCurrent = (scope, { server, user }) => scope.server === server && scope.userId === user.id;
+
+/** Notes whose work is stored under an account's id, in case that account has to be made again. */
+export async function rememberOwner(storage, { id, email }) {
+  if ((await storage.get(ownerKey(id))) !== email) await storage.set(ownerKey(id), email);
+}
+
+/**
+ * Whether work made as `{server, userId, orgId, email}` is the session's user's. Anyone can verify any email address on
+ * a server of their own, so that counts only at the same address, or where the work's organization is.
+ */
+export function isOwnWork(work, { server, user, memberships }) {
+  if (work.userId === user.id) return true;
+  const isSameInstallation = work.server === server || memberships.some(({ orgId }) => orgId === work.orgId);
+  return user.emailVerified && work.email === user.email && isSameInstallation;
+}
+
+/** Every scope on this device whose work is the session's user's. */
+export async function ownScopes(storage, session) {
+  const scopes = await storedScopes(storage);
+  const emails = await storage.getMany(scopes.map(({ userId }) => ownerKey(userId)));
+  return scopes.filter((scope, at) => isOwnWork({ ...scope, email: emails[at] }, session));
+}
+
+/** Runs `work(queue)` under a scope's lock, whether or not its engine is open. */
+const withQueue = ({ storage, lock }, scope, work) =>
+  lock(`${prefixOf(scope)}storage`, async () => {
+    const queue = createQueue(storage, prefixOf(scope));
+    await queue.load();
+    return work(queue);
+  });
+
+const withPhotos = ({ storage, lock, openFolder }, scope, work) =>
+  lock(`${prefixOf(scope)}photos`, async () => {
+    const records = createRecords(storage, scope);
+    await records.load();
+    return work(records, unsentFolderOf(scope, openFolder));
+  });
+
+/** Queues changes from elsewhere, in their order. One that is already here is left as it is. */
+export const addEntries = (device, scope, entries) =>
+  withQueue(device, scope, async (queue) => {
+    const fresh = entries.filter(({ change }) => !queue.entry(change.clientId)).map(({ seq, ...entry }) => entry);
+    for (let from = 0; from < fresh.length; from += ADDED_AT_ONCE)
+      await queue.add(fresh.slice(from, from + ADDED_AT_ONCE));
+  });
+
+/** Queues a photo from elsewhere: the file, then its record. */
+export const addPhoto = (device, scope, record, bytes) =>
+  withPhotos(device, scope, async (records, folder) => {
+    if (records.get(record.id)) return;
+    if (bytes) await folder.write(record.id, bytes);
+    await records.save([record]);
+  });
+
+/** Puts the answered changes back into the queue: a server that has them says so, and one that lost them takes them. */
+const reopen = (device, scope) =>
+  withQueue(device, scope, async (queue) => {
+    await queue.resendAll(queue.epoch());
+    return queue.entries();
+  });
+
+/** Each part is stored in its new place before it leaves the old, so a move that is cut short is simply repeated. */
+async function move(device, from, to) {
+  await addEntries(device, to, await reopen(device, from));
+  await withPhotos(device, from, async (records, folder) => {
+    for (const record of records.all()) {
+      await addPhoto(device, to, record, isUnsent(record) && (await folder.read(record.id)));
+      await records.remove([record.id]);
+      await folder.remove(record.id);
+    }
+  });
+  await device.storage.removeMany(await device.storage.keys(prefixOf(from)));
+}
+
+/**
+ * Moves the user's work from earlier addresses and accounts to the session's own, for each organization that they are
+ * in. Resolves to the ids of those that gained any. `device` is `{storage, lock, openFolder}`.
+ */
+export const carryOver = (device, session) =>
+  device.lock("carry-over", async () => {
+    const gained = [];
+    for (const scope of await ownScopes(device.storage, session)) {
+      if (isCurrent(scope, session)) continue;
+      const { orgId, userId } = scope;
+      if (session.memberships.some((held) => held.orgId === orgId && held.status === "active")) {
+        await move(device, scope, { server: session.server, userId: session.user.id, orgId });
+        gained.push(orgId);
+      } else if (userId !== session.user.id) {
+        // All that the lost account did was lost with it, so its owner must be able to see and export that too.
+        await reopen(device, scope);
+      }
+    }
+    return gained;
+  });
+
+/**
+ * Someone may enter exported changes by hand, and sending them too would count them twice. So from now on they ask the
+ * server for a review, where a person decides.
+ */
+export const holdAsExported = (device, scope, entries) =>
+  withQueue(device, scope, (queue) =>
+    queue.amend(
+      entries.flatMap(({ change, refusedAs }) =>
+        refusedAs ? [] : [[change.clientId, { refusedAs: "exported", failures: 0 }]],
+      ),
+    ),
+  );

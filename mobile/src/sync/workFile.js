@@ -1,0 +1,66 @@
+import { idSchema } from "@benchstock/domain/text.js";
+import * as v from "valibot";
+import { addEntries, addPhoto, isOwnWork } from "./carryOver.js";
+import { unsentFolderOf } from "./photos/records.js";
+
+// A browser keeps each address's storage to itself, so there a file carries unsent work to the server's new address.
+
+const FORMAT = "benchstock-unsent-1";
+
+const entrySchema = v.looseObject({
+  change: v.looseObject({ kind: v.string(), clientId: idSchema, occurredAt: v.pipe(v.string(), v.isoTimestamp()) }),
+  subjects: v.pipe(v.array(v.looseObject({})), v.nonEmpty()),
+});
+const photoSchema = v.object({
+  record: v.looseObject({ id: idSchema, itemId: idSchema, takenAt: v.number() }),
+  jpeg: v.string(),
+});
+const workSchema = v.object({
+  ...{ server: v.string(), userId: idSchema, orgId: idSchema, email: v.string() },
+  ...{ entries: v.array(entrySchema), photos: v.array(photoSchema) },
+});
+const fileSchema = v.object({ format: v.literal(FORMAT), work: v.array(workSchema) });
+
+const toBase64 = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+const fromBase64 = (text) => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
+
+/** The text of a file that holds `queues`, each `{scope, entries, photos}`. They stay on this device too. */
+export async function packWork({ openFolder }, { email }, queues) {
+  const work = [];
+  for (const { scope, entries, photos } of queues) {
+    const packed = [];
+    for (const record of photos) {
+      const bytes = await unsentFolderOf(scope, openFolder).read(record.id);
+      if (bytes) packed.push({ record, jpeg: toBase64(bytes) });
+    }
+    work.push({ ...scope, email, entries, photos: packed });
+  }
+  return JSON.stringify({ format: FORMAT, work });
+}
+
+function readWork(text) {
+  try {
+    const { work } = v.parse(fileSchema, JSON.parse(text), { abortEarly: true });
+    const decoded = ({ record, jpeg }) => ({ record, bytes: fromBase64(jpeg) });
+    return work.map((one) => ({ ...one, photos: one.photos.map(decoded) }));
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Queues a file's work as the session's user's, and resolves to `{orgIds, count}` or `{problem}`. Each change keeps
+ * its id, so loading a file twice, or sending the same work from the old address too, counts nothing twice.
+ */
+export async function unpackWork(device, session, text) {
+  const work = readWork(text);
+  if (!work) return { problem: "unreadable" };
+  if (!work.every((one) => isOwnWork(one, session))) return { problem: "notYours" };
+  for (const { orgId, entries, photos } of work) {
+    const scope = { server: session.server, userId: session.user.id, orgId };
+    await addEntries(device, scope, entries);
+    for (const { record, bytes } of photos) await addPhoto(device, scope, record, bytes);
+  }
+  const count = work.reduce((sum, { entries, photos }) => sum + entries.length + photos.length, 0);
+  return { orgIds: work.map(({ orgId }) => orgId), count };
+}
