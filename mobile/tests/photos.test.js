@@ -79,6 +79,7 @@ function serve(photos = []) {
   const page = {
     protocol: PROTOCOL,
     cursor: "1",
+    now: new Date().toISOString(),
     epoch: "e",
     version: 1,
     outcomes: [],
