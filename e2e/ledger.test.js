@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
+import { read, utils } from "@e965/xlsx";
 import Papa from "papaparse";
 import { issue, receive } from "../backend/tests/support/changes.js";
 import { button, dialog, eventually, expectAccessible, fill, screenshot, setUpApp, text } from "./support/index.js";
@@ -76,6 +77,10 @@ test("the export has every row, also those that the device does not hold", async
   const { page } = await app.open(lead, { address: "/transactions" });
   const { rows } = await exportCsv(page);
   expect(rows.map((row) => Number(row[BALANCE]))).toEqual(Array.from({ length: 2501 }, (_, at) => 2550 - at));
+
+  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export .xlsx").click()]);
+  const inWorkbook = utils.sheet_to_json(read(await fs.readFile(await download.path())).Sheets.Transactions);
+  expect(inWorkbook.reduce((sum, { Change }) => sum + Change, 0)).toBe(inWorkbook[0]["On hand now"]);
 });
 
 test("offline, a queued issue shows once with a warning, and still once after it is sent", async () => {
