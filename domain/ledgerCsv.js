@@ -52,7 +52,13 @@ function remarkFinder() {
   return (row) => {
     if (row.undoes) undoneIds.add(row.undoes);
     if (undoneIds.delete(row.id)) return "Undone";
-    return row.undoes ? "Undo" : isUnrecordedLine(row) ? "Unrecorded" : null;
+    return row.undoes
+      ? "Undo"
+      : row.pastDueOn
+        ? `Issued though due ${row.pastDueOn}`
+        : isUnrecordedLine(row)
+          ? "Unrecorded"
+          : null;
   };
 }
 

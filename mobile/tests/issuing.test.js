@@ -102,7 +102,7 @@ test("a refused issue is corrected and resent from Needs review", async () => {
 
 test("a count is not sent against a balance that moved while its form was open", async () => {
   const item = await openItem(standIn.unit.lead, { quantity: 10 });
-  await press("Adjust");
+  await press("Count");
   await fill({ "Counted quantity": "8", Reason: "Monthly count" });
   await standIn
     .as(standIn.unit.admin)

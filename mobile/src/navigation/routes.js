@@ -1,6 +1,8 @@
 import admin from "../screens/admin/routes";
 import auth from "../screens/auth/routes";
+import counts from "../screens/counts/routes";
 import dashboard from "../screens/dashboard/routes";
+import due from "../screens/due/routes";
 import importing from "../screens/import/routes";
 import inspection from "../screens/inspection/routes";
 import inventory from "../screens/inventory/routes";
@@ -10,6 +12,7 @@ import lookup from "../screens/lookup/routes";
 import orgs from "../screens/orgs/routes";
 import photos from "../screens/photos/routes";
 import queue from "../screens/queue/routes";
+import reorder from "../screens/reorder/routes";
 
 /**
  * Each area lists its screens as `{ name, path, component, stages?, menu? }`.
@@ -28,6 +31,9 @@ const routes = [
   lookup,
   ledger,
   loans,
+  counts,
+  due,
+  reorder,
   inspection,
   importing,
   admin,

@@ -1,5 +1,9 @@
+import { todayOf } from "../utils/days.js";
+import { countsToPost, lastCountAt } from "./counts.js";
+import { listDue } from "./due.js";
 import { countItems } from "./itemCounts.js";
 import { listIncidents, listLoans, listOverdueLoans } from "./loans.js";
+import { itemsToOrder } from "./reorder.js";
 import { listReviews } from "./reviews.js";
 
 const ofItems = (name, params) => ({
@@ -13,6 +17,8 @@ const ofList = (list, screen, params) => ({
   count: (view, sectionIds) => list(view, sectionIds).length,
 });
 
+const dueSoon = (view, sectionIds) => listDue(view, sectionIds, "soon", todayOf(view));
+
 /**
  * The figures of the Dashboard and of the table of organizations, in their order there. `name` is the figure's field
  * in `GET /summary`, and its key under `dashboard.figures`. It opens `screen` with `params` and the section.
@@ -23,8 +29,11 @@ export const FIGURES = [
   { name: "incidents", icon: "alert-triangle", tone: "bad", ...ofList(listIncidents, "Incidents") },
   { name: "openReviews", icon: "alert-circle", tone: "bad", ...ofList(listReviews, "Reviews") },
   { name: "countsAsked", icon: "clipboard", tone: "caution", ...ofItems("countsAsked", { only: "countsAsked" }) },
+  { name: "countsToPost", icon: "edit-3", tone: "caution", ...ofList(countsToPost, "Counts", { only: "toPost" }) },
+  { name: "dueSoon", icon: "calendar", tone: "caution", ...ofList(dueSoon, "Due", { due: "soon" }) },
   { name: "outOfStock", icon: "slash", tone: "bad", ...ofItems("outOfStock", { only: "outOfStock" }) },
   { name: "lowStock", icon: "trending-down", tone: "caution", ...ofItems("lowStock", { low: "true" }) },
+  { name: "toOrder", icon: "shopping-cart", tone: "caution", ...ofList(itemsToOrder, "Reorder", { list: "toOrder" }) },
   { name: "signedOut", icon: "user-check", ...ofList(listLoans, "SignedOut") },
   { name: "items", icon: "package", ...ofItems("items") },
 ];
@@ -43,7 +52,8 @@ export function unreadableReviews(summary, sectionIds) {
 export function summaryOf(view, last) {
   function figuresIn(sectionIds) {
     const figures = figuresOf(view, sectionIds);
-    return { ...figures, openReviews: figures.openReviews + unreadableReviews(last, sectionIds) };
+    const openReviews = figures.openReviews + unreadableReviews(last, sectionIds);
+    return { ...figures, openReviews, lastCountAt: lastCountAt(view, sectionIds) };
   }
   return { ...figuresIn(), sections: view.sections().map(({ id, name }) => ({ id, name, ...figuresIn([id]) })) };
 }

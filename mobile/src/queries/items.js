@@ -1,9 +1,15 @@
 import { ITEM_CONDITIONS } from "@benchstock/domain/itemConditions.js";
+import { todayOf } from "../utils/days.js";
+import { listDue } from "./due.js";
 
 export const isItemCondition = (name) => Object.keys(ITEM_CONDITIONS).includes(name);
 
-/** The inventory's list. It takes the filter of `view.findItems`, and `only`, which names an item condition. */
-export function listItems(view, { only, ...filter }) {
-  const items = view.findItems(filter);
+/**
+ * The inventory's list. It takes the filter of `view.findItems`, and `only`, which names an item condition.
+ * With `due`, a filter of `listDue`, it has the items that are due or have a serial that is.
+ */
+export function listItems(view, { only, due, ...filter }) {
+  const dueIds = due && new Set(listDue(view, undefined, due, todayOf(view)).map(({ item }) => item.id));
+  const items = due ? view.findItems(filter).filter(({ id }) => dueIds.has(id)) : view.findItems(filter);
   return isItemCondition(only) ? items.filter(ITEM_CONDITIONS[only]) : items;
 }

@@ -1,6 +1,7 @@
 import { Semaphore } from "async-mutex";
 import { ignoreFailure } from "../platform/ignoreFailure";
 import { fetchMatches, fetchSummary } from "../services/summaries";
+import { dayOf } from "../utils/days";
 import { prefixOf } from "../sync/keys";
 import { scopeOf } from "./engines";
 import { createPersistedStore } from "./persisted";
@@ -73,7 +74,7 @@ export async function summarizeEach(orgIds, options) {
   const summaries = {};
   async function summarize(client, orgId) {
     const key = keyOf(orgId);
-    const { byCategory, recent, ...figures } = await fetchSummary(client, orgId);
+    const { byCategory, recent, ...figures } = await fetchSummary(client, orgId, dayOf(new Date()));
     return (summaries[key] = { ...figures, at: Date.now() });
   }
   await askEach(orgIds, summarize, { ...options, priority: 0 });

@@ -1,6 +1,6 @@
 import { fieldsOfKind } from "@benchstock/domain/changes/index.js";
-import { addQuantities } from "@benchstock/domain/quantity.js";
 import { i18n } from "../i18n";
+import { countedIn } from "./counts";
 import { formatQuantity, joinFacts } from "./quantities";
 
 export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Adjust", receive: "Receive" };
@@ -12,11 +12,12 @@ const amountOf = ({ serialId, quantity }, { unitOfIssue, serialNumber }) =>
     : formatQuantity(quantity, unitOfIssue);
 
 function describeMovement(change, about) {
-  const { type, quantity, expected, toFrom, jobRef, note, serialStatus } = change;
-  const isCount = type === "adjust" && expected != null;
-  const what = amountOf(isCount ? { quantity: addQuantities(expected, quantity) } : change, about);
+  const { type, expected, toFrom, jobRef, note, serialStatus } = change;
+  const counted = type === "adjust" ? countedIn(change) : null;
+  const what = amountOf(counted === null ? change : { quantity: counted }, about);
+  const words = counted === null ? type : expected == null ? "counted" : "count";
   return joinFacts(
-    i18n.t(`queue.movements.${isCount ? "count" : type}`, { what, expected }),
+    i18n.t(`queue.movements.${words}`, { what, expected }),
     toFrom,
     jobRef,
     serialStatus === "unserviceable" && i18n.t("inventory.serialStatuses.unserviceable"),
@@ -47,7 +48,9 @@ export function describeChange(change, about, sectionNameOf) {
   if (change.kind in OWN_WORDS) return OWN_WORDS[change.kind](change, about, sectionNameOf);
   const labelled = fieldsOfKind(change.kind).filter((name) => i18n.exists(`inventory.fields.${name}`));
   const isGiven = (name) =>
-    change.kind.endsWith(".update") && name !== "note" ? change[name] !== undefined : change[name];
+    change.kind.endsWith(".update") && name !== "note"
+      ? change[name] !== undefined
+      : change[name] || (name === "counted" && change[name] === 0);
   return joinFacts(
     i18n.t(`queue.kinds.${change.kind.replace(".", "_")}`),
     about.serialNumber && i18n.t("inventory.serialNumbered", about),

@@ -1,10 +1,13 @@
 import { i18n } from "../i18n";
+import { startOfDay } from "./days";
 
 // Making a formatter costs far more than using one, and lists format a time per row.
 const dateFormat = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short", year: "numeric" });
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "2-digit", minute: "2-digit", hourCycle: "h23" });
 
 export const formatDate = (time) => dateFormat.format(new Date(time));
+/** A calendar day, which no time zone moves. */
+export const formatDay = (day) => formatDate(startOfDay(day));
 const formatTime = (time) => timeFormat.format(new Date(time));
 export const formatDateTime = (time) => `${formatDate(time)}, ${formatTime(time)}`;
 

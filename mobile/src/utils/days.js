@@ -8,3 +8,6 @@ export function startOfDay(day, daysLater = 0) {
   const [year, month, date] = day.split("-").map(Number);
   return new Date(year, month - 1, date + daysLater);
 }
+
+/** Today here, by the server's clock. */
+export const todayOf = (view) => dayOf(new Date(view.now()));

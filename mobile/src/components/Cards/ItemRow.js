@@ -7,6 +7,7 @@ import { CATEGORY_ICONS } from "../../styles/icons";
 import { radius, space } from "../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Text, Touchable } from "../Common";
+import { ItemDuePill } from "../Due/DuePill";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
 import { ItemThumbnail } from "../Photos/ItemThumbnail";
 
@@ -39,6 +40,7 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
               {formatQuantity(item.quantity, item.unitOfIssue)}
             </Text>
             <LowStockPill item={item} />
+            <ItemDuePill item={item} />
             <PendingPill row={item} />
           </View>
         </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
+import { describePastDue } from "../../utils/due";
 import { authorsOfLine, describeLine } from "../../utils/ledgerLines";
 import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
 import { ListRow, Stack, Text } from "../Common";
@@ -22,7 +23,7 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
     <ListRow
       icon={TRANSACTION_ICONS[type]}
       title={showItem ? transaction.nomenclature : what}
-      subtitle={joinFacts(showItem && what, amount, serial, status, jobRef, note)}
+      subtitle={joinFacts(showItem && what, amount, serial, status, jobRef, note, describePastDue(transaction))}
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <Text variant="label">{formatDelta(delta, unitOfIssue)}</Text>

@@ -6,7 +6,7 @@ import { ALL } from "../../hooks/useSectionChoice";
 import { useIsWide } from "../../hooks/useWindowKind";
 import { isItemCondition } from "../../queries/items";
 
-export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, only: undefined };
+export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, only: undefined, due: undefined };
 
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
 export function InventoryFilters({ filter, usualSection, sectionOptions, onChange, children: banner }) {
@@ -17,7 +17,9 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
   const usual = { ...UNFILTERED, section: usualSection };
   const set = (name) => (value) => onChange({ ...filter, [name]: value });
   const hasOwnSections = usual.section !== ALL;
-  const activeCount = ["category", "section", "low", "only"].filter((name) => filter[name] !== usual[name]).length;
+  const activeCount = ["category", "section", "low", "only", "due"].filter(
+    (name) => filter[name] !== usual[name],
+  ).length;
   const categories = [
     { value: ALL, label: t("inventory.allCategories") },
     ...CATEGORIES.map((value) => ({ value, label: t(`inventory.categories.${value}`) })),
@@ -83,6 +85,16 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
             options={sectionOptions}
             value={filter.section}
             onChange={set("section")}
+          />
+          <ChoiceField
+            compact
+            label={t("inventory.fields.dueOn")}
+            options={[undefined, "overdue", "soon"].map((value) => ({
+              value,
+              label: t(`due.filters.${value ?? "any"}`),
+            }))}
+            value={filter.due}
+            onChange={set("due")}
           />
         </FilterCard>
       )}

@@ -21,7 +21,7 @@ function MovementButton({ item, type, ...props }) {
   return (
     <Button
       icon={TRANSACTION_ICONS[type]}
-      label={t(`inventory.types.${type}`)}
+      label={t(type === "adjust" ? "counts.single" : `inventory.types.${type}`)}
       onPress={open}
       style={grow}
       {...props}

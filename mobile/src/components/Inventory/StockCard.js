@@ -1,6 +1,7 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { useTranslation } from "react-i18next";
-import { formatQuantity } from "../../utils/quantities";
+import { describeLastCount } from "../../utils/counts";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Card, Fill, Notice, ProgressBar, Row, Stack, Text } from "../Common";
 import { LowStockPill, PendingPill } from "./ItemPills";
 
@@ -36,7 +37,13 @@ export function StockCard({ item }) {
         tone={isLow(item) ? "bad" : "good"}
       />
       <Text variant="small" tone="quiet">
-        {minimum}
+        {joinFacts(
+          minimum,
+          item.stockTo && t("reorder.stockTo", { quantity: formatQuantity(item.stockTo, unitOfIssue) }),
+        )}
+      </Text>
+      <Text variant="small" tone="quiet">
+        {describeLastCount(item.countedAt)}
       </Text>
       {item.needsRecount && <Notice tone="caution" message={t("inventory.needsRecount")} />}
     </Card>

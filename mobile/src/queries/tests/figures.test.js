@@ -4,10 +4,14 @@ import { backendForFile } from "../../../../backend/tests/support/backend.js";
 import { adjust, change, issue, receive } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { openPhone } from "../../../../simulation/phone.js";
+import { todayOf } from "../../utils/days.js";
+import { countsToPost } from "../counts.js";
+import { listDue } from "../due.js";
 import { FIGURES, figuresOf, summaryOf, unreadableReviews } from "../figures.js";
 import { countItems } from "../itemCounts.js";
 import { listItems } from "../items.js";
 import { listIncidents, listLoans, listOverdueLoans } from "../loans.js";
+import { listReorder } from "../reorder.js";
 import { listReviews } from "../reviews.js";
 
 const backend = backendForFile();
@@ -19,6 +23,9 @@ const LISTS = {
   Inventory: (view, sectionIds, { low, ...params } = {}) =>
     listItems(view, { sectionIds, low: low === "true", ...params }),
   Reviews: listReviews,
+  Counts: countsToPost,
+  Due: (view, sectionIds, { due }) => listDue(view, sectionIds, due, todayOf(view)),
+  Reorder: (view, sectionIds) => listReorder(view, sectionIds).filter(({ suggested }) => suggested),
   SignedOut: (view, sectionIds, { only } = {}) => (only === "overdue" ? listOverdueLoans : listLoans)(view, sectionIds),
   Incidents: (view, sectionIds) => listIncidents(view, sectionIds),
 };
@@ -44,6 +51,14 @@ const STEPS = {
   overTransfer: (item, sections) => [
     change("transfer", { itemId: item.id, toSectionId: sections.find((id) => id !== item.sectionId), quantity: 99 }),
   ],
+  miscount({ id: itemId, sectionId }) {
+    const start = change("count.start", { sectionId });
+    const countId = start.clientId;
+    return [start, change("count.line", { countId, itemId, counted: 7 }), change("count.finish", { countId })];
+  },
+  order: (item) => [change("order.create", { itemId: item.id, quantity: 2 })],
+  dueLongAgo: (item) => [change("item.update", { itemId: item.id, dueOn: "2020-03-31" })],
+  dueFarOff: (item) => [change("item.update", { itemId: item.id, dueOn: "2999-03-31" })],
   raiseMinimum: (item) => [change("item.update", { itemId: item.id, minLevel: 9 })],
   delete: (item) => [change("item.delete", { itemId: item.id })],
   unknownItem: () => [issue({ id: change().clientId }, 1)],

@@ -12,8 +12,8 @@ import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "./itemPane";
 import { useItemColumns } from "./useItemColumns";
 
-const findItems = (view, { query, category, low, only, byBin }, sectionIds, { near } = {}) =>
-  listItems(view, { query, low, only, byBin, near, sectionIds, category: category === ALL ? null : category });
+const findItems = (view, { query, category, low, only, due, byBin }, sectionIds, { near } = {}) =>
+  listItems(view, { query, low, only, due, byBin, near, sectionIds, category: category === ALL ? null : category });
 
 /** Near matches are shown only when no section has an exact one. */
 function search(view, filter, sectionIds) {

@@ -3,6 +3,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
 import { Banner, Notice, Page } from "../../components/Common";
+import { DueCard } from "../../components/Due/DueCard";
 import { AlsoStockedIn } from "../../components/Inventory/AlsoStockedIn";
 import { DeleteItemButton, MainActions, OtherActions } from "../../components/Inventory/ItemActions";
 import { ItemFacts } from "../../components/Inventory/ItemFacts";
@@ -11,6 +12,7 @@ import { MissingPage } from "../../components/Inventory/NotHere";
 import { LookedUpSerial, SerialList } from "../../components/Inventory/SerialList";
 import { StockCard } from "../../components/Inventory/StockCard";
 import { StockChart } from "../../components/Inventory/StockChart";
+import { OrdersCard } from "../../components/Orders/OrderRow";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { useView } from "../../hooks/useSnapshot";
 import { joinFacts } from "../../utils/quantities";
@@ -43,6 +45,8 @@ export function ItemDetailScreen({ route }) {
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
       {!readOnly && <OtherActions item={item} actor={view.actor} />}
+      <DueCard view={view} item={item} />
+      <OrdersCard view={view} item={item} />
       <AlsoStockedIn view={view} item={item} />
       {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       <ItemGallery item={item} />

@@ -8,21 +8,23 @@ import { submitChange } from "../../actions/queue";
 import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { DueFields, dueFormFields, dueFormValues } from "../../components/Due/DueFields";
 import { useFormGate } from "../../components/Inventory/useFormGate";
+import { OrderField } from "../../components/Orders/OrderField";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { offeredOrder } from "../../queries/reorder";
 
-const schema = v.object({ ...serialFields, ...dueFormFields, note: noteSchema });
+const schema = v.object({ ...serialFields, ...dueFormFields, note: noteSchema, orderId: v.string() });
 
-function SerialForm({ item, serial, review, title }) {
+function SerialForm({ view, item, serial, review, params, title }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const [opened] = useState(serial);
   const attempt = attemptOf(review);
   const { serialNumber = "", status = "on_hand", condition = "", notes = "", note, ...due } = { ...serial, ...attempt };
 
-  async function save({ note, ...fields }) {
+  async function save({ note, orderId, ...fields }) {
     const common = { clientId, replaces: review?.id };
     if (!opened)
       return submitChange({
@@ -30,6 +32,7 @@ function SerialForm({ item, serial, review, title }) {
         ...common,
         id: idOfNewRow(attempt ?? common),
         itemId: item.id,
+        orderId: orderId || undefined,
         ...fields,
       });
     const edits = changedFields(opened, fields);
@@ -44,7 +47,8 @@ function SerialForm({ item, serial, review, title }) {
     });
   }
 
-  const initialValues = { serialNumber, status, condition, notes, note: note ?? "", ...dueFormValues(due) };
+  const orderId = (!serial && offeredOrder(view, item.id, attempt, params.orderId)?.id) || "";
+  const initialValues = { orderId, serialNumber, status, condition, notes, note: note ?? "", ...dueFormValues(due) };
   const form = useChangeForm({ schema, initialValues, save, onSaved: useGoBack() });
   const discardDialog = useDiscardGuard(form);
   const changesStatus = useFormValues(form).status !== opened?.status && !!opened;
@@ -55,6 +59,7 @@ function SerialForm({ item, serial, review, title }) {
     <Page title={title} footer={<SubmitButton pointToFields form={form} icon="check" label={t("common.save")} />}>
       <Banner slim title={item.nomenclature} />
       <FormText {...named("serialNumber")} autoCapitalize="characters" autoCorrect={false} />
+      {!opened && <OrderField {...{ form, view, item }} />}
       <FormChips
         {...named("status")}
         hint={t("inventory.hints.status")}
@@ -84,5 +89,5 @@ export function SerialEditorScreen({ route }) {
     },
     isAllowed: ({ item }) => can(view.actor, "editSerials", item.sectionId),
   });
-  return page ?? <SerialForm {...rows} title={title} />;
+  return page ?? <SerialForm {...rows} {...{ view, title }} params={route.params} />;
 }

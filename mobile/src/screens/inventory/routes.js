@@ -1,7 +1,8 @@
+import { CountItemScreen } from "./CountItemScreen";
 import { InventoryScreen } from "./InventoryScreen";
 import { ItemDetailScreen } from "./ItemDetailScreen";
 import { ItemEditorScreen } from "./ItemEditorScreen";
-import { movementScreen } from "./MovementScreen";
+import { ReceiveScreen } from "./ReceiveScreen";
 import { SerialEditorScreen } from "./SerialEditorScreen";
 import { TransferScreen } from "./TransferScreen";
 
@@ -16,6 +17,6 @@ export default [
   { name: "ItemEditor", path: "edit-item", component: ItemEditorScreen },
   { name: "SerialEditor", path: "items/:itemId/serial", component: SerialEditorScreen },
   { name: "Transfer", path: "items/:itemId/transfer", component: TransferScreen },
-  { name: "Adjust", path: "items/:itemId/adjust", component: movementScreen("adjust") },
-  { name: "Receive", path: "items/:itemId/receive", component: movementScreen("receive") },
+  { name: "Adjust", path: "items/:itemId/adjust", component: CountItemScreen },
+  { name: "Receive", path: "items/:itemId/receive", component: ReceiveScreen },
 ];

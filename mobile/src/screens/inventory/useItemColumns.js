@@ -4,6 +4,7 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { CellButton, CellText, IconSquare, namedColumn, Row } from "../../components/Common";
+import { ItemDuePill } from "../../components/Due/DuePill";
 import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills";
 import { Thumbnail } from "../../components/Photos/Thumbnail";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
@@ -26,6 +27,7 @@ function NameCell({ item }) {
 const StatusCell = ({ item }) => (
   <Row wrap gap="xs" style={{ flex: 1 }}>
     <LowStockPill item={item} />
+    <ItemDuePill short item={item} />
     <PendingPill row={item} />
   </Row>
 );

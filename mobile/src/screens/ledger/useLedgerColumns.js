@@ -7,6 +7,7 @@ import { PendingPill } from "../../components/Inventory/ItemPills";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
+import { describePastDue } from "../../utils/due";
 import { authorsOfLine } from "../../utils/ledgerLines";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 
@@ -63,7 +64,8 @@ export function useLedgerColumns() {
         optional: 5,
         grow: 2,
         tone: "quiet",
-        text: (row) => joinFacts(row.serialNumber && t("inventory.serialNumbered", row), row.note),
+        text: (row) =>
+          joinFacts(row.serialNumber && t("inventory.serialNumbered", row), row.note, describePastDue(row)),
       }),
       namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: authorsOfLine }),
     ];

@@ -2,19 +2,21 @@ import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBoundField } from "../../components/Common";
+import { acknowledgedDay, PastDueField } from "../../components/Due/PastDueField";
 import { DueBackField } from "../../components/Loans/DueBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { RepeatLastIssue } from "../../components/Movement/Shortcuts";
 import { attemptOf } from "../../hooks/useChangeForm";
+import { useFormValues } from "../../hooks/useSchemaForm";
 import { serialsOnHand } from "../../queries/loans";
 import { personFields } from "../../queries/people";
 import { dueAtOf, dueChoiceOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
 
-const schema = handOverSchema("due");
+const schema = handOverSchema("due", "pastDueOn");
 
 function openingValues(subject) {
   const { view, item, review } = subject;
@@ -22,15 +24,18 @@ function openingValues(subject) {
   return {
     ...typedValues(item, attempt),
     serialId: openingSerialId(subject, serialsOnHand(view, item.id)),
+    pastDueOn: "",
     due: attempt ? dueChoiceOf(attempt.dueAt, view.now()) : USUAL_DUE_CHOICE,
   };
 }
 
-const toChange = ({ view, item }, { quantity, serialId, toFrom, jobRef, note, due }) => ({
+const toChange = ({ view, item, review }, { quantity, serialId, toFrom, jobRef, note, due, pastDueOn }) => ({
   ...{ kind: "transaction", type: "issue", itemId: item.id, jobRef, note },
   ...personFields(view, toFrom),
   ...(isSerialized(item) ? { serialId: serialId || undefined, quantity: 1 } : { quantity }),
   ...(isLent(item) && { dueAt: dueAtOf(due, view.now()) }),
+  // What is corrected has already left the shelf, whatever its date.
+  pastDueOn: review ? attemptOf(review).pastDueOn : acknowledgedDay(item, view.serial(serialId), pastDueOn),
 });
 
 function IssueForm(subject) {
@@ -38,6 +43,7 @@ function IssueForm(subject) {
   const { view, item } = subject;
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
   const { form } = handOver;
+  const { serialId } = useFormValues(form);
   const due = useBoundField(form, "due");
   const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
   const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
@@ -54,6 +60,7 @@ function IssueForm(subject) {
       ) : (
         <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}
+      {!subject.review && <PastDueField form={form} item={item} serial={view.serial(serialId)} />}
       <PersonAndJob type="issue" enrolls={isLent(item)} {...{ form, view, item }} />
       {isLent(item) && <DueBackField {...due} />}
     </HandOverPage>

@@ -11,6 +11,9 @@ const FORMS = {
   "serial.update": () => "SerialEditor",
 };
 
+/** The state that its count must still be in. */
+const COUNT_STATES = { "count.line": "open", "count.bin": "open", "count.finish": "open", "count.post": "finished" };
+
 /**
  * How the member can send a refused change again: `{screen, params}` of the form that corrects it, no `screen` when
  * there is nothing to correct, or null when they cannot.
@@ -19,6 +22,7 @@ export function wayToResend(view, { id: reviewId, kind, change, itemId, sectionI
   if (kind === "item.create") {
     return canSomewhere(view.actor, "manageItems") ? { screen: "ItemEditor", params: { reviewId } } : null;
   }
+  if (kind in COUNT_STATES && view.state.count(change.countId)?.state !== COUNT_STATES[kind]) return null;
   const item = view.item(itemId);
   if (itemId && (!item || item.deletedAt)) return null;
   // The editor offers a maintainer the notes alone.

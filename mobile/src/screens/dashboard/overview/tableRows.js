@@ -42,6 +42,7 @@ export function toCsv(rows, now = Date.now()) {
   const headings = [
     ...["organization", "unitCode", "section"].map(heading),
     ...FIGURES.map(({ name }) => i18n.t(`dashboard.figures.${name}`)),
+    heading("lastCountAt"),
     heading("asOf"),
   ];
   const lines = rows.map(({ membership, name, section, figures, asOf }) => [
@@ -49,6 +50,7 @@ export function toCsv(rows, now = Date.now()) {
     membership.unitCode,
     section === ALL ? i18n.t("inventory.allSections") : name,
     ...FIGURES.map((figure) => figures?.[figure.name] ?? ""),
+    figures?.lastCountAt ?? "",
     figures ? new Date(asOf ?? now).toISOString() : "",
   ]);
   return CSV_START + toCsvLines([headings, ...lines]);

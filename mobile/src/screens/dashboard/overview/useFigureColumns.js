@@ -8,7 +8,7 @@ import { useIsRoomy } from "../../../hooks/useWindowKind";
 import { FIGURES } from "../../../queries/figures";
 import { toneColors } from "../../../styles/palettes";
 import { space } from "../../../styles/tokens";
-import { formatAge } from "../../../utils/dates";
+import { formatAge, formatDate } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
 
 function UnitCell({ row: { id, name, membership, figures, error, asOf, isCurrent, isOpen }, onToggle, onOpen }) {
@@ -94,6 +94,14 @@ export function useFigureColumns(onToggle, onOpen) {
         sortBy: (row) => row.figures?.[figure.name],
         render: (row) => <FigureCell {...{ row, figure, onOpen }} />,
       })),
+      {
+        key: "lastCount",
+        label: t("dashboard.lastCount"),
+        width: 104,
+        optional: 1,
+        sortBy: (row) => row.figures?.lastCountAt,
+        text: (row) => (row.figures?.lastCountAt ? formatDate(row.figures.lastCountAt) : "–"),
+      },
     ],
     [t, isRoomy, onToggle, onOpen],
   );

@@ -1,12 +1,16 @@
+import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
-import { addQuantities } from "@benchstock/domain/quantity.js";
-import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../../i18n";
+import { listDue } from "../../../queries/due";
 import { loansByHolder } from "../../../queries/loans";
-import { formatDateTime } from "../../../utils/dates";
+import { reorderOf } from "../../../queries/reorder";
+import { formatDateTime, formatDay } from "../../../utils/dates";
+import { todayOf } from "../../../utils/days";
+import { reasonOfDue } from "../../../utils/due";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 
-const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "short"];
+const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "dueIn", "suggested"];
 const binOrder = new Intl.Collator("en", { numeric: true });
 
 /** Columns from the width of each in characters. Those that are not given one share the rest of the line. */
@@ -17,7 +21,7 @@ export const columnsOf = (widths) =>
     isNumber: NUMBER_COLUMNS.includes(name),
   }));
 
-const numberOf = ({ niin, partNumber }) => (niin ? formatNiin(niin) : partNumber);
+const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
 /** In the order of a walk along the shelves, with unshelved items last. */
 const itemsByBin = (view, { id }, filter) =>
@@ -74,11 +78,21 @@ export const TABLES = {
   }),
 
   lowStock: (view, section, marked) => ({
-    columns: columnsOf({ ...STOCK_COLUMNS, minimum: 7, short: 7 }),
-    rows: itemsByBin(view, section, { low: true }).map((item) => [
-      ...stockCells(item, marked),
-      item.minLevel,
-      addQuantities(item.minLevel, -item.quantity),
+    columns: columnsOf({ ...STOCK_COLUMNS, onHand: 7, minimum: 7, dueIn: 6, suggested: 5 }),
+    rows: itemsByBin(view, section, { low: true }).map((item) => {
+      const { dueIn, suggested } = reorderOf(view, item);
+      return [...stockCells(item, marked), item.minLevel, dueIn || "", suggested];
+    }),
+  }),
+
+  due: (view, section, marked) => ({
+    columns: columnsOf({ dueOn: 13, item: null, serial: 14, dueFor: 11, where: 16 }),
+    rows: listDue(view, [section.id], "all", todayOf(view)).map(({ item, serial, ...due }) => [
+      isPastDue(due, todayOf(view)) ? i18n.t("due.overdue", { day: formatDay(due.dueOn) }) : formatDay(due.dueOn),
+      joinFacts(marked(item), numberOf(item)),
+      serial?.serialNumber,
+      reasonOfDue(due),
+      serial?.holder ?? item.location,
     ]),
   }),
 };

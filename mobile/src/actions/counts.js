@@ -1,0 +1,73 @@
+import { MAX_LINES_PER_BIN } from "@benchstock/domain/changes/countLines.js";
+import { isSerialized } from "@benchstock/domain/items.js";
+import { newId } from "../platform/ids";
+import { lineOfItem, shiftCheckUnderWay } from "../queries/counts";
+import { fetchCount, fetchCountPage } from "../services/counts";
+import { currentEngine } from "../stores/engines";
+import { currentClient } from "../stores/session";
+import { submitChange } from "./queue";
+
+const COUNTS_PER_PAGE = 50;
+
+const currentView = () => currentEngine().snapshot().view;
+
+export const loadCount = (id) => fetchCount(currentClient(), id);
+
+/** The first `pages` of finished counts, as `{counts, next}`. */
+export async function loadFinishedCounts(sectionIds, pages) {
+  const all = { counts: [], next: undefined };
+  for (let page = 0; page < pages && all.next !== null; page++) {
+    const params = { section: sectionIds?.join(), limit: COUNTS_PER_PAGE, after: all.next };
+    const { counts, next } = await fetchCountPage(currentClient(), params);
+    Object.assign(all, { counts: [...all.counts, ...counts], next });
+  }
+  return all;
+}
+
+/** Resolves to the id of the section's shift check, which is begun unless one is under way. */
+export async function openShiftCheck(sectionId) {
+  const underWay = shiftCheckUnderWay(currentView(), sectionId, Date.now());
+  if (underWay) return underWay.id;
+  const clientId = newId();
+  await submitChange({ kind: "count.start", clientId, sectionId, scope: "shift" });
+  return clientId;
+}
+
+const onHandSerialIds = (view, itemId) =>
+  view.state.serialsOf(itemId).flatMap(({ id, status }) => (status === "on_hand" ? [id] : []));
+
+export const seenSerials = (itemId, serialIds) => ({ itemId, counted: serialIds.length, serialIds });
+
+/** The line that agrees with what a view shows of an item. */
+export const matching = (view, item) =>
+  isSerialized(item)
+    ? seenSerials(item.id, onHandSerialIds(view, item.id))
+    : { itemId: item.id, counted: item.quantity };
+
+let lastSave = Promise.resolve();
+
+/** Each save waits for the one before it, so that a quick second tap builds on the first. */
+const inTurn = (save) => (lastSave = lastSave.then(save, save));
+
+const submitLine = (countId, line) => submitChange({ kind: "count.line", clientId: newId(), countId, ...line });
+
+export const recordLine = (countId, line) => inTurn(() => submitLine(countId, line));
+
+/** Ticks a serial or clears its tick. One that was ticked and has since left the shelf drops out. */
+export const recordSerial = (countId, { id: serialId, itemId }, isSeen) =>
+  inTurn(() => {
+    const view = currentView();
+    const ticked = new Set(lineOfItem(view, countId, itemId)?.serials?.flatMap(({ id, seen }) => (seen ? [id] : [])));
+    const serialIds = onHandSerialIds(view, itemId).filter((id) => (id === serialId ? isSeen : ticked.has(id)));
+    return submitLine(countId, seenSerials(itemId, serialIds));
+  });
+
+/** Records the lines of a bin, but for those that someone has already counted. */
+export const recordBin = (countId, lines) =>
+  inTurn(async () => {
+    const left = lines.filter(({ itemId }) => !lineOfItem(currentView(), countId, itemId));
+    for (let from = 0; from < left.length; from += MAX_LINES_PER_BIN) {
+      const some = left.slice(from, from + MAX_LINES_PER_BIN);
+      await submitChange({ kind: "count.bin", clientId: newId(), countId, lines: some });
+    }
+  });

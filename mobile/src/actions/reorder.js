@@ -1,0 +1,53 @@
+import { CSV_START, toCsvLines } from "@benchstock/domain/csv.js";
+import { idFrom } from "@benchstock/domain/ids.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { i18n } from "../i18n";
+import { saveCsv } from "../platform/files";
+import { ordersOfItem } from "../queries/reorder";
+import { fetchReorderPage } from "../services/counts";
+import { currentClient } from "../stores/session";
+import { submitChange } from "./queue";
+
+/** Each low item's use by the whole ledger, as a Map. */
+export async function loadUse(section) {
+  const used = new Map();
+  let after;
+  do {
+    const { rows, next } = await fetchReorderPage(currentClient(), { section, after, limit: 1000 });
+    for (const row of rows) used.set(row.itemId, row.used);
+    after = next;
+  } while (after);
+  return used;
+}
+
+/** Takes `{itemId, quantity}` for each. The ids follow from the form's, so a second try saves only what is missing. */
+export async function markOrdered(formId, orders, documentNumber) {
+  for (const order of orders) {
+    await submitChange({ kind: "order.create", clientId: idFrom(formId, order.itemId), ...order, documentNumber });
+  }
+}
+
+/** A use that this device knows only in part is left empty. */
+export function exportReorder(view, rows, usage) {
+  const cells = {
+    nsn: ({ item }) => formatStockNumber(item),
+    partNumber: ({ item }) => item.partNumber,
+    nomenclature: ({ item }) => item.nomenclature,
+    section: ({ item }) => view.section(item.sectionId)?.name,
+    unit: ({ item }) => item.unitOfIssue,
+    onHand: ({ item }) => item.quantity,
+    out: ({ item }) => item.quantityOut,
+    minimum: ({ item }) => item.minLevel,
+    stockTo: ({ item }) => item.stockTo,
+    used: ({ id }) => (usage.isWhole(id) ? usage.of(id) : null),
+    dueIn: ({ dueIn }) => dueIn,
+    documents: ({ id }) =>
+      ordersOfItem(view, id)
+        .flatMap(({ documentNumber }) => documentNumber ?? [])
+        .join("; "),
+    suggested: ({ suggested }) => suggested,
+  };
+  const headings = Object.keys(cells).map((name) => i18n.t(`reorder.columns.${name}`));
+  const lines = rows.map((row) => Object.values(cells).map((cellOf) => cellOf(row) ?? ""));
+  return saveCsv("reorder.csv", CSV_START + toCsvLines([headings, ...lines]));
+}

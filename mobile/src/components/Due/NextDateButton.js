@@ -1,0 +1,49 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { nameOfDue } from "../../utils/due";
+import { Button, FormDialog, SubmitButton, Text } from "../Common";
+import { DueFields, dueFormFields, dueFormValues } from "./DueFields";
+
+const schema = v.object(dueFormFields);
+
+export function NextDateDialog({ item, serial, onClose }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const edit = serial ? { kind: "serial.update", serialId: serial.id } : { kind: "item.update", itemId: item.id };
+  const form = useChangeForm({
+    schema,
+    initialValues: dueFormValues(serial ?? item),
+    save: (due) => submitChange({ ...edit, clientId, ...due }),
+    onSaved: onClose,
+  });
+  const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
+  return (
+    <FormDialog form={form} title={t("due.next")} footer={footer} onClose={onClose}>
+      <Text variant="label">{nameOfDue({ item, serial })}</Text>
+      <DueFields form={form} />
+    </FormDialog>
+  );
+}
+
+/** For those who may set the date. In a list that recycles its rows, pass `onPress` and keep the dialog outside. */
+export function NextDateButton({ actor, item, serial, onPress }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  if (!can(actor, serial ? "editSerials" : "manageItems", item.sectionId)) return null;
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        label={t("due.next")}
+        fullLabel={`${t("due.next")}: ${nameOfDue({ item, serial })}`}
+        onPress={onPress ?? (() => setOpen(true))}
+      />
+      {isOpen && <NextDateDialog item={item} serial={serial} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { isPastDue } from "@benchstock/domain/dueDates.js";
+import { invalidField } from "@benchstock/domain/errors.js";
+import { useTranslation } from "react-i18next";
+import { i18n } from "../../i18n";
+import { earliestDue } from "../../queries/due";
+import { formatDay } from "../../utils/dates";
+import { today } from "../../actions/today";
+import { Chip, Field, Notice, Row, useBoundField } from "../Common";
+
+/** The day that an item, or the serial being issued, has passed; otherwise null. */
+export function pastDueOn(item, serial) {
+  const dueOn = earliestDue([item, serial]);
+  return isPastDue({ dueOn }, today()) ? dueOn : null;
+}
+
+/**
+ * The `pastDueOn` that an issue carries into the ledger. Throws unless the person has acknowledged that very day.
+ * Only the form asks: by the time that the server hears of an issue, the thing has left the shelf.
+ */
+export function acknowledgedDay(item, serial, acknowledged) {
+  const day = pastDueOn(item, serial);
+  if (day && day !== acknowledged) throw invalidField("pastDueOn", i18n.t("due.mustAcknowledge"));
+  return day ?? undefined;
+}
+
+/** Shows only for something overdue. The form's `pastDueOn` holds the day that was acknowledged, or is empty. */
+export function PastDueField({ form, item, serial }) {
+  const { t } = useTranslation();
+  const { value, error, onChange } = useBoundField(form, "pastDueOn");
+  const day = pastDueOn(item, serial);
+  if (!day) return null;
+  const { dueFor } = serial?.dueOn === day ? serial : item;
+  const isAcknowledged = value === day;
+  return (
+    <Field error={error}>
+      <Notice tone="bad" message={t(`due.warnings.${dueFor ?? "other"}`, { day: formatDay(day) })} />
+      <Row>
+        <Chip
+          icon={isAcknowledged ? "check-square" : "square"}
+          label={t("due.acknowledge")}
+          selected={isAcknowledged}
+          onPress={() => onChange(isAcknowledged ? "" : day)}
+        />
+      </Row>
+    </Field>
+  );
+}

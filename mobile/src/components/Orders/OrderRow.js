@@ -1,0 +1,85 @@
+import { isSerialized } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { submitChange } from "../../actions/queue";
+import { newId } from "../../platform/ids";
+import { ordersOfItem } from "../../queries/reorder";
+import { describeOrder, stillDueOf } from "../../utils/orders";
+import { joinFacts } from "../../utils/quantities";
+import { Button, Card, ConfirmDialog, IconButton, ListRow, Row } from "../Common";
+import { PendingPill } from "../Inventory/ItemPills";
+
+export function OrderRow({ actor, order, item, showsItem, onCancel }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const due = stillDueOf(order, item);
+  const name = joinFacts(item.nomenclature, order.documentNumber);
+  const receive = () =>
+    navigate(isSerialized(item) ? "SerialEditor" : "Receive", { itemId: item.id, orderId: order.id });
+  const actions = can(actor, "order", item.sectionId) && (
+    <Row gap="xs">
+      <Button
+        compact
+        variant="secondary"
+        label={t("inventory.types.receive")}
+        fullLabel={t("reorder.receiveNamed", { name })}
+        onPress={receive}
+      />
+      <IconButton
+        plain
+        icon="x"
+        tone="bad"
+        label={t("reorder.cancelNamed", { name })}
+        onPress={() => onCancel(order)}
+      />
+    </Row>
+  );
+  return (
+    <ListRow
+      variant={showsItem ? "card" : "bare"}
+      title={showsItem ? item.nomenclature : due}
+      subtitle={joinFacts(showsItem && due, describeOrder(order))}
+      action={actions}
+    >
+      <PendingPill row={order} />
+    </ListRow>
+  );
+}
+
+export function CancelOrderDialog({ order, onClose }) {
+  const { t } = useTranslation();
+  async function cancel() {
+    await submitChange({ kind: "order.cancel", clientId: newId(), orderId: order.id });
+    onClose();
+  }
+  return (
+    <ConfirmDialog
+      danger
+      visible={!!order}
+      title={t("reorder.cancel.title")}
+      message={order && t("reorder.cancel.message", { order: describeOrder(order) })}
+      confirmLabel={t("reorder.cancel.confirm")}
+      cancelLabel={t("reorder.cancel.keep")}
+      onConfirm={cancel}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** An item's open orders, if it has any. */
+export function OrdersCard({ view, item }) {
+  const { t } = useTranslation();
+  const [cancelling, setCancelling] = useState(null);
+  const orders = ordersOfItem(view, item.id);
+  if (!orders.length || item.deletedAt) return null;
+  return (
+    <Card title={t("reorder.lists.orders")}>
+      {orders.map((order) => (
+        <OrderRow key={order.id} actor={view.actor} order={order} item={item} onCancel={setCancelling} />
+      ))}
+      <CancelOrderDialog order={cancelling} onClose={() => setCancelling(null)} />
+    </Card>
+  );
+}

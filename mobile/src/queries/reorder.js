@@ -1,0 +1,48 @@
+import { isLow } from "@benchstock/domain/items.js";
+import { sortedBy } from "@benchstock/domain/order.js";
+import { dueInOf, suggestedOrder, USING_TYPES } from "@benchstock/domain/orders.js";
+import { addQuantities } from "@benchstock/domain/quantity.js";
+
+/** An item as `{id, item, dueIn, suggested}`. */
+export function reorderOf(view, item) {
+  const dueIn = dueInOf(view.state.ordersOf(item.id));
+  return { id: item.id, item, dueIn, suggested: suggestedOrder(item, dueIn) };
+}
+
+/** The low items, those with something to order first. */
+export function listReorder(view, sectionIds) {
+  const rows = view.findItems({ sectionIds, low: true }).map((item) => reorderOf(view, item));
+  return [...rows.filter(({ suggested }) => suggested), ...rows.filter(({ suggested }) => !suggested)];
+}
+
+export const itemsToOrder = (view, sectionIds) =>
+  view
+    .unsortedItems()
+    .filter((item) => isLow(item) && (sectionIds?.includes(item.sectionId) ?? true) && reorderOf(view, item).suggested);
+
+export const ordersOfItem = (view, itemId) => sortedBy(view.state.ordersOf(itemId), "orderedAt");
+
+/** The open orders, oldest first, each with its `item`. */
+export const listOrders = (view, sectionIds) =>
+  sortedBy(
+    view.all("orders").filter(({ deletedAt }) => !deletedAt),
+    "orderedAt",
+  )
+    .map((order) => ({ ...order, item: view.item(order.itemId) }))
+    .filter(({ item }) => item && !item.deletedAt && (sectionIds?.includes(item.sectionId) ?? true));
+
+/** Each item's use since a time, as far as this device's transactions show it. */
+export function usedOnDevice(view, since) {
+  const used = new Map();
+  for (const { itemId, type, delta, occurredAt } of view.transactions()) {
+    if (occurredAt >= since && USING_TYPES.includes(type))
+      used.set(itemId, addQuantities(used.get(itemId) ?? 0, -delta));
+  }
+  return used;
+}
+
+/** The open order that a receipt starts with: that of its refused `attempt`, the one asked for, or else the oldest. */
+export function offeredOrder(view, itemId, attempt, orderId) {
+  const open = ordersOfItem(view, itemId);
+  return attempt || orderId ? open.find(({ id }) => id === (attempt ? attempt.orderId : orderId)) : open[0];
+}

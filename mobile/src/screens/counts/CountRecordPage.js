@@ -1,0 +1,76 @@
+import { differs, inBinOrder } from "@benchstock/domain/counts/lines.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { loadCount } from "../../actions/counts";
+import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
+import { Banner, Card, ErrorNotice, Fact, Notice, Page, Spinner } from "../../components/Common";
+import { PendingPill } from "../../components/Inventory/ItemPills";
+import { useAction } from "../../hooks/useAction";
+import { useLoad } from "../../hooks/useLoad";
+import { useIsOffline } from "../../hooks/useSnapshot";
+import { heldLines } from "../../queries/counts";
+import { useMembership } from "../../stores/session";
+import { nameOfCount } from "../../utils/counts";
+import { CountPill } from "./CountPill";
+import { countHtml, factsOfCount } from "./countSheet";
+import { Differences, LineList } from "./LineList";
+import { PostDifferences } from "./PostDifferences";
+
+/** The count and all its `lines`, from the server where this device no longer has them. */
+function useRecord(view, countId, held) {
+  const lines = held && heldLines(view, held);
+  // Asked again whenever the count is saved, since posting gives its lines their results.
+  const wanted = view.loaded && !lines && `${countId} ${held?.version}`;
+  const load = useLoad(useCallback(async () => wanted && loadCount(countId), [wanted, countId]));
+  const fetched = load.data && [...load.data.lines, ...load.data.uncounted];
+  return { count: held ?? load.data, lines: lines || fetched, load };
+}
+
+export function CountRecordPage({ view, countId, count: held }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const isOffline = useIsOffline();
+  const { count, lines, load } = useRecord(view, countId, held);
+  const paper = useAction((output) => output(countHtml(count, inBinOrder(lines), membership)));
+  const problem = isOffline ? (
+    <Notice icon="cloud-off" message={t("counts.onServer")} />
+  ) : (
+    <ErrorNotice error={load.error} onRetry={load.retry} />
+  );
+  const waiting = !lines && (load.error ? problem : <Spinner />);
+  if (!count || count.state === "open") return <Page title={t("counts.title")}>{waiting || <Spinner />}</Page>;
+
+  const actions = lines && [
+    canSharePdf && { icon: "share", label: t("inspection.share"), onPress: () => paper.run(sharePdf) },
+    { icon: "printer", label: t("inspection.print"), onPress: () => paper.run(printHtml) },
+  ];
+  const settled = lines ? lines.filter((line) => line.result && (differs(line) || line.result !== "matched")) : [];
+  const uncounted = lines ? lines.filter(({ counted }) => counted === null) : [];
+  return (
+    <Page title={nameOfCount(count)} actions={actions || []}>
+      <Banner slim title={count.sectionName} subtitle={t("counts.itemsCounted", { count: count.lineCount })} />
+      <ErrorNotice error={paper.error} onRetry={paper.retry} />
+      {held?.unpostedCount > 0 && (
+        <PostDifferences view={view} count={held} mayPost={can(view.actor, "adjust", held.sectionId)} />
+      )}
+      <Card
+        title={t("counts.record")}
+        aside={count.pending ? <PendingPill row={count} /> : <CountPill count={count} />}
+      >
+        {factsOfCount(count).map(([label, value]) => (
+          <Fact key={label} label={label}>
+            {value}
+          </Fact>
+        ))}
+      </Card>
+      {waiting}
+      {settled.length > 0 && (
+        <Differences lines={inBinOrder(settled)} resultOf={({ result }) => t(`counts.results.${result}`)} />
+      )}
+      {uncounted.length > 0 && (
+        <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />
+      )}
+    </Page>
+  );
+}

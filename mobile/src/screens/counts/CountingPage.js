@@ -1,0 +1,150 @@
+import { idOfCountLine } from "@benchstock/domain/counts/lines.js";
+import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { matching, recordBin, recordLine, recordSerial } from "../../actions/counts";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Fill,
+  ListPage,
+  Notice,
+  ProgressBar,
+  Row,
+  Text,
+} from "../../components/Common";
+import { confirmByTouch } from "../../platform/haptics";
+import { createCountLayout, lineOfItem, progressOf } from "../../queries/counts";
+import { nameOfCount } from "../../utils/counts";
+import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { BinHeading, CountRow } from "./CountRow";
+import { NumberDialog } from "./NumberDialog";
+import { placeOfScan } from "./placeOfScan";
+import { ScanBar } from "./ScanBar";
+
+const typeOfRow = ({ itemIds }) => (itemIds ? "bin" : "item");
+
+/** Gives `save(saving)`, which never holds up the next tap, and the `error` of the last save. */
+function useSaving() {
+  const [error, setError] = useState(null);
+  const save = useCallback((saving) => {
+    saving.then(() => {
+      setError(null);
+      confirmByTouch();
+    }, setError);
+  }, []);
+  return { save, error };
+}
+
+export function CountingPage({ view, count }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const list = useRef(null);
+  const [layOut] = useState(createCountLayout);
+  const [scanned, setScanned] = useState({});
+  const [asked, ask] = useState(null);
+  const { save, error } = useSaving();
+  const { id: countId, isBlind } = count;
+  const mayCount = can(view.actor, "count", count.sectionId);
+  const { items, uncounted } = progressOf(view, count);
+  const rows = layOut(view, count, items);
+  const progress = t("counts.progress", { done: items.length - uncounted.length, total: items.length });
+  const onLine = useCallback((line) => save(recordLine(countId, line)), [save, countId]);
+  const onSerial = useCallback((serial, isSeen) => save(recordSerial(countId, serial, isSeen)), [save, countId]);
+
+  const jumpTo = (index) => list.current.scrollToIndex({ index, animated: false });
+
+  function onScan(text) {
+    const place = placeOfScan(view, rows, text);
+    setScanned(place);
+    if (place.row) jumpTo(rows.indexOf(place.row));
+    if (place.serial) onSerial(place.serial, true);
+  }
+
+  function showNextUncounted() {
+    const ids = new Set(uncounted.map(({ id }) => id));
+    jumpTo(rows.findIndex(({ id }) => ids.has(id)));
+  }
+
+  function renderBin({ location, itemIds }) {
+    const left =
+      isShiftCheck(count) &&
+      !isBlind &&
+      mayCount &&
+      itemIds.filter((id) => !view.state.countLine(idOfCountLine(countId, id)));
+    const allPresent = () =>
+      save(
+        recordBin(
+          countId,
+          left.map((id) => matching(view, view.item(id))),
+        ),
+      );
+    return (
+      <BinHeading location={location} left={left && left.length} total={itemIds.length} onAllPresent={allPresent} />
+    );
+  }
+
+  const renderItem = ({ item: row }) =>
+    row.itemIds ? (
+      renderBin(row)
+    ) : (
+      <CountRow
+        {...{ view, isBlind, mayCount, onLine, onSerial }}
+        item={view.item(row.id)}
+        line={lineOfItem(view, countId, row.id)}
+        isScanned={scanned.row?.id === row.id}
+        onAsk={ask}
+      />
+    );
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      {!!scanned.problem && <Notice tone="caution" message={scanned.problem} />}
+      <Row>
+        <Fill style={{ gap: 4 }}>
+          <Text variant="label">{progress}</Text>
+          <ProgressBar label={progress} value={1 - uncounted.length / items.length} />
+        </Fill>
+        {mayCount && (
+          <Button compact icon="flag" label={t("counts.finish")} onPress={() => navigate("FinishCount", { countId })} />
+        )}
+      </Row>
+      {mayCount && <ScanBar onScan={onScan} />}
+      {asked && <NumberDialog countId={countId} item={asked} onClose={() => ask(null)} />}
+    </>
+  );
+  const canResume = uncounted.length > 0 && uncounted.length < items.length;
+  return (
+    <ListPage
+      ref={list}
+      title={nameOfCount(count)}
+      data={rows}
+      getItemType={typeOfRow}
+      renderItem={renderItem}
+      empty={<EmptyState icon="search" message={t("counts.nothingInScope")} />}
+      footer={footer}
+    >
+      <Banner
+        slim
+        title={count.sectionName}
+        subtitle={joinFacts(formatDateTime(count.startedAt), count.startedByName)}
+        aside={
+          <Button
+            compact
+            variant="secondary"
+            label={t("counts.nextUncounted")}
+            disabled={!canResume}
+            onPress={showNextUncounted}
+          />
+        }
+      />
+      {!mayCount && <Notice icon="lock" message={t("counts.readOnly")} />}
+    </ListPage>
+  );
+}

@@ -1,0 +1,71 @@
+import { resultOf } from "@benchstock/domain/changes/countDifferences.js";
+import { witnessSchema } from "@benchstock/domain/changes/finishCount.js";
+import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.js";
+import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { Banner, FormText, Notice, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useIsOffline, useView } from "../../hooks/useSnapshot";
+import { progressOf } from "../../queries/counts";
+import { nameOfCount } from "../../utils/counts";
+import { Differences, LineList } from "./LineList";
+import { LoansToAccountFor } from "./LoansToAccountFor";
+
+const schema = v.object({ witness: witnessSchema, loansAccounted: v.boolean() });
+
+function FinishForm({ view, count, title, navigation }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const isOffline = useIsOffline();
+  const lines = openLines(view.state, count.id);
+  const { uncounted } = progressOf(view, count);
+  const form = useChangeForm({
+    schema,
+    initialValues: { witness: "", loansAccounted: false },
+    save: (values) => submitChange({ kind: "count.finish", clientId, countId: count.id, ...values }),
+    onSaved: () => (lines.length ? navigation.popTo("Count", { countId: count.id }) : navigation.popTo("Counts")),
+  });
+  const discardDialog = useDiscardGuard(form);
+  const context = { state: view.state, now: view.now() };
+  const isLost = (line) => isShiftCheck(count) && resultOf(context, count, line, { losesTools: true }) === "lost";
+  const label = t(lines.length ? "counts.confirmFinish" : "counts.giveUp");
+  return (
+    <Page title={title} footer={<SubmitButton form={form} icon="check" label={label} />}>
+      <Banner slim title={nameOfCount(count)} subtitle={count.sectionName} />
+      <Notice tone={isOffline ? "caution" : "accent"} message={t(isOffline ? "counts.finalOffline" : "counts.final")} />
+      <Differences
+        lines={inBinOrder(lines.filter(differs))}
+        resultOf={(line) => isLost(line) && t("counts.willBe.lost")}
+      />
+      {uncounted.length > 0 && (
+        <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />
+      )}
+      {isShiftCheck(count) && <LoansToAccountFor form={form} view={view} sectionId={count.sectionId} />}
+      <FormText
+        form={form}
+        name="witness"
+        label={t("counts.witness")}
+        placeholder={t("inventory.movement.optional")}
+        autoCapitalize="words"
+      />
+      {discardDialog}
+    </Page>
+  );
+}
+
+export function FinishCountScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const title = t("counts.finish");
+  const { page, rows } = useFormGate({
+    title,
+    view,
+    rows: { count: view.state.count(params.countId) },
+    isAllowed: ({ count }) => can(view.actor, "count", count.sectionId),
+  });
+  return page ?? <FinishForm {...rows} {...{ view, title, navigation }} />;
+}

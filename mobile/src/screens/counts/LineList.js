@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { Button, Card, ListRow, Text } from "../../components/Common";
+import { i18n } from "../../i18n";
+import { describeDifference } from "../../utils/counts";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+
+const FIRST_ROWS = 20;
+const MORE_ROWS = 200;
+
+/** A card of lines or items. `describe(row)` gives each one's quiet line, and `outcome(row)` a louder one. */
+export function LineList({ title, rows, describe, outcome, children }) {
+  const [shown, setShown] = useState(FIRST_ROWS);
+  return (
+    <Card title={title}>
+      {rows.slice(0, shown).map((row) => (
+        <ListRow
+          key={row.id}
+          variant="bare"
+          title={row.nomenclature}
+          subtitle={joinFacts(row.location, describe?.(row))}
+        >
+          {!!outcome && (
+            <Text variant="small" tone="caution">
+              {outcome(row)}
+            </Text>
+          )}
+        </ListRow>
+      ))}
+      {rows.length > shown && (
+        <Button
+          compact
+          variant="secondary"
+          label={i18n.t("counts.showMore", { count: rows.length - shown })}
+          onPress={() => setShown(shown + MORE_ROWS)}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}
+
+export const Differences = ({ lines, resultOf }) => (
+  <LineList
+    title={i18n.t("counts.differences", { count: lines.length })}
+    rows={lines}
+    describe={({ counted, expected, unitOfIssue }) =>
+      i18n.t("counts.against", { counted, expected: formatQuantity(expected, unitOfIssue) })
+    }
+    outcome={(line) => joinFacts(describeDifference(line), resultOf(line))}
+  />
+);

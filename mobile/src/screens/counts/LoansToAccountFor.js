@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, Chip, Row, useBoundField } from "../../components/Common";
+import { listLoans } from "../../queries/loans";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { LineList } from "./LineList";
+
+/** The section's open loans, and the form's `loansAccounted`. */
+export function LoansToAccountFor({ form, view, sectionId }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { value, onChange } = useBoundField(form, "loansAccounted");
+  const loans = listLoans(view, [sectionId]);
+  const describe = ({ holder, serial, quantity, item, jobRef }) =>
+    joinFacts(
+      holder,
+      serial ? t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue),
+      jobRef,
+    );
+  return (
+    <LineList
+      title={t("counts.loans", { count: loans.length })}
+      rows={loans.map((loan) => ({ ...loan, nomenclature: loan.item.nomenclature }))}
+      describe={describe}
+    >
+      {loans.length > 0 && (
+        <Row wrap gap="sm">
+          <Chip
+            icon={value ? "check-square" : "square"}
+            label={t("counts.confirmLoans")}
+            selected={value}
+            onPress={() => onChange(!value)}
+          />
+          <Button
+            compact
+            variant="plain"
+            label={t("counts.openLoans")}
+            onPress={() => navigate("SignedOut", { section: sectionId })}
+          />
+        </Row>
+      )}
+    </LineList>
+  );
+}

@@ -1,0 +1,91 @@
+import { SCOPES } from "@benchstock/domain/counts/scope.js";
+import { CATEGORIES } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import {
+  Chip,
+  Fill,
+  FormChips,
+  FormChoice,
+  FormText,
+  Page,
+  Row,
+  SubmitButton,
+  useBoundField,
+} from "../../components/Common";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useView } from "../../hooks/useSnapshot";
+
+// The change itself checks them.
+const anyValues = v.looseObject({});
+
+function NewCountForm({ view, sections, params, title, navigation }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const usual = [params.sectionId, ...view.actor.sectionIds].find((id) =>
+    sections.some((section) => section.id === id),
+  );
+  const form = useChangeForm({
+    schema: anyValues,
+    initialValues: {
+      ...{ sectionId: usual ?? sections[0]?.id, scope: params.scope ?? "all", category: "bench_stock" },
+      ...{ fromBin: "", toBin: "", isBlind: false },
+    },
+    save: (values) => submitChange({ kind: "count.start", clientId, ...values }),
+    onSaved: () => navigation.replace("Count", { countId: clientId }),
+  });
+  const { scope } = useFormValues(form);
+  const blind = useBoundField(form, "isBlind");
+  const options = (values, key) => values.map((value) => ({ value, label: t(`${key}.${value}`) }));
+  const bin = (name) => (
+    <Fill>
+      <FormText form={form} name={name} label={t(`counts.${name}`)} autoCapitalize="characters" autoCorrect={false} />
+    </Fill>
+  );
+  return (
+    <Page title={title} footer={<SubmitButton form={form} icon="play" label={t("counts.start")} />}>
+      <FormChoice
+        form={form}
+        name="sectionId"
+        label={t("inventory.fields.sectionId")}
+        options={sections.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <FormChips form={form} name="scope" label={t("counts.scope")} options={options(SCOPES, "counts.scopes")} />
+      {scope === "category" && (
+        <FormChips
+          form={form}
+          name="category"
+          label={t("inventory.fields.category")}
+          options={options(CATEGORIES, "inventory.categories")}
+        />
+      )}
+      {scope === "bins" && (
+        <Row style={{ alignItems: "flex-start" }}>
+          {bin("fromBin")}
+          {bin("toBin")}
+        </Row>
+      )}
+      <Row>
+        <Chip
+          icon={blind.value ? "check-square" : "square"}
+          label={t("counts.hideExpected")}
+          selected={blind.value}
+          onPress={() => blind.onChange(!blind.value)}
+        />
+      </Row>
+    </Page>
+  );
+}
+
+export function NewCountScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const title = t("counts.new");
+  const sections = view.sections().filter(({ id }) => can(view.actor, "count", id));
+  const { page } = useFormGate({ title, view, rows: {}, isAllowed: () => sections.length > 0 });
+  return page ?? <NewCountForm {...{ view, sections, params, title, navigation }} />;
+}

@@ -1,0 +1,37 @@
+import { MAX_PAYLOAD } from "@benchstock/domain/barcodes.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Dialog, Fill, IconButton, Row, SearchField } from "../../components/Common";
+import { CameraScanner } from "../../components/Scanner/CameraScanner";
+
+/** Takes a scan from the camera, or from a handheld scanner, which types and presses Enter. */
+export function ScanBar({ onScan }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState("");
+  const [isScanning, setScanning] = useState(false);
+
+  function submit(text) {
+    setScanning(false);
+    setTyped("");
+    if (text.trim()) onScan(text);
+  }
+
+  return (
+    <Row gap="sm">
+      <Fill>
+        <SearchField
+          label={t("counts.scan.field")}
+          maxLength={MAX_PAYLOAD}
+          blurOnSubmit={false}
+          value={typed}
+          onChange={setTyped}
+          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+        />
+      </Fill>
+      <IconButton icon="camera" label={t("catalog.camera.open")} onPress={() => setScanning(true)} />
+      <Dialog visible={isScanning} title={t("catalog.camera.open")} onClose={() => setScanning(false)}>
+        <CameraScanner onScan={submit} />
+      </Dialog>
+    </Row>
+  );
+}

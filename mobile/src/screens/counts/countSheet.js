@@ -1,0 +1,95 @@
+import { differs } from "@benchstock/domain/counts/lines.js";
+import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
+import { formatNiin } from "@benchstock/domain/stockNumber.js";
+import { i18n } from "../../i18n";
+import { describeDifference, nameOfCount } from "../../utils/counts";
+import { formatDateTime } from "../../utils/dates";
+import { formatDelta, joinFacts } from "../../utils/quantities";
+import { pagesHtml } from "../inspection/sheets/pages";
+
+const NUMBER_COLUMNS = ["expected", "counted", "difference"];
+
+/** Who counted and when, as `[label, value]`. */
+export function factsOfCount(count) {
+  const when = (time, ...more) => time && joinFacts(formatDateTime(time), ...more);
+  const facts = {
+    countedBy: count.counterNames.join(", "),
+    witness: count.witness,
+    started: when(count.startedAt, count.startedByName),
+    finished: when(count.finishedAt, count.finishedByName),
+    posted: when(count.postedAt, count.postedByName, count.note),
+    expected: count.isBlind && i18n.t("counts.wasHidden"),
+    loans: isShiftCheck(count) && count.loansAccounted && i18n.t("counts.accountedFor"),
+  };
+  return Object.entries(facts).flatMap(([name, value]) => (value ? [[i18n.t(`counts.facts.${name}`), value]] : []));
+}
+
+const table = (caption, widths, rows) => ({
+  caption,
+  rows,
+  columns: Object.entries(widths).map(([name, width]) => ({
+    heading: i18n.t(`counts.columns.${name}`),
+    width,
+    isNumber: NUMBER_COLUMNS.includes(name),
+  })),
+});
+
+const nameOf = ({ nomenclature, niin }) => joinFacts(nomenclature, niin && formatNiin(niin));
+
+function withSerials(line) {
+  const seen = line.serials?.flatMap(({ seen, serialNumber }) => (seen ? [serialNumber] : [])).join(", ");
+  return joinFacts(nameOf(line), seen && i18n.t("inventory.serialNumbered", { serialNumber: seen }));
+}
+
+/** A finished count as a printable page. `lines` are in their order. */
+export function countHtml(count, lines, membership) {
+  const [counted, uncounted] = [true, false].map((is) => lines.filter((line) => (line.counted !== null) === is));
+  const differing = counted.filter(differs);
+  const loans = lines.flatMap((line) =>
+    (line.loans ?? []).map(({ holder, jobRef, quantity, serialNumber }) => [
+      holder,
+      nameOf(line),
+      serialNumber ?? quantity,
+      jobRef,
+    ]),
+  );
+  const differences = table(
+    i18n.t("counts.differences", { count: differing.length }),
+    { bin: 9, item: null, found: 24, result: 20 },
+    differing.map((line) => [
+      line.location,
+      nameOf(line),
+      describeDifference(line),
+      i18n.t(`counts.results.${line.result ?? "waiting"}`),
+    ]),
+  );
+  const others = [
+    table(
+      i18n.t("counts.itemsCounted", { count: counted.length }),
+      { bin: 9, item: null, unit: 4, expected: 8, counted: 7, difference: 6, by: 14 },
+      counted.map((line) => [
+        ...[line.location, withSerials(line), line.unitOfIssue, line.expected, line.counted],
+        ...[line.difference ? formatDelta(line.difference) : "", line.userName],
+      ]),
+    ),
+    table(
+      i18n.t("counts.uncounted", { count: uncounted.length }),
+      { bin: 9, item: null, unit: 4, expected: 8 },
+      uncounted.map((line) => [line.location, nameOf(line), line.unitOfIssue, line.expected]),
+    ),
+    table(
+      i18n.t("counts.loans", { count: loans.length }),
+      { holder: 20, item: null, serialOrQuantity: 15, job: 13 },
+      loans,
+    ),
+  ];
+  return pagesHtml({
+    title: nameOfCount(count),
+    facts: [
+      i18n.t("inspection.page.unit", { ...membership, section: count.sectionName }),
+      ...factsOfCount(count).map((fact) => fact.join(": ")),
+      ...(count.pending ? [i18n.t("counts.notSent")] : []),
+    ],
+    tables: [differences, ...others.filter(({ rows }) => rows.length)],
+  });
+}

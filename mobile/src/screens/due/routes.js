@@ -1,0 +1,5 @@
+import { DueScreen } from "./DueScreen";
+
+export default [
+  { name: "Due", path: "due", component: DueScreen, menu: { icon: "calendar", label: "due.title", order: 44 } },
+];

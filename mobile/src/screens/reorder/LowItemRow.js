@@ -1,0 +1,42 @@
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { useTranslation } from "react-i18next";
+import { Icon, ListRow, Pill, Row, Text } from "../../components/Common";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+
+/** Without `onToggle` it cannot be chosen. */
+export function LowItemRow({ row, usage, sectionName, isChosen, onToggle }) {
+  const { t } = useTranslation();
+  const { id, item, dueIn, suggested } = row;
+  const amount = (quantity) => ({ quantity: formatQuantity(quantity, item.unitOfIssue) });
+  const choice = onToggle && {
+    role: "checkbox",
+    "aria-checked": isChosen,
+    leading: <Icon name={isChosen ? "check-square" : "square"} />,
+    onPress: () => onToggle(row),
+  };
+  return (
+    <ListRow
+      title={item.nomenclature}
+      subtitle={joinFacts(formatStockNumber(item) ?? item.partNumber, sectionName)}
+      chevron={false}
+      {...choice}
+    >
+      <Text variant="small">
+        {joinFacts(
+          t("reorder.onHand", item),
+          item.quantityOut > 0 && t("counts.out", { quantity: item.quantityOut }),
+          t("reorder.minimum", item),
+          t(usage.isWhole(id) ? "reorder.used" : "reorder.usedLately", { quantity: usage.of(id) }),
+        )}
+      </Text>
+      <Row wrap gap="xs">
+        <Pill
+          tone={suggested ? "caution" : "quiet"}
+          icon="shopping-cart"
+          label={t(suggested ? "reorder.suggested" : "reorder.covered", amount(suggested))}
+        />
+        {dueIn > 0 && <Pill icon="truck" label={t("reorder.dueIn", amount(dueIn))} />}
+      </Row>
+    </ListRow>
+  );
+}

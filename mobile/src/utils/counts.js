@@ -1,0 +1,32 @@
+import { missingSerials, unexpectedSerials } from "@benchstock/domain/counts/lines.js";
+import { addQuantities } from "@benchstock/domain/quantity.js";
+import { i18n } from "../i18n";
+import { formatDateTime } from "./dates";
+import { formatQuantity, joinFacts } from "./quantities";
+
+/** Such as "Shift check" or "Count of bins A-1 to A-9". */
+export const nameOfCount = ({ scope, category, fromBin, toBin }) =>
+  i18n.t(`counts.names.${scope}`, { fromBin, toBin, category: category && i18n.t(`inventory.categories.${category}`) });
+
+const serialsThat = (key, serials) =>
+  serials.length > 0 && i18n.t(key, { serials: serials.map(({ serialNumber }) => serialNumber).join(", ") });
+
+/** How a line differs, in words; empty if it does not. */
+export function describeDifference(line) {
+  const { difference, unitOfIssue } = line;
+  return joinFacts(
+    difference !== 0 &&
+      i18n.t(difference < 0 ? "counts.short" : "counts.over", {
+        quantity: formatQuantity(Math.abs(difference), unitOfIssue),
+      }),
+    serialsThat("counts.notSeen", missingSerials(line)),
+    serialsThat("counts.notExpected", unexpectedSerials(line)),
+  );
+}
+
+export const describeLastCount = (time) =>
+  time ? i18n.t("counts.lastCounted", { time: formatDateTime(time) }) : i18n.t("counts.neverCounted");
+
+/** The figure that an adjustment says was counted, if it is a count. Release 0.1.0 gave it as a difference. */
+export const countedIn = ({ counted, expected, quantity }) =>
+  counted ?? (expected == null ? null : addQuantities(expected, quantity));
