@@ -9,7 +9,6 @@ import {
   expectAccessible,
   field,
   fill,
-  heading,
   openFromMenu,
   screenshot,
   setUpApp,
@@ -114,9 +113,9 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
   expect(await print(device, "Low-stock list")).toMatch(/1 item[^]*\tBX\t2\t5\t3/);
 
   await openFromMenu(page, "Signed out");
-  await heading(page, "Test mechanic").waitFor();
+  await button(page, "Test mechanic").waitFor();
   await lookAt(page, "signed-out");
-  await page.getByRole("button", { name: /WRENCH,TORQUE.*WO-7/ }).click();
+  await page.getByRole("button", { name: /^Turn in · WRENCH,TORQUE/ }).click();
   expect(await field(page, "Turned in by").inputValue()).toBe("Test mechanic");
   await button(page, "Confirm turn-in").click();
   await text(page, "Nothing is signed out").waitFor();

@@ -167,7 +167,7 @@ test.each(["light", "dark"])("the inventory's screens are accessible in the %s t
     ["serial-editor", `/items/${meter.id}/serial`, "Serial number"],
     ["issue", `/items/${wrench.id}/issue`, "Same as last time"],
     ["issue-serial", `/items/${meter.id}/issue`, "MM-103"],
-    ["turn-in", `/items/${wrench.id}/turn-in`, "Signed out to"],
+    ["turn-in", `/items/${wrench.id}/turn-in`, "Whose loan is it?"],
     ["adjust", `/items/${wrench.id}/adjust`, "Reason"],
     ["receive", `/items/${wrench.id}/receive`, "Document number"],
   ]) {

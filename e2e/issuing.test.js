@@ -7,6 +7,7 @@ import {
   expectAccessible,
   field,
   fill,
+  heading,
   screenshot,
   setUpApp,
   signIn,
@@ -48,7 +49,7 @@ test("acceptance check 5: an issue of 6 from 10 leaves 4, low, with one transact
   await fill(page, { Quantity: "6", "Issued to": "Test mechanic" });
   await text(page, "Leaves 4 EA on hand").waitFor();
   await button(page, "Confirm issue").evaluate((confirm) => [1, 2, 3].forEach(() => confirm.click()));
-  await text(page, "4 EA").waitFor();
+  await heading(page, "4 EA").waitFor();
   await text(page, "Low stock").waitFor();
   await expectLedger(item, "issue", [{ quantity: 6, balance: 4, userName: "Test maintainer" }]);
 });
@@ -74,8 +75,8 @@ test("acceptance check 7: issuing one of three serials records its holder and le
   await text(page, "Enter the work order or job reference.").waitFor();
   await fill(page, { "Issued to": "Test mechanic", "Work order / job": "WO-7" });
   await button(page, "Confirm issue").click();
-  await text(page, "2 EA").waitFor();
-  await text(page, "Test mechanic · WO-7").waitFor();
+  await heading(page, "2 EA").waitFor();
+  await text(page, "2 of 3 in, out to Test mechanic").waitFor();
   await expectLedger(item, "issue", [{ serialNumber: "S-2" }]);
   expect(await read(item)).toMatchObject({
     quantity: 2,
@@ -89,25 +90,27 @@ test("acceptance check 7: issuing one of three serials records its holder and le
 });
 
 test.each([
-  ["", false],
-  [", across a reload while offline", true],
-])("acceptance check 8: an offline turn-in waits, then syncs once%s", async (_, reloads) => {
-  const item = await app.api.createItem(org, { quantity: 5 });
+  ["", "bench_stock", false],
+  [", across a reload while offline", "bench_stock", true],
+  [", of a tool that nobody holds", "tool", false],
+])("acceptance check 8: an offline turn-in waits, then syncs once%s", async (_, category, reloads) => {
+  const item = await app.api.createItem(org, { category, quantity: 5 });
   const { page, goOffline, goOnline } = await openItem(maintainer, item);
   await goOffline();
   await button(page, "Turn-in").click();
-  await fill(page, { Quantity: "2", "Turned in by": "Test mechanic" });
+  await fill(page, { Quantity: "2", "Turned in by": "Test mechanic", "Work order / job": "WO-8" });
+  expect(await text(page, /adds to the number owned/).count()).toBe(category === "tool" ? 1 : 0);
   await button(page, "Confirm turn-in").click();
-  await text(page, "7 EA").waitFor();
+  await heading(page, "7 EA").waitFor();
   if (reloads) await page.reload();
   await text(page, "Offline – 1 change pending").waitFor();
-  await text(page, "7 EA").waitFor();
+  await heading(page, "7 EA").waitFor();
   await text(page, "Pending").first().waitFor();
   expect(await ledger(item, "turn_in")).toEqual([]);
   await goOnline();
   await text(page, "Pending").first().waitFor({ state: "hidden" });
   await button(page, "Sync: 0 pending, 0 to review").waitFor();
-  await text(page, "7 EA").waitFor();
+  await heading(page, "7 EA").waitFor();
   expect(await ledger(item, "turn_in")).toMatchObject([{ quantity: 2, balance: 7 }]);
 });
 
@@ -118,7 +121,7 @@ test("a repeat issue takes three taps from the list and no typing", async () => 
   await text(page, "Do you mean 1000 or 1? Type it that way.").waitFor();
   await fill(page, { Quantity: "2,5", "Work order / job": "WO-3" });
   await button(page, "Confirm issue").click();
-  await text(page, "7.5 GL").waitFor();
+  await heading(page, "7.5 GL").waitFor();
   await page.goto("/inventory");
   await button(page, "Issue OIL").click();
   await page.getByRole("button", { name: "Same as last time" }).click();
@@ -135,7 +138,7 @@ test.each(["light", "dark"])(
     for (const device of [first, second]) {
       await device.goOffline();
       await issue(device.page, "1");
-      await text(device.page, "0 EA").waitFor();
+      await heading(device.page, "0 EA").waitFor();
     }
     await text(second.page, "Offline – 1 change pending").click();
     await text(second.page, "Issue 1 EA · Test mechanic").waitFor();
@@ -195,13 +198,13 @@ test("one person's unsent changes wait for them, unseen by the next person on th
   await goOffline();
   for (const left of ["9 EA", "8 EA"]) {
     await issue(page, "1");
-    await text(page, left).waitFor();
+    await heading(page, left).waitFor();
   }
   await signOut(page);
   await page.getByText("2 unsent changes wait on this device").waitFor();
   await goOnline();
   await enterAs(lead);
-  await text(page, "10 EA").waitFor();
+  await heading(page, "10 EA").waitFor();
   expect(await ledger(item, "issue")).toEqual([]);
   await signOut(page);
   await enterAs(maintainer);
@@ -221,15 +224,15 @@ test.each([
   await page.reload();
   const other = await context.newPage();
   await other.goto(`/items/${item.id}`);
-  await text(other, "10 EA").waitFor();
+  await heading(other, "10 EA").waitFor();
   await goOffline();
   await issue(page, "1");
-  await text(other, "9 EA").waitFor();
+  await heading(other, "9 EA").waitFor();
   await issue(other, "2");
   for (const tab of [page, other]) await text(tab, "Offline – 2 changes pending").waitFor();
   await goOnline();
   for (const tab of [page, other]) await button(tab, "Sync: 0 pending, 0 to review").waitFor();
-  for (const tab of [page, other]) await text(tab, "7 EA").waitFor();
+  for (const tab of [page, other]) await heading(tab, "7 EA").waitFor();
   expect(await ledger(item, "issue")).toMatchObject([{ balance: 7 }, { balance: 9 }]);
 });
 
@@ -243,7 +246,7 @@ test("without Web Locks, a tab waits while another is sending, and takes over wh
   await Promise.all([page.waitForRequest("**/api/changes"), issue(page, "1")]);
   await other.goto(`/items/${item.id}`);
   await issue(other, "2");
-  await text(other, "7 EA").waitFor();
+  await heading(other, "7 EA").waitFor();
   await button(other, "Sync: 2 pending, 0 to review").waitFor();
   expect(await ledger(item, "issue")).toEqual([]);
   await page.close();
@@ -270,7 +273,7 @@ test("a removed member exports what they could not send", async () => {
   const { page, goOffline, goOnline } = await openItem(maintainer, item);
   await goOffline();
   await issue(page, "4", "=Test mechanic");
-  await text(page, "6 EA").waitFor();
+  await heading(page, "6 EA").waitFor();
   await pick(page, "Take photo", asFile(await jpeg()));
   await thumbnails(page).waitFor();
   await app.api.call(org.admin, "PATCH", `/members/${maintainer.membershipId}`, { status: "removed" });

@@ -40,7 +40,7 @@ test("Signed out groups by person, oldest first, with queued loans, and leads to
     "Test driver",
     "1 EA · WO-1",
   ]);
-  await press(/WO-OLD/);
+  await press("Turn in · WRENCH · 2 EA · Test mechanic");
   expect(screen.getByLabelText("Turned in by")).toHaveDisplayValue("Test mechanic");
   expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("2");
 });
@@ -70,6 +70,13 @@ test("a sheet holds only its section, keeps text as text, and lists what is unse
   expect(html).toContain("* &#60;script&#62;X");
   expect(html).toMatch(/Unsettled: 1.*Refused, not in the figures.*Test driver/);
   expect(html).not.toMatch(/<script|ELSEWHERE|Others.+ refused/);
+});
+
+test("the signed-out sheet says what is overdue", async () => {
+  await lend(await addTool(), "Test driver", { occurredAt: "2020-01-01", dueAt: "2020-01-05T12:00:00Z" });
+  await standIn.enterAs(standIn.unit.lead);
+  await renderScreen("Sheets");
+  expect((await printed("Signed-out list")).replace(/<[^>]+>/g, " ")).toMatch(/Due +back.*Test +driver.*Overdue/);
 });
 
 test("a sheet says when its printer cannot see everyone's refusals, and can be shared as a PDF", async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
+import { submitChanges } from "../src/actions/queue";
 import { newId } from "../src/platform/ids";
 import { closeEngine, currentEngine, openEngines } from "../src/stores/engines";
 import { fill, press, renderScreen } from "./support/render";
@@ -30,7 +31,7 @@ test("an offline issue shows at once, survives a restart and a lost reply, and l
   const item = await openItem(standIn.unit.maintainer, { quantity: 10, minLevel: 4 });
   standIn.setOffline(true);
   await issue("6");
-  expect(await screen.findByText("4 EA")).toBeVisible();
+  expect(await screen.findByRole("heading", { name: "4 EA" })).toBeVisible();
   expect(notificationAsync).toHaveBeenCalled();
 
   screen.unmount();
@@ -67,7 +68,7 @@ test("when storage refuses, the form stays open and says so, and Retry saves", a
   expect(screen.getByLabelText("Issued to")).toHaveDisplayValue("Test mechanic");
   AsyncStorage.multiSet.mockImplementation(write);
   await press("Retry");
-  expect(await screen.findByText("1 EA")).toBeVisible();
+  expect(await screen.findByRole("heading", { name: "1 EA" })).toBeVisible();
 });
 
 test("a 429 pauses the queue and keeps the change", async () => {
@@ -80,6 +81,33 @@ test("a 429 pauses the queue and keeps the change", async () => {
   await syncRound();
   expect(screen.getByText("All sent")).toBeVisible();
   expect(await issuesOf(item)).toHaveLength(1);
+});
+
+test("the banner stays while a change that keeps failing is set aside", async () => {
+  await openItem(standIn.unit.maintainer, { quantity: 2 });
+  await issue("1");
+  for (let failure = 0; failure < 4; failure++) standIn.forceNext(500, { route: "POST /changes" });
+  for (let round = 0; round < 4; round++) await syncRound();
+  await press("1 change is set aside, still unsent");
+  await press("Withdraw into review");
+  for (let round = 0; round < 2; round++) await syncRound();
+  expect(screen.queryByText(/set aside/i)).toBeNull();
+});
+
+test("a lead can dismiss an issue whose new item was refused", async () => {
+  const { admin, lead, sections } = standIn.unit;
+  await standIn.enterAs(lead);
+  const itemId = newId();
+  const item = { sectionId: sections.a.id, nomenclature: "NUT", category: "other", unitOfIssue: "EA", quantity: 1 };
+  await submitChanges([
+    { kind: "item.create", clientId: itemId, ...item },
+    { kind: "transaction", clientId: newId(), itemId, type: "issue", quantity: 1, toFrom: "Test mechanic" },
+  ]);
+  await standIn.as(admin).patch(`/members/${lead.member.id}`, { sectionIds: [sections.b.id] });
+  await syncRound();
+  await renderScreen("Reviews");
+  expect(screen.getByText(/Its item is not on the server/)).toBeVisible();
+  expect(screen.getAllByRole("button", { name: "Dismiss" })).toHaveLength(2);
 });
 
 test("a refused issue is corrected and resent from Needs review", async () => {
@@ -112,7 +140,7 @@ test("a count is not sent against a balance that moved while its form was open",
   expect(await screen.findByText(/counted against 10, but the record had moved to 15/)).toBeVisible();
   await press("Checked");
   await press("Confirm count");
-  expect(await screen.findByText("8 EA")).toBeVisible();
+  expect(await screen.findByRole("heading", { name: "8 EA" })).toBeVisible();
 });
 
 test("a lead adds a serialized item and a serial, and issues it", async () => {

@@ -3,6 +3,7 @@ import { sessionChannel } from "../platform/otherTabs";
 import { startCatalog } from "../stores/catalog";
 import { useCooldowns } from "../stores/cooldowns";
 import { usePreferences } from "../stores/preferences";
+import { useReadDismissals } from "../stores/readDismissals";
 import { useSession } from "../stores/session";
 import { startSummaries } from "../stores/summaries";
 import { startDevice } from "./device";
@@ -11,7 +12,7 @@ import { startCarryingOver } from "./unsentWork";
 
 /** Reads what the device has stored and starts the background work. It waits for no server. */
 export async function startApp() {
-  await Promise.all([useSession.load(), usePreferences.load(), useCooldowns.load()]);
+  await Promise.all([useSession.load(), usePreferences.load(), useCooldowns.load(), useReadDismissals.load()]);
   watchServer(useSession.getState().server);
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));

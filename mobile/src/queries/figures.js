@@ -38,6 +38,9 @@ export const FIGURES = [
   { name: "items", icon: "package", ...ofItems("items") },
 ];
 
+/** The inventory's params that list a category's own items. The Tool filter would add the serialized ones. */
+export const paramsOfCategory = (category) => ({ category, ...(category === "tool" && { only: "withoutSerials" }) });
+
 /** Every figure of some sections, or of all, by name. */
 export const figuresOf = (view, sectionIds) =>
   Object.fromEntries(FIGURES.map(({ name, count }) => [name, count(view, sectionIds)]));

@@ -1,4 +1,4 @@
-import { findPerson, personWithId } from "@benchstock/domain/changes/people.js";
+import { findPerson } from "@benchstock/domain/changes/people.js";
 import { changesHands } from "@benchstock/domain/changes/transaction.js";
 import { foldForSearch, rowsHolding, wordsOf } from "@benchstock/domain/search.js";
 import { comparable } from "@benchstock/domain/text.js";
@@ -26,9 +26,8 @@ function latestHandOvers(view) {
 
 /** Names to offer: the user's own, whom they and then others dealt with last, and the rest of the roster. */
 export function likelyNames(view) {
-  const dealtWith = latestHandOvers(view).map(
-    (line) => personWithId(view.state, line.personId) ?? findPerson(view.state, line) ?? { name: line.toFrom },
-  );
+  const lines = new Map(latestHandOvers(view).map((line) => [line.personId ?? line.toFrom, line]));
+  const dealtWith = [...lines.values()].map((line) => findPerson(view.state, line) ?? { name: line.toFrom });
   const names = [...dealtWith, ...view.people()].filter(({ retiredAt }) => !retiredAt).map(({ name }) => name);
   return distinct([personFields(view, view.actor.displayName).toFrom, ...names]);
 }

@@ -1,6 +1,7 @@
 import { fieldsOfKind } from "@benchstock/domain/changes/index.js";
 import { i18n } from "../i18n";
 import { countedIn } from "./counts";
+import { formatDueTime } from "./dueBack";
 import { formatQuantity, joinFacts } from "./quantities";
 
 export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Adjust", receive: "Receive" };
@@ -12,14 +13,17 @@ const amountOf = ({ serialId, quantity }, { unitOfIssue, serialNumber }) =>
     : formatQuantity(quantity, unitOfIssue);
 
 function describeMovement(change, about) {
-  const { type, expected, toFrom, jobRef, note, serialStatus } = change;
+  const { type, expected, toFrom, jobRef, note, serialStatus, dueAt, unrecorded } = change;
   const counted = type === "adjust" ? countedIn(change) : null;
   const what = amountOf(counted === null ? change : { quantity: counted }, about);
   const words = counted === null ? type : expected == null ? "counted" : "count";
   return joinFacts(
+    change.isUndo && i18n.t("loans.undo.action"),
     i18n.t(`queue.movements.${words}`, { what, expected }),
     toFrom,
     jobRef,
+    dueAt && i18n.t("loans.described.due", { time: formatDueTime(dueAt) }),
+    unrecorded && i18n.t("loans.described.unrecorded"),
     serialStatus === "unserviceable" && i18n.t("inventory.serialStatuses.unserviceable"),
     note,
   );
@@ -30,18 +34,46 @@ function describeTransfer(change, about, sectionNameOf) {
   return joinFacts(i18n.t("transfer.described", { what: amountOf(change, about), section }), change.note);
 }
 
-/** Any other kind is described by its name and each of its fields that has a label. */
-const OWN_WORDS = { transaction: describeMovement, transfer: describeTransfer };
+/** A report or its settling, by its `cause` or `result`. With no quantity it is of the whole loan or report. */
+function describeIncident({ cause, result, quantity, note }, about) {
+  const serialId = about.serialNumber;
+  const what = serialId || quantity ? amountOf({ serialId, quantity }, about) : i18n.t("loans.described.all");
+  return joinFacts(i18n.t(`loans.described.${cause ?? result}`, { what }), note);
+}
 
-function describeField(name, value, sectionNameOf) {
+const describeDueChange = ({ dueAt }) =>
+  dueAt ? i18n.t("loans.described.setDue", { time: formatDueTime(dueAt) }) : i18n.t("loans.described.clearDue");
+
+const describePersonEdit = ({ name, isRetired }) =>
+  joinFacts(
+    name && i18n.t("loans.described.rename", { name }),
+    isRetired !== undefined && i18n.t(`loans.described.${isRetired ? "retire" : "bringBack"}`),
+  );
+
+/** Any other kind is described by its name and each of its fields that has a label. */
+const OWN_WORDS = {
+  transaction: describeMovement,
+  transfer: describeTransfer,
+  "incident.report": describeIncident,
+  "incident.settle": describeIncident,
+  "loan.update": describeDueChange,
+  "person.update": describePersonEdit,
+};
+
+/** The value of a field of an item or a serial in words, or null if it is empty. */
+export function describeValue(name, value, sectionNameOf) {
+  if (value == null || value === "") return null;
   const words = {
     sectionId: () => sectionNameOf?.(value) ?? "?",
     category: () => i18n.t(`inventory.categories.${value}`),
-    dueFor: () => value && i18n.t(`due.reasons.${value}`),
+    dueFor: () => i18n.t(`due.reasons.${value}`),
     status: () => i18n.t(`inventory.serialStatuses.${value}`),
   };
-  return `${i18n.t(`inventory.fields.${name}`)}: ${words[name]?.() ?? (value === 0 ? 0 : value || i18n.t("queue.cleared"))}`;
+  return words[name]?.() ?? value;
 }
+
+const describeField = (name, ...value) =>
+  `${i18n.t(`inventory.fields.${name}`)}: ${describeValue(name, ...value) ?? i18n.t("queue.cleared")}`;
 
 /** Everything that was typed for a change, in one line. `about` gives `unitOfIssue` and `serialNumber`. */
 export function describeChange(change, about, sectionNameOf) {

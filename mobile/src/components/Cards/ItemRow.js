@@ -9,6 +9,7 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Text, Touchable } from "../Common";
 import { ItemDuePill } from "../Due/DuePill";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
+import { WhoHasIt } from "../Loans/WhoHasIt";
 import { ItemThumbnail } from "../Photos/ItemThumbnail";
 
 const SHORTCUT_WIDTH = 66;
@@ -32,6 +33,7 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
           <Text variant="label" style={styles.name}>
             {joinFacts(item.nomenclature, item.shopName)}
           </Text>
+          <WhoHasIt item={item} />
           <Text variant="small" tone="quiet" numberOfLines={1} style={clearOfShortcut}>
             {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || NO_FACTS}
           </Text>

@@ -1,23 +1,22 @@
-import { isSerialized } from "@benchstock/domain/items.js";
+import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { submitChange } from "../../actions/queue";
-import { useClientId } from "../../hooks/useChangeForm";
-import { useGoBack } from "../../hooks/useGoBack";
 import { useView } from "../../hooks/useSnapshot";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
-import { Button, ConfirmDialog, Row } from "../Common";
+import { Button, Row } from "../Common";
 import { transferTargets } from "./transferTargets";
 
 const grow = { flexGrow: 1 };
 
-function MovementButton({ item, type, ...props }) {
+/** A serial that was looked up goes along to the form. */
+const paramsOf = (item, serial) => ({ itemId: item.id, ...(serial && { serialId: serial.id }) });
+
+function MovementButton({ item, serial, type, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const open = () => navigation.navigate(MOVEMENT_SCREENS[type], { itemId: item.id });
+  const open = () => navigation.navigate(MOVEMENT_SCREENS[type], paramsOf(item, serial));
   return (
     <Button
       icon={TRANSACTION_ICONS[type]}
@@ -30,14 +29,14 @@ function MovementButton({ item, type, ...props }) {
 }
 
 /** The two that a mechanic needs, under the thumb. */
-export const MainActions = ({ item }) => (
+export const MainActions = ({ item, serial }) => (
   <Row wrap>
-    <MovementButton item={item} type="turn_in" variant="secondary" />
-    <MovementButton item={item} type="issue" />
+    <MovementButton item={item} serial={serial} type="turn_in" variant="secondary" />
+    <MovementButton item={item} serial={serial} type="issue" />
   </Row>
 );
 
-export function OtherActions({ item, actor }) {
+export function OtherActions({ item, serial, actor }) {
   const view = useView();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -60,34 +59,19 @@ export function OtherActions({ item, actor }) {
           style={grow}
         />
       )}
+      {isLent(item) && item.quantity + item.quantityOut > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          icon="alert-triangle"
+          label={t("loans.report.action")}
+          onPress={() => navigation.navigate("Report", paramsOf(item, serial))}
+          style={grow}
+        />
+      )}
       {may("editNotes") && (
         <Button compact variant="secondary" icon="edit-2" label={t("inventory.edit")} onPress={edit} style={grow} />
       )}
     </Row>
-  );
-}
-
-export function DeleteItemButton({ item }) {
-  const { t } = useTranslation();
-  const goBack = useGoBack();
-  const clientId = useClientId();
-  const [isAsking, setAsking] = useState(false);
-  async function remove() {
-    await submitChange({ kind: "item.delete", clientId, itemId: item.id });
-    goBack();
-  }
-  return (
-    <>
-      <Button variant="dangerPlain" icon="trash-2" label={t("common.delete")} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={isAsking}
-        title={t("inventory.delete.title", { name: item.nomenclature })}
-        message={t("inventory.delete.message")}
-        confirmLabel={t("common.delete")}
-        onConfirm={remove}
-        onCancel={() => setAsking(false)}
-      />
-    </>
   );
 }

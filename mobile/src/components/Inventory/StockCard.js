@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { describeLastCount } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Card, Fill, Notice, ProgressBar, Row, Stack, Text } from "../Common";
+import { WhoHasIt } from "../Loans/WhoHasIt";
 import { LowStockPill, PendingPill } from "./ItemPills";
 
 /** The minimum sits a third of the way along the bar, until the stock outgrows that scale. */
@@ -16,6 +17,10 @@ export function StockCard({ item }) {
     minLevel > 0
       ? t("inventory.minimumOf", { quantity: formatQuantity(minLevel, unitOfIssue) })
       : t("inventory.noMinimum");
+  const whyCount =
+    item.quantityUnrecorded > 0
+      ? t("loans.unrecordedAsksCount", { quantity: formatQuantity(item.quantityUnrecorded, unitOfIssue) })
+      : t("inventory.needsRecount");
   return (
     <Card>
       <Row gap="sm">
@@ -30,6 +35,7 @@ export function StockCard({ item }) {
           <PendingPill row={item} />
         </Stack>
       </Row>
+      <WhoHasIt item={item} variant="label" />
       <ProgressBar
         label={t("inventory.stockLevel")}
         value={quantity / full}
@@ -45,7 +51,7 @@ export function StockCard({ item }) {
       <Text variant="small" tone="quiet">
         {describeLastCount(item.countedAt)}
       </Text>
-      {item.needsRecount && <Notice tone="caution" message={t("inventory.needsRecount")} />}
+      {item.needsRecount && <Notice tone="caution" message={whyCount} />}
     </Card>
   );
 }

@@ -15,7 +15,9 @@ const SHOWN_MS = 15_000;
 
 function describe(t, view, [line, ...others]) {
   if (line.undoes) return t("loans.confirmed.undone", { count: others.length + 1, name: line.nomenclature });
-  if (others.length) return t("loans.confirmed.several", { count: others.length + 1 });
+  const areLoansBack = [line, ...others].every(({ type, loanId }) => type === "turn_in" && loanId);
+  if (others.length)
+    return t(`loans.confirmed.${areLoansBack ? "allTurnedIn" : "several"}`, { count: others.length + 1 });
   const amount = line.serialNumber
     ? t("inventory.serialNumbered", line)
     : formatWithPieces(line.quantity, view.item(line.itemId));

@@ -58,7 +58,7 @@ export function LoanField({ form, view, item, label, noLoan, onPick }) {
         {isFolded && (
           <Button
             compact
-            variant="secondary"
+            variant="plain"
             label={t("loans.otherLoans", { count: loans.length })}
             onPress={() => setUnfolded(true)}
           />

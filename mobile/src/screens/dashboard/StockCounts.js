@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Fill, IconSquare, Row, Text, Touchable } from "../../components/Common";
-import { FIGURES } from "../../queries/figures";
+import { FIGURES, paramsOfCategory } from "../../queries/figures";
 import { countItems } from "../../queries/itemCounts";
 import { CATEGORY_ICONS } from "../../styles/icons";
 import { size, space } from "../../styles/tokens";
@@ -55,7 +55,7 @@ export function StockCounts({ view, figures, section, sectionIds }) {
             icon={CATEGORY_ICONS[category]}
             label={t(`inventory.categories.${category}`)}
             count={countItems(view, category, sectionIds)}
-            onPress={() => navigate("Inventory", { section, category })}
+            onPress={() => navigate("Inventory", { section, ...paramsOfCategory(category) })}
           />
         ))}
       </Row>

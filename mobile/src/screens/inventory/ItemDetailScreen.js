@@ -1,3 +1,4 @@
+import { quantityOwned } from "@benchstock/domain/custody.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
@@ -5,13 +6,16 @@ import { useTranslation } from "react-i18next";
 import { Banner, Notice, Page } from "../../components/Common";
 import { DueCard } from "../../components/Due/DueCard";
 import { AlsoStockedIn } from "../../components/Inventory/AlsoStockedIn";
-import { DeleteItemButton, MainActions, OtherActions } from "../../components/Inventory/ItemActions";
+import { DeleteItemButton } from "../../components/Inventory/DeleteItemButton";
+import { MainActions, OtherActions } from "../../components/Inventory/ItemActions";
+import { ItemEdits } from "../../components/Inventory/ItemEdits";
 import { ItemFacts } from "../../components/Inventory/ItemFacts";
 import { ItemHistory } from "../../components/Inventory/ItemHistory";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { LookedUpSerial, SerialList } from "../../components/Inventory/SerialList";
 import { StockCard } from "../../components/Inventory/StockCard";
 import { StockChart } from "../../components/Inventory/StockChart";
+import { ItemLoans } from "../../components/Loans/ItemLoans";
 import { OrdersCard } from "../../components/Orders/OrderRow";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { useView } from "../../hooks/useSnapshot";
@@ -35,7 +39,7 @@ export function ItemDetailScreen({ route }) {
   const lookedUp = view.serial(serialId)?.itemId === item.id ? view.serial(serialId) : null;
   const readOnly = whyReadOnly(item, view.actor);
   return (
-    <Page title={title} footer={!readOnly && <MainActions item={item} />}>
+    <Page title={title} footer={!readOnly && <MainActions item={item} serial={lookedUp} />}>
       <Banner
         slim
         title={item.nomenclature}
@@ -44,7 +48,8 @@ export function ItemDetailScreen({ route }) {
       {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
-      {!readOnly && <OtherActions item={item} actor={view.actor} />}
+      {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
+      {!readOnly && <OtherActions item={item} serial={lookedUp} actor={view.actor} />}
       <DueCard view={view} item={item} />
       <OrdersCard view={view} item={item} />
       <AlsoStockedIn view={view} item={item} />
@@ -53,6 +58,7 @@ export function ItemDetailScreen({ route }) {
       <ItemFacts item={item} sectionName={sectionName} />
       {item.hasHistory && <StockChart view={view} item={item} />}
       <ItemHistory view={view} item={item} />
+      <ItemEdits view={view} item={item} />
       {!readOnly && can(view.actor, "manageItems", item.sectionId) && <DeleteItemButton item={item} />}
     </Page>
   );

@@ -3,9 +3,10 @@ import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { CellButton, CellText, IconSquare, namedColumn, Row } from "../../components/Common";
+import { CellButton, CellText, Fill, IconSquare, namedColumn, Row } from "../../components/Common";
 import { ItemDuePill } from "../../components/Due/DuePill";
 import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills";
+import { WhoHasIt } from "../../components/Loans/WhoHasIt";
 import { Thumbnail } from "../../components/Photos/Thumbnail";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { CATEGORY_ICONS } from "../../styles/icons";
@@ -19,7 +20,10 @@ function NameCell({ item }) {
   return (
     <>
       {photo ? <Thumbnail photo={photo} side={PICTURE} icon={icon} /> : <IconSquare name={icon} size={PICTURE} />}
-      <CellText strong>{joinFacts(item.nomenclature, item.shopName)}</CellText>
+      <Fill>
+        <CellText strong>{joinFacts(item.nomenclature, item.shopName)}</CellText>
+        <WhoHasIt item={item} />
+      </Fill>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { FormChips, FormText, Text } from "../../components/Common";
+import { StuckSerial } from "../../components/Loans/HandOverFields";
 import { LoanField, NO_LOAN } from "../../components/Loans/LoanField";
 import { QuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
@@ -14,6 +15,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { i18n } from "../../i18n";
 import { loansOfItem, serialsOnHand } from "../../queries/loans";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
+import { wantedSerial } from "./handOverValues";
 
 const schema = v.object({
   ...{ loanId: v.string(), serialId: v.string(), note: v.string(), quantity: typedQuantitySchema },
@@ -52,6 +54,7 @@ function ReportForm(subject) {
   const shelf = item.quantity > 0 || isOnShelf ? { title: t("loans.report.onShelf") } : null;
   return (
     <HandOverPage {...subject} {...handOver} confirmLabel={t("loans.report.confirm")}>
+      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued"]} />
       <FormChips form={form} name="cause" label={t("loans.report.cause")} options={causes} />
       <LoanField {...{ form, view, item }} label={t("loans.report.where")} noLoan={shelf} />
       {isSerialized(item) && isOnShelf && (

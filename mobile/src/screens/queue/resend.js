@@ -6,6 +6,7 @@ import { MOVEMENT_SCREENS } from "../../utils/changes";
 const FORMS = {
   transaction: ({ type }) => MOVEMENT_SCREENS[type],
   transfer: () => "Transfer",
+  "incident.report": () => "Report",
   "item.update": () => "ItemEditor",
   "serial.create": () => "SerialEditor",
   "serial.update": () => "SerialEditor",

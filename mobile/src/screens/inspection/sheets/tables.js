@@ -1,3 +1,4 @@
+import { isOverdue } from "@benchstock/domain/custody.js";
 import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
@@ -8,7 +9,9 @@ import { reorderOf } from "../../../queries/reorder";
 import { formatDateTime, formatDay } from "../../../utils/dates";
 import { todayOf } from "../../../utils/days";
 import { reasonOfDue } from "../../../utils/due";
-import { formatQuantity, joinFacts } from "../../../utils/quantities";
+import { formatDueTime } from "../../../utils/dueBack";
+import { amountOf } from "../../../utils/loans";
+import { joinFacts } from "../../../utils/quantities";
 
 const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "dueIn", "suggested"];
 const binOrder = new Intl.Collator("en", { numeric: true });
@@ -47,14 +50,15 @@ export const TABLES = {
   },
 
   signedOut: (view, section, marked) => ({
-    columns: columnsOf({ holder: 18, item: null, serialOrQuantity: 15, job: 13, since: 13 }),
+    columns: columnsOf({ holder: 16, item: null, serialOrQuantity: 13, job: 11, since: 13, due: 12 }),
     rows: loansByHolder(view, [section.id]).flatMap(({ holder, loans }) =>
-      loans.map(({ item, serial, quantity, jobRef, since }) => [
+      loans.map(({ item, serial, quantity, jobRef, since, dueAt }) => [
         holder,
         joinFacts(marked(item), numberOf(item)),
-        serial ? i18n.t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue),
+        amountOf({ item, serial, quantity }),
         jobRef,
         formatDateTime(since),
+        joinFacts(dueAt && formatDueTime(dueAt), isOverdue({ dueAt }, view.now()) && i18n.t("loans.overdue")),
       ]),
     ),
   }),
@@ -72,7 +76,7 @@ export const TABLES = {
             serialNumber,
             i18n.t(`inventory.serialStatuses.${status}`),
             condition,
-            { issued: joinFacts(holder, jobRef), turned_in: "" }[status] ?? item.location,
+            { issued: joinFacts(holder, jobRef), turned_in: "", lost: "" }[status] ?? item.location,
           ]),
       ),
   }),

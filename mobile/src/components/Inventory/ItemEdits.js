@@ -1,0 +1,58 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { loadEditsOfItem } from "../../actions/history";
+import { useLoad } from "../../hooks/useLoad";
+import { editsOfItem } from "../../queries/edits";
+import { describeValue } from "../../utils/changes";
+import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
+import { Button, Card, Row, Stack, Text } from "../Common";
+import { PendingPill } from "./ItemPills";
+
+const FIRST_SHOWN = 3;
+const MOST = 300;
+
+function FieldEdit({ view, name, from, to }) {
+  const { t } = useTranslation();
+  if (name === "deletedAt") return <Text variant="label">{t("loans.edits.deleted")}</Text>;
+  const said = (value) => describeValue(name, value, (id) => view.section(id)?.name) ?? t("loans.edits.empty");
+  return (
+    <>
+      <Text variant="label">{`${t(`inventory.fields.${name}`)}: ${said(to)}`}</Text>
+      <Text selectable>{t("loans.edits.was", { value: said(from) })}</Text>
+    </>
+  );
+}
+
+/** Each edit of an item or its serials, with what it overwrote. Nothing for an item that was never edited. */
+export function ItemEdits({ view, item }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const fromServer = useLoad(useCallback(() => loadEditsOfItem(item.id, shown + 1), [item.id, shown]));
+  const edits = editsOfItem(view, item.id, fromServer.data);
+  if (!edits.length) return null;
+  return (
+    <Card title={t("loans.edits.title")}>
+      {edits.slice(0, shown).map((edit) => (
+        <Stack key={edit.id} gap="xs">
+          <Row wrap gap="sm">
+            <Text variant="small" tone="quiet">
+              {joinFacts(
+                formatDateTime(edit.occurredAt),
+                edit.userName,
+                edit.serialNumber && t("inventory.serialNumbered", edit),
+              )}
+            </Text>
+            <PendingPill row={edit} />
+          </Row>
+          {Object.entries(edit.fields).map(([name, values]) => (
+            <FieldEdit key={name} view={view} name={name} {...values} />
+          ))}
+        </Stack>
+      ))}
+      {edits.length > shown && shown < MOST && (
+        <Button compact variant="secondary" label={t("ledger.more")} onPress={() => setShown(shown * 10)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { submitChange } from "../src/actions/queue";
+import { newId } from "../src/platform/ids";
+import { expectShown, lendingWith } from "./support/lending";
+import { fill, press, renderScreen } from "./support/render";
+import { standInForFile, syncRound } from "./support/standIn";
+
+const standIn = standInForFile();
+const { admin, addTool, addSerials, lend, takeBack, stockOf, linesOf } = lendingWith(standIn);
+const chosen = () => screen.queryAllByRole("radio", { name: /EA|S\/N|^S-|never signed/, checked: true });
+
+// Each serial has buttons of these names too, and the page's own come last.
+const pressMain = (name) => act(async () => fireEvent.press(screen.getAllByRole("button", { name }).at(-1)));
+
+async function open(screenName, params, role = "maintainer") {
+  await standIn.enterAs(standIn.unit[role]);
+  return renderScreen(screenName, { params });
+}
+
+async function confirm() {
+  await press("Confirm turn-in");
+  await syncRound();
+}
+
+test("a turn-in asks whose loan it is, refuses too many, records who carries it, and can be undone", async () => {
+  const tool = await addTool();
+  const loan = await lend(tool, "SGT Example", { quantity: 2 });
+  const other = await lend(tool, "Test driver");
+  await open("TurnIn", { itemId: tool.id });
+  await fill({ "Turned in by": "Example" });
+  await confirm();
+  await expectShown("Choose the loan that this closes.");
+
+  await press(/SGT Example/, "radio");
+  await fill({ Quantity: "11" });
+  await confirm();
+  await expectShown("Only 2 is out to SGT Example.");
+  await fill({ Quantity: "2" });
+  await confirm();
+  expect(await stockOf(tool)).toEqual([4, 1, 0]);
+  expect(await linesOf(tool, "turn_in")).toMatchObject([{ toFrom: "Example", loanId: loan.id }]);
+
+  await press("Undo");
+  await syncRound();
+  expect((await admin().get("/signed-out")).holdings).toMatchObject([
+    { id: other.id },
+    { holder: "SGT Example", quantity: 2 },
+  ]);
+});
+
+test("a form that is open while someone else takes the tool back makes no second tool", async () => {
+  const tool = await addTool({ quantity: 1 });
+  await lend(tool, "Test driver");
+  await open("TurnIn", { itemId: tool.id });
+  expect(chosen()).toHaveLength(1);
+  await takeBack(tool, "Test driver");
+  await syncRound();
+  await expectShown(/That loan was closed while this form was open/);
+  await confirm();
+  await expectShown("That loan has already been closed.");
+  expect(await stockOf(tool)).toEqual([1, 0, 0]);
+});
+
+test("with nothing out a turn-in says that it adds a tool, until a pull brings the loan", async () => {
+  const tool = await addTool({ quantity: 1 });
+  await open("TurnIn", { itemId: tool.id });
+  await expectShown(/adds to the number owned/);
+  await fill({ "Turned in by": "Test mechanic", "Work order / job": "WO-2" });
+  await lend(tool, "Test driver");
+  await syncRound();
+  await confirm();
+  await press(/Test driver/, "radio");
+  await confirm();
+  expect(await stockOf(tool)).toEqual([1, 0, 0]);
+});
+
+test("a turn-in whose issue was refused says what comes first, and lands once that is dismissed", async () => {
+  const tool = await addTool({ quantity: 1 });
+  await standIn.enterAs(standIn.unit.maintainer);
+  const issueId = newId();
+  const movement = { kind: "transaction", itemId: tool.id, quantity: 1, toFrom: "Test mechanic", jobRef: "WO-2" };
+  await submitChange({ ...movement, clientId: issueId, type: "issue" });
+  const reviewId = newId();
+  await submitChange({ ...movement, clientId: reviewId, type: "turn_in", undoes: issueId });
+  await lend(tool, "Test driver");
+  await syncRound();
+  await renderScreen("TurnIn", { params: { itemId: tool.id, reviewId } });
+  await expectShown(/Correct and resend that issue first/);
+  expect(chosen()).toEqual([]);
+
+  await admin().post(`/reviews/${issueId}/dismiss`, { note: "Wrong bin" });
+  await syncRound();
+  await expectShown(/Its issue was dismissed/);
+  await press(/never signed out here/, "radio");
+  await confirm();
+  expect(await stockOf(tool)).toEqual([1, 1, 0]);
+  expect((await admin().get("/reviews")).reviews).toEqual([]);
+
+  await press("1 of your changes was dismissed");
+  await expectShown(/^Wrong bin · /);
+  expect(screen.queryByText("1 of your changes was dismissed")).toBeNull();
+});
+
+test("a looked-up serial goes into the main Issue and Turn-in, and no other takes its place", async () => {
+  const [item, out, onHand] = await addSerials("S-1", "S-2");
+  await lend(item, "Test driver", { serialId: out.id });
+  const navigation = await open("ItemDetail", { itemId: item.id, serialId: out.id });
+  await pressMain("Issue");
+  await expectShown("S/N S-1 is out to Test driver. Turn it in first.");
+  expect(chosen()).toEqual([]);
+
+  await act(async () => navigation.goBack());
+  await act(async () => navigation.setParams({ serialId: onHand.id }));
+  await pressMain("Turn-in");
+  await expectShown(/The record has it on hand/);
+  await fill({ "Turned in by": "Test mechanic", "Work order / job": "WO-2" });
+  await confirm();
+  expect(await linesOf(item, "turn_in")).toMatchObject([{ serialNumber: "S-2", delta: 0 }]);
+  expect(await stockOf(item)).toEqual([1, 1, 0]);
+});
