@@ -83,3 +83,24 @@ test("a tablet gets the table with rows for a thumb, and keeps its search when i
   await button(page, "Menu").waitFor();
   expect(await search.inputValue()).toBe("part 11");
 });
+
+test("the Dashboard's overdue loans open as a table of just those, and what is lost opens its list", async () => {
+  const unit = await app.api.createOrganization();
+  const tool = await app.api.createItem(unit, { nomenclature: "WRENCH,TORQUE", category: "tool", quantity: 30 });
+  const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+  const loans = Array.from({ length: 25 }, (_, at) => ({
+    ...{ kind: "transaction", clientId: randomUUID(), type: "issue", itemId: tool.id, quantity: 1, jobRef: "WO-1" },
+    ...{ toFrom: `Test mechanic ${at}`, occurredAt: daysAgo(20), dueAt: daysAgo(at < 21 ? 19 : -1) },
+  }));
+  const loss = { kind: "incident.report", clientId: randomUUID(), loanId: loans[0].clientId, cause: "lost" };
+  await app.api.call(unit.admin, "POST", "/changes", { changes: [...loans, { ...loss, note: "Left in the field" }] });
+  const { page } = await app.open(unit.admin, { viewport: DESKTOP });
+  await button(page, "20 Overdue loans").click();
+  await expect(page.locator('[aria-rowcount="21"]')).toBeShown();
+  await expectRowsInView(page, 18);
+  await rowAt(page, 1).press("Enter");
+  await expect(heading(pane(page), "WRENCH,TORQUE")).toBeShown();
+  await page.goBack();
+  await button(page, "1 Lost or broken").click();
+  await expect(text(page, "Left in the field")).toBeShown();
+});
