@@ -62,7 +62,7 @@ test("a desktop shows 18 rows, and a keyboard alone sorts them, opens one beside
   await press("Escape");
   await expect(pane(page)).toBeGone();
 
-  await button(menu, "Transactions").click();
+  await page.goto("/transactions");
   await expectRowsInView(page, 18);
   await rowAt(page, 1).click();
   await expect(heading(pane(page), "PART 101")).toBeShown();

@@ -56,7 +56,7 @@ function SerialForm({ view, item, serial, review, params, title }) {
   const statuses = SERIAL_STATUSES.filter((value) => !["issued", "lost"].includes(value) || opened?.status === value);
 
   return (
-    <Page title={title} footer={<SubmitButton pointToFields form={form} icon="check" label={t("common.save")} />}>
+    <Page title={title} footer={<SubmitButton form={form} icon="check" label={t("common.save")} />}>
       <Banner slim title={item.nomenclature} />
       <FormText {...named("serialNumber")} autoCapitalize="characters" autoCorrect={false} />
       {!opened && <OrderField {...{ form, view, item }} />}

@@ -6,7 +6,7 @@ import { CellButton, CellText, Icon, namedColumn } from "../../components/Common
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { OverduePill } from "../../components/Loans/LoanRow";
 import { turnInAction } from "../../components/Loans/OpenLoanRow";
-import { formatDateTime } from "../../utils/dates";
+import { formatDate } from "../../utils/dates";
 import { formatDueTime } from "../../utils/dueBack";
 import { amountOf } from "../../utils/loans";
 
@@ -51,18 +51,18 @@ export function useLoanColumns(view, onOpen) {
       );
     }
     return [
-      column("holder", 130, { grow: 1, sortBy: (loan) => loan.holder, render: holderCell }),
-      namedColumn("item", 220, { grow: 4, sortBy: (loan) => loan.item.nomenclature, render: itemCell }),
-      column("amount", 110, { optional: 1, grow: 1, text: amountOf }),
-      namedColumn("job", 92, { optional: 4, grow: 1, text: (loan) => loan.jobRef }),
+      column("holder", 114, { grow: 3, sortBy: (loan) => loan.holder, render: holderCell }),
+      namedColumn("item", 190, { grow: 7, sortBy: (loan) => loan.item.nomenclature, render: itemCell }),
+      column("amount", 100, { optional: 1, text: amountOf }),
+      namedColumn("job", 92, { optional: 4, text: (loan) => loan.jobRef }),
       namedColumn("section", 100, { optional: 6, text: ({ item }) => view.section(item.sectionId)?.name }),
-      column("since", 142, {
+      column("since", 100, {
         optional: 5,
         tone: "quiet",
-        text: ({ since }) => formatDateTime(since),
+        text: ({ since }) => formatDate(since),
         sortBy: ({ since }) => timeOf(since),
       }),
-      column("due", 110, {
+      column("due", 144, {
         optional: 3,
         text: ({ dueAt }) => dueAt && formatDueTime(dueAt),
         sortBy: ({ dueAt }) => timeOf(dueAt),

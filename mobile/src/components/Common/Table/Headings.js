@@ -55,7 +55,7 @@ const useStyles = themedStyles((colors) => ({
   button: { flex: 1, minWidth: 0, minHeight: ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: 2 },
   reversed: { flexDirection: "row-reverse" },
   centered: { flexDirection: "column", justifyContent: "center", gap: 0, alignSelf: "stretch" },
-  flush: { paddingLeft: 0, paddingRight: 0 },
+  flush: { paddingLeft: 1, paddingRight: 1 },
   words: { flexShrink: 1, paddingVertical: 2 },
   number: { textAlign: "right" },
   small: { fontSize: 12, lineHeight: 15, textAlign: "center" },

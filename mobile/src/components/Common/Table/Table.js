@@ -76,11 +76,13 @@ export function Table({ columns, ...props }) {
   const styles = useStyles();
   const { fontScale: scale } = useWindowDimensions();
   const [frameWidth, setFrameWidth] = useState(0);
-  const { shown, width } = useMemo(
-    () => fittingColumns(columns, (frameWidth - 2 * EDGE) / scale),
-    [columns, frameWidth, scale],
-  );
-  const gridWidth = Math.max(frameWidth, width * scale + 2 * EDGE);
+  const { shown, gridWidth } = useMemo(() => {
+    const fitting = fittingColumns(columns, (frameWidth - 2 * EDGE) / scale);
+    const width = Math.max(frameWidth, fitting.width * scale + 2 * EDGE);
+    // Where the table scrolls sideways, a column with a line of its own stays within the part that shows first.
+    const keptInView = (column) => (column.ownLine ? { ...column, outOfView: width - frameWidth } : column);
+    return { shown: fitting.shown.map(keptInView), gridWidth: width };
+  }, [columns, frameWidth, scale]);
   return (
     <View style={styles.frame}>
       <ScrollView

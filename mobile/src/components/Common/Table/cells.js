@@ -12,10 +12,10 @@ export const ROW_HEIGHT = hasMouse ? size.denseRow : size.touch;
 export const TabStopContext = createContext(0);
 
 /** The place of a column's cells. With `ownLine`, it takes a line above the other columns. */
-export const placeOf = ({ width, grow = 0, isNumber, ownLine }, scale) => [
+export const placeOf = ({ width, grow = 0, isNumber, ownLine, outOfView }, scale) => [
   layout.cell,
   isNumber && layout.number,
-  ownLine ? layout.ownLine : { flexBasis: width * scale, flexGrow: grow },
+  ownLine ? [layout.ownLine, { paddingRight: outOfView + 6 }] : { flexBasis: width * scale, flexGrow: grow },
 ];
 
 export const CellText = ({ strong, style, ...props }) => (

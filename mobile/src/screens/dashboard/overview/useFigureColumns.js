@@ -74,7 +74,7 @@ export function useFigureColumns(onToggle, onOpen) {
       {
         key: "name",
         label: t("dashboard.overview.columns.organization"),
-        ...(isRoomy ? { width: 260, grow: 8 } : { width: 0, ownLine: true }),
+        ...(isRoomy ? { width: 260, grow: 20 } : { width: 0, ownLine: true }),
         sortBy: (row) => row.name,
         render: (row) =>
           row.section === ALL ? (
@@ -86,7 +86,7 @@ export function useFigureColumns(onToggle, onOpen) {
       ...FIGURES.map((figure) => ({
         key: figure.name,
         label: t(`dashboard.figures.${figure.name}`),
-        width: isRoomy ? 84 : 54,
+        width: isRoomy ? 64 : 54,
         grow: 1,
         isNumber: true,
         isCentered: true,
