@@ -17,10 +17,12 @@ beforeAll(async () => {
 const pane = (page) => page.getByRole("region", { name: "Item" });
 const rowAt = (page, place) => page.locator(`[aria-rowindex="${place + 1}"]`).filter({ visible: true });
 
-async function expectRowsInView(page, count) {
-  const [last, table] = [await rowAt(page, count).boundingBox(), await page.getByRole("grid").boundingBox()];
-  expect(last.y + last.height).toBeLessThanOrEqual(table.y + table.height);
-}
+// Rows are placed by a guess at their height, until they have been measured.
+const expectRowsInView = (page, count) =>
+  eventually(async () => {
+    const [last, table] = [await rowAt(page, count).boundingBox(), await page.getByRole("grid").boundingBox()];
+    expect(last.y + last.height).toBeLessThanOrEqual(table.y + table.height);
+  });
 
 test("a desktop shows 18 rows, and a keyboard alone sorts them, opens one beside the list and issues it", async () => {
   const { page } = await app.open(org.admin, { viewport: DESKTOP });
