@@ -28,7 +28,7 @@ export async function serve(settings, { prepare } = {}) {
     services,
     async close() {
       stopSweeping();
-      await stop();
+      await Promise.all([stop(), services.news.stop()]);
       await services.close();
       releaseFolder();
     },

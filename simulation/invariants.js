@@ -9,7 +9,8 @@ const deltaOf = ({ kind, type, quantity }) =>
 const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 const outcomesIn = (sqlite) => byKey(sqlite.prepare("select * from outcomes").all(), "clientId");
 
-const epochOf = (device) => JSON.parse([...device.values].find(([key]) => key.endsWith("/meta"))[1]).epoch;
+const storedUnder = (device, part) =>
+  [...device.values].filter(([key]) => key.includes(part)).map(([, text]) => JSON.parse(text));
 
 /**
  * Holds a screen against the server's database, which the phone cannot see. The item that never runs out must show
@@ -19,7 +20,9 @@ export function checkScreen(world, device, view) {
   for (const item of view.findItems()) assert.ok(item.quantity >= 0, `${item.nomenclature} shows ${item.quantity}`);
   const item = view.item(world.server.unit.plentyId);
   if (!item) return;
-  const sqlite = world.server.databaseOf(epochOf(device));
+  const [[{ cursor }], [{ commit }]] = [storedUnder(device, "/cursor"), storedUnder(device, "/meta")];
+  const sqlite = world.server.databaseKnowing([cursor, commit].filter(Boolean));
+  const waiting = storedUnder(device, "/queue/").filter(({ outcome }) => outcome?.waits);
   const outcomes = outcomesIn(sqlite);
   const pending = new Map(view.pending.map((entry) => [entry.change.clientId, entry]));
   const own = [...device.confirmed, ...device.confirming.filter(({ clientId }) => pending.has(clientId))];
@@ -39,7 +42,8 @@ export function checkScreen(world, device, view) {
         "a good change is not shown",
       );
     }
-    const counts = entry ? !entry.expectedRefusal : outcome?.status === 201;
+    const isWaiting = waiting.some((each) => each.change.clientId === change.clientId);
+    const counts = entry ? !entry.expectedRefusal : outcome?.status === 201 && !isWaiting;
     const isInRow = outcome?.status === 201 && outcome.version <= item.version;
     if (counts && !isInRow) expected += deltaOf(change);
   }
@@ -121,7 +125,7 @@ async function checkPhonesAgree(world) {
     if (onServer.length) world.count(`record ${list}`);
     for (const { phone } of world.devices) {
       const view = phone.view();
-      const isKept = (row) => isVisibleTo(view.actor, row) && !(keepsOpenOnly && row.deletedAt);
+      const isKept = (row) => isVisibleTo(view.actor, row) && !((keepsOpenOnly || list === "reviews") && row.deletedAt);
       assert.deepEqual(view.pending, [], "a queue is stuck");
       assert.deepEqual(byId(view.all(list).filter(isKept)), byId(onServer.filter(isKept)), `a phone's ${list} differ`);
     }

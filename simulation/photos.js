@@ -68,7 +68,7 @@ export function joinPhotos(world) {
   function transportOf(device) {
     const transport = photosTransport(device.phone.client);
     async function upload(...request) {
-      if (!world.isCalm && random.chance(0.15)) {
+      if (!world.isCalm && !world.isRecovering && random.chance(0.15)) {
         await removeAWaitingPhoto(device, { isUploading: true });
         if (random.chance(0.5)) await device.attempt(() => queueOf.get(device).withdrawOnce());
       }
@@ -142,7 +142,7 @@ export function joinPhotos(world) {
     async sync(device) {
       await device.attempt(() => queueOf.get(device).uploadOnce());
       await device.attempt(() => queueOf.get(device).withdrawOnce());
-      if (world.isCalm) return;
+      if (world.isCalm || world.isRecovering) return;
       if (random.chance(0.1)) await device.attempt(() => removeAWaitingPhoto(device, { isUploading: false }));
       if (random.chance(0.2)) await removeAnUploadedPhoto(device);
       await settleAReview(device);

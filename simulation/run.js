@@ -8,13 +8,20 @@ import { nextIntention } from "./intentions.js";
 import { checkEnd } from "./invariants.js";
 import { joinPhotos } from "./photos.js";
 import { createRandom } from "./random.js";
+import { checkRecovery, loseRecentWork } from "./recovery.js";
 import { createShelf } from "./shelf.js";
 
 const STEPS = 80;
 const MAX_ROUNDS_TO_SETTLE = 60;
 
-const setRights = ({ server }, device, rights) =>
-  updateMember(server.services, server.unit.admin, device.member.id, rights);
+/** The server makes a backup after every change to the members. */
+async function setRights(world, device, rights) {
+  await updateMember(world.server.services, world.server.unit.admin, device.member.id, rights);
+  world.rightsBackup = world.server.backUp();
+}
+
+const isRemoved = ({ server }, { member }) =>
+  server.sqlite.prepare("select status from memberships where id = ?").pluck().get(member.id) === "removed";
 
 async function act(world, device) {
   const change = nextIntention(world, device.phone.view());
@@ -23,10 +30,10 @@ async function act(world, device) {
 
 function changeRights(world, device) {
   const { random } = world;
-  const isRemoved = random.chance(0.25);
-  world.count(isRemoved ? "removals" : "role changes");
+  const removes = random.chance(0.25);
+  world.count(removes ? "removals" : "role changes");
   const sectionIds = world.server.unit.sectionIds.filter(() => random.chance(0.8));
-  return setRights(world, device, { status: isRemoved ? "removed" : "active", role: random.pick(ROLES), sectionIds });
+  return setRights(world, device, { status: removes ? "removed" : "active", role: random.pick(ROLES), sectionIds });
 }
 
 async function endSession(world, device) {
@@ -42,8 +49,7 @@ async function withdrawSetAside(world, device) {
 
 async function backUpOrRestore(world) {
   if (!world.backup || world.random.chance(0.3)) return void (world.backup = world.server.backUp());
-  world.count("restores");
-  await world.server.restore(world.backup);
+  await loseRecentWork(world, world.backup);
   for (const device of world.devices) if (world.random.chance(0.8)) await device.signIn();
 }
 
@@ -73,6 +79,7 @@ function createWorld(server, seed, counts, { now, pass }) {
     random,
     step: 0,
     isCalm: true,
+    rightsBackup: server.backUp(),
     lateRequests: [],
     violations: [],
     clock: { now, random: random.fraction, clearTimeout() {} },
@@ -94,7 +101,7 @@ function createWorld(server, seed, counts, { now, pass }) {
       depth--;
     },
     async maybeInterleave() {
-      if (!world.isCalm && depth < 3 && random.chance(0.15))
+      if (!world.isCalm && !world.isRecovering && depth < 3 && random.chance(0.15))
         await world.takeStep().catch((error) => world.violations.push(error));
     },
   };
@@ -111,7 +118,7 @@ async function settle(world) {
   for (const device of world.devices) {
     device.isOffline = false;
     device.crashAfter(Infinity);
-    await setRights(world, device, { status: "active" });
+    if (isRemoved(world, device)) await setRights(world, device, { status: "active" });
     await device.signIn();
   }
   const isDrained = ({ phone }) => !phone.view().pending.length && !phone.snapshot().error;
@@ -126,7 +133,13 @@ async function settle(world) {
     world.pass(30_000);
   }
   while (world.lateRequests.length) await deliverLate(world);
-  for (const device of world.devices) await device.sync();
+  // The server tries what waits once a minute, if nothing else prompts it.
+  world.pass(61_000);
+  const latest = world.server.sqlite.prepare("select version from organizations").pluck();
+  for (let before; before !== latest.get(); ) {
+    before = latest.get();
+    for (const device of world.devices) await device.sync();
+  }
 }
 
 async function run(world) {
@@ -143,6 +156,9 @@ async function run(world) {
   world.handovers.check();
   checkTimes(world);
   await world.photos.check();
+  await checkRecovery(world, settle);
+  if (world.violations.length) throw world.violations[0];
+  await checkEnd(world);
 }
 
 /** Runs one seed, adding what happened to `counts`. Throws if a promise of the product is broken. */

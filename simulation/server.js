@@ -10,6 +10,7 @@ import { openDatabase } from "../backend/database/connection.js";
 import { openSqliteFile } from "../backend/database/sqlite.js";
 import { admit, foundUnit, makePerson } from "../backend/demo/people.js";
 import { applyOne } from "../backend/services/changes/applyOne.js";
+import { readCursor } from "../backend/services/changes/cursor.js";
 import { createServices, newEpoch } from "../backend/services/index.js";
 import { createSection, listSections } from "../backend/services/sections.js";
 import { readSettings } from "../backend/settings.js";
@@ -56,6 +57,13 @@ async function stockUnit(services) {
   return { admin: member, people, sectionIds, shelfTools, plentyId: plenty.id };
 }
 
+function knows({ sqlite, services }, cursor) {
+  const { epoch, version, mark } = readCursor(cursor);
+  const sql = `select mark from commitMarks where firstVersion <= :version
+    and :version <= (select version from organizations) order by firstVersion desc limit 1`;
+  return epoch === services.epoch && (!version || sqlite.prepare(sql).pluck().get({ version }) === mark);
+}
+
 /** The real backend on an in-memory database, which can be backed up, restored, and put back to its start. */
 export async function startSimulatedServer() {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-simulation-"));
@@ -81,11 +89,12 @@ export async function startSimulatedServer() {
 
   const server = {
     url: `http://127.0.0.1:${listener.address().port}`,
-    /** The database as it stood at the end of an epoch, or stands now. */
-    databaseOf: (epoch) => lives.find(({ services }) => services.epoch === epoch).sqlite,
+    /** The latest database, as it stood at the end of its life or stands now, that has the commits which cursors name. */
+    databaseKnowing: (cursors) => lives.findLast((life) => cursors.every((cursor) => knows(life, cursor))).sqlite,
     backUp: () => server.sqlite.serialize(),
-    restore(backup) {
+    restore(backup, { isRollback }) {
       const sqlite = openSqliteFile(backup);
+      if (isRollback) return boot(sqlite);
       sqlite.prepare("update installation set value = ? where name = 'epoch'").run(newEpoch());
       sqlite.exec("delete from sessions");
       return boot(sqlite);

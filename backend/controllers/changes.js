@@ -5,10 +5,13 @@ import { parse } from "#domain/parse.js";
 import { idSchema, text, timeSchema } from "#domain/text.js";
 import { isApp } from "../middleware/protocol.js";
 import { applyOne } from "../services/changes/applyOne.js";
-import * as exchange from "../services/changes/exchange.js";
-import { answering } from "./answering.js";
+import { pull } from "../services/changes/pull.js";
+import { push as pushBatch } from "../services/changes/push.js";
+import { wholeNumber } from "./querySchemas.js";
+import { sendShared } from "./sharedAnswers.js";
 
 const MAX_UNANSWERED = 50_000;
+const LONGEST_WAIT_SECONDS = 25;
 
 const cursorSchema = v.nullish(text(100, "Give the cursor as text."));
 
@@ -25,6 +28,8 @@ const pushSchema = v.object({
 
 const pullSchema = v.object({
   since: cursorSchema,
+  commit: cursorSchema,
+  wait: v.optional(wholeNumber(0, LONGEST_WAIT_SECONDS)),
   unanswered: v.optional(
     listOf(idSchema, MAX_UNANSWERED, "Give a list of ids.", `Name at most ${MAX_UNANSWERED} changes.`),
     [],
@@ -33,17 +38,22 @@ const pullSchema = v.object({
 
 export async function push(req, res) {
   const batch = { ...parse(pushSchema, req.body), isApp: isApp(req) };
-  res.json(await exchange.push(req.app.locals.services, res.locals.member, batch));
+  res.json(await pushBatch(req.app.locals.services, res.locals.caller, batch));
 }
 
-export const pullByBody = answering(200, ({ services, caller, body }) =>
-  exchange.pull(services, caller, parse(pullSchema, body)),
-);
+async function answerPull(req, res, fields) {
+  const request = { ...parse(pullSchema, fields), isApp: isApp(req), onHeld: (release) => res.once("close", release) };
+  const { answer, page } = await pull(req.app.locals.services, res.locals.caller, request);
+  if (page) sendShared(req, res, page, answer);
+  else res.json(answer);
+}
 
-export const pullByQuery = answering(200, ({ services, caller, query }) => {
-  const unanswered = query.unanswered ? String(query.unanswered).split(",") : [];
-  return exchange.pull(services, caller, parse(pullSchema, { since: query.since, unanswered }));
-});
+export const pullByBody = (req, res) => answerPull(req, res, req.body);
+
+export function pullByQuery(req, res) {
+  const { since, commit, wait, unanswered } = req.query;
+  return answerPull(req, res, { since, commit, wait, unanswered: unanswered ? String(unanswered).split(",") : [] });
+}
 
 /** The controller of a route that makes one change of a kind. */
 export const oneChange = (kind) => async (req, res) => {

@@ -34,7 +34,7 @@ export async function deleteUnusedSessions(trx, { now, unusedSince }) {
 
 const CALLER_SQL = `
   select s.userId, s.lastUsedAt, u.emailVerified, u.displayName, m.id, m.role, m.status, m.sectionIds, m.version,
-    o.name, o.unitCode, o.pendingMembers, o.version as orgVersion
+    o.name, o.unitCode, o.pendingMembers, o.rolledBackAt, o.version as orgVersion
   from sessions s
   join users u on u.id = s.userId
   left join memberships m on m.orgId = ? and m.userId = s.userId
@@ -53,6 +53,6 @@ export async function findCaller(db, sessionId, orgId) {
     lastUsedAt: row.lastUsedAt,
     emailVerified: flag.decode(row.emailVerified),
     member: id && { id, orgId, userId, displayName, role, status, sectionIds: json.decode(row.sectionIds), version },
-    organization: id && { name, unitCode, pendingMembers, version: row.orgVersion },
+    organization: id && { name, unitCode, pendingMembers, rolledBackAt: row.rolledBackAt, version: row.orgVersion },
   };
 }

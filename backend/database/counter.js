@@ -1,3 +1,4 @@
+import { withCommitMark } from "./commitMarks.js";
 import { inTransaction } from "./connection.js";
 import { query } from "./table.js";
 
@@ -9,10 +10,22 @@ export const latestVersion = async (db, orgId) =>
  * Writing the organization's row first is what orders commits, on one file and across a cluster alike.
  */
 export const asOnlyWriter = (db, orgId, work, count = 1) =>
-  inTransaction(db, async (trx) => {
-    await query(trx, "update organizations set version = version + ? where id = ?", [count, orgId]);
-    return work(trx, (await latestVersion(trx, orgId)) - count + 1);
-  });
+  withCommitMark(db, orgId, (mark) =>
+    inTransaction(db, async (trx) => {
+      await query(trx, "update organizations set version = version + ? where id = ?", [count, orgId]);
+      const firstVersion = (await latestVersion(trx, orgId)) - count + 1;
+      await mark(trx, firstVersion);
+      return work(trx, firstVersion);
+    }),
+  );
+
+/** Maps each of some organizations to its latest version. */
+export async function versionsOf(db, orgIds) {
+  const rows = orgIds.length
+    ? await db.selectFrom("organizations").select(["id", "version"]).where("id", "in", orgIds).execute()
+    : [];
+  return new Map(rows.map(({ id, version }) => [id, version]));
+}
 
 /** The rows after the version `since`. With `closedSince`, those that were closed by that version are left out. */
 const after = ({ since, closedSince }) =>

@@ -101,7 +101,7 @@ export const orders = defineTable("orders", {
 
 export const edits = defineTable("edits", {
   plain: names("id orgId version itemId serialId serialNumber userId userName"),
-  coded: { fields: json, occurredAt: time },
+  coded: { fields: json, occurredAt: time, decidedAt: time },
 });
 
 export const photos = defineTable("photos", {
@@ -140,7 +140,7 @@ export const reviews = defineTable("reviews", {
 
 export const outcomes = defineTable("outcomes", {
   key: ["orgId", "clientId"],
-  plain: names("orgId clientId userId fingerprint version status reviewId"),
+  plain: names("orgId clientId userId fingerprint version status reviewId place"),
   coded: { refusal: json },
 });
 

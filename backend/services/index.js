@@ -2,6 +2,8 @@ import { createSecretKey, randomBytes } from "node:crypto";
 import { installationValue } from "../database/installation.js";
 import { createBackupSchedule } from "./backups/schedule.js";
 import { createCatalogJobs } from "./catalog/jobs.js";
+import { createNews } from "./changes/news.js";
+import { readPage } from "./changes/pull.js";
 import { createWriter } from "./changes/writer.js";
 import { createMailer } from "./mail.js";
 import { createPhotoStore } from "./photos/store.js";
@@ -17,6 +19,8 @@ export async function createServices({ db, settings, log, print }) {
   const mailer = createMailer({ settings, log, print });
   const catalogJobs = createCatalogJobs({ db, settings, log });
   const backups = createBackupSchedule({ db, settings, log });
+  const epoch = await installationValue(db, "epoch", newEpoch());
+  const news = createNews({ db, log, readPage: (orgId, position) => readPage({ db, epoch }, orgId, position) });
   return {
     db,
     settings,
@@ -24,13 +28,14 @@ export async function createServices({ db, settings, log, print }) {
     mailer,
     catalogJobs,
     backups,
-    epoch: await installationValue(db, "epoch", newEpoch()),
+    epoch,
+    news,
     signingKey,
     claims: createClaimsCache(signingKey),
     writer: createWriter({ db, log }),
     photoStore: createPhotoStore(settings),
     async close() {
-      await Promise.all([catalogJobs.stop(), backups.stop(), mailer.settled()]);
+      await Promise.all([news.stop(), catalogJobs.stop(), backups.stop(), mailer.settled()]);
       await db.destroy();
     },
   };

@@ -1,20 +1,25 @@
 import { invalidField } from "#domain/errors.js";
+import { markOf } from "../../database/commitMarks.js";
 
 /**
- * A cursor is `epoch.version.rights.start`:
+ * A cursor is `epoch.version.start.mark`, and is the same for every member who has read as far:
  *
  * - `epoch` changes when the database is restored;
- * - `version` is how far the phone has read;
- * - `rights` is the version of the membership that it read with;
- * - `start` is the version at which its first pull began, which leaves out the history before that.
+ * - `version` is how far the phone has read, and `mark` tells that version from one that a rolled-back server gives out;
+ * - `start` is the version at which a first pull began, until it has been passed. History before it is left out.
  */
-export const writeCursor = ({ epoch, version, rights, start }) => `${epoch}.${version}.${rights}.${start}`;
+export const cursorAt = async (db, orgId, { epoch, version, start = 0 }) =>
+  `${epoch}.${version}.${version < start ? start : 0}.${await markOf(db, orgId, version)}`;
 
 export const epochOf = (cursor) => cursor.split(".", 1)[0];
 
-export function readCursor(cursor) {
-  const parts = cursor.match(/^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/);
-  if (!parts) throw invalidField("since", "This is not a cursor that a pull gave out.");
-  const [version, rights, start] = parts.slice(2).map(Number);
-  return { epoch: parts[1], version, rights, start };
+/** Release 0.1.0's cursors end in two other numbers, and have no mark. */
+export function readCursor(cursor, field = "since") {
+  const [, epoch, version, start, mark] = cursor.match(/^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:(m\w*)|\d{1,15})$/) ?? [];
+  if (!epoch) throw invalidField(field, "This is not a cursor that a pull gave out.");
+  return { epoch, version: Number(version), start: Number(start), mark };
 }
+
+/** Whether a cursor of this epoch names a commit that the database has. `latest` is the organization's version. */
+export const isKnown = async (db, orgId, { version, mark }, latest) =>
+  version <= latest && (!mark || mark === (await markOf(db, orgId, version)));

@@ -1,10 +1,14 @@
 import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/changes/index.js";
+import { timeOf } from "#domain/changes/shared.js";
 import { isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { asOnlyWriter } from "../../database/counter.js";
+import { waitingChanges } from "../../database/recovery.js";
 import { outcomes } from "../../database/tables.js";
 import { noteWriteTime } from "../../database/writeTimes.js";
-import { forgottenReview, keepRefused, reviewFor, reviewSettledBy } from "./reviews.js";
+import { createLastChanges, subjectsTouched } from "./places.js";
+import { asWaiting, idsAwaitedBy, requireItsTurn, withoutLaterEdits } from "./resending.js";
+import { forgottenReview, keepRefused, reviewFor } from "./reviews.js";
 import { createWorkingSet } from "./workingSet.js";
 
 /** The outcome of a change that is turned away without being stored. */
@@ -15,66 +19,121 @@ function read(state, { change, resent }) {
   if (resent) state.review(change.clientId);
 }
 
-function decideNew({ rows, known, now }, submission, version) {
-  const { actor, change } = submission;
-  const context = { state: rows.state, actor, change, now, queued: submission.queued };
-  try {
-    const placeholder = submission.resent && forgottenReview(context, known);
-    if (placeholder) rows.apply([["review", placeholder]], version);
-    keepRefused(context, submission);
-    checkChange(context);
-  } catch (refusal) {
-    if (!(refusal instanceof Refusal)) throw refusal;
-    const review = reviewFor(context, refusal, submission);
-    if (review) rows.apply([["review", review]], version);
-    return { status: refusal.status, refusal: refusal.toJSON(), reviewId: review?.id };
+/** What one commit needs to decide some submissions: the `rows` that they read, and the outcomes that are `known`. */
+export async function openCommit(trx, orgId, submissions) {
+  const ids = submissions.flatMap((submission) => [submission.change.clientId, ...idsAwaitedBy(submission)]);
+  const known = new Map(
+    (await outcomes.whereIn(trx, orgId, "clientId", new Set(ids))).map((row) => [row.clientId, row]),
+  );
+  const rows = createWorkingSet(trx, orgId);
+  await rows.load((state) => submissions.forEach((submission) => read(state, submission)));
+  const lastChanges = createLastChanges(trx, orgId);
+  const placed = submissions.filter(({ isApp }) => isApp);
+  if (placed.length) {
+    const needed = placed.flatMap(({ place }) => place?.needs.map(({ subject }) => subject) ?? []);
+    await lastChanges.load([
+      ...needed,
+      ...placed.flatMap(({ change }) => (change.itemId ? `items/${change.itemId}` : [])),
+    ]);
   }
+  return { trx, orgId, rows, known, lastChanges, waiting: [], now: isoTime(Date.now()) };
+}
+
+/** The context in which to decide a submission. What an earlier change wrote can lead this one to other rows. */
+export async function contextFor(commit, submission) {
+  const { rows, now } = commit;
+  const reads = (state) => read(state, submission);
+  if (rows.lacks(reads)) await rows.load(reads);
+  const { actor, change, queued, resent } = submission;
+  const context = { state: rows.state, actor, change, now, queued };
+  return resent ? withoutLaterEdits(commit, context, submission) : context;
+}
+
+/** The Refusal that `check` throws, if any. */
+export function refusalOf(check) {
+  try {
+    check();
+  } catch (refusal) {
+    if (refusal instanceof Refusal) return refusal;
+    throw refusal;
+  }
+}
+
+/** Applies a change that has passed its check. Our own app is also told the change's place in the order. */
+export async function accept({ rows, lastChanges }, context, { isApp }, version) {
+  const { change, decidedAt = context.now } = context;
   const effect = effectOfChange(context);
+  const touched = isApp && subjectsTouched(rows, change, effect);
   rows.apply(effect, version);
-  return { status: kindOf(change).status, effect };
+  if (touched && lastChanges.lacks(touched.keys())) await lastChanges.load(touched.keys());
+  const place = touched ? lastChanges.take(change, touched, [decidedAt, timeOf(context)]) : undefined;
+  return { status: kindOf(change).status, effect, place };
+}
+
+function refuse(commit, context, submission, refusal, version) {
+  const { orgId, rows, waiting, now } = commit;
+  const mayWait = submission.resent && !submission.refusedAs && refusal.code !== "withdrawn";
+  const wait = (reviewId) =>
+    waiting.push({ orgId, clientId: context.change.clientId, reviewId, since: now, submission });
+  // The photo is gone, as was asked. The removal still waits, in case the photo's own phone sends it again.
+  if (mayWait && context.change.kind === "photo.delete" && refusal.code === "not_found") {
+    wait(null);
+    return { status: kindOf(context.change).status };
+  }
+  const review = reviewFor(context, mayWait ? asWaiting(refusal) : refusal, submission);
+  if (!review) return { status: refusal.status, refusal: refusal.toJSON() };
+  rows.apply([["review", review]], version);
+  if (mayWait) wait(review.id);
+  return {
+    status: refusal.status,
+    refusal: { ...refusal.toJSON(), ...(mayWait && { waits: true }) },
+    reviewId: review.id,
+  };
 }
 
 /** One id, one outcome. */
-function decide(commit, submission, version) {
-  const { actor, change, fingerprint } = submission;
+async function decide(commit, submission, version) {
+  const { actor, change, fingerprint, resent, refusedAs } = submission;
   const { clientId } = change;
   const earlier = commit.known.get(clientId);
   if (earlier) {
     const isRepeat = earlier.fingerprint === fingerprint && earlier.userId === actor.userId;
     return isRepeat ? earlier : unstoredOutcome(clientId, new Refusal("client_id_reused"));
   }
-  const { status, refusal, reviewId, effect } = decideNew(commit, submission, version);
-  const { orgId, userId } = actor;
-  const outcome = { orgId, clientId, userId, fingerprint, version, status, refusal, reviewId, effect, change };
+  const context = await contextFor(commit, submission);
+  const refusal = refusalOf(() => {
+    const placeholder = resent && !refusedAs && forgottenReview(context, commit.known);
+    if (placeholder) commit.rows.apply([["review", placeholder]], version);
+    keepRefused(context, submission);
+    requireItsTurn(commit, context, submission);
+    checkChange(context);
+  });
+  const result = refusal
+    ? refuse(commit, context, submission, refusal, version)
+    : await accept(commit, context, submission, version);
+  const outcome = { orgId: actor.orgId, clientId, userId: actor.userId, fingerprint, version, change, ...result };
   commit.known.set(clientId, outcome);
-  commit.fresh.push(outcome);
   return outcome;
 }
 
-async function knownOutcomes(trx, orgId, submissions) {
-  const ids = submissions.map(({ change }) => change.clientId);
-  for (const { change, resent } of submissions)
-    if (resent && reviewSettledBy(change)) ids.push(reviewSettledBy(change));
-  return new Map((await outcomes.whereIn(trx, orgId, "clientId", ids)).map((row) => [row.clientId, row]));
+export async function saveRowsOf({ trx, orgId, rows, lastChanges, now }, firstVersion) {
+  await rows.flush();
+  await lastChanges.flush();
+  if (rows.hasChanged("items")) await noteWriteTime(trx, orgId, now, firstVersion);
 }
 
 /** Decides one organization's submissions in order, and commits their effects together with their outcomes. */
 export function commitSubmissions(db, orgId, submissions) {
   async function decideAll(trx, firstVersion) {
-    const rows = createWorkingSet(trx, orgId);
-    const known = await knownOutcomes(trx, orgId, submissions);
-    const commit = { rows, known, fresh: [], now: isoTime(Date.now()) };
-    await rows.load((state) => submissions.forEach((submission) => read(state, submission)));
+    const commit = await openCommit(trx, orgId, submissions);
     const decided = [];
-    for (const submission of submissions) {
-      // What an earlier change wrote can lead this one to other rows.
-      const reads = (state) => read(state, submission);
-      if (decided.length && rows.lacks(reads)) await rows.load(reads);
-      decided.push(decide(commit, submission, firstVersion + decided.length));
-    }
-    await rows.flush();
-    await outcomes.insert(trx, commit.fresh);
-    if (rows.hasChanged("items")) await noteWriteTime(trx, orgId, commit.now, firstVersion);
+    for (const submission of submissions) decided.push(await decide(commit, submission, firstVersion + decided.length));
+    await saveRowsOf(commit, firstVersion);
+    await outcomes.insert(
+      trx,
+      decided.filter(({ version }, at) => version === firstVersion + at),
+    );
+    await waitingChanges.insert(trx, commit.waiting);
     return decided;
   }
   return asOnlyWriter(db, orgId, decideAll, submissions.length);

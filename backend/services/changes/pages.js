@@ -15,8 +15,7 @@ async function rangeOf(snapshot, orgId, { table, keepsLatest, keepsOpenOnly }, {
 }
 
 /** The next page of each record's rows after a position, which is null for a first pull. */
-export async function readRows(snapshot, member, position) {
-  const { orgId } = member;
+export async function readRows(snapshot, orgId, position) {
   const latest = await latestVersion(snapshot, orgId);
   const { version: since = 0, start = latest } = position ?? {};
   const ranges = new Map();
@@ -29,9 +28,16 @@ export async function readRows(snapshot, member, position) {
   }
 
   const rows = {};
-  for (const [{ list, table, isVisibleTo }, range] of ranges) {
-    const found = await rowsBetween(snapshot, table, orgId, { ...range, upTo: version });
-    rows[list] = isVisibleTo ? found.filter((row) => isVisibleTo(member, row)) : found;
+  for (const [{ list, table }, range] of ranges) {
+    rows[list] = await rowsBetween(snapshot, table, orgId, { ...range, upTo: version });
   }
-  return { version, start, more: version < latest, rows };
+  return { version, start, latest, more: version < latest, rows };
+}
+
+export function rowsVisibleTo(member, rows) {
+  const visible = { ...rows };
+  for (const { list, isVisibleTo } of SYNCED) {
+    if (isVisibleTo && rows[list].length) visible[list] = rows[list].filter((row) => isVisibleTo(member, row));
+  }
+  return visible;
 }

@@ -64,6 +64,10 @@ export function createWorkingSet(trx, orgId) {
   return {
     state: stateThat(refuseUndeclared),
     lacks,
+    /** What has been loaded, with no check that it was declared. */
+    byId: (list, id) => rows[list].get(id),
+    find: (list, lookUp, example) => rows[list].find(lookUp, example),
+    written: (list) => [...(changed.get(list)?.values() ?? [])],
 
     /** Loads what `reads(state)` asks for, and then what those rows lead it to ask for. */
     async load(reads) {

@@ -4,6 +4,7 @@ import { Refusal } from "#domain/errors.js";
 import { outageOf } from "../../database/engine.js";
 import { commitSubmissions, unstoredOutcome } from "./decide.js";
 import { toSubmission } from "./submission.js";
+import { createWaitingRoom } from "./waiting.js";
 
 const MAX_TURNS_TO_GATHER = 16;
 
@@ -21,6 +22,7 @@ async function gather(waiting) {
  */
 export function createWriter({ db, log }) {
   const waitingByOrg = new Map();
+  const waitingRoom = createWaitingRoom({ db, log });
 
   /** Finds the change that fails: those before it are committed, and those after it are not tried. */
   async function commitOneByOne(orgId, submissions) {
@@ -78,12 +80,13 @@ export function createWriter({ db, log }) {
 
   /**
    * Applies a member's changes in order. Resolves to an outcome for each, `{clientId, status, version?, refusal?,
-   * reviewId?, effect?}`, ending early at the first that fails with a 500.
+   * reviewId?, effect?}`, ending early at the first that fails with a 500. `sender` is as `toSubmission` takes it.
    */
-  async function apply(actor, inputs, { queued = false, clock } = {}) {
-    const submissions = inputs.map((input) => toSubmission(actor, input, { queued, clock }));
+  async function apply(actor, inputs, sender = {}) {
+    const submissions = inputs.map((input) => toSubmission(actor, input, sender));
     const wellFormed = submissions.filter(({ refusal }) => !refusal);
     const decided = wellFormed.length ? await commit(actor.orgId, wellFormed) : [];
+    await waitingRoom.afterWrite(actor.orgId, { hasResent: wellFormed.some(({ resent }) => resent) });
     const outcomes = [];
     let next = 0;
     for (const { clientId, refusal } of submissions) {
@@ -93,5 +96,5 @@ export function createWriter({ db, log }) {
     return outcomes;
   }
 
-  return { apply };
+  return { apply, waiting: waitingRoom };
 }

@@ -9,9 +9,20 @@ export function createSwitchboard(forward = axios.getAdapter("http")) {
   let repliesToLose = [];
   let forcedAnswers = [];
   const calls = [];
+  const cutHeldPulls = new Set();
 
   const take = (waiting, call) => waiting.find(({ route = "" }) => call.includes(route));
   const unreachable = (config) => new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+
+  /** A pull that the server holds ends with the connection. */
+  const untilOffline = (config) =>
+    new Promise((resolve, reject) => {
+      const cut = () => reject(unreachable(config));
+      cutHeldPulls.add(cut);
+      forward(config)
+        .then(resolve, reject)
+        .finally(() => cutHeldPulls.delete(cut));
+    });
 
   async function adapter(config) {
     const call = `${config.method.toUpperCase()} ${config.url}`;
@@ -26,7 +37,7 @@ export function createSwitchboard(forward = axios.getAdapter("http")) {
       throw new AxiosError(`Forced ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
     const lost = take(repliesToLose, call);
-    if (!lost) return forward(config);
+    if (!lost) return config.params?.wait ? untilOffline(config) : forward(config);
     repliesToLose = repliesToLose.filter((other) => other !== lost);
     await forward(config).catch(() => {});
     throw unreachable(config);
@@ -36,7 +47,10 @@ export function createSwitchboard(forward = axios.getAdapter("http")) {
   return {
     adapter,
     calls,
-    setOffline: (value) => (isOffline = value),
+    setOffline(value) {
+      isOffline = value;
+      if (value) cutHeldPulls.forEach((cut) => cut());
+    },
     /** The server acts on the call, and its reply never arrives. */
     loseNextReply: (route) => repliesToLose.push({ route }),
     /** The server never sees the call. Options: `route`, `code`, `retryAfter`. */

@@ -29,7 +29,9 @@ async function run(orgId) {
   const engine = engineFor(orgId);
   await ignoreFailure(engine.refresh());
   const session = useSession.getState();
-  if (session.token && membershipOf(session, orgId) && openEngines().includes(engine)) engine.start(intervalFor(orgId));
+  if (!session.token || !membershipOf(session, orgId) || !openEngines().includes(engine)) return;
+  const everyMs = intervalFor(orgId);
+  engine.start(everyMs, { live: everyMs === ON_SCREEN_MS });
 }
 
 /** Brings the engines into line with the session: the organization on screen first, then the user's others. */

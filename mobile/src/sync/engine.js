@@ -2,6 +2,7 @@ import { createCache } from "./cache.js";
 import { createExchange } from "./exchange.js";
 import { prefixOf } from "./keys.js";
 import { createLoop } from "./loop.js";
+import { createNewsListener } from "./news.js";
 import { createOverlayKeeper } from "./overlay.js";
 import { prepareEntries } from "./prepare.js";
 import { createQueue, isRefusedHereOnly } from "./queue.js";
@@ -24,6 +25,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   const listeners = new Set();
   const submittedIds = new Set();
   let stops = 0;
+  let isLive = false;
   let answeredAt = null;
 
   const overlayOf = createOverlayKeeper(identity);
@@ -72,7 +74,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     if (online !== snapshot.online || error?.message !== snapshot.error?.message) publish({ online, error });
   }
 
-  const exchange = createExchange({ queue, cache, transport, clock, write });
+  const { exchange, awaitNews, isCaughtUp } = createExchange({ queue, cache, transport, clock, write });
 
   function syncOnce() {
     const stopsBefore = stops;
@@ -81,17 +83,26 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
         await refresh({ briefly: true });
         await exchange(() => stops > stopsBefore);
         report(null);
+        if (isLive && isCaughtUp()) news.listen();
       } catch (error) {
+        news.stop();
         report(error);
         throw error;
       }
     });
   }
 
-  const loop = createLoop(syncOnce, clock);
+  const loop = createLoop(syncOnce, clock, () => news.isListening() && isCaughtUp());
+  const news = createNewsListener({ ask: awaitNews, onAnswer: loop.wake, clock });
+
+  function setLive(value) {
+    isLive = value;
+    if (!isLive) news.stop();
+  }
 
   function stop() {
     stops++;
+    setLive(false);
     return loop.stop();
   }
 
@@ -108,7 +119,11 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     /** Reads the device's storage: at start, and when another tab has written. */
     refresh,
     syncOnce,
-    start: loop.start,
+    /** With `live`, the server is asked to say when something changes, and the interval serves only if it cannot. */
+    start(everyMs, { live = false } = {}) {
+      setLive(live);
+      loop.start(everyMs);
+    },
     wake: loop.wake,
     stop,
 

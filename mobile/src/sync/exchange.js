@@ -5,6 +5,8 @@ import { isUnanswered } from "./queue.js";
 const RETRY_SET_ASIDE_MS = 30_000;
 const STATUSES_THAT_STOP_PULLS = [401, 403, 426, 429];
 
+const versionOf = (cursor) => (cursor ? Number(cursor.split(".")[1]) : -1);
+
 /**
  * One round with the server: send the queue, then pull until nothing is left. The two never overlap, so a pull
  * can name every change whose effect its rows might hold. `write(work)` runs under the storage lock and publishes
@@ -13,7 +15,14 @@ const STATUSES_THAT_STOP_PULLS = [401, 403, 426, 429];
 export function createExchange({ queue, cache, transport, clock, write }) {
   let setAsideTriedAt = -Infinity;
 
-  const pusher = createPusher({ queue, transport, clock, record: (answer) => write(() => queue.takeAnswer(answer)) });
+  /** The later of the last answer's commit and the last pull's. */
+  function latestSeen() {
+    const [answered, pulled] = [queue.commit(), cache.position()?.cursor];
+    return (versionOf(pulled) > versionOf(answered) ? pulled : answered) ?? queue.epoch() ?? undefined;
+  }
+
+  const record = (answer) => write(() => queue.takeAnswer(answer));
+  const pusher = createPusher({ queue, transport, clock, latestSeen, record });
   const puller = createPuller({ queue, cache, transport, clock, write });
 
   function blame(clientId) {
@@ -21,7 +30,7 @@ export function createExchange({ queue, cache, transport, clock, write }) {
     return write(() => queue.amend([[clientId, { failures }]]));
   }
 
-  return async function exchange(isStopped) {
+  async function exchange(isStopped) {
     // Release 0.1.0's server would take a change and drop the fields that it does not know.
     if (!puller.knowsServer() && queue.entries().some(isUnanswered)) await puller.pullPage();
     if (Math.abs(clock.now() - setAsideTriedAt) > RETRY_SET_ASIDE_MS) {
@@ -39,5 +48,7 @@ export function createExchange({ queue, cache, transport, clock, write }) {
     // The pull worked, so the server is healthy and the fault lies with the change.
     if (failure.suspectId) await blame(failure.suspectId);
     throw failure.error;
-  };
+  }
+
+  return { exchange, awaitNews: puller.awaitNews, isCaughtUp: puller.isCaughtUp };
 }

@@ -12,8 +12,11 @@ export const systemClock = {
 export const retryDelay = (failures, clock) =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.5 + clock.random() / 2);
 
-/** Runs `work` one at a time: at an interval while it succeeds, and with backoff, without end, while it fails. */
-export function createLoop(work, clock) {
+/**
+ * Runs `work` one at a time: at an interval while it succeeds, and with backoff, without end, while it fails.
+ * An interval passes with no run while `canSkip()`.
+ */
+export function createLoop(work, clock, canSkip = () => false) {
   let intervalMs = null;
   let timer;
   let running = null;
@@ -35,7 +38,12 @@ export function createLoop(work, clock) {
     running = null;
     if (intervalMs === null) return;
     if (wokenWhileRunning && !toldToWait) run();
-    else if (Number.isFinite(delay ?? intervalMs)) timer = clock.setTimeout(run, delay ?? intervalMs);
+    else if (Number.isFinite(delay ?? intervalMs)) timer = clock.setTimeout(runIfDue, delay ?? intervalMs);
+  }
+
+  function runIfDue() {
+    if (intervalMs !== null && canSkip()) timer = clock.setTimeout(runIfDue, intervalMs);
+    else run();
   }
 
   function run() {

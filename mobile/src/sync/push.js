@@ -25,16 +25,16 @@ export function setAsideIds(entries) {
   return ids;
 }
 
-const asSent = ({ change, refusedAs, resent, lastSync, isServerTime }) => ({
+const asSent = ({ change, refusedAs, resent, place, lastSync, isServerTime }) => ({
   ...change,
-  refusedAs,
-  resent,
-  lastSync,
-  isServerTime,
+  ...{ refusedAs, resent, place, lastSync, isServerTime },
 });
 
-/** Sends the queue in order. `record(answer)` stores the outcomes in an answer. */
-export function createPusher({ queue, transport, clock, record }) {
+/**
+ * Sends the queue in order. `record(answer)` stores the outcomes in an answer, and the server takes nothing
+ * unless it knows the cursor that `latestSeen()` gives.
+ */
+export function createPusher({ queue, transport, clock, latestSeen, record }) {
   let isHunting = false;
 
   /** Resolves to null, or to the failure and the change that it can be laid to. */
@@ -42,12 +42,12 @@ export function createPusher({ queue, transport, clock, record }) {
     const ids = batch.map(({ change }) => change.clientId);
     try {
       const answer = await transport.push({
-        cursor: queue.epoch() ?? undefined,
+        cursor: latestSeen(),
         sentAt: isoTime(clock.now()),
         changes: batch.map(asSent),
       });
       const outcomes = answer.results.filter(({ status }) => status < 500);
-      await record({ epoch: answer.epoch, outcomes });
+      await record({ epoch: answer.epoch, commit: answer.commit, outcomes });
       if (outcomes.length === batch.length) return null;
       const error = Object.assign(new Error("A change failed on the server."), answer.results.at(-1));
       return { error, suspectId: ids[outcomes.length] };

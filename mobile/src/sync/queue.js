@@ -5,13 +5,15 @@ const ANSWERED_PER_KEY = 50;
 
 export const isAccepted = ({ outcome }) => outcome?.status < 300;
 export const isUnanswered = ({ outcome }) => !outcome;
+/** The server holds it after a restore, and tries it again by itself. */
+export const isWaiting = ({ outcome }) => !!outcome?.waits;
 /** A refusal that the server opened no review for exists only on this device, so it stays until a person clears it. */
 export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry) && !entry.outcome.reviewId;
 
 /**
  * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
  *
- * An entry is `{seq, change, subjects, lastSync?, isServerTime?, outcome?, failures?, refusedAs?, resent?}`; `subjects` names what the change is
+ * An entry is `{seq, change, subjects, lastSync?, isServerTime?, outcome?, failures?, refusedAs?, resent?, place?}`; `subjects` names what the change is
  * about, for when the cache is gone.
  */
 export function createQueue(storage, prefix) {
@@ -130,7 +132,8 @@ export function createQueue(storage, prefix) {
   // What was refused stays refused: someone may since have replaced it, and both would count.
   const forResending = ({ outcome, ...entry }) => ({
     ...entry,
-    refusedAs: outcome?.code ?? entry.refusedAs,
+    refusedAs: outcome?.waits ? undefined : (outcome?.code ?? entry.refusedAs),
+    place: outcome?.place ?? entry.place,
     resent: true,
   });
 
@@ -145,21 +148,21 @@ export function createQueue(storage, prefix) {
       );
       await storage.removeMany([key]);
     }
-    await writeMeta({ epoch });
+    await writeMeta({ epoch, commit: null });
   }
 
-  /** Takes `[clientId, fields]` pairs, and leaves alone any entry that is already answered. */
+  /** Takes `[clientId, fields]` pairs, and leaves alone any entry that has its last answer. */
   const amend = (amendments) =>
     save(
       amendments.flatMap(([clientId, fields]) => {
         const entry = stored.get(entryPrefix + clientId)?.entry;
-        return entry && isUnanswered(entry) ? [{ ...entry, ...fields }] : [];
+        return entry && (isUnanswered(entry) || isWaiting(entry)) ? [{ ...entry, ...fields }] : [];
       }),
     );
 
   /** Stores the outcomes that a push or a pull brought. */
-  async function takeAnswer({ epoch, outcomes }) {
-    if (!meta.epoch) await writeMeta({ epoch });
+  async function takeAnswer({ epoch, commit = meta.commit, outcomes }) {
+    if (!meta.epoch || commit !== meta.commit) await writeMeta({ epoch, commit });
     await amend(outcomes.map(({ clientId, ...outcome }) => [clientId, { outcome }]));
   }
 
@@ -175,5 +178,7 @@ export function createQueue(storage, prefix) {
     takeAnswer,
     /** The life of the server's database that the answers came from. */
     epoch: () => meta.epoch,
+    /** A cursor at or after every answer. A server that does not know it may have lost some of them. */
+    commit: () => meta.commit ?? undefined,
   };
 }

@@ -17,6 +17,7 @@ import loans from "./loans.json";
 import orgs from "./orgs.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
+import recovery from "./recovery.json";
 import reorder from "./reorder.json";
 import units from "./units.json";
 import transfer from "./transfer.json";
@@ -42,6 +43,7 @@ export default {
   orgs,
   photos,
   queue,
+  recovery,
   reorder,
   units,
   transfer,

@@ -3,6 +3,7 @@ import { loadOrganization, loadRoster } from "../../actions/admin";
 import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { CatalogSyncCard } from "../../components/Catalog/CatalogSyncCard";
 import { Banner, Button, Card, ListRow, Page, Tile, TileGrid } from "../../components/Common";
+import { RollbackNotice } from "../../components/Sync/RollbackNotice";
 import { isActive, useMembership } from "../../stores/session";
 import { BackupCard } from "./BackupCard";
 import { JoinCode } from "./JoinCode";
@@ -61,6 +62,7 @@ export function AdminScreen({ navigation: { navigate } }) {
       />
       {organization && <RenameOrganization organization={organization} reload={load.reload} />}
       {!!organization?.joinCode && <JoinCode orgName={orgName} joinCode={organization.joinCode} reload={load.reload} />}
+      <RollbackNotice />
       <BackupCard />
       <CatalogSyncCard />
     </Page>

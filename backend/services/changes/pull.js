@@ -1,0 +1,113 @@
+import { isoTime } from "#domain/clock.js";
+import { Refusal } from "#domain/errors.js";
+import { can } from "#domain/permissions.js";
+import { PROTOCOL } from "#domain/protocol.js";
+import { findCaller } from "../../database/accounts.js";
+import { inSnapshot, inTransaction } from "../../database/connection.js";
+import { updateOrganization } from "../../database/organizations.js";
+import { stockCounts } from "../../database/stockCounts.js";
+import { outcomes } from "../../database/tables.js";
+import { requireActiveMember } from "../sessions.js";
+import { cursorAt, isKnown, readCursor } from "./cursor.js";
+import { NO_ROWS, readRows, rowsVisibleTo } from "./pages.js";
+import { toResult } from "./results.js";
+
+const FAR_BEHIND = 2000;
+const NOTE_ROLLBACK_EVERY_MS = 3600 * 1000;
+
+/** The rows after a position, which is null for a first pull, and the outcomes of some changes, as of one moment. */
+export const readPage = ({ db, epoch }, orgId, position, unanswered = []) =>
+  inSnapshot(db, async (snapshot) => {
+    const page = await readRows(snapshot, orgId, position);
+    page.cursor = await cursorAt(snapshot, orgId, { ...page, epoch });
+    page.isKnown = !position || (await isKnown(snapshot, orgId, position, page.latest));
+    page.outcomes = await outcomes.whereIn(snapshot, orgId, "clientId", unanswered);
+    if (page.outcomes.length) page.commit = await cursorAt(snapshot, orgId, { epoch, version: page.latest });
+    return page;
+  });
+
+async function readAgain({ db }, { sessionId, member }) {
+  const caller = await findCaller(db, sessionId, member.orgId);
+  if (!caller) throw new Refusal("signed_out");
+  requireActiveMember(caller);
+  return caller;
+}
+
+async function noteRollback({ db, log }, { member: { orgId, userId }, organization }) {
+  log.warn({ orgId, userId }, "a device has seen a commit that this database lacks, so the database was rolled back");
+  if (Math.abs(Date.now() - organization.rolledBackAt) < NOTE_ROLLBACK_EVERY_MS) return;
+  await inTransaction(db, (trx) => updateOrganization(trx, orgId, { rolledBackAt: Date.now() }));
+}
+
+/** Whether starting over is less work than catching up. An outside client may want every transaction, and catches up. */
+async function isFarBehind(db, { member, organization }, { version, start }) {
+  const missed = organization.version - Math.max(version, start);
+  if (missed <= FAR_BEHIND) return false;
+  return missed * 2 > (await stockCounts(db, member.orgId)).reduce((sum, { items }) => sum + items, 0);
+}
+
+/** Other reviews may now be the member's to see. */
+const hasNewRights = ({ member }, { version, start }) => member.version > Math.max(version, start);
+
+/** Resolves to the `position` that the caller can go on from, if any, and whether the database was `rolledBack`. */
+async function findPosition(services, caller, { since, commit, isApp }) {
+  const { db, epoch } = services;
+  const given = since && readCursor(since);
+  for (const seen of [given, commit && commit !== since && readCursor(commit, "commit")]) {
+    if (seen?.epoch !== epoch || (await isKnown(db, caller.member.orgId, seen, caller.organization.version))) continue;
+    await noteRollback(services, caller);
+    return { rolledBack: true };
+  }
+  if (given?.epoch !== epoch || hasNewRights(caller, given)) return {};
+  return isApp && (await isFarBehind(db, caller, given)) ? {} : { position: given };
+}
+
+function answerOf({ epoch }, { member, organization }, page, fields) {
+  const { name, unitCode, pendingMembers, rolledBackAt } = organization;
+  const forAdmins = { pendingMembers, rolledBackAt: rolledBackAt ? isoTime(rolledBackAt) : undefined };
+  return {
+    cursor: page.cursor,
+    protocol: PROTOCOL,
+    now: isoTime(Date.now()),
+    epoch,
+    version: page.version,
+    more: page.more,
+    reset: false,
+    outcomes: page.outcomes.filter(({ userId }) => userId === member.userId).map(toResult),
+    commit: page.commit,
+    organization: { name, unitCode, ...(can(member, "administer") && forAdmins) },
+    ...fields,
+    ...rowsVisibleTo(member, page.rows),
+  };
+}
+
+/**
+ * Resolves to `{answer}`: the rows that changed after a cursor, and the outcomes of the named changes.
+ *
+ * With `wait` seconds, a caller who has read to the end is held until there is news. `onHeld(release)` lets it go sooner.
+ * The result then also has the `page` that others were answered from too, and the answer leaves out the membership.
+ */
+export async function pull(services, caller, request) {
+  const { since, unanswered, wait, onHeld } = request;
+  const { orgId } = caller.member;
+  if (await services.writer.waiting.beforePull(orgId)) caller = await readAgain(services, caller);
+  const { position, rolledBack } = await findPosition(services, caller, request);
+
+  if (wait && position && position.version >= position.start && !unanswered.length) {
+    const held = services.news.hold(orgId, position, wait * 1000);
+    onHeld(held.release);
+    const page = await held.page;
+    const now = await readAgain(services, caller);
+    if (page?.isKnown && !hasNewRights(now, position)) return { answer: answerOf(services, now, page), page };
+    return pull(services, now, { ...request, wait: 0 });
+  }
+
+  const isIdle = position?.mark && position.version === caller.organization.version && !unanswered.length;
+  const page = isIdle
+    ? { cursor: since, version: position.version, more: false, outcomes: [], rows: NO_ROWS }
+    : await readPage(services, orgId, position, unanswered);
+  // The cursor vouches for the rights that the page was read with.
+  const now = page.latest > caller.organization.version ? await readAgain(services, caller) : caller;
+  if (now.member.version !== caller.member.version) return pull(services, now, request);
+  return { answer: answerOf(services, now, page, { reset: !!since && !position, rolledBack, membership: now.member }) };
+}

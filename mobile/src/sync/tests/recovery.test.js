@@ -1,0 +1,176 @@
+import { jest } from "@jest/globals";
+import { v7 as uuid } from "uuid";
+import { auditRecords } from "../../../../backend/services/auditRecords.js";
+import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
+import { apiAs } from "../../../../backend/tests/support/unit.js";
+import { openPhone } from "../../../../simulation/phone.js";
+import { startSimulatedServer } from "../../../../simulation/server.js";
+import { systemClock } from "../loop.js";
+
+const DAY = 24 * 3600 * 1000;
+let server, api, phones;
+
+beforeAll(async () => (server = await startSimulatedServer()));
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  await server.startOver();
+  api = apiAs(server, server.unit.people[0].token);
+  phones = server.unit.people.slice(0, 3).map((person) => openPhone({ server: server.url, person }));
+});
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  expect(await auditRecords(server.services.db)).toEqual([]);
+});
+
+const get = async (route) => (await api.get(route).expect(200)).body;
+const quantityOf = async ({ id }) => (await get(`/items/${id}`)).quantity;
+const newItem = (fields) => ({
+  ...{ clientId: uuid(), sectionId: server.unit.sectionIds[0], nomenclature: "NUT", unitOfIssue: "EA" },
+  ...{ category: "bench_stock", ...fields },
+});
+const addItem = async (fields) => (await api.post("/items", newItem(fields)).expect(201)).body;
+const rollBack = (copy) => server.restore(copy, { isRollback: true });
+
+async function sync(...some) {
+  for (const phone of some) await phone.syncOnce();
+}
+
+/** Each change is made by its phone, which has seen those before it. */
+async function inTurn(...steps) {
+  for (const [phone, made] of steps) {
+    await phone.syncOnce();
+    await phone.submit(made);
+    await phone.syncOnce();
+  }
+}
+
+const ORDERS = [
+  [0, 1, 2],
+  [0, 2, 1],
+  [1, 0, 2],
+  [1, 2, 0],
+  [2, 0, 1],
+  [2, 1, 0],
+];
+
+test.each(ORDERS)(
+  "loans and edits end as they were when phones %d, %d and %d return in that order",
+  async (...order) => {
+    const drill = await addItem({ category: "tool", quantity: 1 });
+    const copy = server.backUp();
+    const [first, second, last] = ["A", "B", "C"].map((toFrom) => issue(drill, 1, { toFrom }));
+    const back = ({ clientId }) => turnIn(drill, 1, { undoes: clientId });
+    const note = (notes) => change("item.update", { itemId: drill.id, notes });
+    const [a, b, c] = phones;
+    await inTurn([a, first], [b, back(first)], [b, second], [a, back(second)], [c, last]);
+    await inTurn([a, note("Earlier")], [b, note("")]);
+
+    await rollBack(copy);
+    await sync(...order.map((at) => phones[at]), ...phones);
+    expect((await get("/signed-out")).holdings).toMatchObject([{ id: last.clientId }]);
+    expect([(await get(`/items/${drill.id}`)).notes, (await get("/reviews")).reviews]).toEqual(["", []]);
+    for (const phone of phones) expect([phone.view().loans().length, phone.view().reviews()]).toEqual([1, []]);
+  },
+);
+
+test("a copy put back at 100, after 40 were issued, ends at 50 once 10 more are, and the admins are told", async () => {
+  const nut = await addItem({ quantity: 100 });
+  const [admin, lead, bystander] = phones;
+  await sync(bystander);
+  const [copy, generation] = [server.backUp(), bystander.view().generation];
+  await inTurn([lead, issue(nut, 40)]);
+  await rollBack(copy);
+  // The same versions are given out again.
+  for (let times = 0; times < 2; times++) await api.post("/transactions", issue(nut, 5)).expect(201);
+  await sync(lead, admin, bystander);
+  expect([await quantityOf(nut), ...phones.map((phone) => phone.view().item(nut.id).quantity)]).toEqual([
+    50, 50, 50, 50,
+  ]);
+  expect([admin, lead].map((phone) => !!phone.view().organization.rolledBackAt)).toEqual([true, false]);
+  expect(bystander.view().generation).toBe(generation);
+});
+
+test("a resent edit does not overwrite one made since the server went back", async () => {
+  const nut = await addItem();
+  const copy = server.backUp();
+  await inTurn([phones[0], change("item.update", { itemId: nut.id, notes: "Old", location: "A-1" })]);
+  await rollBack(copy);
+  await api.patch(`/items/${nut.id}`, { notes: "New" }).expect(200);
+  await sync(phones[0]);
+  expect(await get(`/items/${nut.id}`)).toMatchObject({ notes: "New", location: "A-1" });
+});
+
+test("an outside client's resent changes are put in order by their times, and wait for each other", async () => {
+  const drill = await addItem({ category: "tool", quantity: 1 });
+  const at = (minutes) => ({ occurredAt: new Date(Date.now() - minutes * 60_000).toISOString(), resent: true });
+  const lent = issue(drill, 1, at(4));
+  const note = (notes, minutes) => change("item.update", { itemId: drill.id, notes, ...at(minutes) });
+  for (const sent of [note("", 1), turnIn(drill, 1, at(3)), note("Earlier", 2), lent]) {
+    await api.post("/changes", { changes: [sent] }).expect(200);
+  }
+  expect(await get(`/items/${drill.id}`)).toMatchObject({ notes: "", quantity: 1, quantityOut: 0 });
+  expect((await get("/reviews")).reviews).toEqual([]);
+});
+
+test("issues of an imported item settle by themselves when it is made again", async () => {
+  const copy = server.backUp();
+  const imported = newItem({ quantity: 10 });
+  const nut = (await api.post("/items", imported).expect(201)).body;
+  await inTurn([phones[1], issue(nut, 1)], [phones[2], issue(nut, 2)]);
+  await rollBack(copy);
+  await sync(...phones);
+  expect((await get("/reviews")).reviews).toHaveLength(2);
+  await api.post("/items", imported).expect(201);
+  expect([await quantityOf(nut), (await get("/reviews")).reviews]).toEqual([7, []]);
+});
+
+test("a phone that never returns holds up no consumable, and a tool for one day", async () => {
+  const [nut, wrench] = [await addItem({ quantity: 10 }), await addItem({ category: "tool", quantity: 2 })];
+  const copy = server.backUp();
+  const [gone, back] = phones;
+  await inTurn([gone, issue(nut, 1)], [gone, issue(wrench, 1)], [back, issue(nut, 2)], [back, issue(wrench, 1)]);
+  await rollBack(copy);
+  await sync(back);
+  expect([await quantityOf(nut), await quantityOf(wrench)]).toEqual([8, 2]);
+  expect(back.view().reviews()).toMatchObject([{ code: "waiting" }]);
+
+  jest.spyOn(Date, "now").mockReturnValue(Date.now() + DAY + 1000);
+  await sync(back);
+  expect([back.view().item(wrench.id).quantity, back.view().reviews()]).toEqual([1, []]);
+});
+
+test("one sync with the phone's year wrong does not make it forget what it must resend", async () => {
+  const nut = await addItem({ quantity: 10 });
+  const copy = server.backUp();
+  let error = 0;
+  const clock = { ...systemClock, now: () => Date.now() + error };
+  const phone = openPhone({ server: server.url, person: server.unit.people[0], clock });
+  // Enough to fill one stored record of answered changes, and begin the next.
+  await inTurn(...Array.from({ length: 60 }, () => [phone, issue(nut, 0.1)]));
+  error = 365 * DAY;
+  await inTurn([phone, issue(nut, 1)]);
+  await rollBack(copy);
+  await sync(phone);
+  expect(await quantityOf(nut)).toBe(3);
+});
+
+test("a phone that has been long away downloads no more than a new one", async () => {
+  const nut = await addItem({ quantity: 10_000 });
+  const [away, fresh] = phones;
+  await sync(away);
+  for (let batch = 0; batch < 5; batch++) {
+    await api.post("/changes", { changes: Array.from({ length: 500 }, () => issue(nut, 1)) }).expect(200);
+  }
+  const downloaded = new Map();
+  for (const phone of [away, fresh]) {
+    downloaded.set(phone, 0);
+    phone.client.interceptors.response.use((page) => {
+      downloaded.set(phone, downloaded.get(phone) + page.transactions.length);
+      return page;
+    });
+    await sync(phone);
+    expect([phone.view().item(nut.id).quantity, downloaded.get(phone)]).toEqual([7500, 1000]);
+  }
+});
