@@ -26,7 +26,7 @@ export async function loadFinishedCounts(sectionIds, pages) {
 
 /** Resolves to the id of the section's shift check, which is begun unless one is under way. */
 export async function openShiftCheck(sectionId) {
-  const underWay = shiftCheckUnderWay(currentView(), sectionId, Date.now());
+  const underWay = shiftCheckUnderWay(currentView(), sectionId, Date.parse(currentView().now()));
   if (underWay) return underWay.id;
   const clientId = newId();
   await submitChange({ kind: "count.start", clientId, sectionId, scope: "shift" });

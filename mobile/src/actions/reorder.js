@@ -6,7 +6,7 @@ import { saveCsv } from "../platform/files";
 import { ordersOfItem } from "../queries/reorder";
 import { fetchReorderPage } from "../services/counts";
 import { currentClient } from "../stores/session";
-import { submitChange } from "./queue";
+import { submitChanges } from "./queue";
 
 /** Each low item's use by the whole ledger, as a Map. */
 export async function loadUse(section) {
@@ -20,12 +20,11 @@ export async function loadUse(section) {
   return used;
 }
 
-/** Takes `{itemId, quantity}` for each. The ids follow from the form's, so a second try saves only what is missing. */
-export async function markOrdered(formId, orders, documentNumber) {
-  for (const order of orders) {
-    await submitChange({ kind: "order.create", clientId: idFrom(formId, order.itemId), ...order, documentNumber });
-  }
-}
+/** Takes `{itemId, quantity}` for each. The ids follow from the form's, so confirming twice saves once. */
+export const markOrdered = (formId, orders, documentNumber) =>
+  submitChanges(
+    orders.map((order) => ({ kind: "order.create", clientId: idFrom(formId, order.itemId), ...order, documentNumber })),
+  );
 
 /** A use that this device knows only in part is left empty. */
 export function exportReorder(view, rows, usage) {

@@ -15,7 +15,7 @@ import { nameOfCount } from "../../utils/counts";
 import { CountPill } from "./CountPill";
 import { countHtml, factsOfCount } from "./countSheet";
 import { Differences, LineList } from "./LineList";
-import { PostDifferences } from "./PostDifferences";
+import { PostDifferences, PostForm } from "./PostDifferences";
 
 /** The count and all its `lines`, from the server where this device no longer has them. */
 function useRecord(view, countId, held) {
@@ -42,18 +42,23 @@ export function CountRecordPage({ view, countId, count: held }) {
   if (!count || count.state === "open") return <Page title={t("counts.title")}>{waiting || <Spinner />}</Page>;
 
   const actions = lines && [
-    canSharePdf && { icon: "share", label: t("inspection.share"), onPress: () => paper.run(sharePdf) },
-    { icon: "printer", label: t("inspection.print"), onPress: () => paper.run(printHtml) },
+    canSharePdf && {
+      variant: "secondary",
+      icon: "share",
+      label: t("inspection.share"),
+      onPress: () => paper.run(sharePdf),
+    },
+    { variant: "secondary", icon: "printer", label: t("inspection.print"), onPress: () => paper.run(printHtml) },
   ];
+  const isUnposted = held?.unpostedCount > 0;
+  const postForm = isUnposted && can(view.actor, "adjust", held.sectionId) && <PostForm view={view} count={held} />;
   const settled = lines ? lines.filter((line) => line.result && (differs(line) || line.result !== "matched")) : [];
   const uncounted = lines ? lines.filter(({ counted }) => counted === null) : [];
   return (
-    <Page title={nameOfCount(count)} actions={actions || []}>
+    <Page title={nameOfCount(count)} actions={actions || []} footer={postForm}>
       <Banner slim title={count.sectionName} subtitle={t("counts.itemsCounted", { count: count.lineCount })} />
       <ErrorNotice error={paper.error} onRetry={paper.retry} />
-      {held?.unpostedCount > 0 && (
-        <PostDifferences view={view} count={held} mayPost={can(view.actor, "adjust", held.sectionId)} />
-      )}
+      {isUnposted && <PostDifferences view={view} count={held} mayPost={!!postForm} />}
       <Card
         title={t("counts.record")}
         aside={count.pending ? <PendingPill row={count} /> : <CountPill count={count} />}

@@ -4,16 +4,19 @@ import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Card, FormText, Notice, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { FormText, Notice, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { Differences } from "./LineList";
 
 const schema = v.object({ note: v.string() });
 
-function PostForm({ countId, lines }) {
+/** Names the differences that are on screen, so that no other is posted unseen. */
+export function PostForm({ view, count: { id: countId } }) {
   const { t } = useTranslation();
   const clientId = useClientId();
-  const shown = lines.filter(differs).map(({ itemId }) => itemId);
+  const shown = openLines(view.state, countId)
+    .filter(differs)
+    .map(({ itemId }) => itemId);
   const itemIds = shown.length > MAX_NAMED_DIFFERENCES ? undefined : shown;
   const form = useChangeForm({
     schema,
@@ -23,11 +26,11 @@ function PostForm({ countId, lines }) {
   });
   const discardDialog = useDiscardGuard(form);
   return (
-    <Card>
-      <FormText submits form={form} name="note" label={t("inventory.fields.note")} hint={t("counts.postHint")} />
+    <>
+      <FormText submits form={form} name="note" label={t("inventory.fields.note")} />
       <SubmitButton form={form} icon="check" label={t("counts.post")} />
       {discardDialog}
-    </Card>
+    </>
   );
 }
 
@@ -39,11 +42,7 @@ export function PostDifferences({ view, count, mayPost }) {
   return (
     <>
       <Differences lines={lines} resultOf={(line) => t(`counts.willBe.${resultOf(context, count, line)}`)} />
-      {mayPost ? (
-        <PostForm countId={count.id} lines={lines} />
-      ) : (
-        <Notice icon="clock" message={t("counts.leadPosts")} />
-      )}
+      {!mayPost && <Notice icon="clock" message={t("counts.leadPosts")} />}
     </>
   );
 }

@@ -2,11 +2,13 @@ import { CATEGORIES } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, Fill, IconSquare, Row, Text, Touchable } from "../../components/Common";
+import { Card, Fill, IconSquare, ListRow, Row, Text, Touchable } from "../../components/Common";
+import { lastCountAt } from "../../queries/counts";
 import { FIGURES, paramsOfCategory } from "../../queries/figures";
 import { countItems } from "../../queries/itemCounts";
 import { CATEGORY_ICONS } from "../../styles/icons";
 import { size, space } from "../../styles/tokens";
+import { describeLastCount } from "../../utils/counts";
 
 const PLAIN = FIGURES.filter(({ tone }) => !tone);
 
@@ -45,6 +47,13 @@ export function StockCounts({ view, figures, section, sectionIds }) {
           />
         ))}
       </Row>
+      <ListRow
+        variant="bare"
+        icon="clipboard"
+        title={t("counts.title")}
+        subtitle={describeLastCount(lastCountAt(view, sectionIds))}
+        onPress={() => navigate("Counts", { section })}
+      />
       <Text variant="label" role="heading">
         {t("dashboard.byCategory")}
       </Text>

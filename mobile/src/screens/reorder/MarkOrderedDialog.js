@@ -8,7 +8,7 @@ import { FormDialog, FormText, SubmitButton } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { i18n } from "../../i18n";
 
-// Every quantity is checked before the first order is saved.
+// Checked here too, so that each fault shows at its own field.
 const quantityOf = ({ item }) =>
   v.pipe(
     typedQuantitySchema,
