@@ -48,8 +48,5 @@ export function countUnreadableReviews(db, member) {
   return bySection(db, member.orgId, [`not ${isVisible}`, values]);
 }
 
-/** Maps each of some users to the number of open reviews of their changes. */
-export async function openReviewsByAuthor(db, orgId, userIds) {
-  const sql = `select userId, count(*) as reviews ${OPEN} and userId in (${marks(userIds)}) group by userId`;
-  return new Map((await query(db, sql, [orgId, ...userIds])).map(({ userId, reviews }) => [userId, reviews]));
-}
+export const countOpenReviewsBy = async (db, orgId, userId) =>
+  (await query(db, `select count(*) as reviews ${OPEN} and userId = ?`, [orgId, userId]))[0].reviews;

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import * as v from "valibot";
 import { listOf } from "#domain/lists.js";
 import { canSeeReview } from "#domain/permissions.js";
+import { MAX_OPEN_REVIEWS } from "../services/changes/reviewBound.js";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive } from "./support/changes.js";
 import { newUnit } from "./support/unit.js";
@@ -84,6 +85,24 @@ test("each role pages through the reviews that are its to see, and the summary c
       unreadableReviews: 16 - visible.length,
     });
   }
+});
+
+test("one member's open reviews are bounded, and a refusal past that still has its answer", async () => {
+  const { admin, lead, viewer, addItem } = await newUnit(backend);
+  const item = await addItem();
+  async function reviewIdsOf(person, count) {
+    const changes = Array.from({ length: count }, () => issue(item, 1));
+    return (await person.post("/changes", { changes }).expect(200)).body.results.map(({ reviewId }) => reviewId);
+  }
+  const reviewIds = [];
+  while (reviewIds.length < MAX_OPEN_REVIEWS) reviewIds.push(...(await reviewIdsOf(viewer, 400)));
+  expect([reviewIds.length, reviewIds.filter(Boolean).length]).toEqual([1200, MAX_OPEN_REVIEWS]);
+  expect((await viewer.post("/transactions", issue(item, 1)).expect(403)).body.message).toMatch(/stays on your device/);
+  expect(await reviewIdsOf(lead, 1)).toEqual([expect.any(String)]);
+
+  await admin.post(`/reviews/${reviewIds[0]}/dismiss`, { note: "Not needed" }).expect(204);
+  expect(await reviewIdsOf(viewer, 2)).toEqual([expect.any(String), undefined]);
+  expect((await admin.get("/summary")).body.openReviews).toBe(MAX_OPEN_REVIEWS + 1);
 });
 
 test("an item's serials come in pages", async () => {

@@ -8,6 +8,7 @@ import { outcomes } from "../../database/tables.js";
 import { noteWriteTime } from "../../database/writeTimes.js";
 import { createLastChanges, subjectsTouched } from "./places.js";
 import { asWaiting, idsAwaitedBy, requireItsTurn, withoutLaterEdits } from "./resending.js";
+import { createReviewBound, withNoRoomForReview } from "./reviewBound.js";
 import { forgottenReview, keepRefused, reviewFor } from "./reviews.js";
 import { createWorkingSet } from "./workingSet.js";
 
@@ -36,7 +37,16 @@ export async function openCommit(trx, orgId, submissions) {
       ...placed.flatMap(({ change }) => (change.itemId ? `items/${change.itemId}` : [])),
     ]);
   }
-  return { trx, orgId, rows, known, lastChanges, waiting: [], now: isoTime(Date.now()) };
+  return {
+    trx,
+    orgId,
+    rows,
+    known,
+    lastChanges,
+    reviewBound: createReviewBound(trx, orgId),
+    waiting: [],
+    now: isoTime(Date.now()),
+  };
 }
 
 /** The context in which to decide a submission. What an earlier change wrote can lead this one to other rows. */
@@ -70,8 +80,8 @@ export async function accept({ rows, lastChanges }, context, { isApp }, version)
   return { status: kindOf(change).status, effect, place };
 }
 
-function refuse(commit, context, submission, refusal, version) {
-  const { orgId, rows, waiting, now } = commit;
+async function refuse(commit, context, submission, refusal, version) {
+  const { orgId, rows, reviewBound, waiting, now } = commit;
   const mayWait = submission.resent && !submission.refusedAs && refusal.code !== "withdrawn";
   const wait = (reviewId) =>
     waiting.push({ orgId, clientId: context.change.clientId, reviewId, since: now, submission });
@@ -82,6 +92,10 @@ function refuse(commit, context, submission, refusal, version) {
   }
   const review = reviewFor(context, mayWait ? asWaiting(refusal) : refusal, submission);
   if (!review) return { status: refusal.status, refusal: refusal.toJSON() };
+  const isNew = !review.version;
+  if (isNew && !(await reviewBound.hasRoom(submission)))
+    return { status: refusal.status, refusal: withNoRoomForReview(refusal) };
+  if (isNew) reviewBound.noteOpened(review);
   rows.apply([["review", review]], version);
   if (mayWait) wait(review.id);
   return {
@@ -101,15 +115,17 @@ async function decide(commit, submission, version) {
     return isRepeat ? earlier : unstoredOutcome(clientId, new Refusal("client_id_reused"));
   }
   const context = await contextFor(commit, submission);
+  const mayStandIn = resent && !refusedAs && (await commit.reviewBound.hasRoom(submission));
   const refusal = refusalOf(() => {
-    const placeholder = resent && !refusedAs && forgottenReview(context, commit.known);
+    const placeholder = mayStandIn && forgottenReview(context, commit.known);
+    if (placeholder) commit.reviewBound.noteOpened(placeholder);
     if (placeholder) commit.rows.apply([["review", placeholder]], version);
     keepRefused(context, submission);
     requireItsTurn(commit, context, submission);
     checkChange(context);
   });
   const result = refusal
-    ? refuse(commit, context, submission, refusal, version)
+    ? await refuse(commit, context, submission, refusal, version)
     : await accept(commit, context, submission, version);
   const outcome = { orgId: actor.orgId, clientId, userId: actor.userId, fingerprint, version, change, ...result };
   commit.known.set(clientId, outcome);
