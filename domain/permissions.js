@@ -44,7 +44,7 @@ const leadsReview = (membership, { sectionId, subjects }) =>
 export const canSeeReview = (membership, review) =>
   review.userId === membership.userId || leadsReview(membership, review);
 
-const MOVES_NO_STOCK = /^(item|serial|photo|person|loan|order)\.|^count\.(start|finish)$/;
+const MOVES_NO_STOCK = /^(item|serial|photo|person|loan|order|handover)\.|^count\.(start|finish)$/;
 
 /** Any other refused change means that stock has probably moved, so its author alone cannot wave it away. */
 export const canDismissReview = (membership, review) =>

@@ -60,10 +60,12 @@ export const RECORDS = {
     keepsLatest: 1000,
     lookUps: {
       transactionsUndoing: by("undoes"),
+      linesOfHandover: by("handoverId"),
       movementsAfter: { ...by("itemId"), [ABOVE]: "occurredAt" },
       movementsPostedSince: { ...by("itemId"), [ABOVE]: "version" },
     },
   },
+  signature: { list: "signatures", keepsLatest: 50 },
   edit: { list: "edits", keepsLatest: 500, lookUps: { editsOf: by("itemId") } },
   review: { list: "reviews", isVisibleTo: canSeeReview },
 };

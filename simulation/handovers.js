@@ -13,6 +13,11 @@ function linesOf({ random }, view) {
     .map(({ id }) => ({ ...common, clientId: uuid(), itemId: id, quantity: 1, jobRef: "WO-2" }));
 }
 
+const signatureOf = (lines) => ({
+  ...{ kind: "handover.sign", clientId: uuid(), handoverId: lines[0].handoverId, name: lines[0].toFrom },
+  ...{ path: "M1 1L9 9", lineIds: lines.map(({ clientId }) => clientId) },
+});
+
 /** People hand over several things at once, and the app often dies while it stores them. */
 export function joinHandovers(world) {
   const handovers = [];
@@ -20,7 +25,8 @@ export function joinHandovers(world) {
   return {
     async act(device) {
       const lines = linesOf(world, device.phone.view());
-      if (lines.length < 2) return;
+      if (!lines.length) return;
+      if (lines.length === 1 || world.random.chance(0.5)) lines.push(signatureOf(lines));
       const { life } = device;
       if (world.random.chance(0.4)) device.crashAfter(world.random.between(0, lines.length + 2));
       const isStored = await device.confirmTogether(lines);

@@ -115,7 +115,7 @@ export const transactions = defineTable("transactions", {
   plain: [
     ...names("id orgId version line itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
     ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
-    ...names("personId loanId undoes correctedByName orderId pastDueOn"),
+    ...names("personId loanId undoes correctedByName orderId pastDueOn handoverId"),
   ],
   coded: {
     quantity,
@@ -128,6 +128,11 @@ export const transactions = defineTable("transactions", {
   },
   derived: { searchText: searchTextOfTransaction },
   extend: (transaction) => (transaction.clientId = transaction.id),
+});
+
+export const signatures = defineTable("signatures", {
+  plain: names("id orgId version name path userId userName"),
+  coded: { lineIds: json, signedAt: time },
 });
 
 export const reviews = defineTable("reviews", {

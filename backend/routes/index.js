@@ -4,6 +4,7 @@ import backups from "./backups.js";
 import catalog from "./catalog.js";
 import changes from "./changes.js";
 import counts from "./counts.js";
+import handovers from "./handovers.js";
 import imports from "./imports.js";
 import inventory from "./inventory.js";
 import ledgerExport from "./ledgerExport.js";
@@ -21,6 +22,7 @@ export const routers = [
   inventory,
   photos,
   counts,
+  handovers,
   health,
   auth,
   organizations,

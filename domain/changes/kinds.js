@@ -25,6 +25,7 @@ export { postCount } from "./postCount.js";
 export { reportIncident } from "./reportIncident.js";
 export { settleIncident } from "./settleIncident.js";
 export { startCount } from "./startCount.js";
+export { signHandover } from "./signHandover.js";
 export { transaction } from "./transaction.js";
 export { transfer } from "./transfer.js";
 export { updateItem } from "./updateItem.js";

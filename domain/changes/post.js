@@ -55,6 +55,8 @@ export function post(context, item, { delta, outDelta = 0, missingDelta = 0, ser
     loanId: null,
     undoes: null,
     transferId: null,
+    // A refused line that is corrected rejoins its handover.
+    handoverId: change.handoverId ?? state.review(change.replaces)?.change.handoverId ?? null,
     orderId: change.orderId ?? null,
     pastDueOn: change.pastDueOn ?? null,
     occurredAt: timeOf(context),
