@@ -1,5 +1,6 @@
 import admin from "../screens/admin/routes";
 import auth from "../screens/auth/routes";
+import counter from "../screens/counter/routes";
 import counts from "../screens/counts/routes";
 import dashboard from "../screens/dashboard/routes";
 import due from "../screens/due/routes";
@@ -26,6 +27,7 @@ const routes = [
   orgs,
   dashboard,
   inventory,
+  counter,
   queue,
   photos,
   lookup,

@@ -14,8 +14,8 @@ function frameOf(video) {
   return context.getImageData(0, 0, width, height);
 }
 
-/** Shows the camera in a video element until it sees a barcode, and resolves to that, or until `signal` aborts. */
-export async function scanFromVideo(video, signal) {
+/** Shows the camera in a video element until `signal` aborts, and calls `onScan` for each frame with a barcode. */
+export async function scanFromVideo(video, signal, onScan) {
   // Loaded only now, so that it is no part of the app's start.
   const { prepareZXingModule, readBarcodes } = await import("zxing-wasm/reader");
   prepareZXingModule({ overrides: FROM_OUR_SERVER });
@@ -25,7 +25,7 @@ export async function scanFromVideo(video, signal) {
     if (!signal.aborted) await video.play();
     while (!signal.aborted) {
       const barcodes = video.videoWidth ? await readBarcodes(frameOf(video), READING) : [];
-      if (barcodes.length) return bestPayload(barcodes.map(({ text }) => text));
+      if (barcodes.length && !signal.aborted) onScan(bestPayload(barcodes.map(({ text }) => text)));
       await new Promise((resolve) => setTimeout(resolve, BETWEEN_FRAMES_MS));
     }
   } finally {

@@ -23,10 +23,9 @@ export function acknowledgedDay(item, serial, acknowledged) {
   return day ?? undefined;
 }
 
-/** Shows only for something overdue. The form's `pastDueOn` holds the day that was acknowledged, or is empty. */
-export function PastDueField({ form, item, serial }) {
+/** Shows only for something overdue. `value` holds the day that was acknowledged, or is empty. */
+export function PastDueCheck({ item, serial, value, error, onChange }) {
   const { t } = useTranslation();
-  const { value, error, onChange } = useBoundField(form, "pastDueOn");
   const day = pastDueOn(item, serial);
   if (!day) return null;
   const { dueFor } = serial?.dueOn === day ? serial : item;
@@ -45,3 +44,5 @@ export function PastDueField({ form, item, serial }) {
     </Field>
   );
 }
+
+export const PastDueField = ({ form, ...props }) => <PastDueCheck {...useBoundField(form, "pastDueOn")} {...props} />;

@@ -5,8 +5,19 @@ import { SearchField, Text } from "../Common";
 
 const ROWS_SHOWN = 12;
 
-/** Shows the first few of a list that may run to hundreds, with a search for the rest. `isPinned` rows come first. */
-export function ShortList({ rows, searchLabel, textOf, isPinned = () => false, children: renderRow }) {
+/**
+ * Shows the first few of a list that may run to hundreds, with a search for the rest. `isPinned` rows come first.
+ * `searchProps` may add to the search field's.
+ */
+export function ShortList(props) {
+  const {
+    rows,
+    searchLabel,
+    searchProps = (field) => field,
+    textOf,
+    isPinned = () => false,
+    children: renderRow,
+  } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   if (rows.length <= ROWS_SHOWN) return rows.map(renderRow);
@@ -14,7 +25,7 @@ export function ShortList({ rows, searchLabel, textOf, isPinned = () => false, c
   const shown = [...rows.filter((row) => isPinned(row) && !first.includes(row)), ...first];
   return (
     <>
-      <SearchField label={searchLabel} value={query} onChange={setQuery} />
+      <SearchField label={searchLabel} {...searchProps({ value: query, onChange: setQuery })} />
       {shown.map(renderRow)}
       <Text variant="small" tone="quiet">
         {t("inventory.shownOf", { shown: shown.length, total: rows.length })}

@@ -31,9 +31,9 @@ function RosterDialog({ view, onPick, onClose }) {
 
 /**
  * A person's name: one tap for the likely ones, or typed. `personFields(view, value)` gives the change's `personId`
- * and `toFrom`. With `enrolls`, it says when the name will be new to the roster.
+ * and `toFrom`. With `enrolls`, it says when the name will be new to the roster. `onPick()` follows a tap.
  */
-export function PersonField({ view, enrolls, value, onChange, ...field }) {
+export function PersonField({ view, enrolls, value, onChange, onPick, ...field }) {
   const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [names] = useState(() => likelyNames(view));
@@ -47,6 +47,7 @@ export function PersonField({ view, enrolls, value, onChange, ...field }) {
   function pick(name) {
     setBrowsing(false);
     onChange(name);
+    onPick?.();
   }
 
   return (

@@ -9,22 +9,27 @@ import { Field, Fill, IconButton, Row, TextField, useBoundField } from "../Commo
 import { CountIn } from "./CountIn";
 import { usePieces } from "./usePieces";
 
-const stepper = { width: size.control + 10, height: size.control };
+const BUTTONS = {
+  usual: { width: size.control + 10, height: size.control },
+  compact: { width: size.control, height: size.square },
+};
 
-/** A number to type, between two buttons that a gloved thumb can use instead. */
-function Stepper({ label, unit, isWhole, value, onChange, error: formError }) {
+/** A number to type, between two buttons that a gloved thumb can use instead. `heading` stands over them. */
+export function Stepper({ heading, isWhole, error: formError, style, ...input }) {
   const { t } = useTranslation();
+  const { value, onChange, compact } = input;
   const [unclear, setUnclear] = useState(null);
   const error = unclear?.value === value ? unclear.message : formError;
+  const button = compact ? BUTTONS.compact : BUTTONS.usual;
   const step = (by) => () => {
     const { issues, output } = v.safeParse(typedQuantitySchema, value.trim() || "0");
     if (issues) setUnclear({ value, message: issues[0].message });
     else onChange(String(Math.max(0, addQuantities(output, by))));
   };
   return (
-    <Field label={`${label} (${unit})`} error={error}>
+    <Field label={heading} error={error} style={style}>
       <Row gap="sm">
-        <IconButton icon="minus" label={t("inventory.movement.less")} onPress={step(-1)} style={stepper} />
+        <IconButton icon="minus" label={t("inventory.movement.less")} onPress={step(-1)} style={button} />
         <Fill>
           <TextField
             hideLabel
@@ -32,10 +37,10 @@ function Stepper({ label, unit, isWhole, value, onChange, error: formError }) {
             figure
             inputMode={isWhole ? "numeric" : "decimal"}
             aria-invalid={!!error}
-            {...{ label, value, onChange }}
+            {...input}
           />
         </Fill>
-        <IconButton icon="plus" label={t("inventory.movement.more")} onPress={step(1)} style={stepper} />
+        <IconButton icon="plus" label={t("inventory.movement.more")} onPress={step(1)} style={button} />
       </Row>
     </Field>
   );
@@ -43,7 +48,9 @@ function Stepper({ label, unit, isWhole, value, onChange, error: formError }) {
 
 export function QuantityField({ form, item, label }) {
   const field = useBoundField(form, "quantity");
-  return <Stepper {...field} label={label} unit={spellOutUnit(item.unitOfIssue)} isWhole={isLent(item)} />;
+  return (
+    <Stepper {...field} label={label} heading={`${label} (${spellOutUnit(item.unitOfIssue)})`} isWhole={isLent(item)} />
+  );
 }
 
 /** For what is handed over. Stock that comes by the pair, hundred or thousand can be counted in pieces. */
@@ -53,7 +60,7 @@ export function HandOverQuantityField({ form, item, label }) {
   const unit = countIn.value ? t("units.inPieces") : spellOutUnit(item.unitOfIssue);
   return (
     <>
-      <Stepper {...field} label={label} unit={unit} isWhole={countIn.value || isLent(item)} />
+      <Stepper {...field} label={label} heading={`${label} (${unit})`} isWhole={countIn.value || isLent(item)} />
       <CountIn item={item} {...countIn} />
     </>
   );

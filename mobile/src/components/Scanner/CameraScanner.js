@@ -6,10 +6,10 @@ import { radius } from "../../styles/tokens";
 import { CameraProblem } from "./CameraProblem";
 
 const SETTINGS = { barcodeTypes: ["code39", "code128", "pdf417", "datamatrix", "qr"] };
-const preview = { height: 300, borderRadius: radius.control, overflow: "hidden" };
+const preview = { borderRadius: radius.control, overflow: "hidden" };
 
 /** Scans on iOS, with the system's decoder. Android and the web have twins of this file. */
-export function CameraScanner({ onScan }) {
+export function CameraScanner({ onScan, height = 300 }) {
   const { t } = useTranslation();
   const [permission] = useCameraPermissions({ request: true });
   const [hasFailed, setHasFailed] = useState(false);
@@ -18,7 +18,7 @@ export function CameraScanner({ onScan }) {
   return (
     <>
       <CameraView
-        style={preview}
+        style={[preview, { height }]}
         barcodeScannerSettings={SETTINGS}
         onBarcodeScanned={({ data }) => onScan(data)}
         onMountError={() => setHasFailed(true)}

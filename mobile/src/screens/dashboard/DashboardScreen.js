@@ -69,6 +69,11 @@ export function DashboardScreen({ navigation }) {
       label: t("dashboard.addItem"),
       onPress: () => navigation.navigate("ItemEditor"),
     },
+    canSomewhere(membership, "issue") && {
+      icon: "repeat",
+      label: t("counter.title"),
+      onPress: () => navigation.navigate("Counter"),
+    },
   ];
   const sectionChoice = isStocked && view.sections().length > 1 && (
     <ChoiceField

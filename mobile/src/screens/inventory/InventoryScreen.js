@@ -60,12 +60,14 @@ function InventoryList({ navigation, asked }) {
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
   const add = useCallback(() => navigation.navigate("ItemEditor"), [navigation]);
   const canAdd = canSomewhere(actor, "manageItems");
+  const canIssue = canSomewhere(actor, "issue");
   const actions = useMemo(
     () => [
       { icon: "maximize", label: t("inventory.scan"), onPress: () => navigation.navigate("Lookup") },
       canAdd && { icon: "plus", label: t("inventory.add"), onPress: add },
+      canIssue && { icon: "repeat", label: t("counter.title"), onPress: () => navigation.navigate("Counter") },
     ],
-    [t, navigation, canAdd, add],
+    [t, navigation, canAdd, canIssue, add],
   );
   const columns = useItemColumns(view, issue);
   const spansSections = view.sections().length > 1 && sectionIds?.length !== 1;

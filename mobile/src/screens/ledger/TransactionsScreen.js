@@ -16,12 +16,14 @@ import {
   Text,
   Toolbar,
 } from "../../components/Common";
+import { LoggedHandover } from "../../components/Handovers/LoggedHandover";
 import { useAction } from "../../hooks/useAction";
 import { useLedger } from "../../hooks/useLedger";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useSettled } from "../../hooks/useSettled";
 import { useView } from "../../hooks/useSnapshot";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { groupHandovers } from "../../queries/handovers";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
 import { itemPane } from "../inventory/itemPane";
@@ -69,6 +71,8 @@ export function TransactionsScreen({ navigation, route }) {
   const { rows, totals, partial, first, older, exportAs } = useLedger(
     useMemo(() => toFilter({ ...chosen, q }, section), [chosen, q, section]),
   );
+  // Someone who searches wants the lines themselves.
+  const cards = useMemo(() => (q || chosen.item ? rows : groupHandovers(rows)), [rows, q, chosen.item]);
   const exporting = useAction(exportAs);
   const columns = useLedgerColumns();
   const sortedNote = older && (
@@ -86,6 +90,8 @@ export function TransactionsScreen({ navigation, route }) {
     view.item(itemId) && !view.item(itemId).deletedAt
       ? () => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) })
       : undefined;
+  const openRow = ({ handoverId, ...row }) =>
+    handoverId ? () => navigation.navigate("Handover", { handoverId }) : openItem(row);
   const empty =
     isFiltered || q ? (
       <EmptyState
@@ -101,9 +107,15 @@ export function TransactionsScreen({ navigation, route }) {
   return (
     <ListPage
       title={t("ledger.title")}
-      data={rows}
-      table={{ columns, renderPane: itemPane, sortedNote }}
-      renderItem={({ item }) => <TransactionRow showItem transaction={item} onPress={openItem(item)} />}
+      data={cards}
+      table={{ rows, columns, renderPane: itemPane, sortedNote }}
+      renderItem={({ item }) =>
+        item.lines ? (
+          <LoggedHandover {...item} />
+        ) : (
+          <TransactionRow showItem transaction={item} onPress={openRow(item)} />
+        )
+      }
       empty={first.loading ? <Spinner /> : empty}
       ListFooterComponent={older && <OlderRows older={older} />}
     >

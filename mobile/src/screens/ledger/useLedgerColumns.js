@@ -24,6 +24,16 @@ function PhotoButton({ transaction: { id: transactionId, itemId } }) {
   );
 }
 
+function HandoverButton({ handoverId }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <CellButton label={t("counter.handover.open")} onPress={() => navigate("Handover", { handoverId })}>
+      <Icon name="layers" size={16} />
+    </CellButton>
+  );
+}
+
 /** The log's table. */
 export function useLedgerColumns() {
   const { t } = useTranslation();
@@ -41,6 +51,7 @@ export function useLedgerColumns() {
         <RemarkPill transaction={row} />
         <PendingPill row={row} />
         <PhotoButton transaction={row} />
+        {!!row.handoverId && <HandoverButton handoverId={row.handoverId} />}
       </>
     );
     return [

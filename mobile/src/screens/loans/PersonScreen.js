@@ -13,6 +13,8 @@ import { useMinute } from "../../hooks/useMinute";
 import { useView } from "../../hooks/useSnapshot";
 import { newId } from "../../platform/ids";
 import { loansOfPerson, textOfLoan } from "../../queries/loans";
+import { PrintButton } from "../counter/PrintButton";
+import { holdingsReceipt } from "../counter/receipts";
 import { HasHeld } from "./HasHeld";
 import { MergeDialog } from "./MergeDialog";
 import { NameDialog } from "./NameDialog";
@@ -72,6 +74,13 @@ export function PersonScreen({ navigation, route }) {
         <ShortList rows={loans} searchLabel={t("loans.search")} textOf={textOfLoan}>
           {(loan) => <OpenLoanRow key={loan.id} variant="bare" view={view} loan={loan} onOpen={openLoan} />}
         </ShortList>
+        {loans.length > 0 && (
+          <PrintButton
+            compact
+            label={t("counter.receipt.print")}
+            documentOf={(device) => holdingsReceipt(person, device)}
+          />
+        )}
       </Card>
       <HasHeld view={view} person={person} onOpen={({ itemId }) => navigation.navigate("ItemDetail", { itemId })} />
       {loanDialog}

@@ -6,10 +6,9 @@ import { Button, Dialog, EmptyState, Page, SearchField } from "../../components/
 import { CameraScanner } from "../../components/Scanner/CameraScanner";
 import { useView } from "../../hooks/useSnapshot";
 import { lookUp } from "../../queries/lookup";
+import { CONTROL_KEYS } from "../../utils/keystrokes";
 import { LookupResults } from "./LookupResults";
 
-// A handheld scanner types a label's control characters as Ctrl and a key, which a browser would drop or act on.
-const CONTROL_KEYS = { "]": GROUP_SEPARATOR, "^": RECORD_SEPARATOR, 6: RECORD_SEPARATOR, d: "" };
 const VISIBLE = { [GROUP_SEPARATOR]: "<GS>", [RECORD_SEPARATOR]: "<RS>", "\x04": "" };
 const withVisibleControls = (payload) => payload.replace(/\p{Cc}/gu, (control) => VISIBLE[control] ?? "");
 

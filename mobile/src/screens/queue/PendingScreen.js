@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { withdrawChange } from "../../actions/queue";
 import {
@@ -12,15 +13,18 @@ import {
   Stack,
   Text,
 } from "../../components/Common";
+import { HandoverRow } from "../../components/Handovers/HandoverRow";
 import { WaitingPhotos } from "../../components/Photos/WaitingPhotos";
 import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { usePendingCount, useReviewCount } from "../../components/Sync/useSyncCounts";
 import { useAction } from "../../hooks/useAction";
 import { useIsOffline, useSnapshot, useView } from "../../hooks/useSnapshot";
+import { groupHandovers } from "../../queries/handovers";
 import { currentEngine, syncNow } from "../../stores/engines";
 import { describeChange } from "../../utils/changes";
 import { formatAge, formatDateTime } from "../../utils/dates";
 import { isOutOfRoom } from "../../utils/errors";
+import { describeHandover, describeLineOfList } from "../../utils/handovers";
 import { ExportButton } from "./ExportButton";
 
 function PendingRow({ view, entry, onWithdraw }) {
@@ -51,9 +55,22 @@ function PendingRow({ view, entry, onWithdraw }) {
   );
 }
 
+/** A line in trouble stands alone, where its reason and its remedy show. */
+const handoverIdOf = ({ change, setAside, expectedRefusal }) =>
+  setAside || expectedRefusal ? null : change.handoverId;
+
+const PendingHandover = ({ handoverId, lines }) => (
+  <HandoverRow
+    handoverId={handoverId}
+    {...describeHandover(lines.map(({ change }) => change))}
+    texts={lines.map(({ change, subjects }) => describeLineOfList(change, subjects[0]))}
+  />
+);
+
 export function PendingScreen({ navigation }) {
   const { t } = useTranslation();
   const view = useView();
+  const rows = useMemo(() => groupHandovers(view.pending, handoverIdOf), [view]);
   const count = usePendingCount();
   const reviewCount = useReviewCount();
   const isOffline = useIsOffline();
@@ -63,9 +80,11 @@ export function PendingScreen({ navigation }) {
   return (
     <ListPage
       title={t("queue.pendingTitle")}
-      data={view.pending}
-      keyExtractor={({ change }) => change.clientId}
-      renderItem={({ item: entry }) => <PendingRow view={view} entry={entry} onWithdraw={withdraw.run} />}
+      data={rows}
+      keyExtractor={(row) => row.handoverId ?? row.change.clientId}
+      renderItem={({ item: row }) =>
+        row.lines ? <PendingHandover {...row} /> : <PendingRow view={view} entry={row} onWithdraw={withdraw.run} />
+      }
       empty={
         !count && (
           <EmptyState

@@ -1,3 +1,5 @@
+import { SIGNATURE_GRID } from "@benchstock/domain/handovers.js";
+import { escapeHtml } from "@benchstock/domain/html.js";
 import { i18n } from "../../../i18n";
 import { element, htmlDocument } from "./html";
 import { CHARACTER_WIDTH, CHARACTERS_PER_LINE, FONT_SIZE, LINE_HEIGHT, paginate, ROW_PADDING } from "./layout";
@@ -17,7 +19,8 @@ const STYLE = `
     white-space: pre; }
   th { border-bottom: 1pt solid #000; }
   .number { text-align: right; }
-  footer { padding-top: 32pt; }
+  footer { position: relative; padding-top: 32pt; }
+  footer svg { position: absolute; left: 34.5%; top: 0; width: 31%; height: 38pt; }
   footer p { width: 31%; border-top: 0.75pt solid #000; }
 `;
 
@@ -29,10 +32,22 @@ function tableHtml({ caption, columns, headings, rows }) {
   return `${element("h2", caption)}<table>${widths}<thead>${rowHtml("th", headings)}</thead>${body}</table>`;
 }
 
-/** A document whose every page has the title, the `facts`, its number and a line to sign on. */
-export function pagesHtml({ title, facts, tables }) {
-  const paragraphs = (texts) => texts.map((text) => element("p", text)).join("");
-  const signature = paragraphs(["name", "signature", "date"].map((blank) => i18n.t(`inspection.page.${blank}`)));
+const paragraphs = (texts) => texts.map((text) => element("p", text)).join("");
+
+function signatureHtml(signed) {
+  const [name, signature, date] = ["name", "signature", "date"].map((blank) => i18n.t(`inspection.page.${blank}`));
+  if (!signed) return paragraphs([name, signature, date]);
+  const ink = `<path d="${escapeHtml(signed.path)}" fill="none" stroke="#000" stroke-width="6" stroke-linecap="round"/>`;
+  const svg = `<svg viewBox="0 0 ${SIGNATURE_GRID.width} ${SIGNATURE_GRID.height}">${ink}</svg>`;
+  return paragraphs([signed.name, signature, signed.date]) + svg;
+}
+
+/**
+ * A document whose every page has the title, the `facts`, its number and a line to sign on. `signed` fills that in,
+ * from `{name, path, date}`.
+ */
+export function pagesHtml({ title, facts, tables, signed }) {
+  const signature = signatureHtml(signed);
   const pages = paginate(facts, tables).map((parts, at, { length }) => {
     const number = element("p", i18n.t("inspection.page.number", { page: at + 1, pages: length }));
     const top = `<header>${element("h1", title)}${number}</header>${paragraphs(facts)}`;

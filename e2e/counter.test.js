@@ -1,0 +1,148 @@
+import { idOfName } from "#domain/custody.js";
+import { labelCode } from "#domain/labelCodes.js";
+import { button, dialog, eventually, expectAccessible, field, screenshot, setUpApp, text } from "./support/index.js";
+import { printedBy } from "./support/printing.js";
+
+const PEOPLE = [..."ABCDEFGH"].map((letter) => `Test mechanic ${letter}`);
+const TOOLS = ["WRENCH,TORQUE", "HAMMER,HAND", "PLIERS,SLIP JOINT"];
+const PARTS = ["WASHER,FLAT", "BOLT,MACHINE", "GASKET", "PIN,COTTER", "CLAMP,HOSE", "FILTER ELEMENT"];
+
+const app = setUpApp();
+
+async function newShop() {
+  const org = await app.api.createOrganization();
+  const stock = (names, fields) =>
+    Promise.all(names.map((nomenclature, at) => app.api.createItem(org, { nomenclature, ...fields(at) })));
+  for (const name of PEOPLE) await app.api.call(org.admin, "POST", "/people", { name });
+  return {
+    org,
+    tools: await stock(TOOLS, (at) => ({ category: "tool", quantity: 8, niin: `01000000${at}`, location: `T${at}` })),
+    parts: await stock(PARTS, () => ({ quantity: 50 })),
+    get: (route) => app.api.call(org.admin, "GET", route),
+    labelOf: ({ id }) => labelCode(org.id, "item", id),
+  };
+}
+
+/** A device on the Dashboard. `taps()` gives how many the page has had since it was last asked. */
+async function openClerk({ org }, options) {
+  const device = await app.open(org.admin, options);
+  const { page } = device;
+  await button(page, "9 Items").waitFor();
+  await page.evaluate(() => addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true));
+  const taps = () => page.evaluate(() => [window.taps, (window.taps = 0)][0]);
+  const scan = async (code) => page.keyboard.type(`${code}\n`);
+  return { ...device, taps, scan };
+}
+
+const lineOf = (page, name) => page.getByRole("listitem", { name, exact: true });
+
+async function confirm(page, label) {
+  await button(page, label).click();
+  await page.getByRole("list", { name: "The list" }).waitFor({ state: "detached" });
+}
+
+async function choosePerson(page, name) {
+  await button(page, "Roster").click();
+  await button(dialog(page), name).click();
+  await page.locator('input[aria-label^="Work order"]:focus').waitFor();
+}
+
+test.each(["online", "offline"])("a morning at the counter takes fewer taps than a paper log, %s", async (state) => {
+  const shop = await newShop();
+  const { page, taps, scan, goOffline, goOnline } = await openClerk(shop);
+  if (state === "offline") await goOffline();
+
+  await button(page, "Counter").click();
+  for (const [at, name] of PEOPLE.entries()) {
+    await choosePerson(page, name);
+    await page.keyboard.type(`WO-${at}`);
+    for (const tool of shop.tools) await scan(shop.labelOf(tool));
+    await confirm(page, "Issue 3 lines");
+  }
+  const toDraw = await taps();
+
+  // Everyone holds the same three tools, which is the most that a scan can have to ask.
+  await page.getByRole("radio", { name: "Return" }).click();
+  for (const name of PEOPLE) {
+    for (const tool of shop.tools) await scan(shop.labelOf(tool));
+    if (name !== PEOPLE.at(-1)) await lineOf(page, "Whose is it?").first().getByRole("button", { name }).click();
+    await confirm(page, "Return 3 lines");
+  }
+  const toReturn = await taps();
+
+  await page.getByRole("radio", { name: "Issue" }).click();
+  await choosePerson(page, PEOPLE[0]);
+  await page.keyboard.type("WO-9");
+  await field(page, "Scan or search").click();
+  for (const name of PARTS) {
+    await page.keyboard.type(name.slice(0, 5));
+    await page
+      .getByRole("group", { name: "Found" })
+      .getByRole("button", { name: name.split(",")[0] })
+      .click();
+  }
+  await confirm(page, "Issue 6 lines");
+  const forParts = await taps();
+
+  expect({ toDraw, toReturn, forParts }).toEqual({ toDraw: 25, toReturn: 16, forParts: 11 });
+  await goOnline();
+  const { transactions } = await eventually(async () => {
+    const log = await shop.get("/transactions?q=WO-");
+    expect(log.transactions).toHaveLength(54);
+    return log;
+  });
+  const toolLines = transactions.filter(({ loanId }) => loanId);
+  const expected = PEOPLE.flatMap((name, at) => Array(6).fill(`${name} WO-${at}`));
+  expect(toolLines.map(({ toFrom, jobRef }) => `${toFrom} ${jobRef}`).sort()).toEqual(expected);
+  expect(new Set(transactions.map(({ handoverId }) => handoverId)).size).toBe(17);
+  expect((await shop.get("/signed-out")).holdings).toEqual([]);
+});
+
+test("a list outlives a reload, is signed for offline, and loses only its refused line to review", async () => {
+  const shop = await newShop();
+  const [wrench, hammer] = shop.tools;
+  const { page, scan, goOffline, goOnline } = await openClerk(shop);
+  await goOffline();
+  await button(page, "Counter").click();
+  await scan(labelCode(shop.org.id, "person", idOfName(PEOPLE[1])));
+  await page.getByLabel("Work order").fill("WO-7");
+  await scan(shop.labelOf(wrench));
+  await field(page, "Quantity of WRENCH,TORQUE").click();
+  await scan(shop.labelOf(hammer));
+  await button(lineOf(page, "HAMMER,HAND"), "One more").click();
+  await scan("5120-01-000-0001");
+  await scan("NO SUCH 1");
+  await text(page, "Nothing here is numbered NO SUCH 1.").waitFor();
+  await page.reload();
+  await lineOf(page, "HAMMER,HAND").getByText("Leaves 5 EA").waitFor();
+  await lineOf(page, "WRENCH,TORQUE").getByText("Leaves 7 EA").waitFor();
+  await screenshot(page, "counter-issue");
+  await expectAccessible(page);
+
+  await button(page, "Sign").click();
+  const { x, y } = await field(page, "Sign here with a finger").boundingBox();
+  await page.mouse.move(x + 40, y + 90);
+  await page.mouse.down();
+  for (const step of [1, 2, 3, 4]) await page.mouse.move(x + 40 + step * 50, y + (step % 2 ? 30 : 100));
+  await page.mouse.up();
+  await screenshot(page, "counter-sign");
+  await confirm(page, "Confirm");
+  await page.goto("/pending");
+  await page.getByRole("button", { name: `Issued to ${PEOPLE[1]}` }).click();
+  await page.getByRole("img", { name: `Signed by ${PEOPLE[1]}` }).waitFor();
+
+  const elsewhere = { type: "issue", itemId: wrench.id, quantity: 8, toFrom: PEOPLE[0], jobRef: "WO-1" };
+  await app.api.call(shop.org.admin, "POST", "/transactions", { ...elsewhere, clientId: crypto.randomUUID() });
+  await goOnline();
+  await text(page, "Only 0 EA on hand.").waitFor();
+  await screenshot(page, "counter-handover");
+  const { transactions, signature } = await shop.get(new URL(page.url()).pathname);
+  expect(transactions).toMatchObject([{ itemId: hammer.id, quantity: 3, toFrom: PEOPLE[1], jobRef: "WO-7" }]);
+  expect(signature.path).toMatch(/^M\d+ \d+(L\d+ \d+){5}$/);
+  expect(await printedBy(page, button(page, "Print this handover"))).toContain(`d="${signature.path}"`);
+
+  await page.getByRole("button", { name: PEOPLE[1] }).click();
+  const receipt = await printedBy(page, button(page, "Print a receipt"));
+  expect(receipt).toMatch(/Held by Test mechanic B.*HAMMER,HAND.*3 EA.*WO-7/s);
+  expect(receipt).not.toContain("WRENCH");
+});

@@ -1,0 +1,54 @@
+import { isSerialized } from "@benchstock/domain/items.js";
+import { usuallyInPieces } from "@benchstock/domain/pieces.js";
+import { findPerson } from "@benchstock/domain/changes/people.js";
+import { isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
+
+/** What could be issued of some targets: each item, or those of its serials that are on hand and not yet listed. */
+export function issuableAmong(view, { lines }, among) {
+  const isFree = ({ id, status }) => status === "on_hand" && !lines.some(({ serialId }) => serialId === id);
+  return among.flatMap(({ itemId, serialId }) => {
+    const item = view.item(itemId);
+    if (!item) return [];
+    if (!isSerialized(item)) return [{ itemId }];
+    const serials = view.serialsOf(itemId).filter((serial) => isFree(serial) && serial.id === (serialId ?? serial.id));
+    return serials.map(({ id }) => ({ itemId, serialId: id }));
+  });
+}
+
+function whyNot(view, { lines }, { itemId, serialId }) {
+  const { nomenclature } = view.item(itemId);
+  const serial = view.serial(serialId);
+  if (!serial) return { reason: "noSerials", name: nomenclature };
+  const reason = lines.some((line) => line.serialId === serialId) ? "listed" : `serial_${serial.status}`;
+  return { reason, name: `${nomenclature} ${serial.serialNumber}`, holder: serial.holder };
+}
+
+function put({ view, newId }, list, { itemId, serialId }) {
+  const listed = !serialId && list.lines.find((line) => line.itemId === itemId);
+  if (listed) return withOneMore(list, listed);
+  return withLine(list, { id: newId(), itemId, serialId, amount: "1", inPieces: usuallyInPieces(view.item(itemId)) });
+}
+
+/** Adds one of the thing that is meant, or asks which. */
+export function issueOne(context, list, among) {
+  const choices = issuableAmong(context.view, list, among);
+  if (!choices.length) return withMiss(list, whyNot(context.view, list, among[0]));
+  if (choices.length > 1) return withLine(list, { id: context.newId(), among });
+  return put(context, list, choices[0]);
+}
+
+/** Scanning a serial's own label answers the question that its item's label raised. */
+export function withoutAnswered(list, [{ itemId, serialId }]) {
+  const asksForIt = (line) => isQuestion(line) && line.among.some((target) => target.itemId === itemId);
+  const question = serialId && list.lines.find(asksForIt);
+  return question ? withoutLine(list, question.id) : list;
+}
+
+/** The next person's label must not take over a list that was never confirmed. */
+export function issueTo({ view }, list, { id, name }) {
+  const current = list.name.trim() && (findPerson(view.state, { toFrom: list.name }) ?? { name: list.name });
+  if (current && current.id !== id && list.lines.length) {
+    return withMiss(list, { reason: "anotherPerson", name, holder: current.name });
+  }
+  return { ...list, name };
+}

@@ -1,0 +1,77 @@
+import { isLent } from "@benchstock/domain/items.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { loansOfItem, loansOfPerson } from "../loans.js";
+import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
+
+const loansAmong = (view, among) =>
+  among.flatMap(({ itemId, serialId, loanId }) =>
+    loansOfItem(view, itemId).filter((loan) => (loanId ? loan.id === loanId : !serialId || loan.serialId === serialId)),
+  );
+
+const isAllListed = ({ lines }, loan) =>
+  lines.filter(({ loanId }) => loanId === loan.id).reduce((sum, line) => sum + amountOn(line), 0) >= loan.quantity;
+
+/** The open loans of some targets that are not yet all on the list, oldest first. */
+export const returnableAmong = (view, list, among) =>
+  loansAmong(view, among).filter((loan) => !isAllListed(list, loan));
+
+const lineOf = ({ id: loanId, itemId, serialId, personId }, id, quantity) => ({
+  ...{ id, loanId, itemId, serialId, personId },
+  amount: String(quantity),
+});
+
+function put({ newId }, list, loan) {
+  const listed = list.lines.find(({ loanId, cause }) => loanId === loan.id && !cause);
+  return listed ? withOneMore(list, listed) : withLine(list, lineOf(loan, newId(), 1));
+}
+
+/** Two serials are different things, while one person's loans of a tool are settled oldest first. */
+const areAlike = (loans) =>
+  new Set(loans.map(({ personId, itemId, serialId }) => [personId, itemId, serialId].join())).size === 1;
+
+/** The loan that a scan settles with no question: the chosen person's, or the only holder's. */
+function loanMeant(view, list, among) {
+  const open = returnableAmong(view, list, among);
+  const chosen = open.filter(({ personId }) => personId === list.holderId);
+  if (chosen.length) return areAlike(chosen) && chosen[0];
+  return areAlike(loansAmong(view, among)) && open[0];
+}
+
+/** Takes back one of the thing that is meant, or asks whose it is. */
+export function returnOne(context, list, among) {
+  const { view, newId } = context;
+  const loan = loanMeant(view, list, among);
+  if (loan) return put(context, list, loan);
+  if (returnableAmong(view, list, among).length) return withLine(list, { id: newId(), among });
+  const [{ itemId, serialId }] = among;
+  const item = view.item(itemId);
+  const name = [item.nomenclature, view.serial(serialId)?.serialNumber].filter(Boolean).join(" ");
+  if (loansAmong(view, among).length) return withMiss(list, { reason: "listed", name });
+  return withMiss(list, { reason: isLent(item) ? "notOut" : "notLent", name, itemId, serialId });
+}
+
+/** Saying whose one tool is also settles the other open questions about what that person holds. */
+export function returnOn(context, list, loan) {
+  let answered = put(context, { ...list, holderId: loan.personId }, loan);
+  for (const { id, among } of list.lines.filter(isQuestion)) {
+    const meant = loanMeant(context.view, answered, among);
+    if (meant) answered = put(context, withoutLine(answered, id), meant);
+  }
+  return answered;
+}
+
+/** Lists all that a person holds, ticked. A loan that is partly listed stays as it was counted. */
+export function returnAllOf({ view, newId }, list, { id: holderId, name }) {
+  const loans = loansOfPerson(view, holderId).filter(({ item }) => can(view.actor, "turnIn", item.sectionId));
+  if (!loans.length) return withMiss(list, { reason: "holdsNothing", name });
+  const unlisted = loans.filter(({ id }) => !list.lines.some(({ loanId }) => loanId === id));
+  const isCovered = ({ among }) => loansAmong(view, among).some(({ id }) => unlisted.some((loan) => loan.id === id));
+  const kept = list.lines.filter((line) => !isQuestion(line) || !isCovered(line));
+  return { ...list, holderId, lines: [...unlisted.map((loan) => lineOf(loan, newId(), loan.quantity)), ...kept] };
+}
+
+export const withoutHolder = (list, personId) => ({
+  ...list,
+  holderId: list.holderId === personId ? null : list.holderId,
+  lines: list.lines.filter((line) => line.personId !== personId),
+});

@@ -1,0 +1,103 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Fill, IconButton, Notice, Row, SearchField, Stack, Text } from "../../components/Common";
+import { LoanRow } from "../../components/Loans/LoanRow";
+import { OpenCamera } from "../../components/Scanner/OpenCamera";
+import { useSettled } from "../../hooks/useSettled";
+import { returnOne } from "../../queries/counter/returning";
+import { RIGHT_FOR_MODE, withTargets } from "../../queries/counter/scans";
+import { listLoans, searchLoans } from "../../queries/loans";
+import { lookUp } from "../../queries/lookup";
+import { TargetRow } from "./TargetRow";
+
+const SHOWN = 8;
+
+/** What the member could hand over of all that some words find. In a return, each has its `loan`. */
+function find(view, mode, query) {
+  if (!query.trim()) return { targets: [] };
+  const may = ({ itemId }) => can(view.actor, RIGHT_FOR_MODE[mode], view.item(itemId).sectionId);
+  if (mode === "return") {
+    const loans = searchLoans(query, listLoans(view)).filter(may);
+    return { targets: loans.map((loan) => ({ itemId: loan.itemId, loanId: loan.id, loan })) };
+  }
+  const { serials, items, near } = lookUp(view, query);
+  const targets = [
+    ...serials.map(({ itemId, id }) => ({ itemId, serialId: id })),
+    ...items.map(({ id }) => ({ itemId: id })),
+  ];
+  return { targets: targets.filter(may), near, isElsewhere: targets.length > 0 };
+}
+
+function Results({ view, found: { targets, near, isElsewhere }, onPick }) {
+  const { t } = useTranslation();
+  if (!targets.length) return <Text tone="quiet">{t(`counter.search.${isElsewhere ? "elsewhere" : "none"}`)}</Text>;
+  return (
+    <Stack gap="xs" role="group" aria-label={t("counter.search.results")}>
+      {near && <Notice tone="caution" icon="search" message={t("inventory.near")} />}
+      {targets.slice(0, SHOWN).map(({ loan, ...target }) => {
+        const row = { view, variant: "tinted", icon: "plus", chevron: false, onPress: () => onPick(target) };
+        const key = Object.values(target).join();
+        return loan ? (
+          <LoanRow key={key} {...row} loan={loan} title={`${loan.item.nomenclature} · ${loan.holder}`} />
+        ) : (
+          <TargetRow key={key} {...row} target={target} />
+        );
+      })}
+      {targets.length > SHOWN && (
+        <Text variant="small" tone="quiet">
+          {t("inventory.shownOf", { shown: SHOWN, total: targets.length })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** The search and the camera. Both stay ready for the next thing. */
+export function Finder({ counter, view }) {
+  const { t } = useTranslation();
+  const { mode } = counter;
+  const [input, setInput] = useState(null);
+  const [typed, setTyped] = useState("");
+  const [isScanning, setScanning] = useState(false);
+  const query = useSettled(typed);
+  const found = useMemo(() => find(view, mode, query), [view, mode, query]);
+
+  function pick({ itemId, serialId, loanId }) {
+    const add = loanId ? returnOne : withTargets;
+    counter.take((list, context) => add(context, list, [{ itemId, serialId, loanId }]));
+    setTyped("");
+    input?.focus();
+  }
+
+  /** Enter takes an exact number, or the only thing found. */
+  function submit({ nativeEvent: { text } }) {
+    if (!text.trim()) return;
+    const { targets, near } = find(view, mode, text);
+    if (targets.length && !counter.isWanted(text)) return targets.length === 1 && !near && pick(targets[0]);
+    counter.scan(text);
+    setTyped("");
+  }
+
+  return (
+    <Stack gap="sm">
+      <Row gap="sm">
+        <Fill>
+          <SearchField
+            ref={setInput}
+            label={t(`counter.search.${mode}`)}
+            blurOnSubmit={false}
+            {...counter.watch({ value: typed, onChange: setTyped, onSubmitEditing: submit })}
+          />
+        </Fill>
+        <IconButton
+          icon={isScanning ? "camera-off" : "camera"}
+          label={t(isScanning ? "counter.closeCamera" : "catalog.camera.open")}
+          onPress={() => setScanning(!isScanning)}
+        />
+      </Row>
+      {!!query.trim() && <Results view={view} found={found} onPick={pick} />}
+      {isScanning && <OpenCamera onScan={counter.scan} />}
+    </Stack>
+  );
+}

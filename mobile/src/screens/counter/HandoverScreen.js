@@ -1,0 +1,76 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { loadHandover } from "../../actions/handovers";
+import { TransactionRow } from "../../components/Cards/TransactionRow";
+import { Banner, Card, ErrorNotice, ListRow, Notice, Page, Spinner, Text } from "../../components/Common";
+import { Signature } from "../../components/Handovers/Signature";
+import { useLoad } from "../../hooks/useLoad";
+import { useIsOffline, useView } from "../../hooks/useSnapshot";
+import { handoverWithId } from "../../queries/handovers";
+import { formatDateTime } from "../../utils/dates";
+import { describeHandover, describeLineOfList, unsignedLines } from "../../utils/handovers";
+import { PrintButton } from "./PrintButton";
+import { handoverReceipt } from "./receipts";
+
+function SignatureCard({ signature, lines }) {
+  const { t } = useTranslation();
+  const unsigned = unsignedLines(lines, signature).map(({ nomenclature }) => nomenclature);
+  const signed = t("counter.handover.signed", { ...signature, time: formatDateTime(signature.signedAt) });
+  return (
+    <Card title={t("counter.handover.signature")}>
+      <Signature path={signature.path} label={signed} />
+      <Text variant="small" tone="quiet">
+        {signed}
+      </Text>
+      {unsigned.length > 0 && (
+        <Notice tone="caution" message={t("counter.handover.unsigned", { names: unsigned.join("; ") })} />
+      )}
+    </Card>
+  );
+}
+
+/** One handover: its lines, those that were refused, and its signature. */
+export function HandoverScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { handoverId } = route.params;
+  const view = useView();
+  const isOffline = useIsOffline();
+  const server = useLoad(
+    useCallback(async () => (isOffline ? null : loadHandover(handoverId)), [handoverId, isOffline]),
+  );
+  const handover = handoverWithId(view, handoverId, server.data);
+  const { lines, refused, signature } = handover;
+  const personIds = [...new Set(lines.map(({ personId }) => personId).filter(Boolean))];
+  const footer = lines.length > 0 && (
+    <PrintButton label={t("counter.handover.print")} documentOf={(facts) => handoverReceipt(handover, facts)} />
+  );
+  return (
+    <Page title={t("counter.handover.title")} footer={footer}>
+      {lines.length > 0 && <Banner slim {...describeHandover(lines)} />}
+      {!lines.length &&
+        !refused.length &&
+        (server.loading ? <Spinner /> : <Notice message={t("counter.handover.none")} />)}
+      {!isOffline && <ErrorNotice error={server.error} onRetry={server.retry} />}
+      {refused.map(({ id, change, subjects, message, ...about }) => (
+        <Notice
+          key={id}
+          tone="caution"
+          title={describeLineOfList(change, { ...view.item(about.itemId), ...about, ...subjects?.[0] })}
+          message={message}
+          action={{ label: t("queue.reviewsTitle"), onPress: () => navigation.navigate("Reviews") }}
+        />
+      ))}
+      {lines.map((line) => (
+        <TransactionRow key={line.id} showItem transaction={line} />
+      ))}
+      {signature && <SignatureCard {...{ signature, lines }} />}
+      {personIds.length === 1 && (
+        <ListRow
+          icon="user"
+          title={t("loans.allOf", { name: view.state.person(personIds[0])?.name ?? lines[0].toFrom })}
+          onPress={() => navigation.navigate("Person", { personId: personIds[0] })}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,111 @@
+import { CAUSES } from "@benchstock/domain/custody.js";
+import { isLent, isLow } from "@benchstock/domain/items.js";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
+import { PastDueCheck } from "../../components/Due/PastDueField";
+import { CountIn } from "../../components/Movement/CountIn";
+import { Stepper } from "../../components/Movement/QuantityField";
+import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
+import { joinFacts } from "../../utils/quantities";
+import { formatWithPieces, spellOutUnit } from "../../utils/units";
+import { LineCard } from "./LineCard";
+import { factsOf } from "./TargetRow";
+
+function Amount({ counter, line, item, set, children }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm">
+      <Stepper
+        compact
+        label={t("counter.line.quantity", { name: item.nomenclature })}
+        isWhole={line.inPieces || isLent(item)}
+        style={styles.stepper}
+        {...counter.watch({ value: line.amount, onChange: (amount) => set({ amount }) })}
+      />
+      {children}
+    </Row>
+  );
+}
+
+function IssueLine({ serial, remaining, card, ...parts }) {
+  const { t } = useTranslation();
+  const { line, item, set } = parts;
+  const isShort = isLow({ ...item, quantity: remaining });
+  const status = remaining !== undefined && (
+    <Text variant="small" tone={isShort ? "caution" : "text"}>
+      {t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) })}
+    </Text>
+  );
+  return (
+    <LineCard {...card} facts={factsOf(item, serial)} status={status}>
+      {!serial && (
+        <Amount {...parts}>
+          <Text variant="small">{line.inPieces ? t("units.inPieces") : spellOutUnit(item.unitOfIssue)}</Text>
+        </Amount>
+      )}
+      <CountIn item={item} value={!!line.inPieces} onChange={(inPieces) => set({ inPieces })} />
+      <PastDueCheck {...{ item, serial }} value={line.pastDueOn} onChange={(pastDueOn) => set({ pastDueOn })} />
+    </LineCard>
+  );
+}
+
+function ReturnLine({ serial, loan, card, ...parts }) {
+  const { t } = useTranslation();
+  const { counter, line, set } = parts;
+  const hasSeveral = loan?.quantity > 1 || line.amount !== "1";
+  const amount = serial
+    ? t("inventory.serialNumbered", serial)
+    : loan?.quantity > 1 && t("counter.line.out", { count: loan.quantity });
+  const tick = (
+    <IconButton
+      role="checkbox"
+      aria-checked={!line.isKept}
+      icon={line.isKept ? "square" : "check-square"}
+      label={t("counter.line.comesBack", { name: card.title })}
+      onPress={() => set({ isKept: !line.isKept })}
+    />
+  );
+  function mark(cause) {
+    if (line.cause) return set({ cause: cause === line.cause ? null : cause });
+    counter.update((list, { newId }) => withOneMarked(list, line.id, { cause, newId }));
+  }
+  return (
+    <LineCard {...card} leading={tick} facts={joinFacts(loan?.holder, amount, loan?.jobRef)}>
+      {!line.isKept && (
+        <Row wrap gap="sm">
+          {hasSeveral && <Amount {...parts} />}
+          {CAUSES.map((cause) => (
+            <Chip
+              key={cause}
+              label={t(`counter.causes.${cause}`)}
+              selected={cause === line.cause}
+              onPress={() => mark(cause)}
+            />
+          ))}
+        </Row>
+      )}
+      {!line.isKept && !!line.cause && (
+        <TextField
+          compact
+          label={t("counter.line.note")}
+          {...counter.watch({ value: line.note ?? "", onChange: (note) => set({ note }) })}
+        />
+      )}
+    </LineCard>
+  );
+}
+
+/** It takes the rows themselves and no view, so that a scan draws only its own line. */
+export const Line = memo(function Line({ error, ...parts }) {
+  const { t } = useTranslation();
+  const { counter, line, item } = parts;
+  const set = (fields) => counter.update((list) => withLineChanged(list, line.id, fields));
+  const onRemove = () => counter.update((list) => withoutLine(list, line.id));
+  const card = { title: item?.nomenclature ?? t("queue.unknownItem"), error, onRemove };
+  const Kind = line.loanId ? ReturnLine : IssueLine;
+  return item ? <Kind {...parts} set={set} card={card} /> : <LineCard {...card} />;
+});
+
+const styles = StyleSheet.create({ stepper: { width: 224 } });

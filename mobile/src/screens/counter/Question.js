@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { ShortList } from "../../components/Inventory/ShortList";
+import { LoanRow } from "../../components/Loans/LoanRow";
+import { issuableAmong, issueOne } from "../../queries/counter/issuing";
+import { withoutLine } from "../../queries/counter/list";
+import { returnableAmong, returnOn } from "../../queries/counter/returning";
+import { textOfLoan } from "../../queries/loans";
+import { LineCard } from "./LineCard";
+import { factsOf, TargetRow } from "./TargetRow";
+
+const CHOICE = { variant: "tinted", chevron: false };
+
+/** A scan that could mean several things. It waits in the list, so that scanning can go on. */
+export function Question({ counter, view, line: { id, among }, lines, isLate }) {
+  const { t } = useTranslation();
+  const isIssue = counter.mode === "issue";
+  const answer = (add, choice) => () => counter.take((list, context) => add(context, withoutLine(list, id), choice));
+  const isOneItem = among.every(({ itemId }) => itemId === among[0].itemId);
+  const list = { searchLabel: t("counter.question.search"), searchProps: counter.watch };
+  const textOfTarget = ({ itemId, serialId }) =>
+    `${view.item(itemId).nomenclature} ${factsOf(view.item(itemId), view.serial(serialId))}`;
+  return (
+    <LineCard
+      isAsking
+      title={t(`counter.question.${counter.mode}`)}
+      facts={isOneItem && view.item(among[0].itemId)?.nomenclature}
+      error={isLate && t("counter.question.unanswered")}
+      onRemove={() => counter.update((before) => withoutLine(before, id))}
+    >
+      {isIssue ? (
+        <ShortList {...list} rows={issuableAmong(view, { lines }, among)} textOf={textOfTarget}>
+          {(target) => (
+            <TargetRow
+              key={target.serialId ?? target.itemId}
+              {...{ ...CHOICE, view, target }}
+              onPress={answer(issueOne, [target])}
+            />
+          )}
+        </ShortList>
+      ) : (
+        <ShortList {...list} rows={returnableAmong(view, { lines }, among)} textOf={textOfLoan}>
+          {(loan) => (
+            <LoanRow
+              key={loan.id}
+              {...{ ...CHOICE, view, loan }}
+              title={isOneItem ? loan.holder : `${loan.holder} · ${loan.item.nomenclature}`}
+              onPress={answer(returnOn, loan)}
+            />
+          )}
+        </ShortList>
+      )}
+    </LineCard>
+  );
+}

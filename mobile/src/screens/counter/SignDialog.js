@@ -1,0 +1,37 @@
+import { subjectsOfChange } from "@benchstock/domain/changes/index.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Dialog, ErrorNotice, Row, Text } from "../../components/Common";
+import { SignaturePad } from "../../components/Handovers/Signature";
+import { describeLineOfList } from "../../utils/handovers";
+
+/** What is being signed for scrolls, and the pad does not, so that a stroke never moves the page. */
+export function SignDialog({ view, signing: { name, changes }, confirm, onClose }) {
+  const { t } = useTranslation();
+  const [path, setPath] = useState("");
+  const footer = (
+    <>
+      <SignaturePad label={t("counter.sign.pad")} path={path} onChange={setPath} />
+      <ErrorNotice error={confirm.error} />
+      <Row gap="sm">
+        <Button variant="secondary" label={t("counter.sign.clear")} disabled={!path} onPress={() => setPath("")} />
+        <Button
+          icon="check"
+          label={t("counter.sign.confirm")}
+          disabled={!path}
+          style={{ flex: 1 }}
+          onPress={() => confirm.run({ name, path })}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Dialog title={t("counter.sign.title", { name })} onClose={onClose} footer={footer}>
+      {changes.map((change) => (
+        <Text key={change.clientId} variant="small">
+          {describeLineOfList(change, subjectsOfChange(view.state, change)[0])}
+        </Text>
+      ))}
+    </Dialog>
+  );
+}

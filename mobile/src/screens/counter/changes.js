@@ -1,0 +1,97 @@
+import { invalidField, Refusal } from "@benchstock/domain/errors.js";
+import { MAX_HANDOVER_LINES } from "@benchstock/domain/handovers.js";
+import { idFrom } from "@benchstock/domain/ids.js";
+import { isLent } from "@benchstock/domain/items.js";
+import { quantityOfPieces } from "@benchstock/domain/pieces.js";
+import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import * as v from "valibot";
+import { acknowledgedDay } from "../../components/Due/PastDueField";
+import { i18n } from "../../i18n";
+import { isQuestion, tickedLines } from "../../queries/counter/list";
+import { loanWithId } from "../../queries/loans";
+import { personFields } from "../../queries/people";
+import { previewChanges } from "../../sync/prepare";
+import { dueAtOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
+import { turnInOf } from "../../utils/loans";
+
+function quantityOf({ amount, inPieces }, item) {
+  const { issues, output } = v.safeParse(typedQuantitySchema, amount);
+  if (issues) throw invalidField("quantity", issues[0].message);
+  if (inPieces && !Number.isInteger(output)) throw invalidField("quantity", i18n.t("units.wholePieces"));
+  return inPieces ? quantityOfPieces(item, output) : output;
+}
+
+function issueOf(view, line, common) {
+  const { itemId, serialId } = line;
+  const item = view.item(itemId);
+  if (!item) throw new Refusal("item_deleted");
+  return {
+    ...{ kind: "transaction", type: "issue", itemId, serialId, ...common },
+    quantity: quantityOf(line, item),
+    dueAt: isLent(item) ? common.dueAt : undefined,
+    pastDueOn: acknowledgedDay(item, view.serial(serialId), line.pastDueOn),
+  };
+}
+
+function returnOf(view, line) {
+  const loan = loanWithId(view, line.loanId);
+  if (!loan) throw new Refusal("not_signed_out", { message: i18n.t("counter.line.closed") });
+  const { cause, note } = line;
+  const quantity = quantityOf(line, loan.item);
+  return cause ? { kind: "incident.report", loanId: loan.id, cause, note, quantity } : turnInOf(loan, { quantity });
+}
+
+/** Each ticked line's `{change, effect}` or `{refusal}` by its id, in the order that they were added. */
+function tryLines(view, list) {
+  const { mode, name, jobRef, due } = list;
+  const common = { ...personFields(view, name), jobRef, dueAt: dueAtOf(due ?? USUAL_DUE_CHOICE, view.now()) };
+  const trials = new Map();
+  for (const line of tickedLines(list).reverse()) {
+    try {
+      const change = (mode === "issue" ? issueOf : returnOf)(view, line, common);
+      trials.set(line.id, { change: { ...change, clientId: line.id } });
+    } catch (refusal) {
+      if (!(refusal instanceof Refusal)) throw refusal;
+      trials.set(line.id, { refusal });
+    }
+  }
+  const readable = [...trials.values()].filter(({ change }) => change);
+  const changes = readable.map(({ change }) => change);
+  previewChanges(view, changes).forEach((preview, at) => Object.assign(readable[at], preview));
+  return trials;
+}
+
+/** The lines' trials before anyone is named, so that each can say what will remain. */
+export const previewLines = (view, mode, lines) => tryLines(view, { mode, lines, name: "?", jobRef: "?" });
+
+/** The same lines give the same id, however often they are confirmed. */
+const handoverIdOf = (lineIds) => idFrom("handover", ...lineIds);
+
+/** The list as `{changes}`, or as `{problem}` with any `details` of the person and the job. */
+export function readList(view, list) {
+  if (list.lines.some(isQuestion)) return { problem: i18n.t("counter.problems.question") };
+  if (tickedLines(list).length > MAX_HANDOVER_LINES) {
+    return { problem: i18n.t("counter.problems.tooMany", { count: MAX_HANDOVER_LINES }) };
+  }
+  const trials = [...tryLines(view, list).values()];
+  const refusals = trials.flatMap(({ refusal }) => refusal ?? []);
+  if (refusals.length) {
+    const { toFrom, jobRef } = Object.assign({}, ...refusals.map(({ details }) => details));
+    return { problem: toFrom ?? jobRef ?? i18n.t("counter.problems.line"), details: { toFrom, jobRef } };
+  }
+  const handoverId = handoverIdOf(trials.map(({ change }) => change.clientId));
+  return { changes: trials.map(({ change }) => ({ ...change, handoverId })) };
+}
+
+/** Who would sign for a list: the person, or the one holder of all that comes back. Otherwise null. */
+export function signerOf(view, list) {
+  if (list.mode === "issue") return personFields(view, list.name).toFrom;
+  const holders = new Set(tickedLines(list).map(({ loanId }) => loanWithId(view, loanId)?.holder));
+  return holders.size === 1 ? [...holders][0] : null;
+}
+
+export function withSignature(changes, { name, path }) {
+  const [{ handoverId }] = changes;
+  const lineIds = changes.map(({ clientId }) => clientId);
+  return [...changes, { kind: "handover.sign", clientId: idFrom(handoverId, "sign"), handoverId, name, path, lineIds }];
+}

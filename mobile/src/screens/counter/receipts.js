@@ -1,0 +1,66 @@
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { i18n } from "../../i18n";
+import { loansOfPerson } from "../../queries/loans";
+import { formatDateTime } from "../../utils/dates";
+import { formatDueTime } from "../../utils/dueBack";
+import { describeHandover, unsignedLines } from "../../utils/handovers";
+import { amountOf } from "../../utils/loans";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { pagesHtml } from "../inspection/sheets/pages";
+
+const text = (key, values) => i18n.t(`counter.receipt.${key}`, values);
+
+const columnsOf = (widths) =>
+  Object.entries(widths).map(([name, width]) => ({ heading: text(`columns.${name}`), width }));
+
+const pageFacts = ({ view, membership, syncedAt }) => [
+  joinFacts(membership.orgName, membership.unitCode),
+  joinFacts(
+    i18n.t("inspection.page.printed", { time: formatDateTime(view.now()) }),
+    syncedAt && i18n.t("inspection.page.synced", { time: formatDateTime(syncedAt) }),
+  ),
+];
+
+const tableOf = (widths, rows) => ({
+  caption: text("lines", { count: rows.length }),
+  columns: columnsOf(widths),
+  rows,
+});
+
+const nameOf = (row, item) =>
+  joinFacts(row.nomenclature, item && (formatStockNumber(item) ?? item.partNumber), row.pending && text("unsent"));
+
+/** Everything that a person holds, in every section, with a line to sign on. */
+export function holdingsReceipt(person, device) {
+  const rows = loansOfPerson(device.view, person.id).map((loan) => [
+    nameOf({ ...loan.item, pending: loan.pending }, loan.item),
+    amountOf(loan),
+    loan.jobRef,
+    formatDateTime(loan.since),
+    loan.dueAt ? formatDueTime(loan.dueAt) : "",
+  ]);
+  return pagesHtml({
+    title: text("holdings"),
+    facts: [text("heldBy", person), ...pageFacts(device)],
+    tables: [tableOf({ item: null, amount: 15, job: 13, since: 13, due: 13 }, rows)],
+  });
+}
+
+/** One handover, with its signature if it has one. */
+export function handoverReceipt({ lines, signature }, device) {
+  const { title, subtitle } = describeHandover(lines);
+  const unsigned = signature ? unsignedLines(lines, signature) : [];
+  const rows = lines.map((line) => [
+    joinFacts(nameOf(line, device.view.item(line.itemId)), unsigned.includes(line) && text("unsigned")),
+    line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatQuantity(line.quantity, line.unitOfIssue),
+    i18n.t(`inventory.types.${line.type}`),
+    line.toFrom,
+    joinFacts(line.jobRef, line.note),
+  ]);
+  return pagesHtml({
+    title: text("handover"),
+    facts: [joinFacts(title, subtitle), ...pageFacts(device)],
+    tables: [tableOf({ item: null, amount: 15, type: 9, person: 16, job: 16 }, rows)],
+    signed: signature && { ...signature, date: formatDateTime(signature.signedAt) },
+  });
+}

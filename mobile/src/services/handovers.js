@@ -1,0 +1,1 @@
+export const fetchHandover = (client, id) => client.get(`/handovers/${id}`);
