@@ -62,7 +62,7 @@ function SerialForm({ view, item, serial, review, params, title }) {
       {!opened && <OrderField {...{ form, view, item }} />}
       <FormChips
         {...named("status")}
-        hint={t("inventory.hints.status")}
+
         options={statuses.map((value) => ({ value, label: t(`inventory.serialStatuses.${value}`) }))}
       />
       {changesStatus && <FormText {...named("note")} hint={t("inventory.hints.statusNote")} />}
