@@ -118,3 +118,22 @@ test("a looked-up serial goes into the main Issue and Turn-in, and no other take
   expect(await linesOf(item, "turn_in")).toMatchObject([{ serialNumber: "S-2", delta: 0 }]);
   expect(await stockOf(item)).toEqual([1, 1, 0]);
 });
+
+test("a serial's turn-in that was refused lands after it has gone out again, and leaves the new loan open", async () => {
+  const [item, serial] = await addSerials("S-1");
+  const loan = await lend(item, "Test driver", { serialId: serial.id });
+  await standIn.enterAs(standIn.unit.maintainer);
+  const reviewId = newId();
+  const back = { type: "turn_in", itemId: item.id, serialId: serial.id, toFrom: "Test driver", jobRef: "WO-1" };
+  await submitChange({ ...back, kind: "transaction", clientId: reviewId, undoes: loan.id });
+  await takeBack(item, "Test driver", { serialId: serial.id });
+  await lend(item, "SGT Example", { serialId: serial.id });
+  await syncRound();
+  await renderScreen("TurnIn", { params: { itemId: item.id, reviewId } });
+  await expectShown(/Its loan has been closed/);
+  expect(chosen()).toEqual([]);
+  await press(/never signed out here/, "radio");
+  await confirm();
+  expect((await admin().get("/reviews")).reviews).toEqual([]);
+  expect((await admin().get("/signed-out")).holdings).toMatchObject([{ holder: "SGT Example" }]);
+});

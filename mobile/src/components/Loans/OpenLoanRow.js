@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loanWithId } from "../../queries/loans";
+import { space } from "../../styles/tokens";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { Button } from "../Common";
@@ -35,7 +36,7 @@ export function OpenLoanRow({ onOpen, ...row }) {
     <LoanRow
       {...row}
       onPress={() => onOpen(row.loan)}
-      action={turnIn && <Button compact variant="secondary" {...turnIn} />}
+      action={turnIn && <Button compact variant="secondary" style={{ marginLeft: space.sm }} {...turnIn} />}
     />
   );
 }

@@ -24,14 +24,15 @@ export function valuesOfLoan(loan) {
   return { quantity: String(quantity), toFrom, jobRef };
 }
 
-/** What keeps a refused turn-in from being sent as it was: its issue is "open" or "dismissed" in review, or "closed". */
+/** Why a refused turn-in cannot be sent as it was, as a key under `loans.turnInForm.refused`; or null. */
 export function obstacleOf({ view, item, review }) {
   const undoes = attemptOf(review)?.undoes;
   if (!undoes) return null;
   const reviewState = view.review(undoes)?.state;
   if (reviewState && reviewState !== "replaced") return reviewState;
   const id = standingId(view.state, undoes);
-  return (isLent(item) ? !loanWithId(view, id) : isUndone(view, { id })) ? "closed" : null;
+  if (isLent(item)) return loanWithId(view, id) ? null : "closed";
+  return isUndone(view, { id }) ? "undone" : null;
 }
 
 /** The serials that may come back with no loan. That of a refused turn-in may have gone out again since. */
@@ -71,7 +72,7 @@ export function openingValues(subject) {
 /** A consumable's turn-in names an issue only as its Undo, and stops doing so once that can never land. */
 function undoneIssue(subject) {
   const { undoes, isUndo } = attemptOf(subject.review) ?? {};
-  return ["dismissed", "closed"].includes(obstacleOf(subject)) ? {} : { undoes, isUndo };
+  return ["dismissed", "undone"].includes(obstacleOf(subject)) ? {} : { undoes, isUndo };
 }
 
 function closedLoan({ view, review }, { loanId, serialStatus }) {

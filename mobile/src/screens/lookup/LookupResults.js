@@ -49,7 +49,7 @@ function PersonRow({ view, person: { id, name } }) {
       icon="user"
       title={name}
       subtitle={t("catalog.lookup.loans", { count })}
-      onPress={() => navigate("SignedOut", { person: id })}
+      onPress={() => navigate("Person", { personId: id })}
     />
   );
 }
