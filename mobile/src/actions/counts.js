@@ -1,7 +1,7 @@
 import { MAX_LINES_PER_BIN } from "@benchstock/domain/changes/countLines.js";
-import { isSerialized } from "@benchstock/domain/items.js";
 import { newId } from "../platform/ids";
 import { lineOfItem, shiftCheckUnderWay } from "../queries/counts";
+import { serialsOnHand } from "../queries/loans";
 import { fetchCount, fetchCountPage } from "../services/counts";
 import { currentEngine } from "../stores/engines";
 import { currentClient } from "../stores/session";
@@ -33,16 +33,15 @@ export async function openShiftCheck(sectionId) {
   return clientId;
 }
 
-const onHandSerialIds = (view, itemId) =>
-  view.state.serialsOf(itemId).flatMap(({ id, status }) => (status === "on_hand" ? [id] : []));
+export const seenSerials = (itemId, serials) => ({
+  itemId,
+  counted: serials.length,
+  serialIds: serials.map(({ id }) => id),
+});
 
-export const seenSerials = (itemId, serialIds) => ({ itemId, counted: serialIds.length, serialIds });
-
-/** The line that agrees with what a view shows of an item. */
-export const matching = (view, item) =>
-  isSerialized(item)
-    ? seenSerials(item.id, onHandSerialIds(view, item.id))
-    : { itemId: item.id, counted: item.quantity };
+/** The line that agrees with what is shown of an item and, if it has them, its `serials`. */
+export const matching = (item, serials) =>
+  serials ? seenSerials(item.id, serials) : { itemId: item.id, counted: item.quantity };
 
 let lastSave = Promise.resolve();
 
@@ -57,9 +56,11 @@ export const recordLine = (countId, line) => inTurn(() => submitLine(countId, li
 export const recordSerial = (countId, { id: serialId, itemId }, isSeen) =>
   inTurn(() => {
     const view = currentView();
-    const ticked = new Set(lineOfItem(view, countId, itemId)?.serials?.flatMap(({ id, seen }) => (seen ? [id] : [])));
-    const serialIds = onHandSerialIds(view, itemId).filter((id) => (id === serialId ? isSeen : ticked.has(id)));
-    return submitLine(countId, seenSerials(itemId, serialIds));
+    const ticked = new Set(
+      lineOfItem(view, countId, itemId)?.serials?.flatMap((serial) => (serial.seen ? [serial.id] : [])),
+    );
+    const seen = serialsOnHand(view, itemId).filter(({ id }) => (id === serialId ? isSeen : ticked.has(id)));
+    return submitLine(countId, seenSerials(itemId, seen));
   });
 
 /** Records the lines of a bin, but for those that someone has already counted. */

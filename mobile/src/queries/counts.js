@@ -1,6 +1,8 @@
 import { idOfCountLine, withLateMovements } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck, itemsInScope, keyOfBin } from "@benchstock/domain/counts/scope.js";
+import { isSerialized } from "@benchstock/domain/items.js";
 import { compareKeys } from "@benchstock/domain/order.js";
+import { serialsOnHand } from "./loans.js";
 
 const SHARED_SHIFT_CHECK_MS = 2 * 3600 * 1000;
 
@@ -35,6 +37,9 @@ export function lineOfItem(view, countId, itemId) {
   const line = view.state.countLine(idOfCountLine(countId, itemId));
   return line && withLateMovements(view.state, line);
 }
+
+/** A serialized item's serials that should be on the shelf; null for any other item. */
+export const shelvedSerials = (view, item) => (isSerialized(item) ? serialsOnHand(view, item.id) : null);
 
 /** The `items` that an open count asks for, in no order, and those of them that are still `uncounted`. */
 export function progressOf({ state }, count) {

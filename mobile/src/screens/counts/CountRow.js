@@ -1,6 +1,5 @@
-import { differs } from "@benchstock/domain/counts/lines.js";
-import { isSerialized } from "@benchstock/domain/items.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
@@ -26,20 +25,18 @@ export function BinHeading({ location, left, total, onAllPresent }) {
   );
 }
 
-function LinePill({ line, isBlind }) {
-  const { t } = useTranslation();
-  const counted = t("counts.counted", { quantity: formatQuantity(line.counted) });
-  if (isBlind) return <Pill icon="check" label={counted} />;
-  if (!differs(line)) return <Pill tone="good" icon="check" label={counted} />;
-  return <Pill tone="caution" icon="alert-triangle" label={`${counted} (${formatDelta(line.difference)})`} />;
+function LinePill({ counted, difference, isBlind }) {
+  const label = useTranslation().t("counts.counted", { quantity: counted });
+  if (isBlind) return <Pill icon="check" label={label} />;
+  if (difference === null) return <Pill tone="good" icon="check" label={label} />;
+  return <Pill tone="caution" icon="alert-triangle" label={`${label} (${formatDelta(difference)})`} />;
 }
 
-function SerialTicks({ view, item, line, mayCount, onSerial }) {
-  const onHand = view.serialsOf(item.id).filter(({ status }) => status === "on_hand");
-  const seenIds = new Set(line?.serials?.flatMap(({ id, seen }) => (seen ? [id] : [])));
+function SerialTicks({ serials, seen, mayCount, onSerial }) {
+  const seenIds = new Set(seen?.flatMap((serial) => (serial.seen ? [serial.id] : [])));
   return (
     <Row wrap gap="sm">
-      {onHand.map((serial) => (
+      {serials.map((serial) => (
         <Chip
           key={serial.id}
           icon={seenIds.has(serial.id) ? "check-square" : "square"}
@@ -53,13 +50,18 @@ function SerialTicks({ view, item, line, mayCount, onSerial }) {
   );
 }
 
-/** The buttons keep their places once the item is counted, so that a row never moves under a finger. */
-export function CountRow({ view, item, line, isBlind, isScanned, mayCount, onLine, onSerial, onAsk }) {
+/**
+ * A counted item has its line's `counted`, its `difference` or null if it matches, and its serials as they were `seen`.
+ * The buttons keep their places, so that a row never moves under a finger.
+ */
+export const CountRow = memo(function CountRow(props) {
+  const { item, serials, counted, difference, seen, isBlind, isScanned, mayCount, onLine, onSerial, onAsk } = props;
+  const isCounted = counted !== undefined;
   const { t } = useTranslation();
   const styles = useStyles();
   const { nomenclature, quantity, quantityOut, quantityMissing, unitOfIssue } = item;
-  const button = (key, props) => (
-    <Button compact variant="secondary" label={t(key)} fullLabel={`${t(key)}: ${nomenclature}`} {...props} />
+  const button = (key, more) => (
+    <Button compact variant="secondary" label={t(key)} fullLabel={`${t(key)}: ${nomenclature}`} {...more} />
   );
   return (
     <View
@@ -76,7 +78,7 @@ export function CountRow({ view, item, line, isBlind, isScanned, mayCount, onLin
           quantityMissing > 0 && t("counts.missing", { quantity: quantityMissing }),
         )}
       </Text>
-      {isSerialized(item) && <SerialTicks {...{ view, item, line, mayCount, onSerial }} />}
+      {!!serials && <SerialTicks {...{ serials, seen, mayCount, onSerial }} />}
       <Row gap="sm" style={styles.answer}>
         <Fill>
           <Text variant="label" tone="accent">
@@ -84,22 +86,22 @@ export function CountRow({ view, item, line, isBlind, isScanned, mayCount, onLin
               ? t("counts.inUnit", item)
               : t("counts.expected", { quantity: formatQuantity(quantity, unitOfIssue) })}
           </Text>
-          {!!line && <LinePill line={line} isBlind={isBlind} />}
+          {isCounted && <LinePill {...{ counted, difference, isBlind }} />}
         </Fill>
         {mayCount &&
-          (isSerialized(item)
+          (serials
             ? button("counts.none", { onPress: () => onLine(seenSerials(item.id, [])) })
             : button("counts.number", { onPress: () => onAsk(item) }))}
         {mayCount &&
           !isBlind &&
           button("counts.matches", {
-            variant: line ? "secondary" : "primary",
-            onPress: () => onLine(matching(view, item)),
+            variant: isCounted ? "secondary" : "primary",
+            onPress: () => onLine(matching(item, serials)),
           })}
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bin: { paddingTop: space.sm, paddingLeft: space.xs },

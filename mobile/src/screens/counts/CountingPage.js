@@ -1,4 +1,4 @@
-import { idOfCountLine } from "@benchstock/domain/counts/lines.js";
+import { differs, idOfCountLine } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
@@ -18,7 +18,7 @@ import {
   Text,
 } from "../../components/Common";
 import { confirmByTouch } from "../../platform/haptics";
-import { createCountLayout, lineOfItem, progressOf } from "../../queries/counts";
+import { lineOfItem, shelvedSerials } from "../../queries/counts";
 import { nameOfCount } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -26,6 +26,7 @@ import { BinHeading, CountRow } from "./CountRow";
 import { NumberDialog } from "./NumberDialog";
 import { placeOfScan } from "./placeOfScan";
 import { ScanBar } from "./ScanBar";
+import { useCountRows } from "./useCountRows";
 
 const typeOfRow = ({ itemIds }) => (itemIds ? "bin" : "item");
 
@@ -45,14 +46,12 @@ export function CountingPage({ view, count }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const list = useRef(null);
-  const [layOut] = useState(createCountLayout);
   const [scanned, setScanned] = useState({});
   const [asked, ask] = useState(null);
   const { save, error } = useSaving();
   const { id: countId, isBlind } = count;
   const mayCount = can(view.actor, "count", count.sectionId);
-  const { items, uncounted } = progressOf(view, count);
-  const rows = layOut(view, count, items);
+  const { rows, items, uncounted } = useCountRows(view, count);
   const progress = t("counts.progress", { done: items.length - uncounted.length, total: items.length });
   const onLine = useCallback((line) => save(recordLine(countId, line)), [save, countId]);
   const onSerial = useCallback((serial, isSeen) => save(recordSerial(countId, serial, isSeen)), [save, countId]);
@@ -81,7 +80,7 @@ export function CountingPage({ view, count }) {
       save(
         recordBin(
           countId,
-          left.map((id) => matching(view, view.item(id))),
+          left.map((id) => matching(view.item(id), shelvedSerials(view, view.item(id)))),
         ),
       );
     return (
@@ -89,18 +88,20 @@ export function CountingPage({ view, count }) {
     );
   }
 
-  const renderItem = ({ item: row }) =>
-    row.itemIds ? (
-      renderBin(row)
-    ) : (
+  function renderItem({ item: row }) {
+    if (row.itemIds) return renderBin(row);
+    const [item, line] = [view.item(row.id), lineOfItem(view, countId, row.id)];
+    if (!item) return null;
+    return (
       <CountRow
-        {...{ view, isBlind, mayCount, onLine, onSerial }}
-        item={view.item(row.id)}
-        line={lineOfItem(view, countId, row.id)}
+        {...{ item, isBlind, mayCount, onLine, onSerial }}
+        {...(line && { counted: line.counted, difference: differs(line) ? line.difference : null, seen: line.serials })}
+        serials={shelvedSerials(view, item)}
         isScanned={scanned.row?.id === row.id}
         onAsk={ask}
       />
     );
+  }
 
   const footer = (
     <>
