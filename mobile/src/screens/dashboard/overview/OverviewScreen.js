@@ -55,8 +55,8 @@ export function OverviewScreen() {
   const isOffline = useIsOffline();
   const { query, organizations, retry } = useOverview(typed);
   const { sort, onSort, isOpen, onToggle } = useTableChoices();
-  const opening = useAction(useOpenInUnit());
-  const columns = useFigureColumns(onToggle, opening.run);
+  const opening = useOpenInUnit();
+  const columns = useFigureColumns(onToggle, opening.open);
   const exporting = useAction(() =>
     saveCsv(`organizations-${dayOf(new Date())}.csv`, [toCsv(tableRows(organizations, columns, sort, () => true))]),
   );
@@ -67,7 +67,7 @@ export function OverviewScreen() {
     <TablePage
       title={t("dashboard.overview.title")}
       table={{ columns, sort, onSort, rows: query ? [] : tableRows(organizations, columns, sort, isOpen) }}
-      instead={!!query && <Matches organizations={organizations} onOpen={opening.run} />}
+      instead={!!query && <Matches organizations={organizations} onOpen={opening.open} />}
     >
       <Toolbar>
         <Banner
@@ -85,7 +85,7 @@ export function OverviewScreen() {
       </Toolbar>
       {!!query && <SearchStatus organizations={organizations} onRetry={retry} />}
       {!query && !isOffline && <NoAnswer organizations={organizations} onRetry={retry} />}
-      <ErrorNotice error={opening.error} onRetry={opening.retry} />
+      <ErrorNotice error={opening.error} />
       <ErrorNotice error={exporting.error} onRetry={exporting.run} />
     </TablePage>
   );

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CellButton, CellText, Fill, Icon } from "../../../components/Common";
@@ -43,19 +43,17 @@ function UnitCell({ row: { id, name, membership, figures, error, asOf, isCurrent
   );
 }
 
-function FigureCell({ row: { name, membership, section, figures }, figure, onOpen }) {
+const FigureCell = memo(function FigureCell({ count, figure, orgId, section, place, onOpen }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const count = figures?.[figure.name];
   if (count === undefined) return <CellText tone="quiet">–</CellText>;
   const value = t("dashboard.count", { count });
   const tone = count > 0 && figure.tone;
-  const place = section === ALL ? name : `${name}, ${membership.orgName}`;
   return (
     <CellButton
       plain
       label={t("dashboard.overview.cell", { value, figure: t(`dashboard.figures.${figure.name}`), place })}
-      onPress={() => onOpen(membership.orgId, figure.screen, { section, ...figure.params })}
+      onPress={() => onOpen(orgId, figure.screen, { section, ...figure.params })}
       style={[styles.figure, tone && { backgroundColor: toneColors(colors, tone).ground }]}
     >
       <CellText strong={!!tone} tone={tone || (count ? "text" : "quiet")}>
@@ -63,7 +61,7 @@ function FigureCell({ row: { name, membership, section, figures }, figure, onOpe
       </CellText>
     </CellButton>
   );
-}
+});
 
 /** The organization and then each figure. Where that is too wide, the name takes a line above its figures. */
 export function useFigureColumns(onToggle, onOpen) {
@@ -91,7 +89,13 @@ export function useFigureColumns(onToggle, onOpen) {
         isNumber: true,
         isCentered: true,
         sortBy: (row) => row.figures?.[figure.name],
-        render: (row) => <FigureCell {...{ row, figure, onOpen }} />,
+        render: ({ name, membership: { orgId, orgName }, section, figures }) => (
+          <FigureCell
+            count={figures?.[figure.name]}
+            place={section === ALL ? name : `${name}, ${orgName}`}
+            {...{ figure, orgId, section, onOpen }}
+          />
+        ),
       })),
       {
         key: "lastCount",

@@ -1,12 +1,13 @@
 import { NavigationContainerRefContext, useRoute } from "@react-navigation/native";
-import { useCallback, useContext } from "react";
+import { useCallback, useContext, useState } from "react";
 import { switchOrganization, useSession } from "../../../stores/session";
 
-/** Gives `open(orgId, screen, params)`, which shows a screen of any of the user's organizations. Back returns here. */
+/** `open(orgId, screen, params)` shows a screen of any of the user's organizations, and Back returns here. */
 export function useOpenInUnit() {
   const root = useContext(NavigationContainerRefContext);
   const route = useRoute();
-  return useCallback(
+  const [error, setError] = useState(null);
+  const show = useCallback(
     async (orgId, name, params) => {
       const here = { name: route.name, params: route.params };
       const isCurrent = orgId === useSession.getState().orgId;
@@ -18,4 +19,7 @@ export function useOpenInUnit() {
     },
     [root, route],
   );
+  // It stays the same between renders, so that an answer from one organization does not draw every cell again.
+  const open = useCallback((...place) => show(...place).catch(setError), [show]);
+  return { open, error };
 }
