@@ -95,7 +95,11 @@ test("an edit sends only its own fields, a count adjusts, and deletion keeps the
   await button(page, "Delete").click();
   await button(dialog(page), "Delete").click();
   await expectOnServer([]);
-  expect((await app.api.call(lead, "GET", "/transactions")).transactions).toMatchObject([{ delta: -2 }, { delta: 10 }]);
+  expect((await app.api.call(lead, "GET", "/transactions")).transactions).toMatchObject([
+    { delta: -8 },
+    { delta: -2 },
+    { delta: 10 },
+  ]);
 });
 
 test("the list opens on one's own sections, and search and filters narrow it", async () => {

@@ -13,6 +13,8 @@ export function StockChart({ view, item }) {
   // An issue dated before the receipt that covered it would dip under zero, where no shelf can go.
   const known = levels.filter((level) => level !== null).map((level) => Math.max(0, level));
   const format = (quantity) => formatQuantity(quantity, item.unitOfIssue);
+  // A bare quantity at the top of the scale could be taken for the stock.
+  const scaleOf = (top) => t("dashboard.charts.upTo", { quantity: format(top) });
   const range = t("dashboard.charts.stockRange", {
     count: known.length,
     lowest: format(Math.min(...known)),
@@ -20,7 +22,7 @@ export function StockChart({ view, item }) {
   });
   return (
     <Card title={t("dashboard.charts.stock")}>
-      <DayChart joined label={range} values={levels} mark={item.minLevel} {...{ starts, loading, format }} />
+      <DayChart joined label={range} values={levels} mark={item.minLevel} format={scaleOf} {...{ starts, loading }} />
       <Text variant="small" tone="quiet">
         {joinFacts(range, item.minLevel > 0 && t("dashboard.charts.minimumLine"))}
       </Text>

@@ -1,27 +1,30 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Field, Notice, Stack, useBoundField } from "../Common";
 import { serialFacts, serialText } from "../Inventory/SerialList";
 import { ShortList } from "../Inventory/ShortList";
 import { PickRow } from "./PickRow";
 
-/** Chooses among the serials that can move. `onPick` gets the serial. */
-export function SerialField({ form, serials, whenNone, onPick }) {
+/** Chooses among the serials that can move. The one that the form opened with comes first, so that it is in view. */
+export function SerialField({ form, serials, whenNone }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(form, "serialId");
   const label = t("inventory.movement.serial");
   const isPicked = ({ id }) => id === value;
+  const [firstId] = useState(value);
+  const rows = [...serials.filter(({ id }) => id === firstId), ...serials.filter(({ id }) => id !== firstId)];
   return (
     <Field label={label} error={error}>
       {!serials.length && <Notice tone="caution" message={whenNone} />}
       <Stack gap="sm">
-        <ShortList rows={serials} searchLabel={t("inventory.searchSerials")} textOf={serialText} isPinned={isPicked}>
+        <ShortList rows={rows} searchLabel={t("inventory.searchSerials")} textOf={serialText} isPinned={isPicked}>
           {(serial) => (
             <PickRow
               key={serial.id}
               title={serial.serialNumber}
               subtitle={serialFacts(serial)}
               isPicked={isPicked(serial)}
-              onPress={() => (onPick ? onPick(serial) : onChange(serial.id))}
+              onPress={() => onChange(serial.id)}
             />
           )}
         </ShortList>

@@ -77,12 +77,7 @@ function TransferForm({ view, item, review, params, title }) {
     <Page title={title} footer={<Footer {...{ form, view, item, common }} />}>
       <Banner slim title={item.nomenclature} subtitle={t("transfer.from", view.section(item.sectionId))} />
       {isSerialized(item) ? (
-        <SerialField
-          form={form}
-          serials={serials}
-          whenNone={t("inventory.movement.noSerials.issue")}
-          onPick={({ id }) => form.setValue("serialId", id)}
-        />
+        <SerialField form={form} serials={serials} whenNone={t("inventory.movement.noSerials.issue")} />
       ) : (
         <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}
