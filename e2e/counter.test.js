@@ -2,6 +2,7 @@ import { idOfName } from "#domain/custody.js";
 import { labelCode } from "#domain/labelCodes.js";
 import { button, dialog, eventually, expectAccessible, field, screenshot, setUpApp, text } from "./support/index.js";
 import { printedBy } from "./support/printing.js";
+import { handheldScanner } from "./support/scanner.js";
 
 const PEOPLE = [..."ABCDEFGH"].map((letter) => `Test mechanic ${letter}`);
 const TOOLS = ["WRENCH,TORQUE", "HAMMER,HAND", "PLIERS,SLIP JOINT"];
@@ -13,7 +14,7 @@ async function newShop() {
   const org = await app.api.createOrganization();
   const stock = (names, fields) =>
     Promise.all(names.map((nomenclature, at) => app.api.createItem(org, { nomenclature, ...fields(at) })));
-  for (const name of PEOPLE) await app.api.call(org.admin, "POST", "/people", { name });
+  for (const name of PEOPLE) await app.api.call(org.admin, "POST", "/people", { name, clientId: crypto.randomUUID() });
   return {
     org,
     tools: await stock(TOOLS, (at) => ({ category: "tool", quantity: 8, niin: `01000000${at}`, location: `T${at}` })),
@@ -30,8 +31,7 @@ async function openClerk({ org }, options) {
   await button(page, "9 Items").waitFor();
   await page.evaluate(() => addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true));
   const taps = () => page.evaluate(() => [window.taps, (window.taps = 0)][0]);
-  const scan = async (code) => page.keyboard.type(`${code}\n`);
-  return { ...device, taps, scan };
+  return { ...device, taps, scan: await handheldScanner(page) };
 }
 
 const lineOf = (page, name) => page.getByRole("listitem", { name, exact: true });

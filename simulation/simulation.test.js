@@ -55,6 +55,9 @@ test("the simulation notices when the server's duplicate check finds nothing", a
 test("the shelf shows that tools appear when a turn-in is not checked against its loan", async () => {
   jest.spyOn(takeBack, "check").mockReturnValue();
   const failures = [];
-  for (const seed of seeds(6)) await runSeed(server, seed).catch(({ message }) => failures.push(message));
-  expect(failures.join()).toMatch(/a tool appeared or vanished/);
+  const noticed = /a tool appeared or vanished/;
+  for (const seed of seeds(FEWEST_SEEDS)) {
+    if (!noticed.test(failures.join())) await runSeed(server, seed).catch(({ message }) => failures.push(message));
+  }
+  expect(failures.join()).toMatch(noticed);
 });

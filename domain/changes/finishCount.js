@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { blankLine, differs, openLines } from "../counts/lines.js";
 import { isShiftCheck, itemsInScope } from "../counts/scope.js";
+import { oldestFirst } from "../custody.js";
 import { found, Refusal } from "../errors.js";
 import { compareKeys } from "../order.js";
 import { idSchema, optionalText } from "../text.js";
@@ -40,7 +41,8 @@ function uncountedLines({ state, now }, count, lines) {
 /** Who holds what of a shift check's section, by item. The record keeps it with each line. */
 function loansByItem(state, count) {
   const byItem = new Map();
-  for (const { itemId, serialId, holder, jobRef, quantity } of state.loansStillOut(isShiftCheck(count) && {})) {
+  const loans = state.loansStillOut(isShiftCheck(count) && {}).sort(oldestFirst);
+  for (const { itemId, serialId, holder, jobRef, quantity } of loans) {
     if (state.item(itemId)?.sectionId !== count.sectionId) continue;
     if (!byItem.has(itemId)) byItem.set(itemId, []);
     byItem.get(itemId).push({ holder, jobRef, quantity, serialNumber: state.serial(serialId)?.serialNumber ?? null });
