@@ -37,7 +37,7 @@ export function openCounter(mode) {
       const after = change(before, context);
       hideConfirmation();
       (after.misses === before.misses ? tickByTouch : warnByTouch)();
-      return { ...after, takes: (before.takes ?? 0) + 1 };
+      return { ...after, takes: before.takes + 1 };
     });
 
   const dropSaved = (before) => withoutSaved(view(), before);

@@ -1,6 +1,7 @@
 import { i18n } from "../i18n";
 import { formatDateTime } from "./dates";
-import { formatQuantity, joinFacts } from "./quantities";
+import { joinFacts } from "./quantities";
+import { formatWithPieces } from "./units";
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 
@@ -21,7 +22,7 @@ export function describeHandover(lines) {
 export function describeLineOfList({ kind, type, cause = type, quantity }, about) {
   if (kind === "handover.sign") return i18n.t("counter.handover.signature");
   return joinFacts(
-    about.serialNumber ? i18n.t("inventory.serialNumbered", about) : formatQuantity(quantity, about.unitOfIssue),
+    about.serialNumber ? i18n.t("inventory.serialNumbered", about) : formatWithPieces(quantity, about),
     about.nomenclature ?? i18n.t("queue.unknownItem"),
     i18n.exists(`counter.causes.${cause}`) && i18n.t(`counter.causes.${cause}`),
   );

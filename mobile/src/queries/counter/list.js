@@ -4,11 +4,21 @@
  * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, pastDueOn?}`, and its `id`
  * becomes its change's. `amount` is text, as typed. A line that `isKept` is unticked. A scan that could mean several
  * things waits as `{id, among}`, and one that could add nothing is among the `misses`. The newest line comes first.
+ * `takes` counts the scans and picks so far. `holderId` is whoever a return last asked about.
  */
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 
-export const emptyList = (mode) => ({ mode, name: "", jobRef: "", due: null, holderId: null, lines: [], misses: [] });
+export const emptyList = (mode) => ({
+  mode,
+  name: "",
+  jobRef: "",
+  due: null,
+  holderId: null,
+  lines: [],
+  misses: [],
+  takes: 0,
+});
 
 export const isQuestion = (line) => !!line.among;
 

@@ -49,15 +49,13 @@ export function ConfirmBar({ counter, view, failed, onFailed, onSaved }) {
       )}
       {!isSigning && <ErrorNotice error={confirm.error} onRetry={() => confirm.run()} />}
       <Row gap="sm">
-        {maySign && (
-          <Button
-            variant="secondary"
-            icon="edit-3"
-            label={t("counter.sign.open")}
-            disabled={!count}
-            onPress={openPad}
-          />
-        )}
+        <Button
+          variant="secondary"
+          icon="edit-3"
+          label={t("counter.sign.open")}
+          disabled={!count || !maySign}
+          onPress={openPad}
+        />
         <Button
           icon="check"
           label={t(`counter.confirm.${counter.mode}`, { count })}

@@ -1,7 +1,7 @@
 import { can } from "@benchstock/domain/permissions.js";
-import { useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Fill, IconButton, Notice, Row, SearchField, Stack, Text } from "../../components/Common";
+import { Fill, IconButton, Notice, Row, SearchField, Stack, Text, useReveal } from "../../components/Common";
 import { LoanRow } from "../../components/Loans/LoanRow";
 import { OpenCamera } from "../../components/Scanner/OpenCamera";
 import { useSettled } from "../../hooks/useSettled";
@@ -10,6 +10,7 @@ import { RIGHT_FOR_MODE, withTargets } from "../../queries/counter/scans";
 import { listLoans, searchLoans } from "../../queries/loans";
 import { lookUp } from "../../queries/lookup";
 import { TargetRow } from "./TargetRow";
+import { useList } from "./useList";
 
 const SHOWN = 8;
 
@@ -62,6 +63,11 @@ export function Finder({ counter, view }) {
   const [isScanning, setScanning] = useState(false);
   const query = useSettled(typed);
   const found = useMemo(() => find(view, mode, query), [view, mode, query]);
+  // New lines come at the top, so a scan brings a long list back there.
+  const [top, reveal] = useReveal();
+  const takes = useList(counter, (list) => list.takes);
+  const showTop = useEffectEvent(reveal);
+  useEffect(() => void showTop(), [takes]);
 
   function pick({ itemId, serialId, loanId }) {
     const add = loanId ? returnOne : withTargets;
@@ -81,7 +87,7 @@ export function Finder({ counter, view }) {
 
   return (
     <Stack gap="sm">
-      <Row gap="sm">
+      <Row ref={top} gap="sm">
         <Fill>
           <SearchField
             ref={setInput}

@@ -48,7 +48,11 @@ export function Holders({ counter, view }) {
           {chipOf}
         </ShortList>
         {shown.length < holders.length && (
-          <Chip icon="users" label={t("counter.holders.others")} onPress={() => unfold(lines)} />
+          <Chip
+            icon="users"
+            label={t(`counter.holders.${shown.length ? "others" : "choose"}`)}
+            onPress={() => unfold(lines)}
+          />
         )}
       </Row>
     </Field>

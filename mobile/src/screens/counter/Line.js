@@ -1,5 +1,6 @@
 import { CAUSES } from "@benchstock/domain/custody.js";
 import { isLent, isLow } from "@benchstock/domain/items.js";
+import { piecesPerUnit } from "@benchstock/domain/pieces.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -42,7 +43,7 @@ function IssueLine({ serial, remaining, card, ...parts }) {
     <LineCard {...card} facts={factsOf(item, serial)} status={status}>
       {!serial && (
         <Amount {...parts}>
-          <Text variant="small">{line.inPieces ? t("units.inPieces") : spellOutUnit(item.unitOfIssue)}</Text>
+          {!piecesPerUnit(item) && <Text variant="small">{spellOutUnit(item.unitOfIssue)}</Text>}
         </Amount>
       )}
       <CountIn item={item} value={!!line.inPieces} onChange={(inPieces) => set({ inPieces })} />
@@ -76,14 +77,16 @@ function ReturnLine({ serial, loan, card, ...parts }) {
       {!line.isKept && (
         <Row wrap gap="sm">
           {hasSeveral && <Amount {...parts} />}
-          {CAUSES.map((cause) => (
-            <Chip
-              key={cause}
-              label={t(`counter.causes.${cause}`)}
-              selected={cause === line.cause}
-              onPress={() => mark(cause)}
-            />
-          ))}
+          <Row gap="sm">
+            {CAUSES.map((cause) => (
+              <Chip
+                key={cause}
+                label={t(`counter.causes.${cause}`)}
+                selected={cause === line.cause}
+                onPress={() => mark(cause)}
+              />
+            ))}
+          </Row>
         </Row>
       )}
       {!line.isKept && !!line.cause && (

@@ -5,7 +5,8 @@ import { formatDateTime } from "../../utils/dates";
 import { formatDueTime } from "../../utils/dueBack";
 import { describeHandover, unsignedLines } from "../../utils/handovers";
 import { amountOf } from "../../utils/loans";
-import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { joinFacts } from "../../utils/quantities";
+import { formatWithPieces } from "../../utils/units";
 import { pagesHtml } from "../inspection/sheets/pages";
 
 const text = (key, values) => i18n.t(`counter.receipt.${key}`, values);
@@ -52,7 +53,7 @@ export function handoverReceipt({ lines, signature }, device) {
   const unsigned = signature ? unsignedLines(lines, signature) : [];
   const rows = lines.map((line) => [
     joinFacts(nameOf(line, device.view.item(line.itemId)), unsigned.includes(line) && text("unsigned")),
-    line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatQuantity(line.quantity, line.unitOfIssue),
+    line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatWithPieces(line.quantity, line),
     i18n.t(`inventory.types.${line.type}`),
     line.toFrom,
     joinFacts(line.jobRef, line.note),
