@@ -13,6 +13,16 @@ export async function isBehind(present, backup) {
   for await (const page of pagesOf(backup, "organizations", ["version"])) {
     if (page.some(({ id, version }) => !(versions.get(id) >= version))) return true;
   }
+  // One that has carried on since may have higher versions, but lacks the backup's changes to members.
+  for await (const page of pagesOf(backup, "memberEvents", ["createdAt"])) {
+    for (const event of page) {
+      const same = present
+        .selectFrom("memberEvents")
+        .select("version")
+        .where((eb) => eb.and(event));
+      if (!(await same.executeTakeFirst())) return true;
+    }
+  }
   return false;
 }
 
