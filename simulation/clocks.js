@@ -37,10 +37,10 @@ export async function withSimulatedTime(work) {
 /** The ledger dates each transaction when it happened, whatever its phone's clock said. */
 export function checkTimes({ server: { sqlite }, devices }) {
   const dateOf = sqlite.prepare("select occurredAt from transactions where id = ?").pluck();
-  for (const { confirmedAt } of devices.filter(({ clock }) => !clock.wasSet)) {
+  for (const { confirmedAt, clock } of devices.filter((device) => !device.clock.wasSet)) {
     for (const [{ clientId, occurredAt }, time] of confirmedAt) {
       const dated = occurredAt ? time : (dateOf.get(clientId) ?? time);
-      assert.ok(Math.abs(dated - time) < LONGEST_REQUEST_MS, "a transaction took a wrong clock's date");
+      assert.ok(Math.abs(dated - time) < LONGEST_REQUEST_MS, `a transaction is dated ${dated - time} ms off, by a clock ${clock.error} ms off`);
     }
   }
 }

@@ -19,7 +19,7 @@ let failures = 0;
 for (let seed = from; seed < from + seeds; seed++) {
   await runSeed(server, seed, { counts }).catch((error) => {
     failures++;
-    console.error(`Seed ${seed}: ${seeds === 1 ? error.stack : error.message.split("\n")[0]}`);
+    console.error(`Seed ${seed}: ${seeds === 1 ? error.stack : error.message}`);
   });
 }
 await server.close();

@@ -30,6 +30,12 @@ async function stateOf({ services: { db }, unit }) {
   return JSON.parse(JSON.stringify(state));
 }
 
+function describeDifference(was, now) {
+  if (!was || !now) return `${was ? "gone" : "new"}, ${JSON.stringify(was ?? now)}`;
+  const fields = Object.keys(was).filter((field) => !isDeepStrictEqual(was[field], now[field]));
+  return fields.map((field) => `${field} from ${JSON.stringify(was[field])} to ${JSON.stringify(now[field])}`).join("; ");
+}
+
 /** Puts the server back to a backup: by `benchstock restore`, or unannounced, as when a folder is copied back. */
 export async function loseRecentWork(world, backup) {
   const isRollback = world.random.chance(0.5);
@@ -76,7 +82,7 @@ export async function checkRecovery(world, settle) {
   await settle(world);
   const after = await stateOf(server);
   const differences = Object.keys({ ...before, ...after }).filter((key) => !isDeepStrictEqual(before[key], after[key]));
-  const describe = (key) => `${key}\n was ${JSON.stringify(before[key])}\n now ${JSON.stringify(after[key])}`;
+  const describe = (key) => `${key}: ${describeDifference(before[key], after[key])}`;
   assert.ok(!differences.length, `a recovery changed ${differences.map(describe).join("\n")}`);
   world.count("recoveries compared");
 }

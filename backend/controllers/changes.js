@@ -29,6 +29,7 @@ const pushSchema = v.object({
 const pullSchema = v.object({
   since: cursorSchema,
   commit: cursorSchema,
+  packed: v.optional(v.boolean("Give true or false.")),
   wait: v.optional(wholeNumber(0, LONGEST_WAIT_SECONDS)),
   unanswered: v.optional(
     listOf(idSchema, MAX_UNANSWERED, "Give a list of ids.", `Name at most ${MAX_UNANSWERED} changes.`),
@@ -43,16 +44,24 @@ export async function push(req, res) {
 
 async function answerPull(req, res, fields) {
   const request = { ...parse(pullSchema, fields), isApp: isApp(req), onHeld: (release) => res.once("close", release) };
-  const { answer, page } = await pull(req.app.locals.services, res.locals.caller, request);
-  if (page) sendShared(req, res, page, answer);
-  else res.json(answer);
+  const { answer, page, packed } = await pull(req.app.locals.services, res.locals.caller, request);
+  if (page) return sendShared(req, res, page, answer);
+  if (!packed) return void res.json(answer);
+  const lists = Object.entries(packed).map(([list, text]) => `"${list}":${text}`);
+  res.type("json").send(`${JSON.stringify(answer).slice(0, -1)},"packed":{${lists}}}`);
 }
 
 export const pullByBody = (req, res) => answerPull(req, res, req.body);
 
 export function pullByQuery(req, res) {
-  const { since, commit, wait, unanswered } = req.query;
-  return answerPull(req, res, { since, commit, wait, unanswered: unanswered ? String(unanswered).split(",") : [] });
+  const { since, commit, wait, packed, unanswered } = req.query;
+  return answerPull(req, res, {
+    since,
+    commit,
+    wait,
+    packed: packed === "true",
+    unanswered: unanswered ? String(unanswered).split(",") : [],
+  });
 }
 
 /** The controller of a route that makes one change of a kind. */

@@ -6,7 +6,7 @@ export const latestVersion = async (db, orgId) =>
   (await query(db, "select version from organizations where id = ?", [orgId]))[0].version;
 
 /**
- * Runs `work(trx, firstVersion)` as the organization's only writer, with `count` versions to give out.
+ * Runs `work(trx, firstVersion, now)` as the organization's only writer, with `count` versions to give out.
  * Writing the organization's row first is what orders commits, on one file and across a cluster alike.
  */
 export const asOnlyWriter = (db, orgId, work, count = 1) =>
@@ -14,8 +14,7 @@ export const asOnlyWriter = (db, orgId, work, count = 1) =>
     inTransaction(db, async (trx) => {
       await query(trx, "update organizations set version = version + ? where id = ?", [count, orgId]);
       const firstVersion = (await latestVersion(trx, orgId)) - count + 1;
-      await mark(trx, firstVersion);
-      return work(trx, firstVersion);
+      return work(trx, firstVersion, await mark(trx, firstVersion));
     }),
   );
 
@@ -43,7 +42,8 @@ export async function nthLatestVersion(db, table, orgId, upTo, n) {
   return (await query(db, sql, [orgId, upTo]))[0]?.version;
 }
 
-export function rowsBetween(db, table, orgId, range) {
+/** `where` is one of a table's ways to read rows. */
+export function rowsBetween(db, where, orgId, range) {
   const [condition, values] = after(range);
-  return table.where(db, orgId, `${condition} and version <= ? order by version`, [...values, range.upTo]);
+  return where(db, orgId, `${condition} and version <= ? order by version`, [...values, range.upTo]);
 }

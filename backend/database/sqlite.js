@@ -34,9 +34,9 @@ function connectionTo(file) {
   const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });
   return {
     run: (sql) => statements.memo(sql).run(),
-    async executeQuery({ sql, parameters }) {
+    async executeQuery({ sql, parameters, asLists = false }) {
       const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
+      if (statement.reader) return { rows: statement.raw(asLists).all(parameters) };
       return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
     },
   };

@@ -1,17 +1,21 @@
+import { CODECS, rowMaker } from "#domain/storedValues.js";
 import { CompiledQuery, sql } from "kysely";
-import { fromThousandths, toThousandths } from "#domain/quantity.js";
 import { isSqlite, orOverwrite } from "./engine.js";
 
 const ROWS_PER_STATEMENT = 100;
 
-/** How a value is stored, where that differs from how the API shows it. */
-export const quantity = { encode: toThousandths, decode: fromThousandths };
-export const time = { encode: Date.parse, decode: (milliseconds) => new Date(milliseconds).toISOString() };
-export const flag = { encode: Number, decode: Boolean };
-export const json = { encode: JSON.stringify, decode: JSON.parse };
+export const { quantity, time, flag, json } = CODECS;
+
+const nameOfCodec = (codec) => Object.keys(CODECS).find((name) => CODECS[name] === codec);
 
 /** Runs SQL that both engines read alike. It skips the query builder, for the paths that every request takes. */
 export const query = async (db, text, parameters) => (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
+
+/** The same, with each row as a list of values. SQLite's driver makes those twice as fast as objects. */
+async function queryValues(db, text, parameters) {
+  const { rows } = await db.executeQuery({ ...CompiledQuery.raw(text, parameters), asLists: true });
+  return isSqlite(db) ? rows : rows.map(Object.values);
+}
 
 /**
  * Narrows a query by each value, or list of values, that is given.
@@ -57,6 +61,22 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
   const selectSql = `select ${columns.map(quoted)} from ${quoted(name)} where orgId = ? and `;
   const insertSql = `insert into ${quoted(name)} (${written.map(quoted)}) values `;
 
+  const codecNames = Object.fromEntries(codecs.map(([column, codec]) => [column, nameOfCodec(codec)]));
+  const makeRow = rowMaker(columns, codecNames);
+
+  async function read(db, text, values) {
+    const rows = (await queryValues(db, text, values)).map(makeRow);
+    if (extend) rows.forEach(extend);
+    return rows;
+  }
+
+  /** Like `where`, but as the JSON text of `{columns, coded, rows}`, which the database writes several times as fast. */
+  async function packedWhere(db, orgId, condition, values) {
+    const text = `select cast(json_array(${columns.map(quoted)}) as char) from ${quoted(name)} where orgId = ? and ${condition}`;
+    const rows = await queryValues(db, text, [orgId, ...values]);
+    return `{"columns":${JSON.stringify(columns)},"coded":${JSON.stringify(codecNames)},"rows":[${rows.join()}]}`;
+  }
+
   function decode(row) {
     for (const [column, codec] of codecs) if (row[column] !== null) row[column] = codec.decode(row[column]);
     extend?.(row);
@@ -72,6 +92,14 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
   const allEncoders = written.map(encoderOf);
   const save = (db, rows) => write(db, rows, insertSql, allEncoders, orOverwrite(db, key, updated));
 
+  /** Leaves out the columns that are null in every row, as half of the ledger's usually are. */
+  function insert(db, rows) {
+    if (!rows.length) return;
+    const given = written.filter((column) => column in derived || rows.some((row) => row[column] != null));
+    const encoders = given.map((column) => allEncoders[written.indexOf(column)]);
+    return write(db, rows, `insert into ${quoted(name)} (${given.map(quoted)}) values `, encoders, "");
+  }
+
   /**
    * Gives a function that saves only some columns of rows that exist. SQLite rewrites every index on a column that a
    * statement sets, changed or not; MySQL sees for itself which have changed.
@@ -86,8 +114,7 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
   }
 
   /** An organization's rows that meet a condition in SQL. */
-  const where = async (db, orgId, condition, values = []) =>
-    (await query(db, selectSql + condition, [orgId, ...values])).map(decode);
+  const where = (db, orgId, condition, values = []) => read(db, selectSql + condition, [orgId, ...values]);
 
   async function whereIn(db, orgId, column, values) {
     const rows = [];
@@ -111,7 +138,7 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     const rows = [];
     for (const chunk of inChunks(lists)) {
       const values = chunk.flatMap((list) => [orgId, ...encoded(list).filter((value) => value !== null)]);
-      for (const row of await query(db, chunk.map(selectOne).join(" union all "), values)) rows.push(decode(row));
+      for (const row of await read(db, chunk.map(selectOne).join(" union all "), values)) rows.push(row);
     }
     return rows;
   }
@@ -121,13 +148,15 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     columns,
     decode,
     where,
+    /** A row that `extend` adds to cannot be packed. */
+    packedWhere: extend ? undefined : packedWhere,
     whereIn,
     whereAny,
     byId: async (db, orgId, id) => (await where(db, orgId, "id = ?", [id]))[0],
     /** A query for an organization's rows, to narrow and then hand to `all`. */
     select: (db, orgId) => db.selectFrom(name).select(columns).where(`${name}.orgId`, "=", orgId),
     all: async (selection) => (await selection.execute()).map(decode),
-    insert: (db, rows) => write(db, rows, insertSql, allEncoders, ""),
+    insert,
     save,
     updaterOf,
   };

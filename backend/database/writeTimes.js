@@ -1,6 +1,6 @@
 import { query, time } from "./table.js";
 
-// The version at which an organization's items first reached each second. That turns a time into a version, however
+// The version at which an organization first reached each second. That turns a time into a version, however
 // the clock has jumped, and spares every write an index on `updatedAt`.
 
 const secondOf = (isoTime) => Math.floor(time.encode(isoTime) / 1000);

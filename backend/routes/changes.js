@@ -11,7 +11,8 @@ const router = Router()
   .post("/changes", member, sameProtocol, batchJson, push)
   .post("/changes/pull", member, sameProtocol, batchJson, compress, pullByBody);
 
-for (const { name, route } of KINDS.values()) {
+// Routes are tried in order, and transactions are the busiest.
+for (const { name, route } of new Set([KINDS.get("transaction"), ...KINDS.values()])) {
   const [method, path] = route.split(" ");
   router[method.toLowerCase()](path, member, json, oneChange(name));
 }

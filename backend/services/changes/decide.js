@@ -1,11 +1,9 @@
 import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/changes/index.js";
 import { timeOf } from "#domain/changes/shared.js";
-import { isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { asOnlyWriter } from "../../database/counter.js";
 import { waitingChanges } from "../../database/recovery.js";
 import { outcomes } from "../../database/tables.js";
-import { noteWriteTime } from "../../database/writeTimes.js";
 import { createLastChanges, subjectsTouched } from "./places.js";
 import { asWaiting, idsAwaitedBy, requireItsTurn, withoutLaterEdits } from "./resending.js";
 import { createReviewBound, withNoRoomForReview } from "./reviewBound.js";
@@ -21,7 +19,7 @@ function read(state, { change, resent }) {
 }
 
 /** What one commit needs to decide some submissions: the `rows` that they read, and the outcomes that are `known`. */
-export async function openCommit(trx, orgId, submissions) {
+export async function openCommit(trx, orgId, submissions, now) {
   const ids = submissions.flatMap((submission) => [submission.change.clientId, ...idsAwaitedBy(submission)]);
   const known = new Map(
     (await outcomes.whereIn(trx, orgId, "clientId", new Set(ids))).map((row) => [row.clientId, row]),
@@ -45,7 +43,7 @@ export async function openCommit(trx, orgId, submissions) {
     lastChanges,
     reviewBound: createReviewBound(trx, orgId),
     waiting: [],
-    now: isoTime(Date.now()),
+    now,
   };
 }
 
@@ -132,19 +130,18 @@ async function decide(commit, submission, version) {
   return outcome;
 }
 
-export async function saveRowsOf({ trx, orgId, rows, lastChanges, now }, firstVersion) {
+export async function saveRowsOf({ rows, lastChanges }) {
   await rows.flush();
   await lastChanges.flush();
-  if (rows.hasChanged("items")) await noteWriteTime(trx, orgId, now, firstVersion);
 }
 
 /** Decides one organization's submissions in order, and commits their effects together with their outcomes. */
 export function commitSubmissions(db, orgId, submissions) {
-  async function decideAll(trx, firstVersion) {
-    const commit = await openCommit(trx, orgId, submissions);
+  async function decideAll(trx, firstVersion, now) {
+    const commit = await openCommit(trx, orgId, submissions, now);
     const decided = [];
     for (const submission of submissions) decided.push(await decide(commit, submission, firstVersion + decided.length));
-    await saveRowsOf(commit, firstVersion);
+    await saveRowsOf(commit);
     await outcomes.insert(
       trx,
       decided.filter(({ version }, at) => version === firstVersion + at),

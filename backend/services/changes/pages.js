@@ -14,8 +14,11 @@ async function rangeOf(snapshot, orgId, { table, keepsLatest, keepsOpenOnly }, {
   return { since: oldest ? Math.max(since, oldest - 1) : since, closedSince: keepsOpenOnly && start };
 }
 
-/** The next page of each record's rows after a position, which is null for a first pull. */
-export async function readRows(snapshot, orgId, position) {
+/**
+ * The next page of each record's rows after a position, which is null for a first pull. With `packs`, the
+ * lists that every member sees alike are left out of `rows`, and given in `packed` as text.
+ */
+export async function readRows(snapshot, orgId, position, packs) {
   const latest = await latestVersion(snapshot, orgId);
   const { version: since = 0, start = latest } = position ?? {};
   const ranges = new Map();
@@ -27,11 +30,13 @@ export async function readRows(snapshot, orgId, position) {
     version = Math.min(version, (await nthVersionAfter(snapshot, table, orgId, range, ROWS_PER_PAGE)) ?? latest);
   }
 
-  const rows = {};
-  for (const [{ list, table }, range] of ranges) {
-    rows[list] = await rowsBetween(snapshot, table, orgId, { ...range, upTo: version });
+  const [rows, packed] = [{}, {}];
+  for (const [{ list, table, isVisibleTo }, range] of ranges) {
+    const [into, where] =
+      packs && table.packedWhere && !isVisibleTo ? [packed, table.packedWhere] : [rows, table.where];
+    into[list] = await rowsBetween(snapshot, where, orgId, { ...range, upTo: version });
   }
-  return { version, start, latest, more: version < latest, rows };
+  return { version, start, latest, more: version < latest, rows, packed };
 }
 
 export function rowsVisibleTo(member, rows) {

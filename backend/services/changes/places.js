@@ -49,6 +49,7 @@ const movesConsumable = (change, effect) =>
 export function subjectsTouched(rows, change, effect) {
   const touched = new Map();
   if (IN_ANY_ORDER.includes(change.kind)) return touched;
+  if (movesConsumable(change, effect)) return touched.set(`items/${change.itemId}`, false);
   const use = (list, row) => {
     const subject = row && subjectOf(list, row);
     if (subject && !touched.has(subject)) touched.set(subject, false);
@@ -62,7 +63,6 @@ export function subjectsTouched(rows, change, effect) {
     return rows.find(list, lookUp, example).map((row) => (list === "people" ? use(list, row) : row));
   }
   readForChange(createState({ byId, find }), change);
-  if (movesConsumable(change, effect)) return touched;
   for (const [record, row] of effect) {
     const subject = subjectOf(RECORDS[record].list, row);
     if (subject) touched.set(subject, true);
@@ -120,6 +120,7 @@ export function createLastChanges(trx, orgId) {
 
     /** Call this once the subjects' own rows are saved. */
     async flush() {
+      if (!changed.size) return;
       for (const [list, { save }] of Object.entries(LAST_CHANGES)) {
         await save(
           trx,

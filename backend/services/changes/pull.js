@@ -12,13 +12,14 @@ import { cursorAt, isKnown, readCursor } from "./cursor.js";
 import { NO_ROWS, readRows, rowsVisibleTo } from "./pages.js";
 import { toResult } from "./results.js";
 
+const WORTH_PACKING = 100;
 const FAR_BEHIND = 2000;
 const NOTE_ROLLBACK_EVERY_MS = 3600 * 1000;
 
 /** The rows after a position, which is null for a first pull, and the outcomes of some changes, as of one moment. */
-export const readPage = ({ db, epoch }, orgId, position, unanswered = []) =>
+export const readPage = ({ db, epoch }, orgId, position, { unanswered = [], packs } = {}) =>
   inSnapshot(db, async (snapshot) => {
-    const page = await readRows(snapshot, orgId, position);
+    const page = await readRows(snapshot, orgId, position, packs);
     page.cursor = await cursorAt(snapshot, orgId, { ...page, epoch });
     page.isKnown = !position || (await isKnown(snapshot, orgId, position, page.latest));
     page.outcomes = await outcomes.whereIn(snapshot, orgId, "clientId", unanswered);
@@ -82,7 +83,8 @@ function answerOf({ epoch }, { member, organization }, page, fields) {
 }
 
 /**
- * Resolves to `{answer}`: the rows that changed after a cursor, and the outcomes of the named changes.
+ * Resolves to `{answer}`: the rows that changed after a cursor, and the outcomes of the named changes. If
+ * the request allows it, some lists come apart from the answer, `packed` as text.
  *
  * With `wait` seconds, a caller who has read to the end is held until there is news. `onHeld(release)` lets it go sooner.
  * The result then also has the `page` that others were answered from too, and the answer leaves out the membership.
@@ -102,12 +104,15 @@ export async function pull(services, caller, request) {
     return pull(services, now, { ...request, wait: 0 });
   }
 
+  // Naming the columns once pays only where there are many rows.
+  const packs = request.packed && (!position || caller.organization.version - position.version > WORTH_PACKING);
   const isIdle = position?.mark && position.version === caller.organization.version && !unanswered.length;
   const page = isIdle
     ? { cursor: since, version: position.version, more: false, outcomes: [], rows: NO_ROWS }
-    : await readPage(services, orgId, position, unanswered);
+    : await readPage(services, orgId, position, { unanswered, packs });
   // The cursor vouches for the rights that the page was read with.
   const now = page.latest > caller.organization.version ? await readAgain(services, caller) : caller;
   if (now.member.version !== caller.member.version) return pull(services, now, request);
-  return { answer: answerOf(services, now, page, { reset: !!since && !position, rolledBack, membership: now.member }) };
+  const fields = { reset: !!since && !position, rolledBack, membership: now.member };
+  return { answer: answerOf(services, now, page, fields), packed: packs && page.packed };
 }

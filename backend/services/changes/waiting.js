@@ -44,7 +44,7 @@ async function tryAgain(commit, { clientId, reviewId, since, submission }, versi
 
 /** Resolves to the ids of those that no longer wait. Each is judged by its author's rights as they are now. */
 function tryInOneCommit(db, orgId, waiting) {
-  async function tryAll(trx, firstVersion) {
+  async function tryAll(trx, firstVersion, now) {
     const userIds = new Set(waiting.map(({ submission }) => submission.actor.userId));
     const members = new Map((await memberships.whereIn(trx, orgId, "userId", userIds)).map((row) => [row.userId, row]));
     for (const { submission } of waiting) Object.assign(submission.actor, members.get(submission.actor.userId));
@@ -52,6 +52,7 @@ function tryInOneCommit(db, orgId, waiting) {
       trx,
       orgId,
       waiting.map(({ submission }) => submission),
+      now,
     );
     // Another process may have tried them first.
     const stored = await waitingChanges.whereIn(
@@ -69,7 +70,7 @@ function tryInOneCommit(db, orgId, waiting) {
       done.push(outcome);
     }
     const ids = done.map(({ clientId }) => clientId);
-    await saveRowsOf(commit, firstVersion);
+    await saveRowsOf(commit);
     await outcomes.save(trx, done);
     if (ids.length) await stopWaiting(trx, orgId, ids);
     return ids;

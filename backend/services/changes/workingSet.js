@@ -1,5 +1,5 @@
 import { RECORDS } from "#domain/records.js";
-import { createRowSets, createState, lookUpKey } from "#domain/rowSet.js";
+import { createRowSet, createState, lookUpKey } from "#domain/rowSet.js";
 import { rowsLike, rowsWithIds, saveRows } from "../../database/records.js";
 
 const BY_ID = "id";
@@ -15,7 +15,8 @@ function refuseUndeclared({ list }) {
 
 /** Reads the rows that some changes declare, lets the changes be decided in memory, and writes the results in sets. */
 export function createWorkingSet(trx, orgId) {
-  const rows = createRowSets();
+  const rowSets = new Map();
+  const rowsOf = (list) => entryOf(rowSets, list, createRowSet);
   const changed = new Map();
   const before = new Map();
   /** For each list by id, and for each look-up: the keys that have been read, and those still `wanted`. */
@@ -28,7 +29,7 @@ export function createWorkingSet(trx, orgId) {
   const stateThat = (onUnread) =>
     createState({
       byId(list, id) {
-        const row = rows[list].get(id);
+        const row = rowsOf(list).get(id);
         const source = row ? null : sourceOf(list, BY_ID);
         if (source && !source.read.has(id)) onUnread(source, id, id);
         return row;
@@ -36,7 +37,7 @@ export function createWorkingSet(trx, orgId) {
       find(list, lookUp, example) {
         const [source, key] = [sourceOf(list, lookUp), lookUpKey(lookUp, example)];
         if (!source.read.has(key)) onUnread(source, key, example);
-        return rows[list].find(lookUp, example);
+        return rowsOf(list).find(lookUp, example);
       },
     });
 
@@ -50,7 +51,7 @@ export function createWorkingSet(trx, orgId) {
     const found = await (lookUp === BY_ID
       ? rowsWithIds(trx, orgId, list, asked)
       : rowsLike(trx, orgId, list, lookUp, asked));
-    for (const row of found) if (!rows[list].has(row.id)) rows[list].put(row);
+    for (const row of found) if (!rowsOf(list).has(row.id)) rowsOf(list).put(row);
     for (const key of wanted.keys()) read.add(key);
     wanted.clear();
   }
@@ -65,8 +66,8 @@ export function createWorkingSet(trx, orgId) {
     state: stateThat(refuseUndeclared),
     lacks,
     /** What has been loaded, with no check that it was declared. */
-    byId: (list, id) => rows[list].get(id),
-    find: (list, lookUp, example) => rows[list].find(lookUp, example),
+    byId: (list, id) => rowsOf(list).get(id),
+    find: (list, lookUp, example) => rowsOf(list).find(lookUp, example),
     written: (list) => [...(changed.get(list)?.values() ?? [])],
 
     /** Loads what `reads(state)` asks for, and then what those rows lead it to ask for. */
@@ -82,15 +83,13 @@ export function createWorkingSet(trx, orgId) {
       for (const [record, row] of effect) {
         const { list } = RECORDS[record];
         const written = entryOf(changed, list, () => new Map());
-        if (!written.has(row.id)) entryOf(before, list, () => new Map()).set(row.id, rows[list].get(row.id));
+        if (!written.has(row.id)) entryOf(before, list, () => new Map()).set(row.id, rowsOf(list).get(row.id));
         row.orgId = orgId;
         row.version = version;
         written.set(row.id, row);
-        rows[list].put(row);
+        rowsOf(list).put(row);
       }
     },
-
-    hasChanged: (list) => changed.has(list),
 
     async flush() {
       for (const [list, written] of changed) await saveRows(trx, orgId, list, [...written.values()], before.get(list));

@@ -64,7 +64,7 @@ export async function watch({ services: { db } }, { organization: { id } }) {
   return async () => {
     const tables = [...Object.values(TABLE_OF_LIST).filter((table) => table !== reviews), memberships];
     const rows = await Promise.all(
-      tables.map((table) => rowsBetween(db, table, id, { since, upTo: Number.MAX_SAFE_INTEGER })),
+      tables.map((table) => rowsBetween(db, table.where, id, { since, upTo: Number.MAX_SAFE_INTEGER })),
     );
     const after = await findOrganization(db, "id", id);
     return [...rows.flat(), ...(after.joinCode === before.joinCode ? [] : [after])];

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, ChoiceField, Page, Row, Stack } from "../../components/Common";
+import { RollbackNotice } from "../../components/Sync/RollbackNotice";
 import { useMinute } from "../../hooks/useMinute";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
@@ -31,6 +32,7 @@ function Figures({ view, section, sectionIds, places }) {
   const Columns = isRoomy ? Row : Stack;
   return (
     <>
+      <RollbackNotice />
       <NeedsAction figures={figures} section={section} />
       {places}
       <Columns style={isRoomy && styles.columns}>
