@@ -113,11 +113,11 @@ test("a list outlives a reload, is signed for offline, and loses only its refuse
   await scan("5120-01-000-0001");
   await scan("NO SUCH 1");
   await text(page, "Nothing here is numbered NO SUCH 1.").waitFor();
+  await screenshot(page, "counter-issue");
+  await expectAccessible(page);
   await page.reload();
   await lineOf(page, "HAMMER,HAND").getByText("Leaves 5 EA").waitFor();
   await lineOf(page, "WRENCH,TORQUE").getByText("Leaves 7 EA").waitFor();
-  await screenshot(page, "counter-issue");
-  await expectAccessible(page);
 
   await button(page, "Sign").click();
   const { x, y } = await field(page, "Sign here with a finger").boundingBox();
