@@ -10,7 +10,7 @@ export default [
     path: "organizations",
     component: OrgSelectScreen,
     stages,
-    menu: { icon: "repeat", label: "orgs.title", order: 90 },
+    menu: { icon: "shield", label: "orgs.title", order: 90 },
   },
   { name: "CreateOrganization", path: "organizations/new", component: CreateOrganizationScreen, stages },
   { name: "JoinOrganization", path: "organizations/join", component: JoinOrganizationScreen, stages },
