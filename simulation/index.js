@@ -1,5 +1,6 @@
 import { takeBack } from "#domain/changes/takeBack.js";
 import { parseArgs } from "node:util";
+import { runCountingSeed } from "./counting.js";
 import { runSeed } from "./run.js";
 import { startSimulatedServer } from "./server.js";
 
@@ -7,6 +8,7 @@ const { values } = parseArgs({
   options: {
     from: { type: "string", default: "1" },
     seeds: { type: "string", default: "200" },
+    counting: { type: "boolean" },
     "without-loan-check": { type: "boolean" },
   },
 });
@@ -17,7 +19,7 @@ const counts = {};
 let failures = 0;
 
 for (let seed = from; seed < from + seeds; seed++) {
-  await runSeed(server, seed, { counts }).catch((error) => {
+  await (values.counting ? runCountingSeed : runSeed)(server, seed, { counts }).catch((error) => {
     failures++;
     console.error(`Seed ${seed}: ${seeds === 1 ? error.stack : error.message}`);
   });
