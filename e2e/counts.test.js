@@ -170,8 +170,8 @@ test("offline, a scanned serial is ticked, the check survives a restart, and wha
   await fill(page, { "On the shelf (EA)": "1" });
   await button(dialog(page), "Save").click();
   await button(page, "The rest are present: T-1").click();
-  await fill(page, { "Scan or find": "RT1002" });
-  await field(page, "Scan or find").press("Enter");
+  await button(page, "Matches: TOOL 001").focus();
+  await page.keyboard.type("RT1002\n");
   await page.getByRole("checkbox", { name: "RT-1002", checked: true }).waitFor();
   await expectAccessible(page);
   await screenshot(page, "count-serials");

@@ -29,11 +29,11 @@ export const FIGURES = [
   { name: "incidents", icon: "alert-triangle", tone: "bad", ...ofList(listIncidents, "Incidents") },
   { name: "openReviews", icon: "alert-circle", tone: "bad", ...ofList(listReviews, "Reviews") },
   { name: "countsAsked", icon: "clipboard", tone: "caution", ...ofItems("countsAsked", { only: "countsAsked" }) },
-  { name: "countsToPost", icon: "edit-3", tone: "caution", ...ofList(countsToPost, "Counts", { only: "toPost" }) },
-  { name: "dueSoon", icon: "calendar", tone: "caution", ...ofList(dueSoon, "Due", { due: "soon" }) },
   { name: "outOfStock", icon: "slash", tone: "bad", ...ofItems("outOfStock", { only: "outOfStock" }) },
   { name: "lowStock", icon: "trending-down", tone: "caution", ...ofItems("lowStock", { low: "true" }) },
   { name: "toOrder", icon: "shopping-cart", tone: "caution", ...ofList(itemsToOrder, "Reorder", { list: "toOrder" }) },
+  { name: "dueSoon", icon: "calendar", tone: "caution", ...ofList(dueSoon, "Due", { due: "soon" }) },
+  { name: "countsToPost", icon: "edit-3", tone: "caution", ...ofList(countsToPost, "Counts", { only: "toPost" }) },
   { name: "signedOut", icon: "user-check", ...ofList(listLoans, "SignedOut") },
   { name: "items", icon: "package", ...ofItems("items") },
 ];

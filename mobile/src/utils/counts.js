@@ -6,7 +6,11 @@ import { formatQuantity, joinFacts } from "./quantities";
 
 /** Such as "Shift check" or "Count of bins A-1 to A-9". */
 export const nameOfCount = ({ scope, category, fromBin, toBin }) =>
-  i18n.t(`counts.names.${scope}`, { fromBin, toBin, category: category && i18n.t(`inventory.categories.${category}`) });
+  i18n.t(`counts.names.${fromBin && fromBin === toBin ? "bin" : scope}`, {
+    fromBin,
+    toBin,
+    category: category && i18n.t(`inventory.categories.${category}`),
+  });
 
 const serialsThat = (key, serials) =>
   serials.length > 0 && i18n.t(key, { serials: serials.map(({ serialNumber }) => serialNumber).join(", ") });

@@ -116,7 +116,7 @@ export function CountingPage({ view, count }) {
           <Button compact icon="flag" label={t("counts.finish")} onPress={() => navigate("FinishCount", { countId })} />
         )}
       </Row>
-      {mayCount && <ScanBar onScan={onScan} />}
+      {mayCount && <ScanBar view={view} onScan={onScan} />}
       {asked && <NumberDialog countId={countId} item={asked} onClose={() => ask(null)} />}
     </>
   );

@@ -3,12 +3,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog, Fill, IconButton, Row, SearchField } from "../../components/Common";
 import { CameraScanner } from "../../components/Scanner/CameraScanner";
+import { useHandheldScanner } from "../../components/Scanner/useHandheldScanner";
+import { lookUp } from "../../queries/lookup";
 
-/** Takes a scan from the camera, or from a handheld scanner, which types and presses Enter. */
-export function ScanBar({ onScan }) {
+/** Takes typed text, or a scan from the camera or from a handheld scanner, whose Enter must not press a row's button. */
+export function ScanBar({ view, onScan }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [isScanning, setScanning] = useState(false);
+
+  const { watch, catcher } = useHandheldScanner({ onScan, isWanted: (text) => !!lookUp(view, text).target });
 
   function submit(text) {
     setScanning(false);
@@ -23,12 +27,15 @@ export function ScanBar({ onScan }) {
           label={t("counts.scan.field")}
           maxLength={MAX_PAYLOAD}
           blurOnSubmit={false}
-          value={typed}
-          onChange={setTyped}
-          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+          {...watch({
+            value: typed,
+            onChange: setTyped,
+            onSubmitEditing: ({ nativeEvent }) => submit(nativeEvent.text),
+          })}
         />
       </Fill>
       <IconButton icon="camera" label={t("catalog.camera.open")} onPress={() => setScanning(true)} />
+      {catcher}
       <Dialog visible={isScanning} title={t("catalog.camera.open")} onClose={() => setScanning(false)}>
         <CameraScanner onScan={submit} />
       </Dialog>

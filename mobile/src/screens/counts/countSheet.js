@@ -66,7 +66,7 @@ export function countHtml(count, lines, membership) {
   const others = [
     table(
       i18n.t("counts.itemsCounted", { count: counted.length }),
-      { bin: 9, item: null, unit: 4, expected: 8, counted: 7, difference: 6, by: 14 },
+      { bin: 9, item: null, unit: 4, expected: 8, counted: 7, difference: 6, by: 18 },
       counted.map((line) => [
         ...[line.location, withSerials(line), line.unitOfIssue, line.expected, line.counted],
         ...[line.difference ? formatDelta(line.difference) : "", line.userName],

@@ -42,7 +42,7 @@ export function NeedsAction({ figures, section }) {
   const styles = useStyles();
   const isRoomy = useIsRoomy();
   const { fontScale } = useWindowDimensions();
-  const flexBasis = isRoomy ? 110 : fontScale > 1.3 ? "45%" : "30%";
+  const flexBasis = isRoomy ? 88 : fontScale > 1.3 ? "45%" : "30%";
   const isClear = ASKING.every(({ name }) => !figures[name]);
   return (
     <Stack gap="sm">
