@@ -36,5 +36,8 @@ export const sortedBy = (rows, field) => sortedByKey(rows, (row) => sortKey(row[
 /** A walk along the shelves: A-2 before A 10, and items with no bin last. */
 export const binKeyOf = ({ location }) => (location ? sortKey(location).replaceAll(" ", "") : "\uffff");
 
+/** Devices store it with their rows, so a change to its form must raise PROTOCOL, which has them pull afresh. */
+export const nameAndBinKeyOf = (item) => `${sortKey(item.nomenclature)}\n${binKeyOf(item)}`;
+
 /** The inventory's order: by name, then by bin. */
-export const listKeyOf = (item) => `${sortKey(item.nomenclature)}\n${binKeyOf(item)}\n${item.id}`;
+export const listKeyOf = (item) => `${nameAndBinKeyOf(item)}\n${item.id}`;

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import zlib from "node:zlib";
+import { fromSegment } from "../mobile/src/sync/segments.js";
 import { ROOT } from "../scripts/steps/run.js";
 import { writeDeviceStore } from "./support/deviceStore.js";
 import { eventually, fill, PASSWORD, setUpApp, signIn, text } from "./support/index.js";
@@ -21,7 +22,7 @@ function loseLastReply(store) {
   values.set(keyWith("/cursor"), JSON.stringify({ ...position, cursor }));
   const isLater = ([key, text]) =>
     key.includes("/rows/") &&
-    Object.values(JSON.parse(text))
+    Object.values(fromSegment(text))
       .flat()
       .some(({ version }) => version >= outcome.version);
   return { ...store, benchstock: { ...store.benchstock, values: [...values].filter((pair) => !isLater(pair)) } };

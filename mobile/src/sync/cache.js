@@ -1,11 +1,9 @@
 import { PROTOCOL } from "@benchstock/domain/protocol.js";
 import { LISTS } from "@benchstock/domain/records.js";
-import { inListOrder, toListing } from "./listings.js";
+import { fromSegment, toSegments } from "./segments.js";
 import { createTables } from "./tables.js";
 import { upgradeTables } from "./upgrade.js";
 
-// Android cannot read back a value past about 2 MB, and a character may take three bytes.
-const SEGMENT_CHARACTERS = 250_000;
 const SEGMENTS_PER_READ = 8;
 const SMALL_SEGMENT_ROWS = 100;
 const MAX_SMALL_SEGMENTS = 40;
@@ -17,25 +15,6 @@ const select = (page, isWanted) =>
   Object.fromEntries(LISTS.map((table) => [table, (page[table] ?? []).filter((row) => isWanted(table, row))]));
 
 const countRows = (page) => LISTS.reduce((sum, table) => sum + (page[table]?.length ?? 0), 0);
-
-/** Yields rows as `{text, count}` segments of a safe size, in table order. Each is made only when it is asked for. */
-function* toSegments(page) {
-  let [texts, characters, count] = [{}, 0, 0];
-  const toField = ([table, rows]) => `"${table}":[${rows.join(",")}]`;
-  const segment = () => ({ text: `{${Object.entries(texts).map(toField).join(",")}}`, count });
-  for (const table of LISTS) {
-    for (const row of page[table]) {
-      const text = JSON.stringify(row);
-      (texts[table] ??= []).push(text);
-      characters += text.length;
-      count++;
-      if (characters < SEGMENT_CHARACTERS) continue;
-      yield segment();
-      [texts, characters, count] = [{}, 0, 0];
-    }
-  }
-  if (count) yield segment();
-}
 
 /**
  * The server's rows on this device, and the cursor that says how far they reach. The caller holds the storage lock.
@@ -55,7 +34,7 @@ export function createCache(storage, prefix, newId) {
     for (let from = 0; from < keys.length; from += SEGMENTS_PER_READ) {
       const some = keys.slice(from, from + SEGMENTS_PER_READ);
       const texts = await storage.getMany(some);
-      yield some.map((key, at) => [key, JSON.parse(texts[at])]);
+      yield some.map((key, at) => [key, fromSegment(texts[at])]);
     }
   }
 
@@ -102,14 +81,7 @@ export function createCache(storage, prefix, newId) {
     // The generation tells other tabs that the cache was cleared since they read it.
     const nextPosition = { ...(position ?? { generation: newId(), filledBy: FILLED_BY }), ...fields };
     const news = select(page, tables.isNews);
-    // A cold start then has only to merge sorted runs.
-    await append({
-      ...news,
-      items: news.items
-        .map(toListing)
-        .sort(inListOrder)
-        .map(({ row }) => row),
-    });
+    await append(news);
     await storage.set(positionKey, JSON.stringify(nextPosition));
     tables.merge(news);
     position = nextPosition;

@@ -15,10 +15,10 @@ export function createTables() {
 
   const isNews = (list, row) => !(rows[list].get(row.id)?.version >= row.version);
 
-  function put(list, row) {
+  function put(list, row, listKey) {
     if (!isNews(list, row)) return;
     rows[list].put(row);
-    if (list === "items") listings.put(row);
+    if (list === "items") listings.put(row, listKey);
     if (list === "sections") liveSections = undefined;
   }
 
@@ -38,9 +38,9 @@ export function createTables() {
     isNews,
     /** Rises whenever the rows may have changed. */
     revision: () => revision,
-    /** Takes `{items: [...], serials: [...], ...}`. */
+    /** Takes `{items: [...], serials: [...], ...}`, and the items' `listKeys` if they are known. */
     merge(page) {
-      for (const list of LISTS) for (const row of page[list] ?? []) put(list, row);
+      for (const list of LISTS) page[list]?.forEach((row, at) => put(list, row, page.listKeys?.[at]));
       TRIMMED.forEach(forgetOldest);
       revision++;
     },

@@ -1,12 +1,13 @@
 import { PROTOCOL, PROTOCOL_HEADER } from "@benchstock/domain/protocol.js";
-import axios from "axios";
+import { getAdapter } from "axios";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
 import { change, issue } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
+import { fromSegment } from "../segments.js";
 
 const backend = backendForFile();
-const http = axios.getAdapter("http");
+const http = getAdapter("http");
 let unit, item, storage;
 
 const open = (adapter) => openPhone({ server: backend.url, person: unit.admin, storage, adapter });
@@ -21,7 +22,12 @@ beforeEach(async () => {
 /** Makes the stored cache what an app with other records would have left. */
 function asFilledByAnOlderApp(unknownList) {
   for (const [key, text] of storage.values) {
-    const { filledBy, [unknownList]: dropped, ...known } = JSON.parse(text);
+    const {
+      filledBy,
+      listKeys,
+      [unknownList]: dropped,
+      ...known
+    } = key.includes("/rows/") ? fromSegment(text) : JSON.parse(text);
     storage.values.set(key, JSON.stringify(known));
   }
 }
