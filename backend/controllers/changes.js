@@ -29,6 +29,7 @@ const pushSchema = v.object({
 const pullSchema = v.object({
   since: cursorSchema,
   commit: cursorSchema,
+  upload: cursorSchema,
   packed: v.optional(v.boolean("Give true or false.")),
   wait: v.optional(wholeNumber(0, LONGEST_WAIT_SECONDS)),
   unanswered: v.optional(
@@ -54,11 +55,9 @@ async function answerPull(req, res, fields) {
 export const pullByBody = (req, res) => answerPull(req, res, req.body);
 
 export function pullByQuery(req, res) {
-  const { since, commit, wait, packed, unanswered } = req.query;
+  const { packed, unanswered } = req.query;
   return answerPull(req, res, {
-    since,
-    commit,
-    wait,
+    ...req.query,
     packed: packed === "true",
     unanswered: unanswered ? String(unanswered).split(",") : [],
   });

@@ -3,6 +3,8 @@ import * as v from "valibot";
 import { invalidField } from "#domain/errors.js";
 import { parse } from "#domain/parse.js";
 import { idSchema } from "#domain/text.js";
+import { isApp } from "../middleware/protocol.js";
+import { cursorAt } from "../services/changes/cursor.js";
 import { addPhoto, readPhoto } from "../services/photos/photos.js";
 import { withdrawPhoto } from "../services/photos/withdrawal.js";
 import { answering } from "./answering.js";
@@ -21,7 +23,10 @@ export async function upload(req, res) {
   const fields = parse(uploadSchema, req.body);
   if (!req.file) throw invalidField("file", "Send the photo as the file of a multipart form.");
   if (!fields.itemId && !fields.transactionId) throw invalidField("itemId", "Give an itemId or a transactionId.");
-  res.status(201).json(await addPhoto(req.app.locals.services, res.locals.member, fields, req.file.buffer));
+  const { services } = req.app.locals;
+  const photo = await addPhoto(services, res.locals.member, fields, req.file.buffer);
+  const commit = isApp(req) ? await cursorAt(services.db, photo.orgId, { ...photo, epoch: services.epoch }) : undefined;
+  res.status(201).json({ ...photo, commit });
 }
 
 export async function download(req, res) {

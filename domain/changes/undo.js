@@ -21,10 +21,10 @@ export function readUndone(state, { undoes }) {
 }
 
 /** A transaction is undone once, though a consumable may come back in parts. */
-export function checkUndo({ state, change }) {
+export function checkUndo({ state, change, resent }) {
   const { original, undoing } = readUndone(state, change);
-  // Another phone's issue may be too old for this one to hold.
-  if (!original && change.type === "turn_in") return;
+  // The issue may be too old for a phone to hold. After a restore, it may have yet to come back.
+  if (!original && change.type === "turn_in" && !resent) return;
   if (!original) throw new Refusal("not_found", { message: "The transaction to undo was not found." });
   const isOpposite =
     OPPOSITE[original.type] === change.type && (change.quantity ?? 1) > 0 === (change.type !== "adjust");

@@ -53,7 +53,7 @@ export async function contextFor(commit, submission) {
   const reads = (state) => read(state, submission);
   if (rows.lacks(reads)) await rows.load(reads);
   const { actor, change, queued, resent } = submission;
-  const context = { state: rows.state, actor, change, now, queued };
+  const context = { state: rows.state, actor, change, now, queued, resent };
   return resent ? withoutLaterEdits(commit, context, submission) : context;
 }
 

@@ -51,10 +51,11 @@ async function isFarBehind(db, { member, organization }, { version, start }) {
 const hasNewRights = ({ member }, { version, start }) => member.version > Math.max(version, start);
 
 /** Resolves to the `position` that the caller can go on from, if any, and whether the database was `rolledBack`. */
-async function findPosition(services, caller, { since, commit, isApp }) {
+async function findPosition(services, caller, { since, commit, upload, isApp }) {
   const { db, epoch } = services;
   const given = since && readCursor(since);
-  for (const seen of [given, commit && commit !== since && readCursor(commit, "commit")]) {
+  const others = Object.entries({ commit, upload }).filter(([, cursor]) => cursor && cursor !== since);
+  for (const seen of [given, ...others.map(([field, cursor]) => readCursor(cursor, field))]) {
     if (seen?.epoch !== epoch || (await isKnown(db, caller.member.orgId, seen, caller.organization.version))) continue;
     await noteRollback(services, caller);
     return { rolledBack: true };

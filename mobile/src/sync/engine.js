@@ -145,6 +145,9 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
       loop.wake();
     },
 
+    /** Keeps the commit that stored a photo, so that a pull finds out if the server loses it. */
+    noteUpload: (commit) => underStorageLock(() => queue.noteUpload(commit)),
+
     /** Clears a refusal that has no review on the server. */
     forget: (clientId) => write(() => queue.remove([queue.entry(clientId) ?? {}].filter(isRefusedHereOnly))),
 

@@ -66,7 +66,7 @@ export function createPuller({ queue, cache, transport, clock, write }) {
   /** Makes a pull, and notes with its page how the two clocks stood. */
   async function ask(send) {
     const askedMs = clock.now();
-    const page = await send({ since: nextCursor(), commit: queue.commit() });
+    const page = await send({ since: nextCursor(), commit: queue.commit(), upload: queue.upload() });
     requireSameProtocol({ server: page.protocol ?? 1 });
     hasAnswered = true;
     const [serverMs, known] = [Date.parse(page.now), cache.position()?.lastSync?.error];

@@ -148,7 +148,7 @@ export function createQueue(storage, prefix) {
       );
       await storage.removeMany([key]);
     }
-    await writeMeta({ epoch, commit: null });
+    await writeMeta({ epoch, commit: null, upload: null });
   }
 
   /** Takes `[clientId, fields]` pairs, and leaves alone any entry that has its last answer. */
@@ -180,5 +180,8 @@ export function createQueue(storage, prefix) {
     epoch: () => meta.epoch,
     /** A cursor at or after every answer. A server that does not know it may have lost some of them. */
     commit: () => meta.commit ?? undefined,
+    /** The same for the last photo that the server took. */
+    upload: () => meta.upload ?? undefined,
+    noteUpload: (upload) => readMeta().then(() => writeMeta({ upload })),
   };
 }

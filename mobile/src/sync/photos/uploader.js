@@ -61,6 +61,7 @@ export function createUploader(parts) {
       const row = await transport.upload(photo, file, (fraction) => onProgress(id, fraction), controller.signal);
       // After a sign-out nothing more may be cached. The next pull confirms the photo.
       if (isStopped()) return;
+      await engine.noteUpload(row.commit);
       await ifStillUnsent(id, async (record) => {
         await upkeep.markSent(record, generation);
         if (row.deletedAt) await records.remove([id]);
