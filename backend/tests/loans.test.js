@@ -123,6 +123,12 @@ describe("a tool that comes back unrecorded", () => {
     ]);
   });
 
+  test("asks for a count of a serial too, until an issue explains it", async () => {
+    const meter = await unit.addSerialized(["S1"]);
+    await send(back(meter, meter.serials[0]));
+    expect(await standing(meter)).toEqual([1, 0, 0, true]);
+  });
+
   test("settles only as much as came back, and only that person's issue", async () => {
     await send(back(wrench, 1), lent(wrench, 1, { toFrom: "Someone else" }));
     expect(await standing(wrench)).toEqual([5, 1, 0, true]);

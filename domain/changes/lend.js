@@ -50,7 +50,7 @@ export const lend = {
     if (serial && rest) return [...rows, ...moveSerial(context, item, serial, "issued", { ...line, loan })];
     // A serial that came back unrecorded never left the record's shelf.
     const delta = serial ? 0 : -quantity;
-    const explained = { ...item, quantityUnrecorded: Math.max(0, item.quantityUnrecorded + delta + rest) };
+    const explained = { ...item, quantityUnrecorded: Math.max(0, item.quantityUnrecorded - (quantity - rest)) };
     return [
       ...rows,
       ...effect,

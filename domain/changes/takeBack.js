@@ -74,7 +74,7 @@ export const takeBack = {
     const { person, rows } = enroll(state, change);
     const ids = { id: change.clientId, itemId: item.id, serialId: serial?.id ?? null, personId: person.id };
     const awaiting = { ...ids, quantity: unrecorded, since: timeOf(context), deletedAt: null };
-    const grown = { ...item, quantityUnrecorded: item.quantityUnrecorded + (serial ? 0 : unrecorded) };
+    const grown = { ...item, quantityUnrecorded: item.quantityUnrecorded + unrecorded };
     return [
       ...rows,
       ...effect,
