@@ -124,7 +124,8 @@ test("the list opens on one's own sections, and search and filters narrow it", a
   await text(page, "10 items").waitFor();
   await page.getByRole("checkbox", { name: "Low stock" }).click();
   await text(page, "2 items").waitFor();
-  await button(page, "Filters").click();
+  await expectAccessible(page);
+  await button(page, "Filters, 1 on").click();
   await button(page, "Category: All categories").click();
   await dialog(page).getByText("Tool").click();
   await text(page, "1 item").waitFor();

@@ -39,7 +39,7 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
           </Fill>
           <IconButton
             icon="filter"
-            label={t("common.filters")}
+            label={activeCount ? t("common.filtersOn", { count: activeCount }) : t("common.filters")}
             count={activeCount}
             aria-expanded={isOpen}
             onPress={() => setOpen(!isOpen)}
