@@ -261,6 +261,8 @@ test("a form outlives the end of its session, and its change lands after signing
   await app.api.call(null, "POST", "/auth/password/forgot", { email: maintainer.email });
   const token = new URL(await app.api.latestLink(maintainer.email, "reset")).searchParams.get("token");
   await app.api.call(null, "POST", "/auth/password/reset", { token, password: maintainer.password });
+  // A held pull learns of the end when there is news.
+  await app.api.createItem(org);
   await text(page, /^Your session has ended/).waitFor();
   await button(page, "Confirm issue").click();
   await page.getByText("1 unsent change waits on this device").waitFor();

@@ -199,11 +199,14 @@ test("a photo seen once shows offline; sign-out clears it, and keeps an unsent o
 test("a form whose session ends while it is open keeps its photo", async () => {
   const maintainer = await app.api.addMember(org);
   const { page } = await open(maintainer);
-  const token = (await page.waitForRequest(/api\/changes/)).headers().authorization.replace("Bearer ", "");
+  const [pull] = await Promise.all([page.waitForRequest(/api\/changes/), app.api.createItem(org)]);
+  const token = pull.headers().authorization.replace("Bearer ", "");
   await button(page, "Issue").click();
   await fill(page, { Quantity: "1", "Issued to": "Test mechanic" });
   await pick(page, "Take photo", photo);
   await app.api.call({ token }, "POST", "/auth/signout");
+  // A held pull learns of the end when there is news.
+  await app.api.createItem(org);
   await expect(text(page, /^Your session has ended. Finish this form/)).toBeShown();
   await button(page, "Confirm issue").click();
   await signIn(page, maintainer);
