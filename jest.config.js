@@ -4,6 +4,7 @@ export default {
   roots: ["domain", "backend", "simulation", "mobile/src"],
   testMatch: ["**/*.test.js"],
   transform: {},
+  setupFiles: ["./mobile/tests/support/quiet.js"],
   testTimeout: 120_000,
   // Jest keeps a core for itself, which would leave a two-core machine one worker.
   maxWorkers: Math.max(2, os.availableParallelism() - 1),
