@@ -44,24 +44,33 @@ function itemsThat(matches, tables, overlay) {
   return items;
 }
 
-function bestFirst(items, search, { serialsOf }) {
+const searchTextOf = (item, { serialsOf }) =>
+  isSerialized(item) ? serialsOf(item.id).map(textOfSerial).join("") + textOfItem(item) : textOfItem(item);
+
+function bestFirst({ items, texts }, search) {
   const byRank = Object.values(RANKS).map(() => []);
-  for (const item of items) {
-    const ofSerials = isSerialized(item) ? serialsOf(item.id).map(textOfSerial).join("") : "";
-    const rank = search.rank(ofSerials + textOfItem(item));
-    if (rank !== NO_MATCH) byRank[rank].push(item);
+  for (let at = 0; at < texts.length; at++) {
+    const rank = search.rank(texts[at]);
+    if (rank !== NO_MATCH) byRank[rank].push(items[at]);
   }
   return [].concat(...byRank);
 }
 
 /**
- * The live items that match: the best for the `query` first, and otherwise by name. With `near`, those that nearly
- * match. With `byBin`, in the order of their bins instead.
+ * Gives one view's `findItems`: the live items that match, the best for the `query` first and otherwise by name. With
+ * `near`, those that nearly match. With `byBin`, in the order of their bins instead. Callers must not alter the list.
  */
-export function findItems(tables, overlay, { query = "", near, byBin, ...filter }) {
-  const search = near ? nearSearch(query) : exactSearch(query);
-  if (near && !search) return [];
-  const listed = itemsThat(matcherFor(filter), tables, overlay);
-  const found = search ? bestFirst(listed, search, overlay.state) : listed;
-  return byBin ? sortedByKey(found, keptBinKeyOf) : found;
+export function createItemFinder(tables, overlay) {
+  // From one keystroke to the next only the query changes, so what the other filters leave is kept.
+  const byFilter = new Map();
+  return function findItems({ query = "", near, byBin, ...filter } = {}) {
+    const search = near ? nearSearch(query) : exactSearch(query);
+    if (near && !search) return [];
+    const key = JSON.stringify(filter);
+    if (!byFilter.has(key)) byFilter.set(key, { items: itemsThat(matcherFor(filter), tables, overlay) });
+    const listed = byFilter.get(key);
+    if (search) listed.texts ??= listed.items.map((item) => searchTextOf(item, overlay.state));
+    const found = search ? bestFirst(listed, search) : listed.items;
+    return byBin ? sortedByKey(found, keptBinKeyOf) : found;
+  };
 }

@@ -2,7 +2,7 @@ import { isoTime } from "@benchstock/domain/clock.js";
 import { oldestFirst } from "@benchstock/domain/custody.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { canSeeReview } from "@benchstock/domain/permissions.js";
-import { findItems } from "./itemSearch.js";
+import { createItemFinder } from "./itemSearch.js";
 import { setAsideIds } from "./push.js";
 import { isRefusedHereOnly, isUnanswered } from "./queue.js";
 
@@ -55,7 +55,7 @@ export function createView({ tables, position, entries, overlay, loaded, clock }
     review: state.review,
     sections: tables.liveSections,
     /** Takes any of `{query, category, sectionIds, low, niin}`. */
-    findItems: (filter = {}) => findItems(tables, overlay, filter),
+    findItems: createItemFinder(tables, overlay),
     /** The live items in no order, which spares a count the sorting. */
     unsortedItems: () => allOf("items").filter((item) => !item.deletedAt),
     /** The roster by name, with those who have left the unit. */

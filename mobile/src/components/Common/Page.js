@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePane } from "../../hooks/usePane";
 import { useIsWide } from "../../hooks/useWindowKind";
@@ -41,13 +42,16 @@ const STAY_PUT = { disabled: true };
 const idOf = (row) => row.id;
 
 function CardsPage({ title, back, footer, actions, empty, children, ...list }) {
+  // Each keystroke of a search draws every row again, so rows are drawn ahead only for someone who scrolls.
+  const [drawDistance, setDrawDistance] = useState(0);
   return (
     <Frame {...{ title, back, footer, actions }}>
       {(paddingBottom) => (
         <FlashList
           keyExtractor={idOf}
           overrideProps={FIRST_SCREENFUL}
-          drawDistance={DRAW_AHEAD}
+          drawDistance={drawDistance}
+          onScroll={() => setDrawDistance(DRAW_AHEAD)}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={STAY_PUT}
           ListHeaderComponent={

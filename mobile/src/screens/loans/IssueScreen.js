@@ -38,13 +38,14 @@ const toChange = ({ view, item, review }, { quantity, serialId, toFrom, jobRef, 
   pastDueOn: review ? attemptOf(review).pastDueOn : acknowledgedDay(item, view.serial(serialId), pastDueOn),
 });
 
+const DueBack = ({ form }) => <DueBackField {...useBoundField(form, "due")} />;
+
 function IssueForm(subject) {
   const { t } = useTranslation();
   const { view, item } = subject;
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
   const { form } = handOver;
   const { serialId } = useFormValues(form);
-  const due = useBoundField(form, "due");
   const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
   const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
   return (
@@ -62,7 +63,7 @@ function IssueForm(subject) {
       )}
       {!subject.review && <PastDueField form={form} item={item} serial={view.serial(serialId)} />}
       <PersonAndJob type="issue" enrolls={isLent(item)} {...{ form, view, item }} />
-      {isLent(item) && <DueBackField {...due} />}
+      {isLent(item) && <DueBack form={form} />}
     </HandOverPage>
   );
 }

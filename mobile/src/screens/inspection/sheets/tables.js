@@ -14,7 +14,6 @@ import { amountOf } from "../../../utils/loans";
 import { joinFacts } from "../../../utils/quantities";
 
 const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "dueIn", "suggested"];
-const binOrder = new Intl.Collator("en", { numeric: true });
 
 /** Columns from the width of each in characters. Those that are not given one share the rest of the line. */
 export const columnsOf = (widths) =>
@@ -27,10 +26,7 @@ export const columnsOf = (widths) =>
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
 /** In the order of a walk along the shelves, with unshelved items last. */
-const itemsByBin = (view, { id }, filter) =>
-  view
-    .findItems({ sectionIds: [id], ...filter })
-    .sort((a, b) => !a.location - !b.location || binOrder.compare(a.location, b.location));
+const itemsByBin = (view, { id }, filter) => view.findItems({ sectionIds: [id], byBin: true, ...filter });
 
 const stockCells = (item, marked) => [item.location, marked(item), numberOf(item), item.unitOfIssue, item.quantity];
 const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 9 };
