@@ -29,5 +29,6 @@ export function fitWithin({ width, height }, longEdge = LONG_EDGE) {
 export function checkNewPhoto({ actor, parent, item, transaction, count }) {
   if (parent.transactionId) requireRight(actor, "addPhoto", found(transaction).sectionId);
   else actionableItem({ actor, state: { item: () => item } }, parent.itemId, "addPhoto");
-  if (count >= photoLimitOf(parent)) throw new Refusal("photo_limit");
+  if (count < photoLimitOf(parent)) return;
+  throw new Refusal("photo_limit", parent.transactionId ? { message: "This transaction already has a photo." } : {});
 }

@@ -38,7 +38,7 @@ export const withCommas = (element, most, notAList, tooLong) =>
   );
 
 const oneOf = (options) => v.picklist(options, `Give one of ${options.join(", ")}.`);
-const NOT_A_POSITION = "Pass the last page's next.";
+const NOT_A_POSITION = "Use the value of next from the previous page.";
 export const position = (pattern, read) =>
   v.pipe(
     v.string(NOT_A_POSITION),

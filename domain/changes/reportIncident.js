@@ -27,7 +27,8 @@ function targetOf(state, change) {
 }
 
 function checkShelf(state, item, { serialId, quantity }) {
-  if (!isLent(item)) throw invalidField("itemId", "Only tools and serialized items are reported. Adjust this instead.");
+  if (!isLent(item))
+    throw invalidField("itemId", "Only tools and serialized items can be reported. Count this item instead.");
   if (!isSerialized(item) && !serialId) return requireRoomFor(item, -quantity);
   const serial = serialOfItem(state, item, serialId);
   if (quantity !== 1) throw invalidField("quantity", "A serial moves one at a time.");

@@ -57,7 +57,8 @@ export const settleIncident = {
     const incident = found(incidentOf(state, change));
     const item = actionableItem(context, incident.itemId, right);
     if (incident.deletedAt) throw new Refusal("incident_settled");
-    if (change.quantity > incident.quantity) throw invalidField("quantity", `Only ${incident.quantity} is unsettled.`);
+    if (change.quantity > incident.quantity)
+      throw invalidField("quantity", `Only ${incident.quantity} is still lost or broken.`);
     if (change.result === "restocked") requireRoomFor(item, change.quantity ?? incident.quantity);
   },
 

@@ -33,6 +33,8 @@ export function checkUndo({ state, change, resent }) {
   }
   const undone = [...undoing, change].reduce((sum, { quantity }) => addQuantities(sum, Math.abs(quantity ?? 1)), 0);
   if (undone <= original.quantity) return;
-  const message = undoing.length ? undefined : `Only ${original.quantity} ${original.unitOfIssue} moved then.`;
+  const message = undoing.length
+    ? undefined
+    : `That transaction was for only ${original.quantity} ${original.unitOfIssue}.`;
   throw new Refusal("already_undone", { message });
 }

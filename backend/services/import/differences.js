@@ -45,7 +45,7 @@ function editsOf(fields, written, stored, reading) {
 /** Why an edit is not made. Those that the write path would refuse are caught here, since each would open a review. */
 function objectionTo(field, to, { isEditedSince }, item) {
   if (isEditedSince && IDENTIFYING.includes(field)) {
-    return `This was changed to ${quoted(item[field] ?? "")} after the row was first imported, and stays so.`;
+    return `This was changed to ${quoted(item[field] ?? "")} after the row was first imported, so it is kept.`;
   }
   if (field === "unitOfIssue" && item.hasHistory)
     return `The unit stays ${item.unitOfIssue}: the item has transactions.`;
@@ -104,7 +104,7 @@ function compareSerial(entry, written, stored, findings) {
   const holder = written.status === "issued" && written.loan.holder;
   if (written.status === stored.status && (!holder || comparable(holder) === comparable(stored.holder))) return;
   const status = stored.holder ? `issued to ${stored.holder}` : (STATUS_WORDS[stored.status] ?? stored.status);
-  const message = `Serial ${serialNumber} is ${status} here, and stays so. Record any movement on the item.`;
+  const message = `Serial ${serialNumber} is ${status} here, and an import does not change that. Record any movement on the item.`;
   findings.warning(written.row, "serialStatus", message);
 }
 
@@ -132,7 +132,7 @@ function compareQuantity(entry, item, { findings, questions, seenVersion }) {
   const unit = entry.edits.unitOfIssue ?? item.unitOfIssue;
   const isInAnotherUnit = stated.unitOfIssue && unitCodeOf(stated.unitOfIssue) !== unitCodeOf(unit);
   if (isInAnotherUnit || (isLent({ ...item, ...entry.edits }) && !Number.isInteger(quantity))) {
-    return findings.warning(row, "quantity", `${differs} Use Adjust on the item.`);
+    return findings.warning(row, "quantity", `${differs} Use Count on the item.`);
   }
   const options = ["keep", "count"];
   const forAll = questions.settle("counts", null, row, () => ({ options, usual: "keep" }));
@@ -145,7 +145,7 @@ function compareQuantity(entry, item, { findings, questions, seenVersion }) {
     to: quantity,
   };
   if (entry.count.answer === "keep")
-    return findings.warning(row, "quantity", `${differs} The record stays.`, "differs");
+    return findings.warning(row, "quantity", `${differs} The recorded quantity is kept.`, "differs");
   if (!(item.version > seenVersion)) return;
   entry.count.answer = "keep";
   findings.warning(row, "quantity", `${differs} The item changed after the preview, so this count is not recorded.`);

@@ -2,7 +2,7 @@ import { CSV_START, toCsvLines } from "#domain/csv.js";
 import { comparable } from "#domain/text.js";
 import { groupBy } from "./groupBy.js";
 
-const SAME_ITEM = "None. It is the same item as a row with a problem, and is here so that their sum is whole.";
+const SAME_ITEM = "None. It is the same item as a row with a problem, so the two must be imported together.";
 
 const itemKeyOf = ({ written: { nomenclature, niin, location = "" } }) =>
   comparable(`${nomenclature || niin}\n${location}`);

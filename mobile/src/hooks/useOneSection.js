@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { usualSection } from "../queries/usualSection";
 
-/** The choice of one among `sections`, which starts on the member's own. `choice` is for a ChoiceField. */
-export function useOneSection(sections, { sectionIds = [] }) {
-  const [chosenId, onChange] = useState(null);
-  const section =
-    sections.find(({ id }) => id === chosenId) ?? sections.find(({ id }) => sectionIds.includes(id)) ?? sections[0];
+/** The choice of one among `sections`, which starts on the usual one. `choice` is for a ChoiceField. */
+export function useOneSection(view, sections = view.sections()) {
+  const [chosenId, onChange] = useState(() => usualSection(view, sections)?.id);
+  const section = sections.find(({ id }) => id === chosenId) ?? usualSection(view, sections);
   const options = sections.map(({ id, name }) => ({ value: id, label: name }));
   return { section, choice: { options, value: section?.id, onChange } };
 }

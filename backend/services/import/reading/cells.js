@@ -47,7 +47,7 @@ export function readStockNumber(written) {
   const number = withoutNumberFormat(written);
   if (niinOf(number)) return { niin: niinOf(number), fsc: fscOf(number) ?? undefined };
   if (/\p{L}/u.test(written) && !written.startsWith("#")) return { localNumber: written };
-  throw invalidField("niin", `${quoted(written)} is no stock number. A NIIN has 9 digits and an NSN has 13.`);
+  throw invalidField("niin", `${quoted(written)} is not a stock number. A NIIN has 9 digits and an NSN has 13.`);
 }
 
 // Beside a number these can only be units.

@@ -26,7 +26,7 @@ function writtenIn({ cells, values }, columns) {
 const isIdentified = ({ niin = "", serialNumber, exportId }) => !!(isStockNumber(niin) || serialNumber || exportId);
 const amountOf = ({ quantity = "" }) => Number(splitUnit(quantity).number.replace(",", ".")) || 0;
 
-/** Gives a function that says, for each row in turn, why it is no item. */
+/** Gives a function that says, for each row in turn, why it is not an item. */
 function judgeOfRows(header, indexes, isLoneNameAnItem) {
   const columns = Object.values(indexes);
   const sums = { all: 0, group: 0 };
@@ -69,7 +69,7 @@ const startsAnotherTable = ({ cells }) => !holdsFigures(cells) && knownFieldsIn(
  */
 export function itemRowsOf(rows, header, indexes, { findings, questions }) {
   const skip = ({ row, cells }, reason) =>
-    findings.warning(row, null, `${quoted(filledCells(cells).join(" "))} is no item. ${reason}`, "no_item");
+    findings.warning(row, null, `${quoted(filledCells(cells).join(" "))} is not an item. ${reason}`, "no_item");
   const below = rows.slice(header.at + 1);
   // A few names alone head groups of items. Where most rows are so, the list has not been counted yet.
   const usualOfLoneNames = () =>

@@ -44,7 +44,7 @@ function dayReader({ rows, indexes }, questions, warn) {
     if (isWholeMonth && day) warn(row, field, `${quoted(written)} names no day, so it is taken as ${day}.`);
     if (monthFirst && dayFirst && monthFirst !== dayFirst) return readings[orderOf(row, written, readings)];
     if (day ?? monthFirst ?? dayFirst) return day ?? monthFirst ?? dayFirst;
-    throw invalidField(field, `${quoted(written)} is no date. Write it like 2027-03-31 or 31 Mar 2027.`);
+    throw invalidField(field, `${quoted(written)} is not a date. Write it like 2027-03-31 or 31 Mar 2027.`);
   };
 }
 

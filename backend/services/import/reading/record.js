@@ -87,7 +87,10 @@ function readNumbers(cells) {
 function readSerialNumbers(cell, quantity, status) {
   const numbers = quantity > 1 ? cell.split(/[,;\n]/).filter((number) => number.trim()) : [cell];
   if (quantity !== undefined && quantity !== numbers.length && (quantity !== 0 || status === "on_hand")) {
-    throw invalidField("quantity", `The quantity is ${quantity}, but the serial numbers count ${numbers.length}.`);
+    throw invalidField(
+      "quantity",
+      `The quantity is ${quantity}, but the number of serials listed is ${numbers.length}.`,
+    );
   }
   return numbers.map((serialNumber) => checked("serialNumber", serialNumber));
 }

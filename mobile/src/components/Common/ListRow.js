@@ -19,6 +19,7 @@ export function ListRow(props) {
     trailing,
     action,
     variant = "card",
+    isCompact,
     onPress,
     chevron = !!onPress && !action,
     children,
@@ -29,7 +30,11 @@ export function ListRow(props) {
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, styles[variant], style]}>
-      <Body {...(onPress && { onPress })} style={[styles.body, variant === "bare" && styles.flush]} {...rest}>
+      <Body
+        {...(onPress && { onPress })}
+        style={[styles.body, variant === "bare" && styles.flush, isCompact && styles.compact]}
+        {...rest}
+      >
         {leading ?? (!!icon && (variant === "tinted" ? <Icon name={icon} /> : <IconSquare name={icon} size={44} />))}
         <Fill>
           <Text variant="label">{title}</Text>
@@ -62,5 +67,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
   },
   flush: { paddingHorizontal: 0, paddingVertical: space.xs },
+  compact: { minHeight: size.touch },
   action: { paddingRight: space.md },
 }));

@@ -16,8 +16,9 @@ const SHOWN_MS = 15_000;
 function describe(t, view, [line, ...others]) {
   if (line.undoes) return t("loans.confirmed.undone", { count: others.length + 1, name: line.nomenclature });
   const areLoansBack = [line, ...others].every(({ type, loanId }) => type === "turn_in" && loanId);
-  if (others.length)
-    return t(`loans.confirmed.${areLoansBack ? "allTurnedIn" : "several"}`, { count: others.length + 1 });
+  const areIssuedToOne = [line, ...others].every(({ type, toFrom }) => type === "issue" && toFrom === line.toFrom);
+  const together = areLoansBack ? "allTurnedIn" : areIssuedToOne ? "allIssued" : "several";
+  if (others.length) return t(`loans.confirmed.${together}`, { count: others.length + 1, person: line.toFrom });
   const amount = line.serialNumber
     ? t("inventory.serialNumbered", line)
     : formatWithPieces(line.quantity, view.item(line.itemId));

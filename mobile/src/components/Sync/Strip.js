@@ -5,7 +5,7 @@ import { toneColors } from "../../styles/palettes";
 import { pageColumn, space } from "../../styles/tokens";
 import { Fill, Icon, Text, Touchable } from "../Common";
 
-const line = { ...pageColumn, flexDirection: "row", alignItems: "center", gap: space.sm };
+const line = { ...pageColumn, flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: space.sm };
 
 /** A line of status under the top bar. It opens `screen`, or calls `onPress`. */
 export function Strip({ tone, icon, message, screen, onPress }) {

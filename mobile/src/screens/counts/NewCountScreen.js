@@ -19,6 +19,7 @@ import { useFormGate } from "../../components/Inventory/useFormGate";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { usualSection } from "../../queries/usualSection";
 
 // The change itself checks them.
 const anyValues = v.looseObject({});
@@ -26,13 +27,11 @@ const anyValues = v.looseObject({});
 function NewCountForm({ view, sections, params, title, navigation }) {
   const { t } = useTranslation();
   const clientId = useClientId();
-  const usual = [params.sectionId, ...view.actor.sectionIds].find((id) =>
-    sections.some((section) => section.id === id),
-  );
+  const usual = sections.find(({ id }) => id === params.sectionId) ?? usualSection(view, sections);
   const form = useChangeForm({
     schema: anyValues,
     initialValues: {
-      ...{ sectionId: usual ?? sections[0]?.id, scope: params.scope ?? "all", category: "bench_stock" },
+      ...{ sectionId: usual?.id, scope: params.scope ?? "all", category: "bench_stock" },
       ...{ fromBin: "", toBin: "", isBlind: false },
     },
     save: (values) => submitChange({ kind: "count.start", clientId, ...values }),

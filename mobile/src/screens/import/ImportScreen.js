@@ -23,7 +23,7 @@ const LIMITS = { rows: MAX_IMPORT_ROWS, megabytes: MAX_IMPORT_MEGABYTES };
 
 function ImportForm({ sections, view }) {
   const { t } = useTranslation();
-  const { section, choice } = useOneSection(sections, view.actor);
+  const { section, choice } = useOneSection(view, sections);
   const [category, setCategory] = useState("bench_stock");
   const [{ picked, sheet, columns, answers }, setSource] = useState({});
   const isTooLarge = picked?.size > MAX_IMPORT_BYTES;

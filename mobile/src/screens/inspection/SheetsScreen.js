@@ -74,7 +74,7 @@ function SectionPapers({ view, section }) {
 export function SheetsScreen() {
   const { t } = useTranslation();
   const view = useView();
-  const { section, choice } = useOneSection(view.sections(), view.actor);
+  const { section, choice } = useOneSection(view);
   return (
     <Page title={t("inspection.title")}>
       <Banner slim title={t("inspection.title")} subtitle={t("inspection.subtitle")} />

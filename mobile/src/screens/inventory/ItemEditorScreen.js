@@ -15,6 +15,7 @@ import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useView } from "../../hooks/useSnapshot";
+import { usualSection } from "../../queries/usualSection";
 
 const zeroIfEmpty = v.pipe(
   v.string(),
@@ -34,7 +35,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
   const photos = usePhotoDraft({ itemId });
   const [opened] = useState(item);
   const sections = view.sections().filter(({ id }) => can(view.actor, "manageItems", id));
-  const firstSection = sections.find(({ id }) => view.actor.sectionIds.includes(id)) ?? sections[0];
+  const [firstSection] = useState(() => usualSection(view, sections));
   const blank = { category: "bench_stock", unitOfIssue: "EA", sectionId: firstSection?.id };
 
   function toChange({ quantity, ...fields }) {

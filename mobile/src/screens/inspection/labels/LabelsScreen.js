@@ -81,7 +81,7 @@ function Chosen({ labels, sheets }) {
 
 function LabelsForm({ view, item }) {
   const { t } = useTranslation();
-  const { section, choice } = useOneSection(view.sections(), view.actor);
+  const { section, choice } = useOneSection(view);
   const kinds = item ? kindsFor(item) : LABEL_KINDS;
   const [kind, setKind] = useState(kinds[0]);
   const [query, setQuery] = useState("");
