@@ -18,7 +18,7 @@ async function freePort() {
 }
 
 /** The real backend as a child process, on a free port and an empty folder. `args` go to its serve command. */
-export async function startServer(settings = {}, args = []) {
+export async function startServer(settings = {}, args = [], entry = "backend/server.js") {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-e2e-"));
   const port = settings.PORT ?? (await freePort());
   let child;
@@ -34,7 +34,7 @@ export async function startServer(settings = {}, args = []) {
       const { PATH, SystemRoot, WEB_DIR = path.join(ROOT, "mobile/dist") } = process.env;
       const env = { PATH, SystemRoot, WEB_DIR, HOST: "127.0.0.1", PORT: port, DATA_DIR: server.dataDir, ...settings };
       const preload = clockShiftMs ? ["--import", SHIFT_CLOCK] : [];
-      child = spawn(process.execPath, [...preload, path.join(ROOT, "backend/server.js"), ...args], {
+      child = spawn(process.execPath, [...preload, path.join(ROOT, entry), ...args], {
         cwd: folder,
         env: { ...env, CLOCK_SHIFT_MS: clockShiftMs },
       });
