@@ -51,11 +51,11 @@ export const SCENES = {
   },
   "pictures/issue.png": {
     role: "maintainer",
-    viewport: { width: 390, height: 600 },
     async act({ page, shoot }) {
       await search(page, "wrench");
       await shoot();
       await fillInIssue(page);
+      await field(page, "Quantity").evaluate((input) => input.scrollIntoView({ block: "end" }));
       await shoot();
       await page.goto("/signed-out");
       await button(page, "Lost and broken").waitFor();

@@ -48,7 +48,7 @@ export function ListRow(props) {
         {trailing}
         {chevron && <Icon name="chevron-right" size={20} />}
       </Body>
-      {!!action && <View style={variant !== "bare" && styles.action}>{action}</View>}
+      {!!action && <View style={variant === "bare" ? styles.bareAction : styles.action}>{action}</View>}
     </View>
   );
 }
@@ -68,5 +68,6 @@ const useStyles = themedStyles((colors) => ({
   },
   flush: { paddingHorizontal: 0, paddingVertical: space.xs },
   compact: { minHeight: size.touch },
+  bareAction: { paddingLeft: space.sm },
   action: { paddingRight: space.md },
 }));
