@@ -5,16 +5,17 @@ import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
 import { Button, ConfirmDialog } from "../../components/Common";
 
 /** The join code, with the button that replaces it. `reload` fetches the code anew. */
-export function JoinCode({ orgName, joinCode, reload }) {
+export function JoinCode({ orgName, joinCode: loadedCode, reload }) {
   const { t } = useTranslation();
   // The question goes once its code is dead: also when another admin replaced it, or the answer was lost.
   const [askedAbout, ask] = useState(null);
-  const [deadCode, setDeadCode] = useState(null);
+  // The answer names the new code, which shows even if the reload fails.
+  const [replacement, setReplacement] = useState(null);
+  const joinCode = replacement?.of === loadedCode ? replacement.joinCode : loadedCode;
   async function regenerate() {
-    await regenerateJoinCode().finally(reload);
-    setDeadCode(joinCode);
+    const answer = await regenerateJoinCode().finally(reload);
+    setReplacement({ of: loadedCode, joinCode: answer.joinCode });
   }
-  if (joinCode === deadCode) return null;
   return (
     <JoinCodeCard orgName={orgName} joinCode={joinCode}>
       <Button variant="plain" icon="refresh-cw" label={t("admin.joinCode.regenerate")} onPress={() => ask(joinCode)} />
