@@ -18,7 +18,8 @@ import { useView } from "../../hooks/useSnapshot";
 import { hideConfirmation, showConfirmation } from "../../stores/confirmation";
 import { previewChange } from "../../sync/prepare";
 import { describeShare } from "../../utils/loans";
-import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { joinFacts } from "../../utils/quantities";
+import { formatWithPieces } from "../../utils/units";
 
 /** Stand-ins for what has no effect on the stock, so that a quantity is previewed before the rest is filled in. */
 const UNFILLED = { toFrom: "-", jobRef: "-", cause: "lost", note: "---" };
@@ -97,7 +98,7 @@ export function HandOverPage({ title, photos, children, ...footer }) {
   const { t } = useTranslation();
   const { form, item } = footer;
   const discardDialog = useDiscardGuard(form, photos.changed);
-  const onHand = t("inventory.movement.now", { quantity: formatQuantity(item.quantity, item.unitOfIssue) });
+  const onHand = t("inventory.movement.now", { quantity: formatWithPieces(item.quantity, item) });
   const facts = joinFacts(formatStockNumber(item) ?? item.partNumber, describeShare(item) ?? onHand, item.location);
   return (
     <Page title={title} footer={<Footer {...footer} />}>
