@@ -228,7 +228,10 @@ describe("sections", () => {
     await admin.delete(`/items/${item.id}`).expect(204);
     await admin.delete(`/sections/${id}`).expect(204);
     await admin.delete(`/sections/${id}`).expect(404);
-    expect(await unit.ledgerOf(item)).toMatchObject([{ sectionName: "Section B" }]);
+    expect(await unit.ledgerOf(item)).toMatchObject([
+      { type: "adjust", sectionName: "Renamed" },
+      { type: "receive", sectionName: "Section B" },
+    ]);
     await admin.post("/sections", { name: "Renamed" }).expect(201);
   });
 
