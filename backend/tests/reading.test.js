@@ -40,7 +40,8 @@ test.each([
   ["q=multi+mm-101", ["MULTIMETER,DIGITAL"]],
   ["q=%2C", ["FUSE 100%", "MULTIMETER,DIGITAL", "WRENCH,TORQUE"]],
   ["low=true", ["WRENCH,TORQUE"]],
-  ["category=tool&section=&low=", ["WRENCH,TORQUE"]],
+  ["category=tool&section=&low=", ["MULTIMETER,DIGITAL", "WRENCH,TORQUE"]],
+  ["category=serialized", ["MULTIMETER,DIGITAL"]],
   ["updatedSince=2020-01-01", ["FUSE 100%", "GONE", "MULTIMETER,DIGITAL", "WRENCH,TORQUE"]],
   ["updatedSince=2999-01-01", []],
 ])("items?%s", async (query, expected) => expect(await names(query)).toEqual(expected));
