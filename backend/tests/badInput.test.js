@@ -27,9 +27,9 @@ beforeEach(async () => {
 });
 afterEach(() => backend.close());
 
-/** What a refused request may not change. Tries are counted, and a refused change is kept with its outcome. */
+/** What a refused request may not change. Tries are counted, and a refused change is committed with its outcome. */
 function records(contents, status) {
-  const { limits, outcomes, reviews, organizations, syncJobs, catalogState, ...rest } = contents;
+  const { limits, outcomes, commitMarks, reviews, organizations, syncJobs, catalogState, ...rest } = contents;
   const uncounted = organizations.map(({ version, ...organization }) => organization);
   return JSON.stringify([rest, uncounted, UNREADABLE.includes(status) && reviews]);
 }
