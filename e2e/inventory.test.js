@@ -125,7 +125,7 @@ test("the list opens on one's own sections, and search and filters narrow it", a
   await page.getByRole("checkbox", { name: "Low stock" }).click();
   await text(page, "2 items").waitFor();
   await expectAccessible(page);
-  await button(page, "Filters, 1 on").click();
+  await button(page, "Filters, 2 on").click();
   await button(page, "Category: All categories").click();
   await dialog(page).getByText("Tool").click();
   await text(page, "1 item").waitFor();
