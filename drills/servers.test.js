@@ -17,6 +17,14 @@ import { ask, startMariadb } from "./support/mariadb.js";
 import { afterwards, exec, scratchFolder } from "./support/programs.js";
 import { startSeaweed } from "./support/seaweed.js";
 
+// These use SQLite or no database, whatever the settings, so a second run would show nothing.
+const NEVER_ON_SERVERS = [
+  "operator/(serve|restore|recovery|automaticBackups|accounts)",
+  "network/",
+  "importFiles",
+  "upgradeCustody",
+];
+
 const start = installationsPerTest();
 let mariadb;
 let s3;
@@ -51,7 +59,7 @@ test("the backend's suite passes on MariaDB and SeaweedFS", async () => {
     value,
   ]);
   const env = { TEST_DATABASE_URL: mariadb.url, FUZZ_RUNS: 10, ...Object.fromEntries(s3ForTests) };
-  const embeddedOnly = "--testPathIgnorePatterns=operator/(serve|restore|recovery|automaticBackups)";
+  const embeddedOnly = `--testPathIgnorePatterns=backend/tests/(${NEVER_ON_SERVERS.join("|")})`;
   await exec("npm", ["run", "test:node", "--", "backend/tests", "--maxWorkers=2", embeddedOnly], { cwd: ROOT, env });
 });
 
