@@ -40,9 +40,11 @@ export function readPlace(text) {
   };
 }
 
+// What an Undo gives back may be issued again, and that issue must not take the stock that the undone one needs.
 const movesConsumable = (change, effect) =>
   change.kind === "transaction" &&
-  (change.type !== "adjust" || !!change.undoes) &&
+  change.type !== "adjust" &&
+  !change.undoes &&
   effect.every(([record, row]) => record !== "order" && (record !== "transaction" || row.outDelta === null));
 
 /** Maps each subject of a change that is about to be applied to whether it alters it. */
@@ -66,6 +68,8 @@ export function subjectsTouched(rows, change, effect) {
   for (const [record, row] of effect) {
     const subject = subjectOf(RECORDS[record].list, row);
     if (subject) touched.set(subject, true);
+    // A rename passes to the loans that are open at that moment.
+    if (record === "loan") use("people", { id: row.personId });
     if (record !== "item" || change.kind === "transaction") continue;
     for (const { sectionId } of [row, rows.byId("items", row.id) ?? row]) {
       if (!touched.has(`sections/${sectionId}`)) touched.set(`sections/${sectionId}`, false);

@@ -9,23 +9,25 @@ import { requireItsTurn } from "./resending.js";
 
 /** After this long, a change no longer waits for its turn: the phone that has the one before it may be gone. */
 const LONGEST_WAIT_MS = 24 * 3600 * 1000;
+/** A backup may hold changes that have waited long. The phones get this much time after a start to bring the rest. */
+const WAIT_AFTER_START_MS = 4 * 3600 * 1000;
 const CHANGES_PER_COMMIT = 200;
 const IDLE_TRY_EVERY_MS = 60_000;
 // Thousands may wait for a list to be imported again, and trying them must not take the server's time.
 const REST_PER_MS_OF_WORK = 20;
 const NOTE = "Applied by itself once the changes before it had come back.";
 
+const hasPassed = (span, from) => Math.abs(Date.now() - from) >= span;
 const firstDecided = ({ submission: { place, change }, since }) => place?.decidedAt ?? change.occurredAt ?? since;
 
 /** Resolves to the change's final outcome, or to null while it must wait. */
-async function tryAgain(commit, { clientId, reviewId, since, submission }, version) {
+async function tryAgain(commit, { clientId, reviewId, submission, hasWaitedEnough }, version) {
   const { rows, known } = commit;
   const { refusal, ...outcome } = known.get(clientId);
   const context = await contextFor(commit, submission);
   const review = rows.state.review(reviewId);
   // A person has settled it meanwhile.
   if (review?.deletedAt) return { ...outcome, refusal: { code: "withdrawn", message: refusal.message } };
-  const hasWaitedEnough = Math.abs(Date.now() - Date.parse(since)) >= LONGEST_WAIT_MS;
   const isRefused = refusalOf(() => {
     if (!hasWaitedEnough) requireItsTurn(commit, context, submission);
     checkChange(context);
@@ -79,8 +81,12 @@ function tryInOneCommit(db, orgId, waiting) {
 }
 
 /** In their first order, and again for as long as one of them lets another in. Resolves to how many still wait. */
-async function tryEach(db, orgId) {
+async function tryEach(db, orgId, startedAt) {
   let waiting = await waitingChanges.where(db, orgId, "true");
+  for (const each of waiting) {
+    each.hasWaitedEnough =
+      hasPassed(LONGEST_WAIT_MS, Date.parse(each.since)) && hasPassed(WAIT_AFTER_START_MS, startedAt);
+  }
   waiting.sort(
     (a, b) => Date.parse(firstDecided(a)) - Date.parse(firstDecided(b)) || (a.clientId < b.clientId ? -1 : 1),
   );
@@ -98,11 +104,12 @@ async function tryEach(db, orgId) {
 export function createWaitingRoom({ db, log }) {
   /** For each organization known to have changes waiting: when they were tried, and how long to rest after that. */
   const tries = new Map();
+  const startedAt = Date.now();
 
   async function retry(orgId) {
     const began = performance.now();
     tries.set(orgId, { at: Date.now(), restsUntil: Infinity });
-    const left = await tryEach(db, orgId).catch((error) => {
+    const left = await tryEach(db, orgId, startedAt).catch((error) => {
       log.error({ err: error, orgId }, "the changes that wait could not be tried");
       return Infinity;
     });

@@ -129,10 +129,11 @@ export function createQueue(storage, prefix) {
     await dropExpired(now);
   }
 
-  // What was refused stays refused: someone may since have replaced it, and both would count.
+  // What was refused stays refused: someone may since have replaced it, and both would count. The server's answer
+  // outranks a withdrawal that came too late.
   const forResending = ({ outcome, ...entry }) => ({
     ...entry,
-    refusedAs: outcome?.waits ? undefined : (outcome?.code ?? entry.refusedAs),
+    refusedAs: outcome ? (outcome.waits ? undefined : outcome.code) : entry.refusedAs,
     place: outcome?.place ?? entry.place,
     resent: true,
   });

@@ -141,6 +141,63 @@ test("a phone that never returns holds up no consumable, and a tool for one day"
   expect([back.view().item(wrench.id).quantity, back.view().reviews()]).toEqual([1, []]);
 });
 
+test("a change that waits in an old backup still waits for its turn", async () => {
+  const wrench = await addItem({ category: "tool", quantity: 1 });
+  const copy = server.backUp();
+  const [first, second] = phones;
+  await inTurn([first, issue(wrench, 1)], [second, turnIn(wrench, 1, { unrecorded: true })]);
+  await rollBack(copy);
+  await sync(second);
+  const withOneWaiting = server.backUp();
+  await sync(first, second);
+
+  jest.spyOn(Date, "now").mockReturnValue(Date.now() + 2 * DAY);
+  await rollBack(withOneWaiting);
+  await sync(phones[2], second, first);
+  expect((await get(`/transactions?item=${wrench.id}&type=issue`)).transactions).toMatchObject([{ outDelta: 1 }]);
+});
+
+test("an issue and its Undo come back, though the last one was issued again", async () => {
+  const nut = await addItem({ quantity: 1 });
+  const copy = server.backUp();
+  const [first, second] = phones;
+  const undone = issue(nut, 1);
+  await inTurn([first, undone], [first, turnIn(nut, 1, { undoes: undone.clientId })], [second, issue(nut, 1)]);
+  await rollBack(copy);
+  await sync(second, first);
+  expect([await quantityOf(nut), (await get("/reviews")).reviews]).toEqual([0, []]);
+});
+
+test("a rename does not reach a loan that was closed before it", async () => {
+  const wrench = await addItem({ category: "tool", quantity: 1 });
+  const copy = server.backUp();
+  const [first, second] = phones;
+  const lent = issue(wrench, 1);
+  await inTurn([first, lent]);
+  const [{ personId }] = first.view().loans();
+  await inTurn([second, turnIn(wrench, 1, { undoes: lent.clientId })]);
+  await inTurn([first, change("person.update", { personId, name: "Renamed" })]);
+  await rollBack(copy);
+  await sync(first, second);
+  const holder = server.sqlite.prepare("select holder from loans where id = ?").pluck().get(lent.clientId);
+  expect([holder, (await get("/reviews")).reviews]).toEqual([lent.toFrom, []]);
+});
+
+test("a change that was applied before it was withdrawn comes back as applied", async () => {
+  const nut = await addItem({ quantity: 5 });
+  const copy = server.backUp();
+  const [phone] = phones;
+  const made = issue(nut, 2);
+  await sync(phone);
+  await phone.submit(made);
+  await api.post("/changes", { changes: [phone.view().pending[0].change] }).expect(200);
+  await phone.withdraw(made.clientId);
+  await sync(phone);
+  await rollBack(copy);
+  await sync(phone);
+  expect([await quantityOf(nut), (await get("/reviews")).reviews]).toEqual([3, []]);
+});
+
 test("one sync with the phone's year wrong does not make it forget what it must resend", async () => {
   const nut = await addItem({ quantity: 10 });
   const copy = server.backUp();
