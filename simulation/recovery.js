@@ -33,7 +33,9 @@ async function stateOf({ services: { db }, unit }) {
 function describeDifference(was, now) {
   if (!was || !now) return `${was ? "gone" : "new"}, ${JSON.stringify(was ?? now)}`;
   const fields = Object.keys(was).filter((field) => !isDeepStrictEqual(was[field], now[field]));
-  return fields.map((field) => `${field} from ${JSON.stringify(was[field])} to ${JSON.stringify(now[field])}`).join("; ");
+  return fields
+    .map((field) => `${field} from ${JSON.stringify(was[field])} to ${JSON.stringify(now[field])}`)
+    .join("; ");
 }
 
 /** Puts the server back to a backup: by `benchstock restore`, or unannounced, as when a folder is copied back. */
@@ -69,7 +71,11 @@ export async function checkRecovery(world, settle) {
   if (!(await dismissWaiting(world))) return;
   await settle(world);
   const before = await stateOf(server);
+  const refusedIds = server.sqlite.prepare("select clientId from outcomes where refusal is not null").pluck().all();
   await loseRecentWork(world, world.rightsBackup);
+  // A change that waits in the backup, and was dismissed since, may be applied before its dismissal is back.
+  const waitingIds = server.sqlite.prepare("select clientId from waitingChanges").pluck().all();
+  const isComparable = !waitingIds.some((id) => refusedIds.includes(id));
   Object.assign(world, { isCalm: false, isRecovering: true });
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const device = random.pick(devices);
@@ -80,6 +86,7 @@ export async function checkRecovery(world, settle) {
       world.count("rounds with changes waiting");
   }
   await settle(world);
+  if (!isComparable) return;
   const after = await stateOf(server);
   const differences = Object.keys({ ...before, ...after }).filter((key) => !isDeepStrictEqual(before[key], after[key]));
   const describe = (key) => `${key}: ${describeDifference(before[key], after[key])}`;

@@ -128,7 +128,7 @@ async function settle(world) {
       (other) => round === 0 || !isDrained(other) || !world.photos.isSettled(),
     )) {
       await device.sync();
-      await withdrawSetAside(world, device);
+      if (!world.isRecovering) await withdrawSetAside(world, device);
     }
     world.pass(30_000);
   }
@@ -136,7 +136,7 @@ async function settle(world) {
   // The server tries what waits once a minute, if nothing else prompts it.
   world.pass(61_000);
   const latest = world.server.sqlite.prepare("select version from organizations").pluck();
-  for (let before; before !== latest.get(); ) {
+  for (let before; before !== latest.get();) {
     before = latest.get();
     for (const device of world.devices) await device.sync();
   }
