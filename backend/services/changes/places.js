@@ -70,8 +70,11 @@ export function subjectsTouched(rows, change, effect) {
     if (subject) touched.set(subject, true);
     // A rename passes to the loans that are open at that moment.
     if (record === "loan") use("people", { id: row.personId });
-    if (record !== "item" || change.kind === "transaction") continue;
-    for (const { sectionId } of [row, rows.byId("items", row.id) ?? row]) {
+    if (record !== "item") continue;
+    const before = rows.byId("items", row.id) ?? row;
+    // A count may take in the items that were counted longest ago.
+    if (change.kind === "transaction" && row.countedAt === before.countedAt) continue;
+    for (const { sectionId } of [row, before]) {
       if (!touched.has(`sections/${sectionId}`)) touched.set(`sections/${sectionId}`, false);
     }
   }
