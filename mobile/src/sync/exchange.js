@@ -1,11 +1,10 @@
+import { laterCursor } from "./cursors.js";
 import { createPuller } from "./pull.js";
 import { createPusher } from "./push.js";
 import { isUnanswered } from "./queue.js";
 
 const RETRY_SET_ASIDE_MS = 30_000;
 const STATUSES_THAT_STOP_PULLS = [401, 403, 426, 429];
-
-const versionOf = (cursor) => (cursor ? Number(cursor.split(".")[1]) : -1);
 
 /**
  * One round with the server: send the queue, then pull until nothing is left. The two never overlap, so a pull
@@ -16,10 +15,7 @@ export function createExchange({ queue, cache, transport, clock, write }) {
   let setAsideTriedAt = -Infinity;
 
   /** The later of the last answer's commit and the last pull's. */
-  function latestSeen() {
-    const [answered, pulled] = [queue.commit(), cache.position()?.cursor];
-    return (versionOf(pulled) > versionOf(answered) ? pulled : answered) ?? queue.epoch() ?? undefined;
-  }
+  const latestSeen = () => laterCursor(queue.commit(), cache.position()?.cursor) ?? queue.epoch() ?? undefined;
 
   const record = (answer) => write(() => queue.takeAnswer(answer));
   const pusher = createPusher({ queue, transport, clock, latestSeen, record });

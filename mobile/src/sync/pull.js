@@ -1,5 +1,6 @@
 import { clockError } from "@benchstock/domain/clock.js";
 import { requireSameProtocol } from "@benchstock/domain/protocol.js";
+import { laterCursor } from "./cursors.js";
 import { isRefusedHereOnly, isUnanswered, isWaiting } from "./queue.js";
 
 const NOTE_IDLE_PULL_MS = 60_000;
@@ -36,7 +37,8 @@ export function createPuller({ queue, cache, transport, clock, write }) {
   }
 
   async function storePage(page) {
-    await queue.takeAnswer(page);
+    // Noted before the rows: a crash can leave them without their cursor, and a rollback must still be noticed.
+    await queue.takeAnswer({ ...page, commit: laterCursor(page.commit ?? queue.commit(), page.cursor) });
     let isNews = page.outcomes.length > 0;
     if (refill && page.more) return isNews;
     const pages = refill ?? [page];

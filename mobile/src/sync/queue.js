@@ -179,7 +179,7 @@ export function createQueue(storage, prefix) {
     takeAnswer,
     /** The life of the server's database that the answers came from. */
     epoch: () => meta.epoch,
-    /** A cursor at or after every answer. A server that does not know it may have lost some of them. */
+    /** A cursor at or after every answer and every stored row. A server that does not know it may have lost some of them. */
     commit: () => meta.commit ?? undefined,
     /** The same for the last photo that the server took. */
     upload: () => meta.upload ?? undefined,

@@ -3,7 +3,7 @@ import { v7 as uuid } from "uuid";
 import { auditRecords } from "../../../../backend/services/auditRecords.js";
 import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
 import { apiAs } from "../../../../backend/tests/support/unit.js";
-import { openPhone } from "../../../../simulation/phone.js";
+import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
 import { startSimulatedServer } from "../../../../simulation/server.js";
 import { systemClock } from "../loop.js";
 
@@ -90,6 +90,23 @@ test("a copy put back at 100, after 40 were issued, ends at 50 once 10 more are,
   ]);
   expect([admin, lead].map((phone) => !!phone.view().organization.rolledBackAt)).toEqual([true, false]);
   expect(bystander.view().generation).toBe(generation);
+});
+
+test("rows that were stored without their cursor do not outlast a rollback", async () => {
+  const nut = await addItem({ quantity: 100 });
+  const [person] = server.unit.people;
+  const storage = memoryStorage();
+  await sync(openPhone({ server: server.url, person, storage }));
+  const copy = server.backUp();
+  const [cursorKey, cursor] = [...storage.values].find(([key]) => key.endsWith("/cursor"));
+  await api.post("/transactions", issue(nut, 40)).expect(201);
+  await sync(openPhone({ server: server.url, person, storage }));
+  storage.values.set(cursorKey, cursor);
+
+  await rollBack(copy);
+  const restarted = openPhone({ server: server.url, person, storage });
+  await sync(restarted);
+  expect(restarted.view().item(nut.id).quantity).toBe(100);
 });
 
 test("a resent edit does not overwrite one made since the server went back", async () => {
