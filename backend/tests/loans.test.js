@@ -245,3 +245,14 @@ describe("the roster", () => {
     expect([await named("Twin"), (await lead.get(`/people/${into.id}/loans`)).body.loans.length]).toEqual([[], 4]);
   });
 });
+
+test("a deleted item's serials leave the ledger in one order, whichever was stored first", async () => {
+  const meter = await unit.addSerialized([]);
+  const ids = [uuid(), uuid(), uuid()];
+  for (const at of [2, 0, 1]) {
+    await unit.admin.post(`/items/${meter.id}/serials`, { clientId: ids[at], serialNumber: `S${9 - at}` }).expect(201);
+  }
+  await unit.admin.delete(`/items/${meter.id}`).expect(204);
+  const removals = (await unit.ledgerOf(meter)).filter(({ type }) => type === "adjust");
+  expect(removals.reverse().map(({ serialId }) => serialId)).toEqual(ids);
+});

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { found, Refusal } from "../errors.js";
 import { hasSignedOut, isSerialized } from "../items.js";
+import { sortedByKey } from "../order.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
 import { recordEdit } from "./history.js";
@@ -11,15 +12,18 @@ import { actionableItem, changeSchema, itemOrSerial, readItem } from "./shared.j
 
 const NOTE = "The item was deleted";
 
+// A line's id comes from its place in the effect, so the device and the server must take rows in one order.
+const inOrder = (rows) => sortedByKey(rows, ({ id }) => id);
+
 /** The steps that write off what is lost or broken, and adjust what is on hand to zero. */
 function emptying(context, item) {
   const { state } = context;
   const writeOff = (incident) => (current) => settle(context, current, incident, { result: "written_off" });
   const remove = (serial) => (current) => moveSerial(context, current, serial, "turned_in", { type: "adjust" });
   const zero = (current) => post(context, current, { type: "adjust", quantity: -item.quantity, delta: -item.quantity });
-  const onHand = state.serialsOf(item.id).filter(({ status }) => status === "on_hand");
+  const onHand = inOrder(state.serialsOf(item.id)).filter(({ status }) => status === "on_hand");
   const stock = isSerialized(item) ? onHand.map(remove) : item.quantity ? [zero] : [];
-  return [...state.incidentsOf(item.id).map(writeOff), ...stock];
+  return [...inOrder(state.incidentsOf(item.id)).map(writeOff), ...stock];
 }
 
 export const deleteItem = {
