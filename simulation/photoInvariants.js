@@ -79,7 +79,7 @@ export async function checkPhotos(world, { taken, filesOf, queueOf }) {
       world.count(
         row.transactionId === (parent.transactionId ?? null) ? "photos uploaded" : "photos that followed a correction",
       );
-    } else if (fate === "confirmed" || shown) {
+    } else if ((fate === "confirmed" && !photo.isUnwanted) || shown) {
       assert.notEqual(fate, "abandoned", "an abandoned photo is queued");
       checkWaiting(photo, shown, { lookUp, countLive });
       world.count(`photos waiting: ${shown.reason}`);
