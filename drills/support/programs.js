@@ -27,7 +27,7 @@ export const exec = async (command, args, { env, cwd } = {}) =>
 
 export async function scratchFolder(under = os.tmpdir()) {
   const folder = await fs.mkdtemp(path.join(under, "benchstock-drill-"));
-  afterwards(() => fs.rm(folder, { recursive: true, force: true }));
+  afterwards(() => fs.rm(folder, { recursive: true, force: true, maxRetries: 10 }));
   return folder;
 }
 

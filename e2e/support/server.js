@@ -59,7 +59,8 @@ export async function startServer(settings = {}, args = [], entry = "backend/ser
 
     async dispose() {
       await server.kill();
-      await fs.rm(folder, { recursive: true, force: true });
+      // A backup that was under way outlives a killed server for a moment, and may still be writing.
+      await fs.rm(folder, { recursive: true, force: true, maxRetries: 10 });
     },
   };
   await server.start();
