@@ -2,12 +2,12 @@ import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/chan
 import { timeOf } from "#domain/changes/shared.js";
 import { Refusal } from "#domain/errors.js";
 import { asOnlyWriter } from "../../database/counter.js";
-import { waitingChanges } from "../../database/recovery.js";
+import { stopWaiting, waitingChanges } from "../../database/recovery.js";
 import { outcomes } from "../../database/tables.js";
 import { createLastChanges, subjectsTouched } from "./places.js";
 import { asWaiting, idsAwaitedBy, requireItsTurn, withoutLaterEdits } from "./resending.js";
 import { createReviewBound, withNoRoomForReview } from "./reviewBound.js";
-import { forgottenReview, keepRefused, reviewFor } from "./reviews.js";
+import { closeOwnReview, forgottenReview, keepRefused, reviewFor } from "./reviews.js";
 import { createWorkingSet } from "./workingSet.js";
 
 /** The outcome of a change that is turned away without being stored. */
@@ -42,7 +42,8 @@ export async function openCommit(trx, orgId, submissions, now) {
     known,
     lastChanges,
     reviewBound: createReviewBound(trx, orgId),
-    waiting: [],
+    waiting: new Map(),
+    reopened: new Set(),
     now,
   };
 }
@@ -72,7 +73,7 @@ export async function accept({ rows, lastChanges }, context, { isApp }, version)
   const { change, decidedAt = context.now } = context;
   const effect = effectOfChange(context);
   const touched = isApp && subjectsTouched(rows, change, effect);
-  rows.apply(effect, version);
+  rows.apply([...effect, ...closeOwnReview(context)], version);
   if (touched && lastChanges.lacks(touched.keys())) await lastChanges.load(touched.keys());
   const place = touched ? lastChanges.take(change, touched, [decidedAt, timeOf(context)]) : undefined;
   return { status: kindOf(change).status, effect, place };
@@ -81,15 +82,19 @@ export async function accept({ rows, lastChanges }, context, { isApp }, version)
 async function refuse(commit, context, submission, refusal, version) {
   const { orgId, rows, reviewBound, waiting, now } = commit;
   const mayWait = submission.resent && !submission.refusedAs && refusal.code !== "withdrawn";
-  const wait = (reviewId) =>
-    waiting.push({ orgId, clientId: context.change.clientId, reviewId, since: now, submission });
+  const { clientId } = context.change;
+  const wait = (reviewId) => waiting.set(clientId, { orgId, clientId, reviewId, since: now, submission });
   // The photo is gone, as was asked. The removal still waits, in case the photo's own phone sends it again.
   if (mayWait && context.change.kind === "photo.delete" && refusal.code === "not_found") {
     wait(null);
     return { status: kindOf(context.change).status };
   }
   const review = reviewFor(context, mayWait ? asWaiting(refusal) : refusal, submission);
-  if (!review) return { status: refusal.status, refusal: refusal.toJSON() };
+  if (!review) {
+    // A correction that failed before the restore belongs to its review, even if that has closed since.
+    const reviewId = submission.resent && submission.refusedAs ? context.change.replaces : undefined;
+    return { status: refusal.status, refusal: refusal.toJSON(), reviewId };
+  }
   const isNew = !review.version;
   if (isNew && !(await reviewBound.hasRoom(submission)))
     return { status: refusal.status, refusal: withNoRoomForReview(refusal) };
@@ -103,19 +108,22 @@ async function refuse(commit, context, submission, refusal, version) {
   };
 }
 
-/** One id, one outcome. */
+/** One id, one outcome. To wait is not yet one, and the change's phone may know more of it than a backup does. */
 async function decide(commit, submission, version) {
-  const { actor, change, fingerprint, resent, refusedAs } = submission;
+  const { actor, change, fingerprint, resent } = submission;
   const { clientId } = change;
   const earlier = commit.known.get(clientId);
   if (earlier) {
     const isRepeat = earlier.fingerprint === fingerprint && earlier.userId === actor.userId;
-    return isRepeat ? earlier : unstoredOutcome(clientId, new Refusal("client_id_reused"));
+    if (!isRepeat) return unstoredOutcome(clientId, new Refusal("client_id_reused"));
+    if (!resent || !earlier.refusal?.waits) return earlier;
+    commit.waiting.delete(clientId);
+    commit.reopened.add(clientId);
   }
   const context = await contextFor(commit, submission);
-  const mayStandIn = resent && !refusedAs && (await commit.reviewBound.hasRoom(submission));
+  const mayStandIn = resent && (await commit.reviewBound.hasRoom(submission));
   const refusal = refusalOf(() => {
-    const placeholder = mayStandIn && forgottenReview(context, commit.known);
+    const placeholder = mayStandIn && forgottenReview(context, submission, commit.known);
     if (placeholder) commit.reviewBound.noteOpened(placeholder);
     if (placeholder) commit.rows.apply([["review", placeholder]], version);
     keepRefused(context, submission);
@@ -135,6 +143,12 @@ export async function saveRowsOf({ rows, lastChanges }) {
   await lastChanges.flush();
 }
 
+async function saveOutcomesOf({ trx, orgId, reopened, waiting }, decided) {
+  await (reopened.size ? outcomes.save : outcomes.insert)(trx, decided);
+  if (reopened.size) await stopWaiting(trx, orgId, [...reopened]);
+  await waitingChanges.insert(trx, [...waiting.values()]);
+}
+
 /** Decides one organization's submissions in order, and commits their effects together with their outcomes. */
 export function commitSubmissions(db, orgId, submissions) {
   async function decideAll(trx, firstVersion, now) {
@@ -142,11 +156,10 @@ export function commitSubmissions(db, orgId, submissions) {
     const decided = [];
     for (const submission of submissions) decided.push(await decide(commit, submission, firstVersion + decided.length));
     await saveRowsOf(commit);
-    await outcomes.insert(
-      trx,
+    await saveOutcomesOf(
+      commit,
       decided.filter(({ version }, at) => version === firstVersion + at),
     );
-    await waitingChanges.insert(trx, commit.waiting);
     return decided;
   }
   return asOnlyWriter(db, orgId, decideAll, submissions.length);

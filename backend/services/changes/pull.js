@@ -75,7 +75,8 @@ function answerOf({ epoch }, { member, organization }, page, fields) {
     version: page.version,
     more: page.more,
     reset: false,
-    outcomes: page.outcomes.filter(({ userId }) => userId === member.userId).map(toResult),
+    // A phone that is not told of a change that waits sends it again, with all that it knows.
+    outcomes: page.outcomes.filter(({ userId, refusal }) => userId === member.userId && !refusal?.waits).map(toResult),
     commit: page.commit,
     organization: { name, unitCode, ...(can(member, "administer") && forAdmins) },
     ...fields,
@@ -93,8 +94,11 @@ function answerOf({ epoch }, { member, organization }, page, fields) {
 export async function pull(services, caller, request) {
   const { since, unanswered, wait, onHeld } = request;
   const { orgId } = caller.member;
-  if (await services.writer.waiting.beforePull(orgId)) caller = await readAgain(services, caller);
   const { position, rolledBack } = await findPosition(services, caller, request);
+  const hasNothingToSend = !!position && !unanswered.length;
+  if (await services.writer.waiting.beforePull(caller.member, { hasNothingToSend })) {
+    return pull(services, await readAgain(services, caller), request);
+  }
 
   if (wait && position && position.version >= position.start && !unanswered.length) {
     const held = services.news.hold(orgId, position, wait * 1000);

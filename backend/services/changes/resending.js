@@ -18,7 +18,11 @@ export function idsAwaitedBy({ change, resent, place }) {
 export function requireItsTurn({ known, lastChanges }, { state, change }, { place }) {
   if (!place) return;
   const isDecided = (clientId) => known.has(clientId) && !known.get(clientId).refusal?.waits;
-  if (!lastChanges.isReached(place, isDecided) || !hasSameSubjects(state, change, place)) throw new Refusal("waiting");
+  // Only the change that it corrects can say whose a correction's ledger line is.
+  const lacksOriginal = change.replaces && !known.has(change.replaces);
+  if (lacksOriginal || !lastChanges.isReached(place, isDecided) || !hasSameSubjects(state, change, place)) {
+    throw new Refusal("waiting");
+  }
 }
 
 /** The same refusal, in words that say that it need not be the last. */

@@ -1,4 +1,5 @@
 import { subjectsOfChange } from "#domain/changes/index.js";
+import { settle } from "#domain/changes/reviews.js";
 import { timeOf } from "#domain/changes/shared.js";
 import { isRefusalCode, Refusal } from "#domain/errors.js";
 import { canSeeReview } from "#domain/permissions.js";
@@ -39,23 +40,35 @@ export function reviewFor(context, refusal, { queued, resent }) {
   return { ...replaced, lastAttempt: { change: attempt, code, message, userName } };
 }
 
-/** Throws for a change that must go to review whatever the stock now allows. */
+function refusalAskedFor(code) {
+  const asked = typeof code === "string" && isRefusalCode(code) && new Refusal(code);
+  return asked && opensReview(asked, true) ? asked : new Refusal("withdrawn");
+}
+
+/** Throws for a change that must go to review whatever the stock now allows, since a person may have settled it. */
 export function keepRefused({ state, change }, { refusedAs, resent }) {
-  if (!refusedAs && !(resent && state.review(change.clientId))) return;
-  const asked = typeof refusedAs === "string" && isRefusalCode(refusedAs) && new Refusal(refusedAs);
-  throw asked && opensReview(asked, true) ? asked : new Refusal("withdrawn");
+  const review = resent && state.review(change.clientId);
+  if (refusedAs || review?.deletedAt || review?.code === "withdrawn") throw refusalAskedFor(refusedAs);
+}
+
+/** The rows that close a resent change's own review, once the change is applied after all. */
+export function closeOwnReview(context) {
+  const review = context.resent && context.state.review(context.change.clientId);
+  if (!review) return [];
+  const settledNote = "Applied by itself once the changes before it had come back.";
+  return [["review", { ...settle(context, review, "replaced"), settledByName: null, settledNote }]];
 }
 
 export const reviewSettledBy = (change) => change.replaces ?? change.reviewId;
 
 /**
- * After a restore, phones resend in no particular order, so a change can arrive ahead of the review that it settled.
- * This gives that review's placeholder, which keeps the refused change from counting as well when it does arrive.
+ * After a restore, phones resend in no particular order, so a change can arrive ahead of the review that it settled, or
+ * failed to. This gives that review's placeholder. One that was settled keeps the refused change from counting as well.
  */
-export function forgottenReview(context, knownOutcomes) {
+export function forgottenReview(context, { refusedAs }, knownOutcomes) {
   const { state, change } = context;
-  const id = reviewSettledBy(change);
+  const id = refusedAs ? change.replaces : reviewSettledBy(change);
   if (!id || state.review(id)) return null;
   if (knownOutcomes.has(id)) throw new Refusal("already_settled");
-  return { id, state: "open", ...reviewFields(context, new Refusal("withdrawn")) };
+  return { id, state: "open", ...reviewFields(context, refusalAskedFor(refusedAs)) };
 }

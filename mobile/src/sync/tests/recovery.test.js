@@ -1,59 +1,22 @@
-import { jest } from "@jest/globals";
-import { v7 as uuid } from "uuid";
-import { auditRecords } from "../../../../backend/services/auditRecords.js";
 import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
-import { apiAs } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
-import { startSimulatedServer } from "../../../../simulation/server.js";
 import { systemClock } from "../loop.js";
+import {
+  addItem,
+  api,
+  get,
+  inTurn,
+  newItem,
+  ORDERS,
+  passTime,
+  phones,
+  quantityOf,
+  rollBack,
+  server,
+  sync,
+} from "./restorable.js";
 
 const DAY = 24 * 3600 * 1000;
-let server, api, phones;
-
-beforeAll(async () => (server = await startSimulatedServer()));
-afterAll(() => server.close());
-
-beforeEach(async () => {
-  await server.startOver();
-  api = apiAs(server, server.unit.people[0].token);
-  phones = server.unit.people.slice(0, 3).map((person) => openPhone({ server: server.url, person }));
-});
-
-afterEach(async () => {
-  jest.restoreAllMocks();
-  expect(await auditRecords(server.services.db)).toEqual([]);
-});
-
-const get = async (route) => (await api.get(route).expect(200)).body;
-const quantityOf = async ({ id }) => (await get(`/items/${id}`)).quantity;
-const newItem = (fields) => ({
-  ...{ clientId: uuid(), sectionId: server.unit.sectionIds[0], nomenclature: "NUT", unitOfIssue: "EA" },
-  ...{ category: "bench_stock", ...fields },
-});
-const addItem = async (fields) => (await api.post("/items", newItem(fields)).expect(201)).body;
-const rollBack = (copy) => server.restore(copy, { isRollback: true });
-
-async function sync(...some) {
-  for (const phone of some) await phone.syncOnce();
-}
-
-/** Each change is made by its phone, which has seen those before it. */
-async function inTurn(...steps) {
-  for (const [phone, made] of steps) {
-    await phone.syncOnce();
-    await phone.submit(made);
-    await phone.syncOnce();
-  }
-}
-
-const ORDERS = [
-  [0, 1, 2],
-  [0, 2, 1],
-  [1, 0, 2],
-  [1, 2, 0],
-  [2, 0, 1],
-  [2, 1, 0],
-];
 
 test.each(ORDERS)(
   "loans and edits end as they were when phones %d, %d and %d return in that order",
@@ -153,7 +116,7 @@ test("a phone that never returns holds up no consumable, and a tool for one day"
   expect([await quantityOf(nut), await quantityOf(wrench)]).toEqual([8, 2]);
   expect(back.view().reviews()).toMatchObject([{ code: "waiting" }]);
 
-  jest.spyOn(Date, "now").mockReturnValue(Date.now() + DAY + 1000);
+  passTime(DAY + 1000);
   await sync(back);
   expect([back.view().item(wrench.id).quantity, back.view().reviews()]).toEqual([1, []]);
 });
@@ -168,7 +131,7 @@ test("a change that waits in an old backup still waits for its turn", async () =
   const withOneWaiting = server.backUp();
   await sync(first, second);
 
-  jest.spyOn(Date, "now").mockReturnValue(Date.now() + 2 * DAY);
+  passTime(2 * DAY);
   await rollBack(withOneWaiting);
   await sync(phones[2], second, first);
   expect((await get(`/transactions?item=${wrench.id}&type=issue`)).transactions).toMatchObject([{ outDelta: 1 }]);
