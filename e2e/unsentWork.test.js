@@ -43,10 +43,10 @@ test("a file carries an issue and a photo to another address's storage, and free
   await old.goto("/profile");
   await button(old, "Free up space").click();
   await button(dialog(old), "Remove the copies").click();
-  const buffer = await savedBy(old, button(old, "Save unsent work"));
+  const buffer = await savedBy(old, button(old, "Save my work"));
 
   const { page } = await app.open(maintainer, { address: "/profile" });
-  await pick(page, "Load unsent work", { name: "unsent.json", mimeType: "application/json", buffer });
+  await pick(page, "Load my work", { name: "unsent.json", mimeType: "application/json", buffer });
   await page.getByText("2 changes and photos were loaded").waitFor();
   await screenshot(page, "load-unsent-work");
   await eventually(async () => expect(await read(`/items/${item.id}`)).toMatchObject({ quantity: 6, photos: [{}] }));

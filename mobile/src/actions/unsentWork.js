@@ -64,7 +64,7 @@ export async function holdExported(queues) {
   await showChanged(queues.map(({ scope }) => scope));
 }
 
-export const packOwnWork = async () => packWork(device, useSession.getState().user, await readOwnUnsent());
+export const packOwnWork = () => packWork(device, useSession.getState());
 
 /** Resolves to `{count}`, or to `{problem}`. */
 export async function unpackOwnWork(text) {

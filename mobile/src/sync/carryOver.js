@@ -1,5 +1,12 @@
 import { prefixOf, storedScopes } from "./keys.js";
-import { createRecords, isUnsent, unsentFolderOf } from "./photos/records.js";
+import {
+  asUnsentAgain,
+  cacheFolderOf,
+  createRecords,
+  isLastResort,
+  isUnsent,
+  unsentFolderOf,
+} from "./photos/records.js";
 import { createQueue } from "./queue.js";
 
 // Work is stored under the address and the account that it was made with. Either can change while the person and the
@@ -63,24 +70,29 @@ export const addPhoto = (device, scope, record, bytes) =>
     await records.save([record]);
   });
 
-/** Puts the answered changes back into the queue: a server that has them says so, and one that lost them takes them. */
-const reopen = (device, scope) =>
-  withQueue(device, scope, async (queue) => {
-    await queue.resendAll(queue.epoch());
-    return queue.entries();
+/** A scope's changes, the answered ones too: a server that has them says so, and one that lost them takes them. */
+export const entriesToCarry = (device, scope) => withQueue(device, scope, (queue) => queue.copyForResending());
+
+/** Calls `take(record, bytes)` for each of a scope's photos. One that a restored server may lack goes as unsent. */
+export const carryPhotos = (device, scope, take) =>
+  withPhotos(device, scope, async (records, folder) => {
+    for (const record of records.all()) {
+      const kept = isLastResort(record) && (await cacheFolderOf(scope, device.openFolder, "full").read(record.id));
+      if (kept) await take(asUnsentAgain(record), kept);
+      else await take(record, isUnsent(record) && (await folder.read(record.id)));
+    }
   });
 
 /** Each part is stored in its new place before it leaves the old, so a move that is cut short is simply repeated. */
 async function move(device, from, to) {
-  await addEntries(device, to, await reopen(device, from));
-  await withPhotos(device, from, async (records, folder) => {
-    for (const record of records.all()) {
-      await addPhoto(device, to, record, isUnsent(record) && (await folder.read(record.id)));
-      await records.remove([record.id]);
-      await folder.remove(record.id);
-    }
+  const { storage, openFolder } = device;
+  await addEntries(device, to, await entriesToCarry(device, from));
+  await carryPhotos(device, from, async (record, bytes) => {
+    await addPhoto(device, to, record, bytes);
+    await unsentFolderOf(from, openFolder).remove(record.id);
+    await cacheFolderOf(from, openFolder, "full").remove(record.id);
   });
-  await device.storage.removeMany(await device.storage.keys(prefixOf(from)));
+  await storage.removeMany(await storage.keys(prefixOf(from)));
 }
 
 /**
@@ -98,7 +110,7 @@ export const carryOver = (device, session) =>
         gained.push(orgId);
       } else if (userId !== session.user.id) {
         // All that the lost account did was lost with it, so its owner must be able to see and export that too.
-        await reopen(device, scope);
+        await withQueue(device, scope, (queue) => queue.resendAll(queue.epoch()));
       }
     }
     return gained;

@@ -10,6 +10,15 @@ export const isWaiting = ({ outcome }) => !!outcome?.waits;
 /** A refusal that the server opened no review for exists only on this device, so it stays until a person clears it. */
 export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry) && !entry.outcome.reviewId;
 
+// What was refused stays refused: someone may since have replaced it, and both would count. The server's answer
+// outranks a withdrawal that came too late.
+const forResending = ({ outcome, ...entry }) => ({
+  ...entry,
+  refusedAs: outcome ? (outcome.waits ? undefined : outcome.code) : entry.refusedAs,
+  place: outcome?.place ?? entry.place,
+  resent: true,
+});
+
 /**
  * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
  *
@@ -129,27 +138,28 @@ export function createQueue(storage, prefix) {
     await dropExpired(now);
   }
 
-  // What was refused stays refused: someone may since have replaced it, and both would count. The server's answer
-  // outranks a withdrawal that came too late.
-  const forResending = ({ outcome, ...entry }) => ({
-    ...entry,
-    refusedAs: outcome ? (outcome.waits ? undefined : outcome.code) : entry.refusedAs,
-    place: outcome?.place ?? entry.place,
-    resent: true,
-  });
+  const answeredForResending = async (key) =>
+    Object.values((await readAnswered(key)).entries)
+      .map(upgradeEntry)
+      .map(forResending);
 
   /** After a restore, the server may have forgotten any answer that it gave. The epoch is written last. */
   async function resendAll(epoch) {
     await save(entries.filter((entry) => !isRefusedHereOnly(entry)).map(forResending));
     for (const key of await storage.keys(answeredPrefix)) {
-      await save(
-        Object.values((await readAnswered(key)).entries)
-          .map(upgradeEntry)
-          .map(forResending),
-      );
+      await save(await answeredForResending(key));
       await storage.removeMany([key]);
     }
     await writeMeta({ epoch, commit: null, upload: null });
+  }
+
+  /** Every entry, the answered ones too, to be queued at an address where the server may have been restored. */
+  async function copyForResending() {
+    const copies = entries.map((entry) => (isRefusedHereOnly(entry) ? entry : forResending(entry)));
+    for (const key of await storage.keys(answeredPrefix)) {
+      copies.push(...(await answeredForResending(key)).filter((entry) => !stored.has(keyOf(entry))));
+    }
+    return copies.sort((a, b) => a.seq - b.seq);
   }
 
   /** Takes `[clientId, fields]` pairs, and leaves alone any entry that has its last answer. */
@@ -173,6 +183,7 @@ export function createQueue(storage, prefix) {
     remove,
     retire,
     resendAll,
+    copyForResending,
     entries: () => entries,
     entry: (clientId) => stored.get(entryPrefix + clientId)?.entry,
     amend,

@@ -1,9 +1,8 @@
 import { idSchema } from "@benchstock/domain/text.js";
 import * as v from "valibot";
-import { addEntries, addPhoto, isOwnWork } from "./carryOver.js";
-import { unsentFolderOf } from "./photos/records.js";
+import { addEntries, addPhoto, carryPhotos, entriesToCarry, isOwnWork, ownScopes } from "./carryOver.js";
 
-// A browser keeps each address's storage to itself, so there a file carries unsent work to the server's new address.
+// A browser keeps each address's storage to itself, so there a file carries work to the server's new address.
 
 const FORMAT = "benchstock-unsent-1";
 
@@ -24,16 +23,13 @@ const fileSchema = v.object({ format: v.literal(FORMAT), work: v.array(workSchem
 const toBase64 = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
 const fromBase64 = (text) => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
 
-/** The text of a file that holds `queues`, each `{scope, entries, photos}`. They stay on this device too. */
-export async function packWork({ openFolder }, { email }, queues) {
+/** The text of a file with the user's unsent work, and all that a restored server may lack. It stays on this device too. */
+export async function packWork(device, session) {
   const work = [];
-  for (const { scope, entries, photos } of queues) {
-    const packed = [];
-    for (const record of photos) {
-      const bytes = await unsentFolderOf(scope, openFolder).read(record.id);
-      if (bytes) packed.push({ record, jpeg: toBase64(bytes) });
-    }
-    work.push({ ...scope, email, entries, photos: packed });
+  for (const scope of await ownScopes(device.storage, session)) {
+    const photos = [];
+    await carryPhotos(device, scope, (record, bytes) => bytes && photos.push({ record, jpeg: toBase64(bytes) }));
+    work.push({ ...scope, email: session.user.email, entries: await entriesToCarry(device, scope), photos });
   }
   return JSON.stringify({ format: FORMAT, work });
 }

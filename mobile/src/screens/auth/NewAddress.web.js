@@ -2,16 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { packOwnWork, unpackOwnWork } from "../../actions/unsentWork";
 import { Button, ErrorNotice, Notice, Text } from "../../components/Common";
-import { totalOf, useOwnUnsent } from "../../components/Sync/useUnsent";
 import { useAction } from "../../hooks/useAction";
 import { pickText, saveJson } from "../../platform/files.web";
 
-/** Carries unsent work between two addresses of one server, whose storage a browser keeps apart. */
+/** Carries work between two addresses of one server, whose storage a browser keeps apart. */
 export function NewAddress() {
   const { t } = useTranslation();
   const [loaded, setLoaded] = useState(null);
-  const hasUnsent = totalOf(useOwnUnsent()) > 0;
-  const save = useAction(async () => saveJson("benchstock-unsent.json", await packOwnWork()));
+  const save = useAction(async () => saveJson("benchstock-work.json", await packOwnWork()));
   async function load() {
     const text = await pickText();
     if (text !== null) setLoaded(await unpackOwnWork(text));
@@ -20,7 +18,7 @@ export function NewAddress() {
   return (
     <>
       <Text tone="quiet">{t("unsent.address.how")}</Text>
-      {hasUnsent && <Button variant="secondary" icon="download" label={t("unsent.address.save")} onPress={save.run} />}
+      <Button variant="secondary" icon="download" label={t("unsent.address.save")} onPress={save.run} />
       <Button variant="secondary" icon="upload" label={t("unsent.address.load")} onPress={loading.run} />
       {!!loaded?.problem && <Notice tone="bad" message={t(`unsent.address.${loaded.problem}`)} />}
       {loaded?.count >= 0 && <Notice tone="good" message={t("unsent.address.loaded", { count: loaded.count })} />}

@@ -19,11 +19,15 @@ export function createFileCache(folder, maxBytes) {
     if (size) sizes.set(name, size);
   }
 
+  async function remove(name) {
+    await folder.remove(name);
+    note(name, 0);
+  }
+
   async function shrinkTo(bytes) {
     for (const name of sizes.keys()) {
       if (total <= bytes) return;
-      await folder.remove(name);
-      note(name, 0);
+      await remove(name);
     }
   }
 
@@ -42,10 +46,10 @@ export function createFileCache(folder, maxBytes) {
         await folder.write(name, bytes);
         note(name, bytes.length);
       }),
-    empty: () =>
+    empty: (keptNames = []) =>
       writing.runExclusive(async () => {
         await readSizes();
-        await shrinkTo(-1);
+        for (const name of sizes.keys()) if (!keptNames.includes(name)) await remove(name);
       }),
   };
 }

@@ -1,14 +1,15 @@
 import { Semaphore } from "async-mutex";
 import { ignoreFailure } from "../../platform/ignoreFailure.js";
 import { createFileCache } from "./cache.js";
+import { cacheFolderOf } from "./records.js";
 
 const CACHE_BYTES = { thumb: 40 * 2 ** 20, full: 100 * 2 ** 20 };
 // A browser opens six connections to a server, and changes must always find one free.
 const DOWNLOADS_AT_ONCE = 3;
 
 /** Finds a photo to show: among the `unsent`, then in the cache, then on the server. */
-export function createLibrary({ prefix, openFolder, unsent, transport, isStopped, cacheBytes = CACHE_BYTES }) {
-  const cacheOf = (size) => createFileCache(openFolder(prefix + size, { lasting: false }), cacheBytes[size]);
+export function createLibrary({ scope, openFolder, unsent, transport, isStopped, cacheBytes = CACHE_BYTES }) {
+  const cacheOf = (size) => createFileCache(cacheFolderOf(scope, openFolder, size), cacheBytes[size]);
   const caches = { thumb: cacheOf("thumb"), full: cacheOf("full") };
   const downloads = new Semaphore(DOWNLOADS_AT_ONCE);
 
@@ -40,6 +41,6 @@ export function createLibrary({ prefix, openFolder, unsent, transport, isStopped
     /** Caches a photo that has just been uploaded. With no room for it, it is downloaded when next wanted. */
     keep: (id, bytes) => bytes && ignoreFailure(caches.full.write(id, bytes)),
     readKept: caches.full.read,
-    empty: () => Promise.all([caches.thumb.empty(), caches.full.empty()]),
+    empty: (keptIds = []) => Promise.all([caches.thumb.empty(), caches.full.empty(keptIds)]),
   };
 }

@@ -1,7 +1,7 @@
 import { prefixOf } from "../keys.js";
 import { createLoop } from "../loop.js";
 import { createLibrary } from "./library.js";
-import { createRecords, isUnsent, unsentFolderOf } from "./records.js";
+import { createRecords, isLastResort, isUnsent, unsentFolderOf } from "./records.js";
 import { asRemoved, createWithdrawer, removalsAmong } from "./removals.js";
 import { withStatus } from "./status.js";
 import { createUploader } from "./uploader.js";
@@ -40,7 +40,7 @@ export function createPhotoQueue({
   let stopped = false;
   const isStopped = () => stopped;
   const isOpenDraft = (id) => openDrafts.has(id);
-  const library = createLibrary({ prefix, openFolder, unsent: folder, transport, isStopped, cacheBytes });
+  const library = createLibrary({ scope: engine.scope, openFolder, unsent: folder, transport, isStopped, cacheBytes });
 
   function publishPhotos() {
     const wasReady = new Set(photos.filter(({ ready }) => ready).map(({ id }) => id));
@@ -91,7 +91,7 @@ export function createPhotoQueue({
     publish();
   }
 
-  const parts = { engine, records, folder, library, transport, clock, newId, write, onProgress, isOpenDraft };
+  const parts = { engine, records, folder, library, transport, clock, newId, write, onProgress, isOpenDraft, discard };
   const uploader = createUploader(parts);
   const withdrawOnce = createWithdrawer(parts);
 
@@ -158,7 +158,7 @@ export function createPhotoQueue({
     },
     stop,
     open: library.open,
-    emptyCache: library.empty,
+    emptyCache: () => library.empty(),
 
     /** Puts a compressed photo in lasting storage, where it waits for its form. Resolves to `{id, takenAt}`. */
     async addDraft(bytes) {
@@ -197,12 +197,12 @@ export function createPhotoQueue({
     /** Makes the photo of a transaction that came to nothing one of the item's own. */
     moveToItem: (id) => retry(id, { transactionId: undefined, replaces: undefined }),
 
-    /** Stops, and removes all that the server has. Unsent photos stay. */
+    /** Stops, and removes what is safe on the server. The user's own photos stay until a backup must have them. */
     async clearCache() {
       stop();
       await write(async () => {
-        await records.remove(records.all().flatMap(({ id, sent, removed }) => (sent || removed?.toldIn ? [id] : [])));
-        await library.empty();
+        await records.remove(records.all().flatMap(({ id, sent }) => (sent?.isBackedUp ? [id] : [])));
+        await library.empty(records.all().flatMap((record) => (isLastResort(record) ? [record.id] : [])));
       });
     },
   };

@@ -3,10 +3,15 @@ import { prefixOf, storedScopes } from "../keys.js";
 /**
  * The photos that a person confirmed, each under its own key. The caller holds the photo lock.
  *
- * A record is `{id, itemId, transactionId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?, sent?}`.
- * One that is `interrupted` was never confirmed, and waits for a person's word.
- * It gets a `withdrawalKey` before its first upload. `sent` is `{at, generation}` and `removed` is `{at, toldIn?}`, the
- * generation in which the server was told. Such records are kept for a while in case the server is restored.
+ * A record is `{id, itemId, transactionId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?}`, with:
+ *
+ * - `interrupted`, if it was never confirmed and waits for a person's word;
+ * - `behind: {ids, at?}`, the photos that leave it no room, and since when a restore has lost some of them;
+ * - `withdrawalKey`, from before its first upload;
+ * - `sent: {at, generation, isBackedUp?}`, or `wasSent` while it is being sent again;
+ * - `removed: {at, toldIn?, toldOf?}`: the generation in which the server was told, and the version of its row then.
+ *
+ * Sent and removed records are kept for a while in case the server is restored.
  */
 export function createRecords(storage, scope) {
   const prefix = `${prefixOf(scope)}photos/`;
@@ -33,6 +38,14 @@ export function createRecords(storage, scope) {
 }
 
 export const isUnsent = (record) => !!record && !record.sent && !record.removed;
+
+/** Whether the device's copy of an uploaded photo would be the only one, should the server lose its disk. */
+export const isLastResort = ({ sent }) => !!sent && !sent.isBackedUp;
+
+export const asUnsentAgain = ({ sent, ...record }) => ({ ...record, wasSent: true });
+
+/** `size` is "thumb" or "full". An uploaded photo is among the latter. */
+export const cacheFolderOf = (scope, openFolder, size) => openFolder(prefixOf(scope) + size, { lasting: false });
 
 export const unsentFolderOf = (scope, openFolder) => openFolder(`${prefixOf(scope)}unsent`, { lasting: true });
 

@@ -3,8 +3,16 @@
  * stays as `removed`, hides the photo on this device, and has the server withdraw it.
  */
 
-/** A restore may have brought the photo back, so the server is told again whenever the cache is built anew. */
-const isUntold = ({ removed }, view) => !removed.toldIn || (view.complete && removed.toldIn !== view.generation);
+function versionOnServer(id, view) {
+  const row = view.state.photo(id);
+  return row && !row.deletedAt ? row.version : undefined;
+}
+
+/** A restore may have lost a withdrawal, so the server is told again when the cache is built anew or the photo appears. */
+const isUntold = ({ id, removed }, view) =>
+  !removed.toldIn ||
+  (view.complete && removed.toldIn !== view.generation) ||
+  ![undefined, removed.toldOf].includes(versionOnServer(id, view));
 
 export const asRemoved = ({ id, takenAt, withdrawalKey }, at) => ({ id, takenAt, withdrawalKey, removed: { at } });
 
@@ -13,7 +21,7 @@ export function removalsAmong(records, view) {
   const removed = records.filter((record) => record.removed);
   const idsOf = (some) => some.map(({ id }) => id);
   return {
-    hidden: idsOf(removed.filter(({ id }) => view.state.photo(id) && !view.state.photo(id).deletedAt)),
+    hidden: idsOf(removed.filter(({ id }) => versionOnServer(id, view))),
     untold: idsOf(removed.filter((record) => isUntold(record, view))),
   };
 }
@@ -23,7 +31,8 @@ export function createWithdrawer({ engine, records, transport, write }) {
   const view = () => engine.snapshot().view;
 
   async function withdraw(record) {
-    const told = { ...record, removed: { ...record.removed, toldIn: view().generation ?? "no cache" } };
+    const [toldIn, toldOf] = [view().generation ?? "no cache", versionOnServer(record.id, view())];
+    const told = { ...record, removed: { ...record.removed, toldIn, toldOf } };
     try {
       await transport.withdraw(record);
       await write(() => records.save([told]));

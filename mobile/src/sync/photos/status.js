@@ -32,7 +32,15 @@ function followItem({ itemId }, view) {
   return review ? waitingFor("review", { reviewId: review.id }) : failedBy("noItem");
 }
 
-const siblingsOf = (photo, view) => view.photosOf(photo.itemId).filter((other) => haveSameParent(other, photo));
+/** The photos that had the room before a restore. They keep it while their own devices may yet send them again. */
+export const lostSiblingIds = ({ behind }, view) => behind?.ids.filter((id) => !view.state.photo(id)) ?? [];
+
+export function siblingIds(photo, view) {
+  // A correction may have taken the transaction to another item.
+  const { itemId } = view.state.transaction(photo.transactionId) ?? photo;
+  const present = view.photosOf(itemId).filter((other) => haveSameParent(other, photo));
+  return [...present.map(({ id }) => id), ...lostSiblingIds(photo, view)];
+}
 
 /** What the server's answer depended on. A refusal is tried again when any of it changes. */
 export function circumstancesOf({ itemId, transactionId }, view) {
@@ -56,7 +64,7 @@ export function withStatus(record, { view, online, error }) {
   }
   if (photo.state) return photo;
   if (record.interrupted) return { ...photo, ...failedBy("interrupted") };
-  if (siblingsOf(photo, view).length >= photoLimitOf(photo)) return { ...photo, ...failedBy("noRoom") };
+  if (siblingIds(photo, view).length >= photoLimitOf(photo)) return { ...photo, ...failedBy("noRoom") };
   if (record.refusal?.circumstances === circumstancesOf(photo, view)) {
     return { ...photo, ...failedBy(record.refusal.reason), message: record.refusal.message };
   }

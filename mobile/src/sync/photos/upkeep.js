@@ -1,33 +1,54 @@
-import { isLostByServer } from "./status.js";
+import { asUnsentAgain, isLastResort, isUnsent } from "./records.js";
+import { isLostByServer, lostSiblingIds, siblingIds, withStatus } from "./status.js";
 
 const HOUR_MS = 3600 * 1000;
-const KEEP_SETTLED_MS = 30 * 24 * HOUR_MS;
+const DAY_MS = 24 * HOUR_MS;
+const KEEP_SETTLED_MS = 30 * DAY_MS;
+// The server backs up hourly, and an admin is told when that fails.
+const BACKED_UP_AFTER_MS = DAY_MS;
+const WAIT_FOR_LOST_SIBLINGS_MS = DAY_MS;
 // A device's clock may be wrong by years, so its latest records stay whatever their age. The cache holds about as many.
 const ALWAYS_KEPT = 300;
 // A file with no record is a draft, whose form may still be open in another tab.
-const KEEP_DRAFT_MS = 24 * HOUR_MS;
+const KEEP_DRAFT_MS = DAY_MS;
 
 /** Keeps a queue's records and files in line with the server. The caller holds the photo lock. */
-export function createUpkeep({ engine, records, folder, library, clock, isOpenDraft }) {
+export function createUpkeep({ engine, records, folder, library, clock, isOpenDraft, discard }) {
   const view = () => engine.snapshot().view;
   const ageOf = ({ at }) => Math.abs(clock.now() - at);
 
-  async function markSent({ failures, fault, refusal, ...record }, generation) {
+  async function markSent({ failures, fault, refusal, behind, wasSent, ...record }, generation) {
     await library.keep(record.id, await folder.read(record.id));
     await records.save([{ ...record, sent: { at: clock.now(), generation } }]);
     await folder.remove(record.id);
   }
 
-  async function queueAgain({ sent, ...record }) {
+  async function queueAgain(record) {
     const bytes = await library.readKept(record.id);
     if (bytes) await folder.write(record.id, bytes);
-    await records.save([record]);
+    await records.save([asUnsentAgain(record)]);
   }
 
-  async function followUnsent({ refusal, ...record }) {
-    if (view().state.photo(record.id)) await markSent(record, view().generation);
+  /** The `behind` that a record should now have. */
+  function nextBehind(photo) {
+    const { behind } = photo;
+    if (!view().complete) return behind;
+    if (!lostSiblingIds(photo, view()).length) {
+      return photo.reason === "noRoom" ? { ids: siblingIds(photo, view()).sort() } : undefined;
+    }
+    if (!behind.at) return { ...behind, at: clock.now() };
+    return ageOf(behind) > WAIT_FOR_LOST_SIBLINGS_MS ? undefined : behind;
+  }
+
+  async function followUnsent(record) {
+    if (view().state.photo(record.id)) return markSent(record, view().generation);
+    const photo = withStatus(record, engine.snapshot());
+    // Before the restore, it had gone with its item.
+    if (record.wasSent && photo.reason === "itemDeleted") return discard([record.id]);
     // The end of a quota's day shows in no row.
-    else if (refusal?.reason === "quota" && ageOf(refusal) > HOUR_MS) await records.save([record]);
+    const hasExpired = record.refusal?.reason === "quota" && ageOf(record.refusal) > HOUR_MS;
+    const next = { ...record, behind: nextBehind(photo), ...(hasExpired && { refusal: undefined }) };
+    if (JSON.stringify(next) !== JSON.stringify(record)) await records.save([next]);
   }
 
   async function followSent(record) {
@@ -37,6 +58,9 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
     else if (row?.deletedAt && !row.pending) await records.remove([record.id]);
     // The key lasts just long enough for a "Remove this photo?" that was open when the upload ended.
     else if (withdrawalKey && ageOf(record.sent) > HOUR_MS) await records.save([keyless]);
+    else if (isLastResort(record) && view().lastSync?.at - Date.parse(row?.createdAt) > BACKED_UP_AFTER_MS) {
+      await records.save([{ ...record, sent: { ...record.sent, isBackedUp: true } }]);
+    }
   }
 
   async function forgetOld() {
@@ -50,7 +74,8 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
 
     /** Takes in what the pull has shown. */
     async reconcile() {
-      for (const record of records.all()) if (!record.removed) await (record.sent ? followSent : followUnsent)(record);
+      for (const record of records.all()) if (record.sent) await followSent(record);
+      for (const record of records.all().filter(isUnsent)) await followUnsent(record);
       await forgetOld();
     },
 

@@ -130,8 +130,7 @@ test("a file carries a browser's work to a new address, for its author alone, an
   const { maintainer, lead, addItem, readItem } = await newUnit(backend);
   const item = await addItem({ quantity: 10 });
   const { device: old, scope } = await workAtOldAddress(maintainer, item);
-  const [[{ entries }], [{ photos }]] = [await unsentOnDevice(old.storage), await unsentPhotosOnDevice(old.storage)];
-  const text = await packWork(old, maintainer.user, [{ scope, entries, photos }]);
+  const text = await packWork(old, sessionOf(maintainer));
 
   const device = newDevice();
   expect(await unpackWork(device, sessionOf(lead), text)).toEqual({ problem: "notYours" });
@@ -147,7 +146,7 @@ test("a file carries a browser's work to a new address, for its author alone, an
   expect(device.values.size).toBe(0);
 
   for (let times = 0; times < 2; times++) {
-    expect(await unpackWork(device, sessionOf(maintainer), text)).toMatchObject({ count: 2 });
+    expect(await unpackWork(device, sessionOf(maintainer), text)).toMatchObject({ count: 3 });
     await phoneOf(maintainer, device).syncOnce();
   }
   await phoneOf(maintainer, old, scope).syncOnce();

@@ -9,10 +9,11 @@ export const picture = await jpeg({ width: 400, height: 300 });
 
 /**
  * A phone that has synced once, and takes photos of `item`. Uploads of the ids in `doomed` never get through.
- * `forward` stands between it and the server.
+ * `forward` stands between it and the server, and `address` is what it stores its work under.
  */
 export async function openPhotoDevice({
   server,
+  address = server,
   person,
   item,
   forward,
@@ -21,7 +22,8 @@ export async function openPhotoDevice({
   ...overrides
 }) {
   const line = createSwitchboard(forward);
-  const phone = openPhone({ server, person, adapter: line.adapter, storage: memoryStorage(values) });
+  const scope = { server: address, userId: person.member.userId, orgId: person.member.orgId };
+  const phone = openPhone({ server, scope, person, adapter: line.adapter, storage: memoryStorage(values) });
   const doomed = new Set();
   const transport = photosTransport(phone.client);
   function upload(photo, ...rest) {

@@ -1,0 +1,136 @@
+import { getAdapter } from "axios";
+import { change } from "../../../../backend/tests/support/changes.js";
+import { memoryStorage } from "../../../../simulation/phone.js";
+import { memoryFolders } from "../../../../simulation/photoQueue.js";
+import { createLocalLock } from "../../platform/localLock.js";
+import { carryOver } from "../carryOver.js";
+import { packWork, unpackWork } from "../workFile.js";
+import { openPhotoDevice } from "./photoDevice.js";
+import { addItem, get, passTime, rollBack, server } from "./restorable.js";
+
+const DAY = 24 * 3600 * 1000;
+const http = getAdapter("http");
+let item;
+
+beforeEach(async () => (item = await addItem({ quantity: 5 })));
+
+const openDevice = (at, fields) =>
+  openPhotoDevice({ server: server.url, person: server.unit.people[at], item, ...fields });
+const published = async () => (await get(`/items/${item.id}`)).photos.map(({ id }) => id).sort();
+const signOut = ({ queue, phone }) => phone.clearCache().then(queue.clearCache);
+
+async function rounds(...devices) {
+  for (const device of devices) await device.round();
+}
+
+test("an upload that arrives after a rollback has lost its withdrawal is withdrawn again", async () => {
+  let heldBack;
+  function forward({ signal, ...config }) {
+    if (config.url !== "/photos") return http(config);
+    heldBack = config;
+    throw new Error("Held in the network");
+  }
+  const device = await openDevice(3, { forward });
+  const id = await device.take();
+  await device.round();
+  const copy = server.backUp();
+  await device.queue.remove(id);
+  await device.send();
+
+  await rollBack(copy);
+  await http(heldBack);
+  expect(await published()).toEqual([id]);
+  await device.round();
+  expect([await published(), device.queue.removals()]).toEqual([[], { hidden: [], untold: [] }]);
+});
+
+describe("a sixth photo", () => {
+  let owner, late, five, sixth;
+
+  beforeEach(async () => {
+    const copy = server.backUp();
+    [owner, late, five] = [await openDevice(1), await openDevice(2), []];
+    while (five.length < 5) five.push(await owner.take());
+    sixth = await late.take();
+    await rounds(owner, late);
+    await rollBack(copy);
+    await rounds(late, late);
+  });
+
+  test("does not take the room of one that a rollback lost", async () => {
+    await rounds(owner, late);
+    expect([await published(), owner.shown(), late.shown()]).toEqual([five.sort(), [], ["failed: noRoom"]]);
+  });
+
+  test("takes it after a day, since the other phone may be gone", async () => {
+    passTime(DAY + 1000);
+    await late.round();
+    expect(await published()).toEqual([sixth]);
+  });
+});
+
+test("a photo that went with its deleted item does not come back as failed", async () => {
+  const copy = server.backUp();
+  const device = await openDevice(1);
+  await device.take();
+  await device.round();
+  await device.phone.submit(change("item.delete", { itemId: item.id }));
+  await device.round();
+  await rollBack(copy);
+  await device.round();
+  expect(device.shown()).toEqual([]);
+});
+
+describe("a photo and an issue that the backup lacks", () => {
+  const asDevice = ({ values, files }) => ({
+    ...{ storage: memoryStorage(values), lock: createLocalLock() },
+    openFolder: memoryFolders({ files }),
+  });
+  const sessionAt = (address) => {
+    const { user, member } = server.unit.people[3];
+    return { server: address, user, memberships: [member] };
+  };
+  const newAddress = "https://new.unit.example";
+  let old, id;
+
+  beforeEach(async () => {
+    const copy = server.backUp();
+    old = await openDevice(3);
+    id = await old.take(change("transaction", { type: "issue", itemId: item.id, quantity: 2, toFrom: "Bay 1" }));
+    await old.round();
+    await rollBack(copy);
+  });
+
+  async function expectBack({ values, files }) {
+    const device = await openDevice(3, { address: newAddress, values, files });
+    await device.round();
+    expect([device.phone.view().item(item.id).quantity, device.phone.view().photosOf(item.id)]).toMatchObject([
+      3,
+      [{ id }],
+    ]);
+  }
+
+  test("reach the server's new address from a phone, through a sign-out", async () => {
+    await signOut(old);
+    await carryOver(asDevice(old), sessionAt(newAddress));
+    await expectBack(old);
+    expect([...old.files.keys(), ...old.values.keys()].filter((key) => key.includes("127.0.0.1"))).toEqual([]);
+  });
+
+  test("reach it from a browser, through a file", async () => {
+    const fresh = { values: new Map(), files: new Map() };
+    await unpackWork(asDevice(fresh), sessionAt(newAddress), await packWork(asDevice(old), sessionAt(server.url)));
+    await expectBack(fresh);
+  });
+});
+
+test("a sign-out removes the user's own photo once the server has had it for a day", async () => {
+  const device = await openDevice(3);
+  await device.take();
+  await device.round();
+  passTime(DAY + 60_000);
+  await addItem({ nomenclature: "BOLT" });
+  await rounds(device, device);
+  await signOut(device);
+  expect(device.files.size).toBe(0);
+});
