@@ -105,7 +105,8 @@ function checkNothingLostOrDoubled(world) {
       assert.ok(timesPosted.get(clientId) <= 1, "a change was posted twice");
       if (kind === "transaction")
         assert.equal(timesPosted.get(clientId), Number(isAccepted), "an outcome and the ledger differ");
-      assert.ok(isAccepted || reviews.has(outcome?.reviewId) || shownRefused.has(clientId), "a change was lost");
+      const isInReview = reviews.has(outcome?.reviewId) || outcomes.get(outcome?.reviewId)?.status < 300;
+      assert.ok(isAccepted || isInReview || shownRefused.has(clientId), "a change was lost");
       world.count(isAccepted ? "accepted changes" : "refused changes");
       if (isAccepted) world.count(`kind ${kind}`);
       const original = replaces ?? reviewId;

@@ -8,24 +8,33 @@ const MAX_ROUNDS = 12;
 /** These say when and in what order the server stored a row, which is what a recovery is free to change. */
 const OF_STORING = ["version", "createdAt", "updatedAt", "balance"];
 const ONLY_WHETHER = ["deletedAt", "retiredAt"];
-/** A correction that comes back before the change that it corrects cannot name that change's author. */
-const AUTHORS = ["userId", "userName", "correctedByName"];
+/** A review is worded by the state that refused it, and a photo that is sent again gets another file. */
+const COMPARED_WHILE_LIVE = {
+  reviews: ({ kind, userId }) => ({ kind, userId }),
+  photos: ({ itemId, transactionId, createdBy }) => ({ itemId, transactionId, createdBy }),
+};
 
-function contentOf(list, row) {
-  const left = [...OF_STORING, ...(list === "transactions" ? AUTHORS : [])];
-  const kept = Object.entries(row).filter(([field]) => !left.includes(field));
+function contentOf(row) {
+  const kept = Object.entries(row).filter(([field]) => !OF_STORING.includes(field));
   if (row.fields?.deletedAt) return "deletion";
   return Object.fromEntries(kept.map(([field, value]) => [field, ONLY_WHETHER.includes(field) ? !!value : value]));
 }
 
-/** Every record as it stands. Photos come back by a queue of their own. */
-async function stateOf({ services: { db }, unit }) {
+/** Every record as it stands, and the refusals that phones show. */
+async function stateOf({ server: { services, unit }, devices }) {
   const state = {};
-  for (const list of LISTS.filter((name) => name !== "photos")) {
-    for (const row of await TABLE_OF_LIST[list].where(db, unit.admin.orgId, "true")) {
-      if (list !== "reviews") state[`${list} ${row.id}`] = contentOf(list, row);
-      else if (row.state === "open") state[`open review ${row.id}`] = row.kind;
+  for (const list of LISTS) {
+    for (const row of await TABLE_OF_LIST[list].where(services.db, unit.admin.orgId, "true")) {
+      if (!(list in COMPARED_WHILE_LIVE)) state[`${list} ${row.id}`] = contentOf(row);
+      else if (!row.deletedAt) state[`${list} ${row.id}`] = COMPARED_WHILE_LIVE[list](row);
     }
+  }
+  for (const [key, { itemId, transactionId }] of Object.entries(state)) {
+    // A deleted item's own photos are shown nowhere.
+    if (key.startsWith("photos") && !transactionId && state[`items ${itemId}`].deletedAt) delete state[key];
+  }
+  for (const { change } of devices.flatMap(({ phone }) => phone.view().refusedHereOnly)) {
+    state[`refusal on a phone ${change.clientId}`] = { kind: change.kind };
   }
   return JSON.parse(JSON.stringify(state));
 }
@@ -59,37 +68,48 @@ async function dismissWaiting(world) {
       await device.sync();
     }
   }
-  return !waiting.all().length;
+  assert.deepEqual(waiting.all(), [], "a change waits, and nobody can dismiss it");
 }
 
-/**
- * Loses everything since the last change to the members, which a backup always follows. The phones then come back in
- * any order, through every fault, and the state must be the one from before.
- */
-export async function checkRecovery(world, settle) {
+/** The phones come back in any order, through every fault. Resolves to a backup that was made meanwhile. */
+async function bringPhonesBack(world) {
   const { server, random, devices } = world;
-  if (!(await dismissWaiting(world))) return;
-  await settle(world);
-  const before = await stateOf(server);
-  const refusedIds = server.sqlite.prepare("select clientId from outcomes where refusal is not null").pluck().all();
-  await loseRecentWork(world, world.rightsBackup);
-  // A change that waits in the backup, and was dismissed since, may be applied before its dismissal is back.
-  const waitingIds = server.sqlite.prepare("select clientId from waitingChanges").pluck().all();
-  const isComparable = !waitingIds.some((id) => refusedIds.includes(id));
+  const backUpInRound = random.between(0, devices.length);
+  let backup;
   Object.assign(world, { isCalm: false, isRecovering: true });
   for (let round = 0; round < MAX_ROUNDS; round++) {
     const device = random.pick(devices);
     if (random.chance(0.2)) device.crashAfter(random.between(0, 30));
     await device.signIn();
     await device.sync();
+    if (round === backUpInRound) backup = server.backUp();
     if (server.sqlite.prepare("select count(*) from waitingChanges").pluck().get())
       world.count("rounds with changes waiting");
   }
+  return backup;
+}
+
+/**
+ * Loses everything since the last change to the members, which a backup always follows, and demands the state from
+ * before. Now and then the server is lost once more, to a backup from the middle of that recovery.
+ */
+export async function checkRecovery(world, settle) {
+  await dismissWaiting(world);
   await settle(world);
-  if (!isComparable) return;
-  const after = await stateOf(server);
-  const differences = Object.keys({ ...before, ...after }).filter((key) => !isDeepStrictEqual(before[key], after[key]));
-  const describe = (key) => `${key}: ${describeDifference(before[key], after[key])}`;
-  assert.ok(!differences.length, `a recovery changed ${differences.map(describe).join("\n")}`);
-  world.count("recoveries compared");
+  const before = await stateOf(world);
+
+  async function recoverFrom(backup) {
+    await loseRecentWork(world, backup);
+    const madeMeanwhile = await bringPhonesBack(world);
+    await settle(world);
+    const after = await stateOf(world);
+    const differing = Object.keys({ ...before, ...after }).filter((key) => !isDeepStrictEqual(before[key], after[key]));
+    const describe = (key) => `${key}: ${describeDifference(before[key], after[key])}`;
+    assert.ok(!differing.length, `a recovery changed ${differing.map(describe).join("\n")}`);
+    world.count("recoveries compared");
+    return madeMeanwhile;
+  }
+
+  const madeMeanwhile = await recoverFrom(world.rightsBackup);
+  if (world.random.chance(0.2)) await recoverFrom(madeMeanwhile);
 }
