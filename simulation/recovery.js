@@ -68,7 +68,7 @@ async function dismissWaiting(world) {
       await device.sync();
     }
   }
-  assert.deepEqual(waiting.all(), [], "a change waits, and nobody can dismiss it");
+  assert.ok(!waiting.all().length, "a change waits, and nobody can dismiss it");
 }
 
 /** The phones come back in any order, through every fault. Resolves to a backup that was made meanwhile. */

@@ -1,4 +1,4 @@
-import { getAdapter } from "axios";
+import { AxiosError, getAdapter } from "axios";
 import { change } from "../../../../backend/tests/support/changes.js";
 import { memoryStorage } from "../../../../simulation/phone.js";
 import { memoryFolders } from "../../../../simulation/photoQueue.js";
@@ -25,10 +25,10 @@ async function rounds(...devices) {
 
 test("an upload that arrives after a rollback has lost its withdrawal is withdrawn again", async () => {
   let heldBack;
-  function forward({ signal, ...config }) {
+  function forward(config) {
     if (config.url !== "/photos") return http(config);
-    heldBack = config;
-    throw new Error("Held in the network");
+    heldBack = { ...config, signal: undefined, onUploadProgress: undefined };
+    throw new AxiosError("Held in the network", AxiosError.ERR_NETWORK, config);
   }
   const device = await openDevice(3, { forward });
   const id = await device.take();
