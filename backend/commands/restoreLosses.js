@@ -7,8 +7,10 @@ export const keptByDevicesSince = () => Date.now() - DAYS_KEPT_BY_DEVICES * 24 *
 const LOSSES = {
   tooOld: `older than ${DAYS_KEPT_BY_DEVICES} days, which devices no longer keep`,
   byFormerMembers: "by people who would not be members after the restore",
+  byLostRights: "by people who have since lost a role or a section, which may go to Needs review",
   imported: "from imports, until each file is imported again",
   toMembers: "to who is a member, and with what rights",
+  deletedSections: "that deleted a section, which would be back",
 };
 
 const dayOf = (time) => new Date(time).toISOString().slice(0, 10);

@@ -76,6 +76,29 @@ test("a restore counts what would not come back, and goes on only when told to",
   expect(await runDaysLater(60, "restore", backup)).toEqual(succeeded(/Any change made between .* is lost/));
 });
 
+test("a restore counts a deleted section, and changes made with rights that have since been lost", async () => {
+  const backend = await place.open();
+  const { admin, lead, maintainer, sections, addItem } = await newUnit(backend);
+  const item = await addItem({ quantity: 100 });
+  const { body: spare } = await admin.post("/sections", { name: "Spare" }).expect(201);
+  const backup = await backUp(backend);
+  const issueAs = async (...people) => {
+    for (const person of people) await person.post("/transactions", issue(item, 1)).expect(201);
+  };
+  const setRights = ({ member }, rights) => admin.patch(`/members/${member.id}`, rights).expect(200);
+  await issueAs(lead, lead, maintainer);
+  await setRights(lead, { role: "maintainer" });
+  await setRights(maintainer, { role: "lead", sectionIds: [sections.a.id, sections.b.id] });
+  await issueAs(lead, maintainer);
+  await setRights(maintainer, { sectionIds: [sections.a.id] });
+  await admin.delete(`/sections/${spare.id}`).expect(204);
+  await backend.close();
+
+  expect(await place.run("restore", backup, "--replace")).toEqual(
+    refused("back:\n  3 by people who have since lost a role or a section.*\n  1 that deleted a section"),
+  );
+});
+
 test("a database that was rolled back, and has carried on since, does not bring a removed member back", async () => {
   let backend = await place.open();
   const { admin, maintainer, sections } = await newUnit(backend);
