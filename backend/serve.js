@@ -2,10 +2,12 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import { createApp } from "./app.js";
 import { openForService } from "./commands/openForService.js";
+import { startCheckpoints } from "./database/checkpoints.js";
 import { shareFolder } from "./database/folderLock.js";
 import { createLog } from "./log.js";
 import { openToDevices } from "./network/index.js";
 import { createServices } from "./services/index.js";
+import { startIndexing } from "./services/ledgerIndexing.js";
 import { startSweeping } from "./services/sweeping.js";
 
 /** Opens the stores and listens. `prepare(services)` runs in between. Resolves to `{url, services, close}`. */
@@ -17,7 +19,10 @@ export async function serve(settings, { prepare } = {}) {
   const services = await createServices({ db, settings, log, print: console.log });
   await prepare?.(services);
   const stop = await openToDevices(createApp(services), services);
+  const { sqlitePath } = settings.database;
+  const stopCheckpoints = sqlitePath && (await startCheckpoints(db, sqlitePath, log));
   const stopSweeping = startSweeping(services);
+  const stopIndexing = startIndexing(services);
   services.backups.start();
   // Stock can be issued without photos, so a bucket that is down does not stop the start.
   services.photoStore
@@ -28,7 +33,8 @@ export async function serve(settings, { prepare } = {}) {
     services,
     async close() {
       stopSweeping();
-      await Promise.all([stop(), services.news.stop()]);
+      await Promise.all([stop(), stopIndexing(), services.news.stop()]);
+      await stopCheckpoints?.();
       await services.close();
       releaseFolder();
     },

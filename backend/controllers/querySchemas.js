@@ -38,6 +38,10 @@ export const withCommas = (element, most, notAList, tooLong) =>
   );
 
 const oneOf = (options) => v.picklist(options, `Give one of ${options.join(", ")}.`);
+const yesOrNo = v.pipe(
+  oneOf(["true", "1", "false", "0"]),
+  v.transform((value) => value === "true" || value === "1"),
+);
 const NOT_A_POSITION = "Use the value of next from the previous page.";
 export const position = (pattern, read) =>
   v.pipe(
@@ -51,10 +55,7 @@ export const itemsQuery = querySchema({
   q: text(200),
   category: oneOf(CATEGORIES),
   section: idSchema,
-  low: v.pipe(
-    oneOf(["true", "1", "false", "0"]),
-    v.transform((value) => value === "true" || value === "1"),
-  ),
+  low: yesOrNo,
   after: position(/^(\d{1,15})\.([\da-f-]{36})(?:\.([\w-]+))?$/, (number, id, key = "") => ({
     number: Number(number),
     id,
@@ -74,6 +75,7 @@ export const transactionFilters = {
 
 export const transactionsQuery = querySchema({
   ...transactionFilters,
+  totals: yesOrNo,
   after: position(/^(\d{1,15})\.(\d{1,15})(?:\.(\d{1,9}))?$/, (milliseconds, version, line = 0) => ({
     occurredAt: new Date(Number(milliseconds)).toISOString(),
     version: Number(version),

@@ -5,7 +5,9 @@ import { isSqlite } from "./engine.js";
 import { holdsOneOf } from "./holdsOneOf.js";
 import { query, time } from "./table.js";
 
-function indexFor({ item, user, type, section }) {
+function indexFor({ item, user, type, section, moments, since }) {
+  if (since) return "sqlite_autoindex_transactions_1";
+  if (moments) return "transactions_orgId_occurredAt";
   if (item) return "transactions_byItem";
   if (user) return "transactions_byUser";
   return type || section ? "transactions_bySection" : "transactions_orgId_occurredAt";
@@ -16,15 +18,15 @@ const everySection = async (db, orgId) =>
 
 /**
  * Resolves to `matching({from, to, q})`, which starts a query of the transactions that meet a filter of
- * `GET /transactions`.
+ * `GET /transactions`. The filter may also name the `moments` to look at, or a version `since` which to look.
  *
  * An index keeps each section's transactions of each type in order of time. A filter that names no section or no type
  * is asked for all of them by name, so that the database reads the newest few of each run and merges those.
  * An item's index holds the other filters' columns itself.
  */
 export async function ledgerFilter(db, orgId, filter) {
-  const { item, user, type, section } = filter;
-  const mergesRuns = !item && (user || type || section);
+  const { item, user, type, section, moments, since } = filter;
+  const mergesRuns = !item && !moments && !since && (user || type || section);
   const equal = {
     itemId: item,
     userId: user,
@@ -37,6 +39,10 @@ export async function ledgerFilter(db, orgId, filter) {
   return function matching({ from, to, q = "" } = filter) {
     let found = db.selectFrom(table).where("orgId", "=", orgId);
     for (const [column, value] of Object.entries(equal)) if (value) found = found.where(column, "in", [value].flat());
+    // As one value, so that lists of every length share a prepared statement.
+    if (moments)
+      found = found.where("occurredAt", "in", sql`(select value from json_each(${JSON.stringify(moments)}))`);
+    if (since) found = found.where("version", ">", since);
     if (from) found = found.where("occurredAt", ">=", time.encode(from));
     if (to) found = found.where("occurredAt", "<", time.encode(to));
     for (const spellings of ledgerTermsOf(q)) found = found.where(holdsOneOf("searchText", spellings));

@@ -2,9 +2,10 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { addToTotals, MAX_TOTALS } from "#domain/ledgerSearch.js";
 import { findTransactions } from "./ledger.js";
 import { ledgerFilter } from "./ledgerFilter.js";
+import { momentsToSearch } from "./ledgerIndex.js";
 import { quantity, time } from "./table.js";
 
-// No index finds parts of words, so the ledger is read in stretches of time, and other requests run between them.
+// The ledger is read in stretches of time, and other requests run between them.
 const ROWS_PER_STRETCH = 10_000;
 
 /** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
@@ -20,13 +21,20 @@ export async function* stretchesOf(db, orgId, filter) {
   }
 }
 
+/** The same for a search. With the index, each stretch names its `moments`. */
+async function* stretchesToSearch(db, orgId, filter) {
+  const indexed = await momentsToSearch(db, orgId, filter);
+  if (indexed) for await (const moments of indexed) yield { ...filter, moments };
+  else yield* stretchesOf(db, orgId, filter);
+}
+
 /** Like `findTransactions`, for a filter that may have a `q`. */
 export async function searchTransactions(db, orgId, { limit, ...filter }) {
   if (!filter.q) return findTransactions(db, orgId, { ...filter, limit });
   const afterLast = filter.after && time.encode(filter.after.occurredAt) + 1;
   const to = afterLast && !(time.encode(filter.to) < afterLast) ? time.decode(afterLast) : filter.to;
   const rows = [];
-  for await (const stretch of stretchesOf(db, orgId, { ...filter, to })) {
+  for await (const stretch of stretchesToSearch(db, orgId, { ...filter, to })) {
     rows.push(...(await findTransactions(db, orgId, { ...stretch, limit: limit - rows.length })));
     if (rows.length === limit) break;
   }
@@ -35,10 +43,10 @@ export async function searchTransactions(db, orgId, { limit, ...filter }) {
 
 /** The totals of every matching transaction up to a `version`, or null when they meet too many items. */
 export async function totalTransactions(db, orgId, filter, version) {
-  const matching = await ledgerFilter(db, orgId, filter);
   let totals = [];
-  for await (const stretch of stretchesOf(db, orgId, filter)) {
-    const rows = await matching(stretch)
+  for await (const stretch of stretchesToSearch(db, orgId, filter)) {
+    const matching = await ledgerFilter(db, orgId, stretch);
+    const rows = await matching()
       .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
       .where("version", "<=", version)
       .groupBy(["nomenclature", "unitOfIssue", "type", "itemId"])

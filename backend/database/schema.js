@@ -10,7 +10,7 @@ export const allTables = (db) =>
     mysql: "select table_name as name from information_schema.tables where table_schema = database() order by name",
   });
 
-/** Every table but the migrator's own and the search index of a database from 0.1.0. */
+/** Every table but the migrator's own and the search index's, which a server fills again by itself. */
 export const dataTables = async (db) => (await allTables(db)).filter((name) => !/^(kysely_|searchIndex)/.test(name));
 
 export const columnsOf = (db, table) =>

@@ -3,6 +3,9 @@ import Database from "better-sqlite3";
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
+// A batch rewrites much the same pages as the last one, so rarer checkpoints copy far less in all.
+export const LONGEST_LOG_PAGES = 8000;
+
 /**
  * `source` is a file's path, `:memory:`, or a serialized database.
  *
@@ -25,8 +28,7 @@ export function openSqliteFile(source, { isCopy, alone } = {}) {
   if (isCopy) return file;
   // A statement that writes many rows keeps an undo journal, which would otherwise go to a temporary file.
   file.pragma("temp_store = MEMORY");
-  // A batch rewrites much the same pages as the last one, so rarer checkpoints copy far less in all.
-  file.pragma("wal_autocheckpoint = 8000");
+  file.pragma(`wal_autocheckpoint = ${LONGEST_LOG_PAGES}`);
   return file;
 }
 

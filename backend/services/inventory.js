@@ -23,8 +23,8 @@ export const readItem = ({ db }, { orgId }, id, { after, limit }) =>
 const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`;
 
 /** The first page of a search also has the `totals` of all its pages, as they stood at the version `totalsAt`. */
-export async function listTransactions({ db }, { orgId }, { limit, ...filter }) {
-  const totalsAt = filter.q && !filter.after ? await latestVersion(db, orgId) : null;
+export async function listTransactions({ db }, { orgId }, { limit, totals: wantsTotals = true, ...filter }) {
+  const totalsAt = wantsTotals && filter.q && !filter.after ? await latestVersion(db, orgId) : null;
   const rows = await searchTransactions(db, orgId, { ...filter, limit: limit + 1 });
   const page = toPage("transactions", rows, limit, positionOf);
   if (totalsAt === null) return page;

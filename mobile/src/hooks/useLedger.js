@@ -28,16 +28,20 @@ function useServerPages(fetchPage, isOffline) {
 export function useLedger(filter) {
   const view = useView();
   const isOffline = useIsOffline();
-  const fetchPage = useCallback((page) => loadTransactions({ ...filter, ...page }), [filter]);
+  const fetchPage = useCallback((page) => loadTransactions({ ...filter, totals: false, ...page }), [filter]);
   const { first, pages, older } = useServerPages(fetchPage, isOffline);
   const deviceRows = useMemo(() => transactionsOnDevice(view, filter), [view, filter]);
   const rows = useMemo(() => (pages ? withDeviceRows(pages, deviceRows) : deviceRows), [pages, deviceRows]);
   const partial = isOffline || !!first.error;
+  // Totals read every match, so the rows do not wait for them.
+  const totalled = useLoad(
+    useCallback(async () => (filter.q && first.data ? loadTransactions(filter) : undefined), [filter, first.data]),
+  );
   // Until the server has answered, the device's totals could pass for the whole.
-  const hasTotals = !!filter.q && (partial || !!first.data);
+  const hasTotals = !!filter.q && (partial || !!totalled.data);
   const totals = useMemo(
-    () => (hasTotals ? totalsOf(first.data, deviceRows) : []),
-    [hasTotals, first.data, deviceRows],
+    () => (hasTotals ? totalsOf(totalled.data, deviceRows) : []),
+    [hasTotals, totalled.data, deviceRows],
   );
 
   function exportAs(format) {
@@ -45,7 +49,7 @@ export function useLedger(filter) {
     return exportLedger({ name, format }, partial ? [deviceRows] : allTransactions(fetchPage, deviceRows), view.item);
   }
 
-  return { rows, totals, partial, first, older: pages?.next ? older : null, exportAs };
+  return { rows, totals, totalled, partial, first, older: pages?.next ? older : null, exportAs };
 }
 
 /** `{userId, displayName}` of the members, and of anyone else whom the device's transactions name. */

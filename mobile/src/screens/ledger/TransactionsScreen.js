@@ -68,7 +68,7 @@ export function TransactionsScreen({ navigation, route }) {
   const filterCount = Object.values({ ...chosen, section }).filter(Boolean).length;
   const isFiltered = filterCount > 0;
   const [showsFilters, setShowsFilters] = useState((chosen.section ?? ALL) !== ALL);
-  const { rows, totals, partial, first, older, exportAs } = useLedger(
+  const { rows, totals, totalled, partial, first, older, exportAs } = useLedger(
     useMemo(() => toFilter({ ...chosen, q }, section), [chosen, q, section]),
   );
   // Someone who searches wants the lines themselves.
@@ -172,6 +172,7 @@ export function TransactionsScreen({ navigation, route }) {
       )}
       <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
       <ErrorNotice error={first.error} onRetry={first.retry} />
+      <ErrorNotice error={totalled.error} onRetry={totalled.retry} />
       {partial && <Notice tone="caution" message={t("ledger.partial")} />}
       <Totals key={q} totals={totals} />
     </ListPage>
