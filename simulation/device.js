@@ -70,11 +70,14 @@ export function createDevice(world, { member, token }) {
     confirm: (change) => attempt((phone) => world.photos.confirm(device, change, () => submit(phone, [change]))),
     confirmTogether: (changes) => attempt((phone) => submit(phone, changes)),
 
+    /** As the app does at a sign-out or a removal. */
+    clearCaches: () => attempt((phone) => phone.clearCache().then(() => world.photos.clearCache(device))),
+
     async sync() {
       if (device.isSyncing) return;
       device.isSyncing = true;
       await attempt((phone) => phone.syncOnce());
-      if (device.phone.snapshot().error?.code === "not_a_member") await attempt((phone) => phone.clearCache());
+      if (device.phone.snapshot().error?.code === "not_a_member") await device.clearCaches();
       await world.photos.sync(device);
       device.isSyncing = false;
     },

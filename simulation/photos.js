@@ -100,20 +100,28 @@ export function joinPhotos(world) {
     await settler.confirm({ ...(random.chance(0.7) ? correction : dismissal), clientId: uuid() });
   }
 
+  async function opened(device) {
+    const { phone } = device;
+    const files = filesOf.get(device) ?? filesOf.set(device, new Map()).get(device);
+    async function beforeWrite({ name, lasting, isRemoval }) {
+      // A write to the phone's storage is what counts down to its crash.
+      await phone.storage.removeMany(["nothing"]);
+      if (lasting && isRemoval) world.watch(() => checkRemoval(name));
+    }
+    phone.client.interceptors.response.use(noteAcknowledged);
+    const openFolder = memoryFolders({ files, clock, beforeWrite });
+    queueOf.set(device, openPhotoQueue(phone, { clock, openFolder, transport: transportOf(device) }));
+    await queueOf.get(device).refresh();
+  }
+
   return {
-    async opened(device) {
-      const { phone } = device;
-      const files = filesOf.get(device) ?? filesOf.set(device, new Map()).get(device);
-      async function beforeWrite({ name, lasting, isRemoval }) {
-        // A write to the phone's storage is what counts down to its crash.
-        await phone.storage.removeMany(["nothing"]);
-        if (lasting && isRemoval) world.watch(() => checkRemoval(name));
-      }
-      phone.client.interceptors.response.use(noteAcknowledged);
-      const openFolder = memoryFolders({ files, clock, beforeWrite });
-      queueOf.set(device, openPhotoQueue(phone, { clock, openFolder, transport: transportOf(device) }));
-      await queueOf.get(device).refresh();
-    },
+    opened,
+    /** That stops the queue, so another is opened. */
+    clearCache: (device) =>
+      queueOf
+        .get(device)
+        .clearCache()
+        .then(() => opened(device)),
 
     async confirm(device, change, submit) {
       if (change.kind === "photo.delete") taken.get(change.photoId).isUnwanted = true;

@@ -39,7 +39,7 @@ function changeRights(world, device) {
 async function endSession(world, device) {
   world.count("ended sessions");
   world.server.sqlite.prepare("delete from sessions where userId = ?").run(device.member.userId);
-  if (!device.isSyncing && world.random.chance(0.5)) await device.attempt((phone) => phone.clearCache());
+  if (!device.isSyncing && world.random.chance(0.5)) await device.clearCaches();
 }
 
 async function withdrawSetAside(world, device) {
