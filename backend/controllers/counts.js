@@ -3,7 +3,7 @@ import { idSchema } from "#domain/text.js";
 import { listCounts, readCount } from "../services/counts.js";
 import { listReorder } from "../services/reorder.js";
 import { answering } from "./answering.js";
-import { position, querySchema, transactionFilters } from "./querySchemas.js";
+import { pageByIdQuery, position, querySchema, transactionFilters } from "./querySchemas.js";
 
 const { section } = transactionFilters;
 
@@ -17,7 +17,9 @@ const countsQuery = querySchema({
 
 const reorderQuery = querySchema({ section, after: idSchema });
 
-export const count = answering(200, ({ services, member, params }) => readCount(services, member, params.id));
+export const count = answering(200, ({ services, member, params, query }) =>
+  readCount(services, member, params.id, parse(pageByIdQuery, query)),
+);
 export const counts = answering(200, ({ services, member, query }) =>
   listCounts(services, member, parse(countsQuery, query)),
 );

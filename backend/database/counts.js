@@ -1,5 +1,5 @@
 import { time, whereEqual } from "./table.js";
-import { counts } from "./tables.js";
+import { countLines, counts } from "./tables.js";
 
 /** Newest first, but for those that were given up. `after` is the `{finishedAt, id}` of the last one already read. */
 export function findFinishedCounts(db, orgId, { section, after, limit }) {
@@ -12,6 +12,10 @@ export function findFinishedCounts(db, orgId, { section, after, limit }) {
   found = whereEqual(found, { sectionId: section });
   return counts.all(found.orderBy("finishedAt", "desc").orderBy("id", "desc").limit(limit));
 }
+
+/** In order of id. */
+export const linesOfCount = (db, orgId, countId, { after = "", limit }) =>
+  countLines.where(db, orgId, "countId = ? and id > ? order by id limit ?", [countId, after, limit]);
 
 /** When each section last finished a count. Devices always keep that one, so it is among the few not yet closed. */
 export async function lastCountTimes(db, orgId) {

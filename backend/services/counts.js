@@ -1,24 +1,27 @@
 import { inBinOrder, withLateMovements } from "#domain/counts/lines.js";
 import { found } from "#domain/errors.js";
 import { inSnapshot } from "../database/connection.js";
-import { findFinishedCounts } from "../database/counts.js";
+import { findFinishedCounts, linesOfCount } from "../database/counts.js";
+import { counts } from "../database/tables.js";
 import { createWorkingSet } from "./changes/workingSet.js";
 import { toPage } from "./paging.js";
 
-function countWithLines(state, id) {
-  const count = state.count(id);
-  const stored = state.linesOfCount(id);
-  const all = count?.state === "open" ? stored.map((line) => withLateMovements(state, line)) : stored;
-  const isCounted = ({ counted }) => counted !== null;
-  return count && { ...count, lines: all.filter(isCounted), uncounted: all.filter((line) => !isCounted(line)) };
+async function asTheyStand(snapshot, orgId, lines) {
+  const rows = createWorkingSet(snapshot, orgId);
+  const updated = (state) => lines.map((line) => withLateMovements(state, line));
+  await rows.load(updated);
+  return updated(rows.state);
 }
 
-export const readCount = ({ db }, { orgId }, id) =>
+/** The count with a page of its lines. Those of one page are in the order of their bins. */
+export const readCount = ({ db }, { orgId }, id, { after, limit }) =>
   inSnapshot(db, async (snapshot) => {
-    const rows = createWorkingSet(snapshot, orgId);
-    await rows.load((state) => countWithLines(state, id));
-    const count = found(countWithLines(rows.state, id));
-    return { ...count, lines: inBinOrder(count.lines), uncounted: inBinOrder(count.uncounted) };
+    const count = found(await counts.byId(snapshot, orgId, id));
+    const stored = await linesOfCount(snapshot, orgId, id, { after, limit: limit + 1 });
+    const { page, next } = toPage("page", stored, limit, (line) => line.id);
+    const all = inBinOrder(count.state === "open" ? await asTheyStand(snapshot, orgId, page) : page);
+    const isCounted = ({ counted }) => counted !== null;
+    return { ...count, lines: all.filter(isCounted), uncounted: all.filter((line) => !isCounted(line)), next };
   });
 
 export async function listCounts({ db }, { orgId }, { limit, ...filter }) {

@@ -1,4 +1,5 @@
 import { MAX_LINES_PER_BIN } from "@benchstock/domain/changes/countLines.js";
+import { inBinOrder } from "@benchstock/domain/counts/lines.js";
 import { newId } from "../platform/ids";
 import { lineOfItem, shiftCheckUnderWay } from "../queries/counts";
 import { serialsOnHand } from "../queries/loans";
@@ -11,7 +12,12 @@ const COUNTS_PER_PAGE = 50;
 
 const currentView = () => currentEngine().snapshot().view;
 
-export const loadCount = (id) => fetchCount(currentClient(), id);
+/** The count with all its `lines`, the uncounted too, in the order of their bins. */
+export async function loadCount(id) {
+  const pages = [await fetchCount(currentClient(), id)];
+  while (pages.at(-1).next) pages.push(await fetchCount(currentClient(), id, pages.at(-1).next));
+  return { ...pages[0], lines: inBinOrder(pages.flatMap(({ lines, uncounted }) => [...lines, ...uncounted])) };
+}
 
 /** The first `pages` of finished counts, as `{counts, next}`. */
 export async function loadFinishedCounts(sectionIds, pages) {

@@ -1,3 +1,3 @@
-export const fetchCount = (client, id) => client.get(`/counts/${id}`);
+export const fetchCount = (client, id, after) => client.get(`/counts/${id}`, { params: { after } });
 export const fetchCountPage = (client, params) => client.get("/counts", { params });
 export const fetchReorderPage = (client, params) => client.get("/reorder", { params });

@@ -23,8 +23,7 @@ function useRecord(view, countId, held) {
   // Asked again whenever the count is saved, since posting gives its lines their results.
   const wanted = view.loaded && !lines && `${countId} ${held?.version}`;
   const load = useLoad(useCallback(async () => wanted && loadCount(countId), [wanted, countId]));
-  const fetched = load.data && [...load.data.lines, ...load.data.uncounted];
-  return { count: held ?? load.data, lines: lines || fetched, load };
+  return { count: held ?? load.data, lines: lines || load.data?.lines, load };
 }
 
 export function CountRecordPage({ view, countId, count: held }) {
