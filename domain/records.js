@@ -4,7 +4,8 @@
  * - `list`: its name in a pull's answer, in a device's storage, and in the database.
  * - `lookUps`: ways to find rows other than by id. Each maps a column to its value for a row, and is asked by example,
  *   as in `state.serialsNumbered({itemId, serialNumber})`, or by its first column alone, as in `state.serialsOf(itemId)`.
- *   One with `[ABOVE]: column` finds only the rows that are past the example in that column.
+ *   One with `[ABOVE]: column` finds only the rows that are past the example in that column, and one with `[UP_TO]` those
+ *   that are not. Of one with `[MOST]: count`, the server reads no more rows than that.
  * - `isVisibleTo(member, row)`: who is sent a row. Without it, every member is.
  * - `keepsLatest`: a first pull brings only this many rows, and a device keeps two to three times as many.
  * - `keepsOpenOnly`: a device forgets a row once it has `deletedAt`.
@@ -12,7 +13,10 @@
 import { canSeeReview } from "./permissions.js";
 import { comparable } from "./text.js";
 
-export const ABOVE = Symbol("above");
+export const [ABOVE, UP_TO, MOST] = [Symbol("above"), Symbol("up to"), Symbol("most")];
+/** A count is held against at most this many later movements of its item. */
+export const MAX_MOVEMENTS_SINCE_COUNT = 1000;
+
 const by = (...fields) => Object.fromEntries(fields.map((field) => [field, (row) => row[field] ?? null]));
 
 const isOpen = ({ deletedAt }) => Number(!deletedAt);
@@ -61,8 +65,8 @@ export const RECORDS = {
     lookUps: {
       transactionsUndoing: by("undoes"),
       linesOfHandover: by("handoverId"),
-      movementsAfter: { ...by("itemId"), [ABOVE]: "occurredAt" },
-      movementsPostedSince: { ...by("itemId"), [ABOVE]: "version" },
+      movementsAfter: { ...by("itemId"), [ABOVE]: "occurredAt", [MOST]: MAX_MOVEMENTS_SINCE_COUNT + 1 },
+      movementsPostedSince: { ...by("itemId"), [ABOVE]: "version", [UP_TO]: "occurredAt" },
     },
   },
   signature: { list: "signatures", keepsLatest: 50 },

@@ -1,4 +1,4 @@
-import { ABOVE, RECORDS } from "./records.js";
+import { ABOVE, RECORDS, UP_TO } from "./records.js";
 
 /** A look-up's columns with their values for a row or an example. */
 export function lookUpValues(lookUp, example) {
@@ -11,7 +11,7 @@ const indexKey = (lookUp, example) => lookUpValues(lookUp, example).join("\n");
 
 /** The same for two examples that ask for the same rows. */
 export const lookUpKey = (lookUp, example) =>
-  indexKey(lookUp, example) + (lookUp[ABOVE] ? `\n${example[lookUp[ABOVE]]}` : "");
+  indexKey(lookUp, example) + (lookUp[ABOVE] ? `\n${example[lookUp[ABOVE]]}\n${example[lookUp[UP_TO]]}` : "");
 
 /** One record's rows in memory: a Map by id, changed only by `put` and `drop`. An index is built when first used. */
 export function createRowSet() {
@@ -45,8 +45,8 @@ export function createRowSet() {
         indexes.set(lookUp, index);
       }
       const alike = [...(indexes.get(lookUp).get(indexKey(lookUp, example))?.values() ?? [])];
-      const bound = lookUp[ABOVE];
-      return bound ? alike.filter((row) => row[bound] > example[bound]) : alike;
+      const { [ABOVE]: above, [UP_TO]: upTo } = lookUp;
+      return above ? alike.filter((row) => row[above] > example[above] && !(row[upTo] > example[upTo])) : alike;
     },
   });
 }

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { giveWay } from "../giveWay.js";
 import { pagesOf } from "./copy.js";
 import { isSqlite } from "./engine.js";
 import { query } from "./table.js";
@@ -23,7 +23,7 @@ export async function changeMarks(db) {
   for (const [table, columns] of Object.entries(PEOPLE)) {
     for await (const page of pagesOf(db, table, columns)) {
       people.update(JSON.stringify(page));
-      await nextTurn();
+      await giveWay();
     }
   }
   return { people: people.digest("base64url"), records: `${versions}.${catalog}` };

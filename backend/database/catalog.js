@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { likelyStartsOf } from "#domain/catalog.js";
+import { giveWay } from "../giveWay.js";
 import { defineTable, query } from "./table.js";
 
 const ROWS_PER_STATEMENT = 250;
@@ -26,7 +26,7 @@ function sharedTable(name, columns) {
     /** Yields `[after, upTo]` ranges of keys. A long scan is made of these, and other requests run between them. */
     async *slices(db, after = "") {
       const sql = `select ${key} from ${name} where ${key} > ? order by ${key} limit 1 offset ${ROWS_PER_SLICE - 1}`;
-      for (let from = after; from !== LAST_TEXT; await nextTurn()) {
+      for (let from = after; from !== LAST_TEXT; await giveWay()) {
         const upTo = (await query(db, sql, [from]))[0]?.[key] ?? LAST_TEXT;
         yield [from, upTo];
         from = upTo;

@@ -18,6 +18,10 @@ export const asOnlyWriter = (db, orgId, work, count = 1) =>
     }),
   );
 
+/** Gives back the versions from one on, which `work` did not use. Phones take the counter for how much they have missed. */
+export const releaseVersions = (trx, orgId, firstUnused) =>
+  query(trx, "update organizations set version = ? where id = ?", [firstUnused - 1, orgId]);
+
 /** Maps each of some organizations to its latest version. */
 export async function versionsOf(db, orgIds) {
   const rows = orgIds.length

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
+import { giveWay } from "../giveWay.js";
 import { latestVersion } from "./counter.js";
 import { ledgerFilter } from "./ledgerFilter.js";
 import { stretchesOf } from "./ledgerSearch.js";
@@ -23,7 +23,7 @@ export async function dailyTotals(db, orgId, { starts, item, section, throughVer
       total += Number(part);
     }
     totals.push(total);
-    await nextTurn();
+    await giveWay();
   }
   return item ? totals.map(quantity.decode) : totals;
 }

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
 import { nearSearch } from "#domain/nearSearch.js";
 import { compareKeys, listKeyOf } from "#domain/order.js";
 import { exactSearch, NO_MATCH } from "#domain/searchQuery.js";
+import { giveWay } from "../giveWay.js";
 import { holdsOneOf } from "./holdsOneOf.js";
 import { whereItemsMatch } from "./inventory.js";
 import { items } from "./tables.js";
@@ -28,7 +28,7 @@ async function* candidatesFor(db, orgId, { clues }, filter) {
   const columns = ["id", "version", "nomenclature", "location", "category", "searchText"];
   const all = whereItemsMatch(db.selectFrom("items").select(columns).where("orgId", "=", orgId), filter);
   const holding = clues.reduce((found, spellings) => found.where(holdsClue(orgId, spellings)), all);
-  for (let after = ""; ; await nextTurn()) {
+  for (let after = ""; ; await giveWay()) {
     const slice = await holding.where("id", ">", after).orderBy("id").limit(ITEMS_PER_SLICE).execute();
     await addSerialTexts(db, orgId, slice);
     yield slice;

@@ -2,7 +2,7 @@
  * SQLite's index of the ledger's search. It gives the moments at which a search may have matches, so it is read in the
  * order of the log. It is written apart from the ledger, in slices, and costs an issue nothing.
  */
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { giveWay } from "../giveWay.js";
 import { inTransaction } from "./connection.js";
 import { nthVersionAfter } from "./counter.js";
 import { isSqlite } from "./engine.js";
@@ -56,7 +56,7 @@ const LATEST_SQL = "select max(occurredAt) as latest from transactions where org
 async function* readMoments(db, orgId, { queryAt, unindexed, from, to }) {
   const first = from ? time.encode(from) : Number.MIN_SAFE_INTEGER;
   let last = to ? time.encode(to) - 1 : Number.MAX_SAFE_INTEGER;
-  for (let limit = FIRST_MOMENTS; ; await nextTurn()) {
+  for (let limit = FIRST_MOMENTS; ; await giveWay()) {
     const [{ latest }] = await query(db, LATEST_SQL, [orgId, first, last]);
     if (latest === null) return;
     const start = Math.max(first, startOfPeriod(latest));

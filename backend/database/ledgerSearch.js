@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { addToTotals, MAX_TOTALS } from "#domain/ledgerSearch.js";
+import { giveWay } from "../giveWay.js";
 import { findTransactions } from "./ledger.js";
 import { ledgerFilter } from "./ledgerFilter.js";
 import { momentsToSearch } from "./ledgerIndex.js";
@@ -11,7 +11,7 @@ const ROWS_PER_STRETCH = 10_000;
 /** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
 export async function* stretchesOf(db, orgId, filter) {
   const inTime = await ledgerFilter(db, orgId, { item: filter.item });
-  for (let { to } = filter; ; await nextTurn()) {
+  for (let { to } = filter; ; await giveWay()) {
     const inRange = inTime({ from: filter.from, to }).select("occurredAt");
     const edge = await inRange.orderBy("occurredAt", "desc").limit(1).offset(ROWS_PER_STRETCH).executeTakeFirst();
     const from = edge ? time.decode(edge.occurredAt) : filter.from;

@@ -1,4 +1,4 @@
-import { ABOVE, RECORDS } from "#domain/records.js";
+import { ABOVE, MOST, RECORDS, UP_TO } from "#domain/records.js";
 import { lookUpValues } from "#domain/rowSet.js";
 import { saveItems } from "./inventory.js";
 import { transactionsWithIds } from "./ledger.js";
@@ -10,11 +10,17 @@ export const TABLE_OF_LIST = Object.fromEntries(Object.values(RECORDS).map(({ li
 export const rowsWithIds = (db, orgId, list, ids) =>
   list === "transactions" ? transactionsWithIds(db, orgId, ids) : TABLE_OF_LIST[list].whereIn(db, orgId, "id", ids);
 
-/** The rows that one of a record's look-ups finds for any of the examples. */
-export function rowsLike(db, orgId, list, lookUp, examples) {
-  const above = lookUp[ABOVE];
-  const lists = examples.map((example) => lookUpValues(lookUp, example).concat(above ? example[above] : []));
-  return TABLE_OF_LIST[list].whereAny(db, orgId, Object.keys(lookUp), lists, above);
+/** The rows that one of a record's look-ups finds for any of the examples, up to `most` in all. */
+export function rowsLike(db, orgId, list, lookUp, examples, most) {
+  const bounds = [
+    [lookUp[ABOVE], ">"],
+    [lookUp[UP_TO], "<="],
+  ].filter(([column]) => column);
+  const lists = examples.map((example) => [
+    ...lookUpValues(lookUp, example),
+    ...bounds.map(([column]) => example[column]),
+  ]);
+  return TABLE_OF_LIST[list].whereAny(db, orgId, Object.keys(lookUp), lists, { bounds, mostEach: lookUp[MOST], most });
 }
 
 /** `before` maps an id to its row as it was stored. */

@@ -126,19 +126,24 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
 
   /**
    * The rows whose columns hold one of some lists of values. Each list is a query of its own, so it finds its index.
-   * With `above`, each list ends with a value that this column must exceed.
+   * A list ends with a value for each of the `bounds`, such as `["version", ">"]`. It stops at `mostEach` rows for one
+   * list, and at `most` in all.
    */
-  async function whereAny(db, orgId, names, lists, above) {
-    const [bound, encodeBound] = [above ? ` and ${quoted(above)} > ?` : "", coded[above]?.encode];
-    const encoded = (list) => (encodeBound ? [...list.slice(0, -1), encodeBound(list.at(-1))] : list);
-    const selectOne = (values) =>
-      selectSql +
-      names.map((column, at) => `${quoted(column)} ${values[at] === null ? "is null" : "= ?"}`).join(" and ") +
-      bound;
+  async function whereAny(db, orgId, names, lists, { bounds = [], mostEach, most = Number.MAX_SAFE_INTEGER } = {}) {
+    const tests = [...names.map((column) => [column, "="]), ...bounds];
+    const encoded = (value, at) =>
+      value === null ? [] : (coded[bounds[at - names.length]?.[0]]?.encode(value) ?? value);
+    function selectOne(values) {
+      const conditions = tests.map(
+        ([column, test], at) => `${quoted(column)} ${values[at] === null ? "is null" : `${test} ?`}`,
+      );
+      const all = selectSql + conditions.join(" and ");
+      return mostEach ? `select * from (${all} limit ${mostEach}) as found` : all;
+    }
     const rows = [];
     for (const chunk of inChunks(lists)) {
-      const values = chunk.flatMap((list) => [orgId, ...encoded(list).filter((value) => value !== null)]);
-      for (const row of await read(db, chunk.map(selectOne).join(" union all "), values)) rows.push(row);
+      const values = [...chunk.flatMap((list) => [orgId, ...list.flatMap(encoded)]), most - rows.length];
+      for (const row of await read(db, `${chunk.map(selectOne).join(" union all ")} limit ?`, values)) rows.push(row);
     }
     return rows;
   }

@@ -21,6 +21,7 @@ export async function createServices({ db, settings, log, print }) {
   const backups = createBackupSchedule({ db, settings, log });
   const epoch = await installationValue(db, "epoch", newEpoch());
   const news = createNews({ db, log, readPage: (orgId, position) => readPage({ db, epoch }, orgId, position) });
+  const writer = createWriter({ db, log });
   return {
     db,
     settings,
@@ -32,10 +33,10 @@ export async function createServices({ db, settings, log, print }) {
     news,
     signingKey,
     claims: createClaimsCache(signingKey),
-    writer: createWriter({ db, log }),
+    writer,
     photoStore: createPhotoStore(settings),
     async close() {
-      await Promise.all([news.stop(), catalogJobs.stop(), backups.stop(), mailer.settled()]);
+      await Promise.all([news.stop(), catalogJobs.stop(), backups.stop(), mailer.settled(), writer.waiting.settled()]);
       await db.destroy();
     },
   };

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { ledgerCsv } from "#domain/ledgerCsv.js";
 import { latestVersion } from "../database/counter.js";
 import { searchTransactions } from "../database/ledgerSearch.js";
 import { items } from "../database/tables.js";
+import { giveWay } from "../giveWay.js";
 
 const ROWS_PER_READ = 500;
 
@@ -11,7 +11,7 @@ export function ledgerAsCsv({ db }, { orgId }, { tz = "UTC", ...filter }) {
   let itemsOfBatch;
   async function* batches() {
     const upTo = await latestVersion(db, orgId);
-    for (let after; ; await nextTurn()) {
+    for (let after; ; await giveWay()) {
       const rows = await searchTransactions(db, orgId, { ...filter, after, limit: ROWS_PER_READ });
       const named = await items.whereIn(db, orgId, "id", new Set(rows.map(({ itemId }) => itemId)));
       itemsOfBatch = new Map(named.map((item) => [item.id, item]));

@@ -1,5 +1,5 @@
 /** What becomes of a count's line that differs. Each ends closed, with its `result` and what was `posted`. */
-import { movementsAfter, readMovementsAfter } from "../counts/balance.js";
+import { isTooLongAgo, movementsAfter, readMovementsAfter } from "../counts/balance.js";
 import { differs, isSuperseded, missingSerials, unexpectedSerials } from "../counts/lines.js";
 import { idFrom } from "../ids.js";
 import { isLent, isSerialized } from "../items.js";
@@ -23,7 +23,7 @@ function canBePosted(context, line, item) {
     return balance >= 0 && balance <= MAX_QUANTITY;
   }
   const missing = missingSerials(line);
-  if (!missing.length || unexpectedSerials(line).length) return false;
+  if (!missing.length || unexpectedSerials(line).length || isTooLongAgo(context, item.id, line.countedAt)) return false;
   const moved = new Set(movementsAfter(context, item.id, line.countedAt).map(({ serialId }) => serialId));
   return missing.every(({ id }) => !moved.has(id) && context.state.serial(id)?.status === "on_hand");
 }

@@ -65,10 +65,8 @@ export function withLateMovements(state, line) {
   const { itemId, countedAt, version } = line;
   const hasMoved = state.item(itemId)?.version > version;
   const late = state
-    .movementsPostedSince(hasMoved && { itemId, version })
-    .filter(({ occurredAt, type }) =>
-      POSTED_BY_COUNTS.includes(type) ? occurredAt <= countedAt : occurredAt < countedAt,
-    );
+    .movementsPostedSince(hasMoved && { itemId, version, occurredAt: countedAt })
+    .filter(({ occurredAt, type }) => occurredAt < countedAt || POSTED_BY_COUNTS.includes(type));
   const serials = line.serials && moveSerials(line.serials, late, 1);
   return against({ ...line, serials, version: undefined }, addQuantities(line.expected, sumOfDeltas(late)));
 }

@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { CATALOG_PAGE } from "#domain/catalog.js";
+import { giveWay } from "../../giveWay.js";
 import { countRows, findCatalogFiles } from "./files.js";
 import { CatalogFileError, recordBatches } from "./rows.js";
 import { STORE_PAGE } from "./store.js";
@@ -41,7 +41,7 @@ export async function loadCatalog({ folder, job, commit, log, signal }) {
     total = Math.max(total, processed);
     await commit({ processed, skipped, total }, (trx, state) => STORE_PAGE[kind](trx, usable, { state, fingerprint }));
     log.info({ job: job.id, processed, total }, "catalog page stored");
-    await nextTurn();
+    await giveWay();
   }
   if (processed === skipped)
     throw new CatalogFileError("The catalog files hold no readable row with a NIIN and a name.");

@@ -1,9 +1,10 @@
 import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/changes/index.js";
 import { timeOf } from "#domain/changes/shared.js";
 import { Refusal } from "#domain/errors.js";
-import { asOnlyWriter } from "../../database/counter.js";
+import { asOnlyWriter, releaseVersions } from "../../database/counter.js";
 import { stopWaiting, waitingChanges } from "../../database/recovery.js";
 import { outcomes } from "../../database/tables.js";
+import { inParts, MOST_WORK } from "./parts.js";
 import { createLastChanges, subjectsTouched } from "./places.js";
 import { asWaiting, idsAwaitedBy, requireItsTurn, withoutLaterEdits } from "./resending.js";
 import { createReviewBound, withNoRoomForReview } from "./reviewBound.js";
@@ -18,14 +19,19 @@ function read(state, { change, resent }) {
   if (resent) state.review(change.clientId);
 }
 
-/** What one commit needs to decide some submissions: the `rows` that they read, and the outcomes that are `known`. */
+/**
+ * What one commit needs to decide some submissions: the `rows` that they read, and the outcomes that are `known`.
+ * Resolves to null if they read too much for one commit.
+ */
 export async function openCommit(trx, orgId, submissions, now) {
+  const rows = createWorkingSet(trx, orgId);
+  const readAll = (state) => submissions.forEach((submission) => read(state, submission));
+  if (!(await rows.load(readAll, submissions.length > 1 ? MOST_WORK : undefined))) return null;
+  const workToRead = rows.work();
   const ids = submissions.flatMap((submission) => [submission.change.clientId, ...idsAwaitedBy(submission)]);
   const known = new Map(
     (await outcomes.whereIn(trx, orgId, "clientId", new Set(ids))).map((row) => [row.clientId, row]),
   );
-  const rows = createWorkingSet(trx, orgId);
-  await rows.load((state) => submissions.forEach((submission) => read(state, submission)));
   const lastChanges = createLastChanges(trx, orgId);
   const placed = submissions.filter(({ isApp }) => isApp);
   if (placed.length) {
@@ -44,6 +50,7 @@ export async function openCommit(trx, orgId, submissions, now) {
     reviewBound: createReviewBound(trx, orgId),
     waiting: new Map(),
     reopened: new Set(),
+    isFull: () => rows.work() - workToRead > MOST_WORK,
     now,
   };
 }
@@ -149,12 +156,15 @@ async function saveOutcomesOf({ trx, orgId, reopened, waiting }, decided) {
   await waitingChanges.insert(trx, [...waiting.values()]);
 }
 
-/** Decides one organization's submissions in order, and commits their effects together with their outcomes. */
-export function commitSubmissions(db, orgId, submissions) {
-  async function decideAll(trx, firstVersion, now) {
+function commitFirst(db, orgId, submissions) {
+  async function decideSome(trx, firstVersion, now) {
     const commit = await openCommit(trx, orgId, submissions, now);
     const decided = [];
-    for (const submission of submissions) decided.push(await decide(commit, submission, firstVersion + decided.length));
+    while (commit && decided.length < submissions.length && !commit.isFull()) {
+      decided.push(await decide(commit, submissions[decided.length], firstVersion + decided.length));
+    }
+    if (decided.length < submissions.length) await releaseVersions(trx, orgId, firstVersion + decided.length);
+    if (!commit) return decided;
     await saveRowsOf(commit);
     await saveOutcomesOf(
       commit,
@@ -162,5 +172,9 @@ export function commitSubmissions(db, orgId, submissions) {
     );
     return decided;
   }
-  return asOnlyWriter(db, orgId, decideAll, submissions.length);
+  return asOnlyWriter(db, orgId, decideSome, submissions.length);
 }
+
+/** Decides one organization's submissions in order, and yields the outcomes of each commit, which has their effects too. */
+export const commitSubmissions = (db, orgId, submissions) =>
+  inParts(submissions, (some) => commitFirst(db, orgId, some));

@@ -3,6 +3,8 @@ import { createRowSet, createState, lookUpKey } from "#domain/rowSet.js";
 import { rowsLike, rowsWithIds, saveRows } from "../../database/records.js";
 
 const BY_ID = "id";
+/** What a row costs, against one that is read from the database. */
+const WORK = { lookedAt: 0.05, written: 3 };
 
 function entryOf(map, key, create) {
   if (!map.has(key)) map.set(key, create());
@@ -22,6 +24,7 @@ export function createWorkingSet(trx, orgId) {
   /** For each list by id, and for each look-up: the keys that have been read, and those still `wanted`. */
   const sources = new Map();
   const waiting = new Set();
+  let work = 0;
 
   const sourceOf = (list, lookUp) =>
     entryOf(sources, lookUp === BY_ID ? list : lookUp, () => ({ list, lookUp, read: new Set(), wanted: new Map() }));
@@ -37,7 +40,9 @@ export function createWorkingSet(trx, orgId) {
       find(list, lookUp, example) {
         const [source, key] = [sourceOf(list, lookUp), lookUpKey(lookUp, example)];
         if (!source.read.has(key)) onUnread(source, key, example);
-        return rowsOf(list).find(lookUp, example);
+        const found = rowsOf(list).find(lookUp, example);
+        work += found.length * WORK.lookedAt;
+        return found;
       },
     });
 
@@ -46,14 +51,21 @@ export function createWorkingSet(trx, orgId) {
     waiting.add(source);
   });
 
-  async function fetch({ list, lookUp, read, wanted }) {
+  /** Resolves to false if it has stopped at `mostWork`. */
+  async function fetch({ list, lookUp, read, wanted }, mostWork) {
     const asked = [...wanted.values()];
+    work += asked.length;
+    const room = Math.floor(mostWork - work);
+    if (room <= 0) return false;
     const found = await (lookUp === BY_ID
       ? rowsWithIds(trx, orgId, list, asked)
-      : rowsLike(trx, orgId, list, lookUp, asked));
+      : rowsLike(trx, orgId, list, lookUp, asked, room));
+    if (found.length >= room) return false;
+    work += found.length;
     for (const row of found) if (!rowsOf(list).has(row.id)) rowsOf(list).put(row);
     for (const key of wanted.keys()) read.add(key);
     wanted.clear();
+    return true;
   }
 
   /** Whether `reads(state)` asks for anything that has not been loaded. */
@@ -70,16 +82,24 @@ export function createWorkingSet(trx, orgId) {
     find: (list, lookUp, example) => rowsOf(list).find(lookUp, example),
     written: (list) => [...(changed.get(list)?.values() ?? [])],
 
-    /** Loads what `reads(state)` asks for, and then what those rows lead it to ask for. */
-    async load(reads) {
+    /** How much has been done so far, in rows read. */
+    work: () => work,
+
+    /**
+     * Loads what `reads(state)` asks for, and then what those rows lead it to ask for. Resolves to false if that is more
+     * than `mostWork`, which leaves the set of no use.
+     */
+    async load(reads, mostWork = Number.MAX_SAFE_INTEGER) {
       while (lacks(reads)) {
-        for (const source of waiting) await fetch(source);
+        for (const source of waiting) if (!(await fetch(source, mostWork))) return false;
         waiting.clear();
       }
+      return true;
     },
 
     /** Takes the rows of an effect. */
     apply(effect, version) {
+      work += effect.length * WORK.written;
       for (const [record, row] of effect) {
         const { list } = RECORDS[record];
         const written = entryOf(changed, list, () => new Map());

@@ -2,9 +2,10 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
 import { outageOf } from "../../database/engine.js";
+import { giveWay } from "../../giveWay.js";
 import { commitSubmissions, unstoredOutcome } from "./decide.js";
 import { toSubmission } from "./submission.js";
-import { createWaitingRoom } from "./waiting.js";
+import { createWaitingRoom } from "./waitingRoom.js";
 
 const MAX_TURNS_TO_GATHER = 16;
 
@@ -29,7 +30,8 @@ export function createWriter({ db, log }) {
     const decided = [];
     for (const submission of submissions) {
       try {
-        decided.push(...(await commitSubmissions(db, orgId, [submission])));
+        for await (const outcomes of commitSubmissions(db, orgId, [submission])) decided.push(...outcomes);
+        await giveWay();
       } catch (error) {
         if (outageOf(error)) throw error;
         const { clientId, kind } = submission.change;
@@ -41,13 +43,15 @@ export function createWriter({ db, log }) {
   }
 
   async function commitGroup(orgId, requests) {
+    const [all, decided] = [requests.flatMap(({ submissions }) => submissions), []];
     try {
-      const decided = await commitSubmissions(
-        db,
-        orgId,
-        requests.flatMap(({ submissions }) => submissions),
-      );
-      for (const { submissions, resolve } of requests) resolve(decided.splice(0, submissions.length));
+      for await (const outcomes of commitSubmissions(db, orgId, all)) {
+        decided.push(...outcomes);
+        while (requests[0]?.submissions.length <= decided.length) {
+          const { submissions, resolve } = requests.shift();
+          resolve(decided.splice(0, submissions.length));
+        }
+      }
     } catch (error) {
       for (const { submissions, resolve, reject } of requests) {
         if (outageOf(error)) reject(error);
