@@ -130,19 +130,20 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
    * list, and at `most` in all.
    */
   async function whereAny(db, orgId, names, lists, { bounds = [], mostEach, most = Number.MAX_SAFE_INTEGER } = {}) {
-    const tests = [...names.map((column) => [column, "="]), ...bounds];
-    const encoded = (value, at) =>
-      value === null ? [] : (coded[bounds[at - names.length]?.[0]]?.encode(value) ?? value);
-    function selectOne(values) {
-      const conditions = tests.map(
-        ([column, test], at) => `${quoted(column)} ${values[at] === null ? "is null" : `${test} ?`}`,
-      );
-      const all = selectSql + conditions.join(" and ");
+    const equals = (column, value) => `${quoted(column)} ${value === null ? "is null" : "= ?"}`;
+    const withinBounds = bounds.map(([column, test]) => ` and ${quoted(column)} ${test} ?`).join("");
+    function selectOne(list) {
+      const all = selectSql + names.map((column, at) => equals(column, list[at])).join(" and ") + withinBounds;
       return mostEach ? `select * from (${all} limit ${mostEach}) as found` : all;
     }
+    const valuesOf = (list) => [
+      orgId,
+      ...list.slice(0, names.length).filter((value) => value !== null),
+      ...bounds.map(([column], at) => encoderOf(column)({ [column]: list[names.length + at] })),
+    ];
     const rows = [];
     for (const chunk of inChunks(lists)) {
-      const values = [...chunk.flatMap((list) => [orgId, ...list.flatMap(encoded)]), most - rows.length];
+      const values = [...chunk.flatMap(valuesOf), most - rows.length];
       for (const row of await read(db, `${chunk.map(selectOne).join(" union all ")} limit ?`, values)) rows.push(row);
     }
     return rows;
