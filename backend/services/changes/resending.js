@@ -15,14 +15,12 @@ export function idsAwaitedBy({ change, resent, place }) {
 }
 
 /** Throws while something that first came before this change has yet to come back. */
-export function requireItsTurn({ known, lastChanges }, { state, change }, { place }) {
+export function requireItsTurn({ known, lastChanges }, { state, change }, { resent, place }) {
+  // Only the change that it corrects can say whose a correction's ledger line is.
+  if (resent && change.replaces && !known.has(change.replaces)) throw new Refusal("waiting");
   if (!place) return;
   const isDecided = (clientId) => known.has(clientId) && !known.get(clientId).refusal?.waits;
-  // Only the change that it corrects can say whose a correction's ledger line is.
-  const lacksOriginal = change.replaces && !known.has(change.replaces);
-  if (lacksOriginal || !lastChanges.isReached(place, isDecided) || !hasSameSubjects(state, change, place)) {
-    throw new Refusal("waiting");
-  }
+  if (!lastChanges.isReached(place, isDecided) || !hasSameSubjects(state, change, place)) throw new Refusal("waiting");
 }
 
 /** The same refusal, in words that say that it need not be the last. */

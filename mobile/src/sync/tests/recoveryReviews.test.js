@@ -34,14 +34,15 @@ async function refused([phone, made], [other, ahead]) {
 }
 
 describe.each(ORDERS)("when phones %d, %d and %d return in that order", (...order) => {
-  test("a correction still names the person whose issue it was", async () => {
+  test.each(["sent", "unsent"])("a correction that was %s names the person whose issue it was", async (state) => {
     const nut = await addItem({ quantity: 3 });
     const copy = server.backUp();
     const [corrector, author, other] = phones;
     const original = issue(nut, 3);
     await refused([author, original], [other, issue(nut, 1)]);
     const correction = issue(nut, 2, { replaces: original.clientId });
-    await inTurn([corrector, correction]);
+    await corrector.submit(correction);
+    if (state === "sent") await sync(corrector);
 
     await rollBack(copy);
     await bringBack(order);
