@@ -44,7 +44,11 @@ export async function push(req, res) {
 }
 
 async function answerPull(req, res, fields) {
-  const request = { ...parse(pullSchema, fields), isApp: isApp(req), onHeld: (release) => res.once("close", release) };
+  function onHeld(release) {
+    res.locals.endTurn();
+    res.once("close", release);
+  }
+  const request = { ...parse(pullSchema, fields), isApp: isApp(req), onHeld };
   const { answer, page, packed } = await pull(req.app.locals.services, res.locals.caller, request);
   if (page) return sendShared(req, res, page, answer);
   if (!packed) return void res.json(answer);

@@ -1,9 +1,9 @@
 import { Router } from "express";
 import * as counts from "../controllers/counts.js";
-import { compress } from "../middleware/compress.js";
 import { member } from "../middleware/guards.js";
+import { largeAnswer } from "../middleware/largeAnswers.js";
 
 export default Router()
-  .get("/counts", member, compress, counts.counts)
-  .get("/counts/:id", member, compress, counts.count)
-  .get("/reorder", member, compress, counts.reorder);
+  .get("/counts", member, largeAnswer, counts.counts)
+  .get("/counts/:id", member, largeAnswer, counts.count)
+  .get("/reorder", member, largeAnswer, counts.reorder);

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { exportLedger } from "../controllers/ledgerExport.js";
-import { compress } from "../middleware/compress.js";
 import { member } from "../middleware/guards.js";
+import { largeAnswer } from "../middleware/largeAnswers.js";
 
-export default Router().get("/transactions.csv", member, compress, exportLedger);
+export default Router().get("/transactions.csv", member, largeAnswer, exportLedger);

@@ -1,5 +1,7 @@
+import { jest } from "@jest/globals";
 import { v7 as uuid } from "uuid";
 import { MAX_MOVEMENTS_SINCE_COUNT } from "#domain/records.js";
+import { eventually } from "../../e2e/support/waiting.js";
 import { latestVersion } from "../database/counter.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue } from "./support/changes.js";
@@ -95,4 +97,29 @@ test("a line is held against a thousand later movements, and past that asks to b
   await count.finish().expect(200);
   await count.post().expect(200);
   expect((await unit.readItem(item)).quantity).toBe(3998);
+});
+
+test("a user is given eight lists at once, which holds up nobody else, and held pulls take no turn", async () => {
+  const { cursor } = (await unit.admin.get("/changes").expect(200)).body;
+  const hold = jest.spyOn(backend.services.news, "hold");
+  const held = times(10, () =>
+    unit.admin
+      .get("/changes")
+      .query({ since: cursor, wait: 25 })
+      .then(({ status }) => status),
+  );
+  await eventually(() => expect(hold).toHaveBeenCalledTimes(10));
+
+  const stuck = [];
+  const { waiting } = backend.services.writer;
+  jest.spyOn(waiting, "beforePull").mockImplementation(() => new Promise((resume) => stuck.push(resume)));
+  const pulls = times(9, () => unit.admin.get("/changes").then(({ status }) => status));
+  await eventually(() => expect(stuck).toHaveLength(8));
+  await unit.lead.get("/items").expect(200);
+  expect(stuck).toHaveLength(8);
+
+  jest.restoreAllMocks();
+  for (const resume of stuck) resume(false);
+  await unit.addItem();
+  expect(await Promise.all([...held, ...pulls])).toEqual(times(19, () => 200));
 });
