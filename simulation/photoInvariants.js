@@ -13,7 +13,7 @@ function transactionOf({ transactionId, replaces }, lookUp) {
 
 /** A photo that is not on the server must say so, and for a reason that the server's records bear out. */
 function checkWaiting(photo, shown, { lookUp, countLive }) {
-  assert.ok(shown, "a photo is neither on the server nor shown as waiting");
+  assert.ok(shown, `the photo ${photo.id} is neither on the server nor shown as waiting`);
   const { itemId, transactionId } = photo.parent;
   const parent = transactionId ? lookUp("transactions", transactionOf(photo.parent, lookUp)) : lookUp("items", itemId);
   if (shown.reason === "review") assert.equal(lookUp("reviews", shown.reviewId).state, "open");
@@ -43,7 +43,7 @@ async function checkServer({ sqlite, services }, taken) {
   for (const parent of parents.all()) assert.ok(parent.count <= photoLimitOf(parent), "a parent has too many photos");
 }
 
-export async function checkPhotos(world, { taken, filesOf, queueOf }) {
+export async function checkPhotos(world, { taken, acknowledged, filesOf, queueOf }) {
   const lookUp = (table, id) => world.server.sqlite.prepare(`select * from ${table} where id = ?`).get(id ?? "");
   const live = world.server.sqlite.prepare(
     "select count(*) from photos where itemId = ? and transactionId is ? and deletedAt is null",
@@ -64,6 +64,7 @@ export async function checkPhotos(world, { taken, filesOf, queueOf }) {
       .find((waiting) => waiting.id === id && waiting.state !== "uploaded");
     const hasFile = namesIn(filesOf.get(device), "unsent").includes(id);
     assert.equal(hasFile, !!shown, "a waiting photo has no file, or a file has no waiting photo");
+    const wentWithItem = acknowledged.has(id) && !parent.transactionId && lookUp("items", parent.itemId)?.deletedAt;
     if (fate === "removed") {
       assert.ok(!shown && (!row || row.deletedAt), "a photo that was removed is published, or still waits");
       if (row) world.count("photos withdrawn from the server");
@@ -79,7 +80,7 @@ export async function checkPhotos(world, { taken, filesOf, queueOf }) {
       world.count(
         row.transactionId === (parent.transactionId ?? null) ? "photos uploaded" : "photos that followed a correction",
       );
-    } else if ((fate === "confirmed" && !photo.isUnwanted) || shown) {
+    } else if ((fate === "confirmed" && !photo.isUnwanted && !wentWithItem) || shown) {
       assert.notEqual(fate, "abandoned", "an abandoned photo is queued");
       checkWaiting(photo, shown, { lookUp, countLive });
       world.count(`photos waiting: ${shown.reason}`);

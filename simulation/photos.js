@@ -164,7 +164,7 @@ export function joinPhotos(world) {
     async check() {
       for (const device of world.devices) await settleAReview(device);
       for (const device of world.devices) await device.sync();
-      await checkPhotos(world, { taken, filesOf, queueOf });
+      await checkPhotos(world, { taken, acknowledged, filesOf, queueOf });
     },
   };
 }

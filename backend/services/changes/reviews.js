@@ -28,13 +28,25 @@ function reviewFields(context, { code, message }) {
   };
 }
 
+/** A lead who was sent a review must be sent its end, so one that is worded anew stays in the sections that it was in. */
+function reworded(review, fields) {
+  if (!review.sectionId) return { ...review, ...fields, sectionId: null };
+  const { itemId, sectionId, nomenclature } = fields;
+  const subjects = fields.subjects ?? [{ itemId, sectionId, nomenclature }];
+  const left = (review.subjects ?? [{ sectionId: review.sectionId }]).filter(
+    (was) => !subjects.some((subject) => subject.sectionId === was.sectionId),
+  );
+  return { ...review, ...fields, ...(left.length > 0 && { subjects: [...subjects, ...left] }) };
+}
+
 /** The review that holds a refused change, new or amended; null if this refusal has none. */
 export function reviewFor(context, refusal, { queued, resent }) {
   const { state, actor, change } = context;
   if (change.kind === "review.dismiss" || !opensReview(refusal, queued)) return null;
   const replaced = change.replaces && state.review(change.replaces);
   const fields = reviewFields(context, refusal);
-  if (!replaced) return { id: change.clientId, state: "open", ...(resent && state.review(change.clientId)), ...fields };
+  const own = resent && state.review(change.clientId);
+  if (!replaced) return own ? reworded(own, fields) : { id: change.clientId, state: "open", ...fields };
   if (replaced.state !== "open" || !canSeeReview(actor, replaced)) return null;
   const { change: attempt, code, message, userName } = fields;
   return { ...replaced, lastAttempt: { change: attempt, code, message, userName } };

@@ -43,8 +43,9 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
   async function followUnsent(record) {
     if (view().state.photo(record.id)) return markSent(record, view().generation);
     const photo = withStatus(record, engine.snapshot());
-    // Before the restore, it had gone with its item.
-    if (record.wasSent && photo.reason === "itemDeleted") return discard([record.id]);
+    // An uploaded photo goes with its item, once the server has agreed to the deletion.
+    const isItemGone = photo.reason === "itemDeleted" && !view().item(record.itemId)?.pending;
+    if (record.wasSent && isItemGone) return discard([record.id]);
     // The end of a quota's day shows in no row.
     const hasExpired = record.refusal?.reason === "quota" && ageOf(record.refusal) > HOUR_MS;
     const next = { ...record, behind: nextBehind(photo), ...(hasExpired && { refusal: undefined }) };

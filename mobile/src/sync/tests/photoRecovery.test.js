@@ -1,12 +1,12 @@
 import { AxiosError, getAdapter } from "axios";
-import { change } from "../../../../backend/tests/support/changes.js";
+import { change, receive } from "../../../../backend/tests/support/changes.js";
 import { memoryStorage } from "../../../../simulation/phone.js";
 import { memoryFolders } from "../../../../simulation/photoQueue.js";
 import { createLocalLock } from "../../platform/localLock.js";
 import { carryOver } from "../carryOver.js";
 import { packWork, unpackWork } from "../workFile.js";
 import { openPhotoDevice } from "./photoDevice.js";
-import { addItem, get, passTime, rollBack, server } from "./restorable.js";
+import { addItem, api, get, passTime, rollBack, server } from "./restorable.js";
 
 const DAY = 24 * 3600 * 1000;
 const http = getAdapter("http");
@@ -79,6 +79,20 @@ test("a photo that went with its deleted item does not come back as failed", asy
   await rollBack(copy);
   await device.round();
   expect(device.shown()).toEqual([]);
+});
+
+test("a photo that a rollback lost outlasts a deletion of its item that is only queued", async () => {
+  const copy = server.backUp();
+  const device = await openDevice(1);
+  const id = await device.take();
+  await device.round();
+  await rollBack(copy);
+  await device.sync();
+  await device.phone.submit(change("item.delete", { itemId: item.id, expected: 5 }));
+  await device.send();
+  await api.post("/transactions", receive(item, 1)).expect(201);
+  await device.round();
+  expect(await published()).toEqual([id]);
 });
 
 describe("a photo and an issue that the backup lacks", () => {

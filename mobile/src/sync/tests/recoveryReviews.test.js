@@ -5,6 +5,7 @@ import {
   api,
   get,
   inTurn,
+  newItem,
   ORDERS,
   passTime,
   phones,
@@ -121,4 +122,26 @@ test("a change that waits through a restart goes on once its phone has synced", 
   await sync(author);
   await api.post("/transactions", receive(nut, 5)).expect(201);
   expect(await quantityOf(nut)).toBe(4);
+});
+
+test("a lead who saw a review while its item was missing sees it close, though the item is another section's", async () => {
+  const [, author, lead] = phones;
+  await api
+    .patch(`/members/${server.unit.people[2].member.id}`, { sectionIds: [server.unit.sectionIds[1]] })
+    .expect(200);
+  const empty = server.backUp();
+  const imported = newItem();
+  const nut = (await api.post("/items", imported).expect(201)).body;
+  const waiting = issue(nut, 1, { resent: true });
+  const send = () => author.client.post("/changes", { changes: [waiting] });
+  await rollBack(empty);
+  await send();
+  await sync(lead);
+  expect(lead.view().reviews()).toHaveLength(1);
+
+  await api.post("/items", imported).expect(201);
+  await send();
+  await api.post("/transactions", receive(nut, 1)).expect(201);
+  await sync(lead);
+  expect(lead.view().reviews()).toEqual([]);
 });
