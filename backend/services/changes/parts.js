@@ -7,7 +7,7 @@ export const MOST_WORK = 2000;
 
 /**
  * Yields the results of each part. `commitFirst(some)` resolves to a result for each of the first few, or to none if it
- * was given too many to read. It always takes a lone one.
+ * was given too many. It always takes a lone one.
  */
 export async function* inParts(list, commitFirst) {
   for (let from = 0, size = MOST_CHANGES; from < list.length;) {

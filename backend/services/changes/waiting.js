@@ -1,6 +1,7 @@
 /** Tries again the resent changes that could not be applied when they came back. */
 import { checkChange } from "#domain/changes/index.js";
 import { asOnlyWriter, releaseVersions } from "../../database/counter.js";
+import { outageOf } from "../../database/engine.js";
 import { stopWaiting, waitingChanges } from "../../database/recovery.js";
 import { memberships, outcomes } from "../../database/tables.js";
 import { giveWay } from "../../giveWay.js";
@@ -89,6 +90,15 @@ function tryFirst(db, orgId, ids, sinceStart) {
   return asOnlyWriter(db, orgId, trySome, ids.length);
 }
 
+/** A fault makes the part smaller, until the change that causes it is alone. That one goes on waiting. */
+function resultsAfter(error, log, orgId, ids) {
+  if (outageOf(error)) throw error;
+  if (ids.length > 1) return [];
+  const [clientId] = ids;
+  log.error({ err: error, orgId, clientId }, "a change that waits failed");
+  return [{ clientId, stillWaits: true }];
+}
+
 async function idsInFirstOrder(db, orgId) {
   const all = [];
   for (let after = ""; ; await giveWay()) {
@@ -101,12 +111,14 @@ async function idsInFirstOrder(db, orgId) {
 }
 
 /** In their first order, and again for as long as one of them lets another in. Resolves to how many still wait. */
-export async function tryEach(db, orgId, sinceStart) {
+export async function tryEach({ db, log }, orgId, sinceStart) {
+  const tryPart = (some) =>
+    tryFirst(db, orgId, some, sinceStart).catch((error) => resultsAfter(error, log, orgId, some));
   let ids = await idsInFirstOrder(db, orgId);
   for (let before = Infinity; ids.length && ids.length < before;) {
     before = ids.length;
     const left = [];
-    for await (const results of inParts(ids, (some) => tryFirst(db, orgId, some, sinceStart))) {
+    for await (const results of inParts(ids, tryPart)) {
       for (const { clientId, stillWaits } of results) if (stillWaits) left.push(clientId);
     }
     ids = left;

@@ -24,7 +24,7 @@ export function createWaitingRoom({ db, log }) {
     while (room.isWanted) {
       room.isWanted = false;
       const began = performance.now();
-      left = await tryEach(db, orgId, { startedAt, heardFrom: room.heardFrom }).catch((error) => {
+      left = await tryEach({ db, log }, orgId, { startedAt, heardFrom: room.heardFrom }).catch((error) => {
         log.error({ err: error, orgId }, "the changes that wait could not be tried");
         return Infinity;
       });

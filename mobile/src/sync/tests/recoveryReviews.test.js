@@ -145,3 +145,23 @@ test("a lead who saw a review while its item was missing sees it close, though t
   await sync(lead);
   expect(lead.view().reviews()).toEqual([]);
 });
+
+test("a waiting change that the server fails on holds up no other, and is applied once the fault is gone", async () => {
+  const nut = await addItem();
+  const copy = server.backUp();
+  const [receiver, author] = phones;
+  const [before, failing, after] = [issue(nut, 1), issue(nut, 2), issue(nut, 4)];
+  await inTurn([receiver, receive(nut, 10)], [author, before], [author, failing], [author, after]);
+
+  await rollBack(copy);
+  server.sqlite.exec(`create trigger fault before insert on transactions when new.id = '${failing.clientId}'
+    begin select raise(abort, 'simulated fault'); end`);
+  await sync(author, receiver);
+  expect([await quantityOf(nut), (await get("/reviews")).reviews]).toMatchObject([5, [{ id: failing.clientId }]]);
+
+  server.sqlite.exec("drop trigger fault");
+  passTime(2 * MINUTE);
+  await sync(...phones);
+  expect(await quantityOf(nut)).toBe(3);
+  await expectNothingToClear();
+});
