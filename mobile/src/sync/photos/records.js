@@ -42,6 +42,12 @@ export const isUnsent = (record) => !!record && !record.sent && !record.removed;
 /** Whether the device's copy of an uploaded photo would be the only one, should the server lose its disk. */
 export const isLastResort = ({ sent }) => !!sent && !sent.isBackedUp;
 
+/** A review may have led the photo to another transaction, and a restore need not bring that review back. */
+export const asAttachedTo = (record, { transactionId }) =>
+  transactionId && transactionId !== record.transactionId
+    ? { ...record, transactionId, replaces: record.replaces ?? record.transactionId }
+    : record;
+
 export const asUnsentAgain = ({ sent, ...record }) => ({ ...record, wasSent: true });
 
 /** `size` is "thumb" or "full". An uploaded photo is among the latter. */

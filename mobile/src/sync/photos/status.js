@@ -46,7 +46,8 @@ export function siblingIds(photo, view) {
 export function circumstancesOf({ itemId, transactionId }, view) {
   // Removed photos count, since one may have come and gone between two pulls.
   const latestPhoto = Math.max(0, ...view.state.photosOf(itemId).map(({ version }) => version));
-  return [view.generation, view.actor.version, transactionId, view.item(itemId)?.sectionId, latestPhoto].join();
+  const parent = [transactionId, !!view.state.transaction(transactionId), view.item(itemId)?.sectionId];
+  return [view.generation, view.actor.version, ...parent, latestPhoto].join();
 }
 
 /** Whether the server confirmed this photo and, rebuilt from a backup, no longer has it. */

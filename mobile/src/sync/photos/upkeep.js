@@ -1,4 +1,4 @@
-import { asUnsentAgain, isLastResort, isUnsent } from "./records.js";
+import { asAttachedTo, asUnsentAgain, isLastResort, isUnsent } from "./records.js";
 import { isLostByServer, lostSiblingIds, siblingIds, withStatus } from "./status.js";
 
 const HOUR_MS = 3600 * 1000;
@@ -17,9 +17,9 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
   const view = () => engine.snapshot().view;
   const ageOf = ({ at }) => Math.abs(clock.now() - at);
 
-  async function markSent({ failures, fault, refusal, behind, wasSent, ...record }, generation) {
+  async function markSent({ failures, fault, refusal, behind, wasSent, ...record }, row, generation) {
     await library.keep(record.id, await folder.read(record.id));
-    await records.save([{ ...record, sent: { at: clock.now(), generation } }]);
+    await records.save([{ ...asAttachedTo(record, row), sent: { at: clock.now(), generation } }]);
     await folder.remove(record.id);
   }
 
@@ -41,7 +41,8 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
   }
 
   async function followUnsent(record) {
-    if (view().state.photo(record.id)) return markSent(record, view().generation);
+    const row = view().state.photo(record.id);
+    if (row) return markSent(record, row, view().generation);
     const photo = withStatus(record, engine.snapshot());
     // An uploaded photo goes with its item, once the server has agreed to the deletion.
     const isItemGone = photo.reason === "itemDeleted" && !view().item(record.itemId)?.pending;

@@ -63,7 +63,7 @@ export function createUploader(parts) {
       if (isStopped()) return;
       await engine.noteUpload(row.commit);
       await ifStillUnsent(id, async (record) => {
-        await upkeep.markSent(record, generation);
+        await upkeep.markSent(record, row, generation);
         if (row.deletedAt) await records.remove([id]);
       });
     } catch (error) {

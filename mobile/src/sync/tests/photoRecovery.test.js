@@ -1,5 +1,5 @@
 import { AxiosError, getAdapter } from "axios";
-import { change, receive } from "../../../../backend/tests/support/changes.js";
+import { change, issue, receive } from "../../../../backend/tests/support/changes.js";
 import { memoryStorage } from "../../../../simulation/phone.js";
 import { memoryFolders } from "../../../../simulation/photoQueue.js";
 import { createLocalLock } from "../../platform/localLock.js";
@@ -93,6 +93,27 @@ test("a photo that a rollback lost outlasts a deletion of its item that is only 
   await api.post("/transactions", receive(item, 1)).expect(201);
   await device.round();
   expect(await published()).toEqual([id]);
+});
+
+test("a correction's photo goes back to the issue that was applied ahead of the correction", async () => {
+  const copy = server.backUp();
+  const [receiver, corrector, author] = [await openDevice(0), await openDevice(1), await openDevice(3)];
+  const original = issue(item, 8);
+  await receiver.phone.submit(receive(item, 5));
+  await rounds(receiver, author);
+  await author.phone.submit(original);
+  await rounds(author, corrector);
+  await rollBack(copy);
+  await rounds(author, corrector);
+  const id = await corrector.take(issue(item, 5, { replaces: original.clientId }));
+  await rounds(receiver, corrector, author);
+
+  await rollBack(copy);
+  await rounds(corrector, receiver, author, corrector);
+  expect([corrector.shown(), corrector.phone.view().photosOf(item.id)]).toMatchObject([
+    [],
+    [{ id, transactionId: original.clientId }],
+  ]);
 });
 
 describe("a photo and an issue that the backup lacks", () => {
