@@ -8,6 +8,7 @@ import { say } from "./support/programs.js";
 
 const CAP_MB = 512;
 const BYTES = { query: 14_000, body: 95_000, batch: 2_000_000 };
+const LONGEST_PARSED = 149_000;
 const WRONG_ELEMENTS = ["1", "{}", '""', "[]", "null"];
 const PLACE = "the list goes here";
 
@@ -22,7 +23,7 @@ function* requestsTo({ method, path }, fields) {
   let turn = 0;
   const listOf = (bytes) => {
     const element = WRONG_ELEMENTS[turn++ % WRONG_ELEMENTS.length];
-    return Array(Math.floor(bytes / (element.length + 1)))
+    return Array(Math.min(LONGEST_PARSED, Math.floor(bytes / (element.length + 1))))
       .fill(element)
       .join();
   };

@@ -68,6 +68,12 @@ test("JSON is refused past 8 levels, and brackets inside text are no levels", as
   expect((await lead.post("/changes", { changes: nested(8) }).expect(400)).body.message).toMatch(/8 levels/);
 });
 
+test("JSON is refused past 150,000 values, and commas inside text divide none", async () => {
+  await lead.post("/changes", { changes: [], more: Array(149_999).fill(",,") }).expect(200);
+  const { body } = await lead.post("/changes", { changes: [], more: Array(150_000).fill(1) }).expect(422);
+  expect(body.message).toMatch(/150,000 values/);
+});
+
 describe("reviews", () => {
   async function refusedIssue() {
     const item = await unit.addItem({ quantity: 1 });

@@ -3,6 +3,7 @@ import { v7 as uuid } from "uuid";
 import { MAX_MOVEMENTS_SINCE_COUNT } from "#domain/records.js";
 import { eventually } from "../../e2e/support/waiting.js";
 import { latestVersion } from "../database/counter.js";
+import { readPage } from "../services/changes/pull.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue } from "./support/changes.js";
 import { minutesAgo, startCount } from "./support/counts.js";
@@ -63,6 +64,20 @@ test("other organizations write while a thousand waiting changes are tried", asy
     apply(unit, [{ ...lost, resent: true }]).then(backend.services.writer.waiting.settled),
   );
   expect([(await unit.readItem({ id: lost.clientId })).quantity, issues > 4]).toEqual([3.9, true]);
+});
+
+test("a pull that names a long queue lets others write, and tells of nothing decided after its rows", async () => {
+  const item = await unit.addItem({ quantity: 5 });
+  const [early, late] = [issue(item, 1), issue(item, 1)];
+  await apply(unit, [early]);
+  const unanswered = [...times(49_998, () => uuid()), early.clientId, late.clientId];
+  const reading = readPage(backend.services, unit.organization.id, null, { unanswered });
+  await apply(neighbour, [issue(bolt, 1)]);
+  const [{ version }] = await apply(unit, [late]);
+  const [page, issues] = await withNeighbourIssuing(reading);
+  const decided = version <= page.latest ? [early, late] : [early];
+  expect(page.outcomes.map(({ clientId }) => clientId)).toEqual(decided.map(({ clientId }) => clientId));
+  expect(issues).toBeGreaterThan(0);
 });
 
 test("a count's lines come in pages, each line once", async () => {

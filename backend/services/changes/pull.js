@@ -7,6 +7,7 @@ import { inSnapshot, inTransaction } from "../../database/connection.js";
 import { updateOrganization } from "../../database/organizations.js";
 import { stockCounts } from "../../database/stockCounts.js";
 import { outcomes } from "../../database/tables.js";
+import { giveWay } from "../../giveWay.js";
 import { requireActiveMember } from "../sessions.js";
 import { cursorAt, isKnown, readCursor } from "./cursor.js";
 import { NO_ROWS, readRows, rowsVisibleTo } from "./pages.js";
@@ -14,18 +15,31 @@ import { toResult } from "./results.js";
 
 const WORTH_PACKING = 100;
 const FAR_BEHIND = 2000;
+const IDS_PER_STEP = 1000;
 const NOTE_ROLLBACK_EVERY_MS = 3600 * 1000;
 
+/** A long queue is looked up in steps, outside the page's snapshot, so what was decided since then is left out. */
+async function outcomesUpTo(db, orgId, ids, latest) {
+  const found = [];
+  for (let from = 0; from < ids.length; from += IDS_PER_STEP) {
+    if (ids.length > IDS_PER_STEP) await giveWay();
+    found.push(...(await outcomes.whereIn(db, orgId, "clientId", ids.slice(from, from + IDS_PER_STEP))));
+  }
+  return found.filter(({ version }) => version <= latest);
+}
+
 /** The rows after a position, which is null for a first pull, and the outcomes of some changes, as of one moment. */
-export const readPage = ({ db, epoch }, orgId, position, { unanswered = [], packs } = {}) =>
-  inSnapshot(db, async (snapshot) => {
-    const page = await readRows(snapshot, orgId, position, packs);
-    page.cursor = await cursorAt(snapshot, orgId, { ...page, epoch });
-    page.isKnown = !position || (await isKnown(snapshot, orgId, position, page.latest));
-    page.outcomes = await outcomes.whereIn(snapshot, orgId, "clientId", unanswered);
-    if (page.outcomes.length) page.commit = await cursorAt(snapshot, orgId, { epoch, version: page.latest });
-    return page;
+export async function readPage({ db, epoch }, orgId, position, { unanswered = [], packs } = {}) {
+  const { commit, ...page } = await inSnapshot(db, async (snapshot) => {
+    const read = await readRows(snapshot, orgId, position, packs);
+    read.cursor = await cursorAt(snapshot, orgId, { ...read, epoch });
+    read.isKnown = !position || (await isKnown(snapshot, orgId, position, read.latest));
+    if (unanswered.length) read.commit = await cursorAt(snapshot, orgId, { epoch, version: read.latest });
+    return read;
   });
+  page.outcomes = await outcomesUpTo(db, orgId, unanswered, page.latest);
+  return page.outcomes.length ? { ...page, commit } : page;
+}
 
 async function readAgain({ db }, { sessionId, member }) {
   const caller = await findCaller(db, sessionId, member.orgId);
