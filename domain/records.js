@@ -56,7 +56,11 @@ export const RECORDS = {
     lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category"), itemsInSection: by("sectionId") },
   },
   order: { list: "orders", keepsOpenOnly: true, lookUps: { ordersOf: openBy("itemId") } },
-  countLine: { list: "countLines", keepsOpenOnly: true, lookUps: { linesOfCount: by("countId") } },
+  countLine: {
+    list: "countLines",
+    keepsOpenOnly: true,
+    lookUps: { linesOfCount: by("countId"), openLinesOfCount: by("countId", "deletedAt") },
+  },
   count: { list: "counts", keepsOpenOnly: true, lookUps: { countsKeptIn: openBy("sectionId") } },
   photo: { list: "photos", lookUps: { photosOf: by("itemId") } },
   transaction: {

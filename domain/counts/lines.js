@@ -76,10 +76,7 @@ export const isSuperseded = (line, item, now) => line.countedAt < item.countedAt
 
 /** The lines that a count still has open, each as it stands now. */
 export const openLines = (state, countId) =>
-  state
-    .linesOfCount(countId)
-    .filter(({ deletedAt }) => !deletedAt)
-    .map((line) => withLateMovements(state, line));
+  state.openLinesOfCount(countId).map((line) => withLateMovements(state, line));
 
 /** Items or lines, in the order of a walk along the shelves. */
 export const inBinOrder = (rows) => sortedByKey(rows, (row) => `${binKeyOf(row)}\n${sortKey(row.nomenclature)}`);
