@@ -1,7 +1,7 @@
 import os from "node:os";
 import { withDatabase } from "../../database/connection.js";
 import { outageOf } from "../../database/engine.js";
-import { shareFolder } from "../../database/folderLock.js";
+import { shareFolderForBackup } from "../../database/folderLock.js";
 import { makeAutomaticBackup } from "./automatic.js";
 import { NoRoom } from "./room.js";
 
@@ -9,8 +9,7 @@ os.setPriority(os.constants.priority.PRIORITY_LOW);
 process.on("disconnect", () => process.exit());
 
 async function backUp({ settings, madeAt }) {
-  // A server that is killed leaves this process behind for a moment, and a restore must wait for it.
-  const release = shareFolder(settings.dataDir);
+  const release = shareFolderForBackup(settings.dataDir);
   try {
     return await withDatabase(settings.database, (db) => makeAutomaticBackup(db, settings, { madeAt }));
   } finally {

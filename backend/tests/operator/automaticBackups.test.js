@@ -1,8 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
+import { setTimeout as pause } from "node:timers/promises";
 import { jest } from "@jest/globals";
 import fc from "fast-check";
 import { withDatabase } from "../../database/connection.js";
+import { shareFolderForBackup } from "../../database/folderLock.js";
 import { needsUpgrade } from "../../database/migrate.js";
 import { makeAutomaticBackup } from "../../services/backups/automatic.js";
 import { backupsIn, databaseOfBackup } from "../../services/backups/folder.js";
@@ -56,6 +58,18 @@ test("two processes make one backup between them: hourly after an issue, and in 
   const { db } = (await place.open()).services;
   const removed = await db.selectFrom("memberships").select("userId").where("status", "=", "removed").execute();
   expect(removed).toEqual([{ userId: maintainer.user.id }]);
+});
+
+test("a restore waits for a backup that a killed server left running", async () => {
+  const server = await place.open();
+  await newUnit(server);
+  await backUpNow(server);
+  await server.close();
+  const endBackup = shareFolderForBackup(place.dataDir);
+  const restoring = place.run("restore", "--replace");
+  expect(await Promise.race([restoring, pause(2000, "still waiting")])).toBe("still waiting");
+  endBackup();
+  expect(await restoring).toEqual(succeeded(/Restored/));
 });
 
 test("admins are told of a backup that lacks photos, and a clock that jumped does not stop the next", async () => {
