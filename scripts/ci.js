@@ -1,8 +1,14 @@
 import { install } from "./steps/install.js";
-import { expo, npm, run } from "./steps/run.js";
+import { expo, npm, runAlongside } from "./steps/run.js";
 import { installServers } from "./steps/servers.js";
 
 install();
+// The phone bundles catch imports that only the web accepts. Hermes has no compiler for Linux on Arm.
+const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+// They take the core that ESLint and the web build leave idle.
+const phoneBundles = runAlongside(
+  ...expo(["export", "--platform", "ios", "--platform", "android", "--output-dir", ".expo/phones", ...bytecode]),
+);
 npm(["run", "lint"]);
 npm(["test"]);
 // The other drills take too long, or need root.
@@ -11,6 +17,4 @@ npm(["run", "drill", "--", "servers", "kills", "prebuild", "firstPhone", "privat
   KILLS: "10",
 });
 npm(["run", "drill", "--", "package", "--testNamePattern=tarball"], { REUSE_SQLITE: "1" });
-// The phone bundles catch imports that only the web accepts. Hermes has no compiler for Linux on Arm.
-const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-run(...expo(["export", "--platform", "ios", "--platform", "android", "--output-dir", ".expo/phones", ...bytecode]));
+await phoneBundles;

@@ -1,5 +1,6 @@
 // These scripts run before anything is installed, so they import only Node's own modules at the top.
 import { execSync, spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -18,12 +19,27 @@ const spawnOptions = ({ env, ...options } = {}) => ({
   ...options,
 });
 
-/** Runs a command to its end, and ends this process if it fails. */
-export function run(command, args, options) {
-  const { status, error } = spawnSync(command, args, spawnOptions(options));
+function endIfFailed(command, args, { status, error }) {
   if (status === 0) return;
   console.error(`"${[path.basename(command), ...args].join(" ")}" failed. ${error?.message ?? ""}`);
   process.exit(status ?? 1);
+}
+
+/** Runs a command to its end, and ends this process if it fails. */
+export const run = (command, args, options) =>
+  endIfFailed(command, args, spawnSync(command, args, spawnOptions(options)));
+
+/** Starts a program that ends with this process. */
+function start(command, args, options) {
+  const child = spawn(command, args, spawnOptions(options));
+  process.on("exit", () => child.kill());
+  return child;
+}
+
+/** Like `run`, while this process goes on to other steps. */
+export async function runAlongside(command, args, options) {
+  const [status] = await once(start(command, args, options), "exit");
+  endIfFailed(command, args, { status });
 }
 
 /** On Windows npm is a batch file, which only a shell can start. */
@@ -51,9 +67,8 @@ export function expo(args, env) {
 
 /** Starts a long-running program that ends with this process, and this process with it. */
 export function serve(command, args, options) {
-  const child = spawn(command, args, spawnOptions(options));
+  const child = start(command, args, options);
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => child.kill(signal));
-  process.on("exit", () => child.kill());
   child.on("exit", (status) => process.exit(status ?? 0));
 }
 
