@@ -32,6 +32,7 @@ export async function startSeaweed({ tls } = {}) {
     "s3.port.iceberg": 0,
     ...(tls && { "s3.cert.file": tls.cert, "s3.key.file": tls.key }),
   };
+  const master = `http://127.0.0.1:${ports["master.port"]}`;
   const endpoint = `http://127.0.0.1:${ports["s3.port"]}/photos`;
   const bucket = new S3mini({ endpoint, accessKeyId: accessKey, secretAccessKey: secretKey, region: "us-east-1" });
   const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
@@ -39,7 +40,10 @@ export async function startSeaweed({ tls } = {}) {
     cwd: folder,
     async isReady() {
       if (!(await bucket.bucketExists())) await bucket.createBucket();
-      await bucket.putObject("ready", "yes");
+      if (!(await bucket.objectExists("ready"))) await bucket.putObject("ready", "yes");
+      // In 4.18 the first write starts a warm-up of 15 s, during which parallel writes can fail.
+      const { error } = await (await fetch(`${master}/dir/assign?collection=photos`)).json();
+      if (error) throw new Error(error);
     },
   });
   const S3_URL = tls ? `https://127.0.0.1:${ports["s3.port.https"]}/photos` : endpoint;
