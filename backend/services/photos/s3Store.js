@@ -1,7 +1,11 @@
+import pRetry from "p-retry";
 import { S3mini } from "s3mini";
 import { Agent, fetch } from "undici";
 
 const TIMEOUT_MS = 30_000;
+
+// A healthy bucket fails a request now and then, which must not end a restore of thousands of files.
+const retrying = (request) => pRetry(request, { retries: 4, minTimeout: 100, maxRetryTime: TIMEOUT_MS });
 
 /** `url` includes the bucket, which must exist. `ca` lists the authorities to trust, if not the usual ones. */
 export function createS3Store({ url, accessKey, secretKey, region, ca }) {
@@ -16,16 +20,16 @@ export function createS3Store({ url, accessKey, secretKey, region, ca }) {
   });
   return {
     async put(key, bytes) {
-      const response = await bucket.putObject(key, bytes, "image/jpeg");
+      const response = await retrying(() => bucket.putObject(key, bytes, "image/jpeg"));
       await response.body?.cancel();
     },
     async read(key) {
-      const bytes = await bucket.getObjectArrayBuffer(key);
+      const bytes = await retrying(() => bucket.getObjectArrayBuffer(key));
       return bytes && Buffer.from(bytes);
     },
-    exists: async (key) => !!(await bucket.objectExists(key)),
+    exists: async (key) => !!(await retrying(() => bucket.objectExists(key))),
     async remove(key) {
-      await bucket.deleteObject(key);
+      await retrying(() => bucket.deleteObject(key));
     },
     // A bucket stores an object whole or not at all.
     async removeHalfWritten() {},
