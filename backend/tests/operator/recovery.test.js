@@ -32,10 +32,11 @@ async function runWithReadOnly(folder, ...args) {
       fs.chmodSync(entry, fs.statSync(entry).isDirectory() ? forFolders : forFiles);
     }
   };
-  fs.chmodSync(place.root, 0o755);
   setModes(0o555, 0o444);
-  const nobody = process.getuid() === 0 ? { uid: 65534 } : {};
-  return benchstock(args, { ...place.env, PORT: 0 }, nobody).finally(() => setModes(0o700, 0o600));
+  // Root gives up its right to ignore modes. Another user might be unable to read this checkout.
+  const launcher =
+    process.getuid() === 0 ? ["setpriv", "--bounding-set=-dac_override", "--inh-caps=-dac_override"] : [];
+  return benchstock(args, { ...place.env, PORT: 0 }, launcher).finally(() => setModes(0o700, 0o600));
 }
 
 function writeAuthority(text) {

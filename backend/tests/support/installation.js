@@ -10,13 +10,15 @@ import { apiAs, newUnit, PASSWORD } from "./unit.js";
 const CLI = fileURLToPath(new URL("../../cli.js", import.meta.url));
 const NO_SETTINGS_HERE = fileURLToPath(new URL(".", import.meta.url));
 
-/** Runs the real command with only the settings in `env`. Resolves to `{status, output}`. */
-export const benchstock = (args, env, options) =>
-  new Promise((resolve) =>
-    execFile(process.execPath, [CLI, ...args], { cwd: NO_SETTINGS_HERE, env, ...options }, (error, ...printed) =>
+/** Runs the real command with only the settings in `env`, after any `launcher`. Resolves to `{status, output}`. */
+export function benchstock(args, env, launcher = []) {
+  const [program, ...rest] = [...launcher, process.execPath, CLI, ...args];
+  return new Promise((resolve) =>
+    execFile(program, rest, { cwd: NO_SETTINGS_HERE, env }, (error, ...printed) =>
       resolve({ status: error ? (error.code ?? error.signal) : 0, output: printed.join("") }),
     ),
   );
+}
 
 /** A server in a process of its own, as `startServer` gives it, with the command and its database at hand. */
 export async function startInstallation(given = {}) {
