@@ -33,10 +33,4 @@ export async function writeDeviceStore(databases) {
 }
 
 /** Every key and value that the app has stored. */
-export const storedText = (page) =>
-  page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open("benchstock"));
-    const store = database.transaction("values").objectStore("values");
-    return JSON.stringify(await Promise.all([result(store.getAllKeys()), result(store.getAll())]));
-  });
+export const storedText = async (page) => JSON.stringify((await page.evaluate(readDeviceStore)).benchstock.values);
