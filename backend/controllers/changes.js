@@ -13,7 +13,7 @@ import { sendShared } from "./sharedAnswers.js";
 const MAX_UNANSWERED = 50_000;
 const LONGEST_WAIT_SECONDS = 25;
 
-const cursorSchema = v.nullish(text(100, "Give the cursor as text."));
+const cursorSchema = v.nullish(text(200, "Give the cursor as text."));
 
 const pushSchema = v.object({
   cursor: cursorSchema,

@@ -151,6 +151,7 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
 
   return {
     name,
+    key,
     columns,
     decode,
     where,

@@ -1,5 +1,8 @@
 import { invalidField } from "#domain/errors.js";
+import { LISTS } from "#domain/records.js";
 import { markOf } from "../../database/commitMarks.js";
+
+const CURSOR = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:(m\w*)(?:\.(\w+)\.([\da-f-]+)?)?|\d{1,15})$/;
 
 /**
  * A cursor is `epoch.version.start.mark`, and is the same for every member who has read as far:
@@ -7,17 +10,22 @@ import { markOf } from "../../database/commitMarks.js";
  * - `epoch` changes when the database is restored;
  * - `version` is how far the phone has read, and `mark` tells that version from one that a rolled-back server gives out;
  * - `start` is the version at which a first pull began, until it has been passed. History before it is left out.
+ *
+ * While a large change is being read in parts, `.list.key` follows. That is the `rest`: where its next part begins.
  */
-export const cursorAt = async (db, orgId, { epoch, version, start = 0 }) =>
-  `${epoch}.${version}.${version < start ? start : 0}.${await markOf(db, orgId, version)}`;
+export async function cursorAt(db, orgId, { epoch, version, start = 0, rest }) {
+  const cursor = `${epoch}.${version}.${version < start || rest ? start : 0}.${await markOf(db, orgId, version)}`;
+  return rest ? `${cursor}.${rest.list}.${rest.after ?? ""}` : cursor;
+}
 
 export const epochOf = (cursor) => cursor.split(".", 1)[0];
 
 /** Release 0.1.0's cursors end in two other numbers, and have no mark. */
 export function readCursor(cursor, field = "since") {
-  const [, epoch, version, start, mark] = cursor.match(/^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:(m\w*)|\d{1,15})$/) ?? [];
-  if (!epoch) throw invalidField(field, "This is not a cursor that a pull gave out.");
-  return { epoch, version: Number(version), start: Number(start), mark };
+  const [, epoch, version, start, mark, list, after] = cursor.match(CURSOR) ?? [];
+  if (!epoch || (list && !LISTS.includes(list)))
+    throw invalidField(field, "This is not a cursor that a pull gave out.");
+  return { epoch, version: Number(version), start: Number(start), mark, rest: list && { list, after } };
 }
 
 /** Whether a cursor of this epoch names a commit that the database has. `latest` is the organization's version. */

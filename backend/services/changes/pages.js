@@ -1,8 +1,10 @@
 import { LISTS, RECORDS } from "#domain/records.js";
-import { latestVersion, nthLatestVersion, nthVersionAfter, rowsBetween } from "../../database/counter.js";
+import { latestVersion, nthLatestVersion, nthOfEach, rowsBetween } from "../../database/counter.js";
 import { TABLE_OF_LIST } from "../../database/records.js";
 
 const ROWS_PER_PAGE = 1000;
+/** A page runs on to the end of its last change, unless that takes a list past this. */
+const MOST_ROWS = 2000;
 const SYNCED = Object.values(RECORDS).map((record) => ({ ...record, table: TABLE_OF_LIST[record.list] }));
 
 export const NO_ROWS = Object.fromEntries(LISTS.map((list) => [list, []]));
@@ -14,6 +16,37 @@ async function rangeOf(snapshot, orgId, { table, keepsLatest, keepsOpenOnly }, {
   return { since: oldest ? Math.max(since, oldest - 1) : since, closedSince: keepsOpenOnly && start };
 }
 
+/** Resolves to the `ranges` of some whole changes up to a `version`. If the last is too large, it is left as the `rest`. */
+async function planPage(snapshot, orgId, { since, start, latest }) {
+  const unread = [];
+  for (const record of SYNCED) unread.push([record.table, await rangeOf(snapshot, orgId, record, { since, start })]);
+  const firstToReach = async (n) =>
+    Math.min(...(await nthOfEach(snapshot, orgId, unread, "version", n)).filter(Boolean));
+
+  const filledAt = await firstToReach(ROWS_PER_PAGE);
+  const version = Math.min(filledAt, latest);
+  const isTooLarge = version === filledAt && version === (await firstToReach(MOST_ROWS + 1));
+  const ranges = new Map(
+    unread.map(([table, range]) => [table, { ...range, upTo: isTooLarge ? version - 1 : version }]),
+  );
+  return { version, ranges, rest: isTooLarge ? { list: LISTS[0] } : undefined };
+}
+
+/** The same for the next part of a large change: of one list, in the order of its key. */
+async function planPart(snapshot, orgId, { version, start, rest: { list, after } }) {
+  const at = LISTS.indexOf(list);
+  const { table } = SYNCED[at];
+  const { since, closedSince } = await rangeOf(snapshot, orgId, SYNCED[at], { since: version - 1, start });
+  const nextList = LISTS[at + 1] && { list: LISTS[at + 1] };
+  if (since >= version) return { version, ranges: new Map(), rest: nextList };
+
+  const keys = { column: table.key.at(-1), after };
+  const range = { upTo: version, closedSince, keys };
+  const [last] = await nthOfEach(snapshot, orgId, [[table, range]], keys.column, MOST_ROWS);
+  if (last !== null) keys.upTo = last;
+  return { version, ranges: new Map([[table, range]]), rest: last === null ? nextList : { list, after: last } };
+}
+
 /**
  * The next page of each record's rows after a position, which is null for a first pull. With `packs`, the
  * lists that every member sees alike are left out of `rows`, and given in `packed` as text.
@@ -21,22 +54,18 @@ async function rangeOf(snapshot, orgId, { table, keepsLatest, keepsOpenOnly }, {
 export async function readRows(snapshot, orgId, position, packs) {
   const latest = await latestVersion(snapshot, orgId);
   const { version: since = 0, start = latest } = position ?? {};
-  const ranges = new Map();
-  for (const record of SYNCED) ranges.set(record, await rangeOf(snapshot, orgId, record, { since, start }));
-
-  // The page ends at a version, so it never splits a change.
-  let version = latest;
-  for (const [{ table }, range] of latest - since > ROWS_PER_PAGE ? ranges : []) {
-    version = Math.min(version, (await nthVersionAfter(snapshot, table, orgId, range, ROWS_PER_PAGE)) ?? latest);
-  }
+  const { version, ranges, rest } = await (position?.rest
+    ? planPart(snapshot, orgId, position)
+    : planPage(snapshot, orgId, { since, start, latest }));
 
   const [rows, packed] = [{}, {}];
-  for (const [{ list, table, isVisibleTo }, range] of ranges) {
+  for (const { list, table, isVisibleTo } of SYNCED) {
+    const range = ranges.get(table);
     const [into, where] =
-      packs && table.packedWhere && !isVisibleTo ? [packed, table.packedWhere] : [rows, table.where];
-    into[list] = await rowsBetween(snapshot, where, orgId, { ...range, upTo: version });
+      range && packs && table.packedWhere && !isVisibleTo ? [packed, table.packedWhere] : [rows, table.where];
+    into[list] = range ? await rowsBetween(snapshot, where, orgId, range) : [];
   }
-  return { version, start, latest, more: version < latest, rows, packed };
+  return { version, start, rest, latest, more: !!rest || version < latest, rows, packed };
 }
 
 export function rowsVisibleTo(member, rows) {

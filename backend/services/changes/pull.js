@@ -88,6 +88,7 @@ function answerOf({ epoch }, { member, organization }, page, fields) {
     epoch,
     version: page.version,
     more: page.more,
+    partial: page.rest && true,
     reset: false,
     // A phone that is not told of a change that waits sends it again, with all that it knows.
     outcomes: page.outcomes.filter(({ userId, refusal }) => userId === member.userId && !refusal?.waits).map(toResult),
@@ -109,12 +110,13 @@ export async function pull(services, caller, request) {
   const { since, unanswered, wait, onHeld } = request;
   const { orgId } = caller.member;
   const { position, rolledBack } = await findPosition(services, caller, request);
-  const hasNothingToSend = !!position && !unanswered.length;
+  // A phone acts on nothing, not even on a restore, until it has the last part of a large change.
+  const hasNothingToSend = !!position && !position.rest && !unanswered.length;
   if (await services.writer.waiting.beforePull(caller.member, { hasNothingToSend })) {
     return pull(services, await readAgain(services, caller), request);
   }
 
-  if (wait && position && position.version >= position.start && !unanswered.length) {
+  if (wait && hasNothingToSend && position.version >= position.start) {
     const held = services.news.hold(orgId, position, wait * 1000);
     onHeld(held.release);
     const page = await held.page;
@@ -124,8 +126,9 @@ export async function pull(services, caller, request) {
   }
 
   // Naming the columns once pays only where there are many rows.
-  const packs = request.packed && (!position || caller.organization.version - position.version > WORTH_PACKING);
-  const isIdle = position?.mark && position.version === caller.organization.version && !unanswered.length;
+  const hasManyRows = !position || position.rest || caller.organization.version - position.version > WORTH_PACKING;
+  const packs = request.packed && hasManyRows;
+  const isIdle = hasNothingToSend && position.mark && position.version === caller.organization.version;
   const page = isIdle
     ? { cursor: since, version: position.version, more: false, outcomes: [], rows: NO_ROWS }
     : await readPage(services, orgId, position, { unanswered, packs });

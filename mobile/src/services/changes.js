@@ -1,21 +1,41 @@
+import { LISTS } from "@benchstock/domain/records.js";
 import { unpackPage } from "@benchstock/domain/storedValues.js";
 
 const WAIT_SECONDS = 25;
 const HELD_STALL_MS = (WAIT_SECONDS + 10) * 1000;
 
+async function askForPage(client, { unanswered = [], ...position }, signal) {
+  const params = { ...position, packed: true };
+  // A long list of ids does not fit in an address.
+  return unpackPage(
+    await (unanswered.length
+      ? client.post("/changes/pull", { ...params, unanswered })
+      : client.get("/changes", { params, signal })),
+  );
+}
+
+function joinParts(first, next) {
+  const lists = Object.fromEntries(LISTS.map((list) => [list, first[list].concat(next[list])]));
+  return { ...next, ...lists, reset: first.reset, rolledBack: first.rolledBack };
+}
+
+/** A large change comes in parts. They are joined here, so that no screen shows half of it. */
+async function withOtherParts(client, request, page, signal) {
+  while (page.partial) {
+    const next = await askForPage(client, { ...request, since: page.cursor }, signal);
+    page = next.reset ? next : joinParts(page, next);
+  }
+  return page;
+}
+
 /** The transport that `sync/` is handed, over one organization's client. */
 export const changesTransport = (client) => ({
   push: (body) => client.post("/changes", body),
-  async pull({ unanswered, ...position }) {
-    const params = { ...position, packed: true };
-    // A long list of ids does not fit in an address.
-    return unpackPage(
-      await (unanswered.length
-        ? client.post("/changes/pull", { ...params, unanswered })
-        : client.get("/changes", { params })),
-    );
-  },
+  pull: async (request) => withOtherParts(client, request, await askForPage(client, request)),
   /** The server answers when there is news, or when the wait is over. */
-  pullWhenChanged: (params, signal) =>
-    client.get("/changes", { params: { ...params, wait: WAIT_SECONDS }, stallMs: HELD_STALL_MS, signal }),
+  async pullWhenChanged(request, signal) {
+    const params = { ...request, wait: WAIT_SECONDS };
+    const page = await client.get("/changes", { params, stallMs: HELD_STALL_MS, signal });
+    return withOtherParts(client, request, page, signal);
+  },
 });
