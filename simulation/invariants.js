@@ -1,6 +1,6 @@
 import { RECORDS } from "#domain/records.js";
 import assert from "node:assert/strict";
-import { TABLE_OF_LIST } from "../backend/database/records.js";
+import { TABLE_OF_LIST } from "../backend/database/queries/records.js";
 import { auditRecords } from "../backend/services/auditRecords.js";
 
 const thousandths = (quantity) => Math.round(quantity * 1000);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
 import { v7 as uuid } from "uuid";
 import { LISTS } from "#domain/records.js";
-import { TABLE_OF_LIST } from "../backend/database/records.js";
+import { TABLE_OF_LIST } from "../backend/database/queries/records.js";
 
 const MAX_ROUNDS = 12;
 /** These say when and in what order the server stored a row, which is what a recovery is free to change. */

@@ -7,7 +7,7 @@ import pino from "pino";
 import { v7 as uuid } from "uuid";
 import { createApp } from "../backend/app.js";
 import { openDatabase } from "../backend/database/connection.js";
-import { openSqliteFile } from "../backend/database/sqlite.js";
+import { openSqliteFile } from "../backend/database/engines/sqlite.js";
 import { admit, foundUnit, makePerson } from "../backend/demo/people.js";
 import { applyOne } from "../backend/services/changes/applyOne.js";
 import { readCursor } from "../backend/services/changes/cursor.js";

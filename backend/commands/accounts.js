@@ -1,8 +1,8 @@
 import * as v from "valibot";
 import { forgotPasswordSchema } from "#domain/accounts.js";
-import { findUser, updateUser } from "../database/accounts.js";
+import { findUser, updateUser } from "../database/queries/accounts.js";
 import { inTransaction } from "../database/connection.js";
-import { unverifiedUsers, usersAskingForReset } from "../database/waitingAccounts.js";
+import { unverifiedUsers, usersAskingForReset } from "../database/queries/waitingAccounts.js";
 import { lastAddress } from "../network/announce.js";
 import { terminalCode } from "../network/terminalCode.js";
 import { OperatorError } from "../operatorError.js";

@@ -1,4 +1,4 @@
-import { holdOn } from "../database/installation.js";
+import { holdOn } from "../database/queries/installation.js";
 import { OperatorError } from "../operatorError.js";
 
 const WHY = {

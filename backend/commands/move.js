@@ -1,6 +1,6 @@
 import fs from "node:fs";
-import { claimFolder } from "../database/folderLock.js";
-import { holdOn, placeHold } from "../database/installation.js";
+import { claimFolder } from "../database/engines/folderLock.js";
+import { holdOn, placeHold } from "../database/queries/installation.js";
 import { OperatorError } from "../operatorError.js";
 import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";
 import { createPhotoStore } from "../services/photos/store.js";

@@ -1,8 +1,8 @@
 import fs from "node:fs";
 import path from "node:path";
 import { openDatabase } from "../database/connection.js";
-import { refuseIfReadOnly } from "../database/folderLock.js";
-import { beginUpgrade, endUpgrade, isUpgrading } from "../database/installation.js";
+import { refuseIfReadOnly } from "../database/engines/folderLock.js";
+import { beginUpgrade, endUpgrade, isUpgrading } from "../database/queries/installation.js";
 import { appliedMigrations, needsUpgrade } from "../database/migrate.js";
 import { OperatorError } from "../operatorError.js";
 import { makeAutomaticBackup } from "../services/backups/automatic.js";

@@ -1,12 +1,12 @@
 import fs from "node:fs";
 import path from "node:path";
-import { fileDamage } from "../database/audit.js";
+import { fileDamage } from "../database/queries/audit.js";
 import { withDatabase } from "../database/connection.js";
-import { claimFolder } from "../database/folderLock.js";
-import { forgetLineage, forgetSessionsAndEpoch, lineageOf } from "../database/installation.js";
+import { claimFolder } from "../database/engines/folderLock.js";
+import { forgetLineage, forgetSessionsAndEpoch, lineageOf } from "../database/queries/installation.js";
 import { appliedMigrations, migrate } from "../database/migrate.js";
-import { countMissedChanges } from "../database/missedChanges.js";
-import { isBehind, restoreAccounts } from "../database/restoreAccounts.js";
+import { countMissedChanges } from "../database/backups/missedChanges.js";
+import { isBehind, restoreAccounts } from "../database/backups/restoreAccounts.js";
 import { OperatorError } from "../operatorError.js";
 import * as backups from "../services/backups/folder.js";
 import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { withDatabase } from "../database/connection.js";
 import { copyDatabase } from "../database/copy.js";
-import { liftHold } from "../database/installation.js";
+import { liftHold } from "../database/queries/installation.js";
 import { appliedMigrations } from "../database/migrate.js";
 import { allTables } from "../database/schema.js";
 import { OperatorError } from "../operatorError.js";

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
-import { claimFolder } from "../database/folderLock.js";
+import { claimFolder } from "../database/engines/folderLock.js";
 import { authorityIn, filesOfDatabaseIn, timeStamp } from "../services/backups/folder.js";
 
 // A restore takes effect with one rename, of its finished draft to "restored-TIME". The renames that follow can be

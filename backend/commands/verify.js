@@ -2,7 +2,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import sharp from "sharp";
-import { countRows } from "../database/audit.js";
+import { countRows } from "../database/queries/audit.js";
 import { copyToBackup } from "../database/copy.js";
 import { migrate, needsUpgrade } from "../database/migrate.js";
 import { triggersOn } from "../database/schema.js";

@@ -2,9 +2,9 @@ import { setTimeout as pause } from "node:timers/promises";
 import { Kysely } from "kysely";
 import { isDeadlock } from "./engine.js";
 import { migrate } from "./migrate.js";
-import { mysqlDialect } from "./mysql.js";
-import { teachPlanner } from "./planner.js";
-import { openSqliteFile, sqliteDialect } from "./sqlite.js";
+import { mysqlDialect } from "./engines/mysql.js";
+import { teachPlanner } from "./engines/planner.js";
+import { openSqliteFile, sqliteDialect } from "./engines/sqlite.js";
 
 const MAX_TRIES = 40;
 

@@ -1,6 +1,6 @@
 import { inSnapshot, inTransaction, withDatabase } from "./connection.js";
 import { isSqlite } from "./engine.js";
-import { NOT_BACKED_UP, placeHold } from "./installation.js";
+import { NOT_BACKED_UP, placeHold } from "./queries/installation.js";
 import { appliedMigrations, migrate } from "./migrate.js";
 import { dataTables, keyColumns } from "./schema.js";
 import { query } from "./table.js";

@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import { Migrator } from "kysely";
 import { OperatorError } from "../operatorError.js";
-import { teachPlanner } from "./planner.js";
+import { teachPlanner } from "./engines/planner.js";
 import { allTables } from "./schema.js";
 
 const FOLDER = new URL("migrations/", import.meta.url);

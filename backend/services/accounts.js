@@ -8,12 +8,12 @@ import {
   lockUser,
   toUser,
   updateUser,
-} from "../database/accounts.js";
+} from "../database/queries/accounts.js";
 import { inTransaction } from "../database/connection.js";
 import { isDuplicate } from "../database/engine.js";
-import { clearHits } from "../database/limits.js";
-import { deleteLinks, verificationMailOf } from "../database/links.js";
-import { membershipsOfUser } from "../database/organizations.js";
+import { clearHits } from "../database/queries/limits.js";
+import { deleteLinks, verificationMailOf } from "../database/queries/links.js";
+import { membershipsOfUser } from "../database/queries/organizations.js";
 import { attempt, EMAIL_COOLDOWN, WRONG_GUESSES } from "./limits.js";
 import { mailResetLink, mailVerificationLink, useLink } from "./links.js";
 import { recordNewName } from "./members.js";

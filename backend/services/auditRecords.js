@@ -1,6 +1,6 @@
 import { fromThousandths } from "#domain/quantity.js";
-import * as audit from "../database/audit.js";
-import * as custody from "../database/auditCustody.js";
+import * as audit from "../database/queries/audit.js";
+import * as custody from "../database/queries/auditCustody.js";
 import { inSnapshot } from "../database/connection.js";
 
 const mismatch = (what, source) => (row) =>

@@ -1,7 +1,7 @@
 import { inBinOrder, withLateMovements } from "#domain/counts/lines.js";
 import { found } from "#domain/errors.js";
 import { inSnapshot } from "../database/connection.js";
-import { findFinishedCounts, linesOfCount } from "../database/counts.js";
+import { findFinishedCounts, linesOfCount } from "../database/queries/counts.js";
 import { counts } from "../database/tables.js";
 import { createWorkingSet } from "./changes/workingSet.js";
 import { toPage } from "./paging.js";

@@ -1,5 +1,5 @@
 import { found } from "#domain/errors.js";
-import * as custody from "../database/custody.js";
+import * as custody from "../database/queries/custody.js";
 import { items, people } from "../database/tables.js";
 import { toPage } from "./paging.js";
 

@@ -1,8 +1,8 @@
 import { groupBySection } from "#domain/matches.js";
 import { exactSearch } from "#domain/searchQuery.js";
-import { findItems } from "../database/inventory.js";
-import { searchItems } from "../database/itemSearch.js";
-import { liveSections } from "../database/organizations.js";
+import { findItems } from "../database/queries/inventory.js";
+import { searchItems } from "../database/queries/itemSearch.js";
+import { liveSections } from "../database/queries/organizations.js";
 import { toPage } from "./paging.js";
 
 const positionOfItem = ({ id, version }) => `${version}.${id}`;

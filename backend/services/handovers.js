@@ -1,5 +1,5 @@
 import { found } from "#domain/errors.js";
-import { linesOfHandover } from "../database/handovers.js";
+import { linesOfHandover } from "../database/queries/handovers.js";
 import { signatures } from "../database/tables.js";
 
 export async function readHandover({ db }, { orgId }, id) {

@@ -1,5 +1,5 @@
 import { createSecretKey, randomBytes } from "node:crypto";
-import { installationValue } from "../database/installation.js";
+import { installationValue } from "../database/queries/installation.js";
 import { createBackupSchedule } from "./backups/schedule.js";
 import { createCatalogJobs } from "./catalog/jobs.js";
 import { createNews } from "./changes/news.js";

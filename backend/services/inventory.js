@@ -2,10 +2,10 @@ import { found } from "#domain/errors.js";
 import { addToTotals } from "#domain/ledgerSearch.js";
 import { comparable } from "#domain/text.js";
 import { inSnapshot } from "../database/connection.js";
-import { latestVersion } from "../database/counter.js";
-import * as inventory from "../database/inventory.js";
-import { searchTransactions, totalTransactions } from "../database/ledgerSearch.js";
-import { findOpenReviews } from "../database/reviews.js";
+import { latestVersion } from "../database/queries/counter.js";
+import * as inventory from "../database/queries/inventory.js";
+import { searchTransactions, totalTransactions } from "../database/queries/ledgerSearch.js";
+import { findOpenReviews } from "../database/queries/reviews.js";
 import { items } from "../database/tables.js";
 import { toPage } from "./paging.js";
 

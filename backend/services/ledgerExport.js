@@ -1,6 +1,6 @@
 import { ledgerCsv } from "#domain/ledgerCsv.js";
-import { latestVersion } from "../database/counter.js";
-import { searchTransactions } from "../database/ledgerSearch.js";
+import { latestVersion } from "../database/queries/counter.js";
+import { searchTransactions } from "../database/queries/ledgerSearch.js";
 import { items } from "../database/tables.js";
 import { giveWay } from "../giveWay.js";
 

@@ -1,5 +1,5 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { indexNextSlice, organizationsToIndex } from "../database/ledgerIndex.js";
+import { indexNextSlice, organizationsToIndex } from "../database/queries/ledgerIndex.js";
 import { ignoreFailure } from "../ignoreFailure.js";
 
 const LOOK_EVERY_MS = 30_000;

@@ -1,6 +1,6 @@
 import { EMAIL_COOLDOWN_SECONDS } from "#domain/accounts.js";
 import { Refusal } from "#domain/errors.js";
-import { countHit } from "../database/limits.js";
+import { countHit } from "../database/queries/limits.js";
 
 const secondsUntil = (time) => Math.max(1, Math.ceil((time - Date.now()) / 1000));
 

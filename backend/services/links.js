@@ -2,7 +2,7 @@ import { hash, randomBytes } from "node:crypto";
 import { v7 as uuid } from "uuid";
 import { invalidField } from "#domain/errors.js";
 import { inTransaction } from "../database/connection.js";
-import { CLOCKS_DIFFER_MS } from "../database/limits.js";
+import { CLOCKS_DIFFER_MS } from "../database/queries/limits.js";
 import {
   deleteLinks,
   deleteLinksExpiringOutside,
@@ -10,7 +10,7 @@ import {
   insertLink,
   noteMailEnded,
   noteMailStarted,
-} from "../database/links.js";
+} from "../database/queries/links.js";
 import { ignoreFailure } from "../ignoreFailure.js";
 
 const HOUR_MS = 3_600_000;

@@ -1,8 +1,8 @@
 import { v7 as uuid } from "uuid";
 import { found, Refusal } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
-import { asOnlyWriter } from "../database/counter.js";
-import { takeBackHit } from "../database/limits.js";
+import { asOnlyWriter } from "../database/queries/counter.js";
+import { takeBackHit } from "../database/queries/limits.js";
 import {
   findMembership,
   findOrganization,
@@ -11,7 +11,7 @@ import {
   membershipsOfUser,
   membersOf,
   recountPendingMembers,
-} from "../database/organizations.js";
+} from "../database/queries/organizations.js";
 import { memberEvents, memberships } from "../database/tables.js";
 import { attempt, WRONG_GUESSES } from "./limits.js";
 import { toPage } from "./paging.js";

@@ -3,16 +3,16 @@ import { v5 as derivedId, v7 as uuid } from "uuid";
 import { found, Refusal } from "#domain/errors.js";
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, MAX_ORGANIZATIONS_CREATED } from "#domain/organizations.js";
 import { can } from "#domain/permissions.js";
-import { lockUser } from "../database/accounts.js";
+import { lockUser } from "../database/queries/accounts.js";
 import { inTransaction } from "../database/connection.js";
-import { asOnlyWriter } from "../database/counter.js";
+import { asOnlyWriter } from "../database/queries/counter.js";
 import {
   countOrganizationsCreatedBy,
   findMembership,
   findOrganization,
   insertOrganization,
   updateOrganization,
-} from "../database/organizations.js";
+} from "../database/queries/organizations.js";
 import { sections } from "../database/tables.js";
 import { newMembership, recordMembership, requireStillAdmin } from "./members.js";
 

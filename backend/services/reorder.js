@@ -1,7 +1,7 @@
 import { dueInOf, startOfUse, suggestedOrder } from "#domain/orders.js";
 import { formatStockNumber } from "#domain/stockNumber.js";
 import { inSnapshot } from "../database/connection.js";
-import { findLowItems, usedSince } from "../database/reorder.js";
+import { findLowItems, usedSince } from "../database/queries/reorder.js";
 import { orders } from "../database/tables.js";
 import { toPage } from "./paging.js";
 

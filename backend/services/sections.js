@@ -2,9 +2,9 @@ import { v7 as uuid } from "uuid";
 import { found, invalidField, Refusal } from "#domain/errors.js";
 import { MAX_SECTIONS } from "#domain/organizations.js";
 import { comparable } from "#domain/text.js";
-import { asOnlyWriter } from "../database/counter.js";
-import { liveSections, membersOf, updateOrganization } from "../database/organizations.js";
-import { stockCounts } from "../database/stockCounts.js";
+import { asOnlyWriter } from "../database/queries/counter.js";
+import { liveSections, membersOf, updateOrganization } from "../database/queries/organizations.js";
+import { stockCounts } from "../database/queries/stockCounts.js";
 import { memberships, sections } from "../database/tables.js";
 import { recordMembership, requireStillAdmin } from "./members.js";
 

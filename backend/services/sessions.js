@@ -2,9 +2,9 @@ import jwt from "jsonwebtoken";
 import { LRUCache } from "lru-cache";
 import { v4 as uuid } from "uuid";
 import { Refusal } from "#domain/errors.js";
-import { deleteSessions, deleteUnusedSessions, findCaller, insertSession, touchSession } from "../database/accounts.js";
+import { deleteSessions, deleteUnusedSessions, findCaller, insertSession, touchSession } from "../database/queries/accounts.js";
 import { inTransaction } from "../database/connection.js";
-import { deleteEndedWindows } from "../database/limits.js";
+import { deleteEndedWindows } from "../database/queries/limits.js";
 import { ignoreFailure } from "../ignoreFailure.js";
 import { deleteDeadLinks } from "./links.js";
 

@@ -3,8 +3,8 @@
  * that nobody else's guesses or calls can lock it out. Only hashes are stored, and they differ from account to account.
  */
 import { hash } from "node:crypto";
-import { knownSourcesOf, rememberSource } from "../database/knownSources.js";
-import { clearHits } from "../database/limits.js";
+import { knownSourcesOf, rememberSource } from "../database/queries/knownSources.js";
+import { clearHits } from "../database/queries/limits.js";
 
 const marksOf = (email, { deviceId, address }) =>
   Object.entries({ device: deviceId, address })

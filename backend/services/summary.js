@@ -1,10 +1,10 @@
 import { CATEGORIES } from "#domain/items.js";
 import { inSnapshot } from "../database/connection.js";
-import { lastCountTimes } from "../database/counts.js";
-import { dailyTotals } from "../database/dailyTotals.js";
-import { FIGURES } from "../database/figures.js";
-import { findTransactions } from "../database/ledger.js";
-import { stockCounts } from "../database/stockCounts.js";
+import { lastCountTimes } from "../database/queries/counts.js";
+import { dailyTotals } from "../database/queries/dailyTotals.js";
+import { FIGURES } from "../database/queries/figures.js";
+import { findTransactions } from "../database/queries/ledger.js";
+import { stockCounts } from "../database/queries/stockCounts.js";
 import { listSections } from "./sections.js";
 
 const RECENT_TRANSACTIONS = 10;

@@ -3,7 +3,7 @@ import path from "node:path";
 import { simpleParser } from "mailparser";
 import { v7 as uuid } from "uuid";
 import { signIn as signInDirectly } from "../services/accounts.js";
-import { updateUser } from "../database/accounts.js";
+import { updateUser } from "../database/queries/accounts.js";
 import { hashPassword } from "../services/passwords.js";
 import { sweepExpired } from "../services/sessions.js";
 import { backendForFile } from "./support/backend.js";

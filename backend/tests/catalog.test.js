@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { catalogRecordsFor } from "../database/catalog.js";
-import { updateCatalogState, updateJob } from "../database/catalogJobs.js";
+import { catalogRecordsFor } from "../database/queries/catalog.js";
+import { updateCatalogState, updateJob } from "../database/queries/catalogJobs.js";
 import { createCatalogJobs } from "../services/catalog/jobs.js";
 import { startBackend } from "./support/backend.js";
 import { endOfJob, madeUpRecords, placeCatalog, PLAIN_HEADER, plainCsv, syncAs } from "./support/catalog.js";

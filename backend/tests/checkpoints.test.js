@@ -2,9 +2,9 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { eventually } from "../../e2e/support/waiting.js";
-import { startCheckpoints } from "../database/checkpoints.js";
+import { startCheckpoints } from "../database/engines/checkpoints.js";
 import { withDatabase } from "../database/connection.js";
-import { LONGEST_LOG_PAGES } from "../database/sqlite.js";
+import { LONGEST_LOG_PAGES } from "../database/engines/sqlite.js";
 import { query } from "../database/table.js";
 
 const LONGEST_LOG_BYTES = LONGEST_LOG_PAGES * 4096;

@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { demoEmail, seedDemoUnit } from "../demo/unit.js";
-import { findUser } from "../database/accounts.js";
+import { findUser } from "../database/queries/accounts.js";
 import { memberships } from "../database/tables.js";
 import { auditRecords } from "../services/auditRecords.js";
 import { summarize } from "../services/summary.js";

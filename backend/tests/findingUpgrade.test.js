@@ -1,8 +1,8 @@
 import fs from "node:fs/promises";
 import { v7 as uuid } from "uuid";
 import { withDatabase } from "../database/connection.js";
-import { searchItems } from "../database/itemSearch.js";
-import { searchTransactions } from "../database/ledgerSearch.js";
+import { searchItems } from "../database/queries/itemSearch.js";
+import { searchTransactions } from "../database/queries/ledgerSearch.js";
 import { migrate } from "../database/migrate.js";
 import { searchRecords } from "../services/catalog/reading.js";
 import { scratchDatabase } from "./support/backend.js";

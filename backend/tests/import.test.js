@@ -1,4 +1,4 @@
-import { niinRecords } from "../database/catalog.js";
+import { niinRecords } from "../database/queries/catalog.js";
 import { backendForFile } from "./support/backend.js";
 import { csvOf, importAs } from "./support/spreadsheets.js";
 import { newUnit } from "./support/unit.js";

@@ -3,7 +3,7 @@ import { v7 as uuid } from "uuid";
 import { ledgerTermsOf, searchTextOfTransaction } from "#domain/ledgerSearch.js";
 import { holdsEach } from "#domain/searchQuery.js";
 import { isSqlite } from "../database/engine.js";
-import { momentsToSearch } from "../database/ledgerIndex.js";
+import { momentsToSearch } from "../database/queries/ledgerIndex.js";
 import { transactions } from "../database/tables.js";
 import { listTransactions } from "../services/inventory.js";
 import { indexLedgers } from "../services/ledgerIndexing.js";

@@ -2,7 +2,7 @@ import { jest } from "@jest/globals";
 import { v7 as uuid } from "uuid";
 import { MAX_MOVEMENTS_SINCE_COUNT } from "#domain/records.js";
 import { eventually } from "../../e2e/support/waiting.js";
-import { latestVersion } from "../database/counter.js";
+import { latestVersion } from "../database/queries/counter.js";
 import { isSqlite } from "../database/engine.js";
 import { readPage } from "../services/changes/pull.js";
 import { backendForFile } from "./support/backend.js";

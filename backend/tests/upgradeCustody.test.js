@@ -4,7 +4,7 @@ import { v7 as uuid } from "uuid";
 import { createTables } from "../../mobile/src/sync/tables.js";
 import { upgradeTables } from "../../mobile/src/sync/upgrade.js";
 import { openDatabase } from "../database/connection.js";
-import { openSqliteFile } from "../database/sqlite.js";
+import { openSqliteFile } from "../database/engines/sqlite.js";
 import { incidents, items, loans, memberships, people } from "../database/tables.js";
 import { auditRecords } from "../services/auditRecords.js";
 import { createWriter } from "../services/changes/writer.js";

@@ -1,9 +1,9 @@
 import fs from "node:fs";
 import path from "node:path";
-import { sizeOfDatabase } from "../../database/backupFacts.js";
+import { sizeOfDatabase } from "../../database/backups/backupFacts.js";
 import { withDatabase } from "../../database/connection.js";
-import { claimBackupFolder } from "../../database/folderLock.js";
-import { installationIdOf } from "../../database/installation.js";
+import { claimBackupFolder } from "../../database/engines/folderLock.js";
+import { installationIdOf } from "../../database/queries/installation.js";
 import { backupsIn, databaseOfBackup, removeBackup, removeFolder, sharedPhotosIn, UNFINISHED } from "./folder.js";
 import { makeBackup } from "./make.js";
 import { checkPhotoFiles } from "./photoFiles.js";

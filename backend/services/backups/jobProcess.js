@@ -1,7 +1,7 @@
 import os from "node:os";
 import { withDatabase } from "../../database/connection.js";
 import { outageOf } from "../../database/engine.js";
-import { shareFolderForBackup } from "../../database/folderLock.js";
+import { shareFolderForBackup } from "../../database/engines/folderLock.js";
 import { makeAutomaticBackup } from "./automatic.js";
 import { NoRoom } from "./room.js";
 

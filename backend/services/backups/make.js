@@ -1,10 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
-import { fileDamage } from "../../database/audit.js";
-import { sizeOfDatabase } from "../../database/backupFacts.js";
+import { fileDamage } from "../../database/queries/audit.js";
+import { sizeOfDatabase } from "../../database/backups/backupFacts.js";
 import { withDatabase } from "../../database/connection.js";
 import { copyToBackup } from "../../database/copy.js";
-import { installationIdOf } from "../../database/installation.js";
+import { installationIdOf } from "../../database/queries/installation.js";
 import { needsUpgrade } from "../../database/migrate.js";
 import { OperatorError } from "../../operatorError.js";
 import { auditRecords } from "../auditRecords.js";

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import os from "node:os";
 import path from "node:path";
-import { changeMarks } from "../../database/backupFacts.js";
+import { changeMarks } from "../../database/backups/backupFacts.js";
 import { outageOf } from "../../database/engine.js";
-import { backupStateOf, replaceBackupState } from "../../database/installation.js";
+import { backupStateOf, replaceBackupState } from "../../database/queries/installation.js";
 import { readBackup } from "./folder.js";
 import { runBackupJob } from "./job.js";
 import { sharesDiskWithData } from "./room.js";

@@ -9,7 +9,7 @@ import {
   insertJob,
   updateCatalogState,
   updateJob,
-} from "../../database/catalogJobs.js";
+} from "../../database/queries/catalogJobs.js";
 import { outageOf } from "../../database/engine.js";
 import { ignoreFailure } from "../../ignoreFailure.js";
 import { loadCatalog } from "./load.js";

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { CATALOG_PAGE, catalogQuery, MAX_SUGGESTIONS, WHOLE_CATALOG_LIMIT } from "#domain/catalog.js";
-import { namesHolding, niinRecords, recordsAfter, recordsStartingWith, tallyRecords } from "../../database/catalog.js";
-import { catalogState } from "../../database/catalogJobs.js";
+import { namesHolding, niinRecords, recordsAfter, recordsStartingWith, tallyRecords } from "../../database/queries/catalog.js";
+import { catalogState } from "../../database/queries/catalogJobs.js";
 
 const talliesByDatabase = new WeakMap();
 

@@ -1,6 +1,6 @@
 import { MAX_SUGGESTIONS, searchTextOfName } from "#domain/catalog.js";
-import { niinNames, niinRecords, niinUnits } from "../../database/catalog.js";
-import { updateCatalogState } from "../../database/catalogJobs.js";
+import { niinNames, niinRecords, niinUnits } from "../../database/queries/catalog.js";
+import { updateCatalogState } from "../../database/queries/catalogJobs.js";
 
 const niinsOf = (rows) => rows.map(({ niin }) => niin);
 

@@ -2,7 +2,7 @@ import { v7 as uuid } from "uuid";
 import { kindOf, parseChange, rowOfEffect } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
 import { RECORDS } from "#domain/records.js";
-import { rowsWithIds } from "../../database/records.js";
+import { rowsWithIds } from "../../database/queries/records.js";
 
 const MAY_LACK_AN_ID = /^(item|serial|photo|review)\./;
 

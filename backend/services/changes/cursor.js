@@ -1,6 +1,6 @@
 import { invalidField } from "#domain/errors.js";
 import { LISTS } from "#domain/records.js";
-import { markOf } from "../../database/commitMarks.js";
+import { markOf } from "../../database/queries/commitMarks.js";
 
 const CURSOR = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:(m\w*)(?:\.(\w+)\.([\da-f-]+)?)?|\d{1,15})$/;
 

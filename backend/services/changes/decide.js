@@ -1,8 +1,8 @@
 import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/changes/index.js";
 import { timeOf } from "#domain/changes/shared.js";
 import { Refusal } from "#domain/errors.js";
-import { asOnlyWriter, releaseVersions } from "../../database/counter.js";
-import { stopWaiting, waitingChanges } from "../../database/recovery.js";
+import { asOnlyWriter, releaseVersions } from "../../database/queries/counter.js";
+import { stopWaiting, waitingChanges } from "../../database/queries/recovery.js";
 import { outcomes } from "../../database/tables.js";
 import { inParts, MOST_WORK } from "./parts.js";
 import { createLastChanges, subjectsTouched } from "./places.js";

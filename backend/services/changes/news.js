@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { versionsOf } from "../../database/counter.js";
+import { versionsOf } from "../../database/queries/counter.js";
 
 // The database is asked, so that another process's commits are seen like this one's.
 const LOOK_EVERY_MS = 100;

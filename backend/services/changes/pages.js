@@ -1,6 +1,6 @@
 import { LISTS, RECORDS } from "#domain/records.js";
-import { latestVersion, nthLatestVersion, nthOfEach, rowsBetween } from "../../database/counter.js";
-import { TABLE_OF_LIST } from "../../database/records.js";
+import { latestVersion, nthLatestVersion, nthOfEach, rowsBetween } from "../../database/queries/counter.js";
+import { TABLE_OF_LIST } from "../../database/queries/records.js";
 
 const ROWS_PER_PAGE = 1000;
 /** A page runs on to the end of its last change, unless that takes a list past this. */

@@ -11,7 +11,7 @@ import { readForChange, subjectsOfChange } from "#domain/changes/index.js";
 import { isoTime } from "#domain/clock.js";
 import { RECORDS } from "#domain/records.js";
 import { createState } from "#domain/rowSet.js";
-import { LAST_CHANGES } from "../../database/recovery.js";
+import { LAST_CHANGES } from "../../database/queries/recovery.js";
 
 // A count can touch every item of a section, and a place must fit a phone's queue.
 const MAX_NEEDS = 200;

@@ -1,7 +1,7 @@
 /** What is different about a change that a phone sends again after the server has lost it. */
 import { timeOf } from "#domain/changes/shared.js";
 import { Refusal } from "#domain/errors.js";
-import { fieldsEditedAfter } from "../../database/recovery.js";
+import { fieldsEditedAfter } from "../../database/queries/recovery.js";
 import { hasSameSubjects } from "./places.js";
 import { reviewSettledBy } from "./reviews.js";
 

@@ -1,4 +1,4 @@
-import { countOpenReviewsBy } from "../../database/reviews.js";
+import { countOpenReviewsBy } from "../../database/queries/reviews.js";
 
 export const MAX_OPEN_REVIEWS = 1000;
 // After a restore, a month of one phone's changes may all be waiting for another phone's.

@@ -1,8 +1,8 @@
 /** Tries again the resent changes that could not be applied when they came back. */
 import { checkChange } from "#domain/changes/index.js";
-import { asOnlyWriter, releaseVersions } from "../../database/counter.js";
+import { asOnlyWriter, releaseVersions } from "../../database/queries/counter.js";
 import { outageOf } from "../../database/engine.js";
-import { stopWaiting, waitingChanges } from "../../database/recovery.js";
+import { stopWaiting, waitingChanges } from "../../database/queries/recovery.js";
 import { memberships, outcomes } from "../../database/tables.js";
 import { giveWay } from "../../giveWay.js";
 import { accept, contextFor, openCommit, refusalOf, saveRowsOf } from "./decide.js";

@@ -1,6 +1,6 @@
 /** Decides when to try the resent changes that wait. */
 import { setTimeout as pause } from "node:timers/promises";
-import { hasWaitingChanges } from "../../database/recovery.js";
+import { hasWaitingChanges } from "../../database/queries/recovery.js";
 import { tryEach } from "./waiting.js";
 
 const IDLE_TRY_EVERY_MS = 60_000;

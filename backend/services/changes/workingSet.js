@@ -1,6 +1,6 @@
 import { RECORDS } from "#domain/records.js";
 import { createRowSet, createState, lookUpKey } from "#domain/rowSet.js";
-import { rowsLike, rowsWithIds, saveRows } from "../../database/records.js";
+import { rowsLike, rowsWithIds, saveRows } from "../../database/queries/records.js";
 
 const BY_ID = "id";
 /** What a row costs, against one that is read from the database. */

@@ -1,9 +1,9 @@
 import { requireRight } from "#domain/changes/shared.js";
 import { found } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
-import { catalogRecordsFor } from "../../database/catalog.js";
-import { latestVersion } from "../../database/counter.js";
-import { itemNamesAfter } from "../../database/imports.js";
+import { catalogRecordsFor } from "../../database/queries/catalog.js";
+import { latestVersion } from "../../database/queries/counter.js";
+import { itemNamesAfter } from "../../database/queries/imports.js";
 import { items, serials } from "../../database/tables.js";
 import { listSections } from "../sections.js";
 import { runInChildProcess } from "./childProcess.js";

@@ -9,8 +9,8 @@ import {
   forgetUpload,
   noteFilesCleared,
   removedPhotosWithFiles,
-} from "../../database/photoFiles.js";
-import { deleteWithdrawalsBefore } from "../../database/photos.js";
+} from "../../database/queries/photoFiles.js";
+import { deleteWithdrawalsBefore } from "../../database/queries/photos.js";
 import { photos } from "../../database/tables.js";
 import { keysOfPhoto } from "./store.js";
 

@@ -5,8 +5,8 @@
  */
 import { hash } from "node:crypto";
 import { Refusal } from "#domain/errors.js";
-import { asOnlyWriter } from "../../database/counter.js";
-import { findWithdrawal, saveWithdrawal } from "../../database/photos.js";
+import { asOnlyWriter } from "../../database/queries/counter.js";
+import { findWithdrawal, saveWithdrawal } from "../../database/queries/photos.js";
 import { photos } from "../../database/tables.js";
 
 const hashOf = (key) => hash("sha256", key);

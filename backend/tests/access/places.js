@@ -1,8 +1,8 @@
 import { v7 as uuid } from "uuid";
-import { updateUser } from "../../database/accounts.js";
-import { latestVersion, rowsBetween } from "../../database/counter.js";
-import { findOrganization } from "../../database/organizations.js";
-import { TABLE_OF_LIST } from "../../database/records.js";
+import { updateUser } from "../../database/queries/accounts.js";
+import { latestVersion, rowsBetween } from "../../database/queries/counter.js";
+import { findOrganization } from "../../database/queries/organizations.js";
+import { TABLE_OF_LIST } from "../../database/queries/records.js";
 import { memberships, reviews } from "../../database/tables.js";
 import { requestToJoin } from "../../services/members.js";
 import { issue } from "../support/changes.js";

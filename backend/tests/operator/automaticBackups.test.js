@@ -4,7 +4,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { jest } from "@jest/globals";
 import fc from "fast-check";
 import { withDatabase } from "../../database/connection.js";
-import { shareFolderForBackup } from "../../database/folderLock.js";
+import { shareFolderForBackup } from "../../database/engines/folderLock.js";
 import { needsUpgrade } from "../../database/migrate.js";
 import { makeAutomaticBackup } from "../../services/backups/automatic.js";
 import { backupsIn, databaseOfBackup } from "../../services/backups/folder.js";

@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { jest } from "@jest/globals";
 import { withDatabase } from "../../database/connection.js";
-import { installationValue, placeHold } from "../../database/installation.js";
+import { installationValue, placeHold } from "../../database/queries/installation.js";
 import { query } from "../../database/table.js";
 import { makeBackup } from "../../services/backups/make.js";
 import { issue } from "../support/changes.js";

@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { openPhone } from "../../../simulation/phone.js";
-import { installationValue } from "../../database/installation.js";
+import { installationValue } from "../../database/queries/installation.js";
 import { change, issue, turnIn } from "../support/changes.js";
 import { addPhoto, AGREES, benchstock, installationsPerTest, refused, succeeded } from "../support/installation.js";
 

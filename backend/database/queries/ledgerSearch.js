@@ -1,0 +1,61 @@
+import { addToTotals, MAX_TOTALS } from "#domain/ledgerSearch.js";
+import { giveWay } from "../../giveWay.js";
+import { findTransactions } from "./ledger.js";
+import { ledgerFilter } from "./ledgerFilter.js";
+import { momentsToSearch } from "./ledgerIndex.js";
+import { quantity, time } from "../table.js";
+
+// The ledger is read in stretches of time, and other requests run between them.
+const ROWS_PER_STRETCH = 10_000;
+
+/** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
+export async function* stretchesOf(db, orgId, filter) {
+  const inTime = await ledgerFilter(db, orgId, { item: filter.item });
+  for (let { to } = filter; ; await giveWay()) {
+    const inRange = inTime({ from: filter.from, to }).select("occurredAt");
+    const edge = await inRange.orderBy("occurredAt", "desc").limit(1).offset(ROWS_PER_STRETCH).executeTakeFirst();
+    const from = edge ? time.decode(edge.occurredAt) : filter.from;
+    yield { ...filter, from, to };
+    if (!edge) return;
+    to = from;
+  }
+}
+
+/** The same for a search. With the index, each stretch names its `moments`. */
+async function* stretchesToSearch(db, orgId, filter) {
+  const indexed = await momentsToSearch(db, orgId, filter);
+  if (indexed) for await (const moments of indexed) yield { ...filter, moments };
+  else yield* stretchesOf(db, orgId, filter);
+}
+
+/** Like `findTransactions`, for a filter that may have a `q`. */
+export async function searchTransactions(db, orgId, { limit, ...filter }) {
+  if (!filter.q) return findTransactions(db, orgId, { ...filter, limit });
+  const afterLast = filter.after && time.encode(filter.after.occurredAt) + 1;
+  const to = afterLast && !(time.encode(filter.to) < afterLast) ? time.decode(afterLast) : filter.to;
+  const rows = [];
+  for await (const stretch of stretchesToSearch(db, orgId, { ...filter, to })) {
+    rows.push(...(await findTransactions(db, orgId, { ...stretch, limit: limit - rows.length })));
+    if (rows.length === limit) break;
+  }
+  return rows;
+}
+
+/** The totals of every matching transaction up to a `version`, or null when they meet too many items. */
+export async function totalTransactions(db, orgId, filter, version) {
+  let totals = [];
+  for await (const stretch of stretchesToSearch(db, orgId, filter)) {
+    const matching = await ledgerFilter(db, orgId, stretch);
+    const rows = await matching()
+      .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
+      .where("version", "<=", version)
+      .groupBy(["nomenclature", "unitOfIssue", "type", "itemId"])
+      .execute();
+    totals = addToTotals(
+      totals,
+      rows.map((row) => ({ ...row, quantity: quantity.decode(Number(row.thousandths)) })),
+    );
+    if (totals.length > MAX_TOTALS) return null;
+  }
+  return totals;
+}
