@@ -44,8 +44,6 @@ const leadsReview = (membership, { sectionId, subjects }) =>
 export const canSeeReview = (membership, review) =>
   review.userId === membership.userId || leadsReview(membership, review);
 
-const MOVES_NO_STOCK = /^(item|serial|photo|person|loan|order|handover)\.|^count\.(start|finish)$/;
-
-/** Any other refused change means that stock has probably moved, so its author alone cannot wave it away. */
-export const canDismissReview = (membership, review) =>
-  (MOVES_NO_STOCK.test(review.kind) ? canSeeReview : leadsReview)(membership, review);
+/** A refused change of most kinds means that stock has probably moved, so its author alone cannot wave it away. */
+export const canDismissReview = (membership, review, { movesNoStock }) =>
+  (movesNoStock ? canSeeReview : leadsReview)(membership, review);

@@ -38,6 +38,8 @@ export const createItem = {
   name: "item.create",
   route: "POST /items",
   status: 201,
+  movesNoStock: true,
+  mayLackAnId: true,
   answer: (change) => ["item", idOfNewRow(change)],
   schema: changeSchema({ id: v.nullish(idSchema), ...itemFields, quantity: v.nullish(quantitySchema) }),
   complete: withSupplyClass,

@@ -13,6 +13,7 @@ export const createPerson = {
   name: "person.create",
   route: "POST /people",
   status: 204,
+  movesNoStock: true,
   schema: changeSchema({ id: v.nullish(idSchema), name: personNameSchema }),
   right: () => "issue",
   reads: (state, change) => [personNamed(state, change.name), state.person(freeId(state, change))],

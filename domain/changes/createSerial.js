@@ -21,6 +21,8 @@ export const createSerial = {
   name: "serial.create",
   route: "POST /items/:itemId/serials",
   status: 201,
+  movesNoStock: true,
+  mayLackAnId: true,
   answer: (change) => ["serial", idOfNewRow(change)],
   schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...serialFields, orderId: v.nullish(idSchema) }),
   checkFields: refuseDerivedStatus,

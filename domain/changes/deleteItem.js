@@ -30,6 +30,8 @@ export const deleteItem = {
   name: "item.delete",
   route: "DELETE /items/:itemId",
   status: 204,
+  movesNoStock: true,
+  mayLackAnId: true,
   schema: changeSchema({ itemId: idSchema, expected: v.nullish(quantitySchema) }),
   right: () => "manageItems",
   reads: (state, { itemId }) => [readItem(state, itemId), state.serialsOf(itemId), state.incidentsOf(itemId)],

@@ -6,6 +6,8 @@ export const deletePhoto = {
   name: "photo.delete",
   route: "DELETE /photos/:photoId",
   status: 204,
+  movesNoStock: true,
+  mayLackAnId: true,
   schema: changeSchema({ photoId: idSchema }),
   right: () => "removePhoto",
   reads: (state, { photoId }) => state.item(state.photo(photoId)?.itemId),

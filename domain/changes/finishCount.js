@@ -54,6 +54,7 @@ export const finishCount = {
   name: "count.finish",
   route: "POST /counts/:countId/finish",
   status: 200,
+  movesNoStock: true,
   answer: ({ countId }) => ["count", countId],
   schema: changeSchema({
     countId: idSchema,

@@ -48,8 +48,9 @@ export const subjectsOfChange = (state, change) =>
 /** Throws the Refusal that the change earns against this state, if any. */
 export function checkChange(context) {
   const { state, change } = context;
-  if (change.replaces) checkReplacement(context, subjectsOfChange(state, change));
-  kindOf(change).check(context, kindOf(change).right(change));
+  const kind = kindOf(change);
+  if (change.replaces) checkReplacement(context, subjectsOfChange(state, change), kind);
+  kind.check(context, kind.right(change), kindOf);
 }
 
 /** A change's first transaction keeps the change's id. */

@@ -2,13 +2,14 @@
  * Every kind of change. Each declares:
  *
  * - `name`, its `kind` in a batch; `route` and `status`, its own call; `schema` and `checkFields(change)`.
+ * - `movesNoStock`, if its author may dismiss its review. `mayLackAnId`, if its own call needs no `clientId`.
  * - `complete(input)`, if given, fills in fields that follow from others before the schema reads them.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  * - `right(change)`: what its author must be allowed in the section.
  * - `reads(state, change)`: asks for every row that the rest will read. It runs again as rows arrive, so it may follow
  *   one row to the next. On the server, reading any other row throws.
  * - `subjects(state, change)`: what it is about, as a list of `{itemId?, sectionId?}`.
- * - `check(context)`: throws the Refusal that it earns, if any.
+ * - `check(context, right, kindOf)`: throws the Refusal that it earns, if any.
  * - `effect(context)`: the rows that it writes, as a list of `[record, row]`.
  */
 export { countBin, countLine } from "./countLines.js";

@@ -10,6 +10,7 @@ export const mergePerson = {
   name: "person.merge",
   route: "POST /people/:personId/merge",
   status: 204,
+  movesNoStock: true,
   schema: changeSchema({ personId: idSchema, intoId: idSchema }),
   right: () => "managePeople",
   reads: (state, change) => readHeldBy(state, bothOf(state, change)[0]),

@@ -18,13 +18,13 @@ export const settle = ({ actor, change, now }, review, state) => ({
 });
 
 /** Any small change would otherwise make a refused issue disappear without a lead. */
-export function checkReplacement({ state, actor, change }, [{ itemId }]) {
+export function checkReplacement({ state, actor, change }, [{ itemId }], kind) {
   const review = openReview(state, change.replaces);
   if (!canSeeReview(actor, review)) throw new Refusal("forbidden");
   if (review.kind !== change.kind || review.change.type !== change.type) {
     throw invalidField("replaces", "A refused change is replaced by one of its own kind.");
   }
-  if (itemId !== review.itemId && !canDismissReview(actor, review)) {
+  if (itemId !== review.itemId && !canDismissReview(actor, review, kind)) {
     throw new Refusal("forbidden", { message: "Only a section lead can settle this with another item." });
   }
 }

@@ -10,6 +10,7 @@ export const signHandover = {
   name: "handover.sign",
   route: "POST /handovers/:handoverId/signature",
   status: 201,
+  movesNoStock: true,
   answer: ({ handoverId }) => ["signature", handoverId],
   schema: changeSchema({
     handoverId: idSchema,

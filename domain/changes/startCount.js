@@ -24,6 +24,7 @@ export const startCount = {
   name: "count.start",
   route: "POST /counts",
   status: 201,
+  movesNoStock: true,
   answer: (change) => ["count", idOfNewRow(change)],
   schema: changeSchema({
     id: v.nullish(idSchema),

@@ -12,6 +12,8 @@ export const updateItem = {
   name: "item.update",
   route: "PATCH /items/:itemId",
   status: 200,
+  movesNoStock: true,
+  mayLackAnId: true,
   answer: ({ itemId }) => ["item", itemId],
   schema: changeSchema({
     itemId: idSchema,

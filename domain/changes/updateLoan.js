@@ -9,6 +9,7 @@ export const updateLoan = {
   name: "loan.update",
   route: "PATCH /loans/:loanId",
   status: 200,
+  movesNoStock: true,
   answer: ({ loanId }) => ["loan", loanId],
   schema: changeSchema({ loanId: idSchema, dueAt: v.nullable(timeSchema) }),
   right: () => "issue",

@@ -10,6 +10,7 @@ export const updatePerson = {
   name: "person.update",
   route: "PATCH /people/:personId",
   status: 200,
+  movesNoStock: true,
   answer: ({ personId }) => ["person", personId],
   schema: changeSchema({
     personId: idSchema,

@@ -18,6 +18,8 @@ export const updateSerial = {
   name: "serial.update",
   route: "PATCH /serials/:serialId",
   status: 200,
+  movesNoStock: true,
+  mayLackAnId: true,
   answer: ({ serialId }) => ["serial", serialId],
   schema: changeSchema({
     serialId: idSchema,

@@ -4,11 +4,9 @@ import { Refusal } from "#domain/errors.js";
 import { RECORDS } from "#domain/records.js";
 import { rowsWithIds } from "../../database/queries/records.js";
 
-const MAY_LACK_AN_ID = /^(item|serial|photo|review)\./;
-
-/** Any other change needs an id of its own, or a repeat would move stock twice. */
+/** Most kinds need an id from their sender, or a repeat would move stock twice. */
 const withClientId = (fields) =>
-  fields.clientId == null && MAY_LACK_AN_ID.test(fields.kind) ? { ...fields, clientId: uuid() } : fields;
+  fields.clientId == null && kindOf(fields).mayLackAnId ? { ...fields, clientId: uuid() } : fields;
 
 /** Applies one change. Resolves to `{status, row}`, or throws its refusal. */
 export async function applyOne({ db, writer }, actor, fields) {

@@ -1,3 +1,4 @@
+import { kindOf } from "@benchstock/domain/changes/index.js";
 import { canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -39,7 +40,7 @@ export function ReviewCard({ view, review, onDismiss }) {
   const item = view.item(review.itemId);
   const way = wayToResend(view, review);
   const resend = useAction(() => submitChange({ ...review.change, clientId, replaces: review.id }));
-  const mayDismiss = canDismissReview(view.actor, review);
+  const mayDismiss = canDismissReview(view.actor, review, kindOf(review));
   const stockNow = item && (item.deletedAt ? t("queue.itemDeleted") : formatQuantity(item.quantity, item.unitOfIssue));
   return (
     <Card title={review.nomenclature ?? item?.nomenclature ?? t("queue.unknownItem")}>
