@@ -4,6 +4,7 @@ import { createApp } from "./app.js";
 import { openForService } from "./commands/openForService.js";
 import { startCheckpoints } from "./database/engines/checkpoints.js";
 import { shareFolder } from "./database/engines/folderLock.js";
+import { ignoreFailure } from "./ignoreFailure.js";
 import { createLog } from "./log.js";
 import { openToDevices } from "./network/index.js";
 import { createServices } from "./services/index.js";
@@ -17,6 +18,8 @@ export async function serve(settings, { prepare } = {}) {
   await fs.mkdir(path.join(settings.dataDir, "catalog"), { recursive: true, mode: 0o700 });
   const log = createLog(process.stdout);
   const services = await createServices({ db, settings, log, print: console.log });
+  // Stock can be issued without the backups' disk.
+  await ignoreFailure(services.copier.recover(), log, "the journal in BACKUP_DIR could not be read");
   await prepare?.(services);
   const stop = await openToDevices(createApp(services), services);
   const { sqlitePath } = settings.database;
@@ -24,6 +27,7 @@ export async function serve(settings, { prepare } = {}) {
   const stopSweeping = startSweeping(services);
   const stopIndexing = startIndexing(services);
   services.backups.start();
+  services.copier.start();
   // Stock can be issued without photos, so a bucket that is down does not stop the start.
   services.photoStore
     .exists("probe")

@@ -26,10 +26,7 @@ const CATALOGUE = {
   name_taken: [409, "Someone of that name is already on the roster."],
   still_holding: [409, "This person still holds something. Turn it in first."],
   already_settled: [409, "This review has already been settled."],
-  waiting: [
-    409,
-    "The server lost this change and an earlier one from another device. This is applied when that device reconnects, or after a day.",
-  ],
+  left_out: [409, "The server was put back to a time before this change, which was left out on purpose."],
   exported: [409, "This change was exported, and may have been entered by hand. Check the log before you resend it."],
   withdrawn: [409, "This change could not be applied and was withdrawn for review."],
   reset: [409, "The server was restored from a backup. Sync again from the start."],

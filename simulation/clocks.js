@@ -41,7 +41,7 @@ export function checkTimes({ server: { sqlite }, devices }) {
   for (const { confirmedAt, clock } of devices.filter((device) => !device.clock.wasSet)) {
     for (const [{ kind, clientId, occurredAt }, time] of confirmedAt) {
       // A count's differences are dated when the shelf was seen.
-      if (kind === "count.post") continue;
+      if (["count.post", "count.finish"].includes(kind)) continue;
       const dated = occurredAt ? time : (dateOf.get(clientId) ?? time);
       assert.ok(
         Math.abs(dated - time) < LONGEST_REQUEST_MS,

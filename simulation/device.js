@@ -1,8 +1,10 @@
 import jwt from "jsonwebtoken";
 import { Refusal } from "#domain/errors.js";
 import { inTransaction } from "../backend/database/connection.js";
+import { readCursor } from "../backend/services/changes/cursor.js";
 import { organizationToken, startSession } from "../backend/services/sessions.js";
 import { ApiError } from "../mobile/src/services/client.js";
+import { dropOthersBundles } from "../mobile/src/sync/journal.js";
 import { createDeviceClock } from "./clocks.js";
 import { checkScreen } from "./invariants.js";
 import { unreliableAdapter } from "./network.js";
@@ -51,7 +53,19 @@ export function createDevice(world, { member, token }) {
     device.confirming = changes;
     await phone.submit(...changes).finally(() => (device.confirming = []));
     device.confirmed.push(...changes);
-    for (const change of changes) device.confirmedAt.set(change, world.clock.now());
+    for (const change of changes) {
+      device.confirmedAt.set(change, world.clock.now());
+      if (change.replaces ?? change.reviewId) world.settlesReview.add(change.clientId);
+    }
+  }
+
+  function noteRound() {
+    const [, position] = [...device.values].find(([key]) => key.endsWith("/cursor")) ?? [];
+    const cursor = position && JSON.parse(position).cursor;
+    device.lastRound = cursor && {
+      sqlite: world.server.databaseKnowing([cursor]),
+      version: readCursor(cursor).version,
+    };
   }
 
   const device = {
@@ -61,6 +75,7 @@ export function createDevice(world, { member, token }) {
     confirming: [],
     confirmed: [],
     confirmedAt: new Map(),
+    hasPulled: { changes: new Map(), events: new Set() },
     isOffline: false,
     isSyncing: false,
     launch,
@@ -73,10 +88,16 @@ export function createDevice(world, { member, token }) {
     /** As the app does at a sign-out or a removal. */
     clearCaches: () => attempt((phone) => phone.clearCache().then(() => world.photos.clearCache(device))),
 
+    /** As the app does when the device is full. */
+    async makeRoom() {
+      device.hasMadeRoom = true;
+      await attempt(({ storage }) => dropOthersBundles(storage));
+    },
+
     async sync() {
       if (device.isSyncing) return;
       device.isSyncing = true;
-      await attempt((phone) => phone.syncOnce());
+      await attempt((phone) => phone.syncOnce().then(noteRound));
       if (device.phone.snapshot().error?.code === "not_a_member") await device.clearCaches();
       await world.photos.sync(device);
       device.isSyncing = false;

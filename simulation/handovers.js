@@ -36,12 +36,12 @@ export function joinHandovers(world) {
       if (life.isOver) world.count("handovers cut short by a crash");
       // The list outlives the app, so the same lines may be confirmed again.
       const isRetried = !isStored && world.random.chance(0.5) && (await device.confirmTogether(lines));
-      handovers.push({ lines, isStored: isStored || isRetried });
+      handovers.push({ device, lines, isStored: isStored || isRetried });
     },
 
     check() {
       const statusOf = world.server.sqlite.prepare("select status from outcomes where clientId = ?").pluck();
-      for (const { lines, isStored } of handovers) {
+      for (const { lines, isStored } of handovers.filter(({ device }) => world.devices.includes(device))) {
         const statuses = lines.map(({ clientId }) => statusOf.get(clientId)).filter(Boolean);
         assert.equal(statuses.length, isStored ? lines.length : 0, "part of a handover reached the server");
         if (statuses.includes(201) && statuses.includes(409)) world.count("handovers with a line refused alone");

@@ -28,12 +28,18 @@ function checkWaiting(photo, shown, { lookUp, countLive }) {
   assert.ok(!parent || isBorneOut?.(), `a photo whose parent is there was not sent: ${shown.reason}`);
 }
 
-async function checkServer({ sqlite, services }, taken) {
+async function checkServer({ server: { sqlite, services }, devices }, { taken, filesOf }) {
   for (const row of sqlite.prepare("select * from photos").all()) {
     assert.ok(
       !["draft", "abandoned", undefined].includes(taken.get(row.id)?.fate),
       "a photo that nobody confirmed was sent",
     );
+    // A file that was lost with the server and its backups can come back only from the phone that took it.
+    const { device, fate } = taken.get(row.id);
+    const isOnPhone =
+      fate !== "removing" && devices.includes(device) && namesIn(filesOf.get(device), "full").includes(row.id);
+    if (row.deletedAt || (!row.storageKey && !isOnPhone)) continue;
+    assert.ok(row.storageKey, "a lost photo was not sent again");
     for (const key of Object.values(keysOfPhoto(row)))
       assert.ok(await services.photoStore.exists(key), "a row has no file");
   }
@@ -53,9 +59,9 @@ export async function checkPhotos(world, { taken, acknowledged, filesOf, queueOf
   world.pass(TWO_DAYS_MS);
   for (const device of world.devices) await device.sync();
   assert.deepEqual(world.violations, []);
-  await checkServer(world.server, taken);
+  await checkServer(world, { taken, filesOf });
 
-  for (const photo of taken.values()) {
+  for (const photo of [...taken.values()].filter(({ device }) => world.devices.includes(device))) {
     const { id, device, parent, fate } = photo;
     const row = lookUp("photos", id);
     const shown = queueOf

@@ -49,11 +49,13 @@ export function joinPhotos(world) {
     const { life } = device;
     const queue = queueOf.get(device);
     const isWanted = ({ state, progress }) => state !== "uploaded" && isUploading === (progress !== undefined);
-    const photo = taken.get(random.pick(queue.snapshot().filter(isWanted))?.id);
+    const shown = random.pick(queue.snapshot().filter(isWanted));
+    const photo = taken.get(shown?.id);
     if (!photo || life.isOver) return;
     photo.fate = "removing";
     await queue.remove(photo.id);
-    photo.fate = "removed";
+    // Once its first key has lapsed, a published photo is not its author's to take back, only to stop sending again.
+    if (!shown.wasSent || shown.withdrawalKey === photo.firstKey) photo.fate = "removed";
     world.count(isUploading ? "photos removed during their upload" : "photos removed while waiting");
   }
 
@@ -68,7 +70,8 @@ export function joinPhotos(world) {
   function transportOf(device) {
     const transport = photosTransport(device.phone.client);
     async function upload(...request) {
-      if (!world.isCalm && !world.isRecovering && random.chance(0.15)) {
+      taken.get(request[0].id).firstKey ??= request[0].withdrawalKey;
+      if (!world.isCalm && random.chance(0.15)) {
         await removeAWaitingPhoto(device, { isUploading: true });
         if (random.chance(0.5)) await device.attempt(() => queueOf.get(device).withdrawOnce());
       }
@@ -150,16 +153,16 @@ export function joinPhotos(world) {
     async sync(device) {
       await device.attempt(() => queueOf.get(device).uploadOnce());
       await device.attempt(() => queueOf.get(device).withdrawOnce());
-      if (world.isCalm || world.isRecovering) return;
+      if (world.isCalm) return;
       if (random.chance(0.1)) await device.attempt(() => removeAWaitingPhoto(device, { isUploading: false }));
       if (random.chance(0.2)) await removeAnUploadedPhoto(device);
       await settleAReview(device);
     },
 
     isSettled: () =>
-      [...queueOf.values()].every(
-        (queue) => !queue.snapshot().some(({ ready }) => ready) && !queue.removals().untold.length,
-      ),
+      world.devices
+        .map((device) => queueOf.get(device))
+        .every((queue) => !queue.snapshot().some(({ ready }) => ready) && !queue.removals().untold.length),
 
     async check() {
       for (const device of world.devices) await settleAReview(device);

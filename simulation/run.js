@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { ROLES } from "#domain/organizations.js";
+import { goOnPastGaps } from "../backend/services/journal/devices.js";
 import { updateMember } from "../backend/services/members.js";
 import { checkTimes, withSimulatedTime } from "./clocks.js";
 import { createDevice } from "./device.js";
@@ -8,17 +9,14 @@ import { nextIntention } from "./intentions.js";
 import { checkEnd } from "./invariants.js";
 import { joinPhotos } from "./photos.js";
 import { createRandom } from "./random.js";
-import { checkRecovery, loseRecentWork } from "./recovery.js";
+import { checkOnePhoneIsEnough, checkPulledIsBack, loseRecentWork } from "./recovery.js";
 import { createShelf } from "./shelf.js";
 
-const STEPS = 80;
+const STEPS = { atFirst: 70, beforeLoss: 20, afterLoss: 20 };
 const MAX_ROUNDS_TO_SETTLE = 60;
 
-/** The server makes a backup after every change to the members. */
-async function setRights(world, device, rights) {
-  await updateMember(world.server.services, world.server.unit.admin, device.member.id, rights);
-  world.rightsBackup = world.server.backUp();
-}
+const setRights = ({ server }, device, rights) =>
+  updateMember(server.services, server.unit.admin, device.member.id, rights);
 
 const isRemoved = ({ server }, { member }) =>
   server.sqlite.prepare("select status from memberships where id = ?").pluck().get(member.id) === "removed";
@@ -47,10 +45,22 @@ async function withdrawSetAside(world, device) {
   if (stuck && (await device.attempt((phone) => phone.withdraw(stuck.change.clientId)))) world.count("withdrawals");
 }
 
-async function backUpOrRestore(world) {
-  if (!world.backup || world.random.chance(0.3)) return void (world.backup = world.server.backUp());
-  await loseRecentWork(world, world.backup);
+async function loseAndSignIn(world, how) {
+  await loseRecentWork(world, how);
   for (const device of world.devices) if (world.random.chance(0.8)) await device.signIn();
+}
+
+async function backUpOrRestore(world) {
+  if (world.random.chance(0.3)) world.backup = world.server.backUp();
+  else await loseAndSignIn(world, { keepsFolder: world.random.chance(0.4) });
+}
+
+/** An admin says to go on, though changes that other changes follow are still missing. */
+async function goOn(world) {
+  const { sqlite, services, unit } = world.server;
+  if (!sqlite.prepare("select 1 from heldEntries").get()) return;
+  world.count("gaps passed over");
+  await goOnPastGaps(services, unit.admin);
 }
 
 const deliverLate = ({ lateRequests, random }) => lateRequests.splice(random.between(0, lateRequests.length), 1)[0]?.();
@@ -69,6 +79,8 @@ const EVENTS = [
   [1.5, changeRights],
   [2, withdrawSetAside],
   [2, backUpOrRestore],
+  [1, (_, device) => device.makeRoom()],
+  [0.5, goOn],
 ];
 
 function createWorld(server, seed, counts, { now, pass }) {
@@ -79,7 +91,8 @@ function createWorld(server, seed, counts, { now, pass }) {
     random,
     step: 0,
     isCalm: true,
-    rightsBackup: server.backUp(),
+    backup: server.backUp(),
+    settlesReview: new Set(),
     lateRequests: [],
     violations: [],
     clock: { now, random: random.fraction, clearTimeout() {} },
@@ -101,7 +114,7 @@ function createWorld(server, seed, counts, { now, pass }) {
       depth--;
     },
     async maybeInterleave() {
-      if (!world.isCalm && !world.isRecovering && depth < 3 && random.chance(0.15))
+      if (!world.isCalm && depth < 3 && random.chance(0.15))
         await world.takeStep().catch((error) => world.violations.push(error));
     },
   };
@@ -114,32 +127,62 @@ function createWorld(server, seed, counts, { now, pass }) {
 
 /** The faults stop, and everyone comes back. People withdraw what can never be applied. */
 async function settle(world) {
+  const { server, devices, photos } = world;
   world.isCalm = true;
-  for (const device of world.devices) {
+  for (const device of devices) {
     device.isOffline = false;
     device.crashAfter(Infinity);
-    if (isRemoved(world, device)) await setRights(world, device, { status: "active" });
-    await device.signIn();
-  }
-  const isDrained = ({ phone }) => !phone.view().pending.length && !phone.snapshot().error;
-  for (let round = 0; round === 0 || !world.devices.every(isDrained) || !world.photos.isSettled(); round++) {
-    assert.ok(round < MAX_ROUNDS_TO_SETTLE, "the queues do not drain");
-    for (const device of world.devices.filter(
-      (other) => round === 0 || !isDrained(other) || !world.photos.isSettled(),
-    )) {
-      await device.sync();
-      if (!world.isRecovering) await withdrawSetAside(world, device);
-    }
-    world.pass(30_000);
   }
   while (world.lateRequests.length) await deliverLate(world);
-  // The server tries what waits once a minute, if nothing else prompts it.
-  world.pass(61_000);
-  const latest = world.server.sqlite.prepare("select version from organizations").pluck();
-  for (let before; before !== latest.get();) {
+  const latest = server.sqlite.prepare("select version from organizations").pluck();
+  const isDrained = ({ phone }) => !phone.view().pending.length && !phone.snapshot().error;
+  for (let round = 0, before; before !== latest.get() || !devices.every(isDrained) || !photos.isSettled(); round++) {
+    assert.ok(round < MAX_ROUNDS_TO_SETTLE, "the queues do not drain");
     before = latest.get();
-    for (const device of world.devices) await device.sync();
+    for (const device of devices) {
+      // A removal can come back with another phone's journal.
+      if (isRemoved(world, device)) await setRights(world, device, { status: "active" });
+      if (round === 0) await device.signIn();
+      await device.sync();
+      await withdrawSetAside(world, device);
+    }
+    await goOn(world);
+    world.pass(30_000);
   }
+}
+
+async function work(world, steps) {
+  world.isCalm = false;
+  for (const last = world.step + steps; world.step < last && !world.violations.length;) await world.takeStep();
+  if (world.violations.length) throw world.violations[0];
+}
+
+/** Some phones never return, and some come back with nothing on them. */
+async function losePhones(world) {
+  const { random, devices, server } = world;
+  for (const device of devices.filter((_, at) => at > 0 && random.chance(0.4))) {
+    devices.splice(devices.indexOf(device), 1);
+    const isWiped = random.chance(0.5);
+    world.count(isWiped ? "phones wiped" : "phones that stayed away");
+    if (!isWiped) continue;
+    devices.push(
+      createDevice(
+        world,
+        server.unit.people.find(({ member }) => member === device.member),
+      ),
+    );
+    await devices.at(-1).launch();
+  }
+}
+
+async function settleAndCheck(world) {
+  await settle(world);
+  if (world.violations.length) throw world.violations[0];
+  checkPulledIsBack(world);
+  await checkEnd(world);
+  world.handovers.check();
+  checkTimes(world);
+  await world.photos.check();
 }
 
 async function run(world) {
@@ -147,18 +190,20 @@ async function run(world) {
     await device.launch();
     await device.sync();
   }
-  world.isCalm = false;
-  while (world.step < STEPS && !world.violations.length) await world.takeStep();
-  if (!world.violations.length) await settle(world);
-  if (world.violations.length) throw world.violations[0];
+  await work(world, STEPS.atFirst);
+  await settleAndCheck(world);
   await world.shelf.check();
-  await checkEnd(world);
-  world.handovers.check();
-  checkTimes(world);
-  await world.photos.check();
-  await checkRecovery(world, settle);
+
+  await work(world, STEPS.beforeLoss);
+  await losePhones(world);
+  await loseAndSignIn(world, { keepsFolder: false });
+  await work(world, STEPS.afterLoss);
+  await settleAndCheck(world);
+
+  await settle(world);
+  await loseRecentWork(world, { keepsFolder: true });
+  await checkOnePhoneIsEnough(world);
   if (world.violations.length) throw world.violations[0];
-  await checkEnd(world);
 }
 
 /** Runs one seed, adding what happened to `counts`. Throws if a promise of the product is broken. */

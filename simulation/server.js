@@ -8,10 +8,13 @@ import { v7 as uuid } from "uuid";
 import { createApp } from "../backend/app.js";
 import { openDatabase } from "../backend/database/connection.js";
 import { openSqliteFile } from "../backend/database/engines/sqlite.js";
+import { installationIdOf } from "../backend/database/queries/installation.js";
 import { admit, foundUnit, makePerson } from "../backend/demo/people.js";
+import { copyPhotos } from "../backend/services/backups/photoFiles.js";
 import { applyOne } from "../backend/services/changes/applyOne.js";
 import { readCursor } from "../backend/services/changes/cursor.js";
 import { createServices, newEpoch } from "../backend/services/index.js";
+import { journalFolderIn } from "../backend/services/journal/files.js";
 import { createSection, listSections } from "../backend/services/sections.js";
 import { readSettings } from "../backend/settings.js";
 import { beginCountsAndOrders } from "./countIntentions.js";
@@ -59,21 +62,22 @@ async function stockUnit(services) {
 
 function knows({ sqlite, services }, cursor) {
   const { epoch, version, mark } = readCursor(cursor);
-  const sql = `select mark from commitMarks where firstVersion <= :version
-    and :version <= (select version from organizations) order by firstVersion desc limit 1`;
+  const sql = "select mark from journal where :version between firstVersion and lastVersion";
   return epoch === services.epoch && (!version || sqlite.prepare(sql).pluck().get({ version }) === mark);
 }
 
 /** The real backend on an in-memory database, which can be backed up, restored, and put back to its start. */
 export async function startSimulatedServer() {
-  const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-simulation-"));
-  const settings = readSettings({ DATA_DIR: dataDir });
+  const root = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-simulation-"));
   const lives = [];
   let app;
 
-  async function boot(sqlite) {
+  /** A folder that is not given is a new and empty one. */
+  async function boot(sqlite, { dataDir = path.join(root, uuid()), backupDir = path.join(root, uuid()) } = {}) {
+    const settings = readSettings({ DATA_DIR: dataDir, BACKUP_DIR: backupDir });
     const db = await openDatabase({ sqlite });
     const services = await createServices({ db, settings, log: pino({ enabled: false }), print() {} });
+    await fs.mkdir(journalFolderIn(backupDir, await installationIdOf(db)), { recursive: true });
     lives.push({ sqlite, services });
     Object.assign(server, lives.at(-1));
     app = createApp(services);
@@ -81,7 +85,7 @@ export async function startSimulatedServer() {
 
   async function endLives() {
     for (const { services } of lives.splice(0)) await services.close();
-    await fs.rm(dataDir, { recursive: true, force: true });
+    await fs.rm(root, { recursive: true, force: true });
   }
 
   const listener = http.createServer((req, res) => app(req, res)).listen(0, "127.0.0.1");
@@ -92,12 +96,19 @@ export async function startSimulatedServer() {
     /** The latest database, as it stood at the end of its life or stands now, that has the commits which cursors name. */
     databaseKnowing: (cursors) => lives.findLast((life) => cursors.every((cursor) => knows(life, cursor))).sqlite,
     backUp: () => server.sqlite.serialize(),
-    restore(backup, { isRollback }) {
+    async restore(backup, { isRollback, keepsFolder, keepsPhotos }) {
+      const { dataDir, backupDir } = server.services.settings;
+      if (keepsFolder) await server.services.copier.copy();
       const sqlite = openSqliteFile(backup);
-      if (isRollback) return boot(sqlite);
-      sqlite.prepare("update installation set value = ? where name = 'epoch'").run(newEpoch());
-      sqlite.exec("delete from sessions");
-      return boot(sqlite);
+      if (!isRollback) {
+        sqlite.prepare("update installation set value = ? where name = 'epoch'").run(newEpoch());
+        sqlite.exec("delete from sessions");
+      }
+      const lost = server.services.photoStore;
+      await boot(sqlite, { ...(keepsPhotos && { dataDir }), ...(keepsFolder && { backupDir }) });
+      // A backup holds the files of its own photos.
+      await copyPhotos(server.services.db, lost, server.services.photoStore, { onlyNew: true });
+      await server.services.copier.recover();
     },
     async startOver() {
       await endLives();

@@ -15,15 +15,10 @@ afterAll(() => server.close());
 /** What the runs must meet between them. A record or a kind of change that they never write fails the test. */
 const MUST_HAPPEN = [
   ...["lost requests", "lost replies", "late duplicates", "crashes", "ended sessions", "withdrawals"],
-  ...[
-    "role changes",
-    "removals",
-    "restores",
-    "rollbacks",
-    "rounds with changes waiting",
-    "recoveries compared",
-    "refused changes",
-  ],
+  ...["role changes", "removals", "refused changes", "phones wiped", "phones that stayed away"],
+  ...["restores with the folder", "restores without the folder", "rollbacks with the folder"],
+  ...["rollbacks without the folder", "recoveries from one phone", "gaps passed over"],
+  "changes that came back as reviews",
   ...["photos removed during their upload", "photos withdrawn from the server"],
   ...["turn-ins before their issue had synced", "turn-ins of too many", "loans closed twice"],
   ...["handovers cut short by a crash", "handovers with a line refused alone"],

@@ -1,7 +1,8 @@
 import * as v from "valibot";
 import { forgotPasswordSchema } from "#domain/accounts.js";
-import { findUser, updateUser } from "../database/queries/accounts.js";
-import { inTransaction } from "../database/connection.js";
+import { findUser } from "../database/queries/accounts.js";
+import { asOnlyWriter } from "../database/journal/commit.js";
+import { ACCOUNTS } from "../database/journal/entries.js";
 import { unverifiedUsers, usersAskingForReset } from "../database/queries/waitingAccounts.js";
 import { lastAddress } from "../network/announce.js";
 import { terminalCode } from "../network/terminalCode.js";
@@ -43,9 +44,7 @@ export const verifyAccounts = (settings, emails) =>
   withAccounts(settings, async (db) => {
     const users = [];
     for (const email of emails) users.push(await userWith(db, email));
-    await inTransaction(db, async (trx) => {
-      for (const { id } of users) await updateUser(trx, id, { emailVerified: 1 });
-    });
+    await asOnlyWriter(db, ACCOUNTS, ({ save }) => save(...users.map(({ id }) => ["users", { id, emailVerified: 1 }])));
     for (const user of users)
       console.log(`${user.emailVerified ? "Already verified" : "Verified"}: ${describeUser(user)}`);
   });

@@ -61,15 +61,17 @@ function defineProgram() {
     .action(action("backup"));
   program
     .command("restore")
-    .description("put a backup into service; everyone signs in again")
+    .description("put a backup and its journal into service; everyone signs in again")
     .argument("[backup]", "a backup, or a folder of backups to take the newest from; BACKUP_DIR by default")
     .option("--replace", "set aside the embedded database that is there now")
-    .option("--accept-loss", "go on though that database has changes that would not come back")
+    .option("--to <time>", 'leave out what was done after a time, such as "2027-01-25 14:30"')
+    .option("--accept-loss", "go on though some changes would not come back")
     .action(action("restore"));
   program
     .command("verify")
-    .description("recompute every quantity and check every photo")
+    .description("recompute every quantity and seal, and check every photo")
     .argument("[backup]", "a backup, or a folder of backups, to check in place of the live data")
+    .option("--seal <seal>", "also check the seal that is printed on a sheet")
     .action(action("verify"));
   program.command("move").description("copy the data in DATA_DIR to DATABASE_URL and S3_URL").action(action("move"));
   defineAccounts(program.command("accounts"));

@@ -2,6 +2,10 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import sharp from "sharp";
+import { isoTime } from "#domain/clock.js";
+import { markOfSeal } from "#domain/seal.js";
+import { findMark } from "../database/journal/entries.js";
+import { findOrganization } from "../database/queries/organizations.js";
 import { countRows } from "../database/queries/audit.js";
 import { copyToBackup } from "../database/copy.js";
 import { migrate, needsUpgrade } from "../database/migrate.js";
@@ -29,8 +33,16 @@ function auditPhotos(db, store) {
   });
 }
 
-async function report(db, photoStore) {
-  const inRecords = await auditRecords(db);
+async function auditSeal(db, seal) {
+  const entry = await findMark(db, markOfSeal(seal));
+  const organization = entry && (await findOrganization(db, "id", entry.orgId));
+  if (!organization) return [`No ledger here has the seal ${seal}. It was mistyped, or the ledger has been rewritten.`];
+  console.log(`That seal stands for the ledger of ${organization.name} as of ${isoTime(entry.madeAt)}.`);
+  return [];
+}
+
+async function report(db, photoStore, seal) {
+  const inRecords = [...(await auditRecords(db)), ...(seal ? await auditSeal(db, seal) : [])];
   const photos = await auditPhotos(db, photoStore);
   const problems = [...inRecords, ...photos.failed.map((key) => `The photo file ${key} is missing or damaged.`)];
   const [items, transactions] = [await countRows(db, "items"), await countRows(db, "transactions")];
@@ -43,28 +55,28 @@ async function report(db, photoStore) {
 }
 
 /** For a database that may be read-only, or from an earlier release: checks an upgraded copy that `fill` makes. */
-async function reportOnCopy(fill, photoStore) {
+async function reportOnCopy(fill, photoStore, seal) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "benchstock-verify-"));
   try {
     await fill(folder);
     await withExistingDatabase(databaseOfBackup(folder), async (db) => {
       await migrate(db);
-      await report(db, photoStore);
+      await report(db, photoStore, seal);
     });
   } finally {
     removeFolder(folder);
   }
 }
 
-const verifyBackup = (backup) =>
-  reportOnCopy((folder) => copyDatabaseFiles(backup.folder, folder), photoStoreOf(backup));
+const verifyBackup = (backup, seal) =>
+  reportOnCopy((folder) => copyDatabaseFiles(backup.folder, folder), photoStoreOf(backup), seal);
 
-export default function verify(settings, backup) {
-  if (backup) return verifyBackup(chooseBackup(backup));
+export default function verify(settings, backup, { seal }) {
+  if (backup) return verifyBackup(chooseBackup(backup), seal);
   const photoStore = createPhotoStore(settings);
   return withExistingDatabase(settings.database, async (db) => {
     await refuseIfOnHold(db);
-    if (!(await needsUpgrade(db))) return report(db, photoStore);
-    return reportOnCopy((folder) => copyToBackup(db, databaseOfBackup(folder)), photoStore);
+    if (!(await needsUpgrade(db))) return report(db, photoStore, seal);
+    return reportOnCopy((folder) => copyToBackup(db, databaseOfBackup(folder)), photoStore, seal);
   });
 }

@@ -10,7 +10,8 @@ export function sendShared(req, res, page, answer) {
   const takesGzip = !!req.acceptsEncodings("gzip");
   // A list that is not the page's own has been cut down to what this member may see.
   const cutDown = Object.keys(page.rows).filter((list) => answer[list] !== page.rows[list]);
-  const key = JSON.stringify([takesGzip, answer.organization, cutDown.map((list) => answer[list].map(({ id }) => id))]);
+  const idsShown = cutDown.map((list) => answer[list].map(({ id }) => id));
+  const key = JSON.stringify([takesGzip, answer.organization, !!answer.journal, idsShown]);
   if (!bodies.has(key)) {
     const bytes = Buffer.from(JSON.stringify(answer));
     const isGzip = takesGzip && bytes.length > WORTH_COMPRESSING_BYTES;

@@ -166,5 +166,10 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     insert,
     save,
     updaterOf,
+    /** Gives the function that lists some of a row's values as they are stored. */
+    valuesOf(some) {
+      const encoders = some.map(encoderOf);
+      return (row) => encoders.map((encode) => encode(row));
+    },
   };
 }

@@ -101,13 +101,14 @@ export const orders = defineTable("orders", {
 
 export const edits = defineTable("edits", {
   plain: names("id orgId version itemId serialId serialNumber userId userName"),
-  coded: { fields: json, occurredAt: time, decidedAt: time },
+  coded: { fields: json, occurredAt: time },
 });
 
 export const photos = defineTable("photos", {
   plain: names("id orgId version itemId transactionId storageKey width height createdBy"),
   coded: { createdAt: time, deletedAt: time },
-  extend: (photo) => (photo.uploadState = "uploaded"),
+  // A photo whose file was lost with the server waits for its device to send it again.
+  extend: (photo) => (photo.uploadState = photo.storageKey || photo.deletedAt ? "uploaded" : "pending"),
 });
 
 export const transactions = defineTable("transactions", {
@@ -145,7 +146,7 @@ export const reviews = defineTable("reviews", {
 
 export const outcomes = defineTable("outcomes", {
   key: ["orgId", "clientId"],
-  plain: names("orgId clientId userId fingerprint version status reviewId place"),
+  plain: names("orgId clientId userId fingerprint version status reviewId"),
   coded: { refusal: json },
 });
 

@@ -7,6 +7,7 @@ import counts from "./counts.js";
 import handovers from "./handovers.js";
 import imports from "./imports.js";
 import inventory from "./inventory.js";
+import journal from "./journal.js";
 import ledgerExport from "./ledgerExport.js";
 import members from "./members.js";
 import organizations from "./organizations.js";
@@ -33,4 +34,5 @@ export const routers = [
   imports,
   setup,
   backups,
+  journal,
 ];

@@ -1,16 +1,10 @@
 import { v7 as uuid } from "uuid";
 import { invalidField, Refusal } from "#domain/errors.js";
-import {
-  deleteOtherSessions,
-  deleteSessions,
-  findUser,
-  insertUser,
-  lockUser,
-  toUser,
-  updateUser,
-} from "../database/queries/accounts.js";
+import { deleteOtherSessions, deleteSessions, findUser, lockUser, toUser } from "../database/queries/accounts.js";
 import { inTransaction } from "../database/connection.js";
 import { isDuplicate } from "../database/engine.js";
+import { asOnlyWriter } from "../database/journal/commit.js";
+import { ACCOUNTS } from "../database/journal/entries.js";
 import { clearHits } from "../database/queries/limits.js";
 import { deleteLinks, verificationMailOf } from "../database/queries/links.js";
 import { membershipsOfUser } from "../database/queries/organizations.js";
@@ -35,8 +29,8 @@ export async function createAccount(services, { email, password, displayName, em
     createdAt: Date.now(),
   };
   try {
-    return await inTransaction(services.db, async (trx) => {
-      await insertUser(trx, user);
+    return await asOnlyWriter(services.db, ACCOUNTS, async ({ trx, save }) => {
+      await save(["users", user]);
       await remember(trx, user, source);
       return { token: await startSession(services, trx, user.id), user: toUser(user) };
     });
@@ -83,7 +77,9 @@ export async function accountStatus({ db, mailer }, userId) {
 }
 
 export const verifyEmail = ({ db }, { token }) =>
-  inTransaction(db, async (trx) => updateUser(trx, await useLink(trx, "verify", token), { emailVerified: 1 }));
+  asOnlyWriter(db, ACCOUNTS, async ({ trx, save }) =>
+    save(["users", { id: await useLink(trx, "verify", token), emailVerified: 1 }]),
+  );
 
 export async function sendPasswordReset(services, { email }) {
   await attempt(services.db, `reset:${email}`, EMAIL_COOLDOWN);
@@ -93,10 +89,10 @@ export async function sendPasswordReset(services, { email }) {
 
 export async function resetPassword({ db }, { token, password }) {
   const passwordHash = await hashPassword(password);
-  const { email } = await inTransaction(db, async (trx) => {
+  const { email } = await asOnlyWriter(db, ACCOUNTS, async ({ trx, save }) => {
     const userId = await useLink(trx, "reset", token);
     // The link came by mail, so it proves the address too.
-    await updateUser(trx, userId, { passwordHash, emailVerified: 1 });
+    await save(["users", { id: userId, passwordHash, emailVerified: 1 }]);
     await deleteSessions(trx, "userId", userId);
     return findUser(trx, "id", userId);
   });
@@ -113,9 +109,9 @@ export async function changePassword({ db }, { userId, sessionId }, { currentPas
   // When a change is repeated after a lost answer, the new password is already the current one.
   if (!(await isTheirs(currentPassword)) && !(await isTheirs(password))) throw wrongPassword();
   const passwordHash = await hashPassword(password);
-  await inTransaction(db, async (trx) => {
+  await asOnlyWriter(db, ACCOUNTS, async ({ trx, save }) => {
     if (!(await stillHasPassword(trx, user))) throw wrongPassword();
-    await updateUser(trx, userId, { passwordHash });
+    await save(["users", { id: userId, passwordHash }]);
     await deleteOtherSessions(trx, userId, sessionId);
     await deleteLinks(trx, userId, "reset");
   });
@@ -127,7 +123,7 @@ export async function changeDisplayName(services, caller, { displayName }) {
   const { db } = services;
   if (displayName !== caller.displayName) {
     await recordNewName(services, caller, displayName);
-    await inTransaction(db, (trx) => updateUser(trx, caller.userId, { displayName }));
+    await asOnlyWriter(db, ACCOUNTS, ({ save }) => save(["users", { id: caller.userId, displayName }]));
   }
   return toUser(await findUser(db, "id", caller.userId));
 }

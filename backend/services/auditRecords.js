@@ -2,6 +2,7 @@ import { fromThousandths } from "#domain/quantity.js";
 import * as audit from "../database/queries/audit.js";
 import * as custody from "../database/queries/auditCustody.js";
 import { inSnapshot } from "../database/connection.js";
+import { brokenSeals } from "./journal/seals.js";
 
 const mismatch = (what, source) => (row) =>
   `${row.organization}: ${what} ${row.id} (${row.nomenclature}) shows ${fromThousandths(row.recorded)}, ` +
@@ -30,6 +31,7 @@ const CHECKS = [
     custody.serialsAgainstCustody,
     (row) => `${row.organization}: serial ${row.serialNumber} (${row.id}) disagrees with its loan or its report.`,
   ],
+  [brokenSeals, ({ organization = "Accounts", finding }) => `${organization}: ${finding}.`],
   [audit.organizationsWithoutAdmin, (row) => `${row.organization} has no admin.`],
 ];
 

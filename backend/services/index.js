@@ -1,10 +1,11 @@
 import { createSecretKey, randomBytes } from "node:crypto";
-import { installationValue } from "../database/queries/installation.js";
+import { installationValue, journalKeyOf } from "../database/queries/installation.js";
 import { createBackupSchedule } from "./backups/schedule.js";
 import { createCatalogJobs } from "./catalog/jobs.js";
 import { createNews } from "./changes/news.js";
 import { readPage } from "./changes/pull.js";
 import { createWriter } from "./changes/writer.js";
+import { createCopier } from "./journal/copier.js";
 import { createMailer } from "./mail.js";
 import { createPhotoStore } from "./photos/store.js";
 import { createClaimsCache } from "./sessions.js";
@@ -15,13 +16,16 @@ export const newEpoch = () => randomBytes(8).toString("hex");
 export async function createServices({ db, settings, log, print }) {
   const secret = await installationValue(db, "signingSecret", randomBytes(32).toString("hex"));
   await installationValue(db, "lineage", newEpoch());
+  for (const sharedState of ["backups", "copier"]) await installationValue(db, sharedState, "{}");
   const signingKey = createSecretKey(secret, "hex");
   const mailer = createMailer({ settings, log, print });
   const catalogJobs = createCatalogJobs({ db, settings, log });
   const backups = createBackupSchedule({ db, settings, log });
   const epoch = await installationValue(db, "epoch", newEpoch());
-  const news = createNews({ db, log, readPage: (orgId, position) => readPage({ db, epoch }, orgId, position) });
-  const writer = createWriter({ db, log });
+  const journalKey = createSecretKey(await journalKeyOf(db), "hex");
+  const news = createNews({ db, log, readPage: (...which) => readPage({ db, epoch, journalKey }, ...which) });
+  const photoStore = createPhotoStore(settings);
+  const copier = createCopier({ db, settings, log, photoStore });
   return {
     db,
     settings,
@@ -33,10 +37,12 @@ export async function createServices({ db, settings, log, print }) {
     news,
     signingKey,
     claims: createClaimsCache(signingKey),
-    writer,
-    photoStore: createPhotoStore(settings),
+    journalKey,
+    copier,
+    writer: createWriter({ db, log }),
+    photoStore,
     async close() {
-      await Promise.all([news.stop(), catalogJobs.stop(), backups.stop(), mailer.settled(), writer.waiting.settled()]);
+      await Promise.all([news.stop(), catalogJobs.stop(), backups.stop(), mailer.settled(), copier.stop()]);
       await db.destroy();
     },
   };

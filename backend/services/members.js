@@ -1,7 +1,8 @@
 import { v7 as uuid } from "uuid";
 import { found, Refusal } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
-import { asOnlyWriter } from "../database/queries/counter.js";
+import { asOnlyWriter } from "../database/journal/commit.js";
+import { findUser } from "../database/queries/accounts.js";
 import { takeBackHit } from "../database/queries/limits.js";
 import {
   findMembership,
@@ -10,9 +11,7 @@ import {
   liveSections,
   membershipsOfUser,
   membersOf,
-  recountPendingMembers,
 } from "../database/queries/organizations.js";
-import { memberEvents, memberships } from "../database/tables.js";
 import { attempt, WRONG_GUESSES } from "./limits.js";
 import { toPage } from "./paging.js";
 
@@ -27,24 +26,28 @@ export const newMembership = (orgId, { userId, displayName }) => ({
   createdAt: new Date().toISOString(),
 });
 
-function recordEvent(trx, member, { action, actor, version, sectionNames = [] }) {
+function eventOf(member, { action, actor, version, now, sectionNames = [] }) {
   const { orgId, userId, displayName: userName, role } = member;
-  const by = { actorId: actor.userId, actorName: actor.displayName, createdAt: new Date().toISOString() };
-  return memberEvents.insert(trx, [{ orgId, version, action, userId, userName, role, sectionNames, ...by }]);
+  const by = { actorId: actor.userId, actorName: actor.displayName, createdAt: now };
+  return ["memberEvents", { orgId, version, action, userId, userName, role, sectionNames, ...by }];
 }
 
 /** Saves a membership together with the record of who changed it. */
-export async function recordMembership(trx, member, event) {
-  await memberships.save(trx, [member]);
-  await recordEvent(trx, member, event);
-  await recountPendingMembers(trx, member.orgId);
+export const recordMembership = ({ save, now }, member, event) =>
+  save(["memberships", member], eventOf(member, { ...event, version: member.version, now }));
+
+/** Saves the caller's own membership, with as much of their account as the organization's journal may hold. */
+export async function recordNewcomer(turn, member, action) {
+  const { id, email, displayName, createdAt } = await findUser(turn.trx, "id", member.userId);
+  await turn.save(["newcomers", { id, email, displayName, createdAt }]);
+  await recordMembership(turn, member, { action, actor: member });
 }
 
 /** The ledger keeps a name as it was, so each organization's history says who is now called what. */
 export async function recordNewName({ db }, actor, displayName) {
   for (const member of await membershipsOfUser(db, actor.userId)) {
-    await asOnlyWriter(db, member.orgId, (trx, version) =>
-      recordEvent(trx, { ...member, displayName }, { action: "renamed", actor, version }),
+    await asOnlyWriter(db, member.orgId, ({ save, version, now }) =>
+      save(eventOf({ ...member, displayName }, { action: "renamed", actor, version, now })),
     );
   }
 }
@@ -64,11 +67,12 @@ export async function requestToJoin({ db }, caller, { joinCode }) {
     throw new Refusal("not_found", { message, details: { joinCode: message } });
   }
   await takeBackHit(db, limitName);
-  return asOnlyWriter(db, organization.id, async (trx, version) => {
+  return asOnlyWriter(db, organization.id, async (turn) => {
+    const { trx, version } = turn;
     const earlier = await findMembership(trx, organization.id, caller.userId);
     if (earlier && earlier.status !== "removed") throw new Refusal("already_requested");
     const member = { ...newMembership(organization.id, caller), ...(earlier && { id: earlier.id }), version };
-    await recordMembership(trx, member, { action: "requested", actor: caller, version });
+    await recordNewcomer(turn, member, "requested");
     return { ...member, orgName: organization.name, unitCode: organization.unitCode };
   });
 }
@@ -106,31 +110,33 @@ function edited(members, before, { expectedVersion = before.version, ...edits },
   return after;
 }
 
-async function saveIfChanged(trx, actor, before, after) {
-  const live = await liveSections(trx, after.orgId);
+async function saveIfChanged(turn, actor, before, after) {
+  const live = await liveSections(turn.trx, after.orgId);
   const sectionNames = after.sectionIds.map((id) => found(live.find((section) => section.id === id)).name);
   if (rightsOf(before) === rightsOf(after)) return before;
   const action = actionBetween(before, after, actor);
-  await recordMembership(trx, after, { action, actor, version: after.version, sectionNames });
+  await recordMembership(turn, after, { action, actor, sectionNames });
   return after;
 }
 
 export function updateMember({ db }, actor, id, edits) {
-  return asOnlyWriter(db, actor.orgId, async (trx, version) => {
+  return asOnlyWriter(db, actor.orgId, async (turn) => {
+    const { trx, version } = turn;
     const members = await membersOf(trx, actor.orgId);
     const before = found(members.find((member) => member.id === id));
     const after = edited(members, before, edits, version);
     await requireStillAdmin(trx, actor);
-    return saveIfChanged(trx, actor, before, after);
+    return saveIfChanged(turn, actor, before, after);
   });
 }
 
 /** Ends the caller's own membership, or withdraws their request. A repeat does nothing. */
 export async function leaveOrganization({ db }, caller, orgId, { expectedVersion }) {
   if (found(await findMembership(db, orgId, caller.userId)).status === "removed") return;
-  await asOnlyWriter(db, orgId, async (trx, version) => {
+  await asOnlyWriter(db, orgId, async (turn) => {
+    const { trx, version } = turn;
     const members = await membersOf(trx, orgId);
     const before = members.find(({ userId }) => userId === caller.userId);
-    await saveIfChanged(trx, caller, before, edited(members, before, { expectedVersion, status: "removed" }, version));
+    await saveIfChanged(turn, caller, before, edited(members, before, { expectedVersion, status: "removed" }, version));
   });
 }

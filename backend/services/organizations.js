@@ -4,17 +4,9 @@ import { found, Refusal } from "#domain/errors.js";
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, MAX_ORGANIZATIONS_CREATED } from "#domain/organizations.js";
 import { can } from "#domain/permissions.js";
 import { lockUser } from "../database/queries/accounts.js";
-import { inTransaction } from "../database/connection.js";
-import { asOnlyWriter } from "../database/queries/counter.js";
-import {
-  countOrganizationsCreatedBy,
-  findMembership,
-  findOrganization,
-  insertOrganization,
-  updateOrganization,
-} from "../database/queries/organizations.js";
-import { sections } from "../database/tables.js";
-import { newMembership, recordMembership, requireStillAdmin } from "./members.js";
+import { asOnlyWriter } from "../database/journal/commit.js";
+import { countOrganizationsCreatedBy, findMembership, findOrganization } from "../database/queries/organizations.js";
+import { newMembership, recordNewcomer, requireStillAdmin } from "./members.js";
 
 async function unusedJoinCode(trx) {
   const character = () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)];
@@ -36,24 +28,16 @@ async function checkQuota(trx, { userId }) {
 /** The id follows from the caller and their `clientId`, so a repeat finds the first organization. */
 export function createOrganization({ db }, caller, { name, unitCode, clientId }) {
   const id = clientId ? derivedId(clientId, caller.userId) : uuid();
-  return inTransaction(db, async (trx) => {
+  return asOnlyWriter(db, id, async (turn) => {
+    const { trx, version, now, save } = turn;
     await lockUser(trx, caller.userId);
     const earlier = await findOrganization(trx, "id", id);
     if (earlier) return asSeenBy(await findMembership(trx, id, caller.userId), earlier);
     await checkQuota(trx, caller);
     const joinCode = await unusedJoinCode(trx);
-    const organization = {
-      id,
-      name,
-      unitCode,
-      joinCode,
-      createdBy: caller.userId,
-      createdAt: new Date().toISOString(),
-    };
-    await insertOrganization(trx, organization);
-    await sections.insert(trx, [{ id: uuid(), orgId: id, name: "Main", version: 1 }]);
-    const founder = { ...newMembership(id, caller), role: "admin", status: "active", version: 1 };
-    await recordMembership(trx, founder, { action: "founded", actor: caller, version: 1 });
+    const organization = { id, name, unitCode, joinCode, createdBy: caller.userId, createdAt: now };
+    await save(["organizations", organization], ["sections", { id: uuid(), orgId: id, name: "Main", version }]);
+    await recordNewcomer(turn, { ...newMembership(id, caller), role: "admin", status: "active", version }, "founded");
     return organization;
   });
 }
@@ -66,19 +50,19 @@ export async function readOrganization({ db }, member, id) {
 /** Takes `name`, `unitCode` or both. */
 export function renameOrganization({ db }, member, id, fields) {
   found(id === member.orgId);
-  return asOnlyWriter(db, id, async (trx) => {
+  return asOnlyWriter(db, id, async ({ trx, save }) => {
     await requireStillAdmin(trx, member);
-    if (Object.keys(fields).length) await updateOrganization(trx, id, fields);
+    if (Object.keys(fields).length) await save(["organizations", { ...fields, id }]);
     return findOrganization(trx, "id", id);
   });
 }
 
 export function regenerateJoinCode({ db }, member, id) {
   found(id === member.orgId);
-  return asOnlyWriter(db, id, async (trx) => {
+  return asOnlyWriter(db, id, async ({ trx, save }) => {
     await requireStillAdmin(trx, member);
     const joinCode = await unusedJoinCode(trx);
-    await updateOrganization(trx, id, { joinCode });
+    await save(["organizations", { id, joinCode }]);
     return { joinCode };
   });
 }

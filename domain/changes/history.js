@@ -2,10 +2,8 @@ import { timeOf } from "./shared.js";
 
 /** The row of an item's history that keeps what a change overwrote, or none if it changed nothing. */
 export function recordEdit(context, { itemId, serial, before, edits }) {
-  const { actor, change, now, decidedAt = now, recordsUnchanged } = context;
-  const changed = Object.entries(edits).filter(
-    ([field, value]) => recordsUnchanged || value !== (before[field] ?? null),
-  );
+  const { actor, change } = context;
+  const changed = Object.entries(edits).filter(([field, value]) => value !== (before[field] ?? null));
   if (!changed.length) return [];
   const edit = {
     id: change.clientId,
@@ -16,7 +14,6 @@ export function recordEdit(context, { itemId, serial, before, edits }) {
     userId: actor.userId,
     userName: actor.displayName,
     occurredAt: timeOf(context),
-    decidedAt,
   };
   return [["edit", edit]];
 }

@@ -3,6 +3,7 @@
  *
  * - `name`, its `kind` in a batch; `route` and `status`, its own call; `schema` and `checkFields(change)`.
  * - `movesNoStock`, if its author may dismiss its review. `mayLackAnId`, if its own call needs no `clientId`.
+ * - `overwritesFields`, if it edits an item or a serial field by field.
  * - `complete(input)`, if given, fills in fields that follow from others before the schema reads them.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  * - `right(change)`: what its author must be allowed in the section.

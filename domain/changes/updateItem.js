@@ -14,6 +14,7 @@ export const updateItem = {
   status: 200,
   movesNoStock: true,
   mayLackAnId: true,
+  overwritesFields: true,
   answer: ({ itemId }) => ["item", itemId],
   schema: changeSchema({
     itemId: idSchema,

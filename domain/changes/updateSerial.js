@@ -20,6 +20,7 @@ export const updateSerial = {
   status: 200,
   movesNoStock: true,
   mayLackAnId: true,
+  overwritesFields: true,
   answer: ({ serialId }) => ["serial", serialId],
   schema: changeSchema({
     serialId: idSchema,

@@ -34,7 +34,7 @@ export async function deleteUnusedSessions(trx, { now, unusedSince }) {
 
 const CALLER_SQL = `
   select s.userId, s.lastUsedAt, u.emailVerified, u.displayName, m.id, m.role, m.status, m.sectionIds, m.version,
-    o.name, o.unitCode, o.pendingMembers, o.rolledBackAt, o.version as orgVersion
+    o.name, o.unitCode, o.pendingMembers, o.heldChanges, o.rolledBackAt, o.photosLostAt, o.version as orgVersion
   from sessions s
   join users u on u.id = s.userId
   left join memberships m on m.orgId = ? and m.userId = s.userId
@@ -45,7 +45,8 @@ const CALLER_SQL = `
 export async function findCaller(db, sessionId, orgId) {
   const [row] = await query(db, CALLER_SQL, [orgId ?? null, sessionId]);
   if (!row) return null;
-  const { userId, displayName, id, role, status, version, name, unitCode, pendingMembers } = row;
+  const { userId, displayName, id, role, status, version } = row;
+  const { name, unitCode, pendingMembers, heldChanges, rolledBackAt, photosLostAt, orgVersion } = row;
   return {
     sessionId,
     userId,
@@ -53,6 +54,14 @@ export async function findCaller(db, sessionId, orgId) {
     lastUsedAt: row.lastUsedAt,
     emailVerified: flag.decode(row.emailVerified),
     member: id && { id, orgId, userId, displayName, role, status, sectionIds: json.decode(row.sectionIds), version },
-    organization: id && { name, unitCode, pendingMembers, rolledBackAt: row.rolledBackAt, version: row.orgVersion },
+    organization: id && {
+      name,
+      unitCode,
+      pendingMembers,
+      heldChanges,
+      rolledBackAt,
+      photosLostAt,
+      version: orgVersion,
+    },
   };
 }

@@ -1,26 +1,7 @@
-import { withCommitMark } from "./commitMarks.js";
-import { inTransaction } from "../connection.js";
 import { query } from "../table.js";
 
 export const latestVersion = async (db, orgId) =>
   (await query(db, "select version from organizations where id = ?", [orgId]))[0].version;
-
-/**
- * Runs `work(trx, firstVersion, now)` as the organization's only writer, with `count` versions to give out.
- * Writing the organization's row first is what orders commits, on one file and across a cluster alike.
- */
-export const asOnlyWriter = (db, orgId, work, count = 1) =>
-  withCommitMark(db, orgId, (mark) =>
-    inTransaction(db, async (trx) => {
-      await query(trx, "update organizations set version = version + ? where id = ?", [count, orgId]);
-      const firstVersion = (await latestVersion(trx, orgId)) - count + 1;
-      return work(trx, firstVersion, await mark(trx, firstVersion));
-    }),
-  );
-
-/** Gives back the versions from one on, which `work` did not use. Phones take the counter for how much they have missed. */
-export const releaseVersions = (trx, orgId, firstUnused) =>
-  query(trx, "update organizations set version = ? where id = ?", [firstUnused - 1, orgId]);
 
 /** Maps each of some organizations to its latest version. */
 export async function versionsOf(db, orgIds) {

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { inTransaction } from "../connection.js";
 import { orUpdate } from "../engine.js";
 import { allTables } from "../schema.js";
@@ -24,38 +25,31 @@ export const NOT_BACKED_UP = {
   values: ["signingSecret", "epoch", "hold", "backups", "upgrading"],
 };
 
-/** Names the installation for good, through moves and restores. One that 0.1.0 made takes the name of its lineage. */
-export const installationIdOf = async (db) => (await valueOf(db, "id")) ?? lineageOf(db);
+/** Names the installation for good, through moves and restores. An earlier release's restore moved the name to "id". */
+export const installationIdOf = async (db) => (await valueOf(db, "id")) ?? valueOf(db, "lineage");
+
+/** Seals the devices' copy of the journal. Backups hold it, since that copy is wanted after a restore. */
+export const journalKeyOf = (db) => installationValue(db, "journalKey", randomBytes(32).toString("hex"));
+
+/** Who copies the journal to the backups, and to which file, with the stored `text` of that. */
+export async function copierStateOf(db) {
+  const text = await valueOf(db, "copier");
+  return { file: 1, ...JSON.parse(text ?? "{}"), text };
+}
 
 /** What the processes tell each other of the automatic backups, as text. */
 export const backupStateOf = (db) => valueOf(db, "backups");
 
-/** Resolves to false, and changes nothing, if another process has changed the state since it was read. */
-export async function replaceBackupState(db, before, after) {
-  if (before === undefined) return (await installationValue(db, "backups", after)) === after;
-  const { numUpdatedRows } = await inTransaction(db, (trx) =>
-    trx
-      .updateTable("installation")
-      .set({ value: after })
-      .where("name", "=", "backups")
-      .where("value", "=", before)
-      .executeTakeFirst(),
-  );
-  return numUpdatedRows > 0;
+/** Resolves to false, and changes nothing, if another process has changed the value since it was read. */
+export async function replaceValue(trx, name, before, value) {
+  const update = trx.updateTable("installation").set({ value }).where("name", "=", name).where("value", "=", before);
+  return (await update.executeTakeFirst()).numUpdatedRows > 0;
 }
 
 /** Set from the backup before an upgrade until its last migration. MySQL's tables may be half changed meanwhile. */
 export const isUpgrading = async (db) => !!(await valueOf(db, "upgrading"));
 export const beginUpgrade = (db) => installationValue(db, "upgrading", "yes");
 export const endUpgrade = (db) => forget(db, ["upgrading"]);
-
-/** Names an unbroken history of accounts and members. The live database is never behind a backup of its lineage. */
-export const lineageOf = (db) => valueOf(db, "lineage");
-export async function forgetLineage(db) {
-  const id = await installationIdOf(db);
-  if (id) await installationValue(db, "id", id);
-  await forget(db, ["lineage"]);
-}
 
 /** Why a database must not be served: "backup", "moved" or "incomplete". Undefined for one in service. */
 export const holdOn = async (db) => ((await allTables(db)).includes("installation") ? valueOf(db, "hold") : undefined);
@@ -65,7 +59,7 @@ export const liftHold = (db) => forget(db, ["hold"]);
 
 /**
  * Drops what a backup leaves out, from a database that was never one. The next server to start makes a signing secret
- * and an epoch anew, and the new epoch is what has phones resend their changes.
+ * and an epoch anew.
  */
 export const forgetSessionsAndEpoch = (db) =>
   inTransaction(db, async (trx) => {

@@ -21,7 +21,7 @@ export async function findItems(db, orgId, { after, limit, ...filter }) {
   const found = whereItemsMatch(items.select(db, orgId), filter).limit(limit);
   if (!filter.updatedSince)
     return items.all(found.$if(!!after, (rest) => rest.where("id", ">", after.id)).orderBy("id"));
-  const first = await firstVersionSince(db, orgId, filter.updatedSince);
+  const first = await firstVersionSince(db, orgId, time.encode(filter.updatedSince));
   if (!first) return [];
   // One lower bound, so that a later page starts where the last one ended.
   return items.all(found.where("version", ">=", Math.max(first, (after?.version ?? 0) + 1)).orderBy("version"));

@@ -12,6 +12,12 @@ export const insertOrganization = (db, organization) =>
 export const updateOrganization = (db, id, fields) =>
   db.updateTable("organizations").set(fields).where("id", "=", id).execute();
 
+/** Many devices notice one rollback, so a time of the last hour stays. */
+export function noteRolledBack(trx, id) {
+  const sql = "update organizations set rolledBackAt = ? where id = ? and abs(coalesce(rolledBackAt, 0) - ?) > 3600000";
+  return query(trx, sql, [Date.now(), id, Date.now()]);
+}
+
 export async function findOrganization(db, column, value) {
   const row = await db
     .selectFrom("organizations")

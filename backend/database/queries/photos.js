@@ -23,7 +23,7 @@ export const findWithdrawal = (db, { orgId, userId }, photoId) =>
     .where((eb) => eb.and({ orgId, photoId, userId }))
     .executeTakeFirst();
 
-export function saveWithdrawal(trx, { orgId, userId }, photoId, fields) {
+export function saveWithdrawal(trx, { orgId, photoId, userId, ...fields }) {
   const insert = trx.insertInto("photoWithdrawals").values({ orgId, photoId, userId, ...fields });
   return orUpdate(trx, insert, ["orgId", "photoId", "userId"], fields).execute();
 }

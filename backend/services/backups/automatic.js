@@ -1,9 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
-import { sizeOfDatabase } from "../../database/backups/backupFacts.js";
+import { sizeOfDatabase } from "../../database/queries/backupFacts.js";
 import { withDatabase } from "../../database/connection.js";
 import { claimBackupFolder } from "../../database/engines/folderLock.js";
 import { installationIdOf } from "../../database/queries/installation.js";
+import { journalFolderIn, removeFilesBefore } from "../journal/files.js";
 import { backupsIn, databaseOfBackup, removeBackup, removeFolder, sharedPhotosIn, UNFINISHED } from "./folder.js";
 import { makeBackup } from "./make.js";
 import { checkPhotoFiles } from "./photoFiles.js";
@@ -27,8 +28,8 @@ function makeRoom(parent, own, size) {
   choices.find(({ length }) => length)?.forEach(removeBackup);
 }
 
-/** Removes the shared photo files that no backup lists any more. */
-async function removeUnlistedPhotos(parent) {
+/** Removes the shared photo files that no backup lists any more. Those from after the time `before` are the journal's. */
+async function removeUnlistedPhotos(parent, before) {
   const root = path.join(sharedPhotosIn(parent).dataDir, "photos");
   if (!fs.existsSync(root)) return;
   const unlisted = new Set(fs.readdirSync(root, { recursive: true }).filter((name) => /\.(jpg|part)$/.test(name)));
@@ -38,7 +39,8 @@ async function removeUnlistedPhotos(parent) {
       checkPhotoFiles(db, (key) => unlisted.delete(path.normalize(key)) || true),
     );
   }
-  for (const name of unlisted) fs.rmSync(path.join(root, name));
+  const isOld = (file) => fs.statSync(file, { throwIfNoEntry: false })?.mtimeMs < before;
+  for (const file of [...unlisted].map((name) => path.join(root, name)).filter(isOld)) fs.rmSync(file);
 }
 
 /** Makes a backup in BACKUP_DIR, and thins the installation's earlier ones. Those made by hand are never touched. */
@@ -48,13 +50,17 @@ export async function makeAutomaticBackup(db, settings, { madeAt, beforeUpgrade 
   try {
     const id = await installationIdOf(db);
     const own = () => automaticIn(backupDir).filter(({ installation }) => installation === id);
-    const before = own().length;
+    const [before, startedAt] = [own().length, Date.now()];
     removeUnfinished(backupDir);
     makeRoom(backupDir, own(), await sizeOfDatabase(db));
     const made = await makeBackup(db, settings, backupDir, { isAutomatic: true, madeAt, beforeUpgrade });
     outdated(own()).forEach(removeBackup);
+    const journal = journalFolderIn(backupDir, id);
+    fs.mkdirSync(journal, { recursive: true, mode: 0o700 });
+    await removeFilesBefore(journal, Math.min(...own().map(({ journalFile = 0 }) => journalFile)));
     // An old backup that cannot be read may list any photo, so none goes, and the new backup stands.
-    if (own().length <= before) await removeUnlistedPhotos(backupDir).catch((error) => (made.warning = error.message));
+    if (own().length <= before)
+      await removeUnlistedPhotos(backupDir, startedAt).catch((error) => (made.warning = error.message));
     return made;
   } finally {
     release();

@@ -1,10 +1,10 @@
 import fs from "node:fs";
 import path from "node:path";
 import { fileDamage } from "../../database/queries/audit.js";
-import { sizeOfDatabase } from "../../database/backups/backupFacts.js";
+import { sizeOfDatabase } from "../../database/queries/backupFacts.js";
 import { withDatabase } from "../../database/connection.js";
 import { copyToBackup } from "../../database/copy.js";
-import { installationIdOf } from "../../database/queries/installation.js";
+import { copierStateOf, installationIdOf, journalKeyOf } from "../../database/queries/installation.js";
 import { needsUpgrade } from "../../database/migrate.js";
 import { OperatorError } from "../../operatorError.js";
 import { auditRecords } from "../auditRecords.js";
@@ -55,8 +55,12 @@ export async function makeBackup(
   fs.mkdirSync(draft, { recursive: true, mode: 0o700 });
   try {
     requireRoom(draft, await sizeOfDatabase(db));
+    // A backup from before the upgrade must open what devices are given after it.
+    if (beforeUpgrade) await journalKeyOf(db);
+    const { file: journalFile } = await copierStateOf(db);
     // The database comes first: a photo's files are stored before its row, and outlive its removal by a day.
     await whileFlushing(file.sqlitePath, () => copyToBackup(db, file));
+    const copiedAt = Date.now();
     backups.copyAuthority(settings.dataDir, draft);
     const { photos, problem, installation } = await withDatabase(file, async (copy) => {
       const inRecords = await checkRecords(copy);
@@ -64,7 +68,8 @@ export async function makeBackup(
       return { photos: count, problem: inRecords || problem || undefined, installation: await installationIdOf(copy) };
     });
     const number = (backups.backupsIn(parent)[0]?.number ?? 0) + 1;
-    backups.writeManifest(draft, { number, madeAt, installation, isAutomatic, beforeUpgrade, problem: problem?.code });
+    const facts = { number, madeAt, copiedAt, installation, journalFile, isAutomatic, beforeUpgrade };
+    backups.writeManifest(draft, { ...facts, problem: problem?.code });
     await flushFolder(draft);
     fs.renameSync(draft, folder);
     await flushFolder(parent);

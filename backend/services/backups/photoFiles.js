@@ -7,7 +7,7 @@ const FILES_AT_ONCE = 8;
 export async function checkPhotoFiles(db, isSound) {
   const result = { count: 0, failed: [] };
   for await (const page of pagesOf(db, "photos", ["storageKey", "deletedAt"])) {
-    const live = page.filter(({ deletedAt }) => !deletedAt);
+    const live = page.filter(({ storageKey, deletedAt }) => storageKey && !deletedAt);
     const keys = live.flatMap((photo) => Object.values(keysOfPhoto(photo))).values();
     const work = async () => {
       for (const key of keys) if (!(await isSound(key))) result.failed.push(key);

@@ -10,10 +10,9 @@ export class NoRoom extends OperatorError {
 }
 
 /** The bytes that backups may still take. A tenth of the disk, or 500 MB if that is less, is left for everything else. */
-export function roomIn(folder) {
-  const { bavail, blocks, bsize } = fs.statfsSync(folder);
-  return bavail * bsize - Math.min((blocks * bsize) / 10, MOST_KEPT_FREE);
-}
+export const spareBytes = ({ bavail, blocks, bsize }) =>
+  bavail * bsize - Math.min((blocks * bsize) / 10, MOST_KEPT_FREE);
+export const roomIn = (folder) => spareBytes(fs.statfsSync(folder));
 
 export function requireRoom(folder, bytes) {
   if (roomIn(folder) < bytes) throw new NoRoom(folder);

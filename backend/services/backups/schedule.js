@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import os from "node:os";
 import path from "node:path";
-import { changeMarks } from "../../database/backups/backupFacts.js";
+import { changeStamp } from "../../database/queries/backupFacts.js";
+import { inTransaction } from "../../database/connection.js";
 import { outageOf } from "../../database/engine.js";
-import { backupStateOf, replaceBackupState } from "../../database/queries/installation.js";
+import { backupStateOf, replaceValue } from "../../database/queries/installation.js";
 import { readBackup } from "./folder.js";
 import { runBackupJob } from "./job.js";
 import { sharesDiskWithData } from "./room.js";
@@ -11,7 +12,6 @@ import { sharesDiskWithData } from "./room.js";
 const FIRST_CHECK_MS = 10_000;
 const CHECK_EVERY_MS = 30_000;
 const PRESUMED_DEAD_MS = 3 * CHECK_EVERY_MS;
-// With the wait for a check, this leaves the copy a minute and a half of the five that a change to members may wait.
 const SHORTEST_GAP_MS = 3 * 60_000;
 const USUAL_GAP_MS = 60 * 60_000;
 
@@ -23,7 +23,7 @@ const toIso = (time) => (time ? new Date(time).toISOString() : null);
  * Makes the automatic backups. The processes of an installation take turns through one row, which holds:
  *
  * - `triedAt`, and `running: {id, aliveAt}` while a process is at work;
- * - `last: {at, marks, host, folder}`, the latest backup, and `lastGoodAt`, the latest with no problem;
+ * - `last: {at, stamp, host, folder}`, the latest backup, and `lastGoodAt`, the latest with no problem;
  * - `problem: {code, count, at}` of the latest try, and `sharesDisk`.
  */
 export function createBackupSchedule({ db, settings, log }) {
@@ -33,26 +33,24 @@ export function createBackupSchedule({ db, settings, log }) {
   // A database whose disk is full cannot record why it was not backed up.
   let unrecordedProblem;
 
-  const readState = async () => JSON.parse((await backupStateOf(db)) ?? "{}");
+  const readState = async () => JSON.parse(await backupStateOf(db));
 
   /** Stores the fields that `edit(state)` gives. Resolves to false if it gives none, or another process was first. */
   async function updateState(edit) {
     const before = await backupStateOf(db);
-    const state = JSON.parse(before ?? "{}");
+    const state = JSON.parse(before);
     const fields = await edit(state);
-    return !!fields && replaceBackupState(db, before, JSON.stringify({ ...state, ...fields }));
+    const after = JSON.stringify({ ...state, ...fields });
+    return !!fields && inTransaction(db, (trx) => replaceValue(trx, "backups", before, after));
   }
 
   const isGone = ({ host, folder }) =>
     host === os.hostname() && !(path.dirname(folder) === settings.backupDir && readBackup(folder));
 
-  function isDue({ last, problem }, marks) {
-    if (!last || last.marks.people !== marks.people) return true;
-    if (!isWithin(USUAL_GAP_MS, last.at)) return !!problem || last.marks.records !== marks.records || isGone(last);
-    return isGone(last);
-  }
+  const isDue = ({ last, problem }, stamp) =>
+    !last || isGone(last) || (!isWithin(USUAL_GAP_MS, last.at) && (!!problem || last.stamp !== stamp));
 
-  async function backUp(id, at, marks) {
+  async function backUp(id, at, stamp) {
     const whileOwn = (fields) => updateState(({ running }) => running?.id === id && fields);
     const showLife = () =>
       whileOwn({ running: { id, aliveAt: Date.now() } }).catch((error) =>
@@ -70,7 +68,7 @@ export function createBackupSchedule({ db, settings, log }) {
       running: null,
       problem: problem ? { code: problem.code, count: problem.count, at } : null,
       sharesDisk: sharesDiskWithData(settings),
-      ...(folder && { last: { at, marks, host: os.hostname(), folder } }),
+      ...(folder && { last: { at, stamp, host: os.hostname(), folder } }),
       ...(!problem && { lastGoodAt: at }),
     });
   }
@@ -78,15 +76,15 @@ export function createBackupSchedule({ db, settings, log }) {
   async function backUpIfDue() {
     const id = randomUUID();
     const at = Date.now();
-    let marks;
+    let stamp;
     const isOurTurn = await updateState(async (state) => {
       if (isWithin(SHORTEST_GAP_MS, state.triedAt) || isWithin(PRESUMED_DEAD_MS, state.running?.aliveAt)) return null;
-      // They are read before the copy, so a change during it leads to another backup.
-      marks = await changeMarks(db);
-      return marks && isDue(state, marks) && { triedAt: at, running: { id, aliveAt: at } };
+      // It is read before the copy, so a change during it leads to another backup.
+      stamp = await changeStamp(db);
+      return stamp && isDue(state, stamp) && { triedAt: at, running: { id, aliveAt: at } };
     });
     unrecordedProblem = null;
-    if (isOurTurn) await backUp(id, at, marks);
+    if (isOurTurn) await backUp(id, at, stamp);
   }
 
   function noteFailure(error) {

@@ -1,8 +1,8 @@
-import { invalidField } from "#domain/errors.js";
+import { invalidField, Refusal } from "#domain/errors.js";
 import { LISTS } from "#domain/records.js";
-import { markOf } from "../../database/queries/commitMarks.js";
+import { earlierMarkAt, entryAt } from "../../database/journal/entries.js";
 
-const CURSOR = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:(m\w*)(?:\.(\w+)\.([\da-f-]+)?)?|\d{1,15})$/;
+const CURSOR = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:([ms]\w*)(?:\.(\w+)\.([\da-f-]+)?)?|\d{1,15})$/;
 
 /**
  * A cursor is `epoch.version.start.mark`, and is the same for every member who has read as far:
@@ -14,11 +14,10 @@ const CURSOR = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(?:(m\w*)(?:\.(\w+)\.([\da-f-
  * While a large change is being read in parts, `.list.key` follows. That is the `rest`: where its next part begins.
  */
 export async function cursorAt(db, orgId, { epoch, version, start = 0, rest }) {
-  const cursor = `${epoch}.${version}.${version < start || rest ? start : 0}.${await markOf(db, orgId, version)}`;
+  const { mark } = await entryAt(db, orgId, version);
+  const cursor = `${epoch}.${version}.${version < start || rest ? start : 0}.${mark || "s"}`;
   return rest ? `${cursor}.${rest.list}.${rest.after ?? ""}` : cursor;
 }
-
-export const epochOf = (cursor) => cursor.split(".", 1)[0];
 
 /** Release 0.1.0's cursors end in two other numbers, and have no mark. */
 export function readCursor(cursor, field = "since") {
@@ -28,6 +27,19 @@ export function readCursor(cursor, field = "since") {
   return { epoch, version: Number(version), start: Number(start), mark, rest: list && { list, after } };
 }
 
-/** Whether a cursor of this epoch names a commit that the database has. `latest` is the organization's version. */
-export const isKnown = async (db, orgId, { version, mark }, latest) =>
-  version <= latest && (!mark || mark === (await markOf(db, orgId, version)));
+/** Whether a cursor names a commit that the database has. `latest` is the organization's version. */
+export async function isKnown(db, orgId, { version, mark }, latest) {
+  if (version > latest) return false;
+  if (!mark || !version) return true;
+  return (
+    mark === (mark[0] === "m" ? await earlierMarkAt(db, orgId, version) : (await entryAt(db, orgId, version)).mark)
+  );
+}
+
+/** Resolves to a cursor's position, unless it is from before a restore or a rollback. The bare epoch stands for the start. */
+export async function requireKnown({ db, epoch }, { member, organization }, cursor) {
+  if (cursor.split(".", 1)[0] !== epoch) throw new Refusal("reset");
+  const position = cursor === epoch ? { version: 0 } : readCursor(cursor, "cursor");
+  if (!(await isKnown(db, member.orgId, position, organization.version))) throw new Refusal("reset");
+  return position;
+}

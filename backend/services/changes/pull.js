@@ -3,11 +3,13 @@ import { Refusal } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
 import { PROTOCOL } from "#domain/protocol.js";
 import { findCaller } from "../../database/queries/accounts.js";
-import { inSnapshot, inTransaction } from "../../database/connection.js";
-import { updateOrganization } from "../../database/queries/organizations.js";
+import { inSnapshot } from "../../database/connection.js";
+import { isTakenIn } from "../../database/journal/entries.js";
 import { stockCounts } from "../../database/queries/stockCounts.js";
 import { outcomes } from "../../database/tables.js";
 import { giveWay } from "../../giveWay.js";
+import { bundlesBetween } from "../journal/bundles.js";
+import { noteRollback } from "../journal/devices.js";
 import { requireActiveMember } from "../sessions.js";
 import { cursorAt, isKnown, readCursor } from "./cursor.js";
 import { NO_ROWS, readRows, rowsVisibleTo } from "./pages.js";
@@ -16,7 +18,6 @@ import { toResult } from "./results.js";
 const WORTH_PACKING = 100;
 const FAR_BEHIND = 2000;
 const IDS_PER_STEP = 1000;
-const NOTE_ROLLBACK_EVERY_MS = 3600 * 1000;
 
 /** A long queue is looked up in steps, outside the page's snapshot, so what was decided since then is left out. */
 async function outcomesUpTo(db, orgId, ids, latest) {
@@ -29,11 +30,20 @@ async function outcomesUpTo(db, orgId, ids, latest) {
 }
 
 /** The rows after a position, which is null for a first pull, and the outcomes of some changes, as of one moment. */
-export async function readPage({ db, epoch }, orgId, position, { unanswered = [], packs } = {}) {
+export async function readPage(
+  { db, epoch, journalKey },
+  orgId,
+  position,
+  { unanswered = [], packs, isApp = true } = {},
+) {
   const { commit, ...page } = await inSnapshot(db, async (snapshot) => {
     const read = await readRows(snapshot, orgId, position, packs);
     read.cursor = await cursorAt(snapshot, orgId, { ...read, epoch });
     read.isKnown = !position || (await isKnown(snapshot, orgId, position, read.latest));
+    // A device that has just filled its cache asks for the journal apart, so that its first screen does not wait.
+    if (isApp && position?.version >= position?.start && !position.rest) {
+      read.journal = await bundlesBetween({ db: snapshot, journalKey }, orgId, position.version, read.version);
+    }
     if (unanswered.length) read.commit = await cursorAt(snapshot, orgId, { epoch, version: read.latest });
     return read;
   });
@@ -46,12 +56,6 @@ async function readAgain({ db }, { sessionId, member }) {
   if (!caller) throw new Refusal("signed_out");
   requireActiveMember(caller);
   return caller;
-}
-
-async function noteRollback({ db, log }, { member: { orgId, userId }, organization }) {
-  log.warn({ orgId, userId }, "a device has seen a commit that this database lacks, so the database was rolled back");
-  if (Math.abs(Date.now() - organization.rolledBackAt) < NOTE_ROLLBACK_EVERY_MS) return;
-  await inTransaction(db, (trx) => updateOrganization(trx, orgId, { rolledBackAt: Date.now() }));
 }
 
 /** Whether starting over is less work than catching up. An outside client may want every transaction, and catches up. */
@@ -67,20 +71,27 @@ const hasNewRights = ({ member }, { version, start }) => member.version > Math.m
 /** Resolves to the `position` that the caller can go on from, if any, and whether the database was `rolledBack`. */
 async function findPosition(services, caller, { since, commit, upload, isApp }) {
   const { db, epoch } = services;
+  const { orgId } = caller.member;
   const given = since && readCursor(since);
   const others = Object.entries({ commit, upload }).filter(([, cursor]) => cursor && cursor !== since);
   for (const seen of [given, ...others.map(([field, cursor]) => readCursor(cursor, field))]) {
-    if (seen?.epoch !== epoch || (await isKnown(db, caller.member.orgId, seen, caller.organization.version))) continue;
-    await noteRollback(services, caller);
+    if (!seen || (await isKnown(db, orgId, seen, caller.organization.version))) continue;
+    if (seen.mark && !(await isTakenIn(db, orgId, seen.mark))) await noteRollback(services, orgId);
     return { rolledBack: true };
   }
   if (given?.epoch !== epoch || hasNewRights(caller, given)) return {};
   return isApp && (await isFarBehind(db, caller, given)) ? {} : { position: given };
 }
 
-function answerOf({ epoch }, { member, organization }, page, fields) {
-  const { name, unitCode, pendingMembers, rolledBackAt } = organization;
+function organizationOf({ member, organization }) {
+  const { name, unitCode, pendingMembers, heldChanges, rolledBackAt, photosLostAt } = organization;
   const forAdmins = { pendingMembers, rolledBackAt: rolledBackAt ? isoTime(rolledBackAt) : undefined };
+  const afterLoss = { heldChanges: heldChanges || undefined, photosLostAt: photosLostAt ?? undefined };
+  return { name, unitCode, ...afterLoss, ...(can(member, "administer") && forAdmins) };
+}
+
+function answerOf({ epoch }, caller, page, fields) {
+  const { member } = caller;
   return {
     cursor: page.cursor,
     protocol: PROTOCOL,
@@ -90,10 +101,9 @@ function answerOf({ epoch }, { member, organization }, page, fields) {
     more: page.more,
     partial: page.rest && true,
     reset: false,
-    // A phone that is not told of a change that waits sends it again, with all that it knows.
-    outcomes: page.outcomes.filter(({ userId, refusal }) => userId === member.userId && !refusal?.waits).map(toResult),
+    outcomes: page.outcomes.filter(({ userId }) => userId === member.userId).map(toResult),
     commit: page.commit,
-    organization: { name, unitCode, ...(can(member, "administer") && forAdmins) },
+    organization: organizationOf(caller),
     ...fields,
     ...rowsVisibleTo(member, page.rows),
   };
@@ -107,21 +117,19 @@ function answerOf({ epoch }, { member, organization }, page, fields) {
  * The result then also has the `page` that others were answered from too, and the answer leaves out the membership.
  */
 export async function pull(services, caller, request) {
-  const { since, unanswered, wait, onHeld } = request;
+  const { since, unanswered, wait, onHeld, isApp } = request;
   const { orgId } = caller.member;
   const { position, rolledBack } = await findPosition(services, caller, request);
-  // A phone acts on nothing, not even on a restore, until it has the last part of a large change.
   const hasNothingToSend = !!position && !position.rest && !unanswered.length;
-  if (await services.writer.waiting.beforePull(caller.member, { hasNothingToSend })) {
-    return pull(services, await readAgain(services, caller), request);
-  }
 
   if (wait && hasNothingToSend && position.version >= position.start) {
     const held = services.news.hold(orgId, position, wait * 1000);
     onHeld(held.release);
     const page = await held.page;
     const now = await readAgain(services, caller);
-    if (page?.isKnown && !hasNewRights(now, position)) return { answer: answerOf(services, now, page), page };
+    if (page?.isKnown && !hasNewRights(now, position)) {
+      return { answer: answerOf(services, now, page, isApp && { journal: page.journal }), page };
+    }
     return pull(services, now, { ...request, wait: 0 });
   }
 
@@ -131,10 +139,10 @@ export async function pull(services, caller, request) {
   const isIdle = hasNothingToSend && position.mark && position.version === caller.organization.version;
   const page = isIdle
     ? { cursor: since, version: position.version, more: false, outcomes: [], rows: NO_ROWS }
-    : await readPage(services, orgId, position, { unanswered, packs });
+    : await readPage(services, orgId, position, { unanswered, packs, isApp });
   // The cursor vouches for the rights that the page was read with.
   const now = page.latest > caller.organization.version ? await readAgain(services, caller) : caller;
   if (now.member.version !== caller.member.version) return pull(services, now, request);
-  const fields = { reset: !!since && !position, rolledBack, membership: now.member };
+  const fields = { reset: !!since && !position, rolledBack, membership: now.member, journal: page.journal };
   return { answer: answerOf(services, now, page, fields), packed: packs && page.packed };
 }

@@ -1,11 +1,9 @@
 /** An outcome as its sender is told it. */
-export const toResult = ({ clientId, status, version, refusal, reviewId, place }) => ({
+export const toResult = ({ clientId, status, version, refusal, reviewId }) => ({
   clientId,
   status,
   version,
   code: refusal?.code,
   message: refusal?.message,
-  waits: refusal?.waits,
   reviewId: reviewId ?? undefined,
-  place: place ?? undefined,
 });

@@ -1,13 +1,12 @@
 import { subjectsOfChange } from "#domain/changes/index.js";
-import { settle } from "#domain/changes/reviews.js";
 import { timeOf } from "#domain/changes/shared.js";
 import { isRefusalCode, Refusal } from "#domain/errors.js";
 import { canSeeReview } from "#domain/permissions.js";
 
 const REVIEWED_STATUSES = [403, 404, 409];
 
-const opensReview = ({ status, code }, queued) =>
-  code !== "already_settled" && (REVIEWED_STATUSES.includes(status) || (queued && status === 422));
+const opensReview = ({ status, code }, isUnattended) =>
+  code !== "already_settled" && (REVIEWED_STATUSES.includes(status) || (isUnattended && status === 422));
 
 function reviewFields(context, { code, message }) {
   const { state, actor, change, now } = context;
@@ -28,59 +27,22 @@ function reviewFields(context, { code, message }) {
   };
 }
 
-/** A lead who was sent a review must be sent its end, so one that is worded anew stays in the sections that it was in. */
-function reworded(review, fields) {
-  if (!review.sectionId) return { ...review, ...fields, sectionId: null };
-  const { itemId, sectionId, nomenclature } = fields;
-  const subjects = fields.subjects ?? [{ itemId, sectionId, nomenclature }];
-  const left = (review.subjects ?? [{ sectionId: review.sectionId }]).filter(
-    (was) => !subjects.some((subject) => subject.sectionId === was.sectionId),
-  );
-  return { ...review, ...fields, ...(left.length > 0 && { subjects: [...subjects, ...left] }) };
-}
-
 /** The review that holds a refused change, new or amended; null if this refusal has none. */
-export function reviewFor(context, refusal, { queued, resent }) {
+export function reviewFor(context, refusal, submission) {
   const { state, actor, change } = context;
-  if (change.kind === "review.dismiss" || !opensReview(refusal, queued)) return null;
+  // Nobody is at a form to correct a change that was accepted before the server lost it.
+  const isUnattended = submission.queued || (submission.isReplayed && !submission.refusal);
+  if (change.kind === "review.dismiss" || !opensReview(refusal, isUnattended)) return null;
   const replaced = change.replaces && state.review(change.replaces);
   const fields = reviewFields(context, refusal);
-  const own = resent && state.review(change.clientId);
-  if (!replaced) return own ? reworded(own, fields) : { id: change.clientId, state: "open", ...fields };
+  if (!replaced) return { id: change.clientId, state: "open", ...fields };
   if (replaced.state !== "open" || !canSeeReview(actor, replaced)) return null;
   const { change: attempt, code, message, userName } = fields;
   return { ...replaced, lastAttempt: { change: attempt, code, message, userName } };
 }
 
-function refusalAskedFor(code) {
+/** The refusal of a change whose sender asks for a review in its place. */
+export function refusalAskedFor(code) {
   const asked = typeof code === "string" && isRefusalCode(code) && new Refusal(code);
   return asked && opensReview(asked, true) ? asked : new Refusal("withdrawn");
-}
-
-/** Throws for a change that must go to review whatever the stock now allows, since a person may have settled it. */
-export function keepRefused({ state, change }, { refusedAs, resent }) {
-  const review = resent && state.review(change.clientId);
-  if (refusedAs || review?.deletedAt || review?.code === "withdrawn") throw refusalAskedFor(refusedAs);
-}
-
-/** The rows that close a resent change's own review, once the change is applied after all. */
-export function closeOwnReview(context) {
-  const review = context.resent && context.state.review(context.change.clientId);
-  if (!review) return [];
-  const settledNote = "Applied by itself once the changes before it had come back.";
-  return [["review", { ...settle(context, review, "replaced"), settledByName: null, settledNote }]];
-}
-
-export const reviewSettledBy = (change) => change.replaces ?? change.reviewId;
-
-/**
- * After a restore, phones resend in no particular order, so a change can arrive ahead of the review that it settled, or
- * failed to. This gives that review's placeholder. One that was settled keeps the refused change from counting as well.
- */
-export function forgottenReview(context, { refusedAs }, knownOutcomes) {
-  const { state, change } = context;
-  const id = refusedAs ? change.replaces : reviewSettledBy(change);
-  if (!id || state.review(id)) return null;
-  if (knownOutcomes.has(id)) throw new Refusal("already_settled");
-  return { id, state: "open", ...reviewFields(context, refusalAskedFor(refusedAs)) };
 }

@@ -2,18 +2,15 @@ import { KINDS, parseChange } from "#domain/changes/index.js";
 import { correctedTime, isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { fingerprintOf } from "./fingerprint.js";
-import { readPlace } from "./places.js";
+import { refusalAskedFor } from "./reviews.js";
 
 const lastSyncOf = ({ lastSync }) =>
   Number.isSafeInteger(lastSync?.error) && Number.isSafeInteger(lastSync.at) && lastSync.at > 0 ? lastSync : undefined;
 
-/** A resent change keeps the time that it was first given. */
-function correctTimes(change, input, { clock, place }) {
-  if (!change.occurredAt || !(place || (clock && input.isServerTime !== true))) return;
+function correctTimes(change, input, clock) {
+  if (!change.occurredAt || !clock || input.isServerTime === true) return;
   const read = Date.parse(change.occurredAt);
-  const corrected = place
-    ? Date.parse(place.occurredAt)
-    : correctedTime(read, { ...clock, lastSync: lastSyncOf(input) });
+  const corrected = correctedTime(read, { ...clock, lastSync: lastSyncOf(input) });
   change.occurredAt = isoTime(corrected);
   // A loan is not due before it is made, unless the same wrong clock set its date.
   if (change.dueAt < change.occurredAt && Date.parse(change.dueAt) >= read) {
@@ -25,33 +22,22 @@ function correctTimes(change, input, { clock, place }) {
  * A change as the writer takes it, or `{clientId, refusal}` when it is malformed.
  *
  * - `queued`: it came from a phone's queue, so nobody is at a form to correct it.
- * - `refusedAs`: the phone asks for a review and not for the change, after withdrawing it or after a restore.
- * - `resent`: it was confirmed before the server was restored, and `place` is where it then stood in the order.
+ * - `refusal`: its sender asks for a review and not for the change, by `refusedAs`.
  * - `clock`: what `correctedTime` needs to know of the sender's clock, if it said what that read.
  */
-export function toSubmission(actor, input, { queued, clock, isApp }) {
+export function toSubmission(actor, input, { queued, clock }) {
   try {
     const change = parseChange(input);
-    const resent = input.resent === true;
-    const place = resent && isApp ? readPlace(input.place) : undefined;
-    correctTimes(change, input, { clock, place });
-    return {
-      actor,
-      change,
-      fingerprint: fingerprintOf(input),
-      queued,
-      isApp,
-      refusedAs: input.refusedAs,
-      resent,
-      place,
-    };
+    correctTimes(change, input, clock);
+    const refusal = input.refusedAs ? refusalAskedFor(input.refusedAs) : undefined;
+    return { actor, change, fingerprint: fingerprintOf(input), queued, refusal };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { clientId: typeof input?.clientId === "string" ? input.clientId : null, refusal: error };
   }
 }
 
-const ABOUT_SENDING = ["refusedAs", "resent", "place", "lastSync", "isServerTime"];
+const ABOUT_SENDING = ["refusedAs", "lastSync", "isServerTime"];
 
 /** Our own app sends only what its schema gave, so anything else comes from a newer app, and must not be dropped. */
 export function requireKnownFields(input) {

@@ -76,11 +76,6 @@ export function createWorkingSet(trx, orgId) {
 
   return {
     state: stateThat(refuseUndeclared),
-    lacks,
-    /** What has been loaded, with no check that it was declared. */
-    byId: (list, id) => rowsOf(list).get(id),
-    find: (list, lookUp, example) => rowsOf(list).find(lookUp, example),
-    written: (list) => [...(changed.get(list)?.values() ?? [])],
 
     /** How much has been done so far, in rows read. */
     work: () => work,

@@ -2,20 +2,38 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { MAX_CHANGES_PER_REQUEST } from "#domain/changes/index.js";
 import { Refusal } from "#domain/errors.js";
 import { outageOf } from "../../database/engine.js";
+import { inCommit } from "../../database/journal/commit.js";
 import { giveWay } from "../../giveWay.js";
-import { commitSubmissions, unstoredOutcome } from "./decide.js";
+import { openBatch, unstoredOutcome } from "./decide.js";
+import { inParts, MOST_WORK } from "./parts.js";
 import { toSubmission } from "./submission.js";
-import { createWaitingRoom } from "./waitingRoom.js";
 
-const MAX_TURNS_TO_GATHER = 16;
+const MAX_TURNS_TO_WAIT = 16;
 
 /** Waits for as long as each turn of the event loop brings more requests. A lone request waits one turn. */
-async function gather(waiting) {
-  for (let turns = 0, before = 0; waiting.length > before && turns < MAX_TURNS_TO_GATHER; turns++) {
+async function waitForOthers(waiting) {
+  for (let turns = 0, before = 0; waiting.length > before && turns < MAX_TURNS_TO_WAIT; turns++) {
     before = waiting.length;
     await nextTurn();
   }
 }
+
+/** Resolves to the outcomes of as many of the first submissions as fit in one commit, with their effects. */
+async function decideFirst(commit, submissions) {
+  const batch = await openBatch(commit, submissions, submissions.length > 1 ? MOST_WORK : undefined);
+  if (!batch) return [];
+  const [madeAt, outcomes] = [Date.now(), []];
+  while (outcomes.length < submissions.length && !batch.isFull()) {
+    outcomes.push(await batch.decide(submissions[outcomes.length], madeAt));
+  }
+  await batch.endEntry(madeAt);
+  await batch.save();
+  return outcomes;
+}
+
+/** Yields the outcomes of each commit. */
+const commitSubmissions = (db, orgId, submissions) =>
+  inParts(submissions, (some) => inCommit(db, orgId, (commit) => decideFirst(commit, some), some.length));
 
 /**
  * The one write path. Requests that reach an organization together share one commit, since the wait for the disk is
@@ -23,7 +41,6 @@ async function gather(waiting) {
  */
 export function createWriter({ db, log }) {
   const waitingByOrg = new Map();
-  const waitingRoom = createWaitingRoom({ db, log });
 
   /** Finds the change that fails: those before it are committed, and those after it are not tried. */
   async function commitOneByOne(orgId, submissions) {
@@ -62,7 +79,7 @@ export function createWriter({ db, log }) {
 
   async function drain(orgId, waiting) {
     while (waiting.length) {
-      await gather(waiting);
+      await waitForOthers(waiting);
       const group = [];
       for (let size = 0; waiting.length && size < MAX_CHANGES_PER_REQUEST; size += group.at(-1).submissions.length) {
         group.push(waiting.shift());
@@ -88,17 +105,16 @@ export function createWriter({ db, log }) {
    */
   async function apply(actor, inputs, sender = {}) {
     const submissions = inputs.map((input) => toSubmission(actor, input, sender));
-    const wellFormed = submissions.filter(({ refusal }) => !refusal);
+    const wellFormed = submissions.filter(({ change }) => change);
     const decided = wellFormed.length ? await commit(actor.orgId, wellFormed) : [];
-    await waitingRoom.afterWrite(actor.orgId, { hasResent: wellFormed.some(({ resent }) => resent) });
     const outcomes = [];
     let next = 0;
-    for (const { clientId, refusal } of submissions) {
-      outcomes.push(refusal ? unstoredOutcome(clientId, refusal) : decided[next++]);
+    for (const { change, clientId, refusal } of submissions) {
+      outcomes.push(change ? decided[next++] : unstoredOutcome(clientId, refusal));
       if (outcomes.at(-1).status >= 500) break;
     }
     return outcomes;
   }
 
-  return { apply, waiting: waitingRoom };
+  return { apply };
 }

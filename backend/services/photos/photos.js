@@ -2,7 +2,7 @@ import { v7 as uuid } from "uuid";
 import { found, invalidField, Refusal } from "#domain/errors.js";
 import { checkNewPhoto, haveSameParent, PHOTO_QUOTA } from "#domain/photos.js";
 import { inTransaction } from "../../database/connection.js";
-import { asOnlyWriter } from "../../database/queries/counter.js";
+import { asOnlyWriter } from "../../database/journal/commit.js";
 import { findTransaction } from "../../database/queries/ledger.js";
 import { finishUpload, noteUpload } from "../../database/queries/photoFiles.js";
 import { countPhotosBy, photosOfParent } from "../../database/queries/photos.js";
@@ -11,17 +11,17 @@ import { ignoreFailure } from "../../ignoreFailure.js";
 import { clearUpload } from "./clearing.js";
 import { cleanImage } from "./image.js";
 import { keysOfPhoto } from "./store.js";
-import { keepWithdrawalKey, refuseIfWithdrawn } from "./withdrawal.js";
+import { refuseIfWithdrawn, withdrawalOf } from "./withdrawal.js";
 
 const DAY_MS = 24 * 3600 * 1000;
 
-/** Resolves to `{earlier}` for a repeat, or to the `{parent}` that has room for the photo. */
+/** Resolves to `{earlier}` for a repeat, or to the `{parent}` that has room. A row that lost its file is its own parent. */
 async function admit(db, member, upload) {
   const { orgId } = member;
   const earlier = await photos.byId(db, orgId, upload.id);
   if (earlier) {
     if (earlier.createdBy !== member.userId || !haveSameParent(earlier, upload)) throw new Refusal("id_taken");
-    return { earlier };
+    return earlier.uploadState === "pending" ? { parent: earlier } : { earlier };
   }
   await refuseIfWithdrawn(db, member, upload);
   const { transactionId = null } = upload;
@@ -65,14 +65,14 @@ export async function addPhoto(services, member, upload, bytes) {
 
   const image = await cleanImage(bytes);
   const storageKey = `${orgId}/${uuid()}.jpg`;
-  async function insertRow(trx, version) {
+  async function insertRow({ trx, version, now, save }) {
     const { earlier, parent } = await admit(trx, member, upload);
     if (earlier) return earlier;
     if (!(await finishUpload(trx, storageKey))) throw new Refusal("busy");
     const { width, height } = image;
-    const created = { createdBy: userId, createdAt: new Date().toISOString() };
-    await photos.insert(trx, [{ id: upload.id, orgId, storageKey, ...parent, version, width, height, ...created }]);
-    await keepWithdrawalKey(trx, member, upload);
+    const created = { id: upload.id, orgId, createdBy: userId, createdAt: now };
+    await save(["photos", { ...created, ...parent, storageKey, version, width, height }]);
+    if (upload.withdrawalKey) await save(withdrawalOf(member, upload));
     return photos.byId(trx, orgId, upload.id);
   }
 
@@ -92,7 +92,12 @@ export async function addPhoto(services, member, upload, bytes) {
 /** `size` is "full" or "thumb". */
 export async function readPhoto({ db, photoStore, log }, { orgId }, { id, size }) {
   const photo = await photos.byId(db, orgId, id);
-  const key = keysOfPhoto(found(!photo?.deletedAt && photo))[size];
+  if (found(!photo?.deletedAt && photo).uploadState === "pending") {
+    throw new Refusal("not_found", {
+      message: "The server lost this photo. The device that took it will send it again.",
+    });
+  }
+  const key = keysOfPhoto(photo)[size];
   const bytes = await photoStore.read(key);
   if (bytes) return bytes;
   log.error({ orgId, photoId: id, key }, "a photo's file is missing");

@@ -5,8 +5,8 @@
  */
 import { hash } from "node:crypto";
 import { Refusal } from "#domain/errors.js";
-import { asOnlyWriter } from "../../database/queries/counter.js";
-import { findWithdrawal, saveWithdrawal } from "../../database/queries/photos.js";
+import { asOnlyWriter } from "../../database/journal/commit.js";
+import { findWithdrawal } from "../../database/queries/photos.js";
 import { photos } from "../../database/tables.js";
 
 const hashOf = (key) => hash("sha256", key);
@@ -16,17 +16,19 @@ export async function refuseIfWithdrawn(db, member, { id }) {
   if (withdrawal?.withdrawnAt) throw new Refusal("withdrawn", { message: "This photo was removed before it arrived." });
 }
 
-export async function keepWithdrawalKey(trx, member, { id, withdrawalKey }) {
-  if (withdrawalKey) await saveWithdrawal(trx, member, id, { keyHash: hashOf(withdrawalKey) });
-}
+/** The row that lets a member take an upload back. */
+export const withdrawalOf = ({ orgId, userId }, { id, withdrawalKey }, fields) => [
+  "photoWithdrawals",
+  { orgId, photoId: id, userId, keyHash: hashOf(withdrawalKey), ...fields },
+];
 
-export const withdrawPhoto = ({ db }, member, { id, withdrawalKey }) =>
-  asOnlyWriter(db, member.orgId, async (trx, version) => {
-    const keyHash = hashOf(withdrawalKey);
-    const photo = await photos.byId(trx, member.orgId, id);
-    if (!photo) return saveWithdrawal(trx, member, id, { keyHash, withdrawnAt: Date.now() });
-    if (photo.createdBy !== member.userId || (await findWithdrawal(trx, member, id))?.keyHash !== keyHash) {
+export const withdrawPhoto = ({ db }, member, request) =>
+  asOnlyWriter(db, member.orgId, async ({ trx, version, now, save }) => {
+    const photo = await photos.byId(trx, member.orgId, request.id);
+    if (!photo) return save(withdrawalOf(member, request, { withdrawnAt: Date.parse(now) }));
+    const kept = photo.createdBy === member.userId && (await findWithdrawal(trx, member, request.id));
+    if (kept?.keyHash !== hashOf(request.withdrawalKey)) {
       throw new Refusal("forbidden", { message: "Only the device that sent a photo can take it back." });
     }
-    if (!photo.deletedAt) await photos.save(trx, [{ ...photo, version, deletedAt: new Date().toISOString() }]);
+    if (!photo.deletedAt) await save(["photos", { ...photo, version, deletedAt: now }]);
   });

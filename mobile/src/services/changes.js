@@ -16,7 +16,7 @@ async function askForPage(client, { unanswered = [], ...position }, signal) {
 
 function joinParts(first, next) {
   const lists = Object.fromEntries(LISTS.map((list) => [list, first[list].concat(next[list])]));
-  return { ...next, ...lists, reset: first.reset, rolledBack: first.rolledBack };
+  return { ...next, ...lists, reset: first.reset, rolledBack: first.rolledBack, journal: first.journal };
 }
 
 /** A large change comes in parts. They are joined here, so that no screen shows half of it. */
@@ -31,6 +31,8 @@ async function withOtherParts(client, request, page, signal) {
 /** The transport that `sync/` is handed, over one organization's client. */
 export const changesTransport = (client) => ({
   push: (body) => client.post("/changes", body),
+  readJournal: (params) => client.get("/journal", { params }),
+  handIn: (body) => client.post("/journal", body),
   pull: async (request) => withOtherParts(client, request, await askForPage(client, request)),
   /** The server answers when there is news, or when the wait is over. */
   async pullWhenChanged(request, signal) {

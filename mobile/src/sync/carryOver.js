@@ -1,3 +1,4 @@
+import { createJournalCopy } from "./journal.js";
 import { prefixOf, storedScopes } from "./keys.js";
 import {
   asUnsentAgain,
@@ -62,6 +63,16 @@ export const addEntries = (device, scope, entries) =>
       await queue.add(fresh.slice(from, from + ADDED_AT_ONCE));
   });
 
+/** Keeps a copy of the journal from elsewhere, and offers it to the server, which may have been restored. */
+export const addBundles = ({ storage, lock }, scope, bundles) =>
+  lock(`${prefixOf(scope)}storage`, async () => {
+    const journal = createJournalCopy(storage, prefixOf(scope));
+    await journal.keep(bundles, { here: Date.now() });
+    await journal.setState({ owed: "now" });
+  });
+
+export const bundlesToCarry = ({ storage }, scope) => createJournalCopy(storage, prefixOf(scope)).all();
+
 /** Queues a photo from elsewhere: the file, then its record. */
 export const addPhoto = (device, scope, record, bytes) =>
   withPhotos(device, scope, async (records, folder) => {
@@ -86,6 +97,7 @@ export const carryPhotos = (device, scope, take) =>
 /** Each part is stored in its new place before it leaves the old, so a move that is cut short is simply repeated. */
 async function move(device, from, to) {
   const { storage, openFolder } = device;
+  await addBundles(device, to, await bundlesToCarry(device, from));
   await addEntries(device, to, await entriesToCarry(device, from));
   await carryPhotos(device, from, async (record, bytes) => {
     await addPhoto(device, to, record, bytes);
@@ -104,13 +116,10 @@ export const carryOver = (device, session) =>
     const gained = [];
     for (const scope of await ownScopes(device.storage, session)) {
       if (isCurrent(scope, session)) continue;
-      const { orgId, userId } = scope;
+      const { orgId } = scope;
       if (session.memberships.some((held) => held.orgId === orgId && held.status === "active")) {
         await move(device, scope, { server: session.server, userId: session.user.id, orgId });
         gained.push(orgId);
-      } else if (userId !== session.user.id) {
-        // All that the lost account did was lost with it, so its owner must be able to see and export that too.
-        await withQueue(device, scope, (queue) => queue.resendAll(queue.epoch()));
       }
     }
     return gained;

@@ -1,5 +1,6 @@
 import { createCache } from "./cache.js";
 import { createExchange } from "./exchange.js";
+import { createJournalCopy } from "./journal.js";
 import { prefixOf } from "./keys.js";
 import { createLoop } from "./loop.js";
 import { createNewsListener } from "./news.js";
@@ -22,6 +23,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   const prefix = prefixOf(scope);
   const queue = createQueue(storage, prefix);
   const cache = createCache(storage, prefix, newId);
+  const journal = createJournalCopy(storage, prefix);
   const listeners = new Set();
   const submittedIds = new Set();
   let stops = 0;
@@ -74,7 +76,7 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     if (online !== snapshot.online || error?.message !== snapshot.error?.message) publish({ online, error });
   }
 
-  const { exchange, awaitNews, isCaughtUp } = createExchange({ queue, cache, transport, clock, write });
+  const { exchange, awaitNews, isCaughtUp } = createExchange({ queue, cache, journal, transport, clock, write });
 
   function syncOnce() {
     const stopsBefore = stops;

@@ -4,14 +4,15 @@ import { createPusher } from "./push.js";
 import { isUnanswered } from "./queue.js";
 
 const RETRY_SET_ASIDE_MS = 30_000;
+const CHARACTERS_PER_HAND_IN = 200_000;
 const STATUSES_THAT_STOP_PULLS = [401, 403, 426, 429];
 
 /**
- * One round with the server: send the queue, then pull until nothing is left. The two never overlap, so a pull
+ * One round with the server: hand in what it has lost, send the queue, then pull. These never overlap, so a pull
  * can name every change whose effect its rows might hold. `write(work)` runs under the storage lock and publishes
  * a new view, unless `work` resolves to false.
  */
-export function createExchange({ queue, cache, transport, clock, write }) {
+export function createExchange({ queue, cache, journal, transport, clock, write }) {
   let setAsideTriedAt = -Infinity;
 
   /** The later of the last answer's commit and the last pull's. */
@@ -19,24 +20,50 @@ export function createExchange({ queue, cache, transport, clock, write }) {
 
   const record = (answer) => write(() => queue.takeAnswer(answer));
   const pusher = createPusher({ queue, transport, clock, latestSeen, record });
-  const puller = createPuller({ queue, cache, transport, clock, write });
+  const puller = createPuller({ queue, cache, journal, transport, clock, write });
 
   function blame(clientId) {
     const failures = (queue.entry(clientId)?.failures ?? 0) + 1;
     return write(() => queue.amend([[clientId, { failures }]]));
   }
 
-  async function exchange(isStopped) {
-    // Release 0.1.0's server would take a change and drop the fields that it does not know.
-    if (!puller.knowsServer() && queue.entries().some(isUnanswered)) await puller.pullPage();
+  async function handInJournal() {
+    const bundles = (await journal.all()).map(({ sealed }) => sealed);
+    let answer;
+    while (bundles.length) {
+      let size = 0;
+      const count = bundles.findIndex(({ length }, at) => (size += length) > CHARACTERS_PER_HAND_IN && at > 0);
+      answer = await transport.handIn({
+        cursor: latestSeen(),
+        bundles: bundles.splice(0, count < 0 ? Infinity : count),
+      });
+      await record({ ...answer, outcomes: [] });
+    }
+    await write(() => journal.setState({ owed: answer?.held ? "held" : undefined }));
+  }
+
+  /** Resolves to null, or to the failure. Nothing new goes until the server has what it lost. */
+  async function send() {
+    try {
+      if ((await journal.state()).owed === "now") await handInJournal();
+    } catch (error) {
+      if (error.code === "reset") return { error };
+      throw error;
+    }
     if (Math.abs(clock.now() - setAsideTriedAt) > RETRY_SET_ASIDE_MS) {
       setAsideTriedAt = clock.now();
       await pusher.retrySetAside();
     }
+    return pusher.sendReady();
+  }
+
+  async function exchange(isStopped) {
+    // Release 0.1.0's server would take a change and drop the fields that it does not know.
+    if (!puller.knowsServer() && queue.entries().some(isUnanswered)) await puller.pullPage();
     let failure = null;
     let progress;
     do {
-      if (!failure || progress === "restored") failure = await pusher.sendReady();
+      if (!failure || progress === "restored") failure = await send();
       if (STATUSES_THAT_STOP_PULLS.includes(failure?.error.status)) break;
       progress = await puller.pullPage();
     } while (progress !== "done" && !isStopped());

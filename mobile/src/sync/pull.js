@@ -1,15 +1,16 @@
 import { clockError } from "@benchstock/domain/clock.js";
 import { requireSameProtocol } from "@benchstock/domain/protocol.js";
 import { laterCursor } from "./cursors.js";
-import { isRefusedHereOnly, isUnanswered, isWaiting } from "./queue.js";
+import { isRefusedHereOnly, isUnanswered } from "./queue.js";
 
 const NOTE_IDLE_PULL_MS = 60_000;
 // More would freeze the screen.
 const RETIRED_AT_ONCE = 200;
 
 /** Brings the server's rows into the cache, and retires the queue's entries that those rows reflect. */
-export function createPuller({ queue, cache, transport, clock, write }) {
+export function createPuller({ queue, cache, journal, transport, clock, write }) {
   let hasAnswered = false;
+  let hasDroppedAnswered = false;
   /** The pages of a fresh copy. The old rows stay on screen until the last page is here. */
   let refill = null;
   /** The answer to a held pull, for the next round to take in place of asking. */
@@ -27,18 +28,46 @@ export function createPuller({ queue, cache, transport, clock, write }) {
     return !isIdle;
   }
 
-  async function retireReflected({ version, lastSync }) {
-    const isReflected = (entry) => !isRefusedHereOnly(entry) && !isWaiting(entry) && entry.outcome?.version <= version;
+  async function retireReflected({ version }) {
+    const isReflected = (entry) => !isRefusedHereOnly(entry) && entry.outcome?.version <= version;
     const reflected = queue.entries().filter(isReflected);
     for (let from = 0; from < reflected.length; from += RETIRED_AT_ONCE) {
-      await queue.retire(reflected.slice(from, from + RETIRED_AT_ONCE), { here: clock.now(), onServer: lastSync.at });
+      await queue.retire(reflected.slice(from, from + RETIRED_AT_ONCE));
     }
     return reflected.length > 0;
+  }
+
+  /** Keeps the next part of the journal, unless the device has yet to get an earlier one. */
+  async function keepJournal({ after, reach, bundles }, { lastSync }) {
+    const kept = await journal.state();
+    if (after > kept.reach || reach <= kept.reach) return;
+    const ownVersions = queue.entries().map(({ outcome }) => outcome?.version);
+    const asKept = ({ from, to, ...bundle }) => ({
+      ...bundle,
+      isOwn: ownVersions.some((at) => at >= from && at <= to),
+    });
+    await journal.keep(bundles.map(asKept), { here: clock.now(), onServer: lastSync.at });
+    await journal.setState({ reach });
+  }
+
+  /** Fetches what the pulls left out of the journal. The queue keeps its changes until the copy has them. */
+  async function fillJournal(page) {
+    let { reach } = await journal.state();
+    if (reach >= page.version) return;
+    while (reach < page.version) {
+      const next = await transport.readJournal({ after: reach, cursor: page.cursor });
+      await write(() => keepJournal(next, page).then(() => false));
+      ({ reach } = next);
+    }
+    await write(() => retireReflected(page));
   }
 
   async function storePage(page) {
     // Noted before the rows: a crash can leave them without their cursor, and a rollback must still be noticed.
     await queue.takeAnswer({ ...page, commit: laterCursor(page.commit ?? queue.commit(), page.cursor) });
+    if (page.journal) await keepJournal(page.journal, page);
+    if (!hasDroppedAnswered) await queue.dropAnswered();
+    hasDroppedAnswered = true;
     let isNews = page.outcomes.length > 0;
     if (refill && page.more) return isNews;
     const pages = refill ?? [page];
@@ -48,20 +77,14 @@ export function createPuller({ queue, cache, transport, clock, write }) {
     }
     for (const each of pages) isNews = (await storeRows(each)) || isNews;
     if (page.more) return isNews;
-    const hasRetired = await retireReflected(page);
+    const { reach, owed } = await journal.state();
+    if (owed === "held" && !page.organization.heldChanges) await journal.setState({ owed: "now" });
+    const hasRetired = reach >= page.version && (await retireReflected(page));
     if (isNews) await cache.compact();
     return isNews || hasRetired;
   }
 
-  /** The changes whose outcomes are wanted: the unanswered, and those that waited and whose reviews have closed. */
-  function awaitedIds() {
-    const hasClosed = ({ outcome }) => !!cache.tables().rows.reviews.get(outcome.reviewId)?.deletedAt;
-    const isAwaited = (entry) => isUnanswered(entry) || (isWaiting(entry) && hasClosed(entry));
-    return queue
-      .entries()
-      .filter(isAwaited)
-      .map(({ change }) => change.clientId);
-  }
+  const unansweredIds = () => queue.entries().flatMap((entry) => (isUnanswered(entry) ? entry.change.clientId : []));
 
   const nextCursor = () => (refill ? refill.at(-1) : cache.position())?.cursor;
 
@@ -89,7 +112,7 @@ export function createPuller({ queue, cache, transport, clock, write }) {
   /** Resolves to "restored", "more" or "done". */
   async function pullPage() {
     if (cache.isOutdated()) refill ??= [];
-    const unanswered = awaitedIds();
+    const unanswered = unansweredIds();
     // A held pull named no change, so its rows could hold the effect of one whose answer was lost.
     const ready = held?.since === nextCursor() && !unanswered.length && held?.page;
     held = null;
@@ -98,23 +121,28 @@ export function createPuller({ queue, cache, transport, clock, write }) {
       refill = null;
       await write(async () => {
         await cache.clear();
+        await journal.beginEra();
         await queue.resendAll(page.epoch);
       });
       return "restored";
     }
-    if (page.reset) refill = [];
+    // A photo's row can come back without its file, and under the version that the cache already has.
+    const hasLostPhotos =
+      !refill && cache.position() && page.organization.photosLostAt !== cache.position().organization?.photosLostAt;
+    if (page.reset || hasLostPhotos) refill = [];
+    if (hasLostPhotos && !page.reset) return "more";
     refill?.push(page);
     await write(() => storePage(page));
-    const named = new Set(unanswered);
-    const hasNewlyClosed = awaitedIds().some((id) => !named.has(id) && isWaiting(queue.entry(id)));
-    return page.more || hasNewlyClosed ? "more" : "done";
+    if (page.more) return "more";
+    await fillJournal(page);
+    return "done";
   }
 
   return {
     pullPage,
     awaitNews,
     /** Whether the device has read to the end, and waits for no outcome. */
-    isCaughtUp: () => !!cache.position()?.complete && !refill && !awaitedIds().length,
+    isCaughtUp: () => !!cache.position()?.complete && !refill && !unansweredIds().length,
     /** Whether the server is known to speak this app's protocol. */
     knowsServer: () => hasAnswered || (!!cache.position() && !cache.isOutdated()),
   };

@@ -25,10 +25,7 @@ export function setAsideIds(entries) {
   return ids;
 }
 
-const asSent = ({ change, refusedAs, resent, place, lastSync, isServerTime }) => ({
-  ...change,
-  ...{ refusedAs, resent, place, lastSync, isServerTime },
-});
+const asSent = ({ change, refusedAs, lastSync, isServerTime }) => ({ ...change, refusedAs, lastSync, isServerTime });
 
 /**
  * Sends the queue in order. `record(answer)` stores the outcomes in an answer, and the server takes nothing

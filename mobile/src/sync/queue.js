@@ -1,12 +1,7 @@
 import { upgradeEntry } from "./upgrade.js";
 
-const KEEP_ANSWERED_MS = 30 * 24 * 3600 * 1000;
-const ANSWERED_PER_KEY = 50;
-
 export const isAccepted = ({ outcome }) => outcome?.status < 300;
 export const isUnanswered = ({ outcome }) => !outcome;
-/** The server holds it after a restore, and tries it again by itself. */
-export const isWaiting = ({ outcome }) => !!outcome?.waits;
 /** A refusal that the server opened no review for exists only on this device, so it stays until a person clears it. */
 export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry) && !entry.outcome.reviewId;
 
@@ -14,16 +9,14 @@ export const isRefusedHereOnly = (entry) => !!entry.outcome && !isAccepted(entry
 // outranks a withdrawal that came too late.
 const forResending = ({ outcome, ...entry }) => ({
   ...entry,
-  refusedAs: outcome ? (outcome.waits ? undefined : outcome.code) : entry.refusedAs,
-  place: outcome?.place ?? entry.place,
-  resent: true,
+  refusedAs: outcome ? outcome.code : entry.refusedAs,
 });
 
 /**
  * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
  *
- * An entry is `{seq, change, subjects, lastSync?, isServerTime?, outcome?, failures?, refusedAs?, resent?, place?}`; `subjects` names what the change is
- * about, for when the cache is gone.
+ * An entry is `{seq, change, subjects, lastSync?, isServerTime?, outcome?, failures?, refusedAs?}`; `subjects` names
+ * what the change is about, for when the cache is gone.
  */
 export function createQueue(storage, prefix) {
   const entryPrefix = `${prefix}queue/`;
@@ -111,63 +104,36 @@ export function createQueue(storage, prefix) {
     );
   }
 
-  const readAnswered = async (key) => JSON.parse(await storage.get(key)) ?? { entries: {} };
-
-  /** Either clock may be wrong, so both must say that the time is up. */
-  async function dropExpired(now) {
-    for (const key of (await storage.keys(answeredPrefix)).sort()) {
-      const { retiredAt, retiredOnServerAt = retiredAt } = await readAnswered(key);
-      if (Math.min(Math.abs(now.here - retiredAt), now.onServer - retiredOnServerAt) < KEEP_ANSWERED_MS) return;
-      await storage.removeMany([key]);
-    }
-  }
-
-  /** Moves entries that the cache now reflects out of the queue. They are kept in case the server is restored. */
-  async function retire(done, now) {
-    const answeredKeyOf = ({ seq }) => answeredPrefix + String(Math.floor(seq / ANSWERED_PER_KEY)).padStart(9, "0");
-    const records = new Map();
-    for (const entry of done) {
-      const key = answeredKeyOf(entry);
-      if (!records.has(key))
-        records.set(key, { ...(await readAnswered(key)), retiredAt: now.here, retiredOnServerAt: now.onServer });
-      records.get(key).entries[entry.change.clientId] = entry;
-    }
-    await storage.setMany([...records].map(([key, record]) => [key, JSON.stringify(record)]));
+  /** Takes out the entries that the cache and the journal's copy now hold. */
+  async function retire(done) {
     await writeMeta({ retiredSeq: Math.max(meta.retiredSeq, done.at(-1).seq) });
     await remove(done);
-    await dropExpired(now);
   }
 
-  const answeredForResending = async (key) =>
-    Object.values((await readAnswered(key)).entries)
-      .map(upgradeEntry)
-      .map(forResending);
+  /** Every entry as it is sent to a server that may have lost it, with those that release 0.2.0 kept once answered. */
+  async function copyForResending() {
+    const texts = await storage.getMany(await storage.keys(answeredPrefix));
+    const answered = texts.flatMap((text) => Object.values(JSON.parse(text).entries)).map(upgradeEntry);
+    return [...answered.filter((entry) => !stored.has(keyOf(entry))), ...entries]
+      .map((entry) => (isRefusedHereOnly(entry) ? entry : forResending(entry)))
+      .sort((a, b) => a.seq - b.seq);
+  }
+
+  const dropAnswered = async () => storage.removeMany(await storage.keys(answeredPrefix));
 
   /** After a restore, the server may have forgotten any answer that it gave. The epoch is written last. */
   async function resendAll(epoch) {
-    await save(entries.filter((entry) => !isRefusedHereOnly(entry)).map(forResending));
-    for (const key of await storage.keys(answeredPrefix)) {
-      await save(await answeredForResending(key));
-      await storage.removeMany([key]);
-    }
+    await save(await copyForResending());
+    await dropAnswered();
     await writeMeta({ epoch, commit: null, upload: null });
   }
 
-  /** Every entry, the answered ones too, to be queued at an address where the server may have been restored. */
-  async function copyForResending() {
-    const copies = entries.map((entry) => (isRefusedHereOnly(entry) ? entry : forResending(entry)));
-    for (const key of await storage.keys(answeredPrefix)) {
-      copies.push(...(await answeredForResending(key)).filter((entry) => !stored.has(keyOf(entry))));
-    }
-    return copies.sort((a, b) => a.seq - b.seq);
-  }
-
-  /** Takes `[clientId, fields]` pairs, and leaves alone any entry that has its last answer. */
+  /** Takes `[clientId, fields]` pairs, and leaves alone any entry that has its answer. */
   const amend = (amendments) =>
     save(
       amendments.flatMap(([clientId, fields]) => {
         const entry = stored.get(entryPrefix + clientId)?.entry;
-        return entry && (isUnanswered(entry) || isWaiting(entry)) ? [{ ...entry, ...fields }] : [];
+        return entry && isUnanswered(entry) ? [{ ...entry, ...fields }] : [];
       }),
     );
 
@@ -183,6 +149,7 @@ export function createQueue(storage, prefix) {
     remove,
     retire,
     resendAll,
+    dropAnswered,
     copyForResending,
     entries: () => entries,
     entry: (clientId) => stored.get(entryPrefix + clientId)?.entry,

@@ -2,10 +2,11 @@ import { carryOver } from "@benchstock/domain/carriedOver.js";
 import { isLent } from "@benchstock/domain/items.js";
 import { RECORDS } from "@benchstock/domain/records.js";
 
-// What release 0.1.0 stored is brought up to date as it is read.
+// What an earlier release stored is brought up to date as it is read.
 
-/** An entry named one `item`, and now has `subjects`. */
+/** In 0.1.0 an entry named one `item`. In 0.2.0 its outcome could be to wait, which was not yet an answer. */
 export function upgradeEntry({ item, ...entry }) {
+  if (entry.outcome?.waits) delete entry.outcome;
   if (!item) return entry;
   const { id, ...names } = item;
   return { ...entry, subjects: [{ itemId: id, ...names }] };

@@ -2,6 +2,8 @@ import { isoTime } from "@benchstock/domain/clock.js";
 import { oldestFirst } from "@benchstock/domain/custody.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { canSeeReview } from "@benchstock/domain/permissions.js";
+import { printedSeal } from "@benchstock/domain/seal.js";
+import { markOf } from "./cursors.js";
 import { createItemFinder } from "./itemSearch.js";
 import { setAsideIds } from "./push.js";
 import { isRefusedHereOnly, isUnanswered } from "./queue.js";
@@ -39,6 +41,8 @@ export function createView({ tables, position, entries, overlay, loaded, clock }
     /** The membership as of the last pull, with `displayName`. */
     actor,
     organization: position?.organization ?? null,
+    /** The ledger's mark at the last pull, as it is printed. */
+    seal: printedSeal(markOf(position?.cursor)),
     /** Changes whenever the cache is built anew, as after a restore. */
     generation: position?.generation ?? null,
     /** `{at, error}`: the server's time at the last pull, and what this device's clock lacked of it. */

@@ -1,6 +1,15 @@
 import { idSchema } from "@benchstock/domain/text.js";
 import * as v from "valibot";
-import { addEntries, addPhoto, carryPhotos, entriesToCarry, isOwnWork, ownScopes } from "./carryOver.js";
+import {
+  addBundles,
+  addEntries,
+  addPhoto,
+  bundlesToCarry,
+  carryPhotos,
+  entriesToCarry,
+  isOwnWork,
+  ownScopes,
+} from "./carryOver.js";
 
 // A browser keeps each address's storage to itself, so there a file carries work to the server's new address.
 
@@ -14,9 +23,15 @@ const photoSchema = v.object({
   record: v.looseObject({ id: idSchema, itemId: idSchema, takenAt: v.number() }),
   jpeg: v.string(),
 });
+const bundleSchema = v.object({ madeAt: v.number(), sealed: v.string(), isOwn: v.boolean(), era: v.number() });
 const workSchema = v.object({
-  ...{ server: v.string(), userId: idSchema, orgId: idSchema, email: v.string() },
-  ...{ entries: v.array(entrySchema), photos: v.array(photoSchema) },
+  server: v.string(),
+  userId: idSchema,
+  orgId: idSchema,
+  email: v.string(),
+  entries: v.array(entrySchema),
+  photos: v.array(photoSchema),
+  bundles: v.optional(v.array(bundleSchema), []),
 });
 const fileSchema = v.object({ format: v.literal(FORMAT), work: v.array(workSchema) });
 
@@ -29,7 +44,8 @@ export async function packWork(device, session) {
   for (const scope of await ownScopes(device.storage, session)) {
     const photos = [];
     await carryPhotos(device, scope, (record, bytes) => bytes && photos.push({ record, jpeg: toBase64(bytes) }));
-    work.push({ ...scope, email: session.user.email, entries: await entriesToCarry(device, scope), photos });
+    const [entries, bundles] = [await entriesToCarry(device, scope), await bundlesToCarry(device, scope)];
+    work.push({ ...scope, email: session.user.email, entries, photos, bundles });
   }
   return JSON.stringify({ format: FORMAT, work });
 }
@@ -52,8 +68,9 @@ export async function unpackWork(device, session, text) {
   const work = readWork(text);
   if (!work) return { problem: "unreadable" };
   if (!work.every((one) => isOwnWork(one, session))) return { problem: "notYours" };
-  for (const { orgId, entries, photos } of work) {
+  for (const { orgId, entries, photos, bundles } of work) {
     const scope = { server: session.server, userId: session.user.id, orgId };
+    await addBundles(device, scope, bundles);
     await addEntries(device, scope, entries);
     for (const { record, bytes } of photos) await addPhoto(device, scope, record, bytes);
   }

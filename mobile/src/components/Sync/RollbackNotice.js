@@ -1,21 +1,46 @@
+import { can, canSomewhere } from "@benchstock/domain/permissions.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { goOnPastGap } from "../../actions/backups";
 import { useView } from "../../hooks/useSnapshot";
 import { formatDateTime } from "../../utils/dates";
-import { Notice } from "../Common";
+import { Button, ConfirmDialog, Notice } from "../Common";
 
 const SHOWN_FOR_MS = 7 * 24 * 3600 * 1000;
 
-/** Tells admins, who alone are sent the time, that the database was put back to an earlier copy. */
+function HeldChanges({ count, isAdmin }) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Notice tone="caution" title={t("recovery.held.title", { count })} message={t("recovery.held.message")} />
+      {isAdmin && <Button variant="plain" label={t("recovery.held.goOn")} onPress={() => setAsking(true)} />}
+      <ConfirmDialog
+        visible={isAsking}
+        title={t("recovery.held.question")}
+        message={t("recovery.held.consequence")}
+        confirmLabel={t("recovery.held.confirm")}
+        onConfirm={() => goOnPastGap().then(() => setAsking(false))}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+/** Tells leads of changes that wait for a gap to be filled, and admins, who alone are sent the time, of a rollback. */
 export function RollbackNotice() {
   const { t } = useTranslation();
-  const view = useView();
-  const noticedAt = view.organization?.rolledBackAt;
-  if (!noticedAt || Date.parse(view.now()) - Date.parse(noticedAt) > SHOWN_FOR_MS) return null;
+  const { organization, actor, now } = useView();
+  const { heldChanges, rolledBackAt } = organization ?? {};
+  if (heldChanges && canSomewhere(actor, "settleReviews")) {
+    return <HeldChanges count={heldChanges} isAdmin={can(actor, "administer")} />;
+  }
+  if (!rolledBackAt || Date.parse(now()) - Date.parse(rolledBackAt) > SHOWN_FOR_MS) return null;
   return (
     <Notice
       tone="caution"
       title={t("recovery.rolledBack.title")}
-      message={t("recovery.rolledBack.message", { time: formatDateTime(noticedAt) })}
+      message={t("recovery.rolledBack.message", { time: formatDateTime(rolledBackAt) })}
     />
   );
 }

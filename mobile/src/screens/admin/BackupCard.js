@@ -4,14 +4,25 @@ import { Card, Fact, Notice, Text } from "../../components/Common";
 import { formatDateTime } from "../../utils/dates";
 import { useServerData } from "./useServerData";
 
+const USUAL_DELAY_SECONDS = 5;
+
 export function BackupCard() {
   const { t } = useTranslation();
   const { data } = useServerData(loadBackupStatus);
   if (!data) return null;
-  const { lastGoodAt, problem, sharesDisk } = data;
+  const { lastGoodAt, problem, sharesDisk, secondsBehind } = data;
+  const isBehind = secondsBehind > USUAL_DELAY_SECONDS;
   return (
     <Card title={t("backups.title")}>
       <Fact label={t("backups.lastGood")}>{lastGoodAt ? formatDateTime(lastGoodAt) : t("backups.none")}</Fact>
+      {!!lastGoodAt && (
+        <Fact label={t("backups.since")}>
+          {isBehind ? t("backups.behind", { count: Math.ceil(secondsBehind / 60) }) : t("backups.copied")}
+        </Fact>
+      )}
+      {!!lastGoodAt && isBehind && (
+        <Notice tone="bad" message={`${t("backups.notCopying")} ${t("backups.tellOperator")}`} />
+      )}
       <Text tone="quiet">{t("backups.schedule")}</Text>
       {!!problem && (
         <Notice

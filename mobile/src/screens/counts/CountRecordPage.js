@@ -31,7 +31,7 @@ export function CountRecordPage({ view, countId, count: held }) {
   const membership = useMembership();
   const isOffline = useIsOffline();
   const { count, lines, load } = useRecord(view, countId, held);
-  const paper = useAction((output) => output(countHtml(count, inBinOrder(lines), membership)));
+  const paper = useAction((output) => output(countHtml(count, inBinOrder(lines), membership, view.seal)));
   const problem = isOffline ? (
     <Notice icon="cloud-off" message={t("counts.onServer")} />
   ) : (

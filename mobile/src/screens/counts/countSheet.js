@@ -42,7 +42,7 @@ function withSerials(line) {
 }
 
 /** A finished count as a printable page. `lines` are in their order. */
-export function countHtml(count, lines, membership) {
+export function countHtml(count, lines, membership, seal) {
   const [counted, uncounted] = [true, false].map((is) => lines.filter((line) => (line.counted !== null) === is));
   const differing = counted.filter(differs);
   const loans = lines.flatMap((line) =>
@@ -90,6 +90,7 @@ export function countHtml(count, lines, membership) {
       ...factsOfCount(count).map((fact) => fact.join(": ")),
       ...(count.pending ? [i18n.t("counts.notSent")] : []),
     ],
+    seal,
     tables: [differences, ...others.filter(({ rows }) => rows.length)],
   });
 }

@@ -6,7 +6,6 @@ import { prefixOf, storedScopes } from "../keys.js";
  * A record is `{id, itemId, transactionId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?}`, with:
  *
  * - `interrupted`, if it was never confirmed and waits for a person's word;
- * - `behind: {ids, at?}`, the photos that leave it no room, and since when a restore has lost some of them;
  * - `withdrawalKey`, from before its first upload;
  * - `sent: {at, generation, isBackedUp?}`, or `wasSent` while it is being sent again;
  * - `removed: {at, toldIn?, toldOf?}`: the generation in which the server was told, and the version of its row then.

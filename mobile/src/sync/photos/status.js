@@ -32,14 +32,17 @@ function followItem({ itemId }, view) {
   return review ? waitingFor("review", { reviewId: review.id }) : failedBy("noItem");
 }
 
-/** The photos that had the room before a restore. They keep it while their own devices may yet send them again. */
-export const lostSiblingIds = ({ behind }, view) => behind?.ids.filter((id) => !view.state.photo(id)) ?? [];
+/** A photo's row, unless it has come back from the journal without its file. */
+export function uploadedRow(view, id) {
+  const row = view.state.photo(id);
+  return row?.uploadState === "pending" && !row.deletedAt ? undefined : row;
+}
 
-export function siblingIds(photo, view) {
+function hasRoom(photo, view) {
   // A correction may have taken the transaction to another item.
   const { itemId } = view.state.transaction(photo.transactionId) ?? photo;
-  const present = view.photosOf(itemId).filter((other) => haveSameParent(other, photo));
-  return [...present.map(({ id }) => id), ...lostSiblingIds(photo, view)];
+  const others = view.photosOf(itemId).filter((other) => other.id !== photo.id && haveSameParent(other, photo));
+  return others.length < photoLimitOf(photo);
 }
 
 /** What the server's answer depended on. A refusal is tried again when any of it changes. */
@@ -52,7 +55,7 @@ export function circumstancesOf({ itemId, transactionId }, view) {
 
 /** Whether the server confirmed this photo and, rebuilt from a backup, no longer has it. */
 export const isLostByServer = ({ id, sent }, view) =>
-  !!sent && view.complete && sent.generation !== view.generation && !view.state.photo(id);
+  !!sent && view.complete && sent.generation !== view.generation && !uploadedRow(view, id);
 
 /**
  * A record with where it stands now: its `state` (pending, failed or uploaded), the `reason`, whether it is `ready` to
@@ -60,12 +63,12 @@ export const isLostByServer = ({ id, sent }, view) =>
  */
 export function withStatus(record, { view, online, error }) {
   const photo = { ...record, ...(record.transactionId ? followTransaction : followItem)(record, view) };
-  if (view.state.photo(record.id) || (record.sent && !isLostByServer(record, view))) {
+  if (uploadedRow(view, record.id) || (record.sent && !isLostByServer(record, view))) {
     return { ...photo, state: "uploaded", reason: undefined, reviewId: undefined };
   }
   if (photo.state) return photo;
   if (record.interrupted) return { ...photo, ...failedBy("interrupted") };
-  if (siblingIds(photo, view).length >= photoLimitOf(photo)) return { ...photo, ...failedBy("noRoom") };
+  if (!hasRoom(photo, view)) return { ...photo, ...failedBy("noRoom") };
   if (record.refusal?.circumstances === circumstancesOf(photo, view)) {
     return { ...photo, ...failedBy(record.refusal.reason), message: record.refusal.message };
   }

@@ -1,12 +1,11 @@
 import { asAttachedTo, asUnsentAgain, isLastResort, isUnsent } from "./records.js";
-import { isLostByServer, lostSiblingIds, siblingIds, withStatus } from "./status.js";
+import { isLostByServer, uploadedRow, withStatus } from "./status.js";
 
 const HOUR_MS = 3600 * 1000;
 const DAY_MS = 24 * HOUR_MS;
 const KEEP_SETTLED_MS = 30 * DAY_MS;
-// The server backs up hourly, and an admin is told when that fails.
+// The server backs a photo up within seconds, and an admin is told when that fails.
 const BACKED_UP_AFTER_MS = DAY_MS;
-const WAIT_FOR_LOST_SIBLINGS_MS = DAY_MS;
 // A device's clock may be wrong by years, so its latest records stay whatever their age. The cache holds about as many.
 const ALWAYS_KEPT = 300;
 // A file with no record is a draft, whose form may still be open in another tab.
@@ -17,7 +16,7 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
   const view = () => engine.snapshot().view;
   const ageOf = ({ at }) => Math.abs(clock.now() - at);
 
-  async function markSent({ failures, fault, refusal, behind, wasSent, ...record }, row, generation) {
+  async function markSent({ failures, fault, refusal, wasSent, ...record }, row, generation) {
     await library.keep(record.id, await folder.read(record.id));
     await records.save([{ ...asAttachedTo(record, row), sent: { at: clock.now(), generation } }]);
     await folder.remove(record.id);
@@ -29,19 +28,8 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
     await records.save([asUnsentAgain(record)]);
   }
 
-  /** The `behind` that a record should now have. */
-  function nextBehind(photo) {
-    const { behind } = photo;
-    if (!view().complete) return behind;
-    if (!lostSiblingIds(photo, view()).length) {
-      return photo.reason === "noRoom" ? { ids: siblingIds(photo, view()).sort() } : undefined;
-    }
-    if (!behind.at) return { ...behind, at: clock.now() };
-    return ageOf(behind) > WAIT_FOR_LOST_SIBLINGS_MS ? undefined : behind;
-  }
-
   async function followUnsent(record) {
-    const row = view().state.photo(record.id);
+    const row = uploadedRow(view(), record.id);
     if (row) return markSent(record, row, view().generation);
     const photo = withStatus(record, engine.snapshot());
     // An uploaded photo goes with its item, once the server has agreed to the deletion.
@@ -49,8 +37,7 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
     if (record.wasSent && isItemGone) return discard([record.id]);
     // The end of a quota's day shows in no row.
     const hasExpired = record.refusal?.reason === "quota" && ageOf(record.refusal) > HOUR_MS;
-    const next = { ...record, behind: nextBehind(photo), ...(hasExpired && { refusal: undefined }) };
-    if (JSON.stringify(next) !== JSON.stringify(record)) await records.save([next]);
+    if (hasExpired) await records.save([{ ...record, refusal: undefined }]);
   }
 
   async function followSent(record) {

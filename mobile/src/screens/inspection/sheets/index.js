@@ -24,6 +24,7 @@ export function sheetHtml(name, { view, section, membership, syncedAt, now }) {
       ),
       open.summary,
     ],
+    seal: view.seal,
     tables: [
       { ...table, caption: i18n.t(`inspection.sheets.${name}.lines`, { count: table.rows.length }) },
       ...(open.table.rows.length ? [open.table] : []),

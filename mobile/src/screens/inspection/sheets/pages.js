@@ -43,10 +43,11 @@ function signatureHtml(signed) {
 }
 
 /**
- * A document whose every page has the title, the `facts`, its number and a line to sign on. `signed` fills that in,
+ * A document whose every page has the title, the `facts`, the ledger's `seal`, its number and a line to sign on. `signed` fills that in,
  * from `{name, path, date}`.
  */
-export function pagesHtml({ title, facts, tables, signed }) {
+export function pagesHtml({ title, facts: given, seal, tables, signed }) {
+  const facts = seal ? [...given, i18n.t("inspection.page.seal", { seal })] : given;
   const signature = signatureHtml(signed);
   const pages = paginate(facts, tables).map((parts, at, { length }) => {
     const number = element("p", i18n.t("inspection.page.number", { page: at + 1, pages: length }));

@@ -1,0 +1,118 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import { inTransaction } from "../../database/connection.js";
+import * as stored from "../../database/journal/entries.js";
+import { copierStateOf, installationIdOf, replaceValue } from "../../database/queries/installation.js";
+import { sharedPhotosIn } from "../backups/folder.js";
+import { NoRoom, spareBytes } from "../backups/room.js";
+import { createPhotoStore, keysOfPhoto } from "../photos/store.js";
+import { catchUp } from "./catchUp.js";
+import { noteRollback } from "./devices.js";
+import { appendEntries, journalFolderIn, readEntries } from "./files.js";
+
+const LOOK_EVERY_MS = 300;
+const TURN_LASTS_MS = 2000;
+
+const photosIn = ({ body }) =>
+  body.includes('["photos",') ? JSON.parse(body).rows.flatMap(([table, row]) => (table === "photos" ? row : [])) : [];
+
+/** A replayed photo's files are fetched from the backups, if they are not in the store. */
+export const fetchingFilesFrom = (backedUp, store) => async (storageKey) => {
+  for (const key of Object.values(keysOfPhoto({ storageKey }))) {
+    if (await store.exists(key)) continue;
+    const bytes = await backedUp.read(key);
+    if (!bytes) return false;
+    await store.put(key, bytes);
+  }
+  return true;
+};
+
+/**
+ * Copies new entries and their photos into BACKUP_DIR, apart from any request. The first backup makes the journal's
+ * folder, so nothing is written where a disk should be and is not. The processes take turns through one row:
+ * `{holder, heldAt, file}`, with the number of the file that the next entry goes to or after.
+ */
+export function createCopier({ db, settings, log, photoStore }) {
+  const holder = randomUUID();
+  const backedUp = createPhotoStore(sharedPhotosIn(settings.backupDir));
+  const folderNow = async () => journalFolderIn(settings.backupDir, await installationIdOf(db));
+  let [timer, copying, lastFault, isStopped] = [];
+  let copyingPhotos = Promise.resolve();
+
+  async function takeTurn() {
+    const { text, ...state } = await copierStateOf(db);
+    if (Math.abs(Date.now() - state.heldAt) < TURN_LASTS_MS) return state.holder === holder && { text, ...state };
+    const taken = { ...state, holder, heldAt: Date.now() };
+    const isTaken = await inTransaction(db, (trx) => replaceValue(trx, "copier", text, JSON.stringify(taken)));
+    return isTaken && { ...taken, text: JSON.stringify(taken) };
+  }
+
+  // A photo that fails here is copied by the next backup.
+  async function copyPhoto({ storageKey }) {
+    await fetchingFilesFrom(
+      photoStore,
+      backedUp,
+    )(storageKey).catch((err) => log.warn({ err }, "a photo was not copied"));
+  }
+
+  /** Resolves to whether it found anything to copy. */
+  async function copyNext() {
+    if (!(await stored.journalsToCopy(db)).length) return false;
+    const folder = await folderNow();
+    if (spareBytes(await fs.statfs(folder)) < 0) throw new NoRoom(folder);
+    const turn = await takeTurn();
+    if (!turn) return false;
+    const [journals, entries] = [await stored.journalsToCopy(db), []];
+    for (const journal of journals) {
+      const upTo = Math.min(journal.version, journal.copied + 10 * stored.VERSIONS_PER_READ);
+      const found = await stored.entriesBetween(db, journal.orgId, journal.copied, upTo);
+      for (const entry of found) if (entry.body) entries.push(entry);
+      Object.assign(journal, { copied: upTo, isDone: upTo === journal.version });
+    }
+    const file = await appendEntries(folder, entries, turn.file);
+    for (const photo of entries.flatMap(photosIn)) copyingPhotos = copyingPhotos.then(() => copyPhoto(photo));
+    await inTransaction(db, async (trx) => {
+      await stored.progress.save(trx, journals);
+      await replaceValue(trx, "copier", turn.text, JSON.stringify({ holder, heldAt: Date.now(), file }));
+    });
+    return journals.some(({ isDone }) => !isDone);
+  }
+
+  async function copyAll() {
+    try {
+      while (await copyNext());
+      lastFault = undefined;
+    } catch (error) {
+      if (error.message !== lastFault) log.warn({ err: error }, "the journal is not being copied to BACKUP_DIR");
+      lastFault = error.message;
+    }
+  }
+
+  const copy = () => (copying = Promise.resolve(copying).then(copyAll));
+
+  function lookSoon() {
+    if (!isStopped) timer = setTimeout(() => copy().then(lookSoon), LOOK_EVERY_MS);
+  }
+
+  return {
+    /** Resolves once all that can be copied has been. */
+    copy: () => copy().then(() => copyingPhotos),
+    start: lookSoon,
+    async stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      if (timer) await this.copy();
+    },
+
+    /** A database that was put back by hand gets what the folder has and it lacks, before it takes any write. */
+    async recover() {
+      const [folder, { file }] = [await folderNow(), await copierStateOf(db)];
+      const hasFile = fetchingFilesFrom(backedUp, photoStore);
+      const { orgIds } = await catchUp({ db, log }, () => readEntries(folder, file), { hasFile });
+      for (const orgId of orgIds) await noteRollback({ db, log }, orgId);
+    },
+
+    /** When the oldest write of an organization's that the folder lacks was made. Undefined if it lacks none. */
+    behindSince: (orgId) => stored.oldestUncopied(db, orgId),
+  };
+}
