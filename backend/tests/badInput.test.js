@@ -29,8 +29,7 @@ afterEach(() => backend.close());
 
 /** What a refused request may not change. Tries are counted, and a refused change is committed with its outcome. */
 function records(contents, status) {
-  const { limits, outcomes, journal, writeTimes, reviews, organizations, syncJobs, catalogState, ...rest } =
-    contents;
+  const { limits, outcomes, journal, writeTimes, reviews, organizations, syncJobs, catalogState, ...rest } = contents;
   const uncounted = organizations.map(({ version, ...organization }) => organization);
   return JSON.stringify([rest, uncounted, UNREADABLE.includes(status) && reviews]);
 }

@@ -97,6 +97,8 @@ test("reading a row that was not declared throws, and never looks like a missing
 test.each(Object.values(RECORDS))("$list has a table that answers each of its look-ups", async ({ list, lookUps }) => {
   for (const columns of [["id"], ...Object.values(lookUps ?? {}).map(Object.keys)]) {
     const values = columns.map(() => "none");
-    expect(await TABLE_OF_LIST[list].whereAny(backend.services.db, unit.organization.id, columns, [values])).toEqual([]);
+    expect(await TABLE_OF_LIST[list].whereAny(backend.services.db, unit.organization.id, columns, [values])).toEqual(
+      [],
+    );
   }
 });

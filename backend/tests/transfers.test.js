@@ -12,7 +12,11 @@ beforeEach(async () => {
 });
 
 const transfer = (item, what, to = b) =>
-  change("transfer", { itemId: item.id, toSectionId: to.id, ...(what.id ? { serialId: what.id } : { quantity: what }) });
+  change("transfer", {
+    itemId: item.id,
+    toSectionId: to.id,
+    ...(what.id ? { serialId: what.id } : { quantity: what }),
+  });
 const itemsIn = async ({ id }) => (await lead.get(`/items?section=${id}`)).body.items;
 
 test("part of a quantity joins the same stock in the other section, as two linked lines, once", async () => {
@@ -59,7 +63,10 @@ test("a serial moves with its number, unless it is out or the other item has tha
   await lead.post("/transactions", issue(meter, second)).expect(201);
   const { body } = await lead.post("/changes", { changes: [first, second, third].map((s) => transfer(meter, s)) });
   expect(body.results.map(({ code }) => code)).toEqual([undefined, "serial_unavailable", "duplicate_serial"]);
-  expect(await unit.readItem(there)).toMatchObject({ quantity: 2, serials: [{ id: first.id }, { serialNumber: "s3" }] });
+  expect(await unit.readItem(there)).toMatchObject({
+    quantity: 2,
+    serials: [{ id: first.id }, { serialNumber: "s3" }],
+  });
   expect((await unit.readItem(meter)).quantity).toBe(1);
 });
 
@@ -78,7 +85,7 @@ test("the ledger's pages neither skip nor repeat a line of one change", async ()
   const source = await unit.addItem({ quantity: 5 });
   await lead.post("/changes", { changes: [transfer(source, 1), transfer(source, 2)] });
   const deltas = [];
-  for (let after = ""; after !== null; ) {
+  for (let after = ""; after !== null;) {
     const { transactions, next } = (await lead.get(`/transactions?limit=1&after=${after}`)).body;
     deltas.push(transactions[0].delta);
     after = next;

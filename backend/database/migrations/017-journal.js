@@ -30,6 +30,11 @@ async function sealLedger(db, { id: orgId, version, createdAt: madeAt }) {
   await query(db, "replace into commitMarks values (?, ?, 'ended')", [orgId, version + 1]);
 }
 
+export async function sealLedgers(db) {
+  await db.deleteFrom("journal").execute();
+  for (const organization of await query(db, "select * from organizations", [])) await sealLedger(db, organization);
+}
+
 /** A resent change that still waits for its turn becomes an ordinary review. */
 async function endWaiting(db) {
   if (!(await allTables(db)).includes("waitingChanges")) return;
@@ -66,7 +71,5 @@ export async function up(db) {
   await dropColumns(db, "outcomes", ["place"]);
   await dropColumns(db, "edits", ["decidedAt"]);
   for (const table of ["sections", "items", "people", "counts"]) await dropColumns(db, table, ["lastChange"]);
-
-  await db.deleteFrom("journal").execute();
-  for (const organization of await query(db, "select * from organizations", [])) await sealLedger(db, organization);
+  await sealLedgers(db);
 }

@@ -25,7 +25,7 @@ const made = () => backupsIn(place.backupDir);
 const sharedPhotos = () => fs.readdirSync(place.backupDir, { recursive: true }).filter((name) => name.endsWith(".jpg"));
 const backUpNow = ({ services }) => makeAutomaticBackup(services.db, place.settings, {});
 
-test("two processes make one backup between them: hourly after an issue, and in minutes after a removal", async () => {
+test("two processes make one backup between them: hourly if anything has changed", async () => {
   const [one, two] = [await place.open(), await place.open()];
   async function backupsAfter(seconds) {
     pass(seconds);
@@ -47,7 +47,12 @@ test("two processes make one backup between them: hourly after an issue, and in 
   expect(await backupsAfter(0)).toBe(3);
 
   const lastGoodAt = new Date(made()[0].madeAt).toISOString();
-  expect((await admin.get("/backups")).body).toEqual({ lastGoodAt, problem: null, sharesDisk: true });
+  expect((await admin.get("/backups")).body).toEqual({
+    lastGoodAt,
+    problem: null,
+    sharesDisk: true,
+    secondsBehind: expect.any(Number),
+  });
   expect(sharedPhotos()).toHaveLength(2);
 
   await Promise.all([one.close(), two.close()]);

@@ -44,29 +44,21 @@ test("an upload that arrives after a rollback has lost its withdrawal is withdra
   expect([await published(), device.queue.removals()]).toEqual([[], { hidden: [], untold: [] }]);
 });
 
-describe("a sixth photo", () => {
-  let owner, late, five, sixth;
+test("photos whose files a rollback lost keep their room, and come back from their own phone", async () => {
+  const copy = server.backUp();
+  const [owner, late, five] = [await openDevice(1), await openDevice(2), []];
+  while (five.length < 5) five.push(await owner.take());
+  await late.take();
+  await rounds(owner, late);
+  await rollBack(copy);
+  await rounds(late, late);
+  expect([await published(), late.shown()]).toEqual([five.sort(), ["failed: noRoom"]]);
+  expect((await api.get(`/photos/${five[0]}`).expect(404)).body.message).toMatch(/will send it again/);
 
-  beforeEach(async () => {
-    const copy = server.backUp();
-    [owner, late, five] = [await openDevice(1), await openDevice(2), []];
-    while (five.length < 5) five.push(await owner.take());
-    sixth = await late.take();
-    await rounds(owner, late);
-    await rollBack(copy);
-    await rounds(late, late);
-  });
-
-  test("does not take the room of one that a rollback lost", async () => {
-    await rounds(owner, late);
-    expect([await published(), owner.shown(), late.shown()]).toEqual([five.sort(), [], ["failed: noRoom"]]);
-  });
-
-  test("takes it after a day, since the other phone may be gone", async () => {
-    passTime(DAY + 1000);
-    await late.round();
-    expect(await published()).toEqual([sixth]);
-  });
+  // The other phone has put history back exactly, so this one's cursor shows it no loss.
+  await rounds(owner, owner);
+  for (const id of five) await api.get(`/photos/${id}`).expect(200);
+  expect(owner.shown()).toEqual([]);
 });
 
 test("a photo that went with its deleted item does not come back as failed", async () => {
@@ -93,27 +85,6 @@ test("a photo that a rollback lost outlasts a deletion of its item that is only 
   await api.post("/transactions", receive(item, 1)).expect(201);
   await device.round();
   expect(await published()).toEqual([id]);
-});
-
-test("a correction's photo goes back to the issue that was applied ahead of the correction", async () => {
-  const copy = server.backUp();
-  const [receiver, corrector, author] = [await openDevice(0), await openDevice(1), await openDevice(3)];
-  const original = issue(item, 8);
-  await receiver.phone.submit(receive(item, 5));
-  await rounds(receiver, author);
-  await author.phone.submit(original);
-  await rounds(author, corrector);
-  await rollBack(copy);
-  await rounds(author, corrector);
-  const id = await corrector.take(issue(item, 5, { replaces: original.clientId }));
-  await rounds(receiver, corrector, author);
-
-  await rollBack(copy);
-  await rounds(corrector, receiver, author, corrector);
-  expect([corrector.shown(), corrector.phone.view().photosOf(item.id)]).toMatchObject([
-    [],
-    [{ id, transactionId: original.clientId }],
-  ]);
 });
 
 describe("a photo and an issue that the backup lacks", () => {

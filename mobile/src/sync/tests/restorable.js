@@ -29,7 +29,8 @@ export const newItem = (fields) => ({
   ...{ category: "bench_stock", ...fields },
 });
 export const addItem = async (fields) => (await api.post("/items", newItem(fields)).expect(201)).body;
-export const rollBack = (copy) => server.restore(copy, { isRollback: true });
+/** The backups go back along with the database. */
+export const rollBack = (copy, how) => server.restore(copy, { isRollback: true, ...how });
 export const passTime = (milliseconds) => {
   const later = Date.now() + milliseconds;
   jest.spyOn(Date, "now").mockReturnValue(later);
