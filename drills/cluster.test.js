@@ -58,6 +58,7 @@ test("two processes on three Galera nodes lose a node and a process under load, 
   await stage();
 
   say(await finishRace());
+  for (const server of servers) expect(server.log).not.toContain("a change failed");
   for (const load of loads) say(await load.finish());
   for (const server of servers) expect(await server.run("verify")).toEqual(succeeded(AGREES));
 });

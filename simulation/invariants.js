@@ -43,7 +43,8 @@ export function checkScreen(world, device, view) {
         "a good change is not shown",
       );
     }
-    const counts = entry ? !entry.expectedRefusal : outcome?.status === 201;
+    const isQueued = [...device.values.keys()].some((key) => key.endsWith(`/queue/${change.clientId}`));
+    const counts = entry ? !entry.expectedRefusal : outcome?.status === 201 && (isQueued || !isHeld);
     const isInRow = outcome?.status === 201 && outcome.version <= item.version;
     if (counts && !isInRow) expected += deltaOf(change);
   }

@@ -26,21 +26,19 @@ export const isDeadlock = ({ code }) => code === "ER_LOCK_DEADLOCK";
 const FULL = ["SQLITE_FULL", "SQLITE_IOERR_SHMSIZE", "ENOSPC", "EDQUOT", "ER_DISK_FULL", "ER_RECORD_FILE_FULL"];
 const UNAVAILABLE = [
   "SQLITE_BUSY",
-  "ER_LOCK_DEADLOCK",
   "ER_LOCK_WAIT_TIMEOUT",
-  "ER_UNKNOWN_COM_ERROR",
-  "ER_SERVER_SHUTDOWN",
+  "ER_ERROR_DURING_COMMIT",
+  "ER_ERROR_DURING_ROLLBACK",
   "ER_CONNECTION_KILLED",
-  "ER_QUERY_INTERRUPTED",
-  "ER_CON_COUNT_ERROR",
   "POOL_NONEONLINE",
-  "ECONNREFUSED",
-  "ECONNRESET",
 ];
+/** The classes of SQL states for a connection that failed, a transaction that was rolled back, and an interruption. */
+const UNAVAILABLE_STATES = /^(08|40|70)/;
 
 /** The refusal for a fault of the machine, which no request is to blame for; otherwise null. */
-export function outageOf({ code, fatal }) {
+export function outageOf({ code, fatal, sqlState }) {
   if (FULL.includes(code)) return new Refusal("disk_full");
   // mysql2 marks as fatal every error that ends a connection.
-  return fatal || UNAVAILABLE.includes(code) ? new Refusal("busy") : null;
+  const isCutOff = fatal || code?.startsWith?.("ECONN") || UNAVAILABLE_STATES.test(sqlState);
+  return isCutOff || UNAVAILABLE.includes(code) ? new Refusal("busy") : null;
 }

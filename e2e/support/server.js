@@ -34,7 +34,7 @@ export async function startServer(settings = {}, args = [], entry = "backend/ser
       const { PATH, SystemRoot, WEB_DIR = path.join(ROOT, "mobile/dist") } = process.env;
       const env = { PATH, SystemRoot, WEB_DIR, HOST: "127.0.0.1", PORT: port, DATA_DIR: server.dataDir, ...settings };
       const preload = clockShiftMs ? ["--import", SHIFT_CLOCK] : [];
-      child = spawn(process.execPath, [...preload, path.join(ROOT, entry), ...args], {
+      child = spawn(process.execPath, [...preload, path.resolve(ROOT, entry), ...args], {
         cwd: folder,
         env: { ...env, CLOCK_SHIFT_MS: clockShiftMs },
       });
