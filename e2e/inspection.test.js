@@ -106,6 +106,7 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
   await lookAt(page, "sheets");
   const inventory = await print(device, "Inventory by bin");
   expect(inventory.replace(/\s+/g, " ")).toContain(MARKUP);
+  expect(inventory).toContain(`Ledger seal: ${(await app.api.call(lead, "GET", "/seal")).seal}`);
   expect(inventory).toMatch(/B-9\t[^]*B-10\t[^]*T-1\t\* WRENCH,TORQUE\t5120-01-000-0001\tEA\t1\t2\t/);
   expect(inventory).toMatch(/Unsent changes on this device: 1[^]*Unsent, in\sthe figures\tWRENCH,TORQUE/);
   expect(await print(device, "Signed-out list")).toMatch(/Test mechanic\t\* WRENCH,TORQUE[^\t]*\t2 EA\tWO-7/);

@@ -50,6 +50,7 @@ describe.each(releases)("what release %s stored", (release) => {
     // A tool's loans have left its row, and `/signed-out` shows that they are all there.
     for (const item of about.answers["/changes"].items)
       for (const field of ["holdings", "serialsOut"]) delete item[field];
+    delete about.answers["/changes"].protocol;
     for (const [route, answer] of Object.entries(about.answers))
       expect(await app.api.call(admin, "GET", route)).toMatchObject(answer);
     const [{ id }] = about.answers["/changes"].photos;

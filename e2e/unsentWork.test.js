@@ -1,5 +1,4 @@
 import fs from "node:fs/promises";
-import path from "node:path";
 import { jpeg } from "../backend/tests/support/images.js";
 import { benchstock } from "../backend/tests/support/installation.js";
 import { button, dialog, eventually, fill, screenshot, setUpApp, signIn, text } from "./support/index.js";
@@ -16,11 +15,11 @@ beforeEach(async () => {
 
 const read = (route) => app.api.call(org.admin, "GET", route);
 
-async function issueFour(page) {
+async function issueFour(page, left = "6 EA") {
   await button(page, "Issue").click();
   await fill(page, { Quantity: "4", "Issued to": "Test mechanic" });
   await button(page, "Confirm issue").click();
-  await text(page, "6 EA").first().waitFor();
+  await text(page, left).first().waitFor();
 }
 
 async function offlineWithAnIssue() {
@@ -64,14 +63,15 @@ test("an issue that was exported for entry by hand goes to review, and not into 
 
 test("someone whose account a restore lost signs up again, sees their work, and it lands once admitted", async () => {
   const run = (...args) => benchstock(args, { DATA_DIR: app.server.dataDir });
-  const backup = (await run("backup")).output.match(/photos to (.*)/)[1];
+  const backup = (await run("backup", `${app.server.dataDir}-usb`)).output.match(/photos to (.*)/)[1];
   const newcomer = await app.api.addMember(org);
   const { page } = await app.open(newcomer, { address: `/items/${item.id}` });
   await issueFour(page);
   await eventually(async () => expect((await read(`/items/${item.id}`)).quantity).toBe(6));
 
   await app.server.kill();
-  await fs.rm(path.join(app.server.dataDir, "benchstock.sqlite"));
+  await issueFour(page, "2 EA");
+  await fs.rm(app.server.dataDir, { recursive: true });
   expect((await run("restore", backup)).status).toBe(0);
   await app.server.start();
   const account = await app.api.call(null, "POST", "/auth/signin", {
@@ -88,5 +88,5 @@ test("someone whose account a restore lost signs up again, sees their work, and 
   await screenshot(page, "stranded-changes");
   await app.api.addMember(org, { user: again });
   await page.reload();
-  await eventually(async () => expect((await read(`/items/${item.id}`)).quantity).toBe(6));
+  await eventually(async () => expect((await read(`/items/${item.id}`)).quantity).toBe(2));
 });

@@ -157,9 +157,10 @@ async function work(world, steps) {
   if (world.violations.length) throw world.violations[0];
 }
 
-/** Some phones never return, and some come back with nothing on them. */
+/** Some phones never return, and some come back with nothing on them. Now and then all are short of room. */
 async function losePhones(world) {
   const { random, devices, server } = world;
+  if (random.chance(0.25)) for (const device of devices) await device.makeRoom();
   for (const device of devices.filter((_, at) => at > 0 && random.chance(0.4))) {
     devices.splice(devices.indexOf(device), 1);
     const isWiped = random.chance(0.5);

@@ -101,7 +101,7 @@ export const orders = defineTable("orders", {
 
 export const edits = defineTable("edits", {
   plain: names("id orgId version itemId serialId serialNumber userId userName"),
-  coded: { fields: json, occurredAt: time },
+  coded: { fields: json, occurredAt: time, decidedAt: time },
 });
 
 export const photos = defineTable("photos", {

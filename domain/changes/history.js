@@ -2,7 +2,7 @@ import { timeOf } from "./shared.js";
 
 /** The row of an item's history that keeps what a change overwrote, or none if it changed nothing. */
 export function recordEdit(context, { itemId, serial, before, edits }) {
-  const { actor, change } = context;
+  const { actor, change, now } = context;
   const changed = Object.entries(edits).filter(([field, value]) => value !== (before[field] ?? null));
   if (!changed.length) return [];
   const edit = {
@@ -14,6 +14,7 @@ export function recordEdit(context, { itemId, serial, before, edits }) {
     userId: actor.userId,
     userName: actor.displayName,
     occurredAt: timeOf(context),
+    decidedAt: now,
   };
   return [["edit", edit]];
 }

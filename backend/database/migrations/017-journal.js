@@ -69,7 +69,6 @@ export async function up(db) {
   await addColumns(db, "organizations", { heldChanges: "integer", photosLostAt: "integer?" });
   await endWaiting(db);
   await dropColumns(db, "outcomes", ["place"]);
-  await dropColumns(db, "edits", ["decidedAt"]);
   for (const table of ["sections", "items", "people", "counts"]) await dropColumns(db, table, ["lastChange"]);
   await sealLedgers(db);
 }

@@ -1,0 +1,52 @@
+import fs from "node:fs";
+import path from "node:path";
+import { issue } from "../backend/tests/support/changes.js";
+import { dropOthersBundles } from "../mobile/src/sync/journal.js";
+import { openPhone } from "../simulation/phone.js";
+import { button, dialog, eventually, expectAccessible, setUpApp, text } from "./support/index.js";
+
+const app = setUpApp();
+
+test("after a rollback a browser hands in what it pulled, and an admin goes on past a gap", async () => {
+  const { server, api } = app;
+  const org = await api.createOrganization();
+  const lead = await api.addMember(org, { role: "lead" });
+  const item = await api.createItem(org, { quantity: 100 });
+  const admin = await app.open(org.admin, { address: `/items/${item.id}` });
+  await admin.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  const file = path.join(server.dataDir, "benchstock.sqlite");
+  await server.stop();
+  const copy = fs.readFileSync(file);
+  await server.start();
+
+  const draw = (quantity) => api.call(lead, "POST", "/transactions", issue(item, quantity));
+  await draw(1);
+  await text(admin.page, "99 EA").first().waitFor();
+  await admin.goOffline();
+  // Only a phone that is short of room has pulled this one, and it keeps just its own that follows.
+  await draw(20);
+  const person = { token: lead.token, member: { userId: lead.id, orgId: org.id } };
+  const phone = openPhone({ server: server.url, person });
+  await phone.syncOnce();
+  await phone.submit(issue(item, 4));
+  await phone.syncOnce();
+  await dropOthersBundles(phone.storage);
+
+  await server.stop();
+  fs.writeFileSync(file, copy);
+  fs.rmSync(path.join(server.dataDir, "backups"), { recursive: true, force: true });
+  await server.start();
+  await phone.syncOnce();
+  await admin.goOnline();
+  const quantity = async () => (await api.call(lead, "GET", `/items/${item.id}`)).quantity;
+  await eventually(async () => expect(await quantity()).toBe(99));
+
+  const { page } = admin;
+  await page.goto("/admin");
+  await text(page, "1 change is waiting to come back").waitFor();
+  await expectAccessible(page);
+  await button(page, "Go on without the missing changes").click();
+  await button(dialog(page), "Go on").click();
+  await text(page, "The server's data went back to an older copy").waitFor();
+  expect(await quantity()).toBe(95);
+});
