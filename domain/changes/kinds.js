@@ -7,6 +7,7 @@
  * - `complete(input)`, if given, fills in fields that follow from others before the schema reads them.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  * - `right(change)`: what its author must be allowed in the section.
+ * - `asSeen(state, change)`, if given: the fields that say what its author saw. A device adds them when it is confirmed.
  * - `reads(state, change)`: asks for every row that the rest will read. It runs again as rows arrive, so it may follow
  *   one row to the next. On the server, reading any other row throws.
  * - `subjects(state, change)`: what it is about, as a list of `{itemId?, sectionId?}`.

@@ -1,4 +1,10 @@
-import { checkChange, effectOfChange, parseChange, subjectsOfChange } from "@benchstock/domain/changes/index.js";
+import {
+  checkChange,
+  effectOfChange,
+  kindOf,
+  parseChange,
+  subjectsOfChange,
+} from "@benchstock/domain/changes/index.js";
 import { isoTime } from "@benchstock/domain/clock.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { RECORDS } from "@benchstock/domain/records.js";
@@ -18,6 +24,7 @@ const contextOf = ({ state, actor }, change, now) => ({ state, actor, change, no
  */
 function prepareEntry(view, input) {
   const change = parseChange({ ...input, occurredAt: input.occurredAt ?? isoTime(view.deviceNow()) });
+  Object.assign(change, kindOf(change).asSeen?.(view.state, change));
   // A turn-in from a stale screen must not take a serial from its next holder.
   if (change.type === "turn_in" && change.serialId) change.undoes ??= view.state.serial(change.serialId)?.issueId;
   const entry = { change, ...(input.occurredAt ? { isServerTime: true } : { lastSync: view.lastSync }) };
