@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { found, invalidField, Refusal } from "../errors.js";
-import { withReceipt } from "../orders.js";
+import { dueInOf, withReceipt } from "../orders.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema, optionalText } from "../text.js";
 import {
@@ -18,21 +18,44 @@ export const orderFields = {
   documentNumber: optionalText(40),
 };
 
+const MAX_KNOWN_ORDERS = 1000;
+
+/** An open order that the author did not know of is probably this same need, ordered by another lead. */
+function requireNoOtherOrder(state, { knownOrderIds }, item) {
+  const others = knownOrderIds ? state.ordersOf(item.id).filter(({ id }) => !knownOrderIds.includes(id)) : [];
+  if (!others.length) return;
+  const names = [...new Set(others.map(({ userName }) => userName))].sort().join(" and ");
+  const message = `${names} ordered this in the meantime, and ${dueInOf(others)} ${item.unitOfIssue} of that is due in.`;
+  throw new Refusal("out_of_date", { message });
+}
+
 export const createOrder = {
   name: "order.create",
   route: "POST /orders",
   status: 201,
   movesNoStock: true,
   answer: (change) => ["order", idOfNewRow(change)],
-  schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...orderFields }),
+  schema: changeSchema({
+    id: v.nullish(idSchema),
+    itemId: idSchema,
+    ...orderFields,
+    knownOrderIds: v.nullish(
+      v.pipe(v.array(idSchema, "Give a list of ids."), v.maxLength(MAX_KNOWN_ORDERS, "That is too many orders.")),
+    ),
+  }),
+  asSeen: (state, { itemId, knownOrderIds }) => ({
+    knownOrderIds: knownOrderIds ?? state.ordersOf(itemId).map(({ id }) => id),
+  }),
   right: () => "order",
-  reads: (state, change) => [state.item(change.itemId), state.order(idOfNewRow(change))],
+  reads: (state, change) => [state.item(change.itemId), state.order(idOfNewRow(change)), state.ordersOf(change.itemId)],
   subjects: itemOrSerial,
 
   check(context, right) {
     const { state, change } = context;
-    requireWhole(actionableItem(context, change.itemId, right), change.quantity);
+    const item = actionableItem(context, change.itemId, right);
+    requireWhole(item, change.quantity);
     if (state.order(idOfNewRow(change))) throw new Refusal("id_taken");
+    requireNoOtherOrder(state, change, item);
   },
 
   effect(context) {
@@ -75,9 +98,15 @@ export const cancelOrder = {
   },
 };
 
+/** A receipt says how much of its order had come before it. */
+export function receiptAsSeen(state, { orderId, expectedReceived }) {
+  const order = state.order(orderId);
+  return order ? { expectedReceived: expectedReceived ?? order.received } : {};
+}
+
 /**
- * Checks the order that a receipt names, if any. Goods may still come after a cancellation, but a receipt for an order
- * that is filled is probably the same delivery, entered on two phones.
+ * Checks the order that a receipt names, if any. Goods may still come after a cancellation. But if the order is filled,
+ * or has had a receipt that the author did not see, this is probably the same delivery entered on two phones.
  */
 export function checkOrderOfReceipt({ state, change }) {
   if (!change.orderId) return;
@@ -85,6 +114,9 @@ export function checkOrderOfReceipt({ state, change }) {
   if (!order) throw new Refusal("not_found", { message: "That order does not exist." });
   if (order.itemId !== change.itemId) throw invalidField("orderId", "That order is for another item.");
   if (order.state === "received") throw new Refusal("order_filled");
+  if ((change.expectedReceived ?? order.received) === order.received) return;
+  const received = `${order.received} of the ${order.quantity} ordered is now received, not ${change.expectedReceived}.`;
+  throw new Refusal("out_of_date", { message: `${received} Someone else may have entered this delivery.` });
 }
 
 /** The row that a receipt of `quantity` writes for its order, if it has one. */
