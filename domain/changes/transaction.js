@@ -8,6 +8,7 @@ import { countItem } from "./countItem.js";
 import { lend } from "./lend.js";
 import { loanNamed, requireStanding } from "./loans.js";
 import { moveStock } from "./moveStock.js";
+import { receiptAsSeen } from "./orders.js";
 import { requireQuantityOrSerial } from "./serials.js";
 import {
   actionableItem,
@@ -41,6 +42,7 @@ const schema = changeSchema({
   expected: v.nullish(quantitySchema),
   counted: v.nullish(quantitySchema),
   orderId: v.nullish(idSchema),
+  expectedReceived: v.nullish(quantitySchema),
   pastDueOn: v.nullish(daySchema),
   undoes: v.nullish(idSchema),
   isUndo: flag,
@@ -125,6 +127,7 @@ export const transaction = {
   status: 201,
   answer: ({ clientId }) => ["transaction", clientId],
   right: ({ type }) => RIGHT_FOR_TYPE[type],
+  asSeen: receiptAsSeen,
   subjects: itemOrSerial,
   ...{ schema, checkFields, reads, check, effect },
 };
