@@ -128,7 +128,8 @@ describe("reviews", () => {
   test("a turn-in stands or falls with its issue", async () => {
     const { item, id } = await refusedIssue();
     expect(await answers(maintainer, turnIn(item, 1, { undoes: id }))).toEqual(["issue_refused"]);
-    expect(await answers(maintainer, issue(item, 1, { replaces: id }), turnIn(item, 1, { undoes: id }))).toEqual([
+    await send(lead, receive(item, 1));
+    expect(await answers(maintainer, issue(item, 2, { replaces: id }), turnIn(item, 1, { undoes: id }))).toEqual([
       201, 201,
     ]);
   });

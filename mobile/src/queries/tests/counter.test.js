@@ -115,7 +115,7 @@ test("a corrected line rejoins its handover, which is signed once", async () => 
   await sign('M1 1"/><script>').expect(422);
   await sign("M1 1L9 9").expect(201);
   await sign("M2 2L9 9").expect(409);
-  await maintainer.post("/transactions", change("transaction", { ...issue(item, 1), replaces: refused.clientId }));
+  await unit.lead.post("/transactions", change("transaction", { ...issue(item, 1), replaces: refused.clientId }));
   expect((await unit.viewer.get(`/handovers/${handoverId}`)).body).toMatchObject({
     transactions: [{ quantity: 1 }],
     signature: { path: "M1 1L9 9", userName: "Test maintainer" },

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import sharp from "sharp";
 import { v7 as uuid } from "uuid";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
-import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
+import { change, issue, receive, turnIn } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage } from "../../../../simulation/phone.js";
 import { memoryFolders, namesIn } from "../../../../simulation/photoQueue.js";
@@ -163,7 +163,9 @@ describe("parents", () => {
   test("a photo stays with its review through a refused correction, and follows a lead's", async () => {
     const device = await openDevice({ person: unit.maintainer });
     const { id, reviewId } = await refusedIssueWithPhoto(device);
-    await device.phone.submit(issue(item, 3, { replaces: reviewId }));
+    await unit.lead.post("/transactions", receive(item, 2)).expect(201);
+    await device.round();
+    await device.phone.submit(issue(item, 5, { replaces: reviewId }));
     await drainStock(1);
     await device.round();
     expect(device.queue.snapshot()).toMatchObject([{ state: "pending", reviewId }]);
