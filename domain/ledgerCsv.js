@@ -1,5 +1,6 @@
 import { CSV_START, toCsvLines } from "./csv.js";
 import { isUnrecordedLine } from "./custody.js";
+import { shownTypeOf } from "./ledgerTypes.js";
 import { formatNiin } from "./stockNumber.js";
 
 const TYPE_NAMES = {
@@ -11,6 +12,8 @@ const TYPE_NAMES = {
   broken: "Broken",
   restock: "Restock",
   write_off: "Write-off",
+  transfer_out: "Transfer out",
+  transfer_in: "Transfer in",
 };
 const STATUS_NAMES = {
   on_hand: "On hand",
@@ -72,7 +75,7 @@ export function ledgerTable(timeZone) {
   const columns = [
     [`Occurred (${timeZone})`, (row) => localTime(row.occurredAt)],
     [`Recorded (${timeZone})`, (row) => (row.pending ? "Not yet sent" : localTime(row.createdAt))],
-    ["Type", (row) => TYPE_NAMES[row.type]],
+    ["Type", (row) => TYPE_NAMES[shownTypeOf(row)]],
     ["Section", (row) => row.sectionName],
     ["Nomenclature", (row) => row.nomenclature],
     ["NIIN", (row) => row.niin && formatNiin(row.niin)],

@@ -48,18 +48,35 @@ export function ledgerTermsOf(typed) {
     .slice(0, MAX_TERMS);
 }
 
+function withTransfer(transfers, { type, toFrom, quantity }) {
+  const same = transfers.find((each) => each.type === type && each.toFrom === toFrom);
+  const sum = { type, toFrom, quantity: addQuantities(same?.quantity ?? 0, quantity) };
+  return [...transfers.filter((each) => each !== same), sum];
+}
+
 /**
- * Adds transactions, or sums of them, to totals. A total is `{itemId, nomenclature, unitOfIssue, byType}`, where
- * `byType` has the quantity for each type of transaction that the item had.
+ * Adds transactions, or sums of them, to totals. A total is `{itemId, nomenclature, unitOfIssue, byType, transfers?}`.
+ * `byType` has the quantity for each type of transaction that the item had. `transfers` says how much of that went to
+ * or came from each other section, as a list of `{type, toFrom, quantity}`.
  */
 export function addToTotals(totals, transactions) {
   const byItem = new Map(totals.map((total) => [total.itemId, total]));
-  for (const { itemId, nomenclature, unitOfIssue, type, quantity } of transactions) {
+  for (const transaction of transactions) {
+    const { itemId, nomenclature, unitOfIssue, type, quantity, transferId } = transaction;
     const total = byItem.get(itemId) ?? { itemId, nomenclature, unitOfIssue, byType: {} };
     byItem.set(itemId, {
       ...total,
       byType: { ...total.byType, [type]: addQuantities(total.byType[type] ?? 0, quantity) },
+      ...(transferId && { transfers: withTransfer(total.transfers ?? [], transaction) }),
     });
   }
   return [...byItem.values()];
+}
+
+/** A total's `byType` without its transfers. A type of which they leave nothing is left out. */
+export function byTypeBesideTransfers({ byType, transfers = [] }) {
+  const rest = { ...byType };
+  for (const { type, quantity } of transfers) rest[type] = addQuantities(rest[type], -quantity);
+  for (const { type } of transfers) if (!rest[type]) delete rest[type];
+  return rest;
 }

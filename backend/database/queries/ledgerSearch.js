@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { addToTotals, MAX_TOTALS } from "#domain/ledgerSearch.js";
 import { giveWay } from "../../giveWay.js";
 import { findTransactions } from "./ledger.js";
@@ -7,6 +8,7 @@ import { quantity, time } from "../table.js";
 
 // The ledger is read in stretches of time, and other requests run between them.
 const ROWS_PER_STRETCH = 10_000;
+const OTHER_SECTION = sql`case when transferId is not null then toFrom end`;
 
 /** Yields the filter once for each stretch, newest first, with its `from` and `to` narrowed. */
 export async function* stretchesOf(db, orgId, filter) {
@@ -48,12 +50,13 @@ export async function totalTransactions(db, orgId, filter, version) {
     const matching = await ledgerFilter(db, orgId, stretch);
     const rows = await matching()
       .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
+      .select(({ fn }) => [fn.max("transferId").as("transferId"), OTHER_SECTION.as("otherSection")])
       .where("version", "<=", version)
-      .groupBy(["nomenclature", "unitOfIssue", "type", "itemId"])
+      .groupBy(["nomenclature", "unitOfIssue", "type", "itemId", "otherSection"])
       .execute();
     totals = addToTotals(
       totals,
-      rows.map((row) => ({ ...row, quantity: quantity.decode(Number(row.thousandths)) })),
+      rows.map((row) => ({ ...row, toFrom: row.otherSection, quantity: quantity.decode(Number(row.thousandths)) })),
     );
     if (totals.length > MAX_TOTALS) return null;
   }

@@ -8,4 +8,6 @@ export const TRANSACTION_ICONS = {
   broken: "alert-triangle",
   restock: "rotate-ccw",
   write_off: "x-circle",
+  transfer_out: "shuffle",
+  transfer_in: "shuffle",
 };

@@ -7,6 +7,10 @@ export function describeLine({ type, toFrom, transferId }) {
   return toFrom ? i18n.t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : i18n.t(`inventory.types.${type}`);
 }
 
+/** The person or supplier of a line. A transfer has its two sections. */
+export const partiesOfLine = ({ type, toFrom, sectionName, transferId }) =>
+  transferId ? i18n.t(`transfer.sections.${type}`, { own: sectionName, other: toFrom }) : toFrom;
+
 /** Who did it, and who corrected it if it was refused first. */
 export const authorsOfLine = ({ userName, correctedByName }) =>
   correctedByName ? i18n.t("loans.ledger.correctedBy", { userName, correctedByName }) : userName;

@@ -1,3 +1,4 @@
+import { shownTypeOf } from "@benchstock/domain/ledgerTypes.js";
 import { useTranslation } from "react-i18next";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
@@ -12,7 +13,7 @@ import { RemarkPill } from "./RemarkPill";
 /** One line of the ledger. With `showItem` it leads with the item's name. A `control` goes under its figure. */
 export function TransactionRow({ transaction, showItem, control, ...props }) {
   const { t } = useTranslation();
-  const { type, quantity, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
+  const { quantity, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
   const what = describeLine(transaction);
   // What is lost while out, or written off, was not on the shelf, so the figure does not say how much.
   const amount = !delta && !serialNumber && quantity > 0 && formatQuantity(quantity, unitOfIssue);
@@ -21,7 +22,7 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
     serial && !["issued", "on_hand"].includes(serialStatus) && t(`inventory.serialStatuses.${serialStatus}`);
   return (
     <ListRow
-      icon={TRANSACTION_ICONS[type]}
+      icon={TRANSACTION_ICONS[shownTypeOf(transaction)]}
       title={showItem ? transaction.nomenclature : what}
       subtitle={joinFacts(showItem && what, amount, serial, status, jobRef, note, describePastDue(transaction))}
       trailing={

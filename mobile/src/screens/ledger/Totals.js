@@ -1,4 +1,4 @@
-import { MAX_TOTALS } from "@benchstock/domain/ledgerSearch.js";
+import { byTypeBesideTransfers, MAX_TOTALS } from "@benchstock/domain/ledgerSearch.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,9 +8,17 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 const SHOWN_AT_FIRST = 6;
 const cell = { flexGrow: 1, flexBasis: 280, maxWidth: 420 };
 
-function Total({ total: { nomenclature, unitOfIssue, byType } }) {
+function Total({ total }) {
   const { t } = useTranslation();
-  const parts = Object.entries(byType).map(([type, quantity]) => `${t(`inventory.types.${type}`)} ${quantity}`);
+  const { nomenclature, unitOfIssue, byType, transfers = [] } = total;
+  const parts = [
+    ...Object.entries(byTypeBesideTransfers(total)).map(
+      ([type, quantity]) => `${t(`inventory.types.${type}`)} ${quantity}`,
+    ),
+    ...transfers.map(({ type, toFrom, quantity }) =>
+      t(`transfer.totals.${type}`, { section: toFrom, quantity: Math.abs(quantity) }),
+    ),
+  ];
   const net = byType.issue && addQuantities(byType.issue, -(byType.turn_in ?? 0));
   return (
     <ListRow

@@ -1,3 +1,4 @@
+import { shownTypeOf } from "@benchstock/domain/ledgerTypes.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,7 @@ import { useFirstPhotoOf } from "../../hooks/usePhotos";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { describePastDue } from "../../utils/due";
-import { authorsOfLine } from "../../utils/ledgerLines";
+import { authorsOfLine, partiesOfLine } from "../../utils/ledgerLines";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 
 function PhotoButton({ transaction: { id: transactionId, itemId } }) {
@@ -38,10 +39,10 @@ function HandoverButton({ handoverId }) {
 export function useLedgerColumns() {
   const { t } = useTranslation();
   return useMemo(() => {
-    const typeOf = ({ type }) => t(`inventory.types.${type}`);
+    const typeOf = (row) => t(`inventory.types.${shownTypeOf(row)}`);
     const typeCell = (row) => (
       <>
-        <Icon name={TRANSACTION_ICONS[row.type]} size={15} />
+        <Icon name={TRANSACTION_ICONS[shownTypeOf(row)]} size={15} />
         <CellText>{typeOf(row)}</CellText>
       </>
     );
@@ -61,7 +62,7 @@ export function useLedgerColumns() {
         text: (row) => formatDateTime(row.occurredAt),
         sortBy: (row) => Date.parse(row.occurredAt),
       }),
-      namedColumn("type", 94, { optional: 3, sortBy: (row) => row.type, render: typeCell }),
+      namedColumn("type", 118, { optional: 3, sortBy: shownTypeOf, render: typeCell }),
       namedColumn("item", 180, { grow: 8, sortBy: (row) => row.nomenclature, render: itemCell }),
       namedColumn("change", 90, {
         isNumber: true,
@@ -69,7 +70,7 @@ export function useLedgerColumns() {
         text: (row) => formatDelta(row.delta, row.unitOfIssue),
         sortBy: (row) => row.delta,
       }),
-      namedColumn("person", 124, { optional: 2, grow: 1, text: (row) => row.toFrom }),
+      namedColumn("person", 124, { optional: 2, grow: 1, text: partiesOfLine }),
       namedColumn("job", 92, { optional: 4, grow: 1, text: (row) => row.jobRef }),
       namedColumn("details", 130, {
         optional: 5,
