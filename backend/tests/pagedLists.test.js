@@ -36,7 +36,7 @@ test("any combination of the log's filters gives, page by page, what filtering t
   await admin.delete(`/sections/${gone.id}`).expect(204);
   await lead.post("/changes", { changes: [items[0], items[2]].flatMap(moves) }).expect(200);
   const all = await everyPage(admin, "/transactions", "transactions", 1000);
-  expect(all).toHaveLength(63);
+  expect(all).toHaveLength(65);
 
   const filters = fc.record(
     {

@@ -1,11 +1,13 @@
 import * as v from "valibot";
-import { found, invalidField } from "../errors.js";
-import { idFrom } from "../ids.js";
+import { dueFields } from "../dueDates.js";
+import { found, invalidField, Refusal } from "../errors.js";
 import { isSerialized } from "../items.js";
 import { quantitySchema } from "../quantity.js";
-import { comparable, idSchema } from "../text.js";
+import { idSchema } from "../text.js";
 import { newItem } from "./createItem.js";
-import { post, requireRoomFor } from "./post.js";
+import { destinationIdOf, earliestDateOf, offeredDestinationId, sameStockIn } from "./destination.js";
+import { recordEdit } from "./history.js";
+import { requireRoomFor } from "./post.js";
 import { requireQuantityOrSerial, requireUnusedNumber, serialOfItem, unavailable } from "./serials.js";
 import {
   actionableItem,
@@ -16,20 +18,27 @@ import {
   requireSection,
   requireWhole,
 } from "./shared.js";
+import { postTransferIn, postTransferOut } from "./transferLines.js";
 
-/** With no stock number, the same name and part number make the same stock. */
-const stockNameOf = ({ niin, nomenclature, partNumber }) =>
-  niin ?? `${comparable(nomenclature)}\n${comparable(partNumber ?? "")}`;
+/** The item that the author chose may have been deleted, moved or made into something else since. */
+function requireSameStock(state, source, destination, toSectionId) {
+  if (sameStockIn(state, source, toSectionId).some(({ id }) => id === destination.id)) return;
+  const now = destination.deletedAt
+    ? "has been deleted"
+    : destination.sectionId === toSectionId
+      ? "is not the same stock"
+      : "is in another section";
+  const message = `The item that this was to join, ${destination.nomenclature}, ${now}. Choose where it goes.`;
+  throw new Refusal("out_of_date", { message });
+}
 
-/** The item that the stock joins in the other section: one that is there, or `{id}` for one to be made. */
-export function destinationOf(state, source, { toSectionId, clientId }) {
-  const alike = state
-    .itemsStockedAs({ ...source, sectionId: toSectionId })
-    .filter((item) => !item.deletedAt && stockNameOf(item) === stockNameOf(source));
-  if (alike.length) return alike.reduce((first, item) => (item.id < first.id ? item : first));
-  // Two offline phones then make the same item, and what each does with it afterwards still finds it.
-  const id = idFrom(toSectionId, stockNameOf(source), source.unitOfIssue, source.category);
-  return { id: state.item(id) ? idFrom(clientId, "item") : id };
+/**
+ * The date that the stock brings with it, as edits, if that is earlier than any it would have there. The change's own
+ * date is the one that its author saw, which the stock left with even if the source has had a later one since.
+ */
+function earlierDate({ change }, source, destination, serial) {
+  const [brought, there] = [earliestDateOf(source, change), earliestDateOf(destination, serial)];
+  return brought && !(there?.dueOn <= brought.dueOn) ? brought : {};
 }
 
 export const transfer = {
@@ -40,24 +49,37 @@ export const transfer = {
   schema: changeSchema({
     itemId: idSchema,
     toSectionId: idSchema,
+    toItemId: v.nullish(idSchema),
     quantity: v.nullish(v.pipe(quantitySchema, v.gtValue(0, "Enter more than zero."))),
     serialId: v.nullish(idSchema),
     note: noteSchema,
+    ...dueFields,
   }),
   checkFields: requireQuantityOrSerial,
   right: () => "manageItems",
 
+  asSeen(state, change) {
+    const source = state.item(change.itemId);
+    if (!source) return {};
+    return {
+      toItemId: change.toItemId ?? offeredDestinationId(state, source, change),
+      ...earliestDateOf(source, change),
+    };
+  },
+
   reads(state, change) {
     const [source, serial] = [readItem(state, change.itemId), state.serial(change.serialId)];
     state.section(change.toSectionId);
-    const itemId = source && destinationOf(state, source, change).id;
-    state.item(itemId);
-    state.serialsNumbered(itemId && serial && { ...serial, itemId });
+    if (!source) return;
+    const itemId = destinationIdOf(state, source, change);
+    readItem(state, itemId);
+    sameStockIn(state, source, change.toSectionId);
+    state.serialsNumbered(serial && { ...serial, itemId });
   },
 
   subjects(state, change) {
     const source = state.item(change.itemId);
-    const itemId = source && destinationOf(state, source, change).id;
+    const itemId = source && destinationIdOf(state, source, change);
     return [...itemOrSerial(state, change), { ...source, itemId, sectionId: change.toSectionId }];
   },
 
@@ -66,35 +88,37 @@ export const transfer = {
     const source = actionableItem(context, change.itemId, right);
     requireSection(context, change.toSectionId, right);
     if (change.toSectionId === source.sectionId) throw invalidField("toSectionId", "Choose another section.");
-    const destination = destinationOf(state, source, change);
+    const itemId = destinationIdOf(state, source, change);
+    const destination = state.item(itemId);
+    if (destination) requireSameStock(state, source, destination, change.toSectionId);
     if (isSerialized(source)) {
       const serial = serialOfItem(state, source, change.serialId);
       if (serial.status !== "on_hand") throw unavailable(serial);
-      return requireUnusedNumber(state, { ...serial, itemId: destination.id });
+      return requireUnusedNumber(state, { ...serial, itemId });
     }
     if (change.serialId) throw invalidField("serialId", "This item has no serials.");
     requireWhole(source, change.quantity);
     requireRoomFor(source, -change.quantity);
-    requireRoomFor({ quantity: 0, ...destination }, change.quantity);
+    requireRoomFor(destination ?? { quantity: 0 }, change.quantity);
   },
 
   effect(context) {
     const { state, change, now } = context;
     const source = found(state.item(change.itemId));
-    const { id } = destinationOf(state, source, change);
+    const id = destinationIdOf(state, source, change);
     // A bin and its levels belong to the section, and not to the stock.
     const settled = { sectionId: change.toSectionId, location: null, minLevel: null, stockTo: null };
     const destination = state.item(id) ?? newItem(context, id, { ...source, ...settled });
-    const serial = change.serialId && { ...found(state.serial(change.serialId)), itemId: id, updatedAt: now };
-    const quantity = change.quantity ?? 1;
-    const side = (item, type, delta, other) => {
-      const toFrom = state.section(other.sectionId)?.name ?? "";
-      return post(context, item, { type, quantity: delta, delta, serial, toFrom, transferId: change.clientId });
-    };
+    const before = change.serialId ? found(state.serial(change.serialId)) : undefined;
+    // A serial keeps its own date, so that it makes no other serial overdue.
+    const edits = earlierDate(context, source, destination, before);
+    const serial = before && { ...before, ...edits, itemId: id, updatedAt: now };
+    const moved = { quantity: change.quantity ?? 1, serial };
     return [
       ...(serial ? [["serial", serial]] : []),
-      ...side(source, "adjust", -quantity, destination),
-      ...side(destination, "receive", quantity, source),
+      ...postTransferOut(context, source, change.toSectionId, moved),
+      ...postTransferIn(context, serial ? destination : { ...destination, ...edits }, source.sectionId, moved),
+      ...recordEdit(context, { itemId: id, serial, before: before ?? destination, edits }),
     ];
   },
 };

@@ -4,9 +4,21 @@ import { isLent, isSerialized, itemFields } from "../items.js";
 import { idSchema } from "../text.js";
 import { withSupplyClass } from "./createItem.js";
 import { recordEdit } from "./history.js";
-import { actionableItem, changeSchema, given, itemOrSerial, partial, requireSection, requireWhole } from "./shared.js";
+import {
+  actionableItem,
+  changeSchema,
+  given,
+  itemOrSerial,
+  partial,
+  readItem,
+  requireSection,
+  requireWhole,
+} from "./shared.js";
+import { transferWhole } from "./transferLines.js";
 
 const editsOnlyNotes = (change) => Object.keys(given(itemFields, change)).every((field) => field === "notes");
+
+const changesSection = (item, { sectionId = item.sectionId }) => sectionId !== item.sectionId;
 
 export const updateItem = {
   name: "item.update",
@@ -23,13 +35,20 @@ export const updateItem = {
   }),
   complete: withSupplyClass,
   right: (change) => (editsOnlyNotes(change) ? "editNotes" : "manageItems"),
-  reads: (state, { itemId, sectionId }) => [state.item(itemId), state.section(sectionId)],
   subjects: itemOrSerial,
+
+  reads(state, change) {
+    const item = state.item(change.itemId);
+    state.section(change.sectionId);
+    if (!item || !changesSection(item, change)) return;
+    readItem(state, item.id);
+    state.serialsOf(item.id);
+  },
 
   check(context, right) {
     const before = actionableItem(context, context.change.itemId, right);
     const after = { ...before, ...given(itemFields, context.change) };
-    if (after.sectionId !== before.sectionId) requireSection(context, after.sectionId, right);
+    if (changesSection(before, after)) requireSection(context, after.sectionId, right);
     requireWhole(after, after.quantity, "category");
     if (!isLent(after) && before.quantityOut + before.quantityMissing > 0) {
       const message = "Some of these are signed out, lost or broken, so this must stay a tool until they are settled.";
@@ -50,8 +69,9 @@ export const updateItem = {
     const edits = given(itemFields, change);
     // A supply class belongs to its NIIN.
     if (edits.niin !== undefined && edits.niin !== before.niin) edits.fsc ??= null;
+    const edit = (item) => [["item", { ...item, ...edits, updatedAt: now }]];
     return [
-      ["item", { ...before, ...edits, updatedAt: now }],
+      ...(changesSection(before, edits) ? transferWhole(context, before, edits.sectionId, edit) : edit(before)),
       ...recordEdit(context, { itemId: before.id, before, edits }),
     ];
   },

@@ -1,11 +1,13 @@
+import { quantityOwned } from "@benchstock/domain/custody.js";
 import { CATEGORIES, isSerialized } from "@benchstock/domain/items.js";
 import { fscOf, niinOf } from "@benchstock/domain/stockNumber.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { formatQuantity } from "../../utils/quantities";
 import { NiinSuggestions } from "../Catalog/NiinSuggestions";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
-import { Fill, FormChips, FormChoice, FormText, Row, Stack, TextField, useReveal } from "../Common";
+import { Fill, FormChips, FormChoice, FormText, Notice, Row, Stack, TextField, useReveal } from "../Common";
 import { DueFields } from "../Due/DueFields";
 import { SameNiinNotice } from "./SameNiin";
 
@@ -51,6 +53,7 @@ export function ItemFields({ form, itemId, item, sections }) {
   );
   const plain = (name, props) => <FormText {...named(name)} {...props} onFocus={() => setSuggestingFor(null)} />;
 
+  const movesStock = !!item && values.sectionId !== item.sectionId && quantityOwned(item) > 0;
   const lockedBecause = isSerialized(values) ? "serialized" : item && "existing";
   return (
     <>
@@ -65,6 +68,15 @@ export function ItemFields({ form, itemId, item, sections }) {
         options={categories.map((value) => ({ value, label: t(`inventory.categories.${value}`) }))}
       />
       <FormChoice {...named("sectionId")} options={sections.map(({ id, name }) => ({ value: id, label: name }))} />
+      {movesStock && (
+        <Notice
+          icon="shuffle"
+          message={t(quantityOwned(item) > item.quantity ? "transfer.wholeWithLoans" : "transfer.whole", {
+            quantity: formatQuantity(item.quantity, item.unitOfIssue),
+            section: sections.find(({ id }) => id === values.sectionId)?.name,
+          })}
+        />
+      )}
       <Row style={{ alignItems: "flex-start" }}>
         <Fill>
           {lockedBecause ? (
