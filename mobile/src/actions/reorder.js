@@ -20,7 +20,7 @@ export async function loadUse(section) {
   return used;
 }
 
-/** Takes `{itemId, quantity}` for each. The ids follow from the form's, so confirming twice saves once. */
+/** Takes `{itemId, quantity, knownOrderIds}` for each. The ids follow from the form's, so confirming twice saves once. */
 export const markOrdered = (formId, orders, documentNumber) =>
   submitChanges(
     orders.map((order) => ({ kind: "order.create", clientId: idFrom(formId, order.itemId), ...order, documentNumber })),

@@ -6,10 +6,13 @@ import { useSchemaForm } from "./useSchemaForm";
 /** The id of a form's change. It is made when the form opens, so confirming twice saves once. */
 export const useClientId = () => useState(newId)[0];
 
-/** A form that saves to the queue. What it opens with stays put while pulls change the rows beneath it. */
+/**
+ * A form that saves to the queue. What it opens with stays put while pulls change the rows beneath it, unless
+ * `rebase(values)` sets some fields as if it had opened with them.
+ */
 export function useChangeForm({ schema, initialValues, save, onSaved }) {
-  const [defaultValues] = useState(initialValues);
-  return useSchemaForm({
+  const [defaultValues, setDefaultValues] = useState(initialValues);
+  const form = useSchemaForm({
     schema,
     defaultValues,
     async onSubmit(values) {
@@ -18,6 +21,13 @@ export function useChangeForm({ schema, initialValues, save, onSaved }) {
       onSaved();
     },
   });
+
+  function rebase(values) {
+    for (const [name, value] of Object.entries(values)) form.setValue(name, value);
+    setDefaultValues((before) => ({ ...before, ...values }));
+  }
+
+  return { ...form, rebase };
 }
 
 /** The latest attempt at a refused change, which the form that corrects it starts from. */

@@ -25,6 +25,7 @@ export { ListPage, Page } from "./Page";
 export { Pill } from "./Pill";
 export { ProgressBar } from "./ProgressBar";
 export { SideMenu } from "./SideMenu";
+export { StaleNotice } from "./StaleNotice";
 export { CellButton, CellText } from "./Table/cells";
 export { applySort, namedColumn } from "./Table/columns";
 export { TablePage } from "./Table/TablePage";

@@ -31,7 +31,9 @@ export function AlsoStockedIn({ view, item }) {
                 variant="secondary"
                 label={t("transfer.bringHere")}
                 fullLabel={t("transfer.bringFrom", view.section(other.sectionId))}
-                onPress={() => navigation.navigate("Transfer", { itemId: other.id, toSectionId: item.sectionId })}
+                onPress={() =>
+                  navigation.navigate("Transfer", { itemId: other.id, toSectionId: item.sectionId, toItemId: item.id })
+                }
               />
             )
           }

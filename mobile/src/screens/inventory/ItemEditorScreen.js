@@ -9,12 +9,14 @@ import { submitChange } from "../../actions/queue";
 import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
 import { dueFormFields, nullIfEmpty } from "../../components/Due/DueFields";
 import { ItemFields } from "../../components/Inventory/ItemFields";
+import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { SaveItemButton } from "../../components/Inventory/SameNiin";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useView } from "../../hooks/useSnapshot";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { usualSection } from "../../queries/usualSection";
 
 const zeroIfEmpty = v.pipe(
@@ -23,8 +25,8 @@ const zeroIfEmpty = v.pipe(
   typedQuantitySchema,
 );
 
-const toFormValues = (source) =>
-  Object.fromEntries([...Object.keys(itemFields), "quantity"].map((name) => [name, String(source[name] || "")]));
+const asText = (source, names) => Object.fromEntries(names.map((name) => [name, String(source[name] || "")]));
+const FIELDS = Object.keys(itemFields);
 
 function ItemForm({ view, item, review, prefill, title, navigation }) {
   const { t } = useTranslation();
@@ -33,16 +35,16 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
   // A corrected item keeps its id, so that whatever was queued for it can be resent too.
   const itemId = item?.id ?? (attempt ? idOfNewRow(attempt) : clientId);
   const photos = usePhotoDraft({ itemId });
-  const [opened] = useState(item);
+  const editsAll = !item || can(view.actor, "manageItems", item.sectionId);
   const sections = view.sections().filter(({ id }) => can(view.actor, "manageItems", id));
   const [firstSection] = useState(() => usualSection(view, sections));
   const blank = { category: "bench_stock", unitOfIssue: "EA", sectionId: firstSection?.id };
 
   function toChange({ quantity, ...fields }) {
     const common = { clientId, replaces: review?.id };
-    if (!opened)
+    if (!item)
       return { kind: "item.create", ...common, id: itemId, ...fields, quantity: isSerialized(fields) ? 0 : quantity };
-    const edits = changedFields(opened, fields);
+    const edits = changedFields(item, fields);
     // A new NIIN that comes without a supply class loses the old one.
     if ("niin" in edits) edits.fsc = fields.fsc;
     return (review || Object.keys(edits).length > 0) && { kind: "item.update", ...common, itemId, ...edits };
@@ -59,19 +61,21 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
         quantity: zeroIfEmpty,
       }),
       v.forward(
-        v.check(({ stockTo, minLevel }) => !stockTo || stockTo >= minLevel, t("reorder.underMinimum")),
+        v.check(({ stockTo, minLevel }) => !editsAll || !stockTo || stockTo >= minLevel, t("reorder.underMinimum")),
         ["stockTo"],
       ),
     ),
-    initialValues: toFormValues({ ...(item ?? { ...blank, ...prefill }), ...attempt }),
+    initialValues: asText({ ...(item ?? { ...blank, ...prefill }), ...attempt }, [...FIELDS, "quantity"]),
     save(values) {
+      guard.check();
       const change = toChange(values);
       return photos.saveWith(async () => change && submitChange(change));
     },
     onSaved: () => navigation.popTo("ItemDetail", { itemId }),
   });
   const discardDialog = useDiscardGuard(form, photos.changed);
-  const editsAll = !item || can(view.actor, "manageItems", item.sectionId);
+  const stored = item ? asText(item, FIELDS) : {};
+  const guard = useStaleGuard(form, stored);
 
   return (
     <Page title={title} footer={<SaveItemButton {...{ form, itemId, item }} />}>
@@ -80,6 +84,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
       ) : (
         <Banner slim title={item.nomenclature} subtitle={t("inventory.notesOnly")} />
       )}
+      {item && <OthersEdits {...{ view, item, stored, guard }} />}
       <FormText multiline form={form} name="notes" label={t("inventory.fields.notes")} />
       <PhotoField draft={photos} />
       {discardDialog}

@@ -1,9 +1,12 @@
 import { stillDue } from "@benchstock/domain/orders.js";
 import { useTranslation } from "react-i18next";
-import { FormText } from "../../components/Common";
+import { FormText, StaleNotice } from "../../components/Common";
 import { QuantityField } from "../../components/Movement/QuantityField";
 import { OrderField } from "../../components/Orders/OrderField";
+import { OrderOutcome } from "../../components/Orders/OrderOutcome";
 import { attemptOf } from "../../hooks/useChangeForm";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { offeredOrder } from "../../queries/reorder";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "../loans/HandOverPage";
 import { handOverSchema, typedValues } from "../loans/handOverValues";
@@ -19,23 +22,38 @@ function openingValues({ view, item, review, params }) {
   return { ...typedValues(item, known), serialId: "", orderId: order?.id ?? "" };
 }
 
-const toChange = ({ item }, { quantity, toFrom, jobRef, note, orderId }) => ({
-  ...{ kind: "transaction", type: "receive", itemId: item.id },
-  ...{ quantity, toFrom, jobRef, note, orderId: orderId || undefined },
-});
+/** How much of its order a refused receipt took to have come. */
+const seenBy = (attempt) => (attempt?.expectedReceived == null ? {} : { [attempt.orderId]: attempt.expectedReceived });
 
 function ReceiveForm(subject) {
   const { t } = useTranslation();
-  const { view, item } = subject;
+  const { view, item, review } = subject;
+
+  function toChange(_, { quantity, toFrom, jobRef, note, orderId }) {
+    guard.check();
+    const against = orderId && { orderId, expectedReceived: order?.received };
+    return { kind: "transaction", type: "receive", itemId: item.id, quantity, toFrom, jobRef, note, ...against };
+  }
+
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
   const { form } = handOver;
+  const typed = useFormValues(form);
+  const order = view.state.order(typed.orderId);
+  const guard = useStaleGuard(form, order ? { [order.id]: order.received } : {}, seenBy(attemptOf(review)));
   const fillFrom = (order) =>
     Object.entries(valuesOfOrder(order)).forEach(([name, value]) => form.setValue(name, value));
   const optional = (name, label) => ({ form, name, label: t(label), placeholder: t("inventory.movement.optional") });
   return (
     <HandOverPage {...subject} {...handOver} confirmLabel={t("inventory.movement.confirm.receive")}>
+      <StaleNotice
+        guard={guard}
+        title={t("reorder.stale.receiptTitle")}
+        message={order && t("reorder.stale.receipt", { ...order, seen: guard.seen[order.id] })}
+        answers={[{ label: t("reorder.stale.anotherDelivery") }]}
+      />
       <OrderField {...{ form, view, item }} onPick={fillFrom} />
       <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+      {!guard.isSaving && <OrderOutcome {...{ order, item }} typed={typed.quantity} />}
       <FormText
         {...optional("jobRef", "inventory.fields.documentNumber")}
         autoCapitalize="characters"

@@ -1,11 +1,20 @@
-import { destinationOf } from "@benchstock/domain/changes/transfer.js";
+import { earliestDateOf } from "@benchstock/domain/changes/destination.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormChoice, FormText, Notice, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import {
+  Banner,
+  FormChoice,
+  FormText,
+  Page,
+  StaleNotice,
+  SubmitButton,
+  useDiscardGuard,
+} from "../../components/Common";
+import { destinationOfForm, joinsOfAttempt, TransferDestination } from "../../components/Inventory/TransferDestination";
 import { transferTargets } from "../../components/Inventory/transferTargets";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { QuantityField } from "../../components/Movement/QuantityField";
@@ -15,9 +24,10 @@ import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { i18n } from "../../i18n";
 import { previewChange } from "../../sync/prepare";
-import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { joinFacts } from "../../utils/quantities";
 
 const chosen = (message) => v.pipe(v.string(), v.nonEmpty(i18n.t(message)));
 
@@ -32,23 +42,14 @@ const schemaFor = (item) =>
 
 const onlyOne = (rows) => (rows.length === 1 ? rows[0].id : "");
 
-/** Says which item the stock will join. */
-function Destination({ form, view, item, clientId }) {
-  const { t } = useTranslation();
-  const { toSectionId } = useFormValues(form);
-  if (!toSectionId) return null;
-  const { nomenclature, quantity, location } = destinationOf(view.state, item, { toSectionId, clientId });
-  const there = nomenclature && joinFacts(nomenclature, formatQuantity(quantity, item.unitOfIssue), location);
-  return <Notice icon="map-pin" message={t(there ? "transfer.joins" : "transfer.makesItem", { there })} />;
-}
-
-function Footer({ form, view, item, common }) {
+function Footer({ form, view, item, changeOf }) {
   const { t } = useTranslation();
   const { success, output } = v.safeParse(schemaFor(item), useFormValues(form));
-  const canPreview = success && !view.state.transaction(common.clientId);
+  const change = success && changeOf(output);
+  const canPreview = change && !view.state.transaction(change.clientId);
   return (
     <>
-      <Remaining item={item} preview={canPreview ? previewChange(view, { ...common, ...output }) : null} />
+      <Remaining item={item} preview={canPreview ? previewChange(view, change) : null} />
       <SubmitButton form={form} icon="check" label={t("transfer.confirm")} />
     </>
   );
@@ -58,7 +59,6 @@ function TransferForm({ view, item, review, params, title }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const attempt = attemptOf(review);
-  const common = { kind: "transfer", clientId, itemId: item.id, replaces: review?.id, occurredAt: attempt?.occurredAt };
   const sections = transferTargets(view, item);
   const serials = view.serialsOf(item.id).filter(({ status }) => status === "on_hand");
   const form = useChangeForm({
@@ -67,15 +67,28 @@ function TransferForm({ view, item, review, params, title }) {
       quantity: String(attempt?.quantity ?? 1),
       serialId: attempt?.serialId ?? params.serialId ?? onlyOne(serials),
       toSectionId: attempt?.toSectionId ?? params.toSectionId ?? onlyOne(sections),
+      joins: attempt ? joinsOfAttempt(view, attempt) : (params.toItemId ?? ""),
       note: attempt?.note ?? "",
     }),
-    save: (values) => submitChange({ ...common, ...values }),
+    save(values) {
+      guard.check();
+      return submitChange(changeOf(values));
+    },
     onSaved: useGoBack(),
   });
   const discardDialog = useDiscardGuard(form);
+  const typed = useFormValues(form);
+  const destination = destinationOfForm({ view, item, attempt, clientId }, typed);
+  const { toItemId, joined } = destination;
+  const sent = earliestDateOf(item, attempt);
+  const result = [toItemId, !!joined, sent?.dueOn, joined?.dueOn].join();
+  const guard = useStaleGuard(form, { [`${typed.toSectionId}/${typed.joins}`]: result });
+  const common = { kind: "transfer", clientId, itemId: item.id, replaces: review?.id, occurredAt: attempt?.occurredAt };
+  const changeOf = (values) => ({ ...common, ...values, toItemId, ...sent });
+  const subtitle = joinFacts(t("transfer.from", view.section(item.sectionId)), item.shopName, item.partNumber);
   return (
-    <Page title={title} footer={<Footer {...{ form, view, item, common }} />}>
-      <Banner slim title={item.nomenclature} subtitle={t("transfer.from", view.section(item.sectionId))} />
+    <Page title={title} footer={<Footer {...{ form, view, item, changeOf }} />}>
+      <Banner slim title={item.nomenclature} subtitle={subtitle} />
       {isSerialized(item) ? (
         <SerialField form={form} serials={serials} whenNone={t("inventory.movement.noSerials.issue")} />
       ) : (
@@ -87,7 +100,8 @@ function TransferForm({ view, item, review, params, title }) {
         label={t("transfer.toSection")}
         options={sections.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <Destination {...{ form, view, item, clientId }} />
+      <StaleNotice guard={guard} message={t("transfer.stale")} answers={[{ label: t("queue.stale.checked") }]} />
+      <TransferDestination {...destination} {...{ form, sent }} serial={view.serial(typed.serialId)} />
       <FormText
         form={form}
         name="note"

@@ -1,4 +1,5 @@
 import { kindOf } from "@benchstock/domain/changes/index.js";
+import { dueInOf } from "@benchstock/domain/orders.js";
 import { canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -20,7 +21,7 @@ export function aboutOf(view, { itemId }, change) {
   return { unitOfIssue: view.item(itemId)?.unitOfIssue, serialNumber: view.serial(serialId)?.serialNumber };
 }
 
-/** What was typed, by whom, and why it was refused. */
+/** What was typed, by whom, and why it was refused if it was. */
 export function Attempt({ view, label, change, about, userName, message, tone = "bad" }) {
   const { t } = useTranslation();
   return (
@@ -28,7 +29,7 @@ export function Attempt({ view, label, change, about, userName, message, tone = 
       <Fact label={joinFacts(label, userName, formatDateTime(change.occurredAt))}>
         {describeChange(change, about, (id) => view.section(id)?.name)}
       </Fact>
-      <Notice tone={tone} icon="alert-circle" title={t("queue.refusedBecause")} message={message} />
+      {!!message && <Notice tone={tone} icon="alert-circle" title={t("queue.refusedBecause")} message={message} />}
     </>
   );
 }
@@ -39,7 +40,11 @@ export function ReviewCard({ view, review, onDismiss }) {
   const clientId = useClientId();
   const item = view.item(review.itemId);
   const way = wayToResend(view, review);
-  const resend = useAction(() => submitChange({ ...review.change, clientId, replaces: review.id }));
+  // The card shows what is due in now, so an order that is sent again is meant as well as that.
+  const resend = useAction(() =>
+    submitChange({ ...review.change, knownOrderIds: undefined, clientId, replaces: review.id }),
+  );
+  const dueIn = review.kind === "order.create" && item && dueInOf(view.state.ordersOf(item.id));
   const mayDismiss = canDismissReview(view.actor, review, kindOf(review));
   const stockNow = item && (item.deletedAt ? t("queue.itemDeleted") : formatQuantity(item.quantity, item.unitOfIssue));
   return (
@@ -54,6 +59,7 @@ export function ReviewCard({ view, review, onDismiss }) {
         />
       )}
       {!!stockNow && <Fact label={t("queue.stockNow")}>{stockNow}</Fact>}
+      {!!dueIn && <Fact label={t("queue.dueInNow")}>{formatQuantity(dueIn, item.unitOfIssue)}</Fact>}
       {!!review.itemId && !item && review.kind !== "item.create" && (
         <Text tone="quiet">{t("loans.reviews.itemRefused")}</Text>
       )}
@@ -68,7 +74,9 @@ export function ReviewCard({ view, review, onDismiss }) {
             onPress={() => navigation.navigate(way.screen, way.params)}
           />
         )}
-        {way && !way.screen && <Button compact style={grow} label={t("queue.resend")} onPress={resend.run} />}
+        {way && !way.screen && (
+          <Button compact style={grow} label={t(dueIn ? "queue.orderAsWell" : "queue.resend")} onPress={resend.run} />
+        )}
         {mayDismiss && (
           <Button
             compact

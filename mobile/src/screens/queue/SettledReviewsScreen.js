@@ -1,3 +1,4 @@
+import { correctionOf } from "@benchstock/domain/changes/reviews.js";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,9 @@ import { aboutOf, Attempt } from "./ReviewCard";
 function SettledCard({ view, review }) {
   const { t } = useTranslation();
   const { state, settledByName: name, settledNote, deletedAt } = review;
+  const correction = correctionOf(review);
+  const itemId = correction?.itemId ?? review.itemId;
+  const otherItem = itemId !== review.itemId && view.item(itemId)?.nomenclature;
   return (
     <Card title={review.nomenclature ?? t("queue.unknownItem")}>
       <Notice
@@ -19,7 +23,22 @@ function SettledCard({ view, review }) {
         title={t(`loans.reviews.${state}`, { name })}
         message={joinFacts(state === "dismissed" && settledNote, formatDateTime(deletedAt))}
       />
-      <Attempt view={view} {...review} tone="quiet" about={aboutOf(view, review, review.change)} />
+      <Attempt
+        view={view}
+        {...review}
+        label={t("queue.refused")}
+        tone="quiet"
+        about={aboutOf(view, review, review.change)}
+      />
+      {correction && (
+        <Attempt
+          view={view}
+          label={joinFacts(t("queue.recorded"), otherItem)}
+          change={correction}
+          userName={name}
+          about={aboutOf(view, { itemId }, correction)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,12 +1,19 @@
 import { orderFields } from "@benchstock/domain/changes/orders.js";
 import { isLent } from "@benchstock/domain/items.js";
-import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import { dueInOf } from "@benchstock/domain/orders.js";
+import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { markOrdered } from "../../actions/reorder";
-import { FormDialog, FormText, SubmitButton } from "../../components/Common";
+import { FormDialog, FormText, StaleNotice, SubmitButton, Text } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { i18n } from "../../i18n";
+import { ordersOfItem } from "../../queries/reorder";
+import { stillDueOf } from "../../utils/orders";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 // Checked here too, so that each fault shows at its own field.
 const quantityOf = ({ item }) =>
@@ -18,15 +25,34 @@ const quantityOf = ({ item }) =>
 
 const fieldOf = ({ id }) => `quantity_${id}`;
 
-export function MarkOrderedDialog({ rows, onSaved, onClose }) {
+/** What will be due in of an item that already has an order. */
+function dueInHint(item, orders, typed) {
+  const { success, output } = v.safeParse(typedQuantitySchema, typed);
+  if (!orders.length || !success) return undefined;
+  const dueIn = dueInOf(orders);
+  return i18n.t("reorder.makesDueIn", {
+    dueIn,
+    quantity: formatQuantity(addQuantities(dueIn, output), item.unitOfIssue),
+  });
+}
+
+export function MarkOrderedDialog({ view, rows: chosen, onSaved, onClose }) {
   const { t } = useTranslation();
   const formId = useClientId();
+  const [rows, setRows] = useState(chosen);
   const eachRow = (valueOf) => Object.fromEntries(rows.map((row) => [fieldOf(row), valueOf(row)]));
+  const ordersOf = (row) => ordersOfItem(view, row.id);
+  const orderIdsOf = (row) => ordersOf(row).map(({ id }) => id);
   const form = useChangeForm({
     schema: v.object({ documentNumber: orderFields.documentNumber, ...eachRow(quantityOf) }),
     initialValues: { documentNumber: "", ...eachRow(({ suggested }) => String(suggested || "")) },
     save(values) {
-      const orders = rows.map((row) => ({ itemId: row.id, quantity: values[fieldOf(row)] }));
+      guard.check();
+      const orders = rows.map((row) => ({
+        itemId: row.id,
+        quantity: values[fieldOf(row)],
+        knownOrderIds: orderIdsOf(row),
+      }));
       return markOrdered(formId, orders, values.documentNumber);
     },
     onSaved() {
@@ -34,9 +60,35 @@ export function MarkOrderedDialog({ rows, onSaved, onClose }) {
       onClose();
     },
   });
+  const typed = useFormValues(form);
+  const guard = useStaleGuard(
+    form,
+    eachRow((row) => orderIdsOf(row).join()),
+  );
+  const stale = rows.filter((row) => guard.changed.includes(fieldOf(row)));
+
+  function leaveOut() {
+    if (stale.length < rows.length) return setRows(rows.filter((row) => !stale.includes(row)));
+    onSaved();
+    onClose();
+  }
+
+  const describeOrders = (row) =>
+    ordersOf(row)
+      .map((order) => joinFacts(stillDueOf(order, row.item), order.documentNumber, order.userName))
+      .join("; ") || t("reorder.empty.orders");
+  const answers = [
+    { label: t("reorder.stale.leaveOut", { count: stale.length }), onPress: leaveOut },
+    { label: t("reorder.stale.orderAnyway") },
+  ];
   const footer = <SubmitButton form={form} icon="check" label={t("reorder.confirm")} />;
   return (
     <FormDialog form={form} title={t("reorder.mark", { count: rows.length })} footer={footer} onClose={onClose}>
+      <StaleNotice guard={guard} title={t("reorder.stale.orderTitle")} answers={answers}>
+        {stale.map((row) => (
+          <Text key={row.id} tone="caution">{`${row.item.nomenclature}: ${describeOrders(row)}`}</Text>
+        ))}
+      </StaleNotice>
       <FormText
         form={form}
         name="documentNumber"
@@ -53,6 +105,7 @@ export function MarkOrderedDialog({ rows, onSaved, onClose }) {
           name={fieldOf(row)}
           inputMode="decimal"
           label={`${row.item.nomenclature} (${row.item.unitOfIssue})`}
+          hint={guard.isSaving ? undefined : dueInHint(row.item, ordersOf(row), typed[fieldOf(row)])}
         />
       ))}
     </FormDialog>

@@ -56,7 +56,9 @@ function LowItems({ view, sectionIds, list, page, header }) {
     <ListPage {...page} data={rows} renderItem={renderItem} actions={actions}>
       {header(t("reorder.toOrder", { count: rows.filter((row) => row.suggested).length }), selectAll)}
       <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
-      {ordering && <MarkOrderedDialog rows={ordering} onSaved={() => choose([])} onClose={() => setOrdering(null)} />}
+      {ordering && (
+        <MarkOrderedDialog view={view} rows={ordering} onSaved={() => choose([])} onClose={() => setOrdering(null)} />
+      )}
     </ListPage>
   );
 }
