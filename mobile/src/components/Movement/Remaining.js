@@ -9,12 +9,15 @@ export function Remaining({ item, preview }) {
   const { t } = useTranslation();
   const after = preview?.effect && rowOfEffect(preview.effect, "item", item.id);
   const isShort = preview?.refusal?.code === "insufficient_stock";
+  const needsLead = preview?.refusal?.code === "forbidden" && !!preview.refusal.details?.quantity;
   const quantity = formatWithPieces((after ?? item).quantity, item);
   return (
     <Row role="status" aria-live="polite" style={{ minHeight: 24 }}>
       <Fill>
-        <Text variant="label" tone={isShort ? "bad" : "text"}>
-          {t(`inventory.movement.${after ? "after" : isShort ? "short" : "now"}`, { quantity })}
+        <Text variant="label" tone={isShort || needsLead ? "bad" : "text"}>
+          {needsLead
+            ? t("queue.lessNeedsLead")
+            : t(`inventory.movement.${after ? "after" : isShort ? "short" : "now"}`, { quantity })}
         </Text>
       </Fill>
       {after && <LowStockPill item={after} />}
