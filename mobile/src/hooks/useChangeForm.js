@@ -23,8 +23,11 @@ export function useChangeForm({ schema, initialValues, save, onSaved }) {
   });
 
   function rebase(values) {
+    const rebased = { ...defaultValues, ...values };
+    setDefaultValues(rebased);
+    // A field is compared with its default as it is set, so the form needs the new defaults first.
+    form.api.update({ ...form.api.options, defaultValues: rebased });
     for (const [name, value] of Object.entries(values)) form.setValue(name, value);
-    setDefaultValues((before) => ({ ...before, ...values }));
   }
 
   return { ...form, rebase };
