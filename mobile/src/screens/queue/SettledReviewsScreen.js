@@ -52,6 +52,7 @@ export function SettledReviewsScreen() {
   return (
     <ListPage
       title={title}
+      tabIndex={0}
       data={listSettledReviews(view)}
       renderItem={({ item: review }) => <SettledCard view={view} review={review} />}
       empty={<EmptyState icon="archive" message={t("loans.reviews.empty")} />}
