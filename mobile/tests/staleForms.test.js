@@ -38,6 +38,15 @@ test("an open editor shows another's note before it saves, and follows the field
   expect(await onServer(item)).toMatchObject({ notes: "DO NOT USE\nBox is torn", location: "B-2" });
 });
 
+test("a maintainer's note is not blocked by levels that the editor does not show", async () => {
+  const item = await standIn.addItem({ minLevel: 9, stockTo: 2 });
+  await standIn.enterAs(standIn.unit.maintainer);
+  await renderScreen("ItemEditor", { params: { itemId: item.id } });
+  await fill({ Notes: "Box is torn" });
+  await confirm("Save");
+  expect((await onServer(item)).notes).toBe("Box is torn");
+});
+
 test("a transfer asks again when a match appears, and can make a new item in its place", async () => {
   const { admin, sections } = standIn.unit;
   const item = await standIn.addItem({ quantity: 5, dueOn: "2020-03-31" });
