@@ -3,6 +3,7 @@ import fs from "node:fs/promises";
 import { inTransaction } from "../../database/connection.js";
 import * as stored from "../../database/journal/entries.js";
 import { copierStateOf, installationIdOf, replaceValue } from "../../database/queries/installation.js";
+import { giveWay } from "../../giveWay.js";
 import { sharedPhotosIn } from "../backups/folder.js";
 import { NoRoom, spareBytes } from "../backups/room.js";
 import { createPhotoStore, keysOfPhoto } from "../photos/store.js";
@@ -12,6 +13,7 @@ import { appendEntries, journalFolderIn, readEntries } from "./files.js";
 
 const LOOK_EVERY_MS = 300;
 const TURN_LASTS_MS = 2000;
+const ENTRIES_AT_ONCE = 1000;
 
 const photosIn = ({ body }) =>
   body.includes('["photos",') ? JSON.parse(body).rows.flatMap(([table, row]) => (table === "photos" ? row : [])) : [];
@@ -55,19 +57,21 @@ export function createCopier({ db, settings, log, photoStore }) {
     )(storageKey).catch((err) => log.warn({ err }, "a photo was not copied"));
   }
 
-  /** Resolves to whether it found anything to copy. */
+  /** Resolves to whether it left more to copy. */
   async function copyNext() {
     if (!(await stored.journalsToCopy(db)).length) return false;
     const folder = await folderNow();
     if (spareBytes(await fs.statfs(folder)) < 0) throw new NoRoom(folder);
     const turn = await takeTurn();
     if (!turn) return false;
-    const [journals, entries] = [await stored.journalsToCopy(db), []];
-    for (const journal of journals) {
-      const upTo = Math.min(journal.version, journal.copied + 10 * stored.VERSIONS_PER_READ);
-      const found = await stored.entriesBetween(db, journal.orgId, journal.copied, upTo);
-      for (const entry of found) if (entry.body) entries.push(entry);
-      Object.assign(journal, { copied: upTo, isDone: upTo === journal.version });
+    const [journals, entries] = [[], []];
+    for (const journal of await stored.journalsToCopy(db)) {
+      if (entries.length > ENTRIES_AT_ONCE) break;
+      const copied = Math.min(journal.version, journal.copied + ENTRIES_AT_ONCE);
+      for (const entry of await stored.entriesBetween(db, journal.orgId, journal.copied, copied)) {
+        if (entry.body) entries.push(entry);
+      }
+      journals.push({ ...journal, copied });
     }
     const file = await appendEntries(folder, entries, turn.file);
     for (const photo of entries.flatMap(photosIn)) copyingPhotos = copyingPhotos.then(() => copyPhoto(photo));
@@ -75,15 +79,17 @@ export function createCopier({ db, settings, log, photoStore }) {
       await stored.progress.save(trx, journals);
       await replaceValue(trx, "copier", turn.text, JSON.stringify({ holder, heldAt: Date.now(), file }));
     });
-    return journals.some(({ isDone }) => !isDone);
+    return entries.length > ENTRIES_AT_ONCE || journals.some(({ copied, version }) => copied < version);
   }
 
   async function copyAll() {
     try {
-      while (await copyNext());
+      while (await copyNext()) await giveWay();
       lastFault = undefined;
     } catch (error) {
-      if (error.message !== lastFault) log.warn({ err: error }, "the journal is not being copied to BACKUP_DIR");
+      // A folder that is missing is made by the next backup, which says so if it cannot.
+      const isNews = error.code !== "ENOENT" && error.message !== lastFault;
+      if (isNews) log.warn({ err: error }, "the journal is not being copied to BACKUP_DIR");
       lastFault = error.message;
     }
   }

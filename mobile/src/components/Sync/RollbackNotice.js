@@ -14,7 +14,7 @@ function HeldChanges({ count, isAdmin }) {
   return (
     <>
       <Notice tone="caution" title={t("recovery.held.title", { count })} message={t("recovery.held.message")} />
-      {isAdmin && <Button variant="plain" label={t("recovery.held.goOn")} onPress={() => setAsking(true)} />}
+      {isAdmin && <Button variant="secondary" label={t("recovery.held.goOn")} onPress={() => setAsking(true)} />}
       <ConfirmDialog
         visible={isAsking}
         title={t("recovery.held.question")}
