@@ -1,3 +1,4 @@
+import { jest } from "@jest/globals";
 import { v7 as uuid } from "uuid";
 import { backendForFile } from "./support/backend.js";
 import { change, issue, receive, turnIn } from "./support/changes.js";
@@ -184,4 +185,19 @@ describe("pulls", () => {
       sections: [{}, {}],
     });
   });
+});
+
+test.each([
+  ["a commit that the cluster could not share", { code: "ER_ERROR_DURING_COMMIT", sqlState: "HY000" }],
+  ["a node that has left the cluster", { code: "ER_UNKNOWN_COM_ERROR", sqlState: "08S01" }],
+  ["a connection that the node has closed", { code: "ER_NET_READ_ERROR", sqlState: "08S01" }],
+  ["a connection that was reset", { code: "ECONNRESET" }],
+])("%s is answered as busy, and not as the change's own fault", async (_, fields) => {
+  const item = await unit.addItem({ quantity: 2 });
+  const failing = jest.spyOn(backend.services.db, "transaction").mockImplementation(() => {
+    throw Object.assign(new Error("Lost"), fields);
+  });
+  const { status, body } = await lead.post("/changes", { changes: [issue(item, 1)] });
+  failing.mockRestore();
+  expect([status, body.code]).toEqual([503, "busy"]);
 });
