@@ -74,3 +74,13 @@ export function found(row) {
   if (!row) throw new Refusal("not_found");
   return row;
 }
+
+/** The Refusal that `work` throws, if any. */
+export function refusalOf(work) {
+  try {
+    work();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
