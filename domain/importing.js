@@ -30,6 +30,7 @@ export const IMPORT_TITLES = {
   jobRef: "Job reference",
   dueBack: "Due back",
   exportId: "Benchstock ID",
+  exportBase: "As exported",
 };
 
 export const IMPORT_FIELDS = Object.keys(IMPORT_TITLES);

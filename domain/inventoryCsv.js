@@ -1,10 +1,11 @@
 import { CSV_START, toCsvLines } from "./csv.js";
+import { baseCellOf } from "./importBase.js";
 import { IMPORT_FIELDS, IMPORT_TITLES, isScientific } from "./importing.js";
 import { formatStockNumber } from "./stockNumber.js";
 
 // The whole NSN and the whole name each have one column, and an export is one section's.
 const FIELDS = IMPORT_FIELDS.filter((field) => !["fsc", "nameDetail", "section"].includes(field));
-const SAFE_IN_A_SPREADSHEET = ["niin", "dueOn", "serialDueOn", "dueBack", "exportId"];
+const SAFE_IN_A_SPREADSHEET = ["niin", "dueOn", "serialDueOn", "dueBack", "exportId", "exportBase"];
 const MAX_CONDITION_LENGTH = 60;
 const ROWS_PER_PART = 1000;
 
@@ -45,8 +46,13 @@ const incidentCells = ({ cause, holder, jobRef, quantity, note, serialId }) => (
   ...(!serialId && { condition: note.slice(0, MAX_CONDITION_LENGTH).replace(/\p{Cs}$/u, "") }),
 });
 
-function rowsOf(item, { serialsOf, loansOn, incidentsOf, dayOf }) {
-  const own = { ...item, niin: formatStockNumber(item), exportId: item.id };
+function rowsOf(item, { serialsOf, loansOn, incidentsOf, dayOf }, exportedAt) {
+  const own = {
+    ...item,
+    niin: formatStockNumber(item),
+    exportId: item.id,
+    exportBase: baseCellOf(item, null, exportedAt),
+  };
   const away = [
     ...loansOn(item.id).map((loan) => [loan.serialId, loanCells(loan, dayOf)]),
     ...incidentsOf(item.id).map((incident) => [incident.serialId, incidentCells(incident)]),
@@ -54,15 +60,25 @@ function rowsOf(item, { serialsOf, loansOn, incidentsOf, dayOf }) {
   const serials = serialsOf(item.id);
   if (!serials.length) return [own, ...away.map(([, cells]) => ({ ...own, ...cells }))];
   const awayOfSerial = new Map(away);
-  return serials.map((serial) => ({ ...own, ...serialCells(serial), ...awayOfSerial.get(serial.id) }));
+  return serials.map((serial) => ({
+    ...own,
+    ...serialCells(serial),
+    ...awayOfSerial.get(serial.id),
+    exportBase: baseCellOf(item, serial, exportedAt),
+  }));
 }
 
 const HEADER = FIELDS.map((field) => IMPORT_TITLES[field]);
-const allRows = (stock) => stock.items.flatMap((item) => rowsOf(item, stock));
+
+function allRows(stock) {
+  const exportedAt = stock.now ? Date.parse(stock.now) : Date.now();
+  return stock.items.flatMap((item) => rowsOf(item, stock, exportedAt));
+}
 
 /**
  * A workbook's rows that import back as the same `items`: one for each item or serial, and one for each loan or loss of
  * a tool. `serialsOf`, `loansOn` and `incidentsOf` give an item's open rows, and `dayOf(date)` a local day.
+ * `now` is the time by the server's clock.
  */
 export const inventoryRows = (stock) => [HEADER, ...allRows(stock).map((row) => cellsOf(row, needsMarkAnywhere))];
 

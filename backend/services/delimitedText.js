@@ -9,7 +9,6 @@ const SEPARATORS = [",", ";", "\t", "|"];
 // A spreadsheet takes a first line like "sep=;" as a hint, and does not count it as a row.
 const SEPARATOR_HINT = /^sep=.\r?\n/i;
 const SAMPLE = { characters: 100_000, rows: 1000 };
-const BYTES_PER_PIECE = 2 ** 20;
 
 /** Bytes that are no text, or text with a quotation mark out of place in `row`. */
 export class UnreadableText extends Error {
@@ -31,22 +30,22 @@ async function* atWholeCharacters(chunks) {
   yield rest;
 }
 
-function decoderFor(bytes) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
+function encodingOf(bytes) {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 });
   if (!encoding) throw new UnreadableText();
-  return iconv.getDecoder(encoding);
+  return encoding;
 }
 
-/** Yields the text of a file's `chunks` of bytes. The encoding is judged by the first chunk that is not plain ASCII. */
+/** The text of a file that fits in memory. */
+export const decodeText = (bytes) => iconv.decode(bytes, encodingOf(bytes));
+
+/** Yields the text of a catalog's `chunks`, which may be gigabytes. The first that is not ASCII gives the encoding. */
 export async function* textOf(chunks) {
   let decoder;
   for await (const bytes of atWholeCharacters(chunks)) {
-    if (!isAscii(bytes) || bytes.includes(0)) decoder ??= decoderFor(bytes);
-    for (let from = 0; from < bytes.length; from += BYTES_PER_PIECE) {
-      const piece = bytes.subarray(from, from + BYTES_PER_PIECE);
-      const text = decoder?.write(piece) ?? piece.toString("latin1");
-      if (text) yield text;
-    }
+    if (!isAscii(bytes) || bytes.includes(0)) decoder ??= iconv.getDecoder(encodingOf(bytes));
+    const text = decoder?.write(bytes) ?? bytes.toString("latin1");
+    if (text) yield text;
   }
 }
 
@@ -61,11 +60,11 @@ function dialectOf(text, scoreOf) {
 }
 
 /**
- * Reads CSV from `chunks` of bytes in bounded memory, and yields it in batches of `{rows, separator}`. A row is
+ * Reads CSV from `pieces` of text in bounded memory, and yields it in batches of `{rows, separator}`. A row is
  * `{row, cells}`, numbered as a spreadsheet would; blank lines are left out. `scoreOf(arraysOfCells)` says how well a
  * separator splits the first rows.
  */
-export async function* rowBatches(chunks, { scoreOf, maxRowCharacters = Infinity }) {
+export async function* rowBatches(pieces, { scoreOf, maxRowCharacters = Infinity }) {
   let dialect;
   let unfinished = "";
   let rowsRead = 0;
@@ -84,7 +83,7 @@ export async function* rowBatches(chunks, { scoreOf, maxRowCharacters = Infinity
     if (unfinished.length > maxRowCharacters) throw new UnreadableText(rowsRead + 1);
   }
 
-  for await (const piece of textOf(chunks)) {
+  for await (const piece of pieces) {
     const text = dialect ? piece : piece.replace(SEPARATOR_HINT, "");
     dialect ??= dialectOf(text, scoreOf);
     yield* takeWholeRows(unfinished + text);

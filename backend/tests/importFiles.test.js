@@ -9,7 +9,11 @@ import { csvOf, workbookOf } from "./support/spreadsheets.js";
 
 async function read(file) {
   const findings = createFindings();
-  const sheet = await readSheet(Buffer.from(file), {}, { findings, questions: createQuestions() });
+  const sheet = await readSheet(Buffer.from(file), {
+    findings,
+    sections: [],
+    questions: createQuestions({}, findings),
+  });
   return { ...sheet, faults: findings.faults() };
 }
 
@@ -133,10 +137,28 @@ test("a quotation mark that would swallow rows is refused with its row", async (
 test.each([
   ...["2027-03-31", "2027/3/31 0:00", "20270331", "31MAR27", "31-Mar-27", "31 March 2027", "Mar 31st, 2027", "46477"],
   ...["2027-03-31T23:00:00Z", "Wednesday, March 31, 2027", "Mar 31, 2027 12:00:00 AM", "Mar 2027", "03/2027"],
-])("%s is the last day of March 2027", (written) => expect(readingsOfDate(written).day).toBe("2027-03-31"));
+  ...["Mar-27", "03/27", "2027-03", "1Q27", "Q1 2027", "2027-Q1", "1st Qtr 27", "2QFY27", "FY27 Q2"],
+  ...["27090", "2027090", "27-090"],
+])("%s is the last day of March 2027", (written) =>
+  expect(Object.values(readingsOfDate(written))[0]).toBe("2027-03-31"),
+);
 
-test.each(["2027-02-30", "Mar-27", "27090", "soon", "13/13/2027", "2027"])("%s is no day", (written) =>
-  expect(Object.values(readingsOfDate(written)).filter((day) => typeof day === "string")).toEqual([]),
+test("a short year is never put decades ahead", () => {
+  const year = new Date().getUTCFullYear();
+  for (let ahead = -70; ahead <= 15; ahead++) {
+    expect(readingsOfDate(`4/15/${String(year + ahead).slice(2)}`)).toEqual({ monthFirst: `${year + ahead}-04-15` });
+  }
+  for (let ahead = -4; ahead <= 5; ahead++) {
+    expect(readingsOfDate(`${(year + ahead) % 10}052`)).toEqual({ julian: `${year + ahead}-02-21` });
+  }
+  expect(Object.values(readingsOfDate(`4/15/${String(year + 20).slice(2)}`)).filter((day) => day > `${year}`)).toEqual(
+    [],
+  );
+});
+
+test.each(["2027-02-30", "soon", "13/13/2027", "27366", "27000", "5Q27", "0/0/27", "Marsh 2027", "12"])(
+  "%s is no day",
+  (written) => expect(readingsOfDate(written)).toEqual({}),
 );
 
 test("no bytes make the reader crash or hang", async () => {

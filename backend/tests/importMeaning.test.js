@@ -40,6 +40,17 @@ test.each(
       { category: "bench_stock", quantity: 1 },
       { category: "bench_stock", quantity: 2 },
     ],
+    "assigned-property": [6, 3, 1, 2].map((quantity) => ({ quantity, quantityOut: 0 })),
+    "shop-means-supplier": [4, 5, 2, 1].map((quantity) => ({ quantity })),
+    "who-has-it": [{ quantity: 1, quantityOut: 2, quantityMissing: 1, dueOn: null }],
+    "total-on-each-serial": [{ quantity: 4 }, { quantity: 3, category: "serialized" }],
+    "one-row-each": Array(3).fill({ quantity: 1, category: "serialized" }),
+    "kit-components": [
+      [1, 1],
+      [0, 1],
+      [1, 1],
+      [10, 12],
+    ].map(([quantity, stockTo]) => ({ quantity, stockTo })),
     "names-like-footers": [6, 0, 2, 5].map((quantity) => ({ quantity })),
   }),
 )("%s.csv needs no further input, and adds nothing the second time", async (name, items) => {
@@ -203,6 +214,79 @@ test("a date that can be read two ways follows the file's other dates, or else i
   expect(await importing(lines("Item,Qty,Expires", "OIL,1,03/04/2027"))).toMatchObject({ sameCount: 1 });
 });
 
+test("rows with different dates stay apart, and keep their items when their order changes", async () => {
+  const lots = async () => (await stock()).map(({ dueOn, quantity }) => `${dueOn} ${quantity}`).sort();
+  expect(await importing(sheet("lots"))).toMatchObject({ problems: [] });
+  expect(await lots()).toEqual(["1999-04-15 12", "2027-09-30 3", "2028-11-30 24"]);
+  const [header, ...rows] = String(sheet("lots")).trim().split(/\r?\n/);
+  expect(await importing(lines(header, ...rows.toReversed()))).toMatchObject({ sameCount: 3 });
+  // A new lot in the place of the old one must not give the old stock its date.
+  const newLot = lines(header, rows[2].replace(",3,", ",9,").replace("3Q27", "3Q29"));
+  expect(await importing(newLot)).toMatchObject({ changedCount: 0, possiblySameCount: 1 });
+});
+
+test("a date that may be a month or a day, or a year or a Julian date, is asked about once", async () => {
+  const file = lines("Item,Qty,Expires", "OIL,1,Nov-28", "GREASE,1,Dec-28", "GLUE,1,2029");
+  const { questions, preview } = await previewing(file, { answers: { "dateForm:month": "thisYear" } });
+  expect(questions.map(({ id, count }) => `${id} ${count}`)).toEqual(["dateForm:month 2", "dateForm:year 1", "unit 3"]);
+  expect(preview.map(({ dueOn }) => dueOn.slice(5))).toEqual(["11-28", "12-28", "12-31"]);
+});
+
+test("a date beside loans is the day they are due back, and no serial's", async () => {
+  await importing(sheet("who-has-it"));
+  const { holdings } = (await importer.unit.admin.get("/signed-out").expect(200)).body;
+  expect(holdings.map(({ dueAt }) => dueAt.slice(0, 10)).sort()).toEqual(["2026-12-01", "2027-02-05"]);
+  expect((await importer.unit.readItem((await stock())[0])).serials).toMatchObject(Array(4).fill({ dueOn: null }));
+});
+
+test.each([
+  ["a word that would sign everything out", "Status", ["Assigned", "Assigned", "In use"], /taken as on hand/],
+  ["Issued on most rows, with no holder", "Status", ["Issued", "Issued", "OK"], /no name is taken as on hand/],
+  ["a word that would dispose of everything", "Status", ["Transferred", "Transferred", "OK"], /taken as on hand/],
+  ["sections that the unit does not have", "Section", ["Top", "Middle", "Top"], /go to the chosen one/],
+  ["serials that cannot be", "Serial", ["L-1", "L-2", "L-3"], /would refuse most of its rows/],
+  ["dates that are mostly none", "Due date", ["soon", "later", "2027-03-31"], /would refuse most of its rows/],
+  ["a shop's own numbers as stock numbers", "NSN", ["123", "456", "012345678"], /is read as “Part number”/],
+  ["places too long for a bin", "Where", ["x", "y", "z"].map((cell) => cell.repeat(70)), /would refuse most/],
+])("%s costs no row, and the preview says so", async (_, heading, cells, message) => {
+  const answer = await previewing(
+    csvOf([["Item", "Qty", heading], ...cells.map((cell, at) => [`JACK ${at}`, 2, cell])]),
+  );
+  expect(answer).toMatchObject({ itemCount: 3, totalQuantity: 6, problems: [] });
+  expect(said(answer)).toMatch(message);
+});
+
+test("a few lost or broken rows are read among many statuses that mean nothing", async () => {
+  const file = lines("Item,Qty,Tool status", "JACK,1,Active", "SAW,1,Active", "AWL,1,Missing");
+  expect(await previewing(file)).toMatchObject({ totalQuantity: 2, lostOrBroken: 1 });
+});
+
+test("signed-out rows that name nobody are asked about once", async () => {
+  const file = lines("Item,Qty,Status", "JACK,4,", "JACK,1,Checked out", "SAW,3,", "SAW,2,On loan");
+  const answer = await previewing(file);
+  expect(answer).toMatchObject({ totalQuantity: 7, onLoan: 3, problems: [] });
+  expect(answer.questions[0]).toMatchObject({ id: "noHolder", count: 2 });
+  expect(await previewing(file, { answers: { noHolder: "on_hand" } })).toMatchObject({ totalQuantity: 10, onLoan: 0 });
+});
+
+test("with no quantity found, the first question offers the columns of numbers", async () => {
+  const file = lines("Item,Maker,Got,Price", "JACK,Acme,4,9.50", "SAW,Acme,3,2.00");
+  const { questions, totalQuantity } = await previewing(file);
+  expect([questions[0].id, questions[0].options, totalQuantity]).toEqual([
+    "quantity",
+    ["2", "3", "one_each", "none"],
+    0,
+  ]);
+  expect(await previewing(file, { answers: { quantity: "2" } })).toMatchObject({ totalQuantity: 7 });
+  expect(await previewing(file, { answers: { quantity: "one_each" } })).toMatchObject({ totalQuantity: 2 });
+});
+
+test("a tag is no serial where the rows have quantities", async () => {
+  expect(await previewing(lines("Item,Tag,Qty", "JACK,T1,1", "SAW,T2,1", "RAG,T3,9"))).toMatchObject({
+    totalQuantity: 11,
+  });
+});
+
 test("totals, group headings, footers and a second table are reported, and are no items", async () => {
   const answer = await importing(
     lines(
@@ -226,7 +310,9 @@ test("totals, group headings, footers and a second table are reported, and are n
 test("the rows with problems come as a file that can be corrected and imported", async () => {
   const { problemRows } = await importing(lines("Item;Qty", "NUT;1.200", "OIL;2,5", "NUT;some", "=PIN;few"));
   expect(problemRows).toMatch(/^.Row;Problem;Item;Qty\r\n2;None.*\r\n4;.*not a number.*\r\n5;.*;"'=PIN";few\r\n$/);
-  await importing(problemRows.replace(/some\r/, "3\r").replace(/few\r/, "1\r"), { answers: { counts: "count" } });
+  const corrected = problemRows.replace(/some\r/, "3\r").replace(/few\r/, "1\r");
+  await importing(corrected);
+  await importing(corrected);
   expect((await stock()).map(({ nomenclature, quantity }) => `${nomenclature} ${quantity}`)).toEqual([
     "=PIN 1",
     "NUT 1203",

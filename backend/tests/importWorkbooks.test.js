@@ -71,3 +71,21 @@ test("a web page that a reporting system calls .xls is read, with its text as te
   );
   expect(await stock()).toMatchObject([{ nomenclature: "CLÉ", partNumber: "007", quantity: 3 }]);
 });
+
+test("a month that a workbook stores as its first day means its last", async () => {
+  const rows = [
+    ["Item", "Qty", "Expires"],
+    ["OIL", 1, { t: "n", v: 47058, z: "mmm-yy" }],
+  ];
+  expect((await importing(workbookOf({ Stock: rows }))).preview).toMatchObject([{ dueOn: "2028-11-30" }]);
+});
+
+test("a workbook that spells out to far more than it holds is refused before that", async () => {
+  const spaces = (xml) => xml.replace(">NUT<", '>A<text:s text:c="250000000"/>B<');
+  const files = [
+    withPart(workbookOf({ Stock: listOf("NUT") }, "ods"), "content.xml", spaces),
+    spaces(String(workbookOf({ Stock: listOf("NUT") }, "fods"))),
+    workbookOf({ Stock: [["Item"], ...Array(2000).fill(["N".repeat(30_000)])] }),
+  ];
+  for (const file of files) await expect(importing(file)).rejects.toMatchObject({ status: 413 });
+});

@@ -33,7 +33,7 @@ export async function countLines(location, signal) {
 }
 
 const CSV = { scoreOf: (rows) => Number(rows.some(layoutOf)), maxRowCharacters: MAX_ROW_CHARACTERS };
-const batchesOf = (location, signal) => reading(location, signal, (chunks) => rowBatches(chunks, CSV));
+const batchesOf = (location, signal) => reading(location, signal, (chunks) => rowBatches(textOf(chunks), CSV));
 
 /** A file's `{layout, row, linesAbove}`, if one of its first rows is a catalog's header. */
 export async function findHeader(location) {

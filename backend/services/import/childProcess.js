@@ -1,9 +1,8 @@
 import { fork } from "node:child_process";
-import { fileURLToPath } from "node:url";
 import { Refusal } from "#domain/errors.js";
 import { stoppedPartWay, tooLarge, unreadable } from "./refusals.js";
 
-const JOB_PROCESS = fileURLToPath(new URL("jobProcess.js", import.meta.url));
+const JOB_PROCESS = new URL("jobProcess.js", import.meta.url);
 const MEMORY_LIMITS = ["--max-old-space-size=192", "--max-semi-space-size=4"];
 const MAX_SILENCE_MS = 30_000;
 
@@ -12,8 +11,8 @@ const MAX_SILENCE_MS = 30_000;
  * The child reaches the database only through `calls`. Resolves to its answer, as the bytes of JSON.
  */
 export function runInChildProcess(calls, log) {
-  const options = { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "pipe", "ipc"] };
-  const job = fork(JOB_PROCESS, options);
+  // No further pipe: on Windows a child blocks on one.
+  const job = fork(JOB_PROCESS, { execArgv: MEMORY_LIMITS, stdio: ["ignore", "ignore", "pipe", "ipc"] });
   const stop = () => job.kill("SIGKILL");
   let watchdog = setTimeout(stop, MAX_SILENCE_MS);
   let hasWritten = false;
@@ -29,7 +28,7 @@ export function runInChildProcess(calls, log) {
   async function answerCall({ call, input }) {
     clearTimeout(watchdog);
     hasWritten ||= call === "apply";
-    job.send(await calls[call](input));
+    job.send({ result: call === "answer" ? answer.push(Buffer.from(input)) : await calls[call](input) });
     watchdog = setTimeout(stop, MAX_SILENCE_MS).unref();
   }
 
@@ -39,7 +38,6 @@ export function runInChildProcess(calls, log) {
     return signal ? tooLarge("This file holds too much to read.") : unreadable();
   }
 
-  job.stdio[3].on("data", (bytes) => answer.push(bytes));
   job.stderr.on("data", (text) => (complaint ||= String(text)));
   job.on("error", fail);
   job.on("message", (message) => {

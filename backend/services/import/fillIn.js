@@ -1,18 +1,20 @@
 import { invalidField } from "#domain/errors.js";
 import { UNIT_CODES } from "#domain/units.js";
-import { askInChunks } from "./stock.js";
+import { inChunks } from "./lists.js";
 
 /**
  * The records that have a name, each with a name and a unit in `filled`: its own, or else the NIIN catalog's or the
  * usual unit. What is filled in is for a new item, and never changes one that is there.
  */
-export async function fillIn(ask, records, usualUnit, { questions, findings }) {
+export async function fillIn(records, usualUnit, { ask, questions, findings }) {
   const lacking = records.filter(({ item }) => item.niin && !(item.nomenclature && item.unitOfIssue));
   const catalog = new Map();
-  for await (const found of askInChunks(ask, "catalogRecords", [...new Set(lacking.map(({ item }) => item.niin))])) {
-    for (const [niin, record] of found) catalog.set(niin, record);
+  for (const niins of inChunks([...new Set(lacking.map(({ item }) => item.niin))])) {
+    for (const [niin, record] of await ask("catalogRecords", niins)) catalog.set(niin, record);
   }
-  const unitQuestion = () => ({ options: UNIT_CODES, usual: usualUnit ?? "EA" });
+  const usual = usualUnit ?? "EA";
+  const assumed = `No unit of issue is given, so ${usual} is assumed.`;
+  const unitQuestion = () => ({ options: UNIT_CODES, usual, assumed, field: "unitOfIssue" });
   return findings.accepted(records, (record) => {
     const { row, item } = record;
     const listed = catalog.get(item.niin);

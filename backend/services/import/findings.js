@@ -1,5 +1,5 @@
 import { IMPORT_TITLES } from "#domain/importing.js";
-import { Refusal } from "#domain/errors.js";
+import { refusalOf } from "#domain/errors.js";
 
 /** Collects what an import has to say about rows. A problem's row is left out; a warning's row is not. */
 export function createFindings() {
@@ -14,14 +14,10 @@ export function createFindings() {
     /** The rows that `work(row)` accepts. A Refusal that it throws becomes that row's problem. */
     accepted: (rows, work) =>
       rows.filter((source) => {
-        try {
-          return work(source) !== false;
-        } catch (error) {
-          const isRowsFault = error instanceof Refusal && !error.details.answers;
-          if (!isRowsFault) throw error;
-          problem(source.row, ...Object.entries(error.details)[0]);
-          return false;
-        }
+        const refusal = refusalOf(() => work(source));
+        if (refusal?.details.answers) throw refusal;
+        if (refusal) problem(source.row, ...Object.entries(refusal.details)[0]);
+        return !refusal;
       }),
 
     rowsWithProblems: () => new Set(problems.map(({ row }) => row)),
@@ -32,10 +28,8 @@ export function createFindings() {
     /** Both lists in row order, each finding with its column's heading. */
     report(columns) {
       const headings = new Map(columns.map(({ field, heading }) => [field, heading]));
-      const present = ({ row, field, message, code }) => {
-        const column = field ? headings.get(field) || IMPORT_TITLES[field] : null;
-        return { row, column: column ?? null, message, code };
-      };
+      const columnOf = (field) => (field && (headings.get(field) || IMPORT_TITLES[field])) || null;
+      const present = ({ row, field, message, code }) => ({ row, column: columnOf(field), message, code });
       const inOrder = (list) => list.sort((a, b) => a.row - b.row).map(present);
       return { problems: inOrder(problems), warnings: inOrder(warnings) };
     },

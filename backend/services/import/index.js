@@ -3,31 +3,42 @@ import { found } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
 import { catalogRecordsFor } from "../../database/queries/catalog.js";
 import { latestVersion } from "../../database/queries/counter.js";
-import { itemNamesAfter } from "../../database/queries/imports.js";
-import { items, serials } from "../../database/tables.js";
+import {
+  editsSince,
+  itemNamesAfter,
+  movedSince,
+  saveImportBases,
+  serialsAfter,
+} from "../../database/queries/imports.js";
+import { items } from "../../database/tables.js";
 import { listSections } from "../sections.js";
 import { runInChildProcess } from "./childProcess.js";
 import { queueImport } from "./importQueue.js";
 
+const briefOutcome = ({ status, refusal, effect }) => ({ status, refusal, isNew: !!effect });
+
 /** The calls by which an import learns what is asked of it and reaches the database, if the member may import. */
 export async function callsFor({ db, writer }, member, request) {
   const { orgId } = member;
-  const sections = (await listSections({ db }, member)).map(({ id, name }) => {
-    return { id, name, mayImport: can(member, "import", id) };
-  });
+  const describe = ({ id, name }) => ({ id, name, mayImport: can(member, "import", id) });
+  const sections = (await listSections({ db }, member)).map(describe);
   requireRight(member, "import", found(sections.find(({ id }) => id === request.sectionId)).id);
   return {
-    request: async () => ({ ...request, sections, version: await latestVersion(db, orgId) }),
+    request: async () => ({
+      ...request,
+      member,
+      sections,
+      version: await latestVersion(db, orgId),
+      startedAt: Date.now(),
+    }),
     catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
     itemsAfter: (id) => itemNamesAfter(db, orgId, id),
     itemsWithIds: (ids) => items.whereIn(db, orgId, "id", ids),
-    serialsOf: (itemIds) => serials.whereIn(db, orgId, "itemId", itemIds),
-    apply: async (changes) =>
-      (await writer.apply(member, changes)).map(({ status, refusal, effect }) => ({
-        status,
-        refusal,
-        isNew: !!effect,
-      })),
+    serialsAfter: (id) => serialsAfter(db, orgId, id),
+    editsSince: ({ version, itemIds }) => editsSince(db, orgId, version, itemIds),
+    movedSince: ({ itemId, time }) => movedSince(db, orgId, itemId, time),
+    saveBases: (bases) => saveImportBases(db, orgId, bases),
+    apply: async (changes) => (await writer.apply(member, changes)).map(briefOutcome),
   };
 }
 

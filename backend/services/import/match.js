@@ -1,135 +1,109 @@
+import { readBase } from "#domain/importBase.js";
 import { isSerialized } from "#domain/items.js";
-import { candidatesAmong } from "./candidates.js";
-import { groupBy } from "./groupBy.js";
+import { unitCodeOf } from "#domain/units.js";
+import { groupBy } from "./lists.js";
+import { bare, identityOf, isSameKind, likenessOf, MOST_COMPARED, wordsOf } from "./identity.js";
 import { importedId } from "./ids.js";
-import { differencesBetween, MAX_SURE_DIFFERENCES, traitsOf } from "./likeness.js";
 import { LEAVE_OUT } from "./questions.js";
 
-/** The ids that an entry's content gives, in order. A later one is for when the first has been deleted or moved. */
-function* idsOf({ sectionId, likeness, exportId }) {
-  for (let round = 0; ; round++) yield importedId(sectionId, likeness, exportId ?? "", round);
+/** An id that an entry's content gives. A later round is for when the earlier ones have been used. */
+const idOf = ({ sectionId, likeness, exportId }, dueOn, round = 0) =>
+  importedId(sectionId, likeness, exportId ?? dueOn ?? "", round);
+
+const fieldsOf = (entry) => (entry.fields ??= { ...entry.stated, ...entry.filled, sectionId: entry.sectionId });
+const lastListed = (item) => readBase(item.listBase)?.quantity ?? item.quantity;
+const inSection = (keyOf) => (fields) => `${fields.sectionId}\n${keyOf(fields)}`;
+const isOpen = ({ existing, suspect, gone }) => !existing && !suspect && !gone;
+
+const exactKeyOf = inSection((fields) => `${likenessOf(fields)}\n${fields.dueOn ?? ""}`);
+/** These leave out the date, then the bin and the unit, and then a number that only one side has. */
+const LOOSER_KEYS = [inSection(likenessOf), identityOf, inSection(({ nomenclature }) => bare(nomenclature))];
+const SHARED_KEYS = [(item) => item.niin, (item) => bare(item.partNumber), (item) => wordsOf(item.nomenclature)];
+
+/** Another bin or date with another quantity may well be more stock, and another unit is never the same. */
+function isSure(entry, item) {
+  const differs = (field) => entry.stated[field] && item[field] && bare(entry.stated[field]) !== bare(item[field]);
+  const hasItsQuantity = [undefined, item.quantity, lastListed(item)].includes(entry.quantity);
+  const hasItsUnit = unitCodeOf(entry.stated.unitOfIssue ?? item.unitOfIssue) === unitCodeOf(item.unitOfIssue);
+  const isOtherStock = !hasItsQuantity && (differs("location") || differs("dueOn"));
+  return hasItsUnit && !isOtherStock && isSerialized(entry) === isSerialized(item) && isSameKind(fieldsOf(entry), item);
 }
 
-function firstId(entry, isWanted) {
-  for (const id of idsOf(entry)) if (isWanted(id)) return id;
-}
-
-const traitsOfEntry = (entry) => (entry.traits ??= traitsOf(entry.stated, entry.filled.nomenclature));
-
-const distance = (entry, item) =>
-  differencesBetween(traitsOfEntry(entry), item.traits) + 2 * (isSerialized(entry) !== isSerialized(item));
-
-/** Pairs entries with items, each at most once. */
-function createPairing(entries, stock) {
-  const claimed = new Map(entries.filter(({ existing }) => existing).map((entry) => [entry.existing, entry]));
-  return {
-    claimed,
-    openEntries: () => entries.filter(({ existing, suspect }) => !existing && !suspect),
-    openItems: () => [...stock.byId.values()].filter((item) => !claimed.has(item)),
-    claim(entry, item, facts) {
-      if (!item || entry.existing || claimed.has(item)) return;
-      claimed.set(item, Object.assign(entry, { existing: item }, facts));
-    },
-  };
-}
-
-function pairAlike({ openEntries, openItems, claim }, stock) {
-  const isHereOrFree = (entry) => (id) => stock.byId.get(id)?.sectionId === entry.sectionId || !stock.spentIds.has(id);
-  for (const entry of openEntries()) {
-    entry.id = firstId(entry, isHereOrFree(entry));
-    if (stock.byId.get(entry.id)?.likeness === entry.likeness) claim(entry, stock.byId.get(entry.id));
+/** Gives each entry a `suspect`, if one of the items has its number or name, or lies in its place. */
+function findSuspects(entries, items, isListKnown) {
+  for (const keyOf of SHARED_KEYS) {
+    const sharing = groupBy(items.filter(keyOf), inSection(keyOf));
+    for (const entry of entries) {
+      const others = sharing.get(inSection(keyOf)(fieldsOf(entry)))?.slice(0, MOST_COMPARED);
+      entry.suspect ??= others?.find((item) => isSameKind(fieldsOf(entry), item));
+    }
   }
-  const placed = ({ sectionId, likeness }) => sectionId + likeness;
-  const alike = groupBy(openItems(), placed);
-  for (const entry of openEntries()) claim(entry, alike.get(placed(entry))?.pop());
-  // The item that this very row once made may have been renamed, or moved to another bin.
-  for (const entry of openEntries()) claim(entry, stock.byId.get(entry.id), { isEditedSince: true });
+  // A corrected name or number leaves a bin and a quantity that only one row and one item have.
+  const spotOf = ({ sectionId, location }, quantity) => `${sectionId}\n${bare(location)}\n${quantity}`;
+  const itemsAt = groupBy(items, (item) => spotOf(item, lastListed(item)));
+  for (const [spot, [entry, rival]] of groupBy(entries, (entry) => spotOf(fieldsOf(entry), entry.quantity))) {
+    const [item, other] = itemsAt.get(spot) ?? [];
+    if (!item || other || rival) continue;
+    const hasItsName = bare(item.nomenclature) === bare(entry.filled.nomenclature);
+    if (hasItsName || (isListKnown && item.location)) entry.suspect ??= item;
+  }
 }
 
-/** Ways to choose among several items of a kind, in the order in which they are tried. */
-const TIE_BREAKS = [
-  ({ entry, item }) => entry.traits.bin === item.traits.bin,
-  ({ entry, item }) => entry.quantity === item.quantity,
-  () => true,
-];
-
-/** Pairs an entry and an item that differ a little, where neither has another so close. */
-function pairClose({ openEntries, openItems, claim, claimed }) {
-  const [entries, items] = [openEntries(), openItems()];
-  if (!entries.length || !items.length) return;
-  const find = candidatesAmong(items);
-  const pairs = entries.flatMap((entry) =>
-    find(entry.sectionId, traitsOfEntry(entry)).map((item) => ({ entry, item, distance: distance(entry, item) })),
-  );
-  // In a list that matches nothing else, another bin with another quantity may well be more stock.
-  const mayBeMoreStock = ({ entry: { traits, quantity = 0 }, item }) =>
-    !claimed.size && !!traits.bin && !!item.traits.bin && traits.bin !== item.traits.bin && quantity !== item.quantity;
-  const isOpen = (pair) => !pair.entry.existing && !claimed.has(pair.item) && !mayBeMoreStock(pair);
-  for (let allowed = 0; allowed <= MAX_SURE_DIFFERENCES; allowed++) {
-    for (const tieBreak of TIE_BREAKS) {
-      const close = pairs.filter((pair) => pair.distance <= allowed && tieBreak(pair) && isOpen(pair));
-      const [ofEntry, ofItem] = [groupBy(close, ({ entry }) => entry), groupBy(close, ({ item }) => item)];
-      for (const { entry, item } of close) {
-        if (ofEntry.get(entry).length === 1 && ofItem.get(item).length === 1) claim(entry, item, { isJudged: true });
+/** Gives each entry its `existing` item, by id or by identity; or else where it has `gone`, or a `suspect`. */
+function pair(entries, claimed, { stock, answers }) {
+  const openItems = () => [...stock.here.values()].filter((item) => !claimed.has(item));
+  function pairBy(keyOfItem, keyOfEntry = (entry) => keyOfItem(fieldsOf(entry))) {
+    const items = groupBy(entries.some(isOpen) ? openItems() : [], keyOfItem);
+    const isJudged = LOOSER_KEYS.includes(keyOfItem);
+    for (const [key, rivals] of groupBy(items.size ? entries.filter(isOpen) : [], keyOfEntry)) {
+      const found = items.get(key)?.filter(({ sectionId }) => sectionId === rivals[0].sectionId) ?? [];
+      if (isJudged && !(found.length === 1 && rivals.length === 1 && isSure(rivals[0], found[0]))) continue;
+      for (const entry of rivals.slice(0, found.length)) {
+        claimed.add(Object.assign(entry, { existing: found.pop(), isJudged }).existing);
       }
     }
   }
+  const lastRowOf = (item) => item.rowId ?? item.id;
+  // Release 0.2.0 kept no bases, and made its ids without the date.
+  const undatedId = (entry) => (entry.stated.dueOn ? idOf(entry) : entry.rowId);
+  pairBy(lastRowOf, ({ rowId }) => rowId);
+  pairBy(exactKeyOf);
+  pairBy(lastRowOf, undatedId);
+  for (const entry of entries.filter(isOpen)) {
+    const exported = stock.away.get(entry.exportId);
+    entry.gone = exported?.deletedAt ? exported : (stock.gone.get(entry.rowId) ?? stock.away.get(undatedId(entry)));
+  }
+  for (const keyOf of LOOSER_KEYS) pairBy(keyOf);
+  if (!entries.some(isOpen)) return;
+  // Where the file gives an item less than it did, the rest may have moved to another row.
+  const shrunk = entries.filter(({ existing, quantity }) => existing && quantity < lastListed(existing));
+  const items = [...openItems(), ...(answers?.counts === "count" ? [] : shrunk.map(({ existing }) => existing))];
+  if (items.length) findSuspects(entries.filter(isOpen), items, claimed.size > 0);
+  if (!stock.gone.size) return;
+  for (const entry of entries.filter(isOpen)) entry.gone = stock.gone.get(identityOf(fieldsOf(entry)));
 }
 
-/** Gives an entry its `suspect`: an item that it may be, although too much differs or several are as close. */
-function findSuspects({ openEntries, openItems, claimed }) {
-  const [entries, items] = [openEntries(), openItems()];
-  // Where the file gives an item less than it has, the rest may have moved to this row.
-  const shrunk = [...claimed].filter(([item, { quantity }]) => quantity < item.quantity).map(([item]) => item);
-  if (!entries.length || items.length + shrunk.length === 0) return;
-  const find = candidatesAmong([...items, ...shrunk]);
-  for (const entry of entries) {
-    [entry.suspect] = find(entry.sectionId, traitsOfEntry(entry)).sort(
-      (a, b) => distance(entry, a) - distance(entry, b),
-    );
-  }
-
-  // A corrected name or number leaves a bin and a quantity that only one row and one item have.
-  const spot = ({ sectionId, quantity }, { bin }) => `${sectionId}\n${bin}\n${quantity}`;
-  const spotOf = (entry) => spot(entry, traitsOfEntry(entry));
-  const [rowsAt, itemsAt] = [groupBy(entries, spotOf), groupBy(items, (item) => spot(item, item.traits))];
-  for (const entry of entries) {
-    const [item, other] = itemsAt.get(spotOf(entry)) ?? [];
-    const isOnlyPair = item && !other && rowsAt.get(spotOf(entry)).length === 1;
-    if (isOnlyPair && (entry.traits.name === item.traits.name || (entry.traits.bin && claimed.size)))
-      entry.suspect ??= item;
-  }
+/** Applies the person's answer. An entry that had a choice keeps it in `choice`, and may be `isLeftOut`. */
+function settle(entry, claimed, { questions, seenVersion }) {
+  const { rows, suspect, gone, existing } = entry;
+  const mayBeSame = suspect && !claimed.has(suspect) && isSerialized(entry) === isSerialized(suspect);
+  const options = existing ? ["same", "new"] : [LEAVE_OUT, "new", ...(mayBeSame ? ["same"] : [])];
+  const usual = existing ? "same" : questions.mayAdd(gone ? "gone" : "doubts", rows[0]);
+  entry.choice = questions.choice(`match:${rows[0]}`, options, usual);
+  entry.isLeftOut = entry.choice.answer === LEAVE_OUT || gone?.version > seenVersion;
+  entry.existing = entry.choice.answer === "same" ? (existing ?? suspect) : undefined;
+  claimed.add(entry.existing);
 }
 
-/** What to do with a row that may already be in: leave it out, unless the person says that such rows are new. */
-export const settleDoubt = (questions, row) =>
-  questions.settle("doubts", null, row, () => ({ options: [LEAVE_OUT, "new"], usual: LEAVE_OUT })).answer;
-
-/** Applies the person's answers. Each entry that had a choice keeps it in `choice`. */
-function settleDoubts(entries, { claimed, claim }, questions) {
+/** Gives each entry its item's `id`, and the `existing` item if the section has it. */
+export function matchEntries(entries, context) {
+  const claimed = new Set(entries.map(({ existing }) => existing).filter(Boolean));
+  const isUsed = (id) => context.stock.here.has(id) || context.stock.away.has(id);
+  for (const entry of entries) entry.rowId = idOf(entry, entry.stated.dueOn);
+  pair(entries, claimed, context);
   for (const entry of entries) {
-    const [row] = entry.rows;
-    const offer = (options, usual) =>
-      (entry.choice = { id: `match:${row}`, options, answer: questions.answerTo(`match:${row}`, options, usual) })
-        .answer;
-    if (entry.isJudged && offer(["same", "new"], "same") === "new") entry.existing = undefined;
-    if (!entry.suspect || entry.existing) continue;
-    const mayBeSame = !claimed.has(entry.suspect) && isSerialized(entry) === isSerialized(entry.suspect);
-    const answer = offer([LEAVE_OUT, "new", ...(mayBeSame ? ["same"] : [])], settleDoubt(questions, row));
-    if (answer === "same") claim(entry, entry.suspect);
-    entry.isLeftOut = answer === LEAVE_OUT;
-  }
-}
-
-/** Gives each entry its item's `id`, and the `existing` item if the section has it. A doubtful one `isLeftOut`. */
-export function matchEntries(entries, stock, questions) {
-  const pairing = createPairing(entries, stock);
-  pairAlike(pairing, stock);
-  pairClose(pairing);
-  findSuspects(pairing);
-  settleDoubts(entries, pairing, questions);
-  const isFree = (id) => !stock.spentIds.has(id);
-  for (const entry of entries) {
-    entry.id = entry.existing?.id ?? (entry.id && isFree(entry.id) ? entry.id : firstId(entry, isFree));
+    if (entry.existing ? entry.isJudged : !isOpen(entry)) settle(entry, claimed, context);
+    entry.id = entry.existing?.id ?? entry.rowId;
+    for (let round = 1; !entry.existing && isUsed(entry.id); round++) entry.id = idOf(entry, entry.stated.dueOn, round);
   }
 }

@@ -1,27 +1,28 @@
 import * as v from "valibot";
 import { requireWhole } from "#domain/changes/shared.js";
 import { invalidField } from "#domain/errors.js";
+import { digestOf } from "#domain/importBase.js";
 import { isLent, isSerialized, itemFields } from "#domain/items.js";
 import { addQuantities, MAX_QUANTITY } from "#domain/quantity.js";
 import { comparable } from "#domain/text.js";
-import { likenessOf } from "./likeness.js";
+import { groupBy } from "./lists.js";
+import { isSameKind, likenessOf, MOST_COMPARED } from "./identity.js";
 
 const NOT_IN_STOCK = { issued: "issued", unserviceable: "unserviceable", lost: "lost", turned_in: "no longer held" };
 
-function addSerials(entry, { serials }, seen) {
-  // One serial cannot be in two bins, so it is looked for among all rows of the same number and name.
-  const kind = entry.exportId ? entry.key : entry.likeness.slice(0, entry.likeness.lastIndexOf("\n"));
-  const added = new Map();
-  for (const serial of serials) {
-    const key = `${kind}\n${comparable(serial.serialNumber)}`;
-    const twin = seen.get(key) ?? added.get(key);
-    if (twin) throw invalidField("serialNumber", `Serial ${serial.serialNumber} is already in row ${twin.row}.`);
-    added.set(key, serial);
-  }
-  for (const [key, serial] of added) {
-    seen.set(key, serial);
-    entry.serials.push(serial);
-  }
+export const UNDER_MINIMUM = "The minimum is above the stock-to level.";
+export const isUnderMinimum = ({ minLevel, stockTo }) => !!stockTo && minLevel > stockTo;
+
+/** One serial cannot be in two places, so it is looked for in all rows of the same kind, or of the same exported item. */
+function addSerials(entry, { serials, item, row }, seen) {
+  const keys = serials.map(({ serialNumber }) => entry.exportId + comparable(serialNumber));
+  const kind = { ...item, ...entry.filled, row };
+  serials.forEach(({ serialNumber }, at) => {
+    const twin = keys.indexOf(keys[at]) < at ? kind : seen.get(keys[at])?.find((other) => isSameKind(kind, other));
+    if (twin) throw invalidField("serialNumber", `Serial ${serialNumber} is already in row ${twin.row}.`);
+  });
+  for (const key of keys) seen.set(key, [kind, ...(seen.get(key) ?? []).slice(0, MOST_COMPARED)]);
+  entry.serials.push(...serials);
 }
 
 function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, { findings, hasQuantities }) {
@@ -53,28 +54,22 @@ export function joinNotes(kept = "", notes) {
   return v.is(itemFields.notes, joined) ? joined : undefined;
 }
 
-/** Typed rows add to each other. Rows of an export repeat their item, so its first row counts, as in a merged cell. */
-function addFields({ stated, rows }, { row, item, exportId, condition, status, serials }, { findings }) {
-  const warn = (field, message) => findings.warning(row, field, message);
+/** Typed rows add to each other. Rows of an export repeat their item, so the first that was edited counts. */
+function addFields({ stated, rows }, { row, item, exportId, carried, condition, status, serials }, { findings }) {
+  const isAsExported = (field, value) => !!carried && digestOf(value) === carried[field];
   function addNotes(notes) {
     const joined = joinNotes(stated.notes, notes);
     if (joined) stated.notes = joined;
-    else warn("notes", "These notes do not fit beside the item's others.");
+    else findings.warning(row, "notes", "These notes do not fit beside the item's others.");
   }
   for (const field in item) {
     const [kept, value] = [stated[field], item[field]];
-    if (value === undefined || value === kept) continue;
-    if (kept === undefined) stated[field] = value;
+    if (value === kept) continue;
+    if (kept === undefined || isAsExported(field, kept)) stated[field] = value;
     else if (!exportId && field === "notes") addNotes(value);
     else if (!exportId && typeof value === "number") stated[field] = Math.max(kept, value);
-    else if (!exportId && field === "dueOn") {
-      stated.dueOn = kept < value ? kept : value;
-      warn(field, `Row ${rows[0]} is the same item with another date. An item has one, so the earliest is used.`);
-    } else if (comparable(String(kept ?? "")) !== comparable(String(value ?? ""))) {
-      warn(
-        field,
-        `Row ${rows[0]} is the same item and says otherwise. An item has one value here, so the first is used.`,
-      );
+    else if (!isAsExported(field, value) && comparable(String(kept ?? "")) !== comparable(String(value ?? ""))) {
+      findings.warning(row, field, `Row ${rows[0]} is the same item and says otherwise, so the first is used.`);
     }
   }
   // Only a serial has a condition of its own.
@@ -86,6 +81,8 @@ function addRecord(entry, record, context) {
   if (category && category !== entry.category && !record.exportId) {
     throw invalidField("category", "Another row gives this item a different category.");
   }
+  if (!record.exportId && isUnderMinimum({ ...entry.stated, ...record.item }))
+    throw invalidField("minLevel", UNDER_MINIMUM);
   if (record.serials) addSerials(entry, record, context.seenSerials);
   else addQuantity(entry, record, context);
   addFields(entry, record, context);
@@ -94,41 +91,34 @@ function addRecord(entry, record, context) {
 }
 
 /** Any of an item's rows may settle its category. What is lent or broken is a tool, since only tools are tracked so. */
-function categoryOf({ records, serials, existing }, { usualCategory, findings }) {
+function categoryOf({ records, serials, existing }, { category: usualCategory, findings }) {
   if (serials) return "serialized";
   const named = records.find(({ item }) => item.category)?.item.category ?? existing?.category;
   if (named) return named;
   const usual = records.find((record) => record.usualCategory)?.usualCategory ?? usualCategory;
   const away = records.find(({ status }) => status !== "on_hand" && status !== "turned_in");
-  if (!away || isLent({ category: usual }) || !records.every(({ quantity }) => Number.isInteger(quantity ?? 0)))
-    return usual;
-  findings.warning(
-    away.row,
-    "serialStatus",
-    `Some of this item is ${NOT_IN_STOCK[away.status]}, so it is taken for a tool.`,
-  );
+  if (!away || isLent({ category: usual }) || records.some(({ quantity }) => quantity % 1)) return usual;
+  const message = `Some of this item is ${NOT_IN_STOCK[away.status]}, so it is taken for a tool.`;
+  findings.warning(away.row, "serialStatus", message);
   return "tool";
 }
 
+/** Alike rows are one entry, unless their dates differ. A row with no date joins the first that has one. */
 function groupIntoEntries(records) {
-  const ownerOfKey = new Map();
-  for (const record of records) {
-    record.likeness = likenessOf(record.item, record.filled);
-    record.key = `${record.sectionId}\n${record.exportId ?? ""}\n${record.likeness}`;
-    if (record.owner) ownerOfKey.set(record.key, record.owner);
+  for (const record of records) record.likeness = likenessOf({ ...record.item, ...record.filled });
+  const alike = groupBy(records, ({ sectionId, exportId, likeness }) => `${sectionId}\n${exportId}\n${likeness}`);
+  for (const [key, group] of alike) {
+    const dated = group.find(({ item }) => item.dueOn);
+    for (const record of group) record.key = key + (record.item.dueOn ?? dated?.item.dueOn);
   }
-  const entries = new Map();
-  for (const record of records) {
-    const { key, likeness, sectionId, exportId, filled, suspect, owner: existing = ownerOfKey.get(key) } = record;
-    if (!entries.has(existing ?? key)) {
-      const entry = { key, likeness, sectionId, exportId, filled, suspect, existing, stated: {}, owned: 0 };
-      entries.set(existing ?? key, Object.assign(entry, { away: [], rows: [], records: [] }));
-    }
-    const entry = entries.get(existing ?? key);
-    entry.records.push(record);
-    if (record.serials) entry.serials ??= [];
-  }
-  return [...entries.values()];
+  const owners = new Map(records.filter(({ owner }) => owner).map(({ key, owner }) => [key, owner]));
+  const byItem = groupBy(records, (record) => (record.owner ??= owners.get(record.key)) ?? record.key);
+  return Array.from(byItem.values(), (group) => {
+    const [{ likeness, sectionId, exportId, carried, filled, suspect, owner: existing }] = group;
+    const serials = group.some((record) => record.serials) ? [] : undefined;
+    const empty = { stated: {}, owned: 0, away: [], rows: [], changes: [], newSerials: [] };
+    return { likeness, sectionId, exportId, carried, filled, suspect, existing, serials, records: group, ...empty };
+  });
 }
 
 /**

@@ -13,10 +13,7 @@ export function warnOfHiddenDifferences(entries, { rows }, columns, findings) {
     const entry = merged.find(differs);
     if (!entry || isDate(wordsAt(entry.rows[0]))) continue;
     const advice = "To keep such rows apart, match that column to the bin, the section, or the size or variant.";
-    findings.warning(
-      entry.rows[0],
-      null,
-      `Rows of this item are added together, but differ in ${nameOfColumn(column)}. ${advice}`,
-    );
+    const message = `Rows of this item are added together, but differ in ${nameOfColumn(column)}. ${advice}`;
+    findings.warning(entry.rows[0], null, message);
   }
 }

@@ -1,105 +1,84 @@
-import { fromThousandths, toThousandths } from "#domain/quantity.js";
+import { totalOf } from "#domain/custody.js";
+import { groupBy } from "./lists.js";
 import { quoted, shortened } from "./reading/cells.js";
-import { newItemOf, stepsOf } from "./steps.js";
+import { stepsOf } from "./steps.js";
 
 const SHOWN_LENGTH = 120;
 const brief = (value) => (typeof value === "string" ? shortened(value, SHOWN_LENGTH) : value);
 
-/** How many things a step adds, by status. */
-function thingsOf({ entry, serial }) {
-  if (serial) return [{ status: serial.status, quantity: 1 }];
-  return entry.existing ? [] : [{ status: "on_hand", quantity: entry.quantity ?? 0 }, ...entry.away];
+/** How much of some things, each `{status, quantity}`, is on hand, on loan, and lost or broken. */
+function totalsOf(things) {
+  const sumOf = (...statuses) => totalOf(things.filter(({ status }) => statuses.includes(status)));
+  return { totalQuantity: sumOf("on_hand"), onLoan: sumOf("issued"), lostOrBroken: sumOf("unserviceable", "lost") };
 }
 
-const TOTAL_OF_STATUS = {
-  on_hand: "totalQuantity",
-  issued: "onLoan",
-  unserviceable: "lostOrBroken",
-  lost: "lostOrBroken",
-};
+const stockOf = ({ quantity = 0, away }) => [{ status: "on_hand", quantity }, ...away];
 
-/** Adds up steps with `add(step)`. `totals()` says what they do. */
-export function createTally() {
-  const counts = { itemCount: 0, serialCount: 0, changedCount: 0, countedCount: 0 };
-  const thousandths = { totalQuantity: 0, onLoan: 0, lostOrBroken: 0 };
+/** What some steps do in all. */
+export function tally(steps) {
+  const having = (part) => steps.filter((step) => step[part]);
   return {
-    add(step) {
-      const { entry, serial } = step;
-      if (serial) counts.serialCount++;
-      else if (!entry.existing) counts.itemCount++;
-      else {
-        counts.changedCount += Number(entry.changes.length > 0);
-        counts.countedCount += Number(entry.count?.answer === "count");
-      }
-      for (const { status, quantity } of thingsOf(step)) {
-        if (TOTAL_OF_STATUS[status]) thousandths[TOTAL_OF_STATUS[status]] += toThousandths(quantity);
-      }
-    },
-    totals: () => ({
-      ...counts,
-      ...Object.fromEntries(Object.entries(thousandths).map(([name, sum]) => [name, fromThousandths(sum)])),
-    }),
+    itemCount: having("isNew").length,
+    serialCount: having("serial").length,
+    changedCount: new Set(having("edits").map(({ entry }) => entry)).size,
+    countedCount: having("count").length,
+    ...totalsOf(steps.flatMap(({ entry, isNew, serial }) => (isNew ? stockOf(entry) : (serial ?? [])))),
   };
 }
 
-function outcomeOf({ isLeftOut, existing, changes, serials, count }) {
-  if (isLeftOut) return "possibly_same";
-  if (!existing) return "new";
-  return changes.length || serials?.length || count ? "changed" : "same";
+function listOf({ isLeftOut, isEmptied, existing, changes, newSerials, count }) {
+  if (isLeftOut) return "possiblySame";
+  if (!existing) return isEmptied ? "none" : "preview";
+  return changes.length || newSerials.length || count ? "changed" : "same";
 }
 
 function briefItem({ id, niin = null, fsc, partNumber = null, nomenclature, location = "", quantity, unitOfIssue }) {
   return { id, niin, fsc, partNumber, nomenclature, location, quantity, unitOfIssue };
 }
 
-function describeEntry(entry) {
-  const { rows, sectionId, existing, suspect, serials = [], changes, count, choice } = entry;
-  const shown = { row: rows[0], rowCount: rows.length, sectionId, choice, serialCount: serials.length };
-  if (existing) {
-    const listed = changes.map((change) => ({ ...change, from: brief(change.from), to: brief(change.to) }));
-    return Object.assign(briefItem(existing), shown, { count, changes: listed });
-  }
-  const tally = createTally();
-  for (const step of stepsOf({ ...entry, isLeftOut: false })) tally.add(step);
-  const { totalQuantity: quantity, onLoan, lostOrBroken } = tally.totals();
-  const item = newItemOf(entry);
-  const { category, minLevel = 0, stockTo, dueOn } = item;
-  const like = suspect && briefItem(suspect);
-  return Object.assign(briefItem(item), shown, {
-    category,
-    minLevel,
-    stockTo,
-    dueOn,
-    quantity,
-    onLoan,
-    lostOrBroken,
-    like,
-  });
+function describeChange({ id, answer, field, stored: { serialNumber }, from, to, isConflict }) {
+  return { id, answer, field, serialNumber, from: brief(from), to: brief(to), isConflict };
+}
+
+function describeEntry(entry, whereIs) {
+  const { rows, sectionId, existing, stated, suspect, gone, newSerials, changes, count, choice, add } = entry;
+  const serials = entry.isLeftOut ? (entry.serials ?? []) : newSerials;
+  const shown = { row: rows[0], rowCount: rows.length, sectionId, choice, add, serialCount: serials.length };
+  if (existing) return Object.assign(briefItem(existing), shown, { count, changes: changes.map(describeChange) });
+  const { totalQuantity: quantity, ...away } = totalsOf([...stockOf(entry), ...serials]);
+  const { minLevel = 0, stockTo, dueOn } = stated;
+  const doubt = { like: suspect && briefItem(suspect), gone: gone && whereIs(gone, entry) };
+  const item = briefItem({ ...stated, ...entry.filled, quantity });
+  return Object.assign(item, shown, away, doubt, { category: entry.category, minLevel, stockTo, dueOn });
 }
 
 /** The first `length` entries of each outcome, and how many are the same or possibly the same. */
-export function previewOf(entries, length) {
-  const having = (outcome) => entries.filter((entry) => outcomeOf(entry) === outcome);
-  const [added, changed, same, possiblySame] = ["new", "changed", "same", "possibly_same"].map(having);
-  const shown = (list) => list.slice(0, length).map(describeEntry);
-  return {
-    ...{ sameCount: same.length, possiblySameCount: possiblySame.length },
-    ...{ preview: shown(added), changed: shown(changed), same: shown(same), possiblySame: shown(possiblySame) },
-  };
+export function previewOf(entries, length, { whereIs }) {
+  const lists = groupBy(entries, listOf);
+  const countOf = (name) => lists.get(name)?.length ?? 0;
+  const answer = { sameCount: countOf("same"), possiblySameCount: countOf("possiblySame") };
+  for (const name of ["preview", "changed", "same", "possiblySame"]) {
+    answer[name] = (lists.get(name) ?? []).slice(0, length).map((entry) => describeEntry(entry, whereIs));
+  }
+  return answer;
 }
 
-/** Reports the rows that add nothing because their item is, or may be, there already. */
-export function reportKnownRows(entries, findings) {
+function whyUnwritten(entry, whereIs) {
+  const { isLeftOut, suspect, gone, add } = entry;
+  if (add?.answer === "leave_out") return ["This was unticked.", "left_out"];
+  if (!isLeftOut) return ["The section already has this.", "already_there"];
+  if (gone) return [`This item ${whereIs(gone, entry)}, so it is not added again.`, "possibly_there"];
+  const like = quoted(suspect.nomenclature) + (suspect.location && ` in bin ${suspect.location}`);
+  return [`This may be ${like}, which is there already, so it is not added.`, "possibly_there"];
+}
+
+/** Reports the rows that write nothing, and have no other problem. */
+export function reportUnwrittenRows(entries, { findings, whereIs }) {
   const reported = findings.rowsWithProblems();
-  for (const { isLeftOut, suspect, existing, changes, count, serials = [], rows } of entries) {
-    if (isLeftOut) {
-      const where = suspect.location && ` in bin ${suspect.location}`;
-      const message = `This may be ${quoted(suspect.nomenclature)}${where}, which is there already, so it is not added.`;
-      for (const row of rows) findings.problem(row, null, message, "possibly_there");
-    } else if (existing && !changes.length && count?.answer !== "count") {
-      const adding = new Set(serials.map(({ row }) => row));
-      const known = rows.filter((row) => !adding.has(row) && !reported.has(row));
-      for (const row of known) findings.problem(row, null, "The section already has this.", "already_there");
-    }
+  for (const entry of entries) {
+    const steps = stepsOf(entry);
+    if (steps.some(({ serial }) => !serial)) continue;
+    for (const { serial } of steps) reported.add(serial.row);
+    for (const row of entry.rows) if (!reported.has(row)) findings.problem(row, null, ...whyUnwritten(entry, whereIs));
   }
 }

@@ -1,20 +1,21 @@
 import { CSV_START, toCsvLines } from "#domain/csv.js";
 import { comparable } from "#domain/text.js";
-import { groupBy } from "./groupBy.js";
 
 const SAME_ITEM = "None. It is the same item as a row with a problem, so the two must be imported together.";
 
 const itemKeyOf = ({ written: { nomenclature, niin, location = "" } }) =>
   comparable(`${nomenclature || niin}\n${location}`);
 
-/** The rows with faults as CSV, under the file's own headings, to correct and import. */
-export function problemRowsCsv({ header, rows, separator }, faults) {
-  if (!faults.length) return undefined;
-  const faultsAt = groupBy(faults, ({ row }) => row);
-  const faultyItems = new Set(rows.filter(({ row }) => faultsAt.has(row)).map(itemKeyOf));
-  const lines = rows
-    .filter((source) => faultyItems.has(itemKeyOf(source)))
-    .map(({ row, cells }) => [row, faultsAt.get(row)?.[0].message ?? SAME_ITEM, ...cells]);
-  // The file's own separator, since it tells how its numbers are written.
+/** Maps each row with a fault, and each other row of the same item, to its problem. */
+export function rowsToCorrect({ rows }, faults) {
+  const problems = new Map(faults.map(({ row, message }) => [row, message]));
+  const items = new Set(rows.filter(({ row }) => problems.has(row)).map(itemKeyOf));
+  const wanted = items.size ? rows.filter((source) => items.has(itemKeyOf(source))) : [];
+  return new Map(wanted.map(({ row }) => [row, problems.get(row) ?? SAME_ITEM]));
+}
+
+/** Those rows as CSV, under the file's own headings and with its separator, which tells how its numbers are written. */
+export function problemRowsCsv({ header, rows, separator }, problems) {
+  const lines = rows.filter(({ row }) => problems.has(row)).map(({ row, cells }) => [row, problems.get(row), ...cells]);
   return CSV_START + toCsvLines([["Row", "Problem", ...header.cells], ...lines], separator);
 }

@@ -1,27 +1,36 @@
 import { comparable } from "#domain/text.js";
+import { isMost } from "./lists.js";
 import { LEAVE_OUT } from "./questions.js";
 import { quoted } from "./reading/cells.js";
 
 const plainName = (name) => comparable(name).replace(/\b(section|shop)\b|[^\p{L}\d]/gu, "");
 
-function sectionNamed(sections, name) {
+export function sectionNamed(sections, name) {
   const near = sections.filter((section) => plainName(section.name) === plainName(name));
-  return (
-    sections.find((section) => comparable(section.name) === comparable(name)) ??
-    (near.length === 1 ? near[0] : undefined)
-  );
+  const exact = near.find((section) => comparable(section.name) === comparable(name));
+  return exact ?? (near.length === 1 ? near[0] : undefined);
 }
 
+/** Gives a function that says what has become of an item or a serial that an entry cannot find. */
+export const whereaboutsIn = (sections) => (found, entry) => {
+  if (found.deletedAt) return "was deleted";
+  if (found.sectionId === entry.sectionId) return `is recorded under ${quoted(found.nomenclature)}`;
+  return `has moved to ${sections.find(({ id }) => id === found.sectionId)?.name}`;
+};
+
 /** The records that have a section to go to, each with its `sectionId`: the one that it names, or the chosen one. */
-export function placeRecords(records, { sections, sectionId }, { questions, findings }) {
+export function placeRecords(records, { sections, sectionId, questions, findings }) {
   const options = [...sections.filter(({ mayImport }) => mayImport).map(({ id }) => id), LEAVE_OUT];
-  const namesOneSection = new Set(records.map(({ section }) => section?.toLowerCase())).size === 1;
+  const names = new Set(records.map(({ section }) => section).filter(Boolean));
+  const named = new Map([...names].map((name) => [name, sectionNamed(sections, name)]));
+  // Among sections that are known, an unknown one is another shop's. Where most are unknown, they are shelves or such.
+  const isMostlyUnknown = isMost(records, ({ section }) => !named.get(section));
 
   function questionAbout(name) {
-    const named = sectionNamed(sections, name);
-    if (named) return { options, usual: named.mayImport ? named.id : LEAVE_OUT };
-    // Rows of several unknown sections would be added together if all went to the chosen one.
-    return { options, usual: namesOneSection ? sectionId : LEAVE_OUT };
+    const section = named.get(name);
+    if (section || !isMostlyUnknown) return { options, usual: section?.mayImport ? section.id : LEAVE_OUT };
+    const assumed = `No section is named ${quoted(name)}, so its rows go to the chosen one.`;
+    return { options, usual: sectionId, assumed, field: "section" };
   }
 
   return records.filter((record) => {
@@ -29,34 +38,26 @@ export function placeRecords(records, { sections, sectionId }, { questions, find
     record.sectionId = name ? questions.settle("section", name, row, () => questionAbout(name)).answer : sectionId;
     if (record.sectionId !== LEAVE_OUT) return true;
     const message = `${quoted(name)} is left out. Choose one of your sections for it, or leave this column out.`;
-    findings.problem(row, "section", message, "left_out");
-    return false;
+    return findings.problem(row, "section", message, "left_out");
   });
 }
 
 /** Asks what to do with rows exported from another section, since adding them would count that stock twice. */
-export function settleOtherSections(records, stock, { sections }, { questions, findings }) {
-  return records.flatMap((record) => {
+export function settleOtherSections(records, { stock, sections, questions, findings }) {
+  return records.filter((record) => {
     const { row, exportId, status, serials } = record;
-    const from = stock.elsewhere.get(exportId) ?? stock.byId.get(exportId)?.sectionId;
-    if (!from || from === record.sectionId) return record;
-    const { name } = sections.find(({ id }) => id === from);
+    const item = stock.here.get(exportId) ?? stock.away.get(exportId);
+    if (!item || item.deletedAt || item.sectionId === record.sectionId) return true;
+    const { name } = sections.find(({ id }) => id === item.sectionId);
     const question = () => ({ options: [LEAVE_OUT, "without_stock", "with_stock"], usual: LEAVE_OUT });
     const { answer } = questions.settle("otherSection", name, row, question);
-    if (answer === "with_stock" && status === "on_hand") return record;
-    if (answer !== LEAVE_OUT) {
-      if (answer === "with_stock")
-        findings.warning(row, "serialStatus", `Only what is on hand is copied from ${name}.`);
-      return {
-        ...record,
-        status: "on_hand",
-        loan: undefined,
-        quantity: undefined,
-        serials: serials && [],
-        isCopy: true,
-      };
-    }
-    findings.problem(row, null, `This row is an item of ${name}. Import it there, or choose to copy it.`, "left_out");
-    return [];
+    const message = `This row is an item of ${name}. Import it there, or choose to copy it.`;
+    if (answer === LEAVE_OUT) return findings.problem(row, null, message, "left_out");
+    // The copy has none of the original's history.
+    record.carried = undefined;
+    if (answer === "with_stock" && status === "on_hand") return true;
+    if (answer === "with_stock") findings.warning(row, "serialStatus", `Only what is on hand is copied from ${name}.`);
+    const empty = { status: "on_hand", loan: undefined, quantity: undefined, serials: serials && [] };
+    return Object.assign(record, empty, { isCopy: true });
   });
 }

@@ -1,30 +1,17 @@
 import { addQuantities } from "#domain/quantity.js";
-import { importedIdUnder, serialIdOf } from "./ids.js";
+import { editsOf, isTicked } from "./edits.js";
+import { groupBy } from "./lists.js";
+import { importedIdUnder } from "./ids.js";
 
 const IMPORTED = "Imported";
 const MIN_NOTE_LENGTH = 3;
 
-/** A new item's fields. Its quantity is what is on hand. */
-export const newItemOf = ({ stated, filled, category, quantity = 0 }) =>
-  Object.assign({}, stated, filled, { category, quantity });
-
-function issueOf(clientId, subject, { holder, jobRef, dueBack }) {
-  // Noon in Greenwich is the same day almost everywhere.
-  const dueAt = dueBack && `${dueBack}T12:00:00Z`;
-  return {
-    kind: "transaction",
-    type: "issue",
-    clientId,
-    ...subject,
-    toFrom: holder,
-    jobRef: jobRef ?? IMPORTED,
-    dueAt,
-  };
-}
-
 /** Takes things that were just received off the shelf: onto a loan, or onto the list of what is lost or broken. */
 function awayChanges(clientId, subject, { status, loan, condition }) {
-  const issue = loan ? [issueOf(clientId, subject, loan)] : [];
+  // Noon in Greenwich is the same day almost everywhere.
+  const dueAt = loan?.dueBack && `${loan.dueBack}T12:00:00Z`;
+  const terms = loan && { toFrom: loan.holder, jobRef: loan.jobRef ?? IMPORTED, dueAt };
+  const issue = loan ? [{ kind: "transaction", type: "issue", clientId, ...subject, ...terms }] : [];
   if (status === "issued") return issue;
   const cause = status === "lost" ? "lost" : "broken";
   const report = { kind: "incident.report", clientId: importedIdUnder(clientId, cause), cause };
@@ -32,9 +19,8 @@ function awayChanges(clientId, subject, { status, loan, condition }) {
   return [...issue, { ...report, ...(loan ? { loanId: clientId } : subject), note }];
 }
 
-function creationOf(entry) {
-  const { id, sectionId, owned, away } = entry;
-  const creation = Object.assign(newItemOf(entry), { kind: "item.create", clientId: id, sectionId, quantity: owned });
+function creationOf({ id, sectionId, stated, filled, category, owned, away }) {
+  const creation = { kind: "item.create", clientId: id, sectionId, ...stated, ...filled, category, quantity: owned };
   const leaving = away.flatMap((part, at) =>
     awayChanges(importedIdUnder(id, `away ${at}`), { itemId: id, quantity: part.quantity }, part),
   );
@@ -42,48 +28,50 @@ function creationOf(entry) {
 }
 
 function serialCreationOf(itemId, serial) {
-  const { row, status, loan, ...fields } = serial;
-  const serialId = serialIdOf(itemId, serial.serialNumber);
-  const creation = { kind: "serial.create", clientId: serialId, itemId, ...fields };
+  const { id: serialId, serialNumber, status, loan, condition, notes, dueOn, dueFor } = serial;
+  const creation = { kind: "serial.create", clientId: serialId, itemId, serialNumber, condition, notes, dueOn, dueFor };
   const isReceivedAsItIs = status === "turned_in" || (status !== "lost" && !loan);
   if (isReceivedAsItIs) return [{ ...creation, status }];
   return [creation, ...awayChanges(importedIdUnder(serialId, "issue"), { itemId, serialId }, serial)];
 }
 
 /** An edit's id is made from the version that it edits, so two imports at once make it once, and a later one anew. */
-const withId = (ownerId, version, change) => ({
+const withId = ({ id, version }, change) => ({
   ...change,
-  clientId: importedIdUnder(ownerId, JSON.stringify([version, change])),
+  clientId: importedIdUnder(id, JSON.stringify([version, change])),
 });
 
-function updatesOf({ id: itemId, version, edits, serialEdits, count }) {
-  const updates = serialEdits.map(({ stored, edits }) =>
-    withId(stored.id, stored.version, { kind: "serial.update", serialId: stored.id, ...edits }),
-  );
-  if (Object.keys(edits).length) updates.push(withId(itemId, version, { kind: "item.update", itemId, ...edits }));
-  if (count?.answer === "count") {
-    const difference = { quantity: addQuantities(count.to, -count.from), expected: count.from };
-    const adjustment = {
-      kind: "transaction",
-      type: "adjust",
-      itemId,
-      ...difference,
-      note: "Counted in an imported list",
-    };
-    updates.push(withId(itemId, version, adjustment));
-  }
-  return updates;
+function updateOf({ stated }, changes) {
+  const [{ stored }] = changes;
+  const edits = editsOf(changes);
+  if (!changes.some(isTicked)) return [];
+  if (stored.itemId) return [withId(stored, { kind: "serial.update", serialId: stored.id, ...edits })];
+  // A new NIIN that comes without a supply class loses the old one.
+  return [withId(stored, { kind: "item.update", itemId: stored.id, fsc: edits.niin && stated.fsc, ...edits })];
 }
 
-/** What an entry has to write: steps of `{entry, serial?}`, the first for the item unless that stays as it is. */
+function countOf({ existing, carried, count: { answer, from, to, quantity } }, startedAt) {
+  const posting =
+    answer === "add"
+      ? { type: "receive", quantity: addQuantities(to, -from), note: "Corrected rows of an imported list" }
+      : { type: "adjust", counted: quantity, note: "Counted in an imported list" };
+  const occurredAt = new Date(answer === "count" && carried ? Number(carried.exportedAt) : startedAt).toISOString();
+  return [{ ...withId(existing, { kind: "transaction", itemId: existing.id, ...posting }), occurredAt }];
+}
+
+/** What an entry has to write, in steps of `{entry}` with its `isNew`, one record's `edits`, `count` or a `serial`. */
 export function stepsOf(entry) {
-  if (entry.isLeftOut) return [];
-  const changesItem = !entry.existing || entry.changes.length > 0 || entry.count?.answer === "count";
-  return [...(changesItem ? [{ entry }] : []), ...(entry.serials ?? []).map((serial) => ({ entry, serial }))];
+  const { existing, changes, count, add, newSerials, isEmptied } = entry;
+  const byRecord = groupBy(changes.filter(isTicked), ({ stored }) => stored);
+  const steps = Array.from(byRecord.values(), (edits) => ({ entry, edits }));
+  if (count && count.answer !== "keep") steps.push({ entry, count });
+  if (add?.answer !== "add" || isEmptied) return steps;
+  return [...steps, ...(existing ? [] : [{ entry, isNew: true }]), ...newSerials.map((serial) => ({ entry, serial }))];
 }
 
 /** A step's changes, which are committed together. */
-export function changesOf({ entry, serial }) {
+export function changesOf({ entry, serial, edits, count }, startedAt) {
   if (serial) return serialCreationOf(entry.id, serial);
-  return entry.existing ? updatesOf(entry) : creationOf(entry);
+  if (edits) return updateOf(entry, edits);
+  return count ? countOf(entry, startedAt) : creationOf(entry);
 }

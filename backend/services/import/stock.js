@@ -1,51 +1,43 @@
-import { isSerialized } from "#domain/items.js";
-import { isImportedId } from "./ids.js";
-import { likenessOf, traitsOf } from "./likeness.js";
+import { groupBy } from "./lists.js";
+import { codeKeyOf, IDENTIFYING, identityOf } from "./identity.js";
 
-const IDS_PER_CALL = 1000;
-
-/** Yields the answer of a database call for each chunk of a long list. */
-export async function* askInChunks(ask, call, list) {
-  for (let from = 0; from < list.length; from += IDS_PER_CALL) yield ask(call, list.slice(from, from + IDS_PER_CALL));
+async function* pagesOf(ask, call) {
+  for (let page, after = ""; (page = await ask(call, after)).length; after = page.at(-1).id) yield page;
 }
 
-/** An item with only what tells it from another. Its `traits` are worked out if they are needed. */
-class StockedItem {
-  #traits;
-
-  constructor(row) {
-    Object.assign(this, row);
-    this.likeness = likenessOf(row, row);
-  }
-
-  get traits() {
-    return (this.#traits ??= traitsOf(this, this.nomenclature));
+/** Rows must find the items that they found in the preview, so those that were renamed since take their old names. */
+async function undoEditsSince(ask, version, items) {
+  const itemIds = items.filter((item) => item.version > version).map(({ id }) => id);
+  for (const { itemId, serialId, fields } of itemIds.length ? await ask("editsSince", { version, itemIds }) : []) {
+    const item = items.find(({ id }) => id === itemId);
+    for (const field in serialId ? {} : fields) if (IDENTIFYING.includes(field)) item[field] = fields[field].from;
   }
 }
 
 /**
- * What the organization holds: the items of the given sections `byId`, the section of each item `elsewhere`, and the
- * `spentIds` of imported items, deleted ones too, which no new item can take.
+ * What the organization holds. `here` has the items of the records' sections by id, and `away` the others. One that was
+ * deleted from those sections or has left them is also `gone`, under its last row and its identity. The serials are
+ * those that are here, and those anywhere that have a number of the file.
  */
-export async function loadStock(ask, sectionIds) {
-  const stock = { byId: new Map(), elsewhere: new Map(), spentIds: new Set() };
-  for (let page, after = ""; (page = await ask("itemsAfter", after)).length; after = page.at(-1).id) {
-    for (const row of page) {
-      if (isImportedId(row.id)) stock.spentIds.add(row.id);
-      if (row.deletedAt) continue;
-      if (sectionIds.has(row.sectionId)) stock.byId.set(row.id, new StockedItem(row));
-      else stock.elsewhere.set(row.id, row.sectionId);
+export async function loadStock(ask, records, seenVersion) {
+  const sectionIds = new Set(records.map(({ sectionId }) => sectionId));
+  const stock = { here: new Map(), away: new Map(), gone: new Map(), serials: [] };
+  for await (const page of pagesOf(ask, "itemsAfter")) {
+    await undoEditsSince(ask, seenVersion, page);
+    for (const item of page) {
+      const { id, sectionId, deletedAt, version, listedIn } = item;
+      const place = { sectionId, deletedAt, version };
+      if (sectionIds.has(sectionId) && !deletedAt) stock.here.set(id, item);
+      else stock.away.set(id, place);
+      const left = listedIn && listedIn !== sectionId ? listedIn : deletedAt && sectionId;
+      if (sectionIds.has(left)) stock.gone.set(item.rowId, place).set(identityOf({ ...item, sectionId: left }), place);
     }
   }
-  return stock;
-}
-
-/** Gives each serialized item its `serials`. */
-export async function loadSerials(ask, { byId }) {
-  const serialized = [...byId.values()].filter(isSerialized);
-  for (const item of serialized) item.serials = [];
-  const ids = serialized.map(({ id }) => id);
-  for await (const serials of askInChunks(ask, "serialsOf", ids)) {
-    for (const serial of serials) byId.get(serial.itemId).serials.push(serial);
+  const numbers = new Set(records.flatMap(({ serials = [] }) => serials.map(({ key }) => key)));
+  for await (const page of numbers.size ? pagesOf(ask, "serialsAfter") : []) {
+    for (const serial of page) serial.key = codeKeyOf(serial.serialNumber);
+    stock.serials.push(...page.filter(({ itemId, key }) => stock.here.has(itemId) || numbers.has(key)));
   }
+  const [serialsOf, serialsNumbered] = ["itemId", "key"].map((by) => groupBy(stock.serials, (serial) => serial[by]));
+  return { ...stock, serialsOf, serialsNumbered };
 }

@@ -1,59 +1,71 @@
 import { Refusal } from "#domain/errors.js";
+import { holdBack } from "./edits.js";
 import { stoppedPartWay } from "./refusals.js";
 import { changesOf, stepsOf } from "./steps.js";
+import { inChunks } from "./lists.js";
 
 // Other requests wait while SQLite writes, so each commit is kept short.
-const CHANGES_PER_COMMIT = 200;
-
-function* batchesOf(entries) {
-  const sectionsBegun = new Set();
-  let batch = [];
-  let size = 0;
-  // Sorting by id is faster: each commit then writes to a few pages of each index.
-  for (const entry of entries.toSorted((a, b) => (a.id < b.id ? -1 : 1))) {
-    for (const step of stepsOf(entry)) {
-      if (entry.isRefused) break;
-      const changes = changesOf(step);
-      batch.push(Object.assign(step, { changes }));
-      size += changes.length;
-      // Commit a section's first item at once: a section that holds an item cannot be deleted during the import.
-      if (size < CHANGES_PER_COMMIT && sectionsBegun.has(entry.sectionId)) continue;
-      sectionsBegun.add(entry.sectionId);
-      yield batch;
-      [batch, size] = [[], 0];
-    }
-  }
-  if (batch.length) yield batch;
-}
+const STEPS_PER_COMMIT = 200;
 
 const isRepeat = ({ refusal, isNew }) => !isNew && (!refusal || refusal.code === "client_id_reused");
 
-function reportSkipped({ entry, serial }, outcome, findings) {
-  const rows = serial ? [serial.row] : entry.rows;
+function reportSkipped({ entry, serial, edits = [], count, isNew }, outcome, findings) {
   const { refusal } = outcome;
-  if (isRepeat(outcome)) {
-    if (!serial && entry.serials) return;
-    for (const row of rows) findings.problem(row, null, "Another import has done this.", "already_there");
-  } else if (refusal.code === "not_found" && !serial && !entry.existing) {
-    throw new Refusal("not_found", refusal);
-  } else {
-    entry.isRefused = !serial || refusal.code !== "duplicate_serial";
-    const rest = entry.isRefused && entry.serials?.length ? " The item's later serials were left out too." : "";
-    for (const row of rows) findings.problem(row, null, refusal.message + rest, "refused");
+  if (refusal?.code === "not_found" && isNew) throw new Refusal("not_found", refusal);
+  if (isRepeat(outcome) && isNew && entry.serials) return;
+  const problem = isRepeat(outcome) ? ["Another import has done this.", "already_there"] : [refusal.message, "refused"];
+  for (const row of serial ? [serial.row] : entry.rows) findings.problem(row, null, ...problem);
+  for (const change of edits) change.answer = "app";
+  entry.isQuantityKept ||= !!count;
+  entry.isRefused ||= isNew && !isRepeat(outcome);
+}
+
+/** Leaves out the fields that someone has edited since the preview, up to the moment before they would be written. */
+async function holdBackEdited(steps, { ask, findings, seenVersion, version }) {
+  const itemIds = [...new Set(steps.filter(({ edits }) => edits).map(({ entry }) => entry.id))];
+  const edited = itemIds.length ? await ask("editsSince", { version: seenVersion ?? version, itemIds }) : [];
+  const keysOf = ({ serialId, itemId, fields }) => Object.keys(fields).map((field) => (serialId ?? itemId) + field);
+  const keys = new Set(edited.flatMap(keysOf));
+  for (const change of steps.flatMap(({ edits = [] }) => edits)) {
+    if (keys.has(change.stored.id + change.edit)) holdBack(change, findings);
   }
 }
 
-/** Sends the entries through the write path, and calls `onDone(step)` for each step that took effect. */
-export async function writeEntries(ask, entries, { findings, onDone }) {
-  for (const batch of batchesOf(entries)) {
-    const changes = batch.flatMap((step) => step.changes);
-    const outcomes = await ask("apply", changes);
-    if (outcomes.at(-1).status >= 500) throw stoppedPartWay();
-    for (const step of batch) {
-      const own = outcomes.splice(0, step.changes.length);
-      if (own[0].isNew) onDone(step);
-      const skipped = own[0].isNew ? own.find((outcome) => !outcome.isNew && !isRepeat(outcome)) : own[0];
-      if (skipped) reportSkipped(step, skipped, findings);
-    }
-  }
+/** Commits some steps, and gives those that took effect. */
+async function writeSteps(steps, context) {
+  await holdBackEdited(steps, context);
+  const lists = steps.map((step) => (step.entry.isRefused ? [] : changesOf(step, context.startedAt)));
+  const outcomes = await context.ask("apply", lists.flat());
+  if (outcomes.at(-1)?.status >= 500) throw stoppedPartWay();
+  return steps.filter((step, at) => {
+    const [first, ...others] = outcomes.splice(0, lists[at].length);
+    const skipped = first?.isNew ? others.find((outcome) => !outcome.isNew && !isRepeat(outcome)) : first;
+    if (skipped) reportSkipped(step, skipped, context.findings);
+    return first?.isNew;
+  });
+}
+
+/** What the next import of this file will be held against. `written` holds the entries and serials that were added. */
+function basesOf(entry, written) {
+  const { id, existing, comparison, serials = [], quantity, isQuantityKept, rowId, sectionId } = entry;
+  if (!existing && !written.has(entry)) return [];
+  const isPartial = entry.hasFaultyRow && (!existing || comparison.base?.isPartial) ? 1 : undefined;
+  const facts = quantity === undefined || isQuantityKept ? {} : { quantity, isPartial };
+  // An export finds its own item by its ID, and leaves the item's place in the shop's list as it is.
+  const place = entry.exportId === id ? undefined : { rowId, listedIn: sectionId };
+  const known = serials.filter((serial) => serial.stored || written.has(serial));
+  return [comparison.toSave(id, facts, place), ...known.map((serial) => serial.comparison.toSave(serial.id))].flat();
+}
+
+/** Sends the entries through the write path, and gives the steps that took effect. */
+export async function writeEntries(entries, context) {
+  // Sorting by id is faster: each commit then writes to a few pages of each index.
+  const sorted = entries.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+  const done = [];
+  for (const steps of inChunks(sorted.flatMap(stepsOf), STEPS_PER_COMMIT))
+    done.push(...(await writeSteps(steps, context)));
+  const written = new Set(done.map(({ entry, serial }) => serial ?? entry));
+  const bases = sorted.flatMap((entry) => basesOf(entry, written));
+  for (const some of inChunks(bases)) await context.ask("saveBases", some);
+  return done;
 }

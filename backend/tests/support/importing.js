@@ -1,6 +1,8 @@
 import fs from "node:fs/promises";
 import path from "node:path";
+import Papa from "papaparse";
 import { v7 as uuid } from "uuid";
+import { inventoryCsv } from "#domain/inventoryCsv.js";
 import { callsFor } from "../../services/import/index.js";
 import { runImport } from "../../services/import/job.js";
 import { newUnit } from "./unit.js";
@@ -49,5 +51,20 @@ export async function exportableStockOf(unit) {
   const { items, serials, loans, incidents } = await recordsOf(unit);
   const ofItem = (rows) => (itemId) => rows.filter((row) => row.itemId === itemId && !row.deletedAt);
   const dayOf = (date) => date.toISOString().slice(0, 10);
-  return { items, serialsOf: ofItem(serials), loansOn: ofItem(loans), incidentsOf: ofItem(incidents), dayOf };
+  return {
+    items: items.filter(({ deletedAt }) => !deletedAt),
+    serialsOf: ofItem(serials),
+    loansOn: ofItem(loans),
+    incidentsOf: ofItem(incidents),
+    dayOf,
+  };
+}
+
+/** The rows of the first section's export, by heading, in the order of name and serial. */
+export async function exportedRowsOf(unit) {
+  const stock = await exportableStockOf(unit);
+  const items = stock.items.filter(({ sectionId }) => sectionId === unit.sections.a.id);
+  const { data } = Papa.parse([...inventoryCsv({ ...stock, items })].join(""), { header: true, skipEmptyLines: true });
+  const keyOf = (row) => row.Nomenclature + row["Serial number"];
+  return data.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
 }

@@ -11,7 +11,8 @@ export const lastSyncedAt = () => currentEngine().syncedAt();
 export function exportSection(view, { id, name }, format) {
   const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.${format}`;
   const { loansOn, incidentsOf } = view.state;
-  const stock = { items: view.findItems({ sectionIds: [id] }), serialsOf: view.serialsOf, loansOn, incidentsOf, dayOf };
+  const items = view.findItems({ sectionIds: [id] });
+  const stock = { items, serialsOf: view.serialsOf, loansOn, incidentsOf, dayOf, now: view.now() };
   return format === "csv"
     ? saveCsv(fileName, inventoryCsv(stock))
     : saveXlsx(fileName, "Inventory", inventoryRows(stock));

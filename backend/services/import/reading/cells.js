@@ -51,15 +51,13 @@ export function readStockNumber(written) {
 }
 
 // Beside a number these can only be units.
-const SHORT_UNITS = new Map(
-  Object.entries({ pc: "EA", unit: "EA", pr: "PR", pk: "PG", l: "LI", m: "MR", kg: "KG", tin: "CN" }),
-);
+const SHORT_UNITS = { pc: "EA", unit: "EA", pr: "PR", pk: "PG", l: "LI", m: "MR", kg: "KG", tin: "CN" };
 
 /** `2 boxes` is `{number: "2", unit: "BX"}`, and `x3` is `{number: "3"}`. */
 export function splitUnit(written) {
   const [, number, word] = /^([\d.,][\d.,\s']{0,20}?) ?(\p{L}[\p{L} .]{0,14})$/u.exec(written) ?? [];
-  const unit =
-    word && (isKnownUnit(word) ? unitCodeOf(word) : SHORT_UNITS.get(word.toLowerCase().replace(/s?\.?$/, "")));
+  const short = word?.toLowerCase().replace(/s?\.?$/, "");
+  const unit = word && (isKnownUnit(word) ? unitCodeOf(word) : Object.hasOwn(SHORT_UNITS, short) && SHORT_UNITS[short]);
   if (unit) return { number, unit };
   return { number: written.replace(/^[x×] ?(?=\d+$)|(?<=\d) ?[x×]$/i, "") };
 }

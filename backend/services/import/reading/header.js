@@ -4,7 +4,6 @@ import { meaningsOf } from "./headings.js";
 /** How many rows that hold anything may stand above the header, and how many columns are looked at. */
 export const HEADER_SEARCH_ROWS = 100;
 export const MAX_COLUMNS = 200;
-export const ROWS_IN_A_SPREADSHEET = 1_048_576;
 const MAX_HEADING_LENGTH = 80;
 
 export const filledCells = (cells) => cells.filter(Boolean);

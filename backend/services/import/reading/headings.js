@@ -32,6 +32,7 @@ const PLAIN = {
   jobRef: "job reference, work order, work order number, job, job number, W/O, JCN",
   dueBack: "due back, return by, return due",
   exportId: "Benchstock ID",
+  exportBase: "As exported",
 };
 
 /** Headings whose meaning the values decide, each with the fields that it may be, in the order they are tried. */
@@ -49,12 +50,13 @@ const VAGUE = [
   ["model", "partNumber"],
   ["required, par, RO, target", "stockTo"],
   ["shelf, drawer, cabinet, rack, storage, place, where", "location"],
-  ["type, class, supply class, class of supply, group", "category fsc"],
+  ["type, kind, class, supply class, class of supply, group", "category fsc"],
   ["shop", "section"],
   ["state, working, usable", "serialStatus"],
   ["issued, out, checked out, signed out, on loan", "serialStatus holder"],
   ["assigned to, signed for by, who, with, person, user", "holder"],
   ["due", "dueOn"],
+  ["asset tag, tag, tag number, asset number, asset ID, property number, inventory number, tool ID", "serialNumber"],
 ];
 
 const OTHER_QUANTITY =
@@ -65,6 +67,7 @@ const SUGGESTIVE = [
   ["niin", /\b(nsn|niin)\b/],
   ["serialNumber", /\bserial number\b/],
   ["partNumber", /\bpart number\b/],
+  ["holder", /\b(user|holder|borrower|custodian|assignee|(issued|assigned|out|loaned|lent) to)\b(?! (id|number|date))/],
   ["dueOn", /\b(due|expiration)\b/],
   ["serialStatus", /^(?!.*\b(date|by|time)\b).*\b(status|issued|out|broken|damaged|unserviceable|lost|missing)\b/],
   ["minLevel", /\b(minimum|reorder (point|level))\b/],
@@ -75,21 +78,22 @@ const SUGGESTIVE = [
   ["notes", /\b(notes|remarks|comments)\b/],
 ];
 
-const WHOLE_WORDS = {
-  ...{ qty: "quantity", qnty: "quantity", oh: "on hand", onhand: "on hand", min: "minimum", max: "maximum" },
-  ...{ no: "number", nr: "number", nbr: "number", num: "number", "#": "number", ser: "serial", loc: "location" },
-  ...{ auth: "authorized", authorised: "authorized", req: "required", reqd: "required", cond: "condition" },
-  ...{ desc: "description", descr: "description", nomen: "nomenclature", cal: "calibration", insp: "inspection" },
-  ...{ exp: "expiration", expiry: "expiration", mfg: "mfr", manufacturer: "mfr", cat: "category", of: "" },
-  ...{ matl: "material", mat: "material", pt: "point", lvl: "level", stk: "stock", bal: "balance" },
-};
+const ABBREVIATIONS = `qty qnty quan=quantity, oh onhand=on hand, min=minimum, max=maximum, no nr nbr num #=number,
+  ser=serial, loc=location, auth authorised=authorized, req reqd=required, cond=condition, desc descr=description,
+  nomen=nomenclature, cal=calibration, insp=inspection, exp expiry=expiration, mfg manufacturer=mfr, cat=category,
+  matl mat=material, pt=point, lvl=level, stk=stock, bal=balance, of=`;
+
+const WHOLE_WORDS = new Map();
+for (const [short, whole] of ABBREVIATIONS.split(/,\s+/).map((entry) => entry.split("="))) {
+  for (const word of short.split(" ")) WHOLE_WORDS.set(word, whole);
+}
 
 /** A heading as lower-case whole words: `QtyO/H` and `Quantity on-hand` are both `quantity on hand`. */
 export const wordsOfHeading = (heading) =>
   comparable(heading.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, " "))
     .replace(/\b([a-z])[/.]([a-z])\b/g, "$1$2")
     .match(/[\p{L}\d]+|#/gu)
-    ?.map((word) => (Object.hasOwn(WHOLE_WORDS, word) ? WHOLE_WORDS[word] : word))
+    ?.map((word) => WHOLE_WORDS.get(word) ?? word)
     .filter(Boolean)
     .join(" ") ?? "";
 

@@ -1,5 +1,6 @@
 import { isKnownUnit } from "#domain/units.js";
-import { isStockNumber, quoted, splitUnit } from "./cells.js";
+import { groupBy, isMost } from "../lists.js";
+import { isNothing, isStockNumber, quoted, splitUnit } from "./cells.js";
 import { filledCells, holdsFigures, knownFieldsIn } from "./header.js";
 
 export const NUMBER_FIELDS = ["quantity", "minLevel", "stockTo"];
@@ -46,8 +47,8 @@ function judgeOfRows(header, indexes, isLoneNameAnItem) {
     if (isIdentified(written)) return undefined;
     const filled = filledCells(cells);
     if (isTotal(row)) return "It was taken for a total.";
-    if (!amountOf(written) && !isKnownUnit(written.unitOfIssue ?? "") && FOOTER.test(filled[0]))
-      return "It was taken for a footer.";
+    const isCounted = amountOf(written) || isKnownUnit(written.unitOfIssue ?? "");
+    if (!isCounted && FOOTER.test(filled[0])) return "It was taken for a footer.";
     if (filled.length > 1 || (written.nomenclature && isLoneNameAnItem(row))) return undefined;
     return "It has only one cell, like a heading or a note.";
   }
@@ -63,18 +64,31 @@ function judgeOfRows(header, indexes, isLoneNameAnItem) {
 
 const startsAnotherTable = ({ cells }) => !holdsFigures(cells) && knownFieldsIn(cells) > 2;
 
+/** A hand receipt repeats an item's total on the row of each serial. That is read like a merged cell. */
+function markRepeatedTotals(rows, findings) {
+  const hasOneSerial = ({ serialNumber = "" }) => !isNothing(serialNumber) && /^(?!0+$)[^,;\n]+$/.test(serialNumber);
+  const totals = rows.filter(({ written }) => hasOneSerial(written) && amountOf(written) > 1);
+  const keyOf = ({ written: { niin, nomenclature, quantity } }) => [niin, nomenclature, quantity].join("\n");
+  for (const group of groupBy(totals, keyOf).values()) {
+    const [{ row, written }] = group;
+    if (group.length === 1) continue;
+    for (const source of group) source.quantityMergedFrom = row;
+    const message = `The total is ${written.quantity}, but ${group.length} serials are listed. Each counts as one.`;
+    if (group.length !== amountOf(written)) findings.warning(row, "quantity", message);
+  }
+}
+
 /**
  * The rows under a header that are meant as items, each with its cells by field in `written`. Every other filled row
  * is told to `findings`. A row under a second, different header has that header's row in `under`.
  */
-export function itemRowsOf(rows, header, indexes, { findings, questions }) {
+export function itemRowsOf({ rows, header, indexes }, { findings, questions }) {
   const skip = ({ row, cells }, reason) =>
     findings.warning(row, null, `${quoted(filledCells(cells).join(" "))} is not an item. ${reason}`, "no_item");
   const below = rows.slice(header.at + 1);
   // A few names alone head groups of items. Where most rows are so, the list has not been counted yet.
-  const usualOfLoneNames = () =>
-    below.filter(({ cells }) => filledCells(cells).length === 1).length * 2 > below.length ? "items" : "headings";
-  const loneNames = () => ({ options: ["headings", "items"], usual: usualOfLoneNames() });
+  const isUncounted = () => isMost(below, ({ cells }) => filledCells(cells).length === 1);
+  const loneNames = () => ({ options: ["headings", "items"], usual: isUncounted() ? "items" : "headings" });
   const isLoneNameAnItem = ({ row }) =>
     !("quantity" in indexes) || questions.settle("loneNames", null, row, loneNames).answer === "items";
   const columns = Object.entries(indexes);
@@ -90,7 +104,8 @@ export function itemRowsOf(rows, header, indexes, { findings, questions }) {
     else if (!amountOf(row.written) && startsAnotherTable(row)) {
       under = row.row;
       skip(row, "It heads another table.");
-    } else itemRows.push(Object.assign(row, { under }));
+    } else itemRows.push(Object.assign(row, { under, quantityMergedFrom: row.mergedFrom?.[indexes.quantity] }));
   }
+  markRepeatedTotals(itemRows, findings);
   return itemRows;
 }

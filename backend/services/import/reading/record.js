@@ -1,15 +1,16 @@
 import * as v from "valibot";
 import { invalidField } from "#domain/errors.js";
+import { basesInCell } from "#domain/importBase.js";
 import { itemFields, serialFields } from "#domain/items.js";
 import { quantitySchema } from "#domain/quantity.js";
 import { idSchema, optionalText } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
+import { codeKeyOf } from "../identity.js";
 import { isFormulaError, isNothing, quoted, readStockNumber, refuseShortened, splitUnit, unmarked } from "./cells.js";
 import { NUMBER_FIELDS } from "./itemRows.js";
 
-const { sectionId, ...fieldsInAFile } = itemFields;
 const SCHEMAS = {
-  ...fieldsInAFile,
+  ...itemFields,
   quantity: quantitySchema,
   condition: serialFields.condition,
   serialNotes: serialFields.notes,
@@ -30,11 +31,8 @@ function checked(field, value) {
 const FREE_TEXT = ["nomenclature", "notes", "serialNotes", "condition", "serialStatus", "section"];
 
 /** Cells of our own export are read literally, and an empty one clears its field. */
-function exportedCells(written) {
-  const cells = {};
-  for (const field in written) cells[field] = written[field].replace(/^'/, "");
-  return cells;
-}
+const exportedCells = (written) =>
+  Object.fromEntries(Object.entries(written).map(([field, cell]) => [field, cell.replace(/^'/, "")]));
 
 /** In a typed list an empty cell says nothing, so it is left out. */
 function typedCells(written, warn) {
@@ -45,8 +43,7 @@ function typedCells(written, warn) {
     else if (cell && (FREE_TEXT.includes(field) || !isNothing(cell))) cells[field] = cell;
   }
   if (/^0+$/.test(cells.serialNumber)) delete cells.serialNumber;
-  if (/^[\d.,]+$/.test(cells.unitOfIssue))
-    throw invalidField("unitOfIssue", "This is a number, not a unit such as EA.");
+  if (/^[\d.,]+$/.test(cells.unitOfIssue)) throw invalidField("unitOfIssue", "This is a number, not a unit.");
   cells.unitOfIssue &&= unitCodeOf(cells.unitOfIssue);
   cells.nomenclature &&= [cells.nomenclature, cells.nameDetail].filter(Boolean).join(", ").replace(/\s+/g, " ");
   if (!cells.serialNumber) return cells;
@@ -87,15 +84,12 @@ function readNumbers(cells) {
 function readSerialNumbers(cell, quantity, status) {
   const numbers = quantity > 1 ? cell.split(/[,;\n]/).filter((number) => number.trim()) : [cell];
   if (quantity !== undefined && quantity !== numbers.length && (quantity !== 0 || status === "on_hand")) {
-    throw invalidField(
-      "quantity",
-      `The quantity is ${quantity}, but the number of serials listed is ${numbers.length}.`,
-    );
+    throw invalidField("quantity", `The quantity is ${quantity}, but this row lists ${numbers.length} by serial.`);
   }
   return numbers.map((serialNumber) => checked("serialNumber", serialNumber));
 }
 
-/** A quantity that is merged over several rows counts once, and not against each row's serial. */
+/** A quantity that stands for several rows counts once, and not against each row's serial. */
 function quantityOf({ row, quantityMergedFrom }, { serialNumber }, quantity, warn) {
   if (!quantityMergedFrom) return quantity;
   if (serialNumber) return /[,;\n]/.test(serialNumber) ? quantity : undefined;
@@ -106,48 +100,50 @@ function quantityOf({ row, quantityMergedFrom }, { serialNumber }, quantity, war
 
 function readLoan(row, cells, status, meaning) {
   const holder = checked("holder", cells.holder);
-  if (!holder) {
-    if (status !== "issued") return undefined;
-    throw invalidField("serialStatus", "What is signed out needs its holder, in a column headed “Issued to”.");
-  }
-  if (status === "on_hand")
-    return meaning.warn(row, "holder", `This row is on hand, so no loan to ${holder} is opened.`);
+  if (status === "on_hand") return meaning.warn(row, "holder", `This row is on hand, so ${holder} gets no loan.`);
   return { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: meaning.day(row, cells, "dueBack") };
 }
 
+/** The fields of an item that a row gives, and its `quantity`. */
+function readItem(source, cells, category, meaning, isExport) {
+  const { nomenclature, shopName, location } = cells;
+  const amounts = readAmounts(cells, (field, number) => meaning.number(source, field, number, isExport));
+  const due = meaning.due(source.row, cells, "dueOn", "dueFor");
+  const given = { ...readNumbers(cells), category, nomenclature: nomenclature || undefined, shopName, location };
+  const fields = Object.entries(Object.assign(given, amounts, due)).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(fields.map(([field, value]) => [field, checked(field, value)]));
+}
+
 /**
- * What one row says: `{row, exportId?, section?, item, usualCategory?, quantity?, status, loan?, serials?}`. `item`
- * holds only the fields that the row gives. `meaning` reads what depends on the rest of the file; see `meanings.js`.
+ * What one row says. `carried` is the base in an export's row. `meaning` reads what depends on the rest of the file.
  * Throws a Refusal that names the field at fault.
  */
-export function readRecord(source, meaning) {
+export function readRecord(source, meaning, usualQuantity) {
   const { row, written } = source;
   const warn = (field, message) => meaning.warn(row, field, message);
   const exportId = written.exportId && v.is(idSchema, written.exportId) ? written.exportId.toLowerCase() : undefined;
+  const [carried, ofSerial] = exportId ? basesInCell(written.exportBase) : [];
   for (const field of ["partNumber", "serialNumber"]) refuseShortened(field, written[field] ?? "");
   const cells = exportId ? exportedCells(written) : typedCells(written, warn);
-  const { category, usualCategory } = cells.serialNumber ? { category: "serialized" } : meaning.category(row, cells);
-  const amounts = readAmounts(cells, (field, number) => meaning.number(source, field, number, !!exportId));
-  const words = {
-    category,
-    nomenclature: cells.nomenclature || undefined,
-    shopName: cells.shopName,
-    location: cells.location,
-  };
-  const item = {};
-  for (const part of [readNumbers(cells), words, amounts, meaning.due(row, cells, "dueOn", "dueFor")]) {
-    for (const field in part)
-      if (part[field] !== undefined && field !== "quantity") item[field] = checked(field, part[field]);
-  }
-  const quantity = quantityOf(source, cells, checked("quantity", amounts.quantity), warn);
+  const { section, serialNumber } = cells;
+  const { category, usualCategory } = serialNumber ? { category: "serialized" } : meaning.category(row, cells);
+  const { quantity: amount, ...item } = readItem(source, cells, category, meaning, !!exportId);
+  const quantity = quantityOf(source, cells, amount, warn) ?? (serialNumber ? undefined : usualQuantity);
   const condition = checked("condition", cells.condition);
-  const status = meaning.status(row, cells, !!exportId);
-  const loan = readLoan(row, cells, status, meaning);
-  const record = { row, exportId, section: cells.section, item, usualCategory, quantity, status, loan, condition };
-  if (!cells.serialNumber) return record;
-  const notes = checked("serialNotes", cells.serialNotes);
-  const { dueOn, dueFor } = meaning.due(row, cells, "serialDueOn", "serialDueFor");
-  const serialOf = (serialNumber) => ({ row, serialNumber, status, loan, condition, notes, dueOn, dueFor });
-  record.serials = readSerialNumbers(cells.serialNumber, quantity, status).map(serialOf);
-  return record;
+  const { status, holder } = meaning.status(row, cells, !!exportId);
+  const loan = holder && readLoan(row, { ...cells, holder }, status, meaning);
+  const record = { row, exportId, carried, section, item, usualCategory, quantity, status, loan, condition };
+  if (!serialNumber) return record;
+  const due = meaning.due(row, cells, "serialDueOn", "serialDueFor");
+  const facts = {
+    row,
+    carried: ofSerial,
+    status,
+    loan,
+    condition,
+    notes: checked("serialNotes", cells.serialNotes),
+    ...due,
+  };
+  const serialOf = (number) => ({ ...facts, serialNumber: number, key: codeKeyOf(number), quantity: 1 });
+  return { ...record, serials: readSerialNumbers(serialNumber, quantity, status).map(serialOf) };
 }

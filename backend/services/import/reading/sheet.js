@@ -1,8 +1,10 @@
 import { invalidField, Refusal } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
 import { isKnownUnit, unitCodeOf } from "#domain/units.js";
+import { createFindings } from "../findings.js";
+import { createQuestions } from "../questions.js";
 import { tooManyRows } from "../refusals.js";
-import { describeColumns, matchColumns } from "./columns.js";
+import { describeColumns, holdsNumbers, matchColumns, nameOfColumn } from "./columns.js";
 import { findHeader, namesItems } from "./header.js";
 import { itemRowsOf } from "./itemRows.js";
 import { meaningsIn } from "./meanings.js";
@@ -11,20 +13,43 @@ import { readTable } from "./table.js";
 
 const NO_HEADER = "No column was found for the item's name or stock number. Head one “Nomenclature” or “NSN”.";
 const SPILLS_OVER = "This row has more cells than the header. Put text that holds the separator in quotation marks.";
+const TRIAL_ROWS = 200;
 
-function recordsOf(table, context) {
-  const { rows, header, indexes, separator } = table;
+/** Reads the rows of `{rows, header, indexes, separator}` into `{table, records}`. */
+function readRows(sheet, context, usualQuantity) {
+  const table = { ...sheet, rows: itemRowsOf(sheet, context) };
+  if (table.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   const meaning = meaningsIn(table, context);
   const records = [];
-  context.findings.accepted(rows, (source) => {
-    const { cells, under, mergedFrom } = source;
-    if (under)
-      throw invalidField("", `This row is under the other headings of row ${under}. Import that table by itself.`);
-    if (separator && cells.slice(header.width).some(Boolean)) throw invalidField("", SPILLS_OVER);
-    source.quantityMergedFrom = mergedFrom?.[indexes.quantity];
-    records.push(readRecord(source, meaning));
+  context.findings.accepted(table.rows, (source) => {
+    const { cells, under } = source;
+    if (under) throw invalidField("", `This row is under the other headings of row ${under}. Import it by itself.`);
+    if (sheet.separator && cells.slice(sheet.header.width).some(Boolean)) throw invalidField("", SPILLS_OVER);
+    records.push(readRecord(source, meaning, usualQuantity));
   });
-  return records;
+  return { table, records };
+}
+
+/** Gives a function that says how many of the first rows some columns would refuse. */
+const trialOf = (sheet) => (indexes) => {
+  const findings = createFindings();
+  const rows = sheet.rows.slice(0, sheet.header.at + 1 + TRIAL_ROWS).map((row) => ({ ...row }));
+  const { table } = readRows({ ...sheet, rows, indexes }, { findings, questions: createQuestions({}, findings) });
+  // A shortened number shows that the column is right, and must be typed again.
+  return { rows: table.rows, refused: findings.faults().filter(({ message }) => !/shortened/.test(message)).length };
+};
+
+/** Where no column was found for the quantity: the one that the person picks, or else what each row counts as. */
+function askForQuantity({ header, indexes }, below, questions) {
+  const isOffered = ({ index, field }) => !field && holdsNumbers(below, index);
+  const offered = describeColumns(header, indexes, below).filter(isOffered);
+  const columns = Object.fromEntries(offered.map((column) => [column.index, nameOfColumn(column)]));
+  const usual = ["serialNumber", "serialStatus", "holder"].some((field) => field in indexes) ? "one_each" : "none";
+  const assumed = `No column holds the quantity, so ${usual === "none" ? "new items start at 0" : "each row is one"}.`;
+  const question = () => ({ options: [...Object.keys(columns), "one_each", "none"], usual, columns, assumed });
+  const { answer } = questions.settle("quantity", null, header.row, question);
+  if (answer in columns) indexes.quantity = Number(answer);
+  return answer === "one_each" ? 1 : undefined;
 }
 
 /** The unit in a heading such as "Qty (gal)". */
@@ -33,31 +58,26 @@ function unitInHeading(heading = "") {
   return word && isKnownUnit(word) ? unitCodeOf(word) : undefined;
 }
 
-const describeTab = ({ name, isHidden }) =>
-  isHidden ? `The hidden tab “${name}” was not read.` : `The tab “${name}” was not read. Import it by itself.`;
-
 /**
  * Reads a list of items into `{layout, records, usualUnit?, table}`, and tells `context.findings` of every filled row
- * that gives no record. `choices.columns` and `choices.sheet` take the place of what would be found.
+ * that gives no record. `context.columns` and `context.sheet` take the place of what would be found.
  */
-export async function readSheet(bytes, choices, context) {
-  const { findings } = context;
-  const { rows, separator, sheet, sheets, unread = [] } = await readTable(bytes, choices.sheet);
+export async function readSheet(bytes, context) {
+  const { rows, separator, sheet, sheets, unread = [] } = await readTable(bytes, context.sheet);
   const header = findHeader(rows);
   if (!header) throw invalidField("file", "This file is empty.");
   const below = rows.slice(header.at + 1);
-  const { indexes, doubts = [] } = choices.columns ? { indexes: choices.columns } : matchColumns(header, below);
-  const layout = { sheet, sheets, headerRow: header.row, columns: describeColumns(header, indexes, below) };
+  const { indexes, doubts = [] } = context.columns
+    ? { indexes: { ...context.columns } }
+    : matchColumns(header, below, context.sections, trialOf({ rows, header, separator }));
+  const layoutNow = () => ({ sheet, sheets, headerRow: header.row, columns: describeColumns(header, indexes, below) });
   if (!Object.keys(indexes).some(namesItems)) {
-    throw new Refusal("invalid", { message: NO_HEADER, details: { file: NO_HEADER, ...layout } });
+    throw new Refusal("invalid", { message: NO_HEADER, details: { file: NO_HEADER, ...layoutNow() } });
   }
-  for (const tab of unread) findings.warning(null, null, describeTab(tab));
-  for (const doubt of doubts) findings.warning(header.row, null, doubt);
-  if (!("quantity" in indexes || "serialNumber" in indexes)) {
-    findings.warning(header.row, null, "No column holds the quantity, so every new item starts at 0.");
-  }
-  const table = { header, indexes, separator, rows: itemRowsOf(rows, header, indexes, context) };
-  if (table.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  for (const message of unread) context.findings.warning(null, null, message);
+  for (const doubt of doubts) context.findings.warning(header.row, null, doubt);
+  const hasQuantity = "quantity" in indexes || "exportId" in indexes;
+  const usualQuantity = hasQuantity ? undefined : askForQuantity({ header, indexes }, below, context.questions);
   const usualUnit = unitInHeading(header.cells[indexes.quantity]);
-  return { layout, table, usualUnit, records: recordsOf(table, context) };
+  return { layout: layoutNow(), usualUnit, ...readRows({ rows, header, indexes, separator }, context, usualQuantity) };
 }

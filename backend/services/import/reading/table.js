@@ -1,8 +1,8 @@
 import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
-import { rowBatches, UnreadableText } from "../../delimitedText.js";
-import { tooManyRows, unreadable } from "../refusals.js";
-import { findHeader, HEADER_SEARCH_ROWS, ROWS_IN_A_SPREADSHEET } from "./header.js";
+import { decodeText, rowBatches, UnreadableText } from "../../delimitedText.js";
+import { requireRoom, tooManyRows, unreadable } from "../refusals.js";
+import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 
 // Older programs pad text with NUL, and end a file with Ctrl-Z.
 // eslint-disable-next-line no-control-regex
@@ -11,21 +11,14 @@ const FILLER = /[\0\x1a]/g;
 const UNZIPPED_WORKBOOK = /^\xd0\xcf.\xe0\xa1\xb1|^(\xef\xbb\xbf)?<(\?xml|!doctype html|html|table)/i;
 const COLUMNS_IN_A_SPREADSHEET = 16_384;
 
-/** Collects the rows that hold anything, with their cells trimmed. */
-function rowCollector() {
-  const rows = [];
-  function add({ row, cells, ...rest }) {
-    if (cells.length > COLUMNS_IN_A_SPREADSHEET) throw unreadable();
-    const trimmed = cells.map((cell) => cell.replace(FILLER, "").trim());
-    if (trimmed.some(Boolean)) rows.push({ row, cells: trimmed, ...rest });
-    if (rows.length > MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS || row > ROWS_IN_A_SPREADSHEET + 1) throw tooManyRows();
-  }
-  return { rows, add };
-}
-
+/** The rows that hold anything, with their cells trimmed. */
 function collect(sourceRows) {
-  const { rows, add } = rowCollector();
-  sourceRows.forEach(add);
+  // A workbook can name one long text in every cell.
+  requireRoom(sourceRows.reduce((sum, { cells }) => cells.reduce((all, cell) => all + cell.length, sum), 0));
+  if (sourceRows.some(({ cells }) => cells.length > COLUMNS_IN_A_SPREADSHEET)) throw unreadable();
+  for (const row of sourceRows) row.cells = row.cells.map((cell) => cell.replace(FILLER, "").trim());
+  const rows = sourceRows.filter(({ cells }) => cells.some(Boolean));
+  if (rows.length > MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS) throw tooManyRows();
   return rows;
 }
 
@@ -35,19 +28,18 @@ function scoreOfHeader(firstRows) {
 }
 
 async function readDelimited(bytes) {
-  const { rows, add } = rowCollector();
-  let separator;
+  const batches = [];
   try {
-    for await (const batch of rowBatches([bytes], { scoreOf: scoreOfHeader })) {
-      batch.rows.forEach(add);
-      separator = batch.separator;
-    }
+    for await (const batch of rowBatches([decodeText(bytes)], { scoreOf: scoreOfHeader })) batches.push(batch);
   } catch (error) {
     if (!(error instanceof UnreadableText)) throw error;
     throw error.row ? invalidField("file", `${error.message} Remove it, or save the list as .xlsx.`) : unreadable();
   }
-  return { rows, separator };
+  return { rows: collect(batches.flatMap(({ rows }) => rows)), separator: batches[0]?.separator };
 }
+
+const describeTab = ({ name, isHidden }) =>
+  isHidden ? `The hidden tab “${name}” was not read.` : `The tab “${name}” was not read. Import it by itself.`;
 
 async function readWorkbook(bytes, isZipped, chosenName) {
   const { tabsOf } = await import("./workbook.js");
@@ -57,7 +49,7 @@ async function readWorkbook(bytes, isZipped, chosenName) {
   const sheets = visible.map(({ name }) => name);
   const chosen = chosenName ? visible[sheets.indexOf(chosenName)] : (visible.find(listsItems) ?? visible[0]);
   if (chosenName && !chosen) throw invalidField("sheet", "The workbook has no visible tab of that name.");
-  const unread = filled.filter((tab) => tab !== chosen).map(({ name, isHidden }) => ({ name, isHidden }));
+  const unread = filled.filter((tab) => tab !== chosen).map(describeTab);
   return { rows: collect(chosen?.rows ?? []), sheet: chosen?.name, sheets, unread };
 }
 

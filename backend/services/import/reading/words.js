@@ -4,10 +4,8 @@ const lettersOf = (written) => comparable(written).replace(/[^a-z]/g, "");
 
 /** Looks a word up among the space-separated spellings of each value. */
 function dictionary(spellings) {
-  const entries = Object.entries(spellings).flatMap(([value, words]) =>
-    words.split(/\s+/).map((word) => [word, value]),
-  );
-  const byLetters = new Map(entries);
+  const byLetters = new Map();
+  for (const value in spellings) for (const word of spellings[value].split(" ")) byLetters.set(word, value);
   return (written) => byLetters.get(lettersOf(written));
 }
 
@@ -26,11 +24,8 @@ export const knownCategory = dictionary({
 export const guessCategory = guesser({
   tool: /\b(tool|tmde|wrench|test equip|gauge)/,
   pol: /\b(cl(ass)?\W*(iii|3)(?![i\d])|iii\b|pol\b|oils?\b|lub|petrol|fluid|grease|fuel|hazmat|solvent)/,
-  bench_stock: /\b(stock|parts?\b|hardware|fastener|consumable|expendable|cl(ass)?\W*(ix|9)\b)/,
+  bench_stock: /\b(stock|parts?\b|hardware|fastener|consumable|material|expendable|cl(ass)?\W*(ix|9)\b)/,
 });
-
-/** Where the things of a row are. `turned_in` has left the unit. */
-export const STATUSES = ["on_hand", "issued", "unserviceable", "lost", "turned_in"];
 
 export const knownStatus = dictionary({
   on_hand: "onhand available instock serviceable svc in checkedin ok good ready onshelf fmc new",
@@ -41,24 +36,25 @@ export const knownStatus = dictionary({
 });
 
 const OUT_OF_ORDER =
-  /\b(un-?ser|unsvc|u\/s\b|broke|damaged|defect|faulty|inop|nmc|deadlined?\b|dead\b|condemned|bad\b|repair\b|(not|non)\W?(work|func|serv|oper|usab)|unusable|unavail|not avail|dnu\b|do not use|out of (service|order))/;
+  /\b(un-?ser|unsvc|u\/s\b|broke|damaged|defect|faulty|inop|nmc|deadlined?\b|dead\b|condemned|bad\b|repair\b|maint|(not|non)\W?(work|func|serv|oper|usab)|unusable|unavail|not avail|dnu\b|do not use|out of (service|order))/;
 
 export const guessStatus = guesser({
   lost: /\b(lost|missing|stolen)/,
   unserviceable: OUT_OF_ORDER,
   turned_in: /\b(dispos|scrap|retired|transferred|sold\b|written off|drmo)/,
-  issued: /\b(issued|(signed|checked|loaned) ?out|in use|assigned|on loan)/,
+  issued: /\b((signed|checked|loaned) ?out|on loan)/,
 });
 
 /** True, false, or undefined for any other text. */
 export const yesOrNo = (written) =>
   /^(y(es)?|true|x)$/i.test(written) ? true : /^(no?|false)$/i.test(written) ? false : undefined;
 
-/** The status to suggest for a yes or a no under a heading such as "Serviceable" or "Checked out". */
-export function statusOfYesOrNo(isYes, heading) {
-  const named = knownStatus(heading) ?? guessStatus(heading) ?? "on_hand";
-  if (named === "on_hand") return isYes ? named : "unserviceable";
-  return isYes ? named : "on_hand";
+/** The status to suggest for a word, which may be a yes or a no under a heading such as "Serviceable". */
+export function statusUnder(heading, word) {
+  if (yesOrNo(word) === undefined) return guessStatus(word);
+  const named = knownStatus(heading) ?? guessStatus(heading) ?? (/issued|in use/i.test(heading) ? "issued" : "on_hand");
+  if (yesOrNo(word)) return named;
+  return named === "on_hand" ? "unserviceable" : "on_hand";
 }
 
 /**

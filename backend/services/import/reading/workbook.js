@@ -1,25 +1,35 @@
 import { CFB, parse_zip as parseParts, read, SSF } from "@e965/xlsx";
 import { isScientific } from "#domain/importing.js";
 import { Refusal } from "#domain/errors.js";
-import { tooManyRows, unreadable } from "../refusals.js";
+import { requireRoom, tooManyRows, unreadable } from "../refusals.js";
 import { unpack } from "./archive.js";
 import { dayFrom } from "./dates.js";
-import { MAX_COLUMNS, ROWS_IN_A_SPREADSHEET } from "./header.js";
+import { MAX_COLUMNS } from "./header.js";
 
 const OPTIONS = { dense: true, cellNF: true, cellFormula: false, cellHTML: false };
+const ROWS_IN_A_SPREADSHEET = 1_048_576;
+const BYTES_PER_SPACE = 8;
 
 /** SheetJS does not say which tabs of an .ods file are hidden: those whose style is not displayed. */
-function hiddenInOpenDocument(content = Buffer.alloc(0)) {
-  const xml = content.toString("latin1");
+function hiddenInOpenDocument(xml) {
   const hiddenStyle = /<style:style [^<>]*style:name="([^"]+)"[^<>]*>\s*<style:table-properties [^<>]*display="false"/g;
   const styles = new Set(Array.from(xml.matchAll(hiddenStyle), ([, name]) => name));
   const styleOf = (tag) => /style-name="([^"]+)"/.exec(tag)?.[1];
   return Array.from(xml.matchAll(/<table:table [^<>]*>/g), ([tag]) => styles.has(styleOf(tag)));
 }
 
+/** OpenDocument writes a run of spaces as its length, which SheetJS spells out in one step, past any limit on memory. */
+function requireRoomForSpaces(bytes) {
+  // Without NUL, UTF-16 reads like the rest.
+  const xml = bytes.toString("latin1").replaceAll("\0", "");
+  const lengths = Array.from(xml.matchAll(/<text:s text:c="(\d+)"/g), ([, length]) => Number(length));
+  requireRoom(BYTES_PER_SPACE * lengths.reduce((sum, length) => sum + length, 0));
+}
+
 function openZipped(bytes) {
   const parts = unpack(bytes);
-  const hidden = hiddenInOpenDocument(parts.get("content.xml"));
+  parts.forEach(requireRoomForSpaces);
+  const hidden = hiddenInOpenDocument(parts.get("content.xml")?.toString("latin1") ?? "");
   const container = CFB.utils.cfb_new();
   for (const [name, content] of parts) CFB.utils.cfb_add(container, name, content, { unsafe: true });
   const book = parseParts(container, { ...OPTIONS });
@@ -36,7 +46,8 @@ function readCell({ t: type, v: value, w: shown, z: format = "General" }, date19
   if (type !== "n") return [String((type === "s" ? value : shown) ?? "")];
   if (format !== "General" && SSF.is_date(format)) {
     const { y, m, d } = SSF.parse_date_code(value, { date1904 }) ?? {};
-    return [shown ?? "", dayFrom(y, m, d)];
+    // A month that was typed alone is stored as its first day, and means its last.
+    return [shown ?? "", dayFrom(y, m, d === 1 && /^[my\W]+$/i.test(format) ? undefined : d)];
   }
   const isUnformatted = format === "General" || !shown || isScientific(shown);
   return [isUnformatted ? plainNumber(value) : shown, Number(plainNumber(value))];
@@ -71,9 +82,8 @@ function rowsOf(sheet, date1904) {
 /** The tabs of an .xlsx, .xls or .ods file, as `{name, isHidden, rows}`. */
 export function tabsOf(bytes, isZipped) {
   try {
-    const { book, hidden } = isZipped
-      ? openZipped(bytes)
-      : { book: read(bytes, { ...OPTIONS, raw: true }), hidden: [] };
+    if (!isZipped) requireRoomForSpaces(bytes);
+    const { book, hidden = [] } = isZipped ? openZipped(bytes) : { book: read(bytes, { ...OPTIONS, raw: true }) };
     const { Sheets: facts, WBProps } = book.Workbook ?? {};
     return book.SheetNames.map((name, at) => ({
       name,

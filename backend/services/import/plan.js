@@ -1,0 +1,29 @@
+import { checkLevels, findEdits } from "./edits.js";
+import { compareQuantity } from "./quantities.js";
+import { LEAVE_OUT } from "./questions.js";
+import { compareSerials } from "./serials.js";
+import { inChunks } from "./lists.js";
+import { Comparison } from "./threeWay.js";
+
+async function plan(entry, item, context) {
+  const [row] = entry.rows;
+  entry.comparison = new Comparison(entry.stated, entry.existing, entry);
+  if (item) {
+    findEdits(entry, entry.comparison, { row, stored: item }, context);
+    checkLevels(entry, item, context.findings);
+    await compareQuantity(entry, item, context);
+  }
+  if (entry.serials) compareSerials(entry, context);
+  // A serial that is elsewhere leaves no empty item behind.
+  entry.isEmptied = !item && entry.serials?.length > 0 && !entry.newSerials.length;
+  if (!item || entry.newSerials.length) entry.add = context.questions.choice(`add:${row}`, ["add", LEAVE_OUT], "add");
+}
+
+/** Works out what each entry would do: its `changes`, its `count`, its `newSerials`, and whether to `add` what is new. */
+export async function planEntries(entries, context) {
+  for (const chunk of inChunks(entries.filter(({ isLeftOut }) => !isLeftOut))) {
+    const ids = chunk.filter(({ existing }) => existing).map(({ id }) => id);
+    const items = new Map((await context.ask("itemsWithIds", ids)).map((item) => [item.id, item]));
+    for (const entry of chunk) await plan(entry, items.get(entry.id), context);
+  }
+}
