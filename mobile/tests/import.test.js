@@ -25,8 +25,8 @@ const ANSWER = {
   problems: [{ row: 3, column: "Item", message: "This row has no item name." }],
 };
 
-async function chooseFile(size) {
-  sendImport.mockReset().mockResolvedValue(ANSWER);
+async function chooseFile(size, answer = ANSWER) {
+  sendImport.mockReset().mockResolvedValue(answer);
   getDocumentAsync.mockResolvedValue({ assets: [{ name: "list.csv", uri: "file:///list.csv", size }] });
   await standIn.enterAs(standIn.unit.lead);
   await renderScreen("Import");
@@ -56,6 +56,17 @@ test("a lead previews a file, corrects a column and a unit, and confirms again a
     seenVersion: 7,
     commit: true,
   });
+});
+
+test("a change is unticked, and one that may undo newer work starts so", async () => {
+  const changes = [
+    { id: "change:2:minLevel", answer: "file", field: "minLevel", from: 1, to: 2 },
+    { id: "change:2:notes", answer: "app", field: "notes", from: "DO NOT USE", to: "Old", isConflict: true },
+  ];
+  await chooseFile(100, { ...ANSWER, itemCount: 0, preview: [], changed: [{ ...ANSWER.preview[0], changes }] });
+  expect(await screen.findByRole("checkbox", { name: /DO NOT USE/ })).not.toBeChecked();
+  await press(/Minimum level: 1 → 2/, "checkbox");
+  expect(sendImport.mock.lastCall[1].answers).toEqual({ "change:2:minLevel": "app" });
 });
 
 test("a file past the limit is refused without being sent", async () => {

@@ -1,7 +1,6 @@
 import { fromThousandths } from "#domain/quantity.js";
 import { defineTable, query } from "../table.js";
 import { edits } from "../tables.js";
-import { asOnlyWriter } from "./counter.js";
 
 const ROWS_PER_PAGE = 1000;
 
@@ -9,14 +8,15 @@ const ROWS_PER_PAGE = 1000;
  * What the last import said of an item or a serial: see `domain/importBase.js`. `rowId` stands for the row of the file
  * that the item came from, and `listedIn` is the section that the file gave it.
  */
-export const importBases = defineTable("importBases", {
+const importBases = defineTable("importBases", {
   plain: ["orgId", "id", "rowId", "listedIn", "listBase", "exportBase"],
 });
 
-export function saveImportBases(db, orgId, bases) {
-  const rows = bases.map((base) => ({ ...base, orgId }));
-  return asOnlyWriter(db, orgId, (trx) => importBases.save(trx, rows));
-}
+export const saveImportBases = (trx, { orgId, bases }) =>
+  importBases.save(
+    trx,
+    bases.map((base) => ({ ...base, orgId })),
+  );
 
 const pageAfter = (db, orgId, afterId, selection) =>
   query(

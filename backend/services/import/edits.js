@@ -5,7 +5,8 @@ import { isImportedId } from "./ids.js";
 import { isUnderMinimum, joinNotes, UNDER_MINIMUM } from "./merge.js";
 
 const SERIAL_COLUMNS = { notes: "serialNotes", dueOn: "serialDueOn", dueFor: "serialDueFor" };
-const SIDES = ["app", "file"];
+const KEPT = "Where the file differs from a value that may be newer in the app, the app's is kept.";
+const CONFLICTS = { options: ["app", "file"], usual: "app", assumed: KEPT };
 
 export const isTicked = ({ answer }) => answer === "file";
 export const editsOf = (changes) => Object.fromEntries(changes.filter(isTicked).map(({ edit, to }) => [edit, to]));
@@ -50,9 +51,9 @@ export function findEdits(entry, comparison, { row, stored, siblings }, { findin
       findings.warning(row, field, objection);
       continue;
     }
-    const conflicts = () => questions.settle("conflicts", null, row, () => ({ options: SIDES, usual: "app" }));
+    const conflicts = () => questions.settle("conflicts", null, row, () => CONFLICTS);
     const id = [`change:${row}`, field, stored.serialNumber].filter(Boolean).join(":");
-    const choice = questions.choice(id, SIDES, isConflict && !isAdded ? conflicts().answer : "file");
+    const choice = questions.choice(id, CONFLICTS.options, isConflict && !isAdded ? conflicts().answer : "file");
     const change = { ...choice, row, field, edit, stored, from, to, isConflict: isConflict && !isAdded };
     if (isUnseen) holdBack(change, findings);
     comparison.differs(edit, change);

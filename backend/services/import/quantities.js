@@ -40,13 +40,11 @@ export async function compareQuantity(entry, item, { ask, findings, questions, s
   const mayBeOut = !results.add && awayOf(item) > 0 && Math.max(...Object.values(results)) > item.quantity;
   const isUncountable = unitCodeOf(unit) !== unitCodeOf(after.unitOfIssue) || (isLent(after) && quantity % 1 > 0);
   if (mayBeOut || isUncountable) return warn("Use Count on the item.");
+  if (item.version > seenVersion) return warn("The item changed after the preview, so its quantity is kept.");
   const forAll = () => questions.settle("counts", null, row, () => ({ options: ["keep", "count"], usual: "keep" }));
   const usual = results.add ? "add" : "count" in results ? forAll().answer : "keep";
   const count = questions.choice(`count:${row}`, ["keep", ...Object.keys(results)], usual);
   entry.count = Object.assign(count, { from: item.quantity, to: results[count.answer] ?? first, quantity, results });
-  if (count.answer === "keep") return warn("The recorded quantity is kept.", "differs");
-  entry.isQuantityKept = item.version > seenVersion;
-  if (!entry.isQuantityKept) return;
-  count.answer = "keep";
-  warn("The item changed after the preview, so this count is not recorded.");
+  entry.isQuantityKept = count.answer === "keep";
+  if (entry.isQuantityKept) warn("The recorded quantity is kept.", "differs");
 }

@@ -2,8 +2,12 @@ import { useTranslation } from "react-i18next";
 import { Button, ErrorNotice, Text } from "../../components/Common";
 import { isLeftOut } from "./Findings";
 
+const isTicked = ({ answer }) => answer === "file";
+
 function labelOf({ itemCount, serialCount, changed }, t) {
-  const updated = changed.filter(({ changes, count }) => changes.length > 0 || count?.answer === "count").length;
+  const updated = changed.filter(
+    ({ changes, count }) => changes.some(isTicked) || (count && count.answer !== "keep"),
+  ).length;
   if (updated && itemCount) return t("import.confirmBoth", { added: itemCount, updated });
   if (updated) return t("import.confirmChanges", { count: updated });
   if (itemCount) return t("import.confirm", { count: itemCount });

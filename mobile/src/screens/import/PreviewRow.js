@@ -1,6 +1,8 @@
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
-import { ChoiceField, ListRow, Stack, Text } from "../../components/Common";
+import { ChoiceField, Icon, ListRow, Stack, Text } from "../../components/Common";
+import { formatDate } from "../../utils/dates";
+import { startOfDay } from "../../utils/days";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
@@ -8,6 +10,7 @@ const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 function describeChange({ field, serialNumber, from, to }, t) {
   const shown = (value) => {
     if (value == null || value === "") return t("import.preview.empty");
+    if (/dueOn$/i.test(field)) return formatDate(startOfDay(value));
     return field === "category"
       ? t(`inventory.categories.${value}`)
       : String(value).replace("shelf_life", "shelf life");
@@ -17,7 +20,7 @@ function describeChange({ field, serialNumber, from, to }, t) {
   return t("import.preview.change", { field: subject, from: shown(from), to: shown(to) });
 }
 
-function linesOf({ changes, like, serialCount, onLoan, lostOrBroken }, t) {
+function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken }, t) {
   const likeFacts = like && [
     like.nomenclature,
     numberOf(like),
@@ -25,29 +28,49 @@ function linesOf({ changes, like, serialCount, onLoan, lostOrBroken }, t) {
     formatQuantity(like.quantity, like.unitOfIssue),
   ];
   return [
-    ...(changes ?? []).map((change) => describeChange(change, t)),
     like && t("import.preview.like", { item: joinFacts(...likeFacts) }),
+    gone && t("import.preview.gone", { gone }),
     joinFacts(
-      serialCount > 0 && t("import.preview.newSerials", { count: serialCount }),
+      !changes && serialCount > 0 && t("import.preview.newSerials", { count: serialCount }),
       onLoan > 0 && t("import.totals.loans", { count: onLoan }),
       lostOrBroken > 0 && t("import.totals.broken", { count: lostOrBroken }),
     ),
   ].filter(Boolean);
 }
 
-/** One item of the file: what it is, what would happen to it, and any choice that it has. */
+/** One item of the file: what it is, what would happen to it, and a tick or a choice for each part of that. */
 export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
   const { t } = useTranslation();
-  const { row, rowCount, choice, count } = item;
-  const chooser = ({ id, options, answer }, label) => (
+  const { row, rowCount, choice, count, add, changes, serialCount } = item;
+
+  /** Makes a row the tick box of a choice between two answers. */
+  function tickOf({ id, answer }, ticked, unticked) {
+    const isTicked = (answers?.[id] ?? answer) === ticked;
+    return {
+      role: "checkbox",
+      "aria-checked": isTicked,
+      leading: <Icon name={isTicked ? "check-square" : "square"} />,
+      chevron: false,
+      disabled,
+      onPress: () => onAnswer(id, isTicked ? unticked : ticked),
+    };
+  }
+  const adding = add && tickOf(add, "add", "leave_out");
+
+  const labelOf = (option, results) =>
+    results && option !== "keep"
+      ? t(`import.preview.results.${option}`, { quantity: formatQuantity(results[option], item.unitOfIssue) })
+      : t(`import.questions.options.${option}`);
+  const chooser = ({ id, options, answer, results }, label) => (
     <ChoiceField
-      compact
-      options={options.map((value) => ({ value, label: t(`import.questions.options.${value}`) }))}
+      options={options.map((value) => ({ value, label: labelOf(value, results) }))}
       value={answers?.[id] ?? answer}
       onChange={(value) => onAnswer(id, value)}
-      {...{ label, disabled }}
+      label={label}
+      disabled={disabled}
     />
   );
+
   return (
     <Stack gap="xs">
       <ListRow
@@ -60,15 +83,35 @@ export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
           numberOf(item),
           item.location,
           item.category && t(`inventory.categories.${item.category}`),
+          item.dueOn && t("import.preview.due", { day: formatDate(startOfDay(item.dueOn)) }),
         )}
         trailing={
           <Text variant="label" tone="accent">
             {formatQuantity(item.quantity, item.unitOfIssue)}
           </Text>
         }
+        {...(!changes && adding)}
       />
-      {linesOf(item, t).map((line, at) => (
-        <Text key={at}>{line}</Text>
+      {changes?.map((change) => (
+        <ListRow
+          key={change.id}
+          variant="tinted"
+          isCompact
+          title={describeChange(change, t)}
+          subtitle={change.isConflict && t("import.preview.conflict")}
+          {...tickOf(change, "file", "app")}
+        />
+      ))}
+      {changes && adding && (
+        <ListRow
+          variant="tinted"
+          isCompact
+          title={t("import.preview.newSerials", { count: serialCount })}
+          {...adding}
+        />
+      )}
+      {linesOf(item, t).map((line) => (
+        <Text key={line}>{line}</Text>
       ))}
       {count && chooser(count, t("import.preview.count", count))}
       {choice && chooser(choice, t("import.preview.choice", { row }))}

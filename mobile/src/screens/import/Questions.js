@@ -4,10 +4,11 @@ import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
 import { spellOutUnit } from "../../utils/units";
 
-function labelOfOption(option, { kind, readings }, { t, view }) {
+function labelOfOption(option, { kind, readings, columns }, { t, view }) {
   if (kind === "unit") return spellOutUnit(option);
   if (kind === "category") return t(`inventory.categories.${option}`);
-  if (kind === "dateOrder") return formatDate(startOfDay(readings[option]));
+  if (columns?.[option]) return columns[option];
+  if (readings) return formatDate(startOfDay(readings[option]));
   if (kind === "section" && option !== "leave_out") return view.section(option)?.name ?? "";
   return t(`import.questions.options.${option}`);
 }
@@ -27,7 +28,7 @@ export function Questions({ questions, answers, view, disabled, onAnswer }) {
           <ChoiceField
             key={id}
             label={t(`import.questions.labels.${kind}`, { subject, example })}
-            hint={t("import.questions.rows", { row, count })}
+            hint={kind === "quantity" ? undefined : t("import.questions.rows", { row, count })}
             options={options.map((value) => ({ value, label: labelOfOption(value, question, { t, view }) }))}
             value={answers?.[id] ?? answer}
             disabled={disabled}
