@@ -1,15 +1,10 @@
 import { requireRight } from "#domain/changes/shared.js";
 import { found } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
+import { asOnlyWriter } from "../../database/journal/commit.js";
 import { catalogRecordsFor } from "../../database/queries/catalog.js";
 import { latestVersion } from "../../database/queries/counter.js";
-import {
-  editsSince,
-  itemNamesAfter,
-  movedSince,
-  saveImportBases,
-  serialsAfter,
-} from "../../database/queries/imports.js";
+import { editsSince, itemNamesAfter, movedSince, serialsAfter } from "../../database/queries/imports.js";
 import { items } from "../../database/tables.js";
 import { listSections } from "../sections.js";
 import { runInChildProcess } from "./childProcess.js";
@@ -37,7 +32,7 @@ export async function callsFor({ db, writer }, member, request) {
     serialsAfter: (id) => serialsAfter(db, orgId, id),
     editsSince: ({ version, itemIds }) => editsSince(db, orgId, version, itemIds),
     movedSince: ({ itemId, time }) => movedSince(db, orgId, itemId, time),
-    saveBases: (bases) => saveImportBases(db, orgId, bases),
+    saveBases: (bases) => asOnlyWriter(db, orgId, ({ save }) => save(["importBases", { orgId, bases }])),
     apply: async (changes) => (await writer.apply(member, changes)).map(briefOutcome),
   };
 }
