@@ -1,5 +1,6 @@
 /** How each row that is not written by a change is stored, the first time and in a replay alike. */
 import { findUser, insertUser, updateUser } from "../queries/accounts.js";
+import { saveImportBases } from "../queries/imports.js";
 import { insertOrganization, recountPendingMembers, updateOrganization } from "../queries/organizations.js";
 import { saveWithdrawal } from "../queries/photos.js";
 import { memberEvents, memberships, outcomes, photos, sections } from "../tables.js";
@@ -28,6 +29,7 @@ const STORE = {
   sections: saving(sections),
   photos: saving(photos),
   photoWithdrawals: saveWithdrawal,
+  importBases: saveImportBases,
   outcomes: saving(outcomes),
   takenIn: saving(takenIn),
 };
