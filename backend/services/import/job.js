@@ -4,7 +4,7 @@ import { createFindings } from "./findings.js";
 import { matchEntries } from "./match.js";
 import { mergeRecords } from "./merge.js";
 import { warnOfHiddenDifferences } from "./mergedRows.js";
-import { findOwners } from "./owners.js";
+import { withOwners } from "./owners.js";
 import { planEntries } from "./plan.js";
 import { previewOf, reportUnwrittenRows, tally } from "./preview.js";
 import { problemRowsCsv, rowsToCorrect } from "./problemRows.js";
@@ -23,8 +23,7 @@ async function readEntries(context) {
   const { layout, table, usualUnit, records } = await readSheet(await fs.readFile(path), context);
   const placed = placeRecords(await fillIn(records, usualUnit, context), context);
   context.stock = await loadStock(ask, placed, seenVersion);
-  const wanted = settleOtherSections(placed, context);
-  findOwners(wanted, context.stock);
+  const wanted = withOwners(settleOtherSections(placed, context), context);
   const entries = mergeRecords(wanted, { ...context, hasQuantities: "quantity" in table.indexes });
   warnOfHiddenDifferences(entries, table, layout.columns, findings);
   const toCorrect = rowsToCorrect(table, findings.faults());

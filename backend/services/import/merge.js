@@ -6,24 +6,12 @@ import { isLent, isSerialized, itemFields } from "#domain/items.js";
 import { addQuantities, MAX_QUANTITY } from "#domain/quantity.js";
 import { comparable } from "#domain/text.js";
 import { groupBy } from "./lists.js";
-import { isSameKind, likenessOf, MOST_COMPARED } from "./identity.js";
+import { likenessOf } from "./identity.js";
 
 const NOT_IN_STOCK = { issued: "issued", unserviceable: "unserviceable", lost: "lost", turned_in: "no longer held" };
 
 export const UNDER_MINIMUM = "The minimum is above the stock-to level.";
 export const isUnderMinimum = ({ minLevel, stockTo }) => !!stockTo && minLevel > stockTo;
-
-/** One serial cannot be in two places, so it is looked for in all rows of the same kind, or of the same exported item. */
-function addSerials(entry, { serials, item, row }, seen) {
-  const keys = serials.map(({ serialNumber }) => entry.exportId + comparable(serialNumber));
-  const kind = { ...item, ...entry.filled, row };
-  serials.forEach(({ serialNumber }, at) => {
-    const twin = keys.indexOf(keys[at]) < at ? kind : seen.get(keys[at])?.find((other) => isSameKind(kind, other));
-    if (twin) throw invalidField("serialNumber", `Serial ${serialNumber} is already in row ${twin.row}.`);
-  });
-  for (const key of keys) seen.set(key, [kind, ...(seen.get(key) ?? []).slice(0, MOST_COMPARED)]);
-  entry.serials.push(...serials);
-}
 
 function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, { findings, hasQuantities }) {
   const amount = quantity ?? (status === "on_hand" ? 0 : 1);
@@ -83,7 +71,7 @@ function addRecord(entry, record, context) {
   }
   if (!record.exportId && isUnderMinimum({ ...entry.stated, ...record.item }))
     throw invalidField("minLevel", UNDER_MINIMUM);
-  if (record.serials) addSerials(entry, record, context.seenSerials);
+  if (record.serials) entry.serials.push(...record.serials);
   else addQuantity(entry, record, context);
   addFields(entry, record, context);
   entry.hasNotes ||= record.item.notes !== undefined;
@@ -126,10 +114,9 @@ function groupIntoEntries(records) {
  * hand if any row gives one, what is `away` on loan, lost or broken, its `serials`, and the `existing` item if known.
  */
 export function mergeRecords(records, context) {
-  const merging = { ...context, seenSerials: new Map() };
   return groupIntoEntries(records).filter((entry) => {
     entry.category = categoryOf(entry, context);
-    context.findings.accepted(entry.records, (record) => addRecord(entry, record, merging));
+    context.findings.accepted(entry.records, (record) => addRecord(entry, record, context));
     entry.records = undefined;
     return entry.rows.length > 0;
   });

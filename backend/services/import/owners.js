@@ -1,6 +1,19 @@
+import { invalidField } from "#domain/errors.js";
 import { digestOf } from "#domain/importBase.js";
+import { comparable } from "#domain/text.js";
 import { groupBy } from "./lists.js";
-import { IDENTIFYING, isSameKind } from "./identity.js";
+import { IDENTIFYING, isSameKind, MOST_COMPARED } from "./identity.js";
+
+/** One serial cannot be in two places, so it is looked for in the rows above of the same kind or exported item. */
+function requireUnlisted({ serials = [], item, filled, exportId, row }, seen) {
+  const keys = serials.map(({ serialNumber }) => exportId + comparable(serialNumber));
+  const kind = keys.length && { ...item, ...filled, row };
+  keys.forEach((key, at) => {
+    const twin = keys.indexOf(key) < at ? kind : seen.get(key)?.find((other) => isSameKind(kind, other));
+    if (twin) throw invalidField("serialNumber", `Serial ${serials[at].serialNumber} is already in row ${twin.row}.`);
+  });
+  for (const key of keys) seen.set(key, [kind, ...(seen.get(key) ?? []).slice(0, MOST_COMPARED)]);
+}
 
 /** A serial is one thing, so its row is about the item that has it, whatever bin the row gives. */
 function ownerOfSerials({ serials = [], sectionId, exportId, item, filled }, stock) {
@@ -30,12 +43,15 @@ function findOriginal(records, stored) {
   if (serial) serial.storedId = serial.carried?.id;
 }
 
-/** Gives a record its `owner` where a serial number or a Benchstock ID says which item it is about. */
-export function findOwners(records, stock) {
+/** The records that repeat no serial, each with its `owner` where a serial or a Benchstock ID names its item. */
+export function withOwners(all, { stock, findings }) {
+  const seen = new Map();
+  const records = findings.accepted(all, (record) => requireUnlisted(record, seen));
   for (const record of records) record.owner = ownerOfSerials(record, stock);
   const exported = records.filter(({ exportId, sectionId }) => stock.here.get(exportId)?.sectionId === sectionId);
   // Each loan or loss of a tool has a row of its own.
   const subjectOf = ({ row, exportId, serials, status }) =>
     serials || status === "on_hand" ? exportId + serials?.[0]?.carried?.id : row;
   for (const group of groupBy(exported, subjectOf).values()) findOriginal(group, stock.here.get(group[0].exportId));
+  return records;
 }
