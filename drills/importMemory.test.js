@@ -28,6 +28,8 @@ const repeatedEverywhere = (xml) =>
     .replace("<table:table-row", '$& table:number-rows-repeated="1000000"')
     .replace("<table:table-cell", '$& table:number-columns-repeated="1000"');
 
+const manySpaces = (xml) => xml.replace(">Item<", '>A<text:s text:c="250000000"/>B<');
+
 /** Each file, and the status that it gets. */
 const FILES = {
   "the largest CSV, and again with new bins": () => ["A", "B"].map((aisle) => [csvOf(listOf(370, aisle)), 200]),
@@ -37,6 +39,9 @@ const FILES = {
   "workbooks that hold too much": () => [
     [workbookOfXml(`<row>${"<c><v>1</v></c>".repeat(200)}</row>`.repeat(15_000)), 413],
     [withPart(workbookOf({ Stock: [["Item"]] }, "ods"), "content.xml", repeatedEverywhere), 413],
+    [withPart(workbookOf({ Stock: [["Item"]] }, "ods"), "content.xml", manySpaces), 413],
+    [workbookOf({ Stock: [["Item", "Qty"], ...Array(20_000).fill(["N".repeat(30_000), "some"])] }), 413],
+    ["a\n".repeat(10 * MB), 413],
     [withFalseSizes(workbookOfXml(" ".repeat(300 * MB))), 422],
     [`<table>${`<tr>${"<td>1</td>".repeat(20)}</tr>`.repeat(95_000)}</table>`, 413],
   ],

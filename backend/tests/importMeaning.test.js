@@ -110,6 +110,7 @@ test("a name alone heads a group, unless the person says otherwise or the list i
   expect(await previewing(file)).toMatchObject({ itemCount: 2 });
   expect(await previewing(file, { answers: { loneNames: "items" } })).toMatchObject({ itemCount: 3 });
   expect(await previewing(lines("Item,Qty", "AWL,", "JACK,", "SAW,1"))).toMatchObject({ itemCount: 3 });
+  expect(await previewing(lines("Item,Qty", "AWL,", "JACK,"))).toMatchObject({ itemCount: 2 });
 });
 
 test("a header may take two rows, and a second column of words keeps alike names apart", async () => {

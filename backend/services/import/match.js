@@ -16,8 +16,9 @@ const inSection = (keyOf) => (fields) => `${fields.sectionId}\n${keyOf(fields)}`
 const isOpen = ({ existing, suspect, gone }) => !existing && !suspect && !gone;
 
 const exactKeyOf = inSection((fields) => `${likenessOf(fields)}\n${fields.dueOn ?? ""}`);
-/** These leave out the date, then the bin and the unit, and then a number that only one side has. */
-const LOOSER_KEYS = [inSection(likenessOf), identityOf, inSection(({ nomenclature }) => bare(nomenclature))];
+const nameOf = inSection(({ nomenclature }) => bare(nomenclature));
+/** These leave out the date, then the bin, then a number that one side lacks. A pair by name may free an identity. */
+const LOOSER_KEYS = [inSection(likenessOf), identityOf, nameOf, identityOf];
 const SHARED_KEYS = [(item) => item.niin, (item) => bare(item.partNumber), (item) => wordsOf(item.nomenclature)];
 
 /** Another bin or date with another quantity may well be more stock, and another unit is never the same. */
@@ -55,10 +56,12 @@ function pair(entries, claimed, { stock, answers }) {
   function pairBy(keyOfItem, keyOfEntry = (entry) => keyOfItem(fieldsOf(entry))) {
     const items = groupBy(entries.some(isOpen) ? openItems() : [], keyOfItem);
     const isJudged = LOOSER_KEYS.includes(keyOfItem);
-    for (const [key, rivals] of groupBy(items.size ? entries.filter(isOpen) : [], keyOfEntry)) {
+    // A name alone says too little where any other row has it.
+    const rows = keyOfItem === nameOf ? entries : entries.filter(isOpen);
+    for (const [key, rivals] of groupBy(items.size ? rows : [], keyOfEntry)) {
       const found = items.get(key)?.filter(({ sectionId }) => sectionId === rivals[0].sectionId) ?? [];
       if (isJudged && !(found.length === 1 && rivals.length === 1 && isSure(rivals[0], found[0]))) continue;
-      for (const entry of rivals.slice(0, found.length)) {
+      for (const entry of rivals.filter(isOpen).slice(0, found.length)) {
         claimed.add(Object.assign(entry, { existing: found.pop(), isJudged }).existing);
       }
     }

@@ -130,9 +130,9 @@ function costlyColumn(columns, trial) {
  * `trial(indexes)` reads the first rows, and says how many are refused.
  */
 export function matchColumns(header, rowsBelow, sections, trial) {
-  const rows = rowsBelow
-    .slice(0, SAMPLE_ROWS)
-    .filter(({ cells }) => cells.filter(Boolean).length > 1 || header.width === 1);
+  const sample = rowsBelow.slice(0, SAMPLE_ROWS);
+  const isData = ({ cells }) => cells.filter(Boolean).length > 1;
+  const rows = sample.some(isData) ? sample.filter(isData) : sample;
   const isExport = header.cells.includes(IMPORT_TITLES.exportId);
   const columns = header.cells.map((heading, index) => {
     const meanings = meaningsOf(heading);
