@@ -47,16 +47,16 @@ export function findEdits(entry, comparison, { row, stored, siblings }, { findin
     const field = (siblings && SERIAL_COLUMNS[edit]) ?? edit;
     const objection = objectionTo(edit, to, stored, siblings, member);
     if (objection) {
-      comparison.differs(edit);
+      (entry.objections ??= []).push({ stored: comparison.stored, edit });
       findings.warning(row, field, objection);
       continue;
     }
     const conflicts = () => questions.settle("conflicts", null, row, () => CONFLICTS);
-    const id = [`change:${row}`, field, stored.serialNumber].filter(Boolean).join(":");
-    const choice = questions.choice(id, CONFLICTS.options, isConflict && !isAdded ? conflicts().answer : "file");
-    const change = { ...choice, row, field, edit, stored, from, to, isConflict: isConflict && !isAdded };
+    const id = `change:${row}:${field}${siblings ? `:${stored.serialNumber}` : ""}`;
+    const isAsked = isConflict && !isAdded;
+    const { answer } = questions.choice(id, CONFLICTS.options, isAsked ? conflicts().answer : "file");
+    const change = { id, answer, row, field, edit, stored: comparison.stored, from, to, isConflict: isAsked };
     if (isUnseen) holdBack(change, findings);
-    comparison.differs(edit, change);
     entry.changes.push(change);
   }
 }

@@ -5,7 +5,7 @@ export const MOST_COMPARED = 50;
 export const IDENTIFYING = ["niin", "partNumber", "nomenclature", "location", "dueOn"];
 
 /** Rows and items are alike when their number, name, unit and bin are. An imported item's id is made from this. */
-export const likenessOf = ({ niin, partNumber, nomenclature, unitOfIssue, location }) =>
+export const likenessOf = ({ niin, partNumber, location }, { nomenclature, unitOfIssue }) =>
   [niin ?? "", partNumber ?? "", nomenclature, unitCodeOf(unitOfIssue), location ?? ""].map(comparable).join("\n");
 
 /** Text without its spaces and punctuation, except a point or a slash inside a number: `1/2` is not `12`. */

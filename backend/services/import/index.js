@@ -19,13 +19,7 @@ export async function callsFor({ db, writer }, member, request) {
   const sections = (await listSections({ db }, member)).map(describe);
   requireRight(member, "import", found(sections.find(({ id }) => id === request.sectionId)).id);
   return {
-    request: async () => ({
-      ...request,
-      member,
-      sections,
-      version: await latestVersion(db, orgId),
-      startedAt: Date.now(),
-    }),
+    request: async () => ({ ...request, member, sections, version: await latestVersion(db, orgId) }),
     catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
     itemsAfter: (id) => itemNamesAfter(db, orgId, id),
     itemsWithIds: (ids) => items.whereIn(db, orgId, "id", ids),

@@ -10,7 +10,7 @@ import { previewOf, reportUnwrittenRows, tally } from "./preview.js";
 import { problemRowsCsv, rowsToCorrect } from "./problemRows.js";
 import { createQuestions } from "./questions.js";
 import { readSheet } from "./reading/sheet.js";
-import { placeRecords, settleOtherSections, whereaboutsIn } from "./sections.js";
+import { placeRecords, settleOtherSections } from "./sections.js";
 import { stepsOf } from "./steps.js";
 import { loadStock } from "./stock.js";
 import { writeEntries } from "./write.js";
@@ -37,7 +37,7 @@ export async function runImport(ask) {
   const request = await ask("request");
   const findings = createFindings();
   const questions = createQuestions(request.answers, findings);
-  const context = { ...request, ask, findings, questions, whereIs: whereaboutsIn(request.sections) };
+  const context = { ...request, ask, findings, questions, startedAt: Date.now() };
   const { entries, sheet } = await readEntries(context);
   matchEntries(entries, context);
   await planEntries(entries, context);
@@ -48,7 +48,7 @@ export async function runImport(ask) {
     ...tally(done),
     version: request.version,
     questions: questions.shown(),
-    ...previewOf(entries, request.whole && !request.commit ? Infinity : USUAL_PREVIEW_LENGTH, context),
+    ...previewOf(entries, request.whole && !request.commit ? Infinity : USUAL_PREVIEW_LENGTH, request.sections),
     ...findings.report(sheet.columns),
   };
 }

@@ -2,9 +2,6 @@ import { once } from "node:events";
 import { Refusal } from "#domain/errors.js";
 import { runImport } from "./job.js";
 
-// The server passes the answer on without parsing it, and takes it in pieces between other requests.
-const PIECE = /[^]{1,250000}/gu;
-
 /** Makes one of the server's calls. Only one is under way at a time. */
 async function ask(call, input) {
   process.send({ call, input });
@@ -13,7 +10,8 @@ async function ask(call, input) {
 
 process.on("disconnect", () => process.exit(1));
 try {
-  for (const [piece] of JSON.stringify(await runImport(ask)).matchAll(PIECE)) await ask("answer", piece);
+  // The server passes the answer on without parsing it, and takes it in pieces between other requests.
+  for (const [piece] of JSON.stringify(await runImport(ask)).matchAll(/[^]{1,250000}/gu)) await ask("answer", piece);
   process.exit();
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;

@@ -10,15 +10,19 @@ import { LEAVE_OUT } from "./questions.js";
 const idOf = ({ sectionId, likeness, exportId }, dueOn, round = 0) =>
   importedId(sectionId, likeness, exportId ?? dueOn ?? "", round);
 
-const fieldsOf = (entry) => (entry.fields ??= { ...entry.stated, ...entry.filled, sectionId: entry.sectionId });
+function fieldsOf({ sectionId, likeness, stated: { niin, partNumber, location, dueOn }, filled: { nomenclature } }) {
+  return { sectionId, likeness, niin, partNumber, location, dueOn, nomenclature };
+}
+
 const lastListed = (item) => readBase(item.listBase)?.quantity ?? item.quantity;
 const inSection = (keyOf) => (fields) => `${fields.sectionId}\n${keyOf(fields)}`;
 const isOpen = ({ existing, suspect, gone }) => !existing && !suspect && !gone;
 
-const exactKeyOf = inSection((fields) => `${likenessOf(fields)}\n${fields.dueOn ?? ""}`);
+const alikeOf = inSection((fields) => (fields.likeness ??= likenessOf(fields, fields)));
+const exactKeyOf = (fields) => `${alikeOf(fields)}\n${fields.dueOn ?? ""}`;
 const nameOf = inSection(({ nomenclature }) => bare(nomenclature));
 /** These leave out the date, then the bin, then a number that one side lacks. A pair by name may free an identity. */
-const LOOSER_KEYS = [inSection(likenessOf), identityOf, nameOf, identityOf];
+const LOOSER_KEYS = [alikeOf, identityOf, nameOf, identityOf];
 const SHARED_KEYS = [(item) => item.niin, (item) => bare(item.partNumber), (item) => wordsOf(item.nomenclature)];
 
 /** Another bin or date with another quantity may well be more stock, and another unit is never the same. */
@@ -59,7 +63,8 @@ function pair(entries, claimed, { stock, answers }) {
     // A name alone says too little where any other row has it.
     const rows = keyOfItem === nameOf ? entries : entries.filter(isOpen);
     for (const [key, rivals] of groupBy(items.size ? rows : [], keyOfEntry)) {
-      const found = items.get(key)?.filter(({ sectionId }) => sectionId === rivals[0].sectionId) ?? [];
+      const found = items.get(key)?.filter(({ sectionId }) => sectionId === rivals[0].sectionId);
+      if (!found) continue;
       if (isJudged && !(found.length === 1 && rivals.length === 1 && isSure(rivals[0], found[0]))) continue;
       for (const entry of rivals.filter(isOpen).slice(0, found.length)) {
         claimed.add(Object.assign(entry, { existing: found.pop(), isJudged }).existing);

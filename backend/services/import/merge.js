@@ -93,7 +93,7 @@ function categoryOf({ records, serials, existing }, { category: usualCategory, f
 
 /** Alike rows are one entry, unless their dates differ. A row with no date joins the first that has one. */
 function groupIntoEntries(records) {
-  for (const record of records) record.likeness = likenessOf({ ...record.item, ...record.filled });
+  for (const record of records) record.likeness = likenessOf(record.item, record.filled);
   const alike = groupBy(records, ({ sectionId, exportId, likeness }) => `${sectionId}\n${exportId}\n${likeness}`);
   for (const [key, group] of alike) {
     const dated = group.find(({ item }) => item.dueOn);
@@ -104,8 +104,8 @@ function groupIntoEntries(records) {
   return Array.from(byItem.values(), (group) => {
     const [{ likeness, sectionId, exportId, carried, filled, suspect, owner: existing }] = group;
     const serials = group.some((record) => record.serials) ? [] : undefined;
-    const empty = { stated: {}, owned: 0, away: [], rows: [], changes: [], newSerials: [] };
-    return { likeness, sectionId, exportId, carried, filled, suspect, existing, serials, records: group, ...empty };
+    const entry = { likeness, sectionId, exportId, carried, filled, suspect, existing, serials, records: group };
+    return Object.assign(entry, { stated: {}, owned: 0, away: [], rows: [], changes: [], newSerials: [] });
   });
 }
 

@@ -5,21 +5,23 @@ import { compareSerials } from "./serials.js";
 import { inChunks } from "./lists.js";
 import { Comparison } from "./threeWay.js";
 
+const ADDING = ["add", LEAVE_OUT];
+
 async function plan(entry, item, context) {
   const [row] = entry.rows;
-  entry.comparison = new Comparison(entry.stated, entry.existing, entry);
   if (item) {
-    findEdits(entry, entry.comparison, { row, stored: item }, context);
+    const comparison = new Comparison(entry.stated, entry.existing, entry);
+    findEdits(entry, comparison, { row, stored: item }, context);
     checkLevels(entry, item, context.findings);
-    await compareQuantity(entry, item, context);
+    await compareQuantity(entry, comparison.base, item, context);
   }
   if (entry.serials) compareSerials(entry, context);
   // A serial that is elsewhere leaves no empty item behind.
   entry.isEmptied = !item && entry.serials?.length > 0 && !entry.newSerials.length;
-  if (!item || entry.newSerials.length) entry.add = context.questions.choice(`add:${row}`, ["add", LEAVE_OUT], "add");
+  if (!item || entry.newSerials.length) entry.add = context.questions.choice(`add:${row}`, ADDING, "add");
 }
 
-/** Works out what each entry would do: its `changes`, its `count`, its `newSerials`, and whether to `add` what is new. */
+/** Gives each entry its `changes`, its `count`, its `newSerials`, and the choice to `add` what is new. */
 export async function planEntries(entries, context) {
   for (const chunk of inChunks(entries.filter(({ isLeftOut }) => !isLeftOut))) {
     const ids = chunk.filter(({ existing }) => existing).map(({ id }) => id);

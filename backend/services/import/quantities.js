@@ -6,7 +6,7 @@ import { unitCodeOf } from "#domain/units.js";
 import { editsOf } from "./edits.js";
 
 /** What each answer but "keep" would leave on hand. An export's number is from the time of the export. */
-async function resultsOf({ quantity, comparison: { base } }, item, ask) {
+async function resultsOf(quantity, base, item, ask) {
   if (base?.isPartial && quantity > base.quantity && !item.countedAt) {
     return { add: addQuantities(item.quantity, addQuantities(quantity, -base.quantity)) };
   }
@@ -19,16 +19,16 @@ async function resultsOf({ quantity, comparison: { base } }, item, ask) {
 }
 
 /** Gives an entry the `count` to offer, if the file has changed its quantity. Nobody's loan or loss is ever changed. */
-export async function compareQuantity(entry, item, { ask, findings, questions, seenVersion }) {
-  const { quantity, rows, stated, changes, comparison } = entry;
+export async function compareQuantity(entry, base, item, { ask, findings, questions, seenVersion }) {
+  const { quantity, rows, stated, changes } = entry;
   const [row] = rows;
   const away = totalOf(entry.away);
-  if (away && away !== awayOf(item) && away !== comparison.base?.away) {
+  if (away && away !== awayOf(item) && away !== base?.away) {
     const message = `The file has ${away} signed out, lost or broken, and the record ${awayOf(item)}.`;
     findings.warning(row, "serialStatus", `${message} Record any movement on the item.`);
   }
-  if ([undefined, comparison.base?.quantity].includes(quantity) || isSerialized(item) || isSerialized(entry)) return;
-  const results = await resultsOf(entry, item, ask);
+  if ([undefined, base?.quantity].includes(quantity) || isSerialized(item) || isSerialized(entry)) return;
+  const results = await resultsOf(quantity, base, item, ask);
   const [first] = Object.values(results);
   if (first === undefined) return;
   entry.isQuantityKept = true;

@@ -11,12 +11,12 @@ export function sectionNamed(sections, name) {
   return exact ?? (near.length === 1 ? near[0] : undefined);
 }
 
-/** Gives a function that says what has become of an item or a serial that an entry cannot find. */
-export const whereaboutsIn = (sections) => (found, entry) => {
+/** What has become of an item or a serial that an entry cannot find. */
+export function whereIs(found, entry, sections) {
   if (found.deletedAt) return "was deleted";
   if (found.sectionId === entry.sectionId) return `is recorded under ${quoted(found.nomenclature)}`;
   return `has moved to ${sections.find(({ id }) => id === found.sectionId)?.name}`;
-};
+}
 
 /** The records that have a section to go to, each with its `sectionId`: the one that it names, or the chosen one. */
 export function placeRecords(records, { sections, sectionId, questions, findings }) {

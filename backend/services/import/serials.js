@@ -5,6 +5,7 @@ import { editsOf, findEdits } from "./edits.js";
 import { groupBy } from "./lists.js";
 import { isSameKind } from "./identity.js";
 import { importedIdUnder, isImportedId, serialIdOf } from "./ids.js";
+import { whereIs } from "./sections.js";
 import { Comparison } from "./threeWay.js";
 
 const STATUS_WORDS = { on_hand: "on hand", turned_in: "out of the unit" };
@@ -38,7 +39,7 @@ function warnOfStatus({ row, status, loan, carried, stored }, findings) {
 }
 
 /** Why a serial that its item lacks is left out, if it is. */
-function whyLeftOut(entry, serial, unlisted, { stock, questions, seenVersion, whereIs }) {
+function whyLeftOut(entry, serial, unlisted, { stock, questions, seenVersion, sections }) {
   const { id, key, row, storedId } = serial;
   const fields = { ...entry.stated, ...entry.filled };
   if (!isSerialized({ ...(entry.existing ?? entry), ...editsOf(entry.changes) })) {
@@ -52,12 +53,18 @@ function whyLeftOut(entry, serial, unlisted, { stock, questions, seenVersion, wh
   if (other || storedId) {
     const isWanted = (entry.gone && other?.deletedAt) || questions.mayAdd("movedSerials", row) === "new";
     if (isWanted && !(other?.version > seenVersion)) return undefined;
-    return `${other ? whereIs(other, entry) : "has left this item"}, so it is not added`;
+    return `${other ? whereIs(other, entry, sections) : "has left this item"}, so it is not added`;
   }
   // A serial that the file lacks may be this one, typed another way by hand or in an export that has no base.
   const mayBeRetyped = unlisted && !entry.carried && (entry.exportId || !isImportedId(entry.id));
   if (!mayBeRetyped || questions.mayAdd("doubts", row) === "new") return undefined;
   return `may be serial ${unlisted.serialNumber}, which the file lacks, so it is not added`;
+}
+
+export function comparisonOf(serial, { exportId }) {
+  const { stored, storedId, carried, serialNumber, condition, notes, dueOn, dueFor } = serial;
+  const written = { serialNumber: storedId && serialNumber, condition, notes, dueOn, dueFor };
+  return new Comparison(written, stored, { exportId, carried });
 }
 
 /** Compares an entry's serials with those of the whole organization, and lists in `newSerials` those to add. */
@@ -66,14 +73,12 @@ export function compareSerials(entry, context) {
   for (const serial of entry.serials) serial.id = serialIdOf(entry.id, serial.serialNumber);
   const [unlisted] = pairSerials(entry, siblings);
   for (const serial of entry.serials) {
-    const { row, stored, storedId, carried, serialNumber, condition, notes, dueOn, dueFor } = serial;
-    const written = { serialNumber: storedId && serialNumber, condition, notes, dueOn, dueFor };
+    const { row, stored, serialNumber } = serial;
     const reason = !stored && whyLeftOut(entry, serial, unlisted, context);
     if (reason) context.findings.problem(row, "serialNumber", `Serial ${serialNumber} ${reason}.`, "left_out");
     else if (!stored) entry.newSerials.push(serial);
-    serial.comparison = new Comparison(written, stored, { exportId: entry.exportId, carried });
     if (!stored) continue;
-    findEdits(entry, serial.comparison, { row, stored, siblings }, context);
+    findEdits(entry, comparisonOf(serial, entry), { row, stored, siblings }, context);
     warnOfStatus(serial, context.findings);
   }
 }

@@ -38,6 +38,6 @@ export async function loadStock(ask, records, seenVersion) {
     for (const serial of page) serial.key = codeKeyOf(serial.serialNumber);
     stock.serials.push(...page.filter(({ itemId, key }) => stock.here.has(itemId) || numbers.has(key)));
   }
-  const [serialsOf, serialsNumbered] = ["itemId", "key"].map((by) => groupBy(stock.serials, (serial) => serial[by]));
-  return { ...stock, serialsOf, serialsNumbered };
+  const serialsBy = (field) => groupBy(stock.serials, (serial) => serial[field]);
+  return { ...stock, serialsOf: serialsBy("itemId"), serialsNumbered: serialsBy("key") };
 }

@@ -8,8 +8,6 @@ const UNSETTLED = "?";
 
 /** What a file says of an item or a serial, held against the `stored` record and the base that they share. */
 export class Comparison {
-  #differences = [];
-
   /** `carried` is the base in an export's own row. It stands until that export has been imported. */
   constructor(written, stored = {}, { exportId, carried }) {
     const last = readBase(exportId ? stored.exportBase : stored.listBase);
@@ -41,21 +39,16 @@ export class Comparison {
     return this.#digest(field, value) === this.#digest(field, stored);
   }
 
-  /** Notes a difference. Unless it ends as `{answer: "file"}`, the next import asks about it. */
-  differs(field, change = {}) {
-    this.#differences.push([field, change]);
-  }
-
   /** The record's bases once the file is in, as a list of one, or of none if they stay as they are. */
-  toSave(newId, facts, place) {
+  toSave(newId, unwritten, facts, place) {
     const { written, stored, base, isExport } = this;
-    const next = { ...base, ...facts };
+    const next = Object.assign({}, base, facts);
     for (const field in written) if (written[field] !== undefined) next[field] = this.#digest(field, written[field]);
-    for (const [field, { answer }] of this.#differences) if (answer !== "file") next[field] = UNSETTLED;
+    for (const change of unwritten) if (change.stored === stored) next[change.edit] = UNSETTLED;
     const text = writeBase(next);
-    const isInPlace = !place || place.rowId === stored.rowId;
-    if (base ? isInPlace && text === writeBase(base) : isExport && !place) return [];
-    const { id = newId, rowId, listedIn, listBase, exportBase } = stored;
-    return [{ id, rowId, listedIn, listBase, exportBase, ...place, [isExport ? "exportBase" : "listBase"]: text }];
+    const { rowId, listedIn } = place ?? stored;
+    if (base ? rowId === stored.rowId && text === writeBase(base) : isExport && !place) return [];
+    const [listBase, exportBase] = isExport ? [stored.listBase, text] : [text, stored.exportBase];
+    return [{ id: stored.id ?? newId, rowId, listedIn, listBase, exportBase }];
   }
 }

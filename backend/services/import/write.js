@@ -1,8 +1,10 @@
 import { Refusal } from "#domain/errors.js";
-import { holdBack } from "./edits.js";
+import { holdBack, isTicked } from "./edits.js";
 import { stoppedPartWay } from "./refusals.js";
 import { changesOf, stepsOf } from "./steps.js";
 import { inChunks } from "./lists.js";
+import { comparisonOf } from "./serials.js";
+import { Comparison } from "./threeWay.js";
 
 // Other requests wait while SQLite writes, so each commit is kept short.
 const STEPS_PER_COMMIT = 200;
@@ -47,25 +49,28 @@ async function writeSteps(steps, context) {
 
 /** What the next import of this file will be held against. `written` holds the entries and serials that were added. */
 function basesOf(entry, written) {
-  const { id, existing, comparison, serials = [], quantity, isQuantityKept, rowId, sectionId } = entry;
+  const { id, existing, changes, objections = [], serials = [], quantity, isQuantityKept, rowId, sectionId } = entry;
   if (!existing && !written.has(entry)) return [];
+  const comparison = new Comparison(entry.stated, existing, entry);
+  const unwritten = objections.concat(changes.filter((change) => !isTicked(change)));
   const isPartial = entry.hasFaultyRow && (!existing || comparison.base?.isPartial) ? 1 : undefined;
   const facts = quantity === undefined || isQuantityKept ? {} : { quantity, isPartial };
   // An export finds its own item by its ID, and leaves the item's place in the shop's list as it is.
   const place = entry.exportId === id ? undefined : { rowId, listedIn: sectionId };
   const known = serials.filter((serial) => serial.stored || written.has(serial));
-  return [comparison.toSave(id, facts, place), ...known.map((serial) => serial.comparison.toSave(serial.id))].flat();
+  const ofSerials = known.flatMap((serial) => comparisonOf(serial, entry).toSave(serial.id, unwritten));
+  return comparison.toSave(id, unwritten, facts, place).concat(ofSerials);
 }
 
 /** Sends the entries through the write path, and gives the steps that took effect. */
 export async function writeEntries(entries, context) {
   // Sorting by id is faster: each commit then writes to a few pages of each index.
   const sorted = entries.toSorted((a, b) => (a.id < b.id ? -1 : 1));
+  const steps = sorted.flatMap(stepsOf);
   const done = [];
-  for (const steps of inChunks(sorted.flatMap(stepsOf), STEPS_PER_COMMIT))
-    done.push(...(await writeSteps(steps, context)));
+  for (const some of inChunks(steps, STEPS_PER_COMMIT)) done.push(...(await writeSteps(some, context)));
   const written = new Set(done.map(({ entry, serial }) => serial ?? entry));
-  const bases = sorted.flatMap((entry) => basesOf(entry, written));
-  for (const some of inChunks(bases)) await context.ask("saveBases", some);
+  const basesFor = (some) => inChunks(some.flatMap((entry) => basesOf(entry, written)));
+  for (const some of inChunks(sorted)) for (const bases of basesFor(some)) await context.ask("saveBases", bases);
   return done;
 }

@@ -17,9 +17,8 @@ const FOOTER =
 function writtenIn({ cells, values }, columns) {
   const written = {};
   for (const [field, index] of columns) {
-    const value = values?.[index];
-    const isOfType = value !== undefined && (typeof value === "number" ? NUMBER_FIELDS : DATE_FIELDS).includes(field);
-    written[field] = isOfType ? String(value) : (cells[index] ?? "");
+    const isOfType = (typeof values?.[index] === "number" ? NUMBER_FIELDS : DATE_FIELDS).includes(field);
+    written[field] = String((isOfType ? values?.[index] : undefined) ?? cells[index] ?? "");
   }
   return written;
 }

@@ -67,7 +67,8 @@ function readAmounts(cells, readNumber) {
   }
   if (cells.minLevel === "") amounts.minLevel = 0;
   if (cells.stockTo === "") amounts.stockTo = null;
-  return amounts;
+  const { unitOfIssue, minLevel, stockTo } = amounts;
+  return { amount: checked("quantity", amounts.quantity), amounts: { unitOfIssue, minLevel, stockTo } };
 }
 
 function readNumbers(cells) {
@@ -98,20 +99,19 @@ function quantityOf({ row, quantityMergedFrom }, { serialNumber }, quantity, war
   return 0;
 }
 
-function readLoan(row, cells, status, meaning) {
+function readLoan(row, cells, status, { warn, day }) {
   const holder = checked("holder", cells.holder);
-  if (status === "on_hand") return meaning.warn(row, "holder", `This row is on hand, so ${holder} gets no loan.`);
-  return { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: meaning.day(row, cells, "dueBack") };
+  if (status === "on_hand") return warn(row, "holder", `This row is on hand, so ${holder} gets no loan.`);
+  return { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: day(row, cells, "dueBack") };
 }
 
-/** The fields of an item that a row gives, and its `quantity`. */
-function readItem(source, cells, category, meaning, isExport) {
-  const { nomenclature, shopName, location } = cells;
-  const amounts = readAmounts(cells, (field, number) => meaning.number(source, field, number, isExport));
-  const due = meaning.due(source.row, cells, "dueOn", "dueFor");
-  const given = { ...readNumbers(cells), category, nomenclature: nomenclature || undefined, shopName, location };
-  const fields = Object.entries(Object.assign(given, amounts, due)).filter(([, value]) => value !== undefined);
-  return Object.fromEntries(fields.map(([field, value]) => [field, checked(field, value)]));
+/** The fields of an item that some parts of a row give. */
+function itemOf(parts) {
+  const item = {};
+  for (const part of parts) {
+    for (const field in part) if (part[field] !== undefined) item[field] = checked(field, part[field]);
+  }
+  return item;
 }
 
 /**
@@ -125,9 +125,11 @@ export function readRecord(source, meaning, usualQuantity) {
   const [carried, ofSerial] = exportId ? basesInCell(written.exportBase) : [];
   for (const field of ["partNumber", "serialNumber"]) refuseShortened(field, written[field] ?? "");
   const cells = exportId ? exportedCells(written) : typedCells(written, warn);
-  const { section, serialNumber } = cells;
+  const { section, serialNumber, shopName, location } = cells;
   const { category, usualCategory } = serialNumber ? { category: "serialized" } : meaning.category(row, cells);
-  const { quantity: amount, ...item } = readItem(source, cells, category, meaning, !!exportId);
+  const { amount, amounts } = readAmounts(cells, (field, number) => meaning.number(source, field, number, !!exportId));
+  const words = { category, nomenclature: cells.nomenclature || undefined, shopName, location };
+  const item = itemOf([readNumbers(cells), words, amounts, meaning.due(row, cells, "dueOn", "dueFor")]);
   const quantity = quantityOf(source, cells, amount, warn) ?? (serialNumber ? undefined : usualQuantity);
   const condition = checked("condition", cells.condition);
   const { status, holder } = meaning.status(row, cells, !!exportId);
@@ -145,5 +147,5 @@ export function readRecord(source, meaning, usualQuantity) {
     ...due,
   };
   const serialOf = (number) => ({ ...facts, serialNumber: number, key: codeKeyOf(number), quantity: 1 });
-  return { ...record, serials: readSerialNumbers(serialNumber, quantity, status).map(serialOf) };
+  return Object.assign(record, { serials: readSerialNumbers(serialNumber, quantity, status).map(serialOf) });
 }

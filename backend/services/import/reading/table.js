@@ -1,6 +1,7 @@
 import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
 import { decodeText, rowBatches, UnreadableText } from "../../delimitedText.js";
+import { inChunks } from "../lists.js";
 import { requireRoom, tooManyRows, unreadable } from "../refusals.js";
 import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 
@@ -9,6 +10,7 @@ import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 const FILLER = /[\0\x1a]/g;
 // An .xls file is binary or, from some reporting systems, XML or a web page.
 const UNZIPPED_WORKBOOK = /^\xd0\xcf.\xe0\xa1\xb1|^(\xef\xbb\xbf)?<(\?xml|!doctype html|html|table)/i;
+const MOST_ROWS = MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS;
 const COLUMNS_IN_A_SPREADSHEET = 16_384;
 
 /** The rows that hold anything, with their cells trimmed. */
@@ -17,9 +19,7 @@ function collect(sourceRows) {
   requireRoom(sourceRows.reduce((sum, { cells }) => cells.reduce((all, cell) => all + cell.length, sum), 0));
   if (sourceRows.some(({ cells }) => cells.length > COLUMNS_IN_A_SPREADSHEET)) throw unreadable();
   for (const row of sourceRows) row.cells = row.cells.map((cell) => cell.replace(FILLER, "").trim());
-  const rows = sourceRows.filter(({ cells }) => cells.some(Boolean));
-  if (rows.length > MAX_IMPORT_ROWS + 2 * HEADER_SEARCH_ROWS) throw tooManyRows();
-  return rows;
+  return sourceRows.filter(({ cells }) => cells.some(Boolean));
 }
 
 function scoreOfHeader(firstRows) {
@@ -28,14 +28,18 @@ function scoreOfHeader(firstRows) {
 }
 
 async function readDelimited(bytes) {
-  const batches = [];
+  const rows = [];
+  let separator;
   try {
-    for await (const batch of rowBatches([decodeText(bytes)], { scoreOf: scoreOfHeader })) batches.push(batch);
+    for await (const batch of rowBatches(inChunks(decodeText(bytes), 2 ** 20), { scoreOf: scoreOfHeader })) {
+      separator = batch.separator;
+      for (const row of collect(batch.rows)) if (rows.push(row) > MOST_ROWS) throw tooManyRows();
+    }
   } catch (error) {
     if (!(error instanceof UnreadableText)) throw error;
     throw error.row ? invalidField("file", `${error.message} Remove it, or save the list as .xlsx.`) : unreadable();
   }
-  return { rows: collect(batches.flatMap(({ rows }) => rows)), separator: batches[0]?.separator };
+  return { rows, separator };
 }
 
 const describeTab = ({ name, isHidden }) =>

@@ -20,9 +20,9 @@ function hiddenInOpenDocument(xml) {
 
 /** OpenDocument writes a run of spaces as its length, which SheetJS spells out in one step, past any limit on memory. */
 function requireRoomForSpaces(bytes) {
-  // Without NUL, UTF-16 reads like the rest.
-  const xml = bytes.toString("latin1").replaceAll("\0", "");
-  const lengths = Array.from(xml.matchAll(/<text:s text:c="(\d+)"/g), ([, length]) => Number(length));
+  // In UTF-16, a NUL follows each character.
+  const runs = bytes.toString("latin1").matchAll(/:\0?c\0?=\0?"([\d\0]+)/g);
+  const lengths = Array.from(runs, ([, length]) => Number(length.replaceAll("\0", "")));
   requireRoom(BYTES_PER_SPACE * lengths.reduce((sum, length) => sum + length, 0));
 }
 
@@ -85,11 +85,9 @@ export function tabsOf(bytes, isZipped) {
     if (!isZipped) requireRoomForSpaces(bytes);
     const { book, hidden = [] } = isZipped ? openZipped(bytes) : { book: read(bytes, { ...OPTIONS, raw: true }) };
     const { Sheets: facts, WBProps } = book.Workbook ?? {};
-    return book.SheetNames.map((name, at) => ({
-      name,
-      isHidden: !!(hidden[at] || facts?.[at]?.Hidden),
-      rows: rowsOf(book.Sheets[name], WBProps?.date1904),
-    }));
+    const isHidden = (at) => !!(hidden[at] || facts?.[at]?.Hidden);
+    const rowsIn = (name) => rowsOf(book.Sheets[name], WBProps?.date1904);
+    return book.SheetNames.map((name, at) => ({ name, isHidden: isHidden(at), rows: rowsIn(name) }));
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();
   }
