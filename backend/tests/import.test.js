@@ -1,5 +1,6 @@
 import { niinRecords } from "../database/queries/catalog.js";
 import { backendForFile } from "./support/backend.js";
+import { importDirectly } from "./support/importing.js";
 import { csvOf, importAs } from "./support/spreadsheets.js";
 import { newUnit } from "./support/unit.js";
 
@@ -8,8 +9,9 @@ let unit;
 beforeEach(async () => (unit = await newUnit(backend)));
 
 const lines = (...rows) => rows.join("\r\n");
-const importing = async (file, fields) =>
+const uploading = async (file, fields) =>
   (await importAs(unit.lead, unit.sections.a.id, file, fields).expect(200)).body;
+const importing = (file, fields) => importDirectly(backend, unit.lead, unit.sections.a.id, file, fields);
 const read = async (route) => (await unit.admin.get(route).expect(200)).body;
 const stock = async () =>
   (await read("/items?limit=1000")).items.sort((a, b) => a.nomenclature.localeCompare(b.nomenclature));
@@ -28,7 +30,7 @@ const SHOP_LIST = lines(
 );
 
 test("a preview says what would be added and adds nothing; the import then adds that, as receipts", async () => {
-  const preview = await importing(SHOP_LIST, { commit: "false" });
+  const preview = await uploading(SHOP_LIST, { commit: "false" });
   expect(preview).toMatchObject({ rowsRead: 5, itemCount: 3, totalQuantity: 17.5, headerRow: 3 });
   expect(preview.columns[1]).toEqual({ index: 1, heading: "Noun", field: "nomenclature" });
   expect(preview.problems).toMatchObject([
@@ -37,7 +39,7 @@ test("a preview says what would be added and adds nothing; the import then adds 
   ]);
   expect(await stock()).toEqual([]);
 
-  expect(await importing(SHOP_LIST)).toEqual(preview);
+  expect(await uploading(SHOP_LIST)).toEqual(preview);
   const items = await stock();
   expect(items).toMatchObject([
     { niin: "010001111", unitOfIssue: "CN", quantity: 2.5, minLevel: 1, location: "P-1", category: "bench_stock" },
@@ -101,7 +103,7 @@ test("columns can be matched by hand, also where no heading is known", async () 
   const file = lines("Teil;Menge;Einheit", "BOLT;4;EA");
   const refused = await importAs(unit.lead, unit.sections.a.id, file).expect(422);
   expect(refused.body.details.columns.map(({ heading }) => heading)).toEqual(["Teil", "Menge", "Einheit"]);
-  await importing(file, { columns: JSON.stringify({ nomenclature: 0, quantity: 1, unitOfIssue: 2 }) });
+  await uploading(file, { columns: JSON.stringify({ nomenclature: 0, quantity: 1, unitOfIssue: 2 }) });
   expect(await stock()).toMatchObject([{ nomenclature: "BOLT", quantity: 4 }]);
 });
 
@@ -141,7 +143,7 @@ describe("importing again", () => {
     await importing(FILE);
     for (const { id } of await stock()) await unit.lead.delete(`/items/${id}`).expect(204);
     expect(await importing(FILE)).toMatchObject({ itemCount: 0, serialCount: 0, questions: [{ id: "gone" }] });
-    const asked = { answers: JSON.stringify({ gone: "new" }) };
+    const asked = { answers: { gone: "new" } };
     expect(await importing(FILE, asked)).toMatchObject({ itemCount: 2, totalQuantity: 6, problems: [] });
     expect(await importing(FILE, asked)).toMatchObject({ itemCount: 0, serialCount: 0 });
   });
@@ -160,7 +162,7 @@ describe("importing again", () => {
   });
 
   test("at the same moment adds everything once", async () => {
-    const answers = await Promise.all([importing(LONG_FILE), importing(LONG_FILE)]);
+    const answers = await Promise.all([uploading(LONG_FILE), uploading(LONG_FILE)]);
     expect(answers.map(({ totalQuantity }) => totalQuantity).sort()).toEqual([0, 900]);
     await expectLongFileOnce();
   });

@@ -175,6 +175,34 @@ test("an export of 0.2.0 has no base, so each of its differences is asked about"
   expect((await stock())[0]).toMatchObject({ notes: "", minLevel: 2 });
 });
 
+test("a list that 0.2.0 imported has no base either, and still finds its renamed and moved items", async () => {
+  const file = lines("Item,Qty,Notes", "BOLT,4,Old", "NUT,2,");
+  await importing(file);
+  await backend.services.db.deleteFrom("importBases").execute();
+  const [bolt, nut] = await stock();
+  await apply(
+    update(bolt, { nomenclature: "HEX BOLT", notes: "" }),
+    update(nut, { sectionId: importer.unit.sections.b.id }),
+  );
+  expect(await importing(file)).toMatchObject({
+    itemCount: 0,
+    changedCount: 0,
+    possiblySameCount: 1,
+    changed: [{ id: bolt.id }],
+  });
+});
+
+test("a count that the write path refuses is reported, and is offered again", async () => {
+  await importing(lines("Item,Qty", "NUT,4"));
+  const { writer } = backend.services;
+  const refusal = { code: "may_be_out", message: "Test refusal" };
+  backend.services.writer = { apply: async () => [{ status: 409, refusal }] };
+  const counting = () => importing(lines("Item,Qty", "NUT,5"), { answers: { counts: "count" } });
+  const refused = await counting().finally(() => (backend.services.writer = writer));
+  expect(refused).toMatchObject({ countedCount: 0, problems: [{ row: 2, code: "refused" }] });
+  expect(await counting()).toMatchObject({ countedCount: 1 });
+});
+
 test("a bin that a list changed is changed back by the list", async () => {
   for (const bin of ["A", "B", "A"]) {
     await importing(lines("Item,Qty,Bin", `NUT,4,${bin}`));

@@ -66,7 +66,7 @@ export function previewOf(entries, length, sections) {
 
 function whyUnwritten(entry, sections) {
   const { isLeftOut, suspect, gone, add } = entry;
-  if (add?.answer === "leave_out") return ["This was unticked.", "left_out"];
+  if (add?.answer === "leave_out") return ["This was unticked.", "unticked"];
   if (!isLeftOut) return ["The section already has this.", "already_there"];
   if (gone) return [`This item ${whereIs(gone, entry, sections)}, so it is not added again.`, "possibly_there"];
   const like = quoted(suspect.nomenclature) + (suspect.location && ` in bin ${suspect.location}`);

@@ -55,7 +55,7 @@ function SaveProblemRows({ csv }) {
 export const isLeftOut = ({ code }) => code !== "already_there";
 
 // Before the import, the questions and the preview show these, each with its choice.
-const SHOWN_AS_A_CHOICE = ["assumed", "differs", "possibly_there"];
+const SHOWN_AS_A_CHOICE = ["assumed", "differs", "possibly_there", "unticked"];
 
 /** What an import has to say about rows, with those that need correcting first. */
 export function Findings({ answer: { problems, warnings, problemRows }, isDone }) {
