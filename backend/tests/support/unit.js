@@ -21,7 +21,7 @@ export const newPerson = ({ services }, displayName) =>
  * An organization with sections `a` and `b`, and an `admin`, `lead`, `maintainer` and `viewer` whose own section is `a`.
  * Each has `user`, `member`, `token`, `accountToken` and the calls of `apiAs`.
  */
-export async function newUnit(backend, name = "Test unit") {
+export async function newUnit(backend, name = "Test unit", roles = ["lead", "maintainer", "viewer"]) {
   const { services } = backend;
   const withCalls = (person) => ({ ...person, ...apiAs(backend, person.token) });
   const founded = await foundUnit(services, await newPerson(backend, "Test admin"), { name, unitCode: "TEST" });
@@ -34,7 +34,7 @@ export async function newUnit(backend, name = "Test unit") {
     return withCalls(await admit(services, founded, newcomer, { role, sectionIds }));
   }
 
-  const [lead, maintainer, viewer] = await Promise.all(["lead", "maintainer", "viewer"].map((role) => enroll(role)));
+  const [lead, maintainer, viewer] = await Promise.all(roles.map((role) => enroll(role)));
   const usual = { sectionId: a.id, nomenclature: "WASHER,FLAT", category: "bench_stock", unitOfIssue: "EA" };
   const addItem = async (fields) => (await admin.post("/items", { ...usual, ...fields }).expect(201)).body;
   const readItem = async ({ id }) => (await admin.get(`/items/${id}`).expect(200)).body;
