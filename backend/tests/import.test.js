@@ -6,7 +6,7 @@ import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
 let unit;
-beforeEach(async () => (unit = await newUnit(backend)));
+beforeEach(async () => (unit = await newUnit(backend, "Test unit", ["lead"])));
 
 const lines = (...rows) => rows.join("\r\n");
 const uploading = async (file, fields) =>

@@ -3,6 +3,7 @@ import path from "node:path";
 import Papa from "papaparse";
 import { v7 as uuid } from "uuid";
 import { inventoryCsv } from "#domain/inventoryCsv.js";
+import { latestVersion } from "../../database/queries/counter.js";
 import { callsFor } from "../../services/import/index.js";
 import { runImport } from "../../services/import/job.js";
 import { newUnit } from "./unit.js";
@@ -29,18 +30,26 @@ async function recordsOf({ admin }) {
 
 export const lines = (...rows) => rows.join("\r\n");
 
-/** Gives each test a new `unit`, with `importing(file, fields)` into its first section and its `stock()` by name. */
+/** Gives each test an empty `unit`, with `importing(file, fields)` into its first section and its `stock()` by name. */
 export function importerForEachTest(backend) {
   const importer = {
     importing: (file, { as = "lead", sectionId = importer.unit.sections.a.id, ...fields } = {}) =>
       importDirectly(backend, importer.unit[as], sectionId, file, fields),
+    startOver: async () => (importer.unit = await newUnit(backend, "Test unit", ["lead"])),
     async stock() {
       const { items } = (await importer.unit.admin.get("/items?limit=1000").expect(200)).body;
       const keyOf = ({ nomenclature, location }) => `${nomenclature} ${location}`;
       return items.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
     },
   };
-  beforeEach(async () => (importer.unit = await newUnit(backend)));
+  // Making a unit takes longer than most of these tests, and a preview leaves it as new.
+  let unitAsNew, versionAsNew;
+  const versionNow = () => latestVersion(backend.services.db, importer.unit.organization.id);
+  beforeEach(async () => {
+    if (importer.unit && importer.unit === unitAsNew && (await versionNow()) === versionAsNew) return;
+    unitAsNew = await importer.startOver();
+    versionAsNew = await versionNow();
+  });
   // A refused change would open one, for something that nobody did at the shelf.
   afterEach(async () => expect((await importer.unit.admin.get("/reviews")).body.reviews).toEqual([]));
   return importer;
