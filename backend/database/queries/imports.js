@@ -43,10 +43,9 @@ const SERIALS = `select r.id, r.version, itemId, serialNumber, status, holder, r
 export const serialsAfter = (db, orgId, afterId) => pageAfter(db, orgId, afterId, SERIALS);
 
 /** The edits of some items and their serials after a version, the latest first. */
-export async function editsSince(db, orgId, version, itemIds) {
-  const lists = itemIds.map((itemId) => [itemId, version]);
-  const found = await edits.whereAny(db, orgId, ["itemId"], lists, { bounds: [["version", ">"]] });
-  return found.sort((a, b) => b.version - a.version);
+export function editsSince(db, orgId, version, itemIds) {
+  const condition = `itemId in (${itemIds.map(() => "?")}) and +version > ? order by +version desc`;
+  return edits.where(db, orgId, condition, [...itemIds, version]);
 }
 
 /** By how much an item's quantity has moved after a time in milliseconds. */
