@@ -341,15 +341,16 @@ describe("whatever the shop does meanwhile", () => {
         expect(await recordsNow()).toEqual(once);
       }
     }
-    // One serial under two spellings; and a pair by name that leaves one row with a stock number.
+    // One serial under two spellings; and two names with one stock number.
     const examples = [
       [",jack,,B", ",jack,,B,S1\n012345678,JACK,,,S1"],
       [",NUT,0", ",NUT,,,S1\n012345678,NUT,,A,S1\n012345678,NUT,,A"],
       ["012345678,NUT\n,jack,0", "012345678,NUT,,A\n,NUT,0\n012345678,jack"],
+      [",JACK,,,S1\n,NUT,,,,Out", "012345678,NUT,,,S1\n012345678,JACK,,,S2"],
     ].map((lists) => [lists.map((list) => list.split("\n").map((row) => row.split(","))), {}]);
     await fc.assert(fc.asyncProperty(fc.tuple(anyList, anyList, anyList), anyAnswers, isRepeatable), {
       seed: 25,
-      numRuns: 12,
+      numRuns: 13,
       examples,
     });
   });

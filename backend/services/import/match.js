@@ -21,8 +21,8 @@ const isOpen = ({ existing, suspect, gone }) => !existing && !suspect && !gone;
 const alikeOf = inSection((fields) => (fields.likeness ??= likenessOf(fields, fields)));
 const exactKeyOf = (fields) => `${alikeOf(fields)}\n${fields.dueOn ?? ""}`;
 const nameOf = inSection(({ nomenclature }) => bare(nomenclature));
-/** These leave out the date, then the bin, then a number that one side lacks. A pair by name may free an identity. */
-const LOOSER_KEYS = [alikeOf, identityOf, nameOf, identityOf];
+/** These leave out the date, then the bin, and then a number that one side lacks. */
+const LOOSER_KEYS = [alikeOf, identityOf, nameOf];
 const SHARED_KEYS = [(item) => item.niin, (item) => bare(item.partNumber), (item) => wordsOf(item.nomenclature)];
 
 /** Another bin or date with another quantity may well be more stock, and another unit is never the same. */
@@ -57,14 +57,15 @@ function findSuspects(entries, items, isListKnown) {
 /** Gives each entry its `existing` item, by id or by identity; or else where it has `gone`, or a `suspect`. */
 function pair(entries, claimed, { stock, answers }) {
   const openItems = () => [...stock.here.values()].filter((item) => !claimed.has(item));
+  const numbered = groupBy(entries, (entry) => entry.stated.niin || entry);
   function pairBy(keyOfItem, keyOfEntry = (entry) => keyOfItem(fieldsOf(entry))) {
     const items = groupBy(entries.some(isOpen) ? openItems() : [], keyOfItem);
     const isJudged = LOOSER_KEYS.includes(keyOfItem);
-    // A name alone says too little where any other row has it.
+    // A name alone says too little where any other row has it, or has its stock number.
     const rows = keyOfItem === nameOf ? entries : entries.filter(isOpen);
     for (const [key, rivals] of groupBy(items.size ? rows : [], keyOfEntry)) {
       const found = items.get(key)?.filter(({ sectionId }) => sectionId === rivals[0].sectionId);
-      if (!found) continue;
+      if (!found || (keyOfItem === nameOf && numbered.get(rivals[0].stated.niin)?.length > 1)) continue;
       if (isJudged && !(found.length === 1 && rivals.length === 1 && isSure(rivals[0], found[0]))) continue;
       for (const entry of rivals.filter(isOpen).slice(0, found.length)) {
         claimed.add(Object.assign(entry, { existing: found.pop(), isJudged }).existing);
@@ -87,7 +88,6 @@ function pair(entries, claimed, { stock, answers }) {
   const shrunk = entries.filter(({ existing, quantity }) => existing && quantity < lastListed(existing));
   const items = [...openItems(), ...(answers?.counts === "count" ? [] : shrunk.map(({ existing }) => existing))];
   if (items.length) findSuspects(entries.filter(isOpen), items, claimed.size > 0);
-  if (!stock.gone.size) return;
   for (const entry of entries.filter(isOpen)) entry.gone = stock.gone.get(identityOf(fieldsOf(entry)));
 }
 
