@@ -92,6 +92,10 @@ function checkTransfers(world) {
   }
 }
 
+/** A change that came back late may find that someone else has settled its review, or posted its count, meanwhile. */
+export const isSettledOtherwise = (world, { clientId, refusal }) =>
+  world.settlesReview.has(clientId) || JSON.parse(refusal)?.code === "already_settled";
+
 function checkNothingLostOrDoubled(world) {
   const { sqlite } = world.server;
   const outcomes = outcomesIn(sqlite);
@@ -106,8 +110,7 @@ function checkNothingLostOrDoubled(world) {
       assert.ok(timesPosted.get(clientId) <= 1, "a change was posted twice");
       if (kind === "transaction")
         assert.equal(timesPosted.get(clientId), Number(isAccepted), "an outcome and the ledger differ");
-      // One that came back late may have found its review settled by someone else.
-      const isInReview = reviews.has(outcome?.reviewId) || (outcome && world.settlesReview.has(clientId));
+      const isInReview = reviews.has(outcome?.reviewId) || (outcome && isSettledOtherwise(world, outcome));
       assert.ok(isAccepted || isInReview || shownRefused.has(clientId), "a change was lost");
       world.count(isAccepted ? "accepted changes" : "refused changes");
       if (isAccepted) world.count(`kind ${kind}`);

@@ -1,5 +1,6 @@
 /** The server loses its recent work, with or without its backups, and people go on working. */
 import assert from "node:assert/strict";
+import { isSettledOtherwise } from "./invariants.js";
 import { contentsOf } from "../backend/tests/support/contents.js";
 
 /** These say who is signed in and what the server is doing. The journal holds none of them. */
@@ -45,8 +46,7 @@ export function checkPulledIsBack(world) {
       const now = outcomeOf.get(clientId);
       assert.ok(now, "a change that a phone had pulled is not back");
       if (status >= 300 || now.status < 300) continue;
-      const settlesReview = world.settlesReview.has(clientId);
-      assert.ok(now.reviewId || settlesReview, "a change that no longer fitted is in no review");
+      assert.ok(now.reviewId || isSettledOtherwise(world, now), "a change that no longer fitted is in no review");
       world.count("changes that came back as reviews");
     }
     for (const event of hasPulled.events) assert.ok(events.includes(event), "a change to a member is not back");

@@ -61,5 +61,5 @@ test("no bytes get a server error", async () => {
     const { status } = await preview(Buffer.concat([Buffer.from(start), bytes]), { commit: "true" });
     expect([200, 422]).toContain(status);
   };
-  await fc.assert(fc.asyncProperty(starts, fc.uint8Array({ size: "medium" }), answers), { seed: 6, numRuns: 6 });
+  await fc.assert(fc.asyncProperty(starts, fc.uint8Array({ size: "medium" }), answers), { seed: 6, numRuns: 16 });
 });

@@ -357,5 +357,5 @@ test("every filled row is an item or is in the report, which shows no name from 
     expect(findings.map(({ column, message }) => `${column ?? ""} ${message}`).join()).not.toMatch(codeName);
   };
   const header = fc.shuffledSubarray(headings, { minLength: 4, maxLength: 4 });
-  await fc.assert(fc.asyncProperty(header, rows, isAccountedFor), { seed: 16, numRuns: 100 });
+  await fc.assert(fc.asyncProperty(header, rows, isAccountedFor), { seed: 16, numRuns: 200 });
 });

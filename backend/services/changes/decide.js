@@ -1,6 +1,6 @@
 import { checkChange, effectOfChange, kindOf, readForChange } from "#domain/changes/index.js";
 import { isoTime } from "#domain/clock.js";
-import { Refusal } from "#domain/errors.js";
+import { Refusal, refusalOf } from "#domain/errors.js";
 import { outcomes } from "../../database/tables.js";
 import { MOST_WORK } from "./parts.js";
 import { createReviewBound } from "./reviewBound.js";
@@ -9,16 +9,6 @@ import { createWorkingSet } from "./workingSet.js";
 
 /** The outcome of a change that is turned away without being stored. */
 export const unstoredOutcome = (clientId, refusal) => ({ clientId, status: refusal.status, refusal: refusal.toJSON() });
-
-/** The Refusal that a change earns, if any. */
-function refusalOf(context) {
-  try {
-    checkChange(context);
-  } catch (refusal) {
-    if (refusal instanceof Refusal) return refusal;
-    throw refusal;
-  }
-}
 
 /** All that a replay needs to decide a change alike. Its `actor` is left out where the change before has the same. */
 function journalled({ actor, change, fingerprint, queued }, { refusal, reviewId }, actorBefore) {
@@ -72,7 +62,7 @@ export async function openBatch({ trx, orgId, head, append }, submissions, mostW
     await rows.load((state) => readForChange(state, change));
     const context = { state: rows.state, actor, change, now: isoTime(madeAt), queued };
     const version = head.version + entry.changes.length + 1;
-    const refusal = submission.refusal ?? refusalOf(context);
+    const refusal = submission.refusal ?? refusalOf(() => checkChange(context));
     const result = refusal ? await refuse(context, version, refusal, submission) : accept(context, version);
 
     const outcome = { orgId, clientId, userId: actor.userId, fingerprint, version, change, ...result };

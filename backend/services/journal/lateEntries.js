@@ -16,6 +16,7 @@ import { liveSections, membersOf } from "../../database/queries/organizations.js
 import { photosOfParent } from "../../database/queries/photos.js";
 import { stockCounts } from "../../database/queries/stockCounts.js";
 import { edits, items, memberEvents, outcomes, photos, serials } from "../../database/tables.js";
+import { isImportedId } from "../import/ids.js";
 
 export const takenInRow = ({ orgId, mark, firstVersion }) => ["takenIn", { orgId, mark, firstVersion }];
 
@@ -76,6 +77,9 @@ const AS_OF_NOW = {
     !(await outcomes.whereIn(trx, orgId, "clientId", [outcome.clientId])).length && outcome,
 };
 
+/** An import makes its ids from the file, so a refusal of those would bar the same rows from the next import. */
+const mayBeSentAgain = ({ change }) => !isImportedId(change.clientId);
+
 /** With an outcome stored, neither a device nor another program brings the change back. */
 function leftOutRow({ orgId, firstVersion: version }, { actor: { userId }, change: { clientId }, fingerprint }) {
   const refusal = new Refusal("left_out");
@@ -96,7 +100,9 @@ export async function asLate({ trx, orgId, head }, entry, instead) {
     late.submissions.push({ ...submission, ...review, refusal, change: await asOfNow(trx, entry, submission.change) });
   }
 
-  const leftOut = isLeftOut ? entry.submissions.map((submission) => leftOutRow(entry, submission)) : [];
+  const leftOut = isLeftOut
+    ? entry.submissions.filter(mayBeSentAgain).map((submission) => leftOutRow(entry, submission))
+    : [];
   for (const [table, row] of instead ? leftOut : (entry.rows ?? []).filter((each) => !originals.includes(each))) {
     const renumbered = row.version ? { ...row, version: row.version - entry.firstVersion + head.version + 1 } : row;
     const toStore = AS_OF_NOW[table] ? await AS_OF_NOW[table](trx, renumbered, entry) : renumbered;

@@ -29,6 +29,13 @@ const folder = () =>
   );
 const lastFile = () => path.join(folder(), fs.readdirSync(folder()).at(-1));
 
+const importNuts = (person, section) =>
+  person
+    .post("/imports/items")
+    .field({ sectionId: section.id, category: "bench_stock", commit: "true" })
+    .attach("file", Buffer.from("nomenclature,ui,qty\nNUT,EA,4\n"), "stock.csv")
+    .expect(200);
+
 function loseData() {
   for (const name of fs.readdirSync(place.dataDir).filter((each) => /^(benchstock|photos)/.test(each))) {
     fs.rmSync(path.join(place.dataDir, name), { recursive: true });
@@ -62,9 +69,7 @@ test("a restore after the loss of the disk ends with every row as it was, with n
   const { backend, admin, lead, maintainer, sections, item, draw } = await backedUpUnit();
   await draw(3);
   await lead.post("/changes", { changes: [issue(item, 500), issue(item, 1)] }).expect(200);
-  const file = Buffer.from("nomenclature,ui,qty\nNUT,EA,4\n");
-  const fields = { sectionId: sections.a.id, category: "bench_stock", commit: "true" };
-  await admin.post("/imports/items").field(fields).attach("file", file, "stock.csv").expect(200);
+  await importNuts(admin, sections.a);
   await admin.patch(`/members/${maintainer.member.id}`, { status: "removed" }).expect(200);
   await admin.delete(`/sections/${sections.b.id}`).expect(204);
   await admin.post(`/orgs/${admin.member.orgId}/joincode/regenerate`).expect(200);
@@ -124,13 +129,14 @@ test("what follows a damaged line is held, and applied when an admin says to go 
 });
 
 test("a restore to a time counts what it leaves out, and nothing brings that back", async () => {
-  const { backend, backup, lead, item, draw, quantityOn } = await backedUpUnit();
+  const { backend, backup, lead, sections, item, draw, quantityOn } = await backedUpUnit();
   await draw(1);
   const time = new Date(Date.now() + 1000).toISOString();
   pass(60);
   const disaster = issue(item, 90);
   await lead.post("/transactions", disaster).expect(201);
   await backUp(backend);
+  await importNuts(lead, sections.a);
   await draw(2);
   const phone = openPhone({ server: backend.url, person: lead });
   await phone.syncOnce();
@@ -139,7 +145,7 @@ test("a restore to a time counts what it leaves out, and nothing brings that bac
 
   expect(await place.run("restore", "--replace", "--to", "yesterday")).toEqual(refused(/Give the time as/));
   expect(await place.run("restore", "--replace", "--to", "2020-01-01 08:00")).toEqual(refused(/no backup from before/));
-  expect(await place.run("restore", "--replace", "--to", time)).toEqual(refused(/ 2 changes after that time/));
+  expect(await place.run("restore", "--replace", "--to", time)).toEqual(refused(/ 4 changes after that time/));
   expect(await place.run("restore", "--replace", "--to", time, "--accept-loss")).toEqual(succeeded(/Restored/));
 
   const restored = await place.open();
@@ -148,6 +154,8 @@ test("a restore to a time counts what it leaves out, and nothing brings that bac
   await openPhone({ server: restored.url, person, scope: phone.scope, storage: phone.storage }).syncOnce();
   expect((await person.post("/transactions", disaster).expect(409)).body.code).toBe("left_out");
   await draw(4, person);
+  await importNuts(person, sections.a);
+  expect((await person.get("/items?q=nut")).body.items).toMatchObject([{ nomenclature: "NUT", quantity: 4 }]);
   expect(await quantityOn(restored)).toBe(95);
 
   // The folder now has both histories.
