@@ -21,5 +21,3 @@ export const importedIdUnder = (ownerId, name) => ownerId.slice(0, 8) + imported
 export const serialIdOf = (itemId, serialNumber) => importedIdUnder(itemId, comparable(serialNumber));
 
 export const isImportedId = (id) => id[VERSION_AT] === "8";
-
-export const isImportedId = (id) => id[14] === "8";
