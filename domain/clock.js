@@ -13,14 +13,18 @@ export function clockError({ askedMs, answeredMs = askedMs, serverMs, known = 0 
 }
 
 /**
- * When something happened by the server's clock, from what a device's clock read then. `error` is that clock's error
- * now, and `lastSync` is `{at, error}` from the device's last contact before it happened. The clock may have been set
- * in between, so either error can be the right one. Of the times that are possible, the earlier is taken: that asks
- * for a recount, where the later could count a movement twice.
+ * When something happened by the server's clock, as the `[earliest, latest]` that it can have been, from what a device's
+ * clock read then. `error` is that clock's error now, and `lastSync` is `{at, error}` from the device's last contact
+ * before it happened. The clock may have been set in between, so either error can be the right one. If neither fits,
+ * it happened at any time since that contact.
  */
-export function correctedTime(readMs, { error, lastSync, nowMs }) {
-  if (!lastSync || lastSync.at > nowMs) return Math.max(0, Math.min(readMs + error, nowMs));
+export function correctedTimes(readMs, { error, lastSync, nowMs }) {
+  if (!lastSync || lastSync.at > nowMs) return Array(2).fill(Math.max(0, Math.min(readMs + error, nowMs)));
   const isPossible = (time) => time >= lastSync.at - NOISE_MS && time <= nowMs + NOISE_MS;
   const possible = [readMs + error, readMs + lastSync.error].filter(isPossible);
-  return possible.length ? Math.min(...possible, nowMs) : lastSync.at;
+  const [earliest, latest] = possible.length
+    ? [Math.min(...possible, nowMs), Math.min(Math.max(...possible), nowMs)]
+    : [lastSync.at, nowMs];
+  // Two measures of one error differ by as long as a request took.
+  return [earliest, latest - earliest > NOISE_MS ? latest : earliest];
 }

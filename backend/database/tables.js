@@ -26,6 +26,8 @@ export const items = defineTable("items", {
     quantityOut: quantity,
     quantityMissing: quantity,
     quantityUnrecorded: quantity,
+    quantityIssued: quantity,
+    countState: json,
     countedAt: time,
     updatedAt: time,
     deletedAt: time,
@@ -40,7 +42,7 @@ export const serials = defineTable("serials", {
   plain: names(
     "id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId incidentId",
   ),
-  coded: { issuedAt: time, updatedAt: time },
+  coded: { issuedAt: time, missedAt: time, returnedAt: time, updatedAt: time },
   derived: {
     comparableNumber: RECORDS.serial.lookUps.serialsNumbered.comparableNumber,
     searchText: searchTextOfSerial,
@@ -69,14 +71,14 @@ export const incidents = defineTable("incidents", {
 
 export const unrecordedReturns = defineTable("unrecordedReturns", {
   plain: names("id orgId version itemId serialId personId"),
-  coded: { quantity, since: time, deletedAt: time },
+  coded: { quantity, extra: quantity, finds: json, since: time, deletedAt: time },
   derived: { isOpen },
 });
 
 export const counts = defineTable("counts", {
   plain: [
     ...names("id orgId version sectionId sectionName state scope category fromBin toBin startedByName finishedByName"),
-    ...names("witness lineCount differenceCount uncountedCount unpostedCount postedByName note"),
+    ...names("finishing witness lineCount differenceCount uncountedCount unpostedCount postedByName note"),
   ],
   coded: {
     ...{ itemIds: json, counterNames: json, isBlind: flag, loansAccounted: flag },
@@ -86,10 +88,13 @@ export const counts = defineTable("counts", {
 });
 
 export const countLines = defineTable("countLines", {
-  plain: names("id orgId version countId itemId nomenclature niin location unitOfIssue userName result"),
+  plain: names(
+    "id orgId version countId itemId nomenclature shopName partNumber niin location unitOfIssue userName result",
+  ),
   coded: {
     ...{ counted: quantity, expected: quantity, difference: quantity, posted: quantity },
-    ...{ serials: json, loans: json, countedAt: time, deletedAt: time },
+    ...{ serials: json, loans: json, countedAt: time, countedBy: time, deletedAt: time },
+    ...{ firstTickAt: time, isFinished: flag, isAddition: flag },
   },
 });
 
@@ -116,7 +121,7 @@ export const transactions = defineTable("transactions", {
   plain: [
     ...names("id orgId version line itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
     ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
-    ...names("personId loanId undoes correctedByName orderId pastDueOn handoverId"),
+    ...names("personId loanId undoes correctedByName orderId pastDueOn handoverId issueId basis explainedBy"),
   ],
   coded: {
     quantity,

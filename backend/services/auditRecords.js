@@ -28,6 +28,12 @@ const CHECKS = [
       `changed the number owned by ${fromThousandths(row.expected)}.`,
   ],
   [
+    custody.toolsAddedWithoutWord,
+    (row) =>
+      `${row.organization}: the number owned of item ${row.id} (${row.nomenclature}) rose by ` +
+      `${fromThousandths(row.expected)} with no receipt, transfer, unrecorded turn-in or lead's word.`,
+  ],
+  [
     custody.serialsAgainstCustody,
     (row) => `${row.organization}: serial ${row.serialNumber} (${row.id}) disagrees with its loan or its report.`,
   ],

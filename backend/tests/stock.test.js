@@ -58,10 +58,10 @@ describe("quantities", () => {
     expect((await lead.get("/reviews")).body.reviews.map(({ id }) => id)).toContain(second.clientId);
   });
 
-  test("an issue from before the latest count lands and asks for a recount", async () => {
+  test("an issue from before the latest count, of more than that was short, lands and asks for a recount", async () => {
     const item = await unit.addItem({ quantity: 10 });
     await post(lead, adjust(item, -2, { expected: 10 })).expect(201);
-    await post(maintainer, issue(item, 2, { occurredAt: "2020-01-01T00:00:00Z" })).expect(201);
+    await post(maintainer, issue(item, 4, { occurredAt: "2020-01-01T00:00:00Z" })).expect(201);
     expect(await unit.readItem(item)).toMatchObject({ quantity: 6, needsRecount: true });
     await post(lead, adjust(item, 0, { expected: 6 })).expect(201);
     expect(await unit.readItem(item)).toMatchObject({ quantity: 6, needsRecount: false });

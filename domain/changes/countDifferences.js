@@ -1,76 +1,89 @@
-/** What becomes of a count's line that differs. Each ends closed, with its `result` and what was `posted`. */
-import { isTooLongAgo, movementsAfter, readMovementsAfter } from "../counts/balance.js";
-import { differs, isSuperseded, missingSerials, unexpectedSerials } from "../counts/lines.js";
+/** Carries out the [plan](./countPlan.js) of a count's line. */
+import { sumOfDeltas } from "../counts/balance.js";
+import { isSuperseded } from "../counts/lines.js";
 import { idFrom } from "../ids.js";
-import { isLent, isSerialized } from "../items.js";
-import { addQuantities, MAX_QUANTITY } from "../quantity.js";
-import { isStillInCount } from "./counts.js";
-import { inTurn, post } from "./post.js";
-import { counted } from "./recount.js";
-import { reportIncident } from "./reportIncident.js";
-import { moveSerial, readSerial } from "./serials.js";
+import { isLent } from "../items.js";
+import { withPosting } from "./alreadyCounted.js";
+import { draftOf } from "./draft.js";
+import { ledgerLine } from "./ledgerLine.js";
+import { counted, inDoubt, withMoreUnexplained } from "./recount.js";
+import { report } from "./reportIncident.js";
+import { settle } from "./settleIncident.js";
 
-export function readDifference(state, line) {
-  const missing = missingSerials(line);
-  for (const { id } of missing) readSerial(state, id);
-  if (missing.length) readMovementsAfter(state, line.itemId, line.countedAt);
+const BASIS = { basis: "count" };
+
+/** The context of one line among many, dated when the shelf was seen. Its id is the same whichever part posts it. */
+function about(draft, line, rowId, fields) {
+  const { clientId, partOf, note } = draft.change;
+  const change = { clientId: idFrom(partOf ?? clientId, rowId), note, occurredAt: line.countedAt, ...fields };
+  return { ...draft, change };
 }
 
-/** A serial that has moved since was not missing after all, and a bare number does not say which one is. */
-function canBePosted(context, line, item) {
-  if (!isSerialized(item)) {
-    const balance = addQuantities(item.quantity, line.difference);
-    return balance >= 0 && balance <= MAX_QUANTITY;
+function markCounted(before, line, plan, now) {
+  let item = counted(before, line, now);
+  if (!isSuperseded(line, before, now)) {
+    for (const [serialId, quantity] of plan.left ?? []) item = withMoreUnexplained(item, serialId, quantity);
   }
-  const missing = missingSerials(line);
-  if (!missing.length || unexpectedSerials(line).length || isTooLongAgo(context, item.id, line.countedAt)) return false;
-  const moved = new Set(movementsAfter(context, item.id, line.countedAt).map(({ serialId }) => serialId));
-  return missing.every(({ id }) => !moved.has(id) && context.state.serial(id)?.status === "on_hand");
+  return plan.isUnsure ? inDoubt(item) : item;
 }
 
-/** `matched`, `superseded`, `recount` or `adjusted`; or `lost`, which needs a serial or `losesTools`. */
-export function resultOf(context, count, line, { losesTools } = {}) {
-  const item = context.state.item(line.itemId);
-  if (!differs(line)) return "matched";
-  if (item.deletedAt || isSuperseded(line, item, context.now)) return "superseded";
-  if (!isStillInCount(count, item) || !canBePosted(context, line, item)) return "recount";
-  return isSerialized(item) || (losesTools && isLent(item) && line.difference < 0) ? "lost" : "adjusted";
-}
+const isSameCount = (a, b) =>
+  a.countedAt === b.countedAt &&
+  !a.needsRecount &&
+  !b.needsRecount &&
+  !a.countState?.countedBy === !b.countState?.countedBy;
 
-/** The context of one report among many, dated when the shelf was seen. */
-function reportAbout(context, line, rowId, fields) {
-  const { clientId, note } = context.change;
-  return { ...context, change: { clientId: idFrom(clientId, rowId), note, occurredAt: line.countedAt, ...fields } };
-}
+/** The fields of the adjustment that a plan posts. */
+export const adjustmentOf = (item, { adjusted = 0, isExtra }) => ({
+  type: "adjust",
+  quantity: adjusted,
+  delta: adjusted,
+  basis: isLent(item) && isExtra && adjusted > 0 ? "extra" : "count",
+});
 
-function reportLost(context, line, item) {
-  if (!isSerialized(item)) {
-    const fields = { itemId: item.id, cause: "lost", quantity: -line.difference };
-    return reportIncident.effect(reportAbout(context, line, item.id, fields));
+/**
+ * The rows that post a plan and mark the item as counted. `name` is what the log calls the count, should a late entry
+ * explain it. `adjust(item)` gives the adjustment's rows, if it needs any.
+ */
+export function carryOut(context, line, plan, { name, adjust }) {
+  const { itemId, countedAt: at } = line;
+  const before = context.state.item(itemId);
+  const item = markCounted(before, line, plan, context.now);
+  const left = plan.left?.find(([serialId]) => !serialId)?.[1] ?? 0;
+  const remember = (current, quantity, incidentId) => withPosting(current, { at, name, incidentId }, quantity, left);
+  const adjustment = adjust(plan.adjusted ? remember(item, plan.adjusted) : item);
+  const first = adjustment.length || isSameCount(before, item) ? adjustment : [["item", item]];
+  if (!plan.lost && !plan.lostSerials?.length && !plan.finds?.length) return first;
+
+  const draft = draftOf(context, [["item", item], ...adjustment]);
+  const current = () => draft.state.item(itemId);
+  for (const { incident, quantity } of plan.finds ?? []) {
+    const noted = incident.serialId ? current() : remember(current(), quantity, incident.id);
+    draft.add(
+      settle(about(draft, line, incident.id), noted, incident, { result: "restocked", quantity }, { basis: "found" }),
+    );
   }
-  const lose =
-    ({ id }) =>
-    (before) =>
-      moveSerial(reportAbout(context, line, id), before, context.state.serial(id), "lost", { type: "lost" });
-  return inTurn(item, missingSerials(line).map(lose));
+  for (const serialId of plan.lostSerials ?? []) {
+    draft.add(report(about(draft, line, serialId, { itemId, serialId, cause: "lost" }), BASIS));
+  }
+  if (plan.lost) {
+    const reporting = about(draft, line, itemId, { itemId, cause: "lost", quantity: plan.lost });
+    draft.add([["item", remember(current(), -plan.lost, reporting.change.clientId)]]);
+    draft.add(report(reporting, BASIS));
+  }
+  return draft.rows;
 }
 
-function adjust(context, { difference, countedAt }, item) {
-  return post(context, item, { type: "adjust", quantity: difference, delta: difference, occurredAt: countedAt });
-}
-
-/** The rows that close a line, or the form of it that is `kept`. The difference is posted, never the counted figure. */
-export function closeLine(context, line, result, kept = line) {
-  const { state, now } = context;
-  const item = state.item(line.itemId);
-  const move = { lost: reportLost, adjusted: adjust }[result];
-  const closed = ["countLine", { ...kept, result, posted: move ? line.difference : null, deletedAt: now }];
-  if (result === "superseded") return [closed];
-  const doubt = result === "recount" && { isInDoubt: true, needsRecount: true };
-  const markCounted = (moved) => {
-    const after = { ...counted(moved, line.countedAt, now), ...doubt };
-    const isNews = after.countedAt !== moved.countedAt || after.needsRecount !== moved.needsRecount;
-    return isNews ? [["item", after]] : [];
-  };
-  return [closed, ...inTurn(item, [(before) => move?.(context, line, before) ?? [], markCounted])];
+/** The rows that close a line of a count, with its `result` and what was `posted`. That is never the counted figure. */
+export function closeLine(context, count, line, plan) {
+  const lostIds = new Set(plan.lostSerials);
+  const serials = line.serials?.map((each) => (lostIds.has(each.id) ? { ...each, reportedAt: line.countedAt } : each));
+  const closed = { ...line, serials: serials ?? null, result: plan.result, posted: null, deletedAt: context.now };
+  if (plan.result === "superseded") return [["countLine", closed]];
+  const name = `the ${count.scope === "shift" ? "shift check" : "count"} by ${line.userName}`;
+  const adjust = (item) =>
+    plan.adjusted ? ledgerLine(about(context, line, item.id), item, adjustmentOf(item, plan)) : [];
+  const rows = carryOut(context, line, plan, { name, adjust });
+  const lines = rows.flatMap(([record, row]) => (record === "transaction" ? [row] : []));
+  return [["countLine", { ...closed, posted: lines.length ? sumOfDeltas(lines) : null }], ...rows];
 }

@@ -1,33 +1,48 @@
 import * as v from "valibot";
 import { readMovementsAfter } from "../counts/balance.js";
-import { differs, idOfCountLine, newLine } from "../counts/lines.js";
+import { differs, idOfCountLine, joinLines, newLine, withLateMovements } from "../counts/lines.js";
 import { found, invalidField, Refusal } from "../errors.js";
-import { isSerialized } from "../items.js";
+import { isLent, isSerialized } from "../items.js";
 import { listOf } from "../lists.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
+import { isUnsureOfTime, readPlan } from "./countPlan.js";
 import { actionableCount, countSubjects, isStillInCount, readCount } from "./counts.js";
+import { finishLine, isDoneAtFinish, linesAmong, withTotals } from "./finishLines.js";
 import { counted } from "./recount.js";
+import { readSerial } from "./serials.js";
 import { changeSchema, requireWhole, timeOf } from "./shared.js";
+import { readExplanations } from "./turnedUp.js";
 
 export const MAX_LINES_PER_BIN = 100;
 const MAX_SERIALS_PER_LINE = 5000;
 
+const serialIdsSchema = v.nullish(
+  listOf(idSchema, MAX_SERIALS_PER_LINE, "Give a list of serial ids.", "Give at most 5,000 serials."),
+);
+
 const lineFields = {
   itemId: idSchema,
   counted: quantitySchema,
-  serialIds: v.nullish(
-    listOf(idSchema, MAX_SERIALS_PER_LINE, "Give a list of serial ids.", "Give at most 5,000 serials."),
-  ),
+  serialIds: serialIdsSchema,
+  notSeenIds: serialIdsSchema,
 };
 
-function reads(state, { countId, occurredAt }, entries) {
-  readCount(state, countId);
+const hasEnded = (count) => count.state !== "open" || !!count.finishing;
+
+function reads(state, { countId, occurredAt, occurredBy }, entries) {
+  const count = readCount(state, countId);
   for (const { itemId, serialIds } of entries) {
-    state.item(itemId);
-    state.countLine(idOfCountLine(countId, itemId));
-    state.serialsOf(serialIds && itemId);
+    const [item, stored] = [state.item(itemId), state.countLine(idOfCountLine(countId, itemId))];
+    const serials = state.serialsOf(serialIds && itemId);
     readMovementsAfter(state, itemId, occurredAt);
+    if (!count || !item) continue;
+    const isJoined = stored?.countedAt && (serialIds || occurredBy || stored.countedBy);
+    // As if its time were unsure, since the line that joins it may make it so.
+    if (isJoined) readPlan(state, { ...withLateMovements(state, stored), countedBy: stored.countedAt });
+    if (!hasEnded(count) || !isLent(item)) continue;
+    readExplanations(state, itemId);
+    for (const { id } of serials) readSerial(state, id);
   }
 }
 
@@ -36,28 +51,50 @@ function lineOf(context, entry) {
   return newLine(context, context.change.countId, item, entry, timeOf(context));
 }
 
-function checkEntry(context, count, entry) {
+function checkEntry(context, entry) {
   const item = context.state.item(entry.itemId);
   requireWhole(item, entry.counted, "counted");
   if (entry.serialIds && !isSerialized(item)) throw invalidField("serialIds", "This item has no serials.");
-  const line = lineOf(context, entry);
-  if (line.serials && line.serials.filter(({ seen }) => seen).length !== entry.counted) {
+  if (lineOf(context, entry).counted !== entry.counted) {
     throw invalidField("serialIds", "Give one of this item's serials for each that was counted.");
   }
-  // A phone that was offline when the count ended may bring hundreds of lines. Those that match need no review.
-  if (count.state !== "open" && (!context.queued || differs(line))) throw new Refusal("count_finished");
 }
 
-/** The later of two counts of an item stands, whichever arrives first. */
-function effectOfEntry(context, count, entry) {
-  const { state, now } = context;
-  const line = lineOf(context, entry);
-  const earlier = state.countLine(line.id);
-  if (earlier?.countedAt > line.countedAt && earlier.countedAt <= now) return [];
-  return [
-    ...(count.state === "open" ? [["countLine", line]] : []),
-    ...(differs(line) ? [] : [["item", counted(state.item(line.itemId), line.countedAt, now)]]),
-  ];
+/** A line that matches marks its item as counted at once. */
+function whileOpen(context, line) {
+  const item = context.state.item(line.itemId);
+  const isSettled = !differs(line) && !isUnsureOfTime(context, line, item);
+  return [["countLine", line], ...(isSettled ? [["item", counted(item, line, context.now)]] : [])];
+}
+
+/** A line that comes after the finish is handled as if it had come before, and is marked as an addition to the record. */
+function afterFinish(context, count, line, stored) {
+  // What the earlier line reported lost, this one finds with no lead, since it would never have been reported.
+  const findsItsOwn = (plan) => stored?.posted < 0 && plan.finds?.length > 0 && plan.result === "found";
+  const isDone = (...given) => isDoneAtFinish(...given) || findsItsOwn(given[2]);
+  const rows = finishLine(context, count, { ...line, loans: stored?.loans ?? null, isAddition: true }, isDone);
+  const [[, finished], ...others] = rows;
+  // One that only confirms what was posted leaves that on the record.
+  return stored?.posted != null && finished.result === "matched" ? others : rows;
+}
+
+function effectOfEntries(context, count, entries) {
+  const [rows, replaced] = [[], []];
+  for (const entry of entries) {
+    const stored = context.state.countLine(idOfCountLine(count.id, entry.itemId));
+    const line = joinLines(context, stored, lineOf(context, entry));
+    if (!line) continue;
+    const open = { ...line, result: null, posted: null, deletedAt: null };
+    const more = hasEnded(count) ? afterFinish(context, count, open, stored) : whileOpen(context, open);
+    const isOnRecord = stored && (count.state !== "open" || stored.isFinished);
+    if (isOnRecord && linesAmong(more).length) replaced.push(stored);
+    rows.push(...more);
+  }
+  const added = hasEnded(count) ? linesAmong(rows) : [];
+  if (!added.length) return rows;
+  const after = withTotals(count, added, replaced);
+  const waitsAgain = count.state !== "open" && after.unpostedCount > 0;
+  return [...rows, ["count", waitsAgain ? { ...after, state: "finished", deletedAt: null } : after]];
 }
 
 export const countLine = {
@@ -66,6 +103,7 @@ export const countLine = {
   status: 201,
   answer: ({ countId, itemId }) => ["countLine", idOfCountLine(countId, itemId)],
   schema: changeSchema({ countId: idSchema, ...lineFields }),
+  isCount: () => true,
   right: () => "count",
   reads: (state, change) => reads(state, change, [change]),
   subjects: (state, change) => [{ itemId: change.itemId }, ...countSubjects(state, change)],
@@ -75,10 +113,10 @@ export const countLine = {
     const item = found(context.state.item(context.change.itemId));
     if (item.deletedAt) throw new Refusal("item_deleted");
     if (item.sectionId !== count.sectionId) throw invalidField("itemId", "This item is in another section.");
-    checkEntry(context, count, context.change);
+    checkEntry(context, context.change);
   },
 
-  effect: (context) => effectOfEntry(context, found(context.state.count(context.change.countId)), context.change),
+  effect: (context) => effectOfEntries(context, found(context.state.count(context.change.countId)), [context.change]),
 };
 
 /** A tool that has left the section since must not hold up the rest of its bin. */
@@ -94,6 +132,7 @@ export const countBin = {
     countId: idSchema,
     lines: listOf(v.object(lineFields), MAX_LINES_PER_BIN, "Give a list of lines.", "Give at most 100 lines."),
   }),
+  isCount: () => true,
   right: () => "count",
   reads: (state, change) => reads(state, change, change.lines),
   subjects: countSubjects,
@@ -105,11 +144,11 @@ export const countBin = {
 
   check(context, right) {
     const count = actionableCount(context, right);
-    for (const entry of entriesStillIn(context, count)) checkEntry(context, count, entry);
+    for (const entry of entriesStillIn(context, count)) checkEntry(context, entry);
   },
 
   effect(context) {
     const count = found(context.state.count(context.change.countId));
-    return entriesStillIn(context, count).flatMap((entry) => effectOfEntry(context, count, entry));
+    return effectOfEntries(context, count, entriesStillIn(context, count));
   },
 };

@@ -1,4 +1,8 @@
+import * as v from "valibot";
+import { idOfCountLine, openLines, withLateMovements } from "../counts/lines.js";
 import { found } from "../errors.js";
+import { listOf } from "../lists.js";
+import { idSchema } from "../text.js";
 import { requireRight } from "./shared.js";
 
 /** Reads a count with its section. */
@@ -20,3 +24,22 @@ export function actionableCount({ state, actor, change }, right) {
 }
 
 export const isStillInCount = (count, item) => !item.deletedAt && item.sectionId === count.sectionId;
+
+export const ITEMS_PER_PART = 100;
+
+/**
+ * The server finishes and posts a large count in parts, so that no commit is long. Each is a change of the same kind
+ * that is `partOf` the one that was sent, and does the items in its `part`. The one that was sent comes last, and does
+ * whatever is left.
+ */
+export const partFields = {
+  partOf: v.nullish(idSchema),
+  part: v.nullish(listOf(idSchema, ITEMS_PER_PART, "Give a list of item ids.", "Give at most 100 items.")),
+};
+
+/** The open lines that a finish or a posting is about, each as it stands now. */
+export function linesToClose(state, { countId, part }) {
+  if (!part) return openLines(state, countId);
+  const lines = part.map((itemId) => state.countLine(idOfCountLine(countId, itemId)));
+  return lines.filter((line) => line && !line.deletedAt).map((line) => withLateMovements(state, line));
+}

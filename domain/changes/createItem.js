@@ -22,6 +22,8 @@ export function newItem({ actor, now }, id, fields) {
     quantityOut: 0,
     quantityMissing: 0,
     quantityUnrecorded: 0,
+    quantityIssued: 0,
+    countState: null,
     createdBy: actor.userId,
     updatedAt: now,
     deletedAt: null,

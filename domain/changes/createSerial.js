@@ -15,6 +15,8 @@ const BLANK = {
   dueFor: null,
   ...custodyOf(null),
   incidentId: null,
+  missedAt: null,
+  returnedAt: null,
 };
 
 export const createSerial = {

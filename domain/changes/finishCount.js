@@ -1,17 +1,16 @@
-import * as v from "valibot";
-import { blankLine, differs, openLines } from "../counts/lines.js";
+import { blankLine, idOfCountLine } from "../counts/lines.js";
 import { isShiftCheck, itemsInScope } from "../counts/scope.js";
 import { oldestFirst } from "../custody.js";
 import { found, Refusal } from "../errors.js";
 import { compareKeys } from "../order.js";
 import { idSchema, optionalText } from "../text.js";
-import { closeLine, readDifference, resultOf } from "./countDifferences.js";
-import { actionableCount, countSubjects, readCount } from "./counts.js";
-import { changeSchema, timeOf } from "./shared.js";
+import { readPlan } from "./countPlan.js";
+import { actionableCount, countSubjects, isStillInCount, linesToClose, partFields, readCount } from "./counts.js";
+import { finishLine, linesAmong, withTotals } from "./finishLines.js";
+import { changeSchema, flagSchema, timeOf } from "./shared.js";
 
 /** Of each section's counts, and again of its shift checks. */
 const SUMMARIES_ON_DEVICES = 10;
-const LOST_NOTE = "Missing at a shift check";
 
 export const witnessSchema = optionalText(80);
 
@@ -24,18 +23,13 @@ const summariesPushedOut = ({ state, now }, count) =>
     .slice(SUMMARIES_ON_DEVICES - 1)
     .map((other) => ["count", { ...other, deletedAt: now }]);
 
-/** A line that matches is done, and a shift check's missing tool is lost at once. Any other waits for a lead. */
-function finishLine(context, count, line) {
-  const result = resultOf(context, count, line, { losesTools: isShiftCheck(count) });
-  const isDone = result === "matched" || (result === "lost" && isShiftCheck(count));
-  return isDone ? closeLine(context, line, result) : [["countLine", line]];
-}
-
-function uncountedLines({ state, now }, count, lines) {
-  const countedIds = new Set(lines.map(({ itemId }) => itemId));
-  return itemsInScope(count, state.itemsInSection(count.sectionId))
-    .filter(({ id }) => !countedIds.has(id))
-    .map((item) => ["countLine", { ...blankLine(count.id, item), deletedAt: now }]);
+/** The items that a finish is about and that have no line. */
+function uncountedItems(state, count, { part }) {
+  const items = part ? part.map((id) => state.item(id)) : state.itemsInSection(count.sectionId);
+  const countedIds = !part && new Set(state.linesOfCount(count.id).map(({ itemId }) => itemId));
+  const isCounted = (id) => (part ? !!state.countLine(idOfCountLine(count.id, id)) : countedIds.has(id));
+  const here = items.filter((item) => item && isStillInCount(count, item));
+  return itemsInScope(count, here).filter(({ id }) => !isCounted(id));
 }
 
 /** Who holds what of a shift check's section, by item. The record keeps it with each line. */
@@ -50,6 +44,24 @@ function loansByItem(state, count) {
   return byItem;
 }
 
+/** Once its last part is done, a count has only to be marked as finished. */
+const hasLinesLeft = (count) => count.finishing !== "done";
+
+function finishLines(context, count) {
+  const { state, change, now } = context;
+  const lines = linesToClose(state, change).filter(({ isFinished }) => !isFinished);
+  // Finishing with nothing counted is how a count is given up.
+  if (!lines.length && !count.finishing && !change.part) return [];
+  const uncounted = uncountedItems(state, count, change).map((item) => [
+    "countLine",
+    { ...blankLine(count.id, item), isFinished: true, deletedAt: now },
+  ]);
+  const rows = [...lines.flatMap((line) => finishLine(context, count, line)), ...uncounted];
+  const loans = loansByItem(state, count);
+  for (const line of linesAmong(rows)) line.loans = loans.get(line.itemId) ?? null;
+  return rows;
+}
+
 export const finishCount = {
   name: "count.finish",
   route: "POST /counts/:countId/finish",
@@ -59,18 +71,21 @@ export const finishCount = {
   schema: changeSchema({
     countId: idSchema,
     witness: witnessSchema,
-    loansAccounted: v.nullish(v.boolean("Give true or false.")),
+    loansAccounted: flagSchema,
+    ...partFields,
+    isLastPart: flagSchema,
   }),
   right: () => "count",
   subjects: countSubjects,
 
-  reads(state, { countId }) {
-    const count = readCount(state, countId);
+  reads(state, change) {
+    const count = readCount(state, change.countId);
     if (count?.state !== "open") return;
     state.countsKeptIn(count.sectionId);
-    state.itemsInSection(count.sectionId);
+    if (!hasLinesLeft(count)) return;
+    uncountedItems(state, count, change);
     loansByItem(state, count);
-    for (const line of openLines(state, countId)) readDifference(state, line);
+    for (const line of linesToClose(state, change)) readPlan(state, line);
   },
 
   check(context, right) {
@@ -83,27 +98,20 @@ export const finishCount = {
     const { state, actor, change, now } = context;
     const count = found(state.count(change.countId));
     if (count.state !== "open") return [];
-    const ending = { state: "finished", finishedAt: timeOf(context), finishedByName: actor.displayName, itemIds: null };
-    const lines = openLines(state, count.id);
-    // Finishing with nothing counted is how a count is given up.
-    if (!lines.length) return [["count", { ...count, ...ending, deletedAt: now }]];
-
-    const reporting = { ...context, change: { ...change, note: LOST_NOTE } };
-    const uncounted = uncountedLines(context, count, lines);
-    const rows = [...lines.flatMap((line) => finishLine(reporting, count, line)), ...uncounted];
+    const rows = hasLinesLeft(count) ? finishLines(context, count) : [];
+    const totalled = withTotals(count, linesAmong(rows));
+    if (change.part) return [...rows, ["count", { ...totalled, finishing: change.isLastPart ? "done" : "begun" }]];
     const finished = {
-      ...count,
-      ...ending,
+      ...totalled,
+      state: "finished",
+      finishing: null,
+      finishedAt: timeOf(context),
+      finishedByName: actor.displayName,
+      itemIds: null,
       witness: change.witness ?? null,
       loansAccounted: !!change.loansAccounted,
-      counterNames: [...new Set(lines.map(({ userName }) => userName))].sort(),
-      lineCount: lines.length,
-      differenceCount: lines.filter(differs).length,
-      uncountedCount: uncounted.length,
-      unpostedCount: rows.filter(([record, row]) => record === "countLine" && !row.deletedAt).length,
     };
-    const loans = loansByItem(state, count);
-    for (const [record, row] of rows) if (record === "countLine") row.loans = loans.get(row.itemId) ?? null;
+    if (!finished.lineCount) return [["count", { ...finished, deletedAt: now }]];
     return [...rows, ["count", finished], ...summariesPushedOut(context, count)];
   },
 };

@@ -10,6 +10,7 @@ import { parse } from "../parse.js";
 import { RECORDS } from "../records.js";
 import * as declared from "./kinds.js";
 import { checkReplacement, settle } from "./reviews.js";
+import { checkOnShelf, effectOnShelf, readShelf } from "./shelf.js";
 
 export const KINDS = new Map(Object.values(declared).map((kind) => [kind.name, kind]));
 export const CHANGE_KINDS = [...KINDS.keys()];
@@ -33,7 +34,9 @@ export function parseChange(input) {
 /** Asks the state for every row that deciding the change will read. */
 export function readForChange(state, change) {
   state.review(change.replaces);
-  kindOf(change).reads(state, change);
+  const kind = kindOf(change);
+  kind.reads(state, change);
+  readShelf(state, change, kind);
 }
 
 /** What a change is about, with the names that a person needs when the rows are not at hand. */
@@ -50,20 +53,20 @@ export function checkChange(context) {
   const { state, change } = context;
   const kind = kindOf(change);
   if (change.replaces) checkReplacement(context, subjectsOfChange(state, change), kind);
-  kind.check(context, kind.right(change), kindOf);
+  checkOnShelf(context, kind, (onShelf) => kind.check(onShelf, kind.right(change), kindOf));
 }
 
-/** A change's first transaction keeps the change's id. */
+/** A change's first transaction of its own keeps the change's id. */
 export const idOfLine = ({ clientId }, line) => (line ? idFrom(clientId, line) : clientId);
 
 /** The rows that the change writes, as a list of `[record, row]`. Of two versions of a row, the later one stands. */
 export function effectOfChange(context) {
   const { state, change } = context;
-  const effect = kindOf(change).effect(context);
-  let line = 0;
+  const effect = effectOnShelf(context, kindOf(change));
+  let [line, own] = [0, 0];
   for (const [record, row] of effect) {
     if (record !== "transaction") continue;
-    row.id = row.clientId = idOfLine(change, line);
+    row.id = row.clientId = row.explainedBy ? idFrom(change.clientId, "explains", line) : idOfLine(change, own++);
     row.line = line++;
   }
   const replaced = state.review(change.replaces);

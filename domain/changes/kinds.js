@@ -5,6 +5,8 @@
  * - `movesNoStock`, if its author may dismiss its review. `mayLackAnId`, if its own call needs no `clientId`.
  * - `overwritesFields`, if it edits an item or a serial field by field.
  * - `complete(input)`, if given, fills in fields that follow from others before the schema reads them.
+ * - `happenedAt(state, change)`, if given: the time of what the change tells of, where that is not its own.
+ *   `isCount(change)`, if it may be a count, which has a time of its own even when it corrects a refused one.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  * - `right(change)`: what its author must be allowed in the section.
  * - `asSeen(state, change)`, if given: the fields that say what its author saw. A device adds them when it is confirmed.
@@ -27,6 +29,7 @@ export { cancelOrder, createOrder } from "./orders.js";
 export { postCount } from "./postCount.js";
 export { reportIncident } from "./reportIncident.js";
 export { settleIncident } from "./settleIncident.js";
+export { settleSurplus } from "./settleSurplus.js";
 export { startCount } from "./startCount.js";
 export { signHandover } from "./signHandover.js";
 export { transaction } from "./transaction.js";

@@ -1,3 +1,4 @@
+import { newIncident } from "../custody.js";
 import { Refusal } from "../errors.js";
 import { timeOf } from "./shared.js";
 
@@ -28,11 +29,17 @@ export const alreadyClosed = (field) => notSignedOut("That loan has already been
 
 export const moreThanIsOut = (quantity, holder) => notSignedOut(`Only ${quantity} is out to ${holder}.`, "quantity");
 
-/** A loan, an incident or an unrecorded return with less left on it. At zero it is closed. */
+/** A loan or an incident with less left on it. At zero it is closed. */
 export function reduced(context, row, by) {
   const quantity = Math.max(0, row.quantity - by);
   if (quantity) return { ...row, quantity };
   return { ...row, quantity, deletedAt: context.now, ...("closedAt" in row && { closedAt: timeOf(context) }) };
+}
+
+/** A report of lost tools with more on it. A device may have forgotten a closed one, and shows a bare one until it syncs. */
+export function reopened({ state }, item, { incidentId: id, since }, more) {
+  const incident = state.incident(id) ?? newIncident({ id, itemId: item.id, cause: "lost", quantity: 0, since });
+  return { ...incident, quantity: incident.quantity + more, deletedAt: null };
 }
 
 /** Takes a quantity from some rows in their order. Gives those rows as they then are, and what they did not cover. */

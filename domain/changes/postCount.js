@@ -1,14 +1,31 @@
 import * as v from "valibot";
-import { openLines } from "../counts/lines.js";
 import { found, Refusal } from "../errors.js";
 import { listOf } from "../lists.js";
 import { idSchema } from "../text.js";
-import { closeLine, readDifference, resultOf } from "./countDifferences.js";
-import { actionableCount, countSubjects, readCount } from "./counts.js";
-import { changeSchema, noteSchema, requireNote, timeOf } from "./shared.js";
+import { closeLine } from "./countDifferences.js";
+import { planOf, readPlan, RECOUNT } from "./countPlan.js";
+import { actionableCount, countSubjects, linesToClose, partFields, readCount } from "./counts.js";
+import { linesAmong, withTotals } from "./finishLines.js";
+import { changeSchema, flagSchema, noteSchema, requireNote, timeOf } from "./shared.js";
 
 /** More would not fit one entry of a phone's queue. */
 export const MAX_NAMED_DIFFERENCES = 10_000;
+
+const itemIdsSchema = v.nullish(
+  listOf(idSchema, MAX_NAMED_DIFFERENCES, "Give a list of item ids.", "Give at most 10,000 items."),
+);
+
+/** Gives the plan of each line under a posting's choices. */
+export function plannerOf(context, count, { itemIds, extraItemIds, reportsLost }) {
+  const [named, extras] = [itemIds && new Set(itemIds), new Set(extraItemIds)];
+  return function planOfLine(line) {
+    const choices = { sectionId: count.sectionId, losesTools: reportsLost, isExtra: extras.has(line.itemId) };
+    const plan = planOf(context, line, choices);
+    // A difference that the lead left out, or was not shown, asks for a recount.
+    const isLeftOut = named && !named.has(line.itemId) && !["matched", "superseded"].includes(plan.result);
+    return isLeftOut ? RECOUNT : plan;
+  };
+}
 
 export const postCount = {
   name: "count.post",
@@ -18,17 +35,18 @@ export const postCount = {
   schema: changeSchema({
     countId: idSchema,
     note: noteSchema,
-    itemIds: v.nullish(
-      listOf(idSchema, MAX_NAMED_DIFFERENCES, "Give a list of item ids.", "Give at most 10,000 items."),
-    ),
+    itemIds: itemIdsSchema,
+    extraItemIds: itemIdsSchema,
+    reportsLost: flagSchema,
+    ...partFields,
   }),
   checkFields: ({ note }) => requireNote(note),
   right: () => "adjust",
   subjects: countSubjects,
 
-  reads(state, { countId }) {
-    if (readCount(state, countId)?.state !== "finished") return;
-    for (const line of openLines(state, countId)) readDifference(state, line);
+  reads(state, change) {
+    if (readCount(state, change.countId)?.state !== "finished") return;
+    for (const line of linesToClose(state, change)) readPlan(state, line);
   },
 
   check(context, right) {
@@ -43,20 +61,15 @@ export const postCount = {
     const { state, actor, change } = context;
     const count = found(state.count(change.countId));
     if (count.state !== "finished") return [];
-    const shown = change.itemIds && new Set(change.itemIds);
-
-    function postLine(line) {
-      const result = resultOf(context, count, line);
-      // A difference that the lead was not shown asks for a recount.
-      const isUnseen = shown && !shown.has(line.itemId) && ["adjusted", "lost"].includes(result);
-      // The finished count keeps its figures, whatever has arrived since.
-      return closeLine(context, line, isUnseen ? "recount" : result, state.countLine(line.id));
-    }
-
-    const posting = { postedAt: timeOf(context), postedByName: actor.displayName, note: change.note };
-    return [
-      ...openLines(state, count.id).flatMap(postLine),
-      ["count", { ...count, ...posting, state: "posted", unpostedCount: 0 }],
-    ];
+    const planOfLine = plannerOf(context, count, change);
+    const lines = linesToClose(state, change);
+    const rows = lines.flatMap((line) => closeLine(context, count, line, planOfLine(line)));
+    const totalled = withTotals(
+      count,
+      linesAmong(rows),
+      lines.map(({ id }) => state.countLine(id)),
+    );
+    const posting = { state: "posted", postedAt: timeOf(context), postedByName: actor.displayName, note: change.note };
+    return [...rows, ["count", change.part ? totalled : { ...totalled, ...posting, unpostedCount: 0 }]];
   },
 };

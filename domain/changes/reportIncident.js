@@ -35,6 +35,23 @@ function checkShelf(state, item, { serialId, quantity }) {
   if (serial.status !== "on_hand") throw unavailable(serial);
 }
 
+/** The rows of the report that a context's change makes. `fields` go to its line of the ledger. */
+export function report(context, fields) {
+  const { state, actor, change } = context;
+  const { clientId: id, cause, note } = change;
+  const { loan, itemId, serialId, quantity } = targetOf(state, change);
+  const item = found(state.item(itemId));
+  const line = { type: cause, toFrom: loan?.holder ?? "", jobRef: loan?.jobRef ?? null, ...fields };
+  if (serialId) return moveSerial(context, item, found(state.serial(serialId)), STATUS_OF_CAUSE[cause], line);
+  const since = timeOf(context);
+  const source = change.loanId ? { delta: 0, outDelta: -quantity } : { delta: -quantity };
+  return [
+    ...(loan ? [["loan", reduced(context, loan, quantity)]] : []),
+    ["incident", newIncident({ id, itemId, loan, cause, quantity, note, since, userName: actor.displayName })],
+    ...post(context, item, { ...line, ...linkTo(loan), ...source, quantity, missingDelta: quantity }),
+  ];
+}
+
 export const reportIncident = {
   name: "incident.report",
   route: "POST /incidents",
@@ -73,19 +90,5 @@ export const reportIncident = {
     if (quantity > loan.quantity) throw moreThanIsOut(loan.quantity, loan.holder);
   },
 
-  effect(context) {
-    const { state, actor, change } = context;
-    const { clientId: id, cause, note } = change;
-    const { loan, itemId, serialId, quantity } = targetOf(state, change);
-    const item = found(state.item(itemId));
-    const line = { type: cause, toFrom: loan?.holder ?? "", jobRef: loan?.jobRef ?? null };
-    if (serialId) return moveSerial(context, item, found(state.serial(serialId)), STATUS_OF_CAUSE[cause], line);
-    const since = timeOf(context);
-    const source = change.loanId ? { delta: 0, outDelta: -quantity } : { delta: -quantity };
-    return [
-      ...(loan ? [["loan", reduced(context, loan, quantity)]] : []),
-      ["incident", newIncident({ id, itemId, loan, cause, quantity, note, since, userName: actor.displayName })],
-      ...post(context, item, { ...line, ...linkTo(loan), ...source, quantity, missingDelta: quantity }),
-    ];
-  },
+  effect: (context) => report(context),
 };

@@ -1,5 +1,6 @@
 import { custodyOf, newIncident } from "../custody.js";
 import { invalidField, Refusal } from "../errors.js";
+import { idFrom } from "../ids.js";
 import { linkTo, reduced } from "./loans.js";
 import { post } from "./post.js";
 import { timeOf } from "./shared.js";
@@ -47,6 +48,13 @@ export function readSerial(state, serialId) {
   return serial;
 }
 
+/** See `missedSerials.js`. */
+function missedAtAfter(context, { missedAt = null }, status, { type, basis, explainedBy }) {
+  if (basis === "count" && status === "lost") return timeOf(context);
+  const stands = explainedBy || type === "write_off" || (timeOf(context) < missedAt && missedAt <= context.now);
+  return stands ? missedAt : null;
+}
+
 /**
  * The one place where a serial's status changes. It closes the loan or the incident that the serial was on, opens the
  * one that it is now on, and posts the `line`. An issue gives its new `loan`.
@@ -55,7 +63,9 @@ export function moveSerial(context, item, before, status, { loan, ...line }) {
   const { state, actor, change, now } = context;
   const [oldLoan, oldIncident] = [state.loan(before.issueId), state.incident(before.incidentId)];
   const cause = CAUSE_OF_STATUS[status];
-  const serial = { ...before, status, ...custodyOf(loan), incidentId: cause ? change.clientId : null, updatedAt: now };
+  const incidentId = cause ? (line.explainedBy ? idFrom(change.clientId, before.id) : change.clientId) : null;
+  const missedAt = missedAtAfter(context, before, status, line);
+  const serial = { ...before, status, ...custodyOf(loan), incidentId, missedAt, updatedAt: now };
   const effect = [["serial", serial]];
   if (oldLoan) effect.push(["loan", reduced(context, oldLoan, 1)]);
   if (oldIncident) effect.push(["incident", reduced(context, oldIncident, 1)]);

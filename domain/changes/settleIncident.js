@@ -1,7 +1,10 @@
 import * as v from "valibot";
+import { newLoan } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { idSchema } from "../text.js";
-import { reduced, requireStanding, standingId } from "./loans.js";
+import { withWriteOff } from "./alreadyCounted.js";
+import { linkTo, reduced, requireStanding, standingId } from "./loans.js";
+import { enroll, personWithId } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
 import { moveSerial, readSerial } from "./serials.js";
 import {
@@ -13,20 +16,41 @@ import {
   requireNote,
   toolCountSchema,
 } from "./shared.js";
+import { aboutReport } from "./turnedUp.js";
 
 const incidentOf = (state, { incidentId }) => state.incident(standingId(state, incidentId));
 
+/** Whoever may turn in may say these. The others are a lead's, and need a note. */
+const isPlain = ({ result }) => result === "found" || result === "undone";
+
 /** The rows that put what was lost or broken back on the shelf, or take it off the number owned. */
-export function settle(context, item, incident, { result, quantity }) {
-  const isRestocked = result === "restocked";
-  const { loanId, personId, holder, jobRef, serialId } = incident;
-  const line = { type: isRestocked ? "restock" : "write_off", loanId, personId, toFrom: holder ?? "", jobRef };
-  const serial = serialId && found(context.state.serial(serialId));
-  if (serial) return moveSerial(context, item, serial, isRestocked ? "on_hand" : "turned_in", line);
+export function settle(context, item, incident, { result, quantity }, fields) {
+  const isBack = result !== "written_off";
+  const line = { type: isBack ? "restock" : "write_off", ...aboutReport(incident), ...fields };
+  const serial = incident.serialId && found(context.state.serial(incident.serialId));
+  if (serial) return moveSerial(context, item, serial, isBack ? "on_hand" : "turned_in", line);
   const settled = quantity ?? incident.quantity;
+  const closed = ["incident", reduced(context, incident, settled)];
+  const moved = { ...line, quantity: settled, delta: isBack ? settled : 0, missingDelta: -settled };
+  return [closed, ...post(context, isBack ? item : withWriteOff(item, incident.id, settled), moved)];
+}
+
+/** The rows that say that a report was a mistake. What was on loan is out again, as it was first lent. */
+function undo(context, item, incident) {
+  const { state, change } = context;
+  const { id: undoes, itemId, serialId, loanId, jobRef, quantity } = incident;
+  const person = personWithId(state, incident.personId);
+  if (!loanId || !person) return settle(context, item, incident, { result: "restocked" }, { undoes });
+  const { since = incident.since, dueAt } = state.loan(loanId) ?? {};
+  const loan = newLoan({ id: change.clientId, itemId, serialId, person, jobRef, quantity, since, dueAt });
+  const line = { type: "restock", ...aboutReport(incident), ...linkTo(loan), undoes };
+  const { rows } = enroll(state, { personId: person.id });
+  if (serialId) return [...rows, ...moveSerial(context, item, state.serial(serialId), "issued", { ...line, loan })];
   return [
-    ["incident", reduced(context, incident, settled)],
-    ...post(context, item, { ...line, quantity: settled, delta: isRestocked ? settled : 0, missingDelta: -settled }),
+    ...rows,
+    ["incident", reduced(context, incident, quantity)],
+    ["loan", loan],
+    ...post(context, item, { ...line, quantity, delta: 0, outDelta: quantity, missingDelta: -quantity }),
   ];
 }
 
@@ -37,18 +61,33 @@ export const settleIncident = {
   answer: ({ incidentId }) => ["incident", incidentId],
   schema: changeSchema({
     incidentId: idSchema,
-    result: v.picklist(["restocked", "written_off"], "Choose restocked or written_off."),
+    // Names the item in a review, should the report never have reached the server.
+    itemId: v.nullish(idSchema),
+    result: v.picklist(
+      ["restocked", "written_off", "found", "undone"],
+      "Choose restocked, written_off, found or undone.",
+    ),
     quantity: v.nullish(toolCountSchema),
     note: noteSchema,
   }),
-  checkFields: ({ note }) => requireNote(note),
-  right: () => "adjust",
-  subjects: (state, change) => itemOrSerial(state, incidentOf(state, change) ?? {}),
+  checkFields: (change) => isPlain(change) || requireNote(change.note),
+  right: (change) => (isPlain(change) ? "turnIn" : "adjust"),
+  subjects: (state, change) => itemOrSerial(state, incidentOf(state, change) ?? change),
+
+  /** Nothing is settled before it is reported, whatever a clock says. */
+  happenedAt(state, change) {
+    const since = incidentOf(state, change)?.since;
+    return change.result === "undone" || change.occurredAt < since ? since : undefined;
+  },
 
   reads(state, change) {
     const incident = incidentOf(state, change);
-    readItem(state, incident?.itemId);
+    readItem(state, incident?.itemId ?? change.itemId);
     readSerial(state, incident?.serialId);
+    if (change.result !== "undone") return;
+    state.loan(incident?.loanId);
+    state.transaction(incident?.id);
+    personWithId(state, incident?.personId);
   },
 
   check(context, right) {
@@ -59,11 +98,20 @@ export const settleIncident = {
     if (incident.deletedAt) throw new Refusal("incident_settled");
     if (change.quantity > incident.quantity)
       throw invalidField("quantity", `Only ${incident.quantity} is still lost or broken.`);
-    if (change.result === "restocked") requireRoomFor(item, change.quantity ?? incident.quantity);
+    if (change.result === "found" && incident.cause !== "lost") {
+      throw invalidField("result", "Only a lead can restock what was broken.");
+    }
+    if (change.result === "undone" && state.transaction(incident.id)?.type !== incident.cause) {
+      throw invalidField("result", "Only a report that someone made by itself can be undone.");
+    }
+    if (change.result !== "written_off") requireRoomFor(item, change.quantity ?? incident.quantity);
   },
 
   effect(context) {
-    const incident = found(incidentOf(context.state, context.change));
-    return settle(context, found(context.state.item(incident.itemId)), incident, context.change);
+    const { state, change } = context;
+    const incident = found(incidentOf(state, change));
+    const item = found(state.item(incident.itemId));
+    if (change.result === "undone") return undo(context, item, incident);
+    return settle(context, item, incident, change, change.result === "found" && { note: change.note ?? "Found" });
   },
 };

@@ -10,6 +10,7 @@ export const changeSchema = (fields) =>
     kind: v.string(),
     clientId: idSchema,
     occurredAt: v.nullish(timeSchema),
+    occurredBy: v.nullish(timeSchema),
     replaces: v.nullish(idSchema),
     handoverId: v.nullish(idSchema),
     ...fields,
@@ -24,6 +25,8 @@ export const given = (fields, change) =>
 
 /** A new row that is given no id takes its change's. */
 export const idOfNewRow = (change) => change.id ?? change.clientId;
+
+export const flagSchema = v.nullish(v.boolean("Give true or false."));
 
 export const noteSchema = optionalText(500);
 

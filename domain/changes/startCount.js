@@ -7,7 +7,14 @@ import { sectionSubject } from "./counts.js";
 import { changeSchema, idOfNewRow, requireSection, timeOf } from "./shared.js";
 
 const UNFINISHED = {
-  ...{ finishedAt: null, finishedByName: null, witness: null, counterNames: [], loansAccounted: false },
+  ...{
+    finishing: null,
+    finishedAt: null,
+    finishedByName: null,
+    witness: null,
+    counterNames: [],
+    loansAccounted: false,
+  },
   ...{ lineCount: 0, differenceCount: 0, uncountedCount: 0, unpostedCount: 0 },
   ...{ postedAt: null, postedByName: null, note: null, deletedAt: null },
 };

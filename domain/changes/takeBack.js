@@ -1,9 +1,12 @@
 import { oldestFirst, totalOf } from "../custody.js";
+import { found, invalidField, Refusal } from "../errors.js";
+import { draftOf } from "./draft.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, notSignedOut, standingId, takeFrom } from "./loans.js";
 import { enroll, findPerson } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
 import { moveSerial, readSerial, serialOfItem, unavailable } from "./serials.js";
 import { timeOf } from "./shared.js";
+import { explainReturns, readExplanations, toExplain } from "./turnedUp.js";
 
 /** The holder's open loans of the item, the named job's first. The others are read only if those fall short. */
 function loansOfHolder(state, holder, { itemId, jobRef, quantity, unrecorded }) {
@@ -39,21 +42,81 @@ function loansSettled(context) {
 
 function checkSerial({ state, change }, item, loans) {
   const serial = serialOfItem(state, item, change.serialId);
-  const mayAwaitItsIssue = change.unrecorded && ["on_hand", "issued"].includes(serial.status);
+  if (change.returnId) throw invalidField("returnId", "A serial's loan is closed by turning in that serial.");
+  const mayComeBack = change.unrecorded && ["on_hand", "issued", "lost"].includes(serial.status);
   // Nothing can be said of a serial's condition while the record has it elsewhere.
-  if (!loans.length && (!mayAwaitItsIssue || change.serialStatus === "unserviceable")) throw unavailable(serial);
+  if (!loans.length && (!mayComeBack || change.serialStatus === "unserviceable")) throw unavailable(serial);
 }
 
-function checkTool({ change }, item, loans) {
+function checkPairing({ state, change }) {
+  const back = state.unrecordedReturn(change.returnId);
+  if (change.unrecorded) throw invalidField("returnId", "Give returnId or unrecorded, not both.");
+  if (back?.itemId === change.itemId && toExplain(back) >= change.quantity) return;
+  throw new Refusal("out_of_date", { message: "That unrecorded return has been explained in the meantime." });
+}
+
+function checkTool(context, item, loans) {
+  const { change } = context;
   requireRoomFor(item, change.quantity);
+  if (change.returnId) checkPairing(context);
   if (change.unrecorded || totalOf(loans) >= change.quantity) return;
   if (loans.length) throw moreThanIsOut(totalOf(loans), loans[0].holder);
   throw change.undoes ? alreadyClosed("undoes") : notSignedOut(`None of these is out to ${change.toFrom}.`, "toFrom");
 }
 
+/** A phone that saw no loan may have missed several. Any that began before this time is over, whenever it arrives. */
+function withReturn(context, serial) {
+  const time = timeOf(context);
+  const isLatest = context.change.unrecorded && !(serial.returnedAt > time && serial.returnedAt <= context.now);
+  return isLatest ? { ...serial, returnedAt: time } : serial;
+}
+
+/** The tool is on hand already, so the loan closes and nothing is added. */
+function pair(context, closed, line) {
+  const { itemId, returnId } = context.change;
+  const draft = draftOf(context, closed);
+  const back = found(draft.state.unrecordedReturn(returnId));
+  explainReturns(draft, [back], line.quantity);
+  draft.add(post(draft, draft.state.item(itemId), { ...line, delta: 0, occurredAt: back.since }));
+  return draft.rows;
+}
+
+/** What comes back with no loan to close is kept as an unrecorded return, for a late issue or a lead to explain. */
+function keepUnrecorded(context, item, quantity, line) {
+  const { state, change } = context;
+  const { person, rows } = enroll(state, change);
+  const { serial } = line;
+  const back = {
+    id: change.clientId,
+    itemId: item.id,
+    serialId: serial?.id ?? null,
+    personId: person.id,
+    quantity,
+    extra: 0,
+    finds: [],
+    since: timeOf(context),
+    deletedAt: null,
+  };
+  const incident = state.incident(serial?.incidentId);
+  if (serial?.status === "lost" && !(incident?.since > back.since)) {
+    return [
+      ...rows,
+      ["unrecordedReturn", { ...back, quantity: 0, finds: [{ incidentId: serial.incidentId, quantity }] }],
+      ...moveSerial(context, item, serial, "on_hand", { type: "turn_in", personId: person.id }),
+    ];
+  }
+  const grown = { ...item, quantityUnrecorded: item.quantityUnrecorded + quantity };
+  if (serial) rows.push(["serial", serial]);
+  return [...rows, ["unrecordedReturn", back], ...post(context, grown, { ...line, personId: person.id })];
+}
+
 /** The turn-in of a tool or a serial. Whoever carries it back has no effect on a loan that is named. */
 export const takeBack = {
-  reads: (state, change) => [loansFor(state, change), change.unrecorded && findPerson(state, change)],
+  reads(state, change) {
+    loansFor(state, change);
+    if (change.unrecorded) findPerson(state, change);
+    if (state.unrecordedReturn(change.returnId)) readExplanations(state, change.itemId);
+  },
 
   check: (context, item) => (context.change.serialId ? checkSerial : checkTool)(context, item, loansSettled(context)),
 
@@ -61,7 +124,7 @@ export const takeBack = {
     const { state, change } = context;
     const quantity = change.quantity ?? 1;
     const loans = loansSettled(context);
-    const serial = state.serial(change.serialId);
+    const serial = change.serialId && withReturn(context, found(state.serial(change.serialId)));
     const line = { type: "turn_in", undoes: change.isUndo ? (standingId(state, change.undoes) ?? null) : null };
     if (serial && loans.length) return moveSerial(context, item, serial, change.serialStatus ?? "on_hand", line);
 
@@ -69,17 +132,7 @@ export const takeBack = {
     const unrecorded = change.unrecorded ? rest : 0;
     const delta = serial ? 0 : quantity;
     Object.assign(line, { serial, quantity, delta, outDelta: unrecorded - quantity }, linkTo(loans[0]));
-    if (!unrecorded) return [...effect, ...post(context, item, line)];
-
-    const { person, rows } = enroll(state, change);
-    const ids = { id: change.clientId, itemId: item.id, serialId: serial?.id ?? null, personId: person.id };
-    const awaiting = { ...ids, quantity: unrecorded, since: timeOf(context), deletedAt: null };
-    const grown = { ...item, quantityUnrecorded: item.quantityUnrecorded + unrecorded };
-    return [
-      ...rows,
-      ...effect,
-      ["unrecordedReturn", awaiting],
-      ...post(context, grown, { ...line, personId: person.id }),
-    ];
+    if (change.returnId) return pair(context, effect, line);
+    return [...effect, ...(unrecorded ? keepUnrecorded(context, item, unrecorded, line) : post(context, item, line))];
   },
 };

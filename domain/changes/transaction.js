@@ -9,10 +9,12 @@ import { lend } from "./lend.js";
 import { loanNamed, requireStanding } from "./loans.js";
 import { moveStock } from "./moveStock.js";
 import { receiptAsSeen } from "./orders.js";
+import { returnParts } from "./returnParts.js";
 import { requireQuantityOrSerial } from "./serials.js";
 import {
   actionableItem,
   changeSchema,
+  flagSchema,
   itemOrSerial,
   noteSchema,
   readItem,
@@ -20,13 +22,12 @@ import {
   requireWhole,
 } from "./shared.js";
 import { takeBack } from "./takeBack.js";
+import { timeOfUndone } from "./undo.js";
 
 /** The right that each type of transaction needs. */
 export const RIGHT_FOR_TYPE = { issue: "issue", turn_in: "turnIn", adjust: "adjust", receive: "receive" };
 /** Every type in the ledger. The last four are posted by reporting and settling what is lost or broken. */
 export const TRANSACTION_TYPES = [...Object.keys(RIGHT_FOR_TYPE), "lost", "broken", "restock", "write_off"];
-
-const flag = v.nullish(v.boolean("Give true or false."));
 
 const schema = changeSchema({
   itemId: idSchema,
@@ -45,8 +46,12 @@ const schema = changeSchema({
   expectedReceived: v.nullish(quantitySchema),
   pastDueOn: v.nullish(daySchema),
   undoes: v.nullish(idSchema),
-  isUndo: flag,
-  unrecorded: flag,
+  isUndo: flagSchema,
+  unrecorded: flagSchema,
+  returnId: v.nullish(idSchema),
+  issueId: v.nullish(idSchema),
+  extra: flagSchema,
+  reportsLost: flagSchema,
 });
 
 export const changesHands = ({ type }) => type === "issue" || type === "turn_in";
@@ -61,7 +66,13 @@ export function requireDetails(change, item) {
   if (details.toFrom || details.jobRef) throw invalidFields(details);
 }
 
-const TYPE_FOR_FIELD = { counted: "adjust", orderId: "receive", pastDueOn: "issue" };
+const TYPE_FOR_FIELD = {
+  counted: "adjust",
+  orderId: "receive",
+  pastDueOn: "issue",
+  returnId: "turn_in",
+  issueId: "turn_in",
+};
 
 function checkCount(change) {
   const other = ["quantity", "expected", "serialId", "undoes"].find((field) => change[field] != null);
@@ -84,10 +95,12 @@ function checkFields(change) {
   requireDetails(change);
 }
 
+const isCount = ({ type, undoes }) => type === "adjust" && !undoes;
+
 /** Which rules apply. A turn-in that names a loan follows the loan's, though the item has since stopped being a tool. */
 function rulesFor(state, change, item) {
-  if (change.type === "turn_in" && (isLent(item) || loanNamed(state, change.undoes))) return takeBack;
-  if (change.counted != null) return countItem;
+  if (change.type === "turn_in") return isLent(item) || loanNamed(state, change.undoes) ? takeBack : returnParts;
+  if (isCount(change)) return countItem;
   return change.type === "issue" && isLent(item) ? lend : moveStock;
 }
 
@@ -129,5 +142,11 @@ export const transaction = {
   right: ({ type }) => RIGHT_FOR_TYPE[type],
   asSeen: receiptAsSeen,
   subjects: itemOrSerial,
-  ...{ schema, checkFields, reads, check, effect },
+  happenedAt: timeOfUndone,
+  isCount,
+  schema,
+  checkFields,
+  reads,
+  check,
+  effect,
 };

@@ -1,13 +1,20 @@
+import { CAUSES } from "../custody.js";
 import { invalidField, Refusal } from "../errors.js";
+import { isLent } from "../items.js";
 import { addQuantities } from "../quantity.js";
 import { standingId } from "./loans.js";
 
 const OPPOSITE = { issue: "turn_in", turn_in: "issue", receive: "adjust" };
 
-/** The fields of the transaction that undoes one, or null if none can. A serial's receipt is undone in its editor. */
+/** A turn-in that only said whose an unrecorded return was has put nothing on the shelf to take off again. */
+const isPairing = ({ type, serialId, delta }) => type === "turn_in" && !serialId && delta === 0;
+
+/** The fields of the change that undoes a transaction, or null if none can. A serial's receipt is undone in its editor. */
 export function oppositeOf(transaction, { holder, note }) {
   const { id, type, itemId, serialId, serialStatus, quantity, toFrom, personId, jobRef } = transaction;
-  if (!OPPOSITE[type] || transaction.transferId || transaction.undoes || transaction.line) return null;
+  if (transaction.transferId || transaction.undoes || transaction.basis || transaction.explainedBy) return null;
+  if (CAUSES.includes(type)) return { kind: "incident.settle", incidentId: id, itemId, result: "undone" };
+  if (!OPPOSITE[type] || isPairing(transaction)) return null;
   if (serialId && serialStatus !== { issue: "issued", turn_in: "on_hand" }[type]) return null;
   const common = { kind: "transaction", type: OPPOSITE[type], itemId, jobRef, note, undoes: id, isUndo: true };
   if (type === "receive") return { ...common, quantity: -quantity };
@@ -17,18 +24,28 @@ export function oppositeOf(transaction, { holder, note }) {
 /** Reads the transaction that a change undoes, and those that have undone it so far. */
 export function readUndone(state, { undoes }) {
   const id = standingId(state, undoes);
+  state.unrecordedReturn(id);
   return { id, original: state.transaction(id), undoing: state.transactionsUndoing(id) };
 }
 
+/** An Undo says that something never happened, so it has that thing's time. A tool's turn-in names its loan either way. */
+export function timeOfUndone(state, { type, itemId, undoes, isUndo }) {
+  const item = undoes && state.item(itemId);
+  if (!item || (type === "turn_in" && isLent(item) && !isUndo)) return undefined;
+  const id = standingId(state, undoes);
+  // A device keeps open loans and returns for longer than it keeps the ledger.
+  return state.transaction(id)?.occurredAt ?? (isLent(item) && (state.loan(id) ?? state.unrecordedReturn(id))?.since);
+}
+
 /** A transaction is undone once, though a consumable may come back in parts. */
-export function checkUndo({ state, change, resent }) {
-  const { original, undoing } = readUndone(state, change);
-  // The issue may be too old for a phone to hold. After a restore, it may have yet to come back.
-  if (!original && change.type === "turn_in" && !resent) return;
+export function checkUndo({ state, change }) {
+  const { id, original, undoing } = readUndone(state, change);
+  // It may be too old for a phone to hold.
+  if (!original && (change.type === "turn_in" || (change.type === "issue" && state.unrecordedReturn(id)))) return;
   if (!original) throw new Refusal("not_found", { message: "The transaction to undo was not found." });
   const isOpposite =
     OPPOSITE[original.type] === change.type && (change.quantity ?? 1) > 0 === (change.type !== "adjust");
-  if (!isOpposite || original.transferId || original.itemId !== change.itemId) {
+  if (!isOpposite || original.transferId || isPairing(original) || original.itemId !== change.itemId) {
     throw invalidField("undoes", "This is not the opposite of that transaction.");
   }
   const undone = [...undoing, change].reduce((sum, { quantity }) => addQuantities(sum, Math.abs(quantity ?? 1)), 0);

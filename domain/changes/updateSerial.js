@@ -14,6 +14,9 @@ import {
   requireNote,
 } from "./shared.js";
 
+/** A serial that had left the unit comes back only on a lead's word. */
+const lineFrom = ({ status }) => ({ type: "adjust", basis: status === "turned_in" ? "extra" : null });
+
 export const updateSerial = {
   name: "serial.update",
   route: "PATCH /serials/:serialId",
@@ -57,6 +60,6 @@ export const updateSerial = {
     const serial = { ...before, ...edits, updatedAt: now };
     const history = recordEdit(context, { itemId: serial.itemId, serial, before, edits });
     if (status === before.status) return [["serial", serial], ...history];
-    return [...moveSerial(context, found(state.item(serial.itemId)), serial, status, { type: "adjust" }), ...history];
+    return [...moveSerial(context, found(state.item(serial.itemId)), serial, status, lineFrom(before)), ...history];
   },
 };

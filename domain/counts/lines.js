@@ -1,44 +1,27 @@
 /**
- * A line holds what was `counted` against what the ledger `expected` at that moment. A serialized item's line also has
- * `serials`, each `{id, serialNumber, expected, seen}`, where `expected` is 1 for a serial that was on hand.
+ * A line holds what was `counted` against what the ledger `expected` at that moment. That is `countedAt`, or as late as
+ * `countedBy` if a changed clock leaves it open. A serialized item's line also has [`serials`](./ticks.js).
  */
 import { idFrom } from "../ids.js";
 import { binKeyOf, sortedByKey, sortKey } from "../order.js";
 import { addQuantities } from "../quantity.js";
-import { balanceAt, movementsAfter, sumOfDeltas } from "./balance.js";
+import { balanceAt, sumOfDeltas } from "./balance.js";
+import { joinSerials, missingSerials, moveSerials, serialsAt, unexpectedSerials } from "./ticks.js";
 
 /** Another count of the very same moment has found what this one did, and must not be posted twice. */
-const POSTED_BY_COUNTS = ["adjust", "lost"];
+const isOfCount = ({ type, basis, explainedBy }) => type === "adjust" || type === "lost" || !!basis || !!explainedBy;
 
 /** An item has one line in a count, however often it is counted. */
 export const idOfCountLine = (countId, itemId) => idFrom(countId, itemId);
 
-export const missingSerials = ({ serials }) => serials?.filter(({ expected, seen }) => expected > 0 && !seen) ?? [];
-export const unexpectedSerials = ({ serials }) => serials?.filter(({ expected, seen }) => expected <= 0 && seen) ?? [];
-
 /** One serial in another's place differs too. */
-export const differs = (line) => !!line.difference || missingSerials(line).length > 0;
+export const differs = (line) => !!line.difference || missingSerials(line).length + unexpectedSerials(line).length > 0;
 
 const against = (line, expected) => ({ ...line, expected, difference: addQuantities(line.counted, -expected) });
 
-/** Adds some movements to what was expected of each serial or, with a `sign` of -1, takes them back. */
-function moveSerials(serials, movements, sign) {
-  const byId = new Map(serials.map((serial) => [serial.id, serial]));
-  for (const { serialId: id, serialNumber, delta } of movements.filter(({ serialId }) => serialId)) {
-    const serial = byId.get(id) ?? { id, serialNumber, expected: 0, seen: false };
-    byId.set(id, { ...serial, expected: serial.expected + sign * delta });
-  }
-  return [...byId.values()];
-}
-
-function serialsAt(context, item, at, seenIds) {
-  const seen = new Set(seenIds);
-  const now = context.state
-    .serialsOf(item.id)
-    .map(({ id, serialNumber, status }) => ({ id, serialNumber, expected: Number(status === "on_hand") }));
-  return moveSerials(now, movementsAfter(context, item.id, at), -1)
-    .map((serial) => ({ ...serial, seen: seen.has(serial.id) }))
-    .filter((serial) => serial.seen || serial.expected > 0);
+function ofSerials(line, serials) {
+  const expected = serials.reduce((sum, serial) => sum + serial.expected, 0);
+  return against({ ...line, serials, counted: serials.filter(({ seen }) => seen).length }, expected);
 }
 
 /** A line that nobody has counted. It keeps the item's names, as the ledger does. */
@@ -46,14 +29,38 @@ export const blankLine = (countId, item) => ({
   id: idOfCountLine(countId, item.id),
   countId,
   itemId: item.id,
-  ...{ nomenclature: item.nomenclature, niin: item.niin, location: item.location, unitOfIssue: item.unitOfIssue },
-  ...{ counted: null, expected: item.quantity, difference: null, serials: null, countedAt: null, userName: null },
-  ...{ loans: null, result: null, posted: null, deletedAt: null },
+  nomenclature: item.nomenclature,
+  shopName: item.shopName ?? null,
+  partNumber: item.partNumber ?? null,
+  niin: item.niin,
+  location: item.location,
+  unitOfIssue: item.unitOfIssue,
+  counted: null,
+  expected: item.quantity,
+  difference: null,
+  serials: null,
+  countedAt: null,
+  countedBy: null,
+  firstTickAt: null,
+  userName: null,
+  loans: null,
+  isFinished: false,
+  isAddition: false,
+  result: null,
+  posted: null,
+  deletedAt: null,
 });
 
-export function newLine(context, countId, item, { counted, serialIds }, at) {
-  const serials = serialIds ? serialsAt(context, item, at, serialIds) : null;
-  const line = { ...blankLine(countId, item), counted, serials, countedAt: at, userName: context.actor.displayName };
+export function newLine(context, countId, item, entry, at) {
+  const { actor, change, now } = context;
+  const line = {
+    ...blankLine(countId, item),
+    counted: entry.counted,
+    countedAt: at,
+    countedBy: change.occurredBy > at ? [change.occurredBy, now].sort()[0] : null,
+    userName: actor.displayName,
+  };
+  if (entry.serialIds) return ofSerials(line, serialsAt(context, item, at, entry));
   return against(line, balanceAt(context, item, at));
 }
 
@@ -62,13 +69,40 @@ export function newLine(context, countId, item, { counted, serialIds }, at) {
  * much of the ledger it has seen, so the result has none until it is saved.
  */
 export function withLateMovements(state, line) {
-  const { itemId, countedAt, version } = line;
+  const { itemId, countedAt, version, serials } = line;
   const hasMoved = state.item(itemId)?.version > version;
-  const late = state
-    .movementsPostedSince(hasMoved && { itemId, version, occurredAt: countedAt })
-    .filter(({ occurredAt, type }) => occurredAt < countedAt || POSTED_BY_COUNTS.includes(type));
-  const serials = line.serials && moveSerials(line.serials, late, 1);
-  return against({ ...line, serials, version: undefined }, addQuantities(line.expected, sumOfDeltas(late)));
+  const timeOfSerial = hasMoved && new Map(serials?.map(({ id, at }) => [id, at]));
+  const late = state.movementsPostedSince(hasMoved && { itemId, version, occurredAt: countedAt }).filter((movement) => {
+    const at = timeOfSerial.get(movement.serialId) ?? countedAt;
+    return movement.occurredAt < at || (movement.occurredAt === at && isOfCount(movement));
+  });
+  const unsaved = { ...line, version: undefined };
+  if (serials) return ofSerials(unsaved, moveSerials(serials, late, 1));
+  return against(unsaved, addQuantities(line.expected, sumOfDeltas(late)));
+}
+
+/**
+ * An item's line once another has come, or null if that changes nothing. Ticks add up. Of two numbers the later stands,
+ * whichever arrives first.
+ */
+export function joinLines({ state, now }, stored, added) {
+  if (!stored?.countedAt || stored.countedAt > now) return added;
+  const [older, newer] = stored.countedAt > added.countedAt ? [added, stored] : [stored, added];
+  const countedBy =
+    [stored.countedBy, added.countedBy]
+      .filter((time) => time > newer.countedAt)
+      .sort()
+      .at(-1) ?? null;
+  if (stored.serials && added.serials) {
+    const serials = joinSerials(withLateMovements(state, stored), added);
+    const { countedAt, userName } = newer;
+    // A tick that is not sure of its time leaves the whole line in doubt.
+    const firstTickAt = [stored.firstTickAt ?? stored.countedAt, added.countedAt].sort()[0];
+    const line = { ...added, countedAt, firstTickAt, userName, countedBy: countedBy ?? older.countedBy ?? null };
+    return ofSerials(line, serials);
+  }
+  if (newer === added) return { ...added, countedBy };
+  return countedBy === (stored.countedBy ?? null) ? null : { ...withLateMovements(state, stored), countedBy };
 }
 
 /** Whether the item has been counted since, which leaves this line nothing to say. */

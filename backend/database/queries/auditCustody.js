@@ -42,8 +42,38 @@ export const toolsFromNowhere = itemsAgainst("0", [
     "transactions",
     "outDelta is not null and type in ('issue', 'turn_in', 'lost', 'broken', 'restock')",
   ),
-  amounts("-quantity", "unrecordedReturns", "serialId is null"),
+  amounts("-quantity - extra", "unrecordedReturns", "serialId is null"),
 ]);
+
+const RISE = "t.delta + t.outDelta + t.missingDelta";
+
+/** What was out, lost or broken at the time of the line `t`, as the ledger then stood. */
+const AWAY_THEN = `i.quantityOut + i.quantityMissing - (
+  select coalesce(sum(e.outDelta + e.missingDelta), 0) from transactions e
+  where e.orgId = t.orgId and e.itemId = t.itemId and (e.occurredAt > t.occurredAt or e.version > t.version))`;
+
+/**
+ * The tools that an adjustment added with no lead's word: not as an `extra`, nor as a count's surplus when none was
+ * away. A line that a late entry explains may only give back what was taken off. Release 0.2.0 kept no such reasons.
+ */
+const WITHOUT_WORD_SQL = `
+  select organization, id, nomenclature, unasked + case when givenBack > taken then givenBack - taken else 0 end as expected
+  from (
+    select o.name as organization, i.id, i.nomenclature,
+      sum(case when ${RISE} <= 0 or t.explainedBy is not null or t.basis = 'extra' or t.version <= o.shelfRulesAfter then 0
+        when t.basis = 'count' and ${AWAY_THEN} <= 0 then 0
+        else ${RISE} end) as unasked,
+      sum(case when t.explainedBy is not null then ${RISE} else 0 end) as givenBack,
+      sum(case when t.explainedBy is null and ${RISE} < 0 then -(${RISE}) else 0 end) as taken
+    from items i
+    join organizations o on o.id = i.orgId
+    join transactions t on t.orgId = i.orgId and t.itemId = i.id
+    where t.outDelta is not null and t.type in ('adjust', 'write_off')
+    group by o.id, o.name, i.id, i.nomenclature
+  ) totals
+  where unasked > 0 or givenBack > taken`;
+
+export const toolsAddedWithoutWord = (db) => query(db, WITHOUT_WORD_SQL, []);
 
 const SERIALS_SQL = `
   select o.name as organization, s.id, s.serialNumber from serials s

@@ -1,3 +1,4 @@
+import { giveWay } from "../../giveWay.js";
 import { time, whereEqual } from "../table.js";
 import { countLines, counts } from "../tables.js";
 
@@ -21,4 +22,27 @@ export const linesOfCount = (db, orgId, countId, { after = "", limit }) =>
 export async function lastCountTimes(db, orgId) {
   const kept = await counts.where(db, orgId, "isOpen = 1 and state != 'open'");
   return kept.map(({ sectionId, finishedAt }) => ({ sectionId, finishedAt }));
+}
+
+const IDS_PER_READ = 2000;
+
+/** One column of many rows, read a slice at a time in the order of their ids. */
+async function inSlices(selection, column) {
+  const values = [];
+  for (let after = ""; ; await giveWay()) {
+    const rows = await selection.where("id", ">", after).orderBy("id").limit(IDS_PER_READ).execute();
+    values.push(...rows.map((row) => row[column]));
+    if (rows.length < IDS_PER_READ) return values;
+    after = rows.at(-1).id;
+  }
+}
+
+export function idsOfOpenLines(db, orgId, countId) {
+  const lines = db.selectFrom("countLines").select(["id", "itemId"]).where("orgId", "=", orgId);
+  return inSlices(lines.where("countId", "=", countId).where("deletedAt", "is", null), "itemId");
+}
+
+export function idsInSection(db, orgId, sectionId) {
+  const items = db.selectFrom("items").select("id").where("orgId", "=", orgId);
+  return inSlices(items.where("sectionId", "=", sectionId).where("deletedAt", "is", null), "id");
 }

@@ -1,5 +1,5 @@
 import { v7 as uuid } from "uuid";
-import { change, issue } from "../support/changes.js";
+import { change, issue, turnIn } from "../support/changes.js";
 
 const NOT_THERE = [404, 404, 404, 404];
 const sectionWork = (ok) => ({ own: [403, ok, ok, ok], other: [403, 403, 403, ok], foreign: NOT_THERE });
@@ -34,10 +34,27 @@ export const CHANGES = {
   "incident.settle": {
     route: "POST /incidents/:incidentId/settle",
     cases: {
+      found: {
+        ...sectionWork(200),
+        aim: async (place) => change("incident.settle", { incidentId: (await reported(place)).id, result: "found" }),
+      },
       "write-off": {
         ...leadWork(200),
         aim: async (place) =>
           change("incident.settle", { incidentId: (await reported(place)).id, result: "written_off", note: "DOC-1" }),
+      },
+    },
+  },
+  "surplus.settle": {
+    route: "POST /items/:itemId/surplus",
+    cases: {
+      "an extra": {
+        ...leadWork(201),
+        async aim(place) {
+          const back = turnIn(await place.item({ category: "tool" }), 1, { unrecorded: true });
+          const { id: returnId, itemId } = await made(place.admin.post("/transactions", back));
+          return change("surplus.settle", { itemId, returnId, result: "extra", quantity: 1 });
+        },
       },
     },
   },
