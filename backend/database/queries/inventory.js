@@ -27,7 +27,7 @@ export async function findItems(db, orgId, { after, limit, ...filter }) {
   return items.all(found.where("version", ">=", Math.max(first, (after?.version ?? 0) + 1)).orderBy("version"));
 }
 
-const STOCK_COLUMNS = ["version", "updatedAt", "quantity", "quantityOut"];
+const STOCK_COLUMNS = ["version", "updatedAt", "quantity", "quantityOut", "quantityIssued"];
 const OTHER_COLUMNS = items.columns.filter((column) => !STOCK_COLUMNS.includes(column));
 const saveStock = items.updaterOf(STOCK_COLUMNS);
 

@@ -30,14 +30,14 @@ export async function findTransactions(db, orgId, { after, limit, ...filter }) {
   return (await transactions.whereAny(db, orgId, ["version", "line"], keys)).sort(newestFirst);
 }
 
-/** The ledger has no index on ids. A change's first transaction has the change's id, so its outcome leads to it. */
+/** The ledger has no index on ids. A change's own transaction has the change's id, so its outcome leads to it. */
 export async function transactionsWithIds(db, orgId, ids) {
   const found = await outcomes.whereIn(db, orgId, "clientId", ids);
   return transactions.whereAny(
     db,
     orgId,
-    ["version", "line"],
-    found.map(({ version }) => [version, 0]),
+    ["version", "id"],
+    found.map(({ version, clientId }) => [version, clientId]),
   );
 }
 
