@@ -5,6 +5,7 @@ import { createCatalogJobs } from "./catalog/jobs.js";
 import { createNews } from "./changes/news.js";
 import { readPage } from "./changes/pull.js";
 import { createWriter } from "./changes/writer.js";
+import { withCountParts } from "./countParts.js";
 import { createCopier } from "./journal/copier.js";
 import { createMailer } from "./mail.js";
 import { createPhotoStore } from "./photos/store.js";
@@ -39,7 +40,7 @@ export async function createServices({ db, settings, log, print }) {
     claims: createClaimsCache(signingKey),
     journalKey,
     copier,
-    writer: createWriter({ db, log }),
+    writer: withCountParts(createWriter({ db, log }), db),
     photoStore,
     async close() {
       await Promise.all([news.stop(), catalogJobs.stop(), backups.stop(), mailer.settled(), copier.stop()]);

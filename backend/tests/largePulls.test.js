@@ -1,6 +1,7 @@
 import { LISTS } from "#domain/records.js";
 import { changesTransport } from "../../mobile/src/services/changes.js";
 import { openPhone } from "../../simulation/phone.js";
+import { createWriter } from "../services/changes/writer.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue } from "./support/changes.js";
 import { startCount } from "./support/counts.js";
@@ -44,7 +45,10 @@ beforeAll(async () => {
   beforePost = (await pagesAfter()).at(-1).cursor;
   phones = [unit.lead, unit.maintainer].map((person) => openPhone({ server: backend.url, person }));
   for (const phone of phones) await phone.syncOnce();
-  await count.post().expect(200);
+  // The bare writer does not post it in parts.
+  await createWriter(backend.services).apply(unit.admin.member, [
+    change("count.post", { countId: count.id, note: "All" }),
+  ]);
 });
 
 test("a change that is larger than a page comes in parts, each row once", async () => {
