@@ -1,5 +1,5 @@
 import { KINDS, parseChange } from "#domain/changes/index.js";
-import { correctedTime, isoTime } from "#domain/clock.js";
+import { correctedTimes, isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { fingerprintOf } from "./fingerprint.js";
 import { refusalAskedFor } from "./reviews.js";
@@ -10,8 +10,9 @@ const lastSyncOf = ({ lastSync }) =>
 function correctTimes(change, input, clock) {
   if (!change.occurredAt || !clock || input.isServerTime === true) return;
   const read = Date.parse(change.occurredAt);
-  const corrected = correctedTime(read, { ...clock, lastSync: lastSyncOf(input) });
+  const [corrected, latest] = correctedTimes(read, { ...clock, lastSync: lastSyncOf(input) });
   change.occurredAt = isoTime(corrected);
+  if (latest > corrected) change.occurredBy = isoTime(latest);
   // A loan is not due before it is made, unless the same wrong clock set its date.
   if (change.dueAt < change.occurredAt && Date.parse(change.dueAt) >= read) {
     change.dueAt = isoTime(Date.parse(change.dueAt) + corrected - read);
@@ -23,7 +24,7 @@ function correctTimes(change, input, clock) {
  *
  * - `queued`: it came from a phone's queue, so nobody is at a form to correct it.
  * - `refusal`: its sender asks for a review and not for the change, by `refusedAs`.
- * - `clock`: what `correctedTime` needs to know of the sender's clock, if it said what that read.
+ * - `clock`: what `correctedTimes` needs to know of the sender's clock, if it said what that read.
  */
 export function toSubmission(actor, input, { queued, clock }) {
   try {
