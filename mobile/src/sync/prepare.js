@@ -20,14 +20,17 @@ const contextOf = ({ state, actor }, change, now) => ({ state, actor, change, no
 
 /**
  * Turns what a form confirmed into the fields of a queue entry, or throws the Refusal that the server would give.
- * A form gives `occurredAt` only by the server's clock, as when it corrects a refused change.
+ * A form gives `occurredAt` by the server's clock, as when it corrects a refused change, unless it says `isDeviceTime`.
  */
 function prepareEntry(view, input) {
   const change = parseChange({ ...input, occurredAt: input.occurredAt ?? isoTime(view.deviceNow()) });
   Object.assign(change, kindOf(change).asSeen?.(view.state, change));
   // A turn-in from a stale screen must not take a serial from its next holder.
   if (change.type === "turn_in" && change.serialId) change.undoes ??= view.state.serial(change.serialId)?.issueId;
-  const entry = { change, ...(input.occurredAt ? { isServerTime: true } : { lastSync: view.lastSync }) };
+  const entry = {
+    change,
+    ...(input.occurredAt && !input.isDeviceTime ? { isServerTime: true } : { lastSync: view.lastSync }),
+  };
   checkChange(contextOf(view, onServerClock(entry), view.now()));
   return { ...entry, subjects: subjectsOfChange(view.state, change) };
 }
