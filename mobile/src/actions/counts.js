@@ -1,8 +1,7 @@
 import { MAX_LINES_PER_BIN } from "@benchstock/domain/changes/countLines.js";
 import { inBinOrder } from "@benchstock/domain/counts/lines.js";
 import { newId } from "../platform/ids";
-import { lineOfItem, shiftCheckUnderWay } from "../queries/counts";
-import { serialsOnHand } from "../queries/loans";
+import { restToCount, shiftCheckUnderWay } from "../queries/counts";
 import { fetchCount, fetchCountPage } from "../services/counts";
 import { currentEngine } from "../stores/engines";
 import { currentClient } from "../stores/session";
@@ -39,10 +38,14 @@ export async function openShiftCheck(sectionId) {
   return clientId;
 }
 
-export const seenSerials = (itemId, serials) => ({
+const idsOf = (serials) => serials.map(({ id }) => id);
+
+/** The line that says which serials were `seen` and which were `notSeen`. It says nothing of the others. */
+export const seenSerials = (itemId, seen, notSeen = []) => ({
   itemId,
-  counted: serials.length,
-  serialIds: serials.map(({ id }) => id),
+  counted: seen.length,
+  serialIds: idsOf(seen),
+  notSeenIds: idsOf(notSeen),
 });
 
 /** The line that agrees with what is shown of an item and, if it has them, its `serials`. */
@@ -58,23 +61,20 @@ const submitLine = (countId, line) => submitChange({ kind: "count.line", clientI
 
 export const recordLine = (countId, line) => inTurn(() => submitLine(countId, line));
 
-/** Ticks a serial or clears its tick. One that was ticked and has since left the shelf drops out. */
-export const recordSerial = (countId, { id: serialId, itemId }, isSeen) =>
-  inTurn(() => {
-    const view = currentView();
-    const ticked = new Set(
-      lineOfItem(view, countId, itemId)?.serials?.flatMap((serial) => (serial.seen ? [serial.id] : [])),
-    );
-    const seen = serialsOnHand(view, itemId).filter(({ id }) => (id === serialId ? isSeen : ticked.has(id)));
-    return submitLine(countId, seenSerials(itemId, seen));
-  });
+/** Ticks a serial or clears its tick. */
+export const recordSerial = (countId, serial, isSeen) =>
+  recordLine(countId, isSeen ? seenSerials(serial.itemId, [serial]) : seenSerials(serial.itemId, [], [serial]));
 
-/** Records the lines of a bin, but for those that someone has already counted. */
-export const recordBin = (countId, lines) =>
+/** Records that whatever nobody has yet counted of some items is there. */
+export const recordRestPresent = (countId, itemIds) =>
   inTurn(async () => {
-    const left = lines.filter(({ itemId }) => !lineOfItem(currentView(), countId, itemId));
-    for (let from = 0; from < left.length; from += MAX_LINES_PER_BIN) {
-      const some = left.slice(from, from + MAX_LINES_PER_BIN);
+    const view = currentView();
+    const lines = itemIds.flatMap((itemId) => {
+      const rest = restToCount(view, countId, itemId);
+      return rest ? [matching(view.item(itemId), rest.serials)] : [];
+    });
+    for (let from = 0; from < lines.length; from += MAX_LINES_PER_BIN) {
+      const some = lines.slice(from, from + MAX_LINES_PER_BIN);
       await submitChange({ kind: "count.bin", clientId: newId(), countId, lines: some });
     }
   });

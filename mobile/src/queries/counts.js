@@ -1,5 +1,6 @@
 import { idOfCountLine, withLateMovements } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck, itemsInScope, keyOfBin } from "@benchstock/domain/counts/scope.js";
+import { isSaid } from "@benchstock/domain/counts/ticks.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { compareKeys } from "@benchstock/domain/order.js";
 import { serialsOnHand } from "./loans.js";
@@ -40,6 +41,15 @@ export function lineOfItem(view, countId, itemId) {
 
 /** A serialized item's serials that should be on the shelf; null for any other item. */
 export const shelvedSerials = (view, item) => (isSerialized(item) ? serialsOnHand(view, item.id) : null);
+
+/** What nobody has yet counted of an item: null if nothing, and otherwise `{serials}`, with any that have no answer. */
+export function restToCount(view, countId, itemId) {
+  const [item, line] = [view.item(itemId), view.state.countLine(idOfCountLine(countId, itemId))];
+  if (!item || (line && !line.serials)) return null;
+  const saidIds = new Set(line?.serials.filter(isSaid).map(({ id }) => id));
+  const serials = shelvedSerials(view, item)?.filter(({ id }) => !saidIds.has(id));
+  return line && !serials?.length ? null : { serials };
+}
 
 /** The `items` that an open count asks for, in no order, and those of them that are still `uncounted`. */
 export function progressOf({ state }, count) {

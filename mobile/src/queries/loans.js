@@ -2,7 +2,7 @@ import { personWithId } from "@benchstock/domain/changes/people.js";
 import { isOverdue, oldestFirst } from "@benchstock/domain/custody.js";
 import { rowsHolding } from "@benchstock/domain/search.js";
 
-const withItems = (view, rows, sectionIds) =>
+export const withItems = (view, rows, sectionIds) =>
   rows
     .map((row) => ({ ...row, item: view.item(row.itemId), serial: view.serial(row.serialId) }))
     .filter(({ item }) => item && (!sectionIds || sectionIds.includes(item.sectionId)));

@@ -12,11 +12,13 @@ export function undoOf({ state }, transaction) {
   return change?.type === "issue" ? { ...change, dueAt: state.loan(transaction.loanId)?.dueAt } : change;
 }
 
-/** Whether the member could undo a transaction now. Of one that is too old to be on the device, nothing can be said. */
-export function canUndo(view, { id }) {
+/** What undoing a transaction would do, as `{effect}` or `{refusal}`. Null if it is too old to be on the device. */
+export function previewUndo(view, { id }) {
   const transaction = view.state.transaction(id);
   const change = transaction && undoOf(view, transaction);
-  return !!change && !previewChange(view, { ...change, clientId: idFrom(id, "preview") }).refusal;
+  return change ? previewChange(view, { ...change, clientId: idFrom(id, "preview") }) : null;
 }
+
+export const canUndo = (view, transaction) => !!previewUndo(view, transaction)?.effect;
 
 export const isUndone = (view, { id }) => view.state.transactionsUndoing(id).length > 0;

@@ -1,4 +1,5 @@
-import { missingSerials, unexpectedSerials } from "@benchstock/domain/counts/lines.js";
+import { losesAny } from "@benchstock/domain/changes/countPlan.js";
+import { missingSerials, unexpectedSerials } from "@benchstock/domain/counts/ticks.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { i18n } from "../i18n";
 import { formatDateTime } from "./dates";
@@ -26,6 +27,19 @@ export function describeDifference(line) {
     serialsThat("counts.notSeen", missingSerials(line)),
     serialsThat("counts.notExpected", unexpectedSerials(line)),
   );
+}
+
+/** What posting a line will do, from its plan. */
+export function describePlan(plan) {
+  const isLeftOver = plan.left?.some(([, quantity]) => quantity > 0);
+  const steps = {
+    found: plan.finds?.length > 0,
+    lost: losesAny(plan),
+    [plan.isExtra && plan.adjusted > 0 ? "extra" : "adjusted"]: !!plan.adjusted,
+    [isLeftOver ? "left" : "recount"]: plan.result === "recount",
+  };
+  const keys = Object.keys(steps).filter((key) => steps[key]);
+  return joinFacts(...(keys.length ? keys : [plan.result]).map((key) => i18n.t(`counts.willBe.${key}`)));
 }
 
 export const describeLastCount = (time) =>

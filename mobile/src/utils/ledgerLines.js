@@ -18,5 +18,7 @@ export const authorsOfLine = ({ userName, correctedByName }) =>
 /** The word that sets a line apart from an ordinary one, if any does. */
 export function remarkOnLine(line, isUndone) {
   const remark = isUndone ? "undone" : line.undoes ? "undo" : isUnrecordedLine(line) ? "unrecorded" : null;
+  const reason = line.explainedBy ? "explained" : ["found", "extra"].includes(line.basis) && line.basis;
+  if (reason) return i18n.t(`loans.ledger.${reason}`);
   return remark && i18n.t(`loans.ledger.${remark}`);
 }

@@ -1,5 +1,6 @@
 import { quantityOwned } from "@benchstock/domain/custody.js";
 import { i18n } from "../i18n";
+import { formatDateTime } from "./dates";
 import { formatQuantity } from "./quantities";
 
 const HOLDERS_NAMED = 2;
@@ -33,3 +34,15 @@ export const turnInOf = ({ id, itemId, serialId, quantity, holder, personId, job
   ...{ toFrom: holder, personId, jobRef: jobRef ?? i18n.t("loans.noJob") },
   ...fields,
 });
+
+/** One of a loan's `waysAlreadyBack`, as an answer. */
+export const describeWayBack = ({ holder, since }) =>
+  i18n.t(`loans.alreadyBack.${holder ? "return" : "count"}`, { holder, time: formatDateTime(since) });
+
+/** What a tool that turned up is likely to be, from its `explanationsOf`; empty if nothing explains it. */
+export function describeExplanations({ loans, returned, broken }) {
+  const names = [...new Set(returned.map(({ toFrom, userName }) => toFrom || userName))].join(", ");
+  return Object.entries({ loans, returned, broken })
+    .flatMap(([key, rows]) => (rows.length ? [i18n.t(`loans.explain.likely.${key}`, { names })] : []))
+    .join(" ");
+}

@@ -27,7 +27,7 @@ export function ItemHistory({ view, item }) {
           key={transaction.id}
           variant="bare"
           transaction={transaction}
-          control={canUndo(view, transaction) && <UndoButton transaction={transaction} />}
+          control={canUndo(view, transaction) && <UndoButton view={view} transaction={transaction} />}
         />
       ))}
       {!item.hasHistory && <Text tone="quiet">{t("inventory.noHistory")}</Text>}

@@ -1,4 +1,5 @@
-import { isLow } from "@benchstock/domain/items.js";
+import { isLent, isLow } from "@benchstock/domain/items.js";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { describeLastCount } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -11,16 +12,25 @@ const BAR_IN_MINIMUMS = 3;
 
 export function StockCard({ item }) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { quantity, minLevel, unitOfIssue } = item;
   const full = Math.max(quantity, minLevel * BAR_IN_MINIMUMS);
   const minimum =
     minLevel > 0
       ? t("inventory.minimumOf", { quantity: formatQuantity(minLevel, unitOfIssue) })
       : t("inventory.noMinimum");
-  const whyCount =
-    item.quantityUnrecorded > 0
-      ? t("loans.unrecordedAsksCount", { quantity: formatQuantity(item.quantityUnrecorded, unitOfIssue) })
-      : t("inventory.needsRecount");
+  const isOver = isLent(item) && Object.values(item.countState?.unexplained ?? {}).some((over) => over > 0);
+  const toExplain = (item.quantityUnrecorded > 0 || isOver) && {
+    label: t("loans.explain.open"),
+    onPress: () => navigate("Incidents", { section: item.sectionId }),
+  };
+  function whyCount() {
+    const unrecorded = formatQuantity(item.quantityUnrecorded, unitOfIssue);
+    if (item.quantityUnrecorded > 0) return t("loans.unrecordedAsksCount", { quantity: unrecorded });
+    return t(
+      isOver ? "loans.overAsksCount" : item.quantityIssued < 0 ? "loans.returnedAsksCount" : "inventory.needsRecount",
+    );
+  }
   return (
     <Card>
       <Row gap="sm">
@@ -51,7 +61,7 @@ export function StockCard({ item }) {
       <Text variant="small" tone="quiet">
         {describeLastCount(item.countedAt)}
       </Text>
-      {item.needsRecount && <Notice tone="caution" message={whyCount} />}
+      {item.needsRecount && <Notice tone="caution" message={whyCount()} action={toExplain} />}
     </Card>
   );
 }

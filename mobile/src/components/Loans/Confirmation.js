@@ -15,10 +15,13 @@ const SHOWN_MS = 15_000;
 
 function describe(t, view, [line, ...others]) {
   if (line.undoes) return t("loans.confirmed.undone", { count: others.length + 1, name: line.nomenclature });
+  const isWord = line.type === "adjust" && !line.delta && line.basis === "extra";
+  if (isWord) return t("loans.confirmed.explained", { name: line.nomenclature });
   const areLoansBack = [line, ...others].every(({ type, loanId }) => type === "turn_in" && loanId);
   const areIssuedToOne = [line, ...others].every(({ type, toFrom }) => type === "issue" && toFrom === line.toFrom);
   const together = areLoansBack ? "allTurnedIn" : areIssuedToOne ? "allIssued" : "several";
   if (others.length) return t(`loans.confirmed.${together}`, { count: others.length + 1, person: line.toFrom });
+  if (line.type === "adjust" && !line.delta) return t("loans.confirmed.counted", { name: line.nomenclature });
   const amount = line.serialNumber
     ? t("inventory.serialNumbered", line)
     : formatWithPieces(line.quantity, view.item(line.itemId));

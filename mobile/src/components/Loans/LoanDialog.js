@@ -53,6 +53,13 @@ export function LoanDialog({ view, loan, onClose }) {
       {may("turnIn") && (
         <ListRow icon="alert-triangle" title={t("loans.report.action")} {...link("Report", { itemId, loanId })} />
       )}
+      {may("turnIn") && loan.since < item.countedAt && (
+        <ListRow
+          icon="clock"
+          title={t("loans.alreadyBack.action")}
+          {...link("TurnIn", { itemId, loanId, wayBack: "count" })}
+        />
+      )}
       <ListRow icon="user" title={t("loans.allOf", { name: loan.holder })} {...link("Person", { personId })} />
       <ListRow
         icon="package"

@@ -8,9 +8,10 @@ import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { loansOfPerson, loanWithId } from "../../queries/loans";
 import { personFields } from "../../queries/people";
+import { likelyWayBack } from "../../queries/toExplain";
 import { showConfirmation } from "../../stores/confirmation";
 import { turnInOf } from "../../utils/loans";
-import { FormDialog, Icon, SubmitButton, Text, useBoundField } from "../Common";
+import { FormDialog, Icon, Notice, SubmitButton, Text, useBoundField } from "../Common";
 import { LoanRow } from "./LoanRow";
 import { PersonField } from "./PersonField";
 
@@ -25,9 +26,10 @@ export function TurnInAllDialog({ view, person, onClose }) {
   // A loan that is made while this is open has not been looked at, so it is left out.
   const [listedIds] = useState(() => returnableLoans(view, person.id).map(({ id }) => id));
   const loans = listedIds.map((id) => loanWithId(view, id)).filter(Boolean);
+  const [maybeBackIds] = useState(() => loans.filter((loan) => likelyWayBack(view, loan)).map(({ id }) => id));
   const form = useChangeForm({
     schema: v.object({ toFrom: v.string(), keptIds: v.array(v.string()) }),
-    initialValues: { toFrom: person.name, keptIds: [] },
+    initialValues: { toFrom: person.name, keptIds: maybeBackIds },
     async save({ toFrom, keptIds }) {
       const shared = { handoverId, ...personFields(view, toFrom) };
       const changes = loans
@@ -51,6 +53,7 @@ export function TurnInAllDialog({ view, person, onClose }) {
       footer={<SubmitButton form={form} icon="check" disabled={!count} label={t("loans.all.confirm", { count })} />}
     >
       <Text tone="quiet">{t("loans.all.hint")}</Text>
+      {maybeBackIds.length > 0 && <Notice tone="caution" message={t("loans.alreadyBack.byItself")} />}
       {loans.map((loan) => (
         <LoanRow
           key={loan.id}

@@ -1,12 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { undoTransactions } from "../../actions/undo";
+import { previewUndo } from "../../queries/undo";
 import { describeLine } from "../../utils/ledgerLines";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 import { Button, ConfirmDialog, Text } from "../Common";
+import { Remaining } from "../Movement/Remaining";
 
 /** Undoes a line of a history, after asking. */
-export function UndoButton({ transaction }) {
+export function UndoButton({ view, transaction }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const what = joinFacts(describeLine(transaction), formatDelta(transaction.delta, transaction.unitOfIssue));
@@ -32,6 +34,7 @@ export function UndoButton({ transaction }) {
         onCancel={() => setAsking(false)}
       >
         <Text variant="label">{what}</Text>
+        {isAsking && <Remaining item={view.item(transaction.itemId)} preview={previewUndo(view, transaction)} />}
       </ConfirmDialog>
     </>
   );

@@ -1,15 +1,17 @@
 import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { useTranslation } from "react-i18next";
+import { describeOutcome } from "../../utils/outcome";
 import { formatWithPieces } from "../../utils/units";
 import { Fill, Row, Text } from "../Common";
 import { LowStockPill } from "../Inventory/ItemPills";
 
-/** The stock that will remain, from a preview's `{effect}` or `{refusal}`. */
+/** The stock that will remain, and whatever else will result, from a preview's `{effect}` or `{refusal}`. */
 export function Remaining({ item, preview }) {
   const { t } = useTranslation();
   const after = preview?.effect && rowOfEffect(preview.effect, "item", item.id);
   const isShort = preview?.refusal?.code === "insufficient_stock";
   const needsLead = preview?.refusal?.code === "forbidden" && !!preview.refusal.details?.quantity;
+  const outcome = after && describeOutcome(item, preview.effect);
   const quantity = formatWithPieces((after ?? item).quantity, item);
   return (
     <Row role="status" aria-live="polite" style={{ minHeight: 24 }}>
@@ -19,6 +21,11 @@ export function Remaining({ item, preview }) {
             ? t("queue.lessNeedsLead")
             : t(`inventory.movement.${after ? "after" : isShort ? "short" : "now"}`, { quantity })}
         </Text>
+        {!!outcome && (
+          <Text variant="small" tone="caution">
+            {outcome}
+          </Text>
+        )}
       </Fill>
       {after && <LowStockPill item={after} />}
     </Row>

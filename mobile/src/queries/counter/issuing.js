@@ -1,7 +1,8 @@
 import { isSerialized } from "@benchstock/domain/items.js";
 import { usuallyInPieces } from "@benchstock/domain/pieces.js";
 import { findPerson } from "@benchstock/domain/changes/people.js";
-import { isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
+import { lostReportOf } from "../toExplain.js";
+import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
 
 /** What could be issued of some targets: each item, or those of its serials that are on hand and not yet listed. */
 export function issuableAmong(view, { lines }, among) {
@@ -19,12 +20,17 @@ function whyNot(view, { lines }, { itemId, serialId }) {
   const { nomenclature } = view.item(itemId);
   const serial = view.serial(serialId);
   if (!serial) return { reason: "noSerials", name: nomenclature };
+  const name = `${nomenclature} ${serial.serialNumber}`;
+  if (serial.status === "lost") return { reason: "lost", name, incidentId: serial.incidentId };
   const reason = lines.some((line) => line.serialId === serialId) ? "listed" : `serial_${serial.status}`;
-  return { reason, name: `${nomenclature} ${serial.serialNumber}`, holder: serial.holder };
+  return { reason, name, holder: serial.holder };
 }
 
 function put({ view, newId }, list, { itemId, serialId }) {
   const listed = !serialId && list.lines.find((line) => line.itemId === itemId);
+  const { nomenclature: name, quantity } = view.item(itemId);
+  const lost = !serialId && (listed ? amountOn(listed) : 0) >= quantity && lostReportOf(view, { itemId });
+  if (lost) return withMiss(list, { reason: "lost", name, incidentId: lost.id });
   if (listed) return withOneMore(list, listed);
   return withLine(list, { id: newId(), itemId, serialId, amount: "1", inPieces: usuallyInPieces(view.item(itemId)) });
 }

@@ -1,7 +1,7 @@
 /**
  * The Counter's unconfirmed list. Every function gives a new list.
  *
- * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, pastDueOn?}`, and its `id`
+ * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, pastDueOn?, wayBack?}`, and its `id`
  * becomes its change's. `amount` is text, as typed. A line that `isKept` is unticked. A scan that could mean several
  * things waits as `{id, among}`, and one that could add nothing is among the `misses`. The newest line comes first.
  * `takes` counts the scans and picks so far. `holderId` is whoever a return last asked about.

@@ -1,12 +1,17 @@
 import { isLent } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { loansOfItem, loansOfPerson } from "../loans.js";
+import { lostReportOf } from "../toExplain.js";
 import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
 
 const loansAmong = (view, among) =>
   among.flatMap(({ itemId, serialId, loanId }) =>
     loansOfItem(view, itemId).filter((loan) => (loanId ? loan.id === loanId : !serialId || loan.serialId === serialId)),
   );
+
+/** The report of a lost tool that some targets could be, unless they name a loan. */
+export const lostAmong = (view, among) =>
+  among.map((target) => !target.loanId && lostReportOf(view, target)).find(Boolean);
 
 const isAllListed = ({ lines }, loan) =>
   lines.filter(({ loanId }) => loanId === loan.id).reduce((sum, line) => sum + amountOn(line), 0) >= loan.quantity;
@@ -29,12 +34,12 @@ function put({ newId }, list, loan) {
 const areAlike = (loans) =>
   new Set(loans.map(({ personId, itemId, serialId }) => [personId, itemId, serialId].join())).size === 1;
 
-/** The loan that a scan settles with no question: the chosen person's, or the only holder's. */
+/** The loan that a scan settles with no question: the chosen person's, or the only holder's if none is lost. */
 function loanMeant(view, list, among) {
   const open = returnableAmong(view, list, among);
   const chosen = open.filter(({ personId }) => personId === list.holderId);
   if (chosen.length) return areAlike(chosen) && chosen[0];
-  return areAlike(loansAmong(view, among)) && open[0];
+  return areAlike(loansAmong(view, among)) && !lostAmong(view, among) && open[0];
 }
 
 /** Takes back one of the thing that is meant, or asks whose it is. */
@@ -46,6 +51,8 @@ export function returnOne(context, list, among) {
   const [{ itemId, serialId }] = among;
   const item = view.item(itemId);
   const name = [item.nomenclature, view.serial(serialId)?.serialNumber].filter(Boolean).join(" ");
+  const lost = lostAmong(view, among);
+  if (lost) return withMiss(list, { reason: "lost", name, incidentId: lost.id });
   if (loansAmong(view, among).length) return withMiss(list, { reason: "listed", name });
   return withMiss(list, { reason: isLent(item) ? "notOut" : "notLent", name, itemId, serialId });
 }

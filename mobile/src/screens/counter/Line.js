@@ -52,7 +52,7 @@ function IssueLine({ serial, remaining, card, ...parts }) {
   );
 }
 
-function ReturnLine({ serial, loan, card, ...parts }) {
+function ReturnLine({ serial, loan, wayId, wayWords, card, ...parts }) {
   const { t } = useTranslation();
   const { counter, line, set } = parts;
   const hasSeveral = loan?.quantity > 1 || line.amount !== "1";
@@ -87,6 +87,19 @@ function ReturnLine({ serial, loan, card, ...parts }) {
               />
             ))}
           </Row>
+        </Row>
+      )}
+      {!line.isKept && !line.cause && !!wayId && (
+        <Row wrap gap="sm">
+          <Text variant="small" tone="caution">
+            {t("loans.alreadyBack.question")}
+          </Text>
+          <Chip
+            icon={line.wayBack === wayId ? "check-square" : "square"}
+            label={wayWords}
+            selected={line.wayBack === wayId}
+            onPress={() => set({ wayBack: line.wayBack === wayId ? null : wayId })}
+          />
         </Row>
       )}
       {!line.isKept && !!line.cause && (

@@ -4,6 +4,8 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Stack, Text } from "../../components/Common";
 import { isQuestion } from "../../queries/counter/list";
+import { likelyWayBack } from "../../queries/toExplain";
+import { describeWayBack } from "../../utils/loans";
 import { previewLines } from "./changes";
 import { Line } from "./Line";
 import { Question } from "./Question";
@@ -34,6 +36,8 @@ export function Lines({ counter, view, failed, lastHandoverId }) {
   function rowOf(line) {
     if (isQuestion(line)) return <Question key={line.id} {...{ counter, view, line, lines }} isLate={!!failed} />;
     const { effect, refusal } = trials.get(line.id) ?? {};
+    const loan = view.state.loan(line.loanId);
+    const way = loan && view.item(loan.itemId) && likelyWayBack(view, loan);
     const isShown = refusal && (failed || !isUnfinished(refusal));
     return (
       <Line
@@ -41,7 +45,9 @@ export function Lines({ counter, view, failed, lastHandoverId }) {
         {...{ counter, line }}
         item={view.item(line.itemId)}
         serial={view.serial(line.serialId)}
-        loan={view.state.loan(line.loanId)}
+        loan={loan}
+        wayId={way?.id}
+        wayWords={way && describeWayBack(way)}
         remaining={effect && rowOfEffect(effect, "item", line.itemId)?.quantity}
         error={isShown ? (Object.values(refusal.details ?? {})[0] ?? refusal.message) : undefined}
       />

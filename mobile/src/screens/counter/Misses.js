@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, Fill, IconButton, Notice, Row } from "../../components/Common";
+import { Button, ErrorNotice, Fill, IconButton, Notice, Row } from "../../components/Common";
+import { useOneTap } from "../../components/Loans/useOneTap";
+import { issueOne } from "../../queries/counter/issuing";
 import { withoutMiss } from "../../queries/counter/list";
+import { findOf } from "../../queries/toExplain";
 import { useList } from "./useList";
 
 /** The scans that added nothing. Each stays until it is dismissed, since a clerk may not be looking. */
@@ -10,13 +13,25 @@ export function Misses({ counter }) {
   const navigation = useNavigation();
   const dismiss = (miss) => counter.update((list) => withoutMiss(list, miss));
 
-  function remedyOf({ reason, name, itemId, serialId }) {
+  const save = useOneTap();
+
+  /** A lost tool is found at once, since it is here whatever becomes of the list. To be issued, it then joins that. */
+  function find(incidentId) {
+    const report = counter.view().state.incident(incidentId);
+    const target = { itemId: report.itemId, serialId: report.serialId ?? undefined };
+    const add = () => counter.update((list, context) => issueOne(context, list, [target]));
+    save.run(findOf(report), counter.mode === "issue" ? add : undefined);
+  }
+
+  function remedyOf({ reason, name, itemId, serialId, incidentId }) {
+    if (incidentId)
+      return counter.view().state.incident(incidentId) ? [t("loans.explain.found"), () => find(incidentId)] : [];
     if (reason === "anotherPerson") return [t("counter.giveTo", { name }), () => counter.set({ name })];
     const openForm = () => navigation.navigate("TurnIn", { itemId, ...(serialId && { serialId }) });
     return itemId ? [t("counter.openTurnIn"), openForm] : [];
   }
 
-  return useList(counter, ({ misses }) => misses).map((miss) => {
+  const rows = useList(counter, ({ misses }) => misses).map((miss) => {
     const [label, remedy] = remedyOf(miss);
     const message = t(`counter.misses.${miss.reason}`, miss);
     function take() {
@@ -34,4 +49,10 @@ export function Misses({ counter }) {
       </Row>
     );
   });
+  return (
+    <>
+      <ErrorNotice error={save.error} />
+      {rows}
+    </>
+  );
 }

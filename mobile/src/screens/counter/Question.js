@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
+import { ErrorNotice, ListRow } from "../../components/Common";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { LoanRow } from "../../components/Loans/LoanRow";
+import { useOneTap } from "../../components/Loans/useOneTap";
 import { issuableAmong, issueOne } from "../../queries/counter/issuing";
 import { withoutLine } from "../../queries/counter/list";
-import { returnableAmong, returnOn } from "../../queries/counter/returning";
+import { lostAmong, returnableAmong, returnOn } from "../../queries/counter/returning";
 import { textOfLoan } from "../../queries/loans";
+import { findOf } from "../../queries/toExplain";
 import { LineCard } from "./LineCard";
 import { factsOf, TargetRow } from "./TargetRow";
 
@@ -15,6 +18,9 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
   const { t } = useTranslation();
   const isIssue = counter.mode === "issue";
   const answer = (add, choice) => () => counter.take((list, context) => add(context, withoutLine(list, id), choice));
+  const remove = () => counter.update((before) => withoutLine(before, id));
+  const lost = !isIssue && lostAmong(view, among);
+  const save = useOneTap();
   const isOneItem = among.every(({ itemId }) => itemId === among[0].itemId);
   const list = { searchLabel: t("counter.question.search"), searchProps: counter.watch };
   const textOfTarget = ({ itemId, serialId }) =>
@@ -25,7 +31,7 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
       title={t(`counter.question.${counter.mode}`)}
       facts={isOneItem && view.item(among[0].itemId)?.nomenclature}
       error={isLate && t("counter.question.unanswered")}
-      onRemove={() => counter.update((before) => withoutLine(before, id))}
+      onRemove={remove}
     >
       {isIssue ? (
         <ShortList {...list} rows={issuableAmong(view, { lines }, among)} textOf={textOfTarget}>
@@ -49,6 +55,15 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
           )}
         </ShortList>
       )}
+      {lost && (
+        <ListRow
+          {...CHOICE}
+          icon="search"
+          title={t("loans.turnInForm.lostOne")}
+          onPress={() => save.run(findOf(lost), remove)}
+        />
+      )}
+      <ErrorNotice error={save.error} />
     </LineCard>
   );
 }

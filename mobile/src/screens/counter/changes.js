@@ -10,6 +10,7 @@ import { i18n } from "../../i18n";
 import { isQuestion, tickedLines } from "../../queries/counter/list";
 import { loanWithId } from "../../queries/loans";
 import { personFields } from "../../queries/people";
+import { waysAlreadyBack } from "../../queries/toExplain";
 import { previewChanges } from "../../sync/prepare";
 import { dueAtOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
 import { turnInOf } from "../../utils/loans";
@@ -38,7 +39,9 @@ function returnOf(view, line) {
   if (!loan) throw new Refusal("not_signed_out", { message: i18n.t("counter.line.closed") });
   const { cause, note } = line;
   const quantity = quantityOf(line, loan.item);
-  return cause ? { kind: "incident.report", loanId: loan.id, cause, note, quantity } : turnInOf(loan, { quantity });
+  if (cause) return { kind: "incident.report", itemId: loan.itemId, loanId: loan.id, cause, note, quantity };
+  const way = line.wayBack && waysAlreadyBack(view, loan).find(({ id }) => id === line.wayBack);
+  return turnInOf(loan, { ...way?.fields, quantity });
 }
 
 /** Each ticked line's `{change, effect}` or `{refusal}` by its id, in the order that they were added. */

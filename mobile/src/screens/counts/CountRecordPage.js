@@ -12,10 +12,11 @@ import { useIsOffline } from "../../hooks/useSnapshot";
 import { heldLines } from "../../queries/counts";
 import { useMembership } from "../../stores/session";
 import { nameOfCount } from "../../utils/counts";
+import { joinFacts } from "../../utils/quantities";
 import { CountPill } from "./CountPill";
 import { countHtml, factsOfCount } from "./countSheet";
 import { Differences, LineList } from "./LineList";
-import { PostDifferences, PostForm } from "./PostDifferences";
+import { PostDifferences, PostForm, usePosting } from "./PostDifferences";
 
 /** The count and all its `lines`, from the server where this device no longer has them. */
 function useRecord(view, countId, held) {
@@ -32,6 +33,7 @@ export function CountRecordPage({ view, countId, count: held }) {
   const isOffline = useIsOffline();
   const { count, lines, load } = useRecord(view, countId, held);
   const paper = useAction((output) => output(countHtml(count, inBinOrder(lines), membership, view.seal)));
+  const posting = usePosting(view, held);
   const problem = isOffline ? (
     <Notice icon="cloud-off" message={t("counts.onServer")} />
   ) : (
@@ -50,14 +52,17 @@ export function CountRecordPage({ view, countId, count: held }) {
     { variant: "secondary", icon: "printer", label: t("inspection.print"), onPress: () => paper.run(printHtml) },
   ];
   const isUnposted = held?.unpostedCount > 0;
-  const postForm = isUnposted && can(view.actor, "adjust", held.sectionId) && <PostForm view={view} count={held} />;
+  const postForm = isUnposted && can(view.actor, "adjust", held.sectionId) && (
+    <PostForm key={held.postedAt} count={held} posting={posting} />
+  );
   const settled = lines ? lines.filter((line) => line.result && (differs(line) || line.result !== "matched")) : [];
+  const additions = lines ? lines.filter(({ isAddition }) => isAddition) : [];
   const uncounted = lines ? lines.filter(({ counted }) => counted === null) : [];
   return (
     <Page title={nameOfCount(count)} actions={actions || []} footer={postForm}>
       <Banner slim title={count.sectionName} subtitle={t("counts.itemsCounted", { count: count.lineCount })} />
       <ErrorNotice error={paper.error} onRetry={paper.retry} />
-      {isUnposted && <PostDifferences view={view} count={held} mayPost={!!postForm} />}
+      {isUnposted && <PostDifferences view={view} count={held} posting={posting} mayPost={!!postForm} />}
       <Card
         title={t("counts.record")}
         aside={count.pending ? <PendingPill row={count} /> : <CountPill count={count} />}
@@ -71,6 +76,13 @@ export function CountRecordPage({ view, countId, count: held }) {
       {waiting}
       {settled.length > 0 && (
         <Differences lines={inBinOrder(settled)} resultOf={({ result }) => t(`counts.results.${result}`)} />
+      )}
+      {additions.length > 0 && (
+        <LineList
+          title={t("counts.additions", { count: additions.length })}
+          rows={inBinOrder(additions)}
+          describe={({ counted, userName }) => joinFacts(t("counts.counted", { quantity: counted }), userName)}
+        />
       )}
       {uncounted.length > 0 && (
         <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />

@@ -8,12 +8,12 @@ import { themedStyles } from "../../context/theme";
 import { radius, size, space } from "../../styles/tokens";
 import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
 
-/** In a shift check, `left` is how many of the bin's `total` are still to be counted. */
-export function BinHeading({ location, left, total, onAllPresent }) {
+/** In a shift check, `left` is how many of the bin's items are still to be counted. */
+export function BinHeading({ location, left, isBegun, onAllPresent }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bin = location || t("counts.noBin");
-  const label = t(left < total ? "counts.restPresent" : "counts.allPresent");
+  const label = t(isBegun ? "counts.restPresent" : "counts.allPresent");
   return (
     <Row style={[styles.bin, left !== false && styles.tallBin]}>
       <Fill>
@@ -60,6 +60,9 @@ export const CountRow = memo(function CountRow(props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { nomenclature, quantity, quantityOut, quantityMissing, unitOfIssue } = item;
+  // One that was scanned though the record has it elsewhere is shown too, so that its tick can be cleared.
+  const unexpected = seen?.filter((serial) => serial.seen && !serials?.some(({ id }) => id === serial.id)) ?? [];
+  const ticked = serials && [...serials, ...unexpected.map((serial) => ({ ...serial, itemId: item.id }))];
   const button = (key, more) => (
     <Button compact variant="secondary" label={t(key)} fullLabel={`${t(key)}: ${nomenclature}`} {...more} />
   );
@@ -78,7 +81,7 @@ export const CountRow = memo(function CountRow(props) {
           quantityMissing > 0 && t("counts.missing", { quantity: quantityMissing }),
         )}
       </Text>
-      {!!serials && <SerialTicks {...{ serials, seen, mayCount, onSerial }} />}
+      {!!serials && <SerialTicks serials={ticked} {...{ seen, mayCount, onSerial }} />}
       <Row gap="sm" style={styles.answer}>
         <Fill>
           <Text variant="label" tone="accent">
@@ -90,7 +93,7 @@ export const CountRow = memo(function CountRow(props) {
         </Fill>
         {mayCount &&
           (serials
-            ? button("counts.none", { onPress: () => onLine(seenSerials(item.id, [])) })
+            ? button("counts.none", { onPress: () => onLine(seenSerials(item.id, [], ticked)) })
             : button("counts.number", { onPress: () => onAsk(item) }))}
         {mayCount &&
           !isBlind &&

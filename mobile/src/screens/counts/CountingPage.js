@@ -4,7 +4,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { matching, recordBin, recordLine, recordSerial } from "../../actions/counts";
+import { recordLine, recordRestPresent, recordSerial } from "../../actions/counts";
 import {
   Banner,
   Button,
@@ -18,7 +18,7 @@ import {
   Text,
 } from "../../components/Common";
 import { confirmByTouch } from "../../platform/haptics";
-import { lineOfItem, shelvedSerials } from "../../queries/counts";
+import { lineOfItem, restToCount, shelvedSerials } from "../../queries/counts";
 import { nameOfCount } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -71,21 +71,10 @@ export function CountingPage({ view, count }) {
   }
 
   function renderBin({ location, itemIds }) {
-    const left =
-      isShiftCheck(count) &&
-      !isBlind &&
-      mayCount &&
-      itemIds.filter((id) => !view.state.countLine(idOfCountLine(countId, id)));
-    const allPresent = () =>
-      save(
-        recordBin(
-          countId,
-          left.map((id) => matching(view.item(id), shelvedSerials(view, view.item(id)))),
-        ),
-      );
-    return (
-      <BinHeading location={location} left={left && left.length} total={itemIds.length} onAllPresent={allPresent} />
-    );
+    const left = isShiftCheck(count) && !isBlind && mayCount && itemIds.filter((id) => restToCount(view, countId, id));
+    const allPresent = () => save(recordRestPresent(countId, itemIds));
+    const isBegun = itemIds.some((id) => view.state.countLine(idOfCountLine(countId, id)));
+    return <BinHeading location={location} left={left && left.length} isBegun={isBegun} onAllPresent={allPresent} />;
   }
 
   function renderItem({ item: row }) {
@@ -117,7 +106,7 @@ export function CountingPage({ view, count }) {
         )}
       </Row>
       {mayCount && <ScanBar view={view} onScan={onScan} />}
-      {asked && <NumberDialog countId={countId} item={asked} onClose={() => ask(null)} />}
+      {asked && <NumberDialog {...{ view, count }} item={view.item(asked.id)} onClose={() => ask(null)} />}
     </>
   );
   const canResume = uncounted.length > 0 && uncounted.length < items.length;

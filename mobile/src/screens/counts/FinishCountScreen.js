@@ -1,5 +1,5 @@
-import { resultOf } from "@benchstock/domain/changes/countDifferences.js";
 import { witnessSchema } from "@benchstock/domain/changes/finishCount.js";
+import { isDoneAtFinish, planAtFinish } from "@benchstock/domain/changes/finishLines.js";
 import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { can } from "@benchstock/domain/permissions.js";
@@ -11,7 +11,7 @@ import { useFormGate } from "../../components/Inventory/useFormGate";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useIsOffline, useView } from "../../hooks/useSnapshot";
 import { progressOf } from "../../queries/counts";
-import { nameOfCount } from "../../utils/counts";
+import { describePlan, nameOfCount } from "../../utils/counts";
 import { Differences, LineList } from "./LineList";
 import { LoansToAccountFor } from "./LoansToAccountFor";
 
@@ -31,16 +31,16 @@ function FinishForm({ view, count, title, navigation }) {
   });
   const discardDialog = useDiscardGuard(form);
   const context = { state: view.state, now: view.now() };
-  const isLost = (line) => isShiftCheck(count) && resultOf(context, count, line, { losesTools: true }) === "lost";
+  function atFinish(line) {
+    const plan = planAtFinish(context, count, line);
+    return isDoneAtFinish(count, line, plan) ? describePlan(plan) : t("counts.waitsForLead");
+  }
   const label = t(lines.length ? "counts.confirmFinish" : "counts.giveUp");
   return (
     <Page title={title} footer={<SubmitButton form={form} icon="check" label={label} />}>
       <Banner slim title={nameOfCount(count)} subtitle={count.sectionName} />
       <Notice tone={isOffline ? "caution" : "accent"} message={t(isOffline ? "counts.finalOffline" : "counts.final")} />
-      <Differences
-        lines={inBinOrder(lines.filter(differs))}
-        resultOf={(line) => isLost(line) && t("counts.willBe.lost")}
-      />
+      <Differences lines={inBinOrder(lines.filter(differs))} resultOf={atFinish} />
       {uncounted.length > 0 && (
         <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />
       )}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { Button, Card, ListRow, Text } from "../../components/Common";
 import { i18n } from "../../i18n";
 import { describeDifference } from "../../utils/counts";
@@ -7,24 +7,26 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 const FIRST_ROWS = 20;
 const MORE_ROWS = 200;
 
-/** A card of lines or items. `describe(row)` gives each one's quiet line, and `outcome(row)` a louder one. */
-export function LineList({ title, rows, describe, outcome, children }) {
+/** A card of lines or items. `describe(row)` gives each one's quiet line, and `outcome(row)` a louder one, and `below(row)` any controls. */
+export function LineList({ title, rows, describe, outcome, below, children }) {
   const [shown, setShown] = useState(FIRST_ROWS);
   return (
     <Card title={title}>
       {rows.slice(0, shown).map((row) => (
-        <ListRow
-          key={row.id}
-          variant="bare"
-          title={row.nomenclature}
-          subtitle={joinFacts(row.location, describe?.(row))}
-        >
-          {!!outcome && (
-            <Text variant="small" tone="caution">
-              {outcome(row)}
-            </Text>
-          )}
-        </ListRow>
+        <Fragment key={row.id}>
+          <ListRow
+            variant="bare"
+            title={joinFacts(row.nomenclature, row.shopName)}
+            subtitle={joinFacts(row.location, row.partNumber, describe?.(row))}
+          >
+            {!!outcome && (
+              <Text variant="small" tone="caution">
+                {outcome(row)}
+              </Text>
+            )}
+          </ListRow>
+          {below?.(row)}
+        </Fragment>
       ))}
       {rows.length > shown && (
         <Button
@@ -39,13 +41,16 @@ export function LineList({ title, rows, describe, outcome, children }) {
   );
 }
 
-export const Differences = ({ lines, resultOf }) => (
+export const Differences = ({ lines, resultOf, below }) => (
   <LineList
+    below={below}
     title={i18n.t("counts.differences", { count: lines.length })}
     rows={lines}
     describe={({ counted, expected, unitOfIssue }) =>
       i18n.t("counts.against", { counted, expected: formatQuantity(expected, unitOfIssue) })
     }
-    outcome={(line) => joinFacts(describeDifference(line), resultOf(line))}
+    outcome={(line) =>
+      joinFacts(describeDifference(line), resultOf(line), line.isAddition && i18n.t("counts.addition"))
+    }
   />
 );

@@ -4,21 +4,25 @@ import * as v from "valibot";
 import { recordLine } from "../../actions/counts";
 import { FormDialog, FormText, SubmitButton, Text } from "../../components/Common";
 import { useChangeForm } from "../../hooks/useChangeForm";
+import { joinFacts } from "../../utils/quantities";
+import { MovedNotice, useLook } from "./useLook";
 
 const schema = v.object({ counted: typedQuantitySchema });
 
-export function NumberDialog({ countId, item, onClose }) {
+export function NumberDialog({ view, count, item, onClose }) {
   const { t } = useTranslation();
+  const look = useLook(view, item);
   const form = useChangeForm({
     schema,
     initialValues: { counted: "" },
-    save: ({ counted }) => recordLine(countId, { itemId: item.id, counted }),
+    save: ({ counted }) => recordLine(count.id, { itemId: item.id, counted, ...look.timeFor("counted") }),
     onSaved: onClose,
   });
   const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
   return (
     <FormDialog form={form} title={t("counts.howMany")} footer={footer} onClose={onClose}>
-      <Text variant="label">{item.nomenclature}</Text>
+      <Text variant="label">{joinFacts(item.nomenclature, item.shopName)}</Text>
+      <MovedNotice {...{ look, form }} isBlind={count.isBlind} />
       <FormText
         submits
         figure

@@ -1,27 +1,65 @@
-import { resultOf } from "@benchstock/domain/changes/countDifferences.js";
-import { MAX_NAMED_DIFFERENCES } from "@benchstock/domain/changes/postCount.js";
+import { MAX_NAMED_DIFFERENCES, plannerOf } from "@benchstock/domain/changes/postCount.js";
 import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { FormText, Notice, SubmitButton, useDiscardGuard } from "../../components/Common";
+import {
+  Chip,
+  ErrorNotice,
+  FormText,
+  Notice,
+  Row,
+  Stack,
+  SubmitButton,
+  Text,
+  useDiscardGuard,
+} from "../../components/Common";
+import { useOneTap } from "../../components/Loans/useOneTap";
+import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { asBackBy, explanationsOf } from "../../queries/toExplain";
+import { describePlan } from "../../utils/counts";
+import { describeExplanations, turnInOf } from "../../utils/loans";
+import { joinFacts } from "../../utils/quantities";
 import { Differences } from "./LineList";
+import { MissingTools } from "./MissingTools";
 
 const schema = v.object({ note: v.string() });
 
-/** Names the differences that are on screen, so that no other is posted unseen. */
-export function PostForm({ view, count: { id: countId } }) {
+const toggled = (ids, id) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+
+/** A count's open `lines`, and the lead's `choices` as the fields of its posting. `extras` keeps how many each was over. */
+export function usePosting(view, count) {
+  const [leftOut, setLeftOut] = useState([]);
+  const [extras, setExtras] = useState({});
+  const [reportsLost, setReportsLost] = useState(true);
+  const lines = count?.unpostedCount ? openLines(view.state, count.id) : [];
+  const shown = lines.filter((line) => differs(line) && !leftOut.includes(line.itemId)).map(({ itemId }) => itemId);
+  const isExtra = ({ itemId, difference }) => extras[itemId] === difference;
+  return {
+    lines,
+    // The differences on screen are named, so that no other is posted unseen.
+    choices: {
+      itemIds: shown.length > MAX_NAMED_DIFFERENCES && !leftOut.length ? undefined : shown,
+      extraItemIds: lines.filter(isExtra).map(({ itemId }) => itemId),
+      reportsLost,
+    },
+    isExtra,
+    isLeftOut: ({ itemId }) => leftOut.includes(itemId),
+    toggleExtra: (line) => setExtras({ ...extras, [line.itemId]: isExtra(line) ? null : line.difference }),
+    toggleLeftOut: ({ itemId }) => setLeftOut(toggled(leftOut, itemId)),
+    setReportsLost,
+  };
+}
+
+export function PostForm({ count: { id: countId }, posting }) {
   const { t } = useTranslation();
   const clientId = useClientId();
-  const shown = openLines(view.state, countId)
-    .filter(differs)
-    .map(({ itemId }) => itemId);
-  const itemIds = shown.length > MAX_NAMED_DIFFERENCES ? undefined : shown;
   const form = useChangeForm({
     schema,
     initialValues: { note: "" },
-    save: ({ note }) => submitChange({ kind: "count.post", clientId, countId, note, itemIds }),
+    save: ({ note }) => submitChange({ kind: "count.post", clientId, countId, note, ...posting.choices }),
     onSaved() {},
   });
   const discardDialog = useDiscardGuard(form);
@@ -34,14 +72,53 @@ export function PostForm({ view, count: { id: countId } }) {
   );
 }
 
-/** The differences that wait for a lead, each with what posting would do. */
-export function PostDifferences({ view, count, mayPost }) {
+/** Who holds a tool that was counted over, and only after that the choice to add it. */
+function LineChoices({ view, line, plan, posting, mayPost }) {
   const { t } = useTranslation();
-  const lines = inBinOrder(openLines(view.state, count.id));
-  const context = { state: view.state, now: view.now() };
+  const save = useOneTap();
+  const { itemId, countedAt, nomenclature } = line;
+  const over = (plan.left ?? []).filter(([, quantity]) => quantity > 0);
+  const explanations = over.map(([serialId]) => explanationsOf(view, { itemId, serialId, since: countedAt }));
+  const mayBeExtra = !line.serials && (over.length > 0 || posting.isExtra(line));
+  const close = (loan) =>
+    save.run(turnInOf(loan, { quantity: Math.min(loan.quantity, over[0][1]), ...asBackBy(countedAt) }));
+  const chip = (key, selected, onPress) => (
+    <Chip
+      {...{ selected, onPress }}
+      icon={selected ? "check-square" : "square"}
+      label={t(key)}
+      aria-label={joinFacts(t(key), nomenclature)}
+    />
+  );
+  return (
+    <Stack gap="xs">
+      {over.length > 0 && <Text variant="small">{explanations.map(describeExplanations).join(" ")}</Text>}
+      <WhoseIsIt view={view} loans={explanations.flatMap(({ loans }) => loans)} onClose={mayPost && close} />
+      <ErrorNotice error={save.error} />
+      {mayPost && !["matched", "superseded"].includes(plan.result) && (
+        <Row wrap gap="sm">
+          {mayBeExtra && chip("loans.explain.answers.extra", posting.isExtra(line), () => posting.toggleExtra(line))}
+          {chip("counts.leaveOut", posting.isLeftOut(line), () => posting.toggleLeftOut(line))}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+/** The differences that wait for a lead, each with what posting would do. */
+export function PostDifferences({ view, count, posting, mayPost }) {
+  const { t } = useTranslation();
+  const { lines, choices } = posting;
+  const planOf = plannerOf({ state: view.state, now: view.now() }, count, choices);
+  const lacksTools = lines.some(({ itemId, difference }) => difference < 0 && view.item(itemId)?.category === "tool");
   return (
     <>
-      <Differences lines={lines} resultOf={(line) => t(`counts.willBe.${resultOf(context, count, line)}`)} />
+      {mayPost && lacksTools && <MissingTools value={choices.reportsLost} onChange={posting.setReportsLost} />}
+      <Differences
+        lines={inBinOrder(lines)}
+        resultOf={(line) => describePlan(planOf(line))}
+        below={(line) => <LineChoices {...{ view, line, posting, mayPost }} plan={planOf(line)} />}
+      />
       {!mayPost && <Notice icon="clock" message={t("counts.leadPosts")} />}
     </>
   );

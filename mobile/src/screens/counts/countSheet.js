@@ -34,7 +34,8 @@ const table = (caption, widths, rows) => ({
   })),
 });
 
-const nameOf = ({ nomenclature, niin }) => joinFacts(nomenclature, niin && formatNiin(niin));
+const nameOf = ({ nomenclature, shopName, niin, partNumber }) =>
+  joinFacts(nomenclature, shopName, niin ? formatNiin(niin) : partNumber);
 
 function withSerials(line) {
   const seen = line.serials?.flatMap(({ seen, serialNumber }) => (seen ? [serialNumber] : [])).join(", ");
@@ -69,7 +70,10 @@ export function countHtml(count, lines, membership, seal) {
       { bin: 9, item: null, unit: 4, expected: 8, counted: 7, difference: 6, by: 18 },
       counted.map((line) => [
         ...[line.location, withSerials(line), line.unitOfIssue, line.expected, line.counted],
-        ...[line.difference ? formatDelta(line.difference) : "", line.userName],
+        ...[
+          line.difference ? formatDelta(line.difference) : "",
+          joinFacts(line.userName, line.isAddition && i18n.t("counts.addition")),
+        ],
       ]),
     ),
     table(

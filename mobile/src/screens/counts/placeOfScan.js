@@ -4,8 +4,8 @@ import { idOfBinRow } from "../../queries/counts";
 import { lookUp } from "../../queries/lookup";
 
 /**
- * Where scanned or typed text leads among a count's rows: its `row`, and the `serial` to tick if it names one that
- * should be on the shelf. Otherwise there is a `problem`, in words.
+ * Where scanned or typed text leads among a count's rows: its `row`, and the `serial` to tick if it names one.
+ * A `problem` says in words why it leads nowhere, or where the record has that serial instead.
  */
 export function placeOfScan(view, rows, text) {
   const { serials, items, bin } = lookUp(view, text);
@@ -15,7 +15,7 @@ export function placeOfScan(view, rows, text) {
   if (named.length) {
     const [serial] = named;
     const row = byId.get(serial.itemId);
-    return serial.status === "on_hand" ? { row, serial } : { row, problem: unavailable(serial).message };
+    return { row, serial, problem: serial.status !== "on_hand" && unavailable(serial).message };
   }
   const first = items.find(({ id }) => byId.has(id));
   const heading = byId.get(idOfBinRow(bin?.location ?? text));

@@ -1,3 +1,4 @@
+import { postingsOf } from "@benchstock/domain/changes/alreadyCounted.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,20 +8,33 @@ import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { TransactionThumbnail } from "../../components/Photos/TransactionThumbnail";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
-import { listIncidents } from "../../queries/loans";
+import { listToExplain } from "../../queries/toExplain";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { SectionFilter } from "./SectionFilter";
 import { SettleDialog } from "./SettleDialog";
+import { TurnedUpCard } from "./TurnedUpCard";
+
+const typeOfRow = ({ kind }) => kind;
 
 const RESULTS = ["restocked", "written_off"];
+
+function likelyCauseOf({ id, cause, item, serial }) {
+  if (cause !== "lost") return null;
+  if (!serial && item.quantityUnrecorded > 0) return "mayBeBack";
+  const isOfCount = serial
+    ? serial.missedAt
+    : postingsOf(item).some(({ incidentId, now }) => incidentId === id && now < 0);
+  return isOfCount && "mayBeIssued";
+}
 
 function IncidentCard({ view, incident, onOpen, onSettle }) {
   const { t } = useTranslation();
   const { item, cause, holder, jobRef, note, since, userName } = incident;
   const where = holder ? t("loans.incidents.with", { holder }) : t("loans.incidents.onShelf");
+  const likely = likelyCauseOf(incident);
   const settleButton = (result) => (
     <Button
       key={result}
@@ -49,6 +63,7 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
         </Text>
       </Row>
       {!!note && <Text>{note}</Text>}
+      {!!likely && <Text tone="quiet">{t(`loans.incidents.${likely}`)}</Text>}
       {can(view.actor, "adjust", item.sectionId) && (
         <Row wrap gap="sm">
           {RESULTS.map(settleButton)}
@@ -58,13 +73,13 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
   );
 }
 
-/** What is lost or broken and not yet settled. Params: `section`. */
+/** What is lost or broken, came back unrecorded or was counted over, and is not yet settled. Params: `section`. */
 export function IncidentsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = useView();
   const choice = useSectionChoice(view, route.params?.section ?? ALL);
   const [settling, setSettling] = useState(null);
-  const incidents = view.complete ? listIncidents(view, choice.sectionIds) : [];
+  const incidents = view.complete ? listToExplain(view, choice.sectionIds) : [];
   const title = t("loans.incidents.title");
   const open = ({ itemId, serialId }) => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) });
   const nothing = (
@@ -75,9 +90,14 @@ export function IncidentsScreen({ navigation, route }) {
       <ListPage
         title={title}
         data={incidents}
-        renderItem={({ item: incident }) => (
-          <IncidentCard view={view} incident={incident} onOpen={() => open(incident)} onSettle={setSettling} />
-        )}
+        getItemType={typeOfRow}
+        renderItem={({ item: row }) =>
+          row.cause ? (
+            <IncidentCard view={view} incident={row} onOpen={() => open(row)} onSettle={setSettling} />
+          ) : (
+            <TurnedUpCard view={view} row={row} onOpen={() => open(row)} />
+          )
+        }
         empty={view.complete ? nothing : <NotDownloaded view={view} />}
       >
         <Banner

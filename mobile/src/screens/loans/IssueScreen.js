@@ -5,6 +5,7 @@ import { useBoundField } from "../../components/Common";
 import { acknowledgedDay, PastDueField } from "../../components/Due/PastDueField";
 import { DueBackField } from "../../components/Loans/DueBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
+import { StillAway } from "../../components/Loans/StillAway";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { RepeatLastIssue } from "../../components/Movement/Shortcuts";
@@ -18,12 +19,19 @@ import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./ha
 
 const schema = handOverSchema("due", "pastDueOn");
 
+/** A refused issue may be of a serial that a count has missed since, and so explain that. */
+function issuableSerials(subject) {
+  const wanted = wantedSerial(subject);
+  const wasMissed = wanted?.status === "lost" && wanted.missedAt > attemptOf(subject.review)?.occurredAt;
+  return [...(wasMissed ? [wanted] : []), ...serialsOnHand(subject.view, subject.item.id)];
+}
+
 function openingValues(subject) {
   const { view, item, review } = subject;
   const attempt = attemptOf(review);
   return {
     ...typedValues(item, attempt),
-    serialId: openingSerialId(subject, serialsOnHand(view, item.id)),
+    serialId: openingSerialId(subject, issuableSerials(subject)),
     pastDueOn: "",
     due: attempt ? dueChoiceOf(attempt.dueAt, view.now()) : USUAL_DUE_CHOICE,
   };
@@ -45,17 +53,29 @@ function IssueForm(subject) {
   const { view, item } = subject;
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
   const { form } = handOver;
-  const { serialId } = useFormValues(form);
+  const values = useFormValues(form);
+  const { serialId } = values;
+  const wanted = wantedSerial(subject);
+  const isAway = !!wanted && wanted.status !== "on_hand" && serialId !== wanted.id;
+  const isShort = isAway || (isLent(item) && handOver.preview(values)?.refusal?.code === "insufficient_stock");
   const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
   const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
   return (
     <HandOverPage {...subject} {...handOver} confirmLabel={t("inventory.movement.confirm.issue")}>
-      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand"]} />
+      <StuckSerial serial={wanted} allowed={["on_hand", "lost"]} />
+      {isShort && (
+        <StillAway
+          {...{ view, item }}
+          serial={wanted}
+          at={attemptOf(subject.review)?.occurredAt}
+          onFreed={() => wanted && form.setValue("serialId", wanted.id)}
+        />
+      )}
       {last && <RepeatLastIssue item={item} last={last} onFill={fill} />}
       {isSerialized(item) ? (
         <SerialField
           form={form}
-          serials={serialsOnHand(view, item.id)}
+          serials={issuableSerials(subject)}
           whenNone={t("inventory.movement.noSerials.issue")}
         />
       ) : (

@@ -40,8 +40,8 @@ function openingValues({ view, item, review, params }) {
 
 function toReport({ item }, { loanId, serialId, ...fields }) {
   if (!loanId) throw invalidField("loanId", i18n.t("loans.report.chooseWhere"));
-  const place = loanId === NO_LOAN ? { itemId: item.id, serialId: serialId || undefined } : { loanId };
-  return { kind: "incident.report", ...place, ...fields };
+  const place = loanId === NO_LOAN ? { serialId: serialId || undefined } : { loanId };
+  return { kind: "incident.report", itemId: item.id, ...place, ...fields };
 }
 
 function ReportForm(subject) {

@@ -19,7 +19,8 @@ export function SettleDialog({ incident, result, onClose }) {
   const form = useChangeForm({
     schema,
     initialValues: { quantity: String(quantity), note: "" },
-    save: (values) => submitChange({ kind: "incident.settle", clientId, incidentId, result, ...values }),
+    save: (values) =>
+      submitChange({ kind: "incident.settle", clientId, incidentId, itemId: item.id, result, ...values }),
     onSaved() {
       showConfirmation([clientId]);
       onClose();

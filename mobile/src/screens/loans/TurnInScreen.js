@@ -1,16 +1,24 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, FormChips, FormText, Notice } from "../../components/Common";
+import * as v from "valibot";
+import { Button, Chip, Field, FormChips, FormText, Notice, Row, Text, useBoundField } from "../../components/Common";
+import { AlreadyBackField } from "../../components/Loans/AlreadyBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
 import { LoanField } from "../../components/Loans/LoanField";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { loanWithId } from "../../queries/loans";
+import { lostReportOf } from "../../queries/toExplain";
+import { formatDateTime } from "../../utils/dates";
+import { formatWithPieces } from "../../utils/units";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 import {
+  isMoreThanIssued,
+  issueOf,
   isUnrecorded,
   obstacleOf,
   openingValues,
@@ -18,6 +26,7 @@ import {
   toChange,
   unrecordedSerials,
   valuesOfLoan,
+  waysOffered,
 } from "./turnInForm";
 
 function SerialCondition({ form }) {
@@ -48,6 +57,8 @@ function WhatComesBack({ form, subject }) {
   const { view, item } = subject;
   const values = useFormValues(form);
   const unrecorded = isUnrecorded(subject, values);
+  const isAnyLost = view.state.incidentsOf(item.id).some(({ cause }) => cause === "lost");
+  const finds = !!lostReportOf(view, { itemId: item.id, serialId: values.serialId || null });
 
   function fillFrom(loan) {
     const before = loanWithId(view, values.loanId);
@@ -62,14 +73,18 @@ function WhatComesBack({ form, subject }) {
       {(item.quantityOut > 0 || !unrecorded) && (
         <LoanField
           label={t("loans.turnInForm.whose")}
-          noLoan={{ title: t("loans.turnInForm.unrecorded") }}
+          noLoan={{ title: t(`loans.turnInForm.${isAnyLost ? "lostOne" : "unrecorded"}`) }}
           onPick={fillFrom}
           {...{ form, view, item }}
         />
       )}
       {unrecorded && (
-        <Notice tone="caution" message={t(`loans.turnInForm.${isSerialized(item) ? "serialOnHand" : "adds"}`)} />
+        <Notice
+          tone="caution"
+          message={t(`loans.turnInForm.${finds ? "finds" : isSerialized(item) ? "serialOnHand" : "adds"}`)}
+        />
       )}
+      <AlreadyBackField form={form} ways={waysOffered(subject, values)} />
       {isSerialized(item) && unrecorded && (
         <SerialField
           form={form}
@@ -79,6 +94,46 @@ function WhatComesBack({ form, subject }) {
       )}
       {isSerialized(item) && !unrecorded && <SerialCondition form={form} />}
     </>
+  );
+}
+
+/** Which issue some parts come back from, or the question whether so many can. */
+function PartsBack({ form, subject }) {
+  const { t } = useTranslation();
+  const { item } = subject;
+  const values = useFormValues(form);
+  const { value, onChange, error } = useBoundField(form, "checked");
+  const { output: quantity, success } = v.safeParse(typedQuantitySchema, values.quantity);
+  if (!success || form.api.state.isSubmitted) return null;
+  if (isMoreThanIssued(subject, quantity)) {
+    const isChecked = Number(value) === quantity;
+    const issued = formatWithPieces(Math.max(0, item.quantityIssued ?? 0), item);
+    return (
+      <Field error={error}>
+        <Notice tone="caution" message={t("loans.turnInForm.moreThanIssued", { quantity: issued })} />
+        <Row>
+          <Chip
+            icon={isChecked ? "check-square" : "square"}
+            label={t("loans.turnInForm.isRight")}
+            selected={isChecked}
+            onPress={() => onChange(isChecked ? "" : String(quantity))}
+          />
+        </Row>
+      </Field>
+    );
+  }
+  const issue = issueOf(subject, { ...values, quantity });
+  const facts = issue && {
+    quantity: formatWithPieces(issue.quantity, item),
+    person: issue.toFrom,
+    time: formatDateTime(issue.occurredAt),
+  };
+  return (
+    !!issue && (
+      <Text variant="small" tone="quiet">
+        {t("loans.turnInForm.ofIssue", facts)}
+      </Text>
+    )
   );
 }
 
@@ -95,10 +150,11 @@ function TurnInForm(subject) {
   return (
     <HandOverPage {...subject} {...handOver} confirmLabel={t("inventory.movement.confirm.turn_in")}>
       {obstacle && <Notice tone="caution" message={t(`loans.turnInForm.refused.${obstacle}`)} />}
-      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued"]} />
+      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued", "lost"]} />
       {isLent(item) && <WhatComesBack form={form} subject={subject} />}
       {!isSerialized(item) && <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
       <PersonAndJob type="turn_in" enrolls={isUnrecorded(subject, values)} {...{ form, view, item }} />
+      {!isLent(item) && <PartsBack form={form} subject={subject} />}
       {loan && !review && (
         <Button compact variant="dangerPlain" icon="alert-triangle" label={t("loans.report.action")} onPress={report} />
       )}
@@ -106,5 +162,5 @@ function TurnInForm(subject) {
   );
 }
 
-/** Params: `itemId`, and any of `loanId`, `serialId` and `reviewId`. */
+/** Params: `itemId`, and any of `loanId`, `wayBack`, `serialId` and `reviewId`. */
 export const TurnInScreen = itemFormScreen({ titleKey: "inventory.types.turn_in", right: "turnIn", Form: TurnInForm });

@@ -1,11 +1,14 @@
 import { loanNamed, standingId } from "@benchstock/domain/changes/loans.js";
+import { issueOfTurnIn } from "@benchstock/domain/changes/returnParts.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import { BACK_NOW } from "../../components/Loans/AlreadyBackField";
 import { NO_LOAN } from "../../components/Loans/LoanField";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { i18n } from "../../i18n";
 import { loansOfItem, loanWithId, serialsOnHand } from "../../queries/loans";
 import { personFields } from "../../queries/people";
+import { waysAlreadyBack } from "../../queries/toExplain";
 import { isUndone } from "../../queries/undo";
 import { turnInOf } from "../../utils/loans";
 import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
@@ -13,7 +16,7 @@ import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./ha
 /** The `loanId` of a form that opened with nothing out. It counts as NO_LOAN only until a pull brings a loan. */
 const NOTHING_OUT = "nothing out";
 
-export const schema = handOverSchema("loanId", "serialStatus");
+export const schema = handOverSchema("loanId", "serialStatus", "wayBack", "checked");
 
 export const isUnrecorded = ({ item }, { loanId }) =>
   isLent(item) && (loanId === NO_LOAN || (loanId === NOTHING_OUT && !item.quantityOut));
@@ -39,7 +42,23 @@ export function obstacleOf({ view, item, review }) {
 export function unrecordedSerials(subject) {
   const wanted = wantedSerial(subject);
   const isOutAgain = subject.review && wanted?.status === "issued";
-  return [...(isOutAgain ? [wanted] : []), ...serialsOnHand(subject.view, subject.item.id)];
+  const lost = subject.view.serialsOf(subject.item.id).filter(({ status }) => status === "lost");
+  return [...(isOutAgain ? [wanted] : []), ...lost, ...serialsOnHand(subject.view, subject.item.id)];
+}
+
+/** The ways in which the chosen loan's tool may be on the shelf already: the likely ones, and one that was asked for. */
+export function waysOffered({ view, review, params }, { loanId }) {
+  const loan = !review && loanWithId(view, loanId);
+  return loan ? waysAlreadyBack(view, loan).filter(({ id, isLikely }) => isLikely || id === params.wayBack) : [];
+}
+
+/** The issue that a consumable comes back from, where the job or the person shows which. */
+export const issueOf = ({ view, item }, turnIn) => issueOfTurnIn(view.transactionsOf(item.id), turnIn);
+
+/** Whether a quantity is likely a slip: more than has gone out. What was issued before the app came is not known. */
+export function isMoreThanIssued({ item, review }, quantity) {
+  const { quantityIssued } = item;
+  return !isLent(item) && !review && quantity > (quantityIssued > 0 ? quantityIssued : item.quantity);
 }
 
 /** The loan that is chosen at first. One that was asked for and has closed is never swapped for another choice. */
@@ -51,7 +70,7 @@ function openingLoanId(subject) {
   if (attempt?.unrecorded) return NO_LOAN;
   if (attempt?.undoes) return obstacleOf(subject) ? "" : (loanNamed(view.state, attempt.undoes)?.id ?? "");
   if (params.loanId) return params.loanId;
-  if (serial) return serial.issueId ?? (serial.status === "on_hand" ? NO_LOAN : "");
+  if (serial) return serial.issueId ?? (["on_hand", "lost"].includes(serial.status) ? NO_LOAN : "");
   if (review) return "";
   return loans.length > 1 ? "" : (loans[0]?.id ?? NOTHING_OUT);
 }
@@ -66,6 +85,8 @@ export function openingValues(subject) {
     loanId,
     serialId: openingSerialId(subject, unrecordedSerials(subject)),
     serialStatus: attempt?.serialStatus ?? "on_hand",
+    wayBack: subject.params.wayBack ?? "",
+    checked: "",
   };
 }
 
@@ -75,15 +96,32 @@ function undoneIssue(subject) {
   return ["dismissed", "undone"].includes(obstacleOf(subject)) ? {} : { undoes, isUndo };
 }
 
-function closedLoan({ view, review }, { loanId, serialStatus }) {
-  const loan = view.state.loan(loanId);
+function alreadyBack(subject, values) {
+  const ways = waysOffered(subject, values);
+  if (!ways.length || values.wayBack === BACK_NOW) return {};
+  const way = ways.find(({ id }) => id === values.wayBack);
+  if (!way) throw invalidField("wayBack", i18n.t("loans.alreadyBack.choose"));
+  if (values.quantity > way.fields.quantity) {
+    throw invalidField("quantity", i18n.t("loans.alreadyBack.only", { count: way.fields.quantity }));
+  }
+  return { ...way.fields, quantity: values.quantity };
+}
+
+function closedLoan(subject, values) {
+  const loan = subject.view.state.loan(values.loanId);
   if (!loan) throw invalidField("loanId", i18n.t("loans.turnInForm.choose"));
   return {
     undoes: loan.id,
-    ...(loan.serialId && { serialId: loan.serialId, serialStatus, quantity: 1 }),
-    // A loan cannot close before it began.
-    ...(attemptOf(review)?.occurredAt < loan.since && { occurredAt: undefined }),
+    ...alreadyBack(subject, values),
+    ...(loan.serialId && { serialId: loan.serialId, serialStatus: values.serialStatus, quantity: 1 }),
   };
+}
+
+function ofParts(subject, change, { checked }) {
+  if (isMoreThanIssued(subject, change.quantity) && Number(checked) !== change.quantity) {
+    throw invalidField("checked", i18n.t("loans.turnInForm.checkQuantity"));
+  }
+  return subject.review ? undoneIssue(subject) : { issueId: issueOf(subject, change)?.id };
 }
 
 export function toChange(subject, values) {
@@ -98,7 +136,7 @@ export function toChange(subject, values) {
     note,
     ...personFields(view, toFrom),
   };
-  if (!isLent(item)) return { ...change, ...undoneIssue(subject) };
+  if (!isLent(item)) return { ...change, ...ofParts(subject, change, values) };
   if (!isUnrecorded(subject, values)) return { ...change, ...closedLoan(subject, values) };
   return { ...change, unrecorded: true, ...(isSerialized(item) && { serialId: serialId || undefined, quantity: 1 }) };
 }

@@ -1,0 +1,131 @@
+/** What a lead has to explain, with the likely explanations of each row and the changes that settle it. */
+import { personWithId } from "@benchstock/domain/changes/people.js";
+import { STOCK, unexplainedOf } from "@benchstock/domain/changes/recount.js";
+import { toExplain } from "@benchstock/domain/changes/turnedUp.js";
+import { isoTime } from "@benchstock/domain/clock.js";
+import { oldestFirst } from "@benchstock/domain/custody.js";
+import { isLent } from "@benchstock/domain/items.js";
+import { listIncidents, loansOfItem, withItems } from "./loans.js";
+
+/** One person's tools are alike, so a turn-in may have closed another of their loans than its own. */
+const isSamePerson = ({ state }, loan, { personId }) => personWithId(state, personId)?.id === loan.personId;
+
+/**
+ * What could explain a tool that was on the shelf at a time: the `loans` that were open then, the reports of `broken`
+ * ones, and the lines that have put one back `since`. With a `serialId`, only that serial's.
+ */
+export function explanationsOf(view, { itemId, serialId, personId, since: time }) {
+  const isOfIt = (row) => (row.serialId ?? null) === (serialId ?? null);
+  const wasThen = (row) => isOfIt(row) && row.since <= time;
+  const putsBack = (line) =>
+    isOfIt(line) && line.delta > 0 && line.outDelta + line.missingDelta < 0 && !line.explainedBy;
+  return {
+    loans: loansOfItem(view, itemId).filter(
+      (loan) => wasThen(loan) || (isOfIt(loan) && isSamePerson(view, loan, { personId })),
+    ),
+    broken: view.state.incidentsOf(itemId).filter((incident) => wasThen(incident) && incident.cause === "broken"),
+    returned: view.state.movementsAfter({ itemId, occurredAt: time }).filter(putsBack),
+  };
+}
+
+const unrecordedRows = (view) =>
+  view
+    .all("unrecordedReturns")
+    .filter(({ deletedAt, quantity }) => !deletedAt && quantity > 0)
+    .map((back) => ({ ...back, kind: "unrecorded", holder: personWithId(view.state, back.personId)?.name }));
+
+function overRowsOf(item) {
+  const { id: itemId, countState, countedAt: since } = item;
+  if (!countState?.unexplained || !isLent(item)) return [];
+  return Object.entries(countState.unexplained)
+    .filter(([, quantity]) => quantity > 0)
+    .map(([key, quantity]) => ({
+      id: `${itemId} ${key}`,
+      kind: "over",
+      itemId,
+      serialId: key === STOCK ? null : key,
+      quantity,
+      since,
+    }));
+}
+
+/** The tools that turned up and wait for a lead's word: each came back `unrecorded`, or was counted `over`. */
+export const listTurnedUp = (view, sectionIds) =>
+  withItems(view, [...unrecordedRows(view), ...view.unsortedItems().flatMap(overRowsOf)], sectionIds)
+    .filter(({ item }) => !item.deletedAt)
+    .sort(oldestFirst);
+
+/** Those, and then what is `lost` or `broken`. Each row has its `kind`, `item`, any `serial`, `quantity` and `since`. */
+export const listToExplain = (view, sectionIds) => [
+  ...listTurnedUp(view, sectionIds),
+  ...listIncidents(view, sectionIds).map((incident) => ({ ...incident, kind: incident.cause })),
+];
+
+/** What a loan's turn-in needs, to say that its tool is the one that came back unrecorded. */
+export const asReturn = (loan, back) => ({ returnId: back.id, quantity: Math.min(loan.quantity, toExplain(back)) });
+
+/** The same, to say that it was already on the shelf at a time, such as that of a count. */
+export const asBackBy = (time) => ({ occurredAt: isoTime(Date.parse(time) - 1) });
+
+/**
+ * How a loan's tool may already be on the shelf, as `{id, since, holder?, fields}`: it came back unrecorded since it was
+ * lent, or a count has seen it. That count need not have been over, if another tool was mislaid.
+ */
+export function waysAlreadyBack(view, loan) {
+  const item = view.item(loan.itemId);
+  const returns = view.state
+    .unrecordedReturnsOf(!loan.serialId && item.id)
+    .filter(
+      (back) => (back.since >= loan.since || isSamePerson(view, loan, back)) && toExplain(back) > (back.extra ?? 0),
+    )
+    .sort(oldestFirst)
+    .map((back) => ({
+      ...back,
+      holder: personWithId(view.state, back.personId)?.name,
+      fields: asReturn(loan, back),
+      isLikely: true,
+    }));
+  if (!(loan.since < item.countedAt)) return returns;
+  const isLikely = unexplainedOf(item, loan.serialId) > 0;
+  return [...returns, { id: "count", since: item.countedAt, fields: asBackBy(item.countedAt), isLikely }];
+}
+
+export const likelyWayBack = (view, loan) => waysAlreadyBack(view, loan).find(({ isLikely }) => isLikely);
+
+/** The change, but for its `clientId`, that says that a row's tools are extras, or have been `explained` since. */
+export const settlementOf = ({ kind, id, itemId, quantity }, result) => ({
+  kind: "surplus.settle",
+  itemId,
+  returnId: kind === "unrecorded" ? id : undefined,
+  result,
+  quantity,
+});
+
+/** The same for an unrecorded return of a tool that the record already had on hand. */
+export const undoOfReturn = ({ id, itemId, personId, holder, quantity }, jobRef) => ({
+  kind: "transaction",
+  type: "issue",
+  undoes: id,
+  isUndo: true,
+  toFrom: holder,
+  itemId,
+  personId,
+  quantity,
+  jobRef,
+});
+
+/** The report of a lost tool that one turning up would close: that serial's, or the `personId`'s own, or the oldest. */
+export function lostReportOf(view, { itemId, serialId = null, personId }) {
+  const lost = view.state.incidentsOf(itemId).filter((row) => row.cause === "lost" && row.serialId === serialId);
+  return lost.sort(oldestFirst).find((row) => personId && row.personId === personId) ?? lost[0];
+}
+
+/** The change, but for its `clientId`, that says that one of a report's tools has turned up. */
+export const findOf = ({ id, itemId }, fields) => ({
+  kind: "incident.settle",
+  incidentId: id,
+  itemId,
+  result: "found",
+  quantity: 1,
+  ...fields,
+});
