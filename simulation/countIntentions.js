@@ -1,4 +1,4 @@
-/** Counts and orders among everything else that people do. `counting.js` holds counts against a shelf. */
+/** Counts and orders among everything else that people do. `shelf/` holds counts against a shelf. */
 import { v7 as uuid } from "uuid";
 import { SCOPES } from "#domain/counts/scope.js";
 

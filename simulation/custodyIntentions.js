@@ -1,4 +1,5 @@
 import { oppositeOf } from "#domain/changes/undo.js";
+import { listTurnedUp, settlementOf } from "../mobile/src/queries/toExplain.js";
 
 export const HOLDERS = ["Mechanic A", "Mechanic B", "Mechanic C"];
 
@@ -20,8 +21,13 @@ function report(scene) {
 
 function settle({ random, view, item }) {
   const incident = random.pick(view.state.incidentsOf(item.id));
-  const result = random.pick(["restocked", "written_off"]);
+  const result = random.pick(["restocked", "written_off", "found"]);
   return incident && { kind: "incident.settle", incidentId: incident.id, result, note: "Settled" };
+}
+
+function explain({ random, view }) {
+  const row = random.pick(listTurnedUp(view));
+  return row && settlementOf(row, row.serial ? "explained" : "extra");
 }
 
 function undo({ random, view, item, plenty }) {
@@ -53,6 +59,7 @@ const onTool = (intention) => (scene) => intention({ ...scene, item: scene.tool 
 export const CUSTODY_INTENTIONS = [
   [5, onTool(report)],
   [7, onTool(settle)],
+  [4, explain],
   [6, undo],
   [3, extend],
   [10, editRoster],
