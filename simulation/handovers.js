@@ -1,12 +1,10 @@
 import assert from "node:assert/strict";
 import { v7 as uuid } from "uuid";
 import { HOLDERS } from "./custodyIntentions.js";
-import { SHELF_ITEMS } from "./shelf.js";
 
 function linesOf({ random }, view) {
   const common = { kind: "transaction", type: "issue", handoverId: uuid(), toFrom: random.pick(HOLDERS) };
-  const isPlain = ({ nomenclature, category, quantity }) =>
-    !(nomenclature in SHELF_ITEMS) && category !== "serialized" && quantity >= 1;
+  const isPlain = ({ category, quantity }) => category !== "serialized" && quantity >= 1;
   return view
     .findItems()
     .filter((item) => isPlain(item) && random.chance(0.7))

@@ -4,7 +4,6 @@ import { addQuantities } from "#domain/quantity.js";
 import { COUNT_INTENTIONS } from "./countIntentions.js";
 import { CUSTODY_INTENTIONS, HOLDERS, whichLoan } from "./custodyIntentions.js";
 import { POISON } from "./server.js";
-import { SHELF_ITEMS } from "./shelf.js";
 
 function movement({ random, view }, type, item) {
   const common = { kind: "transaction", type, itemId: item.id, toFrom: random.pick(HOLDERS), jobRef: "WO-1" };
@@ -95,9 +94,7 @@ const INTENTIONS = [
 export function nextIntention(world, view) {
   const { random, step } = world;
   const { plentyId, sectionIds } = world.server.unit;
-  const items = view
-    .findItems()
-    .filter(({ nomenclature }) => nomenclature !== "PLENTY" && !(nomenclature in SHELF_ITEMS));
+  const items = view.findItems().filter(({ nomenclature }) => nomenclature !== "PLENTY");
   const item = random.pick(items);
   const tool = random.pick(items.filter(isLent)) ?? item;
   const fields =

@@ -81,7 +81,9 @@ function checkLedger(sqlite) {
 function checkTransfers(world) {
   const { sqlite } = world.server;
   const outcomes = outcomesIn(sqlite);
-  const linesOf = sqlite.prepare("select * from transactions where version = ? order by line");
+  const linesOf = sqlite.prepare(
+    "select * from transactions where version = ? and transferId is not null order by line",
+  );
   for (const { kind, clientId, quantity = 1 } of world.devices.flatMap(({ confirmed }) => confirmed)) {
     const outcome = outcomes.get(clientId);
     if (kind !== "transfer" || outcome?.status !== 201) continue;

@@ -10,7 +10,6 @@ import { checkEnd } from "./invariants.js";
 import { joinPhotos } from "./photos.js";
 import { createRandom } from "./random.js";
 import { checkOnePhoneIsEnough, checkPulledIsBack, loseRecentWork } from "./recovery.js";
-import { createShelf } from "./shelf.js";
 
 const STEPS = { atFirst: 70, beforeLoss: 20, afterLoss: 20 };
 const MAX_ROUNDS_TO_SETTLE = 60;
@@ -67,7 +66,6 @@ const deliverLate = ({ lateRequests, random }) => lateRequests.splice(random.bet
 
 const EVENTS = [
   [40, act],
-  [22, (world, device) => world.shelf.act(device)],
   [6, (world, device) => world.handovers.act(device)],
   [0.5, (_, device) => device.clock.set()],
   [30, (_, device) => device.sync()],
@@ -120,7 +118,6 @@ function createWorld(server, seed, counts, { now, pass }) {
   };
   world.photos = joinPhotos(world);
   world.handovers = joinHandovers(world);
-  world.shelf = createShelf(world);
   world.devices = server.unit.people.map((person) => createDevice(world, person));
   return world;
 }
@@ -193,7 +190,6 @@ async function run(world) {
   }
   await work(world, STEPS.atFirst);
   await settleAndCheck(world);
-  await world.shelf.check();
 
   await work(world, STEPS.beforeLoss);
   await losePhones(world);

@@ -18,7 +18,6 @@ import { journalFolderIn } from "../backend/services/journal/files.js";
 import { createSection, listSections } from "../backend/services/sections.js";
 import { readSettings } from "../backend/settings.js";
 import { beginCountsAndOrders } from "./countIntentions.js";
-import { SHELF_ITEMS } from "./shelf.js";
 
 export const POISON = "Always fails";
 const PHONE_ROLES = ["admin", "lead", "lead", "maintainer", "maintainer"];
@@ -46,18 +45,8 @@ async function stockUnit(services) {
   await apply("incident.report", { clientId: uuid(), itemId: tool.id, cause: "broken", note: "Cracked" });
   const serialized = await add("SERIALIZED", "serialized", 0);
   for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
-  const shelfTools = [];
-  for (const [name, owned] of Object.entries(SHELF_ITEMS)) {
-    const { id: itemId } = await (owned.length ? add(name, "serialized", 0) : add(name, "tool", owned));
-    for (const serialNumber of owned.length ? owned : Array(owned)) {
-      shelfTools.push({
-        itemId,
-        serialId: serialNumber && (await apply("serial.create", { itemId, serialNumber })).id,
-      });
-    }
-  }
   await beginCountsAndOrders(apply, scarce);
-  return { admin: member, people, sectionIds, shelfTools, plentyId: plenty.id };
+  return { admin: member, people, sectionIds, plentyId: plenty.id };
 }
 
 function knows({ sqlite, services }, cursor) {
