@@ -7,6 +7,10 @@ import { layOver } from "@benchstock/domain/rowSet.js";
 import { onServerClock } from "./prepare.js";
 import { isAccepted, isUnanswered } from "./queue.js";
 
+/** A count's line tells by their versions which movements it has not seen, so queued ones are given versions in their order. */
+const IN_ORDER = ["items", "transactions", "countLines"];
+const AFTER_ANY_VERSION = 2 ** 50;
+
 /** Stands in for a review until the pull brings the server's own. */
 const reviewOf = ({ change, subjects, outcome }, actor) => ({
   id: outcome.reviewId,
@@ -33,11 +37,13 @@ function createOverlay(tables, actor, now) {
     find: (list, lookUp, example) => tables.rows[list].find(lookUp, example),
   });
   const expectedRefusals = new Map();
+  let laidCount = 0;
 
   function layRow(list, row, entry) {
     const fromServer = tables.rows[list].get(row.id);
     if (entry.outcome && fromServer?.version >= entry.outcome.version) return;
-    laid[list].put({ ...row, pending: !entry.outcome });
+    const version = IN_ORDER.includes(list) ? AFTER_ANY_VERSION + laidCount : row.version;
+    laid[list].put({ ...row, version, pending: !entry.outcome });
   }
 
   function layChange(entry) {
@@ -48,6 +54,7 @@ function createOverlay(tables, actor, now) {
       if (expectedRefusals.has(change.undoes ?? change.loanId)) throw new Refusal("issue_refused");
       checkChange(context);
     }
+    laidCount++;
     for (const [record, row] of effectOfChange(context)) layRow(RECORDS[record].list, row, entry);
   }
 
