@@ -17,6 +17,8 @@ const CATALOGUE = {
   client_id_reused: [409, "This change's id was already used for a different change."],
   stock_moved: [409, "The stock has moved since it was counted. Count it again."],
   may_be_out: [409, "This may be one that is signed out or broken. Close its loan, or say that it is an extra."],
+  // No longer given, but a repeat of a change that release 0.2.0 refused gets its stored answer.
+  count_finished: [409, "This count had already been finished."],
   count_open: [409, "Finish this count first."],
   order_filled: [409, "That order has already been received in full."],
   issue_refused: [409, "The issue that this turn-in reverses was refused."],

@@ -74,7 +74,7 @@ test("offline, a tool goes out in a few taps, is lost with a photo, and is found
   await screenshot(page, "loans-incidents");
   await named(page, /^Restock/).click();
   for (const name of ["Found", "Confirm restock"]) await button(dialog(page), name).click();
-  await text(page, "Nothing is lost or broken").waitFor();
+  await text(page, "Nothing needs explaining").waitFor();
   await expectOnServer(`/items/${tool.id}`, { quantity: 3, quantityOut: 0, quantityMissing: 0 });
 });
 

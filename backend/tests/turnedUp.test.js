@@ -118,6 +118,16 @@ describe("the rule", () => {
     expect([await shelf.codeOf(restock(id)), await standing(drill)]).toEqual(["incident_settled", "1 in"]);
   });
 
+  test.each(["tool", "serial"])(
+    "a %s that came back before its loss was heard of is found when that arrives",
+    async (what) => {
+      const drill = await (what === "serial" ? shelf.serials("S1") : shelf.tools(1));
+      const serial = drill.serials?.[0];
+      await send(unrecorded(drill, serial ?? 1, at(20)), lost({ itemId: drill.id, serialId: serial?.id, ...at(30) }));
+      expect(await standing(drill)).toBe("1 in");
+    },
+  );
+
   test("what comes back closes its own holder's report first. A maintainer finds what is lost, but not broken", async () => {
     const lose = async (toFrom, cause) => send(lost({ loanId: await send(issue(socket, 1, { toFrom })), cause }));
     const [first, , broken] = [await lose("A", "lost"), await lose("B", "lost"), await lose("C", "broken")];

@@ -35,8 +35,7 @@ export function withWriteOff(item, incidentId, quantity) {
   return withCountState(item, { posted: postingsOf(item).map((each) => (isOfIt(each) ? noted(each) : each)) });
 }
 
-export const correctionOf = (context, { at, name }) =>
-  aside(context, { occurredAt: at, note: `Corrects ${name}, which had already seen a later entry` });
+export const correctionOf = (context, { at, name }) => aside(context, { occurredAt: at, note: `Corrects ${name}` });
 
 const openQuantity = (incident) => (incident && !incident.deletedAt ? incident.quantity : 0);
 

@@ -23,7 +23,7 @@ export function readPlan(state, line) {
   if (!item) return;
   if (line.countedBy || (isLent(item) && differs(line))) readMovementsAfter(state, item.id, earliestOf(line));
   if (line.serials) for (const { id } of line.serials) readSerial(state, id);
-  else if (isLent(item) && differs(line)) readExplanations(state, item.id);
+  if (item.quantityUnrecorded > 0 || (isLent(item) && !line.serials && differs(line))) readExplanations(state, item.id);
 }
 
 /** Whether a changed clock, or a count whose ticks took a while, leaves open what the line should be held against. */

@@ -1,7 +1,8 @@
 import * as v from "valibot";
-import { idOfCountLine, openLines, withLateMovements } from "../counts/lines.js";
+import { idOfCountLine, withLateMovements } from "../counts/lines.js";
 import { found } from "../errors.js";
 import { listOf } from "../lists.js";
+import { sortedByKey } from "../order.js";
 import { idSchema } from "../text.js";
 import { requireRight } from "./shared.js";
 
@@ -39,7 +40,9 @@ export const partFields = {
 
 /** The open lines that a finish or a posting is about, each as it stands now. */
 export function linesToClose(state, { countId, part }) {
-  if (!part) return openLines(state, countId);
-  const lines = part.map((itemId) => state.countLine(idOfCountLine(countId, itemId)));
-  return lines.filter((line) => line && !line.deletedAt).map((line) => withLateMovements(state, line));
+  const lines =
+    part?.map((itemId) => state.countLine(idOfCountLine(countId, itemId))) ?? state.openLinesOfCount(countId);
+  const open = new Set(lines.filter((line) => line && !line.deletedAt));
+  // The ledger's lines follow this order, so a device and a replay must come to the same.
+  return sortedByKey([...open], ({ itemId }) => itemId).map((line) => withLateMovements(state, line));
 }

@@ -25,7 +25,7 @@ const summariesPushedOut = ({ state, now }, count) =>
 
 /** The items that a finish is about and that have no line. */
 function uncountedItems(state, count, { part }) {
-  const items = part ? part.map((id) => state.item(id)) : state.itemsInSection(count.sectionId);
+  const items = part ? [...new Set(part)].map((id) => state.item(id)) : state.itemsInSection(count.sectionId);
   const countedIds = !part && new Set(state.linesOfCount(count.id).map(({ itemId }) => itemId));
   const isCounted = (id) => (part ? !!state.countLine(idOfCountLine(count.id, id)) : countedIds.has(id));
   const here = items.filter((item) => item && isStillInCount(count, item));

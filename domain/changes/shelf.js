@@ -79,7 +79,7 @@ export function effectOnShelf(given, kind) {
   for (const id of idsIn("serialId", ({ serialId, basis, transferId }) => serialId && !basis && !transferId)) {
     draft.add(missAgain(draft, draft.state.serial(id)));
   }
-  for (const id of idsIn("itemId", ({ serialId }) => !serialId)) {
+  for (const id of idsIn("itemId", () => true)) {
     if (mayFind(["item", draft.state.item(id)])) draft.add(turnedUp.findAmongReturns(draft, id));
   }
   return draft.rows;

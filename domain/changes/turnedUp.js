@@ -8,22 +8,24 @@ import { aside, ledgerLine } from "./ledgerLine.js";
 import { reduced, reopened } from "./loans.js";
 import { personWithId } from "./people.js";
 import { withFlag } from "./recount.js";
+import { moveSerial, readSerial } from "./serials.js";
 
 /** Reads all that can explain a tool that turns up. */
 export function readExplanations(state, itemId) {
   for (const { personId } of state.incidentsOf(itemId)) personWithId(state, personId);
-  for (const { personId, finds } of state.unrecordedReturnsOf(itemId)) {
+  for (const { personId, serialId, finds } of state.unrecordedReturnsOf(itemId)) {
+    readSerial(state, serialId);
     personWithId(state, personId);
     for (const { incidentId } of finds ?? []) state.incident(incidentId);
   }
 }
 
 /** Which reports some tools close by turning up at a time, as `{incident, quantity}`. The same holder's come first. */
-function lostAmong(state, itemId, { quantity, time, personId }) {
+function lostAmong(state, itemId, { quantity, time, personId, serialId = null }) {
   const isTheirs = (row) => !!personId && personWithId(state, row.personId)?.id === personWithId(state, personId)?.id;
   const lost = state
     .incidentsOf(itemId)
-    .filter(({ cause, since, serialId }) => cause === "lost" && since <= time && !serialId)
+    .filter((row) => row.cause === "lost" && row.since <= time && row.serialId === serialId)
     .sort((a, b) => isTheirs(b) - isTheirs(a) || oldestFirst(a, b));
   let rest = quantity;
   return lost.flatMap((incident) => {
@@ -70,20 +72,20 @@ export const aboutReport = ({ loanId, personId, holder, jobRef }) => ({
 function findAmongReturns(context, itemId) {
   const draft = draftOf(context);
   const { state } = draft;
-  for (const { id, quantity: unexplained, since, personId } of state.unrecordedReturnsOf(itemId).sort(oldestFirst)) {
-    for (const { incident, quantity } of lostAmong(state, itemId, { quantity: unexplained, time: since, personId })) {
-      const [item, back] = [state.item(itemId), state.unrecordedReturn(id)];
+  for (const { id, since, ...turnedIn } of state.unrecordedReturnsOf(itemId).sort(oldestFirst)) {
+    const noted = aside(draft, { occurredAt: since, note: "Found: it came back with no loan to close" });
+    for (const { incident, quantity } of lostAmong(state, itemId, { ...turnedIn, time: since })) {
+      const [before, back] = [state.item(itemId), state.unrecordedReturn(id)];
+      const item = { ...before, quantityUnrecorded: before.quantityUnrecorded - quantity };
       const finds = [...(back.finds ?? []), { incidentId: incident.id, quantity }];
-      const line = { type: "restock", basis: "found", quantity, delta: 0, missingDelta: -quantity };
-      draft.add([
-        ["incident", reduced(context, incident, quantity)],
-        ["unrecordedReturn", { ...back, quantity: back.quantity - quantity, finds }],
-        ...ledgerLine(
-          aside(context, { occurredAt: since, note: "Found: it came back with no loan to close" }),
-          { ...item, quantityUnrecorded: item.quantityUnrecorded - quantity },
-          { ...line, ...aboutReport(incident) },
-        ),
-      ]);
+      const line = { type: "restock", basis: "found", ...aboutReport(incident) };
+      draft.add([["unrecordedReturn", { ...back, quantity: back.quantity - quantity, finds }]]);
+      // A serial's return moved nothing, where any other's has put its tools on hand already.
+      if (back.serialId) draft.add(moveSerial(noted, item, state.serial(back.serialId), "on_hand", line));
+      else {
+        const counted = { ...line, quantity, delta: 0, missingDelta: -quantity };
+        draft.add([["incident", reduced(context, incident, quantity)], ...ledgerLine(noted, item, counted)]);
+      }
     }
   }
   return draft.rows;

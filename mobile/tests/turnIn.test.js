@@ -43,8 +43,8 @@ test("a turn-in asks whose loan it is, refuses too many, records who carries it,
   await press("Undo");
   await syncRound();
   expect((await admin().get("/signed-out")).holdings).toMatchObject([
+    { holder: "SGT Example", quantity: 2, since: loan.occurredAt },
     { id: other.id },
-    { holder: "SGT Example", quantity: 2 },
   ]);
 });
 
@@ -136,4 +136,40 @@ test("a serial's turn-in that was refused lands after it has gone out again, and
   await confirm();
   expect((await admin().get("/reviews")).reviews).toEqual([]);
   expect((await admin().get("/signed-out")).holdings).toMatchObject([{ holder: "SGT Example" }]);
+});
+
+test("closing a loan first asks whether its tool is the one that came back unrecorded", async () => {
+  const tool = await addTool();
+  await lend(tool, "SGT Example");
+  await takeBack(tool, "Example J", { unrecorded: true });
+  await open("TurnIn", { itemId: tool.id });
+  await confirm();
+  await expectShown("Say whether it is on the shelf already.");
+  await press(/Example J brought it back/, "radio");
+  await expectShown("Leaves 5 EA on hand");
+  await confirm();
+  expect(await stockOf(tool)).toEqual([5, 0, 0]);
+});
+
+test("a turn-in of far more parts than were issued is asked about, and one that fits is tied to its issue", async () => {
+  const nuts = await standIn.addItem({ quantity: 10 });
+  const issued = await lend(nuts, "SGT Example", { quantity: 6 });
+  await open("TurnIn", { itemId: nuts.id });
+  await fill({ Quantity: "500", "Turned in by": "SGT Example" });
+  await confirm();
+  await expectShown("Check the quantity, and say that it is right.");
+  await fill({ Quantity: "5" });
+  await expectShown(/From the issue of 6 EA to SGT Example/);
+  await confirm();
+  expect(await linesOf(nuts, "turn_in")).toMatchObject([{ quantity: 5, issueId: issued.id }]);
+});
+
+test("the Issue form offers to find the lost one when none is on hand", async () => {
+  const tool = await addTool({ quantity: 1 });
+  await admin().post("/incidents", { clientId: newId(), itemId: tool.id, cause: "lost", note: "Not there" });
+  await open("Issue", { itemId: tool.id });
+  await press("It is found");
+  await expectShown("Leaves 0 EA on hand");
+  await syncRound();
+  expect(await stockOf(tool)).toEqual([1, 0, 0]);
 });

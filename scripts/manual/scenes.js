@@ -58,7 +58,7 @@ export const SCENES = {
       await field(page, "Quantity").evaluate((input) => input.scrollIntoView({ block: "end" }));
       await shoot();
       await page.goto("/signed-out");
-      await button(page, "Lost and broken").waitFor();
+      await button(page, "To explain").waitFor();
       await shoot();
       await fillCounter(page);
       await shoot();

@@ -11,8 +11,7 @@ import { accountForLoans, asksForSomething, endCounts, followAdvice, recount } f
 import { createDevice } from "./phones.js";
 import { createStock, PEOPLE, STOCK, truthOf } from "./world.js";
 
-const STEPS = 70;
-const STOCKS_A_DAY = 2;
+const STEPS = 45;
 const MOST_ROUNDS_OF_ADVICE = 15;
 
 async function stockShelf({ services, unit }, sectionId, wanted) {
@@ -52,8 +51,8 @@ async function requireEqual(day, stock, when) {
 }
 
 const EVENTS = [
-  [70, doSomething],
-  [24, (_, device) => device.sync()],
+  [74, doSomething],
+  [20, (_, device) => device.sync()],
   [5, (_, device) => (device.isOffline = !device.isOffline)],
   [1, (_, device) => device.setClock()],
 ];
@@ -74,9 +73,10 @@ async function closeUp(day) {
 
 async function run(day) {
   const { random, server } = day;
-  const kinds = [...STOCK].sort(() => random.fraction() - 0.5).slice(0, STOCKS_A_DAY);
+  // One stock a day meets the most trouble for the time spent. Now and then there is a second, to share its counts.
+  const kinds = new Set([random.pick(STOCK), ...(random.chance(0.15) ? [random.pick(STOCK)] : [])]);
   for (const wanted of kinds) day.stocks.push(await stockShelf(server, day.sectionId, wanted));
-  day.devices = server.unit.people.slice(1).map((person) => createDevice(day, person));
+  day.devices = server.unit.people.slice(1, 4).map((person) => createDevice(day, person));
   [day.lead] = day.devices;
   for (const device of day.devices) await device.sync();
   day.isCalm = false;

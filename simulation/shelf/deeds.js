@@ -57,6 +57,9 @@ async function bringBack(day, device, stock, tool) {
   if (!change) return;
   if (toFrom !== holder && !serialId) day.owed.push({ stock, ...tool, returnId: change.clientId });
   if (!loan) day.count("unrecorded returns");
+  else if (day.random.chance(0.1) && (await tell(day, day.random.pick(day.devices), fields, { isMistake: true }))) {
+    day.count("loans closed twice");
+  }
   tool.where = SHELF;
 }
 

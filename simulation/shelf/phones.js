@@ -4,6 +4,7 @@ import { v7 as uuid } from "uuid";
 import { Refusal } from "#domain/errors.js";
 import { pull } from "../../backend/services/changes/pull.js";
 import { push } from "../../backend/services/changes/push.js";
+import { readJournal } from "../../backend/services/journal/devices.js";
 import { callerOf } from "../../backend/services/sessions.js";
 import { openPhone } from "../phone.js";
 
@@ -25,7 +26,6 @@ class NoSignal extends Error {
 function transportOf(day, device) {
   const { services } = day.server;
   async function call(service, request) {
-    if (device.isOffline) throw new NoSignal();
     const answer = await service(services, await callerOf(services, device.person.token), {
       ...copyOf(request),
       isApp: true,
@@ -35,6 +35,7 @@ function transportOf(day, device) {
   }
   return {
     push: (batch) => call(push, batch),
+    readJournal: (request) => call(readJournal, request),
     pull: async (request) => (await call(pull, { unanswered: [], ...request })).answer,
   };
 }
@@ -49,15 +50,19 @@ export function createDevice(day, person) {
   const phone = openPhone({ server: day.server.url, person, clock, transport: transportOf(day, device) });
   const figures = () => day.stocks.map(({ itemId }) => FIGURES.map((name) => phone.view().item(itemId)[name]));
 
+  /** If nobody else has synced since this phone did, its screen must already show what the server comes to. */
   async function sync() {
+    if (device.isOffline) return;
+    const shown = day.lastInStep === device && !wasClockSet && figures();
+    day.lastInStep = null;
     try {
       await phone.syncOnce();
-      wasClockSet = false;
-      return true;
     } catch (error) {
-      if (error instanceof NoSignal) return false;
+      if (error instanceof NoSignal) return;
       throw error;
     }
+    if (shown) assert.deepEqual(shown, figures(), "a phone and the server differ");
+    [day.lastInStep, wasClockSet] = [device, false];
   }
 
   /** Resolves to the change if the app took it. `refusal` is then why it did not. */
@@ -75,13 +80,9 @@ export function createDevice(day, person) {
     }
   }
 
-  /** The same on a phone that is up to date, whose screen must then show what the server comes to. */
   async function enterOnline(fields) {
-    await sync();
     const change = await enter(fields);
-    const shown = figures();
-    await sync();
-    assert.deepEqual(shown, figures(), `the phone and the server differ on a ${fields.kind}`);
+    if (change) await sync();
     return change;
   }
 

@@ -20,7 +20,7 @@ export function describeOutcome(item, effect) {
   return [
     explained && say("counted", { time: formatDateTime(explained.occurredAt) }),
     missing !== 0 && say(missing < 0 ? "finds" : "loses", { count: Math.abs(missing) }),
-    owned !== 0 && say(owned > 0 ? "adds" : "subtracts", { count: Math.abs(owned) }),
+    owned !== 0 && say(owned > 0 ? "adds" : "subtracts", { owned: quantityOwned(after) }),
     after.quantityUnrecorded > item.quantityUnrecorded
       ? say("listed")
       : after.needsRecount && !item.needsRecount && say("recount"),

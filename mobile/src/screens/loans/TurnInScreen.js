@@ -153,8 +153,8 @@ function TurnInForm(subject) {
       <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued", "lost"]} />
       {isLent(item) && <WhatComesBack form={form} subject={subject} />}
       {!isSerialized(item) && <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
-      <PersonAndJob type="turn_in" enrolls={isUnrecorded(subject, values)} {...{ form, view, item }} />
       {!isLent(item) && <PartsBack form={form} subject={subject} />}
+      <PersonAndJob type="turn_in" enrolls={isUnrecorded(subject, values)} {...{ form, view, item }} />
       {loan && !review && (
         <Button compact variant="dangerPlain" icon="alert-triangle" label={t("loans.report.action")} onPress={report} />
       )}
