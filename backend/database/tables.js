@@ -71,7 +71,7 @@ export const incidents = defineTable("incidents", {
 
 export const unrecordedReturns = defineTable("unrecordedReturns", {
   plain: names("id orgId version itemId serialId personId"),
-  coded: { quantity, extra: quantity, finds: json, since: time, deletedAt: time },
+  coded: { quantity, extra: quantity, finds: json, since: time, lentBy: time, deletedAt: time },
   derived: { isOpen },
 });
 

@@ -3,7 +3,7 @@ import { inTransaction } from "../database/connection.js";
 import { items, transactions } from "../database/tables.js";
 import { auditRecords } from "../services/auditRecords.js";
 import { backendForFile } from "./support/backend.js";
-import { adjust, change, issue, turnIn } from "./support/changes.js";
+import { adjust, change, issue, receive, turnIn } from "./support/changes.js";
 import { at, shelfOf } from "./support/shelf.js";
 import { newUnit } from "./support/unit.js";
 
@@ -99,6 +99,19 @@ describe("the rule", () => {
     expect(await standing(socket)).toBe("5 in");
   });
 
+  test.each(["first", "second"])(
+    "a surplus that was added goes to a lead once a late loan could explain it, arriving %s",
+    async (order) => {
+      await send(counted(socket, 4, at(20)));
+      await inOrder(
+        order,
+        () => send(issue(socket, 1, at(40))),
+        () => send(receive(socket, 1, at(30))),
+      );
+      expect(await standing(socket)).toBe("3 in, 1 out, asks");
+    },
+  );
+
   test("an import's count finds what is lost, and leaves what may be out for a lead", async () => {
     await send(lost({ itemId: socket.id, ...at(40) }), issue(socket, 1, at(30)), adjust(socket, 2, { expected: 1 }));
     expect(await standing(socket)).toBe("2 in, 1 out, asks");
@@ -159,6 +172,20 @@ describe("the rule", () => {
       "out_of_date",
     );
   });
+
+  test.each([[[0, 3, 2, 1]], [[0, 3, 1, 2]]])(
+    "one person's two loans are both closed by returns that arrive in the order %j",
+    async (order) => {
+      const told = [
+        issue(socket, 1, at(50)),
+        unrecorded(socket, 1, at(40)),
+        issue(socket, 1, at(30)),
+        unrecorded(socket, 1, at(20)),
+      ];
+      await send(...order.map((place) => told[place]));
+      expect(await standing(socket)).toBe("3 in");
+    },
+  );
 
   test("an unrecorded return is kept on a lead's word", async () => {
     const returnId = await send(unrecorded(socket, 1));

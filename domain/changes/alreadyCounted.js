@@ -22,8 +22,16 @@ const between = (value, a, b) => Math.min(Math.max(value, Math.min(a, b)), Math.
 export const postingsOf = (item) => item.countState?.posted ?? [];
 
 /** The item, remembering that a count has posted a `quantity` and `left` more unposted. */
-export function withPosting(item, { at, name, incidentId }, quantity, left = 0) {
-  const posting = { at, name, incidentId, first: quantity, now: quantity, difference: addQuantities(quantity, left) };
+export function withPosting(item, { at, name, incidentId, isUnasked }, quantity, left = 0) {
+  const posting = {
+    at,
+    name,
+    incidentId,
+    isUnasked,
+    first: quantity,
+    now: quantity,
+    difference: addQuantities(quantity, left),
+  };
   return withCountState(item, { posted: [...postingsOf(item), posting].slice(-POSTINGS_KEPT) });
 }
 
@@ -82,7 +90,9 @@ function post(context, before, line) {
   const posted = postingsOf(before).map((earlier) => {
     if (!rest || !isBeforeCount(earlier.at, time, context.now)) return earlier;
     const posting = { ...earlier, difference: addQuantities(earlier.difference, -rest) };
-    const wanted = between(addQuantities(between(posting.difference, 0, posting.first), -posting.now), 0, -rest);
+    // Tools that were added with no lead's word go at the first chance, since a late loan may explain them better.
+    const aim = posting.isUnasked ? 0 : between(posting.difference, 0, posting.first);
+    const wanted = between(addQuantities(aim, -posting.now), 0, -rest);
     if (!wanted) return posting;
     const [after, lines] = shift(draft, before, posting, wanted);
     corrections.push(...lines.filter(({ delta }) => delta).map((each) => [posting, each]));

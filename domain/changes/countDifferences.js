@@ -51,7 +51,8 @@ export function carryOut(context, line, plan, { name, adjust }) {
   const item = markCounted(before, line, plan, context.now);
   const left = plan.left?.find(([serialId]) => !serialId)?.[1] ?? 0;
   const remember = (current, quantity, incidentId) => withPosting(current, { at, name, incidentId }, quantity, left);
-  const adjustment = adjust(plan.adjusted ? remember(item, plan.adjusted) : item);
+  const isUnasked = isLent(item) && plan.adjusted > 0 && !plan.isExtra;
+  const adjustment = adjust(plan.adjusted ? withPosting(item, { at, name, isUnasked }, plan.adjusted, left) : item);
   const first = adjustment.length || isSameCount(before, item) ? adjustment : [["item", item]];
   if (!plan.lost && !plan.lostSerials?.length && !plan.finds?.length) return first;
 

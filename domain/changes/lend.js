@@ -17,7 +17,7 @@ function returnsExplained(context, person) {
   const ofUndone = returns.filter(({ id }) => id === undone);
   if (ofUndone.length) return ofUndone;
   // A return in the future was dated by a server clock that has since been set back.
-  const isLater = ({ since }) => time < since && since <= now;
+  const isLater = ({ since, lentBy }) => time < (lentBy ?? since) && since <= now;
   const isOfIt = ({ serialId, personId }) =>
     serialId ? serialId === change.serialId : personWithId(state, personId)?.id === person?.id;
   return returns.filter((unrecorded) => isLater(unrecorded) && isOfIt(unrecorded)).sort(oldestFirst);

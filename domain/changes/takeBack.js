@@ -1,5 +1,7 @@
+import { readMovementsAfter } from "../counts/balance.js";
 import { oldestFirst, totalOf } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
+import { sortedByKey } from "../order.js";
 import { draftOf } from "./draft.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, notSignedOut, standingId, takeFrom } from "./loans.js";
 import { enroll, findPerson } from "./people.js";
@@ -34,10 +36,31 @@ function loansFor(state, change) {
     : [];
 }
 
+/**
+ * The latest that a loan can have begun and be settled by an unrecorded return. That is the return's own time, unless a
+ * later turn-in of that person's arrived first and closed the loan that this one was of. The two then change places.
+ */
+function latestLoanOf(context) {
+  const { state, change, now } = context;
+  let until = timeOf(context);
+  const later = change.serialId || until >= now ? [] : readMovementsAfter(state, change.itemId, change.occurredAt);
+  const personId = later.length > 0 && findPerson(state, change)?.id;
+  const lentAt = new Map(later.map(({ id, occurredAt }) => [id, occurredAt]));
+  const theirs = later.filter(
+    (line) => line.type === "turn_in" && line.loanId && !line.undoes && line.personId === personId,
+  );
+  for (const { loanId, occurredAt } of sortedByKey(theirs, (line) => line.occurredAt)) {
+    if (!(lentAt.get(loanId) > until) && occurredAt <= now) until = occurredAt;
+  }
+  return until;
+}
+
 /** A phone that calls a return unrecorded may only have missed the issue, if that came first. */
 function loansSettled(context) {
   const loans = loansFor(context.state, context.change);
-  return context.change.unrecorded ? loans.filter(({ since }) => since <= timeOf(context)) : loans;
+  if (!context.change.unrecorded) return loans;
+  const until = latestLoanOf(context);
+  return loans.filter(({ since }) => since <= until);
 }
 
 function checkSerial({ state, change }, item, loans) {
@@ -95,6 +118,7 @@ function keepUnrecorded(context, item, quantity, line) {
     extra: 0,
     finds: [],
     since: timeOf(context),
+    lentBy: latestLoanOf(context),
     deletedAt: null,
   };
   const incident = state.incident(serial?.incidentId);
@@ -115,6 +139,7 @@ export const takeBack = {
   reads(state, change) {
     loansFor(state, change);
     if (change.unrecorded) findPerson(state, change);
+    if (change.unrecorded && !change.serialId) readMovementsAfter(state, change.itemId, change.occurredAt);
     if (state.unrecordedReturn(change.returnId)) readExplanations(state, change.itemId);
   },
 

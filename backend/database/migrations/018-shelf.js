@@ -5,7 +5,7 @@ async function addColumnsAndIndexes(db) {
   await addColumns(db, "items", { quantityIssued: "integer", countState: "text?" });
   await addColumns(db, "serials", { missedAt: "integer?", returnedAt: "integer?" });
   await addColumns(db, "transactions", { issueId: "id?", basis: "text(10)?", explainedBy: "id?" });
-  await addColumns(db, "unrecordedReturns", { extra: "integer", finds: "text?" });
+  await addColumns(db, "unrecordedReturns", { extra: "integer", finds: "text?", lentBy: "integer?" });
   await addColumns(db, "counts", { finishing: "text(10)?" });
   await addColumns(db, "countLines", {
     shopName: "text(80)?",
