@@ -4,30 +4,29 @@ import { aside } from "./ledgerLine.js";
 import { linkTo, reduced, standingId } from "./loans.js";
 import { enroll, findPerson, personWithId } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
+import { inDoubt } from "./recount.js";
 import { moveSerial, readSerial, serialOfItem, unavailable } from "./serials.js";
 import { timeOf } from "./shared.js";
 import { explainReturns, readExplanations } from "./turnedUp.js";
 import { checkUndo, readUndone } from "./undo.js";
 
-/** The unrecorded returns that this issue explains: it happened first, but waited on an offline phone. */
-function returnsExplained(context, person) {
-  const { state, change, now } = context;
-  const returns = state.unrecordedReturnsOf(change.itemId);
-  const [time, undone] = [timeOf(context), standingId(state, change.undoes)];
-  const ofUndone = returns.filter(({ id }) => id === undone);
-  if (ofUndone.length) return ofUndone;
+/**
+ * What has come back since an issue at a time, which waited on an offline phone: the unrecorded `returns` that it
+ * explains, and whether it `isBack`. A serial may be back though its return closed another loan.
+ */
+function backSince({ state, change, now }, time, person) {
+  const all = state.unrecordedReturnsOf(change.itemId);
+  const ofUndone = all.filter(({ id }) => id === standingId(state, change.undoes));
   // A return in the future was dated by a server clock that has since been set back.
   const isLater = ({ since, lentBy }) => time < (lentBy ?? since) && since <= now;
   const isOfIt = ({ serialId, personId }) =>
     serialId ? serialId === change.serialId : personWithId(state, personId)?.id === person?.id;
-  return returns.filter((unrecorded) => isLater(unrecorded) && isOfIt(unrecorded)).sort(oldestFirst);
+  const returns = ofUndone.length ? ofUndone : all.filter((back) => isLater(back) && isOfIt(back)).sort(oldestFirst);
+  return { returns, isBack: returns.length > 0 || isLater({ since: state.serial(change.serialId)?.returnedAt }) };
 }
 
-/** Whether a serial has come back since this issue, though that return closed another loan. */
-function hasComeBack(context) {
-  const returnedAt = context.state.serial(context.change.serialId)?.returnedAt;
-  return timeOf(context) < returnedAt && returnedAt <= context.now;
-}
+/** If a changed clock leaves it open whether an issue came before a return, its loan is kept. */
+const latestTimeOf = (context) => context.change.occurredBy ?? timeOf(context);
 
 /** When the loan began that an undone turn-in had closed. A device may have forgotten the loan, and still have its issue. */
 function firstLentAt(state, change) {
@@ -69,8 +68,7 @@ export const lend = {
     if (change.undoes) checkUndo(context);
     if (!change.serialId) return requireRoomFor(item, -change.quantity);
     const serial = serialOfItem(state, item, change.serialId);
-    if (serial.status !== "on_hand" && !returnsExplained(context).length && !hasComeBack(context))
-      throw unavailable(serial);
+    if (serial.status !== "on_hand" && !backSince(context, latestTimeOf(context)).isBack) throw unavailable(serial);
   },
 
   effect(context, item) {
@@ -85,10 +83,11 @@ export const lend = {
     const since = firstLentAt(state, change) ?? timeOf(context);
     const loan = newLoan({ id, itemId: item.id, serialId, person, jobRef, dueAt, quantity, since });
     const line = { type: "issue", quantity, ...linkTo(loan), undoes: standingId(state, change.undoes) ?? null };
-    const returns = returnsExplained(context, person);
-    if (returns.length || hasComeBack(context))
-      return [...rows, ...lendReturned(context, returns, (by) => reduced(context, loan, by), line)];
-    if (serialId) return [...rows, ...moveSerial(context, item, serial, "issued", { ...line, loan })];
-    return [...rows, ["loan", loan], ...post(context, item, { ...line, delta: -quantity, outDelta: quantity })];
+    const { returns, isBack } = backSince(context, latestTimeOf(context), person);
+    if (isBack) return [...rows, ...lendReturned(context, returns, (by) => reduced(context, loan, by), line)];
+    const mayBeBack = !!change.occurredBy && backSince(context, timeOf(context), person).isBack;
+    const lent = mayBeBack ? inDoubt(item) : item;
+    if (serialId) return [...rows, ...moveSerial(context, lent, serial, "issued", { ...line, loan })];
+    return [...rows, ["loan", loan], ...post(context, lent, { ...line, delta: -quantity, outDelta: quantity })];
   },
 };

@@ -38,17 +38,16 @@ function loansFor(state, change) {
 
 /**
  * The latest that a loan can have begun and be settled by an unrecorded return. That is the return's own time, unless a
- * later turn-in of that person's arrived first and closed the loan that this one was of. The two then change places.
+ * later turn-in of that person's, or of that serial, arrived first and closed the loan that this one was of. The two then change places.
  */
 function latestLoanOf(context) {
   const { state, change, now } = context;
   let until = timeOf(context);
-  const later = change.serialId || until >= now ? [] : readMovementsAfter(state, change.itemId, change.occurredAt);
+  const later = until >= now ? [] : readMovementsAfter(state, change.itemId, change.occurredAt);
   const personId = later.length > 0 && findPerson(state, change)?.id;
   const lentAt = new Map(later.map(({ id, occurredAt }) => [id, occurredAt]));
-  const theirs = later.filter(
-    (line) => line.type === "turn_in" && line.loanId && !line.undoes && line.personId === personId,
-  );
+  const isAlike = (line) => (change.serialId ? line.serialId === change.serialId : line.personId === personId);
+  const theirs = later.filter((line) => line.type === "turn_in" && line.loanId && !line.undoes && isAlike(line));
   for (const { loanId, occurredAt } of sortedByKey(theirs, (line) => line.occurredAt)) {
     if (!(lentAt.get(loanId) > until) && occurredAt <= now) until = occurredAt;
   }
@@ -139,7 +138,7 @@ export const takeBack = {
   reads(state, change) {
     loansFor(state, change);
     if (change.unrecorded) findPerson(state, change);
-    if (change.unrecorded && !change.serialId) readMovementsAfter(state, change.itemId, change.occurredAt);
+    if (change.unrecorded) readMovementsAfter(state, change.itemId, change.occurredAt);
     if (state.unrecordedReturn(change.returnId)) readExplanations(state, change.itemId);
   },
 
