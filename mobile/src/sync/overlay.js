@@ -8,7 +8,7 @@ import { onServerClock } from "./prepare.js";
 import { isAccepted, isUnanswered } from "./queue.js";
 
 /** A count's line tells by their versions which movements it has not seen, so queued ones are given versions in their order. */
-const IN_ORDER = ["items", "transactions", "countLines"];
+const IN_ORDER = ["transactions", "countLines"];
 const AFTER_ANY_VERSION = 2 ** 50;
 
 /** Stands in for a review until the pull brings the server's own. */
