@@ -173,7 +173,7 @@ describe("the rule", () => {
     );
   });
 
-  test.each([[[0, 3, 2, 1]], [[0, 3, 1, 2]]])(
+  test.each([[[0, 3, 2, 1]], [[0, 3, 1, 2]], [[3, 0, 1, 2]]])(
     "one person's two loans are both closed by returns that arrive in the order %j",
     async (order) => {
       const told = [

@@ -6,7 +6,7 @@ import { isLent } from "../items.js";
 import { withPosting } from "./alreadyCounted.js";
 import { draftOf } from "./draft.js";
 import { ledgerLine } from "./ledgerLine.js";
-import { counted, inDoubt, withMoreUnexplained } from "./recount.js";
+import { counted, inDoubt, withCountState, withMoreUnexplained } from "./recount.js";
 import { report } from "./reportIncident.js";
 import { settle } from "./settleIncident.js";
 
@@ -24,7 +24,10 @@ function markCounted(before, line, plan, now) {
   if (!isSuperseded(line, before, now)) {
     for (const [serialId, quantity] of plan.left ?? []) item = withMoreUnexplained(item, serialId, quantity);
   }
-  return plan.isUnsure ? inDoubt(item) : item;
+  if (!plan.isUnsure) return item;
+  // Only a count that is certainly later than this one settles it.
+  const isLatest = line.countedBy > (item.countState?.movedBy ?? "");
+  return inDoubt(isLatest ? withCountState(item, { movedBy: line.countedBy }) : item);
 }
 
 const isSameCount = (a, b) =>

@@ -10,7 +10,7 @@ import { parse } from "../parse.js";
 import { RECORDS } from "../records.js";
 import * as declared from "./kinds.js";
 import { checkReplacement, settle } from "./reviews.js";
-import { checkOnShelf, effectOnShelf, readShelf } from "./shelf.js";
+import { checkOnShelf, effectOnShelf, readOnShelf } from "./shelf.js";
 
 export const KINDS = new Map(Object.values(declared).map((kind) => [kind.name, kind]));
 export const CHANGE_KINDS = [...KINDS.keys()];
@@ -34,9 +34,7 @@ export function parseChange(input) {
 /** Asks the state for every row that deciding the change will read. */
 export function readForChange(state, change) {
   state.review(change.replaces);
-  const kind = kindOf(change);
-  kind.reads(state, change);
-  readShelf(state, change, kind);
+  readOnShelf(state, change, kindOf(change));
 }
 
 /** What a change is about, with the names that a person needs when the rows are not at hand. */

@@ -18,9 +18,11 @@ function dated(state, change, kind) {
   return occurredAt ? { ...change, occurredAt, occurredBy: null } : told;
 }
 
-/** Asks the state for what the two rules will read. */
-export function readShelf(state, change, kind) {
-  const { occurredAt, unrecorded, serialId } = dated(state, change, kind);
+/** Asks the state for what a kind and the two rules will read. */
+export function readOnShelf(state, given, kind) {
+  const change = dated(state, given, kind);
+  const { occurredAt, unrecorded, serialId } = change;
+  kind.reads(state, change);
   for (const { itemId } of kind.subjects(state, change)) {
     const item = state.item(itemId);
     if (!item) continue;

@@ -47,9 +47,14 @@ function latestLoanOf(context) {
   const personId = later.length > 0 && findPerson(state, change)?.id;
   const lentAt = new Map(later.map(({ id, occurredAt }) => [id, occurredAt]));
   const isAlike = (line) => (change.serialId ? line.serialId === change.serialId : line.personId === personId);
-  const theirs = later.filter((line) => line.type === "turn_in" && line.loanId && !line.undoes && isAlike(line));
-  for (const { loanId, occurredAt } of sortedByKey(theirs, (line) => line.occurredAt)) {
-    if (!(lentAt.get(loanId) > until) && occurredAt <= now) until = occurredAt;
+  const theirs = later.filter((line) => !line.undoes && line.occurredAt <= now && isAlike(line));
+  const waitingIds = new Set(state.unrecordedReturnsOf(theirs.length > 0 && change.itemId).map(({ id }) => id));
+  // An unrecorded turn-in names no loan. One that is no longer waiting was explained by an issue, from before or since.
+  let explainedSince = 0;
+  for (const { id, type, loanId, outDelta, occurredAt } of sortedByKey(theirs, (line) => line.occurredAt)) {
+    if (type === "issue" && !outDelta) explainedSince++;
+    if (type !== "turn_in" || waitingIds.has(id)) continue;
+    if (loanId ? !(lentAt.get(loanId) > until) : --explainedSince < 0) until = occurredAt;
   }
   return until;
 }

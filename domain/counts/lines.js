@@ -70,7 +70,9 @@ export function newLine(context, countId, item, entry, at) {
  */
 export function withLateMovements(state, line) {
   const { itemId, countedAt, version, serials } = line;
-  const hasMoved = state.item(itemId)?.version > version;
+  const item = state.item(itemId);
+  // On a device, an item that the queue has touched has `pending`, and keeps the version that it was pulled at.
+  const hasMoved = item?.version > version || item?.pending !== undefined;
   const timeOfSerial = hasMoved && new Map(serials?.map(({ id, at }) => [id, at]));
   const late = state.movementsPostedSince(hasMoved && { itemId, version, occurredAt: countedAt }).filter((movement) => {
     const at = timeOfSerial.get(movement.serialId) ?? countedAt;

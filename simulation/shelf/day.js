@@ -7,7 +7,7 @@ import { applyOne } from "../../backend/services/changes/applyOne.js";
 import { withSimulatedTime } from "../clocks.js";
 import { createRandom } from "../random.js";
 import { countShelf, doSomething, undo } from "./deeds.js";
-import { accountForLoans, asksForSomething, endCounts, followAdvice, recount } from "./lead.js";
+import { accountForLoans, asksForSomething, endCounts, followAdvice, recount, undoMistakes } from "./lead.js";
 import { createDevice } from "./phones.js";
 import { createStock, PEOPLE, STOCK, truthOf } from "./world.js";
 
@@ -65,8 +65,7 @@ async function closeUp(day) {
   for (const device of day.devices) await Object.assign(device, { isOffline: false }).sync();
   await day.lead.sync();
   await endCounts(day);
-  for (const mistake of [...day.mistakes].reverse()) await undo(day, mistake, day.lead);
-  await day.lead.sync();
+  await undoMistakes(day);
   await accountForLoans(day);
   for (const stock of day.lookAgain) await recount(day, stock);
 }

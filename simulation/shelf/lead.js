@@ -54,6 +54,12 @@ export async function accountForLoans(day) {
   }
 }
 
+/** Those that their authors could not undo, as when the record had no stock left to take back. */
+export async function undoMistakes(day) {
+  for (const mistake of [...day.mistakes].reverse()) await undo(day, mistake, day.lead);
+  await day.lead.sync();
+}
+
 export async function endCounts({ lead, sectionId }) {
   const here = () =>
     lead
@@ -168,11 +174,11 @@ export async function followAdvice(day) {
   for (const review of reviews()) await resendIfTrue(day, review);
   day.idleRounds = reviews().length === before ? day.idleRounds + 1 : 0;
   if (before && day.idleRounds > 1) await dismiss(day, reviews()[0]);
-  for (const mistake of [...day.mistakes].reverse()) await undo(day, mistake, lead);
-  await lead.sync();
+  await undoMistakes(day);
   await accountForLoans(day);
   for (const stock of day.stocks) {
     await explainTurnedUp(day, stock);
     if (lead.view().item(stock.itemId).needsRecount || day.lookAgain.has(stock)) await recount(day, stock);
   }
+  await undoMistakes(day);
 }
