@@ -8,9 +8,12 @@ import { idsInSection, idsOfOpenLines } from "../database/queries/counts.js";
 import { counts } from "../database/tables.js";
 import { giveWay } from "../giveWay.js";
 
-const STATE_FOR_KIND = { "count.finish": "open", "count.post": "finished" };
+const STATE_FOR_KIND = new Map([
+  ["count.finish", "open"],
+  ["count.post", "finished"],
+]);
 
-const mayHaveParts = (input) => Object.hasOwn(STATE_FOR_KIND, input?.kind) && !input.refusedAs && !input.part;
+const mayHaveParts = (input) => STATE_FOR_KIND.has(input?.kind) && !input.refusedAs && !input.part;
 
 function parsed(input) {
   try {
@@ -24,7 +27,7 @@ function parsed(input) {
 async function itemIdsOf(db, actor, change) {
   const { orgId } = actor;
   const count = await counts.byId(db, orgId, change.countId);
-  if (count?.state !== STATE_FOR_KIND[change.kind] || !can(actor, kindOf(change).right(change), count.sectionId))
+  if (count?.state !== STATE_FOR_KIND.get(change.kind) || !can(actor, kindOf(change).right(change), count.sectionId))
     return [];
   const counted = await idsOfOpenLines(db, orgId, count.id);
   if (change.kind === "count.post") return counted;
