@@ -68,6 +68,7 @@ async function closeUp(day) {
   await undoMistakes(day);
   await accountForLoans(day);
   for (const stock of day.lookAgain) await recount(day, stock);
+  await undoMistakes(day);
 }
 
 async function run(day) {
