@@ -9,6 +9,7 @@ import {
   explanationsOf,
   findOf,
   listTurnedUp,
+  loansToFree,
   lostReportOf,
   settlementOf,
   undoOfReturn,
@@ -107,7 +108,8 @@ function corrections(day, stock, { change }, { holder, cause, serialId = null })
 /** The form that corrects a refused issue lists where the record has the tool, and asks whether it was back by then. */
 async function freeTool(day, stock, { change: { serialId = null, occurredAt } }) {
   const { lead } = day;
-  const loan = loansNotHeld(day, stock).find((each) => each.serialId === serialId && each.since < occurredAt);
+  const offered = loansToFree(lead.view(), { itemId: stock.itemId, serialId }, occurredAt).map(({ id }) => id);
+  const loan = loansNotHeld(day, stock).find(({ id }) => offered.includes(id));
   const lost = lostReportOf(lead.view(), { itemId: stock.itemId, serialId });
   const onRecord = sumOf(
     lead

@@ -90,6 +90,12 @@ export function waysAlreadyBack(view, loan) {
   return [...returns, { id: "count", since: item.countedAt, fields: asBackBy(item.countedAt), isLikely }];
 }
 
+/** The loans that could have been put back unsaid by a time. One that an unrecorded return may be of is paired instead. */
+export const loansToFree = (view, target, time) =>
+  explanationsOf(view, { ...target, since: time }).loans.filter(
+    (loan) => !waysAlreadyBack(view, loan).some(({ holder }) => holder),
+  );
+
 export const likelyWayBack = (view, loan) => waysAlreadyBack(view, loan).find(({ isLikely }) => isLikely);
 
 /** The change, but for its `clientId`, that says that a row's tools are extras, or have been `explained` since. */

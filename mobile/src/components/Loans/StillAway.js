@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { asBackBy, explanationsOf, findOf, lostReportOf } from "../../queries/toExplain";
+import { asBackBy, findOf, loansToFree, lostReportOf } from "../../queries/toExplain";
 import { turnInOf } from "../../utils/loans";
 import { ErrorNotice, Notice, Stack } from "../Common";
 import { useOneTap } from "./useOneTap";
@@ -14,7 +14,7 @@ export function StillAway({ view, item, serial, at, onFreed }) {
   const save = useOneTap();
   const target = { itemId: item.id, serialId: serial?.id };
   const lost = lostReportOf(view, target);
-  const loans = at ? explanationsOf(view, { ...target, since: at }).loans : [];
+  const loans = at ? loansToFree(view, target, at) : [];
   const backBy = at && asBackBy(at);
   const find = { label: t("loans.explain.found"), onPress: () => save.run(findOf(lost, backBy), onFreed) };
   if (!lost && !loans.length) return null;
