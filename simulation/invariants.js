@@ -46,7 +46,9 @@ export function checkScreen(world, device, view) {
     const isQueued = [...device.values.keys()].some((key) => key.endsWith(`/queue/${change.clientId}`));
     const counts = entry ? !entry.expectedRefusal : outcome?.status === 201 && (isQueued || !isHeld);
     const isInRow = outcome?.status === 201 && outcome.version <= item.version;
-    if (counts && !isInRow) expected += deltaOf(change);
+    // The Undo of an issue gives back only what has not been turned in.
+    const givenBack = change.undoes && change.type === "turn_in" && view.state.transaction(change.clientId);
+    if (counts && !isInRow) expected += deltaOf(givenBack ? { ...change, quantity: givenBack.quantity } : change);
   }
   assert.equal(thousandths(item.quantity), expected, "the screen does not count each change once");
 }
