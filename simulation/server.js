@@ -41,8 +41,10 @@ async function stockUnit(services) {
   const plenty = await add("PLENTY", "pol", 100_000);
   const scarce = await add("SCARCE", "bench_stock", 3);
   await add("SCARCE ELSEWHERE", "bench_stock", 4, sectionIds[1]);
-  const tool = await add("TOOL", "tool", 4);
+  const tool = await add("TOOL", "tool", 3);
   await apply("incident.report", { clientId: uuid(), itemId: tool.id, cause: "broken", note: "Cracked" });
+  const unrecorded = { type: "turn_in", unrecorded: true, quantity: 1, toFrom: "A runner", jobRef: "WO-1" };
+  await apply("transaction", { clientId: uuid(), itemId: tool.id, ...unrecorded });
   const serialized = await add("SERIALIZED", "serialized", 0);
   for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
   await beginCountsAndOrders(apply, scarce);
