@@ -170,6 +170,14 @@ describe("an Undo", () => {
     expect([await shelf.codeOf(await undoOf(nuts, id)), await standing(nuts)]).toEqual([code, "10 in"]);
   });
 
+  test("is not lessened by what someone else brings back of their own issue for the same job", async () => {
+    const nuts = await shelf.parts(10);
+    const id = await send(issue(nuts, 2, at(40)), issue(nuts, 1, { toFrom: "The wrong person", ...at(30) }));
+    await send(turnIn(nuts, 1));
+    await undo(nuts, id);
+    expect(await standing(nuts)).toBe("9 in");
+  });
+
   test("that arrives before a turn-in of the same parts sends that to review", async () => {
     const nuts = await shelf.parts(10);
     const issueId = await send(issue(nuts, 6));

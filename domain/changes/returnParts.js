@@ -13,12 +13,16 @@ const isSame = (a, b) => comparable(a ?? "") === comparable(b ?? "");
 const isOfIssue = (turnIn, issue) =>
   turnIn.jobRef && issue.jobRef ? isSame(turnIn.jobRef, issue.jobRef) : isSame(turnIn.toFrom, issue.toFrom);
 
+/** Several people may draw for one job. */
+const theirsFirst = (issues, { toFrom }) =>
+  [true, false].flatMap((isTheirs) => issues.filter(({ issue }) => isSame(issue.toFrom, toFrom) === isTheirs));
+
 /** Of one moment, the issues come first. */
 const keyOfTime = ({ occurredAt, type, id }) => `${occurredAt} ${type} ${id}`;
 
 /**
  * The issues among some of a consumable's lines, newest first, each as `{issue, left}` with what has not come back.
- * A turn-in counts against the issue that it names, and otherwise against the latest that it can be of.
+ * A turn-in counts against the issue that it names, and otherwise against the latest that it can be of, its person's first.
  */
 export function issuesAmong(lines) {
   const undone = new Map();
@@ -33,7 +37,7 @@ export function issuesAmong(lines) {
     let left = addQuantities(line.quantity, -(undone.get(line.id) ?? 0));
     if (line.type === "issue") issues.unshift({ issue: line, left });
     if (line.type !== "turn_in") continue;
-    for (const open of issues) {
+    for (const open of theirsFirst(issues, line)) {
       if (!(line.issueId ? line.issueId === open.issue.id : isOfIssue(line, open.issue))) continue;
       const taken = Math.min(left, open.left);
       [left, open.left] = [addQuantities(left, -taken), addQuantities(open.left, -taken)];
@@ -44,7 +48,8 @@ export function issuesAmong(lines) {
 
 /** The latest issue among some lines that a turn-in is wholly of, if its job or its person shows one. */
 export const issueOfTurnIn = (lines, turnIn) =>
-  issuesAmong(lines).find(({ issue, left }) => left >= turnIn.quantity && isOfIssue(turnIn, issue))?.issue;
+  theirsFirst(issuesAmong(lines), turnIn).find(({ issue, left }) => left >= turnIn.quantity && isOfIssue(turnIn, issue))
+    ?.issue;
 
 /** How much of an issue has neither come back nor been undone. Infinity if the issue is not at hand. */
 function leftOf(state, issueId) {
