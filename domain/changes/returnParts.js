@@ -2,10 +2,13 @@ import { isoTime } from "../clock.js";
 import { Refusal } from "../errors.js";
 import { sortedByKey } from "../order.js";
 import { addQuantities } from "../quantity.js";
+import { MAX_MOVEMENTS_SINCE_COUNT } from "../records.js";
 import { comparable } from "../text.js";
 import { standingId } from "./loans.js";
 import { post, requireRoomFor } from "./post.js";
 import { checkUndo, readUndone } from "./undo.js";
+
+const EARLIER_ISSUES_MS = 7 * 24 * 3600 * 1000;
 
 const isSame = (a, b) => comparable(a ?? "") === comparable(b ?? "");
 
@@ -55,8 +58,11 @@ export const issueOfTurnIn = (lines, turnIn) =>
 function leftOf(state, issueId) {
   const { original, undoing } = readUndone(state, { undoes: issueId });
   if (original?.type !== "issue") return Infinity;
-  const occurredAt = isoTime(Date.parse(original.occurredAt) - 1);
-  const later = state.movementsAfter({ itemId: original.itemId, occurredAt });
+  const linesSince = (msBefore) =>
+    state.movementsAfter({ itemId: original.itemId, occurredAt: isoTime(Date.parse(original.occurredAt) - msBefore) });
+  // A later turn-in may be of an issue from before this one.
+  const withEarlier = linesSince(EARLIER_ISSUES_MS);
+  const later = withEarlier.length > MAX_MOVEMENTS_SINCE_COUNT ? linesSince(1) : withEarlier;
   const lines = new Map([...undoing, ...later, original].map((line) => [line.id, line]));
   return issuesAmong([...lines.values()]).find(({ issue }) => issue === original)?.left ?? 0;
 }
