@@ -1,5 +1,5 @@
 import { AxiosError, getAdapter } from "axios";
-import { change, issue, receive } from "../../../../backend/tests/support/changes.js";
+import { change, receive } from "../../../../backend/tests/support/changes.js";
 import { memoryStorage } from "../../../../simulation/phone.js";
 import { memoryFolders } from "../../../../simulation/photoQueue.js";
 import { createLocalLock } from "../../platform/localLock.js";
