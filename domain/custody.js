@@ -3,6 +3,7 @@ import { addQuantities } from "./quantity.js";
 import { comparable } from "./text.js";
 
 export const CAUSES = ["lost", "broken"];
+const MAX_FORMER_NAMES = 20;
 
 /** A tool is on the shelf, with a person, or lost or broken until a lead settles it. */
 export const quantityOwned = ({ quantity, quantityOut, quantityMissing }) => quantity + quantityOut + quantityMissing;
@@ -21,7 +22,28 @@ export const oldestFirst = (a, b) => (a.since === b.since ? (a.id < b.id ? -1 : 
 /** Two offline phones that add one name then add one person. */
 export const idOfName = (name) => idFrom("person", comparable(name));
 
-export const newPerson = (id, name) => ({ id, name, retiredAt: null, mergedInto: null });
+/** Two members of one name are two people, also when each first draws on an offline phone. */
+export const idOfMember = (userId) => idFrom("member", userId);
+
+/** `userId` is the account of the member whose entry it is. */
+export const newPerson = (id, name) => ({
+  id,
+  name,
+  userId: null,
+  formerNames: null,
+  retiredAt: null,
+  mergedInto: null,
+});
+
+/** A person's name, and then those that they had before. */
+export const namesOf = ({ name, formerNames }) => [name, ...(formerNames ?? [])];
+
+/** A person who has also had some other names. The latest come first. */
+export function withFormerNames(person, names) {
+  const byForm = new Map([...names, ...(person.formerNames ?? [])].map((name) => [comparable(name), name]));
+  byForm.delete(comparable(person.name));
+  return { ...person, formerNames: byForm.size ? [...byForm.values()].slice(0, MAX_FORMER_NAMES) : null };
+}
 
 /** `quantity` is what is still out, and `issued` what was. */
 export const newLoan = ({ id, itemId, serialId = null, person, jobRef = null, quantity, since, dueAt = null }) => ({

@@ -32,7 +32,10 @@ export const RECORDS = {
       serialsNumbered: { ...by("itemId"), comparableNumber: ({ serialNumber }) => comparable(serialNumber) },
     },
   },
-  person: { list: "people", lookUps: { peopleNamed: { comparableName: ({ name }) => comparable(name) } } },
+  person: {
+    list: "people",
+    lookUps: { peopleNamed: { comparableName: ({ name }) => comparable(name) }, peopleOfUser: by("userId") },
+  },
   loan: {
     list: "loans",
     keepsOpenOnly: true,
@@ -45,7 +48,11 @@ export const RECORDS = {
       loansOn: openBy("itemId"),
     },
   },
-  incident: { list: "incidents", keepsOpenOnly: true, lookUps: { incidentsOf: openBy("itemId") } },
+  incident: {
+    list: "incidents",
+    keepsOpenOnly: true,
+    lookUps: { incidentsOf: openBy("itemId"), incidentsOfPerson: openBy("personId") },
+  },
   unrecordedReturn: {
     list: "unrecordedReturns",
     keepsOpenOnly: true,

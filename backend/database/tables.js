@@ -52,8 +52,8 @@ export const serials = defineTable("serials", {
 const { isOpen, comparableJob } = RECORDS.loan.lookUps.loansForJob;
 
 export const people = defineTable("people", {
-  plain: names("id orgId version name mergedInto"),
-  coded: { retiredAt: time },
+  plain: names("id orgId version name userId mergedInto"),
+  coded: { formerNames: json, retiredAt: time },
   derived: RECORDS.person.lookUps.peopleNamed,
 });
 

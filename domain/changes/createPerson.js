@@ -5,7 +5,7 @@ import { idSchema } from "../text.js";
 import { personNamed, personNameSchema, requireRosterRight } from "./people.js";
 import { changeSchema } from "./shared.js";
 
-/** The id that the name gives may belong to someone who has since been renamed. */
+/** The id that the name gives may belong to someone who has since been renamed or merged. */
 const freeId = (state, { id, name, clientId }) => id ?? (state.person(idOfName(name)) ? clientId : idOfName(name));
 
 /** Adding a name that is already there changes nothing, so two phones end with one person. */

@@ -1,11 +1,12 @@
+import { namesOf, withFormerNames } from "../custody.js";
 import { found, invalidField } from "../errors.js";
 import { idSchema } from "../text.js";
-import { passLoans, personWithId, readHeldBy, requireRosterRight } from "./people.js";
+import { passLoans, passReports, personWithId, readHeldBy, requireRosterRight } from "./people.js";
 import { changeSchema } from "./shared.js";
 
 const bothOf = (state, { personId, intoId }) => [personId, intoId].map((id) => personWithId(state, id));
 
-/** The merged entry stays, so that its name and its id still lead to the person. */
+/** The merged entry stays, so that its name, its id and its account still lead to the person. */
 export const mergePerson = {
   name: "person.merge",
   route: "POST /people/:personId/merge",
@@ -31,10 +32,12 @@ export const mergePerson = {
     const [from, into] = bothOf(context.state, context.change).map((person) => found(person));
     // Two leads may have merged the same pair, each the other way round.
     if (from.id === into.id) return [];
+    const joined = { ...into, userId: into.userId ?? from.userId, retiredAt: from.retiredAt && into.retiredAt };
     return [
       ["person", { ...from, mergedInto: into.id }],
-      ["person", { ...into, retiredAt: from.retiredAt && into.retiredAt }],
+      ["person", withFormerNames(joined, namesOf(from))],
       ...passLoans(context, from, into),
+      ...passReports(context, from, into),
     ];
   },
 };

@@ -1,7 +1,16 @@
 import * as v from "valibot";
+import { withFormerNames } from "../custody.js";
 import { found, Refusal } from "../errors.js";
 import { idSchema } from "../text.js";
-import { passLoans, personNamed, personNameSchema, personWithId, readHeldBy, requireRosterRight } from "./people.js";
+import {
+  passLoans,
+  passReports,
+  personNamed,
+  personNameSchema,
+  personWithId,
+  readHeldBy,
+  requireRosterRight,
+} from "./people.js";
 import { changeSchema } from "./shared.js";
 
 const personOf = (state, { personId }) => personWithId(state, personId);
@@ -43,6 +52,11 @@ export const updatePerson = {
     const before = found(personOf(state, change));
     const { name = before.name, isRetired = !!before.retiredAt } = change;
     const person = { ...before, name, retiredAt: isRetired ? (before.retiredAt ?? now) : null };
-    return [["person", person], ...(name === before.name ? [] : passLoans(context, before, person))];
+    if (name === before.name) return [["person", person]];
+    return [
+      ["person", withFormerNames(person, [before.name])],
+      ...passLoans(context, before, person),
+      ...passReports(context, before, person),
+    ];
   },
 };
