@@ -9,6 +9,7 @@ import { lend } from "./lend.js";
 import { loanNamed, requireStanding } from "./loans.js";
 import { moveStock } from "./moveStock.js";
 import { receiptAsSeen } from "./orders.js";
+import { requireRightToLink } from "./people.js";
 import { returnParts } from "./returnParts.js";
 import { requireQuantityOrSerial } from "./serials.js";
 import {
@@ -36,6 +37,7 @@ const schema = changeSchema({
   serialId: v.nullish(idSchema),
   toFrom: optionalText(80),
   personId: v.nullish(idSchema),
+  toUserId: v.nullish(idSchema),
   jobRef: optionalText(60),
   note: noteSchema,
   dueAt: v.nullish(timeSchema),
@@ -124,6 +126,7 @@ function check(context, right) {
   const { state, change } = context;
   const item = actionableItem(context, change.itemId, right);
   requireDetails(change, item);
+  requireRightToLink(context);
   if (!(change.unrecorded && isLent(item))) requireStanding(state, change.undoes);
   checkWhatMoves(change, item);
   rulesFor(state, change, item).check(context, item);
