@@ -1,8 +1,9 @@
 import { comparable } from "@benchstock/domain/text.js";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { likelyNames, namesLike, personFields } from "../../queries/people";
+import { doubtAbout, likelyNames, namesLike, personFields, rosterNameOf, textOfPerson } from "../../queries/people";
 import { Chip, Dialog, Row, SearchField, Stack, Text, TextField } from "../Common";
+import { NameQuestion } from "./NameQuestion";
 
 const CHIPS_SHOWN = 4;
 const ROSTER_SHOWN = 100;
@@ -10,8 +11,8 @@ const ROSTER_SHOWN = 100;
 function RosterDialog({ view, onPick, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const roster = view.people().flatMap(({ name, retiredAt }) => (retiredAt ? [] : [name]));
-  const found = namesLike(query, roster);
+  const roster = view.people().filter(({ retiredAt }) => !retiredAt);
+  const found = namesLike(query, roster, textOfPerson).map(({ name }) => name);
   return (
     <Dialog title={t("loans.people.title")} onClose={onClose}>
       <SearchField label={t("loans.people.search")} value={query} onChange={setQuery} />
@@ -29,18 +30,34 @@ function RosterDialog({ view, onPick, onClose }) {
   );
 }
 
+/** Keeps a choice of "Me" the user's if a pull renames them, or gives their name to another member. */
+function useFollowOwnName(ownName, value, onChange) {
+  const before = useRef(ownName);
+  useEffect(() => {
+    if (ownName !== before.current && value === before.current) onChange(ownName);
+    before.current = ownName;
+  });
+}
+
 /**
  * A person's name: one tap for the likely ones, or typed. `personFields(view, value)` gives the change's `personId`
  * and `toFrom`. With `enrolls`, it says when the name will be new to the roster. `onPick()` follows a tap.
+ * A form that refuses a name for `doubtAbout` gives `agreed`, the `{value, onChange}` of the answer.
  */
-export function PersonField({ view, enrolls, value, onChange, onPick, ...field }) {
+export function PersonField({ view, enrolls, agreed, value, onChange, error, onPick, ...field }) {
   const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
-  const [names] = useState(() => likelyNames(view));
+  const [others] = useState(() => likelyNames(view).slice(1));
+  const ownName = rosterNameOf(view, view.actor);
+  const names = [ownName, ...others.filter((name) => name !== ownName)];
+  useFollowOwnName(ownName, value, onChange);
   const [isBrowsing, setBrowsing] = useState(false);
   const isChosen = (name) => comparable(name) === comparable(value);
   const offered = names.some(isChosen) ? names : namesLike(value, names);
-  const { personId, toFrom } = personFields(view, value);
+  const fields = personFields(view, value);
+  const { personId, toFrom } = fields;
+  // A half-typed name is like many, so the question waits for Confirm.
+  const doubt = error && enrolls && agreed && doubtAbout(view, fields, agreed.value);
   const isNew = enrolls && !!toFrom && !personId;
   const hint = isNew ? t("loans.people.newName") : !isChosen(toFrom) && t("loans.people.knownAs", { name: toFrom });
 
@@ -50,17 +67,26 @@ export function PersonField({ view, enrolls, value, onChange, onPick, ...field }
     onPick?.();
   }
 
+  function agree(name) {
+    agreed.onChange(name);
+    pick(name);
+  }
+
   return (
     <Stack gap="sm">
-      <TextField autoCorrect={false} autoCapitalize="words" {...{ value, onChange, hint }} {...field} />
-      <Row wrap gap="sm">
-        {offered.slice(0, CHIPS_SHOWN).map((name) => (
-          <Chip key={name} label={name === names[0] ? t("loans.people.me") : name} onPress={() => pick(name)} />
-        ))}
-        {view.people().length >= CHIPS_SHOWN && (
-          <Chip icon="users" label={t("loans.people.title")} onPress={() => setBrowsing(true)} />
-        )}
-      </Row>
+      <TextField autoCorrect={false} autoCapitalize="words" {...{ value, onChange, hint, error }} {...field} />
+      {doubt ? (
+        <NameQuestion doubt={doubt} onAgree={agree} />
+      ) : (
+        <Row wrap gap="sm">
+          {offered.slice(0, CHIPS_SHOWN).map((name) => (
+            <Chip key={name} label={name === ownName ? t("loans.people.me") : name} onPress={() => pick(name)} />
+          ))}
+          {view.people().length >= CHIPS_SHOWN && (
+            <Chip icon="users" label={t("loans.people.title")} onPress={() => setBrowsing(true)} />
+          )}
+        </Row>
+      )}
       {isBrowsing && <RosterDialog view={view} onPick={pick} onClose={() => setBrowsing(false)} />}
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { isLent } from "@benchstock/domain/items.js";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon, ListRow, Stack } from "../../components/Common";
@@ -8,10 +7,10 @@ import { RecentText } from "../../components/Movement/RecentField";
 import { useIsWide } from "../../hooks/useWindowKind";
 import { likelyJobs, personFields } from "../../queries/people";
 import { USUAL_DUE_CHOICE } from "../../utils/dueBack";
+import { lendsAny } from "./changes";
 import { useList } from "./useList";
 
-const useLendsAny = (counter, view) =>
-  useList(counter, ({ lines }) => lines.some(({ itemId }) => view.item(itemId) && isLent(view.item(itemId))));
+const useLendsAny = (counter, view) => useList(counter, ({ lines }) => lendsAny(view, lines));
 
 /** The person and the job. On a phone they fold to one line once scanning starts, which leaves the screen to the list. */
 export function Recipient({ counter, view, failed }) {
@@ -19,12 +18,14 @@ export function Recipient({ counter, view, failed }) {
   const job = useRef(null);
   const [jobs] = useState(() => likelyJobs(view));
   const [name, jobRef] = [useList(counter, (list) => list.name), useList(counter, (list) => list.jobRef)];
-  const lendsAny = useLendsAny(counter, view);
+  const agreedName = useList(counter, (list) => list.agreedName);
+  const isLending = useLendsAny(counter, view);
   const [editedAt, setEditedAt] = useState(null);
   const isBeingEdited = useList(counter, ({ lines, takes }) => !lines.length || takes === editedAt);
   const errorOf = (field, value) => failed?.typed[field] === value && failed.details?.[field];
-  const errors = { name: errorOf("toFrom", name), jobRef: errorOf("jobRef", jobRef) };
-  const isSettled = !!name.trim() && (!lendsAny || !!jobRef.trim()) && !errors.name && !errors.jobRef;
+  const isAnswered = agreedName !== failed?.list.agreedName;
+  const errors = { name: !isAnswered && errorOf("toFrom", name), jobRef: errorOf("jobRef", jobRef) };
+  const isSettled = !!name.trim() && (!isLending || !!jobRef.trim()) && !errors.name && !errors.jobRef;
   const unfold = () => setEditedAt(counter.list().takes);
 
   if (!useIsWide() && isSettled && !isBeingEdited) {
@@ -54,7 +55,8 @@ export function Recipient({ counter, view, failed }) {
       <PersonField
         compact
         view={view}
-        enrolls={lendsAny}
+        enrolls={isLending}
+        agreed={{ value: agreedName, onChange: (text) => counter.set({ agreedName: text }) }}
         label={t("inventory.movement.person.issue")}
         {...bind("name", name)}
         // A closing dialog takes the focus back, so this waits for it.

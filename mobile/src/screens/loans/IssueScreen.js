@@ -12,7 +12,7 @@ import { RepeatLastIssue } from "../../components/Movement/Shortcuts";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { serialsOnHand } from "../../queries/loans";
-import { personFields } from "../../queries/people";
+import { personFields, rosterNameOf } from "../../queries/people";
 import { dueAtOf, dueChoiceOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
@@ -26,11 +26,23 @@ function issuableSerials(subject) {
   return [...(wasMissed ? [wanted] : []), ...serialsOnHand(subject.view, subject.item.id)];
 }
 
+/** The member whom a refused issue was to. Whoever corrects it may not be that member. */
+function memberOf({ review }) {
+  const { toUserId, toFrom } = attemptOf(review) ?? {};
+  return toUserId ? { userId: toUserId, displayName: toFrom } : undefined;
+}
+
+function recipientOf(subject, name) {
+  const asRefused = personFields(subject.view, name, memberOf(subject));
+  return asRefused.toUserId ? asRefused : personFields(subject.view, name);
+}
+
 function openingValues(subject) {
   const { view, item, review } = subject;
   const attempt = attemptOf(review);
   return {
     ...typedValues(item, attempt),
+    ...(memberOf(subject) && { toFrom: rosterNameOf(view, memberOf(subject)) }),
     serialId: openingSerialId(subject, issuableSerials(subject)),
     pastDueOn: "",
     due: attempt ? dueChoiceOf(attempt.dueAt, view.now()) : USUAL_DUE_CHOICE,
@@ -39,7 +51,7 @@ function openingValues(subject) {
 
 const toChange = ({ view, item, review }, { quantity, serialId, toFrom, jobRef, note, due, pastDueOn }) => ({
   ...{ kind: "transaction", type: "issue", itemId: item.id, jobRef, note },
-  ...personFields(view, toFrom),
+  ...recipientOf({ view, review }, toFrom),
   ...(isSerialized(item) ? { serialId: serialId || undefined, quantity: 1 } : { quantity }),
   ...(isLent(item) && { dueAt: dueAtOf(due, view.now()) }),
   // What is corrected has already left the shelf, whatever its date.

@@ -1,23 +1,19 @@
+import { withoutNumber } from "@benchstock/domain/changes/people.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
-import { Button, Dialog, ErrorNotice, Text } from "../../components/Common";
+import { Button, Dialog, ErrorNotice, Notice, Text } from "../../components/Common";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { PickRow } from "../../components/Movement/PickRow";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
-import { namesLike } from "../../queries/people";
+import { namesLike, textOfPerson } from "../../queries/people";
 
 /** The others on the roster, those with a like name first. */
 function candidatesFor(view, person) {
   const others = view.people().filter(({ id }) => id !== person.id);
-  const alike = new Set(
-    namesLike(
-      person.name,
-      others.map(({ name }) => name),
-    ),
-  );
-  return [...others.filter(({ name }) => alike.has(name)), ...others.filter(({ name }) => !alike.has(name))];
+  const alike = new Set(namesLike(withoutNumber(person.name), others, textOfPerson));
+  return [...alike, ...others.filter((other) => !alike.has(other))];
 }
 
 export function MergeDialog({ view, person, onClose }) {
@@ -32,6 +28,7 @@ export function MergeDialog({ view, person, onClose }) {
   const label = into ? t("loans.people.mergeInto", into) : t("loans.people.merge");
   const footer = (
     <>
+      {!!person.userId && !!into?.userId && <Notice tone="caution" message={t("loans.people.twoAccounts")} />}
       <ErrorNotice error={merge.error} onRetry={merge.retry} />
       <Button variant="danger" disabled={!into} label={label} onPress={merge.run} />
     </>
@@ -42,7 +39,7 @@ export function MergeDialog({ view, person, onClose }) {
       <ShortList
         rows={candidatesFor(view, person)}
         searchLabel={t("loans.people.search")}
-        textOf={({ name }) => name}
+        textOf={textOfPerson}
         isPinned={isPicked}
       >
         {(other) => (

@@ -4,23 +4,46 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { FormDialog, FormText, SubmitButton } from "../../components/Common";
+import { NameQuestion } from "../../components/Loans/NameQuestion";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { doubtAbout } from "../../queries/people";
 
-const schema = v.object({ name: v.string() });
+const schema = v.object({ name: v.string(), agreedName: v.string() });
 
 /** Renames a `person`, or adds one, starting from what was `typed`. */
 export function NameDialog({ view, person, typed, onClose }) {
   const { t } = useTranslation();
   const clientId = useClientId();
 
-  function save({ name }) {
+  const doubtOf = ({ name, agreedName }) =>
+    doubtAbout(view, { personId: personNamed(view.state, name)?.id, toFrom: name.trim() }, agreedName);
+
+  function save({ name, agreedName }) {
     if (person) return submitChange({ kind: "person.update", clientId, personId: person.id, name });
     const known = personNamed(view.state, name);
     if (known && !known.retiredAt) throw invalidField("name", t("loans.people.alreadyThere", known));
+    if (doubtOf({ name, agreedName })) throw invalidField("name", t("loans.people.answerFirst"));
     return submitChange({ kind: "person.create", clientId, name });
   }
 
-  const form = useChangeForm({ schema, initialValues: { name: person?.name ?? typed }, save, onSaved: onClose });
+  const form = useChangeForm({
+    schema,
+    initialValues: { name: person?.name ?? typed, agreedName: "" },
+    save,
+    onSaved: onClose,
+  });
+  const values = useFormValues(form);
+  const doubt = !person && form.failure?.values.name === values.name && doubtOf(values);
+
+  function agree(meant) {
+    const known = personNamed(view.state, meant);
+    if (known && !known.retiredAt) return onClose();
+    form.setValue("agreedName", meant);
+    form.setValue("name", meant);
+    form.submit();
+  }
+
   return (
     <FormDialog
       form={form}
@@ -38,6 +61,7 @@ export function NameDialog({ view, person, typed, onClose }) {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      {doubt && <NameQuestion doubt={doubt} onAgree={agree} />}
     </FormDialog>
   );
 }

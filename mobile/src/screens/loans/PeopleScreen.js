@@ -8,7 +8,8 @@ import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { OverduePill } from "../../components/Loans/LoanRow";
 import { useView } from "../../hooks/useSnapshot";
-import { listPeople } from "../../queries/people";
+import { listPeople, textOfPerson } from "../../queries/people";
+import { joinFacts } from "../../utils/quantities";
 import { NameDialog } from "./NameDialog";
 
 export function PeopleScreen({ navigation }) {
@@ -16,7 +17,7 @@ export function PeopleScreen({ navigation }) {
   const view = useView();
   const [query, setQuery] = useState("");
   const [isAdding, setAdding] = useState(false);
-  const people = useMemo(() => rowsHolding(query, listPeople(view), ({ name }) => name), [view, query]);
+  const people = useMemo(() => rowsHolding(query, listPeople(view), textOfPerson), [view, query]);
   const title = t("loans.people.title");
   const because = query ? "name" : "people";
 
@@ -24,7 +25,10 @@ export function PeopleScreen({ navigation }) {
     <ListRow
       leading={<Initial name={person.name} />}
       title={person.name}
-      subtitle={person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: person.loans.length })}
+      subtitle={joinFacts(
+        person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: person.loans.length }),
+        !!query && person.formerNames && t("loans.people.formerly", { names: person.formerNames.join(", ") }),
+      )}
       trailing={
         person.loans.some((loan) => isOverdue(loan, view.now())) ? <OverduePill /> : <PendingPill row={person} />
       }

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { Button, Notice, Stack } from "../Common";
+
+const PEOPLE_OFFERED = 4;
+
+/** Asks about a `doubt` from `doubtAbout`. `onAgree(name)` takes a name as meant: the typed one, or one on the roster. */
+export function NameQuestion({ doubt, onAgree }) {
+  const { t } = useTranslation();
+  const { hasLeft, alike } = doubt;
+  const question = t(hasLeft ? "loans.people.askLeft" : "loans.people.askAlike", {
+    name: doubt.name,
+    other: alike[0]?.name,
+    count: alike.length,
+  });
+  const answer = (words, name) => (
+    <Button
+      compact
+      key={name}
+      variant="secondary"
+      label={t(`loans.people.answers.${words}`, { name })}
+      onPress={() => onAgree(name)}
+    />
+  );
+  return (
+    <Stack gap="sm">
+      <Notice tone="caution" message={question} />
+      {alike.slice(0, PEOPLE_OFFERED).map(({ name, retiredAt }) => answer(retiredAt ? "back" : "same", name))}
+      {answer(hasLeft ? "back" : "new", doubt.name)}
+    </Stack>
+  );
+}
