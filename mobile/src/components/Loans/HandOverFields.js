@@ -12,9 +12,17 @@ export function PersonAndJob({ form, view, item, type, enrolls }) {
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [jobs] = useState(() => likelyJobs(view));
   const person = useBoundField(form, "toFrom");
+  const agreed = useBoundField(form, "agreedName");
+  // An answer may leave the name as it was typed, and its error would stay.
+  const isAnswered = !!form.failure && agreed.value !== form.failure.values.agreedName;
   return (
     <>
-      <PersonField label={t(`inventory.movement.person.${type}`)} {...{ view, enrolls }} {...person} />
+      <PersonField
+        label={t(`inventory.movement.person.${type}`)}
+        {...{ view, enrolls, agreed }}
+        {...person}
+        error={!isAnswered && person.error}
+      />
       <RecentField
         form={form}
         name="jobRef"

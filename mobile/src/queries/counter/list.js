@@ -5,6 +5,7 @@
  * becomes its change's. `amount` is text, as typed. A line that `isKept` is unticked. A scan that could mean several
  * things waits as `{id, among}`, and one that could add nothing is among the `misses`. The newest line comes first.
  * `takes` counts the scans and picks so far. `holderId` is whoever a return last asked about.
+ * `agreedName` is the answer to a question about the person's name.
  */
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";

@@ -9,7 +9,7 @@ import { acknowledgedDay } from "../../components/Due/PastDueField";
 import { i18n } from "../../i18n";
 import { isQuestion, tickedLines } from "../../queries/counter/list";
 import { loanWithId } from "../../queries/loans";
-import { personFields } from "../../queries/people";
+import { doubtAbout, personFields } from "../../queries/people";
 import { waysAlreadyBack } from "../../queries/toExplain";
 import { previewChanges } from "../../sync/prepare";
 import { dueAtOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
@@ -70,6 +70,13 @@ export const previewLines = (view, mode, lines) => tryLines(view, { mode, lines,
 /** The same lines give the same id, however often they are confirmed. */
 const handoverIdOf = (lineIds) => idFrom("handover", ...lineIds);
 
+export const lendsAny = (view, lines) => lines.some(({ itemId }) => view.item(itemId) && isLent(view.item(itemId)));
+
+const isNameInDoubt = (view, list) =>
+  list.mode === "issue" &&
+  lendsAny(view, tickedLines(list)) &&
+  !!doubtAbout(view, personFields(view, list.name), list.agreedName);
+
 /** The list as `{changes}`, or as `{problem}` with any `details` of the person and the job. */
 export function readList(view, list) {
   if (list.lines.some(isQuestion)) return { problem: i18n.t("counter.problems.question") };
@@ -81,6 +88,10 @@ export function readList(view, list) {
   if (refusals.length) {
     const { toFrom, jobRef } = Object.assign({}, ...refusals.map(({ details }) => details));
     return { problem: toFrom ?? jobRef ?? i18n.t("counter.problems.line"), details: { toFrom, jobRef } };
+  }
+  if (isNameInDoubt(view, list)) {
+    const problem = i18n.t("loans.people.answerFirst");
+    return { problem, details: { toFrom: problem } };
   }
   const handoverId = handoverIdOf(trials.map(({ change }) => change.clientId));
   return { changes: trials.map(({ change }) => ({ ...change, handoverId })) };

@@ -20,6 +20,7 @@ import { previewChange } from "../../sync/prepare";
 import { describeShare } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
+import { requireAgreedName } from "./handOverValues";
 
 /** Stand-ins for what has no effect on the stock, so that a quantity is previewed before the rest is filled in. */
 const UNFILLED = { toFrom: "-", jobRef: "-", cause: "lost", note: "---" };
@@ -74,6 +75,7 @@ export function useHandOverForm(subject, { schema, openingValues, toChange }) {
     save(values) {
       const change = changeOf(values);
       requireDetails(change, item);
+      requireAgreedName(subject, change, values);
       return photos.saveWith(() => submitChange(change));
     },
     onSaved() {

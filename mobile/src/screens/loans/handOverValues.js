@@ -1,7 +1,11 @@
+import { invalidField } from "@benchstock/domain/errors.js";
+import { isLent } from "@benchstock/domain/items.js";
 import { quantityOfPieces, usuallyInPieces } from "@benchstock/domain/pieces.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { attemptOf } from "../../hooks/useChangeForm";
+import { i18n } from "../../i18n";
+import { doubtAbout } from "../../queries/people";
 
 const trimmed = v.pipe(v.string(), v.trim());
 
@@ -9,16 +13,25 @@ const trimmed = v.pipe(v.string(), v.trim());
 export const handOverSchema = (...choices) =>
   v.object({
     quantity: typedQuantitySchema,
-    ...Object.fromEntries(["toFrom", "jobRef", "note", "serialId", ...choices].map((name) => [name, trimmed])),
+    ...Object.fromEntries(
+      ["toFrom", "agreedName", "jobRef", "note", "serialId", ...choices].map((name) => [name, trimmed]),
+    ),
   });
 
 /** The typed fields of an issue or a turn-in, from whatever is `known` of them. */
 export const typedValues = (item, known = {}) => ({
   quantity: String(known.quantity ?? (usuallyInPieces(item) ? quantityOfPieces(item, 1) : 1)),
   toFrom: known.toFrom ?? "",
+  agreedName: "",
   jobRef: known.jobRef ?? "",
   note: known.note ?? "",
 });
+
+/** A change that would add someone to the roster, or bring them back, may have to be asked about first. */
+export function requireAgreedName({ view, item }, change, { agreedName }) {
+  const enrolls = isLent(item) && (change.type === "issue" || change.unrecorded);
+  if (enrolls && doubtAbout(view, change, agreedName)) throw invalidField("toFrom", i18n.t("loans.people.answerFirst"));
+}
 
 /** The serial that a form was opened for: that of a refused attempt, or the one that was looked up. */
 export function wantedSerial({ view, item, review, params }) {
