@@ -21,6 +21,7 @@ import { useMinute } from "../../hooks/useMinute";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
 import { groupByHolder, listLoans, listOverdueLoans, searchLoans } from "../../queries/loans";
+import { ownEntry } from "../../queries/people";
 import { space } from "../../styles/tokens";
 import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "../inventory/itemPane";
@@ -75,6 +76,7 @@ export function SignedOutScreen({ navigation, route: { params = {} } }) {
   }, [view, minute, sectionIds, onlyOverdue, query]);
   const loans = useMemo(() => people.flatMap((person) => person.loans), [people]);
   const rows = useMemo(() => people.flatMap(rowsOf), [people]);
+  const own = ownEntry(view);
   const title = t("loans.title");
   const summary = t("loans.summary", {
     count: loans.length,
@@ -120,13 +122,20 @@ export function SignedOutScreen({ navigation, route: { params = {} } }) {
         <Toolbar>
           <Banner slim title={title} subtitle={loans.length > 0 && summary} />
           <SearchField label={t("loans.search")} value={query} onChange={setQuery} />
-          <Row gap="sm">
+          <Row wrap gap="sm">
+            {view.state.loansOf(own?.id).length > 0 && (
+              <Chip
+                icon="user"
+                label={t("loans.people.myTools")}
+                onPress={() => navigation.navigate("Person", { personId: own.id })}
+              />
+            )}
             <Chip
               label={t("loans.overdueCount", { count: overdue.length })}
               selected={onlyOverdue}
               onPress={() => navigation.setParams({ only: onlyOverdue ? undefined : "overdue" })}
             />
-            {view.sections().length > 1 && <SectionFilter choice={choice} style={{ flex: 1 }} />}
+            {view.sections().length > 1 && <SectionFilter choice={choice} style={{ flex: 1, minWidth: 160 }} />}
           </Row>
         </Toolbar>
       </ListPage>
