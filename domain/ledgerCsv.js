@@ -12,6 +12,7 @@ const TYPE_NAMES = {
   broken: "Broken",
   restock: "Restock",
   write_off: "Write-off",
+  pass: "Passed",
   transfer_out: "Transfer out",
   transfer_in: "Transfer in",
 };

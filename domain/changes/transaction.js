@@ -27,8 +27,8 @@ import { timeOfUndone } from "./undo.js";
 
 /** The right that each type of transaction needs. */
 export const RIGHT_FOR_TYPE = { issue: "issue", turn_in: "turnIn", adjust: "adjust", receive: "receive" };
-/** Every type in the ledger. The last four are posted by reporting and settling what is lost or broken. */
-export const TRANSACTION_TYPES = [...Object.keys(RIGHT_FOR_TYPE), "lost", "broken", "restock", "write_off"];
+/** Every type in the ledger. The last five are posted by other kinds: reports, their settling, and passing a loan. */
+export const TRANSACTION_TYPES = [...Object.keys(RIGHT_FOR_TYPE), "lost", "broken", "restock", "write_off", "pass"];
 
 const schema = changeSchema({
   itemId: idSchema,

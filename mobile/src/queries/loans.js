@@ -47,13 +47,24 @@ export const listOverdueLoans = (view, sectionIds, now = view.now()) =>
 /** What is lost or broken and not yet settled, oldest first. Each has its `item` and any `serial`. */
 export const listIncidents = (view, sectionIds) => withItems(view, view.incidents(), sectionIds);
 
+/** Each time that someone held a loan, as far as the device's ledger shows. One that a pass ended has that pass's id. */
+function holdingsInLedger(view) {
+  const holdings = [];
+  const latest = new Map();
+  for (const line of [...view.transactions()].reverse()) {
+    if (!line.loanId || (line.type !== "issue" && line.type !== "pass")) continue;
+    const before = latest.get(line.loanId);
+    if (before) Object.assign(before, { id: line.id, issued: line.quantity, closedAt: line.occurredAt });
+    holdings.push({ ...line, id: line.loanId, issued: line.quantity, since: line.occurredAt });
+    latest.set(line.loanId, holdings.at(-1));
+  }
+  return holdings;
+}
+
 /** A person's closed loans, newest first: some of the server's, and those whose issue is still on the device. */
 export function pastLoansOf(view, personId, serverLoans = []) {
   const { state } = view;
-  const issued = view
-    .transactions()
-    .filter((line) => line.type === "issue" && line.loanId && personWithId(state, line.personId)?.id === personId)
-    .map((line) => ({ ...line, id: line.loanId, issued: line.quantity, since: line.occurredAt }));
+  const issued = holdingsInLedger(view).filter((held) => personWithId(state, held.personId)?.id === personId);
   const known = new Map([...issued, ...serverLoans].map((loan) => [loan.id, state.loan(loan.id) ?? loan]));
   const closed = [...known.values()].filter(({ id }) => !loanWithId(view, id));
   return withItems(view, closed).sort(oldestFirst).reverse();

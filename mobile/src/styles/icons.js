@@ -8,6 +8,7 @@ export const TRANSACTION_ICONS = {
   broken: "alert-triangle",
   restock: "rotate-ccw",
   write_off: "x-circle",
+  pass: "users",
   transfer_out: "shuffle",
   transfer_in: "shuffle",
 };

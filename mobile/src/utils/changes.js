@@ -41,6 +41,15 @@ function describeIncident({ cause, result, quantity, note }, about) {
   return joinFacts(i18n.t(`loans.described.${cause ?? result}`, { what }), note);
 }
 
+function describePass({ quantity, toFrom: name, fromName }, about) {
+  const serialId = about.serialNumber;
+  const what = serialId || quantity ? amountOf({ serialId, quantity }, about) : i18n.t("loans.described.all");
+  return joinFacts(
+    i18n.t("leaving.pass.described", { what, name }),
+    fromName && i18n.t("leaving.pass.from", { name: fromName }),
+  );
+}
+
 const describeDueChange = ({ dueAt }) =>
   dueAt ? i18n.t("loans.described.setDue", { time: formatDueTime(dueAt) }) : i18n.t("loans.described.clearDue");
 
@@ -56,6 +65,7 @@ const OWN_WORDS = {
   transfer: describeTransfer,
   "incident.report": describeIncident,
   "incident.settle": describeIncident,
+  "loan.pass": describePass,
   "loan.update": describeDueChange,
   "person.update": describePersonEdit,
 };

@@ -8,7 +8,8 @@ const distinct = (values) => [...new Set(values.filter(Boolean))];
 /** The `title` and `subtitle` of some lines that were confirmed together, be they transactions or queued changes. */
 export function describeHandover(lines) {
   const names = distinct(lines.map(({ toFrom }) => toFrom));
-  const way = lines.some(({ type }) => type === "issue") ? "issued" : "returned";
+  const isPass = lines.some(({ kind, type }) => kind === "loan.pass" || type === "pass");
+  const way = isPass ? "passed" : lines.some(({ type }) => type === "issue") ? "issued" : "returned";
   const jobs = distinct(lines.map(({ jobRef }) => jobRef));
   return {
     title: names.length

@@ -12,6 +12,7 @@ import importing from "./import.json";
 import inspection from "./inspection.json";
 import inventory from "./inventory.json";
 import labels from "./labels.json";
+import leaving from "./leaving.json";
 import ledger from "./ledger.json";
 import loans from "./loans.json";
 import orgs from "./orgs.json";
@@ -38,6 +39,7 @@ export default {
   inspection,
   inventory,
   labels,
+  leaving,
   ledger,
   loans,
   orgs,

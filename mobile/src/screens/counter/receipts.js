@@ -14,7 +14,7 @@ const text = (key, values) => i18n.t(`counter.receipt.${key}`, values);
 const columnsOf = (widths) =>
   Object.entries(widths).map(([name, width]) => ({ heading: text(`columns.${name}`), width }));
 
-const pageFacts = ({ view, membership, syncedAt }) => [
+export const pageFacts = ({ view, membership, syncedAt }) => [
   joinFacts(membership.orgName, membership.unitCode),
   joinFacts(
     i18n.t("inspection.page.printed", { time: formatDateTime(view.now()) }),
