@@ -4,6 +4,7 @@ import { found, invalidField } from "../errors.js";
 import { isLent, isSerialized } from "../items.js";
 import { idSchema } from "../text.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, reduced, requireStanding } from "./loans.js";
+import { againstHolderThen, readPassesSince } from "./passes.js";
 import { post, requireRoomFor } from "./post.js";
 import { moveSerial, readSerial, serialOfItem, unavailable } from "./serials.js";
 import {
@@ -74,7 +75,8 @@ export const reportIncident = {
   },
 
   reads(state, change) {
-    const { itemId, serialId } = targetOf(state, change);
+    const { loan, itemId, serialId } = targetOf(state, change);
+    readPassesSince(state, loan, change);
     readItem(state, itemId);
     readSerial(state, serialId);
   },
@@ -90,5 +92,5 @@ export const reportIncident = {
     if (quantity > loan.quantity) throw moreThanIsOut(loan.quantity, loan.holder);
   },
 
-  effect: (context) => report(context),
+  effect: (context) => againstHolderThen(context, targetOf(context.state, context.change).loan, report(context)),
 };
