@@ -1,4 +1,5 @@
 import { oppositeOf } from "#domain/changes/undo.js";
+import { passOf } from "../mobile/src/queries/leaving.js";
 import { listTurnedUp, settlementOf } from "../mobile/src/queries/toExplain.js";
 
 export const HOLDERS = ["Mechanic A", "Mechanic B", "Mechanic C"];
@@ -41,6 +42,11 @@ function extend({ random, view }) {
   return loan && { kind: "loan.update", loanId: loan.id, dueAt: random.chance(0.5) ? null : view.now() };
 }
 
+function pass({ random, view }) {
+  const loan = random.pick(view.loans());
+  return loan && passOf(loan, { toFrom: random.pick(HOLDERS.filter((name) => name !== loan.holder)) });
+}
+
 function editRoster({ random, view, step }) {
   const person = random.pick(view.people());
   const [from, into] = [0, 1].map(() => random.pick(view.people().filter(isMechanic)));
@@ -62,5 +68,6 @@ export const CUSTODY_INTENTIONS = [
   [4, explain],
   [6, undo],
   [3, extend],
+  [5, pass],
   [10, editRoster],
 ];

@@ -26,6 +26,7 @@ export { dismissReview } from "./dismissReview.js";
 export { finishCount } from "./finishCount.js";
 export { mergePerson } from "./mergePerson.js";
 export { cancelOrder, createOrder } from "./orders.js";
+export { passLoan } from "./passLoan.js";
 export { postCount } from "./postCount.js";
 export { reportIncident } from "./reportIncident.js";
 export { settleIncident } from "./settleIncident.js";

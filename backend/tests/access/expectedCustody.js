@@ -58,6 +58,18 @@ export const CHANGES = {
       },
     },
   },
+  "loan.pass": {
+    route: "POST /loans/:loanId/pass",
+    cases: {
+      "to a new person": {
+        ...sectionWork(201),
+        async aim(place) {
+          const { id: loanId, personId: fromId } = await lent(place);
+          return change("loan.pass", { loanId, fromId, toFrom: uuid() });
+        },
+      },
+    },
+  },
   "loan.update": {
     route: "PATCH /loans/:loanId",
     cases: {
