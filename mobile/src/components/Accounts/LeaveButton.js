@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { leaveOrganization } from "../../actions/organizations";
+import { isActive, useSession } from "../../stores/session";
 import { Button, ConfirmDialog, Notice } from "../Common";
+import { HeldByMember } from "../Loans/HeldByMember";
 import { totalOf, useOwnUnsent } from "../Sync/useUnsent";
 
 function UnsentHere({ orgId }) {
@@ -15,6 +17,7 @@ export function LeaveButton({ membership, ...props }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const { orgId, orgName, status } = membership;
+  const user = useSession((session) => session.user);
   const words = status === "pending" ? "orgs.withdraw" : "orgs.leave";
   return (
     <>
@@ -35,6 +38,9 @@ export function LeaveButton({ membership, ...props }) {
         onCancel={() => setAsking(false)}
       >
         <UnsentHere orgId={orgId} />
+        {isActive(membership) && (
+          <HeldByMember member={{ userId: user.id, displayName: user.displayName }} onClose={() => setAsking(false)} />
+        )}
       </ConfirmDialog>
     </>
   );

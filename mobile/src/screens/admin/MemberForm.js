@@ -18,6 +18,7 @@ import {
   Text,
   useBoundField,
 } from "../../components/Common";
+import { HeldByMember } from "../../components/Loans/HeldByMember";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues, useSchemaForm } from "../../hooks/useSchemaForm";
 import { isActive, useMembership } from "../../stores/session";
@@ -53,7 +54,9 @@ function EndButton({ member, onConfirm }) {
         confirmLabel={t(`${words}.confirm`)}
         onConfirm={onConfirm}
         onCancel={() => setAsking(false)}
-      />
+      >
+        {isActive(member) && <HeldByMember member={member} onClose={() => setAsking(false)} />}
+      </ConfirmDialog>
     </>
   );
 }

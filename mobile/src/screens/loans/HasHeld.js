@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadLoansOfPerson } from "../../actions/history";
-import { Button, Card, ListRow, Text } from "../../components/Common";
+import { Button, Card, ListRow, Pill, Row, Text } from "../../components/Common";
 import { useLoad } from "../../hooks/useLoad";
 import { pastLoansOf } from "../../queries/loans";
 import { formatDateTime } from "../../utils/dates";
@@ -11,13 +11,14 @@ import { joinFacts } from "../../utils/quantities";
 const PAGE = 20;
 const MOST = 500;
 
-/** A person's closed loans: the server's, and those that the device knows of. */
-export function HasHeld({ view, person, onOpen }) {
+/** A person's closed loans: the server's, and those that the device knows of. One with an unsettled report says so. */
+export function HasHeld({ view, person, reports, onOpen }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const fromServer = useLoad(useCallback(() => loadLoansOfPerson(person.id, limit), [person.id, limit]));
   const loans = pastLoansOf(view, person.id, fromServer.data?.loans);
   const hasMore = limit < MOST && (loans.length > limit || !!fromServer.data?.next);
+  const causesOf = ({ id }) => [...new Set(reports.filter(({ loanId }) => loanId === id).map(({ cause }) => cause))];
   return (
     <Card title={t("loans.people.hasHeld")}>
       {loans.slice(0, limit).map((loan) => (
@@ -31,6 +32,15 @@ export function HasHeld({ view, person, onOpen }) {
           <Text variant="small" tone="quiet">
             {[loan.since, loan.closedAt].filter(Boolean).map(formatDateTime).join(" – ")}
           </Text>
+          <Row wrap gap="xs">
+            {causesOf(loan).map((cause) => (
+              <Pill
+                key={cause}
+                tone="bad"
+                label={t("leaving.reports.unsettled", { cause: t(`inventory.types.${cause}`) })}
+              />
+            ))}
+          </Row>
         </ListRow>
       ))}
       {!loans.length && !fromServer.loading && <Text tone="quiet">{t("loans.people.heldNothing")}</Text>}

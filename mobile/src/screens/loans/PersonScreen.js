@@ -3,30 +3,55 @@ import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
-import { Banner, Button, Card, ErrorNotice, Page, Row, Text } from "../../components/Common";
+import { Banner, Button, Card, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
+import { ReportRow } from "../../components/Loans/ReportRow";
 import { returnableLoans, TurnInAllDialog } from "../../components/Loans/TurnInAll";
 import { useAction } from "../../hooks/useAction";
 import { useMinute } from "../../hooks/useMinute";
 import { useView } from "../../hooks/useSnapshot";
 import { newId } from "../../platform/ids";
-import { loansOfPerson, textOfLoan } from "../../queries/loans";
+import { owedBy, passableLoans } from "../../queries/leaving";
+import { textOfLoan } from "../../queries/loans";
+import { joinFacts } from "../../utils/quantities";
 import { PrintButton } from "../counter/PrintButton";
 import { holdingsReceipt } from "../counter/receipts";
+import { Clearance } from "./Clearance";
 import { HasHeld } from "./HasHeld";
 import { MergeDialog } from "./MergeDialog";
 import { NameDialog } from "./NameDialog";
 
-const DIALOGS = { rename: NameDialog, merge: MergeDialog, turnInAll: TurnInAllDialog };
+const setRetired = (person, isRetired) =>
+  submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isRetired });
 
-function LeadActions({ view, person, onOpen }) {
+function RetireDialog({ view, person, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      danger
+      title={t("leaving.retire.question", person)}
+      message={t("leaving.retire.message")}
+      confirmLabel={t("leaving.retire.confirm")}
+      onConfirm={() => setRetired(person, true).then(onClose)}
+      onCancel={onClose}
+    >
+      {owedBy(view, person).reports.map((report) => (
+        <ReportRow key={report.id} report={report} />
+      ))}
+    </ConfirmDialog>
+  );
+}
+
+const DIALOGS = { rename: NameDialog, merge: MergeDialog, turnInAll: TurnInAllDialog, retire: RetireDialog };
+
+function LeadActions({ view, person, owed, onOpen }) {
   const { t } = useTranslation();
   const isRetired = !person.retiredAt;
-  const retire = useAction(() =>
-    submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isRetired }),
-  );
+  // Someone who still holds a tool is refused outright, so there is nothing to ask.
+  const asksFirst = isRetired && owed.reports.length > 0 && !owed.loans.length;
+  const retire = useAction(() => (asksFirst ? onOpen("retire") : setRetired(person, isRetired)));
   const button = (name, icon, onPress) => (
     <Button
       compact
@@ -59,21 +84,40 @@ export function PersonScreen({ navigation, route }) {
   const title = t("loans.people.one");
   if (!person) return <MissingPage title={title} view={view} />;
 
-  const loans = loansOfPerson(view, person.id);
+  const owed = owedBy(view, person);
+  const { loans, reports } = owed;
   const status = person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: loans.length });
+  const unsettled = reports.length > 0 && t("leaving.reports.count", { count: reports.length });
   const OpenedDialog = DIALOGS[opened];
   const footer = returnableLoans(view, person.id).length > 1 && (
     <Button icon="corner-down-left" label={t("loans.all.action")} onPress={() => setOpened("turnInAll")} />
   );
   return (
     <Page title={title} footer={footer}>
-      <Banner slim title={person.name} subtitle={status} />
-      {canSomewhere(view.actor, "managePeople") && <LeadActions view={view} person={person} onOpen={setOpened} />}
+      <Banner slim title={person.name} subtitle={joinFacts(status, unsettled)} />
+      {canSomewhere(view.actor, "managePeople") && <LeadActions {...{ view, person, owed }} onOpen={setOpened} />}
+      {reports.length > 0 && (
+        <Card title={t("leaving.reports.title")}>
+          {reports.map((report) => (
+            <ReportRow key={report.id} report={report} onPress={() => navigation.navigate("Incidents")} />
+          ))}
+        </Card>
+      )}
       <Card title={t("loans.people.holdsNow")}>
         {!loans.length && <Text tone="quiet">{t("loans.empty.all")}</Text>}
         <ShortList rows={loans} searchLabel={t("loans.search")} textOf={textOfLoan}>
           {(loan) => <OpenLoanRow key={loan.id} variant="bare" view={view} loan={loan} onOpen={openLoan} />}
         </ShortList>
+        {passableLoans(view, person.id).length > 0 && (
+          <Button
+            compact
+            variant="secondary"
+            icon="users"
+            label={t("leaving.pass.action")}
+            onPress={() => navigation.navigate("Pass", { personId: person.id })}
+          />
+        )}
+        {owed.isClear && view.complete && <Clearance view={view} person={person} />}
         {loans.length > 0 && (
           <PrintButton
             compact
@@ -82,7 +126,7 @@ export function PersonScreen({ navigation, route }) {
           />
         )}
       </Card>
-      <HasHeld view={view} person={person} onOpen={({ itemId }) => navigation.navigate("ItemDetail", { itemId })} />
+      <HasHeld {...{ view, person, reports }} onOpen={({ itemId }) => navigation.navigate("ItemDetail", { itemId })} />
       {loanDialog}
       {OpenedDialog && <OpenedDialog view={view} person={person} onClose={() => setOpened(null)} />}
     </Page>

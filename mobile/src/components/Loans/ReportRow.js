@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { TRANSACTION_ICONS } from "../../styles/icons";
+import { formatDateTime } from "../../utils/dates";
+import { amountOf } from "../../utils/loans";
+import { joinFacts } from "../../utils/quantities";
+import { ListRow, Pill, Row, Text } from "../Common";
+import { PendingPill } from "../Inventory/ItemPills";
+
+/** An unsettled report of a lost or broken tool. Other props go to ListRow. */
+export function ReportRow({ report, ...row }) {
+  const { t } = useTranslation();
+  const { item, cause, jobRef, since, note } = report;
+  return (
+    <ListRow variant="bare" title={item.nomenclature} subtitle={joinFacts(amountOf(report), jobRef, note)} {...row}>
+      <Row wrap gap="xs">
+        <Pill tone="bad" icon={TRANSACTION_ICONS[cause]} label={t(`inventory.types.${cause}`)} />
+        <PendingPill row={report} />
+        <Text variant="small" tone="quiet">
+          {formatDateTime(since)}
+        </Text>
+      </Row>
+    </ListRow>
+  );
+}

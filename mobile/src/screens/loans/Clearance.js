@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { Notice, Text } from "../../components/Common";
+import { useIsOffline } from "../../hooks/useSnapshot";
+import { refusedLoansTo } from "../../queries/leaving";
+import { PrintButton } from "../counter/PrintButton";
+import { clearanceSlip } from "./clearanceSlip";
+
+/** For a person who holds nothing and owes no report. */
+export function Clearance({ view, person }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const count = refusedLoansTo(view, person).length;
+  return (
+    <>
+      {count > 0 && <Notice tone="caution" message={t("leaving.slip.refused", { name: person.name, count })} />}
+      <PrintButton compact label={t("leaving.slip.print")} documentOf={(device) => clearanceSlip(person, device)} />
+      {isOffline && (
+        <Text variant="small" tone="quiet">
+          {t("leaving.slip.offline")}
+        </Text>
+      )}
+    </>
+  );
+}
