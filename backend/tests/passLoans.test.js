@@ -71,6 +71,11 @@ describe.each(["before", "after"])("what its giver did earlier, arriving %s the 
     expect([await holders(), await standing()]).toEqual([[], [5, 0, 0, false]]);
   });
 
+  test("so does an unrecorded one, from a phone that never saw the loan", async () => {
+    expect(await around(back(2, { undoes: null, unrecorded: true, occurredAt: ago(30) }))).toEqual(afterClosing);
+    expect([await holders(), await standing()]).toEqual([[], [5, 0, 0, false]]);
+  });
+
   test("a turn-in of part leaves the receiver with the rest", async () => {
     expect(await around(back(1, { occurredAt: ago(30) }))).toEqual(["ok", "ok"]);
     expect([await holders(), await standing()]).toEqual([[[B, 1]], [4, 1, 0, false]]);

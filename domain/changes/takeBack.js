@@ -4,6 +4,7 @@ import { found, invalidField, Refusal } from "../errors.js";
 import { sortedByKey } from "../order.js";
 import { draftOf } from "./draft.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, notSignedOut, standingId, takeFrom } from "./loans.js";
+import { loansPassedOnBy } from "./passes.js";
 import { enroll, findPerson } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
 import { moveSerial, readSerial, serialOfItem, unavailable } from "./serials.js";
@@ -25,6 +26,11 @@ function loansFor(state, change) {
   if (change.serialId) {
     const loan = state.loan(readSerial(state, change.serialId)?.issueId);
     return loan && (!named || loan.id === standingId(state, named)) ? [loan] : [];
+  }
+  if (change.unrecorded) {
+    // The tool was back before its loan was passed on, so the receiver never had it.
+    const passedOn = loansPassedOnBy(state, findPerson(state, change)?.id, change);
+    return [...loansOfHolder(state, change, change), ...passedOn];
   }
   if (!named) return loansOfHolder(state, change, change);
   const loan = loanNamed(state, named);
