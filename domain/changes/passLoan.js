@@ -8,7 +8,7 @@ import { found, invalidField } from "../errors.js";
 import { idSchema, optionalText } from "../text.js";
 import { alreadyClosed, linkTo, loanNamed, notSignedOut, requireStanding } from "./loans.js";
 import { passesSince, readPassesSince } from "./passes.js";
-import { enroll, findPerson, personNameSchema, personWithId } from "./people.js";
+import { enroll, findPerson, personNameSchema, personWithId, requireRightToLink } from "./people.js";
 import { post } from "./post.js";
 import { actionableItem, changeSchema, itemOrSerial, readItem, timeOf, toolCountSchema } from "./shared.js";
 
@@ -30,6 +30,7 @@ export const passLoan = {
     fromName: optionalText(80),
     toFrom: personNameSchema,
     personId: v.nullish(idSchema),
+    toUserId: v.nullish(idSchema),
     // What its author saw. Less is passed if some has come back meanwhile.
     quantity: v.nullish(toolCountSchema),
   }),
@@ -50,6 +51,7 @@ export const passLoan = {
     requireStanding(state, change.loanId);
     const loan = loanNamed(state, change.loanId);
     actionableItem(context, loan?.itemId ?? change.itemId, right);
+    requireRightToLink(context);
     if (!loan || loan.deletedAt) throw alreadyClosed();
     // It may have left the giver and come back to them since.
     if (giverOf(state, change)?.id !== loan.personId || passesSince(context, loan).length) {

@@ -45,6 +45,8 @@ test("offline, some loans are passed with a signature and then the rest, and the
   await press("Pass to someone");
   await fill({ "Passed to": "Second relief" });
   await press("Pass 1 loan");
+  await press("Add Second relief as a new person");
+  await press("Pass 1 loan");
   await expectShown("Passed to Second relief");
   await act(async () => navigation.goBack());
   for (const held of ["2 EA · WO-1", "S/N S1 · WO-1"]) await expectShown(held);
@@ -77,6 +79,17 @@ test("an open form drops a loan that has closed, and leaves out one that is new"
   await press("Pass 1 loan");
   await syncRound();
   expect(await holdersOf(...tools)).toEqual([undefined, "Fresh", "Stale"]);
+});
+
+test("a loan that is passed to Me follows the account", async () => {
+  const { personId } = await lend(await addTool(), "Giver");
+  await standIn.enterAs(standIn.unit.lead);
+  await renderScreen("Pass", { params: { personId } });
+  await press("Me");
+  await press("Pass 1 loan");
+  await syncRound();
+  const [{ transactions }, { people }] = [await admin().get("/transactions?type=pass"), await admin().get("/people")];
+  expect(people.find(({ id }) => id === transactions[0].personId).userId).toBe(transactions[0].userId);
 });
 
 test("an unsettled loss shows on the person's page and at Retire, and holds back the slip", async () => {

@@ -1,15 +1,13 @@
 /** What stands between a person and leaving the unit. */
-import { findPerson, personWithId } from "@benchstock/domain/changes/people.js";
+import { findPerson, personNamed, personOfMember, personWithId } from "@benchstock/domain/changes/people.js";
 import { isLent } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { comparable } from "@benchstock/domain/text.js";
 import { listIncidents, loansOfPerson } from "./loans.js";
 
 /** A member's entry on the roster: the one linked to their account, or else an unlinked one of their name. */
-export function entryOfMember(view, { userId, displayName }) {
-  const people = view.people();
-  const isNamesake = (person) => !person.userId && comparable(person.name) === comparable(displayName);
-  return people.find((person) => person.userId && person.userId === userId) ?? people.find(isNamesake);
+export function entryOfMember({ state }, { userId, displayName }) {
+  const namesake = personNamed(state, displayName);
+  return personOfMember(state, userId) ?? (namesake?.userId ? undefined : namesake);
 }
 
 /** A person's open `loans`, and their `reports` of lost or broken tools that no lead has settled. */

@@ -1,4 +1,5 @@
 import { personNameSchema, personWithId } from "@benchstock/domain/changes/people.js";
+import { invalidField } from "@benchstock/domain/errors.js";
 import { MAX_HANDOVER_LINES } from "@benchstock/domain/handovers.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { useRef, useState } from "react";
@@ -27,13 +28,13 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 import { passableLoans, passOf } from "../../queries/leaving";
 import { loansOfPerson } from "../../queries/loans";
-import { personFields } from "../../queries/people";
+import { doubtAbout, personFields } from "../../queries/people";
 import { likelyWayBack } from "../../queries/toExplain";
 import { previewChanges } from "../../sync/prepare";
 import { withSignature } from "../counter/changes";
 import { SignDialog } from "../counter/SignDialog";
 
-const schema = v.object({ toFrom: personNameSchema, keptIds: v.array(v.string()) });
+const schema = v.object({ toFrom: personNameSchema, agreedName: v.string(), keptIds: v.array(v.string()) });
 
 function LoanChoice({ view, person, loans, keptIds, onChange }) {
   const { t } = useTranslation();
@@ -79,13 +80,20 @@ function PassForm({ view, person, onSaved }) {
   const signed = useRef(null);
   const form = useChangeForm({
     schema,
-    initialValues: { toFrom: "", keptIds: maybeBackIds },
-    save: () => submitChanges(signed.current ?? changesNow()),
+    initialValues: { toFrom: "", agreedName: "", keptIds: maybeBackIds },
+    save() {
+      if (isInDoubt()) throw invalidField("toFrom", t("loans.people.answerFirst"));
+      return submitChanges(signed.current ?? changesNow());
+    },
     onSaved: () => onSaved(handoverId),
   });
   const discardQuestion = useDiscardGuard(form);
-  const { toFrom, keptIds } = useFormValues(form);
+  const { toFrom, agreedName, keptIds } = useFormValues(form);
   const receiver = useBoundField(form, "toFrom");
+  const agreed = useBoundField(form, "agreedName");
+  // An answer may leave the name as it was typed, and its error would stay.
+  const isAnswered = !!form.failure && agreedName !== form.failure.values.agreedName;
+  const isInDoubt = () => !!doubtAbout(view, personFields(view, toFrom), agreedName);
   const ticked = loans.filter(({ id }) => !keptIds.includes(id));
   const isTooMany = ticked.length > MAX_HANDOVER_LINES;
   const elsewhere = loansOfPerson(view, person.id).length - passable.length;
@@ -103,7 +111,7 @@ function PassForm({ view, person, onSaved }) {
   function openPad() {
     const changes = changesNow();
     // Nobody signs for what would be refused. The form then says why, and saves nothing.
-    if (previewChanges(view, changes).some(({ refusal }) => refusal)) return submit();
+    if (isInDoubt() || previewChanges(view, changes).some(({ refusal }) => refusal)) return submit();
     setSigning({ name: changes[0].toFrom, changes, failedBefore: form.failedAttempts });
   }
 
@@ -140,7 +148,14 @@ function PassForm({ view, person, onSaved }) {
       {loans.length ? (
         <>
           <Card>
-            <PersonField enrolls view={view} label={t("leaving.pass.to")} {...receiver} />
+            <PersonField
+              enrolls
+              view={view}
+              label={t("leaving.pass.to")}
+              agreed={agreed}
+              {...receiver}
+              error={!isAnswered && receiver.error}
+            />
           </Card>
           {maybeBackIds.length > 0 && <Notice tone="caution" message={t("leaving.pass.maybeBack")} />}
           <LoanChoice {...{ view, person, loans, keptIds }} onChange={(ids) => form.setValue("keptIds", ids)} />
