@@ -1,14 +1,11 @@
 /** What stands between a person and leaving the unit. */
-import { findPerson, personNamed, personOfMember, personWithId } from "@benchstock/domain/changes/people.js";
+import { findPerson, personWithId, placeOfMember } from "@benchstock/domain/changes/people.js";
 import { isLent } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { listIncidents, loansOfPerson } from "./loans.js";
 
 /** A member's entry on the roster: the one linked to their account, or else an unlinked one of their name. */
-export function entryOfMember({ state }, { userId, displayName }) {
-  const namesake = personNamed(state, displayName);
-  return personOfMember(state, userId) ?? (namesake?.userId ? undefined : namesake);
-}
+export const entryOfMember = ({ state }, { userId, displayName }) => placeOfMember(state, userId, displayName).person;
 
 /** A person's open `loans`, and their `reports` of lost or broken tools that no lead has settled. */
 export function owedBy(view, person) {
