@@ -3,6 +3,7 @@ import { findUser, insertUser, updateUser } from "../queries/accounts.js";
 import { saveImportBases } from "../queries/imports.js";
 import { insertOrganization, recountPendingMembers, updateOrganization } from "../queries/organizations.js";
 import { saveWithdrawal } from "../queries/photos.js";
+import { saveDevice } from "../queries/sharedDevices.js";
 import { memberEvents, memberships, outcomes, photos, sections } from "../tables.js";
 import { takenIn } from "./entries.js";
 
@@ -30,6 +31,7 @@ const STORE = {
   photos: saving(photos),
   photoWithdrawals: saveWithdrawal,
   importBases: saveImportBases,
+  sharedDevices: saveDevice,
   outcomes: saving(outcomes),
   takenIn: saving(takenIn),
 };
