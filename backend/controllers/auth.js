@@ -1,11 +1,13 @@
 import * as v from "valibot";
 import * as schemas from "#domain/accounts.js";
 import { parse } from "#domain/parse.js";
+import { deviceNameSchema } from "#domain/sharedDevices.js";
 import { idSchema } from "#domain/text.js";
 import { addressOf } from "../middleware/addressLimit.js";
 import * as accounts from "../services/accounts.js";
 import * as links from "../services/links.js";
 import { endSession, organizationToken } from "../services/sessions.js";
+import { startClerkSession } from "../services/sharedDevices.js";
 import { answering } from "./answering.js";
 
 const withBody = (status, schema, act) => answering(status, ({ services, body }) => act(services, parse(schema, body)));
@@ -32,8 +34,15 @@ export const changeProfile = answering(200, ({ services, caller, body }) =>
   accounts.changeDisplayName(services, caller, parse(schemas.profileSchema, body)),
 );
 
-const orgChoiceSchema = v.object({ orgId: idSchema });
+const orgChoiceSchema = v.object({
+  orgId: idSchema,
+  shared: v.nullish(v.boolean("Give true or false.")),
+  deviceId: v.nullish(idSchema),
+  deviceName: v.nullish(deviceNameSchema),
+});
 
-export const enterOrganization = answering(200, async ({ services, caller, body }) => ({
-  token: await organizationToken(services, caller.sessionId, parse(orgChoiceSchema, body).orgId),
-}));
+export const enterOrganization = answering(200, async ({ services, caller, body }) => {
+  const { shared, ...choice } = parse(orgChoiceSchema, body);
+  if (shared) return startClerkSession(services, caller, choice);
+  return { token: await organizationToken(services, caller.sessionId, choice.orgId) };
+});

@@ -18,6 +18,7 @@ const cursorSchema = v.nullish(text(200, "Give the cursor as text."));
 const pushSchema = v.object({
   cursor: cursorSchema,
   sentAt: v.nullish(timeSchema),
+  leftBy: v.nullish(idSchema),
   changes: listOf(
     v.unknown(),
     MAX_CHANGES_PER_REQUEST,

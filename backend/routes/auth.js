@@ -2,7 +2,7 @@ import { Router } from "express";
 import * as auth from "../controllers/auth.js";
 import { limitedByAddress, limitedBySource } from "../middleware/addressLimit.js";
 import { json } from "../middleware/body.js";
-import { signedIn, verified } from "../middleware/guards.js";
+import { anySession, signedIn, verified } from "../middleware/guards.js";
 
 export default Router()
   .post("/auth/signup", limitedByAddress, json, auth.signUp)
@@ -15,5 +15,5 @@ export default Router()
   .patch("/auth/profile", signedIn, json, auth.changeProfile)
   .get("/auth/status", signedIn, auth.status)
   .post("/auth/verify/resend", signedIn, auth.resend)
-  .post("/auth/signout", signedIn, auth.signOut)
+  .post("/auth/signout", anySession, auth.signOut)
   .post("/auth/org", verified, json, auth.enterOrganization);

@@ -14,6 +14,7 @@ import organizations from "./organizations.js";
 import photos from "./photos.js";
 import sections from "./sections.js";
 import setup from "./setup.js";
+import sharedDevices from "./sharedDevices.js";
 
 const health = Router().get("/health", (_req, res) => res.status(204).end());
 
@@ -35,4 +36,5 @@ export const routers = [
   setup,
   backups,
   journal,
+  sharedDevices,
 ];

@@ -1,9 +1,9 @@
 import { Router } from "express";
 import * as members from "../controllers/members.js";
 import { json } from "../middleware/body.js";
-import { admin, member } from "../middleware/guards.js";
+import { admin, memberInPerson } from "../middleware/guards.js";
 
 export default Router()
-  .get("/members", member, members.list)
+  .get("/members", memberInPerson, members.list)
   .get("/members/events", admin, members.events)
   .patch("/members/:id", admin, json, members.update);

@@ -33,7 +33,8 @@ export async function deleteUnusedSessions(trx, { now, unusedSince }) {
 }
 
 const CALLER_SQL = `
-  select s.userId, s.lastUsedAt, u.emailVerified, u.displayName, m.id, m.role, m.status, m.sectionIds, m.version,
+  select s.userId, s.lastUsedAt, s.sharedIn, s.deviceId, u.emailVerified, u.displayName,
+    m.id, m.role, m.status, m.sectionIds, m.version,
     o.name, o.unitCode, o.pendingMembers, o.heldChanges, o.rolledBackAt, o.photosLostAt, o.version as orgVersion
   from sessions s
   join users u on u.id = s.userId
@@ -52,6 +53,8 @@ export async function findCaller(db, sessionId, orgId) {
     userId,
     displayName,
     lastUsedAt: row.lastUsedAt,
+    isShared: !!row.sharedIn,
+    deviceId: row.deviceId,
     emailVerified: flag.decode(row.emailVerified),
     member: id && { id, orgId, userId, displayName, role, status, sectionIds: json.decode(row.sectionIds), version },
     organization: id && {

@@ -68,10 +68,12 @@ export async function readRows(snapshot, orgId, position, packs) {
   return { version, start, rest, latest, more: !!rest || version < latest, rows, packed };
 }
 
-export function rowsVisibleTo(member, rows) {
+/** The rows that at least one of some members may see. */
+export function rowsVisibleTo(members, rows) {
   const visible = { ...rows };
   for (const { list, isVisibleTo } of SYNCED) {
-    if (isVisibleTo && rows[list].length) visible[list] = rows[list].filter((row) => isVisibleTo(member, row));
+    const isVisible = (row) => members.some((member) => isVisibleTo(member, row));
+    if (isVisibleTo && rows[list].length) visible[list] = rows[list].filter(isVisible);
   }
   return visible;
 }

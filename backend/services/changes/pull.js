@@ -2,7 +2,6 @@ import { isoTime } from "#domain/clock.js";
 import { Refusal } from "#domain/errors.js";
 import { can } from "#domain/permissions.js";
 import { PROTOCOL } from "#domain/protocol.js";
-import { findCaller } from "../../database/queries/accounts.js";
 import { inSnapshot } from "../../database/connection.js";
 import { isTakenIn } from "../../database/journal/entries.js";
 import { stockCounts } from "../../database/queries/stockCounts.js";
@@ -10,7 +9,8 @@ import { outcomes } from "../../database/tables.js";
 import { giveWay } from "../../giveWay.js";
 import { bundlesBetween } from "../journal/bundles.js";
 import { noteRollback } from "../journal/devices.js";
-import { requireActiveMember } from "../sessions.js";
+import { readCaller, requireActiveMember } from "../sessions.js";
+import { fellowClerks } from "../sharedDevices.js";
 import { cursorAt, isKnown, readCursor } from "./cursor.js";
 import { NO_ROWS, readRows, rowsVisibleTo } from "./pages.js";
 import { toResult } from "./results.js";
@@ -51,11 +51,21 @@ export async function readPage(
   return page.outcomes.length ? { ...page, commit } : page;
 }
 
+/** A shared device has one cache, so a pull by any of its clerks is for them all. */
+const withClerks = async (db, caller) =>
+  caller.deviceId && !caller.clerks ? { ...caller, clerks: await fellowClerks(db, caller) } : caller;
+
+const readersOf = ({ member, clerks }) => clerks ?? [member];
+const rightsOf = (caller) =>
+  readersOf(caller)
+    .map(({ userId, version }) => `${userId} ${version}`)
+    .join();
+
 async function readAgain({ db }, { sessionId, member }) {
-  const caller = await findCaller(db, sessionId, member.orgId);
+  const caller = await readCaller(db, sessionId, member.orgId);
   if (!caller) throw new Refusal("signed_out");
   requireActiveMember(caller);
-  return caller;
+  return withClerks(db, caller);
 }
 
 /** Whether starting over is less work than catching up. An outside client may want every transaction, and catches up. */
@@ -65,8 +75,9 @@ async function isFarBehind(db, { member, organization }, { version, start }) {
   return missed * 2 > (await stockCounts(db, member.orgId)).reduce((sum, { items }) => sum + items, 0);
 }
 
-/** Other reviews may now be the member's to see. */
-const hasNewRights = ({ member }, { version, start }) => member.version > Math.max(version, start);
+/** Other reviews may now be a reader's to see. */
+const hasNewRights = (caller, { version, start }) =>
+  readersOf(caller).some((reader) => reader.version > Math.max(version, start));
 
 /** Resolves to the `position` that the caller can go on from, if any, and whether the database was `rolledBack`. */
 async function findPosition(services, caller, { since, commit, upload, isApp }) {
@@ -83,15 +94,16 @@ async function findPosition(services, caller, { since, commit, upload, isApp }) 
   return isApp && (await isFarBehind(db, caller, given)) ? {} : { position: given };
 }
 
-function organizationOf({ member, organization }) {
+function organizationOf({ member, organization, clerks }) {
   const { name, unitCode, pendingMembers, heldChanges, rolledBackAt, photosLostAt } = organization;
   const forAdmins = { pendingMembers, rolledBackAt: rolledBackAt ? isoTime(rolledBackAt) : undefined };
   const afterLoss = { heldChanges: heldChanges || undefined, photosLostAt: photosLostAt ?? undefined };
-  return { name, unitCode, ...afterLoss, ...(can(member, "administer") && forAdmins) };
+  return { name, unitCode, clerks, ...afterLoss, ...(can(member, "administer") && forAdmins) };
 }
 
 function answerOf({ epoch }, caller, page, fields) {
-  const { member } = caller;
+  // A device must learn what became of a change whose author can no longer ask.
+  const isTold = ({ userId }) => !!caller.deviceId || userId === caller.member.userId;
   return {
     cursor: page.cursor,
     protocol: PROTOCOL,
@@ -101,11 +113,11 @@ function answerOf({ epoch }, caller, page, fields) {
     more: page.more,
     partial: page.rest && true,
     reset: false,
-    outcomes: page.outcomes.filter(({ userId }) => userId === member.userId).map(toResult),
+    outcomes: page.outcomes.filter(isTold).map(toResult),
     commit: page.commit,
     organization: organizationOf(caller),
     ...fields,
-    ...rowsVisibleTo(member, page.rows),
+    ...rowsVisibleTo(readersOf(caller), page.rows),
   };
 }
 
@@ -116,7 +128,8 @@ function answerOf({ epoch }, caller, page, fields) {
  * With `wait` seconds, a caller who has read to the end is held until there is news. `onHeld(release)` lets it go sooner.
  * The result then also has the `page` that others were answered from too, and the answer leaves out the membership.
  */
-export async function pull(services, caller, request) {
+export async function pull(services, asker, request) {
+  const caller = await withClerks(services.db, asker);
   const { since, unanswered, wait, onHeld, isApp } = request;
   const { orgId } = caller.member;
   const { position, rolledBack } = await findPosition(services, caller, request);
@@ -142,7 +155,7 @@ export async function pull(services, caller, request) {
     : await readPage(services, orgId, position, { unanswered, packs, isApp });
   // The cursor vouches for the rights that the page was read with.
   const now = page.latest > caller.organization.version ? await readAgain(services, caller) : caller;
-  if (now.member.version !== caller.member.version) return pull(services, now, request);
+  if (rightsOf(now) !== rightsOf(caller)) return pull(services, now, request);
   const fields = { reset: !!since && !position, rolledBack, membership: now.member, journal: page.journal };
   return { answer: answerOf(services, now, page, fields), packed: packs && page.packed };
 }

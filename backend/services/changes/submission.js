@@ -25,12 +25,14 @@ function correctTimes(change, input, clock) {
  * - `queued`: it came from a phone's queue, so nobody is at a form to correct it.
  * - `refusal`: its sender asks for a review and not for the change, by `refusedAs`.
  * - `clock`: what `correctedTimes` needs to know of the sender's clock, if it said what that read.
+ * - `leftReason`: a lead sends it to review for its author, and this is what the review says.
  */
-export function toSubmission(actor, input, { queued, clock }) {
+export function toSubmission(actor, input, { queued, clock, leftReason }) {
   try {
     const change = parseChange(input);
     correctTimes(change, input, clock);
-    const refusal = input.refusedAs ? refusalAskedFor(input.refusedAs) : undefined;
+    const asked = input.refusedAs ? refusalAskedFor(input.refusedAs) : undefined;
+    const refusal = leftReason ? new Refusal("withdrawn", { message: leftReason }) : asked;
     return { actor, change, fingerprint: fingerprintOf(input), queued, refusal };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

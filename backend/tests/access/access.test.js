@@ -3,9 +3,11 @@ import { readdirSync } from "node:fs";
 import { routers } from "../../routes/index.js";
 import { backendForFile } from "../support/backend.js";
 import { issue } from "../support/changes.js";
+import { shareDevice } from "../support/sharedDevice.js";
 import { newUnit } from "../support/unit.js";
 import { OUTSIDERS_GET } from "./expected.js";
-import { newCallers, OUTSIDERS, placeIn, ROLES, watch } from "./places.js";
+import { CLERKS_OUTSIDE_GET, CLOSED_TO_CLERKS, OPEN_TO_CLERKS } from "./expectedSharedDevices.js";
+import { newCallers, newClerks, OUTSIDERS, placeIn, ROLES, watch } from "./places.js";
 
 const files = readdirSync(new URL(".", import.meta.url)).filter((name) => name.startsWith("expected"));
 const expectations = await Promise.all(files.map((name) => import(`./${name}`)));
@@ -14,19 +16,21 @@ const [ACCOUNT_ROUTES, CHANGES, ORGANIZATION_ROUTES] = ["ACCOUNT_ROUTES", "CHANG
 );
 
 const FOREIGN = "FOREIGN";
+/** Each role whose answer there could differ on a shared device. */
+const CLERKS_TRIED = { own: ["maintainer", "admin"], other: ["lead", "admin"], foreign: ["admin"] };
 const backend = backendForFile();
 let unit, foreignUnit, callers, places;
 
 beforeAll(async () => {
   [unit, foreignUnit] = await Promise.all([newUnit(backend), newUnit(backend, `${FOREIGN} unit`)]);
-  callers = await newCallers(backend, unit);
+  callers = { ...(await newCallers(backend, unit)), ...(await newClerks(backend, unit)) };
   places = {
     own: await placeIn(backend, unit, unit.sections.a, "OWN"),
     other: await placeIn(backend, unit, unit.sections.b, "OTHER"),
     foreign: await placeIn(backend, foreignUnit, foreignUnit.sections.a, FOREIGN),
   };
   // So that every list has something of the other organization's to leak.
-  await Promise.all([places.foreign.review(), places.foreign.emptySection()]);
+  await Promise.all([places.foreign.review(), places.foreign.emptySection(), places.foreign.device()]);
   const tool = await places.foreign.item({ category: "tool" });
   await foreignUnit.admin.post("/transactions", issue(tool, 1, { toFrom: FOREIGN })).expect(201);
 });
@@ -61,21 +65,28 @@ async function attempt({ aim = (place) => place, call, outcomeOf = (outcome) => 
   return outcome;
 }
 
-async function expectAnswers(entry) {
-  const [expected, answers] = [{ ...OUTSIDERS_GET }, {}];
+/** A clerk gets what their role gets anywhere, except that whatever is closed to a shared device answers 403. */
+async function expectAnswers(entry, route) {
+  const [expected, answers] = [{ ...OUTSIDERS_GET, ...CLERKS_OUTSIDE_GET }, {}];
   for (const placeName of Object.keys(places).filter((name) => entry[name])) {
     expected[placeName] = entry[placeName];
     answers[placeName] = [];
     for (const role of ROLES) answers[placeName].push((await attempt(entry, role, placeName)).status);
+    const isClosed = CLOSED_TO_CLERKS.includes(route) || CLOSED_TO_CLERKS.includes(`${route} (${placeName})`);
+    for (const role of CLERKS_TRIED[placeName]) {
+      const name = `shared ${role}`;
+      expected[`${name}, ${placeName}`] = isClosed ? 403 : entry[placeName][ROLES.indexOf(role)];
+      answers[`${name}, ${placeName}`] = (await attempt(entry, name, placeName)).status;
+    }
   }
-  for (const outsider of OUTSIDERS) {
+  for (const outsider of [...OUTSIDERS, ...Object.keys(CLERKS_OUTSIDE_GET)]) {
     const { status, code } = await attempt(entry, outsider, "own");
     answers[outsider] = `${status} ${code}`;
   }
   expect(answers).toEqual(expected);
 }
 
-test.each(Object.entries(ORGANIZATION_ROUTES))("%s", (_, entry) => expectAnswers(entry));
+test.each(Object.entries(ORGANIZATION_ROUTES))("%s", (name, entry) => expectAnswers(entry, name.split(" (")[0]));
 
 describe.each(Object.entries(CHANGES))("%s", (_kind, { route, cases }) => {
   const [method, path] = route.split(" ");
@@ -89,7 +100,7 @@ describe.each(Object.entries(CHANGES))("%s", (_kind, { route, cases }) => {
   test.each(Object.entries(cases))("%s, in a batch", (_, entry) => expectAnswers({ ...entry, ...batched }));
 });
 
-test.each(Object.entries(ACCOUNT_ROUTES))("%s", async (_, { answers: { others, ...expected }, call }) => {
+test.each(Object.entries(ACCOUNT_ROUTES))("%s", async (route, { answers: { others, ...expected }, call }) => {
   const answers = {};
   // These calls end sessions and make memberships, so each route has units of its own.
   const units = await Promise.all([newUnit(backend), newUnit(backend)]);
@@ -97,5 +108,8 @@ test.each(Object.entries(ACCOUNT_ROUTES))("%s", async (_, { answers: { others, .
     expected[name] ??= others;
     answers[name] = (await call(caller, ...units)).status;
   }
+  const clerk = await (await shareDevice(backend, units[0].admin)).add(await units[0].enroll("admin"));
+  expected.clerk = OPEN_TO_CLERKS.includes(route) ? others : 403;
+  answers.clerk = (await call(clerk, ...units)).status;
   expect(answers).toEqual(expected);
 });

@@ -7,6 +7,7 @@ import { memberships, reviews } from "../../database/tables.js";
 import { requestToJoin } from "../../services/members.js";
 import { issue } from "../support/changes.js";
 import { jpeg } from "../support/images.js";
+import { shareDevice } from "../support/sharedDevice.js";
 import { apiAs, newPerson } from "../support/unit.js";
 
 export const ROLES = ["viewer", "maintainer", "lead", "admin"];
@@ -31,6 +32,18 @@ export async function newCallers(backend, unit) {
   return { ...callers, noOrganization: apiAs(backend, noOrganization.accountToken), anonymous: apiAs(backend) };
 }
 
+/** The roles that do work, on a shared device, with a clerk who was removed and one whose device was ended. */
+export async function newClerks(backend, unit) {
+  const [device, ended] = [await shareDevice(backend, unit.admin), await shareDevice(backend, unit.admin)];
+  const clerks = {};
+  for (const role of ROLES.slice(1)) clerks[`shared ${role}`] = await device.add(await unit.enroll(role));
+  clerks["shared removed"] = await device.add(await unit.enroll("admin"));
+  clerks["shared ended"] = await ended.add(unit.admin);
+  await unit.admin.patch(`/members/${clerks["shared removed"].member.id}`, { status: "removed" }).expect(200);
+  await unit.admin.delete(`/devices/${ended.id}`).expect(204);
+  return clerks;
+}
+
 /** Makes new rows to aim a call at, in one section of one unit. Their names carry `mark`. */
 export async function placeIn(backend, unit, section, mark) {
   const { admin } = unit;
@@ -47,6 +60,7 @@ export async function placeIn(backend, unit, section, mark) {
     serialized: () => unit.addSerialized([`${mark}-1`], fields),
     photo: async () => made(uploadPhoto(admin, { itemId: (await item()).id })),
     transaction: async () => made(admin.post("/transactions", issue(await item(), 1))),
+    device: () => shareDevice(backend, admin, `${mark} tablet`),
     emptySection: () => made(admin.post("/sections", { name: `${mark} ${uuid()}` })),
     /** The id of a refused issue that none of the callers made. */
     async review() {
