@@ -4,7 +4,7 @@ import { exportLedger } from "../actions/ledgerExport";
 import { allTransactions, totalsOf, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
 import { fetchMembers } from "../services/admin";
 import { fetchTransactionPage } from "../services/ledger";
-import { currentClient } from "../stores/session";
+import { currentClient, useSession } from "../stores/session";
 import { dayOf } from "../utils/days";
 import { useAction } from "./useAction";
 import { useLoad } from "./useLoad";
@@ -56,7 +56,12 @@ export function useLedger(filter) {
 export function useLedgerUsers() {
   const view = useView();
   const isOffline = useIsOffline();
-  const members = useLoad(useCallback(async () => (isOffline ? null : fetchMembers(currentClient())), [isOffline]));
+  const members = useLoad(
+    useCallback(
+      async () => (isOffline || useSession.getState().shared ? null : fetchMembers(currentClient())),
+      [isOffline],
+    ),
+  );
   return useMemo(() => {
     const names = new Map(view.transactions().map(({ userId, userName }) => [userId, userName]));
     for (const { userId, displayName, status } of members.data?.members ?? []) {

@@ -9,7 +9,7 @@ export const usePhotoQueue = () => photoQueueOf(engineFor(useSession((session) =
 /** Part of the photos taken on this device that the pull has yet to bring back; `sync/photos/status.js` has their fields. */
 export function useLocalPhotos(select = (photos) => photos) {
   const queue = usePhotoQueue();
-  return useSyncExternalStore(queue.subscribe, () => select(queue.snapshot()));
+  return useSyncExternalStore(queue.subscribe, () => select(queue.shown()));
 }
 
 /** The photos that were removed on this device: `hidden` though the cached rows have them, and `untold` to the server. */

@@ -24,7 +24,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
   const route = useRoute();
   const isWide = useIsWide();
   const goBack = useGoBack();
-  const { places, StatusButton } = useContext(ShellContext);
+  const { places, StatusButton, PersonButton } = useContext(ShellContext);
   const userName = useSession((session) => (session.user ? nameOf(session.user) : ""));
   const [menuOpen, setMenuOpen] = useState(false);
   const depth = useNavigationState(({ routes }) => routes.findIndex(({ key }) => key === route.key));
@@ -55,9 +55,13 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
           </Text>
         </Fill>
         {actions && <ActionBar actions={actions} />}
-        <Touchable label={t("common.profile")} onPress={() => navigation.navigate("Profile")}>
-          <Initial name={userName} />
-        </Touchable>
+        {PersonButton ? (
+          <PersonButton name={userName} />
+        ) : (
+          <Touchable label={t("common.profile")} onPress={() => navigation.navigate("Profile")}>
+            <Initial name={userName} />
+          </Touchable>
+        )}
         {StatusButton && <StatusButton />}
       </Row>
       {menuOpen && !isWide && <MenuCard onClose={() => setMenuOpen(false)} />}

@@ -7,6 +7,7 @@ export default [
     name: "Overview",
     path: "overview",
     component: OverviewScreen,
+    isPersonal: true,
     menu: { icon: "globe", label: "dashboard.overview.title", order: 70 },
   },
 ];

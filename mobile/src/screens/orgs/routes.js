@@ -2,16 +2,16 @@ import { CreateOrganizationScreen } from "./CreateOrganizationScreen";
 import { JoinOrganizationScreen } from "./JoinOrganizationScreen";
 import { OrgSelectScreen } from "./OrgSelectScreen";
 
-const stages = ["noOrganization", "member"];
+const ofAccount = { stages: ["noOrganization", "member"], isPersonal: true };
 
 export default [
   {
     name: "OrgSelect",
     path: "organizations",
     component: OrgSelectScreen,
-    stages,
+    ...ofAccount,
     menu: { icon: "shield", label: "orgs.title", order: 90 },
   },
-  { name: "CreateOrganization", path: "organizations/new", component: CreateOrganizationScreen, stages },
-  { name: "JoinOrganization", path: "organizations/join", component: JoinOrganizationScreen, stages },
+  { name: "CreateOrganization", path: "organizations/new", component: CreateOrganizationScreen, ...ofAccount },
+  { name: "JoinOrganization", path: "organizations/join", component: JoinOrganizationScreen, ...ofAccount },
 ];
