@@ -1,20 +1,27 @@
 import jwt from "jsonwebtoken";
 import { Refusal } from "#domain/errors.js";
+import { unpackPage } from "#domain/storedValues.js";
 import { inTransaction } from "../backend/database/connection.js";
 import { readCursor } from "../backend/services/changes/cursor.js";
 import { organizationToken, startSession } from "../backend/services/sessions.js";
+import { startClerkSession } from "../backend/services/sharedDevices.js";
 import { ApiError } from "../mobile/src/services/client.js";
 import { dropOthersBundles } from "../mobile/src/sync/journal.js";
 import { createDeviceClock } from "./clocks.js";
 import { checkScreen } from "./invariants.js";
 import { unreliableAdapter } from "./network.js";
-import { memoryStorage, openPhone } from "./phone.js";
+import { memoryStorage, openPhone, openTablet } from "./phone.js";
 
 class Crash extends Error {}
 
-/** One person's phone. Its stored values outlive the app, which can crash before any write. */
-export function createDevice(world, { member, token }) {
-  const person = { member, token };
+/**
+ * One person's phone or, with several `people`, a shared device. `member` is whoever is at its screen. Its stored values
+ * outlive the app, which can crash before any write.
+ */
+export function createDevice(world, ...people) {
+  const isShared = people.length > 1;
+  const clerks = people.map(({ member, token }) => ({ member, token: isShared ? null : token }));
+  let [person] = clerks;
   let writesUntilCrash = Infinity;
 
   async function launch() {
@@ -23,8 +30,16 @@ export function createDevice(world, { member, token }) {
       life.isOver ||= writesUntilCrash-- === 0;
       if (life.isOver) throw new Crash();
     });
-    const adapter = unreliableAdapter(world, () => life.isOver || device.isOffline);
-    const phone = openPhone({ server: world.server.url, person, storage, adapter, clock: device.clock });
+    const send = unreliableAdapter(world, () => life.isOver || device.isOffline);
+    async function adapter(config) {
+      const answer = await send(config);
+      if (answer.data) world.photos.noteAcknowledged(unpackPage(JSON.parse(answer.data)));
+      return answer;
+    }
+    const parts = { server: world.server.url, storage, adapter, clock: device.clock };
+    const phone = isShared
+      ? openTablet({ ...parts, clerks, identity: person.member })
+      : openPhone({ ...parts, person });
     Object.assign(device, { life, phone });
     phone.subscribe(({ view }) => life.isOver || world.watch(() => checkScreen(world, device, view)));
     await phone.refresh();
@@ -51,6 +66,7 @@ export function createDevice(world, { member, token }) {
   async function submit(phone, changes) {
     // The screen changes before the save resolves, and is checked at that moment.
     device.confirming = changes;
+    for (const { clientId } of changes) world.authorIds.set(clientId, person.member.userId);
     await phone.submit(...changes).finally(() => (device.confirming = []));
     device.confirmed.push(...changes);
     for (const change of changes) {
@@ -68,8 +84,23 @@ export function createDevice(world, { member, token }) {
     };
   }
 
+  async function signIn(clerk) {
+    const { services, unit } = world.server;
+    const { userId, orgId } = clerk.member;
+    const { sid } = jwt.decode(await inTransaction(services.db, (trx) => startSession(services, trx, userId)));
+    const asking = isShared
+      ? startClerkSession(services, { sessionId: sid, userId }, { orgId, deviceId: unit.deviceId }).then(
+          ({ token }) => token,
+        )
+      : organizationToken(services, sid, orgId);
+    clerk.token = await asking.catch(() => clerk.token);
+    if (isShared) device.phone.actAs(person.member);
+  }
+
   const device = {
-    member,
+    isShared,
+    clerks,
+    member: person.member,
     values: new Map(),
     clock: createDeviceClock(world),
     confirming: [],
@@ -103,10 +134,16 @@ export function createDevice(world, { member, token }) {
       device.isSyncing = false;
     },
 
-    async signIn() {
-      const { services } = world.server;
-      const { sid } = jwt.decode(await inTransaction(services.db, (trx) => startSession(services, trx, member.userId)));
-      person.token = await organizationToken(services, sid, member.orgId).catch(() => person.token);
+    /** Whoever is at the screen. */
+    signIn: () => signIn(person),
+    async signEveryoneIn() {
+      for (const clerk of clerks) await signIn(clerk);
+    },
+
+    switchTo(clerk) {
+      person = clerk;
+      device.member = clerk.member;
+      device.phone.actAs(clerk.member);
     },
   };
   return device;

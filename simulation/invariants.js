@@ -1,3 +1,4 @@
+import { canSeeReview } from "#domain/permissions.js";
 import { RECORDS } from "#domain/records.js";
 import assert from "node:assert/strict";
 import { TABLE_OF_LIST } from "../backend/database/queries/records.js";
@@ -9,6 +10,9 @@ const deltaOf = ({ kind, type, quantity }) =>
 const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
 const outcomesIn = (sqlite) => byKey(sqlite.prepare("select * from outcomes").all(), "clientId");
 
+/** The refusals that only a device holds, as its users are shown them. */
+const refusedHere = ({ clerks }, view) => clerks.flatMap(({ member }) => view.seenBy(member).refusedHereOnly);
+
 const storedUnder = (device, part) =>
   [...device.values].filter(([key]) => key.includes(part)).map(([, text]) => JSON.parse(text));
 
@@ -18,6 +22,7 @@ const storedUnder = (device, part) =>
  */
 export function checkScreen(world, device, view) {
   for (const item of view.findItems()) assert.ok(item.quantity >= 0, `${item.nomenclature} shows ${item.quantity}`);
+  for (const review of view.all("reviews")) assert.ok(canSeeReview(view.actor, review), "another's review is shown");
   const item = view.item(world.server.unit.plentyId);
   if (!item) return;
   const [[{ cursor }], [{ commit }]] = [storedUnder(device, "/cursor"), storedUnder(device, "/meta")];
@@ -34,7 +39,7 @@ export function checkScreen(world, device, view) {
 
   for (const change of own.filter(({ itemId, quantity }) => itemId === item.id && quantity)) {
     const [outcome, entry] = [outcomes.get(change.clientId), pending.get(change.clientId)];
-    const isRefusedHere = view.refusedHereOnly.some((refused) => refused.change.clientId === change.clientId);
+    const isRefusedHere = refusedHere(device, view).some((refused) => refused.change.clientId === change.clientId);
     assert.ok(outcome || entry || isRefusedHere || isHeld, "a confirmed change is neither on the server nor pending");
     if (entry?.expectedRefusal) {
       const { replaces, undoes } = entry.change;
@@ -105,12 +110,18 @@ function checkNothingLostOrDoubled(world) {
   const outcomes = outcomesIn(sqlite);
   const reviews = byKey(sqlite.prepare("select * from reviews").all(), "id");
   const timesPosted = sqlite.prepare("select count(*) from transactions where id = ?").pluck();
+  const postedAs = sqlite.prepare("select userId from transactions where id = ?");
   const settled = new Set();
   for (const device of world.devices) {
-    const shownRefused = new Set(device.phone.view().refusedHereOnly.map(({ change }) => change.clientId));
+    const shownRefused = new Set(refusedHere(device, device.phone.view()).map(({ change }) => change.clientId));
     for (const { clientId, kind, replaces, reviewId } of device.confirmed) {
       const outcome = outcomes.get(clientId);
       const isAccepted = outcome?.status < 300;
+      const authorIds = [outcome, reviews.get(clientId), postedAs.get(clientId)]
+        .filter(Boolean)
+        .map(({ userId }) => userId);
+      for (const userId of authorIds) assert.equal(userId, world.authorIds.get(clientId), "a change is another's");
+      if (device.isShared && isAccepted) world.count("changes accepted from the shared device");
       assert.ok(timesPosted.get(clientId) <= 1, "a change was posted twice");
       if (kind === "transaction")
         assert.equal(timesPosted.get(clientId), Number(isAccepted), "an outcome and the ledger differ");
@@ -133,8 +144,9 @@ async function checkPhonesAgree(world) {
   for (const { list, isVisibleTo = () => true, keepsOpenOnly } of Object.values(RECORDS)) {
     const onServer = await TABLE_OF_LIST[list].where(services.db, unit.admin.orgId, "true");
     if (onServer.length) world.count(`record ${list}`);
-    for (const { phone } of world.devices) {
-      const view = phone.view();
+    for (const view of world.devices.flatMap(({ phone, clerks }) =>
+      clerks.map(({ member }) => phone.view().seenBy(member)),
+    )) {
       const isKept = (row) => isVisibleTo(view.actor, row) && !((keepsOpenOnly || list === "reviews") && row.deletedAt);
       assert.deepEqual(view.pending, [], "a queue is stuck");
       assert.deepEqual(byId(view.all(list).filter(isKept)), byId(onServer.filter(isKept)), `a phone's ${list} differ`);

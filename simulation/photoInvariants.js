@@ -34,6 +34,7 @@ async function checkServer({ server: { sqlite, services }, devices }, { taken, f
       !["draft", "abandoned", undefined].includes(taken.get(row.id)?.fate),
       "a photo that nobody confirmed was sent",
     );
+    assert.equal(row.createdBy, taken.get(row.id).authorId, "a photo was sent as someone else");
     // A file that was lost with the server and its backups can come back only from the phone that took it.
     const { device, fate } = taken.get(row.id);
     const isOnPhone =

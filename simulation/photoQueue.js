@@ -1,6 +1,5 @@
 import { v7 as uuid } from "uuid";
 import { createLocalLock } from "../mobile/src/platform/localLock.js";
-import { photosTransport } from "../mobile/src/services/photos.js";
 import { systemClock } from "../mobile/src/sync/loop.js";
 import { createPhotoQueue } from "../mobile/src/sync/photos/queue.js";
 
@@ -41,7 +40,7 @@ export const openPhotoQueue = (phone, overrides) =>
     engine: phone,
     storage: phone.storage,
     openFolder: memoryFolders(),
-    transport: photosTransport(phone.client),
+    transport: phone.photos,
     clock: systemClock,
     lock: createLocalLock(),
     newId: uuid,

@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { v7 as uuid } from "uuid";
 import { idOfNewRow } from "#domain/changes/shared.js";
 import { jpeg } from "../backend/tests/support/images.js";
-import { photosTransport } from "../mobile/src/services/photos.js";
 import { checkPhotos } from "./photoInvariants.js";
 import { memoryFolders, openPhotoQueue } from "./photoQueue.js";
 
@@ -30,7 +29,6 @@ export function joinPhotos(world) {
 
   function noteAcknowledged(answer) {
     for (const { id } of answer.storageKey ? [answer] : (answer.photos ?? [])) acknowledged.add(id);
-    return answer;
   }
 
   function checkRemoval(id) {
@@ -40,7 +38,7 @@ export function joinPhotos(world) {
 
   async function take(device, parent) {
     const draft = await queueOf.get(device).addDraft(random.chance(0.05) ? DAMAGED : PICTURE);
-    taken.set(draft.id, { ...draft, device, parent, fate: "draft" });
+    taken.set(draft.id, { ...draft, device, authorId: device.member.userId, parent, fate: "draft" });
     world.count("photos taken");
     return draft;
   }
@@ -68,7 +66,7 @@ export function joinPhotos(world) {
 
   /** Now and then the photo is removed once its upload has left, and the server may hear of that first. */
   function transportOf(device) {
-    const transport = photosTransport(device.phone.client);
+    const transport = device.phone.photos;
     async function upload(...request) {
       taken.get(request[0].id).firstKey ??= request[0].withdrawalKey;
       if (!world.isCalm && random.chance(0.15)) {
@@ -111,7 +109,6 @@ export function joinPhotos(world) {
       await phone.storage.removeMany(["nothing"]);
       if (lasting && isRemoval) world.watch(() => checkRemoval(name));
     }
-    phone.client.interceptors.response.use(noteAcknowledged);
     const openFolder = memoryFolders({ files, clock, beforeWrite });
     queueOf.set(device, openPhotoQueue(phone, { clock, openFolder, transport: transportOf(device) }));
     await queueOf.get(device).refresh();
@@ -119,6 +116,7 @@ export function joinPhotos(world) {
 
   return {
     opened,
+    noteAcknowledged,
     /** That stops the queue, so another is opened. */
     clearCache: (device) =>
       queueOf

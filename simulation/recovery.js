@@ -63,7 +63,7 @@ export async function checkOnePhoneIsEnough(world) {
     world.devices.filter(({ hasMadeRoom, member }) => !hasMadeRoom && isActive.get(member.id)),
   );
   if (!device) return;
-  await device.signIn();
+  await device.signEveryoneIn();
   await device.attempt((phone) => phone.syncOnce());
   assert.deepEqual(await stateOf(server), before, "one phone did not bring everything back");
   world.count("recoveries from one phone");

@@ -3,6 +3,7 @@ import { ROLES } from "#domain/organizations.js";
 import { goOnPastGaps } from "../backend/services/journal/devices.js";
 import { updateMember } from "../backend/services/members.js";
 import { checkTimes, withSimulatedTime } from "./clocks.js";
+import { actAtTheWindow, checkNobodyIsHeldUp } from "./clerks.js";
 import { createDevice } from "./device.js";
 import { joinHandovers } from "./handovers.js";
 import { nextIntention } from "./intentions.js";
@@ -12,6 +13,8 @@ import { createRandom } from "./random.js";
 import { checkOnePhoneIsEnough, checkPulledIsBack, loseRecentWork } from "./recovery.js";
 
 const STEPS = { atFirst: 70, beforeLoss: 20, afterLoss: 20 };
+/** The admin, a lead and the maintainers also take turns at a shared device. */
+const CLERKS = [0, 1, 3, 4];
 const MAX_ROUNDS_TO_SETTLE = 60;
 
 const setRights = ({ server }, device, rights) =>
@@ -79,6 +82,7 @@ const EVENTS = [
   [2, backUpOrRestore],
   [1, (_, device) => device.makeRoom()],
   [0.5, goOn],
+  [22, (world) => actAtTheWindow(world, { act, changeRights, endSession })],
 ];
 
 function createWorld(server, seed, counts, { now, pass }) {
@@ -91,6 +95,7 @@ function createWorld(server, seed, counts, { now, pass }) {
     isCalm: true,
     backup: server.backUp(),
     settlesReview: new Set(),
+    authorIds: new Map(),
     lateRequests: [],
     violations: [],
     clock: { now, random: random.fraction, clearTimeout() {} },
@@ -118,7 +123,11 @@ function createWorld(server, seed, counts, { now, pass }) {
   };
   world.photos = joinPhotos(world);
   world.handovers = joinHandovers(world);
-  world.devices = server.unit.people.map((person) => createDevice(world, person));
+  const { people } = server.unit;
+  world.devices = [
+    ...people.map((person) => createDevice(world, person)),
+    createDevice(world, ...CLERKS.map((at) => people[at])),
+  ];
   return world;
 }
 
@@ -131,15 +140,18 @@ async function settle(world) {
     device.crashAfter(Infinity);
   }
   while (world.lateRequests.length) await deliverLate(world);
+  await checkNobodyIsHeldUp(world);
   const latest = server.sqlite.prepare("select version from organizations").pluck();
-  const isDrained = ({ phone }) => !phone.view().pending.length && !phone.snapshot().error;
+  const isDrained = ({ phone, clerks }) =>
+    !phone.view().pending.length && !phone.snapshot().error && clerks.every(({ token }) => token);
   for (let round = 0, before; before !== latest.get() || !devices.every(isDrained) || !photos.isSettled(); round++) {
     assert.ok(round < MAX_ROUNDS_TO_SETTLE, "the queues do not drain");
     before = latest.get();
     for (const device of devices) {
       // A removal can come back with another phone's journal.
-      if (isRemoved(world, device)) await setRights(world, device, { status: "active" });
-      if (round === 0) await device.signIn();
+      for (const clerk of device.clerks)
+        if (isRemoved(world, clerk)) await setRights(world, clerk, { status: "active" });
+      if (round === 0 || device.clerks.some(({ token }) => !token)) await device.signEveryoneIn();
       await device.sync();
       await withdrawSetAside(world, device);
     }
@@ -163,12 +175,8 @@ async function losePhones(world) {
     const isWiped = random.chance(0.5);
     world.count(isWiped ? "phones wiped" : "phones that stayed away");
     if (!isWiped) continue;
-    devices.push(
-      createDevice(
-        world,
-        server.unit.people.find(({ member }) => member === device.member),
-      ),
-    );
+    const isOnIt = ({ member }) => device.clerks.some((clerk) => clerk.member === member);
+    devices.push(createDevice(world, ...server.unit.people.filter(isOnIt)));
     await devices.at(-1).launch();
   }
 }
@@ -186,6 +194,7 @@ async function settleAndCheck(world) {
 async function run(world) {
   for (const device of world.devices) {
     await device.launch();
+    if (device.isShared) await device.signEveryoneIn();
     await device.sync();
   }
   await work(world, STEPS.atFirst);

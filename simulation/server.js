@@ -16,6 +16,7 @@ import { readCursor } from "../backend/services/changes/cursor.js";
 import { createServices, newEpoch } from "../backend/services/index.js";
 import { journalFolderIn } from "../backend/services/journal/files.js";
 import { createSection, listSections } from "../backend/services/sections.js";
+import { startClerkSession } from "../backend/services/sharedDevices.js";
 import { readSettings } from "../backend/settings.js";
 import { beginCountsAndOrders } from "./countIntentions.js";
 
@@ -48,7 +49,9 @@ async function stockUnit(services) {
   const serialized = await add("SERIALIZED", "serialized", 0);
   for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
   await beginCountsAndOrders(apply, scarce);
-  return { admin: member, people, sectionIds, plentyId: plenty.id };
+  const deviceId = uuid();
+  await startClerkSession(services, unit.admin.caller, { orgId: member.orgId, deviceId });
+  return { admin: member, people, deviceId, sectionIds, plentyId: plenty.id };
 }
 
 function knows({ sqlite, services }, cursor) {

@@ -18,12 +18,14 @@ const MUST_HAPPEN = [
   "changes that came back as reviews",
   ...["photos removed during their upload", "photos withdrawn from the server"],
   ...["handovers cut short by a crash", "handovers with a line refused alone"],
+  ...["changes accepted from the shared device", "changes left by a clerk and sent to review"],
+  ...["rounds that passed over a clerk who was away", "shared devices ended"],
   ...CHANGE_KINDS.map((kind) => `kind ${kind}`),
   ...LISTS.map((list) => `record ${list}`),
 ];
 const [FEWEST_SEEDS, MOST_SEEDS] = [30, 300];
 
-test("five phones lose and double nothing, through every kind of fault", async () => {
+test("five phones and a shared device lose and double nothing, through every kind of fault", async () => {
   const counts = {};
   const unmet = () => MUST_HAPPEN.filter((name) => !counts[name]);
   for (let seed = 1; seed <= (unmet().length ? MOST_SEEDS : FEWEST_SEEDS); seed++) {

@@ -1,5 +1,5 @@
 import { createJournalCopy } from "./journal.js";
-import { prefixOf, storedScopes } from "./keys.js";
+import { prefixOf, SHARED, storedScopes } from "./keys.js";
 import {
   asUnsentAgain,
   cacheFolderOf,
@@ -95,17 +95,51 @@ export const carryPhotos = (device, scope, take) =>
   });
 
 /** Each part is stored in its new place before it leaves the old, so a move that is cut short is simply repeated. */
-async function move(device, from, to) {
+async function move(device, from, { journalTo, placeOf, author }) {
   const { storage, openFolder } = device;
-  await addBundles(device, to, await bundlesToCarry(device, from));
-  await addEntries(device, to, await entriesToCarry(device, from));
+  const entries = await entriesToCarry(device, from);
+  const places = new Map([journalTo, ...entries.map(placeOf)].map((to) => [prefixOf(to), to]));
+  for (const [prefix, to] of places) {
+    await addBundles(device, to, await bundlesToCarry(device, from));
+    const going = entries.filter((entry) => prefixOf(placeOf(entry)) === prefix);
+    await addEntries(
+      device,
+      to,
+      going.map(({ sentBy, ...entry }) => ({ ...entry, author })),
+    );
+  }
   await carryPhotos(device, from, async (record, bytes) => {
-    await addPhoto(device, to, record, bytes);
+    await addPhoto(device, placeOf(record), { ...record, author }, bytes);
     await unsentFolderOf(from, openFolder).remove(record.id);
     await cacheFolderOf(from, openFolder, "full").remove(record.id);
   });
   await storage.removeMany(await storage.keys(prefixOf(from)));
 }
+
+const moveAll = (device, from, to, author) => move(device, from, { journalTo: to, placeOf: () => to, author });
+
+/** Moves into a shared device's queue what a clerk left here from before it was shared. Resolves to whether there was any. */
+export const gatherWork = (device, to, { user, author }) =>
+  device.lock("carry-over", async () => {
+    const own = await ownScopes(device.storage, { server: to.server, user, memberships: [to] });
+    const here = own.filter(({ orgId }) => orgId === to.orgId);
+    for (const scope of here) await moveAll(device, scope, to, author);
+    return here.length > 0;
+  });
+
+/**
+ * Once a device is no longer shared, each change and photo goes to its author's own queue, where it waits for them to
+ * sign in. The journal's copy goes with the changes, and to the session's user.
+ */
+export const returnWork = (device, { user }) =>
+  device.lock("carry-over", async () => {
+    const shared = (await storedScopes(device.storage)).filter(({ userId }) => userId === SHARED);
+    for (const scope of shared) {
+      const placeOf = ({ author }) => ({ ...scope, userId: author.userId });
+      await move(device, scope, { journalTo: { ...scope, userId: user.id }, placeOf });
+    }
+    return shared.map(({ orgId }) => orgId);
+  });
 
 /**
  * Moves the user's work from earlier addresses and accounts to the session's own, for each organization that they are
@@ -118,7 +152,7 @@ export const carryOver = (device, session) =>
       if (isCurrent(scope, session)) continue;
       const { orgId } = scope;
       if (session.memberships.some((held) => held.orgId === orgId && held.status === "active")) {
-        await move(device, scope, { server: session.server, userId: session.user.id, orgId });
+        await moveAll(device, scope, { server: session.server, userId: session.user.id, orgId });
         gained.push(orgId);
       }
     }

@@ -1,7 +1,10 @@
+import { Refusal } from "@benchstock/domain/errors.js";
+import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
+import { asAuthor, NOBODY } from "./authors.js";
 import { createCache } from "./cache.js";
 import { createExchange } from "./exchange.js";
 import { createJournalCopy } from "./journal.js";
-import { prefixOf } from "./keys.js";
+import { prefixOf, SHARED } from "./keys.js";
 import { createLoop } from "./loop.js";
 import { createNewsListener } from "./news.js";
 import { createOverlayKeeper } from "./overlay.js";
@@ -13,13 +16,24 @@ import { createView } from "./view.js";
 const SHOW_BEFORE_SENDING_MS = 150;
 
 /**
- * Keeps one user's copy of one organization in step with one server.
+ * Keeps one user's or one shared device's copy of one organization in step with one server.
  *
  * - `scope`: `{server, userId, orgId}`. `identity`: the membership with `displayName`, used until a pull brings it.
+ * - `isAway(author)`: on a shared device, whether that clerk has no session. `clerkTransport.js` gives it.
  * - `lock(name, work)`: runs `work` exclusively, across tabs where there are tabs.
  * - `onStored()`: called after a write, so that other tabs can `refresh()`.
  */
-export function createSyncEngine({ scope, identity, storage, transport, clock, lock, newId, onStored }) {
+export function createSyncEngine({
+  scope,
+  identity = NOBODY,
+  storage,
+  transport,
+  isAway = () => false,
+  clock,
+  lock,
+  newId,
+  onStored,
+}) {
   const prefix = prefixOf(scope);
   const queue = createQueue(storage, prefix);
   const cache = createCache(storage, prefix, newId);
@@ -29,12 +43,14 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
   let stops = 0;
   let isLive = false;
   let answeredAt = null;
+  let person = identity;
 
   const overlayOf = createOverlayKeeper(identity);
 
   function buildView(loaded) {
     const [tables, position, entries] = [cache.tables(), cache.position(), queue.entries()];
-    return createView({ tables, position, entries, overlay: overlayOf(tables, position, entries), loaded, clock });
+    const overlay = overlayOf(tables, position, entries);
+    return createView({ tables, position, entries, overlay, loaded, clock, person, isAway });
   }
 
   /** `online` is null until the first try. `error` is what paused the last round. */
@@ -76,7 +92,15 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     if (online !== snapshot.online || error?.message !== snapshot.error?.message) publish({ online, error });
   }
 
-  const { exchange, awaitNews, isCaughtUp } = createExchange({ queue, cache, journal, transport, clock, write });
+  const { exchange, awaitNews, isCaughtUp } = createExchange({
+    queue,
+    cache,
+    journal,
+    transport,
+    isAway,
+    clock,
+    write,
+  });
 
   function syncOnce() {
     const stopsBefore = stops;
@@ -108,6 +132,26 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     return loop.stop();
   }
 
+  /** Who is at the screen, as what they confirm will name them. A personal queue has one author, and names nobody. */
+  const author = () => (scope.userId === SHARED ? asAuthor(snapshot.view.actor) : undefined);
+
+  /** Saves confirmed changes, all or none, then shows them. Rejects with a Refusal, or with the storage's error. */
+  async function submitAs(author, inputs) {
+    if (!snapshot.view.loaded) await refresh();
+    await write(async () => {
+      const fresh = inputs.filter(({ clientId }) => !submittedIds.has(clientId) && !queue.entry(clientId));
+      if (!fresh.length) return false;
+      await queue.add(prepareEntries(snapshot.view.seenBy(author), fresh).map((entry) => ({ ...entry, author })));
+      for (const { clientId } of fresh) submittedIds.add(clientId);
+    });
+    loop.wakeAfter(SHOW_BEFORE_SENDING_MS);
+  }
+
+  async function askForReview(clientIds, fields) {
+    await write(() => queue.amend(clientIds.map((id) => [id, { refusedAs: "withdrawn", failures: 0, ...fields }])));
+    loop.wake();
+  }
+
   return {
     scope,
     snapshot: () => snapshot,
@@ -129,22 +173,27 @@ export function createSyncEngine({ scope, identity, storage, transport, clock, l
     wake: loop.wake,
     stop,
 
-    /** Saves confirmed changes, all or none, then shows them. Rejects with a Refusal, or with the storage's error. */
-    async submit(...inputs) {
-      if (!snapshot.view.loaded) await refresh();
-      await write(async () => {
-        const fresh = inputs.filter(({ clientId }) => !submittedIds.has(clientId) && !queue.entry(clientId));
-        if (!fresh.length) return false;
-        await queue.add(prepareEntries(snapshot.view, fresh));
-        for (const { clientId } of fresh) submittedIds.add(clientId);
-      });
-      loop.wakeAfter(SHOW_BEFORE_SENDING_MS);
+    /** Puts a clerk's membership at the screen of a shared device, or nobody. */
+    actAs(membership = NOBODY) {
+      person = membership;
+      publish({ view: buildView(snapshot.view.loaded) });
     },
+    author,
+    submitAs,
+    submit: (...inputs) => submitAs(author(), inputs),
 
     /** Asks the server to put a change that keeps failing into review instead of applying it. */
-    async withdraw(clientId) {
-      await write(() => queue.amend([[clientId, { refusedAs: "withdrawn", failures: 0 }]]));
-      loop.wake();
+    withdraw: (clientId) => askForReview([clientId]),
+
+    /** Has the lead at the screen send to review what a clerk who is away has left unsent. */
+    async sendLeftToReview(userId) {
+      const { actor, pending } = snapshot.view;
+      if (!leadsDevice(actor)) throw new Refusal("forbidden");
+      const left = pending.filter((entry) => entry.isLeft && entry.author.userId === userId);
+      await askForReview(
+        left.map(({ change }) => change.clientId),
+        { sentBy: { userId: actor.userId } },
+      );
     },
 
     /** Keeps the commit that stored a photo, so that a pull finds out if the server loses it. */

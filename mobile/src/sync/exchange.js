@@ -12,15 +12,16 @@ const STATUSES_THAT_STOP_PULLS = [401, 403, 426, 429];
  * can name every change whose effect its rows might hold. `write(work)` runs under the storage lock and publishes
  * a new view, unless `work` resolves to false.
  */
-export function createExchange({ queue, cache, journal, transport, clock, write }) {
+export function createExchange({ queue, cache, journal, transport, isAway, clock, write }) {
   let setAsideTriedAt = -Infinity;
 
   /** The later of the last answer's commit and the last pull's. */
   const latestSeen = () => laterCursor(queue.commit(), cache.position()?.cursor) ?? queue.epoch() ?? undefined;
 
   const record = (answer) => write(() => queue.takeAnswer(answer));
-  const pusher = createPusher({ queue, transport, clock, latestSeen, record });
-  const puller = createPuller({ queue, cache, journal, transport, clock, write });
+  const takeBack = (ids) => write(() => queue.amend(ids.map((id) => [id, { sentBy: undefined }])));
+  const pusher = createPusher({ queue, transport, isAway, clock, latestSeen, record, takeBack });
+  const puller = createPuller({ queue, cache, journal, transport, isAway, clock, write });
 
   function blame(clientId) {
     const failures = (queue.entry(clientId)?.failures ?? 0) + 1;

@@ -1,6 +1,9 @@
 /** The version of everything that `sync/` stores. A new format takes a new number and a migration. */
 const ROOT = "sync/1/";
 
+/** Stands for the user in the scope of a shared device, where each change and photo names its own author. */
+export const SHARED = "shared";
+
 /** Stored work belongs to one user in one organization on one server; its keys all start with this. */
 export const prefixOf = ({ server, userId, orgId }) => `${ROOT}${encodeURIComponent(server)}/${userId}/${orgId}/`;
 

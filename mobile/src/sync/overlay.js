@@ -4,6 +4,7 @@ import { Refusal } from "@benchstock/domain/errors.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { RECORDS } from "@benchstock/domain/records.js";
 import { layOver } from "@benchstock/domain/rowSet.js";
+import { withLatestRights } from "./authors.js";
 import { onServerClock } from "./prepare.js";
 import { isAccepted, isUnanswered } from "./queue.js";
 
@@ -29,9 +30,9 @@ const reviewOf = ({ change, subjects, outcome }, actor) => ({
 /**
  * Lays the queue over the server's rows, counting each change exactly once. Gives the rows that differ, look-ups that
  * see through to the rest, and the refusal that each unanswered change is heading for, if any. `now` is the time
- * of the last pull.
+ * of the last pull, and `actorOf(entry)` gives its author.
  */
-function createOverlay(tables, actor, now) {
+function createOverlay(tables, actorOf, now) {
   const { laid, state } = layOver({
     byId: (list, id) => tables.rows[list].get(id),
     find: (list, lookUp, example) => tables.rows[list].find(lookUp, example),
@@ -48,7 +49,7 @@ function createOverlay(tables, actor, now) {
 
   function layChange(entry) {
     const change = onServerClock(entry);
-    const context = { state, actor, change, now: change.occurredAt > now ? change.occurredAt : now };
+    const context = { state, actor: actorOf(entry), change, now: change.occurredAt > now ? change.occurredAt : now };
     if (isUnanswered(entry)) {
       if (entry.refusedAs) throw new Refusal(entry.refusedAs);
       if (expectedRefusals.has(change.undoes ?? change.loanId)) throw new Refusal("issue_refused");
@@ -60,7 +61,7 @@ function createOverlay(tables, actor, now) {
 
   function layEntry(entry) {
     const reviewId = entry.outcome?.reviewId;
-    if (reviewId && !state.review(reviewId)) laid.reviews.put(reviewOf(entry, actor));
+    if (reviewId && !state.review(reviewId)) laid.reviews.put(reviewOf(entry, actorOf(entry)));
     if (!isUnanswered(entry) && !isAccepted(entry)) return;
     try {
       layChange(entry);
@@ -80,7 +81,7 @@ function createOverlay(tables, actor, now) {
     }
   }
 
-  return { laid, state, expectedRefusals, actor, lay };
+  return { laid, state, expectedRefusals, lay };
 }
 
 /** Gives the overlay of some entries. When the queue has only grown since the last call, it lays just the new ones. */
@@ -89,9 +90,8 @@ export function createOverlayKeeper(identity) {
   return function overlayOf(tables, position, entries) {
     const isSameBase = last.tables === tables && last.revision === tables.revision() && last.position === position;
     const hasOnlyGrown = isSameBase && last.entries.every((entry, at) => entry === entries[at]);
-    const overlay = hasOnlyGrown
-      ? last.overlay
-      : createOverlay(tables, { ...identity, ...position?.membership }, isoTime(position?.lastSync?.at ?? 0));
+    const actorOf = ({ author = identity }) => withLatestRights(author, position);
+    const overlay = hasOnlyGrown ? last.overlay : createOverlay(tables, actorOf, isoTime(position?.lastSync?.at ?? 0));
     overlay.lay(entries.slice(hasOnlyGrown ? last.entries.length : 0));
     last = { tables, revision: tables.revision(), position, entries, overlay };
     return overlay;

@@ -7,8 +7,10 @@ const NOTE_IDLE_PULL_MS = 60_000;
 // More would freeze the screen.
 const RETIRED_AT_ONCE = 200;
 
+const clerkIdsOf = (page) => page?.organization?.clerks?.map(({ userId }) => userId) ?? [];
+
 /** Brings the server's rows into the cache, and retires the queue's entries that those rows reflect. */
-export function createPuller({ queue, cache, journal, transport, clock, write }) {
+export function createPuller({ queue, cache, journal, transport, isAway, clock, write }) {
   let hasAnswered = false;
   let hasDroppedAnswered = false;
   /** The pages of a fresh copy. The old rows stay on screen until the last page is here. */
@@ -20,7 +22,8 @@ export function createPuller({ queue, cache, journal, transport, clock, write })
     const before = cache.position();
     const { cursor, more, membership = before?.membership, organization, lastSync } = page;
     const now = clock.now();
-    const isIdle = cursor === before?.cursor && lastSync.error === before.lastSync?.error;
+    const hasSameClerks = JSON.stringify(organization?.clerks) === JSON.stringify(before?.organization?.clerks);
+    const isIdle = cursor === before?.cursor && lastSync.error === before.lastSync?.error && hasSameClerks;
     if (!isIdle || Math.abs(now - before.syncedAt) > NOTE_IDLE_PULL_MS) {
       const complete = !more || !!before?.complete;
       await cache.store(page, { cursor, complete, membership, organization, lastSync, syncedAt: now });
@@ -129,8 +132,11 @@ export function createPuller({ queue, cache, journal, transport, clock, write })
     // A photo's row can come back without its file, and under the version that the cache already has.
     const hasLostPhotos =
       !refill && cache.position() && page.organization.photosLostAt !== cache.position().organization?.photosLostAt;
-    if (page.reset || hasLostPhotos) refill = [];
-    if (hasLostPhotos && !page.reset) return "more";
+    // The earlier pages left out the reviews that only a new clerk may read.
+    const pageBefore = refill ? refill.at(-1) : cache.position();
+    const hasNewClerk = !!pageBefore && clerkIdsOf(page).some((id) => !clerkIdsOf(pageBefore).includes(id));
+    if (page.reset || hasLostPhotos || hasNewClerk) refill = [];
+    if ((hasLostPhotos || hasNewClerk) && !page.reset) return "more";
     refill?.push(page);
     await write(() => storePage(page));
     if (page.more) return "more";
@@ -142,7 +148,10 @@ export function createPuller({ queue, cache, journal, transport, clock, write })
     pullPage,
     awaitNews,
     /** Whether the device has read to the end, and waits for no outcome. */
-    isCaughtUp: () => !!cache.position()?.complete && !refill && !unansweredIds().length,
+    isCaughtUp: () =>
+      !!cache.position()?.complete &&
+      !refill &&
+      !queue.entries().some((entry) => isUnanswered(entry) && !isAway(entry.author)),
     /** Whether the server is known to speak this app's protocol. */
     knowsServer: () => hasAnswered || (!!cache.position() && !cache.isOutdated()),
   };

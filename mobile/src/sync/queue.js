@@ -16,7 +16,8 @@ const forResending = ({ outcome, ...entry }) => ({
  * The changes that a person confirmed, in order, each under its own key. The caller holds the storage lock.
  *
  * An entry is `{seq, change, subjects, lastSync?, isServerTime?, outcome?, failures?, refusedAs?}`; `subjects` names
- * what the change is about, for when the cache is gone.
+ * what the change is about, for when the cache is gone. On a shared device it also has its `author`, and `sentBy` once a
+ * lead has sent it to review for them.
  */
 export function createQueue(storage, prefix) {
   const entryPrefix = `${prefix}queue/`;

@@ -3,6 +3,7 @@ import { oldestFirst } from "@benchstock/domain/custody.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { canSeeReview } from "@benchstock/domain/permissions.js";
 import { printedSeal } from "@benchstock/domain/seal.js";
+import { withLatestRights } from "./authors.js";
 import { markOf } from "./cursors.js";
 import { createItemFinder } from "./itemSearch.js";
 import { setAsideIds } from "./push.js";
@@ -19,27 +20,46 @@ const newestFirst = (field) => (a, b) =>
 /**
  * What the screens show of one organization: the server's rows with the queue laid over them. A new view is made
  * after every change. A row that an unanswered change has touched has `pending: true`.
+ *
+ * It is the view of one `person`. A shared device holds the reviews of all its clerks, and a view gives out only theirs.
  */
-export function createView({ tables, position, entries, overlay, loaded, clock }) {
-  const { laid, state, actor } = overlay;
-  function allOf(table) {
+export function createView(parts) {
+  const { tables, position, entries, overlay, loaded, clock, person, isAway } = parts;
+  const { laid, state } = overlay;
+  const actor = withLatestRights(person, position);
+  const isShown = (review) => !!review && canSeeReview(actor, review);
+  const othersViews = new Map();
+
+  function everyRowOf(table) {
     const fromServer = [...tables.rows[table].values()];
     if (!laid[table].size) return fromServer;
     return fromServer.filter((row) => !laid[table].has(row.id)).concat([...laid[table].values()]);
   }
+  const allOf = (table) => (table === "reviews" ? everyRowOf(table).filter(isShown) : everyRowOf(table));
   const openOf = (list) =>
     allOf(list)
       .filter(({ deletedAt }) => !deletedAt)
       .sort(oldestFirst);
   const setAside = setAsideIds(entries);
+  // What its author is no longer here to clear falls to whoever could have read its review.
+  const isTheirsToClear = ({ author = actor, subjects }) =>
+    author.userId === actor.userId || (isAway(author) && isShown({ ...subjects[0], subjects, userId: author.userId }));
 
-  return {
+  const view = {
     /** Whether the device's storage has been read. */
     loaded,
     /** Whether a pull has ever finished, so that a missing row really is missing. */
     complete: !!position?.complete,
     /** The membership as of the last pull, with `displayName`. */
     actor,
+    /** The same rows as an entry's or a photo's `author` sees them. */
+    seenBy(author = actor) {
+      if (author.userId === actor.userId) return view;
+      if (!othersViews.has(author.userId)) othersViews.set(author.userId, createView({ ...parts, person: author }));
+      return othersViews.get(author.userId);
+    },
+    /** Whether an `author` must sign in again before their work can be sent. */
+    isAway,
     organization: position?.organization ?? null,
     /** The ledger's mark at the last pull, as it is printed. */
     seal: printedSeal(markOf(position?.cursor)),
@@ -56,7 +76,7 @@ export function createView({ tables, position, entries, overlay, loaded, clock }
     section: state.section,
     item: state.item,
     serial: state.serial,
-    review: state.review,
+    review: (id) => (isShown(state.review(id)) ? state.review(id) : undefined),
     sections: tables.liveSections,
     /** Takes any of `{query, category, sectionIds, low, niin}`. */
     findItems: createItemFinder(tables, overlay),
@@ -84,15 +104,17 @@ export function createView({ tables, position, entries, overlay, loaded, clock }
         .sort(newestFirst("occurredAt")),
     reviews: once(() =>
       allOf("reviews")
-        .filter((review) => review.state === "open" && canSeeReview(actor, review))
+        .filter((review) => review.state === "open")
         .sort(newestFirst("createdAt")),
     ),
     /** Unanswered queue entries, oldest first. */
     pending: entries.filter(isUnanswered).map((entry) => ({
       ...entry,
+      isLeft: isAway(entry.author),
       setAside: setAside.has(entry.change.clientId),
       expectedRefusal: overlay.expectedRefusals.get(entry.change.clientId) ?? null,
     })),
-    refusedHereOnly: entries.filter(isRefusedHereOnly),
+    refusedHereOnly: entries.filter(isRefusedHereOnly).filter(isTheirsToClear),
   };
+  return view;
 }

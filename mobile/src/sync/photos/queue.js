@@ -3,13 +3,13 @@ import { createLoop } from "../loop.js";
 import { createLibrary } from "./library.js";
 import { createRecords, isLastResort, isUnsent, unsentFolderOf } from "./records.js";
 import { asRemoved, createWithdrawer, removalsAmong } from "./removals.js";
-import { withStatus } from "./status.js";
+import { isShownTo, withStatus } from "./status.js";
 import { createUploader } from "./uploader.js";
 
 const TIDY_EVERY_MS = 60_000;
 
 /**
- * One user's photos in one organization, from the form to the server. It follows that organization's sync `engine`.
+ * One user's or one shared device's photos in one organization, from the form to the server. It follows that organization's sync `engine`.
  *
  * - `openFolder(name, {lasting})` gives files by name; `platform/photoFolder.js` describes it.
  * - `transport`: `upload(photo, file, onProgress, signal)`, `withdraw(photo)` and `download(id, size)`.
@@ -35,6 +35,7 @@ export function createPhotoQueue({
   const progress = new Map();
   let settled = [];
   let photos = [];
+  let shown = [];
   let removals = { hidden: [], untold: [] };
   let wasOnline = null;
   let stopped = false;
@@ -49,8 +50,9 @@ export function createPhotoQueue({
       .filter(({ id, sent, removed }) => !removed && (!sent || !view.state.photo(id)))
       .map((record) => ({ ...withStatus(record, engine.snapshot()), progress: progress.get(record.id) }));
     const hasNews = ({ id, ready, state, sent }) => (ready ? !wasReady.has(id) : state === "uploaded" && !sent);
-    if (JSON.stringify(next) === JSON.stringify(photos)) return false;
-    photos = next;
+    const nextShown = next.filter((photo) => isShownTo(view, photo));
+    if (JSON.stringify([next, nextShown]) === JSON.stringify([photos, shown])) return false;
+    [photos, shown] = [next, nextShown];
     if (photos.some(hasNews)) uploads.wake();
     return true;
   }
@@ -141,6 +143,8 @@ export function createPhotoQueue({
   return {
     /** The photos taken here that the pull has yet to bring back, oldest first, as `withStatus` gives them. */
     snapshot: () => photos,
+    /** Those of them that the person at the screen may see. */
+    shown: () => shown,
     /** The photos removed here, as `removalsAmong` gives them. */
     removals: () => removals,
     subscribe(listener) {
@@ -173,11 +177,11 @@ export function createPhotoQueue({
      * so no crash leaves a change without its photo; a photo left without its change shows as failed. The lock keeps
      * them from being sent until `submit` has succeeded. If it fails, they are drafts again.
      */
-    confirm(drafts, parent, submit) {
+    confirm(drafts, parent, submit, author = engine.author()) {
       return write(async () => {
         const fresh = drafts.filter(({ id }) => openDrafts.has(id));
         try {
-          await records.save(fresh.map(({ id, takenAt }) => ({ ...parent, id, takenAt })));
+          await records.save(fresh.map(({ id, takenAt }) => ({ ...parent, id, takenAt, author })));
           const result = await submit();
           for (const { id } of fresh) openDrafts.delete(id);
           return result;

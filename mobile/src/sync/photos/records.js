@@ -5,6 +5,7 @@ import { prefixOf, storedScopes } from "../keys.js";
  *
  * A record is `{id, itemId, transactionId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?}`, with:
  *
+ * - `author`, on a shared device;
  * - `interrupted`, if it was never confirmed and waits for a person's word;
  * - `withdrawalKey`, from before its first upload;
  * - `sent: {at, generation, isBackedUp?}`, or `wasSent` while it is being sent again;

@@ -14,7 +14,13 @@ const isUntold = ({ id, removed }, view) =>
   (view.complete && removed.toldIn !== view.generation) ||
   ![undefined, removed.toldOf].includes(versionOnServer(id, view));
 
-export const asRemoved = ({ id, takenAt, withdrawalKey }, at) => ({ id, takenAt, withdrawalKey, removed: { at } });
+export const asRemoved = ({ id, takenAt, withdrawalKey, author }, at) => ({
+  id,
+  takenAt,
+  withdrawalKey,
+  author,
+  removed: { at },
+});
 
 /** What the screens need of the removed photos: the ids to hide, and those of which the server is yet to be told. */
 export function removalsAmong(records, view) {
@@ -22,7 +28,7 @@ export function removalsAmong(records, view) {
   const idsOf = (some) => some.map(({ id }) => id);
   return {
     hidden: idsOf(removed.filter(({ id }) => versionOnServer(id, view))),
-    untold: idsOf(removed.filter((record) => isUntold(record, view))),
+    untold: idsOf(removed.filter((record) => isUntold(record, view) && !view.isAway(record.author))),
   };
 }
 
@@ -37,6 +43,7 @@ export function createWithdrawer({ engine, records, transport, write }) {
       await transport.withdraw(record);
       await write(() => records.save([told]));
     } catch (error) {
+      if (view().isAway(record.author)) return;
       if (error.code !== "forbidden") throw error;
       // The server has the photo without this key. It shows as uploaded again, and a lead can remove it.
       await write(() => records.remove([record.id]));

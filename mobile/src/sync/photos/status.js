@@ -46,11 +46,18 @@ function hasRoom(photo, view) {
 }
 
 /** What the server's answer depended on. A refusal is tried again when any of it changes. */
-export function circumstancesOf({ itemId, transactionId }, view) {
+export function circumstancesOf({ itemId, transactionId, author }, view) {
   // Removed photos count, since one may have come and gone between two pulls.
   const latestPhoto = Math.max(0, ...view.state.photosOf(itemId).map(({ version }) => version));
   const parent = [transactionId, !!view.state.transaction(transactionId), view.item(itemId)?.sectionId];
-  return [view.generation, view.actor.version, ...parent, latestPhoto].join();
+  return [view.generation, view.seenBy(author).actor.version, ...parent, latestPhoto].join();
+}
+
+/** Whether the person at the screen is shown a photo. One that hangs on a refused change is for those who may read that. */
+export function isShownTo(view, { author = view.actor, reason, reviewId, replaces, transactionId }) {
+  if (author.userId === view.actor.userId) return true;
+  if (reason === "changeRefused") return view.refusedHereOnly.some(({ change }) => change.clientId === transactionId);
+  return !["review", "dismissed"].includes(reason) || !!view.review(reviewId ?? replaces ?? transactionId);
 }
 
 /** Whether the server confirmed this photo and, rebuilt from a backup, no longer has it. */
@@ -62,11 +69,15 @@ export const isLostByServer = ({ id, sent }, view) =>
  * be sent, and the `reviewId` that it waits with. `transactionId` becomes that of the transaction it will go to.
  */
 export function withStatus(record, { view, online, error }) {
-  const photo = { ...record, ...(record.transactionId ? followTransaction : followItem)(record, view) };
+  const photo = {
+    ...record,
+    ...(record.transactionId ? followTransaction : followItem)(record, view.seenBy(record.author)),
+  };
   if (uploadedRow(view, record.id) || (record.sent && !isLostByServer(record, view))) {
     return { ...photo, state: "uploaded", reason: undefined, reviewId: undefined };
   }
   if (photo.state) return photo;
+  if (view.isAway(record.author)) return { ...photo, ...failedBy("authorAway") };
   if (record.interrupted) return { ...photo, ...failedBy("interrupted") };
   if (!hasRoom(photo, view)) return { ...photo, ...failedBy("noRoom") };
   if (record.refusal?.circumstances === circumstancesOf(photo, view)) {

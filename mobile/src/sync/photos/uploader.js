@@ -67,7 +67,7 @@ export function createUploader(parts) {
         if (row.deletedAt) await records.remove([id]);
       });
     } catch (error) {
-      if (controller.signal.aborted) return;
+      if (controller.signal.aborted || view().isAway(photo.author)) return;
       if (pausesQueue(error)) throw error;
       if (reasonFor(error)) return await refuse(reasonFor(error), error.message);
       const fault = error.status >= 500 && error.code !== "server_error" ? error.message : undefined;
