@@ -10,11 +10,14 @@ const guestClient = (server = useSession.getState().server) => createClient({ se
 // The call before it has already succeeded, and polling catches up if this one fails.
 const catchUp = () => ignoreFailure(useSession.getState().token && refreshStatus());
 
-export async function signIn({ server, ...credentials }) {
+/** Starts a session on the server, and resolves to its `token` with the account's status. */
+export async function openAccount({ server, ...credentials }) {
   const { token } = await accounts.signIn(guestClient(server), { ...credentials, deviceId: await deviceIdFor(server) });
   const status = await accounts.fetchStatus(createClient({ server, getToken: () => token }));
-  await beginSession({ server, token, ...status });
+  return { server, token, ...status };
 }
+
+export const signIn = async (fields) => beginSession(await openAccount(fields));
 
 export async function signUp({ server, ...account }) {
   const { token, user } = await accounts.signUp(guestClient(server), {

@@ -34,4 +34,6 @@ export async function updateMember({ id, userId, version }, edits) {
 export const createSection = (name) => thenSync(admin.createSection(currentClient(), name));
 export const renameSection = (id, name) => thenSync(admin.renameSection(currentClient(), id, name));
 export const deleteSection = (id) => thenSync(admin.deleteSection(currentClient(), id));
+export const loadDevices = () => admin.fetchDevices(currentClient());
+export const endDevice = (id) => admin.endDevice(currentClient(), id);
 export const regenerateJoinCode = () => admin.regenerateJoinCode(currentClient(), currentOrgId());

@@ -5,13 +5,14 @@ import { withoutSaved } from "../queries/counter/list";
 import { isForCounter, withScan } from "../queries/counter/scans";
 import { hideConfirmation, showConfirmation } from "../stores/confirmation";
 import { counterStoreOf } from "../stores/counter";
-import { currentEngine } from "../stores/engines";
+import { currentEngine, ownScopeOf } from "../stores/engines";
 import { submitChanges } from "./queue";
+import { noteInput } from "./sharedDevice";
 
 /** What the Counter does to its list for a mode. */
 export function openCounter(mode) {
   const engine = currentEngine();
-  const store = counterStoreOf(engine.scope);
+  const store = counterStoreOf(ownScopeOf(engine.scope.orgId));
   const view = () => engine.snapshot().view;
   const list = () => store.getState()[mode];
   // What is scanned while the list is read or saved waits, in order, and joins the list that follows.
@@ -54,7 +55,11 @@ export function openCounter(mode) {
   return {
     ...{ mode, store, view, list, update, take },
     set: (fields) => update((before) => ({ ...before, ...fields })),
-    scan: (payload) => take((before, context) => withScan(context, before, payload)),
+    scan(payload) {
+      // A handheld scanner does not touch the screen.
+      noteInput();
+      take((before, context) => withScan(context, before, payload));
+    },
     isWanted: (payload) => isForCounter(view(), payload),
     dropSaved: () => update(dropSaved),
     confirm(changes) {

@@ -1,3 +1,4 @@
+import { Refusal } from "@benchstock/domain/errors.js";
 import { compressPhoto, releasePicked } from "../platform/compressPhoto";
 import { ignoreFailure } from "../platform/ignoreFailure";
 import * as picker from "../platform/photoPicker";
@@ -30,7 +31,12 @@ export function confirmPhotos(drafts, { itemId, transactionId, replaces }, submi
   const engine = engineFor(drafts[0].orgId);
   const queue = photoQueueOf(engine);
   const nomenclature = engine.snapshot().view.item(itemId)?.nomenclature;
-  return withRoomMade(() => queue.confirm(drafts, { itemId, transactionId, replaces, nomenclature }, submit));
+  const [{ author }] = drafts;
+  // A photo takes a while to prepare, and the next clerk may be at the screen by then.
+  const submitAsAuthor = () =>
+    engine.author()?.userId === author?.userId ? submit() : Promise.reject(new Refusal("signed_out"));
+  const parent = { itemId, transactionId, replaces, nomenclature };
+  return withRoomMade(() => queue.confirm(drafts, parent, submitAsAuthor, author));
 }
 
 /** One at a time, since each is decoded at full size. A bad file takes no room. Resolves to what went wrong. */
@@ -69,29 +75,32 @@ async function withNoteForNextStart(note, work) {
 export function capturePhotos({ from, parent, room, onPicked, onDraft }) {
   const engine = currentEngine();
   const { scope } = engine;
+  const author = engine.author();
   async function capture() {
     const picked = await pick(from, room);
     if (picked.length) onPicked();
     return makeDrafts(photoQueueOf(engine), picked, {
       room,
-      onDraft: (draft) => onDraft({ ...draft, orgId: scope.orgId }),
+      onDraft: (draft) => onDraft({ ...draft, orgId: scope.orgId, author }),
     });
   }
-  return withNoteForNextStart({ scope, parent, room, launchedAt: Date.now() }, capture).catch((error) => [error]);
+  return withNoteForNextStart({ scope, author, parent, room, launchedAt: Date.now() }, capture).catch((error) => [
+    error,
+  ]);
 }
 
 /** Keeps a photo that was taken while the system had closed the app. Its form is gone, so a person decides on it. */
 export async function recoverPickedPhotos() {
   const note = JSON.parse(await storage.get(PICKING_KEY));
   if (!note) return;
-  const { scope, parent, room, launchedAt = 0, tries = 0 } = note;
+  const { scope, author, parent, room, launchedAt = 0, tries = 0 } = note;
   await withNoteForNextStart({ ...note, tries: tries + 1 }, async () => {
     const picked = await picker.pickedWhileClosed(launchedAt);
     if (tries >= TRIES_TO_RECOVER || prefixOf(scope) !== prefixOf(scopeOf(scope.orgId))) {
       return picked.forEach(releasePicked);
     }
     const queue = photoQueueOf(engineFor(scope.orgId));
-    const onDraft = (draft) => queue.confirm([draft], { itemId: parent.itemId, interrupted: true }, () => {});
+    const onDraft = (draft) => queue.confirm([draft], { itemId: parent.itemId, interrupted: true }, () => {}, author);
     await makeDrafts(queue, picked, { room, onDraft });
   });
 }

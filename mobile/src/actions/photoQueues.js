@@ -4,9 +4,8 @@ import { lock } from "../platform/lock";
 import { syncChannel } from "../platform/otherTabs";
 import { openFolder } from "../platform/photoFolder";
 import { storage } from "../platform/storage";
-import { photosTransport } from "../services/photos";
-import { openEngines } from "../stores/engines";
-import { clientFor, membershipOf, useSession } from "../stores/session";
+import { openEngines, transportOf } from "../stores/engines";
+import { canSync, keepsCacheOf, useSession } from "../stores/session";
 import { prefixOf } from "../sync/keys";
 import { systemClock } from "../sync/loop";
 import { createPhotoQueue } from "../sync/photos/queue";
@@ -26,7 +25,7 @@ export function photoQueueOf(engine) {
   if (!queues.has(engine)) {
     const queue = createPhotoQueue({
       engine,
-      transport: photosTransport(clientFor(engine.scope.orgId)),
+      transport: transportOf(engine.scope).photos,
       clock: systemClock,
       onStored: () => syncChannel.announce(newsOf(engine)),
       ...{ storage, openFolder, lock, newId, openDrafts },
@@ -46,10 +45,10 @@ export function followEngines() {
     queues.delete(engine);
     running.delete(engine);
     queue.stop();
-    if (!membershipOf(session, engine.scope.orgId)) ignoreFailure(queue.clearCache());
+    if (!keepsCacheOf(session, engine.scope.orgId)) ignoreFailure(queue.clearCache());
   }
   for (const engine of open) {
-    if (running.has(engine) || !session.token || !engine.snapshot().view.loaded) continue;
+    if (running.has(engine) || !canSync(session) || !engine.snapshot().view.loaded) continue;
     running.add(engine);
     photoQueueOf(engine).start();
   }

@@ -4,10 +4,12 @@ import { withRoomMade } from "./makeRoom";
 /** Saves confirmed changes to the queue, all or none. Once this resolves, they are on screen and cannot be lost. */
 export function submitChanges(changes) {
   const engine = currentEngine();
-  return withRoomMade(() => engine.submit(...changes));
+  const author = engine.author();
+  return withRoomMade(() => engine.submitAs(author, changes));
 }
 
 export const submitChange = (change) => submitChanges([change]);
 
 export const withdrawChange = (clientId) => currentEngine().withdraw(clientId);
+export const sendLeftToReview = (userId) => currentEngine().sendLeftToReview(userId);
 export const forgetRefusal = (clientId) => currentEngine().forget(clientId);

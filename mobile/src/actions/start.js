@@ -7,6 +7,7 @@ import { useReadDismissals } from "../stores/readDismissals";
 import { useSession } from "../stores/session";
 import { startSummaries } from "../stores/summaries";
 import { startDevice } from "./device";
+import { startLocking } from "./sharedDevice";
 import { startSync } from "./sync";
 import { startCarryingOver } from "./unsentWork";
 
@@ -17,6 +18,7 @@ export async function startApp() {
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
   startDevice();
+  startLocking();
   const firstRows = startSync();
   startCarryingOver();
   startCatalog();

@@ -3,7 +3,17 @@ import { onConnectivityHint } from "../platform/connectivity";
 import { ignoreFailure } from "../platform/ignoreFailure";
 import { storage } from "../platform/storage";
 import { closeEngine, engineFor, onAnySnapshot, openEngines, scopeOf } from "../stores/engines";
-import { isActive, membershipOf, onSignOut, refreshStatus, updateMembership, useSession } from "../stores/session";
+import {
+  canSync,
+  isActive,
+  keepsCacheOf,
+  membershipOf,
+  onSignOut,
+  refreshStatus,
+  updateMembership,
+  useSession,
+} from "../stores/session";
+import { followClerks } from "../stores/sharedDevice";
 import { prefixOf, storedScopes } from "../sync/keys";
 import { freeCatalogAndPhotos } from "./makeRoom";
 import { startPhotos } from "./photos";
@@ -29,18 +39,19 @@ async function run(orgId) {
   const engine = engineFor(orgId);
   await ignoreFailure(engine.refresh());
   const session = useSession.getState();
-  if (!session.token || !membershipOf(session, orgId) || !openEngines().includes(engine)) return;
+  if (!canSync(session) || !keepsCacheOf(session, orgId) || !openEngines().includes(engine)) return;
   const everyMs = intervalFor(orgId);
   engine.start(everyMs, { live: everyMs === ON_SCREEN_MS });
 }
 
 /** Brings the engines into line with the session: the organization on screen first, then the user's others. */
 async function followSession() {
-  const { token, orgId, user } = useSession.getState();
+  const { token, orgId, user, shared } = useSession.getState();
   for (const engine of openEngines()) {
     if (!isCurrent(engine.scope)) ignoreFailure(closeEngine(engine));
-    else if (!token) ignoreFailure(engine.stop());
+    else if (!token && !shared) ignoreFailure(engine.stop());
   }
+  if (shared) return run(shared.orgId);
   if (!token || !user.emailVerified) return;
   if (orgId) await run(orgId);
   const stored = await storedOrgIds();
@@ -69,6 +80,7 @@ function followSnapshot(engine) {
   if (!openEngines().includes(engine)) return;
   const { orgId } = engine.scope;
   const { view, error } = engine.snapshot();
+  if (useSession.getState().shared) return followClerks(view.organization);
   const { version, role, sectionIds } = view.actor;
   const isNewer = version > membershipOf(useSession.getState(), orgId)?.version;
   if (isNewer) ignoreFailure(updateMembership(orgId, { version, role, sectionIds }));
@@ -84,7 +96,7 @@ function followSnapshot(engine) {
 export function startSync() {
   useSession.subscribe((session, before) => {
     const hasChanged = (field) => session[field] !== before[field];
-    if (["token", "orgId", "memberships", "user"].some(hasChanged)) ignoreFailure(followSession());
+    if (["token", "orgId", "memberships", "user", "shared"].some(hasChanged)) ignoreFailure(followSession());
   });
   onAnySnapshot(followSnapshot);
   AppState.addEventListener("change", () => ignoreFailure(followSession()));
@@ -95,6 +107,6 @@ export function startSync() {
   });
   startPhotos();
   ignoreFailure(followSession());
-  const { token, orgId } = useSession.getState();
-  return ignoreFailure(token && orgId && engineFor(orgId).refresh({ briefly: true }));
+  const { orgId } = useSession.getState();
+  return ignoreFailure(canSync(useSession.getState()) && orgId && engineFor(orgId).refresh({ briefly: true }));
 }

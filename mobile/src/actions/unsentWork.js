@@ -6,7 +6,8 @@ import { storage } from "../platform/storage";
 import { openEngines, scopeOf } from "../stores/engines";
 import { useSession } from "../stores/session";
 import { noteUnsentChanged } from "../stores/unsentWork";
-import { carryOver, holdAsExported, ownScopes, rememberOwner } from "../sync/carryOver";
+import { asAuthor } from "../sync/authors";
+import { carryOver, gatherWork, holdAsExported, ownScopes, rememberOwner, returnWork } from "../sync/carryOver";
 import { prefixOf } from "../sync/keys";
 import { unsentPhotosOnDevice } from "../sync/photos/records";
 import { unsentOnDevice } from "../sync/waiting";
@@ -40,20 +41,34 @@ async function showChanged(scopes) {
   noteUnsentChanged();
 }
 
+async function followClerks(session) {
+  const scope = scopeOf(session.shared.orgId, session);
+  for (const { user, membership } of session.shared.clerks) {
+    await ignoreFailure(rememberOwner(storage, user));
+    const hadAny = await withRoomMade(() => gatherWork(device, scope, { user, author: asAuthor(membership) }));
+    if (hadAny) await showChanged([scope]);
+  }
+}
+
 async function followOwner() {
   const session = useSession.getState();
+  if (session.shared) return followClerks(session);
   if (!session.user) return;
   await ignoreFailure(rememberOwner(storage, session.user));
   if (!session.token) return;
-  const orgIds = await withRoomMade(() => carryOver(device, session));
+  const orgIds = await withRoomMade(async () => [
+    ...(await returnWork(device, session)),
+    ...(await carryOver(device, session)),
+  ]);
   await showChanged(orgIds.map((orgId) => scopeOf(orgId, session)));
 }
 
-/** Keeps unsent work with its author through a change of the server's address, or of their account. */
+/** Keeps unsent work with its author through a change of the server's address, of their account, or of who uses the device. */
 export function startCarryingOver() {
   useSession.subscribe((session, before) => {
-    if (["token", "user", "memberships"].some((field) => session[field] !== before[field]))
-      ignoreFailure(followOwner());
+    const signsOf = ({ shared, token, user, memberships }) =>
+      shared ? [shared.clerks.map((clerk) => clerk.token).join()] : [token, user, memberships];
+    if (signsOf(session).some((sign, at) => sign !== signsOf(before)[at])) ignoreFailure(followOwner());
   });
   ignoreFailure(followOwner());
 }

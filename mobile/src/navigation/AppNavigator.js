@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { TapShield } from "../components/Common";
 import { Confirmation } from "../components/Loans/Confirmation";
+import { SwitchButton } from "../components/Shared/SwitchButton";
 import { SyncBanner } from "../components/Sync/SyncBanner";
 import { SyncButton } from "../components/Sync/SyncButton";
 import { ShellContext } from "../context/shell";
@@ -11,6 +12,7 @@ import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
+import { IdleWatch } from "./IdleWatch";
 import { routesOf } from "./routes";
 import { stackOptions } from "./stackOptions";
 import { useHeldAddress } from "./useHeldAddress";
@@ -20,12 +22,14 @@ const STATUS_INTERVAL_MS = 30_000;
 const Stack = createNativeStackNavigator();
 const layout = (props) => (
   <TapShield>
-    <WindowLayout {...props} />
+    <IdleWatch>
+      <WindowLayout {...props} />
+    </IdleWatch>
   </TapShield>
 );
 
-function describeStage(stage) {
-  const routes = routesOf(stage);
+function describeStage(stage, isShared) {
+  const routes = routesOf(stage, isShared);
   const screens = Object.fromEntries(routes.map(({ name, path }) => [name, path]));
   return {
     routes,
@@ -34,6 +38,7 @@ function describeStage(stage) {
     shell: {
       places: routes.filter((route) => route.menu).sort((a, b) => a.menu.order - b.menu.order),
       ...(stage === "member" && { StatusBanner: SyncBanner, StatusButton: SyncButton, Confirmation }),
+      PersonButton: isShared && SwitchButton,
     },
   };
 }
@@ -57,7 +62,8 @@ export function AppNavigator({ ref, ...props }) {
   const stage = useSession((session) => stageOf(session, hasUnsavedInput));
   // When this changes every screen is thrown away, so that none carries one organization's data into another.
   const scope = useSession((session) => `${stage} ${session.user?.id} ${session.orgId}`);
-  const { routes, linking, shell } = useMemo(() => describeStage(stage), [stage]);
+  const isShared = useSession((session) => !!session.shared);
+  const { routes, linking, shell } = useMemo(() => describeStage(stage, isShared), [stage, isShared]);
   const ownRef = useNavigationContainerRef();
   const navigation = ref ?? ownRef;
   useHeldAddress(stage, { routes, linking }, navigation);

@@ -14,11 +14,13 @@ import orgs from "../screens/orgs/routes";
 import photos from "../screens/photos/routes";
 import queue from "../screens/queue/routes";
 import reorder from "../screens/reorder/routes";
+import shared from "../screens/shared/routes";
 
 /**
  * Each area lists its screens as `{ name, path, component, stages?, menu? }`.
  * - `path` is the web address: a pattern such as "items/:itemId", or React Navigation's `{ path, parse }`.
  * - `stages` are the values of `stageOf` in which the screen exists; by default only inside an organization.
+ * - `isPersonal` leaves the screen out on a shared device.
  * - `outlivesSession` keeps the screen open when the stage changes.
  * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key.
  */
@@ -39,13 +41,22 @@ const routes = [
   inspection,
   importing,
   admin,
+  shared,
 ].flat();
 
-const HOMES = { signedOut: "SignIn", unverified: "VerifyEmail", noOrganization: "OrgSelect", member: "Dashboard" };
+const HOMES = {
+  signedOut: "SignIn",
+  locked: "Lock",
+  unverified: "VerifyEmail",
+  noOrganization: "OrgSelect",
+  member: "Dashboard",
+};
 
 /** A stage's routes, its home first. */
-export function routesOf(stage) {
-  const open = routes.filter(({ stages = ["member"] }) => stages.includes(stage));
+export function routesOf(stage, isShared) {
+  const open = routes.filter(
+    ({ stages = ["member"], isPersonal }) => stages.includes(stage) && !(isShared && isPersonal),
+  );
   const isHome = ({ name }) => name === HOMES[stage];
   return [...open.filter(isHome), ...open.filter((route) => !isHome(route))];
 }

@@ -7,6 +7,7 @@ export const resendVerification = (client) => client.post("/auth/verify/resend")
 export const requestPasswordReset = (client, email) => client.post("/auth/password/forgot", { email });
 export const resetPassword = (client, body) => client.post("/auth/password/reset", body);
 export const fetchOrganizationToken = (client, orgId) => client.post("/auth/org", { orgId });
+export const fetchClerkToken = (client, body) => client.post("/auth/org", { ...body, shared: true });
 export const checkLink = (client, body) => client.post("/auth/link/check", body);
 export const changePassword = (client, body) => client.post("/auth/password/change", body);
 export const updateProfile = (client, body) => client.patch("/auth/profile", body);

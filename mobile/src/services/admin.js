@@ -16,4 +16,7 @@ export const createSection = (client, name) => client.post("/sections", { name }
 export const renameSection = (client, id, name) => client.patch(`/sections/${id}`, { name });
 export const deleteSection = (client, id) => client.delete(`/sections/${id}`);
 
+export const fetchDevices = (client) => client.get("/devices");
+export const endDevice = (client, id) => client.delete(`/devices/${id}`);
+
 export const regenerateJoinCode = (client, orgId) => client.post(`/orgs/${orgId}/joincode/regenerate`);

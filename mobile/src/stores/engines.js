@@ -4,10 +4,12 @@ import { lock } from "../platform/lock";
 import { syncChannel } from "../platform/otherTabs";
 import { storage } from "../platform/storage";
 import { changesTransport } from "../services/changes";
+import { photosTransport } from "../services/photos";
 import { createSyncEngine } from "../sync/engine";
-import { prefixOf } from "../sync/keys";
+import { prefixOf, SHARED } from "../sync/keys";
 import { systemClock } from "../sync/loop";
 import { clientFor, membershipOf, nameOf, useSession } from "./session";
+import { sharedTransport } from "./sharedDevice";
 
 const engines = new Map();
 syncChannel.listen((prefix) => ignoreFailure(engines.get(prefix)?.refresh()));
@@ -22,18 +24,45 @@ export function onAnySnapshot(listener) {
 
 const announce = (engine) => listeners.forEach((listener) => listener(engine));
 
-export const scopeOf = (orgId, { server, user } = useSession.getState()) => ({ server, userId: user?.id, orgId });
+/** Where the things are kept that are one person's alone, on a shared device too. */
+export const ownScopeOf = (orgId, { server, user } = useSession.getState()) => ({ server, userId: user?.id, orgId });
 
-/** The signed-in user's sync engine for an organization. It is opened when first asked for. */
+/** Where the cache and the queue are kept. */
+export const scopeOf = (orgId, session = useSession.getState()) => ({
+  ...ownScopeOf(orgId, session),
+  ...(session.shared && { userId: SHARED }),
+});
+
+export function transportOf({ userId, orgId }) {
+  if (userId === SHARED) return sharedTransport;
+  const client = clientFor(orgId);
+  return { changes: changesTransport(client), photos: photosTransport(client) };
+}
+
+const personAtScreen = (session, orgId) =>
+  session.user
+    ? { ...membershipOf(session, orgId), userId: session.user.id, displayName: nameOf(session.user) }
+    : undefined;
+
+// This comes before any screen is drawn again, so that none has the last clerk's view.
+useSession.subscribe((session, before) => {
+  const { shared, user } = session;
+  if (!shared || (shared === before.shared && user === before.user)) return;
+  engines.get(prefixOf(scopeOf(shared.orgId, session)))?.actAs(personAtScreen(session, shared.orgId));
+});
+
+/** The sync engine for an organization. It is opened when first asked for. */
 export function engineFor(orgId) {
   const session = useSession.getState();
   const scope = scopeOf(orgId, session);
   const prefix = prefixOf(scope);
   if (!engines.has(prefix)) {
+    const { changes, isAway } = transportOf(scope);
     const engine = createSyncEngine({
       scope,
-      identity: { ...membershipOf(session, orgId), displayName: session.user && nameOf(session.user) },
-      transport: changesTransport(clientFor(orgId)),
+      identity: personAtScreen(session, orgId),
+      transport: changes,
+      isAway,
       clock: systemClock,
       onStored: () => syncChannel.announce(prefix),
       storage,

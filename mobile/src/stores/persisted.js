@@ -11,8 +11,9 @@ const deviceStorage = createJSONStorage(() => ({
 /**
  * A zustand store that is kept on the device. `load()` reads it back. Its `setState` shows a change at once and
  * returns the write's promise. `commit` writes first, for what a person would not expect a restart to undo.
+ * `toStored(state)` gives the part that is kept.
  */
-export function createPersistedStore({ name, version, initial, ...options }) {
+export function createPersistedStore({ name, version, initial, toStored = (state) => state, ...options }) {
   let loadError;
   const committing = new Set();
   const store = create(
@@ -20,7 +21,7 @@ export function createPersistedStore({ name, version, initial, ...options }) {
       name,
       version,
       storage: deviceStorage,
-      partialize: (state) => Object.assign({}, state, ...committing),
+      partialize: (state) => toStored(Object.assign({}, state, ...committing)),
       skipHydration: true,
       onRehydrateStorage: () => (state, error) => (loadError = error),
       ...options,

@@ -5,7 +5,7 @@ import { fetchOrganizationToken, fetchStatus, signOut as endOnServer } from "../
 import { ApiError, createClient } from "../services/client";
 import { createPersistedStore } from "./persisted";
 
-const SIGNED_OUT = {
+export const SIGNED_OUT = {
   token: null,
   orgTokens: {},
   user: null,
@@ -19,11 +19,19 @@ const SIGNED_OUT = {
 /**
  * An ended session has no `token` but keeps its user, so that signing in again carries on where it stopped.
  * `departures` are the memberships and requests that have ended and that the user is yet to be told of.
+ *
+ * On a `shared` device, which `sharedDevice.js` describes, the user is the clerk at the screen. That is never stored,
+ * so the app starts locked, and each tab has its own.
  */
 export const useSession = createPersistedStore({
   name: "session",
   version: 1,
-  initial: { server: defaultServer, mailDelivery: null, ...SIGNED_OUT },
+  initial: { server: defaultServer, mailDelivery: null, shared: null, ...SIGNED_OUT },
+  toStored: (session) => (session.shared ? { ...session, ...SIGNED_OUT, orgId: session.shared.orgId } : session),
+  merge: (stored, current) => ({
+    ...current,
+    ...(stored?.shared && current.shared ? { shared: stored.shared } : stored),
+  }),
 });
 
 const { getState, setState, commit } = useSession;
@@ -38,12 +46,18 @@ const accountOf = ({ server, user }) => `${server} ${user?.id}`;
 export const membershipOf = (session, orgId = session.orgId) =>
   session.memberships.find((membership) => membership.orgId === orgId && isActive(membership));
 
+export const keepsCacheOf = (session, orgId) =>
+  session.shared ? session.shared.orgId === orgId : !!membershipOf(session, orgId);
+
+/** A shared device goes on syncing while it is locked. */
+export const canSync = (session) => !!(session.shared || session.token);
+
 /** The active membership of the organization on screen. */
 export const useMembership = () => useSession((session) => membershipOf(session));
 
 /** Which set of screens the session may see. An ended session keeps them while a form holds unsaved input. */
 export function stageOf(session, hasUnsavedInput = false) {
-  if (!session.token && !(session.ended && hasUnsavedInput)) return "signedOut";
+  if (!session.token && !(session.ended && hasUnsavedInput)) return session.shared ? "locked" : "signedOut";
   if (!session.user.emailVerified) return "unverified";
   return membershipOf(session) ? "member" : "noOrganization";
 }
@@ -123,7 +137,9 @@ let statusApplied = 0;
 
 /** Asks the server for the user and their memberships. */
 export async function refreshStatus() {
-  const { token } = getState();
+  const { token, shared } = getState();
+  // A clerk's token cannot ask. Each pull says who the clerks are.
+  if (shared) return;
   const turn = ++statusAsked;
   const { user, memberships, mailDelivery, verificationMail = null } = await fetchStatus(accountClient());
   if (getState().token !== token || turn < statusApplied) return;
@@ -160,9 +176,10 @@ export function onSignOut(listener) {
   return () => signOutListeners.delete(listener);
 }
 
-async function forgetUser() {
+/** Clears the caches, and leaves the device with nobody signed in and with any other `fields`. */
+export async function forgetUser(fields) {
   for (const listener of signOutListeners) await listener(getState());
-  await commit(SIGNED_OUT);
+  await commit({ ...SIGNED_OUT, ...fields });
   sessionChannel.announce();
 }
 
@@ -173,11 +190,13 @@ export async function beginSession({ server, token, user, memberships = [] }) {
   sessionChannel.announce();
 }
 
+export const endToken = (server, token) => ignoreFailure(endOnServer(createClient({ server, getToken: () => token })));
+
 /** Works offline too: the device forgets the token, and the server's session then runs out unused. */
 export async function signOut() {
   const { server, token } = getState();
   await forgetUser();
-  if (token) ignoreFailure(endOnServer(createClient({ server, getToken: () => token })));
+  if (token) endToken(server, token);
 }
 
 /** The client of the organization on screen. */

@@ -3,14 +3,14 @@ import { ignoreFailure } from "../platform/ignoreFailure";
 import { fetchMatches, fetchSummary } from "../services/summaries";
 import { dayOf } from "../utils/days";
 import { prefixOf } from "../sync/keys";
-import { scopeOf } from "./engines";
+import { ownScopeOf } from "./engines";
 import { createPersistedStore } from "./persisted";
 import { clientFor, isActive, refreshStatus, tokenFor, useSession } from "./session";
 
 // A browser makes six calls at a time. One is left to sync, and the rest wait here, where their time-out is not running.
 const calls = new Semaphore(5);
 
-export const keyOf = (orgId) => prefixOf(scopeOf(orgId));
+export const keyOf = (orgId) => prefixOf(ownScopeOf(orgId));
 
 // Version 1 kept three figures, and counted only the reviews that the member could read.
 const fromVersion1 = ([key, { items, low, at }]) => [

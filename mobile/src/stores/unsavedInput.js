@@ -11,3 +11,5 @@ export function holdUnsavedInput() {
   count(1);
   return () => count(-1);
 }
+
+export const hasUnsavedInput = () => useUnsavedInput.getState().forms > 0;

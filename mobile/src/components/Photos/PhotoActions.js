@@ -1,5 +1,6 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
+import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useTranslation } from "react-i18next";
 import { exportUnsentPhotos } from "../../actions/unsentExport";
 import { useAction } from "../../hooks/useAction";
@@ -20,6 +21,11 @@ function useAllowedActions(photo) {
   const may = (action) => !!item && !item.deletedAt && can(view.actor, action, item.sectionId);
   if (photo.state === "uploaded") return { remove: photo.isOnServer && !photo.transactionId && may("removePhoto") };
   const hasFailed = photo.state === "failed";
+  // Sending it anywhere else would be a choice made in its author's name.
+  if (photo.author && photo.author.userId !== view.actor.userId) {
+    const isLeadsToSettle = leadsDevice(view.actor) && (hasFailed || view.isAway(photo.author));
+    return { save: isLeadsToSettle && photo.reason !== "fileGone", remove: isLeadsToSettle };
+  }
   const isLoose = photo.transactionId
     ? !["fault", "fileGone", "quota"].includes(photo.reason)
     : photo.reason === "interrupted";

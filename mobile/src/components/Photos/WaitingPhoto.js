@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { formatDateTime } from "../../utils/dates";
+import { joinFacts } from "../../utils/quantities";
 import { Fill, Pill, Row, Stack, Text } from "../Common";
 import { PhotoActions } from "./PhotoActions";
 import { describeState } from "./photoStates";
@@ -24,7 +25,7 @@ export function WaitingPhoto({ photo, onRemove }) {
             {kind}
           </Text>
           <Text variant="small" tone="quiet">
-            {formatDateTime(photo.takenAt)}
+            {joinFacts(photo.author?.displayName, formatDateTime(photo.takenAt))}
           </Text>
         </Fill>
         <Pill {...describeState(t, photo)} />

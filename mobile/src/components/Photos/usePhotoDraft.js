@@ -40,6 +40,8 @@ export function usePhotoDraft(parent) {
 
   async function saveWith(submit) {
     if (!(await capture.finished())) throw new Refusal("invalid", { message: t("photos.problems.notAdded") });
+    // A shared device may have locked meanwhile, and this must not be saved as the next clerk's.
+    if (!isOpen.current) throw new Refusal("signed_out");
     if (!latest.current.length) return submit();
     const result = await confirmPhotos(latest.current, parent, submit);
     replace([]);

@@ -38,6 +38,7 @@ export const SyncBanner = memo(function SyncBanner() {
   const read = useReadDismissals();
   const dismissedCount = useSnapshot(({ view }) => unreadDismissalIds(view, read).length);
   const setAsideCount = useSnapshot(({ view }) => view.pending.filter(({ setAside }) => setAside).length);
+  const leftCount = useSnapshot(({ view }) => view.pending.filter(({ isLeft }) => isLeft).length);
   const failedPhotoCount = useFailedPhotoCount();
   const hasEnded = useSession((session) => session.ended);
   if (hasEnded) return <Notice tone="caution" message={t("queue.banner.ended")} style={{ borderRadius: 0 }} />;
@@ -54,6 +55,9 @@ export const SyncBanner = memo(function SyncBanner() {
           screen="Pending"
           message={t("loans.reviews.setAside", { count: setAsideCount })}
         />
+      )}
+      {leftCount > 0 && (
+        <Strip tone="caution" icon="user-x" screen="Pending" message={t("shared.left.banner", { count: leftCount })} />
       )}
       {dismissedCount > 0 && (
         <Strip

@@ -20,6 +20,7 @@ import photos from "./photos.json";
 import queue from "./queue.json";
 import recovery from "./recovery.json";
 import reorder from "./reorder.json";
+import shared from "./shared.json";
 import units from "./units.json";
 import transfer from "./transfer.json";
 import unsent from "./unsent.json";
@@ -47,6 +48,7 @@ export default {
   queue,
   recovery,
   reorder,
+  shared,
   units,
   transfer,
   unsent,

@@ -60,6 +60,12 @@ export function AdminScreen({ navigation: { navigate } }) {
         subtitle={t("admin.history.subtitle")}
         onPress={() => navigate("MemberHistory")}
       />
+      <ListRow
+        icon="tablet"
+        title={t("shared.devices.title")}
+        subtitle={t("shared.devices.subtitle")}
+        onPress={() => navigate("Devices")}
+      />
       {organization && <RenameOrganization organization={organization} reload={load.reload} />}
       {!!organization?.joinCode && <JoinCode orgName={orgName} joinCode={organization.joinCode} reload={load.reload} />}
       <RollbackNotice />

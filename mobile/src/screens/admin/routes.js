@@ -3,6 +3,7 @@ import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { useView } from "../../hooks/useSnapshot";
 import { AdminScreen } from "./AdminScreen";
 import { adminsOnly } from "./adminsOnly";
+import { DevicesScreen } from "./DevicesScreen";
 import { MemberHistoryScreen } from "./MemberHistoryScreen";
 import { MemberScreen } from "./MemberScreen";
 import { MembersScreen } from "./MembersScreen";
@@ -21,5 +22,6 @@ export default [
   { name: "Members", path: "admin/members", component: adminsOnly(MembersScreen) },
   { name: "Member", path: "admin/members/:memberId", component: adminsOnly(MemberScreen) },
   { name: "MemberHistory", path: "admin/history", component: adminsOnly(MemberHistoryScreen) },
+  { name: "Devices", path: "admin/devices", component: adminsOnly(DevicesScreen) },
   { name: "Sections", path: "admin/sections", component: adminsOnly(SectionsScreen) },
 ];

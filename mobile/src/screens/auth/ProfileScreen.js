@@ -1,9 +1,11 @@
+import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useTranslation } from "react-i18next";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
 import { Button, Card, Fact, Page, Text, ThemeSwitch } from "../../components/Common";
 import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { useMembership, useSession } from "../../stores/session";
+import { ClerkProfile } from "../shared/ClerkProfile";
 import { AccountCard } from "./AccountCard";
 import { NewAddress } from "./NewAddress";
 
@@ -11,7 +13,9 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
   const membership = useMembership();
+  const isShared = useSession((session) => !!session.shared);
   if (!user) return null;
+  if (isShared) return <ClerkProfile />;
   return (
     <Page title={t("common.profile")}>
       <AccountCard user={user} />
@@ -36,6 +40,14 @@ export function ProfileScreen({ navigation }) {
         <ThemeSwitch hideLabel />
       </Card>
       <Card title={t("unsent.device")}>
+        {leadsDevice(membership) && (
+          <Button
+            variant="secondary"
+            icon="users"
+            label={t("shared.share.title")}
+            onPress={() => navigation.navigate("ShareDevice")}
+          />
+        )}
         <FreeSpaceButton />
         <NewAddress />
       </Card>

@@ -6,7 +6,7 @@ import { SignUpScreen } from "./SignUpScreen";
 import { VerifyEmailScreen } from "./VerifyEmailScreen";
 import { VerifyLinkScreen } from "./VerifyLinkScreen";
 
-const mailedLink = { stages: ["signedOut", "unverified", "noOrganization", "member"], outlivesSession: true };
+const mailedLink = { stages: ["signedOut", "locked", "unverified", "noOrganization", "member"], outlivesSession: true };
 
 export default [
   { name: "SignIn", path: "sign-in", component: SignInScreen, stages: ["signedOut"] },

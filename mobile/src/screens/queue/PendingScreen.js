@@ -1,3 +1,4 @@
+import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { withdrawChange } from "../../actions/queue";
@@ -25,11 +26,15 @@ import { describeChange } from "../../utils/changes";
 import { formatAge, formatDateTime } from "../../utils/dates";
 import { isOutOfRoom } from "../../utils/errors";
 import { describeHandover, describeLineOfList } from "../../utils/handovers";
+import { joinFacts } from "../../utils/quantities";
 import { ExportButton } from "./ExportButton";
+import { LeftWork } from "./LeftWork";
+
+const isOwn = ({ actor }, { author = actor }) => author.userId === actor.userId;
 
 function PendingRow({ view, entry, onWithdraw }) {
   const { t } = useTranslation();
-  const { change, subjects, setAside, expectedRefusal } = entry;
+  const { change, subjects, setAside, expectedRefusal, author, isLeft } = entry;
   const [item] = subjects;
   return (
     <ListRow
@@ -39,7 +44,7 @@ function PendingRow({ view, entry, onWithdraw }) {
     >
       <Stack gap="xs" style={{ alignItems: "flex-start" }}>
         <Text variant="small" tone="quiet">
-          {formatDateTime(change.occurredAt)}
+          {joinFacts(author?.displayName, formatDateTime(change.occurredAt))}
         </Text>
         {view.complete && expectedRefusal && (
           <Text variant="small" tone="caution">
@@ -47,7 +52,8 @@ function PendingRow({ view, entry, onWithdraw }) {
           </Text>
         )}
         {setAside && <Pill tone="bad" label={t("queue.setAside")} />}
-        {setAside && (
+        {isLeft && <Pill tone="caution" label={t("shared.left.pill")} />}
+        {setAside && !isLeft && (isOwn(view, entry) || leadsDevice(view.actor)) && (
           <Button compact variant="secondary" label={t("queue.withdraw")} onPress={() => onWithdraw(change.clientId)} />
         )}
       </Stack>
@@ -56,13 +62,13 @@ function PendingRow({ view, entry, onWithdraw }) {
 }
 
 /** A line in trouble stands alone, where its reason and its remedy show. */
-const handoverIdOf = ({ change, setAside, expectedRefusal }) =>
-  setAside || expectedRefusal ? null : change.handoverId;
+const handoverIdOf = ({ change, setAside, expectedRefusal, isLeft }) =>
+  setAside || isLeft || expectedRefusal ? null : change.handoverId;
 
 const PendingHandover = ({ handoverId, lines }) => (
   <HandoverRow
     handoverId={handoverId}
-    {...describeHandover(lines.map(({ change }) => change))}
+    {...describeHandover(lines.map(({ change, author }) => ({ ...change, userName: author?.displayName })))}
     texts={lines.map(({ change, subjects }) => describeLineOfList(change, subjects[0]))}
   />
 );
@@ -76,6 +82,7 @@ export function PendingScreen({ navigation }) {
   const isOffline = useIsOffline();
   const error = useSnapshot((snapshot) => snapshot.error);
   const withdraw = useAction(withdrawChange);
+  const exportable = view.pending.filter((entry) => isOwn(view, entry) || leadsDevice(view.actor));
   const syncedAt = currentEngine().syncedAt();
   return (
     <ListPage
@@ -105,7 +112,7 @@ export function PendingScreen({ navigation }) {
       <ErrorNotice error={withdraw.error ?? (isOffline ? null : error)} />
       <Row wrap gap="sm">
         <Button compact variant="secondary" icon="refresh-cw" label={t("queue.syncNow")} onPress={syncNow} />
-        {view.pending.length > 0 && <ExportButton entries={view.pending} />}
+        {exportable.length > 0 && <ExportButton entries={exportable} />}
         {isOutOfRoom(error) && <FreeSpaceButton compact />}
         {reviewCount > 0 && (
           <Button
@@ -117,6 +124,7 @@ export function PendingScreen({ navigation }) {
           />
         )}
       </Row>
+      <LeftWork view={view} />
       <WaitingPhotos />
     </ListPage>
   );

@@ -1,0 +1,58 @@
+import { sortedBy } from "@benchstock/domain/order.js";
+import { useTranslation } from "react-i18next";
+import { Fill, Initial, Pill, Row, Stack, Text, Touchable } from "../../components/Common";
+import { cardSurface } from "../../components/Common/Card";
+import { themedStyles } from "../../context/theme";
+import { nameOf } from "../../stores/session";
+import { canUnlock } from "../../stores/sharedDevice";
+import { space } from "../../styles/tokens";
+
+export const inNameOrder = (clerks) =>
+  sortedBy(
+    clerks.map((clerk) => ({ ...clerk, name: nameOf(clerk.user) })),
+    "name",
+  );
+
+/** Each clerk as a large button. Two of one name are told apart by their email. */
+export function ClerkNames({ clerks, onChoose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const named = inNameOrder(clerks);
+  return (
+    <Row wrap style={styles.grid}>
+      {named.map((clerk) => (
+        <Touchable key={clerk.user.id} style={styles.clerk} onPress={() => onChoose(clerk)}>
+          <Initial name={clerk.name} size={56} />
+          <Fill>
+            <Stack gap="xs" style={styles.words}>
+              <Text variant="title" role={undefined}>
+                {clerk.name}
+              </Text>
+              {named.some((other) => other !== clerk && other.name === clerk.name) && (
+                <Text variant="small" tone="quiet">
+                  {clerk.user.email}
+                </Text>
+              )}
+              {!canUnlock(clerk) && <Pill tone="caution" label={t("shared.mustSignIn")} />}
+            </Stack>
+          </Fill>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { alignItems: "stretch" },
+  clerk: {
+    ...cardSurface(colors),
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 300,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.gutter,
+    padding: space.gutter,
+  },
+  words: { alignItems: "flex-start" },
+}));

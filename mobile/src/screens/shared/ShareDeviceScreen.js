@@ -1,0 +1,38 @@
+import { deviceNameSchema, leadsDevice } from "@benchstock/domain/sharedDevices.js";
+import { useTranslation } from "react-i18next";
+import { shareDevice } from "../../actions/sharedDevice";
+import { Card, EmptyState, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
+import { totalOf, useOwnUnsent } from "../../components/Sync/useUnsent";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useMembership } from "../../stores/session";
+import { NO_PIN, PinFields, withNewPin } from "./PinFields";
+
+const schema = withNewPin({ deviceName: deviceNameSchema });
+
+export function ShareDeviceScreen() {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const form = useSchemaForm({ schema, defaultValues: { deviceName: "", ...NO_PIN }, onSubmit: shareDevice });
+  const question = useDiscardGuard(form);
+  const elsewhere = totalOf(useOwnUnsent().filter(({ scope }) => scope.orgId !== membership?.orgId));
+  const title = t("shared.share.title");
+  if (!leadsDevice(membership)) {
+    return (
+      <Page title={title}>
+        <EmptyState icon="lock" message={t("shared.share.leadsOnly")} />
+      </Page>
+    );
+  }
+  return (
+    <Page title={title} footer={<SubmitButton form={form} label={title} />}>
+      <Card title={t("shared.share.heading")}>
+        <Text>{t("shared.share.how", { name: membership.orgName })}</Text>
+        <Text tone="quiet">{t("shared.share.limits")}</Text>
+      </Card>
+      {elsewhere > 0 && <Notice tone="caution" message={t("shared.share.elsewhere", { count: elsewhere })} />}
+      <FormText form={form} name="deviceName" label={t("shared.share.name")} hint={t("shared.share.nameHint")} />
+      <PinFields form={form} />
+      {question}
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { stopSharing } from "../../actions/sharedDevice";
+import { Button, ConfirmDialog, Notice } from "../../components/Common";
+import { usePendingCount } from "../../components/Sync/useSyncCounts";
+
+export function StopSharingButton() {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const count = usePendingCount();
+  return (
+    <>
+      <Button variant="dangerPlain" icon="log-out" label={t("shared.stop.action")} onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        danger
+        visible={isAsking}
+        title={t("shared.stop.question")}
+        message={t("shared.stop.consequence")}
+        confirmLabel={t("shared.stop.action")}
+        onConfirm={stopSharing}
+        onCancel={() => setAsking(false)}
+      >
+        {count > 0 && <Notice tone="caution" message={t("shared.stop.unsent", { count })} />}
+      </ConfirmDialog>
+    </>
+  );
+}
