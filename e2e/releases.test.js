@@ -1,10 +1,12 @@
+import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import zlib from "node:zlib";
 import { fromSegment } from "../mobile/src/sync/segments.js";
 import { ROOT } from "../scripts/steps/run.js";
 import { writeDeviceStore } from "./support/deviceStore.js";
-import { eventually, fill, PASSWORD, setUpApp, signIn, text } from "./support/index.js";
+import { addClerk, shareDevice, switchButton } from "./support/clerks.js";
+import { button, eventually, fill, PASSWORD, setUpApp, signIn, text } from "./support/index.js";
 import { thumbnails } from "./support/photos.js";
 
 const FIXTURES = path.join(ROOT, "fixtures");
@@ -28,11 +30,25 @@ function loseLastReply(store) {
   return { ...store, benchstock: { ...store.benchstock, values: [...values].filter((pair) => !isLater(pair)) } };
 }
 
-describe.each(releases)("what release %s stored", (release) => {
+/** Adds a second person's unsent issue and photo, which are the first one's under other ids. */
+function withSecondAuthor(store, userId) {
+  const [queueKey] = store.benchstock.values.find(([key]) => key.includes("/queue/"));
+  const [, , , firstId, , , clientId] = queueKey.split("/");
+  const [photoKey] = store["benchstock-photos"].bytes.find(([key]) => key.includes("/unsent/"));
+  const newIds = { [firstId]: userId, [clientId]: randomUUID(), [photoKey.split("/").at(-1)]: randomUUID() };
+  const renamed = (pair) => JSON.parse(JSON.stringify(pair).replace(/[\da-f-]{36}/g, (id) => newIds[id] ?? id));
+  for (const pairs of Object.values(store).flatMap(Object.values)) {
+    pairs.push(...pairs.filter(([key]) => key.split("/").at(-1) in newIds && key.startsWith("sync/")).map(renamed));
+  }
+  return store;
+}
+
+/** Puts a release's database behind the app, for the tests of one `describe`. */
+function setUpRelease(release) {
   const app = setUpApp();
   const read = (name) => fs.readFileSync(path.join(FIXTURES, release, name));
   const about = JSON.parse(read("about.json"));
-  let admin;
+  const admin = {};
 
   beforeAll(async () => {
     const { server, api } = app;
@@ -43,8 +59,23 @@ describe.each(releases)("what release %s stored", (release) => {
     fs.writeFileSync(file, zlib.gunzipSync(read("benchstock.sqlite.gz")));
     await server.start();
     const account = await api.call(null, "POST", "/auth/signin", { email: about.admin, password: PASSWORD });
-    admin = await api.call(account, "POST", "/auth/org", { orgId: about.orgId });
+    Object.assign(admin, account.user, await api.call(account, "POST", "/auth/org", { orgId: about.orgId }));
   });
+
+  /** The store names its server, whose port differs in each run. */
+  function deviceStore() {
+    const port = new RegExp(`(:|%3A)${new URL(about.server).port}\\b(?=[/"\\\\])`, "g");
+    return JSON.parse(
+      read("device.json")
+        .toString()
+        .replace(port, `$1${new URL(app.server.url).port}`),
+    );
+  }
+  return { app, about, admin, deviceStore };
+}
+
+describe.each(releases)("what release %s stored", (release) => {
+  const { app, about, admin, deviceStore } = setUpRelease(release);
 
   test("opens whole on the server", async () => {
     // A tool's loans have left its row, and `/signed-out` shows that they are all there.
@@ -62,12 +93,7 @@ describe.each(releases)("what release %s stored", (release) => {
 
   test("opens whole on a device with no signal, and its queued work lands once, though a reply was lost", async () => {
     const { page, goOffline, goOnline } = await app.open(null, { address: "/favicon.ico" });
-    // The store names its server, whose port differs in each run.
-    const port = (url) => new RegExp(`(:|%3A)${new URL(url).port}\\b(?=[/"\\\\])`, "g");
-    const stored = read("device.json")
-      .toString()
-      .replace(port(about.server), `$1${new URL(app.server.url).port}`);
-    await page.evaluate(writeDeviceStore, loseLastReply(JSON.parse(stored)));
+    await page.evaluate(writeDeviceStore, loseLastReply(deviceStore()));
     await page.route("**/api/**", (route) => route.abort());
     await page.goto(`/items/${about.oilId}`);
     await goOffline();
@@ -84,6 +110,38 @@ describe.each(releases)("what release %s stored", (release) => {
     await eventually(async () => {
       const { items, photos } = await app.api.call(admin, "GET", "/changes");
       expect([items.find(({ id }) => id === about.oilId).quantity, photos.length]).toEqual([7.75, 2]);
+    });
+  });
+});
+
+describe("a device on which two people left work with release 0.2.0", () => {
+  const { app, about, admin, deviceStore } = setUpRelease("0.2.0");
+
+  test("is shared, and each change and photo arrives once under its own name", async () => {
+    const { page } = await app.open(null, { address: "/favicon.ico" });
+    const get = (route) => app.api.call(admin, "GET", route);
+    const before = await get("/changes");
+    await page.evaluate(writeDeviceStore, withSecondAuthor(deviceStore(), admin.id));
+    // Nothing is sent until the work of both is in the shared queue.
+    await page.route(/api\/(changes|photos)/, (route) => route.abort());
+    await page.goto("/");
+    await signIn(page, { email: about.lead, password: PASSWORD });
+    await button(page, "Profile").click();
+    await shareDevice(page, "111111");
+    await addClerk(page, { email: about.admin, password: PASSWORD }, "222222");
+    await switchButton(page).click();
+    await page.unrouteAll();
+
+    const leadId = (await get("/members")).members.find(({ email }) => email === about.lead).userId;
+    await eventually(async () => {
+      const now = await get("/changes");
+      const added = (list) => now[list].filter(({ version }) => version > before.version);
+      expect(added("transactions").map(({ userId }) => userId)).toEqual([leadId, admin.id]);
+      expect(
+        added("photos")
+          .map(({ createdBy }) => createdBy)
+          .sort(),
+      ).toEqual([leadId, admin.id].sort());
     });
   });
 });

@@ -117,10 +117,14 @@ function checkNothingLostOrDoubled(world) {
     for (const { clientId, kind, replaces, reviewId } of device.confirmed) {
       const outcome = outcomes.get(clientId);
       const isAccepted = outcome?.status < 300;
-      const authorIds = [outcome, reviews.get(clientId), postedAs.get(clientId)]
-        .filter(Boolean)
-        .map(({ userId }) => userId);
-      for (const userId of authorIds) assert.equal(userId, world.authorIds.get(clientId), "a change is another's");
+      // A correction's line is under the name of whoever made the change that it corrects.
+      const named = [
+        [outcome, clientId],
+        [reviews.get(clientId), clientId],
+        [postedAs.get(clientId), replaces ?? clientId],
+      ];
+      for (const [row, id] of named)
+        if (row) assert.equal(row.userId, world.authorIds.get(id), `a ${kind} is another's`);
       if (device.isShared && isAccepted) world.count("changes accepted from the shared device");
       assert.ok(timesPosted.get(clientId) <= 1, "a change was posted twice");
       if (kind === "transaction")
