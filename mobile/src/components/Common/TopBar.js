@@ -40,7 +40,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
         <Fill style={styles.titles}>
           {!isWide && (
             <Text variant="heading" role={undefined} tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {t("common.brand")}
+              {PersonButton ? userName : t("common.brand")}
             </Text>
           )}
           <Text
