@@ -2,7 +2,6 @@
 import { isoTime } from "#domain/clock.js";
 import { found, Refusal } from "#domain/errors.js";
 import { leadsDevice } from "#domain/sharedDevices.js";
-import { inTransaction } from "../database/connection.js";
 import { asOnlyWriter } from "../database/journal/commit.js";
 import { findCaller, lockUser } from "../database/queries/accounts.js";
 import { clerksOn, deleteClerkSessions, findDevice, liveDevices } from "../database/queries/sharedDevices.js";
@@ -28,7 +27,7 @@ export async function startClerkSession(services, { sessionId, userId }, { orgId
   const caller = await findCaller(db, sessionId, orgId);
   requireActiveMember(caller);
   if (deviceId) await shareIfNew(db, caller.member, { deviceId, deviceName });
-  const token = await inTransaction(db, async (trx) => {
+  const token = await asOnlyWriter(db, orgId, async ({ trx }) => {
     // A new password or an admin may have ended the session or the device meanwhile.
     await lockUser(trx, userId);
     if (!(await findCaller(trx, sessionId))) throw new Refusal("signed_out");

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { openCounter } from "../src/actions/counter";
 import { submitChange } from "../src/actions/queue";
 import { addClerk, IDLE_MS, noteInput, shareDevice, unlock } from "../src/actions/sharedDevice";
@@ -89,6 +89,7 @@ test("no screen gives a clerk another's review or unconfirmed list", async () =>
   await counter.store.loading;
   counter.set({ jobRef: "SECRET job" });
   counter.scan(labelCode(organization.id, "item", hammer.id));
+  await waitFor(() => expect(counter.list().lines).toHaveLength(1));
 
   const params = { itemId: gasket.id, reviewId: refused.clientId, sectionId: sections.a.id };
   async function screensWithASecret(names) {

@@ -10,12 +10,14 @@ import { holdExported } from "./unsentWork";
 export async function exportUnsent(queues) {
   await holdExported(queues);
   const entries = queues.flatMap((queue) => queue.entries);
-  const header = ["time", "item", "change", "id"].map((column) => i18n.t(`queue.columns.${column}`));
-  const rows = entries.map(({ change, subjects: [item] }) => [
+  const columns = ["time", "item", "change", "id", ...(entries[0]?.author ? ["clerk"] : [])];
+  const header = columns.map((column) => i18n.t(`queue.columns.${column}`));
+  const rows = entries.map(({ change, subjects: [item], author }) => [
     change.occurredAt,
     item.nomenclature,
     describeChange(change, item),
     change.clientId,
+    ...(author ? [author.displayName] : []),
   ]);
   return saveCsv("unsent-changes.csv", [CSV_START, toCsvLines([header, ...rows])]);
 }

@@ -1,41 +1,35 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { themedStyles } from "../../context/theme";
+import { useIsWide } from "../../hooks/useWindowKind";
 import { lockDevice } from "../../stores/sharedDevice";
 import { hasUnsavedInput } from "../../stores/unsavedInput";
-import { radius } from "../../styles/tokens";
-import { Icon, Initial, Touchable } from "../Common";
+import { Button, IconButton } from "../Common";
 import { DiscardQuestion } from "../Common/DiscardQuestion";
 
-/** The clerk's initial in the top bar, which locks the device for the next one. */
+const NO_WIDER = { maxWidth: 240 };
+
+/** Locks a shared device for the next clerk, from the top bar. */
 export function SwitchButton({ name }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isAsking, setAsking] = useState(false);
+  const label = t("shared.switchFrom", { name });
+  const onPress = () => (hasUnsavedInput() ? setAsking(true) : lockDevice());
   return (
     <>
-      <Touchable
-        label={t("shared.switchFrom", { name })}
-        onPress={() => (hasUnsavedInput() ? setAsking(true) : lockDevice())}
-      >
-        <Initial name={name} />
-        <View style={styles.badge}>
-          <Icon name="lock" size={12} />
-        </View>
-      </Touchable>
+      {useIsWide() ? (
+        <Button
+          compact
+          variant="secondary"
+          icon="lock"
+          label={name}
+          fullLabel={label}
+          onPress={onPress}
+          style={NO_WIDER}
+        />
+      ) : (
+        <IconButton icon="lock" label={label} onPress={onPress} />
+      )}
       <DiscardQuestion visible={isAsking} onConfirm={lockDevice} onCancel={() => setAsking(false)} />
     </>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  badge: {
-    position: "absolute",
-    right: -4,
-    bottom: -4,
-    padding: 4,
-    borderRadius: radius.round,
-    backgroundColor: colors.tint,
-  },
-}));

@@ -85,6 +85,21 @@ test("a clerk whose session has ended holds up nobody, and their change and phot
   expect(uploaders).toEqual([second.user.id, first.user.id]);
 });
 
+test("a turn-in of a loan that an absent clerk left unsent waits in review, and can be resent once they are back", async () => {
+  const { unit, clerks, tablet, hammer, confirm, signInAgain } = await openWindow();
+  const [, first, second] = clerks;
+  const lent = await confirm(first, issue(hammer, 1));
+  const back = await confirm(second, turnIn(hammer, 1, { loanId: lent.clientId }));
+  await first.post("/auth/signout").expect(204);
+  await tablet.syncOnce();
+  expect(tablet.view().reviews()).toMatchObject([{ id: back.clientId }]);
+
+  await signInAgain(first);
+  await confirm(second, turnIn(hammer, 1, { loanId: lent.clientId, replaces: back.clientId }));
+  await tablet.syncOnce();
+  expect([await unit.readItem(hammer), tablet.view().reviews()]).toMatchObject([{ quantity: 10, quantityOut: 0 }, []]);
+});
+
 test("only a lead sends a removed clerk's changes to review, where they are that clerk's and are not applied", async () => {
   const { unit, clerks, tablet, hammer, seenBy, confirm, ledger } = await openWindow();
   const [lead, first, second] = clerks;
