@@ -20,7 +20,7 @@ const LOOK_FOR_IDLE_MS = 5000;
 async function enlist({ server, token, user }, { orgId, deviceId, deviceName }, pin) {
   const client = createClient({ server, getToken: () => token });
   const granted = await fetchClerkToken(client, { orgId, deviceId, deviceName });
-  return { user, ...granted, pin: hashPin(pin), wrongTries: 0 };
+  return { user, ...granted, pin: await hashPin(pin), wrongTries: 0 };
 }
 
 /** Makes this device a shared one for the organization on screen, with its user as the first clerk. */
@@ -84,9 +84,11 @@ function takeSeat(userId) {
 
 /** Resolves to whether the clerk is now at the screen. */
 export async function unlock(userId, pin) {
+  const isRight = canUnlock(clerkOf(userId)) && (await pinMatches(pin, clerkOf(userId).pin));
+  // A pull or another tab may have had news of them meanwhile.
   const clerk = clerkOf(userId);
   if (!canUnlock(clerk)) return false;
-  if (pinMatches(pin, clerk.pin)) {
+  if (isRight) {
     ignoreFailure(changeClerk(userId, { wrongTries: 0 }));
     takeSeat(userId);
     return true;

@@ -1,17 +1,27 @@
-import { scrypt } from "@noble/hashes/scrypt.js";
-import { bytesToHex } from "@noble/hashes/utils.js";
-import { Platform } from "react-native";
+import { pbkdf2 } from "@noble/hashes/pbkdf2.js";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { newId } from "./ids";
 
-// As slow as a switch can bear. Hermes has no compiler, and takes about fifty times as long as a browser.
-const COST = Platform.OS === "web" ? 2 ** 12 : 2 ** 9;
+const BYTES = 32;
+// Hermes and a plain-HTTP page lack this, and must do the same work in JavaScript.
+const subtle = globalThis.crypto?.subtle;
+/** As slow as a switch can bear. */
+const ITERATIONS = subtle ? 200_000 : 1000;
 
-const hashOf = (pin, { salt, cost }) => bytesToHex(scrypt(pin, salt, { N: cost, r: 8, p: 1, dkLen: 32 }));
-
-/** What is stored of a PIN: `{salt, cost, hash}`. */
-export function hashPin(pin) {
-  const recipe = { salt: newId(), cost: COST };
-  return { ...recipe, hash: hashOf(pin, recipe) };
+async function derive(pin, salt, iterations) {
+  if (!subtle) return pbkdf2(sha256, pin, salt, { c: iterations, dkLen: BYTES });
+  const key = await subtle.importKey("raw", pin, "PBKDF2", false, ["deriveBits"]);
+  return new Uint8Array(await subtle.deriveBits({ name: "PBKDF2", hash: "SHA-256", salt, iterations }, key, BYTES * 8));
 }
 
-export const pinMatches = (pin, stored) => hashOf(pin, stored) === stored.hash;
+const hashOf = async (pin, { salt, iterations }) =>
+  bytesToHex(await derive(utf8ToBytes(pin), utf8ToBytes(salt), iterations));
+
+/** What is stored of a PIN: `{salt, iterations, hash}`. */
+export async function hashPin(pin) {
+  const recipe = { salt: newId(), iterations: ITERATIONS };
+  return { ...recipe, hash: await hashOf(pin, recipe) };
+}
+
+export const pinMatches = async (pin, stored) => (await hashOf(pin, stored)) === stored.hash;
