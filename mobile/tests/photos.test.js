@@ -83,6 +83,7 @@ function serve(photos = []) {
     epoch: "e",
     version: 1,
     outcomes: [],
+    journal: { after: 0, reach: 1, bundles: [] },
     membership,
     items: [item],
     photos,
