@@ -29,6 +29,7 @@ const stage = () => stageOf(useSession.getState());
 const seat = ({ user }) => act(() => unlock(user.id, PIN));
 
 async function typePin(pin) {
+  await screen.findByLabelText("0 of 6 digits entered");
   for (const digit of pin) await press(digit);
 }
 
