@@ -84,6 +84,7 @@ function serve(photos = []) {
     version: 1,
     outcomes: [],
     journal: { after: 0, reach: 1, bundles: [] },
+    organization: { name: "Test Motor Pool" },
     membership,
     items: [item],
     photos,
