@@ -170,7 +170,7 @@ test("Admin lists a device, and ending it loses nothing", async () => {
   expect(Date.now() - Date.parse(listed.syncedAt)).toBeLessThan(60_000);
 
   const lent = await confirm(first, issue(hammer, 1));
-  for (const _twice of [1, 2]) await unit.admin.delete(`/devices/${shared.id}`).expect(204);
+  for (let times = 0; times < 2; times++) await unit.admin.delete(`/devices/${shared.id}`).expect(204);
   await expect(tablet.syncOnce()).rejects.toMatchObject({ status: 401 });
   expect(clerks.map(({ token }) => token)).toEqual([null, null, null]);
   expect((await unit.admin.get("/devices")).body.devices).toEqual([]);
