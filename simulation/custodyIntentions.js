@@ -49,7 +49,9 @@ function pass({ random, view }) {
 
 function editRoster({ random, view, step }) {
   const person = random.pick(view.people());
-  const [from, into] = [0, 1].map(() => random.pick(view.people().filter(isMechanic)));
+  const mechanics = view.people().filter(isMechanic);
+  const from = random.pick(mechanics);
+  const into = random.pick(mechanics.filter((other) => other !== from)) ?? from;
   return random.pick([
     { kind: "person.create", name: random.pick(HOLDERS) },
     person && { kind: "person.update", personId: person.id, name: `${person.name.slice(0, 40)} ${step}` },
@@ -69,5 +71,5 @@ export const CUSTODY_INTENTIONS = [
   [6, undo],
   [3, extend],
   [5, pass],
-  [10, editRoster],
+  [14, editRoster],
 ];
