@@ -35,10 +35,14 @@ async function checkServer({ server: { sqlite, services }, devices }, { taken, f
       "a photo that nobody confirmed was sent",
     );
     assert.equal(row.createdBy, taken.get(row.id).authorId, "a photo was sent as someone else");
-    // A file that was lost with the server and its backups can come back only from the phone that took it.
-    const { device, fate } = taken.get(row.id);
+    // A file that was lost with the server and its backups can come back only from the phone that took it, which rightly
+    // forgets one that someone has removed.
+    const { device, fate, isUnwanted } = taken.get(row.id);
     const isOnPhone =
-      fate !== "removing" && devices.includes(device) && namesIn(filesOf.get(device), "full").includes(row.id);
+      fate !== "removing" &&
+      !isUnwanted &&
+      devices.includes(device) &&
+      namesIn(filesOf.get(device), "full").includes(row.id);
     if (row.deletedAt || (!row.storageKey && !isOnPhone)) continue;
     assert.ok(row.storageKey, "a lost photo was not sent again");
     for (const key of Object.values(keysOfPhoto(row)))
