@@ -128,6 +128,7 @@ test("an account that may not make triggers still serves, and verify says what i
   await ask(mariadb.url, `grant ${rights} on ${url.pathname.slice(1)}.* to plain@localhost identified by 'p@ss'`);
   const server = await start({ DATABASE_URL: `mysql://plain:p%40ss@${url.host}${url.pathname}` });
   expect(await server.run("verify")).toEqual(succeeded(/lacks the triggers/));
+  expect(await server.run("backup")).toEqual(succeeded(/Backed up/));
 
   await ask(mariadb.url, `grant trigger on ${url.pathname.slice(1)}.* to plain@localhost`);
   await ask(url.href, "delete from kysely_migration where name = '004-append-only-ledger'");

@@ -47,7 +47,7 @@ async function insertAll(db, table, rows) {
 /** Gives an empty database the tables of another, and resolves to their names. */
 async function copyTables(source, target) {
   await migrate(target, await appliedMigrations(source));
-  const tables = await dataTables(source);
+  const tables = await dataTables(target);
   // A migration may have put in rows of its own.
   for (const table of tables) await target.deleteFrom(table).execute();
   return tables;

@@ -49,7 +49,10 @@ async function endWaiting(db) {
     const review = db.updateTable("reviews").set(refusal);
     await review.where((eb) => eb.and({ orgId, id: reviewId })).execute();
   }
-  await db.schema.dropTable("waitingChanges").execute();
+  // A MySQL account may lack the right to drop a table, which then stays, empty.
+  await db.deleteFrom("waitingChanges").execute();
+  const unlessDenied = (error) => error.code === "ER_TABLEACCESS_DENIED_ERROR" || Promise.reject(error);
+  await db.schema.dropTable("waitingChanges").execute().catch(unlessDenied);
 }
 
 export async function up(db) {
