@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { withDatabase } from "../database/connection.js";
+import { withoutWaitingForDisk } from "../database/copy.js";
 import { claimFolder } from "../database/engines/folderLock.js";
 import { appliedMigrations, migrate } from "../database/migrate.js";
 import { fileDamage } from "../database/queries/audit.js";
@@ -35,7 +36,8 @@ async function restoreThrough(draft, backup, settings, options) {
   const installation = await withExistingDatabase(backups.databaseOfBackup(draft), async (db) => {
     if ((await fileDamage(db)).length) throw new OperatorError("This backup is damaged. Restore another.");
     await migrate(db);
-    await replayOnto(db, backup, settings, options);
+    await withoutWaitingForDisk(db, () => replayOnto(db, backup, settings, options));
+    // This commit also flushes the whole file.
     await forgetSessionsAndEpoch(db);
     const withPhotos = () => restorePhotos(db, backup, settings);
     await (database.mysqlUrl ? fillMysql(db, database, withPhotos) : withPhotos());

@@ -91,3 +91,13 @@ export async function copyToBackup(db, copy) {
   else await withDatabase(copy, (file) => copyDatabase(db, file, NOT_BACKED_UP));
   await withDatabase(copy, (file) => placeHold(file, "backup"));
 }
+
+/** Runs `work` on a draft, which a crash would only discard, so that its commits need not wait for the disk. */
+export async function withoutWaitingForDisk(draft, work) {
+  const set = async (...pragmas) => {
+    for (const pragma of pragmas) await query(draft, `pragma ${pragma}`, []);
+  };
+  await set("journal_mode = memory", "synchronous = off", "cache_size = -64000");
+  await work();
+  await set("journal_mode = delete", "synchronous = full");
+}
