@@ -17,6 +17,10 @@ export const isOverdue = ({ dueAt, deletedAt }, now) => !deletedAt && !!dueAt &&
 export const isUnrecordedLine = ({ type, quantity, outDelta }) =>
   type === "turn_in" && outDelta != null && quantity + outDelta > 0;
 
+/** Whether a line of the ledger turned in something that cannot be used, and so added no stock. */
+export const isUnserviceableLine = ({ type, missingDelta, serialStatus }) =>
+  type === "turn_in" && (missingDelta > 0 || serialStatus === "unserviceable");
+
 export const oldestFirst = (a, b) => (a.since === b.since ? (a.id < b.id ? -1 : 1) : a.since < b.since ? -1 : 1);
 
 /** Two offline phones that add one name then add one person. */
@@ -25,11 +29,12 @@ export const idOfName = (name) => idFrom("person", comparable(name));
 /** Two members of one name are two people, also when each first draws on an offline phone. */
 export const idOfMember = (userId) => idFrom("member", userId);
 
-/** `userId` is the account of the member whose entry it is. */
+/** `userId` is the account of the member whose entry it is. An entry that `isShop` is an outside shop. */
 export const newPerson = (id, name) => ({
   id,
   name,
   userId: null,
+  isShop: false,
   formerNames: null,
   retiredAt: null,
   mergedInto: null,
@@ -46,22 +51,66 @@ export function withFormerNames(person, names) {
 }
 
 /** `quantity` is what is still out, and `issued` what was. */
-export const newLoan = ({ id, itemId, serialId = null, person, jobRef = null, quantity, since, dueAt = null }) => ({
-  ...{ id, itemId, serialId, personId: person.id, holder: person.name, jobRef },
-  ...{ quantity, issued: quantity, since, dueAt, isCarriedOver: false, closedAt: null, deletedAt: null },
+export const newLoan = ({ id, itemId, serialId, person, jobRef, equipment, quantity, since, dueAt }) => ({
+  id,
+  itemId,
+  serialId: serialId ?? null,
+  personId: person.id,
+  holder: person.name,
+  jobRef: jobRef ?? null,
+  equipment: equipment ?? null,
+  quantity,
+  issued: quantity,
+  since,
+  dueAt: dueAt ?? null,
+  isCarriedOver: false,
+  closedAt: null,
+  deletedAt: null,
 });
 
-/** `quantity` is what is still unsettled, and `reported` what was. A tool missing from the shelf has no `loan`. */
-export const newIncident = ({ id, itemId, serialId = null, loan, cause, quantity, note, since, userName = "" }) => ({
-  ...{ id, itemId, serialId, cause, quantity, reported: quantity, note: note ?? "", since, userName },
-  ...{ loanId: loan?.id ?? null, personId: loan?.personId ?? null, holder: loan?.holder ?? null },
-  ...{ jobRef: loan?.jobRef ?? null, isCarriedOver: false, deletedAt: null },
+/**
+ * `quantity` is what is still unsettled, and `reported` what was. It says whose it was from its `loan`, or else from
+ * `source`: the `{personId, holder, jobRef, equipment}` of a turn-in. A tool missing from the shelf has neither.
+ */
+export const newIncident = ({ id, itemId, serialId, loan, source = loan, cause, quantity, note, since, userName }) => ({
+  id,
+  itemId,
+  serialId: serialId ?? null,
+  cause,
+  quantity,
+  reported: quantity,
+  note: note ?? "",
+  since,
+  userName: userName ?? "",
+  loanId: loan?.id ?? null,
+  personId: source?.personId ?? null,
+  holder: source?.holder ?? null,
+  jobRef: source?.jobRef ?? null,
+  equipment: source?.equipment ?? null,
+  isCarriedOver: false,
+  deletedAt: null,
 });
 
-/** A serial's holder is its loan's, and is copied from there alone. */
-export const custodyOf = (loan) => ({
-  holder: loan?.holder ?? null,
-  jobRef: loan?.jobRef ?? null,
-  issuedAt: loan?.since ?? null,
-  issueId: loan?.id ?? null,
+/** A fitted serial has this in place of a loan. It is no record: the serial keeps it. Its holder is the equipment. */
+export const newFitting = ({ id, equipment, jobRef, since }) => ({
+  id,
+  holder: equipment,
+  equipment,
+  jobRef,
+  since,
+  isFitted: true,
+});
+
+export const fittingOf = (serial) =>
+  serial?.isFitted
+    ? newFitting({ id: serial.issueId, equipment: serial.holder, jobRef: serial.jobRef, since: serial.issuedAt })
+    : undefined;
+
+/** A serial's holder is its loan's or its fitting's, and is copied from there alone. */
+export const custodyOf = (held) => ({
+  holder: held?.holder ?? null,
+  jobRef: held?.jobRef ?? null,
+  issuedAt: held?.since ?? null,
+  issueId: held?.id ?? null,
+  isFitted: !!held?.isFitted,
 });

@@ -1,6 +1,8 @@
+import { isUnserviceableLine } from "#domain/custody.js";
 import { isLow } from "#domain/items.js";
 import { searchTextOfTransaction } from "#domain/ledgerSearch.js";
 import { RECORDS } from "#domain/records.js";
+import { keyOfReference } from "#domain/references.js";
 import { searchTextOfItem, searchTextOfSerial } from "#domain/search.js";
 import { defineTable, flag, json, quantity, time } from "./table.js";
 
@@ -23,6 +25,7 @@ export const items = defineTable("items", {
     hasHistory: flag,
     needsRecount: flag,
     isInDoubt: flag,
+    wasLastFitted: flag,
     quantityOut: quantity,
     quantityMissing: quantity,
     quantityUnrecorded: quantity,
@@ -42,7 +45,7 @@ export const serials = defineTable("serials", {
   plain: names(
     "id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId incidentId",
   ),
-  coded: { issuedAt: time, missedAt: time, returnedAt: time, updatedAt: time },
+  coded: { isFitted: flag, issuedAt: time, missedAt: time, returnedAt: time, updatedAt: time },
   derived: {
     comparableNumber: RECORDS.serial.lookUps.serialsNumbered.comparableNumber,
     searchText: searchTextOfSerial,
@@ -53,18 +56,18 @@ const { isOpen, comparableJob } = RECORDS.loan.lookUps.loansForJob;
 
 export const people = defineTable("people", {
   plain: names("id orgId version name userId mergedInto"),
-  coded: { formerNames: json, retiredAt: time },
+  coded: { formerNames: json, isShop: flag, retiredAt: time },
   derived: RECORDS.person.lookUps.peopleNamed,
 });
 
 export const loans = defineTable("loans", {
-  plain: names("id orgId version itemId serialId personId holder jobRef"),
+  plain: names("id orgId version itemId serialId personId holder jobRef equipment"),
   coded: { quantity, issued: quantity, isCarriedOver: flag, since: time, dueAt: time, closedAt: time, deletedAt: time },
   derived: { isOpen, comparableJob },
 });
 
 export const incidents = defineTable("incidents", {
-  plain: names("id orgId version itemId serialId cause note userName loanId personId holder jobRef"),
+  plain: names("id orgId version itemId serialId cause note userName loanId personId holder jobRef equipment"),
   coded: { quantity, reported: quantity, isCarriedOver: flag, since: time, deletedAt: time },
   derived: { isOpen },
 });
@@ -120,7 +123,7 @@ export const transactions = defineTable("transactions", {
   key: ["orgId", "version", "line"],
   plain: [
     ...names("id orgId version line itemId serialId type toFrom jobRef note userId userName sectionId sectionName"),
-    ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId"),
+    ...names("nomenclature niin unitOfIssue serialNumber serialStatus transferId equipment"),
     ...names("personId loanId undoes correctedByName orderId pastDueOn handoverId issueId basis explainedBy"),
   ],
   coded: {
@@ -129,11 +132,19 @@ export const transactions = defineTable("transactions", {
     balance: quantity,
     outDelta: quantity,
     missingDelta: quantity,
+    fitted: flag,
     occurredAt: time,
     createdAt: time,
   },
-  derived: { searchText: searchTextOfTransaction },
-  extend: (transaction) => (transaction.clientId = transaction.id),
+  derived: {
+    searchText: searchTextOfTransaction,
+    jobKey: ({ jobRef }) => keyOfReference(jobRef),
+    equipmentKey: ({ equipment }) => keyOfReference(equipment),
+  },
+  extend(transaction) {
+    transaction.clientId = transaction.id;
+    transaction.unserviceable = isUnserviceableLine(transaction);
+  },
 });
 
 export const signatures = defineTable("signatures", {

@@ -19,6 +19,7 @@ export function newItem({ actor, now }, id, fields) {
     countedAt: null,
     needsRecount: false,
     isInDoubt: false,
+    wasLastFitted: false,
     quantityOut: 0,
     quantityMissing: 0,
     quantityUnrecorded: 0,

@@ -1,3 +1,4 @@
+import { isUnserviceableLine } from "../custody.js";
 import { isLent } from "../items.js";
 import { addQuantities } from "../quantity.js";
 import { afterLine, asksForCount } from "./recount.js";
@@ -30,9 +31,11 @@ export function ledgerLine(context, item, { delta, outDelta = 0, missingDelta = 
     delta,
     balance,
     outDelta: isLent(item) ? outDelta : null,
-    missingDelta: isLent(item) ? missingDelta : null,
+    missingDelta: isLent(item) || missingDelta ? missingDelta : null,
     toFrom: change.toFrom ?? "",
     jobRef: change.jobRef ?? null,
+    equipment: change.equipment ?? null,
+    fitted: null,
     note: change.note ?? null,
     ...authorsOf(context),
     sectionId: item.sectionId,
@@ -57,11 +60,12 @@ export function ledgerLine(context, item, { delta, outDelta = 0, missingDelta = 
     createdAt: now,
     ...fields,
   };
+  transaction.unserviceable = isUnserviceableLine(transaction);
   const after = {
     ...afterLine(item, transaction, change.occurredBy, now),
     quantity: balance,
     quantityOut: item.quantityOut + outDelta,
-    quantityMissing: item.quantityMissing + missingDelta,
+    quantityMissing: addQuantities(item.quantityMissing, missingDelta),
     hasHistory: true,
     updatedAt: now,
   };
