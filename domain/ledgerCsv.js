@@ -1,4 +1,4 @@
-import { CSV_START, toCsvLines } from "./csv.js";
+import { streamedCsvFile } from "./csv.js";
 import { isUnrecordedLine } from "./custody.js";
 import { shownTypeOf } from "./ledgerTypes.js";
 import { formatNiin } from "./stockNumber.js";
@@ -67,44 +67,40 @@ function remarkFinder() {
 }
 
 /**
- * The ledger as a table: its `header`, and `rowsOf(transactions, itemOf)` for each batch. A queued row has no recorded
- * time. Rows are in the order of what happened, and a late entry's balance in the order of recording; so the top
- * balance need not be the stock, which has a column of its own.
+ * The ledger's columns. `itemOf(id)` gives a row's item. A queued row has no recorded time. Rows are in the order of
+ * what happened, and a late entry's balance in the order of recording; so the top balance need not be the stock, which
+ * has a column of its own.
  */
-export function ledgerTable(timeZone) {
+export function ledgerColumns(timeZone, itemOf) {
   const localTime = localClock(timeZone);
-  const columns = [
-    [`Occurred (${timeZone})`, (row) => localTime(row.occurredAt)],
-    [`Recorded (${timeZone})`, (row) => (row.pending ? "Not yet sent" : localTime(row.createdAt))],
-    ["Type", (row) => TYPE_NAMES[shownTypeOf(row)]],
-    ["Section", (row) => row.sectionName],
-    ["Nomenclature", (row) => row.nomenclature],
-    ["NIIN", (row) => row.niin && formatNiin(row.niin)],
-    ["Part number", (_, item) => item?.partNumber],
-    ["Serial", (row) => row.serialNumber],
-    ["Serial status", (row) => STATUS_NAMES[row.serialStatus]],
-    ["Quantity", (row) => row.quantity],
-    ["Change", (row) => row.delta],
-    ["Unit", (row) => row.unitOfIssue],
-    ["Balance when recorded", (row) => row.balance],
-    ["On hand now", (_, item) => (item?.deletedAt ? 0 : item?.quantity)],
-    ["To or from", (row) => row.toFrom],
-    ["Job reference", (row) => row.jobRef],
-    ["Note", (row) => row.note],
-    ["User", (row) => row.userName],
-    ["Corrected by", (row) => row.correctedByName],
-    ["Remark", remarkFinder()],
+  const onHandOf = (item) => (item?.deletedAt ? 0 : item?.quantity);
+  return [
+    { title: `Occurred (${timeZone})`, of: (row) => localTime(row.occurredAt), isValue: true },
+    {
+      title: `Recorded (${timeZone})`,
+      of: (row) => (row.pending ? "Not yet sent" : localTime(row.createdAt)),
+      isValue: true,
+    },
+    { title: "Type", of: (row) => TYPE_NAMES[shownTypeOf(row)] },
+    { title: "Section", of: (row) => row.sectionName },
+    { title: "Nomenclature", of: (row) => row.nomenclature },
+    { title: "NIIN", of: (row) => row.niin && formatNiin(row.niin), isValue: true },
+    { title: "Part number", of: (row) => itemOf(row.itemId)?.partNumber },
+    { title: "Serial", of: (row) => row.serialNumber },
+    { title: "Serial status", of: (row) => STATUS_NAMES[row.serialStatus] },
+    { title: "Quantity", of: (row) => row.quantity },
+    { title: "Change", of: (row) => row.delta },
+    { title: "Unit", of: (row) => row.unitOfIssue },
+    { title: "Balance when recorded", of: (row) => row.balance },
+    { title: "On hand now", of: (row) => onHandOf(itemOf(row.itemId)) },
+    { title: "To or from", of: (row) => row.toFrom },
+    { title: "Job reference", of: (row) => row.jobRef },
+    { title: "Note", of: (row) => row.note },
+    { title: "User", of: (row) => row.userName },
+    { title: "Corrected by", of: (row) => row.correctedByName },
+    { title: "Remark", of: remarkFinder() },
   ];
-  const cellsOf = (row, item) => columns.map(([, valueOf]) => valueOf(row, item));
-  return {
-    header: columns.map(([title]) => title),
-    rowsOf: (transactions, itemOf) => transactions.map((row) => cellsOf(row, itemOf(row.itemId))),
-  };
 }
 
 /** Yields the ledger as CSV, from `batches` of transactions. `itemOf(id)` gives an item of the latest batch. */
-export async function* ledgerCsv(timeZone, batches, itemOf) {
-  const { header, rowsOf } = ledgerTable(timeZone);
-  yield CSV_START + toCsvLines([header]);
-  for await (const transactions of batches) yield toCsvLines(rowsOf(transactions, itemOf));
-}
+export const ledgerCsv = (timeZone, batches, itemOf) => streamedCsvFile(ledgerColumns(timeZone, itemOf), batches);

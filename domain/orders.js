@@ -9,13 +9,13 @@ export const stillDue = ({ quantity, received }) => Math.max(0, addQuantities(qu
 
 export const dueInOf = (openOrders) => openOrders.reduce((sum, order) => addQuantities(sum, stillDue(order)), 0);
 
-/** The level to stock up to, or else twice the minimum, less what is on hand, out on loan and due in. */
+/** The level to stock up to, or else twice the minimum, less what is on hand, out on loan and due in, in whole units. */
 export function suggestedOrder({ stockTo, minLevel, quantity, quantityOut }, dueIn) {
   const short = [quantity, quantityOut, dueIn].reduce(
     (left, had) => addQuantities(left, -had),
     stockTo || 2 * minLevel,
   );
-  return Math.max(0, short);
+  return Math.max(0, Math.ceil(short));
 }
 
 /** The order once `quantity` more has come, or less if a receipt is undone. A cancelled order stays cancelled. */

@@ -6,6 +6,7 @@ import {
   button,
   eventually,
   expectAccessible,
+  field,
   fill,
   heading,
   openFromMenu,
@@ -14,6 +15,7 @@ import {
   signOut,
   text,
 } from "./support/index.js";
+import { brokenWords, enlargeText } from "./support/largeText.js";
 import { actionsOn, editMember, memberOfBoth, NIIN, threeUnits } from "./support/severalUnits.js";
 
 const app = setUpApp();
@@ -106,6 +108,26 @@ describe("All my organizations", () => {
     await expect(text(page, /^10 open reviews are shown only to/)).toBeShown();
     await button(page.getByRole("navigation"), "Dashboard").click();
     await expect(button(page, "10 Open reviews")).toBeShown();
+  });
+
+  test("the browser's Back returns from another organization to the table, with its search", async () => {
+    const { page } = await app.open(viewer, { address: "/overview", viewport: { width: 1280, height: 720 } });
+    await figure(page, bravo, "1 Items").click();
+    await text(page, "Bravo-1").waitFor();
+    await page.goBack();
+    await fill(page, { [SEARCH]: "belt" });
+    await button(page, /BELT,V.*2 EA/).click();
+    await heading(page, "BELT,V").waitFor();
+    await page.goBack();
+    await expect(text(page, "14 EA")).toBeShown();
+    expect(await field(page, SEARCH).inputValue()).toBe("belt");
+
+    await fill(page, { [SEARCH]: "" });
+    await figure(page, bravo, "1 Items").waitFor();
+    expect(await page.getByTestId("table").evaluate((table) => table.scrollWidth - table.clientWidth)).toBe(0);
+    await enlargeText(page);
+    await eventually(async () => expect(await brokenWords(page)).toEqual([]));
+    await screenshot(page, "overview-large-text");
   });
 
   test("a search result shows an issue that was made from it", async () => {

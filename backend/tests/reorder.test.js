@@ -19,10 +19,10 @@ beforeEach(async () => {
   item = await unit.addItem({ niin: "5310-00-123-4567", quantity: 4, minLevel: 20 });
 });
 
-test("the suggestion is the stock-to level, or twice the minimum, less on hand, out and due in", async () => {
+test("the suggestion is the stock-to level, or twice the minimum, less on hand, out and due in, in whole units", async () => {
   expect(await rowOf(item)).toMatchObject({ nsn: "5310-00-123-4567", dueIn: 0, suggested: 36 });
   await order(10.1);
-  expect(await rowOf(item)).toMatchObject({ dueIn: 10.1, suggested: 25.9 });
+  expect(await rowOf(item)).toMatchObject({ dueIn: 10.1, suggested: 26 });
   await order(30);
   expect(await rowOf(item)).toMatchObject({ dueIn: 40.1, suggested: 0 });
 

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import Papa from "papaparse";
 import * as v from "valibot";
 import { CHANGE_KINDS, fieldsOfKind, parseChange } from "../changes/index.js";
-import { toCsvLines } from "../csv.js";
+import { csvFile, toCsvLines } from "../csv.js";
 import { Refusal } from "../errors.js";
 import { isLow } from "../items.js";
 import { addQuantities, quantitySchema, readingsOfQuantity } from "../quantity.js";
@@ -83,4 +83,19 @@ test("no text in a CSV cell starts a formula, and negative numbers stay numbers"
       expect([/^[=+\-@\t\r]/.test(read), read.replace(/^'/, ""), number]).toEqual([false, cell, "-2"]);
     }),
   );
+});
+
+test("a CSV file keeps codes as text, leaves numbers and dates alone, and comes in few parts", () => {
+  const columns = [
+    { title: "Part number", of: ({ code }) => code },
+    { title: "Quantity", of: () => -1.5 },
+    { title: "Due", of: () => "2027-01-25", isValue: true },
+  ];
+  const rows = ["00123", "3-4", "1E5", "123", "MS-35", null].map((code) => ({ code }));
+  expect([...csvFile(columns, rows)].join("").split("\r\n")).toEqual([
+    "\ufeffPart number,Quantity,Due",
+    ...["'00123", "'3-4", "'1E5", "123", "MS-35", ""].map((code) => `${code},-1.5,2027-01-25`),
+    "",
+  ]);
+  expect([...csvFile(columns, Array(1000).fill(rows[0]))]).toHaveLength(2);
 });

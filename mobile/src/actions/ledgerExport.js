@@ -1,5 +1,6 @@
+import { cellsOf } from "@benchstock/domain/csv.js";
 import { Refusal } from "@benchstock/domain/errors.js";
-import { ledgerCsv, ledgerTable } from "@benchstock/domain/ledgerCsv.js";
+import { ledgerColumns, ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
 import { i18n } from "../i18n";
 import { saveCsv, saveXlsx } from "../platform/files";
 
@@ -7,10 +8,11 @@ import { saveCsv, saveXlsx } from "../platform/files";
 const MAX_WORKBOOK_ROWS = 50_000;
 
 async function workbookRows(timeZone, batches, itemOf) {
-  const { header, rowsOf } = ledgerTable(timeZone);
-  const rows = [header];
+  const columns = ledgerColumns(timeZone, itemOf);
+  const rows = [columns.map(({ title }) => title)];
   for await (const transactions of batches) {
-    if (rows.push(...rowsOf(transactions, itemOf)) - 1 <= MAX_WORKBOOK_ROWS) continue;
+    for (const row of transactions) rows.push(cellsOf(columns, row));
+    if (rows.length - 1 <= MAX_WORKBOOK_ROWS) continue;
     throw new Refusal("too_large", { message: i18n.t("ledger.tooLongForWorkbook", { rows: MAX_WORKBOOK_ROWS }) });
   }
   return rows;

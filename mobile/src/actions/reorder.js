@@ -1,4 +1,4 @@
-import { CSV_START, toCsvLines } from "@benchstock/domain/csv.js";
+import { csvFile } from "@benchstock/domain/csv.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../i18n";
@@ -46,7 +46,10 @@ export function exportReorder(view, rows, usage) {
         .join("; "),
     suggested: ({ suggested }) => suggested,
   };
-  const headings = Object.keys(cells).map((name) => i18n.t(`reorder.columns.${name}`));
-  const lines = rows.map((row) => Object.values(cells).map((cellOf) => cellOf(row) ?? ""));
-  return saveCsv("reorder.csv", CSV_START + toCsvLines([headings, ...lines]));
+  const columns = Object.entries(cells).map(([name, of]) => ({
+    title: i18n.t(`reorder.columns.${name}`),
+    of,
+    isValue: name === "nsn",
+  }));
+  return saveCsv("reorder.csv", csvFile(columns, rows));
 }

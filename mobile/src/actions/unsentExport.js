@@ -1,4 +1,4 @@
-import { CSV_START, toCsvLines } from "@benchstock/domain/csv.js";
+import { csvFile } from "@benchstock/domain/csv.js";
 import { i18n } from "../i18n";
 import { saveCsv, saveJpeg } from "../platform/files";
 import { openFolder } from "../platform/photoFolder";
@@ -10,16 +10,15 @@ import { holdExported } from "./unsentWork";
 export async function exportUnsent(queues) {
   await holdExported(queues);
   const entries = queues.flatMap((queue) => queue.entries);
-  const columns = ["time", "item", "change", "id", ...(entries[0]?.author ? ["clerk"] : [])];
-  const header = columns.map((column) => i18n.t(`queue.columns.${column}`));
-  const rows = entries.map(({ change, subjects: [item], author }) => [
-    change.occurredAt,
-    item.nomenclature,
-    describeChange(change, item),
-    change.clientId,
-    ...(author ? [author.displayName] : []),
-  ]);
-  return saveCsv("unsent-changes.csv", [CSV_START, toCsvLines([header, ...rows])]);
+  const title = (name) => i18n.t(`queue.columns.${name}`);
+  const columns = [
+    { title: title("time"), of: ({ change }) => change.occurredAt, isValue: true },
+    { title: title("item"), of: ({ subjects: [item] }) => item.nomenclature },
+    { title: title("change"), of: ({ change, subjects: [item] }) => describeChange(change, item) },
+    { title: title("id"), of: ({ change }) => change.clientId },
+    ...(entries[0]?.author ? [{ title: title("clerk"), of: ({ author }) => author?.displayName }] : []),
+  ];
+  return saveCsv("unsent-changes.csv", csvFile(columns, entries));
 }
 
 /** Saves each photo under the id of its change, as in the sheet, or else of its item. */

@@ -60,8 +60,11 @@ export function AppNavigator({ ref, ...props }) {
   const { t } = useTranslation();
   const hasUnsavedInput = useHasUnsavedInput(useSession((session) => session.ended));
   const stage = useSession((session) => stageOf(session, hasUnsavedInput));
-  // When this changes every screen is thrown away, so that none carries one organization's data into another.
-  const scope = useSession((session) => `${stage} ${session.user?.id} ${session.orgId}`);
+  // When these change every screen is thrown away, so that none carries one organization's data into another.
+  const userScope = useSession((session) => `${stage} ${session.user?.id}`);
+  const scope = useSession((session) => `${userScope} ${session.orgId}`);
+  const scopeOf = ({ name, outlivesSession, outlivesSwitch }) =>
+    outlivesSession ? name : outlivesSwitch ? userScope : scope;
   const isShared = useSession((session) => !!session.shared);
   const { routes, linking, shell } = useMemo(() => describeStage(stage, isShared), [stage, isShared]);
   const ownRef = useNavigationContainerRef();
@@ -79,8 +82,13 @@ export function AppNavigator({ ref, ...props }) {
         {...props}
       >
         <Stack.Navigator layout={layout} {...stackOptions}>
-          {routes.map(({ name, component, outlivesSession }) => (
-            <Stack.Screen key={name} name={name} component={component} navigationKey={outlivesSession ? name : scope} />
+          {routes.map((route) => (
+            <Stack.Screen
+              key={route.name}
+              name={route.name}
+              component={route.component}
+              navigationKey={scopeOf(route)}
+            />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

@@ -22,6 +22,7 @@ import shared from "../screens/shared/routes";
  * - `stages` are the values of `stageOf` in which the screen exists; by default only inside an organization.
  * - `isPersonal` leaves the screen out on a shared device.
  * - `outlivesSession` keeps the screen open when the stage changes.
+ * - `outlivesSwitch` keeps it open when the organization changes, so it must hold nothing of the one on screen.
  * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key.
  */
 const routes = [

@@ -1,12 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { radius, space } from "../../../styles/tokens";
 import { fittingColumns } from "./columns";
 import { Headings } from "./Headings";
 import { TableRow } from "./TableRow";
 import { useRowKeys } from "./useRowKeys";
+import { useTextScale } from "./useTextScale";
 
 const EDGE = space.sm;
 const STAY_PUT = { disabled: true };
@@ -68,13 +69,14 @@ function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, e
  * - `sortBy(row)`, which gives a text or a number, and makes its heading sort
  * - `grow`, its share of the room that is left
  * - `optional`, a number: the highest is the first to go when the table is narrow
- * - `isNumber`, `isCentered`, `strong`, `tone`, `hideLabel`, `ownLine`
+ * - `isNumber`, `isCentered`, `strong`, `tone`, `hideLabel`
+ * - `mayTakeLine`, which puts it on a line above the others when the table is narrow
  *
  * Keep `columns` and `onChoose` the same between renders, so that rows are not drawn again.
  */
 export function Table({ columns, ...props }) {
   const styles = useStyles();
-  const { fontScale: scale } = useWindowDimensions();
+  const { scale, ruler } = useTextScale();
   const [frameWidth, setFrameWidth] = useState(0);
   const { shown, gridWidth } = useMemo(() => {
     const fitting = fittingColumns(columns, (frameWidth - 2 * EDGE) / scale);
@@ -85,6 +87,7 @@ export function Table({ columns, ...props }) {
   }, [columns, frameWidth, scale]);
   return (
     <View style={styles.frame}>
+      {ruler}
       <ScrollView
         horizontal
         testID="table"

@@ -13,11 +13,14 @@ export const namedColumn = (key, width, fields) => ({
 
 const widthOf = (columns) => columns.reduce((sum, { width }) => sum + width, 0);
 
-/** The columns that fit. Those with the highest `optional` are left out first. */
+const onOwnLine = (column) => (column.mayTakeLine ? { ...column, width: 0, ownLine: true } : column);
+
+/** The columns that fit. Those with the highest `optional` are left out first, and then one may take its own line. */
 export function fittingColumns(columns, room) {
   let shown = columns;
   const spare = columns.filter(({ optional }) => optional).sort((a, b) => b.optional - a.optional);
   for (const column of spare) if (widthOf(shown) > room) shown = shown.filter((other) => other !== column);
+  if (widthOf(shown) > room) shown = shown.map(onOwnLine);
   return { shown, width: widthOf(shown) };
 }
 

@@ -58,7 +58,7 @@ export function OverviewScreen() {
   const opening = useOpenInUnit();
   const columns = useFigureColumns(onToggle, opening.open);
   const exporting = useAction(() =>
-    saveCsv(`organizations-${dayOf(new Date())}.csv`, [toCsv(tableRows(organizations, columns, sort, () => true))]),
+    saveCsv(`organizations-${dayOf(new Date())}.csv`, toCsv(tableRows(organizations, columns, sort, () => true))),
   );
   const exportButton = !query && (
     <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />

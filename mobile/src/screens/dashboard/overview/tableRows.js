@@ -1,4 +1,4 @@
-import { CSV_START, toCsvLines } from "@benchstock/domain/csv.js";
+import { csvFile } from "@benchstock/domain/csv.js";
 import { applySort } from "../../../components/Common";
 import { ALL } from "../../../hooks/useSectionChoice";
 import { i18n } from "../../../i18n";
@@ -39,19 +39,23 @@ export const tableRows = (organizations, columns, sort, isOpen) =>
 /** The rows as a CSV file. An organization that gave no figures has empty cells, which no sum takes for zeros. */
 export function toCsv(rows, now = Date.now()) {
   const heading = (name) => i18n.t(`dashboard.overview.columns.${name}`);
-  const headings = [
-    ...["organization", "unitCode", "section"].map(heading),
-    ...FIGURES.map(({ name }) => i18n.t(`dashboard.figures.${name}`)),
-    heading("lastCountAt"),
-    heading("asOf"),
+  const columns = [
+    { title: heading("organization"), of: ({ membership }) => membership.orgName },
+    { title: heading("unitCode"), of: ({ membership }) => membership.unitCode },
+    {
+      title: heading("section"),
+      of: ({ name, section }) => (section === ALL ? i18n.t("inventory.allSections") : name),
+    },
+    ...FIGURES.map(({ name }) => ({
+      title: i18n.t(`dashboard.figures.${name}`),
+      of: ({ figures }) => figures?.[name],
+    })),
+    { title: heading("lastCountAt"), of: ({ figures }) => figures?.lastCountAt, isValue: true },
+    {
+      title: heading("asOf"),
+      of: ({ figures, asOf }) => figures && new Date(asOf ?? now).toISOString(),
+      isValue: true,
+    },
   ];
-  const lines = rows.map(({ membership, name, section, figures, asOf }) => [
-    membership.orgName,
-    membership.unitCode,
-    section === ALL ? i18n.t("inventory.allSections") : name,
-    ...FIGURES.map((figure) => figures?.[figure.name] ?? ""),
-    figures?.lastCountAt ?? "",
-    figures ? new Date(asOf ?? now).toISOString() : "",
-  ]);
-  return CSV_START + toCsvLines([headings, ...lines]);
+  return csvFile(columns, rows);
 }

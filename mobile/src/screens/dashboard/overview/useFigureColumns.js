@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 import { CellButton, CellText, Fill, Icon } from "../../../components/Common";
 import { useColors } from "../../../context/theme";
 import { ALL } from "../../../hooks/useSectionChoice";
-import { useIsRoomy } from "../../../hooks/useWindowKind";
 import { FIGURES } from "../../../queries/figures";
 import { toneColors } from "../../../styles/palettes";
 import { space } from "../../../styles/tokens";
@@ -66,13 +65,14 @@ const FigureCell = memo(function FigureCell({ count, figure, orgId, section, pla
 /** The organization and then each figure. Where that is too wide, the name takes a line above its figures. */
 export function useFigureColumns(onToggle, onOpen) {
   const { t } = useTranslation();
-  const isRoomy = useIsRoomy();
   return useMemo(
     () => [
       {
         key: "name",
         label: t("dashboard.overview.columns.organization"),
-        ...(isRoomy ? { width: 260, grow: 20 } : { width: 0, ownLine: true }),
+        width: 220,
+        grow: 20,
+        mayTakeLine: true,
         sortBy: (row) => row.name,
         render: (row) =>
           row.section === ALL ? (
@@ -84,7 +84,7 @@ export function useFigureColumns(onToggle, onOpen) {
       ...FIGURES.map((figure) => ({
         key: figure.name,
         label: t(`dashboard.figures.${figure.name}`),
-        width: isRoomy ? 64 : 54,
+        width: 56,
         grow: 1,
         isNumber: true,
         isCentered: true,
@@ -100,12 +100,12 @@ export function useFigureColumns(onToggle, onOpen) {
       {
         key: "lastCount",
         label: t("dashboard.lastCount"),
-        width: 104,
+        width: 100,
         sortBy: (row) => row.figures?.lastCountAt,
         text: (row) => (row.figures?.lastCountAt ? formatDate(row.figures.lastCountAt) : "–"),
       },
     ],
-    [t, isRoomy, onToggle, onOpen],
+    [t, onToggle, onOpen],
   );
 }
 
