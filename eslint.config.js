@@ -62,6 +62,20 @@ export default [
   ),
 
   {
+    files: ["backend/**"],
+    ignores: [...TESTS, "backend/disk.js"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...["mkdir", "mkdirSync", "rename", "renameSync"].map((property) => ({
+          object: "fs",
+          property,
+          message: "Use backend/disk.js, which also works on Windows.",
+        })),
+      ],
+    },
+  },
+  {
     files: ["mobile/src/**", "domain/**"],
     ignores: [...TESTS, "**/*.web.js"],
     rules: {

@@ -1,9 +1,9 @@
-import fs from "node:fs/promises";
 import path from "node:path";
 import { createApp } from "./app.js";
 import { openForService } from "./commands/openForService.js";
 import { startCheckpoints } from "./database/engines/checkpoints.js";
 import { shareFolder } from "./database/engines/folderLock.js";
+import { makeFolder } from "./disk.js";
 import { ignoreFailure } from "./ignoreFailure.js";
 import { createLog } from "./log.js";
 import { openToDevices } from "./network/index.js";
@@ -13,9 +13,9 @@ import { startSweeping } from "./services/sweeping.js";
 
 /** Opens the stores and listens. `prepare(services)` runs in between. Resolves to `{url, services, close}`. */
 export async function serve(settings, { prepare } = {}) {
-  const releaseFolder = shareFolder(settings.dataDir);
+  const releaseFolder = await shareFolder(settings.dataDir);
   const db = await openForService(settings);
-  await fs.mkdir(path.join(settings.dataDir, "catalog"), { recursive: true, mode: 0o700 });
+  await makeFolder(path.join(settings.dataDir, "catalog"));
   const log = createLog(process.stdout);
   const services = await createServices({ db, settings, log, print: console.log });
   // Stock can be issued without the backups' disk.

@@ -12,10 +12,10 @@ const SETTINGS_HELP = `
 Settings come from the environment, or from a .env file in the current folder.
 The data is in DATA_DIR, by default ./data. See docs/running.md for the rest.`;
 
-function currentSettings(options) {
+async function currentSettings(options) {
   dotenv.config({ quiet: true });
   const settings = readSettings(process.env, options);
-  finishInterruptedRestore(settings.dataDir);
+  await finishInterruptedRestore(settings.dataDir);
   return settings;
 }
 
@@ -23,7 +23,7 @@ function currentSettings(options) {
 const action =
   (file, name = "default") =>
   async (...args) =>
-    (await import(`./${file}.js`))[name](currentSettings(args.at(-1).opts()), ...args);
+    (await import(`./${file}.js`))[name](await currentSettings(args.at(-1).opts()), ...args);
 
 function defineAccounts(accounts) {
   accounts.description("with no mail server: list who waits, verify accounts, reset a password");

@@ -31,7 +31,7 @@ const isInService = async (embedded) =>
 export default async function move(settings) {
   const { dataDir, database, s3 } = settings;
   if (!database.mysqlUrl && !s3) throw new OperatorError("Set DATABASE_URL, S3_URL or both to say where to move.");
-  const releaseFolder = claimFolder(dataDir);
+  const releaseFolder = await claimFolder(dataDir);
   try {
     const embedded = embeddedDatabase(dataDir);
     if (database.mysqlUrl && (await isInService(embedded))) {

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import { openDatabase } from "../database/connection.js";
-import { refuseIfReadOnly } from "../database/engines/folderLock.js";
+import { asOnlyBackup, refuseIfReadOnly } from "../database/engines/folderLock.js";
 import { beginUpgrade, endUpgrade, isUpgrading } from "../database/queries/installation.js";
 import { appliedMigrations, needsUpgrade } from "../database/migrate.js";
 import { OperatorError } from "../operatorError.js";
@@ -29,7 +29,8 @@ async function backUpBeforeUpgrade(db, settings) {
   // MySQL cannot undo an upgrade that was cut short, and the backup from before that is the one to keep.
   if (settings.database.mysqlUrl && (await isUpgrading(db))) return;
   console.log("Backing up before the upgrade.");
-  const { folder, problem } = await makeAutomaticBackup(db, settings, { beforeUpgrade: true }).catch((error) => {
+  const backUp = () => makeAutomaticBackup(db, settings, { beforeUpgrade: true });
+  const { folder, problem } = await asOnlyBackup(settings.dataDir, backUp).catch((error) => {
     throw new OperatorError(`The upgrade has not begun, since its backup in BACKUP_DIR failed. ${explain(error)}`);
   });
   console.log(problem ? `${problem.message}\nThe rest was backed up to ${folder}` : `Backed up to ${folder}`);

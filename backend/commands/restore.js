@@ -32,7 +32,7 @@ async function restorePhotos(db, backup, settings) {
 /** Works on a draft, so that the backup is only ever read and a failure leaves the present database in place. */
 async function restoreThrough(draft, backup, settings, options) {
   const { database, dataDir } = settings;
-  backups.copyDatabaseFiles(backup.folder, draft);
+  await backups.copyDatabaseFiles(backup.folder, draft);
   const installation = await withExistingDatabase(backups.databaseOfBackup(draft), async (db) => {
     if ((await fileDamage(db)).length) throw new OperatorError("This backup is damaged. Restore another.");
     await migrate(db);
@@ -46,14 +46,14 @@ async function restoreThrough(draft, backup, settings, options) {
   if (database.mysqlUrl) for (const file of backups.filesOfDatabaseIn(draft)) fs.rmSync(file);
   // An authority that came with other data, as from a trial start on a new machine, is not the one that phones trust.
   const hasOwnAuthority = options.present?.installation === installation && fs.existsSync(backups.authorityIn(dataDir));
-  if (!hasOwnAuthority) backups.copyAuthority(backup.folder, draft);
-  swapInRestored(draft, dataDir);
+  if (!hasOwnAuthority) await backups.copyAuthority(backup.folder, draft);
+  await swapInRestored(draft, dataDir);
   console.log("Restored. Start the server and have everyone sign in, on each device that they used.");
 }
 
 export default async function restore(settings, given = settings.backupDir, { replace, acceptLoss, to: time }) {
   const to = time && readTime(time);
-  const releaseFolder = claimFolder(settings.dataDir);
+  const releaseFolder = await claimFolder(settings.dataDir);
   const draft = path.join(settings.dataDir, "restoring");
   try {
     const backup = chooseBackup(given, to);

@@ -1,5 +1,6 @@
 import { inSnapshot, inTransaction, withDatabase } from "./connection.js";
 import { isSqlite } from "./engine.js";
+import { nameForSqlite } from "./engines/sqlite.js";
 import { NOT_BACKED_UP, placeHold } from "./queries/installation.js";
 import { appliedMigrations, migrate } from "./migrate.js";
 import { dataTables, keyColumns } from "./schema.js";
@@ -74,7 +75,7 @@ async function copyWithinSqlite(source, copy, leftOut) {
     return names;
   });
   const values = `where name not in (${leftOut.values.map(() => "?")})`;
-  await query(source, "attach ? as copy", [copy.sqlitePath]);
+  await query(source, "attach ? as copy", [nameForSqlite(copy.sqlitePath, copy)]);
   await inSnapshot(source, async (snapshot) => {
     for (const table of tables.filter((name) => !leftOut.tables.includes(name))) {
       const all = `insert into copy."${table}" select * from main."${table}"`;

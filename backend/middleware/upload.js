@@ -3,6 +3,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 import multer from "multer";
 import { invalidField, Refusal } from "#domain/errors.js";
+import { makeFolder } from "../disk.js";
 import { ignoreFailure } from "../ignoreFailure.js";
 import { roomForUpload } from "./largeBodies.js";
 
@@ -12,7 +13,7 @@ const FORM_LIMITS = { files: 1, fields: 16, fieldSize: 1024, fieldNestingDepth: 
 
 /** Removes what a process left behind when it died during an upload. */
 async function removeAbandoned(folder) {
-  await fs.mkdir(folder, { recursive: true });
+  await makeFolder(folder);
   for (const name of await fs.readdir(folder)) {
     const file = path.join(folder, name);
     // Another request may have just finished with it.

@@ -1,6 +1,7 @@
 import { createPrivateKey, X509Certificate } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
+import { rename } from "../disk.js";
 import { OperatorError } from "../operatorError.js";
 import { makeAuthority } from "./certificates.js";
 
@@ -14,7 +15,7 @@ async function create(folder, constraints) {
     for (const [part, name] of Object.entries(FILES)) {
       fs.writeFileSync(path.join(draft, name), made[part], { mode: 0o600, flush: true });
     }
-    fs.renameSync(draft, folder);
+    await rename(draft, folder);
   } catch (error) {
     fs.rmSync(draft, { recursive: true });
     if (!fs.existsSync(folder)) throw error;

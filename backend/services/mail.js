@@ -2,6 +2,7 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import nodemailer from "nodemailer";
 import { v7 as uuid } from "uuid";
+import { makeFolder } from "../disk.js";
 
 function smtpDelivery({ smtpUrl, ca, log }) {
   const transport = nodemailer.createTransport({ url: smtpUrl, tls: { ca } });
@@ -35,7 +36,7 @@ function folderDelivery({ folder, print, log }) {
     async send(message, link, onOutcome) {
       print(`${message.subject} (${message.to}): ${link}`);
       try {
-        await fs.mkdir(folder, { recursive: true });
+        await makeFolder(folder);
         await fs.writeFile(path.join(folder, `${uuid()}.eml`), (await transport.sendMail(message)).message);
       } catch (error) {
         log.error({ err: error }, "a mail was not written");

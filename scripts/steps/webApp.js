@@ -67,5 +67,7 @@ export async function buildWebApp() {
   await addServiceWorker(draft);
   fs.writeFileSync(path.join(draft, STAMP), sources);
   fs.rmSync(DIST, { recursive: true, force: true });
-  fs.renameSync(draft, DIST);
+  // It needs a package, which may only just have been installed.
+  const { rename } = await import("../../backend/disk.js");
+  await rename(draft, DIST);
 }

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
+import { makeFolder } from "../../disk.js";
 import { OperatorError } from "../../operatorError.js";
 
 // A killed server's backup ends after its present step, which takes a while in a large database.
@@ -17,9 +18,12 @@ export function refuseIfReadOnly(place) {
   }
 }
 
-/** Locks an empty SQLite file, since the system lifts that lock when its process dies. Returns what releases it. */
-function lock(folder, statement, refusal, { name = "in-use.lock", timeout = 0 } = {}) {
-  fs.mkdirSync(folder, { recursive: true, mode: 0o700 });
+/**
+ * Locks an empty SQLite file, since the system lifts that lock when its process dies. Resolves to what releases it.
+ * It is only for the data folder, which is on a local disk.
+ */
+async function lock(folder, statement, refusal, { name = "in-use.lock", timeout = 0 } = {}) {
+  await makeFolder(folder);
   refuseIfReadOnly(folder);
   const file = new Database(path.join(folder, name), { timeout });
   try {
@@ -32,19 +36,32 @@ function lock(folder, statement, refusal, { name = "in-use.lock", timeout = 0 } 
   return () => file.close();
 }
 
-export function shareFolder(folder, name) {
+export function shareFolder(folder) {
   const refusal = `A restore or a move is under way in ${folder}. Wait for it.`;
-  return lock(folder, "BEGIN; SELECT 1 FROM sqlite_master", refusal, { name });
+  return lock(folder, "BEGIN; SELECT 1 FROM sqlite_master", refusal);
 }
 
-export const shareFolderForBackup = (folder) => shareFolder(folder, BACKUP_LOCK);
+const claimBackups = (folder, timeout = 0) =>
+  lock(folder, "BEGIN EXCLUSIVE", `A backup, restore or move is under way in ${folder}. Try again.`, {
+    name: BACKUP_LOCK,
+    timeout,
+  });
+
+/** Runs `work` as the only automatic backup of a data folder, and keeps a restore or a move waiting meanwhile. */
+export async function asOnlyBackup(folder, work) {
+  const release = await claimBackups(folder);
+  try {
+    return await work();
+  } finally {
+    release();
+  }
+}
 
 /** Refuses at once while a server runs, but waits for a backup that has outlived its server. */
-export function claimFolder(folder) {
-  const release = lock(folder, "BEGIN EXCLUSIVE", `Benchstock is using ${folder}. Stop it first.`);
+export async function claimFolder(folder) {
+  const release = await lock(folder, "BEGIN EXCLUSIVE", `Benchstock is using ${folder}. Stop it first.`);
   try {
-    const waiting = { name: BACKUP_LOCK, timeout: LONGEST_BACKUP_STEP_MS };
-    const allowBackups = lock(folder, "BEGIN EXCLUSIVE", `A backup is still reading ${folder}. Try again.`, waiting);
+    const allowBackups = await claimBackups(folder, LONGEST_BACKUP_STEP_MS);
     return () => {
       allowBackups();
       release();
@@ -54,7 +71,3 @@ export function claimFolder(folder) {
     throw error;
   }
 }
-
-/** Keeps two servers that were given one folder of backups from thinning it under each other. */
-export const claimBackupFolder = (folder) =>
-  lock(folder, "BEGIN EXCLUSIVE", `Another backup is under way in ${folder}.`);

@@ -6,14 +6,31 @@ import { LRUCache } from "lru-cache";
 // A batch rewrites much the same pages as the last one, so rarer checkpoints copy far less in all.
 export const LONGEST_LOG_PAGES = 8000;
 
+// Only a URI can tell SQLite to take no locks. better-sqlite3 reads this once, as it opens its first database.
+process.env.SQLITE_USE_URI = "1";
+
+function takesUris() {
+  try {
+    new Database("file::memory:", { fileMustExist: true }).close();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** What SQLite is to call a file. A network share may refuse its locks, so one that is `withoutLocks` takes none. */
+export const nameForSqlite = (file, { withoutLocks }) =>
+  withoutLocks && takesUris() ? `file:${encodeURIComponent(file)}?nolock=1` : file;
+
 /**
  * `source` is a file's path, `:memory:`, or a serialized database.
  *
  * - `isCopy`: nobody serves it, so it is kept as one file, and its checks sort on disk and not in memory.
  * - `alone`: no other process may open it meanwhile. It then needs no room on its disk to be read.
+ * - `withoutLocks`: a copy that only this process writes, or that nobody does.
  */
-export function openSqliteFile(source, { isCopy, alone } = {}) {
-  const file = new Database(source);
+export function openSqliteFile(source, { isCopy, alone, withoutLocks } = {}) {
+  const file = new Database(nameForSqlite(source, { withoutLocks }));
   try {
     if (alone) file.pragma("locking_mode = EXCLUSIVE");
     file.pragma(`journal_mode = ${isCopy ? "DELETE" : "WAL"}`);

@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
+import { makeFolder, rename } from "../../disk.js";
 import { embeddedDatabase } from "../../settings.js";
 import { createPhotoStore } from "../photos/store.js";
 
@@ -14,6 +15,8 @@ export const UNFINISHED = ".unfinished";
 export const timeStamp = (time = Date.now()) => new Date(time).toISOString().replace(/[:.]/g, "-");
 
 export const databaseOfBackup = (folder) => ({ ...embeddedDatabase(folder), isCopy: true });
+/** For a backup that is opened where it is kept, which may be a network share. */
+export const databaseInPlace = (folder) => ({ ...databaseOfBackup(folder), withoutLocks: true });
 export const sharedPhotosIn = (parent) => ({ dataDir: path.join(parent, "automatic-photos") });
 
 export const writeManifest = (folder, manifest) =>
@@ -48,11 +51,12 @@ export function backupsIn(parent) {
 export const photoStoreOf = ({ folder, isAutomatic }) =>
   createPhotoStore(isAutomatic ? sharedPhotosIn(path.dirname(folder)) : { dataDir: folder });
 
-export const removeFolder = (folder) => fs.rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
+/** On Windows it may have to wait for a virus scanner. */
+export const removeFolder = (folder) => fs.rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
 
 /** It is renamed first, so that a kill leaves nothing that looks like a backup. */
-export function removeBackup({ folder }) {
-  fs.renameSync(folder, folder + UNFINISHED);
+export async function removeBackup({ folder }) {
+  await rename(folder, folder + UNFINISHED);
   removeFolder(folder + UNFINISHED);
 }
 
@@ -61,8 +65,8 @@ export const filesOfDatabaseIn = (folder) =>
   ["", "-wal", "-shm"].map((ending) => embeddedDatabase(folder).sqlitePath + ending).filter(fs.existsSync);
 
 /** Copies a database that nobody is using. The original is only read, so it may be on read-only media. */
-export function copyDatabaseFiles(from, to) {
-  fs.mkdirSync(to, { recursive: true });
+export async function copyDatabaseFiles(from, to) {
+  await makeFolder(to);
   for (const file of filesOfDatabaseIn(from)) {
     const copy = path.join(to, path.basename(file));
     fs.copyFileSync(file, copy);
@@ -73,9 +77,9 @@ export function copyDatabaseFiles(from, to) {
 export const authorityIn = (folder) => path.join(folder, "tls");
 
 /** Phones trust the server by its certificate authority, so that must outlive the disk. */
-export function copyAuthority(from, to) {
+export async function copyAuthority(from, to) {
   if (!fs.existsSync(authorityIn(from))) return;
-  fs.mkdirSync(authorityIn(to), { recursive: true, mode: 0o700 });
+  await makeFolder(authorityIn(to));
   for (const entry of fs.readdirSync(authorityIn(from), { withFileTypes: true })) {
     if (!entry.isFile()) continue;
     const bytes = fs.readFileSync(path.join(authorityIn(from), entry.name));

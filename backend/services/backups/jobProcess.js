@@ -1,21 +1,17 @@
 import os from "node:os";
 import { withDatabase } from "../../database/connection.js";
 import { outageOf } from "../../database/engine.js";
-import { shareFolderForBackup } from "../../database/engines/folderLock.js";
+import { asOnlyBackup } from "../../database/engines/folderLock.js";
 import { makeAutomaticBackup } from "./automatic.js";
 import { NoRoom } from "./room.js";
 
 os.setPriority(os.constants.priority.PRIORITY_LOW);
 process.on("disconnect", () => process.exit());
 
-async function backUp({ settings, madeAt }) {
-  const release = shareFolderForBackup(settings.dataDir);
-  try {
-    return await withDatabase(settings.database, (db) => makeAutomaticBackup(db, settings, { madeAt }));
-  } finally {
-    release();
-  }
-}
+const backUp = ({ settings, madeAt }) =>
+  asOnlyBackup(settings.dataDir, () =>
+    withDatabase(settings.database, (db) => makeAutomaticBackup(db, settings, { madeAt })),
+  );
 
 // The settings come as a message, since any user can read a command line.
 process.once("message", async (request) => {

@@ -1,4 +1,3 @@
-import fs from "node:fs";
 import path from "node:path";
 import { fileDamage } from "../../database/queries/audit.js";
 import { sizeOfDatabase } from "../../database/queries/backupFacts.js";
@@ -6,10 +5,11 @@ import { withDatabase } from "../../database/connection.js";
 import { copyToBackup } from "../../database/copy.js";
 import { copierStateOf, installationIdOf, journalKeyOf } from "../../database/queries/installation.js";
 import { needsUpgrade } from "../../database/migrate.js";
+import { flushFolder, makeFolder, rename } from "../../disk.js";
 import { OperatorError } from "../../operatorError.js";
 import { auditRecords } from "../auditRecords.js";
-import { flushFolder } from "../flushFolder.js";
 import { createPhotoStore } from "../photos/store.js";
+import { draftOf } from "./drafts.js";
 import * as backups from "./folder.js";
 import { copyPhotos, describeMissing } from "./photoFiles.js";
 import { NoRoom, requireRoom } from "./room.js";
@@ -50,9 +50,9 @@ export async function makeBackup(
   { isAutomatic = false, madeAt = Date.now(), beforeUpgrade } = {},
 ) {
   const folder = path.resolve(parent, `${isAutomatic ? "automatic" : "benchstock"}-${backups.timeStamp(madeAt)}`);
-  const draft = folder + backups.UNFINISHED;
-  const file = backups.databaseOfBackup(draft);
-  fs.mkdirSync(draft, { recursive: true, mode: 0o700 });
+  const draft = draftOf(folder, settings.dataDir);
+  const file = backups.databaseInPlace(draft);
+  await makeFolder(draft);
   try {
     requireRoom(draft, await sizeOfDatabase(db));
     // A backup from before the upgrade must open what devices are given after it.
@@ -61,7 +61,7 @@ export async function makeBackup(
     // The database comes first: a photo's files are stored before its row, and outlive its removal by a day.
     await whileFlushing(file.sqlitePath, () => copyToBackup(db, file));
     const copiedAt = Date.now();
-    backups.copyAuthority(settings.dataDir, draft);
+    await backups.copyAuthority(settings.dataDir, draft);
     const { photos, problem, installation } = await withDatabase(file, async (copy) => {
       const inRecords = await checkRecords(copy);
       const { count, problem } = await backUpPhotos(copy, settings, { folder: draft, isAutomatic });
@@ -71,7 +71,7 @@ export async function makeBackup(
     const facts = { number, madeAt, copiedAt, installation, journalFile, isAutomatic, beforeUpgrade };
     backups.writeManifest(draft, { ...facts, problem: problem?.code });
     await flushFolder(draft);
-    fs.renameSync(draft, folder);
+    await rename(draft, folder);
     await flushFolder(parent);
     return { folder, photos, problem };
   } finally {

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
+import { makeFolder } from "../../disk.js";
 import { LAYOUTS } from "./layouts.js";
 import { CatalogFileError, countLines, findHeader } from "./rows.js";
 
@@ -30,7 +31,7 @@ function requireWholePair(files) {
 
 /** The folder's files in loading order, and a fingerprint that changes when any of them does. */
 export async function findCatalogFiles(folder) {
-  await fs.mkdir(folder, { recursive: true });
+  await makeFolder(folder);
   const names = (await fs.readdir(folder)).filter((name) => CATALOG_FILE.test(name)).sort();
   if (!names.length) throw new CatalogFileError(`There are no catalog files. In ${FOLDER}, put ${WHAT_TO_PUT}.`);
   const described = [];

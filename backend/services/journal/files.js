@@ -5,7 +5,7 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 import { crc32 } from "node:zlib";
 import { withoutChecks } from "../../database/journal/entries.js";
-import { flushFolder } from "../flushFolder.js";
+import { flushFolder } from "../../disk.js";
 
 const BYTES_PER_FILE = 4 * 2 ** 20;
 

@@ -1,20 +1,12 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
-import { flushFolder } from "../flushFolder.js";
+import { flushFolder, makeFolder, rename } from "../../disk.js";
 
 const unlessMissing = (value) => (error) => {
   if (error.code === "ENOENT") return value;
   throw error;
 };
-
-async function makeFolder(folder) {
-  const firstMade = await fs.mkdir(folder, { recursive: true, mode: 0o700 });
-  if (!firstMade) return;
-  for (let made = folder; made.length >= firstMade.length; made = path.dirname(made)) {
-    await flushFolder(path.dirname(made));
-  }
-}
 
 export function createFolderStore(root) {
   const fileOf = (key) => path.resolve(root, key);
@@ -25,7 +17,7 @@ export function createFolderStore(root) {
       await makeFolder(path.dirname(file));
       try {
         await fs.writeFile(unfinished, bytes, { mode: 0o600, flush: true });
-        await fs.rename(unfinished, file);
+        await rename(unfinished, file);
       } catch (error) {
         await fs.rm(unfinished, { force: true });
         throw error;

@@ -4,7 +4,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { jest } from "@jest/globals";
 import fc from "fast-check";
 import { withDatabase } from "../../database/connection.js";
-import { shareFolderForBackup } from "../../database/engines/folderLock.js";
+import { asOnlyBackup } from "../../database/engines/folderLock.js";
 import { needsUpgrade } from "../../database/migrate.js";
 import { makeAutomaticBackup } from "../../services/backups/automatic.js";
 import { backupsIn, databaseOfBackup } from "../../services/backups/folder.js";
@@ -70,10 +70,11 @@ test("a restore waits for a backup that a killed server left running", async () 
   await newUnit(server);
   await backUpNow(server);
   await server.close();
-  const endBackup = shareFolderForBackup(place.dataDir);
-  const restoring = place.run("restore", "--replace");
-  expect(await Promise.race([restoring, pause(2000, "still waiting")])).toBe("still waiting");
-  endBackup();
+  let restoring;
+  await asOnlyBackup(place.dataDir, async () => {
+    restoring = place.run("restore", "--replace");
+    expect(await Promise.race([restoring, pause(2000, "still waiting")])).toBe("still waiting");
+  });
   expect(await restoring).toEqual(succeeded(/Restored/));
 });
 

@@ -70,7 +70,7 @@ onUnix.each([1, 2, 3, 4, 5])("a restore that is killed at rename %i is undone or
   await (await place.open()).close();
   writeAuthority("from a trial start");
 
-  expect((await runKilledAt(`renameSync:${nth}`, "restore", backup, "--replace")).status).toBe("SIGKILL");
+  expect((await runKilledAt(`rename:${nth}`, "restore", backup, "--replace")).status).toBe("SIGKILL");
   const [items, kept] = nth === 1 ? [0, "from a trial start"] : [1, "trusted"];
   expect(await place.run("verify")).toEqual(succeeded(`Checked ${items} items`));
   expect(authority()).toBe(kept);
