@@ -5,7 +5,8 @@
  * - `lookUps`: ways to find rows other than by id. Each maps a column to its value for a row, and is asked by example,
  *   as in `state.serialsNumbered({itemId, serialNumber})`, or by its first column alone, as in `state.serialsOf(itemId)`.
  *   One with `[ABOVE]: column` finds only the rows that are past the example in that column, and one with `[UP_TO]` those
- *   that are not. Of one with `[MOST]: count`, the server reads no more rows than that.
+ *   that are not. Of one with `[MOST]: count`, the server reads no more rows than that. Of one with `[FIRST_OPEN]`,
+ *   it reads only the open row that is first past the example, so the caller must sort what it finds.
  * - `isVisibleTo(member, row)`: who is sent a row. Without it, every member is.
  * - `keepsLatest`: a first pull brings only this many rows, and a device keeps two to three times as many.
  * - `keepsOpenOnly`: a device forgets a row once it has `deletedAt`.
@@ -14,6 +15,7 @@ import { canSeeReview } from "./permissions.js";
 import { comparable } from "./text.js";
 
 export const [ABOVE, UP_TO, MOST] = [Symbol("above"), Symbol("up to"), Symbol("most")];
+export const FIRST_OPEN = Symbol("first open");
 /** A count is held against at most this many later movements of its item. */
 export const MAX_MOVEMENTS_SINCE_COUNT = 1000;
 
@@ -57,6 +59,11 @@ export const RECORDS = {
     list: "unrecordedReturns",
     keepsOpenOnly: true,
     lookUps: { unrecordedReturnsOf: openBy("itemId") },
+  },
+  lot: {
+    list: "lots",
+    keepsOpenOnly: true,
+    lookUps: { lotsOf: openBy("itemId"), firstLotAfter: { ...by("itemId"), [ABOVE]: "place", [FIRST_OPEN]: true } },
   },
   item: {
     list: "items",

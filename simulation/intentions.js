@@ -3,6 +3,7 @@ import { v7 as uuid } from "uuid";
 import { addQuantities } from "#domain/quantity.js";
 import { COUNT_INTENTIONS } from "./countIntentions.js";
 import { CUSTODY_INTENTIONS, HOLDERS, whichLoan } from "./custodyIntentions.js";
+import { LOT_INTENTIONS } from "./lotIntentions.js";
 import { POISON } from "./server.js";
 
 function movement({ random, view }, type, item) {
@@ -70,6 +71,7 @@ const INTENTIONS = [
   [12, turnIn],
   ...CUSTODY_INTENTIONS,
   ...COUNT_INTENTIONS,
+  ...LOT_INTENTIONS,
   [4, (scene) => movement(scene, "receive", scene.item)],
   [7, (scene) => transfer(scene, scene.item)],
   [2, (scene) => scene.plenty && transfer(scene, scene.plenty)],

@@ -126,15 +126,15 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
 
   /**
    * The rows whose columns hold one of some lists of values. Each list is a query of its own, so it finds its index.
-   * A list ends with a value for each of the `bounds`, such as `["version", ">"]`. It stops at `mostEach` rows for one
-   * list, and at `most` in all.
+   * A list ends with a value for each of the `bounds`, such as `["version", ">"]`. `ending` is SQL that ends each
+   * list's query, such as a limit. It stops at `most` rows in all.
    */
-  async function whereAny(db, orgId, names, lists, { bounds = [], mostEach, most = Number.MAX_SAFE_INTEGER } = {}) {
+  async function whereAny(db, orgId, names, lists, { bounds = [], ending, most = Number.MAX_SAFE_INTEGER } = {}) {
     const equals = (column, value) => `${quoted(column)} ${value === null ? "is null" : "= ?"}`;
     const withinBounds = bounds.map(([column, test]) => ` and ${quoted(column)} ${test} ?`).join("");
     function selectOne(list) {
       const all = selectSql + names.map((column, at) => equals(column, list[at])).join(" and ") + withinBounds;
-      return mostEach ? `select * from (${all} limit ${mostEach}) as found` : all;
+      return ending ? `select * from (${all} ${ending}) as found` : all;
     }
     const valuesOf = (list) => [
       orgId,

@@ -30,6 +30,7 @@ export const items = defineTable("items", {
     quantityMissing: quantity,
     quantityUnrecorded: quantity,
     quantityIssued: quantity,
+    quantityInLots: quantity,
     countState: json,
     countedAt: time,
     updatedAt: time,
@@ -75,6 +76,12 @@ export const incidents = defineTable("incidents", {
 export const unrecordedReturns = defineTable("unrecordedReturns", {
   plain: names("id orgId version itemId serialId personId"),
   coded: { quantity, extra: quantity, finds: json, since: time, lentBy: time, deletedAt: time },
+  derived: { isOpen },
+});
+
+export const lots = defineTable("lots", {
+  plain: names("id orgId version itemId lot dueOn place"),
+  coded: { quantity, deletedAt: time },
   derived: { isOpen },
 });
 
@@ -133,6 +140,7 @@ export const transactions = defineTable("transactions", {
     outDelta: quantity,
     missingDelta: quantity,
     fitted: flag,
+    lots: json,
     occurredAt: time,
     createdAt: time,
   },

@@ -12,6 +12,12 @@ const CHECKS = [
   [audit.fileDamage, (finding) => `The database file is damaged: ${finding}`],
   [audit.itemsAgainstLedger, mismatch("item", "its ledger adds up to")],
   [audit.itemsAgainstSerials, mismatch("item", "its serials on hand come to")],
+  [
+    audit.lotsAgainstItems,
+    (row) =>
+      `${row.organization}: item ${row.id} (${row.nomenclature}) shows ${fromThousandths(row.quantity)} on hand and ` +
+      `${fromThousandths(row.quantityInLots)} in lots, but its lots come to ${fromThousandths(row.total)}.`,
+  ],
   [audit.brokenBalances, mismatch("transaction", "the balance before it leads to")],
   [
     audit.wrongStockCounts,

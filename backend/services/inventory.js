@@ -1,5 +1,6 @@
 import { found } from "#domain/errors.js";
 import { addToTotals } from "#domain/ledgerSearch.js";
+import { lotFacts } from "#domain/lots.js";
 import { comparable } from "#domain/text.js";
 import { inSnapshot } from "../database/connection.js";
 import { latestVersion } from "../database/queries/counter.js";
@@ -11,13 +12,14 @@ import { toPage } from "./paging.js";
 
 const positionOfSerial = ({ serialNumber }) => Buffer.from(comparable(serialNumber)).toString("base64url");
 
-/** The item, with its photos and a page of its serials. */
+/** The item, with its photos, its lots and a page of its serials. */
 export const readItem = ({ db }, { orgId }, id, { after, limit }) =>
   inSnapshot(db, async (snapshot) => {
     const item = found(await items.byId(snapshot, orgId, id));
     const serials = await inventory.serialsOfItem(snapshot, orgId, id, { after, limit: limit + 1 });
     const photos = await inventory.photosOfItem(snapshot, orgId, id);
-    return { ...item, ...toPage("serials", serials, limit, positionOfSerial), photos };
+    const lots = item.quantityInLots ? await inventory.lotsOfItem(snapshot, orgId, id) : [];
+    return { ...item, lots: lots.map(lotFacts), ...toPage("serials", serials, limit, positionOfSerial), photos };
   });
 
 const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`;

@@ -51,7 +51,7 @@ describe("an app", () => {
   test.each([
     ["of an older version", "app_outdated", PROTOCOL - 1, {}],
     ["of a newer version", "server_outdated", PROTOCOL + 1, {}],
-    ["that sends a field which the server does not know", "server_outdated", PROTOCOL, { lot: "7" }],
+    ["that sends a field which the server does not know", "server_outdated", PROTOCOL, { colour: "7" }],
     ["that sends a kind which the server does not know", "server_outdated", PROTOCOL, { kind: "kit.create" }],
   ])("%s gets %s, and can send the change later", async (_, code, protocol, fields) => {
     const sent = issue(item, 1);
@@ -63,7 +63,7 @@ describe("an app", () => {
 });
 
 test("an outside client's unknown field is ignored", async () => {
-  const { body } = await unit.lead.post("/changes", { changes: [issue(item, 1, { lot: "7" })] }).expect(200);
+  const { body } = await unit.lead.post("/changes", { changes: [issue(item, 1, { colour: "7" })] }).expect(200);
   expect(body.results).toMatchObject([{ status: 201 }]);
 });
 

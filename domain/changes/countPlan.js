@@ -11,6 +11,7 @@ import { isTooLongAgo, movementsAfter, readMovementsAfter, sumOfDeltas } from ".
 import { differs, isSuperseded } from "../counts/lines.js";
 import { missingSerials, unexpectedSerials } from "../counts/ticks.js";
 import { isLent, isSerialized } from "../items.js";
+import { lotsOnHand } from "../lots.js";
 import { addQuantities, MAX_QUANTITY } from "../quantity.js";
 import { readSerial } from "./serials.js";
 import { readExplanations, turnedUp } from "./turnedUp.js";
@@ -21,6 +22,7 @@ const earliestOf = ({ firstTickAt, countedAt }) => firstTickAt ?? countedAt;
 export function readPlan(state, line) {
   const item = state.item(line.itemId);
   if (!item) return;
+  lotsOnHand(state, item);
   if (line.countedBy || (isLent(item) && differs(line))) readMovementsAfter(state, item.id, earliestOf(line));
   if (line.serials) for (const { id } of line.serials) readSerial(state, id);
   if (item.quantityUnrecorded > 0 || (isLent(item) && !line.serials && differs(line))) readExplanations(state, item.id);

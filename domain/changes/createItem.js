@@ -24,6 +24,7 @@ export function newItem({ actor, now }, id, fields) {
     quantityMissing: 0,
     quantityUnrecorded: 0,
     quantityIssued: 0,
+    quantityInLots: null,
     countState: null,
     createdBy: actor.userId,
     updatedAt: now,

@@ -9,6 +9,7 @@ import { idFrom } from "../ids.js";
 import { parse } from "../parse.js";
 import { RECORDS } from "../records.js";
 import * as declared from "./kinds.js";
+import { readLots, withLots } from "./moveLots.js";
 import { checkReplacement, settle } from "./reviews.js";
 import { checkOnShelf, effectOnShelf, readOnShelf } from "./shelf.js";
 
@@ -32,9 +33,11 @@ export function parseChange(input) {
 }
 
 /** Asks the state for every row that deciding the change will read. */
-export function readForChange(state, change) {
+export function readForChange(state, change, now) {
+  const kind = kindOf(change);
   state.review(change.replaces);
-  readOnShelf(state, change, kindOf(change));
+  readOnShelf(state, change, kind);
+  for (const { itemId } of kind.subjects(state, change)) readLots({ state, change, now }, state.item(itemId));
 }
 
 /** What a change is about, with the names that a person needs when the rows are not at hand. */
@@ -60,7 +63,7 @@ export const idOfLine = ({ clientId }, line) => (line ? idFrom(clientId, line) :
 /** The rows that the change writes, as a list of `[record, row]`. Of two versions of a row, the later one stands. */
 export function effectOfChange(context) {
   const { state, change } = context;
-  const effect = effectOnShelf(context, kindOf(change));
+  const effect = withLots(context, effectOnShelf(context, kindOf(change)));
   let [line, own] = [0, 0];
   for (const [record, row] of effect) {
     if (record !== "transaction") continue;

@@ -37,5 +37,6 @@ export { transaction } from "./transaction.js";
 export { transfer } from "./transfer.js";
 export { updateItem } from "./updateItem.js";
 export { updateLoan } from "./updateLoan.js";
+export { updateLots } from "./updateLots.js";
 export { updatePerson } from "./updatePerson.js";
 export { updateSerial } from "./updateSerial.js";

@@ -50,6 +50,7 @@ export function ledgerLine(context, item, { delta, outDelta = 0, missingDelta = 
     issueId: null,
     undoes: null,
     transferId: null,
+    lots: null,
     basis: null,
     explainedBy: null,
     // A refused line that is corrected rejoins its handover.

@@ -11,7 +11,7 @@ const orderIdOf = (state, change) => {
   return change.orderId ?? (change.type === "adjust" ? original?.orderId : null);
 };
 
-/** A consumable's issue, any receipt, and the Undo of a receipt or of a consumable's turn-in. */
+/** A consumable's issue, any receipt, the adjustment of a lot, and the Undo of a receipt or of a consumable's turn-in. */
 export const moveStock = {
   reads: (state, change) => state.order(orderIdOf(state, change)),
 

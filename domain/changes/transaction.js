@@ -7,6 +7,7 @@ import { idSchema, optionalText, timeSchema } from "../text.js";
 import { countItem } from "./countItem.js";
 import { lend } from "./lend.js";
 import { loanNamed, requireStanding } from "./loans.js";
+import { checkLot, lotFields } from "./lotFields.js";
 import { moveStock } from "./moveStock.js";
 import { receiptAsSeen } from "./orders.js";
 import { requireRightToLink } from "./people.js";
@@ -47,6 +48,8 @@ const schema = changeSchema({
   orderId: v.nullish(idSchema),
   expectedReceived: v.nullish(quantitySchema),
   pastDueOn: v.nullish(daySchema),
+  ...lotFields,
+  dueOn: v.nullish(daySchema),
   undoes: v.nullish(idSchema),
   isUndo: flagSchema,
   unrecorded: flagSchema,
@@ -72,12 +75,14 @@ const TYPE_FOR_FIELD = {
   counted: "adjust",
   orderId: "receive",
   pastDueOn: "issue",
+  withoutLot: "issue",
+  dueOn: "receive",
   returnId: "turn_in",
   issueId: "turn_in",
 };
 
 function checkCount(change) {
-  const other = ["quantity", "expected", "serialId", "undoes"].find((field) => change[field] != null);
+  const other = ["quantity", "expected", "serialId", "undoes", "lot"].find((field) => change[field] != null);
   if (other) throw invalidField(other, `Give counted or ${other}, not both.`);
   requireDetails(change);
 }
@@ -89,6 +94,7 @@ function checkFields(change) {
     throw invalidField(field, `This goes only with the type ${TYPE_FOR_FIELD[field]}.`);
   }
   if (change.counted != null) return checkCount(change);
+  if (change.lot && expected != null) throw invalidField("lot", "A count is of the total, and names no lot.");
   requireQuantityOrSerial(change);
   // A count that confirms the balance is an adjustment of zero.
   if (!serialId && (type === "adjust" ? quantity === 0 && expected == null : quantity <= 0)) {
@@ -97,7 +103,8 @@ function checkFields(change) {
   requireDetails(change);
 }
 
-const isCount = ({ type, undoes }) => type === "adjust" && !undoes;
+/** The adjustment of a lot, such as its write-off, says nothing of the rest of the shelf. */
+const isCount = ({ type, undoes, lot }) => type === "adjust" && !undoes && !lot;
 
 /** Which rules apply. A turn-in that names a loan follows the loan's, though the item has since stopped being a tool. */
 function rulesFor(state, change, item) {
@@ -129,6 +136,7 @@ function check(context, right) {
   requireRightToLink(context);
   if (!(change.unrecorded && isLent(item))) requireStanding(state, change.undoes);
   checkWhatMoves(change, item);
+  checkLot(context, item);
   rulesFor(state, change, item).check(context, item);
 }
 

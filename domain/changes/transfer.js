@@ -7,6 +7,7 @@ import { idSchema } from "../text.js";
 import { newItem } from "./createItem.js";
 import { destinationIdOf, earliestDateOf, offeredDestinationId, sameStockIn } from "./destination.js";
 import { recordEdit } from "./history.js";
+import { lotFields } from "./lotFields.js";
 import { requireRoomFor } from "./post.js";
 import { requireQuantityOrSerial, requireUnusedNumber, serialOfItem, unavailable } from "./serials.js";
 import {
@@ -54,6 +55,7 @@ export const transfer = {
     serialId: v.nullish(idSchema),
     note: noteSchema,
     ...dueFields,
+    ...lotFields,
   }),
   checkFields: requireQuantityOrSerial,
   right: () => "manageItems",

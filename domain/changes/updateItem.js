@@ -54,6 +54,10 @@ export const updateItem = {
       const message = "Some of these are signed out, lost or broken, so this must stay a tool until they are settled.";
       throw new Refusal("item_in_use", { message, details: { category: message } });
     }
+    if (isLent(after) && before.quantityInLots > 0) {
+      const message = "Some of this is in lots, and tools have none. Set each lot's quantity to zero first.";
+      throw new Refusal("item_in_use", { message, details: { category: message } });
+    }
     if (!before.hasHistory) return;
     if (after.unitOfIssue !== before.unitOfIssue) {
       throw invalidField("unitOfIssue", "The unit of issue is fixed once an item has transactions.");

@@ -23,6 +23,16 @@ export const itemsAgainstSerials = (db) =>
     [],
   );
 
+const LOTS_SQL = `
+  select o.name as organization, i.id, i.nomenclature, i.quantity, i.quantityInLots, coalesce(l.total, 0) as total
+  from items i
+  join organizations o on o.id = i.orgId
+  left join (select orgId, itemId, sum(quantity) as total, min(quantity) as least from lots group by orgId, itemId) l
+    on l.orgId = i.orgId and l.itemId = i.id
+  where l.total > i.quantity or l.least < 0 or coalesce(i.quantityInLots, 0) != coalesce(l.total, 0)`;
+
+export const lotsAgainstItems = (db) => query(db, LOTS_SQL, []);
+
 const BALANCES_SQL = `
   select o.name as organization, t.id, t.nomenclature, t.balance as recorded, t.expected
   from (

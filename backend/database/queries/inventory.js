@@ -1,7 +1,7 @@
 import { categoriesUnder, isLow } from "#domain/items.js";
 import { updateStockCounts } from "./stockCounts.js";
 import { time, whereEqual } from "../table.js";
-import { items, photos, serials } from "../tables.js";
+import { items, lots, photos, serials } from "../tables.js";
 import { firstVersionSince } from "./writeTimes.js";
 
 /** Narrows a query of items by the filters of `GET /items`, except for its search. */
@@ -27,7 +27,7 @@ export async function findItems(db, orgId, { after, limit, ...filter }) {
   return items.all(found.where("version", ">=", Math.max(first, (after?.version ?? 0) + 1)).orderBy("version"));
 }
 
-const STOCK_COLUMNS = ["version", "updatedAt", "quantity", "quantityOut", "quantityIssued"];
+const STOCK_COLUMNS = ["version", "updatedAt", "quantity", "quantityOut", "quantityIssued", "quantityInLots"];
 const OTHER_COLUMNS = items.columns.filter((column) => !STOCK_COLUMNS.includes(column));
 const saveStock = items.updaterOf(STOCK_COLUMNS);
 
@@ -50,6 +50,9 @@ export const serialsOfItem = (db, orgId, itemId, { after = "", limit }) =>
     after,
     limit,
   ]);
+
+export const lotsOfItem = (db, orgId, itemId) =>
+  lots.where(db, orgId, "itemId = ? and isOpen = 1 order by place", [itemId]);
 
 export const photosOfItem = (db, orgId, itemId) =>
   photos.where(db, orgId, "itemId = ? and transactionId is null and deletedAt is null", [itemId]);

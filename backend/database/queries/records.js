@@ -1,4 +1,4 @@
-import { ABOVE, MOST, RECORDS, UP_TO } from "#domain/records.js";
+import { ABOVE, FIRST_OPEN, MOST, RECORDS, UP_TO } from "#domain/records.js";
 import { lookUpValues } from "#domain/rowSet.js";
 import { saveItems } from "./inventory.js";
 import { transactionsWithIds } from "./ledger.js";
@@ -20,7 +20,10 @@ export function rowsLike(db, orgId, list, lookUp, examples, most) {
     ...lookUpValues(lookUp, example),
     ...bounds.map(([column]) => example[column]),
   ]);
-  return TABLE_OF_LIST[list].whereAny(db, orgId, Object.keys(lookUp), lists, { bounds, mostEach: lookUp[MOST], most });
+  const ending = lookUp[FIRST_OPEN]
+    ? `and isOpen = 1 order by ${lookUp[ABOVE]} limit 1`
+    : lookUp[MOST] && `limit ${lookUp[MOST]}`;
+  return TABLE_OF_LIST[list].whereAny(db, orgId, Object.keys(lookUp), lists, { bounds, ending, most });
 }
 
 /** `before` maps an id to its row as it was stored. */

@@ -23,7 +23,8 @@ function journalled({ actor, change, fingerprint, queued }, { refusal, reviewId 
  */
 export async function openBatch({ trx, orgId, head, append }, submissions, mostWork) {
   const rows = createWorkingSet(trx, orgId);
-  const readAll = (state) => submissions.forEach(({ change }) => readForChange(state, change));
+  const openedAt = isoTime(Date.now());
+  const readAll = (state) => submissions.forEach(({ change }) => readForChange(state, change, openedAt));
   if (!(await rows.load(readAll, mostWork))) return null;
   const workToRead = rows.work();
   const ids = new Set(submissions.map(({ change }) => change.clientId));
@@ -59,8 +60,9 @@ export async function openBatch({ trx, orgId, head, append }, submissions, mostW
     }
 
     // What an earlier change wrote can lead this one to other rows.
-    await rows.load((state) => readForChange(state, change));
-    const context = { state: rows.state, actor, change, now: isoTime(madeAt), queued };
+    const now = isoTime(madeAt);
+    await rows.load((state) => readForChange(state, change, now));
+    const context = { state: rows.state, actor, change, now, queued };
     const version = head.version + entry.changes.length + 1;
     const refusal = submission.refusal ?? refusalOf(() => checkChange(context));
     const result = refusal ? await refuse(context, version, refusal, submission) : accept(context, version);

@@ -25,6 +25,7 @@ export function createWorkingSet(trx, orgId) {
   const sources = new Map();
   const waiting = new Set();
   let work = 0;
+  let unanswered = 0;
 
   const sourceOf = (list, lookUp) =>
     entryOf(sources, lookUp === BY_ID ? list : lookUp, () => ({ list, lookUp, read: new Set(), wanted: new Map() }));
@@ -49,7 +50,9 @@ export function createWorkingSet(trx, orgId) {
   const noting = stateThat((source, key, example) => {
     source.wanted.set(key, example);
     waiting.add(source);
+    unanswered++;
   });
+  noting.unansweredCount = () => unanswered;
 
   /** Resolves to false if it has stopped at `mostWork`. */
   async function fetch({ list, lookUp, read, wanted }, mostWork) {
