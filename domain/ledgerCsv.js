@@ -1,7 +1,7 @@
 import { streamedCsvFile } from "./csv.js";
-import { isUnrecordedLine } from "./custody.js";
 import { shownTypeOf } from "./ledgerTypes.js";
 import { formatNiin } from "./stockNumber.js";
+import { remarkOf } from "./undone.js";
 
 const TYPE_NAMES = {
   issue: "Issue",
@@ -22,6 +22,15 @@ const STATUS_NAMES = {
   unserviceable: "Unserviceable",
   lost: "Lost",
   turned_in: "Left the unit",
+};
+const REMARKS = {
+  undone: "Undone",
+  partlyUndone: "Partly undone",
+  undo: "Undo",
+  unrecorded: "Unrecorded",
+  explained: "Explained",
+  found: "Found",
+  extra: "An extra",
 };
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -50,21 +59,7 @@ function localClock(timeZone) {
   };
 }
 
-/** Rows come newest first, so an Undo is met before the line that it undid. */
-function remarkFinder() {
-  const undoneIds = new Set();
-  return (row) => {
-    if (row.undoes) undoneIds.add(row.undoes);
-    if (undoneIds.delete(row.id)) return "Undone";
-    return row.undoes
-      ? "Undo"
-      : row.pastDueOn
-        ? `Issued though due ${row.pastDueOn}`
-        : isUnrecordedLine(row)
-          ? "Unrecorded"
-          : null;
-  };
-}
+const remarkOn = (row) => REMARKS[remarkOf(row)] ?? (row.pastDueOn && `Issued though due ${row.pastDueOn}`);
 
 /**
  * The ledger's columns. `itemOf(id)` gives a row's item. A queued row has no recorded time. Rows are in the order of
@@ -98,7 +93,7 @@ export function ledgerColumns(timeZone, itemOf) {
     { title: "Note", of: (row) => row.note },
     { title: "User", of: (row) => row.userName },
     { title: "Corrected by", of: (row) => row.correctedByName },
-    { title: "Remark", of: remarkFinder() },
+    { title: "Remark", of: remarkOn },
   ];
 }
 

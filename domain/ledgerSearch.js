@@ -3,6 +3,7 @@ import { addQuantities } from "./quantity.js";
 import { foldForSearch } from "./search.js";
 import { niinOf } from "./stockNumber.js";
 import { comparable } from "./text.js";
+import { linesThatCount } from "./undone.js";
 
 /** Totals are given for a search that meets at most this many items. */
 export const MAX_TOTALS = 1000;
@@ -57,11 +58,11 @@ function withTransfer(transfers, { type, toFrom, quantity }) {
 /**
  * Adds transactions, or sums of them, to totals. A total is `{itemId, nomenclature, unitOfIssue, byType, transfers?}`.
  * `byType` has the quantity for each type of transaction that the item had. `transfers` says how much of that went to
- * or came from each other section, as a list of `{type, toFrom, quantity}`.
+ * or came from each other section, as a list of `{type, toFrom, quantity}`. What was undone adds nothing.
  */
 export function addToTotals(totals, transactions) {
   const byItem = new Map(totals.map((total) => [total.itemId, total]));
-  for (const transaction of transactions) {
+  for (const transaction of linesThatCount(transactions)) {
     const { itemId, nomenclature, unitOfIssue, type, quantity, transferId } = transaction;
     const total = byItem.get(itemId) ?? { itemId, nomenclature, unitOfIssue, byType: {} };
     byItem.set(itemId, {
@@ -71,6 +72,16 @@ export function addToTotals(totals, transactions) {
     });
   }
   return [...byItem.values()];
+}
+
+/** Takes out of totals what has been `undone` of some lines since they were added. */
+export function subtractUndone(totals, lines) {
+  if (!lines.length) return totals;
+  const takenBack = lines.map((line) => ({ ...line, quantity: -line.undone, undone: undefined }));
+  return addToTotals(totals, takenBack).flatMap((total) => {
+    const left = Object.entries(total.byType).filter(([type, quantity]) => quantity > 0 || type === "adjust");
+    return left.length ? [{ ...total, byType: Object.fromEntries(left) }] : [];
+  });
 }
 
 /** A total's `byType` without its transfers. A type of which they leave nothing is left out. */

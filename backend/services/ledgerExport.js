@@ -12,7 +12,7 @@ export function ledgerAsCsv({ db }, { orgId }, { tz = "UTC", ...filter }) {
   async function* batches() {
     const upTo = await latestVersion(db, orgId);
     for (let after; ; await giveWay()) {
-      const rows = await searchTransactions(db, orgId, { ...filter, after, limit: ROWS_PER_READ });
+      const rows = await searchTransactions(db, orgId, { ...filter, after, limit: ROWS_PER_READ }, upTo);
       const named = await items.whereIn(db, orgId, "id", new Set(rows.map(({ itemId }) => itemId)));
       itemsOfBatch = new Map(named.map((item) => [item.id, item]));
       yield rows.filter(({ version }) => version <= upTo);

@@ -3,11 +3,13 @@ import { giveWay } from "../../giveWay.js";
 import { latestVersion } from "./counter.js";
 import { ledgerFilter } from "./ledgerFilter.js";
 import { stretchesOf } from "./ledgerSearch.js";
+import { issuesThatDoNotCount } from "./undone.js";
 import { quantity } from "../table.js";
 
 /**
  * Adds up the ledger for each day that `starts` begins; the last day has no end. With an `item`, it is the change in
- * its stock. Without, it is the number of issues, in the sections given or in all. Other requests run meanwhile.
+ * its stock. Without, it is the number of issues that stand, in the sections given or in all.
+ * Other requests run meanwhile.
  */
 export async function dailyTotals(db, orgId, { starts, item, section, throughVersion = Infinity }) {
   const matching = await ledgerFilter(db, orgId, item ? { item } : { type: "issue", section });
@@ -25,5 +27,10 @@ export async function dailyTotals(db, orgId, { starts, item, section, throughVer
     totals.push(total);
     await giveWay();
   }
-  return item ? totals.map(quantity.decode) : totals;
+  if (item) return totals.map(quantity.decode);
+  for (const issue of await issuesThatDoNotCount(db, orgId, starts[0])) {
+    const day = starts.findLastIndex((start) => Date.parse(start) <= Date.parse(issue.occurredAt));
+    if (day >= 0 && issue.version <= version && (section?.includes(issue.sectionId) ?? true)) totals[day]--;
+  }
+  return totals;
 }

@@ -4,6 +4,7 @@ import { giveWay } from "../../giveWay.js";
 import { findTransactions } from "./ledger.js";
 import { ledgerFilter } from "./ledgerFilter.js";
 import { momentsToSearch } from "./ledgerIndex.js";
+import { markUndone, undoneBy } from "./undone.js";
 import { quantity, time } from "../table.js";
 
 // The ledger is read in stretches of time, and other requests run between them.
@@ -30,8 +31,7 @@ async function* stretchesToSearch(db, orgId, filter) {
   else yield* stretchesOf(db, orgId, filter);
 }
 
-/** Like `findTransactions`, for a filter that may have a `q`. */
-export async function searchTransactions(db, orgId, { limit, ...filter }) {
+async function findMatching(db, orgId, { limit, ...filter }) {
   if (!filter.q) return findTransactions(db, orgId, { ...filter, limit });
   const afterLast = filter.after && time.encode(filter.after.occurredAt) + 1;
   const to = afterLast && !(time.encode(filter.to) < afterLast) ? time.decode(afterLast) : filter.to;
@@ -43,6 +43,10 @@ export async function searchTransactions(db, orgId, { limit, ...filter }) {
   return rows;
 }
 
+/** Like `findTransactions`, for a filter that may have a `q`. Each row says what was undone of it by a `version`. */
+export const searchTransactions = async (db, orgId, filter, version) =>
+  markUndone(db, orgId, await findMatching(db, orgId, filter), version);
+
 /** The totals of every matching transaction up to a `version`, or null when they meet too many items. */
 export async function totalTransactions(db, orgId, filter, version) {
   let totals = [];
@@ -51,12 +55,19 @@ export async function totalTransactions(db, orgId, filter, version) {
     const rows = await matching()
       .select(({ fn }) => ["itemId", "type", "nomenclature", "unitOfIssue", fn.sum("quantity").as("thousandths")])
       .select(({ fn }) => [fn.max("transferId").as("transferId"), OTHER_SECTION.as("otherSection")])
+      .select(({ fn }) => fn.sum(undoneBy(version)).as("undone"))
       .where("version", "<=", version)
+      .where("undoes", "is", null)
       .groupBy(["nomenclature", "unitOfIssue", "type", "itemId", "otherSection"])
       .execute();
     totals = addToTotals(
       totals,
-      rows.map((row) => ({ ...row, toFrom: row.otherSection, quantity: quantity.decode(Number(row.thousandths)) })),
+      rows.map((row) => ({
+        ...row,
+        toFrom: row.otherSection,
+        quantity: quantity.decode(Number(row.thousandths)),
+        undone: quantity.decode(Number(row.undone)),
+      })),
     );
     if (totals.length > MAX_TOTALS) return null;
   }

@@ -1,7 +1,7 @@
 import { sortedBy } from "@benchstock/domain/order.js";
 import { useCallback, useMemo, useState } from "react";
 import { exportLedger } from "../actions/ledgerExport";
-import { allTransactions, totalsOf, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
+import { allTransactions, markedBatches, totalsOf, transactionsOnDevice, withDeviceRows } from "../queries/ledger";
 import { fetchMembers } from "../services/admin";
 import { fetchTransactionPage } from "../services/ledger";
 import { currentClient, useSession } from "../stores/session";
@@ -40,13 +40,14 @@ export function useLedger(filter) {
   // Until the server has answered, the device's totals could pass for the whole.
   const hasTotals = !!filter.q && (partial || !!totalled.data);
   const totals = useMemo(
-    () => (hasTotals ? totalsOf(totalled.data, deviceRows) : []),
-    [hasTotals, totalled.data, deviceRows],
+    () => (hasTotals ? totalsOf(view, totalled.data, deviceRows) : []),
+    [view, hasTotals, totalled.data, deviceRows],
   );
 
   function exportAs(format) {
     const name = `transactions-${dayOf(new Date())}${partial ? "-partial" : ""}`;
-    return exportLedger({ name, format }, partial ? [deviceRows] : allTransactions(fetchPage, deviceRows), view.item);
+    const batches = partial ? [deviceRows] : allTransactions(fetchPage, deviceRows);
+    return exportLedger({ name, format }, markedBatches(view, batches), view.item);
   }
 
   return { rows, totals, totalled, partial, first, older: pages?.next ? older : null, exportAs };

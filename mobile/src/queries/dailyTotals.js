@@ -1,5 +1,7 @@
 import { TRANSACTIONS_IN_FIRST_PULL } from "@benchstock/domain/changes/index.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
+import { linesThatCount } from "@benchstock/domain/undone.js";
+import { markedLine } from "./undo.js";
 
 // A row that the queue has laid over the others has `pending`, true or false.
 const isPulled = (row) => row.pending === undefined;
@@ -22,14 +24,14 @@ export function olderQuery(edge, { starts, item, sectionIds }) {
 }
 
 /**
- * For each day that `starts` begins, the change in an `item`'s stock or, without one, the number of issues.
+ * For each day that `starts` begins, the change in an `item`'s stock or, without one, the number of issues that stand.
  * `older` is the server's answer to `olderQuery`. Without it, a day that the device holds only in part is null.
  */
 export function dailyTotals(view, edge, { starts, item, sectionIds }, older) {
-  const counts = (row) =>
-    item ? row.itemId === item : row.type === "issue" && (sectionIds?.includes(row.sectionId) ?? true);
+  const isIssueHere = (row) => row.type === "issue" && (sectionIds?.includes(row.sectionId) ?? true);
+  const rows = view.transactions().filter(item ? (row) => row.itemId === item : isIssueHere);
   const totals = starts.map((start, day) => older?.[day] ?? (edge?.time >= start ? null : 0));
-  for (const row of view.transactions().filter(counts)) {
+  for (const row of item ? rows : linesThatCount(rows.map((line) => markedLine(view, line)))) {
     const day = starts.filter((start) => start <= row.occurredAt).length - 1;
     const isInOlder = older && isPulled(row) && row.version <= edge.version;
     if (totals[day] != null && !isInOlder) totals[day] = addQuantities(totals[day], item ? row.delta : 1);

@@ -1,7 +1,14 @@
-import { addToTotals, ledgerTermsOf, searchTextOfTransaction } from "@benchstock/domain/ledgerSearch.js";
+import {
+  addToTotals,
+  ledgerTermsOf,
+  searchTextOfTransaction,
+  subtractUndone,
+} from "@benchstock/domain/ledgerSearch.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { holdsEach } from "@benchstock/domain/searchQuery.js";
+import { withUndone } from "@benchstock/domain/undone.js";
 import { perRow } from "../sync/perRow.js";
+import { markedLine } from "./undo.js";
 
 const EXPORT_PAGE = 1000;
 
@@ -27,13 +34,18 @@ export function transactionsOnDevice(view, { q = "", ...filter }) {
  * A search's totals, by name: those of the server's first `page`, with the device's rows that they lack because they
  * are queued or came later. With no page, the device's alone. Null when the search meets too many items.
  */
-export function totalsOf(page, deviceRows) {
+export function totalsOf(view, page, deviceRows) {
   const { totals = [], totalsAt, transactions = [] } = page ?? {};
   if (!totals) return null;
   // The server's row tells of one that it has applied and the device still takes for queued.
   const rows = new Map([...deviceRows, ...transactions].map((row) => [row.id, row]));
-  const uncounted = [...rows.values()].filter(({ version }) => !(version <= totalsAt));
-  return sortedBy(addToTotals(totals, uncounted), "nomenclature");
+  const isNew = ({ version }) => !(version <= totalsAt);
+  const uncounted = [...rows.values()].filter(isNew).map((row) => markedLine(view, row));
+  const undoneSince = [...rows.values()]
+    .filter((row) => !isNew(row))
+    .map((row) => withUndone({ ...row, undone: 0 }, view.state.transactionsUndoing(row.id).filter(isNew)))
+    .filter(({ undone }) => undone);
+  return sortedBy(subtractUndone(addToTotals(totals, uncounted), undoneSince), "nomenclature");
 }
 
 const newestFirst = (a, b) => (a.occurredAt === b.occurredAt ? 0 : a.occurredAt < b.occurredAt ? 1 : -1);
@@ -51,6 +63,11 @@ export function withDeviceRows({ transactions, next }, deviceRows) {
   const oldest = next ? transactions.at(-1).occurredAt : "";
   const extra = deviceRows.filter((row) => !listed.has(row.id) && (row.pending || row.occurredAt > oldest));
   return [...extra, ...transactions].sort(newestFirst);
+}
+
+/** The batches, with the marks of Undos that the server does not have yet. */
+export async function* markedBatches(view, batches) {
+  for await (const rows of batches) yield rows.map((row) => markedLine(view, row));
 }
 
 /** Yields every matching row once, a page at a time. `fetchPage({after, limit})` asks the server. */

@@ -1,6 +1,7 @@
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { oppositeOf } from "@benchstock/domain/changes/undo.js";
 import { idFrom } from "@benchstock/domain/ids.js";
+import { withUndone } from "@benchstock/domain/undone.js";
 import { previewChange } from "../sync/prepare.js";
 
 const NOTES = { receive: "Receipt undone" };
@@ -22,3 +23,6 @@ export function previewUndo(view, { id }) {
 export const canUndo = (view, transaction) => !!previewUndo(view, transaction)?.effect;
 
 export const isUndone = (view, { id }) => view.state.transactionsUndoing(id).length > 0;
+
+/** A line with how much of it is `undone`, by the server's word or by this device's own rows. */
+export const markedLine = (view, line) => withUndone(line, view.state.transactionsUndoing(line.id));

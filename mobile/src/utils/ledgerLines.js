@@ -1,4 +1,4 @@
-import { isUnrecordedLine } from "@benchstock/domain/custody.js";
+import { remarkOf } from "@benchstock/domain/undone.js";
 import { i18n } from "../i18n";
 
 /** What a transaction did, such as "Issued to SGT Example". */
@@ -16,9 +16,7 @@ export const authorsOfLine = ({ userName, correctedByName }) =>
   correctedByName ? i18n.t("loans.ledger.correctedBy", { userName, correctedByName }) : userName;
 
 /** The word that sets a line apart from an ordinary one, if any does. */
-export function remarkOnLine(line, isUndone) {
-  const remark = isUndone ? "undone" : line.undoes ? "undo" : isUnrecordedLine(line) ? "unrecorded" : null;
-  const reason = line.explainedBy ? "explained" : ["found", "extra"].includes(line.basis) && line.basis;
-  if (reason) return i18n.t(`loans.ledger.${reason}`);
+export function remarkOnLine(line) {
+  const remark = remarkOf(line);
   return remark && i18n.t(`loans.ledger.${remark}`);
 }

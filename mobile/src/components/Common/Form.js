@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { Button } from "./Button";
 import { Chips } from "./Chips";
 import { ChoiceField } from "./ChoiceField";
+import { DayField } from "./DayField";
 import { useScrollToMarked } from "./FormScroll";
 import { ErrorNotice, Notice } from "./Notice";
 import { TextField } from "./TextField";
@@ -29,6 +30,12 @@ export function FormText({ form, name, submits, ...props }) {
 export const FormChoice = ({ form, name, ...props }) => <ChoiceField {...useBoundField(form, name)} {...props} />;
 
 export const FormChips = ({ form, name, ...props }) => <Chips {...useBoundField(form, name)} {...props} />;
+
+/** The form holds a day or empty text. While what is typed is neither, it holds text that `daySchema` refuses. */
+export function FormDay({ form, name, ...props }) {
+  const { onChange, ...field } = useBoundField(form, name);
+  return <DayField {...field} onChange={(day = "") => onChange(day)} onUnreadable={() => onChange("?")} {...props} />;
+}
 
 /** Whatever went wrong that no field shows. It also brings the first marked field into view. */
 export function FormError({ form }) {

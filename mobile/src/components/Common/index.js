@@ -10,7 +10,7 @@ export { ConfirmDialog, Dialog } from "./Dialog";
 export { EmptyState } from "./EmptyState";
 export { Field } from "./Field";
 export { FilterCard } from "./FilterCard";
-export { FormChips, FormChoice, FormError, FormText, SubmitButton, useBoundField } from "./Form";
+export { FormChips, FormChoice, FormDay, FormError, FormText, SubmitButton, useBoundField } from "./Form";
 export { FormDialog } from "./FormDialog";
 export { FormArea, FormScroll } from "./FormScroll";
 export { usePageTitle } from "./Frame";

@@ -1,7 +1,8 @@
 import { DUE_REASONS, dueFields } from "@benchstock/domain/dueDates.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { DayField, FormChips, IconButton, Row, useBoundField } from "../Common";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { FormChips, FormDay, IconButton, Row } from "../Common";
 
 /** A form holds text, and empty text stands for none. */
 export const nullIfEmpty = (schema) =>
@@ -17,21 +18,21 @@ export const dueFormValues = ({ dueOn, dueFor }) => ({ dueOn: dueOn ?? "", dueFo
 /** A form's `dueOn` and, once there is a day, its `dueFor`. */
 export function DueFields({ form, label }) {
   const { t } = useTranslation();
-  const { value, error, onChange } = useBoundField(form, "dueOn");
+  const { dueOn: value } = useFormValues(form);
 
   function remove() {
-    onChange("");
+    form.setValue("dueOn", "");
     form.setValue("dueFor", "");
   }
 
   return (
     <>
       <Row gap="sm" style={{ alignItems: "flex-end" }}>
-        <DayField
+        <FormDay
+          form={form}
+          name="dueOn"
           label={label ?? t("inventory.fields.dueOn")}
           placeholder={t("due.noDate")}
-          {...{ value, error }}
-          onChange={(day = "") => onChange(day)}
           style={{ flex: 1 }}
         />
         {!!value && <IconButton icon="x" label={t("due.remove")} onPress={remove} />}

@@ -1,5 +1,6 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { useAction } from "../../hooks/useAction";
@@ -14,7 +15,14 @@ import { LoanRow } from "./LoanRow";
 function DueChange({ view, loan }) {
   const { t } = useTranslation();
   const change = useAction((dueAt) => submitChange({ kind: "loan.update", clientId: newId(), loanId: loan.id, dueAt }));
-  const setDue = (dueAt) => dueAt !== loan.dueAt && change.run(dueAt);
+  const [isTooEarly, setTooEarly] = useState(false);
+
+  function setDue(dueAt) {
+    const isBeforeIssue = !!dueAt && dueAt < loan.since;
+    setTooEarly(isBeforeIssue);
+    if (!isBeforeIssue && dueAt !== loan.dueAt) change.run(dueAt);
+  }
+
   return (
     <>
       <DueBackField
@@ -25,8 +33,8 @@ function DueChange({ view, loan }) {
         label={t("loans.due.otherDay")}
         placeholder={t("common.choose")}
         value={loan.dueAt ? dayOf(new Date(loan.dueAt)) : ""}
-        // A browser reports each digit of a year as it is typed.
-        onChange={(day) => day >= dayOf(new Date(loan.since)) && setDue(endOfDay(day))}
+        error={isTooEarly && t("loans.due.beforeIssue")}
+        onChange={(day) => setDue(day ? endOfDay(day) : null)}
       />
       <ErrorNotice error={change.error} onRetry={change.retry} />
     </>

@@ -68,7 +68,7 @@ test("totals count each transaction once, from when it is queued until it has be
   const phone = openPhone({ server: backend.url, person: unit.lead, adapter: line.adapter });
   await phone.syncOnce();
   const filter = { q: "WO-1" };
-  const shown = (page) => briefly(totalsOf(page, transactionsOnDevice(phone.view(), filter)));
+  const shown = (page) => briefly(totalsOf(phone.view(), page, transactionsOnDevice(phone.view(), filter)));
   const before = await pageOf(unit, { ...filter, limit: 1 });
   const expected = [["OIL", { issue: 0.3, turn_in: 0.05 }]];
 
