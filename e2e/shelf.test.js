@@ -107,9 +107,11 @@ test("at the Counter a lost drill is found, and Undo takes back a return with it
   await expectStanding(drill, [1, 0, 0, false]);
 
   await text(page, "SPC Sample · 2").click();
-  await checkbox(page.getByRole("listitem", { name: "HAMMER" }), "Broken").click();
+  const line = page.getByRole("listitem", { name: "HAMMER" });
+  await line.getByRole("button", { name: "HAMMER" }).click();
+  await checkbox(line, "Broken").click();
   await field(page, "What happened?").fill("Split handle");
-  await button(page, "Return 2 lines").click();
+  await button(page, "Turn in 2 lines").click();
   await expectStanding(hammer, [1, 0, 1, false]);
   await button(page, "Undo").click();
   await expectStanding(hammer, [1, 1, 0, false]);

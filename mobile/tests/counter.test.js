@@ -74,17 +74,18 @@ test("a person returns all that they hold but one, with one of three broken, and
 
   await press("Test mechanic · 2", "checkbox");
   await press("Include JACK", "checkbox");
+  await press(/^SOCKET/);
   await press("Broken", "checkbox");
-  await press("Return 2 lines");
+  await press("Turn in 2 lines");
   expect(screen.getByText("Say why, in at least 3 characters.")).toBeVisible();
   await fill({ "What happened?": "Cracked" });
-  await press("Return 2 lines");
+  await press("Turn in 2 lines");
   await syncRound();
 
   const [socket, jack] = await Promise.all(tools.map(({ id }) => asAdmin().get(`/items/${id}`)));
   expect(socket).toMatchObject({ quantity: 2, quantityOut: 0, quantityMissing: 1 });
   expect(jack).toMatchObject({ quantity: 0, quantityOut: 1 });
   await act(async () => navigation.navigate("Transactions"));
-  const handover = within(await screen.findByRole("button", { name: /Returned by Test mechanic/ }));
+  const handover = within(await screen.findByRole("button", { name: /Turned in by Test mechanic/ }));
   for (const line of ["2 EA · SOCKET", "1 EA · SOCKET · Broken"]) expect(handover.getByText(line)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { sortedBy } from "@benchstock/domain/order.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { Chip, Dialog, Row, SearchField, Stack, Text, TextField } from "../Commo
 import { NameQuestion } from "./NameQuestion";
 
 const CHIPS_SHOWN = 4;
+const CHIPS_WITH_ROOM = 12;
 const ROSTER_SHOWN = 100;
 
 function RosterDialog({ view, onPick, onClose }) {
@@ -39,12 +41,19 @@ function useFollowOwnName(ownName, value, onChange) {
   });
 }
 
+/** The likeliest names in the order of the alphabet, so that each keeps its place from one person to the next. */
+function regularsOf([ownName, ...others]) {
+  const regulars = others.slice(0, CHIPS_WITH_ROOM - 1).map((name) => ({ name }));
+  return [ownName, ...sortedBy(regulars, "name").map(({ name }) => name)];
+}
+
 /**
  * A person's name: one tap for the likely ones, or typed. `personFields(view, value)` gives the change's `personId`
- * and `toFrom`. With `enrolls`, it says when the name will be new to the roster. `onPick()` follows a tap.
+ * and `toFrom`. With `enrolls`, it says when the name will be new to the roster. `onPick(name)` follows a tap.
+ * With `hasRoom`, more names are offered while it is empty.
  * A form that refuses a name for `doubtAbout` gives `agreed`, the `{value, onChange}` of the answer.
  */
-export function PersonField({ view, enrolls, agreed, value, onChange, error, onPick, ...field }) {
+export function PersonField({ view, enrolls, agreed, value, onChange, error, hasRoom, onPick, ...field }) {
   const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [others] = useState(() => likelyNames(view).slice(1));
@@ -54,6 +63,7 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, onP
   const [isBrowsing, setBrowsing] = useState(false);
   const isChosen = (name) => comparable(name) === comparable(value);
   const offered = names.some(isChosen) ? names : namesLike(value, names);
+  const shown = hasRoom && !value ? regularsOf(names) : offered.slice(0, CHIPS_SHOWN);
   const fields = personFields(view, value);
   const { personId, toFrom } = fields;
   // A half-typed name is like many, so the question waits for Confirm.
@@ -64,7 +74,7 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, onP
   function pick(name) {
     setBrowsing(false);
     onChange(name);
-    onPick?.();
+    onPick?.(name);
   }
 
   function agree(name) {
@@ -79,7 +89,7 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, onP
         <NameQuestion doubt={doubt} onAgree={agree} />
       ) : (
         <Row wrap gap="sm">
-          {offered.slice(0, CHIPS_SHOWN).map((name) => (
+          {shown.map((name) => (
             <Chip key={name} label={name === ownName ? t("loans.people.me") : name} onPress={() => pick(name)} />
           ))}
           {view.people().length >= CHIPS_SHOWN && (

@@ -1,5 +1,6 @@
 import { isSerialized } from "@benchstock/domain/items.js";
-import { usuallyInPieces } from "@benchstock/domain/pieces.js";
+import { piecesOfQuantity, usuallyInPieces } from "@benchstock/domain/pieces.js";
+import { addQuantities } from "@benchstock/domain/quantity.js";
 import { findPerson } from "@benchstock/domain/changes/people.js";
 import { lostReportOf } from "../toExplain.js";
 import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
@@ -41,6 +42,20 @@ export function issueOne(context, list, among) {
   if (!choices.length) return withMiss(list, whyNot(context.view, list, among[0]));
   if (choices.length > 1) return withLine(list, { id: context.newId(), among });
   return put(context, list, choices[0]);
+}
+
+/** Adds what an earlier issue handed over: as much again, or the same serial if it is on hand and otherwise another. */
+export function issueAgain(context, list, { itemId, serialId, quantity }) {
+  const { view, newId } = context;
+  if (serialId) {
+    const isFree = issuableAmong(view, list, [{ itemId, serialId }]).length > 0;
+    return issueOne(context, list, [isFree ? { itemId, serialId } : { itemId }]);
+  }
+  const item = view.item(itemId);
+  const inPieces = usuallyInPieces(item);
+  const listed = list.lines.find((line) => line.itemId === itemId);
+  const amount = addQuantities(listed ? amountOn(listed) : 0, inPieces ? piecesOfQuantity(item, quantity) : quantity);
+  return withLine(list, { id: listed?.id ?? newId(), itemId, amount: String(amount), inPieces });
 }
 
 /** Scanning a serial's own label answers the question that its item's label raised. */

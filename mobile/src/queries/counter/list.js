@@ -1,9 +1,10 @@
 /**
  * The Counter's unconfirmed list. Every function gives a new list.
  *
- * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, pastDueOn?, wayBack?}`, and its `id`
- * becomes its change's. `amount` is text, as typed. A line that `isKept` is unticked. A scan that could mean several
+ * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, pastDueOn?, wayBack?, seen?}`,
+ * and its `id` becomes its change's. `amount` is text, as typed. A line that `isKept` is unticked. A scan that could mean several
  * things waits as `{id, among}`, and one that could add nothing is among the `misses`. The newest line comes first.
+ * A line that was listed with all that a person holds counts in `seen` how many of it have been scanned since.
  * `takes` counts the scans and picks so far. `holderId` is whoever a return last asked about.
  * `agreedName` is the answer to a question about the person's name.
  */
@@ -40,8 +41,10 @@ export const withLineChanged = (list, id, fields) => ({
   lines: list.lines.map((line) => (line.id === id ? { ...line, ...fields } : line)),
 });
 
-export const withOneMore = (list, line) =>
-  withLine(list, { ...line, isKept: false, amount: String(addQuantities(amountOn(line), 1)) });
+export function withOneMore(list, line) {
+  const amount = addQuantities(amountOn(line), 1);
+  return withLine(list, { ...line, isKept: false, amount: String(amount), ...("seen" in line && { seen: amount }) });
+}
 
 const MISSES_KEPT = 5;
 

@@ -42,9 +42,22 @@ function loanMeant(view, list, among) {
   return areAlike(loansAmong(view, among)) && !lostAmong(view, among) && open[0];
 }
 
+/** The line that a scan only confirms, because it was listed with all that its person holds. */
+function lineAwaiting(view, list, among) {
+  const loanIds = loansAmong(view, among).map(({ id }) => id);
+  const awaiting = list.lines.filter(
+    (line) => loanIds.includes(line.loanId) && line.cause !== "lost" && line.seen < amountOn(line),
+  );
+  return awaiting.find(({ personId }) => personId === list.holderId) ?? awaiting[0];
+}
+
+const withOneSeen = (list, line) => withLine(list, { ...line, seen: line.seen + 1 });
+
 /** Takes back one of the thing that is meant, or asks whose it is. */
 export function returnOne(context, list, among) {
   const { view, newId } = context;
+  const awaited = lineAwaiting(view, list, among);
+  if (awaited) return withOneSeen(list, awaited);
   const loan = loanMeant(view, list, among);
   if (loan) return put(context, list, loan);
   if (returnableAmong(view, list, among).length) return withLine(list, { id: newId(), among });
@@ -72,9 +85,14 @@ export function returnAllOf({ view, newId }, list, { id: holderId, name }) {
   const loans = loansOfPerson(view, holderId).filter(({ item }) => can(view.actor, "turnIn", item.sectionId));
   if (!loans.length) return withMiss(list, { reason: "holdsNothing", name });
   const unlisted = loans.filter(({ id }) => !list.lines.some(({ loanId }) => loanId === id));
-  const isCovered = ({ among }) => loansAmong(view, among).some(({ id }) => unlisted.some((loan) => loan.id === id));
-  const kept = list.lines.filter((line) => !isQuestion(line) || !isCovered(line));
-  return { ...list, holderId, lines: [...unlisted.map((loan) => lineOf(loan, newId(), loan.quantity)), ...kept] };
+  const added = unlisted.map((loan) => ({ ...lineOf(loan, newId(), loan.quantity), seen: 0 }));
+  let listed = { ...list, holderId, lines: [...added, ...list.lines] };
+  // A scan that was waiting for its person is answered, for as many as they hold.
+  for (const { id, among } of list.lines.filter(isQuestion)) {
+    const awaited = lineAwaiting(view, listed, among);
+    if (awaited) listed = withOneSeen(withoutLine(listed, id), awaited);
+  }
+  return listed;
 }
 
 export const withoutHolder = (list, personId) => ({

@@ -6,7 +6,9 @@ import { change, issue } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
 import { createKeystrokeLog } from "../../utils/keystrokes.js";
+import { lastTimeOf, withLastTime } from "../counter/lastTime.js";
 import { emptyList, isQuestion, withLineChanged, withoutLine, withoutSaved } from "../counter/list.js";
+import { undoOf } from "../undo.js";
 import { returnableAmong, returnOn } from "../counter/returning.js";
 import { withScan } from "../counter/scans.js";
 
@@ -76,6 +78,55 @@ test("a return asks only about what several people hold, and never guesses anoth
   expect(all.lines.map(({ amount }) => amount)).toEqual(["1", "1", "2"]);
   const ticked = scan(withLineChanged(all, all.lines[2].id, { isKept: true }), singleCode);
   expect(ticked.lines[0]).toMatchObject({ itemId: single.id, amount: "1", isKept: false });
+});
+
+test("a scan confirms the line of the person who was chosen, and closes nobody else's loan", async () => {
+  const drill = await addTool();
+  for (const name of ["Test A", "Test B"]) await lend(drill, 1, name);
+  const { scan } = await openCounter();
+  const [code, ofA] = [label("item", drill), { personId: idOfName("Test A"), amount: "1", seen: 1 }];
+
+  const confirmed = scan(emptyList("return"), badge("Test A"), code);
+  expect(confirmed).toMatchObject({ lines: [ofA], misses: [] });
+  expect(scan(emptyList("return"), code, badge("Test A")).lines).toMatchObject([ofA]);
+  // Only a second drill can be the other's.
+  expect(scan(confirmed, code).lines).toMatchObject([{ among: [{ itemId: drill.id }] }, ofA]);
+  expect(scan(emptyList("return"), code, code, badge("Test A")).lines).toMatchObject([ofA, { among: [{}] }]);
+});
+
+test("last time is a person's last tools, without what was undone or is still held, and with a serial that is there", async () => {
+  const [wrench, jack, mistake] = [await addTool(), await addTool(), await addTool()];
+  const meter = await unit.addSerialized(["S100", "S200"]);
+  const nuts = await unit.addItem({ quantity: 9, unitOfIssue: "HD" });
+  const { phone, context } = await openCounter();
+  const toA = { toFrom: "Test A", jobRef: "WO-1", handoverId: uuid() };
+  const drawn = [
+    issue(wrench, 2, toA),
+    issue(jack, 1, toA),
+    issue(meter, meter.serials[0], toA),
+    issue(nuts, 0.04, toA),
+  ];
+  await phone.submit(...drawn);
+  await phone.submit(
+    ...[drawn[0], drawn[2]].map((line) => ({ ...line, type: "turn_in", clientId: uuid(), handoverId: undefined })),
+  );
+  await phone.submit(issue(meter, meter.serials[0], { toFrom: "Test B" }));
+  await phone.submit(issue(nuts, 1, { toFrom: "Test A", jobRef: "WO-2", handoverId: uuid() }));
+  const wrong = issue(mistake, 1, { toFrom: "Test A", jobRef: "WO-3", handoverId: uuid() });
+  await phone.submit(wrong);
+  await phone.submit({ ...undoOf(phone.view(), phone.view().state.transaction(wrong.clientId)), clientId: uuid() });
+
+  const list = withLastTime(context(), { ...emptyList("issue"), name: "test a" });
+  expect(list.jobRef).toBe("WO-2");
+  expect(list.lines).toHaveLength(3);
+  for (const line of [
+    { itemId: wrench.id, amount: "2" },
+    { serialId: meter.serials[1].id },
+    { itemId: nuts.id, amount: "4", inPieces: true },
+  ])
+    expect(list.lines).toContainEqual(expect.objectContaining(line));
+  expect(withLastTime(context(), list)).toBe(list);
+  expect(lastTimeOf(phone.view(), "Test C")).toEqual({ issues: [] });
 });
 
 test("a crash at any write leaves all of a handover or none, and a list that was stored does not come back", async () => {

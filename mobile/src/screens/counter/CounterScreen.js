@@ -35,8 +35,6 @@ function Counter({ mode, onMode }) {
   const parts = { counter, view, failed };
   const modes = <ModeSwitch counter={counter} onChange={onMode} />;
   const finder = <Finder {...parts} />;
-  // The likely names are read anew for each handover.
-  const who = mode === "issue" ? <Recipient key={last} {...parts} /> : <Holders {...parts} />;
   const due = mode === "issue" && <DueBack {...parts} />;
   const lines = (
     <>
@@ -44,6 +42,8 @@ function Counter({ mode, onMode }) {
       <Lines {...parts} lastHandoverId={last} />
     </>
   );
+  // The likely names are read anew for each handover.
+  const Who = mode === "issue" ? Recipient : Holders;
 
   function onSaved(handoverId) {
     setFailure(null);
@@ -61,7 +61,7 @@ function Counter({ mode, onMode }) {
         <Row gap="gutter" style={styles.columns}>
           <Stack style={styles.side}>
             {modes}
-            {who}
+            <Who key={last} {...parts} />
             {due}
           </Stack>
           <Stack style={styles.main}>
@@ -73,8 +73,9 @@ function Counter({ mode, onMode }) {
         <>
           {modes}
           {finder}
-          {who}
-          {lines}
+          <Who key={last} {...parts}>
+            {lines}
+          </Who>
           {due}
         </>
       )}

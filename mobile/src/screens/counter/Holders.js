@@ -14,8 +14,8 @@ function holdersOf(view) {
   return sortedBy(groupByHolder(loans), "holder");
 }
 
-/** Everyone who holds something, each one tap. On a phone the others step aside once the list has lines. */
-export function Holders({ counter, view }) {
+/** Everyone who holds something, each one tap. On a phone the others step aside once the list, its children, has lines. */
+export function Holders({ counter, view, children }) {
   const { t } = useTranslation();
   const holders = useMemo(() => holdersOf(view), [view]);
   const lines = useList(counter, (list) => list.lines);
@@ -25,7 +25,6 @@ export function Holders({ counter, view }) {
   const isListed = ({ id }) => listedIds.has(id);
   const hasLines = ({ loans }) => loans.some(isListed);
   const shown = isFolded ? holders.filter(hasLines) : holders;
-  if (!holders.length) return null;
 
   function chipOf({ personId: id, holder: name, loans }) {
     const selected = loans.every(isListed);
@@ -36,25 +35,30 @@ export function Holders({ counter, view }) {
   }
 
   return (
-    <Field label={t("counter.holders.label")}>
-      <Row wrap gap="sm">
-        <ShortList
-          rows={shown}
-          searchLabel={t("loans.people.search")}
-          textOf={({ holder }) => holder}
-          isPinned={hasLines}
-          searchProps={(field) => ({ ...counter.watch(field), style: { width: "100%" } })}
-        >
-          {chipOf}
-        </ShortList>
-        {shown.length < holders.length && (
-          <Chip
-            icon="users"
-            label={t(`counter.holders.${shown.length ? "others" : "choose"}`)}
-            onPress={() => unfold(lines)}
-          />
-        )}
-      </Row>
-    </Field>
+    <>
+      {holders.length > 0 && (
+        <Field label={t("counter.holders.label")}>
+          <Row wrap gap="sm">
+            <ShortList
+              rows={shown}
+              searchLabel={t("loans.people.search")}
+              textOf={({ holder }) => holder}
+              isPinned={hasLines}
+              searchProps={(field) => ({ ...counter.watch(field), style: { width: "100%" } })}
+            >
+              {chipOf}
+            </ShortList>
+            {shown.length < holders.length && (
+              <Chip
+                icon="users"
+                label={t(`counter.holders.${shown.length ? "others" : "choose"}`)}
+                onPress={() => unfold(lines)}
+              />
+            )}
+          </Row>
+        </Field>
+      )}
+      {children}
+    </>
   );
 }

@@ -5,10 +5,11 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
-import { PastDueCheck } from "../../components/Due/PastDueField";
+import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
 import { CountIn } from "../../components/Movement/CountIn";
 import { Stepper } from "../../components/Movement/QuantityField";
 import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
+import { space } from "../../styles/tokens";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces, spellOutUnit } from "../../utils/units";
 import { LineCard } from "./LineCard";
@@ -39,28 +40,46 @@ function IssueLine({ serial, remaining, card, ...parts }) {
       {t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) })}
     </Text>
   );
+  const unit = line.inPieces ? t("units.inPieces") : item.unitOfIssue;
+  const pastDue = pastDueOn(item, serial);
   return (
-    <LineCard {...card} facts={factsOf(item, serial)} status={status}>
+    <LineCard
+      {...card}
+      status={status}
+      amount={serial ? t("inventory.serialNumbered", serial) : `${line.amount} ${unit}`}
+      facts={factsOf(item)}
+      needsAnswer={!!pastDue && pastDue !== line.pastDueOn}
+    >
       {!serial && (
         <Amount {...parts}>
           {!piecesPerUnit(item) && <Text variant="small">{spellOutUnit(item.unitOfIssue)}</Text>}
         </Amount>
       )}
       <CountIn item={item} value={!!line.inPieces} onChange={(inPieces) => set({ inPieces })} />
-      <PastDueCheck {...{ item, serial }} value={line.pastDueOn} onChange={(pastDueOn) => set({ pastDueOn })} />
+      <PastDueCheck {...{ item, serial }} value={line.pastDueOn} onChange={(day) => set({ pastDueOn: day })} />
     </LineCard>
   );
 }
 
 function ReturnLine({ serial, loan, wayId, wayWords, card, ...parts }) {
   const { t } = useTranslation();
-  const { counter, line, set } = parts;
+  const { counter, line, item, set } = parts;
   const hasSeveral = loan?.quantity > 1 || line.amount !== "1";
   const amount = serial
     ? t("inventory.serialNumbered", serial)
-    : loan?.quantity > 1 && t("counter.line.out", { count: loan.quantity });
+    : loan?.quantity > 1 && t("counter.line.ofOut", { amount: line.isKept ? 0 : line.amount, count: loan.quantity });
+  const mention = line.cause
+    ? t(`counter.causes.${line.cause}`)
+    : line.seen > 0 && t("counter.line.scanned", { count: line.seen });
+  const status = (
+    <Text variant="small" tone={line.cause ? "bad" : mention ? "good" : "quiet"}>
+      {joinFacts(mention, loan?.holder, loan?.jobRef)}
+    </Text>
+  );
   const tick = (
     <IconButton
+      plain
+      style={styles.tick}
       role="checkbox"
       aria-checked={!line.isKept}
       icon={line.isKept ? "square" : "check-square"}
@@ -73,7 +92,13 @@ function ReturnLine({ serial, loan, wayId, wayWords, card, ...parts }) {
     counter.update((list, { newId }) => withOneMarked(list, line.id, { cause, newId }));
   }
   return (
-    <LineCard {...card} leading={tick} facts={joinFacts(loan?.holder, amount, loan?.jobRef)}>
+    <LineCard
+      {...card}
+      {...{ status, amount }}
+      leading={tick}
+      facts={factsOf(item)}
+      needsAnswer={!line.isKept && (!!line.cause || !!wayId)}
+    >
       {!line.isKept && (
         <Row wrap gap="sm">
           {hasSeveral && <Amount {...parts} />}
@@ -124,4 +149,4 @@ export const Line = memo(function Line({ error, ...parts }) {
   return item ? <Kind {...parts} set={set} card={card} /> : <LineCard {...card} />;
 });
 
-const styles = StyleSheet.create({ stepper: { width: 224 } });
+const styles = StyleSheet.create({ stepper: { width: 224 }, tick: { marginLeft: -space.md } });

@@ -1,41 +1,106 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Field, Fill, IconButton, Row, Stack, Text } from "../../components/Common";
+import { Button, Field, Fill, Icon, IconButton, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
-import { radius, space } from "../../styles/tokens";
+import { radius, size, space } from "../../styles/tokens";
 
-/** The frame of a line, or of a question: its name, a way to take it off the list, and what is wrong with it. */
-export function LineCard({ title, facts, status, leading, error, isAsking, onRemove, children }) {
-  const { t } = useTranslation();
+function Frame({ title, error, isAsking, children }) {
   const styles = useStyles();
   return (
     <View role="listitem" aria-label={title} style={[styles.card, isAsking && styles.asking, !!error && styles.wrong]}>
-      <Field error={error}>
-        <Stack gap="sm">
-          <Row gap="sm">
-            {leading}
-            <Fill>
-              <Text variant="label">{title}</Text>
-              {!!facts && (
-                <Text variant="small" tone="quiet">
-                  {facts}
-                </Text>
-              )}
-              {status}
-            </Fill>
-            <IconButton plain icon="x" label={t("counter.line.remove", { name: title })} onPress={onRemove} />
-          </Row>
-          {children}
-        </Stack>
+      <Field error={error} style={!!error && styles.overError}>
+        {children}
       </Field>
     </View>
+  );
+}
+
+const Quiet = ({ children }) =>
+  !!children && (
+    <Text variant="small" tone="quiet">
+      {children}
+    </Text>
+  );
+
+/** Opens whenever `need` is a new one, and stays open once that is met, so that a field is not lost while it is typed in. */
+function useOpenFor(need) {
+  const [isOpen, setOpen] = useState(!!need);
+  const [known, setKnown] = useState(need);
+  if (need !== known) {
+    setKnown(need);
+    if (need) setOpen(true);
+  }
+  return [isOpen, setOpen];
+}
+
+/**
+ * A line as one row: its name, a `status` and the `amount`. A press opens its `facts` and its children.
+ * An `error` opens it too, and so does `needsAnswer`.
+ */
+export function LineCard({ title, status, amount, facts, leading, error, needsAnswer, onRemove, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setOpen] = useOpenFor(error || needsAnswer);
+  return (
+    <Frame {...{ title, error }}>
+      <Row gap="xs">
+        {leading}
+        <Touchable aria-expanded={isOpen} style={styles.summary} onPress={() => setOpen(!isOpen)}>
+          <Fill>
+            <Text variant="label">{title}</Text>
+            {status}
+          </Fill>
+          {!!amount && (
+            <Text variant="label" tone="accent" style={styles.amount}>
+              {amount}
+            </Text>
+          )}
+          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={20} />
+        </Touchable>
+      </Row>
+      {isOpen && (
+        <Stack gap="sm">
+          <Quiet>{facts}</Quiet>
+          {children}
+          <Button
+            compact
+            variant="dangerPlain"
+            icon="x"
+            label={t("counter.line.takeOff")}
+            fullLabel={t("counter.line.remove", { name: title })}
+            style={styles.remove}
+            onPress={onRemove}
+          />
+        </Stack>
+      )}
+    </Frame>
+  );
+}
+
+/** A question in the list, which is always open. */
+export function QuestionCard({ title, facts, error, onRemove, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Frame isAsking {...{ title, error }}>
+      <Stack gap="sm" style={styles.question}>
+        <Row gap="sm">
+          <Fill>
+            <Text variant="label">{title}</Text>
+            <Quiet>{facts}</Quiet>
+          </Fill>
+          <IconButton plain icon="x" label={t("counter.line.remove", { name: title })} onPress={onRemove} />
+        </Row>
+        {children}
+      </Stack>
+    </Frame>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: {
     paddingHorizontal: space.md,
-    paddingVertical: 10,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.hairline,
@@ -43,4 +108,16 @@ const useStyles = themedStyles((colors) => ({
   },
   asking: { borderColor: colors.caution },
   wrong: { borderColor: colors.bad },
+  overError: { paddingBottom: space.sm },
+  summary: {
+    flex: 1,
+    minHeight: size.square + space.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  amount: { maxWidth: "40%", textAlign: "right" },
+  remove: { alignSelf: "flex-start", paddingHorizontal: 0 },
+  question: { paddingTop: space.xs, paddingBottom: space.md },
 }));

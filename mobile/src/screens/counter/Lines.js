@@ -55,7 +55,7 @@ export function Lines({ counter, view, failed, lastHandoverId }) {
   }
 
   return (
-    <Stack gap="sm" role="list" aria-label={t("counter.lines")}>
+    <Stack gap="xs" role="list" aria-label={t("counter.lines")}>
       {lines.map(rowOf)}
     </Stack>
   );

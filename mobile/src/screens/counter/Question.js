@@ -8,7 +8,7 @@ import { withoutLine } from "../../queries/counter/list";
 import { lostAmong, returnableAmong, returnOn } from "../../queries/counter/returning";
 import { textOfLoan } from "../../queries/loans";
 import { findOf } from "../../queries/toExplain";
-import { LineCard } from "./LineCard";
+import { QuestionCard } from "./LineCard";
 import { factsOf, TargetRow } from "./TargetRow";
 
 const CHOICE = { variant: "tinted", chevron: false };
@@ -26,8 +26,7 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
   const textOfTarget = ({ itemId, serialId }) =>
     `${view.item(itemId).nomenclature} ${factsOf(view.item(itemId), view.serial(serialId))}`;
   return (
-    <LineCard
-      isAsking
+    <QuestionCard
       title={t(`counter.question.${counter.mode}`)}
       facts={isOneItem && view.item(among[0].itemId)?.nomenclature}
       error={isLate && t("counter.question.unanswered")}
@@ -64,6 +63,6 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
         />
       )}
       <ErrorNotice error={save.error} />
-    </LineCard>
+    </QuestionCard>
   );
 }
