@@ -28,6 +28,16 @@ const writeOff = async (item) =>
     }),
   );
 
+test("the Undo of a receipt finds the lost tool that a count saw in its place, though none is left", async () => {
+  const socket = await shelf.tools(1);
+  await send(change("incident.report", { itemId: socket.id, cause: "lost", note: "Mislaid", ...at(50) }));
+  const id = await send(receive(socket, 1, at(40)));
+  await shelf.check(socket, 1, 30);
+  await send(issue(socket, 1, at(20)));
+  await undo(socket, id);
+  expect([await standing(socket), await shelf.reportsOf(socket)]).toEqual(["0 in, 1 out", []]);
+});
+
 describe("a tool that a check missed, whose entry was on an offline phone", () => {
   test("is out, nothing is asked, and the log shows both lines", async () => {
     const socket = await shelf.tools(3);

@@ -13,6 +13,7 @@ import { aside, ledgerLine } from "./ledgerLine.js";
 import { reduced, reopened } from "./loans.js";
 import { isBeforeCount, unexplainedOf, withCountState } from "./recount.js";
 import { timeOf } from "./shared.js";
+import { lostAmong } from "./turnedUp.js";
 
 /** A line that is older than all of these is applied whole, and asks for a count. */
 const POSTINGS_KEPT = 12;
@@ -71,13 +72,20 @@ function shift(draft, item, posting, wanted) {
 }
 
 /**
- * A change that was refused for want of parts shows that the record was too low. A count made after that refusal has
- * seen the shelf without what was taken, so it found that much more than it posted. A tool is added only by a lead's word.
+ * What the last count turns out to have found besides what it posted, as `{quantity, incidentId?}`, now that a late line
+ * has `taken` more than it explains. That shows when the record was too low for the line.
  */
 function foundMore({ state, change }, item, taken) {
+  if (isLent(item)) {
+    // More tools went out than an Undo leaves on the shelf. Only a lead's word adds one, so these had been lost.
+    const quantity = change.undoes ? taken - item.quantity : 0;
+    const finds = quantity > 0 ? lostAmong(state, item.id, { quantity, time: item.countedAt }) : [];
+    return finds.map(({ incident, quantity }) => ({ quantity, incidentId: incident.id }));
+  }
   const review = state.review(change.replaces);
-  if (isLent(item) || review?.code !== "insufficient_stock" || review.createdAt > item.countedAt) return 0;
-  return between(addQuantities(unexplainedOf(item), taken), 0, Math.max(0, taken));
+  if (review?.code !== "insufficient_stock" || review.createdAt > item.countedAt) return [];
+  const quantity = between(addQuantities(unexplainedOf(item), taken), 0, Math.max(0, taken));
+  return quantity ? [{ quantity }] : [];
 }
 
 /** The line, and beside it the lines that take back what each later count posted for it. */
@@ -101,11 +109,11 @@ function post(context, before, line) {
   });
 
   let item = withCountState(before, { posted: posted.length > 0 && posted });
-  const more = foundMore(context, before, -rest);
-  if (more) {
-    const count = { at: item.countedAt, name: "the last count" };
-    corrections.push([count, { type: "adjust", quantity: more, delta: more }]);
-    item = withPosting(item, count, more);
+  for (const { quantity, incidentId } of foundMore(draft, before, -rest)) {
+    const count = { at: item.countedAt, name: "the last count", incidentId };
+    const [, lines] = shift(draft, before, { ...count, now: 0 }, quantity);
+    corrections.push([count, lines[0]]);
+    item = withPosting(item, count, quantity);
   }
 
   const explainedBy = context.change.clientId;

@@ -21,7 +21,7 @@ function dated(state, change, kind) {
 /** Asks the state for what a kind and the two rules will read. */
 export function readOnShelf(state, given, kind) {
   const change = dated(state, given, kind);
-  const { occurredAt, unrecorded, serialId } = change;
+  const { occurredAt, unrecorded, serialId, undoes } = change;
   kind.reads(state, change);
   for (const { itemId } of kind.subjects(state, change)) {
     const item = state.item(itemId);
@@ -31,6 +31,7 @@ export function readOnShelf(state, given, kind) {
     if (!isLate) continue;
     readItem(state, itemId);
     readSerial(state, serialId);
+    if (undoes && item.quantityMissing > 0) readExplanations(state, itemId);
     for (const { incidentId } of postingsOf(item)) state.incident(incidentId);
   }
 }

@@ -21,7 +21,7 @@ export function readExplanations(state, itemId) {
 }
 
 /** Which reports some tools close by turning up at a time, as `{incident, quantity}`. The same holder's come first. */
-function lostAmong(state, itemId, { quantity, time, personId, serialId = null }) {
+export function lostAmong(state, itemId, { quantity, time, personId, serialId = null }) {
   const isTheirs = (row) => !!personId && personWithId(state, row.personId)?.id === personWithId(state, personId)?.id;
   const lost = state
     .incidentsOf(itemId)
