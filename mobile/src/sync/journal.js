@@ -1,4 +1,5 @@
-const KEEP_MS = 30 * 24 * 3600 * 1000;
+/** For how long a device is the second copy of what the server has. */
+export const KEEP_MS = 30 * 24 * 3600 * 1000;
 const CHARACTERS_PER_KEY = 32_000;
 const MOST_KEYS_OF_OTHERS = 100;
 

@@ -1,11 +1,9 @@
+import { KEEP_MS } from "../journal.js";
 import { asAttachedTo, asUnsentAgain, isLastResort, isUnsent } from "./records.js";
 import { isLostByServer, uploadedRow, withStatus } from "./status.js";
 
 const HOUR_MS = 3600 * 1000;
 const DAY_MS = 24 * HOUR_MS;
-const KEEP_SETTLED_MS = 30 * DAY_MS;
-// The server backs a photo up within seconds, and an admin is told when that fails.
-const BACKED_UP_AFTER_MS = DAY_MS;
 // A device's clock may be wrong by years, so its latest records stay whatever their age. The cache holds about as many.
 const ALWAYS_KEPT = 300;
 // A file with no record is a draft, whose form may still be open in another tab.
@@ -47,14 +45,14 @@ export function createUpkeep({ engine, records, folder, library, clock, isOpenDr
     else if (row?.deletedAt && !row.pending) await records.remove([record.id]);
     // The key lasts just long enough for a "Remove this photo?" that was open when the upload ended.
     else if (withdrawalKey && ageOf(record.sent) > HOUR_MS) await records.save([keyless]);
-    else if (isLastResort(record) && view().lastSync?.at - Date.parse(row?.createdAt) > BACKED_UP_AFTER_MS) {
+    else if (isLastResort(record) && view().lastSync?.at - Date.parse(row?.createdAt) > KEEP_MS) {
       await records.save([{ ...record, sent: { ...record.sent, isBackedUp: true } }]);
     }
   }
 
   async function forgetOld() {
     const settled = records.all().filter(({ sent, removed }) => sent || removed?.toldIn);
-    const old = settled.slice(0, -ALWAYS_KEPT).filter(({ sent, removed }) => ageOf(sent ?? removed) > KEEP_SETTLED_MS);
+    const old = settled.slice(0, -ALWAYS_KEPT).filter(({ sent, removed }) => ageOf(sent ?? removed) > KEEP_MS);
     if (old.length) await records.remove(old.map(({ id }) => id));
   }
 

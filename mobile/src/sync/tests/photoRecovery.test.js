@@ -130,13 +130,18 @@ describe("a photo and an issue that the backup lacks", () => {
   });
 });
 
-test("a sign-out removes the user's own photo once the server has had it for a day", async () => {
+test.each([
+  [29, 1],
+  [31, 0],
+])("a sign-out %i days after an upload leaves %i of the user's own photos", async (days, kept) => {
   const device = await openDevice(3);
   await device.take();
   await device.round();
-  passTime(DAY + 60_000);
-  await addItem({ nomenclature: "BOLT" });
-  await rounds(device, device);
+  for (let day = 0; day < days; day++) {
+    passTime(DAY);
+    await addItem({ nomenclature: "BOLT" });
+    await rounds(device, device);
+  }
   await signOut(device);
-  expect(device.files.size).toBe(0);
+  expect(device.files.size).toBe(kept);
 });
