@@ -76,7 +76,12 @@ async function expectLostDiskRestored() {
 }
 
 test("an import and a backup use no pipe but the standard ones and Node's own, since another blocks on Windows", async () => {
-  const spawn = jest.spyOn(ChildProcess.prototype, "spawn");
+  const furtherPipes = [];
+  const { spawn } = ChildProcess.prototype;
+  jest.spyOn(ChildProcess.prototype, "spawn").mockImplementation(function (options) {
+    furtherPipes.push(options.stdio.slice(3));
+    return spawn.call(this, options);
+  });
   const backend = await place.open();
   const { admin, sections } = await newUnit(backend);
   const fields = { sectionId: sections.a.id, category: "bench_stock" };
@@ -85,7 +90,7 @@ test("an import and a backup use no pipe but the standard ones and Node's own, s
   expect(text).toContain("Test bolt");
   await backend.services.backups.check();
   expect(backupsIn(place.backupDir)).toHaveLength(1);
-  expect(spawn.mock.calls.map(([{ stdio }]) => stdio.slice(3))).toEqual([["ipc"], ["ipc"]]);
+  expect(furtherPipes).toEqual([["ipc"], ["ipc"]]);
 });
 
 test("the data and the backups may each be at a drive's root, which Windows refuses to make", async () => {
