@@ -9,11 +9,14 @@ export const stillDue = ({ quantity, received }) => Math.max(0, addQuantities(qu
 
 export const dueInOf = (openOrders) => openOrders.reduce((sum, order) => addQuantities(sum, stillDue(order)), 0);
 
-/** The level to stock up to, or else twice the minimum, less what is on hand, out on loan and due in, in whole units. */
-export function suggestedOrder({ stockTo, minLevel, quantity, quantityOut }, dueIn) {
-  const short = [quantity, quantityOut, dueIn].reduce(
+/** The level to stock up to, or else twice the minimum. It is zero for an item that has neither. */
+export const fullLevelOf = ({ stockTo, minLevel }) => stockTo || 2 * minLevel;
+
+/** The full level, less what is on hand, out on loan and due in, in whole units. */
+export function suggestedOrder(item, dueIn) {
+  const short = [item.quantity, item.quantityOut, dueIn].reduce(
     (left, had) => addQuantities(left, -had),
-    stockTo || 2 * minLevel,
+    fullLevelOf(item),
   );
   return Math.max(0, Math.ceil(short));
 }

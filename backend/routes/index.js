@@ -15,6 +15,7 @@ import photos from "./photos.js";
 import sections from "./sections.js";
 import setup from "./setup.js";
 import sharedDevices from "./sharedDevices.js";
+import stock from "./stock.js";
 
 const health = Router().get("/health", (_req, res) => res.status(204).end());
 
@@ -24,6 +25,7 @@ export const routers = [
   inventory,
   photos,
   counts,
+  stock,
   handovers,
   health,
   auth,

@@ -1,8 +1,7 @@
 import { dueInOf, startOfUse, suggestedOrder } from "#domain/orders.js";
 import { formatStockNumber } from "#domain/stockNumber.js";
 import { inSnapshot } from "../database/connection.js";
-import { findLowItems, usedSince } from "../database/queries/reorder.js";
-import { orders } from "../database/tables.js";
+import { findLowItems, openOrdersOf, usedSince } from "../database/queries/reorder.js";
 import { toPage } from "./paging.js";
 
 export const listReorder = ({ db }, { orgId }, { limit, ...filter }) =>
@@ -10,15 +9,10 @@ export const listReorder = ({ db }, { orgId }, { limit, ...filter }) =>
     const low = await findLowItems(snapshot, orgId, { ...filter, limit: limit + 1 });
     const ids = low.map(({ id }) => id);
     const used = await usedSince(snapshot, orgId, ids, startOfUse(Date.now()));
-    const open = await orders.whereAny(
-      snapshot,
-      orgId,
-      ["itemId", "isOpen"],
-      ids.map((id) => [id, 1]),
-    );
+    const open = await openOrdersOf(snapshot, orgId, ids);
     const rows = low.map((item) => {
       const { id, sectionId, nomenclature, partNumber, unitOfIssue, quantity, quantityOut, minLevel, stockTo } = item;
-      const own = open.filter(({ itemId }) => itemId === id);
+      const own = open.get(id);
       const dueIn = dueInOf(own);
       return {
         ...{ itemId: id, sectionId, nomenclature, nsn: formatStockNumber(item), partNumber, unitOfIssue },

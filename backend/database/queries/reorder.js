@@ -1,12 +1,21 @@
 import { USING_TYPES } from "#domain/orders.js";
 import { quantity, time, whereEqual } from "../table.js";
-import { items } from "../tables.js";
+import { items, orders } from "../tables.js";
 
 /** In order of id. */
 export function findLowItems(db, orgId, { section, after, limit }) {
   const live = items.select(db, orgId).where("deletedAt", "is", null);
   const found = whereEqual(after ? live.where("id", ">", after) : live, { isLow: 1, sectionId: section });
   return items.all(found.orderBy("id").limit(limit));
+}
+
+/** The open orders of each of some items, as a Map. */
+export async function openOrdersOf(db, orgId, itemIds) {
+  const byItem = new Map(itemIds.map((id) => [id, []]));
+  if (!itemIds.length) return byItem;
+  const open = orders.select(db, orgId).where("itemId", "in", itemIds).where("isOpen", "=", 1);
+  for (const order of await orders.all(open)) byItem.get(order.itemId).push(order);
+  return byItem;
 }
 
 /** For each of some items, what was issued since a time less what came back, as a Map. */

@@ -1,11 +1,26 @@
 import { inventoryCsv, inventoryRows } from "@benchstock/domain/inventoryCsv.js";
 import { saveCsv, saveXlsx } from "../platform/files";
+import { fetchStockPage } from "../services/stock";
 import { currentEngine } from "../stores/engines";
-import { dayOf } from "../utils/days";
+import { currentClient } from "../stores/session";
+import { dayOf, startOfDay } from "../utils/days";
 
 export { canSharePdf, printHtml, sharePdf } from "../platform/printing";
 
 export const lastSyncedAt = () => currentEngine().syncedAt();
+
+/** A section's items as they were at the end of a day here. Only the server has the whole ledger. */
+export async function loadPastStock(section, day) {
+  const at = new Date(startOfDay(day, 1) - 1).toISOString();
+  const items = [];
+  let after;
+  do {
+    const { rows, next } = await fetchStockPage(currentClient(), { at, section: section.id, after, limit: 1000 });
+    items.push(...rows);
+    after = next;
+  } while (after);
+  return items;
+}
 
 /** Saves a section's items as this device shows them. `format` is "csv" or "xlsx". */
 export function exportSection(view, { id, name }, format) {

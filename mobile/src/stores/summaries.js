@@ -1,6 +1,6 @@
 import { Semaphore } from "async-mutex";
 import { ignoreFailure } from "../platform/ignoreFailure";
-import { fetchMatches, fetchSummary } from "../services/summaries";
+import { fetchLevels, fetchMatches, fetchSummary } from "../services/summaries";
 import { dayOf } from "../utils/days";
 import { prefixOf } from "../sync/keys";
 import { ownScopeOf } from "./engines";
@@ -84,3 +84,6 @@ export async function summarizeEach(orgIds, options) {
 /** Each answer's data is that of `groupBySection`, with at most `limit` items. */
 export const searchEach = (orgIds, query, limit, options) =>
   askEach(orgIds, (client, orgId) => fetchMatches(client, orgId, query, limit), { ...options, priority: 1 });
+
+/** Each answer's data is that of `levelsOf`. */
+export const askLevelsOfEach = (orgIds, options) => askEach(orgIds, fetchLevels, { ...options, priority: 1 });

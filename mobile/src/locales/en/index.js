@@ -8,6 +8,7 @@ import counts from "./counts.json";
 import dashboard from "./dashboard.json";
 import device from "./device.json";
 import due from "./due.json";
+import excess from "./excess.json";
 import importing from "./import.json";
 import inspection from "./inspection.json";
 import inventory from "./inventory.json";
@@ -36,6 +37,7 @@ export default {
   dashboard,
   device,
   due,
+  excess,
   import: importing,
   inspection,
   inventory,

@@ -64,7 +64,7 @@ function TransferForm({ view, item, review, params, title }) {
   const form = useChangeForm({
     schema: schemaFor(item),
     initialValues: () => ({
-      quantity: String(attempt?.quantity ?? 1),
+      quantity: String(attempt?.quantity ?? params.quantity ?? 1),
       serialId: attempt?.serialId ?? params.serialId ?? onlyOne(serials),
       toSectionId: attempt?.toSectionId ?? params.toSectionId ?? onlyOne(sections),
       joins: attempt ? joinsOfAttempt(view, attempt) : (params.toItemId ?? ""),

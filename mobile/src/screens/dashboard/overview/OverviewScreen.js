@@ -1,10 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, ErrorNotice, Notice, SearchField, TablePage, Text, Toolbar } from "../../../components/Common";
+import {
+  Banner,
+  Button,
+  Chips,
+  ErrorNotice,
+  Notice,
+  SearchField,
+  TablePage,
+  Toolbar,
+} from "../../../components/Common";
 import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
 import { saveCsv } from "../../../platform/files";
 import { dayOf } from "../../../utils/days";
+import { Coverage } from "./Coverage";
+import { ExcessPage } from "./ExcessPage";
 import { Matches } from "./Matches";
 import { tableRows, toCsv } from "./tableRows";
 import { useFigureColumns } from "./useFigureColumns";
@@ -13,33 +24,7 @@ import { useOverview } from "./useOverview";
 import { useTableChoices } from "./useTableChoices";
 
 const LONGEST_QUERY = 200;
-
-/** Says which organizations the matches do not cover yet, so that silence is never taken for "none in stock". */
-function SearchStatus({ organizations, onRetry }) {
-  const { t } = useTranslation();
-  const missing = organizations.filter(({ data }) => !data);
-  const names = missing.filter(({ error }) => error).map(({ membership }) => membership.orgName);
-  const waiting = missing.length - names.length;
-  const searched = organizations.length - missing.length;
-  return (
-    <>
-      <Text variant="small" tone="quiet" role="status">
-        {t(waiting ? "dashboard.overview.searching" : "dashboard.overview.searched", {
-          searched,
-          count: organizations.length,
-        })}
-      </Text>
-      {names.length > 0 && (
-        <Notice
-          tone="caution"
-          title={t("dashboard.overview.notSearched")}
-          message={names.join(", ")}
-          action={{ label: t("common.retry"), onPress: onRetry }}
-        />
-      )}
-    </>
-  );
-}
+const TABLES = ["figures", "excess"];
 
 function NoAnswer({ organizations, onRetry }) {
   const { t } = useTranslation();
@@ -49,13 +34,12 @@ function NoAnswer({ organizations, onRetry }) {
   return <Notice tone="bad" title={t("dashboard.overview.noAnswer")} message={names.join(", ")} action={retry} />;
 }
 
-export function OverviewScreen() {
+function FiguresPage({ tabs, opening }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const isOffline = useIsOffline();
   const { query, organizations, retry } = useOverview(typed);
   const { sort, onSort, isOpen, onToggle } = useTableChoices();
-  const opening = useOpenInUnit();
   const columns = useFigureColumns(onToggle, opening.open);
   const exporting = useAction(() =>
     saveCsv(`organizations-${dayOf(new Date())}.csv`, toCsv(tableRows(organizations, columns, sort, () => true))),
@@ -82,11 +66,29 @@ export function OverviewScreen() {
           onChange={setTyped}
           maxLength={LONGEST_QUERY}
         />
+        {tabs}
       </Toolbar>
-      {!!query && <SearchStatus organizations={organizations} onRetry={retry} />}
+      {!!query && <Coverage organizations={organizations} onRetry={retry} />}
       {!query && !isOffline && <NoAnswer organizations={organizations} onRetry={retry} />}
       <ErrorNotice error={opening.error} />
       <ErrorNotice error={exporting.error} onRetry={exporting.run} />
     </TablePage>
   );
+}
+
+export function OverviewScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const opening = useOpenInUnit();
+  const table = TABLES.includes(params?.table) ? params.table : "figures";
+  const tabs = (
+    <Chips
+      hideLabel
+      label={t("excess.tabs.label")}
+      options={TABLES.map((value) => ({ value, label: t(`excess.tabs.${value}`) }))}
+      value={table}
+      onChange={(value) => navigation.setParams({ table: value, by: undefined, falling: undefined })}
+    />
+  );
+  const TableShown = table === "excess" ? ExcessPage : FiguresPage;
+  return <TableShown {...{ tabs, opening }} />;
 }

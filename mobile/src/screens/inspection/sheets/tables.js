@@ -31,19 +31,29 @@ const itemsByBin = (view, { id }, filter) => view.findItems({ sectionIds: [id], 
 const stockCells = (item, marked) => [item.location, marked(item), numberOf(item), item.unitOfIssue, item.quantity];
 const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 9 };
 
+/** Items with what is on hand and what is away. `hasBlank` adds a column to write a count in. */
+export function stockTable(items, marked, { hasBlank }) {
+  // The page is narrow, so a column that would be empty leaves its room to the names.
+  const hasMissing = items.some(({ quantityMissing }) => quantityMissing > 0);
+  const awayCells = ({ quantityOut, quantityMissing }) => (hasMissing ? [quantityOut, quantityMissing] : [quantityOut]);
+  return {
+    columns: columnsOf({
+      ...STOCK_COLUMNS,
+      out: 4,
+      ...(hasMissing && { missing: 7 }),
+      ...(hasBlank && { count: hasMissing ? 6 : 9 }),
+    }),
+    rows: items.map((item) => [
+      ...stockCells(item, marked),
+      ...awayCells(item).map((count) => count || ""),
+      ...(hasBlank ? [""] : []),
+    ]),
+  };
+}
+
 /** Each sheet's `{columns, rows}`. `marked(item)` is an item's name, with a mark if a change to it is open. */
 export const TABLES = {
-  inventory(view, section, marked) {
-    const items = itemsByBin(view, section);
-    // The page is narrow, so a column that would be empty leaves its room to the names.
-    const hasMissing = items.some(({ quantityMissing }) => quantityMissing > 0);
-    const awayCells = ({ quantityOut, quantityMissing }) =>
-      hasMissing ? [quantityOut, quantityMissing] : [quantityOut];
-    return {
-      columns: columnsOf({ ...STOCK_COLUMNS, out: 4, ...(hasMissing && { missing: 7 }), count: hasMissing ? 6 : 9 }),
-      rows: items.map((item) => [...stockCells(item, marked), ...awayCells(item).map((count) => count || ""), ""]),
-    };
-  },
+  inventory: (view, section, marked) => stockTable(itemsByBin(view, section), marked, { hasBlank: true }),
 
   signedOut: (view, section, marked) => ({
     columns: columnsOf({ holder: 16, item: null, serialOrQuantity: 13, job: 11, since: 13, due: 12 }),

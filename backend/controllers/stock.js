@@ -1,0 +1,18 @@
+import { parse } from "#domain/parse.js";
+import { idSchema, timeSchema } from "#domain/text.js";
+import { listExcess, readLevels } from "../services/excess.js";
+import { listStock } from "../services/pastStock.js";
+import { answering } from "./answering.js";
+import { querySchema } from "./querySchemas.js";
+
+const ofSection = { section: idSchema, after: idSchema };
+const listQuery = querySchema(ofSection);
+const stockQuery = querySchema({ ...ofSection, at: timeSchema });
+
+export const stock = answering(200, ({ services, member, query }) =>
+  listStock(services, member, parse(stockQuery, query)),
+);
+export const excess = answering(200, ({ services, member, query }) =>
+  listExcess(services, member, parse(listQuery, query)),
+);
+export const levels = answering(200, ({ services, member }) => readLevels(services, member));

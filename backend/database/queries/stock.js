@@ -1,0 +1,69 @@
+import { sql } from "kysely";
+import { defineTable, quantity, time } from "../table.js";
+import { edits, items, transactions } from "../tables.js";
+import { ledgerFilter } from "./ledgerFilter.js";
+
+/** Only the columns that excess needs, since most of an organization's items may be read. */
+const itemLevels = defineTable(items.name, {
+  plain: ["id", "sectionId", "niin", "fsc", "nomenclature", "category", "unitOfIssue"],
+  coded: { quantity, quantityOut: quantity, minLevel: quantity, stockTo: quantity },
+});
+
+const FULL_LEVEL = "coalesce(nullif(stockTo, 0), nullif(2 * minLevel, 0))";
+const IN_EXCESS = `quantity > ${FULL_LEVEL}`;
+
+const liveItems =
+  (condition) =>
+  (db, orgId, { section, after = "", limit }) =>
+    itemLevels.where(
+      db,
+      orgId,
+      `id > ? and deletedAt is null and ${condition} ${section ? "and +sectionId = ?" : ""} order by id limit ?`,
+      [after, ...(section ? [section] : []), limit],
+    );
+
+/** These two are in order of id. */
+export const findItemsInExcess = liveItems(IN_EXCESS);
+export const findItemsOffLevel = liveItems(`niin is not null and (${IN_EXCESS} or quantity <= nullif(minLevel, 0))`);
+
+/** With the deleted ones, in order of id. */
+export const everyItemAfter = (db, orgId, after, limit) =>
+  items.where(db, orgId, "id > ? order by id limit ?", [after, limit]);
+
+/** In the order in which the server took them. */
+export const editsOfItems = async (db, orgId, itemIds) =>
+  (await edits.whereIn(db, orgId, "itemId", itemIds)).sort((a, b) => a.version - b.version);
+
+const ON_HAND_SUMS = { delta: sql`sum(delta)` };
+const CUSTODY_SUMS = {
+  ...ON_HAND_SUMS,
+  outDelta: sql`sum(outDelta)`,
+  missingDelta: sql`sum(missingDelta)`,
+  unmarked: sql`sum(case when outDelta is null and type in ('issue', 'turn_in') then delta end)`,
+};
+
+const summing = (sums) => async (db, orgId, itemIds, at) => {
+  if (!itemIds.length) return [];
+  const matching = await ledgerFilter(db, orgId, { item: itemIds });
+  const rows = await matching()
+    .where("occurredAt", ">", time.encode(at))
+    .select(["itemId", ...Object.entries(sums).map(([name, sum]) => sum.as(name))])
+    .groupBy("itemId")
+    .execute();
+  const decoded = (row) => Object.keys(sums).map((name) => [name, quantity.decode(Number(row[name]))]);
+  return rows.map((row) => [row.itemId, Object.fromEntries(decoded(row))]);
+};
+
+/** These give `[itemId, sums]` for each item that has moved after a time. The first reads only an index. */
+export const onHandMovedAfter = summing(ON_HAND_SUMS);
+export const custodyMovedAfter = summing(CUSTODY_SUMS);
+
+/** The ids of those items that have a transaction up to a time, as a Set. */
+export async function itemsWithLinesBy(db, orgId, itemIds, at) {
+  const lists = itemIds.map((id) => [id, at]);
+  const lines = await transactions.whereAny(db, orgId, ["itemId"], lists, {
+    bounds: [["occurredAt", "<="]],
+    mostEach: 1,
+  });
+  return new Set(lines.map(({ itemId }) => itemId));
+}

@@ -1,0 +1,115 @@
+import { matchesOf, SOURCES_PER_SHORTAGE } from "#domain/excess.js";
+import { requestToJoin } from "../services/members.js";
+import { backendForFile } from "./support/backend.js";
+import { change, issue } from "./support/changes.js";
+import { shareDevice } from "./support/sharedDevice.js";
+import { apiAs, newUnit } from "./support/unit.js";
+
+const backend = backendForFile();
+const NIIN = "012340005";
+let unit, other;
+
+const addBelts = (to, fields) => to.addItem({ nomenclature: "BELT,V", niin: NIIN, minLevel: 3, ...fields });
+const order = (item, quantity) =>
+  unit.admin.post("/orders", change(undefined, { itemId: item.id, quantity })).expect(201);
+
+async function matches() {
+  const levelsOf = async ({ admin }) => ({
+    membership: admin.member,
+    levels: (await admin.get("/summary/levels").expect(200)).body,
+  });
+  const found = matchesOf([await levelsOf(unit), await levelsOf(other)]);
+  return found.map(({ need, source, covers }) => [need.itemId, need.short, source.itemId, source.excess, covers]);
+}
+
+beforeEach(async () => {
+  [unit, other] = await Promise.all([newUnit(backend), newUnit(backend, "Other unit", [])]);
+});
+
+test("excess is what is on hand above the stock-to level, or twice the minimum, a page at a time", async () => {
+  const above = [await addBelts(unit, { quantity: 30.5 }), await addBelts(unit, { quantity: 30, stockTo: 20 })];
+  await addBelts(unit, { quantity: 6 });
+  await addBelts(unit, { quantity: 30, minLevel: 0 });
+  await unit.admin.delete(`/items/${(await addBelts(unit, { quantity: 30 })).id}`).expect(204);
+  const tool = await addBelts(unit, { category: "tool", quantity: 8 });
+  await unit.admin.post("/transactions", issue(tool, 2)).expect(201);
+
+  const first = (await unit.viewer.get("/excess?limit=1").expect(200)).body;
+  const rest = (await unit.viewer.get(`/excess?after=${first.next}`).expect(200)).body;
+  expect([...first.rows, ...rest.rows]).toMatchObject([
+    { itemId: above[0].id, niin: NIIN, excess: 24.5 },
+    { itemId: above[1].id, niin: NIIN, excess: 10 },
+  ]);
+  expect(rest.next).toBeNull();
+  expect((await unit.viewer.get(`/excess?section=${unit.sections.b.id}`)).body.rows).toEqual([]);
+});
+
+test("a shortage is less what is on order, and its own organization's excess comes first", async () => {
+  const short = await addBelts(unit, { quantity: 1 });
+  const [near, far] = [
+    await addBelts(unit, { quantity: 8, sectionId: unit.sections.b.id }),
+    await addBelts(other, { quantity: 30 }),
+  ];
+  await addBelts(unit, { quantity: 30, location: "In the same section" });
+  await addBelts(other, { quantity: 30, niin: "012340006" });
+  expect(await matches()).toEqual([
+    [short.id, 5, near.id, 2, 2],
+    [short.id, 5, far.id, 24, 5],
+  ]);
+  await order(short, 4);
+  expect((await matches())[1]).toEqual([short.id, 1, far.id, 24, 1]);
+  await order(short, 1);
+  expect(await matches()).toEqual([]);
+});
+
+test("quantities in different units of issue are not compared, and items with no stock number never match", async () => {
+  const short = await addBelts(unit, { quantity: 0 });
+  const boxes = await addBelts(other, { quantity: 30, unitOfIssue: "BX" });
+  const each = await addBelts(other, { quantity: 8, unitOfIssue: "EACH" });
+  await addBelts(unit, { quantity: 0, niin: null });
+  await addBelts(other, { quantity: 30, niin: null });
+  expect(await matches()).toEqual([
+    [short.id, 6, each.id, 2, 2],
+    [short.id, 6, boxes.id, 24, null],
+  ]);
+});
+
+test("a shortage is shown with its largest sources", async () => {
+  await addBelts(unit, { quantity: 0 });
+  for (let more = 1; more <= SOURCES_PER_SHORTAGE + 2; more++) await addBelts(other, { quantity: 6 + more });
+  expect((await matches()).map(([, , , excess]) => excess)).toEqual([7, 6, 5, 4, 3]);
+});
+
+describe.each(["/excess", "/summary/levels"])("%s gives nothing of another organization", (route) => {
+  let belts;
+  beforeEach(async () => (belts = await addBelts(other, { quantity: 30 })));
+
+  /** Whether the caller can see the other unit's belts, with the token that they have or with one that they ask for. */
+  async function sees(caller, sessionToken = caller.accountToken) {
+    const orgId = other.organization.id;
+    const { token } = (await apiAs(backend, sessionToken).post("/auth/org", { orgId })).body;
+    const address = `${route}?org=${orgId}&section=${other.sections.a.id}`;
+    const answers = [await caller.get(address), await apiAs(backend, token).get(address)];
+    return answers.some(({ text }) => text.includes(belts.id));
+  }
+
+  test("to a stranger, or to someone who has only asked to join", async () => {
+    expect(await sees(unit.admin)).toBe(false);
+    await requestToJoin(backend.services, unit.admin.caller, other.organization);
+    expect(await sees(unit.admin)).toBe(false);
+  });
+
+  test("to someone who was removed and still has its token", async () => {
+    const member = await other.enroll("viewer", { person: unit.lead });
+    expect(await sees(member)).toBe(true);
+    await other.admin.patch(`/members/${member.member.id}`, { status: "removed" }).expect(200);
+    expect(await sees(member)).toBe(false);
+  });
+
+  test("to a shared device, though its clerk is a member there", async () => {
+    await other.enroll("admin", { person: unit.lead });
+    const { lead: clerk } = await shareDevice(backend, unit.lead);
+    expect(await sees(unit.lead)).toBe(true);
+    expect(await sees(clerk, clerk.token)).toBe(false);
+  });
+});

@@ -1,0 +1,26 @@
+import { csvFile } from "@benchstock/domain/csv.js";
+import { i18n } from "../../../i18n";
+
+const CELLS = {
+  nsn: ({ need }) => need.nsn,
+  item: ({ need }) => need.nomenclature,
+  shortIn: ({ need }) => need.membership.orgName,
+  shortSection: ({ need }) => need.section.name,
+  short: ({ need }) => need.short,
+  dueIn: ({ need }) => need.dueIn,
+  shortUnit: ({ need }) => need.unitOfIssue,
+  excessIn: ({ source }) => source.membership.orgName,
+  excessSection: ({ source }) => source.section.name,
+  excess: ({ source }) => source.excess,
+  excessUnit: ({ source }) => source.unitOfIssue,
+};
+
+export const excessCsv = (matches) =>
+  csvFile(
+    Object.entries(CELLS).map(([name, of]) => ({
+      title: i18n.t(`excess.columns.${name}`),
+      of,
+      isValue: name === "nsn",
+    })),
+    matches,
+  );

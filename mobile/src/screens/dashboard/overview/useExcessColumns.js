@@ -1,0 +1,115 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { CellButton, CellText, Fill } from "../../../components/Common";
+import { space } from "../../../styles/tokens";
+import { formatQuantity } from "../../../utils/quantities";
+
+const placeOf = ({ membership, section }) => `${membership.orgName}, ${section.name}`;
+
+/** A transfer joins only stock of the same unit and category, and stays within its organization. */
+const canTransfer = ({ need, source }) =>
+  need.membership === source.membership &&
+  need.unitOfIssue === source.unitOfIssue &&
+  need.category === source.category &&
+  [need, source].every(({ membership, section }) => can(membership, "manageItems", section.id));
+
+function ItemCell({ match, onOpen }) {
+  const { t } = useTranslation();
+  const { need, source, covers } = match;
+  const params = { itemId: source.itemId, toSectionId: need.section.id, toItemId: need.itemId, quantity: covers };
+  return (
+    <>
+      <Fill style={styles.lines}>
+        <CellText strong style={styles.tight}>
+          {need.nomenclature}
+        </CellText>
+        <CellText tone="quiet" style={styles.tight}>
+          {need.nsn}
+        </CellText>
+        {covers === null && (
+          <CellText tone="caution" style={styles.tight}>
+            {t("excess.unitsDiffer")}
+          </CellText>
+        )}
+      </Fill>
+      {canTransfer(match) && (
+        <CellButton
+          text={t("transfer.title")}
+          label={t("excess.transfer", { name: need.nomenclature, from: source.section.name, to: need.section.name })}
+          onPress={() => onOpen(need.membership.orgId, "Transfer", params)}
+        />
+      )}
+    </>
+  );
+}
+
+function PlaceCell({ place, name, onOpen }) {
+  const { t } = useTranslation();
+  const { membership, section, itemId } = place;
+  return (
+    <CellButton
+      plain
+      label={t("excess.open", { name, place: placeOf(place) })}
+      onPress={() => onOpen(membership.orgId, "ItemDetail", { itemId })}
+      style={styles.place}
+    >
+      <Fill>
+        <CellText tone="accent" style={styles.tight}>
+          {membership.orgName}
+        </CellText>
+        <CellText tone="quiet" style={styles.tight}>
+          {section.name}
+        </CellText>
+      </Fill>
+    </CellButton>
+  );
+}
+
+/** Each quantity is in its own item's unit of issue. */
+export function useExcessColumns(onOpen) {
+  const { t } = useTranslation();
+  return useMemo(() => {
+    const place = (key, side) => ({
+      key,
+      label: t(`excess.columns.${key}`),
+      width: 96,
+      grow: 2,
+      sortBy: (match) => placeOf(match[side]),
+      render: (match) => <PlaceCell place={match[side]} name={match.need.nomenclature} onOpen={onOpen} />,
+    });
+    const amount = (key, side) => ({
+      key,
+      label: t(`excess.columns.${key}`),
+      width: 70,
+      grow: 1,
+      isNumber: true,
+      strong: true,
+      sortBy: (match) => match[side][key],
+      text: (match) => (match[side][key] ? formatQuantity(match[side][key], match[side].unitOfIssue) : "–"),
+    });
+    return [
+      {
+        key: "item",
+        label: t("excess.columns.item"),
+        width: 260,
+        grow: 4,
+        mayTakeLine: true,
+        sortBy: ({ need }) => need.nomenclature,
+        render: (match) => <ItemCell {...{ match, onOpen }} />,
+      },
+      place("shortIn", "need"),
+      amount("short", "need"),
+      { ...amount("dueIn", "need"), strong: false, optional: 1 },
+      place("excessIn", "source"),
+      amount("excess", "source"),
+    ];
+  }, [t, onOpen]);
+}
+
+const styles = StyleSheet.create({
+  lines: { paddingVertical: space.xs },
+  tight: { paddingVertical: 0 },
+  place: { flex: 1, paddingVertical: space.xs },
+});

@@ -1,0 +1,1 @@
+export const fetchStockPage = (client, params) => client.get("/stock", { params });
