@@ -88,9 +88,9 @@ test("an edit sends only its own fields, a count adjusts, and deletion keeps the
   await app.api.call(org.admin, "PATCH", `/items/${item.id}`, { location: "B-2" });
   await button(page, "Save").click();
   await expectOnServer([{ minLevel: 2.5, location: "B-2" }]);
-  await button(page, "Count").click();
+  await button(page, "Adjust").click();
   await fill(page, { "Counted quantity": "8", Reason: "Monthly count" });
-  await button(page, "Confirm count").click();
+  await button(page, "Confirm adjustment").click();
   await expectOnServer([{ quantity: 8 }]);
   await button(page, "Delete").click();
   await button(dialog(page), "Delete").click();

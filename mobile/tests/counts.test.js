@@ -20,7 +20,7 @@ test("a refused count of 8 out of 10 is corrected as the count of then, and leav
   await press("Correct and resend");
   expect(screen.getByText(/^This is the count of /)).toBeVisible();
   expect(screen.getByText("Leaves 5 EA on hand")).toBeVisible();
-  await press("Confirm count");
+  await press("Confirm adjustment");
   await syncRound();
   expect(await itemOnServer({ id: itemId })).toMatchObject({ quantity: 5, needsRecount: false });
 });

@@ -160,16 +160,16 @@ test("a refused issue is corrected and resent from Needs review", async () => {
 
 test("a count is not sent against a balance that moved while its form was open", async () => {
   const item = await openItem(standIn.unit.lead, { quantity: 10 });
-  await press("Count");
+  await press("Adjust");
   await fill({ "Counted quantity": "8", Reason: "Monthly count" });
   await standIn
     .as(standIn.unit.admin)
     .post("/transactions", { clientId: newId(), itemId: item.id, type: "receive", quantity: 5 });
   await syncRound();
-  await press("Confirm count");
+  await press("Confirm adjustment");
   expect(await screen.findByText("Check your count against the stock that has just moved.")).toBeVisible();
   await press("Checked");
-  await press("Confirm count");
+  await press("Confirm adjustment");
   expect(await screen.findByRole("heading", { name: "8 EA" })).toBeVisible();
 });
 

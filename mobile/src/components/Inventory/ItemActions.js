@@ -20,7 +20,7 @@ function MovementButton({ item, serial, type, ...props }) {
   return (
     <Button
       icon={TRANSACTION_ICONS[type]}
-      label={t(type === "adjust" ? "counts.single" : `inventory.types.${type}`)}
+      label={t(`inventory.types.${type}`)}
       onPress={open}
       style={grow}
       {...props}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadItemHistory } from "../../actions/itemHistory";
 import { useLoad } from "../../hooks/useLoad";
@@ -9,6 +9,7 @@ import { TransactionRow } from "../Cards/TransactionRow";
 import { Button, Card, Text } from "../Common";
 import { UndoButton } from "../Loans/UndoButton";
 
+const SHOWN_AT_FIRST = 3;
 const ROWS_SHOWN = 10;
 
 export function ItemHistory({ view, item }) {
@@ -16,13 +17,14 @@ export function ItemHistory({ view, item }) {
   const navigation = useNavigation();
   const fromServer = useLoad(useCallback(() => loadItemHistory(item.id, ROWS_SHOWN), [item.id]));
   const latest = latestOf(view.transactionsOf(item.id), fromServer.data, ROWS_SHOWN);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const seeAll = () => navigation.navigate("Transactions", { item: item.id });
   return (
     <Card
       title={t("inventory.history")}
       aside={<Button compact variant="secondary" label={t("inventory.seeAll")} onPress={seeAll} />}
     >
-      {latest.map((transaction) => (
+      {latest.slice(0, shown).map((transaction) => (
         <TransactionRow
           key={transaction.id}
           variant="bare"
@@ -30,8 +32,10 @@ export function ItemHistory({ view, item }) {
           control={canUndo(view, transaction) && <UndoButton view={view} transaction={transaction} />}
         />
       ))}
-      {!item.hasHistory && <Text tone="quiet">{t("inventory.noHistory")}</Text>}
-      {item.hasHistory && fromServer.error && latest.length < ROWS_SHOWN && (
+      {latest.length > shown && (
+        <Button compact variant="plain" label={t("ledger.more")} onPress={() => setShown(ROWS_SHOWN)} />
+      )}
+      {fromServer.error && latest.length < shown && (
         <Text variant="small" tone="quiet">
           {t("inventory.partialHistory")}
         </Text>

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useColors } from "../../context/theme";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Card, ListRow, Pill, Stack, Text } from "../Common";
+import { Button, Card, ListRow, Pill, Stack } from "../Common";
 import { OverduePill } from "../Loans/LoanRow";
 import { PendingPill } from "./ItemPills";
 import { ShortList } from "./ShortList";
@@ -78,9 +78,9 @@ export function SerialList({ view, item, without }) {
       onPress={() => navigate("SerialEditor", { itemId: item.id })}
     />
   );
+  if (!serials.length) return add;
   return (
     <Card title={t(without ? "inventory.otherSerials" : "inventory.serials")} aside={add}>
-      {!serials.length && <Text tone="quiet">{t(without ? "inventory.noOtherSerials" : "inventory.noSerials")}</Text>}
       <ShortList rows={serials} searchLabel={t("inventory.searchSerials")} textOf={serialText}>
         {(serial) => <SerialRow key={serial.id} {...{ view, item, serial }} />}
       </ShortList>

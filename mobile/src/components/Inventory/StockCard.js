@@ -1,9 +1,11 @@
 import { isLent, isLow } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { space } from "../../styles/tokens";
 import { describeLastCount } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Card, Fill, Notice, ProgressBar, Row, Stack, Text } from "../Common";
+import { ItemDuePill } from "../Due/DuePill";
 import { WhoHasIt } from "../Loans/WhoHasIt";
 import { LowStockPill, PendingPill } from "./ItemPills";
 
@@ -32,7 +34,7 @@ export function StockCard({ item }) {
     );
   }
   return (
-    <Card>
+    <Card style={{ gap: space.sm }}>
       <Row gap="sm">
         <Fill>
           <Text variant="small" tone="quiet">
@@ -42,6 +44,7 @@ export function StockCard({ item }) {
         </Fill>
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <LowStockPill item={item} />
+          <ItemDuePill short item={item} />
           <PendingPill row={item} />
         </Stack>
       </Row>
@@ -56,10 +59,8 @@ export function StockCard({ item }) {
         {joinFacts(
           minimum,
           item.stockTo && t("reorder.stockTo", { quantity: formatQuantity(item.stockTo, unitOfIssue) }),
+          describeLastCount(item.countedAt),
         )}
-      </Text>
-      <Text variant="small" tone="quiet">
-        {describeLastCount(item.countedAt)}
       </Text>
       {item.needsRecount && <Notice tone="caution" message={whyCount()} action={toExplain} />}
     </Card>

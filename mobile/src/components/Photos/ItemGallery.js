@@ -38,9 +38,10 @@ export function ItemGallery({ item }) {
       {words}
     </Text>
   );
+  const add = mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />;
+  if (!photos.length && !capture.isPreparing) return add;
   return (
     <Card title={t("photos.title")} aside={photos.length > 0 && note(describeCount(t, photos, limit))}>
-      {!photos.length && !capture.isPreparing && note(t(mayAdd ? "photos.noneHint" : "photos.none"))}
       <PhotoGrid photos={photos} isPreparing={capture.isPreparing} />
       {photos.map(
         (photo, at) =>
@@ -48,7 +49,7 @@ export function ItemGallery({ item }) {
             <Failure key={photo.id} photo={photo} number={at + 1} total={photos.length} onRemove={ask} />
           ),
       )}
-      {mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />}
+      {add}
       {mayAdd && photos.length === limit && note(t("photos.full", { limit }))}
       {question}
     </Card>

@@ -104,4 +104,8 @@ function CountItemForm(subject) {
   );
 }
 
-export const CountItemScreen = itemFormScreen({ titleKey: "counts.single", right: "adjust", Form: CountItemForm });
+export const CountItemScreen = itemFormScreen({
+  titleKey: "inventory.types.adjust",
+  right: "adjust",
+  Form: CountItemForm,
+});

@@ -27,6 +27,7 @@ function whyReadOnly(item, actor) {
   return actor.role === "viewer" ? "viewer" : "otherSection";
 }
 
+/** How many there are, who has the rest and what happened last come first. A card with nothing in it is only its action. */
 export function ItemDetailScreen({ route }) {
   const { t } = useTranslation();
   const view = useView();
@@ -49,15 +50,15 @@ export function ItemDetailScreen({ route }) {
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
+      {item.hasHistory && <ItemHistory view={view} item={item} />}
       {!readOnly && <OtherActions item={item} serial={lookedUp} actor={view.actor} />}
+      {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       <DueCard view={view} item={item} />
       <OrdersCard view={view} item={item} />
       <AlsoStockedIn view={view} item={item} />
-      {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       <ItemGallery item={item} />
       <ItemFacts item={item} sectionName={sectionName} />
       {item.hasHistory && <StockChart view={view} item={item} />}
-      <ItemHistory view={view} item={item} />
       <ItemEdits view={view} item={item} />
       {!readOnly && can(view.actor, "manageItems", item.sectionId) && <DeleteItemButton item={item} />}
     </Page>
