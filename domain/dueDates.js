@@ -27,6 +27,9 @@ export const dueFields = {
 /** Overdue begins the day after. `today` is the reader's own calendar day. */
 export const isPastDue = ({ dueOn }, today) => !!dueOn && dueOn < today;
 
+/** The earlier of two days, either of which may be missing. */
+export const earlierDay = (one, other) => (one && !(other < one) ? one : (other ?? one));
+
 /** What is overdue is due soon too. */
 export const lastDayDueSoon = (today) => addDays(today, DUE_SOON_DAYS);
 

@@ -2,7 +2,9 @@
  * A base is what an item or a serial held when a file left the app, or what the file said when it was last imported.
  * An import holds the file and the app against it, to see which of them changed a field.
  */
+import { sortedByKey } from "./order.js";
 import { addQuantities } from "./quantity.js";
+import { comparable } from "./text.js";
 
 const FORMAT = "b1";
 // Exports in people's folders list these by place, so a change to the list needs a new format.
@@ -11,7 +13,18 @@ const FIELDS = [
   ...["niin", "fsc", "partNumber", "nomenclature", "shopName", "unitOfIssue", "category", "minLevel", "stockTo"],
   ...["location", "notes", "dueOn", "dueFor", "serialNumber", "status", "holder", "condition"],
 ];
-const PARTS = [...FACTS, ...FIELDS];
+/** A base ends with one more part if its item has lots. */
+const PARTS = [...FACTS, ...FIELDS, "lots"];
+const partsOf = (base) => (base.lots ? PARTS : PARTS.slice(0, -1));
+
+/** All of an item's lots as one value, which a preview can show. */
+export const lotsText = (lots) =>
+  sortedByKey(
+    lots.filter(({ quantity }) => quantity),
+    ({ lot }) => comparable(lot),
+  )
+    .map(({ lot, dueOn, quantity }) => `${quantity} of ${lot}${dueOn ? ` (${dueOn})` : ""}`)
+    .join(", ");
 
 /** A short stand-in for a value, by the FNV-1a hash. Spacing does not count, since spreadsheets change it. */
 export function digestOf(value) {
@@ -23,12 +36,12 @@ export function digestOf(value) {
 }
 
 /** A base as text that no spreadsheet takes for a number, a date or a formula. */
-export const writeBase = (base) => [FORMAT, ...PARTS.map((part) => base[part] ?? "")].join("/");
+export const writeBase = (base) => [FORMAT, ...partsOf(base).map((part) => base[part] ?? "")].join("/");
 
 /** The base in a text, or nothing if it is missing or damaged. */
 export function readBase(text) {
   const [format, ...values] = (text ?? "").split("/");
-  if (format !== FORMAT || values.length !== PARTS.length) return undefined;
+  if (format !== FORMAT || ![PARTS.length - 1, PARTS.length].includes(values.length)) return undefined;
   const base = {};
   PARTS.forEach((part, at) => {
     if (!values[at]) return;
@@ -45,11 +58,12 @@ function exportedBase(record, facts) {
   return writeBase({ ...Object.fromEntries(digests), ...facts });
 }
 
-/** The cell of an export's row that holds its item's base, and then its serial's. `exportedAt` is in milliseconds. */
-export function baseCellOf(item, serial, exportedAt) {
-  const ofItem = exportedBase(item, { exportedAt, quantity: item.quantity, away: awayOf(item) });
-  return serial ? `${ofItem}+${exportedBase(serial, { exportedAt, id: serial.id })}` : ofItem;
+/** The cell of an export's row that holds its item's base, and then its serial's or lot's. `exportedAt` is in milliseconds. */
+export function baseCellOf(item, part, exportedAt) {
+  const facts = { exportedAt, quantity: item.quantity, away: awayOf(item), lots: item.lotsDigest };
+  const ofItem = exportedBase(item, facts);
+  return part ? `${ofItem}+${exportedBase(part, { exportedAt, id: part.id })}` : ofItem;
 }
 
-/** The item's base and the serial's. */
+/** The item's base and the serial's or lot's. */
 export const basesInCell = (cell = "") => cell.split("+").map(readBase);

@@ -20,6 +20,8 @@ export const IMPORT_TITLES = {
   notes: "Notes",
   dueOn: "Due date",
   dueFor: "Due for",
+  lot: "Lot",
+  lotDueOn: "Lot due date",
   serialNumber: "Serial number",
   serialStatus: "Status",
   condition: "Condition",

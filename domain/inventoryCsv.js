@@ -1,11 +1,12 @@
 import { cellsOf, csvFile, needsMarkAnywhere } from "./csv.js";
-import { baseCellOf } from "./importBase.js";
+import { baseCellOf, digestOf, lotsText } from "./importBase.js";
 import { IMPORT_FIELDS, IMPORT_TITLES } from "./importing.js";
+import { quantityWithoutLot } from "./lots.js";
 import { formatStockNumber } from "./stockNumber.js";
 
 // The whole NSN and the whole name each have one column, and an export is one section's.
 const FIELDS = IMPORT_FIELDS.filter((field) => !["fsc", "nameDetail", "section"].includes(field));
-const SAFE_IN_A_SPREADSHEET = ["niin", "dueOn", "serialDueOn", "dueBack", "exportId", "exportBase"];
+const SAFE_IN_A_SPREADSHEET = ["niin", "dueOn", "lotDueOn", "serialDueOn", "dueBack", "exportId", "exportBase"];
 const MAX_CONDITION_LENGTH = 60;
 
 const COLUMNS = FIELDS.map((field) => ({
@@ -29,13 +30,25 @@ const incidentCells = ({ cause, holder, jobRef, quantity, note, serialId }) => (
   ...(!serialId && { condition: note.slice(0, MAX_CONDITION_LENGTH).replace(/\p{Cs}$/u, "") }),
 });
 
-function rowsOf(item, { serialsOf, loansOn, incidentsOf, dayOf }, exportedAt) {
+/** A row for each lot, after one for what has none. */
+function rowsOfLots(item, own, lots, exportedAt) {
+  const withDigest = { ...item, lotsDigest: digestOf(lotsText(lots)) };
+  const rowOf = (lot, cells) => ({ ...own, ...cells, exportBase: baseCellOf(withDigest, lot, exportedAt) });
+  const rest = quantityWithoutLot(item);
+  return [
+    ...(rest ? [rowOf(null, { quantity: rest })] : []),
+    ...lots.map((lot) => rowOf(lot, { lot: lot.lot, lotDueOn: lot.dueOn, quantity: lot.quantity })),
+  ];
+}
+
+function rowsOf(item, { serialsOf, lotsOf, loansOn, incidentsOf, dayOf }, exportedAt) {
   const own = {
     ...item,
     niin: formatStockNumber(item),
     exportId: item.id,
     exportBase: baseCellOf(item, null, exportedAt),
   };
+  if (item.quantityInLots) return rowsOfLots(item, own, lotsOf(item), exportedAt);
   const away = [
     ...loansOn(item.id).map((loan) => [loan.serialId, loanCells(loan, dayOf)]),
     ...incidentsOf(item.id).map((incident) => [incident.serialId, incidentCells(incident)]),
@@ -57,8 +70,9 @@ function allRows(stock) {
 }
 
 /**
- * A workbook's rows that import back as the same `items`: one for each item or serial, and one for each loan or loss of
- * a tool. `serialsOf`, `loansOn` and `incidentsOf` give an item's open rows, and `dayOf(date)` a local day.
+ * A workbook's rows that import back as the same `items`: one for each item, lot or serial, and one for each loan or loss of
+ * a tool. `serialsOf`, `loansOn` and `incidentsOf` give an item's open rows, `lotsOf(item)` its lots,
+ * and `dayOf(date)` a local day.
  * `now` is the time by the server's clock.
  */
 export const inventoryRows = (stock) => [

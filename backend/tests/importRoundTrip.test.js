@@ -14,12 +14,12 @@ const FILES = {
 };
 
 /** Everything of the stock that should travel, in an order that does not depend on ids. */
-function contentOf({ items, serialsOf, loansOn, incidentsOf }) {
-  const OWN = /^(id|\w+Id|createdBy|version|updatedAt|issuedAt|since|userName|note)$/;
+function contentOf({ items, serialsOf, lotsOf, loansOn, incidentsOf }) {
+  const OWN = /^(id|\w+Id|createdBy|version|updatedAt|issuedAt|since|place|userName|note)$/;
   const replacer = (key, value) => (OWN.test(key) ? undefined : key === "holder" && value ? comparable(value) : value);
   // A workbook keeps CRLF as LF.
   const written = (row) => JSON.stringify(row, replacer).replaceAll("\\r\\n", "\\n");
-  const partsOf = ({ id }) => [serialsOf(id), loansOn(id), incidentsOf(id)].flat().map(written).sort();
+  const partsOf = ({ id }) => [serialsOf(id), lotsOf({ id }), loansOn(id), incidentsOf(id)].flat().map(written).sort();
   return items.map((item) => written({ ...item, parts: partsOf(item) })).sort();
 }
 

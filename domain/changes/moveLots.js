@@ -7,6 +7,7 @@
  * they are given back when a late entry explains the count.
  */
 import { isoTime } from "../clock.js";
+import { earlierDay } from "../dueDates.js";
 import { isLent } from "../items.js";
 import { goodAndExpired, idOfLot, inDateOrder, isSameLot, lotFacts, lotRow, lotsOnHand, sumOfLots } from "../lots.js";
 import { addQuantities } from "../quantity.js";
@@ -115,8 +116,6 @@ function arriving({ state, change }, line, effect, guesses) {
   const dueOn = change.dueOn ?? taken.find((each) => isSameLot(each.lot, lot))?.dueOn;
   return [{ lot, dueOn, quantity: line.delta }];
 }
-
-const earlierDay = (one, other) => (one && other ? (one < other ? one : other) : (one ?? other));
 
 /** Applies one item's lines to its lots in turn, and gives the rows that this changes. */
 function moveLotsOf(context, effect, item, lines) {

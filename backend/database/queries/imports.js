@@ -1,6 +1,6 @@
 import { fromThousandths } from "#domain/quantity.js";
 import { defineTable, query } from "../table.js";
-import { edits } from "../tables.js";
+import { edits, lots } from "../tables.js";
 
 const ROWS_PER_PAGE = 1000;
 
@@ -41,6 +41,9 @@ const SERIALS = `select r.id, r.version, itemId, serialNumber, status, holder, r
 
 /** The next page of an organization's serials, with their bases and their items' names. */
 export const serialsAfter = (db, orgId, afterId) => pageAfter(db, orgId, afterId, SERIALS);
+
+export const lotsOfItems = (db, orgId, itemIds) =>
+  lots.where(db, orgId, `itemId in (${itemIds.map(() => "?")}) and +isOpen = 1`, itemIds);
 
 /** The edits of some items and their serials after a version, the latest first. */
 export function editsSince(db, orgId, version, itemIds) {

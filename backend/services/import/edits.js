@@ -6,7 +6,10 @@ import { isUnderMinimum, joinNotes, UNDER_MINIMUM } from "./merge.js";
 
 const SERIAL_COLUMNS = { notes: "serialNotes", dueOn: "serialDueOn", dueFor: "serialDueFor" };
 const KEPT = "Where the file differs from a value that may be newer in the app, the app's is kept.";
-const CONFLICTS = { options: ["app", "file"], usual: "app", assumed: KEPT };
+export const SIDES = ["app", "file"];
+
+export const conflictAnswer = (questions, row) =>
+  questions.settle("conflicts", null, row, () => ({ options: SIDES, usual: "app", assumed: KEPT })).answer;
 
 export const isTicked = ({ answer }) => answer === "file";
 export const editsOf = (changes) => Object.fromEntries(changes.filter(isTicked).map(({ edit, to }) => [edit, to]));
@@ -51,10 +54,9 @@ export function findEdits(entry, comparison, { row, stored, siblings }, { findin
       findings.warning(row, field, objection);
       continue;
     }
-    const conflicts = () => questions.settle("conflicts", null, row, () => CONFLICTS);
     const id = `change:${row}:${field}${siblings ? `:${stored.serialNumber}` : ""}`;
     const isAsked = isConflict && !isAdded;
-    const { answer } = questions.choice(id, CONFLICTS.options, isAsked ? conflicts().answer : "file");
+    const { answer } = questions.choice(id, SIDES, isAsked ? conflictAnswer(questions, row) : "file");
     const change = { id, answer, row, field, edit, stored: comparison.stored, from, to, isConflict: isAsked };
     if (isUnseen) holdBack(change, findings);
     entry.changes.push(change);

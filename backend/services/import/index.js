@@ -4,7 +4,7 @@ import { can } from "#domain/permissions.js";
 import { asOnlyWriter } from "../../database/journal/commit.js";
 import { catalogRecordsFor } from "../../database/queries/catalog.js";
 import { latestVersion } from "../../database/queries/counter.js";
-import { editsSince, itemNamesAfter, movedSince, serialsAfter } from "../../database/queries/imports.js";
+import { editsSince, itemNamesAfter, lotsOfItems, movedSince, serialsAfter } from "../../database/queries/imports.js";
 import { items } from "../../database/tables.js";
 import { listSections } from "../sections.js";
 import { runInChildProcess } from "./childProcess.js";
@@ -23,6 +23,7 @@ export async function callsFor({ db, writer }, member, request) {
     catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
     itemsAfter: (id) => itemNamesAfter(db, orgId, id),
     itemsWithIds: (ids) => items.whereIn(db, orgId, "id", ids),
+    lotsOfItems: (ids) => lotsOfItems(db, orgId, ids),
     serialsAfter: (id) => serialsAfter(db, orgId, id),
     editsSince: ({ version, itemIds }) => editsSince(db, orgId, version, itemIds),
     movedSince: ({ itemId, time }) => movedSince(db, orgId, itemId, time),

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { requireWhole } from "#domain/changes/shared.js";
+import { earlierDay } from "#domain/dueDates.js";
 import { invalidField } from "#domain/errors.js";
 import { digestOf } from "#domain/importBase.js";
 import { isLent, isSerialized, itemFields } from "#domain/items.js";
@@ -33,6 +34,21 @@ function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, 
     return findings.warning(row, "serialStatus", message);
   }
   entry.owned = owned;
+}
+
+/** Adds what a row has on hand to its lot. An entry's `lots` is a Map by comparable number. */
+function addLot(entry, { row, lot, quantity, status, carried }, { findings }) {
+  // An says that its item has no lots once their cells are cleared.
+  if (carried?.lots && lot === null) entry.lots ??= new Map();
+  if (!lot || !quantity || status !== "on_hand") return;
+  if (isLent(entry)) return findings.warning(row, "lot", "Tools have no lots, so this one and its date are left out.");
+  const key = comparable(lot.lot);
+  const above = (entry.lots ??= new Map()).get(key) ?? { ...lot, quantity: 0 };
+  const dueOn = earlierDay(above.dueOn, lot.dueOn);
+  if (above.dueOn && lot.dueOn && above.dueOn !== lot.dueOn) {
+    findings.warning(row, "lot", `Lot ${lot.lot} has two dates, so the earlier is used: ${dueOn}.`);
+  }
+  entry.lots.set(key, { lot: above.lot, dueOn, quantity: addQuantities(above.quantity, quantity) });
 }
 
 /** Both notes, unless they are too long together. */
@@ -73,6 +89,7 @@ function addRecord(entry, record, context) {
     throw invalidField("minLevel", UNDER_MINIMUM);
   if (record.serials) entry.serials.push(...record.serials);
   else addQuantity(entry, record, context);
+  addLot(entry, record, context);
   addFields(entry, record, context);
   entry.hasNotes ||= record.item.notes !== undefined;
   entry.rows.push(record.row);
@@ -111,7 +128,7 @@ function groupIntoEntries(records) {
 
 /**
  * Adds the rows of each item together. An entry has the fields that they `stated`, its `category`, the `quantity` on
- * hand if any row gives one, what is `away` on loan, lost or broken, its `serials`, and the `existing` item if known.
+ * hand if any row gives one, what is `away` on loan, lost or broken, its `serials` or `lots`, and the `existing` item if known.
  */
 export function mergeRecords(records, context) {
   return groupIntoEntries(records).filter((entry) => {

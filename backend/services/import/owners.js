@@ -49,9 +49,9 @@ export function withOwners(all, { stock, findings }) {
   const records = findings.accepted(all, (record) => requireUnlisted(record, seen));
   for (const record of records) record.owner = ownerOfSerials(record, stock);
   const exported = records.filter(({ exportId, sectionId }) => stock.here.get(exportId)?.sectionId === sectionId);
-  // Each loan or loss of a tool has a row of its own.
-  const subjectOf = ({ row, exportId, serials, status }) =>
-    serials || status === "on_hand" ? exportId + serials?.[0]?.carried?.id : row;
+  // Each lot, and each loan or loss of a tool, has a row of its own.
+  const subjectOf = ({ row, exportId, serials, status, exportedLotId }) =>
+    serials || status === "on_hand" ? exportId + (serials?.[0]?.carried?.id ?? exportedLotId) : row;
   for (const group of groupBy(exported, subjectOf).values()) findOriginal(group, stock.here.get(group[0].exportId));
   return records;
 }

@@ -2,18 +2,20 @@ import { checkLevels, findEdits } from "./edits.js";
 import { compareQuantity } from "./quantities.js";
 import { LEAVE_OUT } from "./questions.js";
 import { compareSerials } from "./serials.js";
-import { inChunks } from "./lists.js";
+import { groupBy, inChunks } from "./lists.js";
+import { compareLots } from "./lots.js";
 import { Comparison } from "./threeWay.js";
 
 const ADDING = ["add", LEAVE_OUT];
 
-async function plan(entry, item, context) {
+async function plan(entry, item, lots, context) {
   const [row] = entry.rows;
   if (item) {
     const comparison = new Comparison(entry.stated, entry.existing, entry);
     findEdits(entry, comparison, { row, stored: item }, context);
     checkLevels(entry, item, context.findings);
     await compareQuantity(entry, comparison.base, item, context);
+    if (entry.lots) compareLots(entry, item, lots, context);
   }
   if (entry.serials) compareSerials(entry, context);
   // A serial that is elsewhere leaves no empty item behind.
@@ -26,6 +28,8 @@ export async function planEntries(entries, context) {
   for (const chunk of inChunks(entries.filter(({ isLeftOut }) => !isLeftOut))) {
     const ids = chunk.filter(({ existing }) => existing).map(({ id }) => id);
     const items = new Map((await context.ask("itemsWithIds", ids)).map((item) => [item.id, item]));
-    for (const entry of chunk) await plan(entry, items.get(entry.id), context);
+    const withLots = ids.filter((id) => items.get(id)?.quantityInLots);
+    const lots = groupBy(withLots.length ? await context.ask("lotsOfItems", withLots) : [], ({ itemId }) => itemId);
+    for (const entry of chunk) await plan(entry, items.get(entry.id), lots.get(entry.id) ?? [], context);
   }
 }

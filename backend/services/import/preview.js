@@ -1,5 +1,6 @@
 import { totalOf } from "#domain/custody.js";
 import { groupBy } from "./lists.js";
+import { lotsOf } from "./lots.js";
 import { quoted, shortened } from "./reading/cells.js";
 import { whereIs } from "./sections.js";
 import { stepsOf } from "./steps.js";
@@ -48,9 +49,10 @@ function describeEntry(entry, sections) {
   if (existing) return Object.assign(briefItem(existing), shown, { count, changes: changes.map(describeChange) });
   const { totalQuantity: quantity, ...away } = totalsOf([...stockOf(entry), ...serials]);
   const { minLevel = 0, stockTo, dueOn } = stated;
+  const lots = entry.lots && lotsOf(entry);
   const doubt = { like: suspect && briefItem(suspect), gone: gone && whereIs(gone, entry, sections) };
   const item = briefItem({ ...stated, ...entry.filled, quantity });
-  return Object.assign(item, shown, away, doubt, { category: entry.category, minLevel, stockTo, dueOn });
+  return Object.assign(item, shown, away, doubt, { category: entry.category, minLevel, stockTo, dueOn, lots });
 }
 
 /** The first `length` entries of each outcome, and how many are the same or possibly the same. */

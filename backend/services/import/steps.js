@@ -1,6 +1,8 @@
+import { sumOfLots } from "#domain/lots.js";
 import { addQuantities } from "#domain/quantity.js";
 import { editsOf, isTicked } from "./edits.js";
 import { groupBy } from "./lists.js";
+import { lotsOf } from "./lots.js";
 import { importedIdUnder } from "./ids.js";
 
 const IMPORTED = "Imported";
@@ -19,12 +21,20 @@ function awayChanges(clientId, subject, { status, loan, condition }) {
   return [...issue, { ...report, ...(loan ? { loanId: clientId } : subject), note }];
 }
 
-function creationOf({ id, sectionId, stated, filled, category, owned, away }) {
-  const creation = { kind: "item.create", clientId: id, sectionId, ...stated, ...filled, category, quantity: owned };
+function creationOf(entry) {
+  const { id, sectionId, stated, filled, category, owned, away } = entry;
+  const quantity = addQuantities(owned, -sumOfLots(lotsOf(entry)));
+  const creation = { kind: "item.create", clientId: id, sectionId, ...stated, ...filled, category, quantity };
+  const receipt = { kind: "transaction", type: "receive", itemId: id };
+  const receipts = lotsOf(entry).map((lot) => ({
+    ...receipt,
+    ...lot,
+    clientId: importedIdUnder(id, `lot ${lot.lot}`),
+  }));
   const leaving = away.flatMap((part, at) =>
     awayChanges(importedIdUnder(id, `away ${at}`), { itemId: id, quantity: part.quantity }, part),
   );
-  return [creation, ...leaving];
+  return [creation, ...receipts, ...leaving];
 }
 
 function serialCreationOf(itemId, serial) {
@@ -42,9 +52,10 @@ const withId = ({ id, version }, change) => ({
 });
 
 function updateOf({ stated }, changes) {
-  const [{ stored }] = changes;
+  const [{ stored, lots }] = changes;
   const edits = editsOf(changes);
   if (!changes.some(isTicked)) return [];
+  if (lots) return [withId(stored, { kind: "lots.update", itemId: stored.id, lots })];
   if (stored.itemId) return [withId(stored, { kind: "serial.update", serialId: stored.id, ...edits })];
   // A new NIIN that comes without a supply class loses the old one.
   return [withId(stored, { kind: "item.update", itemId: stored.id, fsc: edits.niin && stated.fsc, ...edits })];
@@ -62,9 +73,15 @@ function countOf({ existing, carried, count: { answer, from, to, quantity } }, s
 /** What an entry has to write, in steps of `{entry}` with its `isNew`, one record's `edits`, `count` or a `serial`. */
 export function stepsOf(entry) {
   const { existing, changes, count, add, newSerials, isEmptied } = entry;
-  const byRecord = groupBy(changes.filter(isTicked), ({ stored }) => stored);
+  const ticked = changes.filter(isTicked);
+  const byRecord = groupBy(
+    ticked.filter(({ lots }) => !lots),
+    ({ stored }) => stored,
+  );
   const steps = Array.from(byRecord.values(), (edits) => ({ entry, edits }));
   if (count && count.answer !== "keep") steps.push({ entry, count });
+  // Lots divide what the count has left on hand.
+  for (const change of ticked) if (change.lots) steps.push({ entry, edits: [change] });
   if (add?.answer !== "add" || isEmptied) return steps;
   return [...steps, ...(existing ? [] : [{ entry, isNew: true }]), ...newSerials.map((serial) => ({ entry, serial }))];
 }

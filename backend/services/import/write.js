@@ -3,6 +3,7 @@ import { holdBack, isTicked } from "./edits.js";
 import { stoppedPartWay } from "./refusals.js";
 import { changesOf, stepsOf } from "./steps.js";
 import { inChunks } from "./lists.js";
+import { lotsField } from "./lots.js";
 import { comparisonOf } from "./serials.js";
 import { Comparison } from "./threeWay.js";
 
@@ -51,7 +52,7 @@ async function writeSteps(steps, context) {
 function basesOf(entry, written) {
   const { id, existing, changes, objections = [], serials = [], quantity, isQuantityKept, rowId, sectionId } = entry;
   if (!existing && !written.has(entry)) return [];
-  const comparison = new Comparison(entry.stated, existing, entry);
+  const comparison = new Comparison({ ...entry.stated, ...lotsField(entry) }, existing, entry);
   const unwritten = objections.concat(changes.filter((change) => !isTicked(change)));
   const isPartial = entry.hasFaultyRow && (!existing || comparison.base?.isPartial) ? 1 : undefined;
   const facts = quantity === undefined || isQuantityKept ? {} : { quantity, isPartial };

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { v7 as uuid } from "uuid";
 import { DUE_REASONS } from "#domain/dueDates.js";
 import { CATEGORIES, isLent, isSerialized, SERIAL_STATUSES } from "#domain/items.js";
-import { change, issue } from "./changes.js";
+import { change, issue, receive } from "./changes.js";
 
 const AWKWARD = [
   "=1+1",
@@ -66,6 +66,7 @@ const anyItem = fc.record({
   quantity: anyQuantity,
   minLevel: anyQuantity,
   serials: fc.array(anySerial, { maxLength: 4 }),
+  lots: fc.array(fc.record({ lot: filledText(40), dueOn: anyDue.dueOn }), { maxLength: 2 }),
 });
 
 /** Lends one tool or serial, reports it lost or broken, or both. */
@@ -82,9 +83,10 @@ function takeAway(item, serial, { status, holder, dueAt }) {
   return loan ? [loan, report] : [report];
 }
 
-function changesOf({ serials, away, quantity, ...fields }, sectionId) {
+function changesOf({ serials, lots, away, quantity, ...fields }, sectionId) {
   const item = { id: uuid(), sectionId, ...fields, fsc: fields.niin && fields.fsc };
-  if (!isLent(item)) return [change("item.create", { ...item, quantity })];
+  if (!isLent(item))
+    return [change("item.create", { ...item, quantity }), ...lots.map((lot) => receive(item, 2.5, lot))];
   if (!isSerialized(item)) {
     const creation = change("item.create", { ...item, quantity: Math.floor(quantity) });
     return [creation, ...away.flatMap((custody) => takeAway(item, null, custody))];

@@ -57,12 +57,13 @@ export function importerForEachTest(backend) {
 
 /** What the app gives to an export, for the whole organization. */
 export async function exportableStockOf(unit) {
-  const { items, serials, loans, incidents } = await recordsOf(unit);
+  const { items, serials, lots, loans, incidents } = await recordsOf(unit);
   const ofItem = (rows) => (itemId) => rows.filter((row) => row.itemId === itemId && !row.deletedAt);
   const dayOf = (date) => date.toISOString().slice(0, 10);
   return {
     items: items.filter(({ deletedAt }) => !deletedAt),
     serialsOf: ofItem(serials),
+    lotsOf: ({ id }) => ofItem(lots)(id),
     loansOn: ofItem(loans),
     incidentsOf: ofItem(incidents),
     dayOf,

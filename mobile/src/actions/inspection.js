@@ -1,4 +1,5 @@
 import { inventoryCsv, inventoryRows } from "@benchstock/domain/inventoryCsv.js";
+import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { saveCsv, saveXlsx } from "../platform/files";
 import { fetchStockPage } from "../services/stock";
 import { currentEngine } from "../stores/engines";
@@ -27,7 +28,8 @@ export function exportSection(view, { id, name }, format) {
   const fileName = `inventory-${name.toLowerCase().replace(/[^a-z\d]+/g, "-")}.${format}`;
   const { loansOn, incidentsOf } = view.state;
   const items = view.findItems({ sectionIds: [id] });
-  const stock = { items, serialsOf: view.serialsOf, loansOn, incidentsOf, dayOf, now: view.now() };
+  const lotsOf = (item) => lotsOnHand(view.state, item);
+  const stock = { items, serialsOf: view.serialsOf, lotsOf, loansOn, incidentsOf, dayOf, now: view.now() };
   return format === "csv"
     ? saveCsv(fileName, inventoryCsv(stock))
     : saveXlsx(fileName, "Inventory", inventoryRows(stock));

@@ -22,6 +22,8 @@ const PLAIN = {
   dueOn: `due date, calibration due, calibration due date, next calibration, inspection due, next inspection,
     expiration date, expiration, expires, use by, best before, shelf life date`,
   dueFor: "due for",
+  lot: "lot, lot number, lot code, batch, batch number, lot/batch, lot/batch number",
+  lotDueOn: "lot due date, lot expiration, lot expiration date",
   serialNumber: "serial number, serial numbers, serial, serials, S/N",
   serialStatus: "serial status, status, availability, serviceability",
   condition: "condition, condition code, SCC",

@@ -4,7 +4,7 @@ import { isNothing, isStockNumber, quoted, splitUnit } from "./cells.js";
 import { filledCells, holdsFigures, knownFieldsIn } from "./header.js";
 
 export const NUMBER_FIELDS = ["quantity", "minLevel", "stockTo"];
-export const DATE_FIELDS = ["dueOn", "serialDueOn", "dueBack"];
+export const DATE_FIELDS = ["dueOn", "lotDueOn", "serialDueOn", "dueBack"];
 
 const REPEAT = "It repeats the headings.";
 const SURE_TOTAL =

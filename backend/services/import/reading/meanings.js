@@ -107,6 +107,7 @@ export function meaningsIn(table, context) {
   return {
     warn,
     day,
+    usualCategory: context.category,
     number: numberReader(table),
     status: statusReader(table, context),
 

@@ -1,7 +1,8 @@
 import * as v from "valibot";
 import { invalidField } from "#domain/errors.js";
 import { basesInCell } from "#domain/importBase.js";
-import { itemFields, serialFields } from "#domain/items.js";
+import { isLent, itemFields, serialFields } from "#domain/items.js";
+import { MAX_LOT_LENGTH } from "#domain/lots.js";
 import { quantitySchema } from "#domain/quantity.js";
 import { idSchema, optionalText } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
@@ -17,6 +18,7 @@ const SCHEMAS = {
   holder: optionalText(80),
   jobRef: optionalText(60),
   serialNumber: serialFields.serialNumber,
+  lot: optionalText(MAX_LOT_LENGTH),
 };
 
 /** A value as its field's rule leaves it. Most rows fill few fields, so each is checked by itself. */
@@ -105,6 +107,16 @@ function readLoan(row, cells, status, { warn, day }) {
   return { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: day(row, cells, "dueBack") };
 }
 
+/** The row's `{lot, dueOn}`, or null. Where a list has no column for a lot's date, the row's date is the lot's. */
+function takeLot({ row, written }, cells, meaning) {
+  const field = "lotDueOn" in written ? "lotDueOn" : "dueOn";
+  if (!cells.lot && !cells.lotDueOn) return null;
+  refuseShortened("lot", written.lot ?? "");
+  const dueOn = cells[field] === "" ? null : meaning.day(row, cells, field);
+  if (field === "dueOn") [cells.dueOn, cells.dueFor] = [];
+  return { lot: checked("lot", cells.lot) ?? dueOn, dueOn };
+}
+
 /** The fields of an item that some parts of a row give. */
 function itemOf(parts) {
   const item = {};
@@ -122,12 +134,14 @@ export function readRecord(source, meaning, usualQuantity) {
   const { row, written } = source;
   const warn = (field, message) => meaning.warn(row, field, message);
   const exportId = written.exportId && v.is(idSchema, written.exportId) ? written.exportId.toLowerCase() : undefined;
-  const [carried, ofSerial] = exportId ? basesInCell(written.exportBase) : [];
+  const [carried, ofSerialOrLot] = exportId ? basesInCell(written.exportBase) : [];
   for (const field of ["partNumber", "serialNumber"]) refuseShortened(field, written[field] ?? "");
   const cells = exportId ? exportedCells(written) : typedCells(written, warn);
   const { section, serialNumber, shopName, location } = cells;
   const { category, usualCategory } = serialNumber ? { category: "serialized" } : meaning.category(row, cells);
   const { amount, amounts } = readAmounts(cells, (field, number) => meaning.number(source, field, number, !!exportId));
+  const hasLots = !isLent({ category: category ?? usualCategory ?? meaning.usualCategory });
+  const lot = hasLots && ("lot" in written || "lotDueOn" in written) ? takeLot(source, cells, meaning) : undefined;
   const words = { category, nomenclature: cells.nomenclature || undefined, shopName, location };
   const item = itemOf([readNumbers(cells), words, amounts, meaning.due(row, cells, "dueOn", "dueFor")]);
   const quantity = quantityOf(source, cells, amount, warn) ?? (serialNumber ? undefined : usualQuantity);
@@ -135,11 +149,11 @@ export function readRecord(source, meaning, usualQuantity) {
   const { status, holder } = meaning.status(row, cells, !!exportId);
   const loan = holder && readLoan(row, { ...cells, holder }, status, meaning);
   const record = { row, exportId, carried, section, item, usualCategory, quantity, status, loan, condition };
-  if (!serialNumber) return record;
+  if (!serialNumber) return Object.assign(record, { lot, exportedLotId: ofSerialOrLot?.id });
   const due = meaning.due(row, cells, "serialDueOn", "serialDueFor");
   const facts = {
     row,
-    carried: ofSerial,
+    carried: ofSerialOrLot,
     status,
     loan,
     condition,
