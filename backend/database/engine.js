@@ -3,6 +3,12 @@ import { Refusal } from "#domain/errors.js";
 
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
+/**
+ * What follows `insert` or `update` in a statement of many rows. SQLite otherwise copies every page that the statement
+ * touches, so as to undo it alone. Any failure of ours rolls the whole transaction back.
+ */
+export const withNoUndo = (db) => (isSqlite(db) ? "or fail" : "");
+
 /** What follows an insert's values to update the row with the same key. The table must have no other unique key. */
 const whenKeyExists = (db, key) =>
   isSqlite(db) ? ` on conflict (${key}) do update set ` : " on duplicate key update ";

@@ -1,6 +1,6 @@
 import { CODECS, rowMaker } from "#domain/storedValues.js";
 import { CompiledQuery, sql } from "kysely";
-import { isSqlite, orOverwrite } from "./engine.js";
+import { isSqlite, orOverwrite, withNoUndo } from "./engine.js";
 
 const ROWS_PER_STATEMENT = 100;
 
@@ -97,7 +97,8 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     if (!rows.length) return;
     const given = written.filter((column) => column in derived || rows.some((row) => row[column] != null));
     const encoders = given.map((column) => allEncoders[written.indexOf(column)]);
-    return write(db, rows, `insert into ${quoted(name)} (${given.map(quoted)}) values `, encoders, "");
+    const head = `insert ${withNoUndo(db)} into ${quoted(name)} (${given.map(quoted)}) values `;
+    return write(db, rows, head, encoders, "");
   }
 
   /**
@@ -107,10 +108,11 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
   function updaterOf(some) {
     const given = [...key, ...some];
     const equal = (column) => `${quoted(column)} = given.column${given.indexOf(column) + 1}`;
-    const head = `update ${quoted(name)} set ${some.map(equal)} from (values `;
+    const head = `${quoted(name)} set ${some.map(equal)} from (values `;
     const tail = `) as given where ${key.map(equal).join(" and ")}`;
     const encoders = given.map(encoderOf);
-    return (db, rows) => (isSqlite(db) ? write(db, rows, head, encoders, tail) : save(db, rows));
+    return (db, rows) =>
+      isSqlite(db) ? write(db, rows, `update ${withNoUndo(db)} ${head}`, encoders, tail) : save(db, rows);
   }
 
   /** An organization's rows that meet a condition in SQL. */
