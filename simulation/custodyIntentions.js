@@ -1,6 +1,7 @@
 import { oppositeOf } from "#domain/changes/undo.js";
 import { passOf } from "../mobile/src/queries/leaving.js";
 import { listTurnedUp, settlementOf } from "../mobile/src/queries/toExplain.js";
+import { PART_INTENTIONS } from "./partIntentions.js";
 
 export const HOLDERS = ["Mechanic A", "Mechanic B", "Mechanic C"];
 
@@ -22,7 +23,7 @@ function report(scene) {
 
 function settle({ random, view, item }) {
   const incident = random.pick(view.state.incidentsOf(item.id));
-  const result = random.pick(["restocked", "written_off", "found"]);
+  const result = random.pick(["restocked", "sent_out", "written_off", "found"]);
   return incident && { kind: "incident.settle", incidentId: incident.id, result, note: "Settled" };
 }
 
@@ -54,6 +55,7 @@ function editRoster({ random, view, step }) {
   const into = random.pick(mechanics.filter((other) => other !== from)) ?? from;
   return random.pick([
     { kind: "person.create", name: random.pick(HOLDERS) },
+    person && { kind: "person.update", personId: person.id, isShop: !person.isShop },
     person && { kind: "person.update", personId: person.id, name: `${person.name.slice(0, 40)} ${step}` },
     person && { kind: "person.update", personId: person.id, isRetired: true },
     from && { kind: "person.merge", personId: from.id, intoId: into.id },
@@ -72,4 +74,5 @@ export const CUSTODY_INTENTIONS = [
   [3, extend],
   [5, pass],
   [14, editRoster],
+  ...PART_INTENTIONS,
 ];

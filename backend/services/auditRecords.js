@@ -34,6 +34,11 @@ const CHECKS = [
       `changed the number owned by ${fromThousandths(row.expected)}.`,
   ],
   [
+    custody.fittedAgainstLedger,
+    (row) =>
+      `${row.organization}: the fitted serials of item ${row.id} (${row.nomenclature}) disagree with its ledger.`,
+  ],
+  [
     custody.toolsAddedWithoutWord,
     (row) =>
       `${row.organization}: the number owned of item ${row.id} (${row.nomenclature}) rose by ` +

@@ -19,6 +19,8 @@ const BLANK = {
   returnedAt: null,
 };
 
+export const newSerial = ({ now }, fields) => ({ ...BLANK, ...fields, updatedAt: now });
+
 export const createSerial = {
   name: "serial.create",
   route: "POST /items/:itemId/serials",
@@ -50,13 +52,7 @@ export const createSerial = {
   effect(context) {
     const { state, change, now } = context;
     const item = found(state.item(change.itemId));
-    const serial = {
-      id: idOfNewRow(change),
-      itemId: item.id,
-      ...BLANK,
-      ...given(serialFields, change),
-      updatedAt: now,
-    };
+    const serial = newSerial(context, { id: idOfNewRow(change), itemId: item.id, ...given(serialFields, change) });
     if (serial.status !== "turned_in") {
       const receipt = moveSerial(context, item, { ...serial, status: null }, serial.status, { type: "receive" });
       return [...receipt, ...settleOrder(context, change.orderId, 1)];

@@ -42,6 +42,10 @@ export const deleteItem = {
     const item = actionableItem(context, itemId, right);
     const { quantity, unitOfIssue } = item;
     if (hasSignedOut(item)) throw new Refusal("item_in_use");
+    if (context.state.serialsOf(itemId).some(({ isFitted }) => isFitted)) {
+      const message = "Some of this item is still fitted. Turn it in, or mark it as having left the unit.";
+      throw new Refusal("item_in_use", { message });
+    }
     if (quantity > (expected ?? quantity)) {
       throw new Refusal("stock_moved", { message: `More has come in since: ${quantity} ${unitOfIssue} are on hand.` });
     }

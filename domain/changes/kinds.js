@@ -24,6 +24,7 @@ export { deleteItem } from "./deleteItem.js";
 export { deletePhoto } from "./deletePhoto.js";
 export { dismissReview } from "./dismissReview.js";
 export { finishCount } from "./finishCount.js";
+export { fitLoan } from "./fitLoan.js";
 export { mergePerson } from "./mergePerson.js";
 export { cancelOrder, createOrder } from "./orders.js";
 export { passLoan } from "./passLoan.js";

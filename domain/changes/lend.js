@@ -1,7 +1,8 @@
-import { newLoan, oldestFirst } from "../custody.js";
+import { newFitting, newLoan, oldestFirst } from "../custody.js";
 import { draftOf } from "./draft.js";
 import { aside } from "./ledgerLine.js";
 import { linkTo, reduced, standingId } from "./loans.js";
+import { readDateOfUndone, withFormerDate } from "./outsideShops.js";
 import { enroll, findPerson, personWithId } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
 import { inDoubt } from "./recount.js";
@@ -28,24 +29,24 @@ function backSince({ state, change, now }, time, person) {
 /** If a changed clock leaves it open whether an issue came before a return, its loan is kept. */
 const latestTimeOf = (context) => context.change.occurredBy ?? timeOf(context);
 
-/** When the loan began that an undone turn-in had closed. A device may have forgotten the loan, and still have its issue. */
+/** When the loan or the fitting began that an undone turn-in had ended. A device may have forgotten the loan, and still have its issue. */
 function firstLentAt(state, change) {
-  const loanId = readUndone(state, change).original?.loanId;
-  return state.loan(loanId)?.since ?? state.transaction(loanId)?.occurredAt;
+  const { loanId, issueId } = readUndone(state, change).original ?? {};
+  return state.loan(loanId)?.since ?? state.transaction(loanId ?? issueId)?.occurredAt;
 }
 
-/** The rows of an issue of which some has already come back unrecorded. `loanOf(returned)` gives its loan. */
-function lendReturned(context, returns, loanOf, line) {
+/** The rows of an issue of which some has already come back unrecorded. */
+function lendReturned(context, returns, loan, line) {
   const { change } = context;
   const draft = draftOf(context);
   const { state } = draft;
   const serial = state.serial(change.serialId);
   const rest = explainReturns(draft, returns, line.quantity);
   const outDelta = serial ? 0 : rest;
-  const loan = loanOf(line.quantity - outDelta);
+  if (!loan.isFitted) draft.add([["loan", reduced(context, loan, line.quantity - outDelta)]]);
   // A serial that came back unrecorded never left the record's shelf.
   const delta = serial ? 0 : -line.quantity;
-  draft.add([["loan", loan], ...post(draft, state.item(change.itemId), { ...line, serial, delta, outDelta })]);
+  draft.add(post(draft, state.item(change.itemId), { ...line, serial, delta, outDelta }));
   const undoesFind = serial?.status === "on_hand" && returns[0]?.id === line.undoes && returns[0].finds?.length > 0;
   if (undoesFind) {
     const noted = aside(draft, { occurredAt: timeOf(context), note: "Still lost: its return was undone" });
@@ -54,10 +55,38 @@ function lendReturned(context, returns, loanOf, line) {
   return draft.rows;
 }
 
-/** The issue of a tool or a serial, which opens a loan with the issue's id. */
+/** An item offers the next issue of a serial whichever was chosen last. */
+function remembering(item, { serialId, undoes, fitted }) {
+  const isAsBefore = !serialId || undoes || !!fitted === !!item.wasLastFitted;
+  return isAsBefore ? item : { ...item, wasLastFitted: !!fitted };
+}
+
+function rowsOfIssue(context, item) {
+  const { state, change } = context;
+  const { clientId: id, serialId, jobRef, equipment, dueAt, fitted } = change;
+  const quantity = change.quantity ?? 1;
+  // A fitted part is on nobody's name, so it adds nobody to the roster.
+  const { person, rows } = fitted ? { rows: [] } : enroll(state, change);
+  const before = state.serial(serialId);
+  const undoesReturn = !!change.undoes && before?.returnedAt === timeOf(context);
+  const serial = undoesReturn ? { ...before, returnedAt: null } : before;
+  if (undoesReturn) rows.push(["serial", serial]);
+  const shared = { id, jobRef, equipment, since: firstLentAt(state, change) ?? timeOf(context) };
+  const loan = fitted ? newFitting(shared) : newLoan({ ...shared, itemId: item.id, serialId, person, dueAt, quantity });
+  const line = { type: "issue", quantity, ...linkTo(loan), undoes: standingId(state, change.undoes) ?? null };
+  const { returns, isBack } = backSince(context, latestTimeOf(context), person);
+  if (isBack) return [...rows, ...lendReturned(context, returns, loan, line)];
+  const mayBeBack = !!change.occurredBy && backSince(context, timeOf(context), person).isBack;
+  const lent = remembering(mayBeBack ? inDoubt(item) : item, change);
+  if (serialId) return [...rows, ...moveSerial(context, lent, serial, "issued", { ...line, loan })];
+  return [...rows, ["loan", loan], ...post(context, lent, { ...line, delta: -quantity, outDelta: quantity })];
+}
+
+/** The issue of a tool or a serial, which opens a loan or a fitting with the issue's id. */
 export const lend = {
   reads(state, change) {
     firstLentAt(state, change);
+    readDateOfUndone(state, change);
     readSerial(state, change.serialId);
     findPerson(state, change);
     if (state.unrecordedReturnsOf(change.itemId).length) readExplanations(state, change.itemId);
@@ -71,23 +100,5 @@ export const lend = {
     if (serial.status !== "on_hand" && !backSince(context, latestTimeOf(context)).isBack) throw unavailable(serial);
   },
 
-  effect(context, item) {
-    const { state, change } = context;
-    const { clientId: id, serialId, jobRef, dueAt } = change;
-    const quantity = change.quantity ?? 1;
-    const { person, rows } = enroll(state, change);
-    const before = state.serial(serialId);
-    const undoesReturn = !!change.undoes && before?.returnedAt === timeOf(context);
-    const serial = undoesReturn ? { ...before, returnedAt: null } : before;
-    if (undoesReturn) rows.push(["serial", serial]);
-    const since = firstLentAt(state, change) ?? timeOf(context);
-    const loan = newLoan({ id, itemId: item.id, serialId, person, jobRef, dueAt, quantity, since });
-    const line = { type: "issue", quantity, ...linkTo(loan), undoes: standingId(state, change.undoes) ?? null };
-    const { returns, isBack } = backSince(context, latestTimeOf(context), person);
-    if (isBack) return [...rows, ...lendReturned(context, returns, (by) => reduced(context, loan, by), line)];
-    const mayBeBack = !!change.occurredBy && backSince(context, timeOf(context), person).isBack;
-    const lent = mayBeBack ? inDoubt(item) : item;
-    if (serialId) return [...rows, ...moveSerial(context, lent, serial, "issued", { ...line, loan })];
-    return [...rows, ["loan", loan], ...post(context, lent, { ...line, delta: -quantity, outDelta: quantity })];
-  },
+  effect: (context, item) => withFormerDate(context, rowsOfIssue(context, item)),
 };

@@ -1,5 +1,6 @@
 import { newIncident } from "../custody.js";
 import { Refusal } from "../errors.js";
+import { addQuantities } from "../quantity.js";
 import { timeOf } from "./shared.js";
 
 /** The id that stands for an earlier change: its own, or its replacement's if it was refused and corrected. */
@@ -31,7 +32,7 @@ export const moreThanIsOut = (quantity, holder) => notSignedOut(`Only ${quantity
 
 /** A loan or an incident with less left on it. At zero it is closed. */
 export function reduced(context, row, by) {
-  const quantity = Math.max(0, row.quantity - by);
+  const quantity = Math.max(0, addQuantities(row.quantity, -by));
   if (quantity) return { ...row, quantity };
   return { ...row, quantity, deletedAt: context.now, ...("closedAt" in row && { closedAt: timeOf(context) }) };
 }
@@ -55,5 +56,11 @@ export function takeFrom(context, record, rows, quantity) {
   return { effect, rest };
 }
 
-/** How the ledger names the loan that a line settles. */
-export const linkTo = (loan) => loan && { loanId: loan.id, personId: loan.personId };
+/** How the ledger names the loan or the fitting that a line begins or ends. */
+export function linkTo(held) {
+  if (!held) return undefined;
+  const { id, personId, equipment, isFitted } = held;
+  return isFitted
+    ? { fitted: true, issueId: id, equipment }
+    : { loanId: id, personId, ...(equipment && { equipment }) };
+}

@@ -1,5 +1,5 @@
 import { custodyOf, idOfMember, idOfName, newPerson } from "../custody.js";
-import { Refusal } from "../errors.js";
+import { invalidField, Refusal } from "../errors.js";
 import { canSomewhere } from "../permissions.js";
 import { requiredText } from "../text.js";
 
@@ -78,6 +78,10 @@ export function requireRosterRight({ actor }, right) {
 export function requireRightToLink(context) {
   const { toUserId } = context.change;
   if (toUserId && toUserId !== context.actor.userId) requireRosterRight(context, "managePeople");
+}
+
+export function refuseMemberAsShop(person, { isShop }) {
+  if (isShop && person?.userId) throw invalidField("isShop", "A member of the organization is not an outside shop.");
 }
 
 export const readHeldBy = (state, person) => [

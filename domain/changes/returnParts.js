@@ -1,4 +1,5 @@
 import { isoTime } from "../clock.js";
+import { isUnserviceableLine } from "../custody.js";
 import { Refusal } from "../errors.js";
 import { sortedByKey } from "../order.js";
 import { addQuantities } from "../quantity.js";
@@ -39,7 +40,7 @@ export function issuesAmong(lines) {
   )) {
     let left = addQuantities(line.quantity, -(undone.get(line.id) ?? 0));
     if (line.type === "issue") issues.unshift({ issue: line, left });
-    if (line.type !== "turn_in") continue;
+    if (line.type !== "turn_in" || isUnserviceableLine(line)) continue;
     for (const open of theirsFirst(issues, line)) {
       if (!(line.issueId ? line.issueId === open.issue.id : isOfIssue(line, open.issue))) continue;
       const taken = Math.min(left, open.left);
@@ -70,6 +71,10 @@ function leftOf(state, issueId) {
 /** An Undo gives back only what has not come back. */
 const quantityOf = (state, { undoes, quantity }) => (undoes ? Math.min(quantity, leftOf(state, undoes)) : quantity);
 
+/** What parts come back from: the equipment that their turn-in names, or else their issue's. */
+export const equipmentOfReturn = (state, { equipment, issueId, undoes }) =>
+  equipment ?? state.transaction(standingId(state, issueId ?? undoes))?.equipment ?? null;
+
 /** The turn-in of a consumable, or the Undo of its issue. */
 export const returnParts = {
   reads(state, change) {
@@ -93,6 +98,7 @@ export const returnParts = {
     const { state, change } = context;
     const quantity = quantityOf(state, change);
     const [undoes, issueId] = [change.undoes, change.issueId].map((id) => standingId(state, id) ?? null);
-    return post(context, item, { type: "turn_in", quantity, delta: quantity, undoes, issueId });
+    const equipment = equipmentOfReturn(state, change);
+    return post(context, item, { type: "turn_in", quantity, delta: quantity, equipment, undoes, issueId });
   },
 };

@@ -1,4 +1,4 @@
-import { custodyOf, newIncident } from "../custody.js";
+import { custodyOf, fittingOf, newIncident } from "../custody.js";
 import { invalidField, Refusal } from "../errors.js";
 import { idFrom } from "../ids.js";
 import { linkTo, reduced } from "./loans.js";
@@ -29,9 +29,11 @@ export function serialOfItem(state, item, serialId) {
 }
 
 /** The refusal that says where a serial is instead. */
-export function unavailable({ serialNumber, status, holder }) {
-  const where = { issued: `is issued to ${holder}`, turned_in: "has left the unit", on_hand: "is on hand" };
-  return new Refusal("serial_unavailable", { message: `Serial ${serialNumber} ${where[status] ?? `is ${status}`}.` });
+export function unavailable({ serialNumber, status, holder, isFitted }, field) {
+  const issued = isFitted ? `is fitted to ${holder}` : `is issued to ${holder}`;
+  const where = { issued, turned_in: "has left the unit", on_hand: "is on hand" };
+  const message = `Serial ${serialNumber} ${where[status] ?? `is ${status}`}.`;
+  return new Refusal("serial_unavailable", { message, details: field ? { [field]: message } : undefined });
 }
 
 /** A change moves a quantity or one serial. */
@@ -48,6 +50,15 @@ export function readSerial(state, serialId) {
   return serial;
 }
 
+/** The loan or the fitting that a serial is on. */
+export const heldBy = (state, serial) => fittingOf(serial) ?? state.loan(serial?.issueId);
+
+/** Where something came from that was on no loan, as its turn-in says. Whoever brought it does not answer for it. */
+export const sourceOf = ({ toFrom, jobRef, equipment }) => ({ holder: toFrom, jobRef, equipment });
+
+/** A fitted serial is used, like any other part, and is not out. */
+const isOut = ({ status, isFitted }) => status === "issued" && !isFitted;
+
 /** See `missedSerials.js`. */
 function missedAtAfter(context, { missedAt = null }, status, { type, basis, explainedBy }) {
   if (basis === "count" && status === "lost") return timeOf(context);
@@ -57,11 +68,12 @@ function missedAtAfter(context, { missedAt = null }, status, { type, basis, expl
 
 /**
  * The one place where a serial's status changes. It closes the loan or the incident that the serial was on, opens the
- * one that it is now on, and posts the `line`. An issue gives its new `loan`.
+ * one that it is now on, and posts the `line`. An issue gives its new `loan`, or a fitting in its place.
  */
 export function moveSerial(context, item, before, status, { loan, ...line }) {
   const { state, actor, change, now } = context;
-  const [oldLoan, oldIncident] = [state.loan(before.issueId), state.incident(before.incidentId)];
+  const [held, oldIncident] = [heldBy(state, before), state.incident(before.incidentId)];
+  const oldLoan = before.isFitted ? undefined : held;
   const cause = CAUSE_OF_STATUS[status];
   const incidentId = cause ? (line.explainedBy ? idFrom(change.clientId, before.id) : change.clientId) : null;
   const missedAt = missedAtAfter(context, before, status, line);
@@ -69,14 +81,17 @@ export function moveSerial(context, item, before, status, { loan, ...line }) {
   const effect = [["serial", serial]];
   if (oldLoan) effect.push(["loan", reduced(context, oldLoan, 1)]);
   if (oldIncident) effect.push(["incident", reduced(context, oldIncident, 1)]);
-  if (loan) effect.push(["loan", loan]);
+  if (loan && !loan.isFitted) effect.push(["loan", loan]);
   if (cause) {
     const report = { cause, quantity: 1, note: change.note, since: timeOf(context), userName: actor.displayName };
     const ids = { id: serial.incidentId, itemId: item.id, serialId: serial.id };
-    effect.push(["incident", newIncident({ ...ids, ...report, loan: oldLoan })]);
+    const source = oldLoan ?? { ...sourceOf(change), ...(held && { equipment: held.equipment }) };
+    effect.push(["incident", newIncident({ ...ids, ...report, loan: oldLoan, source })]);
   }
   const gain = (...statuses) => statuses.includes(status) - statuses.includes(before.status);
-  const deltas = { delta: gain("on_hand"), outDelta: gain("issued"), missingDelta: gain("unserviceable", "lost") };
+  const outDelta = isOut(serial) - isOut(before);
+  const deltas = { delta: gain("on_hand"), outDelta, missingDelta: gain("unserviceable", "lost") };
   const quantity = line.type === "adjust" ? deltas.delta : 1;
-  return [...effect, ...post(context, item, { serial, quantity, ...deltas, ...linkTo(loan ?? oldLoan), ...line })];
+  const links = { ...linkTo(held), ...linkTo(loan) };
+  return [...effect, ...post(context, item, { serial, quantity, ...deltas, ...links, ...line })];
 }

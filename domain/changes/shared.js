@@ -64,9 +64,9 @@ export function readItem(state, itemId) {
 }
 
 /** The subjects of a change to one item, or to one of its serials. */
-export function itemOrSerial(state, { itemId, serialId }) {
+export function itemOrSerial(state, { itemId, serialId, serialNumber }) {
   const serial = state.serial(serialId);
-  return [{ itemId: itemId ?? serial?.itemId, serialNumber: serial?.serialNumber }];
+  return [{ itemId: itemId ?? serial?.itemId, serialNumber: serial?.serialNumber ?? serialNumber ?? undefined }];
 }
 
 /** The item that a change acts on, if it is there to act on and the actor has the right. */

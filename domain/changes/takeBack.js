@@ -4,12 +4,14 @@ import { found, invalidField, Refusal } from "../errors.js";
 import { sortedByKey } from "../order.js";
 import { draftOf } from "./draft.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, notSignedOut, standingId, takeFrom } from "./loans.js";
+import { checkNextDate, isWithShop, withNextDate } from "./outsideShops.js";
 import { loansPassedOnBy } from "./passes.js";
 import { enroll, findPerson } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
-import { moveSerial, readSerial, serialOfItem, unavailable } from "./serials.js";
+import { heldBy, moveSerial, readSerial, serialOfItem, sourceOf, unavailable } from "./serials.js";
 import { timeOf } from "./shared.js";
 import { explainReturns, readExplanations, toExplain } from "./turnedUp.js";
+import { isUnserviceable, reportOfTurnIn, straySerial } from "./unserviceable.js";
 
 /** The holder's open loans of the item, the named job's first. The others are read only if those fall short. */
 function loansOfHolder(state, holder, { itemId, jobRef, quantity, unrecorded }) {
@@ -20,11 +22,11 @@ function loansOfHolder(state, holder, { itemId, jobRef, quantity, unrecorded }) 
   return [...forJob, ...others.sort(oldestFirst)];
 }
 
-/** The open loans that a turn-in can settle, in order. */
+/** The open loans that a turn-in can settle, in order. A serial's may be a fitting. */
 function loansFor(state, change) {
   const named = !change.unrecorded && change.undoes;
   if (change.serialId) {
-    const loan = state.loan(readSerial(state, change.serialId)?.issueId);
+    const loan = heldBy(state, readSerial(state, change.serialId));
     return loan && (!named || loan.id === standingId(state, named)) ? [loan] : [];
   }
   if (change.unrecorded) {
@@ -57,8 +59,10 @@ function latestLoanOf(context) {
   const waitingIds = new Set(state.unrecordedReturnsOf(theirs.length > 0 && change.itemId).map(({ id }) => id));
   // An unrecorded turn-in names no loan. One that is no longer waiting was explained by an issue, from before or since.
   let explainedSince = 0;
-  for (const { id, type, loanId, outDelta, occurredAt } of sortedByKey(theirs, (line) => line.occurredAt)) {
-    if (type === "issue" && !outDelta) explainedSince++;
+  for (const line of sortedByKey(theirs, ({ occurredAt }) => occurredAt)) {
+    const { id, type, fitted, occurredAt } = line;
+    const [loanId, hasGoneOut] = fitted ? [line.issueId, line.delta] : [line.loanId, line.outDelta];
+    if (type === "issue" && !hasGoneOut) explainedSince++;
     if (type !== "turn_in" || waitingIds.has(id)) continue;
     if (loanId ? !(lentAt.get(loanId) > until) : --explainedSince < 0) until = occurredAt;
   }
@@ -68,17 +72,19 @@ function latestLoanOf(context) {
 /** A phone that calls a return unrecorded may only have missed the issue, if that came first. */
 function loansSettled(context) {
   const loans = loansFor(context.state, context.change);
-  if (!context.change.unrecorded) return loans;
-  const until = latestLoanOf(context);
+  const { unrecorded, serialNumber } = context.change;
+  if (!unrecorded && !serialNumber) return loans;
+  const until = unrecorded ? latestLoanOf(context) : timeOf(context);
   return loans.filter(({ since }) => since <= until);
 }
 
-function checkSerial({ state, change }, item, loans) {
+function checkSerial(context, item, loans) {
+  const { state, change } = context;
   const serial = serialOfItem(state, item, change.serialId);
   if (change.returnId) throw invalidField("returnId", "A serial's loan is closed by turning in that serial.");
-  const mayComeBack = change.unrecorded && ["on_hand", "issued", "lost"].includes(serial.status);
-  // Nothing can be said of a serial's condition while the record has it elsewhere.
-  if (!loans.length && (!mayComeBack || change.serialStatus === "unserviceable")) throw unavailable(serial);
+  if (loans.length) return;
+  if (isUnserviceable(change)) return straySerial.check(context, serial);
+  if (!change.unrecorded || !["on_hand", "issued", "lost"].includes(serial.status)) throw unavailable(serial);
 }
 
 function checkPairing({ state, change }) {
@@ -100,7 +106,9 @@ function checkTool(context, item, loans) {
 /** A phone that saw no loan may have missed several. Any that began before this time is over, whenever it arrives. */
 function withReturn(context, serial) {
   const time = timeOf(context);
-  const isLatest = context.change.unrecorded && !(serial.returnedAt > time && serial.returnedAt <= context.now);
+  const isLatest =
+    (context.change.unrecorded || context.change.serialNumber) &&
+    !(serial.returnedAt > time && serial.returnedAt <= context.now);
   return isLatest ? { ...serial, returnedAt: time } : serial;
 }
 
@@ -144,30 +152,44 @@ function keepUnrecorded(context, item, quantity, line) {
   return [...rows, ["unrecordedReturn", back], ...post(context, grown, { ...line, personId: person.id })];
 }
 
+function rowsOfTurnIn(context, item) {
+  const { state, change } = context;
+  const quantity = change.quantity ?? 1;
+  const loans = loansSettled(context);
+  const isDead = isUnserviceable(change);
+  const serial = change.serialId && withReturn(context, found(state.serial(change.serialId)));
+  const line = { type: "turn_in", undoes: change.isUndo ? (standingId(state, change.undoes) ?? null) : null };
+  if (serial && loans.length) return moveSerial(context, item, serial, isDead ? "unserviceable" : "on_hand", line);
+  if (serial && isDead) return straySerial.effect(context, item, serial);
+
+  const { effect, rest } = takeFrom(context, "loan", loans, quantity);
+  const unrecorded = change.unrecorded ? rest : 0;
+  const delta = serial || isDead ? 0 : quantity;
+  Object.assign(line, { serial, quantity, delta, outDelta: unrecorded - quantity }, linkTo(loans[0]));
+  if (isDead) {
+    line.missingDelta = quantity;
+    effect.push(reportOfTurnIn(context, { loan: loans[0], source: loans[0] ?? sourceOf(change) }));
+  }
+  if (change.returnId) return pair(context, effect, line);
+  return [...effect, ...(unrecorded ? keepUnrecorded(context, item, unrecorded, line) : post(context, item, line))];
+}
+
 /** The turn-in of a tool or a serial. Whoever carries it back has no effect on a loan that is named. */
 export const takeBack = {
   reads(state, change) {
-    loansFor(state, change);
+    const loans = loansFor(state, change);
+    if (change.nextDueOn) for (const loan of loans) isWithShop(state, loan);
+    if (change.serialId && isUnserviceable(change)) straySerial.reads(state, change);
     if (change.unrecorded) findPerson(state, change);
     if (change.unrecorded) readMovementsAfter(state, change.itemId, change.occurredAt);
     if (state.unrecordedReturn(change.returnId)) readExplanations(state, change.itemId);
   },
 
-  check: (context, item) => (context.change.serialId ? checkSerial : checkTool)(context, item, loansSettled(context)),
-
-  effect(context, item) {
-    const { state, change } = context;
-    const quantity = change.quantity ?? 1;
+  check(context, item) {
     const loans = loansSettled(context);
-    const serial = change.serialId && withReturn(context, found(state.serial(change.serialId)));
-    const line = { type: "turn_in", undoes: change.isUndo ? (standingId(state, change.undoes) ?? null) : null };
-    if (serial && loans.length) return moveSerial(context, item, serial, change.serialStatus ?? "on_hand", line);
-
-    const { effect, rest } = takeFrom(context, "loan", loans, quantity);
-    const unrecorded = change.unrecorded ? rest : 0;
-    const delta = serial ? 0 : quantity;
-    Object.assign(line, { serial, quantity, delta, outDelta: unrecorded - quantity }, linkTo(loans[0]));
-    if (change.returnId) return pair(context, effect, line);
-    return [...effect, ...(unrecorded ? keepUnrecorded(context, item, unrecorded, line) : post(context, item, line))];
+    (context.change.serialId ? checkSerial : checkTool)(context, item, loans);
+    checkNextDate(context, loans[0]);
   },
+
+  effect: (context, item) => withNextDate(context, rowsOfTurnIn(context, item)),
 };

@@ -1,15 +1,18 @@
 import * as v from "valibot";
 import { daySchema } from "../dueDates.js";
-import { found, invalidField, invalidFields } from "../errors.js";
+import { found, invalidField, invalidFields, refusalOf } from "../errors.js";
 import { isLent, isSerialized } from "../items.js";
 import { quantitySchema, signedQuantitySchema } from "../quantity.js";
+import { referenceSchema } from "../references.js";
 import { idSchema, optionalText, timeSchema } from "../text.js";
 import { countItem } from "./countItem.js";
+import { requireEquipment } from "./fitLoan.js";
 import { lend } from "./lend.js";
 import { loanNamed, requireStanding } from "./loans.js";
 import { checkLot, lotFields } from "./lotFields.js";
 import { moveStock } from "./moveStock.js";
 import { receiptAsSeen } from "./orders.js";
+import { needsNoJob } from "./outsideShops.js";
 import { requireRightToLink } from "./people.js";
 import { returnParts } from "./returnParts.js";
 import { requireQuantityOrSerial } from "./serials.js";
@@ -25,11 +28,13 @@ import {
 } from "./shared.js";
 import { takeBack } from "./takeBack.js";
 import { timeOfUndone } from "./undo.js";
+import { checkUnserviceableFields, unlistedSerial, unserviceableParts, withSerialOnRecord } from "./unserviceable.js";
 
 /** The right that each type of transaction needs. */
 export const RIGHT_FOR_TYPE = { issue: "issue", turn_in: "turnIn", adjust: "adjust", receive: "receive" };
-/** Every type in the ledger. The last five are posted by other kinds: reports, their settling, and passing a loan. */
-export const TRANSACTION_TYPES = [...Object.keys(RIGHT_FOR_TYPE), "lost", "broken", "restock", "write_off", "pass"];
+/** These are posted by other kinds: reports, their settling, and passing or fitting a loan. */
+const OTHER_TYPES = ["lost", "broken", "restock", "sent_out", "write_off", "pass", "fit"];
+export const TRANSACTION_TYPES = [...Object.keys(RIGHT_FOR_TYPE), ...OTHER_TYPES];
 
 const schema = changeSchema({
   itemId: idSchema,
@@ -39,7 +44,12 @@ const schema = changeSchema({
   toFrom: optionalText(80),
   personId: v.nullish(idSchema),
   toUserId: v.nullish(idSchema),
-  jobRef: optionalText(60),
+  jobRef: referenceSchema,
+  equipment: referenceSchema,
+  fitted: flagSchema,
+  unserviceable: flagSchema,
+  serialNumber: optionalText(60),
+  nextDueOn: v.nullish(daySchema),
   note: noteSchema,
   dueAt: v.nullish(timeSchema),
   serialStatus: v.nullish(v.picklist(["on_hand", "unserviceable"], "Choose serviceable or unserviceable.")),
@@ -61,14 +71,18 @@ const schema = changeSchema({
 
 export const changesHands = ({ type }) => type === "issue" || type === "turn_in";
 
+const lacksJob = (state, change, item) =>
+  isLent(item) && changesHands(change) && !change.jobRef && !needsNoJob(state, change);
+
 /** Refuses for every field at once that this type of transaction needs, and that this item does, if it is known. */
-export function requireDetails(change, item) {
+export function requireDetails(change, item, state) {
   if (change.type === "adjust") requireNote(change.note);
   if (!changesHands(change)) return;
   const details = {};
   if (!change.toFrom) details.toFrom = "Enter the person's name.";
-  if (item && isLent(item) && !change.jobRef) details.jobRef = "Enter the work order or job reference.";
-  if (details.toFrom || details.jobRef) throw invalidFields(details);
+  if (item && lacksJob(state, change, item)) details.jobRef = "Enter the work order or job reference.";
+  if (change.fitted) Object.assign(details, refusalOf(() => requireEquipment(change))?.details);
+  if (Object.keys(details).length) throw invalidFields(details);
 }
 
 const TYPE_FOR_FIELD = {
@@ -79,6 +93,9 @@ const TYPE_FOR_FIELD = {
   dueOn: "receive",
   returnId: "turn_in",
   issueId: "turn_in",
+  fitted: "issue",
+  unserviceable: "turn_in",
+  nextDueOn: "turn_in",
 };
 
 function checkCount(change) {
@@ -90,10 +107,14 @@ function checkCount(change) {
 function checkFields(change) {
   const { type, quantity, serialId, expected } = change;
   for (const field in TYPE_FOR_FIELD) {
-    if (change[field] == null || type === TYPE_FOR_FIELD[field]) continue;
+    if (change[field] == null || change[field] === false || type === TYPE_FOR_FIELD[field]) continue;
     throw invalidField(field, `This goes only with the type ${TYPE_FOR_FIELD[field]}.`);
   }
+  if (change.equipment && !changesHands(change))
+    throw invalidField("equipment", "This goes only with an issue or a turn-in.");
+  checkUnserviceableFields(change);
   if (change.counted != null) return checkCount(change);
+  if (change.serialNumber) return requireDetails(change);
   if (change.lot && expected != null) throw invalidField("lot", "A count is of the total, and names no lot.");
   requireQuantityOrSerial(change);
   // A count that confirms the balance is an adjustment of zero.
@@ -108,31 +129,47 @@ const isCount = ({ type, undoes, lot }) => type === "adjust" && !undoes && !lot;
 
 /** Which rules apply. A turn-in that names a loan follows the loan's, though the item has since stopped being a tool. */
 function rulesFor(state, change, item) {
-  if (change.type === "turn_in") return isLent(item) || loanNamed(state, change.undoes) ? takeBack : returnParts;
+  if (change.type === "turn_in") {
+    if (change.serialNumber && !change.serialId) return unlistedSerial;
+    if (isLent(item) || loanNamed(state, change.undoes)) return takeBack;
+    return change.unserviceable ? unserviceableParts : returnParts;
+  }
   if (isCount(change)) return countItem;
   return change.type === "issue" && isLent(item) ? lend : moveStock;
 }
 
-function reads(state, change) {
+function reads(state, given) {
+  const change = withSerialOnRecord(state, given);
   const item = readItem(state, change.itemId);
   state.serial(change.serialId);
   state.review(change.undoes);
-  if (item) rulesFor(state, change, item).reads(state, change);
+  if (!item) return;
+  lacksJob(state, change, item);
+  rulesFor(state, change, item).reads(state, change);
 }
 
 function checkWhatMoves(change, item) {
   if (!isSerialized(item)) {
-    if (change.serialId) throw invalidField("serialId", "This item has no serials.");
+    const ofSerial = ["serialId", "serialNumber", "fitted"].find((field) => change[field]);
+    if (ofSerial) throw invalidField(ofSerial, "This item has no serials.");
+    if (change.nextDueOn && !isLent(item))
+      throw invalidField("nextDueOn", "Only a tool comes back with a next due date.");
     return change.counted == null ? requireWhole(item, change.quantity) : requireWhole(item, change.counted, "counted");
   }
   if (!changesHands(change)) throw invalidField("type", "Add or edit this item's serials instead.");
-  if (!change.serialId) throw invalidField("serialId", "Choose a serial.");
+  if (!change.serialId && !change.serialNumber) throw invalidField("serialId", "Choose a serial.");
 }
 
-function check(context, right) {
+function resolved(context) {
+  const change = withSerialOnRecord(context.state, context.change);
+  return change === context.change ? context : { ...context, change };
+}
+
+function check(given, right) {
+  const context = resolved(given);
   const { state, change } = context;
   const item = actionableItem(context, change.itemId, right);
-  requireDetails(change, item);
+  requireDetails(change, item, state);
   requireRightToLink(context);
   if (!(change.unrecorded && isLent(item))) requireStanding(state, change.undoes);
   checkWhatMoves(change, item);
@@ -140,7 +177,8 @@ function check(context, right) {
   rulesFor(state, change, item).check(context, item);
 }
 
-function effect(context) {
+function effect(given) {
+  const context = resolved(given);
   const item = found(context.state.item(context.change.itemId));
   return rulesFor(context.state, context.change, item).effect(context, item);
 }

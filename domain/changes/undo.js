@@ -1,4 +1,4 @@
-import { CAUSES } from "../custody.js";
+import { CAUSES, isUnserviceableLine } from "../custody.js";
 import { invalidField, Refusal } from "../errors.js";
 import { isLent } from "../items.js";
 import { addQuantities } from "../quantity.js";
@@ -12,13 +12,18 @@ const isPairing = ({ type, serialId, delta }) => type === "turn_in" && !serialId
 /** The fields of the change that undoes a transaction, or null if none can. A serial's receipt is undone in its editor. */
 export function oppositeOf(transaction, { holder, note }) {
   const { id, type, itemId, serialId, serialStatus, quantity, toFrom, personId, jobRef } = transaction;
+  const { loanId, equipment, fitted } = transaction;
+  const ofReport = { kind: "incident.settle", incidentId: id, itemId, result: "undone" };
+  if (isUnserviceableLine(transaction)) return ofReport;
   if (transaction.transferId || transaction.undoes || transaction.basis || transaction.explainedBy) return null;
-  if (CAUSES.includes(type)) return { kind: "incident.settle", incidentId: id, itemId, result: "undone" };
+  if (CAUSES.includes(type)) return ofReport;
+  if (type === "fit") return { kind: "loan.fit", loanId, itemId, undoes: id };
   if (!OPPOSITE[type] || isPairing(transaction)) return null;
   if (serialId && serialStatus !== { issue: "issued", turn_in: "on_hand" }[type]) return null;
   const common = { kind: "transaction", type: OPPOSITE[type], itemId, jobRef, note, undoes: id, isUndo: true };
   if (type === "receive") return { ...common, quantity: -quantity };
-  return { ...common, serialId, quantity, personId, toFrom: holder ?? toFrom };
+  const where = { equipment, ...(fitted && type === "turn_in" && { fitted }) };
+  return { ...common, ...where, serialId, quantity, personId, toFrom: holder ?? toFrom };
 }
 
 /** Reads the transaction that a change undoes, and those that have undone it so far. */
@@ -43,6 +48,7 @@ export function checkUndo({ state, change }) {
   // It may be too old for a phone to hold.
   if (!original && (change.type === "turn_in" || (change.type === "issue" && state.unrecordedReturn(id)))) return;
   if (!original) throw new Refusal("not_found", { message: "The transaction to undo was not found." });
+  if (isUnserviceableLine(original)) throw invalidField("undoes", "Settle its report as undone instead.");
   const isOpposite =
     OPPOSITE[original.type] === change.type && (change.quantity ?? 1) > 0 === (change.type !== "adjust");
   if (!isOpposite || original.transferId || isPairing(original) || original.itemId !== change.itemId) {

@@ -50,7 +50,11 @@ export const updateItem = {
     const after = { ...before, ...given(itemFields, context.change) };
     if (changesSection(before, after)) requireSection(context, after.sectionId, right);
     requireWhole(after, after.quantity, "category");
-    if (!isLent(after) && before.quantityOut + before.quantityMissing > 0) {
+    if (isLent(after) && !isLent(before) && before.quantityMissing > 0) {
+      const message = "Some of these are unserviceable. Settle those before this becomes a tool.";
+      throw new Refusal("item_in_use", { message, details: { category: message } });
+    }
+    if (isLent(before) && !isLent(after) && before.quantityOut + before.quantityMissing > 0) {
       const message = "Some of these are signed out, lost or broken, so this must stay a tool until they are settled.";
       throw new Refusal("item_in_use", { message, details: { category: message } });
     }

@@ -9,6 +9,7 @@ import {
   personNameSchema,
   personWithId,
   readHeldBy,
+  refuseMemberAsShop,
   requireRosterRight,
 } from "./people.js";
 import { changeSchema } from "./shared.js";
@@ -25,6 +26,7 @@ export const updatePerson = {
     personId: idSchema,
     name: v.optional(personNameSchema),
     isRetired: v.optional(v.boolean("Give true or false.")),
+    isShop: v.optional(v.boolean("Give true or false.")),
   }),
   right: () => "managePeople",
   reads: (state, change) => [
@@ -37,6 +39,7 @@ export const updatePerson = {
     const { state, change } = context;
     const person = found(personOf(state, change));
     requireRosterRight(context, right);
+    refuseMemberAsShop(person, change);
     const namesake = change.name && personNamed(state, change.name);
     if (namesake && namesake.id !== person.id) {
       const message = `${namesake.name} is already on the roster. If they are one person, merge the two.`;
@@ -50,8 +53,8 @@ export const updatePerson = {
   effect(context) {
     const { state, change, now } = context;
     const before = found(personOf(state, change));
-    const { name = before.name, isRetired = !!before.retiredAt } = change;
-    const person = { ...before, name, retiredAt: isRetired ? (before.retiredAt ?? now) : null };
+    const { name = before.name, isShop = !!before.isShop, isRetired = !!before.retiredAt } = change;
+    const person = { ...before, name, isShop, retiredAt: isRetired ? (before.retiredAt ?? now) : null };
     if (name === before.name) return [["person", person]];
     return [
       ["person", withFormerNames(person, [before.name])],

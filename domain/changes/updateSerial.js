@@ -14,8 +14,11 @@ import {
   requireNote,
 } from "./shared.js";
 
-/** A serial that had left the unit comes back only on a lead's word. */
-const lineFrom = ({ status }) => ({ type: "adjust", basis: status === "turned_in" ? "extra" : null });
+/** A serial that had left the unit, or was fitted, comes back with no turn-in only on a lead's word. */
+function lineOf(before, status) {
+  const isOwnedAgain = before.status === "turned_in" || (before.isFitted && status !== "turned_in");
+  return { type: "adjust", basis: isOwnedAgain ? "extra" : null };
+}
 
 export const updateSerial = {
   name: "serial.update",
@@ -60,6 +63,9 @@ export const updateSerial = {
     const serial = { ...before, ...edits, updatedAt: now };
     const history = recordEdit(context, { itemId: serial.itemId, serial, before, edits });
     if (status === before.status) return [["serial", serial], ...history];
-    return [...moveSerial(context, found(state.item(serial.itemId)), serial, status, lineFrom(before)), ...history];
+    return [
+      ...moveSerial(context, found(state.item(serial.itemId)), serial, status, lineOf(before, status)),
+      ...history,
+    ];
   },
 };

@@ -35,14 +35,22 @@ export const missingAgainstLedger = itemsAgainst("i.quantityMissing", [
   amounts("reported", "incidents", "isCarriedOver = 1"),
 ]);
 
-/** Lending, taking back, losing and finding change the number owned only by what came back unrecorded. */
+/** Lending, taking back, losing and finding change the number owned only by what came back unrecorded or unlisted. */
 export const toolsFromNowhere = itemsAgainst("0", [
   amounts(
     "delta + outDelta + missingDelta",
     "transactions",
-    "outDelta is not null and type in ('issue', 'turn_in', 'lost', 'broken', 'restock')",
+    `outDelta is not null and type in ('issue', 'turn_in', 'lost', 'broken', 'restock')
+      and fitted is null and coalesce(basis, '') != 'unlisted'`,
   ),
   amounts("-quantity - extra", "unrecordedReturns", "serialId is null"),
+]);
+
+/** A serial leaves the number owned when it is fitted, and rejoins it when it comes off, unless it leaves the unit then. */
+export const fittedAgainstLedger = itemsAgainst("0", [
+  amounts("1000", "serials", "isFitted = 1"),
+  amounts("delta + outDelta + missingDelta", "transactions", "fitted = 1"),
+  amounts("1000", "transactions", "fitted = 1 and type = 'adjust' and serialStatus = 'turned_in'"),
 ]);
 
 const RISE = "t.delta + t.outDelta + t.missingDelta";
@@ -81,6 +89,7 @@ const SERIALS_SQL = `
   join items i on i.orgId = s.orgId and i.id = s.itemId and i.deletedAt is null
   left join loans l on l.orgId = s.orgId and l.id = s.issueId and l.isOpen = 1 and l.serialId = s.id and l.holder = s.holder
   left join incidents n on n.orgId = s.orgId and n.id = s.incidentId and n.isOpen = 1
-  where (s.status = 'issued') != (l.id is not null) or (s.status in ('unserviceable', 'lost')) != (n.id is not null)`;
+  where (s.status = 'issued') != (l.id is not null) + s.isFitted
+    or (s.status in ('unserviceable', 'lost')) != (n.id is not null)`;
 
 export const serialsAgainstCustody = (db) => query(db, SERIALS_SQL, []);

@@ -45,6 +45,20 @@ export const CHANGES = {
       },
     },
   },
+  "loan.fit": {
+    route: "POST /loans/:loanId/fit",
+    cases: {
+      "a serial's": {
+        ...sectionWork(201),
+        async aim(place) {
+          const item = await place.item({ category: "serialized", quantity: 0 });
+          const serial = await made(place.admin.post(`/items/${item.id}/serials`, { serialNumber: "S1" }));
+          const { id: loanId } = await made(place.admin.post("/transactions", issue(item, serial)));
+          return change("loan.fit", { loanId, equipment: "Truck 1" });
+        },
+      },
+    },
+  },
   "surplus.settle": {
     route: "POST /items/:itemId/surplus",
     cases: {

@@ -74,7 +74,7 @@ export function useHandOverForm(subject, { schema, openingValues, toChange }) {
     initialValues: () => openingValues(subject),
     save(values) {
       const change = changeOf(values);
-      requireDetails(change, item);
+      requireDetails(change, item, view.state);
       requireAgreedName(subject, change, values);
       return photos.saveWith(() => submitChange(change));
     },
