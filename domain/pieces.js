@@ -18,3 +18,6 @@ export const usuallyInPieces = (item) => piecesPerUnit(item) > 2;
 export const quantityOfPieces = (item, pieces) => fromThousandths(toThousandths(pieces / piecesPerUnit(item)));
 
 export const piecesOfQuantity = (item, quantity) => fromThousandths(toThousandths(quantity) * piecesPerUnit(item));
+
+/** What a form starts with: one piece, or one unit. */
+export const firstQuantityOf = (item) => (usuallyInPieces(item) ? quantityOfPieces(item, 1) : 1);

@@ -16,12 +16,6 @@ export const foldForSearch = (written) =>
 
 export const wordsOf = (typed) => foldForSearch(typed).split(" ", MAX_WORDS).filter(Boolean);
 
-/** The rows of a short list whose text holds every word that was typed. */
-export function rowsHolding(typed, rows, textOf) {
-  const words = wordsOf(typed);
-  return rows.filter((row) => words.every((word) => foldForSearch(textOf(row)).includes(word)));
-}
-
 /** Folded text with no spaces or marks at all, since part numbers, serials and bins are written every way. */
 export const bareCode = (folded) => folded.replace(/[ -/:-@[-`{-~]/g, "");
 
@@ -43,6 +37,9 @@ export const searchTextOfItem = ({ nomenclature, shopName, fsc, niin, partNumber
   linesOfCode(partNumber) +
   linesOfCode(location) +
   (notes ? BEFORE_NOTES + foldForSearch(notes) : "");
+
+/** Text that may be a name or a number. A number is also found without its marks. */
+export const searchTextOfCode = (written) => (/\d/.test(written) ? linesOfCode(written) : line(written));
 
 /** A serialized item is searched with these put before its own text. */
 export const searchTextOfSerial = ({ serialNumber }) => FIELD + linesOfCode(serialNumber);

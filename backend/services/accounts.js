@@ -106,8 +106,13 @@ export async function changePassword({ db }, { userId, sessionId }, { currentPas
   await attempt(db, limit, WRONG_GUESSES);
   const user = await findUser(db, "id", userId);
   const isTheirs = (given) => passwordMatches(given, user.passwordHash);
-  // When a change is repeated after a lost answer, the new password is already the current one.
-  if (!(await isTheirs(currentPassword)) && !(await isTheirs(password))) throw wrongPassword();
+  if (!(await isTheirs(currentPassword))) {
+    const refusal = wrongPassword();
+    // When a change is repeated after a lost answer, the new password is already the current one.
+    if (await isTheirs(password))
+      refusal.details.password = "This is already your password. If you just tried to set it, that worked.";
+    throw refusal;
+  }
   const passwordHash = await hashPassword(password);
   await asOnlyWriter(db, ACCOUNTS, async ({ trx, save }) => {
     if (!(await stillHasPassword(trx, user))) throw wrongPassword();

@@ -27,7 +27,7 @@ const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}
 /** The first page of a search also has the `totals` of all its pages, as they stood at the version `totalsAt`. */
 export async function listTransactions({ db }, { orgId }, { limit, totals: wantsTotals = true, ...filter }) {
   const totalsAt = wantsTotals && filter.q && !filter.after ? await latestVersion(db, orgId) : null;
-  const rows = await searchTransactions(db, orgId, { ...filter, limit: limit + 1 });
+  const rows = await searchTransactions(db, orgId, { ...filter, limit: limit + 1 }, totalsAt ?? undefined);
   const page = toPage("transactions", rows, limit, positionOf);
   if (totalsAt === null) return page;
   // One page that holds every match spares a second pass over the ledger.

@@ -61,16 +61,23 @@ describe("a new password", () => {
   const change = (currentPassword, password = NEW_PASSWORD) =>
     admin.post("/auth/password/change", { currentPassword, password });
 
-  test("keeps this session, ends the others and any reset link, and can be sent twice", async () => {
+  test("keeps this session, ends the others and any reset link, and a repeat is told so", async () => {
     const elsewhere = apiAs(backend, (await signIn(admin, PASSWORD)).body.token);
     const token = new URL(await createLink(backend.services, "reset", admin.user)).searchParams.get("token");
     await change(PASSWORD).expect(204);
-    await change(PASSWORD).expect(204);
+    expect((await change(PASSWORD).expect(422)).body.details.password).toMatch(/^This is already your password/);
     await admin.get("/items").expect(200);
     await elsewhere.get("/auth/status").expect(401);
     await elsewhere.post("/auth/password/reset", { token, password: PASSWORD }).expect(422);
     await signIn(admin, PASSWORD).expect(401);
     await signIn(admin, NEW_PASSWORD).expect(200);
+  });
+
+  test("is refused with a wrong current one, though the new one is the present one", async () => {
+    const elsewhere = apiAs(backend, (await signIn(admin, PASSWORD)).body.token);
+    const { body } = await change("wrong", PASSWORD).expect(422);
+    expect(body.details.currentPassword).toBe("This is not your current password.");
+    await elsewhere.get("/auth/status").expect(200);
   });
 
   test("needs the current one, which a session may guess ten times", async () => {

@@ -1,5 +1,6 @@
 import * as v from "valibot";
-import { keyOfBin, oldestTenth, SCOPES } from "../counts/scope.js";
+import { keyOfBin } from "../bins.js";
+import { oldestTenth, SCOPES } from "../counts/scope.js";
 import { invalidField, Refusal } from "../errors.js";
 import { itemFields } from "../items.js";
 import { idSchema, optionalText } from "../text.js";

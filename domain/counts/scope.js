@@ -1,3 +1,4 @@
+import { isInBins } from "../bins.js";
 import { isLent } from "../items.js";
 import { binKeyOf, sortedByKey } from "../order.js";
 
@@ -5,14 +6,9 @@ export const SCOPES = ["all", "category", "bins", "oldest", "shift"];
 
 export const isShiftCheck = ({ scope }) => scope === "shift";
 
-export const keyOfBin = (location) => binKeyOf({ location });
-
-function inBins({ fromBin, toBin }) {
-  const [first, last] = [keyOfBin(fromBin), keyOfBin(toBin)];
-  // A range that ends at shelf B takes in B-1 and B-2.
-  const isInRange = (key) => key >= first && (key <= last || key.startsWith(last));
+function inBins(range) {
   const answers = new Map([["", false]]);
-  return ({ location }) => answers.get(location) ?? answers.set(location, isInRange(keyOfBin(location))).get(location);
+  return ({ location }) => answers.get(location) ?? answers.set(location, isInBins(location, range)).get(location);
 }
 
 function among(ids) {

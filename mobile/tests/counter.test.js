@@ -62,6 +62,19 @@ test("parts and an overdue tool go out together, whichever field the scanner typ
   expect((await asAdmin().get("/signed-out")).holdings[0].dueAt).toEqual(expect.any(String));
 });
 
+test("nine digits that are scanned into the empty job field are the job, unless they are a NIIN here", async () => {
+  await standIn.addItem({ nomenclature: "NUT", niin: "010000001", quantity: 2 });
+  await standIn.enterAs(standIn.unit.maintainer);
+  await renderScreen("Counter");
+  for (const digits of ["010000001", "270100045"]) {
+    fireEvent.changeText(screen.getByLabelText(JOB), digits);
+    await act(async () => fireEvent(screen.getByLabelText(JOB), "submitEditing"));
+  }
+  expect(screen.getByRole("button", { name: "Issue 1 line" })).toBeVisible();
+  expect(screen.getByLabelText(JOB)).toHaveDisplayValue("270100045");
+  expect(screen.queryByText(/^Nothing here is numbered/)).toBeNull();
+});
+
 test("a person returns all that they hold but one, with one of three broken, and the log shows one handover", async () => {
   const lent = { type: "issue", toFrom: "Test mechanic", jobRef: "WO-1" };
   const tools = [];

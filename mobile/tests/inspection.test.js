@@ -72,6 +72,18 @@ test("a sheet holds only its section, keeps text as text, and lists what is unse
   expect(html).not.toMatch(/<script|ELSEWHERE|Others.+ refused/);
 });
 
+test("a difference that waits to be posted is marked on the sheet", async () => {
+  const { lead, sections } = standIn.unit;
+  const item = await standIn.addItem({ quantity: 10 });
+  const post = (route, fields) => standIn.as(lead).post(route, { clientId: newId(), ...fields });
+  const count = await post("/counts", { sectionId: sections.a.id });
+  await post(`/counts/${count.id}/lines`, { itemId: item.id, counted: 7 });
+  await post(`/counts/${count.id}/finish`);
+  await standIn.enterAs(lead);
+  await renderScreen("Sheets");
+  expect(await printed("Inventory by bin")).toMatch(/Unsettled: 1.*\* WASHER.*Counted, not in the figures.*3 EA short/);
+});
+
 test("the signed-out sheet says what is overdue", async () => {
   await lend(await addTool(), "Test driver", { occurredAt: "2020-01-01", dueAt: "2020-01-05T12:00:00Z" });
   await standIn.enterAs(standIn.unit.lead);

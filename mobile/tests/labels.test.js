@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
-import { press, renderScreen } from "./support/render";
+import { i18n } from "../src/i18n";
+import { fill, press, renderScreen } from "./support/render";
 import { standInForFile } from "./support/standIn";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
@@ -23,4 +24,16 @@ test("an item's label prints offline, from edge to edge on label stock and withi
   await press("Print 1 label");
   expect(printAsync.mock.lastCall[0].margins.top).toBe(36);
   expect(screen.getByText("1 sheet")).toBeVisible();
+});
+
+test("sheets and labels open on the section that was chosen, and bin D-1 is not D-10", async () => {
+  const sectionId = standIn.unit.sections.b.id;
+  for (const location of ["D-1", "D-10", "D-14"]) await standIn.addItem({ sectionId, location });
+  await standIn.enterAs(standIn.unit.lead);
+  await renderScreen("Due", { params: { section: sectionId } });
+  await press(/^Print/);
+  await press(/: Labels$/);
+  expect(screen.getByRole("button", { name: "Print 3 labels" })).toBeVisible();
+  await fill({ [i18n.t("labels.narrow")]: "d-1" });
+  expect(screen.getByRole("button", { name: "Print 1 label" })).toBeVisible();
 });

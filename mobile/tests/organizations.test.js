@@ -41,6 +41,20 @@ test("an organization that one already runs is said to exist, and Retry after a 
   expect((await asAdmin().get("/auth/status")).memberships).toHaveLength(2);
 });
 
+test("a name that is corrected after a lost answer goes to the organization that the first try made", async () => {
+  await standIn.enterAs(standIn.unit.admin);
+  await renderScreen("CreateOrganization");
+  await fill({ "Organization name": "Test Brvo", "Unit code": "TEST02" });
+  standIn.loseNextReply("POST /orgs");
+  await press("Create");
+  await screen.findByRole("button", { name: "Retry" });
+  await fill({ "Organization name": "Test Bravo" });
+  await press("Create");
+  expect(await screen.findByText(/^Your earlier try had already created it/)).toBeOnTheScreen();
+  const { memberships } = await asAdmin().get("/auth/status");
+  expect(memberships.map(({ orgName }) => orgName).filter((name) => /Br/.test(name))).toEqual(["Test Bravo"]);
+});
+
 test("a member who is removed is told so, until they have read it", async () => {
   const { maintainer } = standIn.unit;
   await standIn.enterAs(maintainer);

@@ -37,3 +37,28 @@ test("gloves go by the pair unless pieces are chosen", async () => {
   await press("Pieces", "radio");
   expect(screen.getByText("Leaves 4.5 PR (9 pieces) on hand")).toBeVisible();
 });
+
+test("a transfer and an adjustment of stock that comes by the hundred go by the piece", async () => {
+  const { id: itemId } = await standIn.addItem({ unitOfIssue: "HD", quantity: 5 });
+  await standIn.enterAs(standIn.unit.admin);
+  await renderScreen("Transfer", { params: { itemId } });
+  await fill({ Quantity: "30" });
+  expect(screen.getByText("Leaves 4.7 HD (470 pieces) on hand")).toBeVisible();
+  await renderScreen("Adjust", { params: { itemId } });
+  await fill({ "Counted quantity": "437" });
+  expect(screen.getByText("Leaves 4.37 HD (437 pieces) on hand")).toBeVisible();
+});
+
+test("a count tells two nuts of one name apart, and takes their number in pieces", async () => {
+  const nut = { nomenclature: "NUT", niin: "010000001", unitOfIssue: "HD", quantity: 5 };
+  await standIn.addItem({ ...nut, partNumber: "P-1", shopName: "Fine" });
+  await standIn.addItem({ ...nut, partNumber: "P-2", shopName: "Coarse" });
+  await standIn.enterAs(standIn.unit.maintainer);
+  await renderScreen("NewCount");
+  await press("Start counting");
+  expect(await screen.findByText("01-000-0001 · P-1")).toBeVisible();
+  await press("Number: NUT · Coarse · P-2");
+  await fill({ "On the shelf (pieces)": "437" });
+  await press("Save");
+  expect(screen.getByText(/^Counted 4.37 /)).toBeVisible();
+});

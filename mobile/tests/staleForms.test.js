@@ -38,6 +38,43 @@ test("an open editor shows another's note before it saves, and follows the field
   expect(await onServer(item)).toMatchObject({ notes: "DO NOT USE\nBox is torn", location: "B-2" });
 });
 
+test("a serial's editor shows another's note first, and Next date keeps another's date", async () => {
+  const item = await standIn.addItem({ category: "serialized" });
+  const serial = await other().post(`/items/${item.id}/serials`, { serialNumber: "S1", dueOn: "2020-01-01" });
+  const route = `/serials/${serial.id}`;
+  await open("SerialEditor", { itemId: item.id, serialId: serial.id });
+  await fill({ Notes: "Case is torn" });
+  await meanwhile("patch", route, { notes: "DO NOT USE" });
+  await confirm("Save");
+  expect(screen.getByText("Notes, by Test lead: DO NOT USE")).toBeVisible();
+  await press("Keep both notes");
+  await confirm("Save");
+
+  await renderScreen("Due", { params: { section: "all" } });
+  await press(/^Next date/);
+  await meanwhile("patch", route, { dueOn: "2020-06-01" });
+  await confirm("Save");
+  expect((await onServer(item)).serials).toMatchObject([{ notes: "DO NOT USE\nCase is torn", dueOn: "2020-06-01" }]);
+});
+
+test("a section's Rename that was left alone does not bring the old name back", async () => {
+  const { admin, sections } = standIn.unit;
+  await open("Sections");
+  await press("Rename Section B");
+  await standIn.as(admin).patch(`/sections/${sections.b.id}`, { name: "Generators" });
+  await confirm("Save");
+  expect(await screen.findByText("Generators")).toBeVisible();
+  expect((await other().get("/sections")).sections.map(({ name }) => name)).toContain("Generators");
+});
+
+test("what was typed as a quantity does not block a serialized item", async () => {
+  await open("ItemEditor");
+  await fill({ Nomenclature: "MULTIMETER", Quantity: "3 ea" });
+  await press("Serialized", "radio");
+  await confirm("Save");
+  expect((await other().get("/items")).items).toMatchObject([{ category: "serialized", quantity: 0 }]);
+});
+
 test("a maintainer's note is not blocked by levels that the editor does not show", async () => {
   const item = await standIn.addItem({ minLevel: 9, stockTo: 2 });
   await standIn.enterAs(standIn.unit.maintainer);

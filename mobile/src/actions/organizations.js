@@ -2,6 +2,7 @@ import { ignoreFailure } from "../platform/ignoreFailure";
 import * as organizations from "../services/organizations";
 import {
   accountClient,
+  clientFor,
   forgetMembership,
   membershipOf,
   refreshStatus,
@@ -22,8 +23,13 @@ export async function loadMemberships() {
   return useSession.getState().memberships;
 }
 
-/** Takes `{name, unitCode, clientId}`. A repeat of the `clientId` gives the first organization. */
-export const createOrganization = (fields) => thenRefresh(organizations.createOrganization(accountClient(), fields));
+/** A repeat of the `clientId` gives the first organization. If the names were corrected meanwhile, it takes them. */
+export async function createOrganization({ clientId, ...names }) {
+  const made = await thenRefresh(organizations.createOrganization(accountClient(), { ...names, clientId }));
+  if (made.name === names.name && made.unitCode === names.unitCode) return made;
+  const renamed = await thenRefresh(organizations.updateOrganization(clientFor(made.id), made.id, names));
+  return { ...renamed, wasCorrected: true };
+}
 
 export const joinOrganization = (joinCode) => thenRefresh(organizations.joinOrganization(accountClient(), joinCode));
 

@@ -1,5 +1,6 @@
+import { keyOfBin } from "@benchstock/domain/bins.js";
 import { idOfCountLine, withLateMovements } from "@benchstock/domain/counts/lines.js";
-import { isShiftCheck, itemsInScope, keyOfBin } from "@benchstock/domain/counts/scope.js";
+import { isShiftCheck, itemsInScope } from "@benchstock/domain/counts/scope.js";
 import { isSaid } from "@benchstock/domain/counts/ticks.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { compareKeys } from "@benchstock/domain/order.js";

@@ -1,6 +1,6 @@
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { isOverdue, oldestFirst } from "@benchstock/domain/custody.js";
-import { rowsHolding } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 
 export const withItems = (view, rows, sectionIds) =>
   rows
@@ -22,8 +22,7 @@ export function loanWithId(view, id) {
 
 export const serialsOnHand = (view, itemId) => view.serialsOf(itemId).filter(({ status }) => status === "on_hand");
 
-export const textOfLoan = ({ holder, jobRef, item, serial }) =>
-  [holder, jobRef, serial?.serialNumber, item.nomenclature, item.shopName, item.niin, item.partNumber].join(" ");
+export const textOfLoan = ({ holder, jobRef, item, serial }) => [holder, jobRef, serial?.serialNumber, item];
 
 export const searchLoans = (query, loans) => rowsHolding(query, loans, textOfLoan);
 
@@ -66,6 +65,7 @@ export function pastLoansOf(view, personId, serverLoans = []) {
   const { state } = view;
   const issued = holdingsInLedger(view).filter((held) => personWithId(state, held.personId)?.id === personId);
   const known = new Map([...issued, ...serverLoans].map((loan) => [loan.id, state.loan(loan.id) ?? loan]));
-  const closed = [...known.values()].filter(({ id }) => !loanWithId(view, id));
+  const wasReal = ({ id }) => !state.transactionsUndoing(id).length;
+  const closed = [...known.values()].filter((loan) => !loanWithId(view, loan.id) && wasReal(loan));
   return withItems(view, closed).sort(oldestFirst).reverse();
 }

@@ -1,4 +1,5 @@
 import { isLabelData, readBarcode, readCaption, withoutScannerMarks } from "@benchstock/domain/barcodes.js";
+import { binAskedFor, onlyInBin } from "@benchstock/domain/bins.js";
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { isLabelOf, readLabelCode } from "@benchstock/domain/labelCodes.js";
@@ -13,7 +14,8 @@ const isLive = (item) => !!item && !item.deletedAt;
 
 /** The items that match a filter's `query` or, when none does, those that nearly do. */
 export function searchItems(view, filter) {
-  const exact = view.findItems(filter);
+  const bin = binAskedFor(filter.query);
+  const exact = (bin && onlyInBin(view.findItems({ ...filter, query: bin }), bin)) || view.findItems(filter);
   const near = exact.length ? [] : view.findItems({ ...filter, near: true });
   return near.length ? { items: near, near: true } : { items: exact, near: false };
 }

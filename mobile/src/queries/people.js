@@ -1,7 +1,8 @@
 import { findPerson, placeOfMember, withoutNumber } from "@benchstock/domain/changes/people.js";
 import { changesHands } from "@benchstock/domain/changes/transaction.js";
 import { namesOf } from "@benchstock/domain/custody.js";
-import { foldForSearch, rowsHolding, wordsOf } from "@benchstock/domain/search.js";
+import { wordsOf } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { comparable } from "@benchstock/domain/text.js";
 
 const LINES_READ = 300;
@@ -77,8 +78,7 @@ export const textOfPerson = (person) => namesOf(person).join(" ");
 /** The rows that hold all that was typed, or else its last word, so that "SSG Example" still meets "SGT Example". */
 export function namesLike(typed, rows, textOf = (name) => name) {
   const holdingAll = rowsHolding(typed, rows, textOf);
-  const lastWord = wordsOf(typed).at(-1);
-  return holdingAll.length ? holdingAll : rows.filter((row) => foldForSearch(textOf(row)).includes(lastWord));
+  return holdingAll.length ? holdingAll : rowsHolding(wordsOf(typed).at(-1) ?? "", rows, textOf);
 }
 
 /** The roster, with how many loans each person has open. Those who have left come last. */

@@ -37,11 +37,17 @@ function watchForStall(config) {
   return config;
 }
 
+/** React Native puts the system's reason, such as an untrusted certificate, where a text answer would be. */
+function reasonOf(request) {
+  // Asking for the text of any other kind of answer throws.
+  const isText = !request?.responseType || request.responseType === "text";
+  return isText && request?.responseText;
+}
+
 function toApiError({ request, response, message }) {
   // An answer that was cut off has its status and no more.
   if (!response || response.status < 300) {
-    // React Native puts the system's reason, such as an untrusted certificate, where the answer would be.
-    return new ApiError({ status: 0, code: "unreachable", message: (!response && request?.responseText) || message });
+    return new ApiError({ status: 0, code: "unreachable", message: (!response && reasonOf(request)) || message });
   }
   const retryAfter = Number(response.headers["retry-after"]) || undefined;
   return new ApiError({ code: "server_error", message, ...response.data, status: response.status, retryAfter });

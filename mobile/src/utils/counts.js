@@ -5,6 +5,9 @@ import { i18n } from "../i18n";
 import { formatDateTime } from "./dates";
 import { formatQuantity, joinFacts } from "./quantities";
 
+/** An item or a count's line, so that two with one nomenclature can be told apart. */
+export const nameInCount = ({ nomenclature, shopName, partNumber }) => joinFacts(nomenclature, shopName, partNumber);
+
 /** Such as "Shift check" or "Count of bins A-1 to A-9". */
 export const nameOfCount = ({ scope, category, fromBin, toBin }) =>
   i18n.t(`counts.names.${fromBin && fromBin === toBin ? "bin" : scope}`, {

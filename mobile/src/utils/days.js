@@ -1,5 +1,8 @@
 // A day is written `2026-07-02`, and runs from midnight to midnight on this device's clock.
 
+/** Stands in for typed text that is no day. `daySchema` refuses it. */
+export const UNREADABLE_DAY = "?";
+
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 export const dayOf = (date) => `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;

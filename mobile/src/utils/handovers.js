@@ -5,17 +5,30 @@ import { formatWithPieces } from "./units";
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 
+const isLost = ({ type, cause = type }) => cause === "lost";
+
+function wayOf(lines) {
+  if (lines.some(({ kind, type }) => kind === "loan.pass" || type === "pass")) return "passed";
+  if (lines.some(({ type }) => type === "issue")) return "issued";
+  return lines.every((line) => isLost(line) || line.kind === "handover.sign") ? "lost" : "returned";
+}
+
 /** The `title` and `subtitle` of some lines that were confirmed together, be they transactions or queued changes. */
 export function describeHandover(lines) {
   const names = distinct(lines.map(({ toFrom }) => toFrom));
-  const isPass = lines.some(({ kind, type }) => kind === "loan.pass" || type === "pass");
-  const way = isPass ? "passed" : lines.some(({ type }) => type === "issue") ? "issued" : "returned";
+  const way = wayOf(lines);
+  const lost = way === "returned" && lines.filter(isLost).length;
   const jobs = distinct(lines.map(({ jobRef }) => jobRef));
   return {
     title: names.length
       ? i18n.t(`counter.handover.${way}`, { count: names.length, name: names[0] })
       : i18n.t("counter.handover.title"),
-    subtitle: joinFacts(jobs.length === 1 && jobs[0], formatDateTime(lines[0].occurredAt), lines[0].userName),
+    subtitle: joinFacts(
+      lost > 0 && i18n.t("counter.handover.someLost", { count: lost }),
+      jobs.length === 1 && jobs[0],
+      formatDateTime(lines[0].occurredAt),
+      lines[0].userName,
+    ),
   };
 }
 
@@ -27,6 +40,21 @@ export function describeLineOfList({ kind, type, cause = type, quantity }, about
     about.nomenclature ?? i18n.t("queue.unknownItem"),
     i18n.exists(`counter.causes.${cause}`) && i18n.t(`counter.causes.${cause}`),
   );
+}
+
+/** One of a handover's `refused` as `{name, state, message}`. */
+export function describeRefusedLine(view, { change, subjects, state = "open", message, ...about }) {
+  const subject = {
+    ...view.item(about.itemId),
+    serialNumber: view.serial(change?.serialId)?.serialNumber,
+    ...about,
+    ...subjects?.[0],
+  };
+  return {
+    name: change ? describeLineOfList(change, subject) : i18n.t("counter.handover.unreadLine"),
+    state: i18n.t(`counter.handover.refused.${state}`),
+    message: change ? message : i18n.t("counter.handover.unreadReason"),
+  };
 }
 
 /** The lines that joined a handover after it was signed for, such as a refused one that was corrected. */

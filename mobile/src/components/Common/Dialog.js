@@ -14,8 +14,8 @@ import { Text } from "./Text";
 // An iPhone would otherwise turn the screen upright for each dialog.
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 
-/** A centered card over the dimmed page. Its body scrolls; `footer` stays in view. */
-export function Dialog({ visible = true, title, onClose, footer, children }) {
+/** A centered card over the dimmed page. Its body scrolls; `footer` stays in view, under it or beside it. */
+export function Dialog({ visible = true, title, onClose, footer, isFooterBeside, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,7 +32,7 @@ export function Dialog({ visible = true, title, onClose, footer, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.card, clearOfBars]}>
+        <View style={[styles.card, isFooterBeside && styles.wideCard, clearOfBars]}>
           <Row style={styles.inset}>
             <Fill>
               <Text variant="title">{title}</Text>
@@ -40,12 +40,16 @@ export function Dialog({ visible = true, title, onClose, footer, children }) {
             <IconButton icon="x" label={t("common.close")} onPress={onClose} />
           </Row>
           <FormArea>
-            <FormScroll contentContainerStyle={[styles.inset, styles.body]}>{children}</FormScroll>
-            {!!footer && (
-              <Stack gap="sm" style={styles.inset}>
-                {footer}
-              </Stack>
-            )}
+            <View style={[styles.parts, isFooterBeside && styles.sideBySide]}>
+              <FormScroll style={isFooterBeside && styles.half} contentContainerStyle={[styles.inset, styles.body]}>
+                {children}
+              </FormScroll>
+              {!!footer && (
+                <Stack gap="sm" style={[styles.inset, isFooterBeside && styles.half]}>
+                  {footer}
+                </Stack>
+              )}
+            </View>
           </FormArea>
         </View>
       </KeyboardAvoidingView>
@@ -85,6 +89,10 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.gutter,
     gap: space.md,
   },
+  wideCard: { maxWidth: size.page },
+  parts: { flexShrink: 1, gap: space.md },
+  sideBySide: { flexDirection: "row", gap: 0 },
+  half: { flex: 1 },
   inset: { paddingHorizontal: space.gutter },
   body: { gap: space.sm, paddingVertical: 2 },
 }));

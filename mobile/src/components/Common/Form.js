@@ -1,5 +1,6 @@
 import { useField, useStore } from "@tanstack/react-form";
 import { useEffect } from "react";
+import { UNREADABLE_DAY } from "../../utils/days";
 import { Button } from "./Button";
 import { Chips } from "./Chips";
 import { ChoiceField } from "./ChoiceField";
@@ -31,10 +32,17 @@ export const FormChoice = ({ form, name, ...props }) => <ChoiceField {...useBoun
 
 export const FormChips = ({ form, name, ...props }) => <Chips {...useBoundField(form, name)} {...props} />;
 
-/** The form holds a day or empty text. While what is typed is neither, it holds text that `daySchema` refuses. */
+/** The form holds a day, empty text, or UNREADABLE_DAY, which keeps it from being saved. */
 export function FormDay({ form, name, ...props }) {
   const { onChange, ...field } = useBoundField(form, name);
-  return <DayField {...field} onChange={(day = "") => onChange(day)} onUnreadable={() => onChange("?")} {...props} />;
+  return (
+    <DayField
+      {...field}
+      onChange={(day = "") => onChange(day)}
+      onUnreadable={() => onChange(UNREADABLE_DAY)}
+      {...props}
+    />
+  );
 }
 
 /** Whatever went wrong that no field shows. It also brings the first marked field into view. */

@@ -3,27 +3,40 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useView } from "../../hooks/useSnapshot";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { nameOfDue } from "../../utils/due";
 import { Button, FormDialog, SubmitButton, Text } from "../Common";
+import { describeEditsOf, OthersEdits } from "../Inventory/OthersEdits";
 import { DueFields, dueFormFields, dueFormValues } from "./DueFields";
 
 const schema = v.object(dueFormFields);
 
-export function NextDateDialog({ item, serial, onClose }) {
+export function NextDateDialog({ onClose, ...opened }) {
   const { t } = useTranslation();
+  const view = useView();
+  const item = view.item(opened.item.id) ?? opened.item;
+  const serial = view.serial(opened.serial?.id) ?? opened.serial;
+  const stored = dueFormValues(serial ?? item);
   const clientId = useClientId();
   const edit = serial ? { kind: "serial.update", serialId: serial.id } : { kind: "item.update", itemId: item.id };
   const form = useChangeForm({
     schema,
-    initialValues: dueFormValues(serial ?? item),
-    save: (due) => submitChange({ ...edit, clientId, ...due }),
+    initialValues: stored,
+    save(due) {
+      guard.check();
+      const edits = changedFields(serial ?? item, due);
+      return Object.keys(edits).length > 0 && submitChange({ ...edit, clientId, ...edits });
+    },
     onSaved: onClose,
   });
+  const guard = useStaleGuard(form, stored);
   const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
   return (
     <FormDialog form={form} title={t("due.next")} footer={footer} onClose={onClose}>
       <Text variant="label">{nameOfDue({ item, serial })}</Text>
+      <OthersEdits {...{ stored, guard }} describe={describeEditsOf(view, item, serial)} />
       <DueFields form={form} />
     </FormDialog>
   );

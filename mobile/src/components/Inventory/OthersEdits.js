@@ -1,27 +1,31 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { i18n } from "../../i18n";
 import { editsOfItem } from "../../queries/edits";
 import { describeValue } from "../../utils/changes";
 import { Notice, StaleNotice, Text } from "../Common";
 
-function EditLine({ view, item, name, tone }) {
-  const { t } = useTranslation();
-  const edit = editsOfItem(view, item.id).find(({ serialId, fields }) => !serialId && name in fields);
-  const value = describeValue(name, item[name], (id) => view.section(id)?.name) ?? t("loans.edits.empty");
-  const field = t(`inventory.fields.${name}`);
-  return (
-    <Text selectable tone={tone}>
-      {t(edit ? "inventory.othersEdits.lineBy" : "inventory.othersEdits.line", { field, value, name: edit?.userName })}
-    </Text>
-  );
-}
+/** Gives the words for a field of an item, or of its `serial`, as it now stands, with who saved it if that is known. */
+export const describeEditsOf = (view, item, serial) => (name) => {
+  const isOfField = ({ serialId, fields }) => (serialId ?? undefined) === serial?.id && name in fields;
+  const edit = editsOfItem(view, item.id).find(isOfField);
+  const value =
+    describeValue(name, (serial ?? item)[name], (id) => view.section(id)?.name) ?? i18n.t("loans.edits.empty");
+  const field = i18n.t(`inventory.fields.${name}`);
+  return i18n.t(edit ? "inventory.othersEdits.lineBy" : "inventory.othersEdits.line", {
+    field,
+    value,
+    name: edit?.userName,
+  });
+};
 
 /**
- * What others have saved since the item's editor opened. `stored` is the item as the form's values, which `guard`
- * watches. A field that was left alone follows the other edit. One that was typed in waits for the person's choice.
+ * What others have saved since an editor opened. `stored` is the record as the form's values, which `guard` watches.
+ * A field that was left alone follows the other edit. One that was typed in waits for the person's choice.
+ * `describe(name)` words a field; without it, the value is shown bare.
  */
-export function OthersEdits({ view, item, stored, guard }) {
+export function OthersEdits({ stored, guard, describe = (name) => stored[name] }) {
   const { t } = useTranslation();
   const { form, seen, changed } = guard;
   const typed = useFormValues(form);
@@ -44,7 +48,12 @@ export function OthersEdits({ view, item, stored, guard }) {
     form.setValue("notes", `${stored.notes}\n${added.trim()}`.trim());
   }
 
-  const lines = (names, tone) => names.map((name) => <EditLine key={name} {...{ view, item, name, tone }} />);
+  const lines = (names, tone) =>
+    names.map((name) => (
+      <Text key={name} selectable tone={tone}>
+        {describe(name)}
+      </Text>
+    ));
   const answers = [
     ...(contested.includes("notes") ? [{ label: t("inventory.othersEdits.keepBoth"), onPress: keepBothNotes }] : []),
     { label: t("inventory.othersEdits.useTheirs"), onPress: () => takeTheirs(contested) },

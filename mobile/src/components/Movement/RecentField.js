@@ -1,13 +1,12 @@
-import { comparable } from "@benchstock/domain/text.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { Chip, Row, Stack, TextField, useBoundField } from "../Common";
 
 const CHIPS_SHOWN = 4;
 
 /** A text field whose recent values are one tap. Typing narrows them. */
 export function RecentText({ recent, ...field }) {
-  const typed = comparable(field.value);
   const isPicked = recent.slice(0, CHIPS_SHOWN).includes(field.value);
-  const offered = recent.filter((value) => isPicked || comparable(value).includes(typed)).slice(0, CHIPS_SHOWN);
+  const offered = (isPicked ? recent : rowsHolding(field.value, recent, (value) => value)).slice(0, CHIPS_SHOWN);
   return (
     <Stack gap="sm">
       <TextField autoCorrect={false} {...field} />

@@ -1,4 +1,5 @@
 /** What a scan, or a choice from a search, does to the Counter's list. A context is `{view, newId}`. */
+import { withoutScannerMarks } from "@benchstock/domain/barcodes.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { lookUp } from "../lookup.js";
 import { issueOne, issueTo, withoutAnswered } from "./issuing.js";
@@ -19,7 +20,9 @@ function targetsOf({ target, bin, reading, serials, items }) {
 /** Whether some text is a label or a number that the Counter can act on, and not, say, a job's own barcode. */
 export function isForCounter(view, payload) {
   const found = lookUp(view, payload);
-  return !!(found.label || found.reading.niin || targetsOf(found).length);
+  // Nine digits alone read as a NIIN, but are as likely a work order unless something here has that number.
+  const isStockNumber = found.reading.niin && !/^\d{9}$/.test(withoutScannerMarks(payload));
+  return !!(found.label || isStockNumber || targetsOf(found).length);
 }
 
 export function withTargets(context, list, targets) {

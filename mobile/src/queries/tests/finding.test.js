@@ -165,6 +165,12 @@ test("the list goes by bin when asked, with unplaced items last", () => {
   expect(bins.slice(0, 7)).toEqual(["12", "A-2", "A-10", "POL-2", "POL-20", "POL-29", ""]);
 });
 
+test("a search that names a bin finds that bin alone", () => {
+  const binsFound = (query) => searchItems(phone.view(), { query }).items.map(({ location }) => location);
+  expect(binsFound("Bin POL-2")).toEqual(["POL-2"]);
+  expect(binsFound("bin POL")).toEqual(expect.arrayContaining(["POL-2", "POL-20", "POL-29"]));
+});
+
 test("a queued edit is found by its new words, and no longer by its old", async () => {
   const offline = openPhone({ server: backend.url, person: unit.lead });
   await offline.syncOnce();

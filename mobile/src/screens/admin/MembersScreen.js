@@ -1,5 +1,5 @@
 import { sortedBy } from "@benchstock/domain/order.js";
-import { comparable } from "@benchstock/domain/text.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadRoster } from "../../actions/admin";
@@ -16,11 +16,11 @@ export function MembersScreen() {
   const [query, setQuery] = useState("");
   const load = useServerData(loadRoster);
   const { members = [], sections } = load.data ?? {};
-  const matches = ({ displayName, email }) => comparable(`${displayName} ${email}`).includes(comparable(query));
+  const found = rowsHolding(query, members, ({ displayName, email }) => [displayName, email]);
   return (
     <ListPage
       title={t("admin.members.title")}
-      data={requestsFirst(members.filter(matches))}
+      data={requestsFirst(found)}
       renderItem={({ item }) => <MemberRow member={item} sections={sections} />}
       empty={load.loaded ? <EmptyState icon="search" message={t("admin.members.noMatch")} /> : null}
     >

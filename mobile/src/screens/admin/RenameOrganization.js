@@ -3,27 +3,29 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { renameOrganization } from "../../actions/admin";
 import { FormDialog, ListRow, SubmitButton } from "../../components/Common";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { OthersEdits } from "../../components/Inventory/OthersEdits";
+import { changedFields, useChangeForm } from "../../hooks/useChangeForm";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { joinFacts } from "../../utils/quantities";
 import { OrganizationFields } from "../orgs/OrganizationFields";
 
-function RenameDialog({ shown, reload, onClose }) {
+function RenameDialog({ stored, reload, onClose }) {
   const { t } = useTranslation();
-  const form = useSchemaForm({
+  const form = useChangeForm({
     schema: organizationSchema,
-    defaultValues: shown,
-    async onSubmit(values) {
-      // A field that was left alone must not undo another admin's change to it.
-      await renameOrganization(
-        Object.fromEntries(Object.entries(values).filter(([key, value]) => value !== shown[key])),
-      );
+    initialValues: stored,
+    async save(values) {
+      guard.check();
+      await renameOrganization(changedFields(stored, values));
       await reload();
-      onClose();
     },
+    onSaved: onClose,
   });
+  const guard = useStaleGuard(form, stored);
   const footer = <SubmitButton form={form} label={t("common.save")} />;
   return (
     <FormDialog form={form} title={t("admin.rename")} onClose={onClose} footer={footer}>
+      <OthersEdits {...{ stored, guard }} />
       <OrganizationFields form={form} />
     </FormDialog>
   );
@@ -31,16 +33,16 @@ function RenameDialog({ shown, reload, onClose }) {
 
 export function RenameOrganization({ organization: { name, unitCode }, reload }) {
   const { t } = useTranslation();
-  const [shown, show] = useState(null);
+  const [isOpen, setOpen] = useState(false);
   return (
     <>
       <ListRow
         icon="edit-2"
         title={t("admin.rename")}
         subtitle={joinFacts(name, unitCode)}
-        onPress={() => show({ name, unitCode })}
+        onPress={() => setOpen(true)}
       />
-      {shown && <RenameDialog shown={shown} reload={reload} onClose={() => show(null)} />}
+      {isOpen && <RenameDialog stored={{ name, unitCode }} reload={reload} onClose={() => setOpen(false)} />}
     </>
   );
 }

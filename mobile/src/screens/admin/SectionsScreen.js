@@ -13,8 +13,10 @@ import {
   Row,
   SubmitButton,
 } from "../../components/Common";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { OthersEdits } from "../../components/Inventory/OthersEdits";
+import { useChangeForm } from "../../hooks/useChangeForm";
 import { useView } from "../../hooks/useSnapshot";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { figuresOf } from "../../queries/figures";
 import { joinFacts } from "../../utils/quantities";
 import { ServerStatus } from "./ServerStatus";
@@ -23,12 +25,19 @@ import { useServerData } from "./useServerData";
 /** Renames a section, or with none, creates one. */
 function NameDialog({ section, onSaved, onClose }) {
   const { t } = useTranslation();
-  const [defaultValues] = useState({ name: section?.name ?? "" });
-  const form = useSchemaForm({
+  const stored = { name: section?.name ?? "" };
+  const form = useChangeForm({
     schema: sectionSchema,
-    defaultValues,
-    onSubmit: ({ name }) => (section ? renameSection(section.id, name) : createSection(name)).then(onSaved),
+    initialValues: stored,
+    save({ name }) {
+      guard.check();
+      if (!section) return createSection(name);
+      // The list can be a few seconds behind, so a name that was left alone is not sent.
+      return name !== section.name && renameSection(section.id, name);
+    },
+    onSaved,
   });
+  const guard = useStaleGuard(form, stored);
   return (
     <FormDialog
       form={form}
@@ -36,6 +45,7 @@ function NameDialog({ section, onSaved, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} label={t("common.save")} />}
     >
+      <OthersEdits {...{ stored, guard }} />
       <FormText submits autoFocus form={form} name="name" label={t("admin.sections.name")} autoCapitalize="words" />
     </FormDialog>
   );

@@ -1,23 +1,20 @@
 import { resetPasswordSchema } from "@benchstock/domain/accounts.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { resetPassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
 import { SubmitButton } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { LinkPage } from "./LinkPage";
+import { useLinkAction } from "./useLinkAction";
 
 export function ResetLinkScreen({ route }) {
   const { t } = useTranslation();
   const token = route.params?.token;
-  const [done, setDone] = useState(false);
+  const { outcome, run } = useLinkAction("reset", resetPassword);
   const form = useSchemaForm({
     schema: resetPasswordSchema,
     defaultValues: { token, password: "" },
-    async onSubmit(values) {
-      await resetPassword(values);
-      setDone(true);
-    },
+    onSubmit: run,
   });
   return (
     <LinkPage
@@ -25,7 +22,7 @@ export function ResetLinkScreen({ route }) {
       title={t("auth.resetLink.title")}
       message={t("auth.resetLink.message")}
       token={token}
-      outcome={done && t("auth.resetLink.done")}
+      outcome={outcome}
     >
       <NewPasswordField form={form} label={t("auth.resetLink.password")} />
       <SubmitButton form={form} label={t("auth.resetLink.action")} />

@@ -8,7 +8,8 @@ import { useLoad } from "../../hooks/useLoad";
 import { useIsOffline, useView } from "../../hooks/useSnapshot";
 import { handoverWithId } from "../../queries/handovers";
 import { formatDateTime } from "../../utils/dates";
-import { describeHandover, describeLineOfList, unsignedLines } from "../../utils/handovers";
+import { describeHandover, describeRefusedLine, unsignedLines } from "../../utils/handovers";
+import { joinFacts } from "../../utils/quantities";
 import { PrintButton } from "./PrintButton";
 import { handoverReceipt } from "./receipts";
 
@@ -27,6 +28,13 @@ function SignatureCard({ signature, lines }) {
       )}
     </Card>
   );
+}
+
+function RefusedLine({ view, line, onOpen }) {
+  const { t } = useTranslation();
+  const { name, state, message } = describeRefusedLine(view, line);
+  const action = line.state === "open" && { label: t("queue.reviewsTitle"), onPress: onOpen };
+  return <Notice tone="caution" title={joinFacts(state, name)} message={message} action={action} />;
 }
 
 /** One handover: its lines, those that were refused, and its signature. */
@@ -51,14 +59,8 @@ export function HandoverScreen({ navigation, route }) {
         !refused.length &&
         (server.loading ? <Spinner /> : <Notice message={t("counter.handover.none")} />)}
       {!isOffline && <ErrorNotice error={server.error} onRetry={server.retry} />}
-      {refused.map(({ id, change, subjects, message, ...about }) => (
-        <Notice
-          key={id}
-          tone="caution"
-          title={describeLineOfList(change, { ...view.item(about.itemId), ...about, ...subjects?.[0] })}
-          message={message}
-          action={{ label: t("queue.reviewsTitle"), onPress: () => navigation.navigate("Reviews") }}
-        />
+      {refused.map((line) => (
+        <RefusedLine key={line.id} {...{ view, line }} onOpen={() => navigation.navigate("Reviews")} />
       ))}
       {lines.map((line) => (
         <TransactionRow key={line.id} showItem transaction={line} />

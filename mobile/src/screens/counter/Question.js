@@ -23,8 +23,7 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
   const save = useOneTap();
   const isOneItem = among.every(({ itemId }) => itemId === among[0].itemId);
   const list = { searchLabel: t("counter.question.search"), searchProps: counter.watch };
-  const textOfTarget = ({ itemId, serialId }) =>
-    `${view.item(itemId).nomenclature} ${factsOf(view.item(itemId), view.serial(serialId))}`;
+  const textOfTarget = ({ itemId, serialId }) => [view.item(itemId), factsOf(view.item(itemId), view.serial(serialId))];
   return (
     <QuestionCard
       title={t(`counter.question.${counter.mode}`)}

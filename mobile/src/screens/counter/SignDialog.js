@@ -1,14 +1,20 @@
 import { subjectsOfChange } from "@benchstock/domain/changes/index.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Dialog, ErrorNotice, Row, Text } from "../../components/Common";
+import { useWindowDimensions } from "react-native";
+import { Button, Dialog, ErrorNotice, Fill, Row, Text } from "../../components/Common";
 import { SignaturePad } from "../../components/Handovers/Signature";
 import { describeLineOfList } from "../../utils/handovers";
+
+// Under this height, as on a phone on its side, the pad would leave the lines above it no room.
+const LOW_WINDOW = 500;
 
 /** What is being signed for scrolls, and the pad does not, so that a stroke never moves the page. */
 export function SignDialog({ view, signing: { name, changes }, confirm, onClose }) {
   const { t } = useTranslation();
   const [path, setPath] = useState("");
+  const { width, height } = useWindowDimensions();
+  const count = changes.length;
   const footer = (
     <>
       <SignaturePad label={t("counter.sign.pad")} path={path} onChange={setPath} />
@@ -26,11 +32,23 @@ export function SignDialog({ view, signing: { name, changes }, confirm, onClose 
     </>
   );
   return (
-    <Dialog title={t("counter.sign.title", { name })} onClose={onClose} footer={footer}>
-      {changes.map((change) => (
-        <Text key={change.clientId} variant="small">
-          {describeLineOfList(change, subjectsOfChange(view.state, change)[0])}
-        </Text>
+    <Dialog
+      title={t("counter.sign.title", { name, count })}
+      onClose={onClose}
+      footer={footer}
+      isFooterBeside={height < LOW_WINDOW && width > height}
+    >
+      {changes.map((change, at) => (
+        <Row key={change.clientId} gap="sm" style={{ alignItems: "flex-start" }}>
+          <Fill>
+            <Text variant="small">{describeLineOfList(change, subjectsOfChange(view.state, change)[0])}</Text>
+          </Fill>
+          {count > 1 && (
+            <Text variant="small" tone="quiet">
+              {t("counter.sign.numbered", { number: at + 1, count })}
+            </Text>
+          )}
+        </Row>
       ))}
     </Dialog>
   );

@@ -3,7 +3,8 @@ import { i18n } from "../../i18n";
 import { loansOfPerson } from "../../queries/loans";
 import { formatDateTime } from "../../utils/dates";
 import { formatDueTime } from "../../utils/dueBack";
-import { describeHandover, unsignedLines } from "../../utils/handovers";
+import { describeHandover, describeRefusedLine, unsignedLines } from "../../utils/handovers";
+import { remarkOnLine } from "../../utils/ledgerLines";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
@@ -47,21 +48,36 @@ export function holdingsReceipt(person, device) {
   });
 }
 
+function refusedTable(view, refused) {
+  const rows = refused.map((line) => {
+    const { name, state, message } = describeRefusedLine(view, line);
+    return [name, state, message];
+  });
+  return {
+    caption: text("refused", { count: rows.length }),
+    columns: columnsOf({ item: null, state: 14, reason: 36 }),
+    rows,
+  };
+}
+
 /** One handover, with its signature if it has one. */
-export function handoverReceipt({ lines, signature }, device) {
+export function handoverReceipt({ lines, refused, signature }, device) {
   const { title, subtitle } = describeHandover(lines);
   const unsigned = signature ? unsignedLines(lines, signature) : [];
   const rows = lines.map((line) => [
     joinFacts(nameOf(line, device.view.item(line.itemId)), unsigned.includes(line) && text("unsigned")),
     line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatWithPieces(line.quantity, line),
-    i18n.t(`inventory.types.${line.type}`),
+    joinFacts(i18n.t(`inventory.types.${line.type}`), remarkOnLine(line)),
     line.toFrom,
     joinFacts(line.jobRef, line.note),
   ]);
   return pagesHtml({
     title: text("handover"),
     facts: [joinFacts(title, subtitle), ...pageFacts(device)],
-    tables: [tableOf({ item: null, amount: 15, type: 9, person: 16, job: 16 }, rows)],
+    tables: [
+      tableOf({ item: null, amount: 15, type: 9, person: 16, job: 16 }, rows),
+      ...(refused.length ? [refusedTable(device.view, refused)] : []),
+    ],
     signed: signature && { ...signature, date: formatDateTime(signature.signedAt) },
   });
 }

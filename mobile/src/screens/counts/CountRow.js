@@ -6,7 +6,9 @@ import { matching, seenSerials } from "../../actions/counts";
 import { Button, Chip, Fill, Icon, Pill, Row, Text } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { radius, size, space } from "../../styles/tokens";
-import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
+import { nameInCount } from "../../utils/counts";
+import { formatDelta, joinFacts } from "../../utils/quantities";
+import { formatWithPieces } from "../../utils/units";
 
 /** In a shift check, `left` is how many of the bin's items are still to be counted. */
 export function BinHeading({ location, left, isBegun, onAllPresent }) {
@@ -59,24 +61,21 @@ export const CountRow = memo(function CountRow(props) {
   const isCounted = counted !== undefined;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { nomenclature, quantity, quantityOut, quantityMissing, unitOfIssue } = item;
+  const { quantity, quantityOut, quantityMissing } = item;
+  const name = nameInCount(item);
   // One that was scanned though the record has it elsewhere is shown too, so that its tick can be cleared.
   const unexpected = seen?.filter((serial) => serial.seen && !serials?.some(({ id }) => id === serial.id)) ?? [];
   const ticked = serials && [...serials, ...unexpected.map((serial) => ({ ...serial, itemId: item.id }))];
   const button = (key, more) => (
-    <Button compact variant="secondary" label={t(key)} fullLabel={`${t(key)}: ${nomenclature}`} {...more} />
+    <Button compact variant="secondary" label={t(key)} fullLabel={`${t(key)}: ${name}`} {...more} />
   );
   return (
-    <View
-      role="group"
-      aria-label={nomenclature}
-      aria-current={isScanned}
-      style={[styles.row, isScanned && styles.scanned]}
-    >
-      <Text variant="label">{joinFacts(nomenclature, item.shopName)}</Text>
+    <View role="group" aria-label={name} aria-current={isScanned} style={[styles.row, isScanned && styles.scanned]}>
+      <Text variant="label">{joinFacts(item.nomenclature, item.shopName)}</Text>
       <Text variant="small" tone="quiet">
         {joinFacts(
-          formatStockNumber(item) ?? item.partNumber,
+          formatStockNumber(item),
+          item.partNumber,
           quantityOut > 0 && t("counts.out", { quantity: quantityOut }),
           quantityMissing > 0 && t("counts.missing", { quantity: quantityMissing }),
         )}
@@ -85,9 +84,7 @@ export const CountRow = memo(function CountRow(props) {
       <Row gap="sm" style={styles.answer}>
         <Fill>
           <Text variant="label" tone="accent">
-            {isBlind
-              ? t("counts.inUnit", item)
-              : t("counts.expected", { quantity: formatQuantity(quantity, unitOfIssue) })}
+            {isBlind ? t("counts.inUnit", item) : t("counts.expected", { quantity: formatWithPieces(quantity, item) })}
           </Text>
           {isCounted && <LinePill {...{ counted, difference, isBlind }} />}
         </Fill>

@@ -2,9 +2,11 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { recordLine } from "../../actions/counts";
-import { FormDialog, FormText, SubmitButton, Text } from "../../components/Common";
+import { FormDialog, SubmitButton, Text, TextField, useBoundField } from "../../components/Common";
+import { CountIn } from "../../components/Movement/CountIn";
+import { usePieces } from "../../components/Movement/usePieces";
 import { useChangeForm } from "../../hooks/useChangeForm";
-import { joinFacts } from "../../utils/quantities";
+import { nameInCount } from "../../utils/counts";
 import { MovedNotice, useLook } from "./useLook";
 
 const schema = v.object({ counted: typedQuantitySchema });
@@ -18,20 +20,22 @@ export function NumberDialog({ view, count, item, onClose }) {
     save: ({ counted }) => recordLine(count.id, { itemId: item.id, counted, ...look.timeFor("counted") }),
     onSaved: onClose,
   });
+  const { countIn, ...field } = usePieces(item, useBoundField(form, "counted"));
   const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
   return (
     <FormDialog form={form} title={t("counts.howMany")} footer={footer} onClose={onClose}>
-      <Text variant="label">{joinFacts(item.nomenclature, item.shopName)}</Text>
+      <Text variant="label">{nameInCount(item)}</Text>
       <MovedNotice {...{ look, form }} isBlind={count.isBlind} />
-      <FormText
-        submits
+      <TextField
         figure
         autoFocus
-        form={form}
-        name="counted"
-        inputMode="decimal"
-        label={t("counts.onShelf", item)}
+        {...field}
+        inputMode={countIn.value ? "numeric" : "decimal"}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        label={t("counts.onShelf", { unitOfIssue: countIn.value ? t("units.inPieces") : item.unitOfIssue })}
       />
+      <CountIn item={item} {...countIn} />
     </FormDialog>
   );
 }

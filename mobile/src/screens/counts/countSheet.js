@@ -2,7 +2,7 @@ import { differs } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../i18n";
-import { describeDifference, nameOfCount } from "../../utils/counts";
+import { describeDifference, nameInCount, nameOfCount } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 import { pagesHtml } from "../inspection/sheets/pages";
@@ -34,8 +34,7 @@ const table = (caption, widths, rows) => ({
   })),
 });
 
-const nameOf = ({ nomenclature, shopName, niin, partNumber }) =>
-  joinFacts(nomenclature, shopName, niin ? formatNiin(niin) : partNumber);
+const nameOf = (line) => joinFacts(nameInCount(line), line.niin && formatNiin(line.niin));
 
 function withSerials(line) {
   const seen = line.serials?.flatMap(({ seen, serialNumber }) => (seen ? [serialNumber] : [])).join(", ");

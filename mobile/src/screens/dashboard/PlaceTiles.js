@@ -24,7 +24,7 @@ export function PlaceTiles({ membership, section, isInSeveral, waiting }) {
           onPress={() => navigate("Admin")}
         />
       ) : (
-        <Tile icon="printer" label={t("inspection.title")} onPress={() => navigate("Sheets")} />
+        <Tile icon="printer" label={t("inspection.title")} onPress={() => navigate("Sheets", { section })} />
       )}
       {isInSeveral && <Tile icon="globe" label={t("dashboard.overview.title")} onPress={() => navigate("Overview")} />}
     </TileGrid>

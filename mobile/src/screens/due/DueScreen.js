@@ -42,7 +42,13 @@ export function DueScreen({ navigation, route: { params = {} } }) {
       data={entries}
       renderItem={renderItem}
       empty={view.complete ? none : <NotDownloaded view={view} />}
-      actions={[{ icon: "printer", label: t("due.print"), onPress: () => navigation.navigate("Sheets") }]}
+      actions={[
+        {
+          icon: "printer",
+          label: t("due.print"),
+          onPress: () => navigation.navigate("Sheets", { section: choice.section }),
+        },
+      ]}
     >
       <SectionBanner {...{ view, choice }} subtitle={t("due.count", { count: entries.length })} />
       <Chips

@@ -19,7 +19,7 @@ import { useAction } from "../../hooks/useAction";
 import { useOneSection } from "../../hooks/useOneSection";
 import { useView } from "../../hooks/useSnapshot";
 import { useMembership } from "../../stores/session";
-import { dayOf, startOfDay, todayOf } from "../../utils/days";
+import { dayOf, startOfDay, todayOf, UNREADABLE_DAY } from "../../utils/days";
 import { SHEET_NAMES, sheetHtml } from "./sheets";
 import { pastInventoryHtml } from "./sheets/pastInventory";
 
@@ -61,7 +61,7 @@ function PastInventoryCard({ view, section, membership }) {
   const { t } = useTranslation();
   const today = todayOf(view);
   const [day, setDay] = useState(() => dayOf(startOfDay(today, -1)));
-  const isPast = !!day && day < today;
+  const isPast = !!day && day !== UNREADABLE_DAY && day < today;
   const html = async () =>
     pastInventoryHtml({ view, section, membership, day, rows: await loadPastStock(section, day) });
   return (
@@ -77,6 +77,7 @@ function PastInventoryCard({ view, section, membership }) {
         error={isPast ? undefined : t("inspection.past.notPast")}
         value={day}
         onChange={setDay}
+        onUnreadable={() => setDay(UNREADABLE_DAY)}
       />
     </PaperCard>
   );
@@ -102,7 +103,7 @@ function SectionPapers({ view, section }) {
       <PaperCard
         title={t("labels.title")}
         about={t("labels.about")}
-        actions={[{ icon: "tag", name: "labels.open", run: () => navigate("Labels") }]}
+        actions={[{ icon: "tag", name: "labels.open", run: () => navigate("Labels", { section: section.id }) }]}
       />
       <PaperCard
         title={t("inspection.export.title")}

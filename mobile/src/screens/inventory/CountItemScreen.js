@@ -7,7 +7,7 @@ import * as v from "valibot";
 import { Chip, ErrorNotice, FormText, Notice, Row, useBoundField } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
-import { QuantityField } from "../../components/Movement/QuantityField";
+import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { asBackBy, explanationsOf } from "../../queries/toExplain";
@@ -97,7 +97,7 @@ function CountItemForm(subject) {
       ) : (
         <MovedNotice {...{ look, form }} />
       )}
-      <QuantityField form={form} item={item} label={t("inventory.movement.counted")} />
+      <HandOverQuantityField form={form} item={item} label={t("inventory.movement.counted")} />
       {isLent(item) && <ToolChoices {...{ view, item, form, preview, occurredAt, look }} />}
       <FormText form={form} name="note" label={t("inventory.fields.note")} hint={t("inventory.hints.adjustNote")} />
     </HandOverPage>

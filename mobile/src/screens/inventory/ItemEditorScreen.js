@@ -9,7 +9,7 @@ import { submitChange } from "../../actions/queue";
 import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
 import { dueFormFields, nullIfEmpty } from "../../components/Due/DueFields";
 import { ItemFields } from "../../components/Inventory/ItemFields";
-import { OthersEdits } from "../../components/Inventory/OthersEdits";
+import { describeEditsOf, OthersEdits } from "../../components/Inventory/OthersEdits";
 import { SaveItemButton } from "../../components/Inventory/SameNiin";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { PhotoField } from "../../components/Photos/PhotoField";
@@ -24,6 +24,9 @@ const zeroIfEmpty = v.pipe(
   v.transform((typed) => typed.trim() || "0"),
   typedQuantitySchema,
 );
+
+/** Serials make up the quantity, so whatever was typed before the field was locked does not count. */
+const withoutLockedQuantity = (values) => (isSerialized(values) ? { ...values, quantity: "" } : values);
 
 const asText = (source, names) => Object.fromEntries(names.map((name) => [name, String(source[name] || "")]));
 const FIELDS = Object.keys(itemFields);
@@ -42,8 +45,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
 
   function toChange({ quantity, ...fields }) {
     const common = { clientId, replaces: review?.id };
-    if (!item)
-      return { kind: "item.create", ...common, id: itemId, ...fields, quantity: isSerialized(fields) ? 0 : quantity };
+    if (!item) return { kind: "item.create", ...common, id: itemId, ...fields, quantity };
     const edits = changedFields(item, fields);
     // A new NIIN that comes without a supply class loses the old one.
     if ("niin" in edits) edits.fsc = fields.fsc;
@@ -52,6 +54,8 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
 
   const form = useChangeForm({
     schema: v.pipe(
+      v.unknown(),
+      v.transform(withoutLockedQuantity),
       v.object({
         ...itemFields,
         ...dueFormFields,
@@ -84,7 +88,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
       ) : (
         <Banner slim title={item.nomenclature} subtitle={t("inventory.notesOnly")} />
       )}
-      {item && <OthersEdits {...{ view, item, stored, guard }} />}
+      {item && <OthersEdits {...{ stored, guard }} describe={describeEditsOf(view, item)} />}
       <FormText multiline form={form} name="notes" label={t("inventory.fields.notes")} />
       <PhotoField draft={photos} />
       {discardDialog}

@@ -1,32 +1,40 @@
 import { idOfNewRow, noteSchema } from "@benchstock/domain/changes/shared.js";
 import { SERIAL_STATUSES, serialFields } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { DueFields, dueFormFields, dueFormValues } from "../../components/Due/DueFields";
+import { describeEditsOf, OthersEdits } from "../../components/Inventory/OthersEdits";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { OrderField } from "../../components/Orders/OrderField";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { offeredOrder } from "../../queries/reorder";
 
 const schema = v.object({ ...serialFields, ...dueFormFields, note: noteSchema, orderId: v.string() });
 
+const valuesOf = ({ serialNumber = "", status = "on_hand", condition, notes, ...due }) => ({
+  serialNumber,
+  status,
+  condition: condition ?? "",
+  notes: notes ?? "",
+  ...dueFormValues(due),
+});
+
 function SerialForm({ view, item, serial, review, params, title }) {
   const { t } = useTranslation();
   const clientId = useClientId();
-  const [opened] = useState(serial);
   const attempt = attemptOf(review);
-  const { serialNumber = "", status = "on_hand", condition = "", notes = "", note, ...due } = { ...serial, ...attempt };
 
   async function save({ note, orderId, ...fields }) {
+    guard.check();
     const common = { clientId, replaces: review?.id };
-    if (!opened)
+    if (!serial)
       return submitChange({
         kind: "serial.create",
         ...common,
@@ -35,31 +43,33 @@ function SerialForm({ view, item, serial, review, params, title }) {
         orderId: orderId || undefined,
         ...fields,
       });
-    const edits = changedFields(opened, fields);
+    const edits = changedFields(serial, fields);
     if (!review && !Object.keys(edits).length) return;
     await submitChange({
       kind: "serial.update",
       ...common,
-      serialId: opened.id,
+      serialId: serial.id,
       ...edits,
       note,
-      expectedStatus: opened.status,
+      expectedStatus: serial.status,
     });
   }
 
   const orderId = (!serial && offeredOrder(view, item.id, attempt, params.orderId)?.id) || "";
-  const initialValues = { orderId, serialNumber, status, condition, notes, note: note ?? "", ...dueFormValues(due) };
+  const initialValues = { ...valuesOf({ ...serial, ...attempt }), orderId, note: attempt?.note ?? "" };
   const form = useChangeForm({ schema, initialValues, save, onSaved: useGoBack() });
+  const stored = serial ? valuesOf(serial) : {};
+  const guard = useStaleGuard(form, stored);
   const discardDialog = useDiscardGuard(form);
-  const changesStatus = useFormValues(form).status !== opened?.status && !!opened;
+  const changesStatus = useFormValues(form).status !== serial?.status && !!serial;
   const named = (name) => ({ form, name, label: t(`inventory.fields.${name}`) });
-  const statuses = SERIAL_STATUSES.filter((value) => !["issued", "lost"].includes(value) || opened?.status === value);
+  const statuses = SERIAL_STATUSES.filter((value) => !["issued", "lost"].includes(value) || serial?.status === value);
 
   return (
     <Page title={title} footer={<SubmitButton form={form} icon="check" label={t("common.save")} />}>
       <Banner slim title={item.nomenclature} />
       <FormText {...named("serialNumber")} autoCapitalize="characters" autoCorrect={false} />
-      {!opened && <OrderField {...{ form, view, item }} />}
+      {!serial && <OrderField {...{ form, view, item }} />}
       <FormChips
         {...named("status")}
 
@@ -68,6 +78,7 @@ function SerialForm({ view, item, serial, review, params, title }) {
       {changesStatus && <FormText {...named("note")} hint={t("inventory.hints.statusNote")} />}
       <FormText {...named("condition")} />
       <DueFields form={form} />
+      {serial && <OthersEdits {...{ stored, guard }} describe={describeEditsOf(view, item, serial)} />}
       <FormText multiline {...named("notes")} />
       {discardDialog}
     </Page>

@@ -1,6 +1,7 @@
 import { earliestDateOf } from "@benchstock/domain/changes/destination.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
+import { firstQuantityOf } from "@benchstock/domain/pieces.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
@@ -17,7 +18,7 @@ import {
 import { destinationOfForm, joinsOfAttempt, TransferDestination } from "../../components/Inventory/TransferDestination";
 import { transferTargets } from "../../components/Inventory/transferTargets";
 import { useFormGate } from "../../components/Inventory/useFormGate";
-import { QuantityField } from "../../components/Movement/QuantityField";
+import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { Remaining } from "../../components/Movement/Remaining";
 import { SerialField } from "../../components/Movement/SerialField";
 import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -64,7 +65,7 @@ function TransferForm({ view, item, review, params, title }) {
   const form = useChangeForm({
     schema: schemaFor(item),
     initialValues: () => ({
-      quantity: String(attempt?.quantity ?? params.quantity ?? 1),
+      quantity: String(attempt?.quantity ?? params.quantity ?? firstQuantityOf(item)),
       serialId: attempt?.serialId ?? params.serialId ?? onlyOne(serials),
       toSectionId: attempt?.toSectionId ?? params.toSectionId ?? onlyOne(sections),
       joins: attempt ? joinsOfAttempt(view, attempt) : (params.toItemId ?? ""),
@@ -92,7 +93,7 @@ function TransferForm({ view, item, review, params, title }) {
       {isSerialized(item) ? (
         <SerialField form={form} serials={serials} whenNone={t("inventory.movement.noSerials.issue")} />
       ) : (
-        <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+        <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}
       <FormChoice
         form={form}

@@ -4,9 +4,11 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { FormDialog, FormText, SubmitButton } from "../../components/Common";
+import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { NameQuestion } from "../../components/Loans/NameQuestion";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { doubtAbout } from "../../queries/people";
 
 const schema = v.object({ name: v.string(), agreedName: v.string() });
@@ -20,7 +22,9 @@ export function NameDialog({ view, person, typed, onClose }) {
     doubtAbout(view, { personId: personNamed(view.state, name)?.id, toFrom: name.trim() }, agreedName);
 
   function save({ name, agreedName }) {
-    if (person) return submitChange({ kind: "person.update", clientId, personId: person.id, name });
+    guard.check();
+    if (person)
+      return name !== person.name && submitChange({ kind: "person.update", clientId, personId: person.id, name });
     const known = personNamed(view.state, name);
     if (known && !known.retiredAt) throw invalidField("name", t("loans.people.alreadyThere", known));
     if (doubtOf({ name, agreedName })) throw invalidField("name", t("loans.people.answerFirst"));
@@ -33,6 +37,8 @@ export function NameDialog({ view, person, typed, onClose }) {
     save,
     onSaved: onClose,
   });
+  const stored = person ? { name: person.name } : {};
+  const guard = useStaleGuard(form, stored);
   const values = useFormValues(form);
   const doubt = !person && form.failure?.values.name === values.name && doubtOf(values);
 
@@ -51,6 +57,7 @@ export function NameDialog({ view, person, typed, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} label={t("common.save")} />}
     >
+      <OthersEdits {...{ stored, guard }} />
       <FormText
         submits
         autoFocus

@@ -1,6 +1,6 @@
 import { isOverdue } from "@benchstock/domain/custody.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
-import { rowsHolding } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, EmptyState, Initial, ListPage, ListRow, SearchField } from "../../components/Common";

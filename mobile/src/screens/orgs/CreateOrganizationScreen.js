@@ -5,7 +5,17 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createOrganization, loadMemberships, openOrganization } from "../../actions/organizations";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
-import { Banner, Button, Card, ErrorNotice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
+import {
+  Banner,
+  Button,
+  Card,
+  ErrorNotice,
+  Notice,
+  Page,
+  SubmitButton,
+  Text,
+  useDiscardGuard,
+} from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { newId } from "../../platform/ids";
@@ -40,7 +50,7 @@ function OrganizationForm({ onCreated }) {
   );
 }
 
-function NewOrganization({ organization: { id, name, joinCode } }) {
+function NewOrganization({ organization: { id, name, joinCode, wasCorrected } }) {
   const { t } = useTranslation();
   const open = useAction(() => openOrganization(id));
   const footer = (
@@ -52,6 +62,7 @@ function NewOrganization({ organization: { id, name, joinCode } }) {
   return (
     <Page title={t("orgs.create.created")} footer={footer}>
       <Banner title={name} subtitle={t("orgs.create.youAreAdmin")} />
+      {wasCorrected && <Notice message={t("orgs.create.corrected")} />}
       <JoinCodeCard orgName={name} joinCode={joinCode} />
     </Page>
   );

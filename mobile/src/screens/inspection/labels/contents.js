@@ -1,5 +1,6 @@
+import { binAskedFor, onlyInBin } from "@benchstock/domain/bins.js";
 import { labelCode } from "@benchstock/domain/labelCodes.js";
-import { rowsHolding } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../../i18n";
 import { binIdOf } from "../../../queries/bins";
@@ -9,9 +10,12 @@ const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 const binOf = ({ location }) => location && i18n.t("inventory.binNamed", { location });
 const nameOf = ({ nomenclature, shopName }) => joinFacts(nomenclature, shopName);
 
+/** Labels cost paper, so a search for the name of a bin gives that bin alone. */
+const narrowed = (found, query = "") => onlyInBin(found, binAskedFor(query) ?? query) ?? found;
+
 /** By bin, which is the order in which the labels are stuck on. */
 const itemsOf = (view, { itemId, section }, query) =>
-  itemId ? [view.item(itemId)] : view.findItems({ sectionIds: [section.id], query, byBin: true });
+  itemId ? [view.item(itemId)] : narrowed(view.findItems({ sectionIds: [section.id], query, byBin: true }), query);
 
 const LABELS_OF = {
   item: (view, scope) =>
@@ -21,20 +25,30 @@ const LABELS_OF = {
       lines: [numberOf(item), joinFacts(binOf(item), item.unitOfIssue)],
     })),
 
-  serial: (view, scope) =>
-    itemsOf(view, scope).flatMap((item) => {
-      const inUnit = view.serialsOf(item.id).filter(({ status }) => status !== "turned_in");
-      const textOf = ({ serialNumber }) => [serialNumber, nameOf(item), numberOf(item), item.location].join(" ");
-      return rowsHolding(scope.query, inUnit, textOf).map((serial) => ({
+  serial(view, scope) {
+    const inUnit = itemsOf(view, scope).flatMap((item) =>
+      view.serialsOf(item.id).flatMap((serial) => (serial.status === "turned_in" ? [] : { item, serial })),
+    );
+    const ofItems = new Set(itemsOf(view, scope, scope.query).map(({ id }) => id));
+    const found = rowsHolding(scope.query, inUnit, ({ item, serial }) => [serial.serialNumber, item]);
+    return found
+      .filter(({ item }) => ofItems.has(item.id))
+      .map(({ item, serial }) => ({
         id: serial.id,
         title: nameOf(item),
         lines: [i18n.t("inventory.serialNumbered", serial), numberOf(item), binOf(item)],
       }));
-    }),
+  },
 
   bin(view, scope) {
-    const placed = rowsHolding(scope.query, itemsOf(view, scope), ({ location }) => location).filter(binOf);
-    const bins = new Map(placed.map((item) => [binIdOf(item), item]));
+    const placed = itemsOf(view, scope)
+      .filter(binOf)
+      .map(({ location, sectionId }) => ({ location, sectionId }));
+    const found = narrowed(
+      rowsHolding(scope.query, placed, (place) => place),
+      scope.query,
+    );
+    const bins = new Map(found.map((place) => [binIdOf(place), place]));
     return [...bins].map(([id, { location, sectionId }]) => ({
       id,
       title: location,

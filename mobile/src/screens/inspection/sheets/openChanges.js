@@ -1,6 +1,9 @@
+import { differs, openLines } from "@benchstock/domain/counts/lines.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { i18n } from "../../../i18n";
+import { countsToPost } from "../../../queries/counts";
 import { describeChange } from "../../../utils/changes";
+import { describeDifference, nameOfCount } from "../../../utils/counts";
 import { formatDateTime } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
 import { columnsOf } from "./tables";
@@ -21,10 +24,21 @@ export function openChangesOf(view, section) {
     return { state: "refused", item, change, words: joinFacts(words, userName, message) };
   }
 
+  const ofCount = (count) =>
+    openLines(view.state, count.id)
+      .filter(differs)
+      .map((line) => ({
+        state: "unposted",
+        item: { id: line.itemId, nomenclature: line.nomenclature, sectionId: count.sectionId },
+        change: { occurredAt: line.countedAt },
+        words: joinFacts(describeDifference(line), nameOfCount(count), line.userName),
+      }));
+
   const changes = [
     ...view.pending.map((entry) => ofEntry(entry.expectedRefusal ? "unsentUncounted" : "unsent", entry)),
     ...view.refusedHereOnly.map((entry) => ofEntry("refused", entry)),
     ...view.reviews().map(ofReview),
+    ...countsToPost(view, [section.id]).flatMap(ofCount),
     ...view
       .findItems({ sectionIds: [section.id] })
       .filter(({ needsRecount }) => needsRecount)
