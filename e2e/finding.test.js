@@ -101,7 +101,7 @@ test("the fifth of 30 serials, once looked up, is first on its item's page", asy
   const radio = await app.api.createItem(org, { nomenclature: "RADIO SET", category: "serialized" });
   for (let number = 1; number <= 30; number++) await app.api.createSerial(org, radio, `RT-${1000 + number}`);
   const { page } = await app.open(org.admin, { address: "/lookup", theme: "dark" });
-  await field(page, "NIIN, NSN, serial or name").fill("S/N RT1005");
+  await field(page, "Search name, NIIN, serial or bin").fill("S/N RT1005");
   await text(page, "S/N RT-1005").click();
   await eventually(async () => expect(await isInView(text(page, "RT-1005"))).toBe(true));
   expect(await isInView(text(page, "The serial you looked up"))).toBe(true);

@@ -38,7 +38,6 @@ test("an organization's address shows only Sign in to someone signed out, and op
   const { page } = await app.open(null, { address: `/items/${item.id}` });
   await expect(heading(page, "Sign in")).toBeShown();
   await signIn(page, org.admin);
-  await page.getByRole("button", { name: org.name }).click();
   await expect(text(page, "12 EA").first()).toBeShown();
   await page.waitForURL(`/items/${item.id}`);
   await button(page, "Back").click();
@@ -59,6 +58,7 @@ function stallStorage() {
 
 test("on a slow disk, a sign-in and the choice of organization are stored by the time that they show", async () => {
   const org = await app.api.createOrganization();
+  await app.api.createOrganization({ name: "Test Bravo", user: org.admin });
   const { page } = await app.open(null);
   async function reloadRightAfter(step) {
     await page.evaluate(stallStorage);

@@ -2,6 +2,7 @@ import sharp from "sharp";
 import { jpeg } from "../backend/tests/support/images.js";
 import {
   button,
+  chooseOrganization,
   dialog,
   eventually,
   expectAccessible,
@@ -191,8 +192,7 @@ test("one person's unsent changes wait for them, unseen by the next person on th
   const { page, goOffline, goOnline } = await openItem(maintainer, item);
   async function enterAs(member) {
     await signIn(page, member);
-    await page.getByRole("button", { name: org.name }).click();
-    await page.waitForURL((url) => url.pathname === "/");
+    await chooseOrganization(page, org);
     await page.goto(`/items/${item.id}`);
   }
   await goOffline();

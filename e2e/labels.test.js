@@ -129,12 +129,12 @@ test("every label printed offline scans to its own record, and to nothing in ano
   expect(people).toEqual([["SGT O’Example", "Test Motor Pool"]]);
 
   await page.goto("/lookup");
-  await field(page, "NIIN, NSN, serial or name").fill(codes.at(-1));
+  await field(page, "Search name, NIIN, serial or bin").fill(codes.at(-1));
   await text(page, "SGT O’Example").waitFor();
-  await field(page, "NIIN, NSN, serial or name").fill("");
-  await field(page, "NIIN, NSN, serial or name").pressSequentially(`${codes[0]}\n`);
+  await field(page, "Search name, NIIN, serial or bin").fill("");
+  await field(page, "Search name, NIIN, serial or bin").pressSequentially(`${codes[0]}\n`);
   await heading(page, "NUT,PLAIN,HEXAGON").waitFor();
   const outsider = await app.open(other.admin, { address: "/lookup" });
-  await field(outsider.page, "NIIN, NSN, serial or name").fill(codes[0]);
+  await field(outsider.page, "Search name, NIIN, serial or bin").fill(codes[0]);
   await outsider.page.getByText("printed by another organization").waitFor();
 });

@@ -16,9 +16,15 @@ export async function fill(scope, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) await field(scope, label).fill(value);
 }
 
+/** Opens a place from the menu's card, or from the side of a wide window. */
 export async function openFromMenu(page, place) {
-  await button(page, "Menu").click();
-  await dialog(page).getByRole("button", { name: place }).click();
+  const side = page.getByRole("navigation", { name: "Menu" });
+  const hasSide = await side.isVisible();
+  if (!hasSide) await button(page, "Menu").click();
+  const entry = (name) => (hasSide ? side : dialog(page)).getByRole("button", { name });
+  await entry("Profile").or(entry("More")).first().waitFor();
+  if (!(await entry(place).count())) await entry("More").click();
+  await entry(place).click();
 }
 
 export async function signIn(page, { email, password }) {
@@ -33,9 +39,11 @@ export async function signOut(page) {
   await heading(page, "Sign in").waitFor();
 }
 
-/** Picks an organization on Org Select. */
+/** Picks an organization on Org Select, unless it is the user's only one and so opens by itself. */
 export async function chooseOrganization(page, { name }) {
-  await page.getByRole("button", { name }).click();
+  const choice = page.getByRole("button", { name });
+  await choice.or(heading(page, name)).first().waitFor();
+  if (await choice.count()) await choice.click();
   await page.waitForURL((url) => url.pathname === "/");
 }
 

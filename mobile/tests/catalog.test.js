@@ -47,7 +47,7 @@ describe.each(["light", "dark"])("in the %s theme", (theme) => {
 
 test("a label that names nothing is explained", async () => {
   await renderScreen("Lookup", { session: testSession() });
-  await fill({ "NIIN, NSN, serial or name": "[)>\x1e06\x1d1TLOT7\x1e\x04" });
+  await fill({ "Search name, NIIN, serial or bin": "[)>\x1e06\x1d1TLOT7\x1e\x04" });
   expect(await screen.findByText(/names no stock number or serial/)).toBeOnTheScreen();
 });
 

@@ -22,14 +22,16 @@ describe("Dashboard", () => {
     await standIn.enterAs(standIn.unit.maintainer);
     standIn.setOffline(true);
     const navigation = await renderScreen("Dashboard");
+    await press("Nothing needs action");
     expect(await findButton("0 Low stock")).toBeVisible();
     expect(screen.queryByRole("button", { name: /Admin|Add item/ })).toBeNull();
 
     const issue = { kind: "transaction", type: "issue", toFrom: "Test mechanic", jobRef: "WO-1" };
     await act(() => submitChange({ ...issue, clientId: newId(), itemId: washer.id, quantity: 6 }));
     await act(() => submitChange({ ...issue, clientId: newId(), itemId: wrench.id, quantity: 1 }));
-    for (const figure of ["2 Items", "1 Low stock", "1 Signed out", "0 POL"])
-      expect(await findButton(figure)).toBeVisible();
+    for (const figure of ["2 Items", "1 Low stock", "1 Signed out"]) expect(await findButton(figure)).toBeVisible();
+
+    expect(screen.getByText(/^None in POL/)).toBeVisible();
 
     await press("Section: Main");
     await press(/All sections/, "radio");

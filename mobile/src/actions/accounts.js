@@ -3,7 +3,8 @@ import * as accounts from "../services/accounts";
 import { createClient } from "../services/client";
 import { cooldownKey, sendWithCooldown, startCooldown } from "../stores/cooldowns";
 import { deviceIdFor } from "../stores/deviceId";
-import { accountClient, beginSession, refreshStatus, useSession } from "../stores/session";
+import { accountClient, beginSession, isActive, refreshStatus, useSession } from "../stores/session";
+import { readOwnUnsent } from "./unsentWork";
 
 const guestClient = (server = useSession.getState().server) => createClient({ server });
 
@@ -17,7 +18,19 @@ export async function openAccount({ server, ...credentials }) {
   return { server, token, ...status };
 }
 
-export const signIn = async (fields) => beginSession(await openAccount(fields));
+/** A user's only organization, unless Org Select has news for them: a request, a departure, or work that is stranded. */
+async function onlyOrganizationOf(account) {
+  const { user, memberships, departures } = useSession.getState();
+  const known = user?.id === account.user.id ? [...memberships, ...departures] : [];
+  const unsent = (await readOwnUnsent(account)).map(({ scope }) => scope);
+  const orgIds = new Set([...account.memberships, ...known, ...unsent].map(({ orgId }) => orgId));
+  return orgIds.size === 1 ? account.memberships.find(isActive)?.orgId : undefined;
+}
+
+export async function signIn(fields) {
+  const account = await openAccount(fields);
+  await beginSession({ ...account, orgId: await ignoreFailure(onlyOrganizationOf(account)) });
+}
 
 export async function signUp({ server, ...account }) {
   const { token, user } = await accounts.signUp(guestClient(server), {

@@ -9,7 +9,6 @@ import inspection from "../screens/inspection/routes";
 import inventory from "../screens/inventory/routes";
 import ledger from "../screens/ledger/routes";
 import loans from "../screens/loans/routes";
-import lookup from "../screens/lookup/routes";
 import orgs from "../screens/orgs/routes";
 import photos from "../screens/photos/routes";
 import queue from "../screens/queue/routes";
@@ -23,7 +22,8 @@ import shared from "../screens/shared/routes";
  * - `isPersonal` leaves the screen out on a shared device.
  * - `outlivesSession` keeps the screen open when the stage changes.
  * - `outlivesSwitch` keeps it open when the organization changes, so it must hold nothing of the one on screen.
- * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key.
+ * - `menu` is `{ icon, label, order, visible?(membership), Badge? }`, where `label` is a text key. `useMenu.js` says
+ *   which places a role sees first; the others are behind More.
  */
 const routes = [
   auth,
@@ -33,7 +33,6 @@ const routes = [
   counter,
   queue,
   photos,
-  lookup,
   ledger,
   loans,
   counts,

@@ -183,10 +183,18 @@ export async function forgetUser(fields) {
   sessionChannel.announce();
 }
 
-/** Opens the session that a sign-in or sign-up answered with. */
-export async function beginSession({ server, token, user, memberships = [] }) {
+/** Opens the session that a sign-in or sign-up answered with, inside the organization `orgId` if that is given. */
+export async function beginSession({ server, token, user, memberships = [], orgId }) {
   if (getState().user && accountOf(getState()) !== accountOf({ server, user })) await forgetUser();
-  await commit({ server, token, user, ended: false, ...withMemberships(memberships), orgTokens: {} });
+  await commit({
+    server,
+    token,
+    user,
+    ended: false,
+    ...withMemberships(memberships),
+    ...(orgId && { orgId }),
+    orgTokens: {},
+  });
   sessionChannel.announce();
 }
 

@@ -16,7 +16,6 @@ export function Chip({
   ...props
 }) {
   const styles = useStyles();
-  const tone = selected ? "onPrimary" : "accent";
   const shownIcon = icon ?? (selected ? "check" : undefined);
   return (
     <Touchable
@@ -26,8 +25,8 @@ export function Chip({
       style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >
-      {!!shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
-      <Text variant="label" tone={tone} style={styles.label}>
+      {!!shownIcon && <Icon name={shownIcon} size={16} />}
+      <Text variant="label" tone="accent" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -61,11 +60,14 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "center",
     gap: 6,
     maxWidth: "100%",
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
+    borderWidth: 2,
+    borderColor: colors.tint,
     paddingVertical: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.tint,
   },
-  selected: { backgroundColor: colors.primary },
+  // Outlined and not filled, so that only a screen's main action is solid.
+  selected: { borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

@@ -1,23 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useMenu } from "./useMenu";
 import { Dialog } from "./Dialog";
 import { Stack } from "./Layout";
 import { ListRow } from "./ListRow";
 import { ThemeSwitch } from "./ThemeSwitch";
+import { Badges, useMenu } from "./useMenu";
+
+const Entry = (row) => <ListRow variant="tinted" isCompact {...row} />;
 
 export function MenuCard({ onClose }) {
   const { t } = useTranslation();
-  const { places, open } = useMenu(useNavigation());
+  const { daily, more, open } = useMenu(useNavigation());
+  const [showsMore, setShowsMore] = useState(false);
   return (
-    <Dialog title={t("common.menu")} onClose={onClose}>
-      <ThemeSwitch hideLabel />
+    <Dialog title={t(showsMore ? "common.more" : "common.menu")} onClose={onClose}>
+      {!showsMore && <ThemeSwitch hideLabel />}
       <Stack gap="xs">
-        {places.map(({ name, menu: { icon, label, Badge } }) => (
-          <ListRow
+        {(showsMore ? more : daily).map(({ name, menu: { icon, label, Badge } }) => (
+          <Entry
             key={name}
-            variant="tinted"
-            isCompact
             icon={icon}
             title={t(label)}
             trailing={Badge && <Badge />}
@@ -27,6 +29,16 @@ export function MenuCard({ onClose }) {
             }}
           />
         ))}
+        {more.length > 0 && (
+          // One entry for both ways, so that it keeps the keyboard's focus.
+          <Entry
+            icon={showsMore ? "arrow-left" : "more-horizontal"}
+            title={t(showsMore ? "common.back" : "common.more")}
+            trailing={!showsMore && <Badges places={more} />}
+            chevron={!showsMore}
+            onPress={() => setShowsMore(!showsMore)}
+          />
+        )}
       </Stack>
     </Dialog>
   );

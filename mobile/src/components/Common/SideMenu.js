@@ -1,8 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
-import { useMenu } from "./useMenu";
+import { Badges, useMenu } from "./useMenu";
 import { useIsRoomy } from "../../hooks/useWindowKind";
 import { useMembership } from "../../stores/session";
 import { radius, space } from "../../styles/tokens";
@@ -10,21 +11,21 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-function Place({ menu: { icon, label, Badge }, isCurrent, isRoomy, onPress }) {
+function Place({ icon, label, isCurrent, isRoomy, children: badge, ...touchable }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const tone = isCurrent ? "onPrimary" : "accent";
   return (
     <Touchable
       aria-current={isCurrent ? "page" : undefined}
-      onPress={onPress}
+      {...touchable}
       style={[styles.place, isRoomy && styles.roomyPlace, isCurrent && styles.current]}
     >
       <Icon name={icon} size={20} tone={tone} />
       <Text variant="cellStrong" tone={isCurrent ? tone : "text"} style={isRoomy ? styles.roomyLabel : styles.label}>
         {t(label)}
       </Text>
-      {Badge && <Badge />}
+      {badge}
     </Touchable>
   );
 }
@@ -36,10 +37,17 @@ export function SideMenu({ state, navigation }) {
   const insets = useSafeAreaInsets();
   const isRoomy = useIsRoomy();
   const orgName = useMembership()?.orgName;
-  const { places, open } = useMenu(navigation);
+  const { daily, more, open } = useMenu(navigation);
+  const [showsMore, setShowsMore] = useState(false);
   // Home lies beneath every screen, so it counts only when it is alone.
   const opened = state.routes.slice(state.routes.length > 1 ? 1 : 0).map(({ name }) => name);
-  const current = opened.filter((name) => places.some((place) => place.name === name)).pop();
+  const current = opened.filter((name) => [...daily, ...more].some((place) => place.name === name)).pop();
+  const entryOf = ({ name, menu: { icon, label, Badge } }) => (
+    <Place key={name} {...{ icon, label, isRoomy }} isCurrent={name === current} onPress={() => open(name)}>
+      {Badge && <Badge />}
+    </Place>
+  );
+  const isFolded = ({ name }) => !showsMore && name !== current;
   return (
     <View
       role="navigation"
@@ -60,9 +68,19 @@ export function SideMenu({ state, navigation }) {
             </Text>
           </View>
         )}
-        {places.map(({ name, menu }) => (
-          <Place key={name} menu={menu} isCurrent={name === current} isRoomy={isRoomy} onPress={() => open(name)} />
-        ))}
+        {daily.map(entryOf)}
+        {more.length > 0 && (
+          <Place
+            icon={showsMore ? "chevron-up" : "more-horizontal"}
+            label="common.more"
+            isRoomy={isRoomy}
+            aria-expanded={showsMore}
+            onPress={() => setShowsMore(!showsMore)}
+          >
+            <Badges places={more.filter(isFolded)} />
+          </Place>
+        )}
+        {more.filter((place) => !isFolded(place)).map(entryOf)}
       </ScrollView>
     </View>
   );

@@ -39,15 +39,14 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
         )}
         <Fill style={styles.titles}>
           {!isWide && (
-            <Text variant="heading" role={undefined} tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="tag" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {PersonButton ? userName : t("common.brand")}
             </Text>
           )}
           <Text
-            variant={isWide ? "heading" : "tag"}
-            role="heading"
+            variant="heading"
             aria-level={1}
-            tone={isWide ? "accent" : "quiet"}
+            maxFontSizeMultiplier={1.3}
             numberOfLines={2}
             style={!isWide && styles.title}
           >
@@ -74,5 +73,5 @@ const useStyles = themedStyles((colors) => ({
   content: { ...pageColumn, paddingVertical: space.sm },
   wide: { maxWidth: "100%" },
   titles: { paddingLeft: space.xs },
-  title: { fontSize: 14, marginTop: -2 },
+  title: { fontSize: 18, lineHeight: 22 },
 }));

@@ -1,7 +1,8 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Chip, ChoiceField, Fill, FilterCard, IconButton, Row, SearchField, Toolbar } from "../Common";
+import { Chip, ChoiceField, FilterCard, IconButton, Row, Toolbar } from "../Common";
+import { SearchBox } from "../Search/SearchBox";
 import { ALL } from "../../hooks/useSectionChoice";
 import { useIsWide } from "../../hooks/useWindowKind";
 import { isItemCondition } from "../../queries/items";
@@ -9,7 +10,8 @@ import { isItemCondition } from "../../queries/items";
 export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, only: undefined, due: undefined };
 
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
-export function InventoryFilters({ filter, usualSection, sectionOptions, onChange, children: banner }) {
+export function InventoryFilters(props) {
+  const { view, filter, usualSection, sectionOptions, keepsFocus, onChange, children: banner } = props;
   const { t } = useTranslation();
   // A wide window sorts by its table's headings.
   const isWide = useIsWide();
@@ -28,15 +30,7 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
     <>
       <Toolbar>
         {banner}
-        <Row gap="sm">
-          <Fill>
-            <SearchField
-              label={t("inventory.search")}
-              placeholder={t("inventory.searchHint")}
-              value={filter.query}
-              onChange={set("query")}
-            />
-          </Fill>
+        <SearchBox {...{ view, keepsFocus }} value={filter.query} onChange={set("query")}>
           <IconButton
             icon="filter"
             label={activeCount ? t("common.filtersOn", { count: activeCount }) : t("common.filters")}
@@ -44,7 +38,7 @@ export function InventoryFilters({ filter, usualSection, sectionOptions, onChang
             aria-expanded={isOpen}
             onPress={() => setOpen(!isOpen)}
           />
-        </Row>
+        </SearchBox>
         <Row wrap gap="sm">
           {hasOwnSections && (
             <Chip

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, ChoiceField, Page, Row, Stack } from "../../components/Common";
+import { SearchBox } from "../../components/Search/SearchBox";
 import { RollbackNotice } from "../../components/Sync/RollbackNotice";
 import { useMinute } from "../../hooks/useMinute";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
@@ -17,28 +18,35 @@ import { joinFacts } from "../../utils/quantities";
 import { Downloading, FirstItem } from "./FirstRun";
 import { IssuesChart } from "./IssuesChart";
 import { LatestTransactions } from "./LatestTransactions";
+import { MyTools } from "./MyTools";
 import { NeedsAction } from "./NeedsAction";
 import { PlaceTiles } from "./PlaceTiles";
+import { SearchResults } from "./SearchResults";
 import { SectionBars } from "./SectionBars";
 import { StockCounts } from "./StockCounts";
 
-function Figures({ view, section, sectionIds, places }) {
+/** A maintainer's own work comes first, and everyone else's figures that need action. */
+function Parts({ view, section, sectionIds, sectionChoice, places }) {
   const isRoomy = useIsRoomy();
   // A viewer can read no review, and is there to know that there are some.
   const unreadable = useUnreadableReviews(sectionIds, view.actor.role === "viewer");
   useMinute();
   const own = figuresOf(view, sectionIds);
   const figures = { ...own, openReviews: own.openReviews + unreadable };
+  const isMaintainer = view.actor.role === "maintainer";
+  const needsAction = <NeedsAction {...{ figures, section, sectionChoice }} />;
   const Columns = isRoomy ? Row : Stack;
   return (
     <>
       <RollbackNotice />
-      <NeedsAction figures={figures} section={section} />
+      {!isMaintainer && needsAction}
+      <MyTools view={view} />
       {places}
+      {isMaintainer && needsAction}
       <Columns style={isRoomy && styles.columns}>
         <Stack style={isRoomy && styles.column}>
-          <IssuesChart view={view} sectionIds={sectionIds} />
           <StockCounts {...{ view, figures, section, sectionIds }} />
+          <IssuesChart view={view} sectionIds={sectionIds} />
           <SectionBars view={view} />
         </Stack>
         <Stack style={isRoomy && styles.column}>
@@ -56,6 +64,7 @@ export function DashboardScreen({ navigation }) {
   const membership = useMembership();
   const [isWide, isRoomy] = [useIsWide(), useIsRoomy()];
   const [chosen, choose] = useState();
+  const [query, setQuery] = useState("");
   const { section, sectionIds, options } = useSectionChoice(view, chosen);
   const isInSeveral = useSession((session) => session.memberships.filter(isActive).length > 1);
   useEffect(() => {
@@ -65,7 +74,6 @@ export function DashboardScreen({ navigation }) {
 
   const isStocked = view.complete && countItems(view, "items") > 0;
   const actions = isStocked && [
-    { icon: "maximize", label: t("dashboard.scan"), onPress: () => navigation.navigate("Lookup") },
     canSomewhere(membership, "manageItems") && {
       icon: "plus",
       label: t("dashboard.addItem"),
@@ -85,7 +93,7 @@ export function DashboardScreen({ navigation }) {
       options={options}
       value={section}
       onChange={choose}
-      style={isWide && styles.choice}
+      style={isWide ? styles.wideChoice : styles.choice}
     />
   );
   // A wide window has these places in its menu.
@@ -95,21 +103,28 @@ export function DashboardScreen({ navigation }) {
   return (
     <Page title={t("common.home")} actions={actions || []} fullWidth={isRoomy && isStocked}>
       <Banner
+        slim
         title={membership.orgName}
         subtitle={joinFacts(membership.unitCode, t(`common.roles.${membership.role}`))}
-        aside={isWide && sectionChoice}
       >
-        {!isWide && sectionChoice}
+        {isStocked && <SearchBox view={view} value={query} onChange={setQuery} />}
       </Banner>
       {!view.complete && view.loaded && <Downloading />}
       {view.complete && !isStocked && <FirstItem membership={membership} />}
-      {isStocked ? <Figures {...{ view, section, sectionIds, places }} /> : places}
+      {!isStocked && places}
+      {isStocked &&
+        (query.trim() ? (
+          <SearchResults {...{ view, query, sectionIds }} />
+        ) : (
+          <Parts {...{ view, section, sectionIds, sectionChoice, places }} />
+        ))}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { width: 230 },
+  choice: { flexGrow: 1, flexBasis: 170 },
+  wideChoice: { width: 230 },
   columns: { alignItems: "flex-start" },
   column: { flex: 1 },
 });

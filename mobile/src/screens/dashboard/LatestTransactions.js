@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
-import { Button, Fill, Row, Stack, Text } from "../../components/Common";
-import { space } from "../../styles/tokens";
+import { Button, Stack, Text } from "../../components/Common";
+import { PartHeading } from "./PartHeading";
 import { useLatestTransactions } from "./useLatestTransactions";
 
 export function LatestTransactions({ view, section, sectionIds }) {
@@ -19,12 +19,7 @@ export function LatestTransactions({ view, section, sectionIds }) {
   );
   return (
     <Stack gap="sm" testID="latest-transactions">
-      <Row style={{ paddingLeft: space.xs }}>
-        <Fill>
-          <Text variant="heading">{t("dashboard.latest")}</Text>
-        </Fill>
-        {seeAll}
-      </Row>
+      <PartHeading title={t("dashboard.latest")}>{seeAll}</PartHeading>
       {transactions.map((transaction) => (
         <TransactionRow
           key={transaction.id}

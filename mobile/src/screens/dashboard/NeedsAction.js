@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
-import { Icon, Row, Stack, Text, Touchable } from "../../components/Common";
+import { Fill, Icon, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles, useColors } from "../../context/theme";
 import { useIsRoomy } from "../../hooks/useWindowKind";
 import { FIGURES } from "../../queries/figures";
 import { toneColors } from "../../styles/palettes";
 import { radius, space } from "../../styles/tokens";
+import { PartHeading } from "./PartHeading";
 
 const ASKING = FIGURES.filter(({ tone }) => tone);
 
@@ -36,30 +38,49 @@ function FigureTile({ figure: { name, icon, tone, screen, params }, count, secti
   );
 }
 
-/** The figures that ask for action, each in its own place whether or not it is zero. Each opens its list. */
-export function NeedsAction({ figures, section }) {
+/** The figures that ask for action, each opening its list. Those that are zero fold into one line. */
+export function NeedsAction({ figures, section, sectionChoice }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRoomy = useIsRoomy();
   const { fontScale } = useWindowDimensions();
-  const flexBasis = isRoomy ? 88 : fontScale > 1.3 ? "45%" : "30%";
-  const isClear = ASKING.every(({ name }) => !figures[name]);
+  const flexBasis = isRoomy ? 130 : fontScale > 1.3 ? "45%" : "30%";
+  const [showsZeros, setShowsZeros] = useState(false);
+  const asking = ASKING.filter(({ name }) => figures[name] > 0);
+  const zeros = ASKING.filter((figure) => !asking.includes(figure));
+  const grid = (shown) => (
+    <Row wrap gap="sm" style={styles.grid}>
+      {shown.map((figure) => (
+        <FigureTile key={figure.name} count={figures[figure.name]} {...{ figure, section, flexBasis }} />
+      ))}
+    </Row>
+  );
+  const clear = t(asking.length ? "dashboard.restClear" : "dashboard.allClear");
   return (
     <Stack gap="sm">
-      <Text variant="heading" style={styles.heading}>
-        {t(isClear ? "dashboard.allClear" : "dashboard.needsAction")}
-      </Text>
-      <Row wrap gap="sm" style={styles.grid}>
-        {ASKING.map((figure) => (
-          <FigureTile key={figure.name} count={figures[figure.name]} {...{ figure, section, flexBasis }} />
-        ))}
-      </Row>
+      <PartHeading title={t("dashboard.needsAction")}>{sectionChoice}</PartHeading>
+      {asking.length > 0 && grid(asking)}
+      {zeros.length > 0 && (
+        <Touchable
+          label={clear}
+          aria-expanded={showsZeros}
+          style={styles.zeros}
+          onPress={() => setShowsZeros(!showsZeros)}
+        >
+          <Icon name="check" size={18} tone="good" />
+          <Fill>
+            <Text tone="quiet">{clear}</Text>
+          </Fill>
+          <Icon name={showsZeros ? "chevron-up" : "chevron-down"} size={20} />
+        </Touchable>
+      )}
+      {showsZeros && grid(zeros)}
     </Stack>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  heading: { paddingLeft: space.xs },
+  zeros: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.xs },
   grid: { alignItems: "stretch" },
   tile: {
     flexGrow: 1,

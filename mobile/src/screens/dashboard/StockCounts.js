@@ -34,6 +34,9 @@ function Count({ icon, label, count, onPress }) {
 export function StockCounts({ view, figures, section, sectionIds }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const countOf = (category) => countItems(view, category, sectionIds);
+  const nameOf = (category) => t(`inventory.categories.${category}`);
+  const empty = CATEGORIES.filter((category) => !countOf(category));
   return (
     <Card title={t("dashboard.stock")}>
       <Row wrap>
@@ -58,16 +61,21 @@ export function StockCounts({ view, figures, section, sectionIds }) {
         {t("dashboard.byCategory")}
       </Text>
       <Row wrap>
-        {CATEGORIES.map((category) => (
+        {CATEGORIES.filter(countOf).map((category) => (
           <Count
             key={category}
             icon={CATEGORY_ICONS[category]}
-            label={t(`inventory.categories.${category}`)}
-            count={countItems(view, category, sectionIds)}
+            label={nameOf(category)}
+            count={countOf(category)}
             onPress={() => navigate("Inventory", { section, ...paramsOfCategory(category) })}
           />
         ))}
       </Row>
+      {empty.length > 0 && (
+        <Text variant="small" tone="quiet">
+          {t("dashboard.noneIn", { names: empty.map(nameOf).join(", ") })}
+        </Text>
+      )}
     </Card>
   );
 }

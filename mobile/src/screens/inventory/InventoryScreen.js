@@ -2,49 +2,59 @@ import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
-import { Banner, EmptyState, ListPage, Notice, Text } from "../../components/Common";
+import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
 import { InventoryFilters, UNFILTERED } from "../../components/Inventory/InventoryFilters";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { AboveItems } from "../../components/Search/AboveItems";
+import { AlsoInCatalog, NotStocked } from "../../components/Search/NotStocked";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
-import { listItems } from "../../queries/items";
+import { useIsWide } from "../../hooks/useWindowKind";
+import { searchStock } from "../../queries/stockSearch";
 import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "./itemPane";
 import { useItemColumns } from "./useItemColumns";
 
-const findItems = (view, { query, category, low, only, due, byBin }, sectionIds, { near } = {}) =>
-  listItems(view, { query, low, only, due, byBin, near, sectionIds, category: category === ALL ? null : category });
+// Below more items than this, nobody looks for the catalog's.
+const FEW_ITEMS = 20;
 
-/** Near matches are shown only when no section has an exact one. */
-function search(view, filter, sectionIds) {
-  const items = findItems(view, filter, sectionIds);
-  if (items.length || findItems(view, filter).length) return { items, near: false };
-  const nearly = findItems(view, filter, sectionIds, { near: true });
-  return { items: nearly, near: nearly.length > 0 };
-}
+const search = (view, { query, category, low, only, due, byBin }, sectionIds) =>
+  searchStock(view, { query, low, only, due, byBin, sectionIds, category: category === ALL ? null : category });
 
-function Nothing({ view, filter, onChange, onAdd }) {
+function Nothing({ view, filter, elsewhere, onChange, onAdd }) {
   const { t } = useTranslation();
+  const { query } = filter;
+  if (query.trim() && !elsewhere && !searchStock(view, { query }).items.length) {
+    return (
+      <>
+        {!view.complete && <NotDownloaded view={view} />}
+        <NotStocked view={view} typed={query} />
+      </>
+    );
+  }
   if (!view.complete) return <NotDownloaded view={view} />;
   if (!view.findItems().length) {
     return (
       <EmptyState
         icon="package"
         message={t("inventory.empty")}
-        action={onAdd && { label: t("inventory.add"), icon: "plus", onPress: onAdd }}
+        action={onAdd && { label: t("inventory.add"), icon: "plus", variant: "secondary", onPress: onAdd }}
       />
     );
   }
-  const count = findItems(view, filter).length;
-  const action = count
-    ? { label: t("inventory.foundElsewhere", { count }), onPress: () => onChange({ ...filter, section: ALL }) }
-    : { label: t("common.clearFilters"), variant: "secondary", onPress: () => onChange(UNFILTERED) };
-  return <EmptyState icon="search" message={t("inventory.noMatch")} action={action} />;
+  const action = elsewhere
+    ? {
+        label: t("inventory.foundElsewhere", { count: elsewhere }),
+        onPress: () => onChange({ ...filter, section: ALL }),
+      }
+    : { label: t("common.clearFilters"), onPress: () => onChange({ ...UNFILTERED, query }) };
+  return <EmptyState icon="search" message={t("inventory.noMatch")} action={{ ...action, variant: "secondary" }} />;
 }
 
-function InventoryList({ navigation, asked }) {
+function InventoryList({ navigation, asked, isLookup }) {
   const { t } = useTranslation();
   const view = useView();
+  const isWide = useIsWide();
   const { actor, section: sectionOf } = view;
   const [chosen, setFilter] = useState({
     ...UNFILTERED,
@@ -54,7 +64,7 @@ function InventoryList({ navigation, asked }) {
   });
   const { section, label, sectionIds, usual, options } = useSectionChoice(view, chosen.section);
   const filter = useMemo(() => ({ ...chosen, section }), [chosen, section]);
-  const { items, near } = useMemo(() => search(view, chosen, sectionIds), [view, chosen, sectionIds]);
+  const { items, near, elsewhere } = useMemo(() => search(view, chosen, sectionIds), [view, chosen, sectionIds]);
 
   const open = useCallback(({ id }) => navigation.navigate("ItemDetail", { itemId: id }), [navigation]);
   const issue = useCallback(({ id }) => navigation.navigate("Issue", { itemId: id }), [navigation]);
@@ -63,7 +73,6 @@ function InventoryList({ navigation, asked }) {
   const canIssue = canSomewhere(actor, "issue");
   const actions = useMemo(
     () => [
-      { icon: "maximize", label: t("inventory.scan"), onPress: () => navigation.navigate("Lookup") },
       canAdd && { icon: "plus", label: t("inventory.add"), onPress: add },
       canIssue && { icon: "repeat", label: t("counter.title"), onPress: () => navigation.navigate("Counter") },
     ],
@@ -83,16 +92,26 @@ function InventoryList({ navigation, asked }) {
     [actor, sectionOf, spansSections, open, issue],
   );
 
+  // A table has no room under its rows.
+  const showsCatalog = !isWide && !!filter.query.trim() && items.length > 0 && items.length <= FEW_ITEMS;
+
   return (
     <ListPage
-      title={t("inventory.title")}
+      title={t(isLookup ? "catalog.lookup.title" : "inventory.title")}
       data={items}
       renderItem={renderItem}
-      empty={<Nothing view={view} filter={filter} onChange={setFilter} onAdd={canAdd ? add : undefined} />}
+      empty={<Nothing {...{ view, filter, elsewhere }} onChange={setFilter} onAdd={canAdd ? add : undefined} />}
+      ListFooterComponent={showsCatalog ? <AlsoInCatalog view={view} typed={filter.query} /> : null}
       actions={actions}
       table={{ columns, renderPane: ({ id }) => itemPane({ itemId: id }) }}
     >
-      <InventoryFilters filter={filter} usualSection={usual} sectionOptions={options} onChange={setFilter}>
+      <InventoryFilters
+        {...{ view, filter }}
+        keepsFocus={isLookup}
+        usualSection={usual}
+        sectionOptions={options}
+        onChange={setFilter}
+      >
         <Banner
           slim
           title={joinFacts(label, filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""))}
@@ -103,7 +122,7 @@ function InventoryList({ navigation, asked }) {
           }
         />
       </InventoryFilters>
-      {near && <Notice tone="caution" icon="search" message={t("inventory.near")} />}
+      <AboveItems view={view} typed={filter.query} near={near} />
     </ListPage>
   );
 }
@@ -112,3 +131,8 @@ export function InventoryScreen({ navigation, route }) {
   const asked = JSON.stringify(route.params ?? {});
   return <InventoryList key={asked} navigation={navigation} asked={JSON.parse(asked)} />;
 }
+
+/** The same list, of every section and ready for a scanner. */
+export const LookupScreen = ({ navigation }) => (
+  <InventoryList isLookup navigation={navigation} asked={{ section: ALL }} />
+);

@@ -1,5 +1,5 @@
 import { CountItemScreen } from "./CountItemScreen";
-import { InventoryScreen } from "./InventoryScreen";
+import { InventoryScreen, LookupScreen } from "./InventoryScreen";
 import { ItemDetailScreen } from "./ItemDetailScreen";
 import { ItemEditorScreen } from "./ItemEditorScreen";
 import { ReceiveScreen } from "./ReceiveScreen";
@@ -13,6 +13,7 @@ export default [
     component: InventoryScreen,
     menu: { icon: "package", label: "inventory.title", order: 20 },
   },
+  { name: "Lookup", path: "lookup", component: LookupScreen },
   { name: "ItemDetail", path: "items/:itemId", component: ItemDetailScreen },
   { name: "ItemEditor", path: "edit-item", component: ItemEditorScreen },
   { name: "SerialEditor", path: "items/:itemId/serial", component: SerialEditorScreen },

@@ -44,7 +44,13 @@ function HolderHeading({ view, person, onOpen, onTurnInAll }) {
         </Touchable>
       </Fill>
       {returnableLoans(view, person.id).length > 1 && (
-        <Button compact label={label} fullLabel={joinFacts(label, person.name)} onPress={onTurnInAll} />
+        <Button
+          compact
+          variant="secondary"
+          label={label}
+          fullLabel={joinFacts(label, person.name)}
+          onPress={onTurnInAll}
+        />
       )}
     </Row>
   );
