@@ -94,6 +94,7 @@ export function ledgerColumns(timeZone, itemOf) {
     { title: "User", of: (row) => row.userName },
     { title: "Corrected by", of: (row) => row.correctedByName },
     { title: "Remark", of: remarkOn },
+    { title: "Lots", of: (row) => row.lots?.map(({ lot, quantity }) => `${quantity} of ${lot}`).join(", ") },
   ];
 }
 

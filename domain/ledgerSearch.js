@@ -28,10 +28,11 @@ const formsOf = (written) =>
     : [withNumbersApart(written)];
 
 /** The server stores this, so a change to its form needs a migration. */
-export function searchTextOfTransaction({ jobRef, toFrom, note, nomenclature, niin, serialNumber }) {
+export function searchTextOfTransaction({ jobRef, toFrom, note, nomenclature, niin, serialNumber, lots }) {
   let text = niin ? ` ${niin} ` : "";
   for (const field of [jobRef, toFrom, note, nomenclature, serialNumber])
     if (field) text += `\n${formsOf(field).join("\n")}`;
+  for (const { lot } of lots ?? []) text += `\n${formsOf(lot).join("\n")}`;
   return text;
 }
 

@@ -6,9 +6,10 @@ import { isPastDue } from "./dueDates.js";
 import { idFrom } from "./ids.js";
 import { sortedByKey } from "./order.js";
 import { addQuantities } from "./quantity.js";
-import { comparable } from "./text.js";
+import { comparable, requiredText } from "./text.js";
 
 export const MAX_LOT_LENGTH = 40;
+export const lotNumberSchema = requiredText(MAX_LOT_LENGTH, "Enter the lot number.");
 const NO_DATE = "9999-99-99";
 
 /** Two offline phones that receive one lot make the same row. */

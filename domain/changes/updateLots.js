@@ -2,9 +2,9 @@ import * as v from "valibot";
 import { dueFields } from "../dueDates.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { listOf } from "../lists.js";
-import { idOfLot, lotFacts, lotRow, lotsOnHand, MAX_LOT_LENGTH, sumOfLots } from "../lots.js";
+import { idOfLot, lotFacts, lotNumberSchema, lotRow, lotsOnHand, sumOfLots } from "../lots.js";
 import { addQuantities, quantitySchema } from "../quantity.js";
-import { idSchema, requiredText } from "../text.js";
+import { idSchema } from "../text.js";
 import { recordEdit } from "./history.js";
 import { requireConsumable } from "./lotFields.js";
 import { actionableItem, changeSchema, itemOrSerial } from "./shared.js";
@@ -12,7 +12,7 @@ import { actionableItem, changeSchema, itemOrSerial } from "./shared.js";
 export const MAX_LOTS_PER_CHANGE = 1000;
 
 const lotSchema = v.object({
-  lot: requiredText(MAX_LOT_LENGTH, "Enter the lot number."),
+  lot: lotNumberSchema,
   dueOn: dueFields.dueOn,
   quantity: v.nullish(quantitySchema),
   expected: v.nullish(quantitySchema),

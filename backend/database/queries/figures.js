@@ -41,8 +41,12 @@ async function dueSoon(db, { orgId }, _, today) {
     join items i on i.orgId = s.orgId and i.id = s.itemId
     where s.orgId = ? and s.dueOn <= ? and s.status not in (${GONE_STATUSES.map(() => "?")}) and i.deletedAt is null
     group by i.sectionId`;
+  const lotsSql = `select i.sectionId, count(*) as figure from lots l
+    join items i on i.orgId = l.orgId and i.id = l.itemId
+    where l.orgId = ? and l.isOpen = 1 and l.dueOn <= ? group by i.sectionId`;
   return [
     ...(await query(db, itemsSql, [orgId, last])),
+    ...(await query(db, lotsSql, [orgId, last])),
     ...(await query(db, serialsSql, [orgId, last, ...GONE_STATUSES])),
   ];
 }

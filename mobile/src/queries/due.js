@@ -11,7 +11,7 @@ function matcherOf(filter, today) {
   return (row) => isDated(row) && (tests[filter]?.(row) ?? true);
 }
 
-/** The items and serials with a date, soonest first, as `{id, item, serial?, dueOn, dueFor}`. */
+/** The items, serials and lots with a date, soonest first, as `{id, item, serial?, lot?, dueOn, dueFor}`. */
 export function listDue(view, sectionIds, filter, today) {
   const matches = matcherOf(filter, today);
   const entry = ({ id, dueOn, dueFor }, item, serial) => ({ id, dueOn, dueFor, item, serial });
@@ -24,13 +24,18 @@ export function listDue(view, sectionIds, filter, today) {
       .serials()
       .filter(matches)
       .map((serial) => entry(serial, view.item(serial.itemId), serial)),
+    ...view
+      .all("lots")
+      .filter(matches)
+      .map((lot) => ({ ...entry({ ...lot, dueFor: "shelf_life" }, view.item(lot.itemId)), lot })),
   ].filter(({ item }) => item && !item.deletedAt && (sectionIds?.includes(item.sectionId) ?? true));
   return sortedByKey(
     entries,
-    ({ dueOn, item, serial }) => `${dueOn}${sortKey(item.nomenclature)}\n${serial?.serialNumber ?? ""}`,
+    ({ dueOn, item, serial, lot }) =>
+      `${dueOn}${sortKey(item.nomenclature)}\n${serial?.serialNumber ?? lot?.lot ?? ""}`,
   );
 }
 
-/** The earliest day among some items and serials, or null. */
+/** The earliest day among some items, serials and lots, or null. */
 export const earliestDue = (rows) =>
   rows.reduce((first, row) => (row && isDated(row) && !(first <= row.dueOn) ? row.dueOn : first), undefined) ?? null;

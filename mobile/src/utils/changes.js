@@ -1,7 +1,9 @@
 import { fieldsOfKind } from "@benchstock/domain/changes/index.js";
 import { i18n } from "../i18n";
 import { countedIn } from "./counts";
+import { formatDay } from "./dates";
 import { formatDueTime } from "./dueBack";
+import { describeLotEdits, nameOfLot } from "./lots";
 import { formatQuantity, joinFacts } from "./quantities";
 
 export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Adjust", receive: "Receive" };
@@ -20,6 +22,8 @@ function describeMovement(change, about) {
   return joinFacts(
     change.isUndo && i18n.t("loans.undo.action"),
     i18n.t(`queue.movements.${words}`, { what, expected }),
+    change.lot && nameOfLot(change),
+    change.dueOn && i18n.t("lots.goodUntil", { day: formatDay(change.dueOn) }),
     toFrom,
     jobRef,
     dueAt && i18n.t("loans.described.due", { time: formatDueTime(dueAt) }),
@@ -31,7 +35,11 @@ function describeMovement(change, about) {
 
 function describeTransfer(change, about, sectionNameOf) {
   const section = sectionNameOf?.(change.toSectionId) ?? "?";
-  return joinFacts(i18n.t("transfer.described", { what: amountOf(change, about), section }), change.note);
+  return joinFacts(
+    i18n.t("transfer.described", { what: amountOf(change, about), section }),
+    change.lot && nameOfLot(change),
+    change.note,
+  );
 }
 
 /** A report or its settling, by its `cause` or `result`. With no quantity it is of the whole loan or report. */
@@ -77,6 +85,7 @@ export function describeValue(name, value, sectionNameOf) {
     sectionId: () => sectionNameOf?.(value) ?? "?",
     category: () => i18n.t(`inventory.categories.${value}`),
     dueFor: () => i18n.t(`due.reasons.${value}`),
+    lots: () => describeLotEdits(value),
     status: () => i18n.t(`inventory.serialStatuses.${value}`),
   };
   return words[name]?.() ?? value;

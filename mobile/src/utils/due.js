@@ -1,9 +1,10 @@
 import { i18n } from "../i18n";
 import { formatDay } from "./dates";
+import { nameOfLot } from "./lots";
 import { joinFacts } from "./quantities";
 
-export const nameOfDue = ({ item, serial }) =>
-  joinFacts(item.nomenclature, serial && i18n.t("inventory.serialNumbered", serial));
+export const nameOfDue = ({ item, serial, lot }) =>
+  joinFacts(item.nomenclature, serial && i18n.t("inventory.serialNumbered", serial), lot && nameOfLot(lot));
 
 export const reasonOfDue = ({ dueFor }) => (dueFor ? i18n.t(`due.reasons.${dueFor}`) : "");
 

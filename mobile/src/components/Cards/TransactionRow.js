@@ -4,6 +4,7 @@ import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { describePastDue } from "../../utils/due";
 import { authorsOfLine, describeLine } from "../../utils/ledgerLines";
+import { lotsOfLine } from "../../utils/lots";
 import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
 import { ListRow, Stack, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
@@ -24,7 +25,16 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
     <ListRow
       icon={TRANSACTION_ICONS[shownTypeOf(transaction)]}
       title={showItem ? transaction.nomenclature : what}
-      subtitle={joinFacts(showItem && what, amount, serial, status, jobRef, note, describePastDue(transaction))}
+      subtitle={joinFacts(
+        showItem && what,
+        amount,
+        serial,
+        lotsOfLine(transaction),
+        status,
+        jobRef,
+        note,
+        describePastDue(transaction),
+      )}
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <Text variant="label">{formatDelta(delta, unitOfIssue)}</Text>

@@ -15,28 +15,35 @@ export const nullIfEmpty = (schema) =>
 export const dueFormFields = { dueOn: nullIfEmpty(dueFields.dueOn), dueFor: nullIfEmpty(dueFields.dueFor) };
 export const dueFormValues = ({ dueOn, dueFor }) => ({ dueOn: dueOn ?? "", dueFor: dueFor ?? "" });
 
+/** A form's `dueOn`, which may be left empty. */
+export function DueDayField({ form, label, onRemove }) {
+  const { t } = useTranslation();
+  const { dueOn } = useFormValues(form);
+
+  function remove() {
+    form.setValue("dueOn", "");
+    onRemove?.();
+  }
+
+  return (
+    <Row gap="sm" style={{ alignItems: "flex-end" }}>
+      <FormDay form={form} name="dueOn" label={label} placeholder={t("due.noDate")} style={{ flex: 1 }} />
+      {!!dueOn && <IconButton icon="x" label={t("due.remove")} onPress={remove} />}
+    </Row>
+  );
+}
+
 /** A form's `dueOn` and, once there is a day, its `dueFor`. */
 export function DueFields({ form, label }) {
   const { t } = useTranslation();
   const { dueOn: value } = useFormValues(form);
-
-  function remove() {
-    form.setValue("dueOn", "");
-    form.setValue("dueFor", "");
-  }
-
   return (
     <>
-      <Row gap="sm" style={{ alignItems: "flex-end" }}>
-        <FormDay
-          form={form}
-          name="dueOn"
-          label={label ?? t("inventory.fields.dueOn")}
-          placeholder={t("due.noDate")}
-          style={{ flex: 1 }}
-        />
-        {!!value && <IconButton icon="x" label={t("due.remove")} onPress={remove} />}
-      </Row>
+      <DueDayField
+        form={form}
+        label={label ?? t("inventory.fields.dueOn")}
+        onRemove={() => form.setValue("dueFor", "")}
+      />
       {!!value && (
         <FormChips
           form={form}

@@ -1,23 +1,26 @@
 import { isPastDue, lastDayDueSoon } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
+import { goodAndExpired, sumOfLots } from "@benchstock/domain/lots.js";
 import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { earliestDue } from "../../queries/due";
 import { formatDay } from "../../utils/dates";
+import { formatQuantity } from "../../utils/quantities";
 import { today } from "../../actions/today";
 import { Pill } from "../Common";
 
 /** A day that is further off than 30 days shows only with `always`. A `short` pill leaves the day out. */
-export function DuePill({ dueOn, always, short }) {
+export function DuePill({ dueOn, always, short, isLot }) {
   const { t } = useTranslation();
   if (!dueOn) return null;
   const day = formatDay(dueOn);
+  const [past, ahead] = isLot ? ["lots.expiredOn", "lots.goodUntil"] : ["due.overdue", "due.dueOn"];
   if (isPastDue({ dueOn }, today()))
-    return <Pill tone="bad" icon="alert-triangle" label={t(short ? "due.filters.overdue" : "due.overdue", { day })} />;
+    return <Pill tone="bad" icon="alert-triangle" label={t(short ? "due.filters.overdue" : past, { day })} />;
   const isSoon = dueOn <= lastDayDueSoon(today());
   return (
     (isSoon || always) && (
-      <Pill tone={isSoon ? "caution" : "quiet"} icon="calendar" label={t(short ? "due.soon" : "due.dueOn", { day })} />
+      <Pill tone={isSoon ? "caution" : "quiet"} icon="calendar" label={t(short ? "due.soon" : ahead, { day })} />
     )
   );
 }
@@ -28,6 +31,19 @@ function SerialsDuePill({ item, short }) {
   );
 }
 
-/** A serialized item shows the earliest day among its serials. */
-export const ItemDuePill = ({ item, short }) =>
-  isSerialized(item) ? <SerialsDuePill item={item} short={short} /> : <DuePill dueOn={item.dueOn} short={short} />;
+/** Says how much has expired, since the rest is good. */
+function LotsDuePill({ item, short }) {
+  const { t } = useTranslation();
+  const lotsIn = ({ view }) => view.state.lotsOf(item.id);
+  const expired = useSnapshot((snapshot) => sumOfLots(goodAndExpired(lotsIn(snapshot), today()).expired));
+  const dueOn = useSnapshot((snapshot) => earliestDue([item, ...lotsIn(snapshot)]));
+  if (!expired) return <DuePill short={short} dueOn={dueOn} />;
+  const quantity = formatQuantity(expired, item.unitOfIssue);
+  return <Pill tone="bad" icon="alert-triangle" label={t("lots.expired", { quantity })} />;
+}
+
+/** An item shows the earliest day among its serials or its lots. */
+export function ItemDuePill({ item, short }) {
+  if (isSerialized(item)) return <SerialsDuePill item={item} short={short} />;
+  return item.quantityInLots ? <LotsDuePill item={item} short={short} /> : <DuePill dueOn={item.dueOn} short={short} />;
+}

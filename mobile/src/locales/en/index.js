@@ -16,6 +16,7 @@ import labels from "./labels.json";
 import leaving from "./leaving.json";
 import ledger from "./ledger.json";
 import loans from "./loans.json";
+import lots from "./lots.json";
 import orgs from "./orgs.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
@@ -45,6 +46,7 @@ export default {
   leaving,
   ledger,
   loans,
+  lots,
   orgs,
   photos,
   queue,

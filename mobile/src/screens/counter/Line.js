@@ -6,10 +6,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
+import { LotChoice } from "../../components/Lots/LotChoice";
 import { CountIn } from "../../components/Movement/CountIn";
 import { Stepper } from "../../components/Movement/QuantityField";
 import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
+import { chosenLot } from "../../queries/lots";
 import { space } from "../../styles/tokens";
+import { nameOfLot } from "../../utils/lots";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces, spellOutUnit } from "../../utils/units";
 import { LineCard } from "./LineCard";
@@ -31,17 +34,22 @@ function Amount({ counter, line, item, set, children }) {
   );
 }
 
-function IssueLine({ serial, remaining, card, ...parts }) {
+function IssueLine({ serial, lots, remaining, card, ...parts }) {
   const { t } = useTranslation();
   const { line, item, set } = parts;
+  const lot = lots && chosenLot(lots.choices, line.lotId);
+  const dated = lots?.date ?? item;
   const isShort = isLow({ ...item, quantity: remaining });
   const status = remaining !== undefined && (
     <Text variant="small" tone={isShort ? "caution" : "text"}>
-      {t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) })}
+      {joinFacts(
+        lot && nameOfLot(lot),
+        t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) }),
+      )}
     </Text>
   );
   const unit = line.inPieces ? t("units.inPieces") : item.unitOfIssue;
-  const pastDue = pastDueOn(item, serial);
+  const pastDue = pastDueOn(dated, serial);
   return (
     <LineCard
       {...card}
@@ -56,7 +64,16 @@ function IssueLine({ serial, remaining, card, ...parts }) {
         </Amount>
       )}
       <CountIn item={item} value={!!line.inPieces} onChange={(inPieces) => set({ inPieces })} />
-      <PastDueCheck {...{ item, serial }} value={line.pastDueOn} onChange={(day) => set({ pastDueOn: day })} />
+      {lots && (
+        <LotChoice
+          hideLabel
+          item={item}
+          choices={lots.choices}
+          value={line.lotId}
+          onChange={(lotId) => set({ lotId })}
+        />
+      )}
+      <PastDueCheck item={dated} serial={serial} value={line.pastDueOn} onChange={(day) => set({ pastDueOn: day })} />
     </LineCard>
   );
 }

@@ -6,7 +6,7 @@ import { Button, Stack, Text } from "../../components/Common";
 import { isQuestion } from "../../queries/counter/list";
 import { likelyWayBack } from "../../queries/toExplain";
 import { describeWayBack } from "../../utils/loans";
-import { previewLines } from "./changes";
+import { lotsOffered, previewLines } from "./changes";
 import { Line } from "./Line";
 import { Question } from "./Question";
 import { useList } from "./useList";
@@ -46,6 +46,7 @@ export function Lines({ counter, view, failed, lastHandoverId }) {
         item={view.item(line.itemId)}
         serial={view.serial(line.serialId)}
         loan={loan}
+        lots={mode === "issue" ? lotsOffered(view, line) : undefined}
         wayId={way?.id}
         wayWords={way && describeWayBack(way)}
         remaining={effect && rowOfEffect(effect, "item", line.itemId)?.quantity}

@@ -1,4 +1,4 @@
-import { invalidField, Refusal } from "@benchstock/domain/errors.js";
+import { invalidField, Refusal, refusalOf } from "@benchstock/domain/errors.js";
 import { MAX_HANDOVER_LINES } from "@benchstock/domain/handovers.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { isLent } from "@benchstock/domain/items.js";
@@ -9,6 +9,7 @@ import { acknowledgedDay } from "../../components/Due/PastDueField";
 import { i18n } from "../../i18n";
 import { isQuestion, tickedLines } from "../../queries/counter/list";
 import { loanWithId } from "../../queries/loans";
+import { dateOfIssue, lotChoices, lotFieldsOf } from "../../queries/lots";
 import { doubtAbout, personFields } from "../../queries/people";
 import { waysAlreadyBack } from "../../queries/toExplain";
 import { previewChanges } from "../../sync/prepare";
@@ -26,12 +27,23 @@ function issueOf(view, line, common) {
   const { itemId, serialId } = line;
   const item = view.item(itemId);
   if (!item) throw new Refusal("item_deleted");
+  const quantity = quantityOf(line, item);
   return {
     ...{ kind: "transaction", type: "issue", itemId, serialId, ...common },
-    quantity: quantityOf(line, item),
+    ...lotFieldsOf(view, item, line.lotId),
+    quantity,
     dueAt: isLent(item) ? common.dueAt : undefined,
-    pastDueOn: acknowledgedDay(item, view.serial(serialId), line.pastDueOn),
+    pastDueOn: acknowledgedDay(dateOfIssue(view, item, line.lotId, quantity), view.serial(serialId), line.pastDueOn),
   };
+}
+
+/** For a line of an item with lots: the `choices` among them, and the `date` of what it would take. */
+export function lotsOffered(view, line) {
+  const item = view.item(line.itemId);
+  if (!item?.quantityInLots) return undefined;
+  let quantity;
+  refusalOf(() => (quantity = quantityOf(line, item)));
+  return { choices: lotChoices(view, item), date: dateOfIssue(view, item, line.lotId, quantity) };
 }
 
 function returnOf(view, line) {

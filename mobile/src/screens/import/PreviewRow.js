@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ChoiceField, Icon, ListRow, Stack, Text } from "../../components/Common";
 import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
+import { describeLotEdits } from "../../utils/lots";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
@@ -20,7 +21,7 @@ function describeChange({ field, serialNumber, from, to }, t) {
   return t("import.preview.change", { field: subject, from: shown(from), to: shown(to) });
 }
 
-function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken }, t) {
+function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken, lots }, t) {
   const likeFacts = like && [
     like.nomenclature,
     numberOf(like),
@@ -29,6 +30,7 @@ function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken }, t) 
   ];
   return [
     like && t("import.preview.like", { item: joinFacts(...likeFacts) }),
+    lots && describeLotEdits(lots),
     gone && t("import.preview.gone", { gone }),
     joinFacts(
       !changes && serialCount > 0 && t("import.preview.newSerials", { count: serialCount }),

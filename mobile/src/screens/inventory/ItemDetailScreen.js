@@ -16,6 +16,7 @@ import { LookedUpSerial, SerialList } from "../../components/Inventory/SerialLis
 import { StockCard } from "../../components/Inventory/StockCard";
 import { StockChart } from "../../components/Inventory/StockChart";
 import { ItemLoans } from "../../components/Loans/ItemLoans";
+import { LotsCard } from "../../components/Lots/LotsCard";
 import { OrdersCard } from "../../components/Orders/OrderRow";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { useView } from "../../hooks/useSnapshot";
@@ -49,6 +50,7 @@ export function ItemDetailScreen({ route }) {
       {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
+      <LotsCard view={view} item={item} />
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
       {item.hasHistory && <ItemHistory view={view} item={item} />}
       {!readOnly && <OtherActions item={item} serial={lookedUp} actor={view.actor} />}

@@ -1,6 +1,7 @@
 import { stillDue } from "@benchstock/domain/orders.js";
 import { useTranslation } from "react-i18next";
 import { FormText, StaleNotice } from "../../components/Common";
+import { NewLotFields } from "../../components/Lots/NewLotFields";
 import { QuantityField } from "../../components/Movement/QuantityField";
 import { OrderField } from "../../components/Orders/OrderField";
 import { OrderOutcome } from "../../components/Orders/OrderOutcome";
@@ -11,7 +12,7 @@ import { offeredOrder } from "../../queries/reorder";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "../loans/HandOverPage";
 import { handOverSchema, typedValues } from "../loans/handOverValues";
 
-const schema = handOverSchema("orderId");
+const schema = handOverSchema("orderId", "lot", "dueOn");
 
 const valuesOfOrder = (order) => ({ quantity: String(stillDue(order)), jobRef: order.documentNumber ?? "" });
 
@@ -19,7 +20,13 @@ function openingValues({ view, item, review, params }) {
   const attempt = attemptOf(review);
   const order = offeredOrder(view, item.id, attempt, params.orderId);
   const known = attempt ?? (order ? valuesOfOrder(order) : { quantity: "" });
-  return { ...typedValues(item, known), serialId: "", orderId: order?.id ?? "" };
+  return {
+    ...typedValues(item, known),
+    serialId: "",
+    orderId: order?.id ?? "",
+    lot: attempt?.lot ?? "",
+    dueOn: attempt?.dueOn ?? "",
+  };
 }
 
 /** How much of its order a refused receipt took to have come. */
@@ -29,10 +36,21 @@ function ReceiveForm(subject) {
   const { t } = useTranslation();
   const { view, item, review } = subject;
 
-  function toChange(_, { quantity, toFrom, jobRef, note, orderId }) {
+  function toChange(_, { quantity, toFrom, jobRef, note, orderId, lot, dueOn }) {
     guard.check();
     const against = orderId && { orderId, expectedReceived: order?.received };
-    return { kind: "transaction", type: "receive", itemId: item.id, quantity, toFrom, jobRef, note, ...against };
+    const ofLot = { lot: lot || undefined, dueOn: dueOn || undefined };
+    return {
+      kind: "transaction",
+      type: "receive",
+      itemId: item.id,
+      quantity,
+      toFrom,
+      jobRef,
+      note,
+      ...against,
+      ...ofLot,
+    };
   }
 
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
@@ -54,6 +72,7 @@ function ReceiveForm(subject) {
       <OrderField {...{ form, view, item }} onPick={fillFrom} />
       <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       {!guard.isSaving && <OrderOutcome {...{ order, item }} typed={typed.quantity} />}
+      <NewLotFields {...{ form, view, item }} />
       <FormText
         {...optional("jobRef", "inventory.fields.documentNumber")}
         autoCapitalize="characters"

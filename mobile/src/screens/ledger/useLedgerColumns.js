@@ -10,6 +10,7 @@ import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { describePastDue } from "../../utils/due";
 import { authorsOfLine, partiesOfLine } from "../../utils/ledgerLines";
+import { lotsOfLine } from "../../utils/lots";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 
 function PhotoButton({ transaction: { id: transactionId, itemId } }) {
@@ -77,7 +78,12 @@ export function useLedgerColumns() {
         grow: 2,
         tone: "quiet",
         text: (row) =>
-          joinFacts(row.serialNumber && t("inventory.serialNumbered", row), row.note, describePastDue(row)),
+          joinFacts(
+            row.serialNumber && t("inventory.serialNumbered", row),
+            lotsOfLine(row),
+            row.note,
+            describePastDue(row),
+          ),
       }),
       namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: authorsOfLine }),
     ];

@@ -1,4 +1,5 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import { readingsOfQuantity } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBoundField } from "../../components/Common";
@@ -6,18 +7,20 @@ import { acknowledgedDay, PastDueField } from "../../components/Due/PastDueField
 import { DueBackField } from "../../components/Loans/DueBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
 import { StillAway } from "../../components/Loans/StillAway";
+import { LotField } from "../../components/Lots/LotChoice";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { RepeatLastIssue } from "../../components/Movement/Shortcuts";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { serialsOnHand } from "../../queries/loans";
+import { dateOfIssue, lotChoices, lotFieldsOf, lotIdOf } from "../../queries/lots";
 import { personFields, rosterNameOf } from "../../queries/people";
 import { dueAtOf, dueChoiceOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
 
-const schema = handOverSchema("due", "pastDueOn");
+const schema = handOverSchema("due", "pastDueOn", "lotId");
 
 /** A refused issue may be of a serial that a count has missed since, and so explain that. */
 function issuableSerials(subject) {
@@ -45,17 +48,21 @@ function openingValues(subject) {
     ...(memberOf(subject) && { toFrom: rosterNameOf(view, memberOf(subject)) }),
     serialId: openingSerialId(subject, issuableSerials(subject)),
     pastDueOn: "",
+    lotId: lotIdOf(attempt),
     due: attempt ? dueChoiceOf(attempt.dueAt, view.now()) : USUAL_DUE_CHOICE,
   };
 }
 
-const toChange = ({ view, item, review }, { quantity, serialId, toFrom, jobRef, note, due, pastDueOn }) => ({
+const toChange = ({ view, item, review }, { quantity, serialId, toFrom, jobRef, note, due, pastDueOn, lotId }) => ({
   ...{ kind: "transaction", type: "issue", itemId: item.id, jobRef, note },
   ...recipientOf({ view, review }, toFrom),
   ...(isSerialized(item) ? { serialId: serialId || undefined, quantity: 1 } : { quantity }),
   ...(isLent(item) && { dueAt: dueAtOf(due, view.now()) }),
+  ...lotFieldsOf(view, item, lotId),
   // What is corrected has already left the shelf, whatever its date.
-  pastDueOn: review ? attemptOf(review).pastDueOn : acknowledgedDay(item, view.serial(serialId), pastDueOn),
+  pastDueOn: review
+    ? attemptOf(review).pastDueOn
+    : acknowledgedDay(dateOfIssue(view, item, lotId, quantity), view.serial(serialId), pastDueOn),
 });
 
 const DueBack = ({ form }) => <DueBackField {...useBoundField(form, "due")} />;
@@ -70,6 +77,7 @@ function IssueForm(subject) {
   const wanted = wantedSerial(subject);
   const isAway = !!wanted && wanted.status !== "on_hand" && serialId !== wanted.id;
   const isShort = isAway || (isLent(item) && handOver.preview(values)?.refusal?.code === "insufficient_stock");
+  const dated = dateOfIssue(view, item, values.lotId, readingsOfQuantity(values.quantity)[0]);
   const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
   const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
   return (
@@ -93,7 +101,8 @@ function IssueForm(subject) {
       ) : (
         <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}
-      {!subject.review && <PastDueField form={form} item={item} serial={view.serial(serialId)} />}
+      <LotField form={form} item={item} choices={lotChoices(view, item)} />
+      {!subject.review && <PastDueField form={form} item={dated} serial={view.serial(serialId)} />}
       <PersonAndJob type="issue" enrolls={isLent(item)} {...{ form, view, item }} />
       {isLent(item) && <DueBack form={form} />}
     </HandOverPage>

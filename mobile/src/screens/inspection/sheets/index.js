@@ -26,7 +26,7 @@ export function sheetHtml(name, { view, section, membership, syncedAt, now }) {
     ],
     seal: view.seal,
     tables: [
-      { ...table, caption: i18n.t(`inspection.sheets.${name}.lines`, { count: table.rows.length }) },
+      { ...table, caption: i18n.t(`inspection.sheets.${name}.lines`, { count: table.count ?? table.rows.length }) },
       ...(open.table.rows.length ? [open.table] : []),
     ],
   });

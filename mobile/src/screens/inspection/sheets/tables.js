@@ -1,6 +1,7 @@
 import { isOverdue } from "@benchstock/domain/custody.js";
 import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
+import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../../i18n";
 import { listDue } from "../../../queries/due";
@@ -11,6 +12,7 @@ import { todayOf } from "../../../utils/days";
 import { reasonOfDue } from "../../../utils/due";
 import { formatDueTime } from "../../../utils/dueBack";
 import { amountOf } from "../../../utils/loans";
+import { describeLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
 
 const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "dueIn", "suggested"];
@@ -51,9 +53,26 @@ export function stockTable(items, marked, { hasBlank }) {
   };
 }
 
-/** Each sheet's `{columns, rows}`. `marked(item)` is an item's name, with a mark if a change to it is open. */
+/** A count is of the total, so the lots stand under their item's name and not in its columns. */
+function withLotRows(view, items, { columns, rows }) {
+  const rowOf = (item) => (lot) => [
+    "",
+    `– ${describeLot(lot, item, todayOf(view))}`,
+    ...columns.slice(2).map(() => ""),
+  ];
+  const withLots = items.flatMap((item, at) => [rows[at], ...lotsOnHand(view.state, item).map(rowOf(item))]);
+  return { columns, rows: withLots, count: items.length };
+}
+
+/**
+ * Each sheet's `{columns, rows}`, with a `count` if not every row counts. `marked(item)` is an item's name, with a mark
+ * if a change to it is open.
+ */
 export const TABLES = {
-  inventory: (view, section, marked) => stockTable(itemsByBin(view, section), marked, { hasBlank: true }),
+  inventory(view, section, marked) {
+    const items = itemsByBin(view, section);
+    return withLotRows(view, items, stockTable(items, marked, { hasBlank: true }));
+  },
 
   signedOut: (view, section, marked) => ({
     columns: columnsOf({ holder: 16, item: null, serialOrQuantity: 13, job: 11, since: 13, due: 12 }),
@@ -97,9 +116,9 @@ export const TABLES = {
 
   due: (view, section, marked) => ({
     columns: columnsOf({ dueOn: 13, item: null, serial: 14, dueFor: 11, where: 16 }),
-    rows: listDue(view, [section.id], "all", todayOf(view)).map(({ item, serial, ...due }) => [
+    rows: listDue(view, [section.id], "all", todayOf(view)).map(({ item, serial, lot, ...due }) => [
       isPastDue(due, todayOf(view)) ? i18n.t("due.overdue", { day: formatDay(due.dueOn) }) : formatDay(due.dueOn),
-      joinFacts(marked(item), numberOf(item)),
+      joinFacts(marked(item), numberOf(item), lot && describeLot({ ...lot, dueOn: null }, item)),
       serial?.serialNumber,
       reasonOfDue(due),
       serial?.holder ?? item.location,

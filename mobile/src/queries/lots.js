@@ -1,0 +1,42 @@
+import { idFrom } from "@benchstock/domain/ids.js";
+import { goodAndExpired, idOfLot, lotsOnHand, quantityWithoutLot, sumOfLots } from "@benchstock/domain/lots.js";
+import { previewChange } from "../sync/prepare.js";
+import { todayOf } from "../utils/days.js";
+
+export const NO_LOT = "none";
+const TRIAL_ID = idFrom("which lots");
+
+/** What an issue or a transfer can take from, the usual choice first: lots, and a row with the id NO_LOT for the rest. */
+export function lotChoices(view, item) {
+  if (!item.quantityInLots) return [];
+  const { good, expired } = goodAndExpired(lotsOnHand(view.state, item), todayOf(view));
+  const quantity = quantityWithoutLot(item);
+  return [...good, ...(quantity ? [{ id: NO_LOT, quantity }] : []), ...expired];
+}
+
+/** The choice with an id, or the usual one if that has run out or none was made. */
+export const chosenLot = (choices, id) => choices.find((choice) => choice.id === id) ?? choices[0];
+
+/** The fields by which a change takes the lot that the form showed. */
+export function lotFieldsOf(view, item, id) {
+  const chosen = chosenLot(lotChoices(view, item), id);
+  if (!chosen) return {};
+  return chosen.id === NO_LOT ? { withoutLot: true } : { lot: chosen.lot };
+}
+
+/** The choice that a refused change made. */
+export const lotIdOf = ({ itemId, lot, withoutLot } = {}) => (lot ? idOfLot(itemId, lot) : withoutLot ? NO_LOT : "");
+
+/** The earliest `{dueOn, dueFor}` of what an issue would take. The item's own date is that of stock that has no other. */
+export function dateOfIssue(view, item, id, quantity) {
+  if (!item.quantityInLots) return item;
+  const issue = { kind: "transaction", type: "issue", clientId: TRIAL_ID, itemId: item.id, toFrom: "-", quantity };
+  const { effect } = previewChange(view, { ...issue, ...lotFieldsOf(view, item, id) });
+  const line = effect?.find(([record, row]) => record === "transaction" && row.type === "issue")[1];
+  const taken = line ? (line.lots ?? []) : [chosenLot(lotChoices(view, item), id) ?? {}];
+  const dated = taken.filter(({ dueOn }) => dueOn);
+  const dates = dated.map(({ dueOn }) => ({ dueOn, dueFor: "shelf_life" }));
+  if (item.dueOn && (line ? sumOfLots(dated) < quantity : !dated.length)) dates.push(item);
+  const { dueOn, dueFor } = dates.reduce((first, date) => (first.dueOn <= date.dueOn ? first : date), {});
+  return { dueOn, dueFor };
+}
