@@ -6,6 +6,7 @@ import { formatDueTime } from "../../utils/dueBack";
 import { describeHandover, describeRefusedLine, unsignedLines } from "../../utils/handovers";
 import { remarkOnLine } from "../../utils/ledgerLines";
 import { amountOf } from "../../utils/loans";
+import { lotsOfLine } from "../../utils/lots";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
 import { pagesHtml } from "../inspection/sheets/pages";
@@ -65,7 +66,11 @@ export function handoverReceipt({ lines, refused, signature }, device) {
   const { title, subtitle } = describeHandover(lines);
   const unsigned = signature ? unsignedLines(lines, signature) : [];
   const rows = lines.map((line) => [
-    joinFacts(nameOf(line, device.view.item(line.itemId)), unsigned.includes(line) && text("unsigned")),
+    joinFacts(
+      nameOf(line, device.view.item(line.itemId)),
+      lotsOfLine(line),
+      unsigned.includes(line) && text("unsigned"),
+    ),
     line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatWithPieces(line.quantity, line),
     joinFacts(i18n.t(`inventory.types.${line.type}`), remarkOnLine(line)),
     line.toFrom,

@@ -4,12 +4,13 @@ import { Chips, EmptyState, ListPage, ListRow } from "../../components/Common";
 import { DuePill } from "../../components/Due/DuePill";
 import { NextDateButton, NextDateDialog } from "../../components/Due/NextDateButton";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { useLotActions } from "../../components/Lots/useLotActions";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
 import { DUE_FILTERS, listDue } from "../../queries/due";
 import { today } from "../../actions/today";
 import { nameOfDue, reasonOfDue } from "../../utils/due";
-import { joinFacts } from "../../utils/quantities";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { SectionBanner } from "../inventory/SectionBanner";
 
 export function DueScreen({ navigation, route: { params = {} } }) {
@@ -17,20 +18,31 @@ export function DueScreen({ navigation, route: { params = {} } }) {
   const view = useView();
   const choice = useSectionChoice(view, params.section);
   const [dating, setDating] = useState(null);
+  const lotActions = useLotActions(view);
   const filter = DUE_FILTERS.includes(params.due) ? params.due : "soon";
   const entries = listDue(view, choice.sectionIds, filter, today());
 
   function renderItem({ item: entry }) {
-    const { item, serial, dueOn } = entry;
+    const { item, serial, lot, dueOn } = entry;
     const section = choice.sectionIds?.length !== 1 && view.section(item.sectionId)?.name;
     return (
       <ListRow
         title={nameOfDue(entry)}
-        subtitle={joinFacts(reasonOfDue(entry), serial?.holder ?? item.location, section)}
+        subtitle={joinFacts(
+          lot ? formatQuantity(lot.quantity, item.unitOfIssue) : reasonOfDue(entry),
+          serial?.holder ?? item.location,
+          section,
+        )}
         onPress={() => navigation.navigate("ItemDetail", { itemId: item.id, serialId: serial?.id })}
-        action={<NextDateButton actor={view.actor} item={item} serial={serial} onPress={() => setDating(entry)} />}
+        action={
+          lot ? (
+            lotActions.buttonsOf(item, lot)
+          ) : (
+            <NextDateButton actor={view.actor} item={item} serial={serial} onPress={() => setDating(entry)} />
+          )
+        }
       >
-        <DuePill always dueOn={dueOn} />
+        <DuePill always isLot={!!lot} dueOn={dueOn} />
       </ListRow>
     );
   }
@@ -59,6 +71,7 @@ export function DueScreen({ navigation, route: { params = {} } }) {
         onChange={(due) => navigation.setParams({ due })}
       />
       {dating && <NextDateDialog {...dating} onClose={() => setDating(null)} />}
+      {lotActions.dialog}
     </ListPage>
   );
 }

@@ -18,6 +18,7 @@ import {
 import { destinationOfForm, joinsOfAttempt, TransferDestination } from "../../components/Inventory/TransferDestination";
 import { transferTargets } from "../../components/Inventory/transferTargets";
 import { useFormGate } from "../../components/Inventory/useFormGate";
+import { LotField } from "../../components/Lots/LotChoice";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { Remaining } from "../../components/Movement/Remaining";
 import { SerialField } from "../../components/Movement/SerialField";
@@ -27,6 +28,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { i18n } from "../../i18n";
+import { lotChoices, lotFieldsOf, lotIdOf } from "../../queries/lots";
 import { previewChange } from "../../sync/prepare";
 import { joinFacts } from "../../utils/quantities";
 
@@ -38,6 +40,7 @@ const schemaFor = (item) =>
       ? { serialId: chosen("inventory.movement.chooseSerial") }
       : { quantity: typedQuantitySchema }),
     toSectionId: chosen("transfer.chooseSection"),
+    lotId: v.string(),
     note: v.string(),
   });
 
@@ -69,6 +72,7 @@ function TransferForm({ view, item, review, params, title }) {
       serialId: attempt?.serialId ?? params.serialId ?? onlyOne(serials),
       toSectionId: attempt?.toSectionId ?? params.toSectionId ?? onlyOne(sections),
       joins: attempt ? joinsOfAttempt(view, attempt) : (params.toItemId ?? ""),
+      lotId: lotIdOf(attempt),
       note: attempt?.note ?? "",
     }),
     save(values) {
@@ -85,7 +89,13 @@ function TransferForm({ view, item, review, params, title }) {
   const result = [toItemId, !!joined, sent?.dueOn, joined?.dueOn].join();
   const guard = useStaleGuard(form, { [`${typed.toSectionId}/${typed.joins}`]: result });
   const common = { kind: "transfer", clientId, itemId: item.id, replaces: review?.id, occurredAt: attempt?.occurredAt };
-  const changeOf = (values) => ({ ...common, ...values, toItemId, ...sent });
+  const changeOf = ({ lotId, ...values }) => ({
+    ...common,
+    ...values,
+    ...lotFieldsOf(view, item, lotId),
+    toItemId,
+    ...sent,
+  });
   const subtitle = joinFacts(t("transfer.from", view.section(item.sectionId)), item.shopName, item.partNumber);
   return (
     <Page title={title} footer={<Footer {...{ form, view, item, changeOf }} />}>
@@ -95,6 +105,7 @@ function TransferForm({ view, item, review, params, title }) {
       ) : (
         <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
       )}
+      <LotField form={form} item={item} choices={lotChoices(view, item)} />
       <FormChoice
         form={form}
         name="toSectionId"
