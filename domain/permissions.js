@@ -12,6 +12,7 @@ const RIGHTS = {
   addPhoto: sectionWork,
   editNotes: sectionWork,
   count: sectionWork,
+  request: sectionWork,
   manageItems: leadWork,
   adjust: leadWork,
   receive: leadWork,

@@ -70,6 +70,7 @@ export const RECORDS = {
     lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category"), itemsInSection: by("sectionId") },
   },
   order: { list: "orders", keepsOpenOnly: true, lookUps: { ordersOf: openBy("itemId") } },
+  request: { list: "requests", keepsOpenOnly: true, lookUps: { requestsOf: openBy("itemId") } },
   countLine: {
     list: "countLines",
     keepsOpenOnly: true,

@@ -4,6 +4,7 @@ import { addQuantities } from "#domain/quantity.js";
 import { COUNT_INTENTIONS } from "./countIntentions.js";
 import { CUSTODY_INTENTIONS, HOLDERS, whichLoan } from "./custodyIntentions.js";
 import { LOT_INTENTIONS } from "./lotIntentions.js";
+import { REQUEST_INTENTIONS } from "./requestIntentions.js";
 import { POISON } from "./server.js";
 
 function movement({ random, view }, type, item) {
@@ -71,6 +72,7 @@ const INTENTIONS = [
   [12, turnIn],
   ...CUSTODY_INTENTIONS,
   ...COUNT_INTENTIONS,
+  ...REQUEST_INTENTIONS,
   ...LOT_INTENTIONS,
   [4, (scene) => movement(scene, "receive", scene.item)],
   [7, (scene) => transfer(scene, scene.item)],

@@ -2,6 +2,7 @@ import { parse } from "#domain/parse.js";
 import { idSchema, timeSchema } from "#domain/text.js";
 import { listExcess, readLevels } from "../services/excess.js";
 import { listStock } from "../services/pastStock.js";
+import { listRequests } from "../services/requests.js";
 import { answering } from "./answering.js";
 import { querySchema } from "./querySchemas.js";
 
@@ -14,5 +15,8 @@ export const stock = answering(200, ({ services, member, query }) =>
 );
 export const excess = answering(200, ({ services, member, query }) =>
   listExcess(services, member, parse(listQuery, query)),
+);
+export const requests = answering(200, ({ services, member, query }) =>
+  listRequests(services, member, parse(listQuery, query)),
 );
 export const levels = answering(200, ({ services, member }) => readLevels(services, member));

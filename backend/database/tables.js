@@ -114,6 +114,12 @@ export const orders = defineTable("orders", {
   derived: { isOpen },
 });
 
+export const requests = defineTable("requests", {
+  plain: names("id orgId version sectionId itemId description jobRef userId userName state note answeredByName"),
+  coded: { quantity, deliveries: json, requestedAt: time, deletedAt: time },
+  derived: { isOpen },
+});
+
 export const edits = defineTable("edits", {
   plain: names("id orgId version itemId serialId serialNumber userId userName"),
   coded: { fields: json, occurredAt: time, decidedAt: time },

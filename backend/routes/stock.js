@@ -5,5 +5,6 @@ import { largeAnswer } from "../middleware/largeAnswers.js";
 
 export default Router()
   .get("/stock", member, largeAnswer, stock.stock)
+  .get("/requests", member, largeAnswer, stock.requests)
   .get("/excess", member, largeAnswer, stock.excess)
   .get("/summary/levels", member, largeAnswer, stock.levels);

@@ -31,6 +31,7 @@ export const createSerial = {
   schema: changeSchema({ id: v.nullish(idSchema), itemId: idSchema, ...serialFields, orderId: v.nullish(idSchema) }),
   checkFields: refuseDerivedStatus,
   right: () => "editSerials",
+  isDelivery: () => true,
   subjects: itemOrSerial,
 
   reads(state, change) {

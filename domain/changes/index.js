@@ -8,6 +8,7 @@ import { invalidField } from "../errors.js";
 import { idFrom } from "../ids.js";
 import { parse } from "../parse.js";
 import { RECORDS } from "../records.js";
+import { answeredRequests, requestsMetBy } from "./deliveries.js";
 import * as declared from "./kinds.js";
 import { readLots, withLots } from "./moveLots.js";
 import { checkReplacement, settle } from "./reviews.js";
@@ -37,6 +38,7 @@ export function readForChange(state, change, now) {
   const kind = kindOf(change);
   state.review(change.replaces);
   readOnShelf(state, change, kind);
+  requestsMetBy(state, change, kind);
   for (const { itemId } of kind.subjects(state, change)) readLots({ state, change, now }, state.item(itemId));
 }
 
@@ -70,6 +72,7 @@ export function effectOfChange(context) {
     row.id = row.clientId = row.explainedBy ? idFrom(change.clientId, "explains", line) : idOfLine(change, own++);
     row.line = line++;
   }
+  effect.push(...answeredRequests(context, kindOf(change), effect));
   const replaced = state.review(change.replaces);
   if (replaced) effect.push(["review", settle(context, replaced, "replaced")]);
   return effect;

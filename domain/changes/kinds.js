@@ -7,6 +7,7 @@
  * - `complete(input)`, if given, fills in fields that follow from others before the schema reads them.
  * - `happenedAt(state, change)`, if given: the time of what the change tells of, where that is not its own.
  *   `isCount(change)`, if it may be a count, which has a time of its own even when it corrects a refused one.
+ * - `isDelivery(change)`, if it may bring stock into a section or undo that, which answers requests.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  * - `right(change)`: what its author must be allowed in the section.
  * - `asSeen(state, change)`, if given: the fields that say what its author saw. A device adds them when it is confirmed.
@@ -30,6 +31,7 @@ export { cancelOrder, createOrder } from "./orders.js";
 export { passLoan } from "./passLoan.js";
 export { postCount } from "./postCount.js";
 export { reportIncident } from "./reportIncident.js";
+export { answerRequest, closeRequest, createRequest, matchRequest } from "./requests.js";
 export { settleIncident } from "./settleIncident.js";
 export { settleSurplus } from "./settleSurplus.js";
 export { startCount } from "./startCount.js";

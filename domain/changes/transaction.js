@@ -193,6 +193,7 @@ export const transaction = {
   subjects: itemOrSerial,
   happenedAt: timeOfUndone,
   isCount,
+  isDelivery: ({ type, undoes }) => type === "receive" || (type === "adjust" && !!undoes),
   schema,
   checkFields,
   reads,

@@ -59,6 +59,7 @@ export const transfer = {
   }),
   checkFields: requireQuantityOrSerial,
   right: () => "manageItems",
+  isDelivery: () => true,
 
   asSeen(state, change) {
     const source = state.item(change.itemId);
