@@ -18,6 +18,7 @@ import ledger from "./ledger.json";
 import loans from "./loans.json";
 import lots from "./lots.json";
 import orgs from "./orgs.json";
+import parts from "./parts.json";
 import photos from "./photos.json";
 import queue from "./queue.json";
 import recovery from "./recovery.json";
@@ -48,6 +49,7 @@ export default {
   loans,
   lots,
   orgs,
+  parts,
   photos,
   queue,
   recovery,
