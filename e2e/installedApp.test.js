@@ -90,11 +90,16 @@ test("the manifest makes a standalone app, and its icons are the sizes that it s
 
 test("the poster is one page with the server's code and the join code, and a name stays text", async () => {
   const org = await app.api.createOrganization({ name: "Test <b>Motor</b> Pool ".repeat(3).trim() });
-  const { page, context } = await app.open(org.admin, { address: "/admin" });
+  const { page, context } = await app.open(org.admin, { address: "/admin", serviceWorkers: "block" });
+  await button(page, "Print a poster").waitFor();
+  // As a server with an authority of its own answers, which makes the longest poster.
+  const hashes = { fingerprint: Array(32).fill("AB").join(":"), thumbprint: "cd".repeat(20) };
+  const setup = await app.api.call(org.admin, "GET", "/setup");
+  await page.route("**/api/setup", (route) => route.fulfill({ json: { ...setup, ...hashes } }));
   await button(page, "Print a poster").click();
   const paper = await context.newPage();
   await paper.setContent(await page.locator("iframe").getAttribute("srcdoc"));
-  for (const shown of [org.name, org.joinCode]) await text(paper, shown).waitFor();
+  for (const shown of [org.name, org.joinCode, hashes.thumbprint]) await text(paper, shown).waitFor();
   expect(decodeBarcode(await paper.screenshot({ type: "jpeg" }))).toBe("https://stock.unit.example/start");
   expect((await paper.pdf({ format: "Letter" })).toString("latin1")).toMatch(/\/Count 1\b/);
 });

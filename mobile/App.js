@@ -3,6 +3,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import "./src/i18n";
 import { startApp } from "./src/actions/start";
 import { CrashBoundary, LoadState } from "./src/components/Common";
+import { FilesToSave } from "./src/components/Device/FilesToSave";
 import { ThemeProvider } from "./src/context/theme";
 import { useLoad } from "./src/hooks/useLoad";
 import { AppNavigator } from "./src/navigation/AppNavigator";
@@ -28,6 +29,7 @@ export default function App() {
       <ThemeProvider>
         <CrashBoundary>
           <Startup />
+          <FilesToSave />
         </CrashBoundary>
       </ThemeProvider>
     </SafeAreaProvider>

@@ -29,7 +29,9 @@ function read(folder) {
   if (!signer.verify(top.publicKey) || !signer.checkPrivateKey(createPrivateKey(parts.signerKey))) {
     throw new Error("its files do not belong together");
   }
-  return { ...parts, fingerprint: top.fingerprint256 };
+  // Windows shows only the SHA-1 hash, and writes it this way.
+  const thumbprint = top.fingerprint.replaceAll(":", "").toLowerCase();
+  return { ...parts, fingerprint: top.fingerprint256, thumbprint };
 }
 
 /** The server's own authority, made with `constraints` if there is none. One that devices may trust is never replaced. */

@@ -10,11 +10,11 @@ const DAY_MS = 24 * 3600 * 1000;
 export async function ownCertificate({ dataDir, host, publicUrl }) {
   const folder = path.join(dataDir, "tls");
   const names = () => namesOfServer({ host, publicUrl });
-  const { authority, fingerprint, ...signing } = await openAuthority(folder, constraintsFor(names()));
+  const { authority, fingerprint, thumbprint, ...signing } = await openAuthority(folder, constraintsFor(names()));
   const constraints = constraintsIn(signing.signer);
   let latest;
   return {
-    authority: { certificate: authority, fingerprint },
+    authority: { certificate: authority, fingerprint, thumbprint },
     async current() {
       const { main, all } = names();
       if (!isPermitted(main, constraints)) {

@@ -4,6 +4,7 @@
  */
 export const DEVICES = [
   {
+    id: "ios",
     name: "iPhone or iPad",
     agent: /iPhone|iPad/,
     trust: [
@@ -18,6 +19,7 @@ export const DEVICES = [
     ],
   },
   {
+    id: "android",
     name: "Android",
     agent: /Android/,
     trust: [
@@ -31,11 +33,12 @@ export const DEVICES = [
     ],
   },
   {
+    id: "computer",
     name: "Computer",
     agent: /^/,
     trust: [
       "Download it. Opening the file shows the fingerprint.",
-      "<b>Windows:</b> open the file, choose <b>Install Certificate</b>, and place it in <b>Trusted Root Certification Authorities</b>.",
+      "<b>Windows:</b> open the file, where <b>Details</b> shows the <b>Thumbprint</b>. Choose <b>Install Certificate</b>, and place it in <b>Trusted Root Certification Authorities</b>.",
       "<b>Mac:</b> open the file in <b>Keychain Access</b>, and set <b>Trust</b> to <b>Always Trust</b>.",
       "<b>Linux, or Firefox anywhere:</b> search the browser's settings for <b>certificates</b>, and import it as an authority that identifies websites.",
       "Restart the browser.",

@@ -24,7 +24,7 @@ const headers = helmet({
 
 function sendPage(req, res) {
   const { settings, authority } = servicesOf(req);
-  const facts = { address: settings.publicUrl, fingerprint: authority?.fingerprint };
+  const facts = { address: settings.publicUrl, authority };
   res.set("Cache-Control", "no-store").send(renderPage(facts, req.get("User-Agent") ?? ""));
 }
 

@@ -1,4 +1,4 @@
-import { X509Certificate } from "node:crypto";
+import { createHash, X509Certificate } from "node:crypto";
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
@@ -27,6 +27,12 @@ describe("with an authority of its own", () => {
     expect(server.log).toContain(`Benchstock is at https://127.0.0.1:${port}`);
     expect(server.log).toContain(terminalCode(code));
     expect(server.log).toContain(new X509Certificate(ca).fingerprint256);
+  });
+
+  test("the terminal and the first-time page also give the thumbprint, as Windows writes it", async () => {
+    const thumbprint = createHash("sha1").update(new X509Certificate(ca).raw).digest("hex");
+    expect(server.log).toContain(thumbprint);
+    expect(await (await fetch(`${server.url}/start`)).text()).toContain(thumbprint);
   });
 
   test("it answers a device that trusts it, and holds no browser to HTTPS", async () => {

@@ -16,7 +16,10 @@ export async function protectStorage() {
 }
 
 export function startDevice() {
-  keepAppForOffline(() => useDevice.setState({ hasUpdate: true }));
+  keepAppForOffline({
+    onUpdate: () => useDevice.setState({ hasUpdate: true }),
+    onRefusal: (isRefused) => useDevice.setState({ needsSetUp: isRefused }),
+  });
   stayAboveKeyboard();
   // Firefox's question can go unanswered for good, so the present state is noted first.
   ignoreFailure(isStorageKept().then(noteStorage).then(protectStorage));

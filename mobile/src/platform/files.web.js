@@ -5,7 +5,27 @@ const KEEP_FOR_DOWNLOAD_MS = 60_000;
 // Chromium drops downloads past ten a second.
 const BETWEEN_DOWNLOADS_MS = 200;
 
+let keepForSharing;
+
+/** A Home Screen app on iOS cannot download, so its files go to `listener`, and from there to `shareFiles`. */
+export function onFileToShare(listener) {
+  keepForSharing = listener;
+}
+
+/** It must follow a tap. Resolves to false if the share sheet was closed with nothing chosen. */
+export async function shareFiles(files) {
+  try {
+    await navigator.share({ files });
+    return true;
+  } catch (error) {
+    if (error.name !== "AbortError") throw error;
+    return false;
+  }
+}
+
 function download(name, blob) {
+  const file = new File([blob], name, { type: blob.type });
+  if (navigator.standalone && navigator.canShare?.({ files: [file] })) return keepForSharing(file);
   const href = URL.createObjectURL(blob);
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_FOR_DOWNLOAD_MS);

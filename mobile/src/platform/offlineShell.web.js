@@ -10,9 +10,10 @@ const storeNewerApp = async () => (await storeApp()).update();
 
 /**
  * Lets the app start with no connection. `onUpdate` is called once a newer app is stored whole: the next load then
- * runs it. An update replaces only the app's files, and never touches the queue.
+ * runs it. An update replaces only the app's files, and never touches the queue. `onRefusal(isRefused)` says whether the
+ * browser refuses to store the app, as it does once someone has gone past its warning about the certificate.
  */
-export function keepAppForOffline(onUpdate) {
+export function keepAppForOffline({ onUpdate, onRefusal }) {
   if (!workers) return;
   // The first worker to take over a fresh page is no update. A forced reload leaves a page without its worker.
   let hasStoredApp = !!workers.controller;
@@ -20,12 +21,14 @@ export function keepAppForOffline(onUpdate) {
   workers.addEventListener("controllerchange", () => {
     if (hasStoredApp) onUpdate();
     hasStoredApp = true;
+    onRefusal(false);
   });
   // A Home Screen app can stay open for weeks with no page load, which is when a browser would look by itself.
   const look = () => document.hidden || ignoreFailure(storeNewerApp());
   setInterval(look, LOOK_FOR_UPDATE_EVERY_MS);
   document.addEventListener("visibilitychange", look);
-  ignoreFailure(storeApp());
+  // With no signal the error is another, and says nothing of the device.
+  storeApp().catch((error) => error.name === "SecurityError" && onRefusal(true));
 }
 
 async function newestAppStored() {

@@ -10,6 +10,7 @@ const marginsOf = (margin) => ({ top: margin, right: margin, bottom: margin, lef
 const layoutOf = (page) => ({ ...page, margins: marginsOf(page ? 0 : 36) });
 
 export const canSharePdf = true;
+export const mayAddMargins = false;
 
 export async function printHtml(html, page) {
   try {

@@ -3,6 +3,8 @@ const FRAME_ID = "sheet-to-print";
 /** The browser's print dialog saves a PDF itself. */
 export const canSharePdf = false;
 export const sharePdf = undefined;
+/** Safari, which is under every browser on iOS, may print with margins of its own whatever the page asks for. */
+export const mayAddMargins = !!navigator.vendor?.startsWith("Apple");
 
 /** Prints from a frame, since expo-print would print the app's own page. No script can run in the frame. */
 export async function printHtml(html) {

@@ -3,6 +3,8 @@ import { unpackPage } from "@benchstock/domain/storedValues.js";
 
 const WAIT_SECONDS = 25;
 const HELD_STALL_MS = (WAIT_SECONDS + 10) * 1000;
+// Chromium makes a request wait for an identical one, so each window asks in its own way. The server ignores it.
+const TAB = Math.random().toString(36).slice(2);
 
 async function askForPage(client, { unanswered = [], ...position }, signal) {
   const params = { ...position, packed: true };
@@ -36,7 +38,7 @@ export const changesTransport = (client) => ({
   pull: async (request) => withOtherParts(client, request, await askForPage(client, request)),
   /** The server answers when there is news, or when the wait is over. */
   async pullWhenChanged(request, signal) {
-    const params = { ...request, wait: WAIT_SECONDS };
+    const params = { ...request, wait: WAIT_SECONDS, tab: TAB };
     const page = await client.get("/changes", { params, stallMs: HELD_STALL_MS, signal });
     return withOtherParts(client, request, page, signal);
   },

@@ -10,7 +10,7 @@ const STYLE = `
     overflow-wrap: anywhere; }
   h1 { font-size: 24pt; line-height: 1.15; }
   h2 { margin-top: 16pt; font-size: 18pt; }
-  svg { display: block; width: 240pt; height: 240pt; margin: auto; shape-rendering: crispEdges; }
+  svg { display: block; width: 210pt; height: 210pt; margin: auto; shape-rendering: crispEdges; }
   code { display: block; font-family: Menlo, Consolas, "Liberation Mono", monospace; font-weight: bold; }
   .join { margin: 8pt auto; width: fit-content; padding: 4pt 18pt; border: 2pt dashed; border-radius: 14pt;
     font-size: 40pt; letter-spacing: 4pt; }
@@ -20,8 +20,12 @@ const STYLE = `
 
 const words = (key) => escapeHtml(i18n.t(`device.poster.${key}`));
 
+const hashes = (fingerprint, thumbprint) => `<footer>
+  ${words("fingerprint")}<code>${escapeHtml(fingerprint.replace(/:/g, " "))}</code>
+  ${words("thumbprint")}<code>${escapeHtml(thumbprint)}</code></footer>`;
+
 /** A page for the shop's wall: the server's QR code, the join code, and the fingerprint to check a download against. */
-export const posterHtml = ({ orgName, joinCode, firstTimeUrl, fingerprint }) => `<!doctype html>
+export const posterHtml = ({ orgName, joinCode, firstTimeUrl, fingerprint, thumbprint }) => `<!doctype html>
   <html lang="${i18n.language}"><meta charset="utf-8"><title>${words("title")}</title><style>${STYLE}</style>
   <p>${words("title")}</p>
   <h1>${escapeHtml(orgName)}</h1>
@@ -32,5 +36,5 @@ export const posterHtml = ({ orgName, joinCode, firstTimeUrl, fingerprint }) => 
   <h2>${words("join")}</h2>
   <code class="join">${escapeHtml(joinCode)}</code>
   <p>${words("approval")}</p>
-  ${fingerprint ? `<footer>${words("fingerprint")}<code>${escapeHtml(fingerprint.replace(/:/g, " "))}</code></footer>` : ""}
+  ${fingerprint ? hashes(fingerprint, thumbprint) : ""}
   </html>`;

@@ -106,8 +106,15 @@ li {
   color: var(--good);
   font-weight: 800;
 }
+figure {
+  margin: 14px 0 0;
+  text-align: center;
+}
+figcaption {
+  font-weight: 800;
+}
 code {
   display: block;
   width: 24ch;
-  margin: 14px auto 0;
+  margin: 4px auto 0;
 }

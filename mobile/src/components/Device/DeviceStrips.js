@@ -1,5 +1,7 @@
+import { FIRST_TIME_PATH } from "@benchstock/domain/firstTime.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 import { reloadApp } from "../../platform/offlineShell";
 import { useDevice } from "../../stores/device";
 import { useHasUnsavedInput } from "../../stores/unsavedInput";
@@ -9,12 +11,20 @@ import { ErasureDialog } from "./ErasureDialog";
 /** What a browser has to tell. `hasWaitingWork` is for work that cannot be sent now. */
 export function DeviceStrips({ hasWaitingWork }) {
   const { t } = useTranslation();
-  const { hasUpdate, mayBeErased } = useDevice();
+  const { hasUpdate, mayBeErased, needsSetUp } = useDevice();
   // A reload would lose what is typed.
   const isTyping = useHasUnsavedInput(hasUpdate);
   const [isExplaining, setIsExplaining] = useState(false);
   return (
     <>
+      {needsSetUp && (
+        <Strip
+          tone="caution"
+          icon="alert-triangle"
+          message={t("device.needsSetUp")}
+          onPress={() => Linking.openURL(FIRST_TIME_PATH)}
+        />
+      )}
       {mayBeErased && hasWaitingWork && (
         <Strip tone="accent" icon="shield" message={t("device.erasure.strip")} onPress={() => setIsExplaining(true)} />
       )}

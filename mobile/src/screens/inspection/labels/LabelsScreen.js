@@ -20,6 +20,7 @@ import { MissingPage, NotDownloaded } from "../../../components/Inventory/NotHer
 import { useAction } from "../../../hooks/useAction";
 import { useOneSection } from "../../../hooks/useOneSection";
 import { useView } from "../../../hooks/useSnapshot";
+import { mayAddMargins } from "../../../platform/printing";
 import { joinFacts } from "../../../utils/quantities";
 import { LABEL_KINDS, labelsOf } from "./contents";
 import { labelsPerSheet, PAPERS } from "./papers";
@@ -114,6 +115,7 @@ function LabelsForm({ view, item }) {
         value={paperName}
         onChange={setPaperName}
       />
+      {!!paper.page && mayAddMargins && <Notice tone="caution" message={t("labels.mayMissSheet")} />}
       {!!paper.page && <ChoiceField label={t("labels.start")} options={places} value={start} onChange={setStart} />}
       <Chosen labels={labels} sheets={Math.ceil((labels.length + start - 1) / perSheet)} />
     </Page>

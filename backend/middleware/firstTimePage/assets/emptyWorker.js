@@ -1,0 +1,1 @@
+// The first-time page registers this, to learn whether the browser would store the app. It does nothing.
