@@ -17,8 +17,9 @@ const MOST_ROUNDS_OF_ADVICE = 15;
 async function stockShelf({ services, unit }, sectionId, wanted) {
   const apply = async (kind, fields) =>
     (await applyOne(services, unit.admin, { kind, clientId: uuid(), ...fields })).row;
-  const { name: nomenclature, category, quantity, serialNumbers } = wanted;
+  const { name: nomenclature, category, quantity, serialNumbers, lots } = wanted;
   const { id: itemId } = await apply("item.create", { sectionId, nomenclature, category, quantity, unitOfIssue: "EA" });
+  if (lots) await apply("lots.update", { itemId, lots });
   const serialIds = serialNumbers && [];
   for (const serialNumber of serialNumbers ?? [])
     serialIds.push((await apply("serial.create", { itemId, serialNumber })).id);

@@ -152,8 +152,13 @@ function drift(day, _, stock) {
   doUnsaid(stock);
 }
 
+function receiptOf(day, stock) {
+  const { lot, dueOn } = stock.lots?.[day.stories.size % stock.lots.length] ?? {};
+  return movement(stock, "receive", { lot, dueOn });
+}
+
 async function receive(day, device, stock) {
-  if (stock.hasSerials || !(await tell(day, device, movement(stock, "receive")))) return;
+  if (stock.hasSerials || !(await tell(day, device, receiptOf(day, stock)))) return;
   if (stock.tools) stock.tools.push({ where: SHELF });
   else stock.quantity++;
 }
@@ -179,7 +184,7 @@ async function blunder(day, device, stock) {
   const loan = held && loanOnScreen(device, stock, held);
   const fields = random.pick([
     movement(stock, "issue", { serialId: shelved?.serialId, toFrom: "The wrong person" }),
-    movement(stock, "receive"),
+    receiptOf(day, stock),
     stock.tools
       ? loan &&
         movement(stock, "turn_in", {

@@ -9,17 +9,25 @@ export const PEOPLE = ["SGT O'Example", "SPC Peña-Sample", "PFC Placeholder"];
 
 export const STOCK = [
   { name: "BOLTS", category: "bench_stock", quantity: 12 },
-  { name: "OIL", category: "pol", quantity: 6.5 },
+  {
+    name: "OIL",
+    category: "pol",
+    quantity: 6.5,
+    lots: [
+      { lot: "OLD", dueOn: "2001-01-31", quantity: 2 },
+      { lot: "NEW", dueOn: "2099-01-31", quantity: 4.5 },
+    ],
+  },
   { name: "WRENCH", category: "tool", quantity: 3 },
   { name: "DRILL", category: "tool", quantity: 1 },
   { name: "METER", category: "serialized", serialNumbers: ["M1", "M2", "M3"] },
 ];
 
-export function createStock({ name, category, quantity }, itemId, serialIds) {
+export function createStock({ name, category, quantity, lots }, itemId, serialIds) {
   const isLent = category === "tool" || category === "serialized";
   const tools = isLent ? (serialIds ?? Array(quantity).fill()).map((serialId) => ({ serialId, where: SHELF })) : null;
   // It `hasSecret` from when something is done to it unsaid until someone counts it.
-  return { name, itemId, tools, quantity, hasSerials: !!serialIds, hasSecret: false, hadSecret: false };
+  return { name, itemId, tools, quantity, lots, hasSerials: !!serialIds, hasSecret: false, hadSecret: false };
 }
 
 export const toolsAt = (stock, ...places) => stock.tools?.filter(({ where }) => places.includes(where)) ?? [];

@@ -10,7 +10,7 @@ export function LotChoice({ item, choices, value, ...field }) {
   if (!choices.length) return null;
   const day = today();
   const options = choices.map((lot) => ({ value: lot.id, label: describeLot(lot, item, day) }));
-  return <ChoiceField label={t("lots.lot")} options={options} value={chosenLot(choices, value).id} {...field} />;
+  return <ChoiceField label={t("lots.choice")} options={options} value={chosenLot(choices, value).id} {...field} />;
 }
 
 export const LotField = ({ form, ...props }) => <LotChoice {...useBoundField(form, "lotId")} {...props} />;
