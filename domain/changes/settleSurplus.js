@@ -61,7 +61,7 @@ export const settleSurplus = {
     if (isSerialized(item) && (!returnId || result === "extra"))
       throw invalidField("result", "Add an extra as a new serial.");
     if (!isSerialized(item) && returnId && result !== "extra")
-      throw invalidField("result", "Close its loan, or undo the return.");
+      throw invalidField("result", "Close its loan, or undo the turn-in.");
     if (waitingOf(state, item, change) < change.quantity) throw new Refusal("out_of_date");
     requireRoomFor(item, change.quantity);
   },

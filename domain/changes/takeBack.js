@@ -91,7 +91,7 @@ function checkPairing({ state, change }) {
   const back = state.unrecordedReturn(change.returnId);
   if (change.unrecorded) throw invalidField("returnId", "Give returnId or unrecorded, not both.");
   if (back?.itemId === change.itemId && toExplain(back) >= change.quantity) return;
-  throw new Refusal("out_of_date", { message: "That unrecorded return has been explained in the meantime." });
+  throw new Refusal("out_of_date", { message: "That unrecorded turn-in has been explained in the meantime." });
 }
 
 function checkTool(context, item, loans) {

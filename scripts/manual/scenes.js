@@ -12,7 +12,7 @@ const choose = (scope, name) => scope.getByRole("radio", { name }).click();
 
 async function fillInIssue(page) {
   await button(page, "Issue WRENCH,TORQUE").click();
-  await button(page, "SGT Example").click();
+  await button(page, "Me").click();
   await button(page, "DEMO-WO-2").click();
 }
 
@@ -26,7 +26,7 @@ async function fillCounter(page) {
 }
 
 async function search(page, words) {
-  await page.goto("/inventory");
+  await page.goto("/");
   await field(page, "Search name, NIIN, serial or bin").fill(words);
 }
 
@@ -57,8 +57,9 @@ export const SCENES = {
       await fillInIssue(page);
       await field(page, "Quantity").evaluate((input) => input.scrollIntoView({ block: "end" }));
       await shoot();
-      await page.goto("/signed-out");
-      await button(page, "To explain").waitFor();
+      await button(page, "Confirm issue").click();
+      await button(page, "Clear search").click();
+      await page.getByRole("button", { name: "Turn in · WRENCH,TORQUE" }).waitFor();
       await shoot();
       await fillCounter(page);
       await shoot();

@@ -60,7 +60,7 @@ export function SideMenu({ state, navigation }) {
       >
         {isRoomy && (
           <View style={styles.brand}>
-            <Text variant="title" role={undefined} tone="accent">
+            <Text variant="heading" role={undefined} tone="accent">
               {t("common.brand")}
             </Text>
             <Text variant="tag" tone="quiet">

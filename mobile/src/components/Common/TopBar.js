@@ -44,7 +44,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
             </Text>
           )}
           <Text
-            variant="heading"
+            variant={isWide ? "title" : "heading"}
             aria-level={1}
             maxFontSizeMultiplier={1.3}
             numberOfLines={2}

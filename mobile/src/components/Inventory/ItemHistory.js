@@ -28,6 +28,7 @@ export function ItemHistory({ view, item }) {
         <TransactionRow
           key={transaction.id}
           variant="bare"
+          icon={null}
           transaction={transaction}
           control={canUndo(view, transaction) && <UndoButton view={view} transaction={transaction} />}
         />

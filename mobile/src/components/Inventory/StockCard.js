@@ -48,7 +48,7 @@ export function StockCard({ item }) {
           <PendingPill row={item} />
         </Stack>
       </Row>
-      <WhoHasIt item={item} variant="label" />
+      <WhoHasIt item={item} />
       <ProgressBar
         label={t("inventory.stockLevel")}
         value={quantity / full}

@@ -4,12 +4,12 @@ import { describeAway, describeShare } from "../../utils/loans";
 import { Row, Text } from "../Common";
 import { OverduePill } from "./LoanRow";
 
-function Whereabouts({ item, share, variant = "small", style }) {
+function Whereabouts({ item, share }) {
   const away = useSnapshot(({ view }) => describeAway(item, view.state.loansOn(item.id)));
   const isLate = useSnapshot(({ view }) => view.state.loansOn(item.id).some((loan) => isOverdue(loan, view.now())));
   return (
-    <Row wrap gap="xs" style={style}>
-      <Text variant={variant} tone="accent" style={{ flexShrink: 1 }}>
+    <Row wrap gap="xs">
+      <Text variant="small" tone="accent" style={{ flexShrink: 1 }}>
         {[share, away].filter(Boolean).join(", ")}
       </Text>
       {isLate && <OverduePill />}
@@ -18,7 +18,7 @@ function Whereabouts({ item, share, variant = "small", style }) {
 }
 
 /** "1 of 3 in, out to SGT Example". Nothing for an item that is all on the shelf. */
-export function WhoHasIt({ item, ...props }) {
+export function WhoHasIt({ item }) {
   const share = describeShare(item);
-  return share && <Whereabouts item={item} share={share} {...props} />;
+  return share && <Whereabouts item={item} share={share} />;
 }

@@ -5,12 +5,16 @@ import { formatNiin, fscOf } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { useSettled } from "../../hooks/useSettled";
+import { useIsWide } from "../../hooks/useWindowKind";
 import { lookUp } from "../../queries/lookup";
 import { space } from "../../styles/tokens";
 import { CatalogRow } from "../Catalog/CatalogRow";
 import { useCatalogMatches } from "../Catalog/useCatalogMatches";
 import { EmptyState, Stack, Text } from "../Common";
+
+const HEIGHT_UNDER_TABLE = 220;
 
 /** `add(known)` opens a new item, for a member who may make one. */
 function useAddItem(view) {
@@ -41,7 +45,15 @@ function CatalogRecords({ view, records }) {
 export function AlsoInCatalog({ view, typed }) {
   const settled = useSettled(typed);
   const { catalogText } = useMemo(() => lookUp(view, settled), [view, settled]);
-  return <CatalogRecords view={view} records={useCatalogMatches(catalogText).records} />;
+  const records = <CatalogRecords view={view} records={useCatalogMatches(catalogText).records} />;
+  // Under a table they scroll by themselves, and leave it the room.
+  return useIsWide() ? (
+    <ScrollView tabIndex={0} style={{ maxHeight: HEIGHT_UNDER_TABLE }}>
+      {records}
+    </ScrollView>
+  ) : (
+    records
+  );
 }
 
 function whyNothing(typed, { reading, label }, catalog) {

@@ -1,6 +1,6 @@
 /** What a person drew before, which the Counter offers again. */
 import { personWithId } from "@benchstock/domain/changes/people.js";
-import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { personFields } from "../people.js";
@@ -37,12 +37,12 @@ function visitEndingWith(last, issues) {
 export function lastTimeOf(view, name) {
   const all = issuesTo(view, name);
   const itemOf = ({ itemId }) => view.item(itemId);
-  const mayIssue = (item) => !!item && can(view.actor, "issue", item.sectionId);
+  const mayIssue = (item) => !!item && !item.deletedAt && can(view.actor, "issue", item.sectionId);
   const issuable = all.filter((line) => mayIssue(itemOf(line)));
   const held = new Set(view.state.loansOf(personFields(view, name).personId).map(({ itemId }) => itemId));
-  // A serialized item's serial is taken again, so a line from before it was serialized says too little.
-  const isWanted = (line) => !held.has(line.itemId) && isSerialized(itemOf(line)) === !!line.serialId;
-  const visits = [issuable.find((line) => isLent(itemOf(line))), issuable[0]].map((last) =>
+  // A serial that was not lent was fitted, which is not done twice.
+  const isWanted = (line) => !held.has(line.itemId) && (!isSerialized(itemOf(line)) || (line.serialId && line.loanId));
+  const visits = [issuable.find(({ loanId }) => loanId), issuable[0]].map((last) =>
     visitEndingWith(last, issuable).filter(isWanted),
   );
   return { jobRef: all.find(({ jobRef }) => jobRef)?.jobRef, issues: visits.find((issues) => issues.length) ?? [] };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Chip, Row } from "../../components/Common";
+import { themedStyles } from "../../context/theme";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { radius, size } from "../../styles/tokens";
 import { useList } from "./useList";
@@ -10,6 +10,7 @@ const ICONS = { issue: TRANSACTION_ICONS.issue, return: TRANSACTION_ICONS.turn_i
 /** The mode that is not on screen says how many lines it has waiting. */
 export function ModeSwitch({ counter, onChange }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const other = counter.mode === "issue" ? "return" : "issue";
   const count = useList({ ...counter, mode: other }, ({ lines }) => lines.length);
   return (
@@ -21,7 +22,7 @@ export function ModeSwitch({ counter, onChange }) {
           icon={icon}
           label={t(`counter.modes.${mode}`) + (mode === other && count ? ` (${count})` : "")}
           selected={mode === counter.mode}
-          style={styles.mode}
+          style={[styles.mode, mode === other && styles.other]}
           onPress={() => onChange(mode)}
         />
       ))}
@@ -29,4 +30,8 @@ export function ModeSwitch({ counter, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ mode: { flex: 1, minHeight: size.square, borderRadius: radius.control } });
+const useStyles = themedStyles((colors) => ({
+  mode: { flex: 1, minHeight: size.square, borderRadius: radius.control },
+  // Only the chosen one is tinted, since a scan in the wrong mode moves stock the wrong way.
+  other: { backgroundColor: colors.page, borderColor: colors.hairline },
+}));

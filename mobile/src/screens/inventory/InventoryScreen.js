@@ -9,7 +9,6 @@ import { AboveItems } from "../../components/Search/AboveItems";
 import { AlsoInCatalog, NotStocked } from "../../components/Search/NotStocked";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
-import { useIsWide } from "../../hooks/useWindowKind";
 import { searchStock } from "../../queries/stockSearch";
 import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "./itemPane";
@@ -54,7 +53,6 @@ function Nothing({ view, filter, elsewhere, onChange, onAdd }) {
 function InventoryList({ navigation, asked, isLookup }) {
   const { t } = useTranslation();
   const view = useView();
-  const isWide = useIsWide();
   const { actor, section: sectionOf } = view;
   const [chosen, setFilter] = useState({
     ...UNFILTERED,
@@ -92,8 +90,7 @@ function InventoryList({ navigation, asked, isLookup }) {
     [actor, sectionOf, spansSections, open, issue],
   );
 
-  // A table has no room under its rows.
-  const showsCatalog = !isWide && !!filter.query.trim() && items.length > 0 && items.length <= FEW_ITEMS;
+  const showsCatalog = !!filter.query.trim() && items.length > 0 && items.length <= FEW_ITEMS;
 
   return (
     <ListPage
