@@ -1,6 +1,6 @@
 import { idOfName } from "#domain/custody.js";
 import { labelCode } from "#domain/labelCodes.js";
-import { button, dialog, eventually, expectAccessible, field, screenshot, setUpApp, text } from "./support/index.js";
+import { button, eventually, expectAccessible, field, screenshot, setUpApp, text } from "./support/index.js";
 import { printedBy } from "./support/printing.js";
 import { handheldScanner } from "./support/scanner.js";
 import { tapCounter } from "./support/taps.js";
