@@ -7,6 +7,7 @@ export default {
   roots: ["domain", "backend", "simulation", "mobile/src"],
   testMatch: ["**/*.test.js"],
   transform: {},
+  testEnvironment: "./backend/tests/support/environment.js",
   setupFiles: ["./mobile/tests/support/quiet.js"],
   testTimeout: 120_000,
   // Jest keeps a core for itself, which would leave a two-core machine one worker.
