@@ -19,11 +19,11 @@ import { forgiveAllGuesses, guessLimitOf, recognize, remember } from "./signInSo
 const stillHasPassword = async (trx, { id, passwordHash }) => (await lockUser(trx, id)).passwordHash === passwordHash;
 
 /** Creates an account and its first session. */
-export async function createAccount(services, { email, password, displayName, emailVerified = false, ...source }) {
+export async function createAccount(services, { email, passwordHash, displayName, emailVerified = false, ...source }) {
   const user = {
     id: uuid(),
     email,
-    passwordHash: await hashPassword(password),
+    passwordHash,
     emailVerified: Number(emailVerified),
     displayName: displayName || email.split("@")[0].slice(0, 80),
     createdAt: Date.now(),
@@ -46,7 +46,7 @@ export async function sendVerification(services, userId) {
 }
 
 export async function signUp(services, fields) {
-  const account = await createAccount(services, fields);
+  const account = await createAccount(services, { ...fields, passwordHash: await hashPassword(fields.password) });
   await sendVerification(services, account.user.id);
   return account;
 }

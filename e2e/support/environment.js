@@ -1,4 +1,4 @@
-import { TestEnvironment } from "jest-environment-node";
+import TestEnvironment from "../../backend/tests/support/environment.js";
 
 /** Adds what each open page showed to a failed test's report. */
 export default class extends TestEnvironment {

@@ -1,6 +1,6 @@
 import { v7 as uuid } from "uuid";
 import { updateUser } from "../../database/queries/accounts.js";
-import { latestVersion, rowsBetween } from "../../database/queries/counter.js";
+import { latestVersion, nthOfEach } from "../../database/queries/counter.js";
 import { findOrganization } from "../../database/queries/organizations.js";
 import { TABLE_OF_LIST } from "../../database/queries/records.js";
 import { memberships, reviews } from "../../database/tables.js";
@@ -77,10 +77,10 @@ export async function watch({ services: { db } }, { organization: { id } }) {
   const before = await findOrganization(db, "id", id);
   return async () => {
     const tables = [...Object.values(TABLE_OF_LIST).filter((table) => table !== reviews), memberships];
-    const rows = await Promise.all(
-      tables.map((table) => rowsBetween(db, table.where, id, { since, upTo: Number.MAX_SAFE_INTEGER })),
-    );
+    const ranges = tables.map((table) => [table, { since }]);
+    const versions = await nthOfEach(db, id, ranges, "version", 1);
+    const written = tables.filter((_, at) => versions[at] !== null).map(({ name }) => name);
     const after = await findOrganization(db, "id", id);
-    return [...rows.flat(), ...(after.joinCode === before.joinCode ? [] : [after])];
+    return [...written, ...(after.joinCode === before.joinCode ? [] : [after])];
   };
 }
