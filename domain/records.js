@@ -27,6 +27,7 @@ const openBy = (...fields) => ({ ...by(...fields), isOpen });
 /** A device stores them in this order, so that an interrupted write never leaves an item newer than its serials. */
 export const RECORDS = {
   section: { list: "sections" },
+  kit: { list: "kits" },
   serial: {
     list: "serials",
     lookUps: {
@@ -53,7 +54,12 @@ export const RECORDS = {
   incident: {
     list: "incidents",
     keepsOpenOnly: true,
-    lookUps: { incidentsOf: openBy("itemId"), incidentsOfPerson: openBy("personId") },
+    lookUps: {
+      // Asked by the item alone, this leaves out what its kits lack, which is no part of its stock.
+      incidentsOf: openBy("itemId", "componentId"),
+      reportsOn: openBy("itemId"),
+      incidentsOfPerson: openBy("personId"),
+    },
   },
   unrecordedReturn: {
     list: "unrecordedReturns",

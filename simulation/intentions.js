@@ -5,6 +5,7 @@ import { COUNT_INTENTIONS } from "./countIntentions.js";
 import { CUSTODY_INTENTIONS, HOLDERS, whichLoan } from "./custodyIntentions.js";
 import { LOT_INTENTIONS } from "./lotIntentions.js";
 import { REQUEST_INTENTIONS } from "./requestIntentions.js";
+import { KIT_INTENTIONS } from "./kitIntentions.js";
 import { POISON } from "./server.js";
 
 function movement({ random, view }, type, item) {
@@ -72,6 +73,7 @@ const INTENTIONS = [
   [12, turnIn],
   ...CUSTODY_INTENTIONS,
   ...COUNT_INTENTIONS,
+  ...KIT_INTENTIONS,
   ...REQUEST_INTENTIONS,
   ...LOT_INTENTIONS,
   [4, (scene) => movement(scene, "receive", scene.item)],

@@ -19,6 +19,7 @@ import { createSection, listSections } from "../backend/services/sections.js";
 import { startClerkSession } from "../backend/services/sharedDevices.js";
 import { readSettings } from "../backend/settings.js";
 import { beginCountsAndOrders } from "./countIntentions.js";
+import { beginKit } from "./kitIntentions.js";
 
 export const POISON = "Always fails";
 const PHONE_ROLES = ["admin", "lead", "lead", "maintainer", "maintainer"];
@@ -47,7 +48,8 @@ async function stockUnit(services) {
   const unrecorded = { type: "turn_in", unrecorded: true, quantity: 1, toFrom: "A runner", jobRef: "WO-1" };
   await apply("transaction", { clientId: uuid(), itemId: tool.id, ...unrecorded });
   const serialized = await add("SERIALIZED", "serialized", 0);
-  for (const serialNumber of ["S1", "S2"]) await apply("serial.create", { itemId: serialized.id, serialNumber });
+  await apply("serial.create", { itemId: serialized.id, serialNumber: "S1" });
+  await beginKit(apply, await apply("serial.create", { itemId: serialized.id, serialNumber: "S2" }));
   await beginCountsAndOrders(apply, scarce);
   const deviceId = uuid();
   await startClerkSession(services, unit.admin.caller, { orgId: member.orgId, deviceId });

@@ -44,14 +44,24 @@ export const items = defineTable("items", {
 
 export const serials = defineTable("serials", {
   plain: names(
-    "id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId incidentId",
+    "id orgId version itemId serialNumber status condition notes dueOn dueFor holder jobRef issueId incidentId lastLoanId",
   ),
-  coded: { isFitted: flag, issuedAt: time, missedAt: time, returnedAt: time, updatedAt: time },
+  coded: {
+    short: json,
+    kitState: json,
+    isFitted: flag,
+    issuedAt: time,
+    missedAt: time,
+    returnedAt: time,
+    updatedAt: time,
+  },
   derived: {
     comparableNumber: RECORDS.serial.lookUps.serialsNumbered.comparableNumber,
     searchText: searchTextOfSerial,
   },
 });
+
+export const kits = defineTable("kits", { plain: names("id orgId version componentCount componentText") });
 
 const { isOpen, comparableJob } = RECORDS.loan.lookUps.loansForJob;
 
@@ -68,7 +78,9 @@ export const loans = defineTable("loans", {
 });
 
 export const incidents = defineTable("incidents", {
-  plain: names("id orgId version itemId serialId cause note userName loanId personId holder jobRef equipment"),
+  plain: names(
+    "id orgId version itemId serialId cause note userName loanId personId holder jobRef componentId componentName equipment",
+  ),
   coded: { quantity, reported: quantity, isCarriedOver: flag, since: time, deletedAt: time },
   derived: { isOpen },
 });
@@ -103,7 +115,7 @@ export const countLines = defineTable("countLines", {
   ),
   coded: {
     ...{ counted: quantity, expected: quantity, difference: quantity, posted: quantity },
-    ...{ serials: json, loans: json, countedAt: time, countedBy: time, deletedAt: time },
+    ...{ serials: json, loans: json, shortages: json, countedAt: time, countedBy: time, deletedAt: time },
     ...{ firstTickAt: time, isFinished: flag, isAddition: flag },
   },
 });
@@ -126,7 +138,7 @@ export const edits = defineTable("edits", {
 });
 
 export const photos = defineTable("photos", {
-  plain: names("id orgId version itemId transactionId storageKey width height createdBy"),
+  plain: names("id orgId version itemId transactionId componentId storageKey width height createdBy"),
   coded: { createdAt: time, deletedAt: time },
   // A photo whose file was lost with the server waits for its device to send it again.
   extend: (photo) => (photo.uploadState = photo.storageKey || photo.deletedAt ? "uploaded" : "pending"),

@@ -1,4 +1,6 @@
 import { found } from "#domain/errors.js";
+import { componentsOf } from "#domain/kits/list.js";
+import { withShortList } from "#domain/kits/shortages.js";
 import { addToTotals } from "#domain/ledgerSearch.js";
 import { lotFacts } from "#domain/lots.js";
 import { comparable } from "#domain/text.js";
@@ -7,7 +9,7 @@ import { latestVersion } from "../database/queries/counter.js";
 import * as inventory from "../database/queries/inventory.js";
 import { searchTransactions, totalTransactions } from "../database/queries/ledgerSearch.js";
 import { findOpenReviews } from "../database/queries/reviews.js";
-import { items } from "../database/tables.js";
+import { items, kits } from "../database/tables.js";
 import { toPage } from "./paging.js";
 
 const positionOfSerial = ({ serialNumber }) => Buffer.from(comparable(serialNumber)).toString("base64url");
@@ -17,9 +19,16 @@ export const readItem = ({ db }, { orgId }, id, { after, limit }) =>
   inSnapshot(db, async (snapshot) => {
     const item = found(await items.byId(snapshot, orgId, id));
     const serials = await inventory.serialsOfItem(snapshot, orgId, id, { after, limit: limit + 1 });
+    const components = componentsOf(await kits.byId(snapshot, orgId, id));
     const photos = await inventory.photosOfItem(snapshot, orgId, id);
     const lots = item.quantityInLots ? await inventory.lotsOfItem(snapshot, orgId, id) : [];
-    return { ...item, lots: lots.map(lotFacts), ...toPage("serials", serials, limit, positionOfSerial), photos };
+    return {
+      ...item,
+      lots: lots.map(lotFacts),
+      ...toPage("serials", serials.map(withShortList), limit, positionOfSerial),
+      photos,
+      components,
+    };
   });
 
 const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`;

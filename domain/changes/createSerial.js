@@ -17,6 +17,8 @@ const BLANK = {
   incidentId: null,
   missedAt: null,
   returnedAt: null,
+  short: null,
+  kitState: null,
 };
 
 export const newSerial = ({ now }, fields) => ({ ...BLANK, ...fields, updatedAt: now });

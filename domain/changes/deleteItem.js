@@ -5,6 +5,7 @@ import { sortedByKey } from "../order.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
 import { recordEdit } from "./history.js";
+import { writeOffShortages } from "./kits/settleShortage.js";
 import { inTurn, post } from "./post.js";
 import { moveSerial } from "./serials.js";
 import { settle } from "./settleIncident.js";
@@ -34,7 +35,12 @@ export const deleteItem = {
   mayLackAnId: true,
   schema: changeSchema({ itemId: idSchema, expected: v.nullish(quantitySchema) }),
   right: () => "manageItems",
-  reads: (state, { itemId }) => [readItem(state, itemId), state.serialsOf(itemId), state.incidentsOf(itemId)],
+  reads: (state, { itemId }) => [
+    readItem(state, itemId),
+    state.serialsOf(itemId),
+    state.incidentsOf(itemId),
+    state.reportsOn(itemId),
+  ],
   subjects: itemOrSerial,
 
   check(context, right) {
@@ -58,6 +64,7 @@ export const deleteItem = {
     const remove = (item) => [["item", { ...item, updatedAt: now, deletedAt: now }]];
     return [
       ...inTurn(before, [...emptying(noted, before), remove]),
+      ...writeOffShortages(context, before.id),
       ...recordEdit(context, { itemId: before.id, before, edits: { deletedAt: now } }),
     ];
   },

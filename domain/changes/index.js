@@ -10,6 +10,7 @@ import { parse } from "../parse.js";
 import { RECORDS } from "../records.js";
 import { answeredRequests, requestsMetBy } from "./deliveries.js";
 import * as declared from "./kinds.js";
+import { readCheckUndone, withCheckUndone } from "./kits/undoCheck.js";
 import { readLots, withLots } from "./moveLots.js";
 import { checkReplacement, settle } from "./reviews.js";
 import { checkOnShelf, effectOnShelf, readOnShelf } from "./shelf.js";
@@ -38,6 +39,7 @@ export function readForChange(state, change, now) {
   const kind = kindOf(change);
   state.review(change.replaces);
   readOnShelf(state, change, kind);
+  readCheckUndone(state, change);
   requestsMetBy(state, change, kind);
   for (const { itemId } of kind.subjects(state, change)) readLots({ state, change, now }, state.item(itemId));
 }
@@ -65,7 +67,7 @@ export const idOfLine = ({ clientId }, line) => (line ? idFrom(clientId, line) :
 /** The rows that the change writes, as a list of `[record, row]`. Of two versions of a row, the later one stands. */
 export function effectOfChange(context) {
   const { state, change } = context;
-  const effect = withLots(context, effectOnShelf(context, kindOf(change)));
+  const effect = withCheckUndone(context, withLots(context, effectOnShelf(context, kindOf(change))));
   let [line, own] = [0, 0];
   for (const [record, row] of effect) {
     if (record !== "transaction") continue;

@@ -9,6 +9,7 @@
  *   `isCount(change)`, if it may be a count, which has a time of its own even when it corrects a refused one.
  * - `isDelivery(change)`, if it may bring stock into a section or undo that, which answers requests.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
+ *   `present(row, change)`, if given, makes the answer of that row.
  * - `right(change)`: what its author must be allowed in the section.
  * - `asSeen(state, change)`, if given: the fields that say what its author saw. A device adds them when it is confirmed.
  * - `reads(state, change)`: asks for every row that the rest will read. It runs again as rows arrive, so it may follow
@@ -26,6 +27,9 @@ export { deletePhoto } from "./deletePhoto.js";
 export { dismissReview } from "./dismissReview.js";
 export { finishCount } from "./finishCount.js";
 export { fitLoan } from "./fitLoan.js";
+export { checkKit } from "./kits/checkKit.js";
+export { createComponent, editKit } from "./kits/editList.js";
+export { fillKit } from "./kits/fillKit.js";
 export { mergePerson } from "./mergePerson.js";
 export { cancelOrder, createOrder } from "./orders.js";
 export { passLoan } from "./passLoan.js";

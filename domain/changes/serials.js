@@ -77,7 +77,9 @@ export function moveSerial(context, item, before, status, { loan, ...line }) {
   const cause = CAUSE_OF_STATUS[status];
   const incidentId = cause ? (line.explainedBy ? idFrom(change.clientId, before.id) : change.clientId) : null;
   const missedAt = missedAtAfter(context, before, status, line);
-  const serial = { ...before, status, ...custodyOf(loan), incidentId, missedAt, updatedAt: now };
+  // Whoever had a kit last may answer for what its next check misses.
+  const lastLoanId = oldLoan && !change.isUndo ? oldLoan.id : (before.lastLoanId ?? null);
+  const serial = { ...before, status, ...custodyOf(loan), incidentId, missedAt, lastLoanId, updatedAt: now };
   const effect = [["serial", serial]];
   if (oldLoan) effect.push(["loan", reduced(context, oldLoan, 1)]);
   if (oldIncident) effect.push(["incident", reduced(context, oldIncident, 1)]);

@@ -4,6 +4,7 @@ import { found, invalidField, Refusal } from "../errors.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
 import { withWriteOff } from "./alreadyCounted.js";
+import { settleShortage } from "./kits/settleShortage.js";
 import { linkTo, reduced, requireStanding, standingId } from "./loans.js";
 import { enroll, personWithId } from "./people.js";
 import { post, requireRoomFor } from "./post.js";
@@ -134,6 +135,7 @@ export const settleIncident = {
     const { state, change } = context;
     const incident = found(incidentOf(state, change));
     const item = found(state.item(incident.itemId));
+    if (incident.componentId) return settleShortage(context, incident);
     if (change.result === "undone") return undo(context, item, incident);
     return settle(context, item, incident, change, change.result === "found" && { note: change.note ?? "Found" });
   },

@@ -8,6 +8,7 @@ import { newItem } from "./createItem.js";
 import { destinationIdOf, earliestDateOf, offeredDestinationId, sameStockIn } from "./destination.js";
 import { recordEdit } from "./history.js";
 import { lotFields } from "./lotFields.js";
+import { readKitTransfer, transferKit } from "./kits/transferKit.js";
 import { requireRoomFor } from "./post.js";
 import { requireQuantityOrSerial, requireUnusedNumber, serialOfItem, unavailable } from "./serials.js";
 import {
@@ -78,6 +79,7 @@ export const transfer = {
     readItem(state, itemId);
     sameStockIn(state, source, change.toSectionId);
     state.serialsNumbered(serial && { ...serial, itemId });
+    readKitTransfer(state, serial, itemId);
   },
 
   subjects(state, change) {
@@ -121,6 +123,7 @@ export const transfer = {
       ...(serial ? [["serial", serial]] : []),
       ...postTransferOut(context, source, change.toSectionId, moved),
       ...postTransferIn(context, serial ? destination : { ...destination, ...edits }, source.sectionId, moved),
+      ...transferKit(context, before, serial),
       ...recordEdit(context, { itemId: id, serial, before: before ?? destination, edits }),
     ];
   },

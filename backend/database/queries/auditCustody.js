@@ -27,7 +27,7 @@ export const outAgainstLedger = itemsAgainst("i.quantityOut", [
 ]);
 
 export const missingAgainstIncidents = itemsAgainst("i.quantityMissing", [
-  amounts("quantity", "incidents", "isOpen = 1"),
+  amounts("quantity", "incidents", "isOpen = 1 and componentId is null"),
 ]);
 
 export const missingAgainstLedger = itemsAgainst("i.quantityMissing", [

@@ -13,8 +13,11 @@ export async function applyOne({ db, writer }, actor, fields) {
   const input = withClientId(fields);
   const [{ status, refusal, effect, change }] = await writer.apply(actor, [input]);
   if (refusal) throw new Refusal(refusal.code, refusal);
-  const [record, id] = kindOf(input).answer?.(change ?? parseChange(input)) ?? [];
+  const { answer, present = (row) => row } = kindOf(input);
+  const parsed = change ?? parseChange(input);
+  const [record, id] = answer?.(parsed) ?? [];
   if (!record) return { status };
   const written = effect && rowOfEffect(effect, record, id);
-  return { status, row: written ?? (await rowsWithIds(db, actor.orgId, RECORDS[record].list, [id]))[0] };
+  const row = written ?? (await rowsWithIds(db, actor.orgId, RECORDS[record].list, [id]))[0];
+  return { status, row: present(row, parsed) };
 }

@@ -1,0 +1,98 @@
+/** Puts a component back in a kit: it was `found`, taken from `stock`, or came by a `receipt` straight into the kit. */
+import * as v from "valibot";
+import { totalOf } from "../../custody.js";
+import { found, invalidField, Refusal } from "../../errors.js";
+import { isSerialized } from "../../items.js";
+import { componentCountSchema, componentWithId } from "../../kits/list.js";
+import { quantityIn, withShortList } from "../../kits/shortages.js";
+import { idSchema } from "../../text.js";
+import { post, requireRoomFor } from "../post.js";
+import { actionableItem, changeSchema, itemOrSerial, noteSchema, readItem, timeOf } from "../shared.js";
+import { gainsSince, kitDraftOf, readKit } from "./kitDraft.js";
+
+export const FILL_SOURCES = ["found", "stock", "receipt"];
+export const RIGHT_FOR_SOURCE = { found: "turnIn", stock: "adjust", receipt: "receive" };
+
+/** What later checks have seen back in the kit, with nothing to say where it came from. */
+const seenSince = (context, serial) =>
+  gainsSince(context, serial, context.change.componentId).filter(({ isSeen }) => isSeen);
+
+/** Dates such gains with the fill that explains them. Gives how many it explained. */
+function explainSeen(context, kit) {
+  const { componentId, quantity } = context.change;
+  const seen = seenSince(context, kit.serial());
+  const explained = Math.min(quantity, totalOf(seen));
+  if (!explained) return 0;
+  kit.remember({ gains: kit.serial().kitState.gains.filter((gain) => !seen.includes(gain)) });
+  kit.addGain({ componentId, quantity: explained, at: timeOf(context), isSeen: false });
+  if (totalOf(seen) > explained) kit.addGain({ ...seen.at(-1), quantity: totalOf(seen) - explained });
+  return explained;
+}
+
+/** Components are not stock, so what goes into a kit leaves the number owned. */
+function takeFromStock(context, serial) {
+  const { state, change } = context;
+  const note = change.note ?? `Into ${state.item(serial.itemId).nomenclature}, serial ${serial.serialNumber}`;
+  const line = { type: "adjust", quantity: -change.quantity, delta: -change.quantity, note };
+  return post(context, found(state.item(change.fromItemId)), line);
+}
+
+function checkStock(context, right) {
+  const stock = actionableItem(context, context.change.fromItemId, right);
+  if (isSerialized(stock)) throw invalidField("fromItemId", "Choose an item that has no serials.");
+  requireRoomFor(stock, -context.change.quantity);
+}
+
+export const fillKit = {
+  name: "kit.fill",
+  route: "POST /serials/:serialId/fills",
+  status: 201,
+  answer: ({ serialId }) => ["serial", serialId],
+  present: withShortList,
+  schema: changeSchema({
+    serialId: idSchema,
+    componentId: idSchema,
+    quantity: componentCountSchema,
+    source: v.picklist(FILL_SOURCES, "Choose found, stock or receipt."),
+    fromItemId: v.nullish(idSchema),
+    note: noteSchema,
+  }),
+  right: ({ source }) => RIGHT_FOR_SOURCE[source],
+  reads: (state, { serialId, fromItemId }) => [readKit(state, serialId), readItem(state, fromItemId)],
+  subjects: (state, change) => [
+    ...itemOrSerial(state, change),
+    ...(change.fromItemId ? [{ itemId: change.fromItemId }] : []),
+  ],
+
+  checkFields({ source, fromItemId }) {
+    if (source === "stock" && !fromItemId) throw invalidField("fromItemId", "Choose the item that it is taken from.");
+    if (source !== "stock" && fromItemId) throw invalidField("fromItemId", "This goes only with the source stock.");
+  },
+
+  check(context, right) {
+    const { state, change } = context;
+    const serial = found(state.serial(change.serialId));
+    actionableItem(context, serial.itemId, right);
+    const component = componentWithId(state.kit(serial.itemId), change.componentId);
+    if (!component) throw new Refusal("not_found", { message: "That component is not on this kit's list." });
+    const room = quantityIn(serial.short, component.id) + totalOf(seenSince(context, serial));
+    // Two phones may tell of one find, which does no harm.
+    if (change.quantity > room && change.source !== "found") {
+      const message = `This kit lacks ${room || "none"} of ${component.nomenclature}. Someone else may have filled it.`;
+      throw new Refusal("out_of_date", { message, details: { quantity: message } });
+    }
+    if (change.fromItemId) checkStock(context, right);
+  },
+
+  effect(context) {
+    const { state, change } = context;
+    const serial = found(state.serial(change.serialId));
+    const component = found(componentWithId(state.kit(serial.itemId), change.componentId));
+    const kit = kitDraftOf(context, serial.id, change.fromItemId ? takeFromStock(context, serial) : []);
+    const explained = explainSeen(context, kit);
+    if (explained && change.source !== "found") kit.note(change.source, component.nomenclature, explained);
+    const quantity = Math.min(change.quantity - explained, kit.shortOf(component.id));
+    if (quantity) kit.gain(component, quantity, { event: change.source });
+    return kit.rows();
+  },
+};
