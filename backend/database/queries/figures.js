@@ -1,4 +1,5 @@
 import { GONE_STATUSES, lastDayDueSoon } from "#domain/dueDates.js";
+import { openRequests } from "./requests.js";
 import { countOpenReviews, countUnreadableReviews } from "./reviews.js";
 import { query } from "../table.js";
 
@@ -51,6 +52,9 @@ async function dueSoon(db, { orgId }, _, today) {
   ];
 }
 
+const waitingRequests = async (db, { orgId }) =>
+  (await openRequests(db, orgId)).map(({ sectionId, state }) => ({ sectionId, figure: Number(state === "waiting") }));
+
 /** Where `suggestedOrder` is above zero. */
 const HAS_SUGGESTION = `coalesce(nullif(stockTo, 0), 2 * minLevel) > quantity + quantityOut + (
   select coalesce(sum(o.quantity - o.received), 0) from orders o
@@ -71,6 +75,7 @@ export const FIGURES = {
   outOfStock: ofItems("quantity = 0 and (category not in ('tool', 'serialized') or minLevel > 0)"),
   lowStock: runningTotal("low"),
   toOrder: ofItems(`isLow = 1 and ${HAS_SUGGESTION}`),
+  requests: waitingRequests,
   signedOut: ofOpen("loans"),
   items: runningTotal("items"),
 };

@@ -4,6 +4,7 @@ import { listDue } from "./due.js";
 import { countItems } from "./itemCounts.js";
 import { listIncidents, listLoans, listOverdueLoans } from "./loans.js";
 import { itemsToOrder } from "./reorder.js";
+import { waitingRequests } from "./requests.js";
 import { listReviews } from "./reviews.js";
 
 const ofItems = (name, params) => ({
@@ -32,6 +33,7 @@ export const FIGURES = [
   { name: "outOfStock", icon: "slash", tone: "bad", ...ofItems("outOfStock", { only: "outOfStock" }) },
   { name: "lowStock", icon: "trending-down", tone: "caution", ...ofItems("lowStock", { low: "true" }) },
   { name: "toOrder", icon: "shopping-cart", tone: "caution", ...ofList(itemsToOrder, "Reorder", { list: "toOrder" }) },
+  { name: "requests", icon: "inbox", tone: "caution", ...ofList(waitingRequests, "Reorder", { list: "requests" }) },
   { name: "dueSoon", icon: "calendar", tone: "caution", ...ofList(dueSoon, "Due", { due: "soon" }) },
   { name: "countsToPost", icon: "edit-3", tone: "caution", ...ofList(countsToPost, "Counts", { only: "toPost" }) },
   { name: "signedOut", icon: "user-check", ...ofList(listLoans, "SignedOut") },

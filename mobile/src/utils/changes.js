@@ -76,6 +76,7 @@ const OWN_WORDS = {
   "loan.pass": describePass,
   "loan.update": describeDueChange,
   "person.update": describePersonEdit,
+  "request.answer": ({ result, note }) => joinFacts(i18n.t(`requests.described.${result}`), note),
 };
 
 /** The value of a field of an item or a serial in words, or null if it is empty. */

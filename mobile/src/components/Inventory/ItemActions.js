@@ -6,6 +6,7 @@ import { useView } from "../../hooks/useSnapshot";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { Button, Row } from "../Common";
+import { OrderButton } from "../Orders/OrderButton";
 import { transferTargets } from "./transferTargets";
 
 const grow = { flexGrow: 1 };
@@ -49,6 +50,7 @@ export function OtherActions({ item, serial, actor }) {
         .map((type) => (
           <MovementButton key={type} compact item={item} type={type} variant="secondary" />
         ))}
+      {may("order") && <OrderButton view={view} item={item} style={grow} />}
       {item.quantity > 0 && transferTargets(view, item).length > 0 && (
         <Button
           compact

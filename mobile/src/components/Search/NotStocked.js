@@ -1,7 +1,7 @@
 import { isLabelData, lostItsSeparators, readCaption } from "@benchstock/domain/barcodes.js";
 import { mergeSuggestions } from "@benchstock/domain/catalog.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
-import { formatNiin, fscOf } from "@benchstock/domain/stockNumber.js";
+import { formatNiin, formatStockNumber, fscOf } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +13,7 @@ import { space } from "../../styles/tokens";
 import { CatalogRow } from "../Catalog/CatalogRow";
 import { useCatalogMatches } from "../Catalog/useCatalogMatches";
 import { EmptyState, Stack, Text } from "../Common";
+import { RequestButton } from "../Requests/RequestButton";
 
 const HEIGHT_UNDER_TABLE = 220;
 
@@ -64,6 +65,13 @@ function whyNothing(typed, { reading, label }, catalog) {
   return "noItem";
 }
 
+/** A stock number is given with its name, where the catalog has it. */
+function describeWanted(typed, niin, records) {
+  if (!niin) return typed;
+  const record = records.find((each) => each.niin === niin);
+  return record ? `${formatStockNumber(record)} ${record.nomenclature}` : formatNiin(niin);
+}
+
 /** What a search says when no section stocks what was typed: why, and what the catalog has. */
 export function NotStocked({ view, typed }) {
   const { t } = useTranslation();
@@ -90,6 +98,7 @@ export function NotStocked({ view, typed }) {
           }
         />
       )}
+      {!found.label && <RequestButton wanted={{ description: describeWanted(typed, niin, catalog.records) }} />}
       <CatalogRecords view={view} records={catalog.records} />
     </>
   );

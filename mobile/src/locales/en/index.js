@@ -23,6 +23,7 @@ import photos from "./photos.json";
 import queue from "./queue.json";
 import recovery from "./recovery.json";
 import reorder from "./reorder.json";
+import requests from "./requests.json";
 import shared from "./shared.json";
 import units from "./units.json";
 import transfer from "./transfer.json";
@@ -54,6 +55,7 @@ export default {
   queue,
   recovery,
   reorder,
+  requests,
   shared,
   units,
   transfer,

@@ -12,6 +12,7 @@ import { countItems } from "../itemCounts.js";
 import { listItems } from "../items.js";
 import { listIncidents, listLoans, listOverdueLoans } from "../loans.js";
 import { listReorder } from "../reorder.js";
+import { listRequests } from "../requests.js";
 import { listReviews } from "../reviews.js";
 
 const backend = backendForFile();
@@ -25,7 +26,10 @@ const LISTS = {
   Reviews: listReviews,
   Counts: countsToPost,
   Due: (view, sectionIds, { due }) => listDue(view, sectionIds, due, todayOf(view)),
-  Reorder: (view, sectionIds) => listReorder(view, sectionIds).filter(({ suggested }) => suggested),
+  Reorder: (view, sectionIds, { list }) =>
+    list === "requests"
+      ? listRequests(view, sectionIds).filter(({ state }) => state === "waiting")
+      : listReorder(view, sectionIds).filter(({ suggested }) => suggested),
   SignedOut: (view, sectionIds, { only } = {}) => (only === "overdue" ? listOverdueLoans : listLoans)(view, sectionIds),
   Incidents: (view, sectionIds) => listIncidents(view, sectionIds),
 };
@@ -57,6 +61,7 @@ const STEPS = {
     return [start, change("count.line", { countId, itemId, counted: 7 }), change("count.finish", { countId })];
   },
   order: (item) => [change("order.create", { itemId: item.id, quantity: 2 })],
+  request: ({ id: itemId, sectionId }) => [change("request.create", { itemId, sectionId, quantity: 2 })],
   dueLongAgo: (item) => [change("item.update", { itemId: item.id, dueOn: "2020-03-31" })],
   dueFarOff: (item) => [change("item.update", { itemId: item.id, dueOn: "2999-03-31" })],
   raiseMinimum: (item) => [change("item.update", { itemId: item.id, minLevel: 9 })],

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Fill, IconButton, Notice, Row, SearchField, Stack, Text, useReveal } from "../../components/Common";
 import { LoanRow } from "../../components/Loans/LoanRow";
+import { RequestButton } from "../../components/Requests/RequestButton";
 import { OpenCamera } from "../../components/Scanner/OpenCamera";
 import { useSettled } from "../../hooks/useSettled";
 import { returnOne } from "../../queries/counter/returning";
@@ -103,6 +104,9 @@ export function Finder({ counter, view }) {
         />
       </Row>
       {!!query.trim() && <Results view={view} found={found} onPick={pick} />}
+      {!!query.trim() && mode === "issue" && !found.targets.length && (
+        <RequestButton compact wanted={{ description: query }} />
+      )}
       {isScanning && <OpenCamera onScan={counter.scan} />}
     </Stack>
   );

@@ -9,6 +9,7 @@ import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
 import { LotChoice } from "../../components/Lots/LotChoice";
 import { CountIn } from "../../components/Movement/CountIn";
 import { Stepper } from "../../components/Movement/QuantityField";
+import { RequestButton } from "../../components/Requests/RequestButton";
 import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
 import { chosenLot } from "../../queries/lots";
 import { space } from "../../styles/tokens";
@@ -34,7 +35,7 @@ function Amount({ counter, line, item, set, children }) {
   );
 }
 
-function IssueLine({ serial, lots, remaining, card, ...parts }) {
+function IssueLine({ serial, lots, remaining, isOverStock, card, ...parts }) {
   const { t } = useTranslation();
   const { line, item, set } = parts;
   const lot = lots && chosenLot(lots.choices, line.lotId);
@@ -74,6 +75,7 @@ function IssueLine({ serial, lots, remaining, card, ...parts }) {
         />
       )}
       <PastDueCheck item={dated} serial={serial} value={line.pastDueOn} onChange={(day) => set({ pastDueOn: day })} />
+      {isOverStock && <RequestButton compact wanted={{ itemId: item.id }} />}
     </LineCard>
   );
 }

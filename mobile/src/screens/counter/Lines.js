@@ -49,6 +49,7 @@ export function Lines({ counter, view, failed, lastHandoverId }) {
         lots={mode === "issue" ? lotsOffered(view, line) : undefined}
         wayId={way?.id}
         wayWords={way && describeWayBack(way)}
+        isOverStock={refusal?.code === "insufficient_stock"}
         remaining={effect && rowOfEffect(effect, "item", line.itemId)?.quantity}
         error={isShown ? (Object.values(refusal.details ?? {})[0] ?? refusal.message) : undefined}
       />

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, ChoiceField, Page, Row, Stack } from "../../components/Common";
+import { MyRequests } from "../../components/Requests/MyRequests";
 import { SearchBox } from "../../components/Search/SearchBox";
 import { RollbackNotice } from "../../components/Sync/RollbackNotice";
 import { useMinute } from "../../hooks/useMinute";
@@ -40,6 +41,7 @@ function Parts({ view, section, sectionIds, sectionChoice, places }) {
     <>
       <RollbackNotice />
       {!isMaintainer && needsAction}
+      <MyRequests view={view} />
       <MyTools view={view} />
       {places}
       {isMaintainer && needsAction}

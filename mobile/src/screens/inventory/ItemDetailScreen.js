@@ -19,6 +19,7 @@ import { ItemLoans } from "../../components/Loans/ItemLoans";
 import { LotsCard } from "../../components/Lots/LotsCard";
 import { OrdersCard } from "../../components/Orders/OrderRow";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
+import { ItemRequests } from "../../components/Requests/ItemRequests";
 import { useView } from "../../hooks/useSnapshot";
 import { joinFacts } from "../../utils/quantities";
 
@@ -50,6 +51,7 @@ export function ItemDetailScreen({ route }) {
       {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
+      <ItemRequests view={view} item={item} />
       <LotsCard view={view} item={item} />
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
       {item.hasHistory && <ItemHistory view={view} item={item} />}

@@ -1,11 +1,12 @@
 import { idOfNewRow } from "@benchstock/domain/changes/shared.js";
+import { idFrom } from "@benchstock/domain/ids.js";
 import { isSerialized, itemFields } from "@benchstock/domain/items.js";
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { submitChange } from "../../actions/queue";
+import { submitChanges } from "../../actions/queue";
 import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
 import { dueFormFields, nullIfEmpty } from "../../components/Due/DueFields";
 import { ItemFields } from "../../components/Inventory/ItemFields";
@@ -31,7 +32,7 @@ const withoutLockedQuantity = (values) => (isSerialized(values) ? { ...values, q
 const asText = (source, names) => Object.fromEntries(names.map((name) => [name, String(source[name] || "")]));
 const FIELDS = Object.keys(itemFields);
 
-function ItemForm({ view, item, review, prefill, title, navigation }) {
+function ItemForm({ view, item, review, prefill, requestId, title, navigation }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const attempt = attemptOf(review);
@@ -73,7 +74,10 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
     save(values) {
       guard.check();
       const change = toChange(values);
-      return photos.saveWith(async () => change && submitChange(change));
+      const match = requestId
+        ? [{ kind: "request.match", clientId: idFrom(clientId, "request"), requestId, itemId }]
+        : [];
+      return photos.saveWith(async () => change && submitChanges([change, ...match]));
     },
     onSaved: () => navigation.popTo("ItemDetail", { itemId }),
   });
@@ -99,7 +103,7 @@ function ItemForm({ view, item, review, prefill, title, navigation }) {
 export function ItemEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = useView();
-  const { itemId, reviewId, fsc, niin, nomenclature, unitOfIssue } = route.params ?? {};
+  const { itemId, reviewId, requestId, ...known } = route.params ?? {};
   const title = t(itemId ? "inventory.editItem" : "inventory.add");
   const { page, rows } = useFormGate({
     title,
@@ -108,6 +112,6 @@ export function ItemEditorScreen({ navigation, route }) {
     isAllowed: ({ item }) =>
       item ? can(view.actor, "editNotes", item.sectionId) : canSomewhere(view.actor, "manageItems"),
   });
-  const prefill = { fsc, niin, nomenclature, unitOfIssue: unitOfIssue || "EA" };
-  return page ?? <ItemForm {...rows} {...{ view, prefill, title, navigation }} />;
+  const prefill = Object.fromEntries(Object.entries(known).filter(([name, value]) => value && FIELDS.includes(name)));
+  return page ?? <ItemForm {...rows} {...{ view, prefill, requestId, title, navigation }} />;
 }

@@ -1,5 +1,5 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
-import { readingsOfQuantity } from "@benchstock/domain/quantity.js";
+import { addQuantities, readingsOfQuantity } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useBoundField } from "../../components/Common";
@@ -11,6 +11,7 @@ import { LotField } from "../../components/Lots/LotChoice";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { RepeatLastIssue } from "../../components/Movement/Shortcuts";
+import { RequestButton } from "../../components/Requests/RequestButton";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { serialsOnHand } from "../../queries/loans";
@@ -78,6 +79,7 @@ function IssueForm(subject) {
   const isAway = !!wanted && wanted.status !== "on_hand" && serialId !== wanted.id;
   const isShort = isAway || (isLent(item) && handOver.preview(values)?.refusal?.code === "insufficient_stock");
   const dated = dateOfIssue(view, item, values.lotId, readingsOfQuantity(values.quantity)[0]);
+  const lacking = addQuantities(readingsOfQuantity(values.quantity)[0] ?? 0, -item.quantity);
   const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
   const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
   return (
@@ -100,6 +102,9 @@ function IssueForm(subject) {
         />
       ) : (
         <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+      )}
+      {lacking > 0 && !subject.review && (
+        <RequestButton compact wanted={{ itemId: item.id, quantity: lacking, jobRef: values.jobRef }} />
       )}
       <LotField form={form} item={item} choices={lotChoices(view, item)} />
       {!subject.review && <PastDueField form={form} item={dated} serial={view.serial(serialId)} />}

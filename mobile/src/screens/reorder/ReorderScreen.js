@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { exportReorder } from "../../actions/reorder";
 import { Button, Chips, EmptyState, ErrorNotice, ListPage } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { MarkOrderedDialog } from "../../components/Orders/MarkOrderedDialog";
 import { CancelOrderDialog, OrderRow } from "../../components/Orders/OrderRow";
 import { useAction } from "../../hooks/useAction";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
@@ -11,10 +12,10 @@ import { useView } from "../../hooks/useSnapshot";
 import { listOrders, listReorder } from "../../queries/reorder";
 import { SectionBanner } from "../inventory/SectionBanner";
 import { LowItemRow } from "./LowItemRow";
-import { MarkOrderedDialog } from "./MarkOrderedDialog";
+import { OpenRequests } from "./OpenRequests";
 import { useUsage } from "./useUsage";
 
-const LISTS = ["low", "toOrder", "orders"];
+const LISTS = ["low", "toOrder", "orders", "requests"];
 
 function LowItems({ view, sectionIds, list, page, header }) {
   const { t } = useTranslation();
@@ -99,6 +100,6 @@ export function ReorderScreen({ navigation, route: { params = {} } }) {
       />
     </>
   );
-  const List = list === "orders" ? OpenOrders : LowItems;
+  const List = { orders: OpenOrders, requests: OpenRequests }[list] ?? LowItems;
   return <List {...{ view, list, page, header }} sectionIds={choice.sectionIds} />;
 }

@@ -1,4 +1,5 @@
 import { ReorderScreen } from "./ReorderScreen";
+import { RequestScreen } from "./RequestScreen";
 
 export default [
   {
@@ -7,4 +8,5 @@ export default [
     component: ReorderScreen,
     menu: { icon: "shopping-cart", label: "reorder.title", order: 46 },
   },
+  { name: "Request", path: "request", component: RequestScreen },
 ];

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { markOrdered } from "../../actions/reorder";
-import { FormDialog, FormText, StaleNotice, SubmitButton, Text } from "../../components/Common";
+import { FormDialog, FormText, StaleNotice, SubmitButton, Text } from "../Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
@@ -56,7 +56,7 @@ export function MarkOrderedDialog({ view, rows: chosen, onSaved, onClose }) {
       return markOrdered(formId, orders, values.documentNumber);
     },
     onSaved() {
-      onSaved();
+      onSaved?.();
       onClose();
     },
   });
@@ -69,7 +69,7 @@ export function MarkOrderedDialog({ view, rows: chosen, onSaved, onClose }) {
 
   function leaveOut() {
     if (stale.length < rows.length) return setRows(rows.filter((row) => !stale.includes(row)));
-    onSaved();
+    onSaved?.();
     onClose();
   }
 

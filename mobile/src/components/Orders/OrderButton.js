@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { orderRowOf } from "../../queries/requests";
+import { Button } from "../Common";
+import { MarkOrderedDialog } from "./MarkOrderedDialog";
+
+/** Orders one item, whether or not it is low. */
+export function OrderButton({ view, item, style }) {
+  const { t } = useTranslation();
+  const [isOrdering, setOrdering] = useState(false);
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        icon="shopping-cart"
+        label={t("requests.order.action")}
+        onPress={() => setOrdering(true)}
+        style={style}
+      />
+      {isOrdering && (
+        <MarkOrderedDialog view={view} rows={[orderRowOf(view, item)]} onClose={() => setOrdering(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { nameOfRequest } from "../../utils/requests";
+import { FormDialog, FormText, SubmitButton, Text } from "../Common";
+
+const schema = v.object({ note: v.string() });
+
+/** `result` is "in" or "declined". */
+export function AnswerDialog({ request, result, onClose }) {
+  const { t } = useTranslation();
+  const clientId = useClientId();
+  const form = useChangeForm({
+    schema,
+    initialValues: { note: "" },
+    save: ({ note }) => submitChange({ kind: "request.answer", clientId, requestId: request.id, result, note }),
+    onSaved: onClose,
+  });
+  const words = (name) => t(`requests.${result}.${name}`, { name: nameOfRequest(request), author: request.userName });
+  const footer = <SubmitButton form={form} variant={result === "in" ? "primary" : "danger"} label={words("confirm")} />;
+  return (
+    <FormDialog form={form} title={words("title")} onClose={onClose} footer={footer}>
+      <Text>{words("message")}</Text>
+      <FormText submits form={form} name="note" label={words("note")} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,151 @@
+import { requestFields } from "@benchstock/domain/changes/requests.js";
+import { dueInOf } from "@benchstock/domain/orders.js";
+import { canSomewhere } from "@benchstock/domain/permissions.js";
+import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import {
+  Banner,
+  Button,
+  FormChoice,
+  FormText,
+  Notice,
+  Page,
+  SubmitButton,
+  useBoundField,
+  useDiscardGuard,
+} from "../../components/Common";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { HandOverQuantityField, Stepper } from "../../components/Movement/QuantityField";
+import { RequestRow } from "../../components/Requests/RequestRow";
+import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useView } from "../../hooks/useSnapshot";
+import { requestsOfItem, requestWithId, sectionsToRequestFor, stockIn } from "../../queries/requests";
+import { usualSection } from "../../queries/usualSection";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
+import { amountOfRequest } from "../../utils/requests";
+import { typedValues } from "../loans/handOverValues";
+
+const schema = v.object({
+  sectionId: requestFields.sectionId,
+  description: requestFields.description,
+  quantity: v.pipe(typedQuantitySchema, requestFields.quantity),
+  jobRef: requestFields.jobRef,
+});
+
+function DescriptionFields({ form }) {
+  const { t } = useTranslation();
+  const label = t("inventory.fields.quantity");
+  return (
+    <>
+      <FormText form={form} name="description" label={t("requests.what")} hint={t("requests.whatHint")} />
+      <Stepper {...useBoundField(form, "quantity")} label={label} heading={label} />
+    </>
+  );
+}
+
+/** What is already on its way, so that nobody asks twice for one need. */
+function AlreadyAsked({ view, item, sectionId }) {
+  const { t } = useTranslation();
+  const dueIn = item.sectionId === sectionId && dueInOf(view.state.ordersOf(item.id));
+  const asked = requestsOfItem(view, item.id)
+    .filter((request) => request.sectionId === sectionId)
+    .map((request) => joinFacts(request.userName, amountOfRequest(request, request.quantity), request.jobRef));
+  return (
+    <>
+      {dueIn > 0 && (
+        <Notice icon="truck" message={t("requests.joins", { quantity: formatQuantity(dueIn, item.unitOfIssue) })} />
+      )}
+      {asked.length > 0 && <Notice tone="caution" title={t("requests.alreadyAsked")} message={asked.join("\n")} />}
+    </>
+  );
+}
+
+function RequestForm({ view, item: named, params, title, clientId, onSaved }) {
+  const { t } = useTranslation();
+  const sections = sectionsToRequestFor(view);
+  const itemFor = (sectionId) => named && stockIn(view, named, sectionId);
+  const form = useChangeForm({
+    schema,
+    initialValues: () => ({
+      sectionId: (sections.find(({ id }) => id === named?.sectionId) ?? usualSection(view, sections))?.id,
+      description: named ? "" : (params.description ?? "").replace(/\p{Cc}/gu, " ").trim(),
+      quantity: String(params.quantity ?? (named ? typedValues(named, {}).quantity : 1)),
+      jobRef: params.jobRef ?? "",
+    }),
+    save: (values) =>
+      submitChange({ kind: "request.create", clientId, ...values, itemId: itemFor(values.sectionId)?.id }),
+    onSaved,
+  });
+  const discardDialog = useDiscardGuard(form);
+  const { sectionId } = useFormValues(form);
+  const item = itemFor(sectionId);
+  return (
+    <Page title={title} footer={<SubmitButton form={form} icon="send" label={t("requests.send")} />}>
+      {item ? (
+        <>
+          <Banner
+            slim
+            title={item.nomenclature}
+            subtitle={t("requests.heldIn", {
+              quantity: formatQuantity(item.quantity, item.unitOfIssue),
+              name: view.section(item.sectionId)?.name,
+            })}
+          />
+          <AlreadyAsked {...{ view, item, sectionId }} />
+          <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+        </>
+      ) : (
+        <DescriptionFields form={form} />
+      )}
+      <FormText
+        form={form}
+        name="jobRef"
+        label={t("inventory.fields.jobRef")}
+        placeholder={t("inventory.movement.optional")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {sections.length > 1 && (
+        <FormChoice
+          form={form}
+          name="sectionId"
+          label={t("requests.forSection")}
+          options={sections.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      {discardDialog}
+    </Page>
+  );
+}
+
+function Saved({ view, request, title }) {
+  const { t } = useTranslation();
+  return (
+    <Page title={title} footer={<Button label={t("common.done")} onPress={useGoBack()} />}>
+      <Notice tone="good" title={t("requests.saved")} message={t("requests.savedHint")} />
+      {request && <RequestRow {...{ view, request }} />}
+    </Page>
+  );
+}
+
+/** Params: `itemId` or `description`, and any of `quantity` and `jobRef`. */
+export function RequestScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const clientId = useClientId();
+  const [isSaved, setSaved] = useState(false);
+  const title = t("requests.title");
+  const { page, rows } = useFormGate({
+    title,
+    view,
+    rows: params.itemId ? { item: view.item(params.itemId) } : {},
+    isAllowed: () => canSomewhere(view.actor, "request"),
+  });
+  if (isSaved) return <Saved {...{ view, title }} request={requestWithId(view, clientId)} />;
+  return page ?? <RequestForm {...rows} {...{ view, params, title, clientId }} onSaved={() => setSaved(true)} />;
+}
