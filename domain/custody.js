@@ -14,8 +14,8 @@ export const totalOf = (rows) => rows.reduce((sum, { quantity }) => addQuantitie
 export const isOverdue = ({ dueAt, deletedAt }, now) => !deletedAt && !!dueAt && dueAt < now;
 
 /** Whether a line of the ledger turned in more of a tool than it took off loans. */
-export const isUnrecordedLine = ({ type, quantity, outDelta }) =>
-  type === "turn_in" && outDelta != null && quantity + outDelta > 0;
+export const isUnrecordedLine = ({ type, quantity, outDelta, fitted }) =>
+  type === "turn_in" && !fitted && outDelta != null && quantity + outDelta > 0;
 
 /** Whether a line of the ledger turned in something that cannot be used, and so added no stock. */
 export const isUnserviceableLine = ({ type, missingDelta, serialStatus }) =>

@@ -12,7 +12,10 @@ const TYPE_NAMES = {
   broken: "Broken",
   restock: "Restock",
   write_off: "Write-off",
+  sent_out: "Sent out",
   pass: "Passed",
+  fit: "Fitted",
+  unserviceable: "Unserviceable turn-in",
   transfer_out: "Transfer out",
   transfer_in: "Transfer in",
 };
@@ -59,6 +62,9 @@ function localClock(timeZone) {
   };
 }
 
+const statusOf = ({ type, fitted, undoes, serialStatus }) =>
+  serialStatus === "issued" && fitted && !(type === "fit" && undoes) ? "Fitted" : STATUS_NAMES[serialStatus];
+
 const remarkOn = (row) => REMARKS[remarkOf(row)] ?? (row.pastDueOn && `Issued though due ${row.pastDueOn}`);
 
 /**
@@ -82,7 +88,7 @@ export function ledgerColumns(timeZone, itemOf) {
     { title: "NIIN", of: (row) => row.niin && formatNiin(row.niin), isValue: true },
     { title: "Part number", of: (row) => itemOf(row.itemId)?.partNumber },
     { title: "Serial", of: (row) => row.serialNumber },
-    { title: "Serial status", of: (row) => STATUS_NAMES[row.serialStatus] },
+    { title: "Serial status", of: statusOf },
     { title: "Quantity", of: (row) => row.quantity },
     { title: "Change", of: (row) => row.delta },
     { title: "Unit", of: (row) => row.unitOfIssue },
@@ -95,6 +101,7 @@ export function ledgerColumns(timeZone, itemOf) {
     { title: "Corrected by", of: (row) => row.correctedByName },
     { title: "Remark", of: remarkOn },
     { title: "Lots", of: (row) => row.lots?.map(({ lot, quantity }) => `${quantity} of ${lot}`).join(", ") },
+    { title: "Equipment", of: (row) => row.equipment },
   ];
 }
 

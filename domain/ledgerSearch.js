@@ -1,12 +1,15 @@
 import { readCaption } from "./barcodes.js";
+import { isUnserviceableLine } from "./custody.js";
 import { addQuantities } from "./quantity.js";
 import { foldForSearch } from "./search.js";
 import { niinOf } from "./stockNumber.js";
 import { comparable } from "./text.js";
 import { linesThatCount } from "./undone.js";
 
-/** Totals are given for a search that meets at most this many items. */
+/** Totals are given for a filter that meets at most this many items. */
 export const MAX_TOTALS = 1000;
+
+export const hasFilter = (filter) => Object.values(filter).some(Boolean);
 
 const MAX_TERMS = 8;
 // People give the last four of a document number or a NIIN.
@@ -28,9 +31,9 @@ const formsOf = (written) =>
     : [withNumbersApart(written)];
 
 /** The server stores this, so a change to its form needs a migration. */
-export function searchTextOfTransaction({ jobRef, toFrom, note, nomenclature, niin, serialNumber, lots }) {
+export function searchTextOfTransaction({ jobRef, equipment, toFrom, note, nomenclature, niin, serialNumber, lots }) {
   let text = niin ? ` ${niin} ` : "";
-  for (const field of [jobRef, toFrom, note, nomenclature, serialNumber])
+  for (const field of [jobRef, equipment, toFrom, note, nomenclature, serialNumber])
     if (field) text += `\n${formsOf(field).join("\n")}`;
   for (const { lot } of lots ?? []) text += `\n${formsOf(lot).join("\n")}`;
   return text;
@@ -60,11 +63,13 @@ function withTransfer(transfers, { type, toFrom, quantity }) {
  * Adds transactions, or sums of them, to totals. A total is `{itemId, nomenclature, unitOfIssue, byType, transfers?}`.
  * `byType` has the quantity for each type of transaction that the item had. `transfers` says how much of that went to
  * or came from each other section, as a list of `{type, toFrom, quantity}`. What was undone adds nothing.
+ * What came back `unserviceable` is a type of its own here, since it lowers nobody's use.
  */
 export function addToTotals(totals, transactions) {
   const byItem = new Map(totals.map((total) => [total.itemId, total]));
   for (const transaction of linesThatCount(transactions)) {
-    const { itemId, nomenclature, unitOfIssue, type, quantity, transferId } = transaction;
+    const { itemId, nomenclature, unitOfIssue, quantity, transferId } = transaction;
+    const type = isUnserviceableLine(transaction) ? "unserviceable" : transaction.type;
     const total = byItem.get(itemId) ?? { itemId, nomenclature, unitOfIssue, byType: {} };
     byItem.set(itemId, {
       ...total,

@@ -71,6 +71,8 @@ export const transactionFilters = {
   section: withCommas(idSchema, MAX_SECTIONS, "Give section ids, with commas between.", "That is too many sections."),
   user: idSchema,
   item: idSchema,
+  job: text(60),
+  equipment: text(60),
 };
 
 export const transactionsQuery = querySchema({

@@ -1,17 +1,23 @@
 import { sql } from "kysely";
 import { TRANSACTION_TYPES } from "#domain/changes/transaction.js";
 import { ledgerTermsOf } from "#domain/ledgerSearch.js";
+import { keyOfReference } from "#domain/references.js";
 import { isSqlite } from "../engine.js";
 import { holdsOneOf } from "./holdsOneOf.js";
 import { query, time } from "../table.js";
 
-function indexFor({ item, user, type, section, moments, since }) {
+function indexFor({ job, equipment, item, user, type, section, moments, since }) {
+  if (job) return "transactions_byJob";
+  if (equipment) return "transactions_byEquipment";
   if (since) return "sqlite_autoindex_transactions_1";
   if (moments) return "transactions_orgId_occurredAt";
   if (item) return "transactions_byItem";
   if (user) return "transactions_byUser";
   return type || section ? "transactions_bySection" : "transactions_orgId_occurredAt";
 }
+
+/** Nothing but punctuation has no key, and matches no line. */
+const keyToMatch = (reference) => reference && (keyOfReference(reference) ?? "-");
 
 const everySection = async (db, orgId) =>
   (await query(db, "select id from sections where orgId = ?", [orgId])).map(({ id }) => id);
@@ -22,12 +28,15 @@ const everySection = async (db, orgId) =>
  *
  * An index keeps each section's transactions of each type in order of time. A filter that names no section or no type
  * is asked for all of them by name, so that the database reads the newest few of each run and merges those.
- * An item's index holds the other filters' columns itself.
+ * An item's index holds the other filters' columns itself. A job or a piece of equipment has few lines, so
+ * those are read whatever else is asked.
  */
 export async function ledgerFilter(db, orgId, filter) {
-  const { item, user, type, section, moments, since } = filter;
-  const mergesRuns = !item && !moments && !since && (user || type || section);
+  const { job, equipment, item, user, type, section, moments, since } = filter;
+  const mergesRuns = !job && !equipment && !item && !moments && !since && (user || type || section);
   const equal = {
+    jobKey: keyToMatch(job),
+    equipmentKey: keyToMatch(equipment),
     itemId: item,
     userId: user,
     sectionId: section ?? (mergesRuns ? await everySection(db, orgId) : undefined),

@@ -3,4 +3,4 @@ import { currentClient } from "../stores/session";
 
 /** The device holds only the organization's latest transactions, so an item's own come from the server. */
 export const loadItemHistory = async (item, limit) =>
-  (await fetchTransactionPage(currentClient(), { item, limit })).transactions;
+  (await fetchTransactionPage(currentClient(), { item, limit, totals: false })).transactions;

@@ -1,3 +1,4 @@
+import { hasFilter } from "@benchstock/domain/ledgerSearch.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { useCallback, useMemo, useState } from "react";
 import { exportLedger } from "../actions/ledgerExport";
@@ -35,10 +36,13 @@ export function useLedger(filter) {
   const partial = isOffline || !!first.error;
   // Totals read every match, so the rows do not wait for them.
   const totalled = useLoad(
-    useCallback(async () => (filter.q && first.data ? loadTransactions(filter) : undefined), [filter, first.data]),
+    useCallback(
+      async () => (hasFilter(filter) && first.data ? loadTransactions({ ...filter, totals: true }) : undefined),
+      [filter, first.data],
+    ),
   );
   // Until the server has answered, the device's totals could pass for the whole.
-  const hasTotals = !!filter.q && (partial || !!totalled.data);
+  const hasTotals = hasFilter(filter) && (partial || !!totalled.data);
   const totals = useMemo(
     () => (hasTotals ? totalsOf(view, totalled.data, deviceRows) : []),
     [view, hasTotals, totalled.data, deviceRows],

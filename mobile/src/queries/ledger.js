@@ -5,6 +5,7 @@ import {
   subtractUndone,
 } from "@benchstock/domain/ledgerSearch.js";
 import { sortedBy } from "@benchstock/domain/order.js";
+import { isSameReference } from "@benchstock/domain/references.js";
 import { holdsEach } from "@benchstock/domain/searchQuery.js";
 import { withUndone } from "@benchstock/domain/undone.js";
 import { perRow } from "../sync/perRow.js";
@@ -14,13 +15,15 @@ const EXPORT_PAGE = 1000;
 
 const searchTextOf = perRow(searchTextOfTransaction);
 
-const matches = (row, { from, to, type, section, user, item }) =>
+const matches = (row, { from, to, type, section, user, item, job, equipment }) =>
   (!from || row.occurredAt >= from) &&
   (!to || row.occurredAt < to) &&
   (!type || row.type === type) &&
   (!section || section.includes(row.sectionId)) &&
   (!user || row.userId === user) &&
-  (!item || row.itemId === item);
+  (!item || row.itemId === item) &&
+  (!job || isSameReference(row.jobRef, job)) &&
+  (!equipment || isSameReference(row.equipment, equipment));
 
 /** The device's transactions, queued ones too, that pass the filter of `GET /transactions`. */
 export function transactionsOnDevice(view, { q = "", ...filter }) {
@@ -31,8 +34,8 @@ export function transactionsOnDevice(view, { q = "", ...filter }) {
 }
 
 /**
- * A search's totals, by name: those of the server's first `page`, with the device's rows that they lack because they
- * are queued or came later. With no page, the device's alone. Null when the search meets too many items.
+ * A filter's totals, by name: those of the server's first `page`, with the device's rows that they lack because they
+ * are queued or came later. With no page, the device's alone. Null when the filter meets too many items.
  */
 export function totalsOf(view, page, deviceRows) {
   const { totals = [], totalsAt, transactions = [] } = page ?? {};

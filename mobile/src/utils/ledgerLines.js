@@ -1,11 +1,20 @@
+import { isUnserviceableLine } from "@benchstock/domain/custody.js";
 import { remarkOf } from "@benchstock/domain/undone.js";
 import { i18n } from "../i18n";
 
+const isFitting = ({ type, fitted }) => type === "fit" || (type === "issue" && fitted);
+
 /** What a transaction did, such as "Issued to SGT Example". */
-export function describeLine({ type, toFrom, transferId }) {
+export function describeLine(line) {
+  const { type, toFrom, equipment, transferId } = line;
+  if (isFitting(line)) return i18n.t("parts.fittedBy", { equipment, person: toFrom });
+  if (isUnserviceableLine(line)) return i18n.t("parts.unserviceableFrom", { person: toFrom });
   const texts = transferId ? "transfer" : "inventory";
   return toFrom ? i18n.t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : i18n.t(`inventory.types.${type}`);
 }
+
+/** The equipment of a line, where `describeLine` does not name it. */
+export const equipmentBeside = (line) => !isFitting(line) && line.equipment;
 
 /** The person or supplier of a line. A transfer has its two sections. */
 export const partiesOfLine = ({ type, toFrom, sectionName, transferId }) =>

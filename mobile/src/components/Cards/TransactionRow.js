@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { describePastDue } from "../../utils/due";
-import { authorsOfLine, describeLine } from "../../utils/ledgerLines";
+import { authorsOfLine, describeLine, equipmentBeside } from "../../utils/ledgerLines";
 import { lotsOfLine } from "../../utils/lots";
 import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
 import { ListRow, Stack, Text } from "../Common";
@@ -20,7 +20,10 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
   const amount = !delta && !serialNumber && quantity > 0 && formatQuantity(quantity, unitOfIssue);
   const serial = serialNumber && t("inventory.serialNumbered", { serialNumber });
   const status =
-    serial && !["issued", "on_hand"].includes(serialStatus) && t(`inventory.serialStatuses.${serialStatus}`);
+    serial &&
+    !transaction.unserviceable &&
+    !["issued", "on_hand"].includes(serialStatus) &&
+    t(`inventory.serialStatuses.${serialStatus}`);
   return (
     <ListRow
       icon={TRANSACTION_ICONS[shownTypeOf(transaction)]}
@@ -32,6 +35,7 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
         lotsOfLine(transaction),
         status,
         jobRef,
+        equipmentBeside(transaction),
         note,
         describePastDue(transaction),
       )}

@@ -15,6 +15,8 @@ export function useLatestTransactions(view, sectionIds) {
   // A device that holds fewer than a first pull brings has the whole ledger.
   const isShort = held.length < SHOWN && onDevice.length >= TRANSACTIONS_IN_FIRST_PULL;
   const section = isShort && !isOffline ? sectionIds.join() : null;
-  const { data } = useLoad(useCallback(async () => section && loadTransactions({ section, limit: SHOWN }), [section]));
+  const { data } = useLoad(
+    useCallback(async () => section && loadTransactions({ section, limit: SHOWN, totals: false }), [section]),
+  );
   return { transactions: latestOf(held, data?.transactions, SHOWN), mayLackOlder: isShort && !data };
 }

@@ -6,7 +6,7 @@ import { Button, Card, ListRow, Notice, Row, Text } from "../../components/Commo
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 const SHOWN_AT_FIRST = 6;
-const cell = { flexGrow: 1, flexBasis: 280, maxWidth: 420 };
+export const totalsCell = { flexGrow: 1, flexBasis: 280, maxWidth: 420 };
 
 function Total({ total }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ function Total({ total }) {
   return (
     <ListRow
       variant="tinted"
-      style={cell}
+      style={totalsCell}
       title={nomenclature}
       subtitle={`${joinFacts(...parts.sort())} (${unitOfIssue})`}
       trailing={
@@ -37,7 +37,7 @@ function Total({ total }) {
   );
 }
 
-/** What a search adds up to for each item. `totals` is null when it meets too many. */
+/** What a search or a filter adds up to for each item. `totals` is null when it meets too many. */
 export function Totals({ totals }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);

@@ -27,6 +27,8 @@ import { groupHandovers } from "../../queries/handovers";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
 import { itemPane } from "../inventory/itemPane";
+import { ExactFilters } from "./ExactFilters";
+import { FittedNow } from "./FittedNow";
 import { LedgerFilters } from "./LedgerFilters";
 import { Totals } from "./Totals";
 import { useLedgerColumns } from "./useLedgerColumns";
@@ -34,8 +36,8 @@ import { useLedgerColumns } from "./useLedgerColumns";
 const LONGEST_QUERY = 200;
 
 /** The filters that the screen was opened with, until they are changed here or it is opened with others. */
-function useChosenFilters({ section, item } = {}) {
-  const given = useMemo(() => ({ section, item }), [section, item]);
+function useChosenFilters({ section, item, job, equipment } = {}) {
+  const given = useMemo(() => ({ section, item, job, equipment }), [section, item, job, equipment]);
   const [edit, setEdit] = useState({});
   return [edit.given === given ? edit.chosen : given, (chosen) => setEdit({ given, chosen })];
 }
@@ -64,7 +66,8 @@ export function TransactionsScreen({ navigation, route }) {
   const sections = useSectionChoice(view, chosen.section ?? ALL);
   const section = sections.sectionIds?.join();
   const [typed, setTyped] = useState(route.params?.q ?? "");
-  const q = useSettled(typed.trim()) || undefined;
+  const settled = useSettled(typed.trim());
+  const q = (typed && settled) || undefined;
   const filterCount = Object.values({ ...chosen, section }).filter(Boolean).length;
   const isFiltered = filterCount > 0;
   const [showsFilters, setShowsFilters] = useState((chosen.section ?? ALL) !== ALL);
@@ -72,7 +75,8 @@ export function TransactionsScreen({ navigation, route }) {
     useMemo(() => toFilter({ ...chosen, q }, section), [chosen, q, section]),
   );
   // Someone who searches wants the lines themselves.
-  const cards = useMemo(() => (q || chosen.item ? rows : groupHandovers(rows)), [rows, q, chosen.item]);
+  const wantsLines = !!(q || chosen.item || chosen.job || chosen.equipment);
+  const cards = useMemo(() => (wantsLines ? rows : groupHandovers(rows)), [rows, wantsLines]);
   const exporting = useAction(exportAs);
   const columns = useLedgerColumns();
   const sortedNote = older && (
@@ -81,6 +85,11 @@ export function TransactionsScreen({ navigation, route }) {
     </Text>
   );
   const clear = () => setChosen({});
+  const change = (changes) => setChosen({ ...chosen, ...changes });
+  function pickExact(filter) {
+    change(filter);
+    setTyped("");
+  }
   function showAll() {
     clear();
     setTyped("");
@@ -156,17 +165,18 @@ export function TransactionsScreen({ navigation, route }) {
               selected
               icon="x"
               label={t("ledger.onlyItem", { name: view.item(chosen.item)?.nomenclature ?? t("ledger.oneItem") })}
-              onPress={() => setChosen({ ...chosen, item: undefined })}
+              onPress={() => change({ item: undefined })}
             />
           )}
         </Row>
       </Toolbar>
+      <ExactFilters {...{ view, q, chosen }} onPick={pickExact} onChange={change} />
       {showsFilters && (
         <LedgerFilters
           chosen={{ ...chosen, section: sections.section }}
           sectionOptions={sections.options}
           active={isFiltered}
-          onChange={(changes) => setChosen({ ...chosen, ...changes })}
+          onChange={change}
           onClear={clear}
         />
       )}
@@ -174,6 +184,7 @@ export function TransactionsScreen({ navigation, route }) {
       <ErrorNotice error={first.error} onRetry={first.retry} />
       <ErrorNotice error={totalled.error} onRetry={totalled.retry} />
       {partial && <Notice tone="caution" message={t("ledger.partial")} />}
+      {!!chosen.equipment && <FittedNow {...{ view, openItem }} equipment={chosen.equipment} />}
       <Totals key={q} totals={totals} />
     </ListPage>
   );

@@ -80,6 +80,7 @@ export function useLedgerColumns() {
         text: (row) =>
           joinFacts(
             row.serialNumber && t("inventory.serialNumbered", row),
+            row.equipment,
             lotsOfLine(row),
             row.note,
             describePastDue(row),
