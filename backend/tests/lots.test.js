@@ -92,6 +92,13 @@ test("turn-ins and an Undo put back what the issue took from each lot, once", as
   expect((await unit.readItem(item)).lots[1]).toMatchObject(SOON);
 });
 
+test("a turn-in that names no issue goes back to the lot of its job's, and otherwise to none", async () => {
+  const item = await oil();
+  await shelf.send(issue(item, 3, { lot: "LATER", jobRef: "WO-7" }), issue(item, 3));
+  await shelf.send(turnIn(item, 2, { jobRef: "WO-7" }), turnIn(item, 1, { jobRef: "WO-8" }));
+  expect(await lotsOf(item)).toBe("39: OLD 12, SOON 21, LATER 5");
+});
+
 test("the Undo of a receipt takes its lot away, or stock with no lot if it had none", async () => {
   const item = await oil(2);
   const [plain, dated] = [await shelf.send(receive(item, 3)), await shelf.send(receive(item, 4, LATER))];
@@ -166,9 +173,9 @@ function eventsOf(item, toSectionId, next) {
     issue: (quantity, { lot }) => [issue(item, quantity, { lot, ...next() })],
     wrongIssue: (quantity, { lot }) => withUndo(issue(item, quantity, { lot, ...next() }), turnIn, quantity),
     wrongReceipt: (quantity, lot) => withUndo(receive(item, quantity, { ...lot, ...next() }), adjust, -quantity),
-    unused(quantity) {
+    unused(quantity, { lot }) {
       const drawn = issue(item, quantity, next());
-      return [drawn, turnIn(item, quantity / 2, { issueId: drawn.clientId, ...next() })];
+      return [drawn, turnIn(item, quantity / 2, { issueId: lot && drawn.clientId, ...next() })];
     },
     writeOff: (quantity, { lot = "OLD" }) => [writeOff(item, quantity, { lot, ...next() })],
     transfer: (quantity, { lot }) => [change("transfer", { itemId: item.id, toSectionId, quantity, lot, ...next() })],

@@ -7,6 +7,7 @@ import { addQuantities, quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
 import { recordEdit } from "./history.js";
 import { requireConsumable } from "./lotFields.js";
+import { withCountState } from "./recount.js";
 import { actionableItem, changeSchema, itemOrSerial } from "./shared.js";
 
 export const MAX_LOTS_PER_CHANGE = 1000;
@@ -74,10 +75,13 @@ export const updateLots = {
       ({ before, after }) => before.quantity !== after.quantity || (after.quantity && before.dueOn !== after.dueOn),
     );
     if (!steps.length) return [["item", { ...item }]];
+    // A lead's word on the quantities replaces what counts have guessed.
+    const isDivided = steps.some(({ before, after }) => before.quantity !== after.quantity);
+    const known = isDivided ? withCountState(item, { lotsTaken: null }) : item;
     const [from, to] = ["before", "after"].map((side) => steps.map((step) => lotFacts(step[side])));
     return [
       ...steps.map(({ after }) => ["lot", after]),
-      ["item", { ...item, quantityInLots: quantityInLots(item, steps), updatedAt: context.now }],
+      ["item", { ...known, quantityInLots: quantityInLots(item, steps), updatedAt: context.now }],
       ...recordEdit(context, { itemId: item.id, before: { lots: from }, edits: { lots: to } }),
     ];
   },

@@ -1,5 +1,13 @@
 import { idFrom } from "@benchstock/domain/ids.js";
-import { goodAndExpired, idOfLot, lotsOnHand, quantityWithoutLot, sumOfLots } from "@benchstock/domain/lots.js";
+import {
+  goodAndExpired,
+  idOfLot,
+  isSameLot,
+  lotsOnHand,
+  quantityWithoutLot,
+  sumOfLots,
+} from "@benchstock/domain/lots.js";
+import { sortedByKey } from "@benchstock/domain/order.js";
 import { previewChange } from "../sync/prepare.js";
 import { todayOf } from "../utils/days.js";
 
@@ -27,7 +35,7 @@ export function lotFieldsOf(view, item, id) {
 /** The choice that a refused change made. */
 export const lotIdOf = ({ itemId, lot, withoutLot } = {}) => (lot ? idOfLot(itemId, lot) : withoutLot ? NO_LOT : "");
 
-/** The earliest `{dueOn, dueFor}` of what an issue would take. The item's own date is that of stock that has no other. */
+/** Of what an issue would take, the lot or item with the earliest date. The item's own date is that of stock that has no other. */
 export function dateOfIssue(view, item, id, quantity) {
   if (!item.quantityInLots) return item;
   const issue = { kind: "transaction", type: "issue", clientId: TRIAL_ID, itemId: item.id, toFrom: "-", quantity };
@@ -35,8 +43,10 @@ export function dateOfIssue(view, item, id, quantity) {
   const line = effect?.find(([record, row]) => record === "transaction" && row.type === "issue")[1];
   const taken = line ? (line.lots ?? []) : [chosenLot(lotChoices(view, item), id) ?? {}];
   const dated = taken.filter(({ dueOn }) => dueOn);
-  const dates = dated.map(({ dueOn }) => ({ dueOn, dueFor: "shelf_life" }));
-  if (item.dueOn && (line ? sumOfLots(dated) < quantity : !dated.length)) dates.push(item);
-  const { dueOn, dueFor } = dates.reduce((first, date) => (first.dueOn <= date.dueOn ? first : date), {});
-  return { dueOn, dueFor };
+  const hasUndated = line ? sumOfLots(dated) < quantity : !dated.length;
+  return sortedByKey([...dated, ...(item.dueOn && hasUndated ? [item] : [])], ({ dueOn }) => dueOn)[0] ?? {};
 }
+
+/** What the last count took from an item's other lots. A count is of the total, so that was a guess. */
+export const guessedByLastCount = ({ countState, countedAt }, { lot }) =>
+  (countState?.lotsTaken ?? []).filter((guess) => guess.at === countedAt && !isSameLot(guess.lot, lot));

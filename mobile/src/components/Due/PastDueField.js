@@ -28,11 +28,14 @@ export function PastDueCheck({ item, serial, value, error, onChange }) {
   const { t } = useTranslation();
   const day = pastDueOn(item, serial);
   if (!day) return null;
-  const { dueFor } = serial?.dueOn === day ? serial : item;
+  const { dueFor, lot } = serial?.dueOn === day ? serial : item;
   const isAcknowledged = value === day;
   return (
     <Field error={error}>
-      <Notice tone="bad" message={t(`due.warnings.${dueFor ?? "other"}`, { day: formatDay(day) })} />
+      <Notice
+        tone="bad"
+        message={t(lot ? "lots.warning" : `due.warnings.${dueFor ?? "other"}`, { lot, day: formatDay(day) })}
+      />
       <Row>
         <Chip
           icon={isAcknowledged ? "check-square" : "square"}

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
-import { NO_LOT } from "../../queries/lots";
+import { guessedByLastCount, NO_LOT } from "../../queries/lots";
 import { formatDay } from "../../utils/dates";
-import { nameOfLot } from "../../utils/lots";
+import { describeParts, nameOfLot } from "../../utils/lots";
 import { formatQuantity } from "../../utils/quantities";
-import { ConfirmDialog, FormDialog, SubmitButton, Text } from "../Common";
+import { ConfirmDialog, FormDialog, Notice, SubmitButton, Text } from "../Common";
 import { DueDayField, dueFormFields } from "../Due/DueFields";
 import { QuantityField } from "../Movement/QuantityField";
 import { LotNumberField } from "./NewLotFields";
@@ -51,6 +51,7 @@ export function WriteOffDialog({ view, item, lot: opened, onClose }) {
   const clientId = useClientId();
   const now = view.state.lot(opened.id);
   const { lot, dueOn, quantity } = now?.quantity ? now : opened;
+  const guessed = guessedByLastCount(item, opened);
 
   async function writeOff() {
     const note = t("lots.writeOff.note", { day: formatDay(dueOn ?? opened.dueOn) });
@@ -78,6 +79,13 @@ export function WriteOffDialog({ view, item, lot: opened, onClose }) {
       confirmLabel={t("lots.writeOff.action")}
       onConfirm={writeOff}
       onCancel={onClose}
-    />
+    >
+      {guessed.length > 0 && (
+        <Notice
+          tone="caution"
+          message={t("lots.writeOff.guessed", { lots: describeParts({ ...item, lots: guessed }) })}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

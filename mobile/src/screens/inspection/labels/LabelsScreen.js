@@ -1,4 +1,3 @@
-import { isSerialized } from "@benchstock/domain/items.js";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { canSharePdf, printHtml, sharePdf } from "../../../actions/inspection";
@@ -22,15 +21,13 @@ import { useOneSection } from "../../../hooks/useOneSection";
 import { useView } from "../../../hooks/useSnapshot";
 import { mayAddMargins } from "../../../platform/printing";
 import { joinFacts } from "../../../utils/quantities";
-import { LABEL_KINDS, labelsOf } from "./contents";
+import { labelKinds, labelsOf } from "./contents";
 import { labelsPerSheet, PAPERS } from "./papers";
 import { labelsHtml } from "./sheet";
 
 const MAX_LABELS = 1500;
 const LABELS_LISTED = 4;
 const grow = { flexGrow: 1 };
-
-const kindsFor = (item) => [isSerialized(item) && "serial", "item", item.location && "bin"].filter(Boolean);
 
 function PrintButtons({ labels, paper, skipped }) {
   const { t } = useTranslation();
@@ -83,7 +80,7 @@ function Chosen({ labels, sheets }) {
 function LabelsForm({ view, item }) {
   const { t } = useTranslation();
   const { section, choice } = useOneSection(view);
-  const kinds = item ? kindsFor(item) : LABEL_KINDS;
+  const kinds = labelKinds(view, item);
   const [kind, setKind] = useState(kinds[0]);
   const [query, setQuery] = useState("");
   const [paperName, setPaperName] = useState("letter30");

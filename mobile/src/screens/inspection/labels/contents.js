@@ -1,9 +1,13 @@
 import { binAskedFor, onlyInBin } from "@benchstock/domain/bins.js";
+import { isSerialized } from "@benchstock/domain/items.js";
 import { labelCode } from "@benchstock/domain/labelCodes.js";
+import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../../i18n";
 import { binIdOf } from "../../../queries/bins";
+import { formatDay } from "../../../utils/dates";
+import { nameOfLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
 
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
@@ -40,6 +44,17 @@ const LABELS_OF = {
       }));
   },
 
+  // A scan of one gives its item, and the lot is chosen on the form.
+  lot: (view, scope) =>
+    itemsOf(view, scope, scope.query).flatMap((item) =>
+      lotsOnHand(view.state, item).map((lot) => ({
+        id: lot.id,
+        names: ["item", item.id],
+        title: nameOf(item),
+        lines: [nameOfLot(lot), lot.dueOn && i18n.t("lots.goodUntil", { day: formatDay(lot.dueOn) }), numberOf(item)],
+      })),
+    ),
+
   bin(view, scope) {
     const placed = itemsOf(view, scope)
       .filter(binOf)
@@ -66,13 +81,21 @@ const LABELS_OF = {
   },
 };
 
-export const LABEL_KINDS = Object.keys(LABELS_OF);
+/** The kinds of label for one item, or for the organization. */
+export function labelKinds(view, item) {
+  if (item)
+    return [isSerialized(item) && "serial", "item", item.quantityInLots && "lot", item.location && "bin"].filter(
+      Boolean,
+    );
+  const hasLots = view.all("lots").some(({ deletedAt }) => !deletedAt);
+  return Object.keys(LABELS_OF).filter((kind) => kind !== "lot" || hasLots);
+}
 
 /** The labels of a kind, as `{id, code, title, lines}`, for one `itemId` or for a `section`, narrowed by a `query`. */
 export const labelsOf = (view, kind, scope) =>
-  LABELS_OF[kind](view, scope).map(({ id, title, lines }) => ({
+  LABELS_OF[kind](view, scope).map(({ id, names = [kind, id], title, lines }) => ({
     id,
-    code: labelCode(view.actor.orgId, kind, id),
+    code: labelCode(view.actor.orgId, ...names),
     title,
     lines: lines.filter(Boolean),
   }));
