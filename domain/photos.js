@@ -1,4 +1,5 @@
 import { found, Refusal } from "./errors.js";
+import { componentWithId } from "./kits/list.js";
 import { actionableItem, requireRight } from "./changes/shared.js";
 
 export const LONG_EDGE = 1600;
@@ -10,11 +11,13 @@ export const PHOTO_QUOTA = { kept: 50_000, perDay: 2000 };
 /** The side of a square thumbnail, in pixels. */
 export const THUMBNAIL_SIDE = 256;
 
-/** How many photos a parent takes. A parent is `{itemId}` or `{itemId, transactionId}`. */
-export const photoLimitOf = ({ transactionId }) => (transactionId ? 1 : 5);
+/** How many photos a parent takes. A parent is `{itemId}`, with any `transactionId` or a kit's `componentId`. */
+export const photoLimitOf = ({ transactionId, componentId }) => (transactionId || componentId ? 1 : 5);
 
 export const haveSameParent = (a, b) =>
-  a.transactionId || b.transactionId ? a.transactionId === b.transactionId : a.itemId === b.itemId;
+  a.transactionId || b.transactionId
+    ? a.transactionId === b.transactionId
+    : a.itemId === b.itemId && (a.componentId ?? null) === (b.componentId ?? null);
 
 /** The same shape within a long edge, never enlarged. */
 export function fitWithin({ width, height }, longEdge = LONG_EDGE) {
@@ -26,9 +29,11 @@ export function fitWithin({ width, height }, longEdge = LONG_EDGE) {
  * Throws unless the actor may add one more photo to a parent that has `count`. A transaction's photo belongs to the
  * history, so it is judged by the section at the time, and is taken even if the item has since been deleted.
  */
-export function checkNewPhoto({ actor, parent, item, transaction, count }) {
+export function checkNewPhoto({ actor, parent, item, transaction, kit, count }) {
   if (parent.transactionId) requireRight(actor, "addPhoto", found(transaction).sectionId);
   else actionableItem({ actor, state: { item: () => item } }, parent.itemId, "addPhoto");
+  if (parent.componentId) found(componentWithId(kit, parent.componentId));
   if (count < photoLimitOf(parent)) return;
-  throw new Refusal("photo_limit", parent.transactionId ? { message: "This transaction already has a photo." } : {});
+  const holder = parent.transactionId ? "transaction" : parent.componentId && "component";
+  throw new Refusal("photo_limit", holder ? { message: `This ${holder} already has a photo.` } : {});
 }

@@ -4,8 +4,9 @@ import { IMPORT_FIELDS } from "#domain/importing.js";
 import { itemFields } from "#domain/items.js";
 import { parse } from "#domain/parse.js";
 import { canSomewhere } from "#domain/permissions.js";
+import { idSchema } from "#domain/text.js";
 import { withUpload } from "../middleware/importUpload.js";
-import { importItems } from "../services/import/index.js";
+import { importItems, readComponentSheet } from "../services/import/index.js";
 import { MAX_COLUMNS } from "../services/import/reading/header.js";
 import { wholeNumber } from "./querySchemas.js";
 
@@ -32,10 +33,14 @@ const formSchema = v.object({
   seenVersion: v.optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)),
 });
 
-export async function items(req, res) {
+/** The controller of a form with a file, whose `fields` go with the file's `path` to a service. */
+const withFile = (fields, service) => async (req, res) => {
   const { member } = res.locals;
   // Before the upload, so that nobody who may import nowhere can fill the disk.
   if (!canSomewhere(member, "import")) throw new Refusal("forbidden", { message: "Your role does not allow this." });
-  const run = (path) => importItems(req.app.locals.services, member, { path, ...parse(formSchema, { ...req.body }) });
+  const run = (path) => service(req.app.locals.services, member, { path, ...parse(fields, { ...req.body }) });
   res.type("json").send(await withUpload(req, res, run));
-}
+};
+
+export const items = withFile(formSchema, importItems);
+export const components = withFile(v.object({ itemId: idSchema }), readComponentSheet);

@@ -13,6 +13,7 @@ const uploadSchema = v.object({
   id: v.optional(idSchema, () => uuid()),
   itemId: v.optional(idSchema),
   transactionId: v.optional(idSchema),
+  componentId: v.optional(idSchema),
   withdrawalKey: v.optional(idSchema),
 });
 const withdrawalSchema = v.object({ id: idSchema, withdrawalKey: idSchema });
@@ -23,6 +24,7 @@ export async function upload(req, res) {
   const fields = parse(uploadSchema, req.body);
   if (!req.file) throw invalidField("file", "Send the photo as the file of a multipart form.");
   if (!fields.itemId && !fields.transactionId) throw invalidField("itemId", "Give an itemId or a transactionId.");
+  if (fields.componentId && fields.transactionId) throw invalidField("componentId", "Give this or a transactionId.");
   const { services } = req.app.locals;
   const photo = await addPhoto(services, res.locals.member, fields, req.file.buffer);
   const commit = isApp(req) ? await cursorAt(services.db, photo.orgId, { ...photo, epoch: services.epoch }) : undefined;

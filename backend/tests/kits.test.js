@@ -3,8 +3,10 @@ import { v7 as uuid } from "uuid";
 import * as v from "valibot";
 import { componentFields, componentsOf, kitWith } from "#domain/kits/list.js";
 import { auditRecords } from "../services/auditRecords.js";
+import { uploadPhoto } from "./access/places.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue, turnIn } from "./support/changes.js";
+import { startCount } from "./support/counts.js";
 import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
@@ -231,6 +233,34 @@ describe("filling a shortage", () => {
     const [{ id }] = await reportsOf();
     await apply(change("incident.settle", { incidentId: id, result: "found", quantity: 1 }));
     expect([await shortNow(), await lostList()]).toEqual([[lacking(wrench)], ["1 WRENCH: null"]]);
+  });
+});
+
+test("the Undo of an unserviceable turn-in takes back its check too", async () => {
+  const back = bringBack({ unserviceable: true });
+  await apply(lend("Smith", at(40)), back, check([lacking(socket)], { turnInId: back.clientId }));
+  await apply(change("incident.settle", { incidentId: back.clientId, result: "undone" }));
+  expect([await shortNow(), await lostList()]).toEqual([[], []]);
+});
+
+test("a component has one photo, apart from its item's", async () => {
+  const parent = { itemId: box.id, componentId: socket.id };
+  expect(await made(uploadPhoto(unit.maintainer, parent))).toMatchObject(parent);
+  await uploadPhoto(unit.maintainer, parent).expect(409);
+  await uploadPhoto(unit.maintainer, { ...parent, componentId: uuid() }).expect(404);
+  expect((await unit.readItem(box)).photos).toEqual([]);
+});
+
+test("a full count's record keeps the loans and the shortages of its finish", async () => {
+  const counted = await unit.addItem({ quantity: 1 });
+  await apply(lend("Smith"), check([lacking(wrench, 2)]));
+  const count = await startCount(unit);
+  await count.line(counted, 1).expect(201);
+  await count.finish().expect(200);
+  await apply(bringBack(), check([]));
+  expect((await count.read()).uncounted.find(({ itemId }) => itemId === box.id)).toMatchObject({
+    loans: [{ holder: "Smith", serialNumber: "K-1" }],
+    shortages: [{ serialNumber: "K-1", nomenclature: "WRENCH", quantity: 2 }],
   });
 });
 

@@ -72,7 +72,8 @@ function afterFinish(context, count, line, stored) {
   // What the earlier line reported lost, this one finds with no lead, since it would never have been reported.
   const findsItsOwn = (plan) => stored?.posted < 0 && plan.finds?.length > 0 && plan.result === "found";
   const isDone = (...given) => isDoneAtFinish(...given) || findsItsOwn(given[2]);
-  const rows = finishLine(context, count, { ...line, loans: stored?.loans ?? null, isAddition: true }, isDone);
+  const atFinish = { loans: stored?.loans ?? null, shortages: stored?.shortages ?? null };
+  const rows = finishLine(context, count, { ...line, ...atFinish, isAddition: true }, isDone);
   const [[, finished], ...others] = rows;
   // One that only confirms what was posted leaves that on the record.
   return stored?.posted != null && finished.result === "matched" ? others : rows;

@@ -1,8 +1,10 @@
 import { blankLine, idOfCountLine } from "../counts/lines.js";
-import { isShiftCheck, itemsInScope } from "../counts/scope.js";
+import { isFullCount, isShiftCheck, itemsInScope } from "../counts/scope.js";
 import { oldestFirst } from "../custody.js";
 import { found, Refusal } from "../errors.js";
-import { compareKeys } from "../order.js";
+import { isSerialized } from "../items.js";
+import { componentsShort } from "../kits/shortages.js";
+import { compareKeys, sortedBy } from "../order.js";
 import { idSchema, optionalText } from "../text.js";
 import { readPlan } from "./countPlan.js";
 import { actionableCount, countSubjects, isStillInCount, linesToClose, partFields, readCount } from "./counts.js";
@@ -32,16 +34,34 @@ function uncountedItems(state, count, { part }) {
   return itemsInScope(count, here).filter(({ id }) => !isCounted(id));
 }
 
-/** Who holds what of a shift check's section, by item. The record keeps it with each line. */
+/** These account for every tool of a section, also for what is not on its shelves. */
+const accountsForTools = (count) => isShiftCheck(count) || isFullCount(count);
+
+/** Who holds what of the count's section, by item. The record keeps it with each line. */
 function loansByItem(state, count) {
   const byItem = new Map();
-  const loans = state.loansStillOut(isShiftCheck(count) && {}).sort(oldestFirst);
+  const loans = state.loansStillOut(accountsForTools(count) && {}).sort(oldestFirst);
   for (const { itemId, serialId, holder, jobRef, quantity } of loans) {
     if (state.item(itemId)?.sectionId !== count.sectionId) continue;
     if (!byItem.has(itemId)) byItem.set(itemId, []);
     byItem.get(itemId).push({ holder, jobRef, quantity, serialNumber: state.serial(serialId)?.serialNumber ?? null });
   }
   return byItem;
+}
+
+/** What an item's kits lack, as the record keeps it with the item's line; or null. */
+function shortagesOf(state, count, itemId) {
+  const item = accountsForTools(count) && state.item(itemId);
+  if (!item || !isSerialized(item) || !state.kit(itemId)) return null;
+  const shortages = sortedBy(state.serialsOf(itemId), "serialNumber").flatMap((serial) =>
+    componentsShort(state, serial).map(({ nomenclature, niin, short }) => ({
+      serialNumber: serial.serialNumber,
+      nomenclature,
+      niin,
+      quantity: short,
+    })),
+  );
+  return shortages.length ? shortages : null;
 }
 
 /** Once its last part is done, a count has only to be marked as finished. */
@@ -58,7 +78,10 @@ function finishLines(context, count) {
   ]);
   const rows = [...lines.flatMap((line) => finishLine(context, count, line)), ...uncounted];
   const loans = loansByItem(state, count);
-  for (const line of linesAmong(rows)) line.loans = loans.get(line.itemId) ?? null;
+  for (const line of linesAmong(rows)) {
+    line.loans = loans.get(line.itemId) ?? null;
+    line.shortages = shortagesOf(state, count, line.itemId);
+  }
   return rows;
 }
 
@@ -83,9 +106,12 @@ export const finishCount = {
     if (count?.state !== "open") return;
     state.countsKeptIn(count.sectionId);
     if (!hasLinesLeft(count)) return;
-    uncountedItems(state, count, change);
+    for (const { id } of uncountedItems(state, count, change)) shortagesOf(state, count, id);
     loansByItem(state, count);
-    for (const line of linesToClose(state, change)) readPlan(state, line);
+    for (const line of linesToClose(state, change)) {
+      readPlan(state, line);
+      shortagesOf(state, count, line.itemId);
+    }
   },
 
   check(context, right) {

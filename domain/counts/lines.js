@@ -44,6 +44,7 @@ export const blankLine = (countId, item) => ({
   firstTickAt: null,
   userName: null,
   loans: null,
+  shortages: null,
   isFinished: false,
   isAddition: false,
   result: null,

@@ -5,6 +5,7 @@ import { binKeyOf, sortedByKey } from "../order.js";
 export const SCOPES = ["all", "category", "bins", "oldest", "shift"];
 
 export const isShiftCheck = ({ scope }) => scope === "shift";
+export const isFullCount = ({ scope }) => scope === "all";
 
 function inBins(range) {
   const answers = new Map([["", false]]);

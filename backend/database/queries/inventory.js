@@ -55,4 +55,6 @@ export const lotsOfItem = (db, orgId, itemId) =>
   lots.where(db, orgId, "itemId = ? and isOpen = 1 order by place", [itemId]);
 
 export const photosOfItem = (db, orgId, itemId) =>
-  photos.where(db, orgId, "itemId = ? and transactionId is null and deletedAt is null", [itemId]);
+  photos.where(db, orgId, "itemId = ? and transactionId is null and componentId is null and deletedAt is null", [
+    itemId,
+  ]);

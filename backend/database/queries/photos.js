@@ -3,10 +3,11 @@ import { photosOfItem } from "./inventory.js";
 import { query } from "../table.js";
 import { photos } from "../tables.js";
 
-export const photosOfParent = (db, orgId, { itemId, transactionId }) =>
-  transactionId
-    ? photos.where(db, orgId, "itemId = ? and transactionId = ? and deletedAt is null", [itemId, transactionId])
-    : photosOfItem(db, orgId, itemId);
+export function photosOfParent(db, orgId, { itemId, transactionId, componentId }) {
+  if (!transactionId && !componentId) return photosOfItem(db, orgId, itemId);
+  const condition = `itemId = ? and ${transactionId ? "transactionId" : "componentId"} = ? and deletedAt is null`;
+  return photos.where(db, orgId, condition, [itemId, transactionId ?? componentId]);
+}
 
 /** In all organizations: how many of a user's photos are `kept`, and how many, kept or not, are `recent`. */
 export async function countPhotosBy(db, userId, { from, to }) {

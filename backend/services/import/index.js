@@ -19,6 +19,7 @@ export async function callsFor({ db, writer }, member, request) {
   const sections = (await listSections({ db }, member)).map(describe);
   requireRight(member, "import", found(sections.find(({ id }) => id === request.sectionId)).id);
   return {
+    job: () => "items",
     request: async () => ({ ...request, member, sections, version: await latestVersion(db, orgId) }),
     catalogRecords: async (niins) => [...(await catalogRecordsFor(db, niins))],
     itemsAfter: (id) => itemNamesAfter(db, orgId, id),
@@ -35,5 +36,13 @@ export async function callsFor({ db, writer }, member, request) {
 /** Imports the file at `path`, or without `commit` says what that would do. Gives JSON. */
 export async function importItems(services, member, request) {
   const calls = await callsFor(services, member, request);
+  return queueImport(member.orgId, () => runInChildProcess(calls, services.log));
+}
+
+/** Reads a kit's components from the file at `path`. Gives JSON. */
+export async function readComponentSheet(services, member, { path, itemId }) {
+  const { sectionId } = found(await items.byId(services.db, member.orgId, itemId));
+  const { request, catalogRecords } = await callsFor(services, member, { path, sectionId });
+  const calls = { job: () => "components", request, catalogRecords };
   return queueImport(member.orgId, () => runInChildProcess(calls, services.log));
 }

@@ -6,7 +6,7 @@ import { asOnlyWriter } from "../../database/journal/commit.js";
 import { findTransaction } from "../../database/queries/ledger.js";
 import { finishUpload, noteUpload } from "../../database/queries/photoFiles.js";
 import { countPhotosBy, photosOfParent } from "../../database/queries/photos.js";
-import { items, photos } from "../../database/tables.js";
+import { items, kits, photos } from "../../database/tables.js";
 import { ignoreFailure } from "../../ignoreFailure.js";
 import { clearUpload } from "./clearing.js";
 import { cleanImage } from "./image.js";
@@ -24,14 +24,15 @@ async function admit(db, member, upload) {
     return earlier.uploadState === "pending" ? { parent: earlier } : { earlier };
   }
   await refuseIfWithdrawn(db, member, upload);
-  const { transactionId = null } = upload;
+  const { transactionId = null, componentId = null } = upload;
   const transaction = transactionId && found(await findTransaction(db, orgId, transactionId));
-  const parent = { itemId: transaction?.itemId ?? upload.itemId, transactionId };
+  const parent = { itemId: transaction?.itemId ?? upload.itemId, transactionId, componentId };
   if (upload.itemId && upload.itemId !== parent.itemId)
     throw invalidField("itemId", "The transaction is another item's.");
   const item = await items.byId(db, orgId, parent.itemId);
+  const kit = componentId && (await kits.byId(db, orgId, parent.itemId));
   const { length: count } = await photosOfParent(db, orgId, parent);
-  checkNewPhoto({ actor: member, parent, item, transaction, count });
+  checkNewPhoto({ actor: member, parent, item, transaction, kit, count });
   return { parent };
 }
 

@@ -1,5 +1,6 @@
 import { v7 as uuid } from "uuid";
 import { change } from "../support/changes.js";
+import { uploadPhoto } from "./places.js";
 
 const NOT_THERE = [404, 404, 404, 404];
 const sectionWork = (ok) => ({ own: [403, ok, ok, ok], other: [403, 403, 403, ok], foreign: NOT_THERE });
@@ -11,7 +12,7 @@ const SOCKET = { nomenclature: "SOCKET", quantity: 2 };
 async function kitIn(place) {
   const { id: itemId, serials } = await place.serialized();
   const { body: component } = await place.admin.post(`/items/${itemId}/components`, SOCKET).expect(201);
-  const lacking = { serialId: serials[0].id, componentId: component.id, quantity: 1 };
+  const lacking = { itemId, serialId: serials[0].id, componentId: component.id, quantity: 1 };
   await place.admin.post(`/serials/${lacking.serialId}/checks`, { short: [lacking] }).expect(201);
   return lacking;
 }
@@ -49,5 +50,23 @@ export const CHANGES = {
         aim: async (place, own) => ({ ...(await fill("stock")(own)), fromItemId: (await place.item()).id }),
       },
     },
+  },
+};
+
+export const ORGANIZATION_ROUTES = {
+  "POST /imports/components": {
+    ...leadWork(200),
+    foreign: [403, 403, 404, 404],
+    aim: (place) => place.serialized(),
+    call: (caller, { id }) =>
+      caller
+        .post("/imports/components")
+        .field({ itemId: id })
+        .attach("file", Buffer.from("Name,Qty\nPIN,1\n"), "kit.csv"),
+  },
+  "POST /photos (of a component)": {
+    ...sectionWork(201),
+    aim: kitIn,
+    call: (caller, { itemId, componentId }) => uploadPhoto(caller, { itemId, componentId }),
   },
 };

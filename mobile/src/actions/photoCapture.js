@@ -27,7 +27,7 @@ const failAs = (reason, fileName) => (cause) => {
 const store = (queue, bytes) => withRoomMade(() => queue.addDraft(bytes)).catch(failAs("noSpace"));
 
 /** Queues drafts for a parent, together with any change that `submit` saves. */
-export function confirmPhotos(drafts, { itemId, transactionId, replaces }, submit = () => {}) {
+export function confirmPhotos(drafts, { itemId, transactionId, componentId, replaces }, submit = () => {}) {
   const engine = engineFor(drafts[0].orgId);
   const queue = photoQueueOf(engine);
   const nomenclature = engine.snapshot().view.item(itemId)?.nomenclature;
@@ -35,7 +35,7 @@ export function confirmPhotos(drafts, { itemId, transactionId, replaces }, submi
   // A photo takes a while to prepare, and the next clerk may be at the screen by then.
   const submitAsAuthor = () =>
     engine.author()?.userId === author?.userId ? submit() : Promise.reject(new Refusal("signed_out"));
-  const parent = { itemId, transactionId, replaces, nomenclature };
+  const parent = { itemId, transactionId, componentId, replaces, nomenclature };
   return withRoomMade(() => queue.confirm(drafts, parent, submitAsAuthor, author));
 }
 

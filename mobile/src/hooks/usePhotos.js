@@ -21,7 +21,7 @@ const uploadedOf = (view, parent, { hidden }) =>
 const localOf = (photos, parent) =>
   photos.filter((photo) => haveSameParent(photo, parent) || (!!parent.replaces && photo.reviewId === parent.replaces));
 
-/** The photos of `{itemId}` or `{itemId, transactionId}`, uploaded or not, each with its `state`. */
+/** The photos of a parent, as `photoLimitOf` takes it, uploaded or not, each with its `state`. */
 export function usePhotosOf(parent) {
   const uploaded = uploadedOf(useView(), parent, usePhotoRemovals()).map((row) => ({
     ...row,
@@ -40,6 +40,17 @@ export function useFirstPhotoOf(parent) {
   const state = useLocalPhotos((photos) => localOf(photos, parent)[0]?.state);
   if (uploadedId) return { id: uploadedId, state: "uploaded" };
   return localId ? { id: localId, state } : null;
+}
+
+/** The photo of each of a kit's components that has one, by the component's id. */
+export function useComponentPhotos(itemId) {
+  const { hidden } = usePhotoRemovals();
+  const uploaded = useView()
+    .photosOf(itemId)
+    .filter(({ id }) => !hidden.includes(id))
+    .map((row) => ({ ...row, state: "uploaded" }));
+  const photos = [...useLocalPhotos(), ...uploaded].filter((photo) => photo.itemId === itemId && photo.componentId);
+  return new Map(photos.map((photo) => [photo.componentId, photo]));
 }
 
 /**

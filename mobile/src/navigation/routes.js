@@ -7,6 +7,7 @@ import due from "../screens/due/routes";
 import importing from "../screens/import/routes";
 import inspection from "../screens/inspection/routes";
 import inventory from "../screens/inventory/routes";
+import kits from "../screens/kits/routes";
 import ledger from "../screens/ledger/routes";
 import loans from "../screens/loans/routes";
 import orgs from "../screens/orgs/routes";
@@ -30,6 +31,7 @@ const routes = [
   orgs,
   dashboard,
   inventory,
+  kits,
   counter,
   queue,
   photos,

@@ -7,13 +7,14 @@ const stallAfter = (failures = 0) => Math.min(FIRST_STALL_MS * 2 ** failures, LO
 
 /** The transport that `sync/photos/` is handed, over one organization's client. */
 export const photosTransport = (client) => ({
-  upload({ id, itemId, transactionId, withdrawalKey, failures }, file, onProgress, signal) {
+  upload({ id, itemId, transactionId, componentId, withdrawalKey, failures }, file, onProgress, signal) {
     const form = new FormData();
     form.append("id", id);
     form.append("withdrawalKey", withdrawalKey);
     // The server knows a transaction's item, which a correction may have changed.
     if (transactionId) form.append("transactionId", transactionId);
     else form.append("itemId", itemId);
+    if (componentId) form.append("componentId", componentId);
     form.append("file", file);
     return client.post("/photos", form, {
       signal,

@@ -24,10 +24,10 @@ function Failure({ photo, number, total, onRemove }) {
   );
 }
 
-/** The gallery card of Item Detail. A photo taken here needs no form, and is queued at once. */
-export function ItemGallery({ item }) {
+/** The gallery card of an item, or of one of its components. A photo taken here needs no form, and is queued at once. */
+export function ItemGallery({ item, componentId }) {
   const { t } = useTranslation();
-  const parent = { itemId: item.id };
+  const parent = { itemId: item.id, componentId };
   const photos = usePhotosOf(parent);
   const capture = usePhotoCapture(parent, (draft) => confirmPhotos([draft], parent));
   const mayAdd = useSnapshot(({ view }) => can(view.actor, "addPhoto", item.sectionId)) && !item.deletedAt;
@@ -50,7 +50,7 @@ export function ItemGallery({ item }) {
           ),
       )}
       {add}
-      {mayAdd && photos.length === limit && note(t("photos.full", { limit }))}
+      {mayAdd && photos.length === limit && note(t(componentId ? "photos.fullComponent" : "photos.full", { limit }))}
       {question}
     </Card>
   );

@@ -26,9 +26,10 @@ function useAllowedActions(photo) {
     const isLeadsToSettle = leadsDevice(view.actor) && (hasFailed || view.isAway(photo.author));
     return { save: isLeadsToSettle && photo.reason !== "fileGone", remove: isLeadsToSettle };
   }
-  const isLoose = photo.transactionId
-    ? !["fault", "fileGone", "quota"].includes(photo.reason)
-    : photo.reason === "interrupted";
+  const isLoose =
+    photo.transactionId || photo.componentId
+      ? !["fault", "fileGone", "quota"].includes(photo.reason)
+      : photo.reason === "interrupted";
   return {
     retry: hasFailed && WORTH_A_RETRY.includes(photo.reason),
     moveToItem: hasFailed && isLoose && hasRoom && may("addPhoto"),

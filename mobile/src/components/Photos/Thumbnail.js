@@ -43,15 +43,16 @@ export function Thumbnail({ photo, side, icon = "image", marked }) {
   );
 }
 
-/** A thumbnail that opens the viewer. `photo` also has its `itemId`, and any `transactionId`. */
+/** A thumbnail that opens the viewer. `photo` also has its `itemId`, and any `transactionId` or `componentId`. */
 export function ThumbnailButton({ photo, name, side = size.touch, style, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: photoId, itemId, transactionId, state } = photo;
+  const { id: photoId, itemId, transactionId, componentId, state } = photo;
   const params = {
     itemId,
     photoId,
     ...(transactionId && { transactionId }),
+    ...(componentId && { componentId }),
     ...(state === "draft" && { draft: "true" }),
   };
   return (

@@ -14,9 +14,10 @@ export function describeState(t, photo) {
   return { ...LOOKS[state], label: t(`photos.states.${state}`, { percent: Math.round(photo.progress * 100) }) };
 }
 
-export function describeReason(t, { reason, message, transactionId }) {
+export function describeReason(t, { reason, message, transactionId, componentId }) {
   if (reason === "fault" && message) return t("photos.reasons.serverFault", { message });
   if (reason === "noRoom" && transactionId) return t("photos.reasons.noRoomOnTransaction");
+  if (reason === "noRoom" && componentId) return t("photos.reasons.noRoomOnComponent");
   return t(`photos.reasons.${reason}`, { message });
 }
 

@@ -12,6 +12,7 @@ import excess from "./excess.json";
 import importing from "./import.json";
 import inspection from "./inspection.json";
 import inventory from "./inventory.json";
+import kits from "./kits.json";
 import labels from "./labels.json";
 import leaving from "./leaving.json";
 import ledger from "./ledger.json";
@@ -44,6 +45,7 @@ export default {
   import: importing,
   inspection,
   inventory,
+  kits,
   labels,
   leaving,
   ledger,

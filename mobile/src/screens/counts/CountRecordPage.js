@@ -13,6 +13,7 @@ import { heldLines } from "../../queries/counts";
 import { useMembership } from "../../stores/session";
 import { nameOfCount } from "../../utils/counts";
 import { joinFacts } from "../../utils/quantities";
+import { AwayAtFinish } from "./AwayAtFinish";
 import { CountPill } from "./CountPill";
 import { countHtml, factsOfCount } from "./countSheet";
 import { Differences, LineList } from "./LineList";
@@ -84,6 +85,7 @@ export function CountRecordPage({ view, countId, count: held }) {
           describe={({ counted, userName }) => joinFacts(t("counts.counted", { quantity: counted }), userName)}
         />
       )}
+      {lines && <AwayAtFinish lines={inBinOrder(lines)} />}
       {uncounted.length > 0 && (
         <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />
       )}

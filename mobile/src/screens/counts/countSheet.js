@@ -1,5 +1,5 @@
 import { differs } from "@benchstock/domain/counts/lines.js";
-import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
+import { isFullCount, isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../../i18n";
 import { describeDifference, nameInCount, nameOfCount } from "../../utils/counts";
@@ -7,7 +7,7 @@ import { formatDateTime } from "../../utils/dates";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 import { pagesHtml } from "../inspection/sheets/pages";
 
-const NUMBER_COLUMNS = ["expected", "counted", "difference"];
+const NUMBER_COLUMNS = ["expected", "counted", "difference", "short"];
 
 /** Who counted and when, as `[label, value]`. */
 export function factsOfCount(count) {
@@ -53,6 +53,9 @@ export function countHtml(count, lines, membership, seal) {
       jobRef,
     ]),
   );
+  const shortages = lines.flatMap((line) =>
+    (line.shortages ?? []).map((short) => [nameOf(line), short.serialNumber, nameOf(short), short.quantity]),
+  );
   const differences = table(
     i18n.t("counts.differences", { count: differing.length }),
     { bin: 9, item: null, found: 24, result: 20 },
@@ -85,6 +88,11 @@ export function countHtml(count, lines, membership, seal) {
       { holder: 20, item: null, serialOrQuantity: 15, job: 13 },
       loans,
     ),
+    table(
+      i18n.t("counts.shortages", { count: shortages.length }),
+      { kit: 30, serial: 14, component: null, short: 5 },
+      shortages,
+    ),
   ];
   return pagesHtml({
     title: nameOfCount(count),
@@ -94,6 +102,7 @@ export function countHtml(count, lines, membership, seal) {
       ...(count.pending ? [i18n.t("counts.notSent")] : []),
     ],
     seal,
+    signers: isFullCount(count) ? [i18n.t("counts.outgoing"), i18n.t("counts.incoming")] : undefined,
     tables: [differences, ...others.filter(({ rows }) => rows.length)],
   });
 }

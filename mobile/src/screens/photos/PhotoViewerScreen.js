@@ -31,8 +31,8 @@ export function PhotoViewerScreen({ route }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const { itemId, transactionId, photoId, draft } = route.params;
-  const confirmed = usePhotosOf({ itemId, transactionId });
+  const { itemId, transactionId, componentId, photoId, draft } = route.params;
+  const confirmed = usePhotosOf({ itemId, transactionId, componentId });
   const photos = draft ? [{ id: photoId, state: "draft" }] : confirmed;
   const { photo, at, step } = useShownPhoto(photos, photoId);
   const { ask, question } = useRemovalQuestion();

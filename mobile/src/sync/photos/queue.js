@@ -199,7 +199,7 @@ export function createPhotoQueue({
     remove: (id) => write(() => remove(id)),
     retry,
     /** Makes the photo of a transaction that came to nothing one of the item's own. */
-    moveToItem: (id) => retry(id, { transactionId: undefined, replaces: undefined }),
+    moveToItem: (id) => retry(id, { transactionId: undefined, componentId: undefined, replaces: undefined }),
 
     /** Stops, and removes what is safe on the server. The user's own photos stay until a backup must have them. */
     async clearCache() {

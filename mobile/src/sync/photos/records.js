@@ -3,7 +3,7 @@ import { prefixOf, storedScopes } from "../keys.js";
 /**
  * The photos that a person confirmed, each under its own key. The caller holds the photo lock.
  *
- * A record is `{id, itemId, transactionId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?}`, with:
+ * A record is `{id, itemId, transactionId?, componentId?, replaces?, nomenclature?, takenAt, failures?, fault?, refusal?}`, with:
  *
  * - `author`, on a shared device;
  * - `interrupted`, if it was never confirmed and waits for a person's word;

@@ -21,10 +21,12 @@ function followTransaction({ transactionId, replaces }, view) {
   return { transactionId: id };
 }
 
+/** These may make a photo's parent, and a removal may be what makes room for it. */
+const KINDS_BEFORE_A_PHOTO = ["item.create", "transfer", "component.create", "kit.edit", "photo.delete"];
+
 function followItem({ itemId }, view) {
-  // A queued removal may be what makes room for this photo.
   const comesFirst = ({ change, subjects }) =>
-    subjects.at(-1).itemId === itemId && ["item.create", "transfer", "photo.delete"].includes(change.kind);
+    subjects.at(-1).itemId === itemId && KINDS_BEFORE_A_PHOTO.includes(change.kind);
   if (view.pending.some(comesFirst)) return waitingFor("change");
   if (view.item(itemId)?.deletedAt) return failedBy("itemDeleted");
   if (view.item(itemId) || !view.complete) return {};
@@ -46,10 +48,11 @@ function hasRoom(photo, view) {
 }
 
 /** What the server's answer depended on. A refusal is tried again when any of it changes. */
-export function circumstancesOf({ itemId, transactionId, author }, view) {
+export function circumstancesOf({ itemId, transactionId, componentId, author }, view) {
   // Removed photos count, since one may have come and gone between two pulls.
   const latestPhoto = Math.max(0, ...view.state.photosOf(itemId).map(({ version }) => version));
   const parent = [transactionId, !!view.state.transaction(transactionId), view.item(itemId)?.sectionId];
+  if (componentId) parent.push(view.state.kit(itemId)?.version);
   return [view.generation, view.seenBy(author).actor.version, ...parent, latestPhoto].join();
 }
 

@@ -8,6 +8,7 @@ export const ROW_PADDING = 4;
 export const CHARACTERS_PER_LINE = 100;
 export const CHARACTER_WIDTH = 5.2;
 const BODY_HEIGHT = 620;
+const SIGNER_HEIGHT = 44;
 const ROW_EXTRA = 2 * ROW_PADDING + 1;
 const CAPTION_HEIGHT = 25;
 /** The characters of a column that its padding and rule take. */
@@ -63,9 +64,9 @@ function withWidths({ columns, rows }) {
 }
 
 /** Spreads tables over pages. A page is a list of tables, each with its share of the rows, and a cell is its lines. */
-export function paginate(facts, tables) {
-  const height =
-    BODY_HEIGHT - LINE_HEIGHT * facts.reduce((sum, fact) => sum + wrap(fact, CHARACTERS_PER_LINE).length, 0);
+export function paginate(facts, tables, signerCount = 1) {
+  const factLines = facts.reduce((sum, fact) => sum + wrap(fact, CHARACTERS_PER_LINE).length, 0);
+  const height = BODY_HEIGHT - LINE_HEIGHT * factLines - SIGNER_HEIGHT * (signerCount - 1);
   const pages = [[]];
   let room = height;
   for (const table of tables) {

@@ -34,8 +34,8 @@ function tableHtml({ caption, columns, headings, rows }) {
 
 const paragraphs = (texts) => texts.map((text) => element("p", text)).join("");
 
-function signatureHtml(signed) {
-  const [name, signature, date] = ["name", "signature", "date"].map((blank) => i18n.t(`inspection.page.${blank}`));
+function signatureHtml(name, signed) {
+  const [signature, date] = ["signature", "date"].map((blank) => i18n.t(`inspection.page.${blank}`));
   if (!signed) return paragraphs([name, signature, date]);
   const ink = `<path d="${escapeHtml(signed.path)}" fill="none" stroke="#000" stroke-width="6" stroke-linecap="round"/>`;
   const svg = `<svg viewBox="0 0 ${SIGNATURE_GRID.width} ${SIGNATURE_GRID.height}">${ink}</svg>`;
@@ -44,15 +44,15 @@ function signatureHtml(signed) {
 
 /**
  * A document whose every page has the title, the `facts`, the ledger's `seal`, its number and a line to sign on. `signed` fills that in,
- * from `{name, path, date}`.
+ * from `{name, path, date}`. `signers` gives each of several people a line, by their part.
  */
-export function pagesHtml({ title, facts: given, seal, tables, signed }) {
+export function pagesHtml({ title, facts: given, seal, tables, signed, signers = [i18n.t("inspection.page.name")] }) {
   const facts = seal ? [...given, i18n.t("inspection.page.seal", { seal })] : given;
-  const signature = signatureHtml(signed);
-  const pages = paginate(facts, tables).map((parts, at, { length }) => {
+  const footers = signers.map((name) => `<footer>${signatureHtml(name, signed)}</footer>`).join("");
+  const pages = paginate(facts, tables, signers.length).map((parts, at, { length }) => {
     const number = element("p", i18n.t("inspection.page.number", { page: at + 1, pages: length }));
     const top = `<header>${element("h1", title)}${number}</header>${paragraphs(facts)}`;
-    return `<section>${top}${parts.map(tableHtml).join("")}<footer>${signature}</footer></section>`;
+    return `<section>${top}${parts.map(tableHtml).join("")}${footers}</section>`;
   });
   return htmlDocument({ title, style: STYLE, body: pages.join("\n") });
 }

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { submitChange } from "../../actions/queue";
+import { useAction } from "../../hooks/useAction";
+import { confirmByTouch } from "../../platform/haptics";
+import { newId } from "../../platform/ids";
+import { checkOf } from "../../queries/kits";
+import { joinFacts } from "../../utils/quantities";
+import { Button, ErrorNotice, Row } from "../Common";
+import { MarksDialog } from "./MarksDialog";
+
+/** Checks a kit by itself: with one tap if it is as listed. */
+export function CheckButtons({ view, serial, onChecked }) {
+  const { t } = useTranslation();
+  // By id, since a long list hands its rows on to other serials.
+  const [markingId, setMarkingId] = useState(null);
+  async function save(marks) {
+    await submitChange({ ...checkOf(view, serial, marks), clientId: newId() });
+    onChecked?.();
+  }
+  const asListed = useAction(() => save({}).then(confirmByTouch));
+  const labels = (key) => ({ label: t(key), fullLabel: joinFacts(t(key), serial.serialNumber) });
+  return (
+    <>
+      <ErrorNotice error={asListed.error} onRetry={asListed.retry} />
+      <Row wrap gap="sm">
+        <Button compact variant="secondary" icon="check" {...labels("kits.check.asListed")} onPress={asListed.run} />
+        <Button compact variant="secondary" {...labels("kits.check.marked")} onPress={() => setMarkingId(serial.id)} />
+      </Row>
+      {markingId === serial.id && (
+        <MarksDialog {...{ view, serial, save }} confirmKey="kits.check.confirm" onClose={() => setMarkingId(null)} />
+      )}
+    </>
+  );
+}

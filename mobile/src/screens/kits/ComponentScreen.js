@@ -1,0 +1,182 @@
+import { componentFields, componentWithId, idOfComponent } from "@benchstock/domain/kits/list.js";
+import { can } from "@benchstock/domain/permissions.js";
+import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
+import { formatStockNumber, fscOf, niinOf, niinSchema } from "@benchstock/domain/stockNumber.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as v from "valibot";
+import { submitChange } from "../../actions/queue";
+import { NiinSuggestions } from "../../components/Catalog/NiinSuggestions";
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  FormText,
+  Notice,
+  Page,
+  SubmitButton,
+  useBoundField,
+  useDiscardGuard,
+} from "../../components/Common";
+import { useFormGate } from "../../components/Inventory/useFormGate";
+import { Stepper } from "../../components/Movement/QuantityField";
+import { ItemGallery } from "../../components/Photos/ItemGallery";
+import { useChangeForm } from "../../hooks/useChangeForm";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useFormValues } from "../../hooks/useSchemaForm";
+import { useView } from "../../hooks/useSnapshot";
+import { newId } from "../../platform/ids";
+import { factsOfComponent } from "../../utils/kits";
+
+const schema = v.object({
+  // As typed, since a whole NSN also gives the supply class.
+  niin: v.pipe(
+    v.string(),
+    v.check(
+      (typed) => v.is(niinSchema, typed),
+      ({ input }) => v.safeParse(niinSchema, input).issues[0].message,
+    ),
+  ),
+  nomenclature: componentFields.nomenclature,
+  quantity: v.pipe(typedQuantitySchema, componentFields.quantity),
+});
+
+const BLANK = { niin: "", nomenclature: "", quantity: "1" };
+
+const fieldsOf = ({ niin, ...values }) => ({ ...values, niin: niinOf(niin), fsc: fscOf(niin) });
+
+function Fields({ form }) {
+  const { t } = useTranslation();
+  const values = useFormValues(form);
+  const [suggestingFor, setSuggestingFor] = useState(null);
+  const label = t("kits.columns.authorized");
+
+  function fillFrom(record) {
+    form.setValue("niin", formatStockNumber(record));
+    form.setValue("nomenclature", record.nomenclature);
+    setSuggestingFor(null);
+  }
+
+  const withSuggestions = (name, props) => (
+    <>
+      <FormText
+        {...{ form, name }}
+        {...props}
+        onFocus={() => setSuggestingFor(name)}
+        onKeyPress={() => setSuggestingFor(name)}
+      />
+      {suggestingFor === name && <NiinSuggestions query={values[name]} onPick={fillFrom} />}
+    </>
+  );
+  return (
+    <>
+      {withSuggestions("niin", {
+        label: t("kits.stockNumber"),
+        inputMode: "numeric",
+        placeholder: t("inventory.movement.optional"),
+      })}
+      {withSuggestions("nomenclature", {
+        label: t("inventory.fields.nomenclature"),
+        autoCapitalize: "characters",
+        autoCorrect: false,
+      })}
+      <Stepper isWhole label={label} heading={label} {...useBoundField(form, "quantity")} />
+    </>
+  );
+}
+
+/** It stays open for the next component, since a list is typed in one sitting. */
+function NewComponent({ view, item, title }) {
+  const { t } = useTranslation();
+  const [added, setAdded] = useState(null);
+  const form = useChangeForm({
+    schema,
+    initialValues: BLANK,
+    async save(values) {
+      const [fields, clientId] = [fieldsOf(values), newId()];
+      // A component that has been renamed keeps the id of its first name.
+      const id = componentWithId(view.state.kit(item.id), idOfComponent(fields)) ? clientId : idOfComponent(fields);
+      await submitChange({ kind: "component.create", clientId, itemId: item.id, id, ...fields });
+      setAdded(fields);
+    },
+    onSaved: () => form.reset(),
+  });
+  const discardDialog = useDiscardGuard(form);
+  return (
+    <Page title={title} footer={<SubmitButton form={form} icon="plus" label={t("kits.addToList")} />}>
+      <Banner
+        slim
+        title={item.nomenclature}
+        subtitle={t("kits.components", { count: view.state.kit(item.id)?.componentCount ?? 0 })}
+      />
+      {added && <Notice tone="good" message={t("kits.events.added", added)} />}
+      <Fields form={form} />
+      {discardDialog}
+    </Page>
+  );
+}
+
+function RemoveButton({ item, component, onRemoved }) {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  async function remove() {
+    await submitChange({ kind: "kit.edit", clientId: newId(), itemId: item.id, removeIds: [component.id] });
+    setAsking(false);
+    onRemoved();
+  }
+  return (
+    <>
+      <Button variant="dangerPlain" icon="trash-2" label={t("kits.remove.action")} onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        danger
+        visible={isAsking}
+        title={t("kits.remove.title", component)}
+        message={t("kits.remove.message")}
+        confirmLabel={t("kits.remove.confirm")}
+        onConfirm={remove}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+function ListedComponent({ view, item, component, title }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { id, nomenclature, quantity } = component;
+  const form = useChangeForm({
+    schema,
+    initialValues: { niin: formatStockNumber(component) ?? "", nomenclature, quantity: String(quantity) },
+    save: (values) =>
+      submitChange({ kind: "kit.edit", clientId: newId(), itemId: item.id, set: [{ id, ...fieldsOf(values) }] }),
+    onSaved: goBack,
+  });
+  const discardDialog = useDiscardGuard(form);
+  const mayEdit = !item.deletedAt && can(view.actor, "manageItems", item.sectionId);
+  return (
+    <Page title={title} footer={mayEdit && <SubmitButton form={form} icon="check" label={t("common.save")} />}>
+      <Banner slim title={nomenclature} subtitle={factsOfComponent(component)} />
+      {mayEdit && <Fields form={form} />}
+      <ItemGallery item={item} componentId={id} />
+      {mayEdit && <RemoveButton {...{ item, component }} onRemoved={goBack} />}
+      {discardDialog}
+    </Page>
+  );
+}
+
+/** Params: `itemId`, and the `componentId` of one that is on the list. */
+export function ComponentScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const view = useView();
+  const { itemId, componentId } = params;
+  const title = t(componentId ? "kits.component" : "kits.newComponent");
+  const component = componentWithId(view.state.kit(itemId), componentId);
+  const { page, rows } = useFormGate({
+    title,
+    view,
+    rows: { item: view.item(itemId), ...(componentId && { component }) },
+    isAllowed: ({ item }) => !!componentId || can(view.actor, "manageItems", item.sectionId),
+  });
+  const Form = componentId ? ListedComponent : NewComponent;
+  return page ?? <Form {...rows} {...{ view, title }} />;
+}
