@@ -1,6 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { jpeg } from "../backend/tests/support/images.js";
-import { button, dialog, eventually, field, screenshot, setUpApp, text } from "./support/index.js";
+import {
+  button,
+  dialog,
+  eventually,
+  field,
+  heading,
+  openFromMenu,
+  screenshot,
+  setUpApp,
+  text,
+} from "./support/index.js";
 import { brokenWords, enlargeText } from "./support/largeText.js";
 
 const app = setUpApp();
@@ -24,7 +34,7 @@ const lend = ({ id }) =>
   });
 
 async function typeDay(page, label, digits) {
-  await field(page, label).focus();
+  await field(dialog(page), label).focus();
   await page.keyboard.type(digits, { delay: 40 });
 }
 
@@ -73,12 +83,20 @@ test("fourteen lines are counted and within reach for a signature, also sideways
     for (const control of [
       text(dialog(page), "14 of 14"),
       text(dialog(page), "1 of 14"),
-      dialog(page).getByRole("img"),
+      dialog(page).getByLabel("Sign here with a finger"),
     ])
       await control.hover();
     const confirm = await button(dialog(page), "Confirm").boundingBox();
     expect(confirm.y + confirm.height).toBeLessThan(height);
   }
+});
+
+test("the browser's Back leads from a place of the menu to the Dashboard", async () => {
+  const { page } = await app.open(org.admin);
+  for (const place of ["Inventory", "Transactions"]) await openFromMenu(page, place);
+  await page.waitForURL("**/transactions");
+  await page.goBack();
+  await expect(heading(page, "Dashboard")).toBeShown();
 });
 
 test("large text breaks no word in the log or in a count", async () => {

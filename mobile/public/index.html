@@ -23,10 +23,22 @@
       #root {
         display: flex;
       }
+      /* textScale.web.js measures this. */
+      #text-ruler {
+        position: absolute;
+        top: 0;
+        visibility: hidden;
+        white-space: pre;
+        font-size: 16px;
+      }
+      #text-ruler::before {
+        content: "\2003\2003\2003\2003\2003\2003\2003\2003\2003\2003";
+      }
     </style>
   </head>
   <body>
     <noscript>Benchstock needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="text-ruler"></div>
   </body>
 </html>

@@ -1,8 +1,15 @@
+import { binAskedFor, onlyInBin } from "@benchstock/domain/bins.js";
 import { ITEM_CONDITIONS } from "@benchstock/domain/itemConditions.js";
 import { todayOf } from "../utils/days.js";
 import { listDue } from "./due.js";
 
 export const isItemCondition = (name) => Object.keys(ITEM_CONDITIONS).includes(name);
+
+/** As `view.findItems`, but a search such as "Bin D-1" gives that bin alone. */
+export function findItems(view, filter) {
+  const bin = !filter.near && binAskedFor(filter.query);
+  return (bin && onlyInBin(view.findItems({ ...filter, query: bin }), bin)) || view.findItems(filter);
+}
 
 /**
  * The inventory's list. It takes the filter of `view.findItems`, and `only`, which names an item condition.
@@ -10,6 +17,6 @@ export const isItemCondition = (name) => Object.keys(ITEM_CONDITIONS).includes(n
  */
 export function listItems(view, { only, due, ...filter }) {
   const dueIds = due && new Set(listDue(view, undefined, due, todayOf(view)).map(({ item }) => item.id));
-  const items = due ? view.findItems(filter).filter(({ id }) => dueIds.has(id)) : view.findItems(filter);
+  const items = due ? findItems(view, filter).filter(({ id }) => dueIds.has(id)) : findItems(view, filter);
   return isItemCondition(only) ? items.filter(ITEM_CONDITIONS[only]) : items;
 }

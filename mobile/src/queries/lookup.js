@@ -1,11 +1,11 @@
 import { isLabelData, readBarcode, readCaption, withoutScannerMarks } from "@benchstock/domain/barcodes.js";
-import { binAskedFor, onlyInBin } from "@benchstock/domain/bins.js";
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { isLabelOf, readLabelCode } from "@benchstock/domain/labelCodes.js";
 import { bareCode, foldForSearch } from "@benchstock/domain/search.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { itemsInBin } from "./bins.js";
+import { findItems } from "./items.js";
 
 const NOTHING = { reading: {}, serials: [], items: [], near: false, catalogText: "", target: null };
 const bareOf = (written) => bareCode(foldForSearch(written));
@@ -14,8 +14,7 @@ const isLive = (item) => !!item && !item.deletedAt;
 
 /** The items that match a filter's `query` or, when none does, those that nearly do. */
 export function searchItems(view, filter) {
-  const bin = binAskedFor(filter.query);
-  const exact = (bin && onlyInBin(view.findItems({ ...filter, query: bin }), bin)) || view.findItems(filter);
+  const exact = findItems(view, filter);
   const near = exact.length ? [] : view.findItems({ ...filter, near: true });
   return near.length ? { items: near, near: true } : { items: exact, near: false };
 }

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, size, space } from "../../styles/tokens";
 import { Icon, IconSquare } from "./Icon";
 import { Fill } from "./Layout";
@@ -8,6 +9,7 @@ import { Touchable } from "./Touchable";
 
 /**
  * One line of a list. `leading` (or `icon`) and `trailing` flank the text, and children go under it.
+ * Where large text leaves no room, the icon goes and `trailing` moves under the text.
  * `action` is a separate control at the end. Variants: card (on a page), tinted (in a dialog), bare (in a card).
  */
 export function ListRow(props) {
@@ -27,6 +29,7 @@ export function ListRow(props) {
     ...rest
   } = props;
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.row, styles[variant], style]}>
@@ -35,7 +38,10 @@ export function ListRow(props) {
         style={[styles.body, variant === "bare" && styles.flush, isCompact && styles.compact]}
         {...rest}
       >
-        {leading ?? (!!icon && (variant === "tinted" ? <Icon name={icon} /> : <IconSquare name={icon} size={44} />))}
+        {leading ??
+          (!!icon &&
+            !isCramped &&
+            (variant === "tinted" ? <Icon name={icon} /> : <IconSquare name={icon} size={44} />))}
         <Fill>
           <Text variant="label">{title}</Text>
           {!!subtitle && (
@@ -44,8 +50,9 @@ export function ListRow(props) {
             </Text>
           )}
           {children}
+          {isCramped && !!trailing && <View style={styles.under}>{trailing}</View>}
         </Fill>
-        {trailing}
+        {!isCramped && trailing}
         {chevron && <Icon name="chevron-right" size={20} />}
       </Body>
       {!!action && <View style={variant === "bare" ? styles.bareAction : styles.action}>{action}</View>}
@@ -68,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
   },
   flush: { paddingHorizontal: 0, paddingVertical: space.xs },
   compact: { minHeight: size.touch },
+  under: { alignSelf: "flex-start", maxWidth: "100%" },
   bareAction: { paddingLeft: space.sm },
   action: { paddingRight: space.md },
 }));

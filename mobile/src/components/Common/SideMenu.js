@@ -5,11 +5,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { Badges, useMenu } from "./useMenu";
 import { useIsRoomy } from "../../hooks/useWindowKind";
+import { useTextScale } from "../../platform/textScale";
 import { useMembership } from "../../stores/session";
 import { radius, space } from "../../styles/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const RAIL_WIDTH = 104;
+const ROOMY_WIDTH = 228;
 
 function Place({ icon, label, isCurrent, isRoomy, children: badge, ...touchable }) {
   const { t } = useTranslation();
@@ -36,6 +40,7 @@ export function SideMenu({ state, navigation }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isRoomy = useIsRoomy();
+  const width = (isRoomy ? ROOMY_WIDTH : RAIL_WIDTH) * useTextScale();
   const orgName = useMembership()?.orgName;
   const { daily, more, open } = useMenu(navigation);
   const [showsMore, setShowsMore] = useState(false);
@@ -55,7 +60,7 @@ export function SideMenu({ state, navigation }) {
       style={[styles.side, { paddingTop: insets.top, paddingLeft: insets.left }]}
     >
       <ScrollView
-        style={isRoomy ? styles.roomy : styles.rail}
+        style={{ width }}
         contentContainerStyle={[styles.places, { paddingBottom: insets.bottom + space.sm }]}
       >
         {isRoomy && (
@@ -88,8 +93,6 @@ export function SideMenu({ state, navigation }) {
 
 const useStyles = themedStyles((colors) => ({
   side: { backgroundColor: colors.card, borderRightColor: colors.hairline, borderRightWidth: 1 },
-  rail: { width: 104 },
-  roomy: { width: 228 },
   places: { padding: space.sm, gap: 2 },
   brand: { paddingHorizontal: space.md, paddingBottom: space.md },
   place: { alignItems: "center", gap: 2, paddingVertical: space.sm, borderRadius: radius.small },

@@ -1,5 +1,5 @@
-import { useWindowDimensions } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { useTextScale } from "../../platform/textScale";
 import { space } from "../../styles/tokens";
 import { cardSurface } from "./Card";
 import { IconSquare } from "./Icon";
@@ -17,7 +17,7 @@ export const TileGrid = ({ children }) => (
 /** Two to a line, or one with large text. Beside the icon stands a figure, `value`, or a `badge` that asks for attention. */
 export function Tile({ icon, label, value, badge, tone = "accent", ...props }) {
   const styles = useStyles();
-  const flexBasis = useWindowDimensions().fontScale > 1.3 ? "100%" : "40%";
+  const flexBasis = useTextScale() > 1.3 ? "100%" : "40%";
   const hasValue = value !== undefined;
   return (
     <Touchable label={[value ?? badge, label].join(" ").trim()} style={[styles.tile, { flexBasis }]} {...props}>

@@ -20,10 +20,12 @@ export function useMenu(navigation) {
 
   // A place sits directly on the home screen, so that hopping between places never piles up screens.
   function open(name) {
-    const { routes } = navigation.getState();
-    const [home] = routes;
-    if (routes[routes.length - 1].name === name) return;
-    navigation.reset({ routes: home.name === name ? [home] : [home, { name }] });
+    const state = navigation.getState();
+    const [home] = state.routes;
+    if (state.routes.at(-1).name === name) return;
+    const routes = home.name === name ? [home] : [home, { name }];
+    // A stack with a new key would replace the browser's entry, and its Back would then leave the app.
+    navigation.reset({ ...state, routes, index: routes.length - 1 });
   }
   return { daily: places.filter(isDaily), more: places.filter((place) => !isDaily(place)), open };
 }

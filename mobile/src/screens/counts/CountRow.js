@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
 import { Button, Chip, Fill, Icon, Pill, Row, Text } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, size, space } from "../../styles/tokens";
 import { nameInCount } from "../../utils/counts";
 import { formatDelta, joinFacts } from "../../utils/quantities";
@@ -62,6 +63,7 @@ export const CountRow = memo(function CountRow(props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { quantity, quantityOut, quantityMissing } = item;
+  const isCramped = useIsCramped();
   const name = nameInCount(item);
   // One that was scanned though the record has it elsewhere is shown too, so that its tick can be cleared.
   const unexpected = seen?.filter((serial) => serial.seen && !serials?.some(({ id }) => id === serial.id)) ?? [];
@@ -81,8 +83,8 @@ export const CountRow = memo(function CountRow(props) {
         )}
       </Text>
       {!!serials && <SerialTicks serials={ticked} {...{ seen, mayCount, onSerial }} />}
-      <Row gap="sm" style={styles.answer}>
-        <Fill>
+      <Row wrap={isCramped} gap="sm" style={styles.answer}>
+        <Fill style={isCramped && styles.ownLine}>
           <Text variant="label" tone="accent">
             {isBlind ? t("counts.inUnit", item) : t("counts.expected", { quantity: formatWithPieces(quantity, item) })}
           </Text>
@@ -116,5 +118,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   scanned: { borderColor: colors.accent, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+  ownLine: { flexBasis: "100%" },
   answer: { minHeight: 46 },
 }));

@@ -2,12 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { themedStyles } from "../../../context/theme";
+import { useTextScale } from "../../../platform/textScale";
 import { radius, space } from "../../../styles/tokens";
 import { fittingColumns } from "./columns";
 import { Headings } from "./Headings";
 import { TableRow } from "./TableRow";
 import { useRowKeys } from "./useRowKeys";
-import { useTextScale } from "./useTextScale";
 
 const EDGE = space.sm;
 const STAY_PUT = { disabled: true };
@@ -76,7 +76,7 @@ function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, e
  */
 export function Table({ columns, ...props }) {
   const styles = useStyles();
-  const { scale, ruler } = useTextScale();
+  const scale = useTextScale();
   const [frameWidth, setFrameWidth] = useState(0);
   const { shown, gridWidth } = useMemo(() => {
     const fitting = fittingColumns(columns, (frameWidth - 2 * EDGE) / scale);
@@ -87,7 +87,6 @@ export function Table({ columns, ...props }) {
   }, [columns, frameWidth, scale]);
   return (
     <View style={styles.frame}>
-      {ruler}
       <ScrollView
         horizontal
         testID="table"

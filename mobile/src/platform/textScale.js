@@ -1,0 +1,4 @@
+import { useWindowDimensions } from "react-native";
+
+/** How much the system enlarges text. */
+export const useTextScale = () => useWindowDimensions().fontScale;
