@@ -8,9 +8,11 @@ import { fileDamage } from "../database/queries/audit.js";
 import { forgetSessionsAndEpoch, installationIdOf } from "../database/queries/installation.js";
 import { OperatorError } from "../operatorError.js";
 import * as backups from "../services/backups/folder.js";
+import { makeBackup } from "../services/backups/make.js";
 import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { chooseBackup, readTime } from "./chooseBackup.js";
+import { explain } from "./explain.js";
 import { replayOnto } from "./restoreJournal.js";
 import { fillMysql, withExistingDatabase } from "./stores.js";
 import { swapInRestored } from "./swapInRestored.js";
@@ -51,6 +53,17 @@ async function restoreThrough(draft, backup, settings, options) {
   console.log("Restored. Start the server and have everyone sign in, on each device that they used.");
 }
 
+/** The newest backup may hold what was left out, and the next restore would bring that back. */
+async function backUpAfresh(settings) {
+  const backUp = (db) => makeBackup(db, settings, settings.backupDir, { isAutomatic: true });
+  const { folder } = await withDatabase(settings.database, backUp).catch((error) => {
+    throw new OperatorError(
+      `The newest backup still holds what was left out: run "benchstock backup". ${explain(error)}`,
+    );
+  });
+  console.log(`Backed up to ${folder}`);
+}
+
 export default async function restore(settings, given = settings.backupDir, { replace, acceptLoss, to: time }) {
   const to = time && readTime(time);
   const releaseFolder = await claimFolder(settings.dataDir);
@@ -63,6 +76,7 @@ export default async function restore(settings, given = settings.backupDir, { re
     }
     backups.removeFolder(draft);
     await restoreThrough(draft, backup, settings, { present, acceptLoss, to });
+    if (to) await backUpAfresh(settings);
   } finally {
     backups.removeFolder(draft);
     releaseFolder();

@@ -148,6 +148,10 @@ test("a restore to a time counts what it leaves out, and nothing brings that bac
   expect(await place.run("restore", "--replace", "--to", time)).toEqual(refused(/ 4 changes after that time/));
   expect(await place.run("restore", "--replace", "--to", time, "--accept-loss")).toEqual(succeeded(/Restored/));
 
+  // Though a backup was made after the disaster, a lost disk does not bring it back.
+  loseData();
+  expect(await place.run("restore")).toEqual(succeeded(/Restored/));
+
   const restored = await place.open();
   await restored.services.copier.recover();
   const person = { ...lead, ...(await signIn(restored, lead)) };
