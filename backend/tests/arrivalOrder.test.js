@@ -3,12 +3,13 @@ import { isoTime } from "#domain/clock.js";
 import { auditRecords } from "../services/auditRecords.js";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive, turnIn } from "./support/changes.js";
-import { at } from "./support/shelf.js";
+import { at, shelfOf } from "./support/shelf.js";
 import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
 const AT_FIRST = 8;
 const ORDERS = 6;
+const RUNS = { numRuns: Number(process.env.RUNS ?? 10), seed: 24, endOnFailure: true };
 
 /**
  * Each true event, as what it does to the `shelf` and the changes that tell of it. Those of one event arrive in their
@@ -105,11 +106,59 @@ test.each(["bench_stock", "tool"])(
         });
       }
     }
-    await fc.assert(fc.asyncProperty(events, orders, holds), {
-      numRuns: Number(process.env.RUNS ?? 10),
-      endOnFailure: true,
-    });
+    await fc.assert(fc.asyncProperty(events, orders, holds), RUNS);
     expect(await auditRecords(backend.services.db)).toEqual([]);
   },
   600_000,
 );
+
+/** A day of one serialized item. Each serial's own changes arrive in order, among the others' and the checks'. */
+function tellOfSerials(steps, { id: itemId, sectionId, serials }) {
+  let time = Date.now() - 3600_000;
+  const next = () => ({ occurredAt: isoTime((time += 1000)) });
+  const tools = serials.map((serial) => ({ serial, status: "on_hand", told: [] }));
+  const checks = [];
+  for (const [name, which] of steps) {
+    const tool = tools[which];
+    const move = (make, fields) => make({ id: itemId }, tool.serial, { toFrom: `Holder ${which}`, ...fields });
+    if (name === "check") {
+      const serialIds = tools.flatMap(({ serial, status }) => (status === "on_hand" ? serial.id : []));
+      const start = change("count.start", { sectionId, scope: "shift" });
+      const about = { countId: start.clientId };
+      const line = change("count.line", { ...about, itemId, counted: serialIds.length, serialIds, ...next() });
+      checks.push([start, line, change("count.finish", about), change("count.post", { ...about, note: "Counted" })]);
+    } else if (tool.status === "issued") {
+      tool.told.push(move(turnIn, next()));
+      tool.status = "on_hand";
+    } else if (name === "mistake") {
+      const wrong = move(issue, next());
+      tool.told.push(wrong, move(turnIn, { undoes: wrong.clientId, isUndo: true }));
+    } else {
+      tool.told.push(move(issue, next()));
+      tool.status = "issued";
+    }
+  }
+  const told = [...tools.map((tool) => tool.told), ...checks].filter(({ length }) => length);
+  return { statuses: tools.map(({ status }) => status), told };
+}
+
+test("the same true events of some serials give one result, the shelf, in any order of arrival", async () => {
+  const unit = await newUnit(backend);
+  const step = fc.tuple(fc.constantFrom("move", "move", "mistake", "check"), fc.nat(2));
+  async function holds(steps, picksOfOrders) {
+    for (const picks of picksOfOrders) {
+      const item = await shelfOf(unit).serials("S1", "S2", "S3");
+      const { statuses, told } = tellOfSerials(steps, item);
+      const outcomes = await backend.services.writer.apply(unit.admin.member, interleave(told, picks));
+      expect(outcomes.filter(({ refusal }) => refusal)).toEqual([]);
+      expect(await unit.readItem(item)).toMatchObject({
+        serials: statuses.map((status) => ({ status })),
+        quantityMissing: 0,
+        needsRecount: false,
+      });
+    }
+  }
+  const steps = fc.array(step, { minLength: 4, maxLength: AT_FIRST, size: "max" });
+  await fc.assert(fc.asyncProperty(steps, orders, holds), RUNS);
+  expect(await auditRecords(backend.services.db)).toEqual([]);
+}, 600_000);
