@@ -26,7 +26,7 @@ export function actionableCount({ state, actor, change }, right) {
 
 export const isStillInCount = (count, item) => !item.deletedAt && item.sectionId === count.sectionId;
 
-export const ITEMS_PER_PART = 100;
+export const ITEMS_PER_PART = 50;
 
 /**
  * The server finishes and posts a large count in parts, so that no commit is long. Each is a change of the same kind
@@ -35,7 +35,9 @@ export const ITEMS_PER_PART = 100;
  */
 export const partFields = {
   partOf: v.nullish(idSchema),
-  part: v.nullish(listOf(idSchema, ITEMS_PER_PART, "Give a list of item ids.", "Give at most 100 items.")),
+  part: v.nullish(
+    listOf(idSchema, ITEMS_PER_PART, "Give a list of item ids.", `Give at most ${ITEMS_PER_PART} items.`),
+  ),
 };
 
 /** The open lines that a finish or a posting is about, each as it stands now. */
