@@ -1,8 +1,5 @@
 import os from "node:os";
 
-// The backend sets this itself, but under Jest it reaches only a copy of the environment.
-process.env.SQLITE_USE_URI = "1";
-
 export default {
   roots: ["domain", "backend", "simulation", "mobile/src"],
   testMatch: ["**/*.test.js"],

@@ -9,18 +9,9 @@ export const LONGEST_LOG_PAGES = 8000;
 // Only a URI can tell SQLite to take no locks. better-sqlite3 reads this once, as it opens its first database.
 process.env.SQLITE_USE_URI = "1";
 
-function takesUris() {
-  try {
-    new Database("file::memory:", { fileMustExist: true }).close();
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** What SQLite is to call a file. A network share may refuse its locks, so one that is `withoutLocks` takes none. */
 export const nameForSqlite = (file, { withoutLocks }) =>
-  withoutLocks && takesUris() ? `file:${encodeURIComponent(file)}?nolock=1` : file;
+  withoutLocks ? `file:${encodeURIComponent(file)}?nolock=1` : file;
 
 /**
  * `source` is a file's path, `:memory:`, or a serialized database.
