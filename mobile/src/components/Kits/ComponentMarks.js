@@ -1,4 +1,4 @@
-import { rowsHolding } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useComponentPhotos } from "../../hooks/usePhotos";

@@ -1,6 +1,6 @@
 import { piecesShort, quantityIn } from "@benchstock/domain/kits/shortages.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { rowsHolding } from "@benchstock/domain/search.js";
+import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
