@@ -58,7 +58,6 @@ test("a typed day is saved only when it is whole and real", async () => {
   await typeDay(page, "Due date", `0230${year}`);
   for (let times = 0; times < 2; times++) await button(dialog(page), "Save").click();
   await expect(text(dialog(page), /^That is not a whole, real day/)).toBeShown();
-  await screenshot(page, "day-refused");
   expect((await call("GET", `/items/${tool.id}`)).dueOn).toBe("2020-01-01");
   await typeDay(page, "Due date", "0228");
   await page.keyboard.press("Enter");
@@ -79,7 +78,6 @@ test("fourteen lines are counted and within reach for a signature, also sideways
     [568, 320],
   ]) {
     await page.setViewportSize({ width, height });
-    await screenshot(page, `sign-${width}`);
     for (const control of [
       text(dialog(page), "14 of 14"),
       text(dialog(page), "1 of 14"),

@@ -48,7 +48,7 @@ test("a due day reads the same in Honolulu and in Seoul, where it is set, acknow
 test("offline, a lead orders what is low, exports it, receives a part and cancels the rest", async () => {
   const org = await app.api.createOrganization();
   const lead = await app.api.addMember(org, { role: "lead" });
-  await app.api.createItem(org, { niin: "5306-00-123-4567", quantity: 4, minLevel: 10 });
+  await app.api.createItem(org, { niin: "5306-00-123-4567", partNumber: "00123", quantity: 4, minLevel: 10 });
   await app.api.createItem(org, { nomenclature: "=GREASE", unitOfIssue: "CN", quantity: 1, minLevel: 2, stockTo: 6 });
   const { page, goOffline, goOnline } = await app.open(lead);
   await button(page, "2 To order").waitFor();
@@ -60,7 +60,7 @@ test("offline, a lead orders what is low, exports it, receives a part and cancel
   await screenshot(page, "reorder");
   const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export CSV").click()]);
   const csv = await fs.readFile(await download.path(), "utf8");
-  expect(csv).toContain('5306-00-123-4567,,"BOLT,MACHINE",Main,EA,4,0,10,,0,0,,16');
+  expect(csv).toContain(`5306-00-123-4567,'00123,"BOLT,MACHINE",Main,EA,4,0,10,,0,0,,16`);
   expect(csv).toContain("'=GREASE");
 
   await button(page, "Mark 2 as ordered").click();

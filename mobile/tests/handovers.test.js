@@ -3,7 +3,7 @@ import { printAsync } from "expo-print";
 import { newId } from "../src/platform/ids";
 import { lendingWith } from "./support/lending";
 import { fill, press, renderScreen } from "./support/render";
-import { standInForFile } from "./support/standIn";
+import { standInForFile, syncRound } from "./support/standIn";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 
@@ -14,6 +14,7 @@ const HOLDER = "Test mechanic";
 async function printedAs(member, handoverId) {
   await standIn.enterAs(member);
   await renderScreen("Handover", { params: { handoverId } });
+  await syncRound();
   await press("Print this handover");
   return printAsync.mock.lastCall[0].html.replace(/<[^>]+>|\n/g, " ").replace(/ +/g, " ");
 }

@@ -60,5 +60,5 @@ test("a count tells two nuts of one name apart, and takes their number in pieces
   await press("Number: NUT · Coarse · P-2");
   await fill({ "On the shelf (pieces)": "437" });
   await press("Save");
-  expect(screen.getByText(/^Counted 4.37 /)).toBeVisible();
+  expect(screen.getByText("Counted 437 pcs (−63)")).toBeVisible();
 });

@@ -8,7 +8,8 @@ const TABLET_SIDE = 500;
 const ROOMY_WIDTH = 1180;
 const CRAMPED_WIDTH = 300;
 
-const useWidthForText = () => useWindowDimensions().width / useTextScale();
+/** The window's width, which large text divides. */
+export const useWidthForText = () => useWindowDimensions().width / useTextScale();
 
 /** Whether large text leaves a row too little room for two things side by side. */
 export const useIsCramped = () => useWidthForText() < CRAMPED_WIDTH;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { radius, space } from "../../styles/tokens";
-import { Fill, Row } from "./Layout";
+import { WithAside } from "./Layout";
 import { Text } from "./Text";
 
 /** The violet block that opens a main screen; `slim` is for working lists. Text inside takes tone="onPrimary". */
@@ -9,19 +9,16 @@ export function Banner({ title, subtitle, slim, aside, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.banner, slim && styles.slim]}>
-      <Row>
-        <Fill>
-          <Text variant={slim ? "heading" : "display"} tone="onPrimary">
-            {title}
+      <WithAside aside={aside}>
+        <Text variant={slim ? "heading" : "display"} tone="onPrimary">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant={slim ? "small" : "body"} tone="onPrimary">
+            {subtitle}
           </Text>
-          {!!subtitle && (
-            <Text variant={slim ? "small" : "body"} tone="onPrimary">
-              {subtitle}
-            </Text>
-          )}
-        </Fill>
-        {aside}
-      </Row>
+        )}
+      </WithAside>
       {children}
     </View>
   );

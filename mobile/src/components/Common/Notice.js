@@ -6,17 +6,18 @@ import { radius, space } from "../../styles/tokens";
 import { describeError, isRetryable } from "../../utils/errors";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
-import { Fill, Row } from "./Layout";
+import { Row, WithAside } from "./Layout";
 import { Text } from "./Text";
 
 /** A tinted box. Tones: accent, good, caution, bad. `action` is `{ label, onPress }`. */
 export function Notice({ tone = "accent", icon = toneIcons[tone], title, message, action, children, style }) {
   const colors = useColors();
   const backgroundColor = toneColors(colors, tone).ground;
+  const button = action && <Button compact variant="plain" style={{ backgroundColor: colors.card }} {...action} />;
   return (
     <Row role={tone === "bad" ? "alert" : "status"} aria-live="polite" style={[styles.box, { backgroundColor }, style]}>
       <Icon name={icon} size={20} tone={tone} />
-      <Fill>
+      <WithAside aside={button} style={styles.text}>
         {!!title && (
           <Text variant="label" tone={tone}>
             {title}
@@ -24,8 +25,7 @@ export function Notice({ tone = "accent", icon = toneIcons[tone], title, message
         )}
         {!!message && <Text tone={tone}>{message}</Text>}
         {children}
-      </Fill>
-      {action && <Button compact variant="plain" style={{ backgroundColor: colors.card }} {...action} />}
+      </WithAside>
     </Row>
   );
 }
@@ -39,5 +39,6 @@ export function ErrorNotice({ error, onRetry }) {
 }
 
 const styles = StyleSheet.create({
+  text: { flex: 1, minWidth: 0 },
   box: { borderRadius: radius.control, paddingHorizontal: 14, paddingVertical: space.md },
 });

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useIsWide } from "../../hooks/useWindowKind";
+import { useIsWide, useWidthForText } from "../../hooks/useWindowKind";
 import { nameOf, useSession } from "../../stores/session";
 import { pageColumn, space } from "../../styles/tokens";
 import { ActionBar } from "./ActionBar";
@@ -16,6 +16,9 @@ import { MenuCard } from "./MenuCard";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// Narrower than this, a long word of the title would not fit between the buttons.
+const WIDTH_FOR_TITLE = 250;
+
 /** Home, and a place of the menu directly over it, show the menu button; the rest show Back. `back` overrides that. */
 export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
   const { t } = useTranslation();
@@ -23,12 +26,24 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
   const navigation = useNavigation();
   const route = useRoute();
   const isWide = useIsWide();
+  const isTitleBelow = useWidthForText() < WIDTH_FOR_TITLE;
   const goBack = useGoBack();
   const { places, StatusButton, PersonButton } = useContext(ShellContext);
   const userName = useSession((session) => (session.user ? nameOf(session.user) : ""));
   const [menuOpen, setMenuOpen] = useState(false);
   const depth = useNavigationState(({ routes }) => routes.findIndex(({ key }) => key === route.key));
   const showsBack = back ?? (depth > 1 || !places.some((place) => place.name === route.name));
+  const heading = (
+    <Text
+      variant={isWide ? "title" : "heading"}
+      aria-level={1}
+      maxFontSizeMultiplier={1.3}
+      numberOfLines={2}
+      style={!isWide && styles.title}
+    >
+      {title}
+    </Text>
+  );
   return (
     <View role="banner" style={[styles.bar, { paddingTop: topInset }]}>
       <Row gap="sm" style={[styles.content, isWide && styles.wide]}>
@@ -43,15 +58,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
               {PersonButton ? userName : t("common.brand")}
             </Text>
           )}
-          <Text
-            variant={isWide ? "title" : "heading"}
-            aria-level={1}
-            maxFontSizeMultiplier={1.3}
-            numberOfLines={2}
-            style={!isWide && styles.title}
-          >
-            {title}
-          </Text>
+          {!isTitleBelow && heading}
         </Fill>
         {actions && <ActionBar actions={actions} />}
         {PersonButton ? (
@@ -63,6 +70,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
         )}
         {StatusButton && <StatusButton />}
       </Row>
+      {isTitleBelow && <View style={styles.below}>{heading}</View>}
       {menuOpen && !isWide && <MenuCard onClose={() => setMenuOpen(false)} />}
     </View>
   );
@@ -72,6 +80,7 @@ const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderBottomColor: colors.hairline, borderBottomWidth: 1 },
   content: { ...pageColumn, paddingVertical: space.sm },
   wide: { maxWidth: "100%" },
+  below: { ...pageColumn, paddingBottom: space.xs },
   titles: { paddingLeft: space.xs },
   title: { fontSize: 18, lineHeight: 22 },
 }));

@@ -53,7 +53,7 @@ export function QuantityField({ form, item, label }) {
   );
 }
 
-/** For what is handed over. Stock that comes by the pair, hundred or thousand can be counted in pieces. */
+/** For what is handed over, moved or counted. Stock that comes by the pair, hundred or thousand can be counted in pieces. */
 export function HandOverQuantityField({ form, item, label }) {
   const { t } = useTranslation();
   const { countIn, ...field } = usePieces(item, useBoundField(form, "quantity"));

@@ -1,3 +1,4 @@
+import { piecesOfQuantity, usuallyInPieces } from "@benchstock/domain/pieces.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,11 +29,14 @@ export function BinHeading({ location, left, isBegun, onAllPresent }) {
   );
 }
 
-function LinePill({ counted, difference, isBlind }) {
-  const label = useTranslation().t("counts.counted", { quantity: counted });
+function LinePill({ item, counted, difference, isBlind }) {
+  const { t } = useTranslation();
+  const inPieces = usuallyInPieces(item);
+  const shown = (quantity) => (inPieces ? piecesOfQuantity(item, quantity) : quantity);
+  const label = t(inPieces ? "counts.countedPieces" : "counts.counted", { quantity: shown(counted) });
   if (isBlind) return <Pill icon="check" label={label} />;
   if (difference === null) return <Pill tone="good" icon="check" label={label} />;
-  return <Pill tone="caution" icon="alert-triangle" label={`${label} (${formatDelta(difference)})`} />;
+  return <Pill tone="caution" icon="alert-triangle" label={`${label} (${formatDelta(shown(difference))})`} />;
 }
 
 function SerialTicks({ serials, seen, mayCount, onSerial }) {
@@ -88,7 +92,7 @@ export const CountRow = memo(function CountRow(props) {
           <Text variant="label" tone="accent">
             {isBlind ? t("counts.inUnit", item) : t("counts.expected", { quantity: formatWithPieces(quantity, item) })}
           </Text>
-          {isCounted && <LinePill {...{ counted, difference, isBlind }} />}
+          {isCounted && <LinePill {...{ item, counted, difference, isBlind }} />}
         </Fill>
         {mayCount &&
           (serials

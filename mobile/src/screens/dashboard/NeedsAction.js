@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { Fill, Icon, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles, useColors } from "../../context/theme";
 import { useIsRoomy } from "../../hooks/useWindowKind";
+import { useTextScale } from "../../platform/textScale";
 import { FIGURES } from "../../queries/figures";
 import { toneColors } from "../../styles/palettes";
 import { radius, space } from "../../styles/tokens";
@@ -43,8 +43,8 @@ export function NeedsAction({ figures, section, sectionChoice }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isRoomy = useIsRoomy();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = isRoomy ? 130 : fontScale > 1.3 ? "45%" : "30%";
+  const textScale = useTextScale();
+  const flexBasis = isRoomy ? 130 : textScale > 1.3 ? "45%" : "30%";
   const [showsZeros, setShowsZeros] = useState(false);
   const asking = ASKING.filter(({ name }) => figures[name] > 0);
   const zeros = ASKING.filter((figure) => !asking.includes(figure));

@@ -18,6 +18,7 @@ import {
   useBoundField,
   useDiscardGuard,
 } from "../../components/Common";
+import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { Stepper } from "../../components/Movement/QuantityField";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
@@ -25,6 +26,7 @@ import { useChangeForm } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { newId } from "../../platform/ids";
 import { factsOfComponent } from "../../utils/kits";
 
@@ -144,18 +146,23 @@ function ListedComponent({ view, item, component, title }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { id, nomenclature, quantity } = component;
+  const stored = { niin: formatStockNumber(component) ?? "", nomenclature, quantity: String(quantity) };
   const form = useChangeForm({
     schema,
-    initialValues: { niin: formatStockNumber(component) ?? "", nomenclature, quantity: String(quantity) },
-    save: (values) =>
-      submitChange({ kind: "kit.edit", clientId: newId(), itemId: item.id, set: [{ id, ...fieldsOf(values) }] }),
+    initialValues: stored,
+    save(values) {
+      guard.check();
+      return submitChange({ kind: "kit.edit", clientId: newId(), itemId: item.id, set: [{ id, ...fieldsOf(values) }] });
+    },
     onSaved: goBack,
   });
+  const guard = useStaleGuard(form, stored);
   const discardDialog = useDiscardGuard(form);
   const mayEdit = !item.deletedAt && can(view.actor, "manageItems", item.sectionId);
   return (
     <Page title={title} footer={mayEdit && <SubmitButton form={form} icon="check" label={t("common.save")} />}>
       <Banner slim title={nomenclature} subtitle={factsOfComponent(component)} />
+      {mayEdit && <OthersEdits {...{ stored, guard }} />}
       {mayEdit && <Fields form={form} />}
       <ItemGallery item={item} componentId={id} />
       {mayEdit && <RemoveButton {...{ item, component }} onRemoved={goBack} />}

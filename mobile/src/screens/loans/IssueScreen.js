@@ -17,6 +17,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { serialsOnHand } from "../../queries/loans";
 import { dateOfIssue, lotChoices, lotFieldsOf, lotIdOf } from "../../queries/lots";
 import { personFields, rosterNameOf } from "../../queries/people";
+import { isUndone } from "../../queries/undo";
 import { dueAtOf, dueChoiceOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
@@ -80,7 +81,9 @@ function IssueForm(subject) {
   const isShort = isAway || (isLent(item) && handOver.preview(values)?.refusal?.code === "insufficient_stock");
   const dated = dateOfIssue(view, item, values.lotId, readingsOfQuantity(values.quantity)[0]);
   const lacking = addQuantities(readingsOfQuantity(values.quantity)[0] ?? 0, -item.quantity);
-  const [last] = useState(() => view.transactionsOf(item.id).find(({ type, undoes }) => type === "issue" && !undoes));
+  const [last] = useState(() =>
+    view.transactionsOf(item.id).find((line) => line.type === "issue" && !line.undoes && !isUndone(view, line)),
+  );
   const fill = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, String(value ?? "")));
   return (
     <HandOverPage {...subject} {...handOver} confirmLabel={t("inventory.movement.confirm.issue")}>

@@ -1,6 +1,6 @@
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isLent } from "@benchstock/domain/items.js";
-import { quantityOfPieces, usuallyInPieces } from "@benchstock/domain/pieces.js";
+import { firstQuantityOf } from "@benchstock/domain/pieces.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { attemptOf } from "../../hooks/useChangeForm";
@@ -20,7 +20,7 @@ export const handOverSchema = (...choices) =>
 
 /** The typed fields of an issue or a turn-in, from whatever is `known` of them. */
 export const typedValues = (item, known = {}) => ({
-  quantity: String(known.quantity ?? (usuallyInPieces(item) ? quantityOfPieces(item, 1) : 1)),
+  quantity: String(known.quantity ?? firstQuantityOf(item)),
   toFrom: known.toFrom ?? "",
   agreedName: "",
   jobRef: known.jobRef ?? "",
