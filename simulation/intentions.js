@@ -96,6 +96,14 @@ const INTENTIONS = [
   [3, (scene) => ({ ...movement(scene, "issue", scene.plenty ?? scene.item), toFrom: POISON })],
 ];
 
+const GROUPS = 12;
+
+/** Each seed favours a few intentions, so that the rare ones meet faults and each other. */
+const intentionFor = ({ random, seed }) =>
+  random.chance(0.25)
+    ? random.pick(INTENTIONS.filter((_, at) => at % GROUPS === seed % GROUPS))[1]
+    : random.weighted(INTENTIONS);
+
 /** Something that a person might confirm, given what their screen shows; or null. The app may still refuse it. */
 export function nextIntention(world, view) {
   const { random, step } = world;
@@ -104,6 +112,6 @@ export function nextIntention(world, view) {
   const item = random.pick(items);
   const tool = random.pick(items.filter(isLent)) ?? item;
   const fields =
-    item && random.weighted(INTENTIONS)({ random, view, item, tool, plenty: view.item(plentyId), sectionIds, step });
+    item && intentionFor(world)({ random, view, item, tool, plenty: view.item(plentyId), sectionIds, step });
   return fields ? { ...fields, clientId: uuid() } : null;
 }

@@ -90,6 +90,7 @@ function createWorld(server, seed, counts, { now, pass }) {
   let depth = 0;
   const world = {
     server,
+    seed,
     random,
     step: 0,
     isCalm: true,
