@@ -28,5 +28,8 @@ export async function updateStockCounts(trx, orgId, before, after) {
     const insert = trx.insertInto("stockCounts").values({ orgId, ...difference });
     const sums = { items: sql`items + ${difference.items}`, low: sql`low + ${difference.low}` };
     await orUpdate(trx, insert, ["orgId", "sectionId", "category"], sums).execute();
+    // An empty total has no row, so the table is the same however the changes were grouped into commits.
+    if (difference.items < 0)
+      await trx.deleteFrom("stockCounts").where("orgId", "=", orgId).where("items", "=", 0).execute();
   }
 }
