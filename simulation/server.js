@@ -19,6 +19,7 @@ import { createSection, listSections } from "../backend/services/sections.js";
 import { startClerkSession } from "../backend/services/sharedDevices.js";
 import { readSettings } from "../backend/settings.js";
 import { beginCountsAndOrders } from "./countIntentions.js";
+import { beginRequests } from "./requestIntentions.js";
 import { beginKit } from "./kitIntentions.js";
 
 export const POISON = "Always fails";
@@ -51,6 +52,7 @@ async function stockUnit(services) {
   await apply("serial.create", { itemId: serialized.id, serialNumber: "S1" });
   await beginKit(apply, await apply("serial.create", { itemId: serialized.id, serialNumber: "S2" }));
   await beginCountsAndOrders(apply, scarce);
+  for (const person of people.slice(2, 4)) await beginRequests(services, person.member, scarce);
   const deviceId = uuid();
   await startClerkSession(services, unit.admin.caller, { orgId: member.orgId, deviceId });
   return { admin: member, people, deviceId, sectionIds, plentyId: plenty.id };

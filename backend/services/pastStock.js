@@ -28,8 +28,8 @@ async function rowsOf(db, orgId, items, { at, section }) {
     .map((now) => ({ now, then: itemAsOf(now, editsOf(now), at) }))
     .filter(({ then }) => !section || then.sectionId === section);
   const moved = new Map([
-    ...(await stock.onHandMovedAfter(db, orgId, idsOf(pairs.filter((pair) => !isEverLent(pair))), at)),
-    ...(await stock.custodyMovedAfter(db, orgId, idsOf(pairs.filter(isEverLent)), at)),
+    ...(await stock.consumablesMovedAfter(db, orgId, idsOf(pairs.filter((pair) => !isEverLent(pair))), at)),
+    ...(await stock.toolsMovedAfter(db, orgId, idsOf(pairs.filter(isEverLent)), at)),
   ]);
   const found = pairs.map((pair) => ({
     ...pair,

@@ -69,6 +69,17 @@ test("tools that were out or lost show as they were", async () => {
   expect(figures).toEqual(["10,0,0", "7,3,0", "7,2,1", "9,0,1", "9,0,0"]);
 });
 
+test("a dead part that was turned in counts as broken until it is written off", async () => {
+  const item = await addItem(10);
+  const dead = turnIn(item, 1, { unserviceable: true, ...on(6) });
+  await send(
+    dead,
+    change("incident.settle", { incidentId: dead.clientId, result: "written_off", note: "Scrap", ...on(4) }),
+  );
+  const brokenAt = async (days) => (await rowsAt(days))[0].quantityMissing;
+  expect([await brokenAt(7), await brokenAt(5), await brokenAt(3)]).toEqual([0, 1, 0]);
+});
+
 test("a transfer counts in one section or the other, and never in both", async () => {
   const item = await addItem(10);
   await send(change("transfer", { itemId: item.id, toSectionId: b.id, quantity: 4, ...on(5) }));

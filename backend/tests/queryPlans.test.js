@@ -34,6 +34,7 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
   await unit.addItem({ minLevel: 1 });
   for (const route of [
     ...["counts", `counts/${count.id}`, `reorder?section=${sections.a.id}`],
+    ...["requests", "excess", "summary/levels"],
     ...["changes", "reviews", "signed-out", "incidents", `items/${tool.id}/edits`, `summary?section=${sections.a.id}`],
     ...["low=true", "category=tool", `section=${sections.a.id}`, "updatedSince=2020-01-01"].map(
       (query) => `items?${query}`,
@@ -64,7 +65,7 @@ onSqlite("no write, pull or filter reads all of an organization's rows", async (
   expect(ofFilters.length).toBeGreaterThan(4);
   expect(ofFilters.filter((step) => !/^[^:]*COVERING[^:]*(sectionId=\? AND type=\?|itemId=\?)/.test(step))).toEqual([]);
   const large =
-    "(items|serials|photos|transactions|reviews|outcomes|loans|incidents|people|edits|unrecordedReturns|counts|countLines|orders)";
+    "(items|serials|photos|transactions|reviews|outcomes|loans|incidents|people|edits|unrecordedReturns|counts|countLines|orders|requests)";
   expect(steps.filter((step) => step.includes("INDEX")).length).toBeGreaterThan(10);
   expect(steps.filter((step) => step.match(`^(SCAN ${large}|SEARCH ${large} [^(]*\\(orgId=\\?\\))`))).toEqual([]);
 });

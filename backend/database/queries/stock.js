@@ -34,9 +34,13 @@ export const everyItemAfter = (db, orgId, after, limit) =>
 export const editsOfItems = async (db, orgId, itemIds) =>
   (await edits.whereIn(db, orgId, "itemId", itemIds)).sort((a, b) => a.version - b.version);
 
-const ON_HAND_SUMS = { delta: sql`sum(delta)` };
-const CUSTODY_SUMS = {
-  ...ON_HAND_SUMS,
+// The index holds `type` and `delta`, so a consumable's issues, which are most of the ledger, are never looked up.
+const CONSUMABLE_SUMS = {
+  delta: sql`sum(delta)`,
+  missingDelta: sql`sum(case when type != 'issue' then missingDelta end)`,
+};
+const TOOL_SUMS = {
+  delta: sql`sum(delta)`,
   outDelta: sql`sum(outDelta)`,
   missingDelta: sql`sum(missingDelta)`,
   unmarked: sql`sum(case when outDelta is null and type in ('issue', 'turn_in') then delta end)`,
@@ -54,9 +58,9 @@ const summing = (sums) => async (db, orgId, itemIds, at) => {
   return rows.map((row) => [row.itemId, Object.fromEntries(decoded(row))]);
 };
 
-/** These give `[itemId, sums]` for each item that has moved after a time. The first reads only an index. */
-export const onHandMovedAfter = summing(ON_HAND_SUMS);
-export const custodyMovedAfter = summing(CUSTODY_SUMS);
+/** These give `[itemId, sums]` for each item that has moved after a time. */
+export const consumablesMovedAfter = summing(CONSUMABLE_SUMS);
+export const toolsMovedAfter = summing(TOOL_SUMS);
 
 /** The ids of those items that have a transaction up to a time, as a Set. */
 export async function itemsWithLinesBy(db, orgId, itemIds, at) {

@@ -60,13 +60,13 @@ function FiguresPage({ tabs, opening }) {
           subtitle={isOffline && t("dashboard.overview.offline")}
           aside={exportButton}
         />
+        {tabs}
         <SearchField
           label={t("dashboard.overview.search")}
           value={typed}
           onChange={setTyped}
           maxLength={LONGEST_QUERY}
         />
-        {tabs}
       </Toolbar>
       {!!query && <Coverage organizations={organizations} onRetry={retry} />}
       {!query && !isOffline && <NoAnswer organizations={organizations} onRetry={retry} />}
