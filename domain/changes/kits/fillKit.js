@@ -4,7 +4,8 @@ import { totalOf } from "../../custody.js";
 import { found, invalidField, Refusal } from "../../errors.js";
 import { isSerialized } from "../../items.js";
 import { componentCountSchema, componentWithId } from "../../kits/list.js";
-import { quantityIn, withShortList } from "../../kits/shortages.js";
+import { quantityIn, reportsOfKit, withShortList } from "../../kits/shortages.js";
+import { sortedByKey } from "../../order.js";
 import { idSchema } from "../../text.js";
 import { post, requireRoomFor } from "../post.js";
 import { actionableItem, changeSchema, itemOrSerial, noteSchema, readItem, timeOf } from "../shared.js";
@@ -55,6 +56,8 @@ export const fillKit = {
     quantity: componentCountSchema,
     source: v.picklist(FILL_SOURCES, "Choose found, stock or receipt."),
     fromItemId: v.nullish(idSchema),
+    // Of several reports of this component, the one to close first.
+    incidentId: v.nullish(idSchema),
     note: noteSchema,
   }),
   right: ({ source }) => RIGHT_FOR_SOURCE[source],
@@ -92,7 +95,10 @@ export const fillKit = {
     const explained = explainSeen(context, kit);
     if (explained && change.source !== "found") kit.note(change.source, component.nomenclature, explained);
     const quantity = Math.min(change.quantity - explained, kit.shortOf(component.id));
-    if (quantity) kit.gain(component, quantity, { event: change.source });
+    const reports = sortedByKey(reportsOfKit(state, serial, component.id), ({ id }) =>
+      Number(id !== change.incidentId),
+    );
+    if (quantity) kit.gain(component, quantity, { event: change.source, reports });
     return kit.rows();
   },
 };

@@ -1,5 +1,23 @@
+import { csvFile } from "@benchstock/domain/csv.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { i18n } from "../i18n";
+import { saveCsv } from "../platform/files";
 import { sendComponentSheet } from "../services/imports";
 import { currentClient } from "../stores/session";
 
 /** Has the server read a sheet. Resolves to `{components, problems, warnings}`, and saves nothing. */
 export const readComponentSheet = (itemId, file) => sendComponentSheet(currentClient(), { itemId, file });
+
+/** Takes rows of `listShortages`. */
+export function exportShortages(view, rows) {
+  const cells = {
+    nsn: ({ component }) => formatStockNumber(component),
+    component: ({ component }) => component.nomenclature,
+    short: ({ component }) => component.short,
+    kit: ({ item }) => item.nomenclature,
+    serial: ({ serial }) => serial.serialNumber,
+    section: ({ item }) => view.section(item.sectionId)?.name,
+  };
+  const columnOf = ([name, of]) => ({ title: i18n.t(`kits.columns.${name}`), of, isValue: name === "nsn" });
+  return saveCsv("kit-shortages.csv", csvFile(Object.entries(cells).map(columnOf), rows));
+}

@@ -4,6 +4,7 @@ import { countedIn } from "./counts";
 import { formatDay } from "./dates";
 import { formatDueTime } from "./dueBack";
 import { describeLotEdits, nameOfLot } from "./lots";
+import { KIT_WORDS } from "./kits";
 import { formatQuantity, joinFacts } from "./quantities";
 
 export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Adjust", receive: "Receive" };
@@ -76,6 +77,7 @@ const OWN_WORDS = {
   "loan.pass": describePass,
   "loan.update": describeDueChange,
   "person.update": describePersonEdit,
+  ...KIT_WORDS,
   "request.answer": ({ result, note }) => joinFacts(i18n.t(`requests.described.${result}`), note),
 };
 

@@ -1,4 +1,5 @@
 import { totalOf } from "@benchstock/domain/custody.js";
+import { componentWithId } from "@benchstock/domain/kits/list.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { i18n } from "../i18n";
 import { formatDateTime } from "./dates";
@@ -22,17 +23,28 @@ export const describeKitEvent = ({ event, holder, ...facts }) =>
 
 const inKit = ({ serialNumber }) => serialNumber && i18n.t("inventory.serialNumbered", { serialNumber });
 
+/** So many of a component, if the `kit` is at hand to name it. */
+function amountIn({ kit }, { componentId, quantity }) {
+  const component = componentWithId(kit, componentId);
+  return component && i18n.t("kits.amount", { ...component, quantity });
+}
+
 /** The queue's words for each kind of change to a kit. */
 export const KIT_WORDS = {
   "kit.check": ({ short, note }, about) =>
-    joinFacts(i18n.t("queue.kinds.kit_check"), inKit(about), describeShort(totalOf(short)), note),
-  "kit.fill": ({ source, quantity, note }, about) =>
+    joinFacts(
+      i18n.t("queue.kinds.kit_check"),
+      inKit(about),
+      describeShort(totalOf(short)),
+      ...short.map((entry) => amountIn(about, entry)),
+      note,
+    ),
+  "kit.fill": (change, about) =>
     joinFacts(
       i18n.t("queue.kinds.kit_fill"),
       inKit(about),
-      about.componentName,
-      `${i18n.t(`kits.sources.${source}`)}: ${quantity}`,
-      note,
+      `${i18n.t(`kits.sources.${change.source}`)}: ${amountIn(about, change) ?? change.quantity}`,
+      change.note,
     ),
   "kit.edit": ({ set, removeIds }) =>
     joinFacts(

@@ -5,9 +5,11 @@ import { formatQuantity } from "./quantities";
 
 const HOLDERS_NAMED = 2;
 
-/** What a loan or an incident is of, given its `item` and any `serial`: the serial, or a quantity. */
-export const amountOf = ({ item, serial, quantity }) =>
-  serial ? i18n.t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue);
+/** What a loan or an incident is of, given its `item` and any `serial`: the serial, a quantity, or a kit's shortage. */
+export function amountOf({ item, serial, quantity, componentName }) {
+  if (componentName) return i18n.t("kits.lackedBy", { quantity, componentName, serialNumber: serial?.serialNumber });
+  return serial ? i18n.t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue);
+}
 
 /** "1 of 3 in", for a tool that is not all on the shelf. Otherwise null. */
 export function describeShare(item) {

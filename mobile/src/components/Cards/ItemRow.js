@@ -9,6 +9,7 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Text, Touchable } from "../Common";
 import { ItemDuePill } from "../Due/DuePill";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
+import { KitPill } from "../Kits/KitPill";
 import { WhoHasIt } from "../Loans/WhoHasIt";
 import { ItemThumbnail } from "../Photos/ItemThumbnail";
 
@@ -43,6 +44,7 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
             </Text>
             <LowStockPill item={item} />
             <ItemDuePill item={item} />
+            <KitPill item={item} />
             <PendingPill row={item} />
           </View>
         </View>

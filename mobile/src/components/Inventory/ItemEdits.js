@@ -7,6 +7,7 @@ import { describeValue } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
 import { Button, Card, Row, Stack, Text } from "../Common";
+import { KitEvents } from "../Kits/KitEvents";
 import { PendingPill } from "./ItemPills";
 
 const FIRST_SHOWN = 3;
@@ -14,6 +15,7 @@ const MOST = 300;
 
 function FieldEdit({ view, name, from, to }) {
   const { t } = useTranslation();
+  if (name === "kit") return <KitEvents {...to} />;
   if (name === "deletedAt") return <Text variant="label">{t("loans.edits.deleted")}</Text>;
   const said = (value) => describeValue(name, value, (id) => view.section(id)?.name) ?? t("loans.edits.empty");
   return (

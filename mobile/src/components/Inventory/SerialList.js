@@ -7,6 +7,7 @@ import { useColors } from "../../context/theme";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { joinFacts } from "../../utils/quantities";
 import { Button, Card, ListRow, Pill, Stack } from "../Common";
+import { KitPill } from "../Kits/KitPill";
 import { OverduePill } from "../Loans/LoanRow";
 import { PendingPill } from "./ItemPills";
 import { ShortList } from "./ShortList";
@@ -34,6 +35,7 @@ function SerialRow({ view, item, serial }) {
         <Stack gap="xs" style={{ alignItems: "flex-end", paddingRight: 8 }}>
           <Pill tone={TONES[serial.status]} label={t(`inventory.serialStatuses.${serial.status}`)} />
           {isOverdue(view.state.loan(serial.issueId) ?? {}, view.now()) && <OverduePill />}
+          <KitPill serial={serial} />
           <PendingPill row={serial} />
         </Stack>
       }

@@ -27,8 +27,8 @@ function HowMany({ form }) {
   return <Stepper isWhole label={label} heading={label} {...useBoundField(form, "quantity")} />;
 }
 
-/** Puts back what a kit lacks. It takes a row of `listShortages`. */
-export function FillDialog({ view, shortage: { item, serial, component }, onClose }) {
+/** Puts back what a kit lacks. It takes a row of `listShortages`, with the `report` to close first, if one is meant. */
+export function FillDialog({ view, shortage: { item, serial, component, report }, onClose }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const [stock] = useState(() => stockFor(view, component));
@@ -36,13 +36,19 @@ export function FillDialog({ view, shortage: { item, serial, component }, onClos
   const nearest = stock.find(({ sectionId }) => sectionId === item.sectionId) ?? stock[0];
   const form = useChangeForm({
     schema: schemaUpTo(component.short, t("kits.fill.only", { count: component.short })),
-    initialValues: { source: "found", fromItemId: nearest?.id ?? "", quantity: String(component.short), note: "" },
+    initialValues: {
+      source: "found",
+      fromItemId: nearest?.id ?? "",
+      quantity: String(Math.min(report?.quantity ?? Infinity, component.short)),
+      note: "",
+    },
     save: ({ fromItemId, ...values }) =>
       submitChange({
         kind: "kit.fill",
         clientId,
         serialId: serial.id,
         componentId: component.id,
+        incidentId: report?.id,
         fromItemId: values.source === "stock" ? fromItemId : undefined,
         ...values,
       }),

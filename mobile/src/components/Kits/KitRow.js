@@ -17,7 +17,7 @@ export function KitRow({ view, item, serial }) {
       icon="briefcase"
       title={t("kits.title")}
       subtitle={count ? t("kits.components", { count }) : t("kits.makeKit")}
-      trailing={<KitPill itemId={item.id} serialId={serial?.id} />}
+      trailing={<KitPill item={item} serial={serial} />}
       onPress={() => navigate("Kit", { itemId: item.id, ...(serial && { serialId: serial.id }) })}
     />
   );

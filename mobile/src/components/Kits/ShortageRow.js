@@ -5,7 +5,7 @@ import { describeShort } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
 import { Button, ListRow } from "../Common";
 
-export function FillButton({ view, shortage, onFill }) {
+export function FillButton({ view, shortage, onFill, style }) {
   const { t } = useTranslation();
   const { item, serial, component } = shortage;
   if (item.deletedAt || !can(view.actor, "turnIn", item.sectionId)) return null;
@@ -15,20 +15,21 @@ export function FillButton({ view, shortage, onFill }) {
       variant="secondary"
       label={t("kits.fill.action")}
       fullLabel={joinFacts(t("kits.fill.action"), component.nomenclature, serial.serialNumber)}
+      style={style}
       onPress={() => onFill(shortage)}
     />
   );
 }
 
-/** A row of `listShortages`, with its Fill button. Other props go to ListRow. */
-export function ShortageRow({ view, shortage, onFill, ...row }) {
+/** A row of `listShortages`, in its kit's card. */
+export function ShortageRow({ view, shortage, onFill }) {
   const { component } = shortage;
   return (
     <ListRow
+      variant="bare"
       title={component.nomenclature}
       subtitle={joinFacts(describeShort(component.short), formatStockNumber(component))}
       action={<FillButton {...{ view, shortage, onFill }} />}
-      {...row}
     />
   );
 }

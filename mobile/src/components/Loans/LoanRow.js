@@ -6,6 +6,7 @@ import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { ListRow, Pill, Row, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
+import { KitPill } from "../Kits/KitPill";
 
 export function OverduePill() {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function LoanRow({ view, loan, byHolder, as: Base = ListRow, ...props }) 
       </Text>
       <Row wrap gap="xs">
         {isLate && <OverduePill />}
+        {!!loan.serial && <KitPill serial={loan.serial} />}
         <PendingPill row={loan} />
       </Row>
     </Base>

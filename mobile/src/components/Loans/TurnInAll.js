@@ -1,17 +1,20 @@
+import { invalidField } from "@benchstock/domain/errors.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { checksWith, lacksKitAnswer } from "../../queries/kits";
 import { loansOfPerson, loanWithId } from "../../queries/loans";
 import { personFields } from "../../queries/people";
 import { likelyWayBack } from "../../queries/toExplain";
 import { showConfirmation } from "../../stores/confirmation";
 import { turnInOf } from "../../utils/loans";
 import { FormDialog, Icon, Notice, SubmitButton, Text, useBoundField } from "../Common";
+import { KitAnswerField } from "../Kits/KitAnswerField";
 import { LoanRow } from "./LoanRow";
 import { PersonField } from "./PersonField";
 
@@ -28,19 +31,26 @@ export function TurnInAllDialog({ view, person, onClose }) {
   const loans = listedIds.map((id) => loanWithId(view, id)).filter(Boolean);
   const [maybeBackIds] = useState(() => loans.filter((loan) => likelyWayBack(view, loan)).map(({ id }) => id));
   const form = useChangeForm({
-    schema: v.object({ toFrom: v.string(), keptIds: v.array(v.string()) }),
-    initialValues: { toFrom: person.name, keptIds: maybeBackIds },
-    async save({ toFrom, keptIds }) {
+    schema: v.object({ toFrom: v.string(), keptIds: v.array(v.string()), kits: v.any() }),
+    initialValues: { toFrom: person.name, keptIds: maybeBackIds, kits: {} },
+    async save({ toFrom, keptIds, kits }) {
       const shared = { handoverId, ...personFields(view, toFrom) };
       const changes = loans
         .filter(({ id }) => !keptIds.includes(id))
         .map((loan) => turnInOf(loan, { clientId: idFrom(handoverId, loan.id), ...shared }));
-      await submitChanges(changes);
+      if (changes.some(({ serialId }) => lacksKitAnswer(view, serialId, kits[serialId]))) {
+        throw invalidField("kits", t("kits.check.answerFirst"));
+      }
+      await submitChanges([
+        ...changes,
+        ...changes.flatMap((change) => checksWith(view, change, kits[change.serialId])),
+      ]);
       showConfirmation(changes.map(({ clientId }) => clientId));
     },
     onSaved: onClose,
   });
   const { keptIds } = useFormValues(form);
+  const kits = useBoundField(form, "kits");
   const isTicked = ({ id }) => !keptIds.includes(id);
   const toggle = (loan) =>
     form.setValue("keptIds", isTicked(loan) ? [...keptIds, loan.id] : keptIds.filter((id) => id !== loan.id));
@@ -55,16 +65,25 @@ export function TurnInAllDialog({ view, person, onClose }) {
       <Text tone="quiet">{t("loans.all.hint")}</Text>
       {maybeBackIds.length > 0 && <Notice tone="caution" message={t("loans.alreadyBack.byItself")} />}
       {loans.map((loan) => (
-        <LoanRow
-          key={loan.id}
-          role="checkbox"
-          aria-checked={isTicked(loan)}
-          variant={isTicked(loan) ? "tinted" : "card"}
-          leading={<Icon name={isTicked(loan) ? "check-square" : "square"} />}
-          chevron={false}
-          onPress={() => toggle(loan)}
-          {...{ view, loan }}
-        />
+        <Fragment key={loan.id}>
+          <LoanRow
+            role="checkbox"
+            aria-checked={isTicked(loan)}
+            variant={isTicked(loan) ? "tinted" : "card"}
+            leading={<Icon name={isTicked(loan) ? "check-square" : "square"} />}
+            chevron={false}
+            onPress={() => toggle(loan)}
+            {...{ view, loan }}
+          />
+          {!!loan.serialId && isTicked(loan) && (
+            <KitAnswerField
+              serialId={loan.serialId}
+              value={kits.value[loan.serialId]}
+              error={!kits.value[loan.serialId] && kits.error}
+              onChange={(answer) => kits.onChange({ ...kits.value, [loan.serialId]: answer })}
+            />
+          )}
+        </Fragment>
       ))}
       <PersonField view={view} label={t("inventory.movement.person.turn_in")} {...useBoundField(form, "toFrom")} />
     </FormDialog>

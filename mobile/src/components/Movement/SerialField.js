@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Field, Notice, Stack, useBoundField } from "../Common";
 import { serialFacts, serialText } from "../Inventory/SerialList";
 import { ShortList } from "../Inventory/ShortList";
+import { KitPill } from "../Kits/KitPill";
 import { PickRow } from "./PickRow";
 
 /** Chooses among the serials that can move. The one that the form opened with comes first, so that it is in view. */
@@ -23,6 +24,7 @@ export function SerialField({ form, serials, whenNone }) {
               key={serial.id}
               title={serial.serialNumber}
               subtitle={serialFacts(serial)}
+              trailing={<KitPill serial={serial} />}
               isPicked={isPicked(serial)}
               onPress={() => onChange(serial.id)}
             />

@@ -1,7 +1,7 @@
 /**
  * The Counter's unconfirmed list. Every function gives a new list.
  *
- * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, lotId?, pastDueOn?, wayBack?, seen?}`,
+ * A line is `{id, itemId, serialId?, loanId?, amount, inPieces?, isKept?, cause?, note?, lotId?, pastDueOn?, wayBack?, kit?, seen?}`,
  * and its `id` becomes its change's. `amount` is text, as typed. A line that `isKept` is unticked. A scan that could mean several
  * things waits as `{id, among}`, and one that could add nothing is among the `misses`. The newest line comes first.
  * A line that was listed with all that a person holds counts in `seen` how many of it have been scanned since.

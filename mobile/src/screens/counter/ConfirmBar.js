@@ -5,7 +5,7 @@ import { Button, ErrorNotice, Row, Text } from "../../components/Common";
 import { useScrollToMarked } from "../../components/Common/FormScroll";
 import { useAction } from "../../hooks/useAction";
 import { tickedLines } from "../../queries/counter/list";
-import { readList, signerOf, withSignature } from "./changes";
+import { kitChecksOf, readList, signerOf, withSignature } from "./changes";
 import { SignDialog } from "./SignDialog";
 import { useList } from "./useList";
 
@@ -31,7 +31,8 @@ export function ConfirmBar({ counter, view, failed, onFailed, onSaved }) {
     const changes = checkedChanges();
     if (!changes) return setSigning(null);
     if (!changes.length) return;
-    await counter.confirm(signature ? withSignature(changes, signature) : changes);
+    const checks = kitChecksOf(counter.view(), counter.list(), changes);
+    await counter.confirm([...(signature ? withSignature(changes, signature) : changes), ...checks]);
     onSaved(changes[0].handoverId);
   });
 

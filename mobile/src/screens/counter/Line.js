@@ -1,11 +1,13 @@
 import { CAUSES } from "@benchstock/domain/custody.js";
 import { isLent, isLow } from "@benchstock/domain/items.js";
+import { piecesShort } from "@benchstock/domain/kits/shortages.js";
 import { piecesPerUnit } from "@benchstock/domain/pieces.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
+import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { LotChoice } from "../../components/Lots/LotChoice";
 import { CountIn } from "../../components/Movement/CountIn";
 import { Stepper } from "../../components/Movement/QuantityField";
@@ -13,6 +15,7 @@ import { RequestButton } from "../../components/Requests/RequestButton";
 import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
 import { chosenLot } from "../../queries/lots";
 import { space } from "../../styles/tokens";
+import { describeShort } from "../../utils/kits";
 import { nameOfLot } from "../../utils/lots";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces, spellOutUnit } from "../../utils/units";
@@ -35,7 +38,7 @@ function Amount({ counter, line, item, set, children }) {
   );
 }
 
-function IssueLine({ serial, lots, remaining, isOverStock, card, ...parts }) {
+function IssueLine({ serial, isKit, lots, remaining, isOverStock, card, ...parts }) {
   const { t } = useTranslation();
   const { line, item, set } = parts;
   const lot = lots && chosenLot(lots.choices, line.lotId);
@@ -45,6 +48,7 @@ function IssueLine({ serial, lots, remaining, isOverStock, card, ...parts }) {
     <Text variant="small" tone={isShort ? "caution" : "text"}>
       {joinFacts(
         lot && nameOfLot(lot),
+        isKit && describeShort(piecesShort(serial)),
         t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) }),
       )}
     </Text>
@@ -80,7 +84,7 @@ function IssueLine({ serial, lots, remaining, isOverStock, card, ...parts }) {
   );
 }
 
-function ReturnLine({ serial, loan, wayId, wayWords, card, ...parts }) {
+function ReturnLine({ serial, isKit, loan, wayId, wayWords, card, ...parts }) {
   const { t } = useTranslation();
   const { counter, line, item, set } = parts;
   const hasSeveral = loan?.quantity > 1 || line.amount !== "1";
@@ -116,8 +120,11 @@ function ReturnLine({ serial, loan, wayId, wayWords, card, ...parts }) {
       {...{ status, amount }}
       leading={tick}
       facts={factsOf(item)}
-      needsAnswer={!line.isKept && (!!line.cause || !!wayId)}
+      needsAnswer={!line.isKept && (!!line.cause || !!wayId || (isKit && !line.kit))}
     >
+      {!line.isKept && !line.cause && isKit && (
+        <KitAnswerField serialId={serial.id} value={line.kit} onChange={(kit) => set({ kit })} />
+      )}
       {!line.isKept && (
         <Row wrap gap="sm">
           {hasSeveral && <Amount {...parts} />}

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Stack, Text } from "../../components/Common";
 import { isQuestion } from "../../queries/counter/list";
+import { isKitSerial } from "../../queries/kits";
 import { likelyWayBack } from "../../queries/toExplain";
 import { describeWayBack } from "../../utils/loans";
 import { lotsOffered, previewLines } from "./changes";
@@ -12,7 +13,7 @@ import { Question } from "./Question";
 import { useList } from "./useList";
 
 /** These are not wrong, only not yet given, so they wait for a try at Confirm. */
-const isUnfinished = ({ details }) => !!(details?.note || details?.pastDueOn);
+const isUnfinished = ({ details }) => !!(details?.note || details?.pastDueOn || details?.kit);
 
 function Empty({ mode, lastHandoverId: handoverId }) {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function Lines({ counter, view, failed, lastHandoverId }) {
         serial={view.serial(line.serialId)}
         loan={loan}
         lots={mode === "issue" ? lotsOffered(view, line) : undefined}
+        isKit={isKitSerial(view, view.serial(line.serialId))}
         wayId={way?.id}
         wayWords={way && describeWayBack(way)}
         isOverStock={refusal?.code === "insufficient_stock"}

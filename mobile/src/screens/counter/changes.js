@@ -8,6 +8,7 @@ import * as v from "valibot";
 import { acknowledgedDay } from "../../components/Due/PastDueField";
 import { i18n } from "../../i18n";
 import { isQuestion, tickedLines } from "../../queries/counter/list";
+import { checksWith, lacksKitAnswer } from "../../queries/kits";
 import { loanWithId } from "../../queries/loans";
 import { dateOfIssue, lotChoices, lotFieldsOf } from "../../queries/lots";
 import { doubtAbout, personFields } from "../../queries/people";
@@ -52,6 +53,7 @@ function returnOf(view, line) {
   const { cause, note } = line;
   const quantity = quantityOf(line, loan.item);
   if (cause) return { kind: "incident.report", itemId: loan.itemId, loanId: loan.id, cause, note, quantity };
+  if (lacksKitAnswer(view, loan.serialId, line.kit)) throw invalidField("kit", i18n.t("kits.check.answerFirst"));
   const way = line.wayBack && waysAlreadyBack(view, loan).find(({ id }) => id === line.wayBack);
   return turnInOf(loan, { ...way?.fields, quantity });
 }
@@ -115,6 +117,10 @@ export function signerOf(view, list) {
   const holders = new Set(tickedLines(list).map(({ loanId }) => loanWithId(view, loanId)?.holder));
   return holders.size === 1 ? [...holders][0] : null;
 }
+
+/** The checks of the kits among a list's changes. */
+export const kitChecksOf = (view, { lines }, changes) =>
+  changes.flatMap((change) => checksWith(view, change, lines.find(({ id }) => id === change.clientId).kit));
 
 export function withSignature(changes, { name, path }) {
   const [{ handoverId }] = changes;

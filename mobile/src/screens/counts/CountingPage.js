@@ -1,5 +1,6 @@
 import { differs, idOfCountLine } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
+import { isKit } from "@benchstock/domain/kits/list.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
@@ -17,6 +18,7 @@ import {
   Row,
   Text,
 } from "../../components/Common";
+import { KitsInCount } from "../../components/Kits/KitsInCount";
 import { confirmByTouch } from "../../platform/haptics";
 import { lineOfItem, restToCount, shelvedSerials } from "../../queries/counts";
 import { nameOfCount } from "../../utils/counts";
@@ -81,14 +83,28 @@ export function CountingPage({ view, count }) {
     if (row.itemIds) return renderBin(row);
     const [item, line] = [view.item(row.id), lineOfItem(view, countId, row.id)];
     if (!item) return null;
+    const serials = shelvedSerials(view, item);
     return (
-      <CountRow
-        {...{ item, isBlind, mayCount, onLine, onSerial }}
-        {...(line && { counted: line.counted, difference: differs(line) ? line.difference : null, seen: line.serials })}
-        serials={shelvedSerials(view, item)}
-        isScanned={scanned.row?.id === row.id}
-        onAsk={ask}
-      />
+      <>
+        <CountRow
+          {...{ item, isBlind, mayCount, onLine, onSerial }}
+          {...(line && {
+            counted: line.counted,
+            difference: differs(line) ? line.difference : null,
+            seen: line.serials,
+          })}
+          serials={serials}
+          isScanned={scanned.row?.id === row.id}
+          onAsk={ask}
+        />
+        {isKit(view.state, item) && (
+          <KitsInCount
+            {...{ view, serials, mayCount }}
+            since={count.startedAt}
+            onSeen={(serial) => onSerial(serial, true)}
+          />
+        )}
+      </>
     );
   }
 

@@ -1,5 +1,6 @@
 import { quantityOwned } from "@benchstock/domain/custody.js";
 import { isSerialized } from "@benchstock/domain/items.js";
+import { isKit } from "@benchstock/domain/kits/list.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
@@ -15,6 +16,7 @@ import { MissingPage } from "../../components/Inventory/NotHere";
 import { LookedUpSerial, SerialList } from "../../components/Inventory/SerialList";
 import { StockCard } from "../../components/Inventory/StockCard";
 import { StockChart } from "../../components/Inventory/StockChart";
+import { KitRow } from "../../components/Kits/KitRow";
 import { ItemLoans } from "../../components/Loans/ItemLoans";
 import { LotsCard } from "../../components/Lots/LotsCard";
 import { OrdersCard } from "../../components/Orders/OrderRow";
@@ -51,12 +53,14 @@ export function ItemDetailScreen({ route }) {
       {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
+      {isKit(view.state, item) && <KitRow view={view} item={item} serial={lookedUp} />}
       <ItemRequests view={view} item={item} />
       <LotsCard view={view} item={item} />
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
       {item.hasHistory && <ItemHistory view={view} item={item} />}
       {!readOnly && <OtherActions item={item} serial={lookedUp} actor={view.actor} />}
       {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
+      {!isKit(view.state, item) && <KitRow view={view} item={item} />}
       <DueCard view={view} item={item} />
       <OrdersCard view={view} item={item} />
       <AlsoStockedIn view={view} item={item} />

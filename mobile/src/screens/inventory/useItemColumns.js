@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { CellButton, CellText, Fill, IconSquare, namedColumn, Row } from "../../components/Common";
 import { ItemDuePill } from "../../components/Due/DuePill";
 import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills";
+import { KitPill } from "../../components/Kits/KitPill";
 import { WhoHasIt } from "../../components/Loans/WhoHasIt";
 import { Thumbnail } from "../../components/Photos/Thumbnail";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
@@ -32,6 +33,7 @@ const StatusCell = ({ item }) => (
   <Row wrap gap="xs" style={{ flex: 1 }}>
     <LowStockPill item={item} />
     <ItemDuePill short item={item} />
+    <KitPill item={item} />
     <PendingPill row={item} />
   </Row>
 );

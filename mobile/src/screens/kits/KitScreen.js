@@ -41,7 +41,7 @@ function SerialCard({ view, item, serial }) {
         {joinFacts(t(`inventory.serialStatuses.${serial.status}`), serial.holder, describeLastCheck(serial))}
       </Text>
       {shortagesOfSerial(view, serial).map((shortage) => (
-        <ShortageRow key={shortage.id} variant="bare" view={view} shortage={shortage} onFill={setFilling} />
+        <ShortageRow key={shortage.id} view={view} shortage={shortage} onFill={setFilling} />
       ))}
       {mayCheck && <CheckButtons view={view} serial={serial} />}
       {filling && <FillDialog view={view} shortage={filling} onClose={() => setFilling(null)} />}

@@ -5,7 +5,7 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { submitChange } from "../../actions/queue";
+import { submitChanges } from "../../actions/queue";
 import { Banner, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { Remaining } from "../../components/Movement/Remaining";
@@ -42,9 +42,10 @@ export const itemFormScreen = ({ titleKey, right, Form }) =>
 
 /**
  * The form of an issue, a turn-in or a report, with its photo. `openingValues(subject)` fills it, and
- * `toChange(subject, values)` gives the change's own fields or throws a Refusal.
+ * `toChange(subject, values)` gives the change's own fields or throws a Refusal. `changesAfter(subject, change, values)`
+ * gives any that are saved with it.
  */
-export function useHandOverForm(subject, { schema, openingValues, toChange }) {
+export function useHandOverForm(subject, { schema, openingValues, toChange, changesAfter }) {
   const { view, item, review } = subject;
   const clientId = useClientId();
   const goBack = useGoBack();
@@ -76,7 +77,8 @@ export function useHandOverForm(subject, { schema, openingValues, toChange }) {
       const change = changeOf(values);
       requireDetails(change, item, view.state);
       requireAgreedName(subject, change, values);
-      return photos.saveWith(() => submitChange(change));
+      const changes = [change, ...(changesAfter?.(subject, change, values) ?? [])];
+      return photos.saveWith(() => submitChanges(changes));
     },
     onSaved() {
       goBack();

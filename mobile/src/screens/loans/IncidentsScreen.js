@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, EmptyState, ListPage, ListRow, Pill, Row, Text } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
+import { FillDialog } from "../../components/Kits/FillDialog";
+import { ShortageCard } from "../../components/Kits/ShortageCard";
 import { TransactionThumbnail } from "../../components/Photos/TransactionThumbnail";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
@@ -17,7 +19,7 @@ import { SectionFilter } from "./SectionFilter";
 import { SettleDialog } from "./SettleDialog";
 import { TurnedUpCard } from "./TurnedUpCard";
 
-const typeOfRow = ({ kind }) => kind;
+const typeOfRow = ({ kind, componentId }) => (componentId ? "shortage" : kind);
 
 const RESULTS = ["restocked", "written_off"];
 
@@ -79,25 +81,28 @@ export function IncidentsScreen({ navigation, route }) {
   const view = useView();
   const choice = useSectionChoice(view, route.params?.section ?? ALL);
   const [settling, setSettling] = useState(null);
+  const [filling, setFilling] = useState(null);
   const incidents = view.complete ? listToExplain(view, choice.sectionIds) : [];
   const title = t("loans.incidents.title");
   const open = ({ itemId, serialId }) => navigation.navigate("ItemDetail", { itemId, ...(serialId && { serialId }) });
   const nothing = (
     <EmptyState icon="check" title={t("loans.empty.incidents")} message={t("loans.emptyHint.incidents")} />
   );
+
+  function renderItem({ item: row }) {
+    if (row.componentId && row.serial)
+      return <ShortageCard view={view} report={row} onFill={setFilling} onSettle={setSettling} />;
+    if (row.cause) return <IncidentCard view={view} incident={row} onOpen={() => open(row)} onSettle={setSettling} />;
+    return <TurnedUpCard view={view} row={row} onOpen={() => open(row)} />;
+  }
+
   return (
     <>
       <ListPage
         title={title}
         data={incidents}
         getItemType={typeOfRow}
-        renderItem={({ item: row }) =>
-          row.cause ? (
-            <IncidentCard view={view} incident={row} onOpen={() => open(row)} onSettle={setSettling} />
-          ) : (
-            <TurnedUpCard view={view} row={row} onOpen={() => open(row)} />
-          )
-        }
+        renderItem={renderItem}
         empty={view.complete ? nothing : <NotDownloaded view={view} />}
       >
         <Banner
@@ -107,6 +112,7 @@ export function IncidentsScreen({ navigation, route }) {
         />
         {view.sections().length > 1 && <SectionFilter choice={choice} />}
       </ListPage>
+      {filling && <FillDialog view={view} shortage={filling} onClose={() => setFilling(null)} />}
       {settling && <SettleDialog {...settling} onClose={() => setSettling(null)} />}
     </>
   );

@@ -36,7 +36,7 @@ export function SettleDialog({ incident, result, onClose }) {
       footer={<SubmitButton form={form} variant={variant} label={t(`loans.settle.${result}.confirm`)} />}
     >
       <Text variant="label">{joinFacts(item.nomenclature, amountOf(incident))}</Text>
-      <Text tone="quiet">{t(`loans.settle.${result}.message`)}</Text>
+      <Text tone="quiet">{t(incident.componentId ? "kits.writeOff" : `loans.settle.${result}.message`)}</Text>
       {quantity > 1 && <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
       <FormText submits form={form} name="note" label={t(`loans.settle.${result}.note`)} />
       <Row>

@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { Button, Chip, Field, FormChips, FormText, Notice, Row, Text, useBoundField } from "../../components/Common";
+import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { AlreadyBackField } from "../../components/Loans/AlreadyBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
 import { LoanField } from "../../components/Loans/LoanField";
@@ -17,6 +18,7 @@ import { formatWithPieces } from "../../utils/units";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 import {
+  changesAfter,
   isMoreThanIssued,
   issueOf,
   isUnrecorded,
@@ -141,10 +143,11 @@ function TurnInForm(subject) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { view, item, review } = subject;
-  const handOver = useHandOverForm(subject, { schema, openingValues, toChange });
+  const handOver = useHandOverForm(subject, { schema, openingValues, toChange, changesAfter });
   const { form } = handOver;
   const values = useFormValues(form);
   const loan = loanWithId(view, values.loanId);
+  const kit = useBoundField(form, "kit");
   const obstacle = obstacleOf(subject);
   const report = () => navigation.replace("Report", { itemId: item.id, loanId: loan.id });
   return (
@@ -152,6 +155,9 @@ function TurnInForm(subject) {
       {obstacle && <Notice tone="caution" message={t(`loans.turnInForm.refused.${obstacle}`)} />}
       <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued", "lost"]} />
       {isLent(item) && <WhatComesBack form={form} subject={subject} />}
+      {isSerialized(item) && (
+        <KitAnswerField serialId={loan?.serialId ?? (isUnrecorded(subject, values) && values.serialId)} {...kit} />
+      )}
       {!isSerialized(item) && <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
       {!isLent(item) && <PartsBack form={form} subject={subject} />}
       <PersonAndJob type="turn_in" enrolls={isUnrecorded(subject, values)} {...{ form, view, item }} />

@@ -2,10 +2,12 @@ import { loanNamed, standingId } from "@benchstock/domain/changes/loans.js";
 import { issueOfTurnIn } from "@benchstock/domain/changes/returnParts.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
+import * as v from "valibot";
 import { BACK_NOW } from "../../components/Loans/AlreadyBackField";
 import { NO_LOAN } from "../../components/Loans/LoanField";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { i18n } from "../../i18n";
+import { CHECK_LATER, checksWith, lacksKitAnswer } from "../../queries/kits";
 import { loansOfItem, loanWithId, serialsOnHand } from "../../queries/loans";
 import { personFields } from "../../queries/people";
 import { waysAlreadyBack } from "../../queries/toExplain";
@@ -16,7 +18,10 @@ import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./ha
 /** The `loanId` of a form that opened with nothing out. It counts as NO_LOAN only until a pull brings a loan. */
 const NOTHING_OUT = "nothing out";
 
-export const schema = handOverSchema("loanId", "serialStatus", "wayBack", "checked");
+export const schema = v.object({
+  ...handOverSchema("loanId", "serialStatus", "wayBack", "checked").entries,
+  kit: v.any(),
+});
 
 export const isUnrecorded = ({ item }, { loanId }) =>
   isLent(item) && (loanId === NO_LOAN || (loanId === NOTHING_OUT && !item.quantityOut));
@@ -87,6 +92,8 @@ export function openingValues(subject) {
     serialStatus: attempt?.serialStatus ?? "on_hand",
     wayBack: subject.params.wayBack ?? "",
     checked: "",
+    // A refused turn-in's check did not depend on it.
+    kit: review ? CHECK_LATER : null,
   };
 }
 
@@ -139,4 +146,10 @@ export function toChange(subject, values) {
   if (!isLent(item)) return { ...change, ...ofParts(subject, change, values) };
   if (!isUnrecorded(subject, values)) return { ...change, ...closedLoan(subject, values) };
   return { ...change, unrecorded: true, ...(isSerialized(item) && { serialId: serialId || undefined, quantity: 1 }) };
+}
+
+/** The check of a kit that comes back. */
+export function changesAfter({ view }, change, { kit }) {
+  if (lacksKitAnswer(view, change.serialId, kit)) throw invalidField("kit", i18n.t("kits.check.answerFirst"));
+  return checksWith(view, change, kit);
 }

@@ -15,10 +15,14 @@ import { wayToResend } from "./resend";
 
 const grow = { flexGrow: 1 };
 
-/** The unit and the serial that one of a review's attempts is about. */
+/** The unit, the serial and any kit that one of a review's attempts is about. */
 export function aboutOf(view, { itemId }, change) {
   const { serialId } = view.state.loan(change.loanId) ?? view.state.incident(change.incidentId) ?? change;
-  return { unitOfIssue: view.item(itemId)?.unitOfIssue, serialNumber: view.serial(serialId)?.serialNumber };
+  return {
+    unitOfIssue: view.item(itemId)?.unitOfIssue,
+    serialNumber: view.serial(serialId)?.serialNumber,
+    kit: view.state.kit(itemId),
+  };
 }
 
 /** What was typed, by whom, and why it was refused if it was. */

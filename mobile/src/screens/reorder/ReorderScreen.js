@@ -9,13 +9,15 @@ import { CancelOrderDialog, OrderRow } from "../../components/Orders/OrderRow";
 import { useAction } from "../../hooks/useAction";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { listShortages } from "../../queries/kits";
 import { listOrders, listReorder } from "../../queries/reorder";
 import { SectionBanner } from "../inventory/SectionBanner";
+import { KitShortages } from "./KitShortages";
 import { LowItemRow } from "./LowItemRow";
 import { OpenRequests } from "./OpenRequests";
 import { useUsage } from "./useUsage";
 
-const LISTS = ["low", "toOrder", "orders", "requests"];
+const LISTS = ["low", "toOrder", "orders", "requests", "kits"];
 
 function LowItems({ view, sectionIds, list, page, header }) {
   const { t } = useTranslation();
@@ -88,18 +90,19 @@ export function ReorderScreen({ navigation, route: { params = {} } }) {
     <EmptyState icon="shopping-cart" title={t(`reorder.empty.${list}`)} message={t(`reorder.emptyHint.${list}`)} />
   );
   const page = { title: t("reorder.title"), empty: view.complete ? none : <NotDownloaded view={view} /> };
+  const isOffered = (name) => name !== "kits" || name === list || listShortages(view, choice.sectionIds).length > 0;
   const header = (subtitle, aside) => (
     <>
       <SectionBanner {...{ view, choice, subtitle, aside }} />
       <Chips
         hideLabel
         label={t("reorder.title")}
-        options={LISTS.map((value) => ({ value, label: t(`reorder.lists.${value}`) }))}
+        options={LISTS.filter(isOffered).map((value) => ({ value, label: t(`reorder.lists.${value}`) }))}
         value={list}
         onChange={(value) => navigation.setParams({ list: value })}
       />
     </>
   );
-  const List = { orders: OpenOrders, requests: OpenRequests }[list] ?? LowItems;
+  const List = { orders: OpenOrders, requests: OpenRequests, kits: KitShortages }[list] ?? LowItems;
   return <List {...{ view, list, page, header }} sectionIds={choice.sectionIds} />;
 }

@@ -72,7 +72,7 @@ function RequestForm({ view, item: named, params, title, clientId, onSaved }) {
   const form = useChangeForm({
     schema,
     initialValues: () => ({
-      sectionId: (sections.find(({ id }) => id === named?.sectionId) ?? usualSection(view, sections))?.id,
+      sectionId: (sections.find(({ id }) => id === (named ?? params).sectionId) ?? usualSection(view, sections))?.id,
       description: named ? "" : (params.description ?? "").replace(/\p{Cc}/gu, " ").trim(),
       quantity: String(params.quantity ?? (named ? typedValues(named, {}).quantity : 1)),
       jobRef: params.jobRef ?? "",
@@ -133,7 +133,7 @@ function Saved({ view, request, title }) {
   );
 }
 
-/** Params: `itemId` or `description`, and any of `quantity` and `jobRef`. */
+/** Params: `itemId` or `description`, and any of `sectionId`, `quantity` and `jobRef`. */
 export function RequestScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const view = useView();

@@ -1,0 +1,53 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { shortagesOfSerial } from "../../queries/kits";
+import { formatDateTime } from "../../utils/dates";
+import { nameOfKit } from "../../utils/kits";
+import { joinFacts } from "../../utils/quantities";
+import { Button, Card, ListRow, Pill, Row, Text } from "../Common";
+import { PendingPill } from "../Inventory/ItemPills";
+import { FillButton } from "./ShortageRow";
+
+const grow = { flexGrow: 1 };
+
+/** A shortage's report, on the list of what is lost. It is filled, or `onSettle` writes it off. */
+export function ShortageCard({ view, report, onFill, onSettle }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { item, serial, componentId, componentName, quantity, holder, jobRef } = report;
+  // The kit may have left the unit since, or the component its list.
+  const shortage = shortagesOfSerial(view, serial).find(({ component }) => component.id === componentId);
+  const writeOff = t("loans.settle.written_off.action");
+  return (
+    <Card>
+      <ListRow
+        variant="bare"
+        title={t("kits.amount", { quantity, nomenclature: componentName })}
+        subtitle={joinFacts(nameOfKit(item, serial), holder && t("loans.incidents.with", { holder }), jobRef)}
+        onPress={() => navigate("Kit", { itemId: item.id, serialId: serial.id })}
+      />
+      <Row wrap gap="sm">
+        <Pill tone="bad" icon="briefcase" label={t("kits.missingFromKit")} />
+        <PendingPill row={report} />
+        <Text variant="small" tone="quiet">
+          {joinFacts(formatDateTime(report.since), report.userName)}
+        </Text>
+      </Row>
+      {!!report.note && <Text>{report.note}</Text>}
+      <Row wrap gap="sm">
+        {shortage && <FillButton {...{ view, onFill }} shortage={{ ...shortage, report }} style={grow} />}
+        {can(view.actor, "adjust", item.sectionId) && (
+          <Button
+            compact
+            variant="secondary"
+            style={grow}
+            label={writeOff}
+            fullLabel={joinFacts(writeOff, componentName, serial.serialNumber)}
+            onPress={() => onSettle({ incident: report, result: "written_off" })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

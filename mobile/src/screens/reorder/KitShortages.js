@@ -1,0 +1,62 @@
+import { can } from "@benchstock/domain/permissions.js";
+import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { exportShortages } from "../../actions/kits";
+import { Card, ErrorNotice, ListPage, ListRow, Pill, Row } from "../../components/Common";
+import { FillDialog } from "../../components/Kits/FillDialog";
+import { ShortPill } from "../../components/Kits/KitPill";
+import { FillButton } from "../../components/Kits/ShortageRow";
+import { RequestButton } from "../../components/Requests/RequestButton";
+import { useAction } from "../../hooks/useAction";
+import { listShortages } from "../../queries/kits";
+import { nameOfKit } from "../../utils/kits";
+import { joinFacts } from "../../utils/quantities";
+
+const LONGEST_NAME = 110;
+
+/** Components are not stock, so one is requested by a description, which also tells its request from others. */
+const descriptionOf = ({ serial, component }) =>
+  joinFacts(component.nomenclature.slice(0, LONGEST_NAME), formatStockNumber(component), serial.serialNumber);
+
+function ShortageToOrder({ view, shortage, isRequested, onFill }) {
+  const { t } = useTranslation();
+  const { item, serial, component } = shortage;
+  const wanted = { description: descriptionOf(shortage), quantity: component.short, sectionId: item.sectionId };
+  return (
+    <Card style={{ gap: 6 }}>
+      <ListRow
+        variant="bare"
+        title={component.nomenclature}
+        subtitle={joinFacts(formatStockNumber(component), nameOfKit(item, serial))}
+        trailing={<ShortPill count={component.short} />}
+      />
+      <Row wrap gap="sm">
+        <FillButton {...{ view, shortage, onFill }} />
+        {isRequested && <Pill icon="shopping-cart" label={t("kits.requested")} />}
+        {!isRequested && can(view.actor, "request", item.sectionId) && <RequestButton compact wanted={wanted} />}
+      </Row>
+    </Card>
+  );
+}
+
+/** The list in Reorder of all that kits lack. */
+export function KitShortages({ view, sectionIds, page, header }) {
+  const { t } = useTranslation();
+  const [filling, setFilling] = useState(null);
+  const rows = listShortages(view, sectionIds);
+  const requests = view.all("requests").filter(({ state }) => state === "open");
+  const requested = new Set(requests.map(({ description }) => description));
+  const exporting = useAction(() => exportShortages(view, rows));
+  const actions = [rows.length > 0 && { icon: "download", label: t("inspection.export.csv"), onPress: exporting.run }];
+  const renderItem = ({ item: shortage }) => (
+    <ShortageToOrder {...{ view, shortage }} isRequested={requested.has(descriptionOf(shortage))} onFill={setFilling} />
+  );
+  return (
+    <ListPage {...page} data={rows} {...{ renderItem, actions }}>
+      {header(t("counts.shortages", { count: rows.length }))}
+      <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
+      {filling && <FillDialog view={view} shortage={filling} onClose={() => setFilling(null)} />}
+    </ListPage>
+  );
+}
