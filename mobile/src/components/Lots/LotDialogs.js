@@ -22,12 +22,13 @@ export function EditLotDialog({ view, item, lot, onClose }) {
   const clientId = useClientId();
   const isNew = lot.id === NO_LOT;
 
-  function save({ quantity, ...named }) {
+  function save({ quantity, dueOn, ...named }) {
     if (isNew && view.state.lot(idOfLot(item.id, named.lot))?.quantity)
       throw invalidField("lot", t("lots.alreadyThere"));
-    // A date alone does not depend on what has been issued meanwhile.
+    // Only what was changed is sent, so a new date does not depend on what has been issued meanwhile.
+    const date = dueOn === (lot.dueOn ?? null) ? {} : { dueOn };
     const amounts = isNew || quantity !== lot.quantity ? { quantity, expected: isNew ? 0 : lot.quantity } : {};
-    return submitChange({ kind: "lots.update", clientId, itemId: item.id, lots: [{ ...named, ...amounts }] });
+    return submitChange({ kind: "lots.update", clientId, itemId: item.id, lots: [{ ...named, ...date, ...amounts }] });
   }
 
   const initialValues = { lot: lot.lot ?? "", dueOn: lot.dueOn ?? "", quantity: String(lot.quantity) };
