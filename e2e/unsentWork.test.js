@@ -1,7 +1,7 @@
 import fs from "node:fs/promises";
 import { jpeg } from "../backend/tests/support/images.js";
 import { benchstock } from "../backend/tests/support/installation.js";
-import { button, dialog, eventually, fill, screenshot, setUpApp, signIn, text } from "./support/index.js";
+import { button, dialog, eventually, fill, screenshot, setUpApp, signIn, signOut, text } from "./support/index.js";
 import { asFile, pick, thumbnails } from "./support/photos.js";
 
 const app = setUpApp();
@@ -89,4 +89,14 @@ test("someone whose account a restore lost signs up again, sees their work, and 
   await app.api.addMember(org, { user: again });
   await page.reload();
   await eventually(async () => expect((await read(`/items/${item.id}`)).quantity).toBe(2));
+});
+
+test("work for an organization that one has lost is shown at sign-in, though only one other is left", async () => {
+  await app.api.createOrganization({ name: "Test Bravo", user: maintainer });
+  const { page, goOnline } = await offlineWithAnIssue();
+  await signOut(page);
+  await app.api.call(org.admin, "PATCH", `/members/${maintainer.membershipId}`, { status: "removed" });
+  await goOnline();
+  await signIn(page, maintainer);
+  await expect(button(page, "Show the changes")).toBeShown();
 });

@@ -37,7 +37,7 @@ async function play(browser, { role, viewport = PHONE, act }) {
     // As an installed app is promised its storage, so that no warning about it shows.
     await page.addInitScript("navigator.storage.persisted = navigator.storage.persist = async () => true");
     await page.goto("/");
-    await page.getByText("Needs action").waitFor();
+    await page.getByRole("heading", { name: "Needs action" }).waitFor();
     const shots = [];
     async function shoot() {
       await page.mouse.move(0, 0);

@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { memo, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -27,6 +27,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
   const route = useRoute();
   const isWide = useIsWide();
   const isTitleBelow = useWidthForText() < WIDTH_FOR_TITLE;
+  const isNarrow = useWindowDimensions().width < 360;
   const goBack = useGoBack();
   const { places, StatusButton, PersonButton } = useContext(ShellContext);
   const userName = useSession((session) => (session.user ? nameOf(session.user) : ""));
@@ -39,7 +40,7 @@ export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
       aria-level={1}
       maxFontSizeMultiplier={1.3}
       numberOfLines={2}
-      style={!isWide && styles.title}
+      style={[!isWide && styles.title, isNarrow && styles.narrowTitle]}
     >
       {title}
     </Text>
@@ -83,4 +84,6 @@ const useStyles = themedStyles((colors) => ({
   below: { ...pageColumn, paddingBottom: space.xs },
   titles: { paddingLeft: space.xs },
   title: { fontSize: 18, lineHeight: 22 },
+  // Any larger, and the longest word of a title would break.
+  narrowTitle: { fontSize: 15, lineHeight: 19 },
 }));
