@@ -1,6 +1,7 @@
 /** Equipment and jobs are no records, so what a device knows of them comes from its ledger and its serials. */
 import { isSameReference, keyOfReference } from "@benchstock/domain/references.js";
 import { sortedBy } from "@benchstock/domain/order.js";
+import { perRow } from "../sync/perRow.js";
 import { withItems } from "./loans.js";
 import { isUndone } from "./undo.js";
 
@@ -28,11 +29,15 @@ export function likelyEquipment(view) {
   return distinct([...named, ...fittedSerials(view).map(({ holder }) => holder)]);
 }
 
+const jobKeyOf = perRow(({ jobRef }) => keyOfReference(jobRef));
+
 /** The equipment that a job's last issue was for, or "". */
-export const equipmentOfJob = (view, jobRef) =>
-  linesWithEquipment(view).find(
-    (line) => (line.type === "issue" || line.type === "fit") && isSameReference(line.jobRef, jobRef),
-  )?.equipment ?? "";
+export function equipmentOfJob(view, jobRef) {
+  const key = keyOfReference(jobRef);
+  const isOfIt = (line) =>
+    ["issue", "fit"].includes(line.type) && jobKeyOf(line) === key && !line.undoes && !isUndone(view, line);
+  return (key && view.transactions().find(isOfIt)?.equipment) || "";
+}
 
 /** The serials that are on a piece of equipment now, each as `{id, itemId, serialId, item, serial}`. */
 export function fittedTo(view, equipment) {

@@ -1,5 +1,5 @@
 import { personWithId } from "@benchstock/domain/changes/people.js";
-import { isOverdue, oldestFirst } from "@benchstock/domain/custody.js";
+import { fittingOf, isOverdue, oldestFirst } from "@benchstock/domain/custody.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 
 export const withItems = (view, rows, sectionIds) =>
@@ -11,6 +11,16 @@ export const withItems = (view, rows, sectionIds) =>
 export const listLoans = (view, sectionIds) => withItems(view, view.loans(), sectionIds);
 
 export const loansOfItem = (view, itemId) => withItems(view, view.state.loansOn(itemId)).sort(oldestFirst);
+
+/** An item's fitted serials, in the form of loans to nobody. */
+export function fittingsOfItem(view, itemId) {
+  const fitted = view.state.serialsOf(itemId).filter(({ isFitted }) => isFitted);
+  const asLoan = (serial) => ({ ...fittingOf(serial), itemId, serialId: serial.id, personId: null, quantity: 1 });
+  return withItems(view, fitted.map(asLoan)).sort(oldestFirst);
+}
+
+/** All that can come back of an item: its loans, and then its fittings. */
+export const heldOfItem = (view, itemId) => [...loansOfItem(view, itemId), ...fittingsOfItem(view, itemId)];
 
 export const loansOfPerson = (view, personId) => withItems(view, view.state.loansOf(personId)).sort(oldestFirst);
 

@@ -30,6 +30,8 @@ export function personFields(view, typed, member = view.actor) {
   return { personId: person?.id, toFrom: person?.name ?? name };
 }
 
+export const isShop = (view, name) => !!view.state.person(personFields(view, name).personId)?.isShop;
+
 /** Whether two names could be one person's: they end in the same word, or one has every word of the other. */
 function areAlike(...names) {
   const [fewer, more] = names.map((name) => wordsOf(withoutNumber(name))).sort((a, b) => a.length - b.length);

@@ -5,13 +5,13 @@ import { toExplain } from "@benchstock/domain/changes/turnedUp.js";
 import { isoTime } from "@benchstock/domain/clock.js";
 import { oldestFirst } from "@benchstock/domain/custody.js";
 import { isLent } from "@benchstock/domain/items.js";
-import { listIncidents, loansOfItem, withItems } from "./loans.js";
+import { heldOfItem, listIncidents, withItems } from "./loans.js";
 
 /** One person's tools are alike, so a turn-in may have closed another of their loans than its own. */
 const isSamePerson = ({ state }, loan, { personId }) => personWithId(state, personId)?.id === loan.personId;
 
 /**
- * What could explain a tool that was on the shelf at a time: the `loans` that were open then, the reports of `broken`
+ * What could explain a tool that was on the shelf at a time: the `loans` and fittings that were open then, the reports of `broken`
  * ones, and the lines that have put one back `since`. With a `serialId`, only that serial's.
  */
 export function explanationsOf(view, { itemId, serialId, personId, since: time }) {
@@ -20,7 +20,7 @@ export function explanationsOf(view, { itemId, serialId, personId, since: time }
   const putsBack = (line) =>
     isOfIt(line) && line.delta > 0 && line.outDelta + line.missingDelta < 0 && !line.explainedBy;
   return {
-    loans: loansOfItem(view, itemId).filter(
+    loans: heldOfItem(view, itemId).filter(
       (loan) => wasThen(loan) || (isOfIt(loan) && isSamePerson(view, loan, { personId })),
     ),
     broken: view.state.incidentsOf(itemId).filter((incident) => wasThen(incident) && incident.cause === "broken"),
@@ -28,11 +28,20 @@ export function explanationsOf(view, { itemId, serialId, personId, since: time }
   };
 }
 
+/** What came back unserviceable has a report of its own id. A device may have forgotten one that was settled. */
+const reportOfReturn = ({ state }, { id }) =>
+  state.incident(id) ?? (state.transaction(id)?.unserviceable ? { quantity: 0, reported: 1 } : undefined);
+
 const unrecordedRows = (view) =>
   view
     .all("unrecordedReturns")
     .filter(({ deletedAt, quantity }) => !deletedAt && quantity > 0)
-    .map((back) => ({ ...back, kind: "unrecorded", holder: personWithId(view.state, back.personId)?.name }));
+    .map((back) => ({
+      ...back,
+      kind: "unrecorded",
+      holder: personWithId(view.state, back.personId)?.name,
+      report: reportOfReturn(view, back),
+    }));
 
 function overRowsOf(item) {
   const { id: itemId, countState, countedAt: since } = item;
@@ -107,18 +116,22 @@ export const settlementOf = ({ kind, id, itemId, quantity }, result) => ({
   quantity,
 });
 
-/** The same for an unrecorded return of a tool that the record already had on hand. */
-export const undoOfReturn = ({ id, itemId, personId, holder, quantity }, jobRef) => ({
-  kind: "transaction",
-  type: "issue",
-  undoes: id,
-  isUndo: true,
-  toFrom: holder,
-  itemId,
-  personId,
-  quantity,
-  jobRef,
-});
+/** The same for an unrecorded return of a tool that the record already had. Null if it was unserviceable and is settled. */
+export function undoOfReturn({ id, itemId, personId, holder, quantity, report }, jobRef) {
+  if (report?.quantity < report?.reported) return null;
+  if (report) return { kind: "incident.settle", incidentId: id, itemId, result: "undone" };
+  return {
+    kind: "transaction",
+    type: "issue",
+    undoes: id,
+    isUndo: true,
+    toFrom: holder,
+    itemId,
+    personId,
+    quantity,
+    jobRef,
+  };
+}
 
 /** The report of a lost tool that one turning up would close: that serial's, or the `personId`'s own, or the oldest. */
 export function lostReportOf(view, { itemId, serialId = null, personId }) {

@@ -1,3 +1,4 @@
+import { isUnserviceable } from "@benchstock/domain/changes/unserviceable.js";
 import { fieldsOfKind } from "@benchstock/domain/changes/index.js";
 import { i18n } from "../i18n";
 import { countedIn } from "./counts";
@@ -10,13 +11,13 @@ import { formatQuantity, joinFacts } from "./quantities";
 export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Adjust", receive: "Receive" };
 
 /** What moves: a serial, or a quantity in its unit. */
-const amountOf = ({ serialId, quantity }, { unitOfIssue, serialNumber }) =>
-  serialId
+const amountOf = ({ serialId, serialNumber: typed, quantity }, { unitOfIssue, serialNumber = typed }) =>
+  serialId || typed
     ? i18n.t("inventory.serialNumbered", { serialNumber: serialNumber ?? "?" })
     : formatQuantity(quantity, unitOfIssue);
 
 function describeMovement(change, about) {
-  const { type, expected, toFrom, jobRef, note, serialStatus, dueAt, unrecorded } = change;
+  const { type, expected, toFrom, jobRef, note, equipment, fitted, nextDueOn, dueAt, unrecorded } = change;
   const counted = type === "adjust" ? countedIn(change) : null;
   const what = amountOf(counted === null ? change : { quantity: counted }, about);
   const words = counted === null ? type : expected == null ? "counted" : "count";
@@ -27,9 +28,11 @@ function describeMovement(change, about) {
     change.dueOn && i18n.t("lots.goodUntil", { day: formatDay(change.dueOn) }),
     toFrom,
     jobRef,
+    fitted ? i18n.t("parts.fittedTo", { equipment }) : equipment,
+    nextDueOn && i18n.t("parts.shops.described", { day: formatDay(nextDueOn) }),
     dueAt && i18n.t("loans.described.due", { time: formatDueTime(dueAt) }),
     unrecorded && i18n.t("loans.described.unrecorded"),
-    serialStatus === "unserviceable" && i18n.t("inventory.serialStatuses.unserviceable"),
+    isUnserviceable(change) && i18n.t("inventory.serialStatuses.unserviceable"),
     note,
   );
 }
@@ -59,11 +62,20 @@ function describePass({ quantity, toFrom: name, fromName }, about) {
   );
 }
 
+const describeFit = ({ equipment, undoes }, about) =>
+  joinFacts(
+    undoes && i18n.t("loans.undo.action"),
+    i18n.t("parts.fitLoan.described"),
+    about.serialNumber && i18n.t("inventory.serialNumbered", about),
+    equipment,
+  );
+
 const describeDueChange = ({ dueAt }) =>
   dueAt ? i18n.t("loans.described.setDue", { time: formatDueTime(dueAt) }) : i18n.t("loans.described.clearDue");
 
-const describePersonEdit = ({ name, isRetired }) =>
+const describePersonEdit = ({ name, isShop, isRetired }) =>
   joinFacts(
+    isShop !== undefined && i18n.t(isShop ? "parts.shops.mark" : "parts.shops.unmark"),
     name && i18n.t("loans.described.rename", { name }),
     isRetired !== undefined && i18n.t(`loans.described.${isRetired ? "retire" : "bringBack"}`),
   );
@@ -74,6 +86,7 @@ const OWN_WORDS = {
   transfer: describeTransfer,
   "incident.report": describeIncident,
   "incident.settle": describeIncident,
+  "loan.fit": describeFit,
   "loan.pass": describePass,
   "loan.update": describeDueChange,
   "person.update": describePersonEdit,

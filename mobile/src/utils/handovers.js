@@ -19,6 +19,7 @@ export function describeHandover(lines) {
   const way = wayOf(lines);
   const lost = way === "returned" && lines.filter(isLost).length;
   const jobs = distinct(lines.map(({ jobRef }) => jobRef));
+  const equipment = distinct(lines.map((line) => line.equipment));
   return {
     title: names.length
       ? i18n.t(`counter.handover.${way}`, { count: names.length, name: names[0] })
@@ -26,6 +27,7 @@ export function describeHandover(lines) {
     subtitle: joinFacts(
       lost > 0 && i18n.t("counter.handover.someLost", { count: lost }),
       jobs.length === 1 && jobs[0],
+      equipment.length === 1 && equipment[0],
       formatDateTime(lines[0].occurredAt),
       lines[0].userName,
     ),
@@ -33,12 +35,14 @@ export function describeHandover(lines) {
 }
 
 /** "2 EA · WRENCH". `about` has the `nomenclature`, `unitOfIssue` and any `serialNumber`. */
-export function describeLineOfList({ kind, type, cause = type, quantity }, about) {
+export function describeLineOfList({ kind, type, cause = type, quantity, fitted, equipment, unserviceable }, about) {
   if (kind === "handover.sign") return i18n.t("counter.handover.signature");
   return joinFacts(
     about.serialNumber ? i18n.t("inventory.serialNumbered", about) : formatWithPieces(quantity, about),
     about.nomenclature ?? i18n.t("queue.unknownItem"),
     i18n.exists(`counter.causes.${cause}`) && i18n.t(`counter.causes.${cause}`),
+    type === "issue" && fitted && i18n.t("parts.fittedTo", { equipment }),
+    unserviceable && i18n.t("parts.unserviceable"),
   );
 }
 

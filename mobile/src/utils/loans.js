@@ -1,4 +1,5 @@
 import { quantityOwned } from "@benchstock/domain/custody.js";
+import { isLent } from "@benchstock/domain/items.js";
 import { i18n } from "../i18n";
 import { formatDateTime } from "./dates";
 import { formatQuantity } from "./quantities";
@@ -11,10 +12,17 @@ export function amountOf({ item, serial, quantity, componentName }) {
   return serial ? i18n.t("inventory.serialNumbered", serial) : formatQuantity(quantity, item.unitOfIssue);
 }
 
+/** Who has a loan or a serial, or what it is fitted to. */
+export const holderOf = ({ holder, isFitted }) => (isFitted ? i18n.t("parts.fittedTo", { equipment: holder }) : holder);
+
+/** A fitted serial is stored as issued. */
+export const describeStatus = ({ status, isFitted }) =>
+  i18n.t(isFitted ? "parts.fate.fitted" : `inventory.serialStatuses.${status}`);
+
 /** "1 of 3 in", for a tool that is not all on the shelf. Otherwise null. */
 export function describeShare(item) {
   const owned = quantityOwned(item);
-  return owned > item.quantity ? i18n.t("loans.where.share", { quantity: item.quantity, owned }) : null;
+  return isLent(item) && owned > item.quantity ? i18n.t("loans.where.share", { quantity: item.quantity, owned }) : null;
 }
 
 /** "out to SGT Example, 1 lost or broken", from an item's open loans. */
@@ -32,8 +40,7 @@ export function describeAway(item, loans) {
 /** The turn-in that closes a loan, carried back by its holder unless `fields` say otherwise. */
 export const turnInOf = ({ id, itemId, serialId, quantity, holder, personId, jobRef }, fields) => ({
   ...{ kind: "transaction", type: "turn_in", itemId, serialId, quantity, undoes: id },
-  // A loan that was imported may have no job, and a tool's turn-in needs one.
-  ...{ toFrom: holder, personId, jobRef: jobRef ?? i18n.t("loans.noJob") },
+  ...{ toFrom: holder, personId, jobRef },
   ...fields,
 });
 

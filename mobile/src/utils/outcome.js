@@ -7,13 +7,17 @@ import { describeParts, isOfOneLot } from "./lots";
 
 const WORDS_FOR_NEW_TOOLS = ["turn_in", "adjust"];
 
+/** A part that comes off a vehicle is no surprise. */
+const isOfNewTool = ({ type, undoes, fitted, basis }) =>
+  WORDS_FOR_NEW_TOOLS.includes(type) && !undoes && !fitted && basis !== "unlisted";
+
 /** What an effect does to an item besides its plain movement, in sentences; empty if that is all. */
 export function describeOutcome(item, effect) {
   const after = rowOfEffect(effect, "item", item.id);
   if (!after) return "";
   const lines = effect.flatMap(([record, row]) => (record === "transaction" && row.itemId === item.id ? [row] : []));
   const explained = lines.find(({ explainedBy, delta }) => explainedBy && delta);
-  const isOfOwned = isLent(item) && lines.some(({ type, undoes }) => WORDS_FOR_NEW_TOOLS.includes(type) && !undoes);
+  const isOfOwned = isLent(item) && lines.some(isOfNewTool);
   const owned = isOfOwned && !explained ? quantityOwned(after) - quantityOwned(item) : 0;
   const isDelivered = lines.some(({ type, undoes }) => ["lost", "broken", "restock"].includes(type) && !undoes);
   const missing = lines.length > 1 && isDelivered ? after.quantityMissing - item.quantityMissing : 0;

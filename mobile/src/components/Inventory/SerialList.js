@@ -5,6 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useColors } from "../../context/theme";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
+import { describeStatus } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { Button, Card, ListRow, Pill, Stack } from "../Common";
 import { KitPill } from "../Kits/KitPill";
@@ -33,7 +34,7 @@ function SerialRow({ view, item, serial }) {
       onPress={mayDo(view, item, "editSerials") ? go("SerialEditor") : undefined}
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end", paddingRight: 8 }}>
-          <Pill tone={TONES[serial.status]} label={t(`inventory.serialStatuses.${serial.status}`)} />
+          <Pill tone={TONES[serial.status]} label={describeStatus(serial)} />
           {isOverdue(view.state.loan(serial.issueId) ?? {}, view.now()) && <OverduePill />}
           <KitPill serial={serial} />
           <PendingPill row={serial} />

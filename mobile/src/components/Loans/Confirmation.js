@@ -17,6 +17,8 @@ function describe(t, view, [line, ...others]) {
   if (line.undoes) return t("loans.confirmed.undone", { count: others.length + 1, name: line.nomenclature });
   const isWord = line.type === "adjust" && !line.delta && line.basis === "extra";
   if (isWord) return t("loans.confirmed.explained", { name: line.nomenclature });
+  const isExchange = others.length === 1 && line.type === "issue" && others[0].unserviceable;
+  if (isExchange) return t("parts.exchange.confirmed", { name: line.nomenclature });
   const areLoansBack = [line, ...others].every(({ type, loanId }) => type === "turn_in" && loanId);
   const areIssuedToOne = [line, ...others].every(({ type, toFrom }) => type === "issue" && toFrom === line.toFrom);
   const together = areLoansBack ? "allTurnedIn" : areIssuedToOne ? "allIssued" : "several";
@@ -25,7 +27,13 @@ function describe(t, view, [line, ...others]) {
   const amount = line.serialNumber
     ? t("inventory.serialNumbered", line)
     : formatWithPieces(line.quantity, view.item(line.itemId));
-  return t(`loans.confirmed.${line.type}`, { amount, name: line.nomenclature, person: line.toFrom });
+  const type = line.unserviceable ? "unserviceable" : line.type === "issue" && line.fitted ? "fit" : line.type;
+  return t(`loans.confirmed.${type}`, {
+    amount,
+    name: line.nomenclature,
+    person: line.toFrom,
+    equipment: line.equipment,
+  });
 }
 
 function Message({ ids, bottomInset }) {

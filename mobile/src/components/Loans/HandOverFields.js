@@ -1,4 +1,3 @@
-import { isLent } from "@benchstock/domain/items.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { likelyJobs } from "../../queries/people";
@@ -7,7 +6,7 @@ import { RecentField } from "../Movement/RecentField";
 import { PersonField } from "./PersonField";
 
 /** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. */
-export function PersonAndJob({ form, view, item, type, enrolls }) {
+export function PersonAndJob({ form, view, type, enrolls, needsJob }) {
   const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [jobs] = useState(() => likelyJobs(view));
@@ -28,7 +27,7 @@ export function PersonAndJob({ form, view, item, type, enrolls }) {
         name="jobRef"
         recent={jobs}
         label={t("inventory.fields.jobRef")}
-        placeholder={t(isLent(item) ? "inventory.movement.required" : "inventory.movement.optional")}
+        placeholder={t(needsJob ? "inventory.movement.required" : "inventory.movement.optional")}
         autoCapitalize="characters"
       />
     </>
@@ -38,7 +37,8 @@ export function PersonAndJob({ form, view, item, type, enrolls }) {
 /** Why the serial that a form was opened for cannot move, unless its status is one of those `allowed`. */
 export function StuckSerial({ serial, allowed }) {
   const { t } = useTranslation();
-  if (!serial || allowed.includes(serial.status)) return null;
+  const status = serial?.isFitted ? "fitted" : serial?.status;
+  if (!serial || allowed.includes(status)) return null;
   const names = { serial: t("inventory.serialNumbered", serial), holder: serial.holder };
-  return <Notice tone="caution" message={t(`loans.cannotMove.${serial.status}`, names)} />;
+  return <Notice tone="caution" message={t(`loans.cannotMove.${status}`, names)} />;
 }

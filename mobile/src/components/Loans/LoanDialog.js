@@ -8,6 +8,7 @@ import { newId } from "../../platform/ids";
 import { dayOf } from "../../utils/days";
 import { dueAtOf, dueChoiceOf, endOfDay } from "../../utils/dueBack";
 import { DayField, Dialog, ErrorNotice, ListRow } from "../Common";
+import { FitLoanDialog } from "../Parts/FitLoanDialog";
 import { DueBackField } from "./DueBackField";
 import { LoanRow } from "./LoanRow";
 
@@ -46,6 +47,7 @@ export function LoanDialog({ view, loan, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: loanId, item, itemId, serialId, personId } = loan;
+  const [isFitting, setFitting] = useState(false);
   const may = (right) => can(view.actor, right, item.sectionId);
   const link = (screen, params) => ({
     variant: "tinted",
@@ -54,10 +56,14 @@ export function LoanDialog({ view, loan, onClose }) {
       navigation.navigate(screen, params);
     },
   });
+  if (isFitting) return <FitLoanDialog {...{ view, loan, onClose }} />;
   return (
     <Dialog title={item.nomenclature} onClose={onClose}>
       <LoanRow byHolder variant="bare" view={view} loan={loan} />
       {may("issue") && <DueChange view={view} loan={loan} />}
+      {may("issue") && !!serialId && (
+        <ListRow variant="tinted" icon="settings" title={t("parts.fitLoan.action")} onPress={() => setFitting(true)} />
+      )}
       {may("turnIn") && (
         <ListRow icon="alert-triangle" title={t("loans.report.action")} {...link("Report", { itemId, loanId })} />
       )}

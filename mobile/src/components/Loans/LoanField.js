@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { loansOfItem, textOfLoan } from "../../queries/loans";
+import { textOfLoan } from "../../queries/loans";
 import { Button, Field, Notice, Stack, useBoundField } from "../Common";
 import { ShortList } from "../Inventory/ShortList";
 import { PickRow } from "../Movement/PickRow";
@@ -10,17 +10,16 @@ export const NO_LOAN = "none";
 const LISTED_WHOLE = 3;
 
 /**
- * Chooses the form's `loanId` among an item's open loans. `noLoan` is the row, if any, that gives NO_LOAN. A long list
+ * Chooses the form's `loanId` among an item's open `loans`. `noLoan` is the row, if any, that gives NO_LOAN. A long list
  * folds up to what is chosen, which keeps that and the fields below it in view. `onPick` gets the loan.
  */
-export function LoanField({ form, view, item, label, noLoan, onPick }) {
+export function LoanField({ form, view, loans, label, noLoan, onPick }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(form, "loanId");
   const [isUnfolded, setUnfolded] = useState(false);
-  const loans = loansOfItem(view, item.id);
   const chosen = loans.find(({ id }) => id === value);
   const isFolded = loans.length > LISTED_WHOLE && !isUnfolded && (!!chosen || value === NO_LOAN);
-  const hasClosed = !!view.state.loan(value)?.deletedAt && !form.api.state.isSubmitted;
+  const hasClosed = !chosen && !!view.state.loan(value)?.deletedAt && !form.api.state.isSubmitted;
 
   function pick(loan) {
     setUnfolded(false);

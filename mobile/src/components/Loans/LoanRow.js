@@ -2,7 +2,7 @@ import { isOverdue } from "@benchstock/domain/custody.js";
 import { useTranslation } from "react-i18next";
 import { formatAge } from "../../utils/dates";
 import { describeDue } from "../../utils/dueBack";
-import { amountOf } from "../../utils/loans";
+import { amountOf, holderOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { ListRow, Pill, Row, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
@@ -24,8 +24,8 @@ export function LoanRow({ view, loan, byHolder, as: Base = ListRow, ...props }) 
   const isLate = isOverdue(loan, now);
   return (
     <Base
-      title={byHolder ? loan.holder : loan.item.nomenclature}
-      subtitle={joinFacts(amountOf(loan), loan.jobRef)}
+      title={byHolder ? holderOf(loan) : loan.item.nomenclature}
+      subtitle={joinFacts(amountOf(loan), loan.jobRef, !loan.isFitted && loan.equipment)}
       {...props}
     >
       <Text variant="small" tone={isLate ? "bad" : "quiet"}>

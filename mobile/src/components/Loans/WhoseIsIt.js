@@ -8,13 +8,13 @@ import { LoanRow } from "./LoanRow";
 /** The loans that a tool on the shelf may be of. With `onClose`, each has a button that closes it. */
 export function WhoseIsIt({ view, loans, onClose }) {
   const { t } = useTranslation();
-  const label = t("loans.explain.closeLoan");
+  const labelOf = ({ isFitted }) => t(isFitted ? "parts.cameOff" : "loans.explain.closeLoan");
   const buttonOf = (loan) => (
     <Button
       compact
       variant="secondary"
-      label={label}
-      fullLabel={joinFacts(label, loan.holder, loan.item.nomenclature)}
+      label={labelOf(loan)}
+      fullLabel={joinFacts(labelOf(loan), loan.holder, loan.item.nomenclature)}
       onPress={() => onClose(loan)}
     />
   );

@@ -6,8 +6,9 @@ import { ShortList } from "../Inventory/ShortList";
 import { KitPill } from "../Kits/KitPill";
 import { PickRow } from "./PickRow";
 
-/** Chooses among the serials that can move. The one that the form opened with comes first, so that it is in view. */
-export function SerialField({ form, serials, whenNone }) {
+/** Chooses among the serials that can move. The one that the form opened with comes first, so that it is in view.
+ * `other` is the `{id, title}` of one more choice. */
+export function SerialField({ form, serials, whenNone, other }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(form, "serialId");
   const label = t("inventory.movement.serial");
@@ -16,7 +17,7 @@ export function SerialField({ form, serials, whenNone }) {
   const rows = [...serials.filter(({ id }) => id === firstId), ...serials.filter(({ id }) => id !== firstId)];
   return (
     <Field label={label} error={error}>
-      {!serials.length && <Notice tone="caution" message={whenNone} />}
+      {!serials.length && !other && <Notice tone="caution" message={whenNone} />}
       <Stack gap="sm">
         <ShortList rows={rows} searchLabel={t("inventory.searchSerials")} textOf={serialText} isPinned={isPicked}>
           {(serial) => (
@@ -30,6 +31,7 @@ export function SerialField({ form, serials, whenNone }) {
             />
           )}
         </ShortList>
+        {other && <PickRow title={other.title} isPicked={isPicked(other)} onPress={() => onChange(other.id)} />}
       </Stack>
     </Field>
   );

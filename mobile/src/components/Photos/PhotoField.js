@@ -7,7 +7,7 @@ import { PhotoGrid } from "./PhotoGrid";
 import { describeCount } from "./photoStates";
 
 /** The photos of a form: those that its item or review already has, and the `draft`'s new ones. */
-export function PhotoField({ draft }) {
+export function PhotoField({ draft, label }) {
   const { t } = useTranslation();
   const { parent, drafts, capture } = draft;
   const saved = usePhotosOf(parent).filter(({ id }) => !drafts.some((photo) => photo.id === id));
@@ -15,7 +15,10 @@ export function PhotoField({ draft }) {
   const limit = photoLimitOf(parent);
   const isItems = !parent.transactionId;
   return (
-    <Field label={t(isItems ? "photos.title" : "photos.optional")} hint={isItems && describeCount(t, photos, limit)}>
+    <Field
+      label={label ?? t(isItems ? "photos.title" : "photos.optional")}
+      hint={isItems && describeCount(t, photos, limit)}
+    >
       <Stack gap="sm">
         <PhotoGrid photos={photos} isPreparing={capture.isPreparing} onRemoveDraft={draft.remove} />
         <AddPhoto capture={capture} room={limit - photos.length} />

@@ -4,21 +4,17 @@ import { useTranslation } from "react-i18next";
 import { useSettled } from "../../hooks/useSettled";
 import { lookUp } from "../../queries/lookup";
 import { CATEGORY_ICONS } from "../../styles/icons";
+import { describeStatus } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { ListRow, Notice, Text } from "../Common";
 
 const SERIALS_SHOWN = 20;
 
-function SerialRow({ view, serial: { id, itemId, serialNumber, status, holder } }) {
+function SerialRow({ view, serial: { id, itemId, serialNumber, status, isFitted, holder } }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const item = view.item(itemId);
-  const facts = [
-    item.nomenclature,
-    view.section(item.sectionId)?.name,
-    t(`inventory.serialStatuses.${status}`),
-    holder,
-  ];
+  const facts = [item.nomenclature, view.section(item.sectionId)?.name, describeStatus({ status, isFitted }), holder];
   return (
     <ListRow
       icon={CATEGORY_ICONS.serialized}

@@ -72,9 +72,13 @@ export function handoverReceipt({ lines, refused, signature }, device) {
       unsigned.includes(line) && text("unsigned"),
     ),
     line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatWithPieces(line.quantity, line),
-    joinFacts(i18n.t(`inventory.types.${line.type}`), remarkOnLine(line)),
+    joinFacts(
+      i18n.t(`inventory.types.${line.type}`),
+      line.type === "issue" && line.fitted && i18n.t("parts.fate.fitted"),
+      remarkOnLine(line),
+    ),
     line.toFrom,
-    joinFacts(line.jobRef, line.note),
+    joinFacts(line.jobRef, line.equipment, line.unserviceable && i18n.t("parts.unserviceable"), line.note),
   ]);
   return pagesHtml({
     title: text("handover"),

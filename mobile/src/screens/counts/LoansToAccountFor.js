@@ -1,3 +1,4 @@
+import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Chip, Row, useBoundField } from "../../components/Common";
@@ -5,12 +6,13 @@ import { listLoans } from "../../queries/loans";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { LineList } from "./LineList";
 
-/** The section's open loans, and the form's `loansAccounted`. */
+/** The section's open loans, with those to outside shops apart, and the form's `loansAccounted`. */
 export function LoansToAccountFor({ form, view, sectionId }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { value, onChange } = useBoundField(form, "loansAccounted");
-  const loans = listLoans(view, [sectionId]);
+  const all = listLoans(view, [sectionId]).map((loan) => ({ ...loan, nomenclature: loan.item.nomenclature }));
+  const [atShops, loans] = [true, false].map((is) => all.filter((loan) => isWithShop(view.state, loan) === is));
   const describe = ({ holder, serial, quantity, item, jobRef }) =>
     joinFacts(
       holder,
@@ -18,27 +20,30 @@ export function LoansToAccountFor({ form, view, sectionId }) {
       jobRef,
     );
   return (
-    <LineList
-      title={t("counts.loans", { count: loans.length })}
-      rows={loans.map((loan) => ({ ...loan, nomenclature: loan.item.nomenclature }))}
-      describe={describe}
-    >
-      {loans.length > 0 && (
-        <Row wrap gap="sm">
-          <Chip
-            icon={value ? "check-square" : "square"}
-            label={t("counts.confirmLoans")}
-            selected={value}
-            onPress={() => onChange(!value)}
-          />
-          <Button
-            compact
-            variant="plain"
-            label={t("counts.openLoans")}
-            onPress={() => navigate("SignedOut", { section: sectionId })}
-          />
-        </Row>
-      )}
-    </LineList>
+    <>
+      {atShops.length > 0 && <LineList title={t("parts.shops.title")} rows={atShops} describe={describe} />}
+      <LineList
+        title={t(atShops.length && !loans.length ? "parts.shops.noOthers" : "counts.loans", { count: loans.length })}
+        rows={loans}
+        describe={describe}
+      >
+        {loans.length > 0 && (
+          <Row wrap gap="sm">
+            <Chip
+              icon={value ? "check-square" : "square"}
+              label={t("counts.confirmLoans")}
+              selected={value}
+              onPress={() => onChange(!value)}
+            />
+            <Button
+              compact
+              variant="plain"
+              label={t("counts.openLoans")}
+              onPress={() => navigate("SignedOut", { section: sectionId })}
+            />
+          </Row>
+        )}
+      </LineList>
+    </>
   );
 }

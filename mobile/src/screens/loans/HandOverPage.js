@@ -2,7 +2,7 @@ import { requireDetails } from "@benchstock/domain/changes/transaction.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
@@ -23,7 +23,7 @@ import { formatWithPieces } from "../../utils/units";
 import { requireAgreedName } from "./handOverValues";
 
 /** Stand-ins for what has no effect on the stock, so that a quantity is previewed before the rest is filled in. */
-const UNFILLED = { toFrom: "-", jobRef: "-", cause: "lost", note: "---" };
+const UNFILLED = { toFrom: "-", jobRef: "-", equipment: "0", cause: "lost", note: "---" };
 
 /** A screen whose `Form` gets the subject `{view, item, review, params, title}`, once the member may use it. */
 export const itemFormScreen = ({ titleKey, right, Form }) =>
@@ -42,12 +42,13 @@ export const itemFormScreen = ({ titleKey, right, Form }) =>
 
 /**
  * The form of an issue, a turn-in or a report, with its photo. `openingValues(subject)` fills it, and
- * `toChange(subject, values)` gives the change's own fields or throws a Refusal. `changesAfter(subject, change, values)`
- * gives any that are saved with it.
+ * `toChange(subject, values)` gives the change's own fields or throws a Refusal. `changesOf(subject, change, values)`
+ * gives all that are saved, where that is more than the one.
  */
-export function useHandOverForm(subject, { schema, openingValues, toChange, changesAfter }) {
+export function useHandOverForm(subject, { schema, openingValues, toChange, changesOf }) {
   const { view, item, review } = subject;
   const clientId = useClientId();
+  const savedIds = useRef([]);
   const goBack = useGoBack();
   const photos = usePhotoDraft({ itemId: item.id, transactionId: clientId, replaces: review?.id });
   useEffect(hideConfirmation, []);
@@ -77,12 +78,13 @@ export function useHandOverForm(subject, { schema, openingValues, toChange, chan
       const change = changeOf(values);
       requireDetails(change, item, view.state);
       requireAgreedName(subject, change, values);
-      const changes = [change, ...(changesAfter?.(subject, change, values) ?? [])];
+      const changes = changesOf?.(subject, change, values) ?? [change];
+      savedIds.current = changes.filter(({ kind }) => kind === change.kind).map((each) => each.clientId);
       return photos.saveWith(() => submitChanges(changes));
     },
     onSaved() {
       goBack();
-      showConfirmation([clientId]);
+      showConfirmation(savedIds.current);
     },
   });
   return { form, photos, preview };
@@ -98,7 +100,7 @@ function Footer({ form, item, preview, confirmLabel }) {
 }
 
 /** Takes the subject, and what useHandOverForm gives. */
-export function HandOverPage({ title, photos, children, ...footer }) {
+export function HandOverPage({ title, photos, photoLabel, children, ...footer }) {
   const { t } = useTranslation();
   const { form, item } = footer;
   const discardDialog = useDiscardGuard(form, photos.changed);
@@ -108,7 +110,7 @@ export function HandOverPage({ title, photos, children, ...footer }) {
     <Page title={title} footer={<Footer {...footer} />}>
       <Banner slim title={item.nomenclature} subtitle={facts} />
       {children}
-      <PhotoField draft={photos} />
+      <PhotoField draft={photos} label={photoLabel} />
       {discardDialog}
     </Page>
   );

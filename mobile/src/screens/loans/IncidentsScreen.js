@@ -21,7 +21,13 @@ import { TurnedUpCard } from "./TurnedUpCard";
 
 const typeOfRow = ({ kind, componentId }) => (componentId ? "shortage" : kind);
 
-const RESULTS = ["restocked", "written_off"];
+const RESULTS = { lost: ["restocked", "written_off"], broken: ["restocked", "sent_out", "written_off"] };
+
+/** Only whoever had it on loan answers for it. */
+function whereFrom(t, { holder, personId }) {
+  if (!holder) return t("loans.incidents.onShelf");
+  return t(personId ? "loans.incidents.with" : "parts.turnedInBy", { holder });
+}
 
 function likelyCauseOf({ id, cause, item, serial }) {
   if (cause !== "lost") return null;
@@ -34,8 +40,8 @@ function likelyCauseOf({ id, cause, item, serial }) {
 
 function IncidentCard({ view, incident, onOpen, onSettle }) {
   const { t } = useTranslation();
-  const { item, cause, holder, jobRef, note, since, userName } = incident;
-  const where = holder ? t("loans.incidents.with", { holder }) : t("loans.incidents.onShelf");
+  const { item, cause, holder, personId, jobRef, equipment, note, since, userName } = incident;
+  const kind = cause === "broken" && holder && !personId ? "unserviceable" : cause;
   const likely = likelyCauseOf(incident);
   const settleButton = (result) => (
     <Button
@@ -53,12 +59,12 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
       <ListRow
         variant="bare"
         title={item.nomenclature}
-        subtitle={joinFacts(amountOf(incident), where, jobRef)}
+        subtitle={joinFacts(amountOf(incident), whereFrom(t, incident), jobRef, equipment)}
         onPress={onOpen}
         action={<TransactionThumbnail transaction={incident} />}
       />
       <Row wrap gap="sm">
-        <Pill tone="bad" icon={TRANSACTION_ICONS[cause]} label={t(`inventory.types.${cause}`)} />
+        <Pill tone="bad" icon={TRANSACTION_ICONS[cause]} label={t(`inventory.types.${kind}`)} />
         <PendingPill row={incident} />
         <Text variant="small" tone="quiet">
           {joinFacts(formatDateTime(since), userName)}
@@ -68,7 +74,7 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
       {!!likely && <Text tone="quiet">{t(`loans.incidents.${likely}`)}</Text>}
       {can(view.actor, "adjust", item.sectionId) && (
         <Row wrap gap="sm">
-          {RESULTS.map(settleButton)}
+          {RESULTS[cause].map(settleButton)}
         </Row>
       )}
     </Card>

@@ -1,9 +1,10 @@
 import { personNamed } from "@benchstock/domain/changes/people.js";
 import { invalidField } from "@benchstock/domain/errors.js";
+import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { FormDialog, FormText, SubmitButton } from "../../components/Common";
+import { Chip, Field, FormDialog, FormText, Row, SubmitButton } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { NameQuestion } from "../../components/Loans/NameQuestion";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -11,7 +12,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { doubtAbout } from "../../queries/people";
 
-const schema = v.object({ name: v.string(), agreedName: v.string() });
+const schema = v.object({ name: v.string(), agreedName: v.string(), isShop: v.boolean() });
 
 /** Renames a `person`, or adds one, starting from what was `typed`. */
 export function NameDialog({ view, person, typed, onClose }) {
@@ -21,19 +22,19 @@ export function NameDialog({ view, person, typed, onClose }) {
   const doubtOf = ({ name, agreedName }) =>
     doubtAbout(view, { personId: personNamed(view.state, name)?.id, toFrom: name.trim() }, agreedName);
 
-  function save({ name, agreedName }) {
+  function save({ name, agreedName, isShop }) {
     guard.check();
     if (person)
       return name !== person.name && submitChange({ kind: "person.update", clientId, personId: person.id, name });
     const known = personNamed(view.state, name);
     if (known && !known.retiredAt) throw invalidField("name", t("loans.people.alreadyThere", known));
     if (doubtOf({ name, agreedName })) throw invalidField("name", t("loans.people.answerFirst"));
-    return submitChange({ kind: "person.create", clientId, name });
+    return submitChange({ kind: "person.create", clientId, name, ...(isShop && { isShop }) });
   }
 
   const form = useChangeForm({
     schema,
-    initialValues: { name: person?.name ?? typed, agreedName: "" },
+    initialValues: { name: person?.name ?? typed, agreedName: "", isShop: false },
     save,
     onSaved: onClose,
   });
@@ -69,6 +70,18 @@ export function NameDialog({ view, person, typed, onClose }) {
         autoCorrect={false}
       />
       {doubt && <NameQuestion doubt={doubt} onAgree={agree} />}
+      {!person && canSomewhere(view.actor, "managePeople") && (
+        <Field hint={t("parts.shops.hint")}>
+          <Row>
+            <Chip
+              icon={values.isShop ? "check-square" : "square"}
+              label={t("parts.shops.mark")}
+              selected={values.isShop}
+              onPress={() => form.setValue("isShop", !values.isShop)}
+            />
+          </Row>
+        </Field>
+      )}
     </FormDialog>
   );
 }

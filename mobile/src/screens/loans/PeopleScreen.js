@@ -26,6 +26,7 @@ export function PeopleScreen({ navigation }) {
       leading={<Initial name={person.name} />}
       title={person.name}
       subtitle={joinFacts(
+        person.isShop && t("parts.shops.one"),
         person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: person.loans.length }),
         !!query && person.formerNames && t("loans.people.formerly", { names: person.formerNames.join(", ") }),
       )}

@@ -3,7 +3,7 @@ import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
-import { Banner, Button, Card, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
+import { Banner, Button, Card, Chip, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
@@ -52,6 +52,9 @@ function LeadActions({ view, person, owed, onOpen }) {
   // Someone who still holds a tool is refused outright, so there is nothing to ask.
   const asksFirst = isRetired && owed.reports.length > 0 && !owed.loans.length;
   const retire = useAction(() => (asksFirst ? onOpen("retire") : setRetired(person, isRetired)));
+  const mark = useAction(() =>
+    submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isShop: !person.isShop }),
+  );
   const button = (name, icon, onPress) => (
     <Button
       compact
@@ -68,7 +71,18 @@ function LeadActions({ view, person, owed, onOpen }) {
         {view.people().length > 1 && button("merge", "git-merge", () => onOpen("merge"))}
         {isRetired ? button("retire", "user-minus", retire.run) : button("bringBack", "user-plus", retire.run)}
       </Row>
+      {!person.userId && (
+        <Row>
+          <Chip
+            icon={person.isShop ? "check-square" : "square"}
+            label={t("parts.shops.mark")}
+            selected={!!person.isShop}
+            onPress={() => mark.run()}
+          />
+        </Row>
+      )}
       <ErrorNotice error={retire.error} onRetry={retire.retry} />
+      <ErrorNotice error={mark.error} onRetry={mark.retry} />
     </>
   );
 }
@@ -89,12 +103,13 @@ export function PersonScreen({ navigation, route }) {
   const status = person.retiredAt ? t("loans.people.left") : t("loans.people.holds", { count: loans.length });
   const unsettled = reports.length > 0 && t("leaving.reports.count", { count: reports.length });
   const OpenedDialog = DIALOGS[opened];
-  const footer = returnableLoans(view, person.id).length > 1 && (
+  // Each tool that a shop sends back has its own next date.
+  const footer = !person.isShop && returnableLoans(view, person.id).length > 1 && (
     <Button icon="corner-down-left" label={t("loans.all.action")} onPress={() => setOpened("turnInAll")} />
   );
   return (
     <Page title={title} footer={footer}>
-      <Banner slim title={person.name} subtitle={joinFacts(status, unsettled)} />
+      <Banner slim title={person.name} subtitle={joinFacts(person.isShop && t("parts.shops.one"), status, unsettled)} />
       {canSomewhere(view.actor, "managePeople") && <LeadActions {...{ view, person, owed }} onOpen={setOpened} />}
       {reports.length > 0 && (
         <Card title={t("leaving.reports.title")}>

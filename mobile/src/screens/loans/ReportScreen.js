@@ -56,7 +56,12 @@ function ReportForm(subject) {
     <HandOverPage {...subject} {...handOver} confirmLabel={t("loans.report.confirm")}>
       <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued"]} />
       <FormChips form={form} name="cause" label={t("loans.report.cause")} options={causes} />
-      <LoanField {...{ form, view, item }} label={t("loans.report.where")} noLoan={shelf} />
+      <LoanField
+        {...{ form, view }}
+        loans={loansOfItem(view, item.id)}
+        label={t("loans.report.where")}
+        noLoan={shelf}
+      />
       {isSerialized(item) && isOnShelf && (
         <SerialField
           form={form}

@@ -1,3 +1,4 @@
+import { isLent } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
@@ -11,7 +12,7 @@ import { joinFacts } from "../../utils/quantities";
 
 const schema = v.object({ quantity: typedQuantitySchema, note: v.string() });
 
-/** Restocks what was lost or broken, or writes it off, as `result` says. */
+/** Restocks what was lost or broken, sends it out or writes it off, as `result` says. */
 export function SettleDialog({ incident, result, onClose }) {
   const { t } = useTranslation();
   const clientId = useClientId();
@@ -26,7 +27,7 @@ export function SettleDialog({ incident, result, onClose }) {
       onClose();
     },
   });
-  const usualReason = t(`loans.settle.${result}.reasons.${cause}`);
+  const usualReason = result !== "sent_out" && t(`loans.settle.${result}.reasons.${cause}`);
   const variant = result === "written_off" ? "danger" : "primary";
   return (
     <FormDialog
@@ -37,11 +38,15 @@ export function SettleDialog({ incident, result, onClose }) {
     >
       <Text variant="label">{joinFacts(item.nomenclature, amountOf(incident))}</Text>
       <Text tone="quiet">{t(incident.componentId ? "kits.writeOff" : `loans.settle.${result}.message`)}</Text>
-      {quantity > 1 && <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
+      {(quantity > 1 || !isLent(item)) && (
+        <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+      )}
       <FormText submits form={form} name="note" label={t(`loans.settle.${result}.note`)} />
-      <Row>
-        <Chip label={usualReason} onPress={() => form.setValue("note", usualReason)} />
-      </Row>
+      {usualReason && (
+        <Row>
+          <Chip label={usualReason} onPress={() => form.setValue("note", usualReason)} />
+        </Row>
+      )}
     </FormDialog>
   );
 }

@@ -10,38 +10,65 @@ import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields
 import { LoanField } from "../../components/Loans/LoanField";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
+import { EquipmentField } from "../../components/Parts/EquipmentField";
+import { NextDueField } from "../../components/Parts/NextDueField";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { loanWithId } from "../../queries/loans";
+import { heldOfItem } from "../../queries/loans";
 import { lostReportOf } from "../../queries/toExplain";
 import { formatDateTime } from "../../utils/dates";
 import { formatWithPieces } from "../../utils/units";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 import {
-  changesAfter,
+  changesOf,
+  asksNextDate,
+  equipmentOf,
+  heldWithId,
+  isDead,
   isMoreThanIssued,
   issueOf,
+  isUnlisted,
   isUnrecorded,
   obstacleOf,
   openingValues,
   schema,
   toChange,
+  UNLISTED,
   unrecordedSerials,
   valuesOfLoan,
   waysOffered,
 } from "./turnInForm";
 
-function SerialCondition({ form }) {
+/** Whether it can be used, and what is wrong if not. */
+function Condition({ form, subject }) {
   const { t } = useTranslation();
-  const isDamaged = useFormValues(form).serialStatus === "unserviceable";
+  const values = useFormValues(form);
   const options = ["on_hand", "unserviceable"].map((value) => ({
     value,
     label: t(`inventory.movement.conditions.${value}`),
   }));
   return (
     <>
-      <FormChips form={form} name="serialStatus" label={t("inventory.fields.condition")} options={options} />
-      {isDamaged && (
+      {isUnlisted(subject, values) ? (
+        <FormText
+          autoFocus={!values.serialNumber}
+          form={form}
+          name="serialNumber"
+          label={t("parts.serialNumber")}
+          hint={t("parts.notListed")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      ) : (
+        <FormChips
+          form={form}
+          name="condition"
+          label={t("inventory.fields.condition")}
+          hint={isDead(subject, values) && t("parts.addsNoStock")}
+          options={options}
+        />
+      )}
+      {isDead(subject, values) && (
         <FormText
           form={form}
           name="note"
@@ -53,17 +80,21 @@ function SerialCondition({ form }) {
   );
 }
 
+const NextDue = ({ form, ...props }) => <NextDueField {...useBoundField(form, "nextDueOn")} {...props} />;
+const Equipment = ({ form, ...props }) => <EquipmentField {...useBoundField(form, "equipment")} {...props} />;
+
 /** Which loan closes, or what it means that none does. */
 function WhatComesBack({ form, subject }) {
   const { t } = useTranslation();
   const { view, item } = subject;
   const values = useFormValues(form);
   const unrecorded = isUnrecorded(subject, values);
+  const loans = heldOfItem(view, item.id);
   const isAnyLost = view.state.incidentsOf(item.id).some(({ cause }) => cause === "lost");
   const finds = !!lostReportOf(view, { itemId: item.id, serialId: values.serialId || null });
 
   function fillFrom(loan) {
-    const before = loanWithId(view, values.loanId);
+    const before = heldWithId(subject, values.loanId);
     const filled = loan ? valuesOfLoan(loan) : { quantity: "1", toFrom: "", jobRef: "" };
     // What the person typed, such as who carries it, stays.
     const isUntouched = (name) => !values[name] || values[name] === (before ? valuesOfLoan(before)[name] : "1");
@@ -72,15 +103,15 @@ function WhatComesBack({ form, subject }) {
 
   return (
     <>
-      {(item.quantityOut > 0 || !unrecorded) && (
+      {(loans.length > 0 || !unrecorded) && (
         <LoanField
-          label={t("loans.turnInForm.whose")}
+          label={t(loans.some(({ isFitted }) => isFitted) ? "parts.whichSerial" : "loans.turnInForm.whose")}
           noLoan={{ title: t(`loans.turnInForm.${isAnyLost ? "lostOne" : "unrecorded"}`) }}
           onPick={fillFrom}
-          {...{ form, view, item }}
+          {...{ form, view, loans }}
         />
       )}
-      {unrecorded && (
+      {unrecorded && !(isSerialized(item) && (isDead(subject, values) || !values.serialId)) && (
         <Notice
           tone="caution"
           message={t(`loans.turnInForm.${finds ? "finds" : isSerialized(item) ? "serialOnHand" : "adds"}`)}
@@ -91,10 +122,9 @@ function WhatComesBack({ form, subject }) {
         <SerialField
           form={form}
           serials={unrecordedSerials(subject)}
-          whenNone={t("inventory.movement.noSerials.turn_in")}
+          other={{ id: UNLISTED, title: t("parts.unlisted") }}
         />
       )}
-      {isSerialized(item) && !unrecorded && <SerialCondition form={form} />}
     </>
   );
 }
@@ -143,25 +173,36 @@ function TurnInForm(subject) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { view, item, review } = subject;
-  const handOver = useHandOverForm(subject, { schema, openingValues, toChange, changesAfter });
+  const handOver = useHandOverForm(subject, { schema, openingValues, toChange, changesOf });
   const { form } = handOver;
   const values = useFormValues(form);
-  const loan = loanWithId(view, values.loanId);
+  const loan = heldWithId(subject, values.loanId);
+  const dead = isDead(subject, values);
+  const needsJob = isLent(item) && !(loan && !loan.isFitted && !loan.jobRef);
   const kit = useBoundField(form, "kit");
   const obstacle = obstacleOf(subject);
   const report = () => navigation.replace("Report", { itemId: item.id, loanId: loan.id });
   return (
     <HandOverPage {...subject} {...handOver} confirmLabel={t("inventory.movement.confirm.turn_in")}>
       {obstacle && <Notice tone="caution" message={t(`loans.turnInForm.refused.${obstacle}`)} />}
-      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued", "lost"]} />
+      <StuckSerial serial={wantedSerial(subject)} allowed={["on_hand", "issued", "fitted", "lost"]} />
       {isLent(item) && <WhatComesBack form={form} subject={subject} />}
       {isSerialized(item) && (
         <KitAnswerField serialId={loan?.serialId ?? (isUnrecorded(subject, values) && values.serialId)} {...kit} />
       )}
       {!isSerialized(item) && <HandOverQuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
-      {!isLent(item) && <PartsBack form={form} subject={subject} />}
-      <PersonAndJob type="turn_in" enrolls={isUnrecorded(subject, values)} {...{ form, view, item }} />
-      {loan && !review && (
+      {!isLent(item) && !dead && <PartsBack form={form} subject={subject} />}
+      <Condition form={form} subject={subject} />
+      {asksNextDate(subject, values) && <NextDue form={form} item={item} quantity={Number(values.quantity)} />}
+      <PersonAndJob
+        type="turn_in"
+        enrolls={isUnrecorded(subject, values) && !isUnlisted(subject, values)}
+        {...{ form, view, needsJob }}
+      />
+      {dead && (!isLent(item) || isUnrecorded(subject, values)) && (
+        <Equipment form={form} view={view} value={equipmentOf(subject, values)} />
+      )}
+      {loan && !loan.isFitted && !review && (
         <Button compact variant="dangerPlain" icon="alert-triangle" label={t("loans.report.action")} onPress={report} />
       )}
     </HandOverPage>

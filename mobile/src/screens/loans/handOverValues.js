@@ -29,7 +29,7 @@ export const typedValues = (item, known = {}) => ({
 
 /** A change that would add someone to the roster, or bring them back, may have to be asked about first. */
 export function requireAgreedName({ view, item }, change, { agreedName }) {
-  const enrolls = isLent(item) && (change.type === "issue" || change.unrecorded);
+  const enrolls = isLent(item) && !change.fitted && (change.type === "issue" || change.unrecorded);
   if (enrolls && doubtAbout(view, change, agreedName)) throw invalidField("toFrom", i18n.t("loans.people.answerFirst"));
 }
 

@@ -1,36 +1,56 @@
-import { loanNamed, standingId } from "@benchstock/domain/changes/loans.js";
+import { standingId } from "@benchstock/domain/changes/loans.js";
+import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
 import { issueOfTurnIn } from "@benchstock/domain/changes/returnParts.js";
+import { isUnserviceable } from "@benchstock/domain/changes/unserviceable.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import * as v from "valibot";
 import { BACK_NOW } from "../../components/Loans/AlreadyBackField";
 import { NO_LOAN } from "../../components/Loans/LoanField";
+import { nextDueOf } from "../../components/Parts/NextDueField";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { i18n } from "../../i18n";
 import { CHECK_LATER, checksWith, lacksKitAnswer } from "../../queries/kits";
-import { loansOfItem, loanWithId, serialsOnHand } from "../../queries/loans";
+import { equipmentOfJob } from "../../queries/equipment";
+import { heldOfItem, serialsOnHand } from "../../queries/loans";
 import { personFields } from "../../queries/people";
 import { waysAlreadyBack } from "../../queries/toExplain";
 import { isUndone } from "../../queries/undo";
-import { turnInOf } from "../../utils/loans";
 import { handOverSchema, openingSerialId, typedValues, wantedSerial } from "./handOverValues";
 
 /** The `loanId` of a form that opened with nothing out. It counts as NO_LOAN only until a pull brings a loan. */
 const NOTHING_OUT = "nothing out";
 
+/** The `serialId` of a serial whose number is typed, since the record does not have it. */
+export const UNLISTED = "unlisted";
+
 export const schema = v.object({
-  ...handOverSchema("loanId", "serialStatus", "wayBack", "checked").entries,
+  ...handOverSchema("loanId", "condition", "serialNumber", "nextDueOn", "wayBack", "checked").entries,
   kit: v.any(),
+  equipment: v.nullable(v.string()),
 });
 
-export const isUnrecorded = ({ item }, { loanId }) =>
-  isLent(item) && (loanId === NO_LOAN || (loanId === NOTHING_OUT && !item.quantityOut));
+/** The loan or the fitting of an id, for as long as it lasts. */
+export const heldWithId = ({ view, item }, id) => heldOfItem(view, item.id).find((held) => held.id === id);
 
-/** What a turn-in takes from its loan. */
-export function valuesOfLoan(loan) {
-  const { quantity, toFrom, jobRef } = turnInOf(loan);
-  return { quantity: String(quantity), toFrom, jobRef };
-}
+export const isUnrecorded = ({ view, item }, { loanId }) =>
+  isLent(item) && (loanId === NO_LOAN || (loanId === NOTHING_OUT && !heldOfItem(view, item.id).length));
+
+export const isUnlisted = (subject, values) => isUnrecorded(subject, values) && values.serialId === UNLISTED;
+
+export const isDead = (subject, values) => values.condition === "unserviceable" || isUnlisted(subject, values);
+
+export const asksNextDate = (subject, values) =>
+  isWithShop(subject.view.state, heldWithId(subject, values.loanId)) && !isDead(subject, values);
+
+/** A loan or a fitting says for itself what it was for. Otherwise that is the job's equipment, until another is typed. */
+export const equipmentOf = ({ view }, { equipment, jobRef }) => equipment ?? equipmentOfJob(view, jobRef);
+
+/** What a turn-in takes from its loan. A part comes off under a job of its own, and anyone may bring it. */
+export const valuesOfLoan = ({ quantity, holder, jobRef, isFitted }) =>
+  isFitted
+    ? { quantity: "1", toFrom: "", jobRef: "" }
+    : { quantity: String(quantity), toFrom: holder, jobRef: jobRef ?? "" };
 
 /** Why a refused turn-in cannot be sent as it was, as a key under `loans.turnInForm.refused`; or null. */
 export function obstacleOf({ view, item, review }) {
@@ -39,7 +59,7 @@ export function obstacleOf({ view, item, review }) {
   const reviewState = view.review(undoes)?.state;
   if (reviewState && reviewState !== "replaced") return reviewState;
   const id = standingId(view.state, undoes);
-  if (isLent(item)) return loanWithId(view, id) ? null : "closed";
+  if (isLent(item)) return heldWithId({ view, item }, id) ? null : "closed";
   return isUndone(view, { id }) ? "undone" : null;
 }
 
@@ -52,8 +72,9 @@ export function unrecordedSerials(subject) {
 }
 
 /** The ways in which the chosen loan's tool may be on the shelf already: the likely ones, and one that was asked for. */
-export function waysOffered({ view, review, params }, { loanId }) {
-  const loan = !review && loanWithId(view, loanId);
+export function waysOffered(subject, values) {
+  const { view, review, params } = subject;
+  const loan = !review && !isDead(subject, values) && heldWithId(subject, values.loanId);
   return loan ? waysAlreadyBack(view, loan).filter(({ id, isLikely }) => isLikely || id === params.wayBack) : [];
 }
 
@@ -71,25 +92,29 @@ function openingLoanId(subject) {
   const { view, item, review, params } = subject;
   const attempt = attemptOf(review);
   const serial = wantedSerial(subject);
-  const loans = loansOfItem(view, item.id);
-  if (attempt?.unrecorded) return NO_LOAN;
-  if (attempt?.undoes) return obstacleOf(subject) ? "" : (loanNamed(view.state, attempt.undoes)?.id ?? "");
+  const loans = heldOfItem(view, item.id);
+  if (attempt?.unrecorded || attempt?.serialNumber) return NO_LOAN;
+  if (attempt?.undoes) return obstacleOf(subject) ? "" : standingId(view.state, attempt.undoes);
   if (params.loanId) return params.loanId;
   if (serial) return serial.issueId ?? (["on_hand", "lost"].includes(serial.status) ? NO_LOAN : "");
   if (review) return "";
-  return loans.length > 1 ? "" : (loans[0]?.id ?? NOTHING_OUT);
+  // What comes off a vehicle may as well be a serial that was never recorded.
+  return loans.length > 1 || loans[0]?.isFitted ? "" : (loans[0]?.id ?? NOTHING_OUT);
 }
 
 export function openingValues(subject) {
-  const { view, item, review } = subject;
+  const { item, review } = subject;
   const attempt = attemptOf(review);
   const loanId = openingLoanId(subject);
-  const loan = loanWithId(view, loanId);
+  const loan = heldWithId(subject, loanId);
   return {
     ...typedValues(item, attempt ?? (loan && valuesOfLoan(loan))),
     loanId,
-    serialId: openingSerialId(subject, unrecordedSerials(subject)),
-    serialStatus: attempt?.serialStatus ?? "on_hand",
+    serialId: attempt?.serialNumber ? UNLISTED : openingSerialId(subject, unrecordedSerials(subject)),
+    serialNumber: attempt?.serialNumber ?? "",
+    condition: attempt && isUnserviceable(attempt) ? "unserviceable" : "on_hand",
+    equipment: attempt?.equipment ?? null,
+    nextDueOn: attempt?.nextDueOn ?? "",
     wayBack: subject.params.wayBack ?? "",
     checked: "",
     // A refused turn-in's check did not depend on it.
@@ -115,12 +140,13 @@ function alreadyBack(subject, values) {
 }
 
 function closedLoan(subject, values) {
-  const loan = subject.view.state.loan(values.loanId);
+  const loan = heldWithId(subject, values.loanId) ?? subject.view.state.loan(values.loanId);
   if (!loan) throw invalidField("loanId", i18n.t("loans.turnInForm.choose"));
   return {
     undoes: loan.id,
     ...alreadyBack(subject, values),
-    ...(loan.serialId && { serialId: loan.serialId, serialStatus: values.serialStatus, quantity: 1 }),
+    ...(loan.serialId && { serialId: loan.serialId, quantity: 1 }),
+    ...(asksNextDate(subject, values) && { nextDueOn: nextDueOf(values.nextDueOn) }),
   };
 }
 
@@ -128,12 +154,21 @@ function ofParts(subject, change, { checked }) {
   if (isMoreThanIssued(subject, change.quantity) && Number(checked) !== change.quantity) {
     throw invalidField("checked", i18n.t("loans.turnInForm.checkQuantity"));
   }
-  return subject.review ? undoneIssue(subject) : { issueId: issueOf(subject, change)?.id };
+  if (subject.review) return undoneIssue(subject);
+  const issue = issueOf(subject, change);
+  return issue && { issueId: issue.id, equipment: issue.equipment };
+}
+
+function ofSerial(values) {
+  const { serialId, serialNumber } = values;
+  if (serialId !== UNLISTED) return { unrecorded: true, serialId: serialId || undefined, quantity: 1 };
+  if (!serialNumber) throw invalidField("serialNumber", i18n.t("parts.enterSerial"));
+  return { serialNumber, quantity: 1 };
 }
 
 export function toChange(subject, values) {
   const { view, item } = subject;
-  const { quantity, serialId, toFrom, jobRef, note } = values;
+  const { quantity, toFrom, jobRef, note } = values;
   const change = {
     kind: "transaction",
     type: "turn_in",
@@ -142,14 +177,16 @@ export function toChange(subject, values) {
     jobRef,
     note,
     ...personFields(view, toFrom),
+    ...(isDead(subject, values) && { unserviceable: true }),
   };
-  if (!isLent(item)) return { ...change, ...ofParts(subject, change, values) };
-  if (!isUnrecorded(subject, values)) return { ...change, ...closedLoan(subject, values) };
-  return { ...change, unrecorded: true, ...(isSerialized(item) && { serialId: serialId || undefined, quantity: 1 }) };
+  if (isLent(item) && !isUnrecorded(subject, values)) return { ...change, ...closedLoan(subject, values) };
+  change.equipment = equipmentOf(subject, values);
+  if (isLent(item)) return { ...change, ...(isSerialized(item) ? ofSerial(values) : { unrecorded: true }) };
+  return change.unserviceable ? change : { ...change, ...ofParts(subject, change, values) };
 }
 
-/** The check of a kit that comes back. */
-export function changesAfter({ view }, change, { kit }) {
+/** The turn-in, and the check of a kit that comes back. */
+export function changesOf({ view }, change, { kit }) {
   if (lacksKitAnswer(view, change.serialId, kit)) throw invalidField("kit", i18n.t("kits.check.answerFirst"));
-  return checksWith(view, change, kit);
+  return [change, ...checksWith(view, change, kit)];
 }

@@ -11,7 +11,7 @@ import { formatDateTime, formatDay } from "../../../utils/dates";
 import { todayOf } from "../../../utils/days";
 import { reasonOfDue } from "../../../utils/due";
 import { formatDueTime } from "../../../utils/dueBack";
-import { amountOf } from "../../../utils/loans";
+import { amountOf, describeStatus } from "../../../utils/loans";
 import { describeLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
 
@@ -96,10 +96,10 @@ export const TABLES = {
       .flatMap((item) =>
         view
           .serialsOf(item.id)
-          .map(({ serialNumber, status, condition, holder, jobRef }) => [
+          .map(({ serialNumber, status, isFitted, condition, holder, jobRef }) => [
             joinFacts(marked(item), numberOf(item)),
             serialNumber,
-            i18n.t(`inventory.serialStatuses.${status}`),
+            describeStatus({ status, isFitted }),
             condition,
             { issued: joinFacts(holder, jobRef), turned_in: "", lost: "" }[status] ?? item.location,
           ]),

@@ -1,0 +1,20 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { likelyEquipment } from "../../queries/equipment";
+import { RecentText } from "../Movement/RecentField";
+
+/** The vehicle or machine that something is for. Recent ones are one tap. */
+export function EquipmentField({ view, isNeeded, ...field }) {
+  const { t } = useTranslation();
+  // Read once, so that a pull cannot move a choice under someone's finger.
+  const [recent] = useState(() => likelyEquipment(view));
+  return (
+    <RecentText
+      recent={recent}
+      label={t("parts.equipment")}
+      placeholder={t(isNeeded ? "parts.equipmentNeeded" : "parts.equipmentHint")}
+      autoCapitalize="characters"
+      {...field}
+    />
+  );
+}
