@@ -1,7 +1,6 @@
 /** Where one place is short of a stock number that another has in excess. A place is a section of an organization. */
 import { isLow } from "./items.js";
-import { sortedByKey } from "./order.js";
-import { fullLevelOf, suggestedOrder } from "./orders.js";
+import { dueInOf, fullLevelOf, suggestedOrder } from "./orders.js";
 import { addQuantities } from "./quantity.js";
 import { formatStockNumber } from "./stockNumber.js";
 import { unitCodeOf } from "./units.js";
@@ -14,38 +13,56 @@ export function excessOf(item) {
   return level ? Math.max(0, addQuantities(item.quantity, -level)) : 0;
 }
 
-/**
- * An organization's `{sections, short, excess}`, alike from the server and a device. A low item is short of what Reorder
- * suggests, so what is on order counts as had. Most items may be in excess, so each of those is only a list of values.
- */
-export function levelsOf(items, sections, dueInOf) {
-  const sectionNumbers = new Map(sections.map(({ id }, number) => [id, number]));
-  const levels = { sections: sections.map(({ id, name }) => ({ id, name })), short: [], excess: [] };
-  for (const item of items) {
-    const { id: itemId, niin, nomenclature, unitOfIssue, category } = item;
-    const section = sectionNumbers.get(item.sectionId);
-    if (!niin || section === undefined) continue;
-    const excess = excessOf(item);
-    if (excess) levels.excess.push([niin, itemId, section, unitOfIssue, category, excess]);
-    if (!isLow(item)) continue;
-    const dueIn = dueInOf(itemId);
-    const short = suggestedOrder(item, dueIn);
-    const nsn = formatStockNumber(item);
-    if (short) levels.short.push({ niin, nsn, nomenclature, itemId, section, unitOfIssue, category, short, dueIn });
-  }
-  return levels;
+/** A low item is short of what Reorder suggests, so what is on order counts as had. */
+export const shortagesOf = (items, ordersOf) =>
+  items
+    .filter((item) => item.niin && isLow(item))
+    .flatMap((item) => {
+      const { id: itemId, niin, nomenclature, sectionId, unitOfIssue, category } = item;
+      const dueIn = dueInOf(ordersOf(itemId));
+      const short = suggestedOrder(item, dueIn);
+      const nsn = formatStockNumber(item);
+      return short ? [{ itemId, niin, nsn, nomenclature, sectionId, unitOfIssue, category, short, dueIn }] : [];
+    });
+
+/** Most items may be in excess, so each of those is only a list of values. */
+export const excessValuesOf = (items) =>
+  items
+    .filter((item) => item.niin && excessOf(item))
+    .map((item) => [item.id, item.niin, item.sectionId, item.unitOfIssue, item.category, excessOf(item)]);
+
+const SECTION = 2;
+
+/** An organization's levels, alike from the server and a device. A list of values names its section by its place. */
+export function levelsOf(sections, short, excess) {
+  const numbers = new Map(sections.map(({ id }, number) => [id, number]));
+  const known = excess.filter((values) => numbers.has(values[SECTION]));
+  for (const values of known) values[SECTION] = numbers.get(values[SECTION]);
+  return {
+    sections: sections.map(({ id, name }) => ({ id, name })),
+    short: short.filter(({ sectionId }) => numbers.has(sectionId)),
+    excess: known,
+  };
 }
 
-/** The places with excess of some stock numbers, by number, the largest first. */
-function sourcesOf(organizations, niins) {
-  const sources = new Map(niins.map((niin) => [niin, []]));
+/** The shortages, and the places with excess, of each stock number that is short somewhere. */
+function byStockNumber(organizations) {
+  const stock = new Map();
   for (const { membership, levels } of organizations) {
-    for (const [niin, itemId, section, unitOfIssue, category, excess] of levels.excess) {
-      sources.get(niin)?.push({ membership, section: levels.sections[section], itemId, unitOfIssue, category, excess });
+    const sections = new Map(levels.sections.map((section) => [section.id, section]));
+    for (const need of levels.short) {
+      if (!stock.has(need.niin)) stock.set(need.niin, { needs: [], sources: [] });
+      stock.get(need.niin).needs.push({ membership, section: sections.get(need.sectionId), ...need });
     }
   }
-  for (const places of sources.values()) places.sort((a, b) => b.excess - a.excess);
-  return sources;
+  for (const { membership, levels } of organizations) {
+    for (const [itemId, niin, number, unitOfIssue, category, excess] of levels.excess) {
+      stock
+        .get(niin)
+        ?.sources.push({ membership, section: levels.sections[number], itemId, unitOfIssue, category, excess });
+    }
+  }
+  return stock;
 }
 
 const isSameUnit = (a, b) => a.unitOfIssue === b.unitOfIssue || unitCodeOf(a.unitOfIssue) === unitCodeOf(b.unitOfIssue);
@@ -67,19 +84,17 @@ function bestSources(need, sources) {
  * best sources, by stock number. Quantities in different units of issue cannot be compared, so `covers` is then null.
  */
 export function matchesOf(organizations) {
-  const needs = organizations.flatMap(({ membership, levels }) =>
-    levels.short.map((need) => ({ ...need, membership, section: levels.sections[need.section] })),
-  );
-  const sources = sourcesOf(
-    organizations,
-    needs.map(({ niin }) => niin),
-  );
-  return sortedByKey(needs, ({ niin }) => niin).flatMap((need) =>
-    bestSources(need, sources.get(need.niin)).map((source) => ({
-      id: `${need.membership.orgId} ${need.itemId} ${source.membership.orgId} ${source.itemId}`,
-      need,
-      source,
-      covers: isSameUnit(need, source) ? Math.min(need.short, source.excess) : null,
-    })),
-  );
+  const stock = byStockNumber(organizations);
+  const matches = [];
+  for (const niin of [...stock.keys()].sort()) {
+    const { needs, sources } = stock.get(niin);
+    sources.sort((a, b) => b.excess - a.excess);
+    for (const need of needs) {
+      for (const source of bestSources(need, sources)) {
+        const covers = isSameUnit(need, source) ? Math.min(need.short, source.excess) : null;
+        matches.push({ id: String(matches.length), need, source, covers });
+      }
+    }
+  }
+  return matches;
 }

@@ -12,7 +12,7 @@ const nameOfCodec = (codec) => Object.keys(CODECS).find((name) => CODECS[name] =
 export const query = async (db, text, parameters) => (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
 
 /** The same, with each row as a list of values. SQLite's driver makes those twice as fast as objects. */
-async function queryValues(db, text, parameters) {
+export async function queryValues(db, text, parameters) {
   const { rows } = await db.executeQuery({ ...CompiledQuery.raw(text, parameters), asLists: true });
   return isSqlite(db) ? rows : rows.map(Object.values);
 }

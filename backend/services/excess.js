@@ -1,8 +1,6 @@
-import { excessOf, levelsOf } from "#domain/excess.js";
-import { isLow } from "#domain/items.js";
-import { dueInOf } from "#domain/orders.js";
+import { excessOf, levelsOf, shortagesOf } from "#domain/excess.js";
 import { openOrdersOf } from "../database/queries/reorder.js";
-import { findItemsInExcess, findItemsOffLevel } from "../database/queries/stock.js";
+import { excessValuesAfter, findItemsInExcess, lowItemsAfter } from "../database/queries/stock.js";
 import { inSnapshot } from "../database/connection.js";
 import { giveWay } from "../giveWay.js";
 import { toPage } from "./paging.js";
@@ -19,25 +17,33 @@ export async function listExcess({ db }, { orgId }, { limit, ...filter }) {
   return toPage("rows", rows, limit, ({ itemId }) => itemId);
 }
 
+/** Joins what `read(after)` gives, as `{rows, last}`, until there is no `last`. Other requests run in between. */
+async function inSteps(read) {
+  const steps = [await read("")];
+  while (steps.at(-1).last) {
+    await giveWay();
+    steps.push(await read(steps.at(-1).last));
+  }
+  return [].concat(...steps.map(({ rows }) => rows));
+}
+
 /** Items and their orders are read at one moment, so that a delivery is never both on hand and due in. */
-const readStep = (db, orgId, after) =>
+const readShortages = (db, orgId, after) =>
   inSnapshot(db, async (snapshot) => {
-    const items = await findItemsOffLevel(snapshot, orgId, { after, limit: ITEMS_PER_STEP });
-    const lowIds = items.filter(isLow).map(({ id }) => id);
-    return { items, orders: await openOrdersOf(snapshot, orgId, lowIds) };
+    const low = await lowItemsAfter(snapshot, orgId, after, ITEMS_PER_STEP);
+    const ids = low.map(({ id }) => id);
+    const orders = await openOrdersOf(snapshot, orgId, ids);
+    return { rows: shortagesOf(low, (id) => orders.get(id)), last: ids[ITEMS_PER_STEP - 1] };
   });
+
+async function readExcess(db, orgId, after) {
+  const rows = await excessValuesAfter(db, orgId, after, ITEMS_PER_STEP);
+  return { rows, last: rows[ITEMS_PER_STEP - 1]?.[0] };
+}
 
 /** All that the organization is short of or has in excess, for the app to hold against its user's other organizations. */
 export async function readLevels({ db }, member) {
-  const steps = [await readStep(db, member.orgId)];
-  while (steps.at(-1).items.length === ITEMS_PER_STEP) {
-    await giveWay();
-    steps.push(await readStep(db, member.orgId, steps.at(-1).items.at(-1).id));
-  }
-  const orders = new Map(steps.flatMap((step) => [...step.orders]));
-  return levelsOf(
-    steps.flatMap(({ items }) => items),
-    await listSections({ db }, member),
-    (itemId) => dueInOf(orders.get(itemId) ?? []),
-  );
+  const short = await inSteps((after) => readShortages(db, member.orgId, after));
+  const excess = await inSteps((after) => readExcess(db, member.orgId, after));
+  return levelsOf(await listSections({ db }, member), short, excess);
 }

@@ -1,4 +1,4 @@
-import { matchesOf, SOURCES_PER_SHORTAGE } from "#domain/excess.js";
+import { excessValuesOf, levelsOf, matchesOf, shortagesOf, SOURCES_PER_SHORTAGE } from "#domain/excess.js";
 import { requestToJoin } from "../services/members.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue } from "./support/changes.js";
@@ -14,11 +14,11 @@ const order = (item, quantity) =>
   unit.admin.post("/orders", change(undefined, { itemId: item.id, quantity })).expect(201);
 
 async function matches() {
-  const levelsOf = async ({ admin }) => ({
+  const answerTo = async ({ admin }) => ({
     membership: admin.member,
     levels: (await admin.get("/summary/levels").expect(200)).body,
   });
-  const found = matchesOf([await levelsOf(unit), await levelsOf(other)]);
+  const found = matchesOf([await answerTo(unit), await answerTo(other)]);
   return found.map(({ need, source, covers }) => [need.itemId, need.short, source.itemId, source.excess, covers]);
 }
 
@@ -78,6 +78,25 @@ test("a shortage is shown with its largest sources", async () => {
   await addBelts(unit, { quantity: 0 });
   for (let more = 1; more <= SOURCES_PER_SHORTAGE + 2; more++) await addBelts(other, { quantity: 6 + more });
   expect((await matches()).map(([, , , excess]) => excess)).toEqual([7, 6, 5, 4, 3]);
+});
+
+test("a device works out the same levels as the server", async () => {
+  const kinds = [0, 2.5, 6, 6.001].flatMap((quantity) => [
+    { quantity },
+    { quantity, stockTo: 5 },
+    { quantity, minLevel: 0 },
+  ]);
+  const items = [];
+  for (const fields of [...kinds, { quantity: 9, niin: null }]) items.push(await addBelts(unit, fields));
+  const levels = (await unit.viewer.get("/summary/levels").expect(200)).body;
+  expect([levels.short.length, levels.excess.length]).toEqual([4, 3]);
+  expect(levels).toEqual(
+    levelsOf(
+      levels.sections,
+      shortagesOf(items, () => []),
+      excessValuesOf(items),
+    ),
+  );
 });
 
 describe.each(["/excess", "/summary/levels"])("%s gives nothing of another organization", (route) => {

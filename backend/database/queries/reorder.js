@@ -13,8 +13,8 @@ export function findLowItems(db, orgId, { section, after, limit }) {
 export async function openOrdersOf(db, orgId, itemIds) {
   const byItem = new Map(itemIds.map((id) => [id, []]));
   if (!itemIds.length) return byItem;
-  const open = orders.select(db, orgId).where("itemId", "in", itemIds).where("isOpen", "=", 1);
-  for (const order of await orders.all(open)) byItem.get(order.itemId).push(order);
+  const condition = `isOpen = 1 and itemId in (${itemIds.map(() => "?")})`;
+  for (const order of await orders.where(db, orgId, condition, itemIds)) byItem.get(order.itemId).push(order);
   return byItem;
 }
 

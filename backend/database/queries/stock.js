@@ -1,30 +1,37 @@
 import { sql } from "kysely";
-import { defineTable, quantity, time } from "../table.js";
+import { defineTable, quantity, queryValues, time } from "../table.js";
 import { edits, items, transactions } from "../tables.js";
 import { ledgerFilter } from "./ledgerFilter.js";
 
-/** Only the columns that excess needs, since most of an organization's items may be read. */
+/** What `excessOf` gives, where that is above zero. */
+const EXCESS = "quantity - coalesce(nullif(stockTo, 0), nullif(2 * minLevel, 0))";
+const IN_EXCESS = `id > ? and deletedAt is null and ${EXCESS} > 0`;
+
+/** In order of id. */
+export const findItemsInExcess = (db, orgId, { section, after = "", limit }) =>
+  items.where(db, orgId, `${IN_EXCESS} ${section ? "and +sectionId = ?" : ""} order by id limit ?`, [
+    after,
+    ...(section ? [section] : []),
+    limit,
+  ]);
+
+/** Those with a stock number, as the lists of values that `levelsOf` takes. Whole rows would take several times as long. */
+export async function excessValuesAfter(db, orgId, after, limit) {
+  const text = `select id, niin, sectionId, unitOfIssue, category, ${EXCESS} from items
+    where orgId = ? and ${IN_EXCESS} and niin is not null order by id limit ?`;
+  const rows = await queryValues(db, text, [orgId, after, limit]);
+  for (const values of rows) values.push(quantity.decode(values.pop()));
+  return rows;
+}
+
 const itemLevels = defineTable(items.name, {
   plain: ["id", "sectionId", "niin", "fsc", "nomenclature", "category", "unitOfIssue"],
   coded: { quantity, quantityOut: quantity, minLevel: quantity, stockTo: quantity },
 });
 
-const FULL_LEVEL = "coalesce(nullif(stockTo, 0), nullif(2 * minLevel, 0))";
-const IN_EXCESS = `quantity > ${FULL_LEVEL}`;
-
-const liveItems =
-  (condition) =>
-  (db, orgId, { section, after = "", limit }) =>
-    itemLevels.where(
-      db,
-      orgId,
-      `id > ? and deletedAt is null and ${condition} ${section ? "and +sectionId = ?" : ""} order by id limit ?`,
-      [after, ...(section ? [section] : []), limit],
-    );
-
-/** These two are in order of id. */
-export const findItemsInExcess = liveItems(IN_EXCESS);
-export const findItemsOffLevel = liveItems(`niin is not null and (${IN_EXCESS} or quantity <= nullif(minLevel, 0))`);
+/** In order of id, with only the columns that a shortage needs. */
+export const lowItemsAfter = (db, orgId, after, limit) =>
+  itemLevels.where(db, orgId, "isLow = 1 and id > ? and deletedAt is null order by id limit ?", [after, limit]);
 
 /** With the deleted ones, in order of id. */
 export const everyItemAfter = (db, orgId, after, limit) =>

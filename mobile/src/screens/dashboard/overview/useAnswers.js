@@ -8,7 +8,7 @@ const DRAW_EVERY_MS = 250;
  * Runs `askEach({signal, onAnswer})` and gives the answers so far, by organization. A new `askEach` starts empty;
  * a new `round` asks again, and keeps each answer until the next one comes.
  */
-export function useAnswers(askEach, round) {
+export function useAnswers(askEach, round, drawEveryMs = DRAW_EVERY_MS) {
   const [held, setHeld] = useState({});
   useEffect(() => {
     const controller = new AbortController();
@@ -23,10 +23,10 @@ export function useAnswers(askEach, round) {
     function onAnswer(orgId, answer, isLast) {
       arrived[orgId] = answer;
       if (isLast) draw();
-      else timer ??= setTimeout(draw, DRAW_EVERY_MS);
+      else timer ??= setTimeout(draw, drawEveryMs);
     }
     askEach({ signal: controller.signal, onAnswer });
     return () => controller.abort();
-  }, [askEach, round]);
+  }, [askEach, round, drawEveryMs]);
   return held.askEach === askEach ? held.answers : NO_ANSWERS;
 }

@@ -1,16 +1,18 @@
-import { levelsOf, matchesOf } from "@benchstock/domain/excess.js";
-import { dueInOf } from "@benchstock/domain/orders.js";
+import { excessValuesOf, levelsOf, matchesOf, shortagesOf } from "@benchstock/domain/excess.js";
 import { useCallback, useState } from "react";
 import { askLevelsOfEach } from "../../../stores/summaries";
 import { useAnswers } from "./useAnswers";
 import { useOrganizations } from "./useOrganizations";
 
+// Each new answer has all the others matched again.
+const MATCH_EVERY_MS = 2000;
+
 const levelsOfViews = new WeakMap();
 
 function levelsOnDevice(view) {
   if (!levelsOfViews.has(view)) {
-    const dueIn = (itemId) => dueInOf(view.state.ordersOf(itemId));
-    levelsOfViews.set(view, levelsOf(view.unsortedItems(), view.sections(), dueIn));
+    const items = view.unsortedItems();
+    levelsOfViews.set(view, levelsOf(view.sections(), shortagesOf(items, view.state.ordersOf), excessValuesOf(items)));
   }
   return levelsOfViews.get(view);
 }
@@ -25,6 +27,7 @@ export function useExcess() {
   const answers = useAnswers(
     useCallback((options) => askLevelsOfEach(orgIds, options), [orgIds]),
     round,
+    MATCH_EVERY_MS,
   );
   const organizations = describeEach(answers, levelsOnDevice);
   const known = organizations.filter(({ data }) => data).map(({ membership, data }) => ({ membership, levels: data }));
