@@ -124,9 +124,10 @@ describe("All my organizations", () => {
 
     await fill(page, { [SEARCH]: "" });
     await figure(page, bravo, "1 Items").waitFor();
-    expect(await page.getByTestId("table").evaluate((table) => table.scrollWidth - table.clientWidth)).toBe(0);
+    const cutOff = () => page.getByTestId("table").evaluate((table) => table.scrollWidth - table.clientWidth);
+    expect(await cutOff()).toBe(0);
     await enlargeText(page);
-    await eventually(async () => expect(await brokenWords(page)).toEqual([]));
+    await eventually(async () => expect([await cutOff(), await brokenWords(page)]).toEqual([0, []]));
     await screenshot(page, "overview-large-text");
   });
 

@@ -62,6 +62,13 @@ const FigureCell = memo(function FigureCell({ count, figure, orgId, section, pla
   );
 });
 
+const NARROWEST_FIGURE = 52;
+const LETTER_WIDTH = 7;
+
+/** A heading wraps between its words. */
+const widthOfHeading = (label) =>
+  Math.max(NARROWEST_FIGURE, ...label.split(" ").map((word) => word.length * LETTER_WIDTH));
+
 /** The organization and then each figure. Where that is too wide, the name takes a line above its figures. */
 export function useFigureColumns(onToggle, onOpen) {
   const { t } = useTranslation();
@@ -84,7 +91,7 @@ export function useFigureColumns(onToggle, onOpen) {
       ...FIGURES.map((figure) => ({
         key: figure.name,
         label: t(`dashboard.figures.${figure.name}`),
-        width: 56,
+        width: widthOfHeading(t(`dashboard.figures.${figure.name}`)),
         grow: 1,
         isNumber: true,
         isCentered: true,
@@ -100,7 +107,8 @@ export function useFigureColumns(onToggle, onOpen) {
       {
         key: "lastCount",
         label: t("dashboard.lastCount"),
-        width: 100,
+        width: 78,
+        grow: 6,
         sortBy: (row) => row.figures?.lastCountAt,
         text: (row) => (row.figures?.lastCountAt ? formatDate(row.figures.lastCountAt) : "–"),
       },
