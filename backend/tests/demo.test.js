@@ -1,9 +1,11 @@
 import fs from "node:fs/promises";
 import path from "node:path";
+import { matchesOf } from "#domain/excess.js";
 import { demoEmail, seedDemoUnit } from "../demo/unit.js";
 import { findUser } from "../database/queries/accounts.js";
 import { memberships } from "../database/tables.js";
 import { auditRecords } from "../services/auditRecords.js";
+import { readLevels } from "../services/excess.js";
 import { summarize } from "../services/summary.js";
 import { backendForFile } from "./support/backend.js";
 
@@ -18,8 +20,11 @@ test("the demo unit has something behind each figure, and its records add up", a
     await services.db.selectFrom("memberships").selectAll().where("userId", "=", id).executeTakeFirst(),
   );
   expect(await summarize(services, member, {})).toMatchObject({
-    ...{ signedOut: 3, overdueLoans: 1, incidents: 2, countsToPost: 1, dueSoon: 2, lowStock: 4, toOrder: 3 },
-    ...{ countsAsked: 0, openReviews: 0, lastCountAt: expect.any(String) },
+    ...{ signedOut: 4, overdueLoans: 1, incidents: 3, countsToPost: 1, dueSoon: 2, lowStock: 6, toOrder: 4 },
+    ...{ requests: 1, countsAsked: 0, openReviews: 0, lastCountAt: expect.any(String) },
   });
+  expect(matchesOf([{ membership: member, levels: await readLevels(services, member) }])).toMatchObject([
+    { need: { nomenclature: "FUSE,CARTRIDGE" }, covers: 16 },
+  ]);
   expect(await auditRecords(services.db)).toEqual([]);
 });
