@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive, turnIn } from "./support/changes.js";
 import { minutesAgo } from "./support/counts.js";
@@ -104,6 +105,32 @@ test("an item is listed from when it was added until it was deleted, also while 
   await send(change("item.delete", { itemId: deleted.id, ...on(5) }), issue(emptied, 10, on(8)));
   expect([await onHandAt(11), await onHandAt(6), await onHandAt(4)]).toEqual([[], [10, 0], [0]]);
   expect((await unit.viewer.get("/stock").expect(200)).body.rows.map(({ quantity }) => quantity)).toEqual([0, 2, 0]);
+});
+
+const step = fc.record({
+  deed: fc.constantFrom("issue", "receive", "transfer", "mistake"),
+  days: fc.integer({ min: 1, max: 8 }),
+  quantity: fc.integer({ min: 1, max: 9 }),
+});
+
+test("whatever the order in which entries arrive, each day shows what was on the shelves", async () => {
+  async function check(steps) {
+    const items = [await addItem(10, { quantity: 200 }), await addItem(10, { quantity: 200, sectionId: b.id })];
+    const changesOf = ({ deed, days, quantity }) => {
+      const sent = (deed === "receive" ? receive : issue)(items[0], quantity, on(days));
+      const route = { itemId: items[0].id, toSectionId: b.id, toItemId: items[1].id };
+      if (deed === "transfer") return [change("transfer", { ...route, quantity, ...on(days) })];
+      return deed === "mistake" ? [sent, turnIn(items[0], quantity, { undoes: sent.clientId, isUndo: true })] : [sent];
+    };
+    await send(...steps.flatMap(changesOf));
+    for (const day of [7.5, 4.5, 1.5]) {
+      const total = (wanted) =>
+        steps.reduce((sum, { deed, days, quantity }) => sum + (deed === wanted && days > day ? quantity : 0), 0);
+      const shelves = [200 + total("receive") - total("issue") - total("transfer"), 200 + total("transfer")];
+      expect((await onHandAt(day)).slice(-2)).toEqual(shelves);
+    }
+  }
+  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 20 }), check), { seed: 28, numRuns: 8 });
 });
 
 test("the pages hold every item of a section once", async () => {

@@ -7,6 +7,7 @@ import { CATEGORY_ICONS } from "../../styles/icons";
 import { describeStatus } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { ListRow, Notice, Text } from "../Common";
+import { RequestButton } from "../Requests/RequestButton";
 
 const SERIALS_SHOWN = 20;
 
@@ -53,6 +54,7 @@ export function AboveItems({ view, typed, near }) {
       ))}
       {lacksSerial && <Notice tone="caution" message={t("catalog.lookup.noSerial", reading)} />}
       {near && <Notice tone="caution" icon="search" message={t("inventory.near")} />}
+      {near && <RequestButton compact wanted={{ description: typed }} />}
       {bin && <Text variant="heading">{t("catalog.lookup.inBin", bin)}</Text>}
     </>
   );

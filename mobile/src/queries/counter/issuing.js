@@ -20,7 +20,7 @@ export function issuableAmong(view, { lines }, among) {
 function whyNot(view, { lines }, { itemId, serialId }) {
   const { nomenclature } = view.item(itemId);
   const serial = view.serial(serialId);
-  if (!serial) return { reason: "noSerials", name: nomenclature };
+  if (!serial) return { reason: "noSerials", name: nomenclature, itemId };
   const name = `${nomenclature} ${serial.serialNumber}`;
   if (serial.status === "lost") return { reason: "lost", name, incidentId: serial.incidentId };
   const reason = lines.some((line) => line.serialId === serialId) ? "listed" : `serial_${serial.status}`;

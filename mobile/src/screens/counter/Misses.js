@@ -27,6 +27,8 @@ export function Misses({ counter }) {
     if (incidentId)
       return counter.view().state.incident(incidentId) ? [t("loans.explain.found"), () => find(incidentId)] : [];
     if (reason === "anotherPerson") return [t("counter.giveTo", { name }), () => counter.set({ name })];
+    const wanted = { noSerials: { itemId }, unknown: { description: name } }[reason];
+    if (wanted && counter.mode === "issue") return [t("requests.ask"), () => navigation.navigate("Request", wanted)];
     const openForm = () => navigation.navigate("TurnIn", { itemId, ...(serialId && { serialId }) });
     return itemId ? [t("counter.openTurnIn"), openForm] : [];
   }
