@@ -34,6 +34,13 @@ function followItem({ itemId }, view) {
   return review ? waitingFor("review", { reviewId: review.id }) : failedBy("noItem");
 }
 
+/** A row that has come back without its file waits for that, whatever has become of its parent since. */
+function follow(record, view) {
+  const row = view.state.photo(record.id);
+  if (row) return { transactionId: row.transactionId ?? undefined };
+  return (record.transactionId ? followTransaction : followItem)(record, view);
+}
+
 /** A photo's row, unless it has come back from the journal without its file. */
 export function uploadedRow(view, id) {
   const row = view.state.photo(id);
@@ -72,10 +79,7 @@ export const isLostByServer = ({ id, sent }, view) =>
  * be sent, and the `reviewId` that it waits with. `transactionId` becomes that of the transaction it will go to.
  */
 export function withStatus(record, { view, online, error }) {
-  const photo = {
-    ...record,
-    ...(record.transactionId ? followTransaction : followItem)(record, view.seenBy(record.author)),
-  };
+  const photo = { ...record, ...follow(record, view.seenBy(record.author)) };
   if (uploadedRow(view, record.id) || (record.sent && !isLostByServer(record, view))) {
     return { ...photo, state: "uploaded", reason: undefined, reviewId: undefined };
   }

@@ -73,6 +73,18 @@ test("a photo that went with its deleted item does not come back as failed", asy
   expect(device.shown()).toEqual([]);
 });
 
+test("a row that came back without its file gets that, though its item has been deleted since", async () => {
+  const copy = server.backUp();
+  const [owner, other] = [await openDevice(1), await openDevice(2)];
+  const id = await owner.take();
+  await owner.round();
+  await other.phone.submit(change("item.delete", { itemId: item.id }));
+  await other.round();
+  await rollBack(copy);
+  await rounds(other, owner, owner);
+  await api.get(`/photos/${id}`).expect(200);
+});
+
 test("a photo that a rollback lost outlasts a deletion of its item that is only queued", async () => {
   const copy = server.backUp();
   const device = await openDevice(1);
