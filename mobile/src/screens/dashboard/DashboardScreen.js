@@ -41,8 +41,8 @@ function Parts({ view, section, sectionIds, sectionChoice, places }) {
     <>
       <RollbackNotice />
       {!isMaintainer && needsAction}
-      <MyRequests view={view} />
       <MyTools view={view} />
+      <MyRequests view={view} />
       {places}
       {isMaintainer && needsAction}
       <Columns style={isRoomy && styles.columns}>
