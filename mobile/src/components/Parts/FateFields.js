@@ -23,7 +23,7 @@ export function FateChips({ item, terms, hideLabel, onChange }) {
  * Takes back the part that an issue replaces. `number` and `fault` are the props of its two inputs, and `fittedNumbers`
  * the item's serials on that equipment. A serial that replaces another is fitted, so one tap says both.
  */
-export function Exchange({ item, terms: { exchanges }, fittedNumbers, number, fault, compact, onChange }) {
+export function Exchange({ item, terms: { exchanges }, fittedNumbers = [], number, fault, compact, onChange }) {
   const { t } = useTranslation();
   if (isLent(item) && !isSerialized(item)) return null;
   const serialNumber = oldNumberOf(number.value, fittedNumbers);

@@ -23,7 +23,9 @@ function whyNot(view, { lines }, { itemId, serialId }) {
   if (!serial) return { reason: "noSerials", name: nomenclature, itemId };
   const name = `${nomenclature} ${serial.serialNumber}`;
   if (serial.status === "lost") return { reason: "lost", name, incidentId: serial.incidentId };
-  const reason = lines.some((line) => line.serialId === serialId) ? "listed" : `serial_${serial.status}`;
+  const reason = lines.some((line) => line.serialId === serialId)
+    ? "listed"
+    : `serial_${serial.isFitted ? "fitted" : serial.status}`;
   return { reason, name, holder: serial.holder };
 }
 

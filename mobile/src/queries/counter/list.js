@@ -6,7 +6,8 @@
  * things waits as `{id, among}`, and one that could add nothing is among the `misses`. The newest line comes first.
  * A line that was listed with all that a person holds counts in `seen` how many of it have been scanned since.
  * `takes` counts the scans and picks so far. `holderId` is whoever a return last asked about.
- * `agreedName` is the answer to a question about the person's name.
+ * An issued line may have a `fate`, and if it `exchanges` the old part's `serialNumber` and `fault`. See also `loose.js`.
+ * `equipment` is null while it follows the job. `agreedName` is the answer to a question about the person's name.
  */
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
@@ -15,6 +16,7 @@ export const emptyList = (mode) => ({
   mode,
   name: "",
   jobRef: "",
+  equipment: null,
   due: null,
   holderId: null,
   lines: [],

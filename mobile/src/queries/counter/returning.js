@@ -1,8 +1,8 @@
-import { isLent } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { loansOfItem, loansOfPerson } from "../loans.js";
 import { lostReportOf } from "../toExplain.js";
 import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
+import { looseAmong, takeLoose } from "./loose.js";
 
 const loansAmong = (view, among) =>
   among.flatMap(({ itemId, serialId, loanId }) =>
@@ -58,16 +58,25 @@ export function returnOne(context, list, among) {
   const { view, newId } = context;
   const awaited = lineAwaiting(view, list, among);
   if (awaited) return withOneSeen(list, awaited);
-  const loan = loanMeant(view, list, among);
-  if (loan) return put(context, list, loan);
-  if (returnableAmong(view, list, among).length) return withLine(list, { id: newId(), among });
   const [{ itemId, serialId }] = among;
+  const loose = looseAmong(view, list, among);
+  // An item's label does not say which serial has come off, even if the record has only one fitted.
+  const isOpen = loose.some((target) => target.serialId && target.serialId !== serialId);
+  const loan = !isOpen && loanMeant(view, list, among);
+  if (loan) return put(context, list, loan);
+  const choices = returnableAmong(view, list, among).length + loose.length;
+  if (choices === 1 && loose.length && !isOpen) return takeLoose(context, list, loose[0]);
+  if (choices) return withLine(list, { id: newId(), among });
   const item = view.item(itemId);
   const name = [item.nomenclature, view.serial(serialId)?.serialNumber].filter(Boolean).join(" ");
   const lost = lostAmong(view, among);
   if (lost) return withMiss(list, { reason: "lost", name, incidentId: lost.id });
-  if (loansAmong(view, among).length) return withMiss(list, { reason: "listed", name });
-  return withMiss(list, { reason: isLent(item) ? "notOut" : "notLent", name, itemId, serialId });
+  const status = view.serial(serialId)?.status;
+  if (serialId && list.lines.some((line) => line.serialId === serialId))
+    return withMiss(list, { reason: "listed", name });
+  if (status === "unserviceable" || status === "turned_in") return withMiss(list, { reason: `serial_${status}`, name });
+  // One more may come back than the record has out.
+  return withMiss(list, { reason: loansAmong(view, among).length ? "listed" : "notOut", name, itemId, serialId });
 }
 
 /** Saying whose one tool is also settles the other open questions about what that person holds. */

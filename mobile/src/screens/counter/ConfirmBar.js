@@ -23,7 +23,13 @@ export function ConfirmBar({ counter, view, failed, onFailed, onSaved }) {
   function checkedChanges() {
     const list = counter.list();
     const { changes, ...failure } = readList(counter.view(), list);
-    if (!changes) onFailed({ ...failure, list, mode: list.mode, typed: { toFrom: list.name, jobRef: list.jobRef } });
+    if (!changes)
+      onFailed({
+        ...failure,
+        list,
+        mode: list.mode,
+        typed: { toFrom: list.name, jobRef: list.jobRef, equipment: list.equipment },
+      });
     return changes;
   }
 

@@ -16,7 +16,7 @@ import { Holders } from "./Holders";
 import { Lines } from "./Lines";
 import { Misses } from "./Misses";
 import { ModeSwitch } from "./ModeSwitch";
-import { DueBack, Recipient } from "./Recipient";
+import { Bringer, DueBack, Recipient } from "./Recipient";
 
 /** Each part follows only its own share of the list, so that a key or a scan draws little. */
 function Counter({ mode, onMode }) {
@@ -35,7 +35,7 @@ function Counter({ mode, onMode }) {
   const parts = { counter, view, failed };
   const modes = <ModeSwitch counter={counter} onChange={onMode} />;
   const finder = <Finder {...parts} />;
-  const due = mode === "issue" && <DueBack {...parts} />;
+  const terms = mode === "issue" ? <DueBack {...parts} /> : <Bringer {...parts} />;
   const lines = (
     <>
       <Misses counter={counter} />
@@ -62,7 +62,7 @@ function Counter({ mode, onMode }) {
           <Stack style={styles.side}>
             {modes}
             <Who key={last} {...parts} />
-            {due}
+            {terms}
           </Stack>
           <Stack style={styles.main}>
             {finder}
@@ -76,7 +76,7 @@ function Counter({ mode, onMode }) {
           <Who key={last} {...parts}>
             {lines}
           </Who>
-          {due}
+          {terms}
         </>
       )}
     </Page>

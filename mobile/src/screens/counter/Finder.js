@@ -15,20 +15,24 @@ import { useList } from "./useList";
 
 const SHOWN = 8;
 
-/** What the member could hand over of all that some words find. In a return, each has its `loan`. */
+/** What the member could hand over of all that some words find. In a return the loans come first, each with its `loan`. */
 function find(view, mode, query) {
   if (!query.trim()) return { targets: [] };
   const may = ({ itemId }) => can(view.actor, RIGHT_FOR_MODE[mode], view.item(itemId).sectionId);
-  if (mode === "return") {
-    const loans = searchLoans(query, listLoans(view)).filter(may);
-    return { targets: loans.map((loan) => ({ itemId: loan.itemId, loanId: loan.id, loan })) };
-  }
+  const loans = mode === "return" ? searchLoans(query, listLoans(view)).filter(may) : [];
   const { serials, items, near } = lookUp(view, query);
   const targets = [
     ...serials.map(({ itemId, id }) => ({ itemId, serialId: id })),
     ...items.map(({ id }) => ({ itemId: id })),
   ];
-  return { targets: targets.filter(may), near, isElsewhere: targets.length > 0 };
+  const isOfLoan = ({ itemId, serialId }) =>
+    loans.some((loan) => loan.itemId === itemId && loan.serialId === (serialId ?? loan.serialId));
+  const others = near && loans.length ? [] : targets.filter((target) => may(target) && !isOfLoan(target));
+  return {
+    targets: [...loans.map((loan) => ({ itemId: loan.itemId, loanId: loan.id, loan })), ...others],
+    near: near && !loans.length,
+    isElsewhere: targets.length > 0,
+  };
 }
 
 function Results({ view, found: { targets, near, isElsewhere }, onPick }) {

@@ -1,74 +1,61 @@
 import { CAUSES } from "@benchstock/domain/custody.js";
-import { isLent, isLow } from "@benchstock/domain/items.js";
+import { isLow, isSerialized } from "@benchstock/domain/items.js";
 import { piecesShort } from "@benchstock/domain/kits/shortages.js";
-import { piecesPerUnit } from "@benchstock/domain/pieces.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
+import { Button, Chip, IconButton, Row, Text, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { LotChoice } from "../../components/Lots/LotChoice";
-import { CountIn } from "../../components/Movement/CountIn";
-import { Stepper } from "../../components/Movement/QuantityField";
+import { Exchange, FateChips } from "../../components/Parts/FateFields";
+import { NextDueField } from "../../components/Parts/NextDueField";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
+import { withOneNotTheirs } from "../../queries/counter/loose";
+import { fateOf } from "../../queries/issueTerms";
 import { chosenLot } from "../../queries/lots";
 import { space } from "../../styles/tokens";
 import { describeShort } from "../../utils/kits";
 import { nameOfLot } from "../../utils/lots";
 import { joinFacts } from "../../utils/quantities";
-import { formatWithPieces, spellOutUnit } from "../../utils/units";
+import { formatWithPieces } from "../../utils/units";
+import { Amount, AmountInUnits, describeAmount } from "./Amount";
 import { LineCard } from "./LineCard";
+import { LooseLine } from "./LooseLine";
 import { factsOf } from "./TargetRow";
 
-function Amount({ counter, line, item, set, children }) {
+function IssueLine({ serial, isKit, lots, remaining, isOverStock, toShop, fittedNumbers, card, ...parts }) {
   const { t } = useTranslation();
-  return (
-    <Row wrap gap="sm">
-      <Stepper
-        compact
-        label={t("counter.line.quantity", { name: item.nomenclature })}
-        isWhole={line.inPieces || isLent(item)}
-        style={styles.stepper}
-        {...counter.watch({ value: line.amount, onChange: (amount) => set({ amount }) })}
-      />
-      {children}
-    </Row>
-  );
-}
-
-function IssueLine({ serial, isKit, lots, remaining, isOverStock, card, ...parts }) {
-  const { t } = useTranslation();
-  const { line, item, set } = parts;
+  const { counter, line, item, set } = parts;
+  const terms = fateOf(item, line, { toShop });
+  const typed = (name, blank) =>
+    counter.watch({ value: line[name] ?? blank, onChange: (value) => set({ [name]: value }) });
   const lot = lots && chosenLot(lots.choices, line.lotId);
   const dated = lots?.date ?? item;
   const isShort = isLow({ ...item, quantity: remaining });
   const status = remaining !== undefined && (
     <Text variant="small" tone={isShort ? "caution" : "text"}>
       {joinFacts(
+        terms.exchanges ? t("parts.exchange.one") : terms.fitted && t("parts.fate.fitted"),
         lot && nameOfLot(lot),
         isKit && describeShort(piecesShort(serial)),
         t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) }),
       )}
     </Text>
   );
-  const unit = line.inPieces ? t("units.inPieces") : item.unitOfIssue;
-  const pastDue = pastDueOn(dated, serial);
+  // What is overdue goes to a shop for that very reason.
+  const pastDue = !(toShop && terms.lends) && pastDueOn(dated, serial);
   return (
     <LineCard
       {...card}
       status={status}
-      amount={serial ? t("inventory.serialNumbered", serial) : `${line.amount} ${unit}`}
+      amount={describeAmount(line, item, serial)}
       facts={factsOf(item)}
       needsAnswer={!!pastDue && pastDue !== line.pastDueOn}
     >
-      {!serial && (
-        <Amount {...parts}>
-          {!piecesPerUnit(item) && <Text variant="small">{spellOutUnit(item.unitOfIssue)}</Text>}
-        </Amount>
-      )}
-      <CountIn item={item} value={!!line.inPieces} onChange={(inPieces) => set({ inPieces })} />
+      {!serial && <AmountInUnits {...parts} />}
+      <FateChips hideLabel {...{ item, terms }} onChange={set} />
       {lots && (
         <LotChoice
           hideLabel
@@ -78,13 +65,22 @@ function IssueLine({ serial, isKit, lots, remaining, isOverStock, card, ...parts
           onChange={(lotId) => set({ lotId })}
         />
       )}
-      <PastDueCheck item={dated} serial={serial} value={line.pastDueOn} onChange={(day) => set({ pastDueOn: day })} />
+      {!!pastDue && (
+        <PastDueCheck item={dated} serial={serial} value={line.pastDueOn} onChange={(day) => set({ pastDueOn: day })} />
+      )}
+      <Exchange
+        compact
+        {...{ item, terms, fittedNumbers }}
+        number={typed("serialNumber", null)}
+        fault={typed("fault", "")}
+        onChange={set}
+      />
       {isOverStock && <RequestButton compact wanted={{ itemId: item.id }} />}
     </LineCard>
   );
 }
 
-function ReturnLine({ serial, isKit, loan, wayId, wayWords, card, ...parts }) {
+function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ...parts }) {
   const { t } = useTranslation();
   const { counter, line, item, set } = parts;
   const hasSeveral = loan?.quantity > 1 || line.amount !== "1";
@@ -120,7 +116,7 @@ function ReturnLine({ serial, isKit, loan, wayId, wayWords, card, ...parts }) {
       {...{ status, amount }}
       leading={tick}
       facts={factsOf(item)}
-      needsAnswer={!line.isKept && (!!line.cause || !!wayId || (isKit && !line.kit))}
+      needsAnswer={!line.isKept && (!!line.cause || !!wayId || isFromShop || (isKit && !line.kit))}
     >
       {!line.isKept && !line.cause && isKit && (
         <KitAnswerField serialId={serial.id} value={line.kit} onChange={(kit) => set({ kit })} />
@@ -139,6 +135,23 @@ function ReturnLine({ serial, isKit, loan, wayId, wayWords, card, ...parts }) {
             ))}
           </Row>
         </Row>
+      )}
+      {!line.isKept && !line.cause && isFromShop && (
+        <NextDueField
+          item={item}
+          quantity={Number(line.amount)}
+          value={line.nextDueOn}
+          onChange={(nextDueOn) => set({ nextDueOn })}
+        />
+      )}
+      {!line.isKept && !line.cause && !isSerialized(item) && (
+        <Button
+          compact
+          variant="plain"
+          label={t("counter.line.notTheirs")}
+          style={styles.notTheirs}
+          onPress={() => counter.update((list, context) => withOneNotTheirs(context, list, line))}
+        />
       )}
       {!line.isKept && !line.cause && !!wayId && (
         <Row wrap gap="sm">
@@ -171,8 +184,11 @@ export const Line = memo(function Line({ error, ...parts }) {
   const set = (fields) => counter.update((list) => withLineChanged(list, line.id, fields));
   const onRemove = () => counter.update((list) => withoutLine(list, line.id));
   const card = { title: item?.nomenclature ?? t("queue.unknownItem"), error, onRemove };
-  const Kind = line.loanId ? ReturnLine : IssueLine;
+  const Kind = line.loanId ? ReturnLine : line.isLoose ? LooseLine : IssueLine;
   return item ? <Kind {...parts} set={set} card={card} /> : <LineCard {...card} />;
 });
 
-const styles = StyleSheet.create({ stepper: { width: 224 }, tick: { marginLeft: -space.md } });
+const styles = StyleSheet.create({
+  notTheirs: { alignSelf: "flex-start", paddingHorizontal: 0 },
+  tick: { marginLeft: -space.md },
+});

@@ -1,16 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, ErrorNotice, Fill, IconButton, Notice, Row } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { issueOne } from "../../queries/counter/issuing";
 import { withoutMiss } from "../../queries/counter/list";
+import { takeLoose } from "../../queries/counter/loose";
 import { findOf } from "../../queries/toExplain";
 import { useList } from "./useList";
 
 /** The scans that added nothing. Each stays until it is dismissed, since a clerk may not be looking. */
 export function Misses({ counter }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dismiss = (miss) => counter.update((list) => withoutMiss(list, miss));
 
   const save = useOneTap();
@@ -29,8 +28,8 @@ export function Misses({ counter }) {
     if (reason === "anotherPerson") return [t("counter.giveTo", { name }), () => counter.set({ name })];
     const wanted = { noSerials: { itemId }, unknown: { description: name } }[reason];
     if (wanted && counter.mode === "issue") return [t("requests.ask"), () => navigation.navigate("Request", wanted)];
-    const openForm = () => navigation.navigate("TurnIn", { itemId, ...(serialId && { serialId }) });
-    return itemId ? [t("counter.openTurnIn"), openForm] : [];
+    const takeBack = () => counter.update((list, context) => takeLoose(context, list, { itemId, serialId }));
+    return itemId && counter.view().item(itemId) ? [t("counter.takeAnyway"), takeBack] : [];
   }
 
   const rows = useList(counter, ({ misses }) => misses).map((miss) => {

@@ -1,3 +1,4 @@
+import { isLent } from "@benchstock/domain/items.js";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice, ListRow } from "../../components/Common";
 import { ShortList } from "../../components/Inventory/ShortList";
@@ -5,6 +6,7 @@ import { LoanRow } from "../../components/Loans/LoanRow";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { issuableAmong, issueOne } from "../../queries/counter/issuing";
 import { withoutLine } from "../../queries/counter/list";
+import { looseAmong, takeLoose } from "../../queries/counter/loose";
 import { lostAmong, returnableAmong, returnOn } from "../../queries/counter/returning";
 import { textOfLoan } from "../../queries/loans";
 import { findOf } from "../../queries/toExplain";
@@ -22,11 +24,13 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
   const lost = !isIssue && lostAmong(view, among);
   const save = useOneTap();
   const isOneItem = among.every(({ itemId }) => itemId === among[0].itemId);
+  const loose = isIssue ? [] : looseAmong(view, { lines }, among);
+  const mayBeUnheardOf = !isIssue && isOneItem && isLent(view.item(among[0].itemId) ?? {});
   const list = { searchLabel: t("counter.question.search"), searchProps: counter.watch };
   const textOfTarget = ({ itemId, serialId }) => [view.item(itemId), factsOf(view.item(itemId), view.serial(serialId))];
   return (
     <QuestionCard
-      title={t(`counter.question.${counter.mode}`)}
+      title={t(`counter.question.${loose.length ? "issue" : counter.mode}`)}
       facts={isOneItem && view.item(among[0].itemId)?.nomenclature}
       error={isLate && t("counter.question.unanswered")}
       onRemove={remove}
@@ -52,6 +56,25 @@ export function Question({ counter, view, line: { id, among }, lines, isLate }) 
             />
           )}
         </ShortList>
+      )}
+      {loose.length > 0 && (
+        <ShortList {...list} rows={loose} textOf={textOfTarget}>
+          {(target) => (
+            <TargetRow
+              key={target.serialId ?? target.itemId}
+              {...{ ...CHOICE, view, target }}
+              onPress={answer(takeLoose, target)}
+            />
+          )}
+        </ShortList>
+      )}
+      {mayBeUnheardOf && (
+        <ListRow
+          {...CHOICE}
+          icon="help-circle"
+          title={t("loans.turnInForm.unrecorded")}
+          onPress={answer(takeLoose, { itemId: among[0].itemId })}
+        />
       )}
       {lost && (
         <ListRow

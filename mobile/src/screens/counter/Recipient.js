@@ -1,20 +1,26 @@
 import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
 import { Icon, ListRow, Stack, useReveal } from "../../components/Common";
 import { DueBackField } from "../../components/Loans/DueBackField";
 import { PersonField } from "../../components/Loans/PersonField";
 import { RecentText } from "../../components/Movement/RecentField";
+import { EquipmentField } from "../../components/Parts/EquipmentField";
 import { useIsWide } from "../../hooks/useWindowKind";
 import { lastTimeOf } from "../../queries/counter/lastTime";
-import { likelyJobs, personFields } from "../../queries/people";
-import { USUAL_DUE_CHOICE } from "../../utils/dueBack";
-import { lendsAny } from "./changes";
+import { isShop, likelyJobs, personFields } from "../../queries/people";
+import { joinFacts } from "../../utils/quantities";
+import { needsOf, termsOfList } from "./changes";
 import { LastTime } from "./LastTime";
 import { useList } from "./useList";
 
-const useLendsAny = (counter, view) => useList(counter, ({ lines }) => lendsAny(view, lines));
+const useNeeds = (counter, view) =>
+  useList(
+    counter,
+    useShallow((list) => needsOf(view, list)),
+  );
 
-function Fields({ counter, view, isLending, agreedName, name, job }) {
+function Fields({ counter, view, needs, agreedName, name, job, equipment }) {
   const { t } = useTranslation();
   const jobInput = useRef(null);
   const [jobs] = useState(() => likelyJobs(view));
@@ -24,7 +30,8 @@ function Fields({ counter, view, isLending, agreedName, name, job }) {
   /** The keyboard would cover what is offered, so it opens only for a person who has had no job. */
   function askForJob(picked) {
     // A closing dialog takes the focus back, so this waits for it.
-    if (!job.value && !lastTimeOf(view, picked).jobRef) setTimeout(() => jobInput.current?.focus());
+    if (!job.value && !isShop(view, picked) && !lastTimeOf(view, picked).jobRef)
+      setTimeout(() => jobInput.current?.focus());
   }
 
   return (
@@ -33,9 +40,9 @@ function Fields({ counter, view, isLending, agreedName, name, job }) {
         compact
         hasRoom={isEmpty}
         view={view}
-        enrolls={isLending}
+        enrolls={needs.enrolls}
         agreed={{ value: agreedName, onChange: (text) => counter.set({ agreedName: text }) }}
-        label={t("inventory.movement.person.issue")}
+        label={t(`inventory.movement.person.${counter.mode === "issue" ? "issue" : "turn_in"}`)}
         {...name}
         onPick={askForJob}
       />
@@ -51,25 +58,33 @@ function Fields({ counter, view, isLending, agreedName, name, job }) {
         autoCapitalize="characters"
         {...job}
       />
+      <EquipmentField compact view={view} isNeeded={needs.equipment} {...equipment} />
     </>
   );
 }
 
 /**
- * The person and the job. On a phone the list is its children: the fields follow it, and fold to one row above it
+ * The person, the job and the equipment. On a phone the list is its children: the fields follow it, and fold to one row above it
  * once they are filled and scanning goes on.
  */
 export function Recipient({ counter, view, failed, children }) {
   const { t } = useTranslation();
   const [name, jobRef] = [useList(counter, (list) => list.name), useList(counter, (list) => list.jobRef)];
   const agreedName = useList(counter, (list) => list.agreedName);
-  const isLending = useLendsAny(counter, view);
+  const typedEquipment = useList(counter, (list) => list.equipment);
+  const equipment = useList(counter, (list) => termsOfList(view, list).equipment);
+  const needs = useNeeds(counter, view);
   const [editedAt, setEditedAt] = useState(null);
   const isBeingEdited = useList(counter, ({ lines, takes }) => !lines.length || takes === editedAt);
   const errorOf = (field, value) => failed?.typed[field] === value && failed.details?.[field];
   const isAnswered = agreedName !== failed?.list.agreedName;
-  const errors = { name: !isAnswered && errorOf("toFrom", name), jobRef: errorOf("jobRef", jobRef) };
-  const isSettled = !!name.trim() && (!isLending || !!jobRef.trim()) && !errors.name && !errors.jobRef;
+  const errors = {
+    name: !isAnswered && errorOf("toFrom", name),
+    jobRef: errorOf("jobRef", jobRef),
+    equipment: failed?.typed.jobRef === jobRef && errorOf("equipment", typedEquipment),
+  };
+  const isFilled = !!name.trim() && (!needs.job || !!jobRef.trim()) && (!needs.equipment || !!equipment.trim());
+  const isSettled = isFilled && !Object.values(errors).some(Boolean);
   const isFolded = !useIsWide() && isSettled && !isBeingEdited;
   const [fields, reveal] = useReveal();
   const unfold = () => setEditedAt(counter.list().takes);
@@ -94,7 +109,7 @@ export function Recipient({ counter, view, failed, children }) {
           variant="tinted"
           icon="user"
           title={personFields(view, name).toFrom}
-          subtitle={jobRef.trim() || t("counter.noJob")}
+          subtitle={joinFacts(jobRef.trim() || t("counter.noJob"), equipment.trim())}
           trailing={<Icon name="edit-2" size={18} />}
           chevron={false}
           onPress={edit}
@@ -104,9 +119,10 @@ export function Recipient({ counter, view, failed, children }) {
       {!isFolded && (
         <Stack ref={fields}>
           <Fields
-            {...{ counter, view, isLending, agreedName }}
+            {...{ counter, view, needs, agreedName }}
             name={bind("name", name)}
             job={bind("jobRef", jobRef)}
+            equipment={bind("equipment", equipment)}
           />
         </Stack>
       )}
@@ -114,7 +130,12 @@ export function Recipient({ counter, view, failed, children }) {
   );
 }
 
+/** A loan names its own person and job, so a return asks only for what comes back with none. */
+export function Bringer(parts) {
+  return useList(parts.counter, ({ lines }) => lines.some(({ isLoose }) => isLoose)) && <Recipient {...parts} />;
+}
+
 export function DueBack({ counter, view }) {
-  const value = useList(counter, ({ due }) => due ?? USUAL_DUE_CHOICE);
-  return useLendsAny(counter, view) && <DueBackField value={value} onChange={(due) => counter.set({ due })} />;
+  const value = useList(counter, (list) => termsOfList(view, list).due);
+  return useNeeds(counter, view).lends && <DueBackField value={value} onChange={(due) => counter.set({ due })} />;
 }

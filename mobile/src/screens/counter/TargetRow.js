@@ -2,6 +2,7 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/Common";
 import { i18n } from "../../i18n";
+import { holderOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
 
@@ -9,6 +10,7 @@ import { formatWithPieces } from "../../utils/units";
 export const factsOf = (item, serial) =>
   joinFacts(
     serial && i18n.t("inventory.serialNumbered", serial),
+    serial?.isFitted && holderOf(serial),
     item.shopName,
     formatStockNumber(item) ?? item.partNumber,
     item.location,

@@ -1,42 +1,17 @@
-import { invalidField, Refusal, refusalOf } from "@benchstock/domain/errors.js";
+import { Refusal, refusalOf } from "@benchstock/domain/errors.js";
 import { MAX_HANDOVER_LINES } from "@benchstock/domain/handovers.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { isLent } from "@benchstock/domain/items.js";
-import { quantityOfPieces } from "@benchstock/domain/pieces.js";
-import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import * as v from "valibot";
-import { acknowledgedDay } from "../../components/Due/PastDueField";
 import { i18n } from "../../i18n";
 import { isQuestion, tickedLines } from "../../queries/counter/list";
-import { checksWith, lacksKitAnswer } from "../../queries/kits";
+import { isUnlisted } from "../../queries/counter/loose";
+import { fateOf, sharedTermsOf } from "../../queries/issueTerms";
+import { checksWith } from "../../queries/kits";
 import { loanWithId } from "../../queries/loans";
-import { dateOfIssue, lotChoices, lotFieldsOf } from "../../queries/lots";
-import { doubtAbout, personFields } from "../../queries/people";
-import { waysAlreadyBack } from "../../queries/toExplain";
+import { dateOfIssue, lotChoices } from "../../queries/lots";
+import { doubtAbout, isShop, personFields } from "../../queries/people";
 import { previewChanges } from "../../sync/prepare";
-import { dueAtOf, USUAL_DUE_CHOICE } from "../../utils/dueBack";
-import { turnInOf } from "../../utils/loans";
-
-function quantityOf({ amount, inPieces }, item) {
-  const { issues, output } = v.safeParse(typedQuantitySchema, amount);
-  if (issues) throw invalidField("quantity", issues[0].message);
-  if (inPieces && !Number.isInteger(output)) throw invalidField("quantity", i18n.t("units.wholePieces"));
-  return inPieces ? quantityOfPieces(item, output) : output;
-}
-
-function issueOf(view, line, common) {
-  const { itemId, serialId } = line;
-  const item = view.item(itemId);
-  if (!item) throw new Refusal("item_deleted");
-  const quantity = quantityOf(line, item);
-  return {
-    ...{ kind: "transaction", type: "issue", itemId, serialId, ...common },
-    ...lotFieldsOf(view, item, line.lotId),
-    quantity,
-    dueAt: isLent(item) ? common.dueAt : undefined,
-    pastDueOn: acknowledgedDay(dateOfIssue(view, item, line.lotId, quantity), view.serial(serialId), line.pastDueOn),
-  };
-}
+import { changesOfLine, quantityOf } from "./lineChanges";
 
 /** For a line of an item with lots: the `choices` among them, and the `date` of what it would take. */
 export function lotsOffered(view, line) {
@@ -47,80 +22,92 @@ export function lotsOffered(view, line) {
   return { choices: lotChoices(view, item), date: dateOfIssue(view, item, line.lotId, quantity) };
 }
 
-function returnOf(view, line) {
-  const loan = loanWithId(view, line.loanId);
-  if (!loan) throw new Refusal("not_signed_out", { message: i18n.t("counter.line.closed") });
-  const { cause, note } = line;
-  const quantity = quantityOf(line, loan.item);
-  if (cause) return { kind: "incident.report", itemId: loan.itemId, loanId: loan.id, cause, note, quantity };
-  if (lacksKitAnswer(view, loan.serialId, line.kit)) throw invalidField("kit", i18n.t("kits.check.answerFirst"));
-  const way = line.wayBack && waysAlreadyBack(view, loan).find(({ id }) => id === line.wayBack);
-  return turnInOf(loan, { ...way?.fields, quantity });
-}
+export const termsOfList = (view, list) => sharedTermsOf(view, { ...list, toFrom: list.name });
 
-/** Each ticked line's `{change, effect}` or `{refusal}` by its id, in the order that they were added. */
-function tryLines(view, list) {
-  const { mode, name, jobRef, due } = list;
-  const common = { ...personFields(view, name), jobRef, dueAt: dueAtOf(due ?? USUAL_DUE_CHOICE, view.now()) };
+/** Each ticked line's `{changes, effect}` or `{refusal}` by its id, in the order that they were added. */
+function tryLines(view, list, terms) {
+  const common = { ...personFields(view, list.name), jobRef: list.jobRef, equipment: terms.equipment };
   const trials = new Map();
   for (const line of tickedLines(list).reverse()) {
     try {
-      const change = (mode === "issue" ? issueOf : returnOf)(view, line, common);
-      trials.set(line.id, { change: { ...change, clientId: line.id } });
+      trials.set(line.id, { changes: changesOfLine(view, list.mode, line, common, terms) });
     } catch (refusal) {
       if (!(refusal instanceof Refusal)) throw refusal;
-      trials.set(line.id, { refusal });
+      trials.set(line.id, { refusal, changes: [] });
     }
   }
-  const readable = [...trials.values()].filter(({ change }) => change);
-  const changes = readable.map(({ change }) => change);
-  previewChanges(view, changes).forEach((preview, at) => Object.assign(readable[at], preview));
+  const all = [...trials.values()];
+  const changes = all.flatMap((trial) => trial.changes);
+  const trialOfChange = all.flatMap((trial) => trial.changes.map(() => trial));
+  previewChanges(view, changes).forEach(({ effect, refusal }, at) => {
+    trialOfChange[at].effect ??= effect;
+    trialOfChange[at].refusal ??= refusal;
+  });
   return trials;
 }
 
-/** The lines' trials before anyone is named, so that each can say what will remain. */
-export const previewLines = (view, mode, lines) => tryLines(view, { mode, lines, name: "?", jobRef: "?" });
+/** The lines' trials before anyone or anything is named, so that each can say what will remain. */
+export const previewLines = (view, mode, lines, { toShop, equipment }) =>
+  tryLines(view, { mode, lines, name: "?", jobRef: "?" }, { toShop, equipment: equipment || "0", due: "none" });
 
 /** The same lines give the same id, however often they are confirmed. */
 const handoverIdOf = (lineIds) => idFrom("handover", ...lineIds);
 
-export const lendsAny = (view, lines) => lines.some(({ itemId }) => view.item(itemId) && isLent(view.item(itemId)));
+/** What a list's lines call for: whether it `enrolls` its person, `lends` any, and needs a `job` and `equipment`. */
+export function needsOf(view, list) {
+  const toShop = isShop(view, list.name);
+  const needs = { enrolls: false, lends: false, job: false, equipment: false };
+  for (const line of tickedLines(list)) {
+    const item = view.item(line.itemId);
+    if (!item || !isLent(item) || line.loanId) continue;
+    const { fitted, lends } = line.isLoose ? {} : fateOf(item, line, { toShop });
+    needs.enrolls ||= line.isLoose ? !line.fittingId && !isUnlisted(view, line) : lends;
+    needs.lends ||= !!lends;
+    needs.job ||= !toShop || !!fitted;
+    needs.equipment ||= !!fitted;
+  }
+  return needs;
+}
 
 const isNameInDoubt = (view, list) =>
-  list.mode === "issue" &&
-  lendsAny(view, tickedLines(list)) &&
-  !!doubtAbout(view, personFields(view, list.name), list.agreedName);
+  needsOf(view, list).enrolls && !!doubtAbout(view, personFields(view, list.name), list.agreedName);
 
-/** The list as `{changes}`, or as `{problem}` with any `details` of the person and the job. */
+/** The list as `{changes}`, or as `{problem}` with any `details` of the person, the job and the equipment. */
 export function readList(view, list) {
   if (list.lines.some(isQuestion)) return { problem: i18n.t("counter.problems.question") };
-  if (tickedLines(list).length > MAX_HANDOVER_LINES) {
+  const exchanges = tickedLines(list).filter((line) => line.exchanges);
+  if (tickedLines(list).length + exchanges.length > MAX_HANDOVER_LINES) {
     return { problem: i18n.t("counter.problems.tooMany", { count: MAX_HANDOVER_LINES }) };
   }
-  const trials = [...tryLines(view, list).values()];
+  const trials = [...tryLines(view, list, termsOfList(view, list)).values()];
   const refusals = trials.flatMap(({ refusal }) => refusal ?? []);
   if (refusals.length) {
-    const { toFrom, jobRef } = Object.assign({}, ...refusals.map(({ details }) => details));
-    return { problem: toFrom ?? jobRef ?? i18n.t("counter.problems.line"), details: { toFrom, jobRef } };
+    const { toFrom, jobRef, equipment } = Object.assign({}, ...refusals.map(({ details }) => details));
+    return {
+      problem: toFrom ?? jobRef ?? equipment ?? i18n.t("counter.problems.line"),
+      details: { toFrom, jobRef, equipment },
+    };
   }
   if (isNameInDoubt(view, list)) {
     const problem = i18n.t("loans.people.answerFirst");
     return { problem, details: { toFrom: problem } };
   }
-  const handoverId = handoverIdOf(trials.map(({ change }) => change.clientId));
-  return { changes: trials.map(({ change }) => ({ ...change, handoverId })) };
+  const changes = trials.flatMap((trial) => trial.changes);
+  const handoverId = handoverIdOf(changes.map(({ clientId }) => clientId));
+  return { changes: changes.map((change) => ({ ...change, handoverId })) };
 }
 
 /** Who would sign for a list: the person, or the one holder of all that comes back. Otherwise null. */
 export function signerOf(view, list) {
-  if (list.mode === "issue") return personFields(view, list.name).toFrom;
-  const holders = new Set(tickedLines(list).map(({ loanId }) => loanWithId(view, loanId)?.holder));
+  const { toFrom } = personFields(view, list.name);
+  if (list.mode === "issue") return toFrom;
+  const holders = new Set(tickedLines(list).map(({ loanId }) => (loanId ? loanWithId(view, loanId)?.holder : toFrom)));
   return holders.size === 1 ? [...holders][0] : null;
 }
 
 /** The checks of the kits among a list's changes. */
 export const kitChecksOf = (view, { lines }, changes) =>
-  changes.flatMap((change) => checksWith(view, change, lines.find(({ id }) => id === change.clientId).kit));
+  changes.flatMap((change) => checksWith(view, change, lines.find(({ id }) => id === change.clientId)?.kit));
 
 export function withSignature(changes, { name, path }) {
   const [{ handoverId }] = changes;

@@ -1,0 +1,46 @@
+import { isLent } from "@benchstock/domain/items.js";
+import { piecesPerUnit } from "@benchstock/domain/pieces.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Row, Text } from "../../components/Common";
+import { CountIn } from "../../components/Movement/CountIn";
+import { Stepper } from "../../components/Movement/QuantityField";
+import { i18n } from "../../i18n";
+import { spellOutUnit } from "../../utils/units";
+
+export function Amount({ counter, line, item, set, children }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm">
+      <Stepper
+        compact
+        label={t("counter.line.quantity", { name: item.nomenclature })}
+        isWhole={line.inPieces || isLent(item)}
+        style={styles.stepper}
+        {...counter.watch({ value: line.amount, onChange: (amount) => set({ amount }) })}
+      />
+      {children}
+    </Row>
+  );
+}
+
+/** The amount with its unit, which may be pieces. */
+export function AmountInUnits(parts) {
+  const { line, item, set } = parts;
+  return (
+    <>
+      <Amount {...parts}>
+        {!piecesPerUnit(item) && <Text variant="small">{spellOutUnit(item.unitOfIssue)}</Text>}
+      </Amount>
+      <CountIn item={item} value={!!line.inPieces} onChange={(inPieces) => set({ inPieces })} />
+    </>
+  );
+}
+
+/** What a line's row says of how much it is. */
+export const describeAmount = ({ amount, inPieces }, item, serial) =>
+  serial
+    ? i18n.t("inventory.serialNumbered", serial)
+    : `${amount} ${inPieces ? i18n.t("units.inPieces") : item.unitOfIssue}`;
+
+const styles = StyleSheet.create({ stepper: { width: 224 } });
