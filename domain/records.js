@@ -10,6 +10,7 @@
  * - `isVisibleTo(member, row)`: who is sent a row. Without it, every member is.
  * - `keepsLatest`: a first pull brings only this many rows, and a device keeps two to three times as many.
  * - `keepsOpenOnly`: a device forgets a row once it has `deletedAt`.
+ * - `isBulky`: its rows are large, so a device stores them apart, and reads them only once its first screen shows.
  */
 import { canSeeReview } from "./permissions.js";
 import { comparable } from "./text.js";
@@ -27,7 +28,7 @@ const openBy = (...fields) => ({ ...by(...fields), isOpen });
 /** A device stores them in this order, so that an interrupted write never leaves an item newer than its serials. */
 export const RECORDS = {
   section: { list: "sections" },
-  kit: { list: "kits" },
+  kit: { list: "kits", isBulky: true },
   serial: {
     list: "serials",
     lookUps: {
@@ -100,3 +101,4 @@ export const RECORDS = {
 };
 
 export const LISTS = Object.values(RECORDS).map(({ list }) => list);
+export const BULKY_LISTS = Object.values(RECORDS).flatMap(({ list, isBulky }) => (isBulky ? [list] : []));

@@ -229,6 +229,13 @@ describe("filling a shortage", () => {
     expect([await shortNow(), (await unit.readItem(stock)).quantity]).toEqual([[lacking(wrench)], 4]);
   });
 
+  test("closes the report that it names, before an older one", async () => {
+    await apply(lend("Smith", at(20)), check([lacking(wrench, 3)], at(10)));
+    const { id: incidentId } = (await reportsOf()).find(({ holder }) => holder === "Smith");
+    await apply(fill(wrench, "found", { incidentId }));
+    expect(await lostList()).toEqual(["2 WRENCH: null"]);
+  });
+
   test("by settling its report as found", async () => {
     const [{ id }] = await reportsOf();
     await apply(change("incident.settle", { incidentId: id, result: "found", quantity: 1 }));

@@ -9,7 +9,7 @@ import { idSchema, timeSchema } from "../../text.js";
 import { unavailable } from "../serials.js";
 import { actionableItem, changeSchema, itemOrSerial, noteSchema, timeOf } from "../shared.js";
 import { loanAnswering, loanAtCheck, readHolder } from "./holder.js";
-import { gainsSince, kitDraftOf, readKit } from "./kitDraft.js";
+import { gainsSince, isCheckedSince, kitDraftOf, readKit } from "./kitDraft.js";
 
 const shortSchema = listOf(
   v.object({ componentId: idSchema, quantity: componentCountSchema }),
@@ -34,11 +34,6 @@ function asSeen(state, change) {
   return { knownShort: change.knownShort ?? serial?.short ?? [], listedUpTo: change.listedUpTo ?? times.sort().at(-1) };
 }
 
-function isSuperseded(context, serial) {
-  const at = serial.kitState?.check?.at;
-  return timeOf(context) < at && at <= context.now;
-}
-
 /** What a check says that the kit lacks of a component, less what has been put back since. */
 function lackingNow(context, serial, { id, quantity }) {
   const said = Math.min(quantityIn(context.change.short, id), quantity);
@@ -61,7 +56,7 @@ function requireListed({ short, listedUpTo }, kit) {
 /** "As listed" from a phone that missed a fill would report the same component again, against the next holder. */
 function requireNoUnseenFill(context, serial, kit) {
   const { knownShort, replaces } = context.change;
-  if (replaces || isSuperseded(context, serial)) return;
+  if (replaces || isCheckedSince(context, serial)) return;
   for (const known of knownShort ?? []) {
     const component = componentWithId(kit, known.componentId);
     const lacks = quantityIn(serial.short, known.componentId);
@@ -79,8 +74,7 @@ function bringUpToDate(context, kit, component, loan) {
   const more = lacks - kit.shortOf(id);
   const isUnseen = !lacks && component.listedAt > context.change.listedUpTo;
   if (!more || isUnseen) return [];
-  if (more < 0)
-    return [{ componentId: id, more, closed: kit.gain(component, -more, { event: "found", isSeen: true }) }];
+  if (more < 0) return [{ componentId: id, more, closed: kit.gain(component, -more, "found") }];
   kit.setShort(id, lacks);
   // A report outlives its component's removal from the list, and the component may have been listed again.
   const unreported = Math.min(more, lacks - totalOf(reportsOfKit(kit.state, kit.serial(), id)));
@@ -108,7 +102,7 @@ function effect(context) {
   const components = componentsOf(state.kit(serial.itemId));
   const loan = loanAtCheck(context, serial);
   const kit = kitDraftOf(context, serial.id);
-  if (isSuperseded(context, serial)) {
+  if (isCheckedSince(context, serial)) {
     for (const component of components) takeOverReports(context, kit, component, loanAnswering(loan, component));
     return kit.rows();
   }

@@ -1,6 +1,5 @@
 /** Puts a component back in a kit: it was `found`, taken from `stock`, or came by a `receipt` straight into the kit. */
 import * as v from "valibot";
-import { totalOf } from "../../custody.js";
 import { found, invalidField, Refusal } from "../../errors.js";
 import { isSerialized } from "../../items.js";
 import { componentCountSchema, componentWithId } from "../../kits/list.js";
@@ -8,27 +7,15 @@ import { quantityIn, reportsOfKit, withShortList } from "../../kits/shortages.js
 import { sortedByKey } from "../../order.js";
 import { idSchema } from "../../text.js";
 import { post, requireRoomFor } from "../post.js";
-import { actionableItem, changeSchema, itemOrSerial, noteSchema, readItem, timeOf } from "../shared.js";
-import { gainsSince, kitDraftOf, readKit } from "./kitDraft.js";
+import { actionableItem, changeSchema, itemOrSerial, noteSchema, readItem } from "../shared.js";
+import { isCheckedSince, kitDraftOf, readKit } from "./kitDraft.js";
 
 export const FILL_SOURCES = ["found", "stock", "receipt"];
 export const RIGHT_FOR_SOURCE = { found: "turnIn", stock: "adjust", receipt: "receive" };
 
-/** What later checks have seen back in the kit, with nothing to say where it came from. */
-const seenSince = (context, serial) =>
-  gainsSince(context, serial, context.change.componentId).filter(({ isSeen }) => isSeen);
-
-/** Dates such gains with the fill that explains them. Gives how many it explained. */
-function explainSeen(context, kit) {
-  const { componentId, quantity } = context.change;
-  const seen = seenSince(context, kit.serial());
-  const explained = Math.min(quantity, totalOf(seen));
-  if (!explained) return 0;
-  kit.remember({ gains: kit.serial().kitState.gains.filter((gain) => !seen.includes(gain)) });
-  kit.addGain({ componentId, quantity: explained, at: timeOf(context), isSeen: false });
-  if (totalOf(seen) > explained) kit.addGain({ ...seen.at(-1), quantity: totalOf(seen) - explained });
-  return explained;
-}
+/** The most that a fill can be of. One that a later check has seen is only recorded, since the stock has moved. */
+const roomFor = (context, serial, { id, quantity }) =>
+  isCheckedSince(context, serial) ? quantity : quantityIn(serial.short, id);
 
 /** Components are not stock, so what goes into a kit leaves the number owned. */
 function takeFromStock(context, serial) {
@@ -78,7 +65,7 @@ export const fillKit = {
     actionableItem(context, serial.itemId, right);
     const component = componentWithId(state.kit(serial.itemId), change.componentId);
     if (!component) throw new Refusal("not_found", { message: "That component is not on this kit's list." });
-    const room = quantityIn(serial.short, component.id) + totalOf(seenSince(context, serial));
+    const room = roomFor(context, serial, component);
     // Two phones may tell of one find, which does no harm.
     if (change.quantity > room && change.source !== "found") {
       const message = `This kit lacks ${room || "none"} of ${component.nomenclature}. Someone else may have filled it.`;
@@ -92,13 +79,11 @@ export const fillKit = {
     const serial = found(state.serial(change.serialId));
     const component = found(componentWithId(state.kit(serial.itemId), change.componentId));
     const kit = kitDraftOf(context, serial.id, change.fromItemId ? takeFromStock(context, serial) : []);
-    const explained = explainSeen(context, kit);
-    if (explained && change.source !== "found") kit.note(change.source, component.nomenclature, explained);
-    const quantity = Math.min(change.quantity - explained, kit.shortOf(component.id));
+    const quantity = Math.min(change.quantity, roomFor(context, serial, component));
     const reports = sortedByKey(reportsOfKit(state, serial, component.id), ({ id }) =>
       Number(id !== change.incidentId),
     );
-    if (quantity) kit.gain(component, quantity, { event: change.source, reports });
+    if (quantity) kit.gain(component, quantity, change.source, reports);
     return kit.rows();
   },
 };

@@ -2,7 +2,7 @@
  * The steps from which each change to a kit builds its rows.
  *
  * A serial's `kitState` has its latest `check`, and its recent `gains`: each `{componentId, quantity, at}` that was put
- * back, with `isSeen` if only a check told of it. They let a late check or fill end as if it had come in order.
+ * back. They let a late check end as if it had come in order.
  */
 import { newIncident } from "../../custody.js";
 import { idFrom } from "../../ids.js";
@@ -20,6 +20,12 @@ export function readKit(state, serialId) {
   state.kit(serial?.itemId);
   state.reportsOn(serial?.itemId);
   return serial;
+}
+
+/** Whether a kit has been checked since a change happened. What that check saw then stands. */
+export function isCheckedSince(context, serial) {
+  const at = serial.kitState?.check?.at;
+  return timeOf(context) < at && at <= context.now;
 }
 
 /** A component's gains after a change happened. One in the future was dated by a clock that ran ahead. */
@@ -78,17 +84,13 @@ export function kitDraftOf(context, serialId, first = []) {
     return incident.id;
   }
 
-  const addGain = (gain) => remember({ gains: [...(serial().kitState?.gains ?? []), gain].slice(-GAINS_KEPT) });
-
   /** Puts some of a component back, and closes its `reports`. `event` says where it came from. */
-  function gain(
-    { id, nomenclature },
-    quantity,
-    { event, isSeen = false, reports = reportsOfKit(state, serial(), id) },
-  ) {
-    setShort(id, shortOf(id) - quantity);
-    addGain({ componentId: id, quantity, at: timeOf(context), isSeen });
-    const closed = close(reports, quantity);
+  function gain({ id, nomenclature }, quantity, event, reports = reportsOfKit(state, serial(), id)) {
+    const unseen = isCheckedSince(context, serial()) ? 0 : quantity;
+    const gains = [...(serial().kitState?.gains ?? []), { componentId: id, quantity, at: timeOf(context) }];
+    remember({ gains: gains.slice(-GAINS_KEPT) });
+    setShort(id, shortOf(id) - unseen);
+    const closed = close(reports, unseen);
     const holders = new Set(closed.flatMap(({ holder }) => holder ?? []));
     note(event, nomenclature, quantity, [...holders].join(", ") || null);
     return closed;
@@ -104,7 +106,6 @@ export function kitDraftOf(context, serialId, first = []) {
     note,
     close,
     report,
-    addGain,
     gain,
     rows: () => [...draft.rows, ...historyRow(context, { itemId: serial().itemId, serial: serial(), events })],
   };

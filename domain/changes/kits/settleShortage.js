@@ -11,7 +11,7 @@ export function settleShortage(context, report) {
   const component = { id: report.componentId, nomenclature: report.componentName };
   const kit = kitDraftOf(context, report.serialId);
   if (BACK_IN_KIT.includes(result)) {
-    kit.gain(component, quantity, { event: "found", reports: [report] });
+    kit.gain(component, quantity, "found", [report]);
   } else {
     kit.close([report], quantity);
     kit.note("written_off", component.nomenclature, quantity, report.holder);

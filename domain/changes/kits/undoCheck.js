@@ -45,7 +45,7 @@ export function withCheckUndone(context, rows) {
     const component = componentWithId(state.kit(itemId), step.componentId);
     if (component) takeBack(kit, component, step);
   }
-  const gains = (kitState.gains ?? []).filter(({ isSeen, at }) => !isSeen || at !== check.at);
+  const gains = (kitState.gains ?? []).filter(({ at }) => at !== check.at);
   kit.remember({ check: check.undo.before, gains });
   return kit.rows();
 }

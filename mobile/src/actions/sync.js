@@ -105,8 +105,10 @@ export function startSync() {
     await Promise.all(openEngines().map(closeEngine));
     for (const orgId of await storedOrgIds()) await dropCache(orgId);
   });
+  const { orgId } = useSession.getState();
+  // Before anything else reads, since that would read everything.
+  const firstRows = ignoreFailure(canSync(useSession.getState()) && orgId && engineFor(orgId).open());
   startPhotos();
   ignoreFailure(followSession());
-  const { orgId } = useSession.getState();
-  return ignoreFailure(canSync(useSession.getState()) && orgId && engineFor(orgId).refresh({ briefly: true }));
+  return firstRows;
 }

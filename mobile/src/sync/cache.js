@@ -1,5 +1,5 @@
 import { PROTOCOL } from "@benchstock/domain/protocol.js";
-import { LISTS } from "@benchstock/domain/records.js";
+import { BULKY_LISTS, LISTS } from "@benchstock/domain/records.js";
 import { fromSegment, toSegments } from "./segments.js";
 import { createTables } from "./tables.js";
 import { upgradeTables } from "./upgrade.js";
@@ -7,6 +7,7 @@ import { upgradeTables } from "./upgrade.js";
 const SEGMENTS_PER_READ = 8;
 const SMALL_SEGMENT_ROWS = 100;
 const MAX_SMALL_SEGMENTS = 40;
+const MAX_STALE_BULKY_ROWS = 40;
 
 /** An app drops the records that it does not know, so one that knows more must pull everything again. */
 const FILLED_BY = `${PROTOCOL}: ${LISTS}`;
@@ -24,11 +25,15 @@ const countRows = (page) => LISTS.reduce((sum, table) => sum + (page[table]?.len
  */
 export function createCache(storage, prefix, newId) {
   const segmentPrefix = `${prefix}rows/`;
+  const bulkyPrefix = `${segmentPrefix}bulky-`;
   const positionKey = `${prefix}cursor`;
 
   let tables = createTables();
   let rowsPerSegment = new Map();
   let position = null;
+  let isPartlyRead = false;
+
+  const isBulkyKey = (key) => key.startsWith(bulkyPrefix);
 
   async function* readSegments(keys) {
     for (let from = 0; from < keys.length; from += SEGMENTS_PER_READ) {
@@ -39,11 +44,12 @@ export function createCache(storage, prefix, newId) {
   }
 
   /** Reads what is stored, which another tab may have changed. Resolves to whether anything differs. */
-  async function load() {
+  async function load({ withoutBulky = false } = {}) {
     const text = await storage.get(positionKey);
     // An unchanged position stays the same object, so that the queue need not be laid over the rows again.
     const stored = text === JSON.stringify(position) ? position : JSON.parse(text);
-    const keys = stored ? await storage.keys(segmentPrefix) : [];
+    const allKeys = stored ? await storage.keys(segmentPrefix) : [];
+    const keys = allKeys.filter((key) => !withoutBulky || !isBulkyKey(key) || rowsPerSegment.has(key));
     const startOver = stored?.generation !== position?.generation || stored?.purge !== position?.purge;
     const counts = new Map(keys.map((key) => [key, rowsPerSegment.get(key)]));
     const pages = [];
@@ -57,13 +63,13 @@ export function createCache(storage, prefix, newId) {
     if (startOver) tables = createTables();
     pages.forEach(tables.merge);
     if (pages.length && !stored.filledBy) upgradeTables(tables);
-    [rowsPerSegment, position] = [counts, stored];
+    [rowsPerSegment, position, isPartlyRead] = [counts, stored, keys.length < allKeys.length];
     return differs;
   }
 
   async function append(page) {
-    for (const { text, count } of toSegments(page)) {
-      const key = segmentPrefix + newId();
+    for (const { text, count, isBulky } of toSegments(page)) {
+      const key = (isBulky ? bulkyPrefix : segmentPrefix) + newId();
       await storage.set(key, text);
       rowsPerSegment.set(key, count);
     }
@@ -120,9 +126,12 @@ export function createCache(storage, prefix, newId) {
   /** Keeps the stored rows within about twice the live ones, in few segments. */
   async function compact() {
     const keys = [...rowsPerSegment.keys()];
-    const storedRows = keys.reduce((sum, key) => sum + rowsPerSegment.get(key), 0);
-    if (storedRows > 2 * (tables.size() - tables.closedCount()) + SMALL_SEGMENT_ROWS) return rewriteAll();
-    const small = keys.filter((key) => rowsPerSegment.get(key) < SMALL_SEGMENT_ROWS);
+    const rowsIn = (some) => some.reduce((sum, key) => sum + rowsPerSegment.get(key), 0);
+    if (rowsIn(keys) > 2 * (tables.size() - tables.closedCount()) + SMALL_SEGMENT_ROWS) return rewriteAll();
+    const bulky = keys.filter(isBulkyKey);
+    const liveBulky = BULKY_LISTS.reduce((sum, list) => sum + tables.rows[list].size, 0);
+    if (rowsIn(bulky) > liveBulky + MAX_STALE_BULKY_ROWS) await rewrite(bulky);
+    const small = keys.filter((key) => !isBulkyKey(key) && rowsPerSegment.get(key) < SMALL_SEGMENT_ROWS);
     if (small.length > MAX_SMALL_SEGMENTS) await rewrite(small);
   }
 
@@ -132,6 +141,8 @@ export function createCache(storage, prefix, newId) {
     compact,
     clear,
     tables: () => tables,
+    /** Whether the last `load` left the bulky rows for the next. */
+    isPartlyRead: () => isPartlyRead,
     /** Whether another version of the app filled it. */
     isOutdated: () => !!position && position.filledBy !== FILLED_BY,
     /** `{cursor, complete, membership, organization, lastSync, syncedAt}` of the last stored page, or null. */

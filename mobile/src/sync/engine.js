@@ -14,6 +14,7 @@ import { createView } from "./view.js";
 
 // A request takes the processor from the screen that is about to show the change.
 const SHOW_BEFORE_SENDING_MS = 150;
+const SHOW_BEFORE_BULKY_ROWS_MS = 600;
 
 /**
  * Keeps one user's or one shared device's copy of one organization in step with one server.
@@ -50,7 +51,17 @@ export function createSyncEngine({
   function buildView(loaded) {
     const [tables, position, entries] = [cache.tables(), cache.position(), queue.entries()];
     const overlay = overlayOf(tables, position, entries);
-    return createView({ tables, position, entries, overlay, loaded, clock, person, isAway });
+    return createView({
+      tables,
+      position,
+      entries,
+      overlay,
+      loaded,
+      isPartlyRead: cache.isPartlyRead(),
+      clock,
+      person,
+      isAway,
+    });
   }
 
   /** `online` is null until the first try. `error` is what paused the last round. */
@@ -76,12 +87,24 @@ export function createSyncEngine({
     });
   }
 
+  async function read({ briefly = false, withoutBulky } = {}) {
+    const hasNewRows = await cache.load({ withoutBulky });
+    const hasNewEntries = await queue.load({ onlyIfKeysDiffer: briefly && !hasNewRows });
+    if (hasNewRows || hasNewEntries || !snapshot.view.loaded) publish({ view: buildView(true) });
+  }
+
   /** With `briefly`, a long queue is read again only if there is a sign that another tab has written. */
-  function refresh({ briefly = false } = {}) {
-    return underStorageLock(async () => {
-      const hasNewRows = await cache.load();
-      const hasNewEntries = await queue.load({ onlyIfKeysDiffer: briefly && !hasNewRows });
-      if (hasNewRows || hasNewEntries || !snapshot.view.loaded) publish({ view: buildView(true) });
+  const refresh = (options) => underStorageLock(() => read(options));
+
+  /** The first read, which resolves before the bulky rows are in. It keeps the lock, so nothing is saved without them. */
+  function open() {
+    return new Promise((resolve, reject) => {
+      underStorageLock(async () => {
+        resolve(await read({ withoutBulky: true }));
+        if (!cache.isPartlyRead()) return;
+        await new Promise((shown) => clock.setTimeout(shown, SHOW_BEFORE_BULKY_ROWS_MS));
+        await read({ briefly: true });
+      }).catch(reject);
     });
   }
 
@@ -162,7 +185,8 @@ export function createSyncEngine({
     /** When the device last caught up with the server, in epoch milliseconds, or null. */
     syncedAt: () => answeredAt ?? cache.position()?.syncedAt ?? null,
 
-    /** Reads the device's storage: at start, and when another tab has written. */
+    open,
+    /** Reads the device's storage again, as when another tab has written. */
     refresh,
     syncOnce,
     /** With `live`, the server is asked to say when something changes, and the interval serves only if it cannot. */

@@ -1,10 +1,11 @@
-import { LISTS } from "@benchstock/domain/records.js";
+import { BULKY_LISTS, LISTS } from "@benchstock/domain/records.js";
 import { packRows, unpackRows } from "./columns.js";
 import { inListOrder, toListing } from "./listings.js";
 
 // Android cannot read back a value past about 2 MB, and a character may take three bytes.
 const MAX_CHARACTERS = 500_000;
 const MAX_ROWS = 1000;
+const MAX_BULKY_ROWS = 16;
 
 /** Items are stored in list order with their keys, so that a cold start has only to merge sorted runs. */
 const entriesOf = (list, rows) =>
@@ -36,10 +37,16 @@ function* ofSafeSize(entries) {
   yield* ofSafeSize(entries.slice(entries.length >> 1));
 }
 
-/** Yields a page's rows as `{text, count}` segments, in table order. Each is made only when it is asked for. */
+/** Yields a page's rows as `{text, count, isBulky}` segments, in table order. Each is made only when it is asked for. */
 export function* toSegments(page) {
-  const entries = LISTS.flatMap((list) => entriesOf(list, page[list]));
-  for (let from = 0; from < entries.length; from += MAX_ROWS) yield* ofSafeSize(entries.slice(from, from + MAX_ROWS));
+  for (const isBulky of [true, false]) {
+    const lists = LISTS.filter((list) => BULKY_LISTS.includes(list) === isBulky);
+    const entries = lists.flatMap((list) => entriesOf(list, page[list]));
+    const most = isBulky ? MAX_BULKY_ROWS : MAX_ROWS;
+    for (let from = 0; from < entries.length; from += most) {
+      for (const segment of ofSafeSize(entries.slice(from, from + most))) yield { ...segment, isBulky };
+    }
+  }
 }
 
 /** A segment's rows by list, with the `listKeys` of its items. Release 0.1.0 stored the plain lists. */

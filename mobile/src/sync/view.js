@@ -24,7 +24,7 @@ const newestFirst = (field) => (a, b) =>
  * It is the view of one `person`. A shared device holds the reviews of all its clerks, and a view gives out only theirs.
  */
 export function createView(parts) {
-  const { tables, position, entries, overlay, loaded, clock, person, isAway } = parts;
+  const { tables, position, entries, overlay, loaded, isPartlyRead, clock, person, isAway } = parts;
   const { laid, state } = overlay;
   const actor = withLatestRights(person, position);
   const isShown = (review) => !!review && canSeeReview(actor, review);
@@ -48,6 +48,8 @@ export function createView(parts) {
   const view = {
     /** Whether the device's storage has been read. */
     loaded,
+    /** Whether the kits' lists have yet to be read, as for a moment after a start. */
+    isPartlyRead,
     /** Whether a pull has ever finished, so that a missing row really is missing. */
     complete: !!position?.complete,
     /** The membership as of the last pull, with `displayName`. */

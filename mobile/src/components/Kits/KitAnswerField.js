@@ -8,13 +8,13 @@ import { MarksDialog } from "./MarksDialog";
 
 const NAMED = 3;
 
-function describeLacking(t, lacking) {
+function describeLacking(t, lacking, key) {
   if (!lacking.length) return t("kits.complete");
   const names = lacking
     .slice(0, NAMED)
     .map(({ nomenclature, short }) => t("kits.amount", { nomenclature, quantity: short }));
   const more = lacking.length > NAMED ? [t("kits.andMore", { count: lacking.length - NAMED })] : [];
-  return t("kits.check.lacks", { names: [...names, ...more].join("; ") });
+  return t(key, { names: [...names, ...more].join("; ") });
 }
 
 /** What is in a kit that comes back: the answer that `checksWith` takes. Nothing for a serial that is not a kit. */
@@ -40,7 +40,10 @@ export function KitAnswerField({ serialId, value, onChange, error }) {
     <>
       <Chips
         label={t("kits.check.question", { count: components.length })}
-        hint={(marks || lacking.length > 0) && describeLacking(t, lacking)}
+        hint={
+          (marks || lacking.length > 0) &&
+          describeLacking(t, lacking, chosen === "marked" ? "kits.check.lacks" : "kits.check.lacked")
+        }
         error={error}
         options={Object.keys(answers).map((name) => ({ value: name, label: t(`kits.check.${name}`) }))}
         value={chosen}

@@ -39,7 +39,11 @@ export function SettleDialog({ incident, result, onClose }) {
       <Text variant="label">{joinFacts(item.nomenclature, amountOf(incident))}</Text>
       <Text tone="quiet">{t(incident.componentId ? "kits.writeOff" : `loans.settle.${result}.message`)}</Text>
       {(quantity > 1 || !isLent(item)) && (
-        <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
+        <QuantityField
+          form={form}
+          item={incident.componentId ? { ...item, unitOfIssue: "EA" } : item}
+          label={t("inventory.fields.quantity")}
+        />
       )}
       <FormText submits form={form} name="note" label={t(`loans.settle.${result}.note`)} />
       {usualReason && (
