@@ -9,7 +9,7 @@ import { createRandom } from "../random.js";
 import { countShelf, doSomething, undo } from "./deeds.js";
 import { accountForLoans, asksForSomething, endCounts, followAdvice, recount, undoMistakes } from "./lead.js";
 import { createDevice } from "./phones.js";
-import { createStock, PEOPLE, STOCK, truthOf } from "./world.js";
+import { createStock, PEOPLE, STOCK, truthOf, VEHICLES } from "./world.js";
 
 const STEPS = 45;
 const MOST_ROUNDS_OF_ADVICE = 15;
@@ -31,8 +31,9 @@ async function recordOf({ server: { services, unit } }, { itemId, tools, hasSeri
   const rowsOf = (table, condition) =>
     table.where(services.db, unit.admin.orgId, `itemId = ? and ${condition}`, [itemId]);
   const item = await items.byId(services.db, unit.admin.orgId, itemId);
-  if (!tools) return { onHand: item.quantity };
+  if (!tools) return { onHand: item.quantity, broken: item.quantityMissing };
   const [out, missing] = [await rowsOf(loans, "isOpen = 1"), await rowsOf(incidents, "isOpen = 1")];
+  const fitted = await rowsOf(serials, "isFitted = 1");
   const amount = (rows) =>
     hasSerials
       ? rows.map(({ serialId, id }) => serialId ?? id).sort()
@@ -40,6 +41,7 @@ async function recordOf({ server: { services, unit } }, { itemId, tools, hasSeri
   return {
     onHand: hasSerials ? amount(await rowsOf(serials, "status = 'on_hand'")) : item.quantity,
     out: PEOPLE.map((person) => amount(out.filter(({ holder }) => holder === person))),
+    fitted: VEHICLES.map((vehicle) => amount(fitted.filter(({ holder }) => holder === vehicle))),
     lost: amount(missing.filter(({ cause }) => cause === "lost")),
     broken: amount(missing.filter(({ cause }) => cause === "broken")),
     owned: item.quantity + item.quantityOut + item.quantityMissing,

@@ -21,6 +21,8 @@ test("after a careless day the record equals the world, or does once a lead has 
     "tools mislaid",
     "tools found",
     "tools put back unsaid",
+    "parts fitted",
+    "unserviceable turn-ins",
     "recounts",
   ];
   expect(Object.keys(counts)).toEqual(expect.arrayContaining(happened));

@@ -5,36 +5,11 @@
 import { differs, openLines } from "#domain/counts/lines.js";
 import { lostReportOf } from "../../mobile/src/queries/toExplain.js";
 import { undoOf } from "../../mobile/src/queries/undo.js";
+import { loanOnScreen, movement, settlement, tell, withTool } from "./entries.js";
+import { FOR_DEAD_CONSUMABLES, FOR_DEAD_TOOLS, FOR_FITTED_PARTS, partBlunders } from "./partDeeds.js";
 import { BROKEN, doUnsaid, lookAt, LOST, PEOPLE, SHELF, toolsAt, WRITTEN_OFF } from "./world.js";
 
-export const movement = ({ itemId }, type, fields) => ({
-  kind: "transaction",
-  type,
-  itemId,
-  quantity: 1,
-  jobRef: "WO-1",
-  ...fields,
-});
 const lostOnScreen = (device, { itemId }, { serialId }) => lostReportOf(device.view(), { itemId, serialId });
-const loanOnScreen = (device, { itemId }, { serialId, jobRef, where }) => {
-  const theirs = device
-    .view()
-    .loans()
-    .filter((loan) => loan.itemId === itemId && loan.holder === where);
-  return serialId ? theirs.find((loan) => loan.serialId === serialId) : theirs.find((loan) => loan.jobRef === jobRef);
-};
-
-async function tell(day, device, fields, story) {
-  const change = await device.enter(fields);
-  if (change) day.stories.set(change.clientId, story ?? {});
-  return change;
-}
-
-/** A deed that needs a tool in one of some places. */
-const withTool = (places, deed) => (day, device, stock) => {
-  const tool = day.random.pick(toolsAt(stock, ...places));
-  return tool && deed(day, device, stock, tool);
-};
 
 async function draw(day, device, stock, tool) {
   const [toFrom, jobRef] = [day.random.pick(PEOPLE), `WO-${day.stories.size}`];
@@ -96,15 +71,6 @@ async function report(day, device, stock, tool) {
   if (change) Object.assign(tool, { where: cause, incidentId: change.clientId });
 }
 
-const settlement = ({ itemId }, incidentId, result) => ({
-  kind: "incident.settle",
-  itemId,
-  incidentId,
-  result,
-  quantity: 1,
-  note: "Looked into",
-});
-
 /** A lost tool goes back unsaid, or its report is closed, or it is turned in as if it had never been here. */
 async function find(day, device, stock, tool) {
   const lost = lostOnScreen(device, stock, tool);
@@ -121,7 +87,8 @@ async function find(day, device, stock, tool) {
 
 async function settleReport(day, device, stock, tool) {
   const isRepaired = tool.where === BROKEN && day.random.chance(0.6);
-  const fields = settlement(stock, tool.incidentId, isRepaired ? "restocked" : "written_off");
+  const end = tool.where === BROKEN ? day.random.pick(["sent_out", "written_off"]) : "written_off";
+  const fields = settlement(stock, tool.incidentId, isRepaired ? "restocked" : end);
   if (tool.incidentId && (await tell(day, device, fields, { cause: tool.where })))
     tool.where = isRepaired ? SHELF : WRITTEN_OFF;
 }
@@ -201,6 +168,7 @@ async function blunder(day, device, stock) {
       cause: BROKEN,
       note: "Wrong one",
     },
+    ...partBlunders(day, device, stock),
   ]);
   const change = fields && (await tell(day, device, fields, { isMistake: true }));
   if (change) day.mistakes.push({ device, stock, id: change.clientId });
@@ -286,7 +254,7 @@ const FOR_ANY = [
   [2, transfer],
 ];
 
-const FOR_PARTS = [...FOR_ANY, [20, useParts], [6, returnParts], [5, drift]];
+const FOR_PARTS = [...FOR_ANY, [20, useParts], [6, returnParts], [5, drift], ...FOR_DEAD_CONSUMABLES];
 
 const FOR_TOOLS = [
   ...FOR_ANY,
@@ -299,7 +267,9 @@ const FOR_TOOLS = [
   [8, withTool([LOST], find)],
   [5, withTool([LOST, BROKEN], settleReport)],
   [4, withTool(PEOPLE, writeOffTooSoon)],
+  ...FOR_DEAD_TOOLS,
 ];
 
-export const doSomething = (day, device, stock) =>
-  day.random.weighted(stock.tools ? FOR_TOOLS : FOR_PARTS)(day, device, stock);
+const deedsFor = ({ tools, isPart }) => (isPart ? [...FOR_TOOLS, ...FOR_FITTED_PARTS] : tools ? FOR_TOOLS : FOR_PARTS);
+
+export const doSomething = (day, device, stock) => day.random.weighted(deedsFor(stock))(day, device, stock);

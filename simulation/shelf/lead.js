@@ -3,7 +3,7 @@
  * about what a screen has raised. They never write a tool off, or put a figure right, to make the record fit.
  */
 import { openLines } from "#domain/counts/lines.js";
-import { loansOfItem } from "../../mobile/src/queries/loans.js";
+import { heldOfItem } from "../../mobile/src/queries/loans.js";
 import {
   asBackBy,
   explanationsOf,
@@ -15,16 +15,17 @@ import {
   undoOfReturn,
   waysAlreadyBack,
 } from "../../mobile/src/queries/toExplain.js";
-import { movement, postingOf, undo } from "./deeds.js";
-import { lookAt, LOST, PEOPLE, SHELF, toolsAt } from "./world.js";
+import { postingOf, undo } from "./deeds.js";
+import { movement } from "./entries.js";
+import { lookAt, LOST, PEOPLE, SHELF, toolsAt, VEHICLES } from "./world.js";
 
 const stockOf = (day, itemId) => day.stocks.find((stock) => stock.itemId === itemId);
 const isInReview = (view, { itemId }) => view.reviews().some((review) => review.itemId === itemId);
 const sumOf = (rows) => rows.reduce((sum, { quantity }) => sum + quantity, 0);
 
-/** The loans whose holders, when they are asked, do not have the tool. */
+/** The loans whose holders, when they are asked, do not have the tool; and so for what is fitted. */
 function loansNotHeld({ lead }, stock) {
-  const loans = loansOfItem(lead.view(), stock.itemId).filter(({ holder }) => PEOPLE.includes(holder));
+  const loans = heldOfItem(lead.view(), stock.itemId).filter(({ holder }) => [...PEOPLE, ...VEHICLES].includes(holder));
   return loans.filter(({ holder, serialId }) => {
     const held = toolsAt(stock, holder);
     if (serialId) return !held.some((tool) => tool.serialId === serialId);
@@ -101,8 +102,8 @@ function corrections(day, stock, { change }, { holder, cause, serialId = null })
     const alike = view.state.incidentsOf(stock.itemId).filter((incident) => incident.cause === (cause ?? "lost"));
     return [change, ...alike.map(({ id }) => ({ ...change, incidentId: id }))];
   }
-  const field = change.kind === "incident.report" ? "loanId" : "undoes";
-  return [change, ...theirs.map(({ id }) => ({ ...change, [field]: id }))];
+  const field = change.kind === "transaction" ? "undoes" : "loanId";
+  return [change, ...theirs.map(({ id }) => ({ ...change, unrecorded: undefined, [field]: id }))];
 }
 
 /** The form that corrects a refused issue lists where the record has the tool, and asks whether it was back by then. */

@@ -2,10 +2,11 @@
  * The stock as it really is, which no phone and no ledger can see. This file imports nothing from the product.
  *
  * A stock has a `quantity` on the shelf or, if it is lent, its `tools`. Each tool is `where` it is: a place below, or
- * with one of the PEOPLE.
+ * with one of the PEOPLE, or if it `isPart` on one of the VEHICLES. A consumable has one of `deadIds` for each dead one.
  */
 export const [SHELF, LOST, BROKEN, WRITTEN_OFF] = ["shelf", "lost", "broken", "gone"];
 export const PEOPLE = ["SGT O'Example", "SPC Peña-Sample", "PFC Placeholder"];
+export const VEHICLES = ["Truck 1", "Generator 2"];
 
 export const STOCK = [
   { name: "BOLTS", category: "bench_stock", quantity: 12 },
@@ -21,13 +22,25 @@ export const STOCK = [
   { name: "WRENCH", category: "tool", quantity: 3 },
   { name: "DRILL", category: "tool", quantity: 1 },
   { name: "METER", category: "serialized", serialNumbers: ["M1", "M2", "M3"] },
+  { name: "STARTER", category: "serialized", serialNumbers: ["S1", "S2", "S3"], isPart: true },
 ];
 
-export function createStock({ name, category, quantity, lots }, itemId, serialIds) {
+export function createStock({ name, category, quantity, lots, isPart }, itemId, serialIds) {
   const isLent = category === "tool" || category === "serialized";
   const tools = isLent ? (serialIds ?? Array(quantity).fill()).map((serialId) => ({ serialId, where: SHELF })) : null;
   // It `hasSecret` from when something is done to it unsaid until someone counts it.
-  return { name, itemId, tools, quantity, lots, hasSerials: !!serialIds, hasSecret: false, hadSecret: false };
+  return {
+    name,
+    itemId,
+    tools,
+    quantity,
+    lots,
+    isPart,
+    deadIds: [],
+    hasSerials: !!serialIds,
+    hasSecret: false,
+    hadSecret: false,
+  };
 }
 
 export const toolsAt = (stock, ...places) => stock.tools?.filter(({ where }) => places.includes(where)) ?? [];
@@ -45,7 +58,7 @@ export function lookAt(stock) {
 
 /** Where everything is, in the form that the record is compared in: a number, or a list of serial ids. */
 export function truthOf(stock) {
-  if (!stock.tools) return { onHand: stock.quantity };
+  if (!stock.tools) return { onHand: stock.quantity, broken: stock.deadIds.length };
   const at = (...places) => {
     const there = toolsAt(stock, ...places);
     return stock.hasSerials ? there.map(({ serialId }) => serialId).sort() : there.length;
@@ -53,6 +66,7 @@ export function truthOf(stock) {
   return {
     onHand: at(SHELF),
     out: PEOPLE.map((person) => at(person)),
+    fitted: VEHICLES.map((vehicle) => at(vehicle)),
     lost: at(LOST),
     broken: at(BROKEN),
     owned: toolsAt(stock, SHELF, LOST, BROKEN, ...PEOPLE).length,
