@@ -137,12 +137,22 @@ test("a lead imports a kit's list, adds to it, prints it, and fills its shortage
   await eventually(async () => expect(await lostList()).toEqual([]));
 });
 
-test("the Turn-in form asks about a kit, and Undo takes the answer back", async () => {
+test("a shift check and the Turn-in form ask about a kit, and Undo takes the answer back", async () => {
   const { org, call, lostList, kit } = await newShop();
   await call("POST", `/items/${kit.id}/components`, { nomenclature: "WRENCH", quantity: 12 });
+  const count = await call("POST", "/counts", {
+    clientId: crypto.randomUUID(),
+    sectionId: org.main.id,
+    scope: "shift",
+  });
+  const { page } = await app.open(org.admin, { address: `/counts/${count.id}` });
+  await button(page, "As listed · K-1").click();
+  await Promise.all([text(page, "Checked").waitFor(), text(page, "1 of 2 counted").waitFor()]);
+
   const lent = { type: "issue", itemId: kit.id, serialId: kit.serial.id, toFrom: "SGT Example", jobRef: "WO-1" };
   await call("POST", "/transactions", { ...lent, clientId: crypto.randomUUID() });
-  const { page } = await app.open(org.admin, { address: `/items/${kit.id}/turn-in` });
+  await page.getByText("1 out").waitFor();
+  await page.goto(`/items/${kit.id}/turn-in`);
   await button(page, "Confirm turn-in").click();
   await text(page, "Say whether the kit is as listed.").waitFor();
   await radio(page, "Mark missing").click();

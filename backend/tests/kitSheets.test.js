@@ -49,6 +49,13 @@ test.each(["Qty", "Auth Qty", "On hand"])(
   },
 );
 
+test("a column of figures that cannot be read is not dropped in silence", async () => {
+  expect(await read("Item,Auth,On hand", "FILE,3,some")).toMatchObject({
+    list: [["FILE", 3, undefined]],
+    warnings: [1],
+  });
+});
+
 test("with no quantity each row is one, and the catalog names a bare stock number", async () => {
   const { list, warnings } = await read("NSN,Nomenclature", "5120-01-234-0010,", ",FILE");
   expect([list.flat(), warnings]).toEqual([["FROM CATALOG", 1, undefined, "FILE", 1, undefined], [null]]);

@@ -18,8 +18,12 @@ function newContext(ask) {
 }
 
 /** The columns that say what a kit holds. A sheet with one quantity gives the authorized one, whatever its heading. */
-async function columnsIn(bytes) {
-  const { table } = await readSheet(bytes, newContext());
+async function columnsIn(bytes, findings) {
+  const trial = newContext();
+  const { table, layout } = await readSheet(bytes, trial);
+  // What was doubted about a column is told at the header's row, and only when columns are matched.
+  const doubts = trial.findings.report([]).warnings.filter(({ row, code }) => row === layout.headerRow && !code);
+  for (const { row, message } of doubts) findings.warning(row, null, message);
   const wanted = Object.entries(table.indexes).filter(([field]) => FIELDS_READ.includes(field));
   const { stockTo, ...columns } = Object.fromEntries(wanted);
   if (stockTo === undefined) return columns;
@@ -52,9 +56,10 @@ function joined(earlier, component) {
 export async function readComponents(ask) {
   const { path } = await ask("request");
   const bytes = await fs.readFile(path);
-  const context = { ...newContext(ask), columns: await columnsIn(bytes) };
-  const { findings, columns } = context;
-  const { layout, usualUnit, records } = await readSheet(bytes, context);
+  const context = newContext(ask);
+  const { findings } = context;
+  const columns = await columnsIn(bytes, findings);
+  const { layout, usualUnit, records } = await readSheet(bytes, { ...context, columns });
   if (records.length > MAX_COMPONENTS) throw invalidField("file", "A kit has at most 1,000 components.");
   const components = new Map();
   findings.accepted(await fillIn(records, usualUnit ?? "EA", context), (record) => {

@@ -62,7 +62,7 @@ function requireNoUnseenFill(context, serial, kit) {
     const lacks = quantityIn(serial.short, known.componentId);
     const lackedThen = lacks + totalOf(gainsSince(context, serial, known.componentId));
     if (!component || known.quantity <= lackedThen || lackingNow(context, serial, component) <= lacks) continue;
-    const message = `${component.nomenclature} had been put back before this check. Resend it only if that is missing again.`;
+    const message = `${component.nomenclature} had been put back before this check. Resend this only if it is missing again. If not, check the kit anew.`;
     throw new Refusal("out_of_date", { message });
   }
 }

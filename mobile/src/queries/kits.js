@@ -47,9 +47,11 @@ export const checkOf = (view, serial, marks) => ({
 /** The answer at a turn-in that leaves the kit unchecked. Any other is `{serialId, marks}`. */
 export const CHECK_LATER = "later";
 
-/** Whether a turn-in is of a kit, and nobody has said yet what is in it. */
-export const lacksKitAnswer = (view, serialId, answer) =>
-  isKitSerial(view, view.serial(serialId)) && answer !== CHECK_LATER && answer?.serialId !== serialId;
+/** Whether a turn-in is of a kit, and nobody has said yet what is in it. Until the lists are read, any serial may be one. */
+export function lacksKitAnswer(view, serialId, answer) {
+  if (!serialId || answer === CHECK_LATER) return false;
+  return view.isPartlyRead || (isKitSerial(view, view.serial(serialId)) && answer?.serialId !== serialId);
+}
 
 /** The check that goes with a turn-in, as a list of one change or none. */
 export function checksWith(view, turnIn, answer) {

@@ -6,7 +6,7 @@ import { EmptyState, Page, Spinner } from "../Common";
 export function NotDownloaded({ view }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  if (!view.loaded || !isOffline) return <Spinner />;
+  if (!view.loaded || view.isPartlyRead || !isOffline) return <Spinner />;
   return (
     <EmptyState
       icon="cloud-off"
@@ -21,7 +21,11 @@ export function MissingPage({ title, view }) {
   const { t } = useTranslation();
   return (
     <Page title={title}>
-      {view.complete ? <EmptyState icon="search" message={t("inventory.missing")} /> : <NotDownloaded view={view} />}
+      {view.complete && !view.isPartlyRead ? (
+        <EmptyState icon="search" message={t("inventory.missing")} />
+      ) : (
+        <NotDownloaded view={view} />
+      )}
     </Page>
   );
 }

@@ -9,7 +9,7 @@ export function useFormGate({ title, view, rows, isAllowed }) {
   const [openedWith, setOpenedWith] = useState(null);
   const hasRows = Object.values(rows).every(Boolean) && view.sections().length > 0;
   if (openedWith) return { rows: hasRows ? rows : openedWith };
-  if (!hasRows) return { page: <MissingPage title={title} view={view} /> };
+  if (!hasRows || view.isPartlyRead) return { page: <MissingPage title={title} view={view} /> };
   if (!isAllowed(rows)) return { page: <NotAllowedPage title={title} /> };
   setOpenedWith(rows);
   return { rows };

@@ -12,9 +12,7 @@ import {
   ErrorNotice,
   ListPage,
   ListRow,
-  Page,
   SearchField,
-  Spinner,
   Text,
 } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
@@ -117,12 +115,6 @@ export function KitScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const view = useView();
   const item = view.item(params.itemId);
-  if (view.isPartlyRead)
-    return (
-      <Page title={t("kits.title")}>
-        <Spinner />
-      </Page>
-    );
-  if (!item) return <MissingPage title={t("kits.title")} view={view} />;
+  if (!item || view.isPartlyRead) return <MissingPage title={t("kits.title")} view={view} />;
   return <Kit {...{ view, item, navigation }} serialId={params.serialId} />;
 }
