@@ -25,19 +25,24 @@ const loanCells = ({ holder, jobRef, quantity, dueAt }, dayOf) => ({
   dueBack: dueAt && dayOf(new Date(dueAt)),
 });
 
-const incidentCells = ({ cause, holder, jobRef, quantity, note, serialId }) => ({
-  ...{ serialStatus: cause === "lost" ? "lost" : "unserviceable", quantity, holder, jobRef },
+const fittingCells = ({ isFitted, holder, jobRef }) => isFitted && { serialStatus: "fitted", holder, jobRef };
+
+/** Whoever only turned something in is not named, since an import would lend it to them. */
+const incidentCells = ({ cause, personId, holder, jobRef, quantity, note, serialId }) => ({
+  ...{ serialStatus: cause === "lost" ? "lost" : "unserviceable", quantity },
+  ...(personId && { holder, jobRef }),
   ...(!serialId && { condition: note.slice(0, MAX_CONDITION_LENGTH).replace(/\p{Cs}$/u, "") }),
 });
 
-/** A row for each lot, after one for what has none. */
-function rowsOfLots(item, own, lots, exportedAt) {
+/** A row for each lot, after one for what has none, and then those of what is `away`. */
+function rowsOfLots(item, own, { lots, away }, exportedAt) {
   const withDigest = { ...item, lotsDigest: digestOf(lotsText(lots)) };
   const rowOf = (lot, cells) => ({ ...own, ...cells, exportBase: baseCellOf(withDigest, lot, exportedAt) });
   const rest = quantityWithoutLot(item);
   return [
     ...(rest ? [rowOf(null, { quantity: rest })] : []),
     ...lots.map((lot) => rowOf(lot, { lot: lot.lot, lotDueOn: lot.dueOn, quantity: lot.quantity })),
+    ...away.map(([, cells]) => rowOf(null, cells)),
   ];
 }
 
@@ -48,17 +53,18 @@ function rowsOf(item, { serialsOf, lotsOf, loansOn, incidentsOf, dayOf }, export
     exportId: item.id,
     exportBase: baseCellOf(item, null, exportedAt),
   };
-  if (item.quantityInLots) return rowsOfLots(item, own, lotsOf(item), exportedAt);
   const away = [
     ...loansOn(item.id).map((loan) => [loan.serialId, loanCells(loan, dayOf)]),
     ...incidentsOf(item.id).map((incident) => [incident.serialId, incidentCells(incident)]),
   ];
+  if (item.quantityInLots) return rowsOfLots(item, own, { lots: lotsOf(item), away }, exportedAt);
   const serials = serialsOf(item.id);
   if (!serials.length) return [own, ...away.map(([, cells]) => ({ ...own, ...cells }))];
   const awayOfSerial = new Map(away);
   return serials.map((serial) => ({
     ...own,
     ...serialCells(serial),
+    ...fittingCells(serial),
     ...awayOfSerial.get(serial.id),
     exportBase: baseCellOf(item, serial, exportedAt),
   }));

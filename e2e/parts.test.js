@@ -100,7 +100,7 @@ test("offline, a starter is exchanged in 8 taps, and 4 show what went on its tru
   await page.goto("/transactions");
   await pool.post("/transactions", { ...issue, jobRef: "WO-40A" });
   await type(page, "Search job, person, item or document", "wo40");
-  await button(page, "Job WO-40").click();
+  await button(page, "Exactly job WO-40").click();
   await text(page, "1 EA net").nth(1).waitFor();
 });
 
@@ -116,7 +116,7 @@ test("the Counter takes back unused and dead parts, a shop's wrench, and one who
   await issue(starter, { ...forTruck, serialId: serials[0].id, fitted: true });
   const drawnAt = new Date().toISOString();
   const { page } = await app.open(pool.org.admin, { address: "/counter?mode=return" });
-  await field(page, "Scan or search what comes back").waitFor();
+  await field(page, "Scan or search to turn in").waitFor();
   const scanner = await handheldScanner(page);
   const scan = (kind, { id }) => scanner(labelCode(pool.org.id, kind, id));
   const newest = page.getByRole("listitem").first();

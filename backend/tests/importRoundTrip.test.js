@@ -3,7 +3,9 @@ import { comparable } from "#domain/text.js";
 import { workbookOf } from "../../mobile/src/platform/workbook.js";
 import { stockAwkwardItems } from "./support/awkwardStock.js";
 import { backendForFile } from "./support/backend.js";
+import { change, issue, turnIn } from "./support/changes.js";
 import { exportableStockOf, importDirectly } from "./support/importing.js";
+import { shelfOf } from "./support/shelf.js";
 import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
@@ -38,4 +40,32 @@ test.each(Object.keys(FILES))("an exported %s imports back unchanged, and adds n
   for (const unit of [source, target]) {
     expect(await importInto(unit)).toMatchObject({ sameCount: stock.items.length, itemCount: 0, warnings: [] });
   }
+});
+
+test("fitted serials and unserviceable parts import back as they were", async () => {
+  const [source, target] = await Promise.all([newUnit(backend), newUnit(backend)]);
+  const shelf = shelfOf(source);
+  const starter = await shelf.serials("S1", "S2");
+  const [bolts, oil] = [await shelf.parts(5), await source.addItem({ nomenclature: "OIL", quantity: 9 })];
+  await shelf.send(
+    change("lots.update", { itemId: oil.id, lots: [{ lot: "L1", dueOn: "2041-01-31", quantity: 9 }] }),
+    issue(starter, starter.serials[0], { fitted: true, equipment: "Truck 12" }),
+    turnIn(starter, undefined, { unserviceable: true, serialNumber: "OLD-1" }),
+    ...[bolts, oil].map((item) => turnIn(item, 1.5, { unserviceable: true })),
+  );
+  const file = await FILES.CSV(await exportableStockOf(source));
+  const importInto = (unit) => importDirectly(backend, unit.lead, unit.sections.a.id, file);
+  async function standingOf(unit) {
+    const { items, serialsOf } = await exportableStockOf(unit);
+    const serials = serialsOf(items.find(({ category }) => category === "serialized").id);
+    return [
+      items.map((item) => [item.nomenclature, item.quantity, item.quantityOut, item.quantityMissing]).sort(),
+      serials.map(({ serialNumber, status, isFitted, holder }) => [serialNumber, status, isFitted, holder]).sort(),
+      (await unit.lead.get("/people")).body.people,
+    ];
+  }
+
+  expect(await importInto(target)).toMatchObject({ problems: [], warnings: [] });
+  expect(await standingOf(target)).toEqual(await standingOf(source));
+  for (const unit of [source, target]) expect(await importInto(unit)).toMatchObject({ sameCount: 3, warnings: [] });
 });

@@ -231,6 +231,19 @@ describe("an outside shop", () => {
     expect(await unit.readItem(wrench)).toMatchObject({ quantity: 1, dueOn: "2031-01-31", dueFor: "calibration" });
   });
 
+  test("is marked in a shift check's record", async () => {
+    const wrench = await shelf.tools(2);
+    await send(issue(wrench, 1, toShop), issue(wrench, 1));
+    const { id } = await shelf.check(wrench, 0, 0);
+    const { loans } = (await unit.lead.get(`/counts/${id}?limit=1000`)).body.lines.find(
+      ({ itemId }) => itemId === wrench.id,
+    );
+    expect(Object.fromEntries(loans.map(({ holder, isShop }) => [holder, !!isShop]))).toEqual({
+      [toShop.toFrom]: true,
+      "Test mechanic": false,
+    });
+  });
+
   test("is a lead's to name", async () => {
     const sent = change("person.create", { name: "Another shop", isShop: true });
     expect(await shelf.codeOf(sent, unit.maintainer)).toBe("forbidden");

@@ -9,6 +9,7 @@ import { idSchema, optionalText } from "../text.js";
 import { readPlan } from "./countPlan.js";
 import { actionableCount, countSubjects, isStillInCount, linesToClose, partFields, readCount } from "./counts.js";
 import { finishLine, linesAmong, withTotals } from "./finishLines.js";
+import { isWithShop } from "./outsideShops.js";
 import { changeSchema, flagSchema, timeOf } from "./shared.js";
 
 /** Of each section's counts, and again of its shift checks. */
@@ -41,10 +42,14 @@ const accountsForTools = (count) => isShiftCheck(count) || isFullCount(count);
 function loansByItem(state, count) {
   const byItem = new Map();
   const loans = state.loansStillOut(accountsForTools(count) && {}).sort(oldestFirst);
-  for (const { itemId, serialId, holder, jobRef, quantity } of loans) {
+  for (const loan of loans) {
+    const { itemId, serialId, holder, jobRef, quantity } = loan;
     if (state.item(itemId)?.sectionId !== count.sectionId) continue;
     if (!byItem.has(itemId)) byItem.set(itemId, []);
-    byItem.get(itemId).push({ holder, jobRef, quantity, serialNumber: state.serial(serialId)?.serialNumber ?? null });
+    const serialNumber = state.serial(serialId)?.serialNumber ?? null;
+    byItem
+      .get(itemId)
+      .push({ holder, jobRef, quantity, serialNumber, ...(isWithShop(state, loan) && { isShop: true }) });
   }
   return byItem;
 }

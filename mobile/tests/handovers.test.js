@@ -61,7 +61,7 @@ test("a turn-in whose only line is lost is headed as lost", async () => {
 
 test.each([
   ["SignedOut", undefined, /^Search/],
-  ["Counter", { mode: "return" }, "Scan or search what comes back"],
+  ["Counter", { mode: "return" }, "Scan or search to turn in"],
 ])("%s finds a loan by its whole NSN", async (name, params, label) => {
   await lend(await addTool({ fsc: "5120", niin: "010000001" }), HOLDER);
   await lend(await addTool({ nomenclature: "JACK" }), HOLDER);

@@ -14,7 +14,7 @@ const NOT_IN_STOCK = { issued: "issued", unserviceable: "unserviceable", lost: "
 export const UNDER_MINIMUM = "The minimum is above the stock-to level.";
 export const isUnderMinimum = ({ minLevel, stockTo }) => !!stockTo && minLevel > stockTo;
 
-function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, { findings, hasQuantities }) {
+function addQuantity(entry, { row, quantity, status, loan, condition, isCopy, exportId }, { findings, hasQuantities }) {
   const amount = quantity ?? (status === "on_hand" ? 0 : 1);
   if (isSerialized(entry) && amount) {
     throw invalidField("serialNumber", "This item is serialized, so each one needs its serial number.");
@@ -29,6 +29,8 @@ function addQuantity(entry, { row, quantity, status, loan, condition, isCopy }, 
     if (quantity !== undefined) entry.quantity = addQuantities(entry.quantity ?? 0, quantity);
   } else if (isLent(entry) && status !== "turned_in") {
     if (amount) entry.away.push({ row, status, quantity: amount, loan, condition });
+  } else if (status === "unserviceable" && exportId) {
+    return amount && entry.away.push({ row, status, quantity: amount, condition });
   } else {
     const message = `These ${amount} are ${NOT_IN_STOCK[status]}, so they are not counted as on hand.`;
     return findings.warning(row, "serialStatus", message);

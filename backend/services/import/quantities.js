@@ -37,7 +37,8 @@ export async function compareQuantity(entry, base, item, { ask, findings, questi
   const differs = `The file has ${quantity} ${unit}, and the record ${item.quantity} ${item.unitOfIssue}.`;
   const warn = (outcome, code) => findings.warning(row, "quantity", `${differs} ${outcome}`, code);
   // Only a person at the shelf can say whether one tool more is one that was out or lost.
-  const mayBeOut = !results.add && awayOf(item) > 0 && Math.max(...Object.values(results)) > item.quantity;
+  const mayBeOut =
+    !results.add && isLent(item) && awayOf(item) > 0 && Math.max(...Object.values(results)) > item.quantity;
   const isUncountable = unitCodeOf(unit) !== unitCodeOf(after.unitOfIssue) || (isLent(after) && quantity % 1 > 0);
   if (mayBeOut || isUncountable) return warn("Use Count on the item.");
   if (item.version > seenVersion) return warn("The item changed after the preview, so its quantity is kept.");

@@ -1,3 +1,4 @@
+import { isLent } from "#domain/items.js";
 import { sumOfLots } from "#domain/lots.js";
 import { addQuantities } from "#domain/quantity.js";
 import { editsOf, isTicked } from "./edits.js";
@@ -8,17 +9,25 @@ import { importedIdUnder } from "./ids.js";
 const IMPORTED = "Imported";
 const MIN_NOTE_LENGTH = 3;
 
-/** Takes things that were just received off the shelf: onto a loan, or onto the list of what is lost or broken. */
+/** Takes things that were just received off the shelf: onto a loan or equipment, or onto the list of what is lost or broken. */
 function awayChanges(clientId, subject, { status, loan, condition }) {
   // Noon in Greenwich is the same day almost everywhere.
   const dueAt = loan?.dueBack && `${loan.dueBack}T12:00:00Z`;
-  const terms = loan && { toFrom: loan.holder, jobRef: loan.jobRef ?? IMPORTED, dueAt };
+  const holding = loan?.equipment
+    ? { toFrom: IMPORTED, fitted: true, equipment: loan.equipment }
+    : { toFrom: loan?.holder, dueAt };
+  const terms = loan && { ...holding, jobRef: loan.jobRef ?? IMPORTED };
   const issue = loan ? [{ kind: "transaction", type: "issue", clientId, ...subject, ...terms }] : [];
   if (status === "issued") return issue;
   const cause = status === "lost" ? "lost" : "broken";
   const report = { kind: "incident.report", clientId: importedIdUnder(clientId, cause), cause };
   const note = condition?.length >= MIN_NOTE_LENGTH ? condition : [IMPORTED, condition].filter(Boolean).join(": ");
   return [...issue, { ...report, ...(loan ? { loanId: clientId } : subject), note }];
+}
+
+/** A consumable that is unserviceable was never stock. */
+function deadPartChanges(clientId, subject, { condition: note }) {
+  return [{ kind: "transaction", type: "turn_in", clientId, ...subject, unserviceable: true, toFrom: IMPORTED, note }];
 }
 
 function creationOf(entry) {
@@ -32,7 +41,11 @@ function creationOf(entry) {
     clientId: importedIdUnder(id, `lot ${lot.lot}`),
   }));
   const leaving = away.flatMap((part, at) =>
-    awayChanges(importedIdUnder(id, `away ${at}`), { itemId: id, quantity: part.quantity }, part),
+    (isLent(entry) ? awayChanges : deadPartChanges)(
+      importedIdUnder(id, `away ${at}`),
+      { itemId: id, quantity: part.quantity },
+      part,
+    ),
   );
   return [creation, ...receipts, ...leaving];
 }

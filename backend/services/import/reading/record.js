@@ -4,11 +4,13 @@ import { basesInCell } from "#domain/importBase.js";
 import { isLent, itemFields, serialFields } from "#domain/items.js";
 import { MAX_LOT_LENGTH } from "#domain/lots.js";
 import { quantitySchema } from "#domain/quantity.js";
+import { referenceSchema } from "#domain/references.js";
 import { idSchema, optionalText } from "#domain/text.js";
 import { unitCodeOf } from "#domain/units.js";
 import { codeKeyOf } from "../identity.js";
 import { isFormulaError, isNothing, quoted, readStockNumber, refuseShortened, splitUnit, unmarked } from "./cells.js";
 import { NUMBER_FIELDS } from "./itemRows.js";
+import { saysFitted } from "./words.js";
 
 const SCHEMAS = {
   ...itemFields,
@@ -22,9 +24,9 @@ const SCHEMAS = {
 };
 
 /** A value as its field's rule leaves it. Most rows fill few fields, so each is checked by itself. */
-function checked(field, value) {
+function checked(field, value, schema = SCHEMAS[field]) {
   if (value === undefined) return undefined;
-  const { success, output, issues } = v.safeParse(SCHEMAS[field], value);
+  const { success, output, issues } = v.safeParse(schema, value);
   if (!success) throw invalidField(field, issues[0].message);
   return output;
 }
@@ -104,7 +106,9 @@ function quantityOf({ row, quantityMergedFrom }, { serialNumber }, quantity, war
 function readLoan(row, cells, status, { warn, day }) {
   const holder = checked("holder", cells.holder);
   if (status === "on_hand") return warn(row, "holder", `This row is on hand, so ${holder} gets no loan.`);
-  return { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: day(row, cells, "dueBack") };
+  const loan = { holder, jobRef: checked("jobRef", cells.jobRef), dueBack: day(row, cells, "dueBack") };
+  if (status !== "issued" || !cells.serialNumber || !saysFitted(cells.serialStatus)) return loan;
+  return { ...loan, equipment: checked("holder", holder, referenceSchema) };
 }
 
 /** The row's `{lot, dueOn}`, or null. Where a list has no column for a lot's date, the row's date is the lot's. */

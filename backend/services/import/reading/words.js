@@ -29,11 +29,14 @@ export const guessCategory = guesser({
 
 export const knownStatus = dictionary({
   on_hand: "onhand available instock serviceable svc in checkedin ok good ready onshelf fmc new",
-  issued: "issued signedout checkedout out onloan loaned loanedout lent borrowed",
+  issued: "issued signedout checkedout out onloan loaned loanedout lent borrowed fitted",
   unserviceable: "unserviceable unsvc broken",
   lost: "lost",
   turned_in: "turnedin lefttheunit",
 });
+
+/** An issued serial whose holder is a vehicle or a machine. */
+export const saysFitted = (written = "") => /^fitted$/i.test(written);
 
 const OUT_OF_ORDER =
   /\b(un-?ser|unsvc|u\/s\b|broke|damaged|defect|faulty|inop|nmc|deadlined?\b|dead\b|condemned|bad\b|repair\b|maint|(not|non)\W?(work|func|serv|oper|usab)|unusable|unavail|not avail|dnu\b|do not use|out of (service|order))/;

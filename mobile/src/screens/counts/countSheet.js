@@ -24,6 +24,8 @@ export function factsOfCount(count) {
   return Object.entries(facts).flatMap(([name, value]) => (value ? [[i18n.t(`counts.facts.${name}`), value]] : []));
 }
 
+const LOAN_COLUMNS = { holder: 20, item: null, serialOrQuantity: 15, job: 13 };
+
 const table = (caption, widths, rows) => ({
   caption,
   rows,
@@ -45,13 +47,11 @@ function withSerials(line) {
 export function countHtml(count, lines, membership, seal) {
   const [counted, uncounted] = [true, false].map((is) => lines.filter((line) => (line.counted !== null) === is));
   const differing = counted.filter(differs);
-  const loans = lines.flatMap((line) =>
-    (line.loans ?? []).map(({ holder, jobRef, quantity, serialNumber }) => [
-      holder,
-      nameOf(line),
-      serialNumber ?? quantity,
-      jobRef,
-    ]),
+  const held = lines.flatMap((line) => (line.loans ?? []).map((loan) => ({ ...loan, name: nameOf(line) })));
+  const [loans, atShops] = [false, true].map((is) =>
+    held
+      .filter(({ isShop }) => !!isShop === is)
+      .map(({ holder, name, serialNumber, quantity, jobRef }) => [holder, name, serialNumber ?? quantity, jobRef]),
   );
   const shortages = lines.flatMap((line) =>
     (line.shortages ?? []).map((short) => [nameOf(line), short.serialNumber, nameOf(short), short.quantity]),
@@ -83,11 +83,8 @@ export function countHtml(count, lines, membership, seal) {
       { bin: 9, item: null, unit: 4, expected: 8 },
       uncounted.map((line) => [line.location, nameOf(line), line.unitOfIssue, line.expected]),
     ),
-    table(
-      i18n.t("counts.loans", { count: loans.length }),
-      { holder: 20, item: null, serialOrQuantity: 15, job: 13 },
-      loans,
-    ),
+    table(i18n.t("counts.loans", { count: loans.length }), LOAN_COLUMNS, loans),
+    table(i18n.t("parts.shops.title"), LOAN_COLUMNS, atShops),
     table(
       i18n.t("counts.shortages", { count: shortages.length }),
       { kit: 30, serial: 14, component: null, short: 5 },

@@ -15,6 +15,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { offeredOrder } from "../../queries/reorder";
+import { describeStatus } from "../../utils/loans";
 
 const schema = v.object({ ...serialFields, ...dueFormFields, note: noteSchema, orderId: v.string() });
 
@@ -73,7 +74,10 @@ function SerialForm({ view, item, serial, review, params, title }) {
       <FormChips
         {...named("status")}
 
-        options={statuses.map((value) => ({ value, label: t(`inventory.serialStatuses.${value}`) }))}
+        options={statuses.map((value) => ({
+          value,
+          label: describeStatus({ status: value, isFitted: value === "issued" && serial.isFitted }),
+        }))}
       />
       {changesStatus && <FormText {...named("note")} hint={t("inventory.hints.statusNote")} />}
       <FormText {...named("condition")} />

@@ -63,7 +63,7 @@ export function useLedgerColumns() {
         text: (row) => formatDateTime(row.occurredAt),
         sortBy: (row) => Date.parse(row.occurredAt),
       }),
-      namedColumn("type", 118, { optional: 3, sortBy: shownTypeOf, render: typeCell }),
+      namedColumn("type", 132, { optional: 3, sortBy: shownTypeOf, render: typeCell }),
       namedColumn("item", 180, { grow: 8, sortBy: (row) => row.nomenclature, render: itemCell }),
       namedColumn("change", 90, {
         isNumber: true,
