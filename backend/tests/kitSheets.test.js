@@ -50,7 +50,7 @@ test.each(["Qty", "Auth Qty", "On hand"])(
 );
 
 test("a column of figures that cannot be read is not dropped in silence", async () => {
-  expect(await read("Item,Auth,On hand", "FILE,3,some")).toMatchObject({
+  expect(await read("Item,Auth,On hand", "FILE,some,3")).toMatchObject({
     list: [["FILE", 3, undefined]],
     warnings: [1],
   });
