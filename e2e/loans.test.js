@@ -145,6 +145,7 @@ test("a lead merges, renames and retires a person, and reads what an edit overwr
     .last()
     .click();
   await text(page, "Was: Handle is loose").waitFor();
+  await button(page, "Show older").first().click();
   await named(page, /^Undo · Received|^Undo · Receive/).click();
   await button(dialog(page), "Undo").click();
   await text(page, "Undone").scrollIntoViewIfNeeded();

@@ -29,7 +29,7 @@ async function onlyOrganizationOf(account) {
 
 export async function signIn(fields) {
   const account = await openAccount(fields);
-  await beginSession({ ...account, orgId: await ignoreFailure(onlyOrganizationOf(account)) });
+  await beginSession(account, await ignoreFailure(onlyOrganizationOf(account)));
 }
 
 export async function signUp({ server, ...account }) {

@@ -184,7 +184,7 @@ export async function forgetUser(fields) {
 }
 
 /** Opens the session that a sign-in or sign-up answered with, inside the organization `orgId` if that is given. */
-export async function beginSession({ server, token, user, memberships = [], orgId }) {
+export async function beginSession({ server, token, user, memberships = [] }, orgId) {
   if (getState().user && accountOf(getState()) !== accountOf({ server, user })) await forgetUser();
   await commit({
     server,
