@@ -39,9 +39,10 @@ export async function withSimulatedTime(work) {
 export function checkTimes({ server: { sqlite }, devices }) {
   const dateOf = sqlite.prepare("select occurredAt from transactions where id = ?").pluck();
   for (const { confirmedAt, clock } of devices.filter((device) => !device.clock.wasSet)) {
-    for (const [{ kind, clientId, occurredAt, isUndo, result, replaces }, time] of confirmedAt) {
+    for (const [{ kind, clientId, occurredAt, isUndo, result, replaces, undoes }, time] of confirmedAt) {
       // What a count posts is dated when the shelf was seen, and an Undo or a correction with the original.
-      if (kind.startsWith("count.") || kind === "surplus.settle" || isUndo || replaces || result === "undone") continue;
+      const tellsOfEarlier = isUndo || replaces || result === "undone" || (kind === "loan.fit" && undoes);
+      if (kind.startsWith("count.") || kind === "surplus.settle" || tellsOfEarlier) continue;
       const dated = occurredAt ? time : (dateOf.get(clientId) ?? time);
       assert.ok(
         Math.abs(dated - time) < LONGEST_REQUEST_MS,
