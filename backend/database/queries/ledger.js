@@ -5,6 +5,18 @@ import { outcomes, transactions } from "../tables.js";
 const newestFirst = (one, other) =>
   Date.parse(other.occurredAt) - Date.parse(one.occurredAt) || other.version - one.version || other.line - one.line;
 
+/** One look-up for each key would take several times as long. Few changes have many lines, so little is read in vain. */
+async function linesWithKeys(db, orgId, keys) {
+  if (!keys.length) return [];
+  const [versions, lines] = ["version", "line"].map((column) => [...new Set(keys.map((key) => key[column]))]);
+  const condition = `version in (${versions.map(() => "?")}) and line in (${lines.map(() => "?")})`;
+  const keyOf = ({ version, line }) => `${version}.${line}`;
+  const wanted = new Set(keys.map(keyOf));
+  return (await transactions.where(db, orgId, condition, [...versions, ...lines])).filter((row) =>
+    wanted.has(keyOf(row)),
+  );
+}
+
 /** Newest first. `after` is the `{occurredAt, version, line}` of the last row already read. */
 export async function findTransactions(db, orgId, { after, limit, ...filter }) {
   const matching = await ledgerFilter(db, orgId, filter);
@@ -26,8 +38,7 @@ export async function findTransactions(db, orgId, { after, limit, ...filter }) {
         ]),
       );
   }
-  const keys = (await found.execute()).map(({ version, line }) => [version, line]);
-  return (await transactions.whereAny(db, orgId, ["version", "line"], keys)).sort(newestFirst);
+  return (await linesWithKeys(db, orgId, await found.execute())).sort(newestFirst);
 }
 
 /** The ledger has no index on ids. A change's own transaction has the change's id, so its outcome leads to it. */

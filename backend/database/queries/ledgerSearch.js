@@ -80,7 +80,10 @@ export async function totalTransactions(db, orgId, filter, version, { ifQuick } 
     totals = addToTotals(
       totals,
       rows.map((row) => ({
-        ...row,
+        itemId: row.itemId,
+        nomenclature: row.nomenclature,
+        unitOfIssue: row.unitOfIssue,
+        transferId: row.transferId,
         type: row.shownType,
         toFrom: row.otherSection,
         quantity: quantity.decode(Number(row.thousandths)),
