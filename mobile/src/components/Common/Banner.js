@@ -1,22 +1,56 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { radius, space } from "../../styles/tokens";
-import { WithAside } from "./Layout";
+import { ChoiceDialog } from "./ChoiceField";
+import { Icon } from "./Icon";
+import { Row, WithAside } from "./Layout";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
-/** The violet block that opens a main screen; `slim` is for working lists. Text inside takes tone="onPrimary". */
-export function Banner({ title, subtitle, slim, aside, children }) {
+function ChosenTitle({ title, subtitle, choice, children }) {
   const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const label = [`${choice.label}: ${title}`, subtitle].filter(Boolean).join(". ");
+  return (
+    <>
+      <Touchable label={label} style={styles.chooser} onPress={() => setOpen(true)}>
+        <Row gap="sm">
+          <Text variant="heading" role={undefined} tone="onPrimary" style={styles.chosen}>
+            {title}
+          </Text>
+          <Icon name="chevron-down" tone="onPrimary" />
+        </Row>
+        {children}
+      </Touchable>
+      {isOpen && <ChoiceDialog {...choice} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/**
+ * The violet block that opens a main screen; `slim` is for working lists. Text inside takes tone="onPrimary".
+ * With `choice`, which is a ChoiceField's `{ label, options, value, onChange }`, a press on the title chooses another.
+ */
+export function Banner({ title, subtitle, slim, choice, aside, children }) {
+  const styles = useStyles();
+  const under = !!subtitle && (
+    <Text variant={slim ? "small" : "body"} tone="onPrimary">
+      {subtitle}
+    </Text>
+  );
   return (
     <View style={[styles.banner, slim && styles.slim]}>
       <WithAside aside={aside}>
-        <Text variant={slim ? "heading" : "display"} tone="onPrimary">
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant={slim ? "small" : "body"} tone="onPrimary">
-            {subtitle}
-          </Text>
+        {choice ? (
+          <ChosenTitle {...{ title, subtitle, choice }}>{under}</ChosenTitle>
+        ) : (
+          <>
+            <Text variant={slim ? "heading" : "display"} tone="onPrimary">
+              {title}
+            </Text>
+            {under}
+          </>
         )}
       </WithAside>
       {children}
@@ -27,4 +61,7 @@ export function Banner({ title, subtitle, slim, aside, children }) {
 const useStyles = themedStyles((colors) => ({
   banner: { backgroundColor: colors.primary, borderRadius: radius.card, padding: space.lg, gap: space.md },
   slim: { borderRadius: radius.control, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  // It reaches into the banner's padding, so that it is large enough for a glove and the banner no higher.
+  chooser: { justifyContent: "center", marginVertical: -space.md, paddingVertical: space.md },
+  chosen: { flexShrink: 1 },
 }));

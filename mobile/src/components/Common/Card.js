@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { radius, space } from "../../styles/tokens";
-import { Fill, Row } from "./Layout";
+import { WithAside } from "./Layout";
 import { Text } from "./Text";
 
 export const cardSurface = (colors) => ({
@@ -18,12 +18,9 @@ export function Card({ title, aside, children, style, ...props }) {
   return (
     <View style={[styles.card, style]} {...props}>
       {!!title && (
-        <Row>
-          <Fill>
-            <Text variant="heading">{title}</Text>
-          </Fill>
-          {aside}
-        </Row>
+        <WithAside aside={aside}>
+          <Text variant="heading">{title}</Text>
+        </WithAside>
       )}
       {children}
     </View>

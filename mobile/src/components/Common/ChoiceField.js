@@ -10,6 +10,8 @@ import { Fill } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const isAmong = (value, option, multiple) => (multiple ? value.includes(option.value) : option.value === value);
+
 function Option({ option, multiple, selected, onPress }) {
   const styles = useStyles();
   const icons = multiple ? ["square", "check-square"] : ["circle", "check-circle"];
@@ -36,23 +38,42 @@ function Option({ option, multiple, selected, onPress }) {
   );
 }
 
+/** A card of `options` to choose from. It closes at the first choice, unless it takes `multiple`. */
+export function ChoiceDialog({ label, options, value, onChange, multiple, onClose }) {
+  const { t } = useTranslation();
+  const isChosen = (option) => isAmong(value, option, multiple);
+
+  function pick(option) {
+    if (!multiple) {
+      onClose();
+      onChange(option.value);
+    } else onChange(isChosen(option) ? value.filter((kept) => kept !== option.value) : [...value, option.value]);
+  }
+
+  return (
+    <Dialog title={label} onClose={onClose} footer={multiple && <Button label={t("common.done")} onPress={onClose} />}>
+      {options.length === 0 && <Text tone="quiet">{t("common.noOptions")}</Text>}
+      {options.map((option) => (
+        <Option
+          key={String(option.value)}
+          option={option}
+          multiple={multiple}
+          selected={isChosen(option)}
+          onPress={() => pick(option)}
+        />
+      ))}
+    </Dialog>
+  );
+}
+
 /** Opens a card of `options`, each `{ value, label, description? }`. With `multiple`, `value` is an array. */
 export function ChoiceField(props) {
   const { label, hideLabel, hint, error, placeholder, options, value, onChange, multiple, compact, disabled } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-  const isChosen = (option) => (multiple ? value.includes(option.value) : option.value === value);
-  const chosen = options.filter(isChosen).map((option) => option.label);
+  const chosen = options.filter((option) => isAmong(value, option, multiple)).map((option) => option.label);
   const summary = chosen.join(", ") || (placeholder ?? t("common.choose"));
-
-  function pick(option) {
-    if (!multiple) {
-      close();
-      onChange(option.value);
-    } else onChange(isChosen(option) ? value.filter((kept) => kept !== option.value) : [...value, option.value]);
-  }
 
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error} style={props.style}>
@@ -63,26 +84,11 @@ export function ChoiceField(props) {
         style={[styles.input, styles.padded, compact && styles.compact, !!error && styles.invalid]}
       >
         <Fill>
-          <Text tone={chosen.length ? "text" : "quiet"} numberOfLines={compact ? 1 : 2}>
-            {summary}
-          </Text>
+          <Text tone={chosen.length ? "text" : "quiet"}>{summary}</Text>
         </Fill>
         <Icon name="chevron-down" />
       </Touchable>
-      {open && (
-        <Dialog title={label} onClose={close} footer={multiple && <Button label={t("common.done")} onPress={close} />}>
-          {options.length === 0 && <Text tone="quiet">{t("common.noOptions")}</Text>}
-          {options.map((option) => (
-            <Option
-              key={String(option.value)}
-              option={option}
-              multiple={multiple}
-              selected={isChosen(option)}
-              onPress={() => pick(option)}
-            />
-          ))}
-        </Dialog>
-      )}
+      {open && <ChoiceDialog {...{ label, options, value, onChange, multiple }} onClose={() => setOpen(false)} />}
     </Field>
   );
 }

@@ -1,16 +1,21 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { useTextScale } from "../../platform/textScale";
 import { radius, size, space } from "../../styles/tokens";
 import { Icon, IconSquare } from "./Icon";
 import { Fill } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// With less than this, a long word would break in two.
+const ROOM_FOR_WORDS = 160;
+
 /**
  * One line of a list. `leading` (or `icon`) and `trailing` flank the text, and children go under it.
  * Where large text leaves no room, the icon goes and `trailing` moves under the text.
- * `action` is a separate control at the end. Variants: card (on a page), tinted (in a dialog), bare (in a card).
+ * `action` is a separate control at the end, or under the text where it would squeeze it.
+ * Variants: card (on a page), tinted (in a dialog), bare (in a card).
  */
 export function ListRow(props) {
   const {
@@ -30,12 +35,18 @@ export function ListRow(props) {
   } = props;
   const styles = useStyles();
   const isCramped = useIsCramped();
+  const scale = useTextScale();
   const Body = onPress ? Touchable : View;
   return (
-    <View style={[styles.row, styles[variant], style]}>
+    <View style={[styles.row, !!action && styles.wrapping, styles[variant], style]}>
       <Body
         {...(onPress && { onPress })}
-        style={[styles.body, variant === "bare" && styles.flush, isCompact && styles.compact]}
+        style={[
+          styles.body,
+          variant === "bare" && styles.flush,
+          isCompact && styles.compact,
+          !!action && { flexBasis: ROOM_FOR_WORDS * scale },
+        ]}
         {...rest}
       >
         {leading ??
@@ -55,17 +66,20 @@ export function ListRow(props) {
         {!isCramped && trailing}
         {chevron && <Icon name="chevron-right" size={20} />}
       </Body>
-      {!!action && <View style={variant === "bare" ? styles.bareAction : styles.action}>{action}</View>}
+      {!!action && <View style={[styles.action, variant === "bare" && styles.bareAction]}>{action}</View>}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", borderRadius: radius.control },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
   card: { backgroundColor: colors.card, borderColor: colors.hairline, borderWidth: 1 },
   tinted: { backgroundColor: colors.tint, paddingHorizontal: space.xs },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: size.control,
     flexDirection: "row",
     alignItems: "center",
@@ -76,6 +90,6 @@ const useStyles = themedStyles((colors) => ({
   flush: { paddingHorizontal: 0, paddingVertical: space.xs },
   compact: { minHeight: size.touch },
   under: { alignSelf: "flex-start", maxWidth: "100%" },
-  bareAction: { paddingLeft: space.sm },
-  action: { paddingRight: space.md },
+  action: { maxWidth: "100%", paddingRight: space.md, paddingVertical: space.xs },
+  bareAction: { paddingLeft: space.sm, paddingRight: 0, paddingVertical: 0 },
 }));

@@ -1,10 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/Common";
-import { SectionFilter } from "../loans/SectionFilter";
 
-/** A list's slim banner, and its `choice` of section if there is more than one. */
-export const SectionBanner = ({ view, choice, ...banner }) => (
-  <>
-    <Banner slim title={choice.label} {...banner} />
-    {view.sections().length > 1 && <SectionFilter choice={choice} />}
-  </>
-);
+/**
+ * A list's slim banner, which names the `choice` of useSectionChoice and, where there are several sections, changes
+ * it. The section is kept in the screen's address unless `onChange` takes it.
+ */
+export function SectionBanner({ view, choice: { label, options, section }, onChange, ...banner }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const choice = {
+    label: t("inspection.section"),
+    options,
+    value: section,
+    onChange: onChange ?? ((chosen) => navigation.setParams({ section: chosen })),
+  };
+  return <Banner slim title={label} choice={view.sections().length > 1 && choice} {...banner} />;
+}
