@@ -29,7 +29,7 @@ beforeEach(async () => {
 async function open(user = org.admin, options) {
   const address = `/items/${item.id}`;
   const device = await onOwnLink(app.server.url, (link) => app.open(user, { address, ...link, ...options }));
-  if (!options?.address) await heading(device.page, "Photos").waitFor();
+  if (!options?.address) await heading(device.page, "Details").waitFor();
   return device;
 }
 
