@@ -1,12 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { usePane } from "../../hooks/usePane";
 import { useIsWide } from "../../hooks/useWindowKind";
 import { pageColumn, space } from "../../styles/tokens";
 import { FormScroll } from "./FormScroll";
 import { Frame } from "./Frame";
 import { Stack } from "./Layout";
+import { LongList } from "./LongList";
 import { useSorted } from "./Table/columns";
 import { TablePage } from "./Table/TablePage";
 
@@ -35,32 +34,20 @@ export function Page({ fullWidth, children, ...frame }) {
   );
 }
 
-const RowGap = () => <View style={styles.rowGap} />;
-const DRAW_AHEAD = 120;
-const FIRST_SCREENFUL = { initialDrawBatchSize: 8 };
-const STAY_PUT = { disabled: true };
-const idOf = (row) => row.id;
+const CARDS = { gap: 6, rowHeight: 80 };
 
 function CardsPage({ title, back, footer, actions, empty, children, ...list }) {
-  // Each keystroke of a search draws every row again, so rows are drawn ahead only for someone who scrolls.
-  const [drawDistance, setDrawDistance] = useState(0);
   return (
     <Frame {...{ title, back, footer, actions }}>
       {(paddingBottom) => (
-        <FlashList
-          keyExtractor={idOf}
-          overrideProps={FIRST_SCREENFUL}
-          drawDistance={drawDistance}
-          onScroll={() => setDrawDistance(DRAW_AHEAD)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={STAY_PUT}
+        <LongList
+          {...CARDS}
           ListHeaderComponent={
             <Stack gap="sm" style={styles.header}>
               {children}
             </Stack>
           }
           ListEmptyComponent={empty}
-          ItemSeparatorComponent={RowGap}
           contentContainerStyle={{ ...pageColumn, paddingBottom }}
           {...list}
         />
@@ -82,7 +69,7 @@ function SortedTablePage({ table: { rows, sortedNote, ...table }, data, ListFoot
 }
 
 /**
- * A screen that is one long list. Children stand above its rows; other props go to FlashList.
+ * A screen that is one long list. Children stand above its rows; other props go to LongList.
  * With `table`, a wide window shows a table instead. It is `{ columns, rows?, renderPane?, sortedNote? }`: `rows` if
  * they are not `data`, `renderPane(row)` for the screen beside a chosen row, and a note to show while it is sorted.
  */
@@ -94,5 +81,4 @@ const styles = StyleSheet.create({
   content: { padding: space.gutter, gap: 14 },
   inPane: { paddingTop: 0 },
   header: { paddingVertical: space.md },
-  rowGap: { height: 6 },
 });

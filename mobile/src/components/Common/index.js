@@ -20,6 +20,7 @@ export { Initial } from "./Initial";
 export { Fill, Row, Stack } from "./Layout";
 export { ListRow } from "./ListRow";
 export { LoadState, Spinner } from "./LoadState";
+export { LongList } from "./LongList";
 export { ErrorNotice, Notice } from "./Notice";
 export { ListPage, Page } from "./Page";
 export { Pill } from "./Pill";

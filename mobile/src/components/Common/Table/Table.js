@@ -1,18 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { useTextScale } from "../../../platform/textScale";
 import { radius, space } from "../../../styles/tokens";
+import { LongList } from "../LongList";
+import { ROW_HEIGHT } from "./cells";
 import { fittingColumns } from "./columns";
 import { Headings } from "./Headings";
 import { TableRow } from "./TableRow";
 import { useRowKeys } from "./useRowKeys";
 
 const EDGE = space.sm;
-const STAY_PUT = { disabled: true };
-const FIRST_SCREENFUL = { initialDrawBatchSize: 24 };
-const idOf = (row) => row.id;
 
 function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, empty, footer }) {
   const styles = useStyles();
@@ -35,15 +33,11 @@ function Grid({ label, rows, columns, scale, sort, onSort, chosenId, onChoose, e
       >
         <Headings {...shared} sort={sort} onSort={rows.length ? sortFromTop : onSort} />
         {rows.length > 0 && (
-          <FlashList
+          <LongList
             ref={list}
             role="rowgroup"
             data={rows}
-            keyExtractor={idOf}
-            overrideProps={FIRST_SCREENFUL}
-            drawDistance={100}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={STAY_PUT}
+            rowHeight={ROW_HEIGHT}
             renderItem={({ item: row, index }) => (
               <TableRow
                 {...{ row, index, onChoose, onFocus }}

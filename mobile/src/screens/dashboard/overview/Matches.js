@@ -1,15 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { EmptyState, Fill, Notice, Text } from "../../../components/Common";
-import { space } from "../../../styles/tokens";
+import { EmptyState, Fill, LongList, Notice, Text } from "../../../components/Common";
+import { size, space } from "../../../styles/tokens";
 import { MatchRow } from "./MatchRow";
 import { matchRows } from "./matchRows";
 import { OrganizationHeading } from "./OrganizationHeading";
 import { MATCHES_PER_ORGANIZATION } from "./useOverview";
-
-const RowGap = () => <View style={{ height: space.sm }} />;
-const STAY_PUT = { disabled: true };
 
 /** What a search found, by organization and then by section. */
 export function Matches({ organizations, onOpen }) {
@@ -35,14 +30,12 @@ export function Matches({ organizations, onOpen }) {
   );
   return (
     <Fill>
-      <FlashList
+      <LongList
         data={matchRows(organizations)}
-        keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         renderItem={({ item: row }) => draw[row.kind](row)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_PUT}
-        ItemSeparatorComponent={RowGap}
+        gap={space.sm}
+        rowHeight={size.control}
         ListEmptyComponent={isSettled ? noMatch : null}
       />
     </Fill>
