@@ -24,11 +24,11 @@ export function ThemeProvider({ children }) {
 
 export const useColors = () => useContext(PaletteContext);
 
-/** Turns `(colors) => styles` into a hook. Each theme's sheet is built once. */
+/** Turns `(colors) => styles` into a hook. Each theme's sheet is built when first used. */
 export function themedStyles(build) {
-  const light = StyleSheet.create(build(palettes.light));
-  const dark = StyleSheet.create(build(palettes.dark));
+  const sheets = new Map();
+  const sheetOf = (colors) => sheets.get(colors) ?? sheets.set(colors, StyleSheet.create(build(colors))).get(colors);
   return function useStyles() {
-    return useColors().scheme === "dark" ? dark : light;
+    return sheetOf(useColors());
   };
 }

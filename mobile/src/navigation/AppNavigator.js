@@ -86,7 +86,7 @@ export function AppNavigator({ ref, ...props }) {
             <Stack.Screen
               key={route.name}
               name={route.name}
-              component={route.component}
+              getComponent={route.getComponent}
               navigationKey={scopeOf(route)}
             />
           ))}

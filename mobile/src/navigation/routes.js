@@ -17,7 +17,8 @@ import reorder from "../screens/reorder/routes";
 import shared from "../screens/shared/routes";
 
 /**
- * Each area lists its screens as `{ name, path, component, stages?, menu? }`.
+ * Each area lists its screens as `{ name, path, getComponent, stages?, menu? }`.
+ * - `getComponent` gives the screen, whose modules are thus run only when it is first opened.
  * - `path` is the web address: a pattern such as "items/:itemId", or React Navigation's `{ path, parse }`.
  * - `stages` are the values of `stageOf` in which the screen exists; by default only inside an organization.
  * - `isPersonal` leaves the screen out on a shared device.

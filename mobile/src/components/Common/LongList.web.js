@@ -1,12 +1,13 @@
 import { useVirtualizer } from "@tanstack/react-virtual";
 import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { createRowKeys } from "./rowKeys";
 
 // One row past the edge lets Tab go on. More are drawn only for someone who scrolls, since a search draws each again.
 const ROWS_AHEAD = 1;
 const ROWS_AHEAD_WHEN_SCROLLED = 4;
 const COLUMN = { display: "flex", flexDirection: "column" };
+const SCROLLER = { ...COLUMN, flex: 1, minHeight: 0, overflowX: "hidden", overflowY: "auto" };
 const idOf = (row) => row.id;
 
 const Slot = memo(function Slot({ item, index, renderItem, extraData, measure }) {
@@ -26,12 +27,21 @@ const handleOf = (virtualizer) => ({
     new Promise((onSettled) => virtualizer.scrollToIndex(index, { align: viewPosition ? "end" : "start", onSettled })),
 });
 
-function Rows({ ref, scroller, top, data, renderItem, keyExtractor, extraData, gap, rowHeight }) {
-  const [keysOf] = useState(createRowKeys);
+/**
+ * The browser's twin of LongList.js. FlashList draws a list several times over to place its rows, and leaves them out
+ * of order for Tab and screen readers. Here the browser places them.
+ */
+export function LongList({ ref, data, renderItem, keyExtractor = idOf, extraData, gap = 0, rowHeight, ...frame }) {
+  const scroller = useRef(null);
+  const header = useRef(null);
+  const [top, setTop] = useState(0);
+  const measureHeader = () => setTop(header.current?.offsetHeight ?? 0);
+  useLayoutEffect(measureHeader, []);
+
   const [isScrolled, setScrolled] = useState(false);
   const virtualizer = useVirtualizer({
     count: data.length,
-    getScrollElement: () => scroller,
+    getScrollElement: () => scroller.current,
     estimateSize: () => rowHeight,
     scrollMargin: top,
     gap,
@@ -39,46 +49,28 @@ function Rows({ ref, scroller, top, data, renderItem, keyExtractor, extraData, g
     onChange: ({ scrollOffset }) => setScrolled(scrollOffset > 0),
   });
   useImperativeHandle(ref, () => handleOf(virtualizer), [virtualizer]);
+
+  const [keysOf] = useState(createRowKeys);
   const shown = virtualizer.getVirtualItems();
   const keys = keysOf(shown.map(({ index }) => ({ index, id: keyExtractor(data[index], index) })));
   const [start, end] = [shown[0]?.start ?? top, shown.at(-1)?.end ?? top];
   const room = { paddingTop: start - top, paddingBottom: virtualizer.getTotalSize() - (end - top) };
   return (
-    // The virtualizer keeps the place itself when rows above it are measured.
-    <div style={{ ...COLUMN, ...room, gap, overflowAnchor: "none" }}>
-      {shown.map(({ index }, at) => (
-        <Slot
-          key={keys[at]}
-          item={data[index]}
-          measure={virtualizer.measureElement}
-          {...{ index, renderItem, extraData }}
-        />
-      ))}
-    </div>
-  );
-}
-
-/**
- * The browser's twin of LongList.js. There FlashList draws a list several times over to place its rows, and leaves
- * them out of order for Tab and screen readers. Here the browser places them.
- */
-export function LongList(props) {
-  const { ListHeaderComponent, ListEmptyComponent, ListFooterComponent, contentContainerStyle, role, tabIndex } = props;
-  const { gap = 0, keyExtractor = idOf } = props;
-  const scrollView = useRef(null);
-  const header = useRef(null);
-  const [place, setPlace] = useState(null);
-  const measure = () =>
-    setPlace({ scroller: scrollView.current.getScrollableNode(), top: header.current.offsetHeight });
-  useLayoutEffect(measure, []);
-  return (
-    <ScrollView ref={scrollView} {...{ contentContainerStyle, role, tabIndex }}>
-      <View ref={header} onLayout={({ nativeEvent }) => nativeEvent.layout.height !== place?.top && measure()}>
-        {ListHeaderComponent}
+    // A ScrollView would replace the element's `scrollTo`, which the virtualizer needs.
+    <div ref={scroller} role={frame.role} tabIndex={frame.tabIndex} style={SCROLLER}>
+      <View style={frame.contentContainerStyle}>
+        <View ref={header} onLayout={measureHeader}>
+          {frame.ListHeaderComponent}
+        </View>
+        {/* The virtualizer keeps the place itself when the rows above it are measured. */}
+        <div style={{ ...COLUMN, ...room, gap, overflowAnchor: "none" }}>
+          {shown.map(({ index }, at) => (
+            <Slot key={keys[at]} item={data[index]} measure={virtualizer.measureElement} {...{ index, renderItem, extraData }} />
+          ))}
+        </div>
+        {data.length === 0 && frame.ListEmptyComponent}
+        {frame.ListFooterComponent}
       </View>
-      {place && <Rows {...props} {...place} {...{ gap, keyExtractor }} />}
-      {props.data.length === 0 && ListEmptyComponent}
-      {ListFooterComponent}
-    </ScrollView>
+    </div>
   );
 }

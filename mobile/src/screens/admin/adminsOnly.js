@@ -1,14 +1,15 @@
 import { can } from "@benchstock/domain/permissions.js";
+import { createElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Page } from "../../components/Common";
 import { useMembership, useSession } from "../../stores/session";
 
-/** Wraps a screen that a bookmark, or a demotion while it is open, could show to someone who is no admin. */
-export const adminsOnly = (Screen) =>
+/** The `getComponent` of a screen that a bookmark, or a demotion while it is open, could show to someone who is no admin. */
+export function adminsOnly(getScreen) {
   function AdminsOnly(props) {
     const { t } = useTranslation();
     const isShared = useSession((session) => !!session.shared);
-    if (can(useMembership(), "administer")) return <Screen {...props} />;
+    if (can(useMembership(), "administer")) return createElement(getScreen(), props);
     return (
       <Page title={t("admin.title")}>
         <EmptyState
@@ -19,4 +20,6 @@ export const adminsOnly = (Screen) =>
         />
       </Page>
     );
-  };
+  }
+  return () => AdminsOnly;
+}

@@ -16,12 +16,12 @@ export default [
   {
     name: "Admin",
     path: "admin",
-    component: adminsOnly(AdminScreen),
+    getComponent: adminsOnly(() => AdminScreen),
     menu: { icon: "users", label: "admin.title", order: 60, visible, Badge },
   },
-  { name: "Members", path: "admin/members", component: adminsOnly(MembersScreen) },
-  { name: "Member", path: "admin/members/:memberId", component: adminsOnly(MemberScreen) },
-  { name: "MemberHistory", path: "admin/history", component: adminsOnly(MemberHistoryScreen) },
-  { name: "Devices", path: "admin/devices", component: adminsOnly(DevicesScreen) },
-  { name: "Sections", path: "admin/sections", component: adminsOnly(SectionsScreen) },
+  { name: "Members", path: "admin/members", getComponent: adminsOnly(() => MembersScreen) },
+  { name: "Member", path: "admin/members/:memberId", getComponent: adminsOnly(() => MemberScreen) },
+  { name: "MemberHistory", path: "admin/history", getComponent: adminsOnly(() => MemberHistoryScreen) },
+  { name: "Devices", path: "admin/devices", getComponent: adminsOnly(() => DevicesScreen) },
+  { name: "Sections", path: "admin/sections", getComponent: adminsOnly(() => SectionsScreen) },
 ];

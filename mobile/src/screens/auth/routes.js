@@ -9,16 +9,16 @@ import { VerifyLinkScreen } from "./VerifyLinkScreen";
 const mailedLink = { stages: ["signedOut", "locked", "unverified", "noOrganization", "member"], outlivesSession: true };
 
 export default [
-  { name: "SignIn", path: "sign-in", component: SignInScreen, stages: ["signedOut"] },
-  { name: "SignUp", path: "sign-up", component: SignUpScreen, stages: ["signedOut"] },
-  { name: "ForgotPassword", path: "forgot-password", component: ForgotPasswordScreen, stages: ["signedOut"] },
-  { name: "VerifyEmail", path: "verify-email", component: VerifyEmailScreen, stages: ["unverified"] },
-  { name: "VerifyLink", path: "verify", component: VerifyLinkScreen, ...mailedLink },
-  { name: "ResetLink", path: "reset", component: ResetLinkScreen, ...mailedLink },
+  { name: "SignIn", path: "sign-in", getComponent: () => SignInScreen, stages: ["signedOut"] },
+  { name: "SignUp", path: "sign-up", getComponent: () => SignUpScreen, stages: ["signedOut"] },
+  { name: "ForgotPassword", path: "forgot-password", getComponent: () => ForgotPasswordScreen, stages: ["signedOut"] },
+  { name: "VerifyEmail", path: "verify-email", getComponent: () => VerifyEmailScreen, stages: ["unverified"] },
+  { name: "VerifyLink", path: "verify", getComponent: () => VerifyLinkScreen, ...mailedLink },
+  { name: "ResetLink", path: "reset", getComponent: () => ResetLinkScreen, ...mailedLink },
   {
     name: "Profile",
     path: "profile",
-    component: ProfileScreen,
+    getComponent: () => ProfileScreen,
     stages: ["noOrganization", "member"],
     menu: { icon: "user", label: "common.profile", order: 100 },
   },

@@ -6,8 +6,8 @@ export default [
   {
     name: "Counter",
     path: "counter",
-    component: CounterScreen,
+    getComponent: () => CounterScreen,
     menu: { icon: "repeat", label: "counter.title", order: 22, visible: (member) => canSomewhere(member, "issue") },
   },
-  { name: "Handover", path: "handovers/:handoverId", component: HandoverScreen },
+  { name: "Handover", path: "handovers/:handoverId", getComponent: () => HandoverScreen },
 ];

@@ -7,10 +7,10 @@ export default [
   {
     name: "Counts",
     path: "counts",
-    component: CountsScreen,
+    getComponent: () => CountsScreen,
     menu: { icon: "clipboard", label: "counts.title", order: 42 },
   },
-  { name: "NewCount", path: "new-count", component: NewCountScreen },
-  { name: "Count", path: "counts/:countId", component: CountScreen },
-  { name: "FinishCount", path: "counts/:countId/finish", component: FinishCountScreen },
+  { name: "NewCount", path: "new-count", getComponent: () => NewCountScreen },
+  { name: "Count", path: "counts/:countId", getComponent: () => CountScreen },
+  { name: "FinishCount", path: "counts/:countId/finish", getComponent: () => FinishCountScreen },
 ];

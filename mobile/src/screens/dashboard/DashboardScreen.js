@@ -37,6 +37,8 @@ function Parts({ view, section, sectionIds, sectionChoice, places }) {
   const isMaintainer = view.actor.role === "maintainer";
   const needsAction = <NeedsAction {...{ figures, section, sectionChoice }} />;
   const Columns = isRoomy ? Row : Stack;
+  // These are two thirds of the page, and lie below a phone's first screenful, which need not wait for them.
+  const hasColumns = useDeferredValue(true, false);
   return (
     <>
       <RollbackNotice />
@@ -45,16 +47,18 @@ function Parts({ view, section, sectionIds, sectionChoice, places }) {
       <MyRequests view={view} />
       {places}
       {isMaintainer && needsAction}
-      <Columns style={isRoomy && styles.columns}>
-        <Stack style={isRoomy && styles.column}>
-          <StockCounts {...{ view, figures, section, sectionIds }} />
-          <IssuesChart view={view} sectionIds={sectionIds} />
-          <SectionBars view={view} />
-        </Stack>
-        <Stack style={isRoomy && styles.column}>
-          <LatestTransactions {...{ view, section, sectionIds }} />
-        </Stack>
-      </Columns>
+      {hasColumns && (
+        <Columns style={isRoomy && styles.columns}>
+          <Stack style={isRoomy && styles.column}>
+            <StockCounts {...{ view, figures, section, sectionIds }} />
+            <IssuesChart view={view} sectionIds={sectionIds} />
+            <SectionBars view={view} />
+          </Stack>
+          <Stack style={isRoomy && styles.column}>
+            <LatestTransactions {...{ view, section, sectionIds }} />
+          </Stack>
+        </Columns>
+      )}
     </>
   );
 }

@@ -12,14 +12,14 @@ export default [
   {
     name: "Dashboard",
     path: "",
-    component: Home,
+    getComponent: () => Home,
     outlivesSwitch: true,
     menu: { icon: "home", label: "common.home", order: 10 },
   },
   {
     name: "Overview",
     path: "overview",
-    component: OverviewScreen,
+    getComponent: () => OverviewScreen,
     isPersonal: true,
     outlivesSwitch: true,
     menu: { icon: "globe", label: "dashboard.overview.title", order: 70 },

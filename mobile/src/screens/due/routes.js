@@ -1,5 +1,10 @@
 import { DueScreen } from "./DueScreen";
 
 export default [
-  { name: "Due", path: "due", component: DueScreen, menu: { icon: "calendar", label: "due.title", order: 44 } },
+  {
+    name: "Due",
+    path: "due",
+    getComponent: () => DueScreen,
+    menu: { icon: "calendar", label: "due.title", order: 44 },
+  },
 ];

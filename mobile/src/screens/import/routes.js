@@ -7,7 +7,7 @@ export default [
   {
     name: "Import",
     path: "import",
-    component: ImportScreen,
+    getComponent: () => ImportScreen,
     menu: { icon: "upload", label: "import.title", order: 55, visible },
   },
 ];

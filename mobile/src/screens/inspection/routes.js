@@ -5,8 +5,8 @@ export default [
   {
     name: "Sheets",
     path: "sheets",
-    component: SheetsScreen,
+    getComponent: () => SheetsScreen,
     menu: { icon: "printer", label: "inspection.title", order: 50 },
   },
-  { name: "Labels", path: "labels", component: LabelsScreen },
+  { name: "Labels", path: "labels", getComponent: () => LabelsScreen },
 ];

@@ -4,7 +4,7 @@ export default [
   {
     name: "Transactions",
     path: "transactions",
-    component: TransactionsScreen,
+    getComponent: () => TransactionsScreen,
     menu: { icon: "list", label: "ledger.title", order: 30 },
   },
 ];

@@ -8,10 +8,10 @@ export default [
   {
     name: "OrgSelect",
     path: "organizations",
-    component: OrgSelectScreen,
+    getComponent: () => OrgSelectScreen,
     ...ofAccount,
     menu: { icon: "shield", label: "orgs.title", order: 90 },
   },
-  { name: "CreateOrganization", path: "organizations/new", component: CreateOrganizationScreen, ...ofAccount },
-  { name: "JoinOrganization", path: "organizations/join", component: JoinOrganizationScreen, ...ofAccount },
+  { name: "CreateOrganization", path: "organizations/new", getComponent: () => CreateOrganizationScreen, ...ofAccount },
+  { name: "JoinOrganization", path: "organizations/join", getComponent: () => JoinOrganizationScreen, ...ofAccount },
 ];

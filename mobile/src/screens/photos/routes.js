@@ -1,3 +1,3 @@
 import { PhotoViewerScreen } from "./PhotoViewerScreen";
 
-export default [{ name: "PhotoViewer", path: "items/:itemId/photos/:photoId", component: PhotoViewerScreen }];
+export default [{ name: "PhotoViewer", path: "items/:itemId/photos/:photoId", getComponent: () => PhotoViewerScreen }];

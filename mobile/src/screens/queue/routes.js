@@ -10,12 +10,12 @@ function ReviewBadge() {
 }
 
 export default [
-  { name: "Pending", path: "pending", component: PendingScreen },
-  { name: "SettledReviews", path: "reviews/settled", component: SettledReviewsScreen },
+  { name: "Pending", path: "pending", getComponent: () => PendingScreen },
+  { name: "SettledReviews", path: "reviews/settled", getComponent: () => SettledReviewsScreen },
   {
     name: "Reviews",
     path: "reviews",
-    component: ReviewsScreen,
+    getComponent: () => ReviewsScreen,
     menu: { icon: "alert-circle", label: "queue.reviewsTitle", order: 40, Badge: ReviewBadge },
   },
 ];

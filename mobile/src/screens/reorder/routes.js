@@ -5,8 +5,8 @@ export default [
   {
     name: "Reorder",
     path: "reorder",
-    component: ReorderScreen,
+    getComponent: () => ReorderScreen,
     menu: { icon: "shopping-cart", label: "reorder.title", order: 46 },
   },
-  { name: "Request", path: "request", component: RequestScreen },
+  { name: "Request", path: "request", getComponent: () => RequestScreen },
 ];

@@ -3,7 +3,7 @@ import { LockScreen } from "./LockScreen";
 import { ShareDeviceScreen } from "./ShareDeviceScreen";
 
 export default [
-  { name: "Lock", path: "locked", component: LockScreen, stages: ["locked"] },
-  { name: "AddClerk", path: "add-clerk", component: AddClerkScreen, stages: ["locked"] },
-  { name: "ShareDevice", path: "share-device", component: ShareDeviceScreen, isPersonal: true },
+  { name: "Lock", path: "locked", getComponent: () => LockScreen, stages: ["locked"] },
+  { name: "AddClerk", path: "add-clerk", getComponent: () => AddClerkScreen, stages: ["locked"] },
+  { name: "ShareDevice", path: "share-device", getComponent: () => ShareDeviceScreen, isPersonal: true },
 ];
