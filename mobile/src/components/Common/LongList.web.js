@@ -65,7 +65,12 @@ export function LongList({ ref, data, renderItem, keyExtractor = idOf, extraData
         {/* The virtualizer keeps the place itself when the rows above it are measured. */}
         <div style={{ ...COLUMN, ...room, gap, overflowAnchor: "none" }}>
           {shown.map(({ index }, at) => (
-            <Slot key={keys[at]} item={data[index]} measure={virtualizer.measureElement} {...{ index, renderItem, extraData }} />
+            <Slot
+              key={keys[at]}
+              item={data[index]}
+              measure={virtualizer.measureElement}
+              {...{ index, renderItem, extraData }}
+            />
           ))}
         </div>
         {data.length === 0 && frame.ListEmptyComponent}
