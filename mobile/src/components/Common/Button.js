@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { fonts, radius, size, space } from "../../styles/tokens";
@@ -87,7 +87,7 @@ export function Button({
 }
 
 /** A rounded square with an icon. `count` adds a badge, which `label` should also put into words. */
-export function IconButton({ icon, count, tone = "accent", plain, style, ...props }) {
+export const IconButton = memo(function IconButton({ icon, count, tone = "accent", plain, style, ...props }) {
   const styles = useStyles();
   return (
     <Touchable style={[styles.square, !plain && styles.secondary, style]} {...props}>
@@ -101,7 +101,7 @@ export function IconButton({ icon, count, tone = "accent", plain, style, ...prop
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   button: {

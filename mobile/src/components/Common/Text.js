@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text as NativeText } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { joinBreakably } from "../../platform/lineBreaks";
@@ -18,7 +19,7 @@ const breakable = (text) =>
   typeof text === "string" && text.includes(",") ? joinBreakably(text.match(UP_TO_A_COMMA)) : text;
 
 /** `variant` names an entry of `typography`, and `tone` a colour of the palette. */
-export function Text({ variant = "body", tone = "text", center, style, children, ...props }) {
+export const Text = memo(function Text({ variant = "body", tone = "text", center, style, children, ...props }) {
   const tones = useTones();
   const role = "role" in props ? props.role : HEADINGS.has(variant) ? "heading" : undefined;
   return (
@@ -33,4 +34,4 @@ export function Text({ variant = "body", tone = "text", center, style, children,
       {props.numberOfLines === 1 || props.selectable ? children : breakable(children)}
     </NativeText>
   );
-}
+});

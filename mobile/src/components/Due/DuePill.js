@@ -45,5 +45,6 @@ function LotsDuePill({ item, short }) {
 /** An item shows the earliest day among its serials or its lots. */
 export function ItemDuePill({ item, short }) {
   if (isSerialized(item)) return <SerialsDuePill item={item} short={short} />;
-  return item.quantityInLots ? <LotsDuePill item={item} short={short} /> : <DuePill dueOn={item.dueOn} short={short} />;
+  if (item.quantityInLots) return <LotsDuePill item={item} short={short} />;
+  return item.dueOn ? <DuePill dueOn={item.dueOn} short={short} /> : null;
 }

@@ -1,5 +1,5 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
-import { useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChoiceField, FilterCard, IconButton, Row, Toolbar } from "../Common";
 import { SearchBox } from "../Search/SearchBox";
@@ -9,16 +9,38 @@ import { isItemCondition } from "../../queries/items";
 
 export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, only: undefined, due: undefined };
 
+/** The one-tap filters, which a keystroke leaves alone. */
+const Toggles = memo(function Toggles({ section, usualSection, low, byBin, only, onChange }) {
+  const { t } = useTranslation();
+  // A wide window sorts by its table's headings.
+  const isWide = useIsWide();
+  const set = (name, value) => onChange((filter) => ({ ...filter, [name]: value }));
+  return (
+    <Row wrap gap="sm">
+      {usualSection !== ALL && (
+        <Chip
+          label={t("inventory.allSections")}
+          selected={section === ALL}
+          onPress={() => set("section", section === ALL ? usualSection : ALL)}
+        />
+      )}
+      <Chip label={t("inventory.lowStock")} selected={low} onPress={() => set("low", !low)} />
+      {!isWide && <Chip label={t("inventory.byBin")} selected={!!byBin} onPress={() => set("byBin", !byBin)} />}
+      {isItemCondition(only) && (
+        <Chip selected icon="x" label={t(`dashboard.figures.${only}`)} onPress={() => set("only", undefined)} />
+      )}
+    </Row>
+  );
+});
+
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
 export function InventoryFilters(props) {
   const { view, filter, usualSection, sectionOptions, keepsFocus, onChange, children: banner } = props;
   const { t } = useTranslation();
-  // A wide window sorts by its table's headings.
-  const isWide = useIsWide();
   const [isOpen, setOpen] = useState(false);
+  const toggle = useCallback(() => setOpen((was) => !was), []);
   const usual = { ...UNFILTERED, section: usualSection };
   const set = (name) => (value) => onChange({ ...filter, [name]: value });
-  const hasOwnSections = usual.section !== ALL;
   const activeCount = ["category", "section", "low", "only", "due"].filter(
     (name) => filter[name] !== usual[name],
   ).length;
@@ -36,30 +58,16 @@ export function InventoryFilters(props) {
             label={activeCount ? t("common.filtersOn", { count: activeCount }) : t("common.filters")}
             count={activeCount}
             aria-expanded={isOpen}
-            onPress={() => setOpen(!isOpen)}
+            onPress={toggle}
           />
         </SearchBox>
-        <Row wrap gap="sm">
-          {hasOwnSections && (
-            <Chip
-              label={t("inventory.allSections")}
-              selected={filter.section === ALL}
-              onPress={() => set("section")(filter.section === ALL ? usual.section : ALL)}
-            />
-          )}
-          <Chip label={t("inventory.lowStock")} selected={filter.low} onPress={() => set("low")(!filter.low)} />
-          {!isWide && (
-            <Chip label={t("inventory.byBin")} selected={!!filter.byBin} onPress={() => set("byBin")(!filter.byBin)} />
-          )}
-          {isItemCondition(filter.only) && (
-            <Chip
-              selected
-              icon="x"
-              label={t(`dashboard.figures.${filter.only}`)}
-              onPress={() => set("only")(undefined)}
-            />
-          )}
-        </Row>
+        <Toggles
+          {...{ usualSection, onChange }}
+          section={filter.section}
+          low={filter.low}
+          byBin={filter.byBin}
+          only={filter.only}
+        />
       </Toolbar>
       {isOpen && (
         <FilterCard

@@ -20,6 +20,7 @@ export function SearchBox({ view, value, onChange, keepsFocus, children }) {
   const input = useRef(null);
   const [isSelected, setSelected] = useState(false);
   const [isScanning, setScanning] = useState(false);
+  const scan = useCallback(() => setScanning(true), []);
   useFocusEffect(useCallback(() => void (keepsFocus && input.current?.focus()), [keepsFocus]));
 
   function type(text) {
@@ -60,7 +61,7 @@ export function SearchBox({ view, value, onChange, keepsFocus, children }) {
           onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
         />
       </Fill>
-      <IconButton icon="camera" label={t("catalog.camera.open")} onPress={() => setScanning(true)} />
+      <IconButton icon="camera" label={t("catalog.camera.open")} onPress={scan} />
       {children}
       <Dialog visible={isScanning} title={t("catalog.camera.open")} onClose={() => setScanning(false)}>
         <CameraScanner onScan={submit} />
