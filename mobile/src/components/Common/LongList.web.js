@@ -24,7 +24,7 @@ const handleOf = (virtualizer) => ({
   computeVisibleIndices: () => virtualizer.range,
   scrollToOffset: ({ offset }) => virtualizer.scrollToOffset(offset),
   scrollToIndex: ({ index, viewPosition }) =>
-    new Promise((onSettled) => virtualizer.scrollToIndex(index, { align: viewPosition ? "end" : "start", onSettled })),
+    virtualizer.scrollToIndex(index, { align: viewPosition ? "end" : "start" }),
 });
 
 /**

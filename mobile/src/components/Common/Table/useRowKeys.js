@@ -7,30 +7,20 @@ const STEPS = { ArrowDown: 1, ArrowUp: -1, PageDown: PAGE, PageUp: -PAGE, End: I
 export function useRowKeys({ rows, list, chosenId, onChoose }) {
   const [current, setCurrent] = useState({});
   const wantsFocus = useRef(false);
-  const lastMove = useRef(null);
   const currentIndex = Math.max(0, current.id ? rows.findIndex(({ id }) => id === current.id) : 0);
 
-  function focusRow(id) {
-    wantsFocus.current = true;
-    setCurrent({ id });
-  }
-
-  async function onKeyDown(event) {
-    lastMove.current = null;
+  function onKeyDown(event) {
     if (event.key === "Escape" && chosenId) return onChoose(null);
     if (!(event.key in STEPS) || !rows.length) return;
     event.preventDefault();
     const step = event.target.closest("[role=columnheader]") ? 0 : STEPS[event.key];
     const index = Math.min(Math.max(currentIndex + step, 0), rows.length - 1);
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    const { id } = rows[index];
-    lastMove.current = event;
-    focusRow(id);
+    wantsFocus.current = true;
+    setCurrent({ id: rows[index].id });
     if (chosenId) onChoose(rows[index]);
     if (index > startIndex && index < endIndex) return;
-    await list.current.scrollToIndex({ index, viewPosition: index <= startIndex ? 0 : 1 });
-    // On the way, the view that had the focus may have been reused for another row.
-    if (lastMove.current === event) focusRow(id);
+    list.current.scrollToIndex({ index, viewPosition: index <= startIndex ? 0 : 1 });
   }
 
   const takeFocus = useCallback(
