@@ -68,10 +68,10 @@ test("a verification link does nothing until it is confirmed, and the waiting de
   const waiting = await app.open(user);
   const address = await app.api.latestLink(user.email, "verify");
   const { page } = await app.open(null, { address });
-  await expect(button(page, "Confirm my email")).toBeShown();
+  await expect(button(page, "Verify my email")).toBeShown();
   expect((await app.api.call(user, "GET", "/auth/status")).user.emailVerified).toBe(false);
 
-  await button(page, "Confirm my email").click();
+  await button(page, "Verify my email").click();
   await button(page, "Continue").click();
   await expect(heading(page, "Sign in")).toBeShown();
   await expect(heading(waiting.page, "Your organizations")).toBeShown();
@@ -83,7 +83,7 @@ test("a verification link works in the browser that is signed in, and a wrong on
   await expect(page.getByRole("alert").filter({ hasText: /link/ })).toBeShown();
 
   await page.goto(await app.api.latestLink(user.email, "verify"));
-  await button(page, "Confirm my email").click();
+  await button(page, "Verify my email").click();
   await button(page, "Continue").click();
   await expect(heading(page, "Your organizations")).toBeShown();
 });

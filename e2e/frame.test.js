@@ -122,8 +122,8 @@ test.each(["light", "dark"])("the account and organization screens are accessibl
   await button(page, "Resend").click();
   await check("verify-email", page.getByRole("alert"));
   await page.goto(await app.api.latestLink(user.email, "verify"));
-  await check("verify-link", button(page, "Confirm my email"));
-  await button(page, "Confirm my email").click();
+  await check("verify-link", button(page, "Verify my email"));
+  await button(page, "Verify my email").click();
   await button(page, "Continue").click();
 
   await button(page, "Join with a code").click();

@@ -91,7 +91,7 @@ test("every label printed offline scans to its own record, and to nothing in ano
   const { page } = device;
   const printer = await app.open(null, { viewport: { width: 816, height: 1056 }, deviceScaleFactor: DOTS_PER_PIXEL });
   await printer.page.goto("about:blank");
-  await button(page, "Choose labels: Labels").click();
+  await button(page, /^Labels /).click();
   await device.goOffline();
   await button(page, "Print 5 labels").waitFor();
   await screenshot(page, "labels");

@@ -49,7 +49,7 @@ test("Excess shows only the units that have admitted the user, exports, and open
   await app.api.requestToJoin(officer, charlie);
   const { id: sectionId } = await app.api.createSection(alpha, "=Generators");
   await app.api.createItem(alpha, { sectionId, nomenclature: "BELT,V", niin: NIIN, quantity: 5, minLevel: 1 });
-  const { page } = await app.open(officer, { address: "/overview" });
+  const { page } = await app.open(officer, { address: "/overview", viewport: { width: 1280, height: 720 } });
   await page.getByRole("radio", { name: "Excess" }).click();
   await text(page, "Searched 2 of 2 organizations").waitFor();
   await button(page, "Sort by Excess").click();
@@ -65,6 +65,8 @@ test("Excess shows only the units that have admitted the user, exports, and open
   await page.reload();
   await text(page, "Searched 1 of 1 organization").waitFor();
   expect(await page.getByRole("grid").innerText()).not.toMatch(/Bravo|Charlie/);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(button(page, "Excess 3 EA Test Alpha, =Generators")).toBeShown();
   await button(page, "Transfer BELT,V from =Generators to Main").click();
   expect(await field(page, "Quantity").inputValue()).toBe("3");
   await button(page, "Confirm transfer").click();

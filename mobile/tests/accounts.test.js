@@ -14,7 +14,7 @@ describe.each(["light", "dark"])("in the %s theme", (theme) => {
       ["SignIn", "Forgot password?"],
       ["SignUp", "Create account"],
       ["ForgotPassword", "Send reset link"],
-      ["VerifyLink", "Confirm my email", undefined, link],
+      ["VerifyLink", "Verify my email", undefined, link],
       ["ResetLink", "Set password", testSession, link],
       ["VerifyEmail", "Resend", unverified],
       ["OrgSelect", "Join with a code", newcomer],

@@ -32,7 +32,7 @@ test("sheets and labels open on the section that was chosen, and bin D-1 is not 
   await standIn.enterAs(standIn.unit.lead);
   await renderScreen("Due", { params: { section: sectionId } });
   await press(/^Print/);
-  await press(/: Labels$/);
+  await press(/^Labels/);
   expect(screen.getByRole("button", { name: "Print 3 labels" })).toBeVisible();
   await fill({ [i18n.t("labels.narrow")]: "d-1" });
   expect(screen.getByRole("button", { name: "Print 1 label" })).toBeVisible();

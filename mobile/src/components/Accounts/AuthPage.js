@@ -17,14 +17,7 @@ export function AuthPage({ title, message, below, children }) {
           <FormScroll role="main" contentContainerStyle={styles.content}>
             <Stack gap="gutter" style={styles.column}>
               <Stack gap="xs">
-                <Text
-                  variant="display"
-                  aria-level={1}
-                  tone="accent"
-                  center
-                  maxFontSizeMultiplier={1.2}
-                  style={styles.brand}
-                >
+                <Text variant="display" aria-level={1} tone="accent" center>
                   {t("common.brand")}
                 </Text>
                 <Text tone="quiet" center>
@@ -51,6 +44,5 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, justifyContent: "center", padding: space.gutter },
   column: { width: "100%", maxWidth: size.dialog, alignSelf: "center" },
-  brand: { fontSize: 42, lineHeight: 50 },
   card: { padding: 22, gap: 14 },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { printPoster } from "../../actions/poster";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { canShareText, copyText, shareText } from "../../platform/sharing";
 import { useSession } from "../../stores/session";
 import { radius, space } from "../../styles/tokens";
@@ -25,7 +26,7 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
     <Card title={t("orgs.joinCode.title")}>
       <Text
         testID="join-code"
-        variant="display"
+        variant={useIsCramped() ? "heading" : "display"}
         role={undefined}
         tone="accent"
         center
@@ -36,9 +37,10 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
         {joinCode}
       </Text>
       <Text tone="quiet">{t("orgs.joinCode.explanation")}</Text>
-      <ErrorNotice error={copy.error ?? share.error} />
-      <Row>
+      <ErrorNotice error={copy.error ?? share.error ?? poster.error} />
+      <Row wrap gap="sm">
         <Button
+          compact
           variant="secondary"
           icon={copied ? "check" : "copy"}
           label={t(copied ? "orgs.joinCode.copied" : "orgs.joinCode.copy")}
@@ -47,6 +49,7 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
         />
         {canShareText && (
           <Button
+            compact
             variant="secondary"
             icon="share-2"
             label={t("orgs.joinCode.share")}
@@ -54,9 +57,15 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
             style={styles.button}
           />
         )}
+        <Button
+          compact
+          variant="secondary"
+          icon="printer"
+          label={t("device.poster.print")}
+          onPress={poster.run}
+          style={styles.button}
+        />
       </Row>
-      <ErrorNotice error={poster.error} />
-      <Button variant="secondary" icon="printer" label={t("device.poster.print")} onPress={poster.run} />
       {children}
     </Card>
   );
@@ -71,5 +80,5 @@ const useStyles = themedStyles((colors) => ({
     borderStyle: "dashed",
     borderColor: colors.outline,
   },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 }));

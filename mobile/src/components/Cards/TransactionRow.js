@@ -42,8 +42,6 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
       trailing={
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
           <Text variant="label">{formatDelta(delta, unitOfIssue)}</Text>
-          <RemarkPill transaction={transaction} />
-          <PendingPill row={transaction} />
           {control}
         </Stack>
       }
@@ -53,6 +51,8 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
       <Text variant="small" tone="quiet">
         {joinFacts(formatDateTime(transaction.occurredAt), authorsOfLine(transaction))}
       </Text>
+      <RemarkPill transaction={transaction} />
+      <PendingPill row={transaction} />
     </ListRow>
   );
 }

@@ -65,7 +65,14 @@ export function CatalogSyncCard() {
         />
       )}
       <ErrorNotice error={error} onRetry={sync.error ? sync.run : download.run} />
-      <Button icon="refresh-cw" label={t(`catalog.sync.${label}`)} disabled={isWorking} onPress={sync.run} />
+      <Button
+        compact
+        variant="secondary"
+        icon="refresh-cw"
+        label={t(`catalog.sync.${label}`)}
+        disabled={isWorking}
+        onPress={sync.run}
+      />
     </Card>
   );
 }

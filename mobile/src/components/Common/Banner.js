@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, space } from "../../styles/tokens";
 import { ChoiceDialog } from "./ChoiceField";
 import { Icon } from "./Icon";
@@ -34,6 +35,7 @@ function ChosenTitle({ title, subtitle, choice, children }) {
  */
 export function Banner({ title, subtitle, slim, choice, aside, children }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const under = !!subtitle && (
     <Text variant={slim ? "small" : "body"} tone="onPrimary">
       {subtitle}
@@ -46,7 +48,7 @@ export function Banner({ title, subtitle, slim, choice, aside, children }) {
           <ChosenTitle {...{ title, subtitle, choice }}>{under}</ChosenTitle>
         ) : (
           <>
-            <Text variant={slim ? "heading" : "display"} tone="onPrimary">
+            <Text variant={slim || isCramped ? "heading" : "display"} tone="onPrimary">
               {title}
             </Text>
             {under}

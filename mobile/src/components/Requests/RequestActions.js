@@ -62,7 +62,7 @@ export function LeadActions({ view, request, onAsk }) {
       </Text>
       {can(view.actor, "order", sectionId) && (
         <Row wrap gap="sm">
-          {state === "waiting" && asking(isStocked ? "order" : "match", { variant: "primary" })}
+          {state === "waiting" && asking(isStocked ? "order" : "match")}
           {sources.filter(canBring).map((source) => (
             <ActionButton
               key={source.id}
@@ -71,8 +71,8 @@ export function LeadActions({ view, request, onAsk }) {
               onPress={() => bring(source)}
             />
           ))}
-          {asking("in")}
-          {asking("declined")}
+          {asking("in", { variant: state === "waiting" ? "plain" : "secondary" })}
+          {asking("declined", { variant: "dangerPlain" })}
         </Row>
       )}
     </>

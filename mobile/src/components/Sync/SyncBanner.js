@@ -59,7 +59,7 @@ export const SyncBanner = memo(function SyncBanner() {
       {leftCount > 0 && (
         <Strip tone="caution" icon="user-x" screen="Pending" message={t("shared.left.banner", { count: leftCount })} />
       )}
-      {dismissedCount > 0 && (
+      {dismissedCount > 0 && !unseenCount && (
         <Strip
           tone="caution"
           icon="x-circle"

@@ -28,8 +28,9 @@ export function AdminScreen({ navigation: { navigate } }) {
   const requests = members?.filter((member) => !isActive(member)) ?? [];
   return (
     <Page title={t("admin.title")}>
-      <Banner slim title={orgName} subtitle={t("admin.subtitle")} />
+      <Banner slim title={orgName} subtitle={organization?.unitCode ?? membership.unitCode} />
       <ServerStatus load={load} />
+      <RollbackNotice />
       {requests.length > 0 && (
         <Card title={t("admin.requests")} aside={<WaitingPill count={requests.length} />}>
           {requests.slice(0, REQUESTS_SHOWN).map((member) => (
@@ -68,7 +69,6 @@ export function AdminScreen({ navigation: { navigate } }) {
       />
       {organization && <RenameOrganization organization={organization} reload={load.reload} />}
       {!!organization?.joinCode && <JoinCode orgName={orgName} joinCode={organization.joinCode} reload={load.reload} />}
-      <RollbackNotice />
       <BackupCard />
       <CatalogSyncCard />
     </Page>

@@ -18,7 +18,13 @@ export function JoinCode({ orgName, joinCode: loadedCode, reload }) {
   }
   return (
     <JoinCodeCard orgName={orgName} joinCode={joinCode}>
-      <Button variant="plain" icon="refresh-cw" label={t("admin.joinCode.regenerate")} onPress={() => ask(joinCode)} />
+      <Button
+        compact
+        variant="plain"
+        icon="refresh-cw"
+        label={t("admin.joinCode.regenerate")}
+        onPress={() => ask(joinCode)}
+      />
       <ConfirmDialog
         visible={askedAbout === joinCode}
         title={t("admin.joinCode.question")}

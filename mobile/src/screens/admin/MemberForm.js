@@ -3,19 +3,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { updateMember } from "../../actions/admin";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
+import { PersonHeading } from "../../components/Accounts/PersonHeading";
 import {
   Button,
   Card,
   Chip,
   ConfirmDialog,
   Field,
-  Fill,
   FormChips,
-  Initial,
   Page,
   Row,
   SubmitButton,
-  Text,
   useBoundField,
 } from "../../components/Common";
 import { HeldByMember } from "../../components/Loans/HeldByMember";
@@ -100,13 +98,7 @@ export function MemberForm({ member, sections, reload, children }) {
     <Page title={t(isRequest ? "admin.member.request" : "admin.member.title")} footer={footer}>
       {children}
       <Card>
-        <Row>
-          <Initial name={member.displayName} size={56} />
-          <Fill>
-            <Text variant="heading">{member.displayName}</Text>
-            <Text tone="quiet">{member.email}</Text>
-          </Fill>
-        </Row>
+        <PersonHeading name={member.displayName} email={member.email} />
         <FormChips
           form={form}
           name="role"

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Initial, ListRow, Pill, Text } from "../../components/Common";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { useSession } from "../../stores/session";
 import { formatAge } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -11,13 +12,14 @@ export function MemberRow({ member, sections, variant }) {
   const { navigate } = useNavigation();
   const isSelf = useSession((session) => session.user?.id === member.userId);
   const { id, displayName, email, role, status, sectionIds, createdAt } = member;
+  const isCramped = useIsCramped();
   const isWaiting = status === "pending";
   const names = sections.filter((section) => sectionIds.includes(section.id)).map(({ name }) => name);
   const reach = worksInSections(role) && (names.join(", ") || t("admin.members.noSection"));
   return (
     <ListRow
       variant={variant}
-      leading={<Initial name={displayName} />}
+      leading={!isCramped && <Initial name={displayName} />}
       title={isSelf ? t("admin.members.you", { name: displayName }) : displayName}
       subtitle={email}
       onPress={() => navigate("Member", { memberId: id })}
@@ -25,7 +27,7 @@ export function MemberRow({ member, sections, variant }) {
       {isWaiting ? (
         <Pill tone="caution" icon="clock" label={t("admin.members.asked", { age: formatAge(createdAt) })} />
       ) : (
-        <Text variant="tag" tone="accent" numberOfLines={2}>
+        <Text variant="tag" tone="accent">
           {joinFacts(t(`common.roles.${role}`), reach)}
         </Text>
       )}

@@ -6,7 +6,6 @@ import { FormDialog, ListRow, SubmitButton } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { changedFields, useChangeForm } from "../../hooks/useChangeForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
-import { joinFacts } from "../../utils/quantities";
 import { OrganizationFields } from "../orgs/OrganizationFields";
 
 function RenameDialog({ stored, reload, onClose }) {
@@ -36,12 +35,7 @@ export function RenameOrganization({ organization: { name, unitCode }, reload })
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <ListRow
-        icon="edit-2"
-        title={t("admin.rename")}
-        subtitle={joinFacts(name, unitCode)}
-        onPress={() => setOpen(true)}
-      />
+      <ListRow icon="edit-2" title={t("admin.rename")} onPress={() => setOpen(true)} />
       {isOpen && <RenameDialog stored={{ name, unitCode }} reload={reload} onClose={() => setOpen(false)} />}
     </>
   );

@@ -3,21 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { changeDisplayName, changePassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
-import {
-  Button,
-  Card,
-  Fact,
-  Fill,
-  FormDialog,
-  FormText,
-  Initial,
-  Notice,
-  Row,
-  SubmitButton,
-  Text,
-} from "../../components/Common";
+import { PersonHeading } from "../../components/Accounts/PersonHeading";
+import { Button, Card, FormDialog, FormText, Notice, Row, SubmitButton, Text } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { nameOf, useSession } from "../../stores/session";
+import { nameOf } from "../../stores/session";
 
 const GROW = { flexGrow: 1 };
 
@@ -69,10 +58,9 @@ function PasswordDialog({ onChanged, onClose }) {
   );
 }
 
-/** Who is signed in and where, with the ways to change their name and password. */
+/** Who is signed in, with the ways to change their name and password. */
 export function AccountCard({ user }) {
   const { t } = useTranslation();
-  const server = useSession((session) => session.server);
   const [shown, show] = useState(null);
   const close = () => show(null);
   const button = (label, icon, dialog) => (
@@ -80,14 +68,7 @@ export function AccountCard({ user }) {
   );
   return (
     <Card>
-      <Row>
-        <Initial name={nameOf(user)} size={64} />
-        <Fill>
-          <Text variant="title">{nameOf(user)}</Text>
-          <Text tone="quiet">{user.email}</Text>
-        </Fill>
-      </Row>
-      <Fact label={t("auth.server.label")}>{server}</Fact>
+      <PersonHeading name={nameOf(user)} email={user.email} />
       {shown === "passwordChanged" && <Notice tone="good" message={t("auth.profile.passwordChanged")} />}
       <Row wrap gap="sm">
         {button("auth.profile.changeName", "edit-2", "name")}

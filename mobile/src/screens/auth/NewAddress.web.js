@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { packOwnWork, unpackOwnWork } from "../../actions/unsentWork";
-import { Button, ErrorNotice, Notice, Text } from "../../components/Common";
+import { Button, ErrorNotice, Notice, Row, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { pickText, saveJson } from "../../platform/files.web";
+
+const GROW = { flexGrow: 1 };
 
 /** Carries work between two addresses of one server, whose storage a browser keeps apart. */
 export function NewAddress() {
@@ -17,9 +19,27 @@ export function NewAddress() {
   const loading = useAction(load);
   return (
     <>
-      <Text tone="quiet">{t("unsent.address.how")}</Text>
-      <Button variant="secondary" icon="download" label={t("unsent.address.save")} onPress={save.run} />
-      <Button variant="secondary" icon="upload" label={t("unsent.address.load")} onPress={loading.run} />
+      <Text variant="small" tone="quiet">
+        {t("unsent.address.how")}
+      </Text>
+      <Row wrap gap="sm">
+        <Button
+          compact
+          variant="secondary"
+          style={GROW}
+          icon="download"
+          label={t("unsent.address.save")}
+          onPress={save.run}
+        />
+        <Button
+          compact
+          variant="secondary"
+          style={GROW}
+          icon="upload"
+          label={t("unsent.address.load")}
+          onPress={loading.run}
+        />
+      </Row>
       {!!loaded?.problem && <Notice tone="bad" message={t(`unsent.address.${loaded.problem}`)} />}
       {loaded?.count >= 0 && <Notice tone="good" message={t("unsent.address.loaded", { count: loaded.count })} />}
       <ErrorNotice error={save.error ?? loading.error} />

@@ -12,6 +12,7 @@ import { NewAddress } from "./NewAddress";
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
+  const server = useSession((session) => session.server);
   const membership = useMembership();
   const isShared = useSession((session) => !!session.shared);
   if (!user) return null;
@@ -21,14 +22,12 @@ export function ProfileScreen({ navigation }) {
       <AccountCard user={user} />
       <Card title={t("auth.profile.organization")}>
         {membership ? (
-          <>
-            <Fact label={membership.unitCode}>{membership.orgName}</Fact>
-            <Fact label={t("auth.profile.role")}>{t(`common.roles.${membership.role}`)}</Fact>
-          </>
+          <Fact label={`${membership.unitCode} · ${t(`common.roles.${membership.role}`)}`}>{membership.orgName}</Fact>
         ) : (
           <Text tone="quiet">{t("auth.profile.noOrganization")}</Text>
         )}
         <Button
+          compact
           variant="secondary"
           icon="repeat"
           label={t(membership ? "auth.profile.switch" : "auth.profile.choose")}
@@ -42,13 +41,15 @@ export function ProfileScreen({ navigation }) {
       <Card title={t("unsent.device")}>
         {leadsDevice(membership) && (
           <Button
+            compact
             variant="secondary"
             icon="users"
             label={t("shared.share.title")}
             onPress={() => navigation.navigate("ShareDevice")}
           />
         )}
-        <FreeSpaceButton />
+        <FreeSpaceButton compact />
+        <Fact label={t("auth.server.label")}>{server}</Fact>
         <NewAddress />
       </Card>
       <SignOutButton />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { resendVerification } from "../../actions/accounts";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
-import { Button, ErrorNotice, Fill, IconSquare, Notice, Row, Text } from "../../components/Common";
+import { Button, ErrorNotice, Notice, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useCooldown } from "../../hooks/useCooldown";
 import { usePolling } from "../../hooks/usePolling";
@@ -37,14 +37,7 @@ export function VerifyEmailScreen() {
       message={t("auth.verify.message")}
       below={<SignOutButton variant="secondary" />}
     >
-      <Row>
-        <IconSquare name="mail" />
-        <Fill>
-          <Text variant="label" selectable>
-            {email}
-          </Text>
-        </Fill>
-      </Row>
+      <Text variant="label">{email}</Text>
       {inFolder && <Notice tone="caution" message={t("auth.verify.inFolder")} />}
       <Text tone="quiet">{t("auth.verify.movesOn")}</Text>
       {(resent || mail === "failed") && <MailOutcome mail={mail} />}

@@ -4,7 +4,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { loadCount } from "../../actions/counts";
 import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
-import { Banner, Card, ErrorNotice, Fact, Notice, Page, Spinner } from "../../components/Common";
+import { Banner, Button, Card, ErrorNotice, Fact, Notice, Page, Spinner } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { useAction } from "../../hooks/useAction";
 import { useLoad } from "../../hooks/useLoad";
@@ -17,7 +17,7 @@ import { AwayAtFinish } from "./AwayAtFinish";
 import { CountPill } from "./CountPill";
 import { countHtml, factsOfCount } from "./countSheet";
 import { Differences, LineList } from "./LineList";
-import { PostDifferences, PostForm, usePosting } from "./PostDifferences";
+import { PostDifferences, PostingPage, usePosting } from "./PostDifferences";
 
 /** The count and all its `lines`, from the server where this device no longer has them. */
 function useRecord(view, countId, held) {
@@ -43,27 +43,23 @@ export function CountRecordPage({ view, countId, count: held }) {
   const waiting = !lines && (load.error ? problem : <Spinner />);
   if (!count || count.state === "open") return <Page title={t("counts.title")}>{waiting || <Spinner />}</Page>;
 
-  const actions = lines && [
-    canSharePdf && {
-      variant: "secondary",
-      icon: "share",
-      label: t("inspection.share"),
-      onPress: () => paper.run(sharePdf),
-    },
-    { variant: "secondary", icon: "printer", label: t("inspection.print"), onPress: () => paper.run(printHtml) },
-  ];
+  const share = { icon: "share", label: t("inspection.share"), onPress: () => paper.run(sharePdf) };
+  const print = { icon: "printer", label: t("inspection.print"), onPress: () => paper.run(printHtml) };
+  const actions = lines ? [canSharePdf && share, print].filter(Boolean) : [];
   const isUnposted = held?.unpostedCount > 0;
-  const postForm = isUnposted && can(view.actor, "adjust", held.sectionId) && (
-    <PostForm key={held.postedAt} count={held} posting={posting} />
-  );
+  const mayPost = isUnposted && can(view.actor, "adjust", held.sectionId);
   const settled = lines ? lines.filter((line) => line.result && (differs(line) || line.result !== "matched")) : [];
   const additions = lines ? lines.filter(({ isAddition }) => isAddition) : [];
   const uncounted = lines ? lines.filter(({ counted }) => counted === null) : [];
-  return (
-    <Page title={nameOfCount(count)} actions={actions || []} footer={postForm}>
-      <Banner slim title={count.sectionName} subtitle={t("counts.itemsCounted", { count: count.lineCount })} />
-      <ErrorNotice error={paper.error} onRetry={paper.retry} />
-      {isUnposted && <PostDifferences view={view} count={held} posting={posting} mayPost={!!postForm} />}
+  const paperProblem = <ErrorNotice error={paper.error} onRetry={paper.retry} />;
+  const title = nameOfCount(count);
+  const banner = (
+    <Banner slim title={count.sectionName} subtitle={t("counts.itemsCounted", { count: count.lineCount })} />
+  );
+  const record = (
+    <>
+      {!mayPost && paperProblem}
+      {isUnposted && <PostDifferences view={view} count={held} posting={posting} mayPost={mayPost} />}
       <Card
         title={t("counts.record")}
         aside={count.pending ? <PendingPill row={count} /> : <CountPill count={count} />}
@@ -73,6 +69,8 @@ export function CountRecordPage({ view, countId, count: held }) {
             {value}
           </Fact>
         ))}
+        {mayPost && paperProblem}
+        {mayPost && actions.map((action) => <Button key={action.label} compact variant="secondary" {...action} />)}
       </Card>
       {waiting}
       {settled.length > 0 && (
@@ -89,6 +87,19 @@ export function CountRecordPage({ view, countId, count: held }) {
       {uncounted.length > 0 && (
         <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />
       )}
+    </>
+  );
+
+  if (mayPost)
+    return (
+      <PostingPage key={held.postedAt} count={held} {...{ title, banner, posting }}>
+        {record}
+      </PostingPage>
+    );
+  return (
+    <Page {...{ title, actions }}>
+      {banner}
+      {record}
     </Page>
   );
 }

@@ -6,24 +6,39 @@ import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
 import { Button, Chip, Fill, Icon, Pill, Row, Text } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
-import { useIsCramped } from "../../hooks/useWindowKind";
+import { useWidthForText } from "../../hooks/useWindowKind";
 import { radius, size, space } from "../../styles/tokens";
 import { nameInCount } from "../../utils/counts";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
 
+// Under this width, the figures have no room beside a row's two buttons.
+const WIDTH_FOR_ONE_LINE = 360;
+
+/** Only the next thing to count has a solid button. */
+const variantOf = (isNext) => (isNext ? "primary" : "secondary");
+
 /** In a shift check, `left` is how many of the bin's items are still to be counted. */
-export function BinHeading({ location, left, isBegun, onAllPresent }) {
+export function BinHeading({ location, left, isBegun, isNext, onAllPresent }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bin = location || t("counts.noBin");
   const label = t(isBegun ? "counts.restPresent" : "counts.allPresent");
   return (
-    <Row style={[styles.bin, left !== false && styles.tallBin]}>
-      <Fill>
-        <Text variant="heading">{bin}</Text>
-      </Fill>
-      {left > 0 && <Button compact icon="check" label={label} fullLabel={`${label}: ${bin}`} onPress={onAllPresent} />}
+    <Row wrap gap="sm" style={[styles.bin, left !== false && styles.tallBin]}>
+      <Text variant="heading" style={styles.binName}>
+        {bin}
+      </Text>
+      {left > 0 && (
+        <Button
+          compact
+          variant={variantOf(isNext)}
+          icon="check"
+          label={label}
+          fullLabel={`${label}: ${bin}`}
+          onPress={onAllPresent}
+        />
+      )}
       {left === 0 && <Icon name="check-circle" tone="good" />}
     </Row>
   );
@@ -62,18 +77,26 @@ function SerialTicks({ serials, seen, mayCount, onSerial }) {
  * The buttons keep their places, so that a row never moves under a finger.
  */
 export const CountRow = memo(function CountRow(props) {
-  const { item, serials, counted, difference, seen, isBlind, isScanned, mayCount, onLine, onSerial, onAsk } = props;
+  const { item, serials, counted, difference, seen, isBlind, isScanned, isNext, mayCount } = props;
+  const { onLine, onSerial, onAsk } = props;
   const isCounted = counted !== undefined;
   const { t } = useTranslation();
   const styles = useStyles();
   const { quantity, quantityOut, quantityMissing } = item;
-  const isCramped = useIsCramped();
+  const isNarrow = useWidthForText() < WIDTH_FOR_ONE_LINE;
   const name = nameInCount(item);
   // One that was scanned though the record has it elsewhere is shown too, so that its tick can be cleared.
   const unexpected = seen?.filter((serial) => serial.seen && !serials?.some(({ id }) => id === serial.id)) ?? [];
   const ticked = serials && [...serials, ...unexpected.map((serial) => ({ ...serial, itemId: item.id }))];
   const button = (key, more) => (
-    <Button compact variant="secondary" label={t(key)} fullLabel={`${t(key)}: ${name}`} {...more} />
+    <Button
+      compact
+      variant="secondary"
+      label={t(key)}
+      fullLabel={`${t(key)}: ${name}`}
+      style={isNarrow && styles.wide}
+      {...more}
+    />
   );
   return (
     <View role="group" aria-label={name} aria-current={isScanned} style={[styles.row, isScanned && styles.scanned]}>
@@ -87,8 +110,8 @@ export const CountRow = memo(function CountRow(props) {
         )}
       </Text>
       {!!serials && <SerialTicks serials={ticked} {...{ seen, mayCount, onSerial }} />}
-      <Row wrap={isCramped} gap="sm" style={styles.answer}>
-        <Fill style={isCramped && styles.ownLine}>
+      <Row wrap={isNarrow} gap="sm" style={styles.answer}>
+        <Fill style={isNarrow && styles.ownLine}>
           <Text variant="label" tone="accent">
             {isBlind ? t("counts.inUnit", item) : t("counts.expected", { quantity: formatWithPieces(quantity, item) })}
           </Text>
@@ -97,11 +120,11 @@ export const CountRow = memo(function CountRow(props) {
         {mayCount &&
           (serials
             ? button("counts.none", { onPress: () => onLine(seenSerials(item.id, [], ticked)) })
-            : button("counts.number", { onPress: () => onAsk(item) }))}
+            : button("counts.number", { variant: variantOf(isNext && isBlind), onPress: () => onAsk(item) }))}
         {mayCount &&
           !isBlind &&
           button("counts.matches", {
-            variant: isCounted ? "secondary" : "primary",
+            variant: variantOf(isNext && !isCounted),
             onPress: () => onLine(matching(item, serials)),
           })}
       </Row>
@@ -111,6 +134,7 @@ export const CountRow = memo(function CountRow(props) {
 
 const useStyles = themedStyles((colors) => ({
   bin: { paddingTop: space.sm, paddingLeft: space.xs },
+  binName: { flexGrow: 1, flexShrink: 1 },
   tallBin: { minHeight: size.touch + space.sm },
   row: {
     gap: 2,
@@ -122,6 +146,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   scanned: { borderColor: colors.accent, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
-  ownLine: { flexBasis: "100%" },
+  ownLine: { flexBasis: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  wide: { flexGrow: 1 },
   answer: { minHeight: 46 },
 }));

@@ -22,13 +22,14 @@ import { KitsInCount } from "../../components/Kits/KitsInCount";
 import { confirmByTouch } from "../../platform/haptics";
 import { lineOfItem, restToCount, shelvedSerials } from "../../queries/counts";
 import { nameOfCount } from "../../utils/counts";
-import { formatDateTime } from "../../utils/dates";
-import { joinFacts } from "../../utils/quantities";
 import { BinHeading, CountRow } from "./CountRow";
 import { NumberDialog } from "./NumberDialog";
 import { placeOfScan } from "./placeOfScan";
 import { ScanBar } from "./ScanBar";
 import { useCountRows } from "./useCountRows";
+
+// Side by side on a phone that lies on its side, where the rows need the height.
+const FOOTER_PART = { flexGrow: 1, flexShrink: 1, flexBasis: 280 };
 
 const typeOfRow = ({ itemIds }) => (itemIds ? "bin" : "item");
 
@@ -53,7 +54,9 @@ export function CountingPage({ view, count }) {
   const { save, error } = useSaving();
   const { id: countId, isBlind } = count;
   const mayCount = can(view.actor, "count", count.sectionId);
-  const { rows, items, uncounted } = useCountRows(view, count);
+  const { rows, items, uncounted, next } = useCountRows(view, count);
+  const goesByBin = isShiftCheck(count) && !isBlind;
+  const nextId = rows[next]?.id;
   const progress = t("counts.progress", { done: items.length - uncounted.length, total: items.length });
   const onLine = useCallback((line) => save(recordLine(countId, line)), [save, countId]);
   const onSerial = useCallback((serial, isSeen) => save(recordSerial(countId, serial, isSeen)), [save, countId]);
@@ -67,16 +70,18 @@ export function CountingPage({ view, count }) {
     if (place.serial) onSerial(place.serial, true);
   }
 
-  function showNextUncounted() {
-    const ids = new Set(uncounted.map(({ id }) => id));
-    jumpTo(rows.findIndex(({ id }) => ids.has(id)));
-  }
-
   function renderBin({ location, itemIds }) {
-    const left = isShiftCheck(count) && !isBlind && mayCount && itemIds.filter((id) => restToCount(view, countId, id));
+    const left = goesByBin && mayCount && itemIds.filter((id) => restToCount(view, countId, id));
     const allPresent = () => save(recordRestPresent(countId, itemIds));
     const isBegun = itemIds.some((id) => view.state.countLine(idOfCountLine(countId, id)));
-    return <BinHeading location={location} left={left && left.length} isBegun={isBegun} onAllPresent={allPresent} />;
+    return (
+      <BinHeading
+        {...{ location, isBegun }}
+        left={left && left.length}
+        isNext={itemIds.includes(nextId)}
+        onAllPresent={allPresent}
+      />
+    );
   }
 
   function renderItem({ item: row }) {
@@ -95,6 +100,7 @@ export function CountingPage({ view, count }) {
           })}
           serials={serials}
           isScanned={scanned.row?.id === row.id}
+          isNext={!goesByBin && row.id === nextId}
           onAsk={ask}
         />
         {isKit(view.state, item) && (
@@ -112,16 +118,24 @@ export function CountingPage({ view, count }) {
     <>
       <ErrorNotice error={error} />
       {!!scanned.problem && <Notice tone="caution" message={scanned.problem} />}
-      <Row>
-        <Fill style={{ gap: 4 }}>
-          <Text variant="label">{progress}</Text>
-          <ProgressBar label={progress} value={1 - uncounted.length / items.length} />
-        </Fill>
-        {mayCount && (
-          <Button compact icon="flag" label={t("counts.finish")} onPress={() => navigate("FinishCount", { countId })} />
-        )}
+      <Row wrap gap="sm">
+        <Row style={FOOTER_PART}>
+          <Fill style={{ gap: 4 }}>
+            <Text variant="label">{progress}</Text>
+            <ProgressBar label={progress} value={1 - uncounted.length / items.length} />
+          </Fill>
+          {mayCount && (
+            <Button
+              compact
+              variant={nextId ? "secondary" : "primary"}
+              icon="flag"
+              label={t("counts.finish")}
+              onPress={() => navigate("FinishCount", { countId })}
+            />
+          )}
+        </Row>
+        {mayCount && <ScanBar view={view} onScan={onScan} style={FOOTER_PART} />}
       </Row>
-      {mayCount && <ScanBar view={view} onScan={onScan} />}
       {asked && <NumberDialog {...{ view, count }} item={view.item(asked.id)} onClose={() => ask(null)} />}
     </>
   );
@@ -139,14 +153,14 @@ export function CountingPage({ view, count }) {
       <Banner
         slim
         title={count.sectionName}
-        subtitle={joinFacts(formatDateTime(count.startedAt), count.startedByName)}
+        subtitle={count.startedByName}
         aside={
           <Button
             compact
             variant="secondary"
             label={t("counts.nextUncounted")}
             disabled={!canResume}
-            onPress={showNextUncounted}
+            onPress={() => jumpTo(next)}
           />
         }
       />

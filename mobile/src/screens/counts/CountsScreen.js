@@ -47,7 +47,7 @@ export function CountsScreen({ navigation, route }) {
     <ListRow
       title={nameOfCount(count)}
       subtitle={joinFacts(
-        count.sectionName,
+        sectionIds?.length !== 1 && count.sectionName,
         formatDateTime(count.finishedAt ?? count.startedAt),
         count.finishedByName ?? count.startedByName,
       )}
@@ -74,7 +74,7 @@ export function CountsScreen({ navigation, route }) {
         <Stack style={{ paddingTop: 12 }}>
           <ErrorNotice error={older.error} onRetry={older.retry} />
           {showOlder && !onlyToPost && (
-            <Button variant="secondary" label={t("counts.older")} busy={older.loading} onPress={showOlder} />
+            <Button compact variant="secondary" label={t("counts.older")} busy={older.loading} onPress={showOlder} />
           )}
         </Stack>
       }

@@ -6,7 +6,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormText, Notice, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { Banner, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useIsOffline, useView } from "../../hooks/useSnapshot";
@@ -39,7 +39,7 @@ function FinishForm({ view, count, title, navigation }) {
   return (
     <Page title={title} footer={<SubmitButton form={form} icon="check" label={label} />}>
       <Banner slim title={nameOfCount(count)} subtitle={count.sectionName} />
-      <Notice tone={isOffline ? "caution" : "accent"} message={t(isOffline ? "counts.finalOffline" : "counts.final")} />
+      {isOffline && <Notice tone="caution" message={t("counts.finalOffline")} />}
       <Differences lines={inBinOrder(lines.filter(differs))} resultOf={atFinish} />
       {uncounted.length > 0 && (
         <LineList title={t("counts.uncounted", { count: uncounted.length })} rows={inBinOrder(uncounted)} />
@@ -52,6 +52,11 @@ function FinishForm({ view, count, title, navigation }) {
         placeholder={t("inventory.movement.optional")}
         autoCapitalize="words"
       />
+      {!isOffline && (
+        <Text variant="small" tone="quiet">
+          {t("counts.final")}
+        </Text>
+      )}
       {discardDialog}
     </Page>
   );

@@ -16,6 +16,7 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
         <Fragment key={row.id}>
           <ListRow
             variant="bare"
+            isCompact
             title={joinFacts(row.nomenclature, row.shopName)}
             subtitle={joinFacts(row.location, row.partNumber, describe?.(row))}
           >

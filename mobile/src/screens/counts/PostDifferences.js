@@ -9,6 +9,7 @@ import {
   ErrorNotice,
   FormText,
   Notice,
+  Page,
   Row,
   Stack,
   SubmitButton,
@@ -53,7 +54,8 @@ export function usePosting(view, count) {
   };
 }
 
-export function PostForm({ count: { id: countId }, posting }) {
+/** A finished count's page for the lead who posts it. The reason stands over its children. */
+export function PostingPage({ title, banner, count: { id: countId }, posting, children }) {
   const { t } = useTranslation();
   const clientId = useClientId();
   const form = useChangeForm({
@@ -64,11 +66,12 @@ export function PostForm({ count: { id: countId }, posting }) {
   });
   const discardDialog = useDiscardGuard(form);
   return (
-    <>
+    <Page title={title} footer={<SubmitButton form={form} icon="check" label={t("counts.post")} />}>
+      {banner}
       <FormText submits form={form} name="note" label={t("inventory.fields.note")} />
-      <SubmitButton form={form} icon="check" label={t("counts.post")} />
+      {children}
       {discardDialog}
-    </>
+    </Page>
   );
 }
 

@@ -7,7 +7,7 @@ import { useHandheldScanner } from "../../components/Scanner/useHandheldScanner"
 import { lookUp } from "../../queries/lookup";
 
 /** Takes typed text, or a scan from the camera or from a handheld scanner, whose Enter must not press a row's button. */
-export function ScanBar({ view, onScan }) {
+export function ScanBar({ view, onScan, style }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [isScanning, setScanning] = useState(false);
@@ -21,7 +21,7 @@ export function ScanBar({ view, onScan }) {
   }
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={style}>
       <Fill>
         <SearchField
           label={t("counts.scan.field")}

@@ -18,12 +18,17 @@ function useLagging(value) {
   return lagging;
 }
 
-/** An open count's `rows`, `items` and `uncounted`. These read the whole section, so a tapped line does not wait for them. */
+/**
+ * An open count's `rows`, `items`, `uncounted`, and the index of the `next` row to count. These read the whole section,
+ * so a tapped line does not wait for them.
+ */
 export function useCountRows(view, count) {
   const [layOut] = useState(createCountLayout);
   const lagging = useLagging(view);
   return useMemo(() => {
     const progress = progressOf(lagging, count);
-    return { ...progress, rows: layOut(lagging, count, progress.items) };
+    const rows = layOut(lagging, count, progress.items);
+    const left = new Set(progress.uncounted.map(({ id }) => id));
+    return { ...progress, rows, next: rows.findIndex(({ id }) => left.has(id)) };
   }, [lagging, count, layOut]);
 }

@@ -42,6 +42,16 @@ function ImportForm({ sections, view }) {
   if (result) return <ImportedPage result={result} section={section} onAnother={() => setSource({})} />;
 
   const isBusy = commit.busy || (!!request && preview.loading);
+  const chooseFile = (
+    <Button
+      icon="file-text"
+      compact={!!picked}
+      variant={picked ? "secondary" : "primary"}
+      label={t(picked ? "import.chooseAnother" : "import.choose")}
+      disabled={commit.busy}
+      onPress={() => void pick.run()}
+    />
+  );
   const footer = isBusy ? (
     <Progress {...progress} total={answer?.itemCount} />
   ) : (
@@ -58,7 +68,7 @@ function ImportForm({ sections, view }) {
     onAnswer: (id, value) => setSource({ picked, sheet, columns, answers: { ...answers, [id]: value } }),
   };
   return (
-    <Page title={t("import.title")} footer={footer}>
+    <Page title={t("import.title")} footer={picked ? footer : chooseFile}>
       <Banner slim title={t("import.heading")} subtitle={t("import.limits", LIMITS)} />
       <Card>
         <ChoiceField label={t("import.section")} disabled={commit.busy} {...choice} onChange={chooseSection} />
@@ -71,13 +81,7 @@ function ImportForm({ sections, view }) {
           onChange={setCategory}
         />
         {picked ? <Text variant="label">{picked.name}</Text> : <Text tone="quiet">{t("import.advice")}</Text>}
-        <Button
-          icon="file-text"
-          variant={picked ? "secondary" : "primary"}
-          label={t(picked ? "import.chooseAnother" : "import.choose")}
-          disabled={commit.busy}
-          onPress={() => void pick.run()}
-        />
+        {picked && chooseFile}
         {layout?.sheets?.length > 1 && (
           <ChoiceField
             label={t("import.tab")}

@@ -2,18 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { canSharePdf, exportSection, lastSyncedAt, loadPastStock, printHtml, sharePdf } from "../../actions/inspection";
-import {
-  Banner,
-  Button,
-  Card,
-  ChoiceField,
-  DayField,
-  EmptyState,
-  ErrorNotice,
-  Page,
-  Row,
-  Text,
-} from "../../components/Common";
+import { Banner, Button, DayField, EmptyState, ErrorNotice, ListRow, Page, Row, Stack } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { useAction } from "../../hooks/useAction";
 import { useOneSection } from "../../hooks/useOneSection";
@@ -24,40 +13,47 @@ import { SHEET_NAMES, sheetHtml } from "./sheets";
 import { pastInventoryHtml } from "./sheets/pastInventory";
 
 /** `actions` are `{icon, name, run}`, where `name` is a text key. */
-function PaperCard({ title, about, actions, disabled, children }) {
+function PaperRow({ title, about, actions, disabled, children }) {
   const { t } = useTranslation();
   const action = useAction((run) => run());
+  const buttons = actions.map(({ icon, name, run }) => (
+    <Button
+      key={name}
+      compact
+      variant="secondary"
+      icon={icon}
+      disabled={disabled}
+      label={t(name)}
+      aria-label={`${t(name)}: ${title}`}
+      onPress={() => action.run(run)}
+    />
+  ));
   return (
-    <Card title={title}>
-      <Text tone="quiet">{about}</Text>
-      {children}
+    <>
+      <ListRow
+        title={title}
+        subtitle={about}
+        action={
+          <Row wrap gap="sm">
+            {buttons}
+          </Row>
+        }
+      >
+        {children}
+      </ListRow>
       <ErrorNotice error={action.error} onRetry={action.retry} />
-      <Row wrap gap="sm">
-        {actions.map(({ icon, name, run }) => (
-          <Button
-            key={name}
-            compact
-            variant="secondary"
-            icon={icon}
-            disabled={disabled}
-            label={t(name)}
-            aria-label={`${t(name)}: ${title}`}
-            onPress={() => action.run(run)}
-          />
-        ))}
-      </Row>
-    </Card>
+    </>
   );
 }
 
-/** A PaperCard's actions for the page that `html()` gives or resolves to. */
+/** A PaperRow's actions for the page that `html()` gives or resolves to. */
 function printActions(html) {
   const print = { icon: "printer", name: "inspection.print", run: async () => printHtml(await html()) };
   const share = { icon: "share", name: "inspection.share", run: async () => sharePdf(await html()) };
   return canSharePdf ? [print, share] : [print];
 }
 
-function PastInventoryCard({ view, section, membership }) {
+function PastInventoryRow({ view, section, membership }) {
   const { t } = useTranslation();
   const today = todayOf(view);
   const [day, setDay] = useState(() => dayOf(startOfDay(today, -1)));
@@ -65,7 +61,7 @@ function PastInventoryCard({ view, section, membership }) {
   const html = async () =>
     pastInventoryHtml({ view, section, membership, day, rows: await loadPastStock(section, day) });
   return (
-    <PaperCard
+    <PaperRow
       title={t("inspection.past.title")}
       about={t("inspection.past.about")}
       actions={printActions(html)}
@@ -79,7 +75,7 @@ function PastInventoryCard({ view, section, membership }) {
         onChange={setDay}
         onUnreadable={() => setDay(UNREADABLE_DAY)}
       />
-    </PaperCard>
+    </PaperRow>
   );
 }
 
@@ -90,22 +86,22 @@ function SectionPapers({ view, section }) {
   const actionsOf = (name) =>
     printActions(() => sheetHtml(name, { view, section, membership, syncedAt: lastSyncedAt(), now: Date.now() }));
   return (
-    <>
+    <Stack gap="sm">
       {SHEET_NAMES.map((name) => (
-        <PaperCard
+        <PaperRow
           key={name}
           title={t(`inspection.sheets.${name}.title`)}
           about={t(`inspection.sheets.${name}.about`)}
           actions={actionsOf(name)}
         />
       ))}
-      <PastInventoryCard {...{ view, section, membership }} />
-      <PaperCard
+      <PastInventoryRow {...{ view, section, membership }} />
+      <ListRow
         title={t("labels.title")}
-        about={t("labels.about")}
-        actions={[{ icon: "tag", name: "labels.open", run: () => navigate("Labels", { section: section.id }) }]}
+        subtitle={t("labels.about")}
+        onPress={() => navigate("Labels", { section: section.id })}
       />
-      <PaperCard
+      <PaperRow
         title={t("inspection.export.title")}
         about={t("inspection.export.about")}
         actions={["csv", "xlsx"].map((format) => ({
@@ -114,7 +110,7 @@ function SectionPapers({ view, section }) {
           run: () => exportSection(view, section, format),
         }))}
       />
-    </>
+    </Stack>
   );
 }
 
@@ -124,12 +120,16 @@ export function SheetsScreen() {
   const { section, choice } = useOneSection(view);
   return (
     <Page title={t("inspection.title")}>
-      <Banner slim title={t("inspection.title")} subtitle={t("inspection.subtitle")} />
       {!view.complete && <NotDownloaded view={view} />}
       {view.complete && !section && <EmptyState message={t("inspection.noSections")} />}
       {view.complete && section && (
         <>
-          <ChoiceField label={t("inspection.section")} {...choice} />
+          <Banner
+            slim
+            title={section.name}
+            subtitle={t("inspection.subtitle")}
+            choice={choice.options.length > 1 && { label: t("inspection.section"), ...choice }}
+          />
           <SectionPapers view={view} section={section} />
         </>
       )}

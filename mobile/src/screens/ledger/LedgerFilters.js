@@ -2,13 +2,15 @@ import { TRANSACTION_TYPES } from "@benchstock/domain/changes/transaction.js";
 import { useTranslation } from "react-i18next";
 import { ChoiceField, DayField, FilterCard, Row } from "../../components/Common";
 import { useLedgerUsers } from "../../hooks/useLedger";
+import { useTextScale } from "../../platform/textScale";
 
-const half = { flexGrow: 1, flexBasis: 140 };
+const LEAST_WIDTH = 140;
 
-/** `chosen` has `firstDay`, `lastDay`, `type`, `section` and `user`; `onChange` gets those that changed. */
-export function LedgerFilters({ chosen, sectionOptions, active, onChange, onClear }) {
+/** `chosen` has `firstDay`, `lastDay`, `type` and `user`; `onChange` gets those that changed. */
+export function LedgerFilters({ chosen, active, onChange, onClear }) {
   const { t } = useTranslation();
   const users = useLedgerUsers();
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * useTextScale() };
   const bound = (name) => ({ value: chosen[name], onChange: (value) => onChange({ [name]: value }), style: half });
   const choice = (name, options) => (
     <ChoiceField compact label={t(`ledger.${name}`)} options={options} {...bound(name)} />
@@ -23,7 +25,6 @@ export function LedgerFilters({ chosen, sectionOptions, active, onChange, onClea
           { label: t("ledger.allTypes") },
           ...TRANSACTION_TYPES.map((value) => ({ value, label: t(`inventory.types.${value}`) })),
         ])}
-        {choice("section", sectionOptions)}
         {choice("user", [
           { label: t("ledger.allUsers") },
           ...users.map(({ userId, displayName }) => ({ value: userId, label: displayName })),

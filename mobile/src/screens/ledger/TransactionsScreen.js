@@ -2,7 +2,6 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
 import {
-  Banner,
   Button,
   Chip,
   EmptyState,
@@ -27,6 +26,7 @@ import { groupHandovers } from "../../queries/handovers";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
 import { itemPane } from "../inventory/itemPane";
+import { SectionBanner } from "../inventory/SectionBanner";
 import { ExactFilters } from "./ExactFilters";
 import { FittedNow } from "./FittedNow";
 import { LedgerFilters } from "./LedgerFilters";
@@ -68,9 +68,9 @@ export function TransactionsScreen({ navigation, route }) {
   const [typed, setTyped] = useState(route.params?.q ?? "");
   const settled = useSettled(typed.trim());
   const q = (typed && settled) || undefined;
-  const filterCount = Object.values({ ...chosen, section }).filter(Boolean).length;
+  const filterCount = Object.values({ ...chosen, section: undefined }).filter(Boolean).length;
   const isFiltered = filterCount > 0;
-  const [showsFilters, setShowsFilters] = useState((chosen.section ?? ALL) !== ALL);
+  const [showsFilters, setShowsFilters] = useState(false);
   const { rows, totals, totalled, partial, first, older, exportAs } = useLedger(
     useMemo(() => toFilter({ ...chosen, q }, section), [chosen, q, section]),
   );
@@ -84,14 +84,14 @@ export function TransactionsScreen({ navigation, route }) {
       {t("common.table.sortedSoFar", { count: rows.length })}
     </Text>
   );
-  const clear = () => setChosen({});
+  const clear = () => setChosen({ section: chosen.section });
   const change = (changes) => setChosen({ ...chosen, ...changes });
   function pickExact(filter) {
     change(filter);
     setTyped("");
   }
   function showAll() {
-    clear();
+    setChosen({});
     setTyped("");
   }
 
@@ -102,7 +102,7 @@ export function TransactionsScreen({ navigation, route }) {
   const openRow = ({ handoverId, ...row }) =>
     handoverId ? () => navigation.navigate("Handover", { handoverId }) : openItem(row);
   const empty =
-    isFiltered || q ? (
+    isFiltered || section || q ? (
       <EmptyState
         icon="search"
         title={t("ledger.noMatch")}
@@ -129,7 +129,7 @@ export function TransactionsScreen({ navigation, route }) {
       ListFooterComponent={older && <OlderRows older={older} />}
     >
       <Toolbar>
-        <Banner slim title={t("ledger.title")} />
+        <SectionBanner view={view} choice={sections} onChange={(value) => change({ section: value })} />
         <SearchField
           label={t("ledger.search")}
           placeholder={t("ledger.searchHint")}
@@ -171,15 +171,7 @@ export function TransactionsScreen({ navigation, route }) {
         </Row>
       </Toolbar>
       <ExactFilters {...{ view, q, chosen }} onPick={pickExact} onChange={change} />
-      {showsFilters && (
-        <LedgerFilters
-          chosen={{ ...chosen, section: sections.section }}
-          sectionOptions={sections.options}
-          active={isFiltered}
-          onChange={change}
-          onClear={clear}
-        />
-      )}
+      {showsFilters && <LedgerFilters chosen={chosen} active={isFiltered} onChange={change} onClear={clear} />}
       <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
       <ErrorNotice error={first.error} onRetry={first.retry} />
       <ErrorNotice error={totalled.error} onRetry={totalled.retry} />

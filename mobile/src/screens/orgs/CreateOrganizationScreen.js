@@ -61,7 +61,7 @@ function NewOrganization({ organization: { id, name, joinCode, wasCorrected } })
   );
   return (
     <Page title={t("orgs.create.created")} footer={footer}>
-      <Banner title={name} subtitle={t("orgs.create.youAreAdmin")} />
+      <Banner slim title={name} subtitle={t("orgs.create.youAreAdmin")} />
       {wasCorrected && <Notice message={t("orgs.create.corrected")} />}
       <JoinCodeCard orgName={name} joinCode={joinCode} />
     </Page>

@@ -22,12 +22,8 @@ export function OrgSelectScreen({ navigation }) {
       <Departures />
       <StrandedChanges />
       {pending.map((request) => (
-        <Card
-          key={request.orgId}
-          title={request.orgName}
-          aside={<Pill tone="caution" icon="clock" label={t("orgs.pending")} />}
-        >
-          <Text variant="label">{t("orgs.waiting")}</Text>
+        <Card key={request.orgId} title={request.orgName}>
+          <Pill tone="caution" icon="clock" label={t("orgs.waiting")} />
           <Text tone="quiet">{t("orgs.waitingMessage")}</Text>
           <LeaveButton compact membership={request} />
         </Card>
@@ -40,9 +36,10 @@ export function OrgSelectScreen({ navigation }) {
               icon="shield"
               title={orgName}
               subtitle={`${unitCode} · ${t(`common.roles.${role}`)}`}
-              trailing={orgId === currentOrgId && <Pill tone="good" icon="check" label={t("orgs.current")} />}
               onPress={() => open.run(orgId)}
-            />
+            >
+              {orgId === currentOrgId && <Pill tone="good" icon="check" label={t("orgs.current")} />}
+            </ListRow>
           ))}
         </Stack>
       )}

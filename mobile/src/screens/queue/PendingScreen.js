@@ -111,7 +111,7 @@ export function PendingScreen({ navigation }) {
       {count > 0 && isOffline && <Text tone="quiet">{t("queue.safeOffline")}</Text>}
       <ErrorNotice error={withdraw.error ?? (isOffline ? null : error)} />
       <Row wrap gap="sm">
-        <Button compact variant="secondary" icon="refresh-cw" label={t("queue.syncNow")} onPress={syncNow} />
+        <Button compact icon="refresh-cw" label={t("queue.syncNow")} onPress={syncNow} />
         {exportable.length > 0 && <ExportButton entries={exportable} />}
         {isOutOfRoom(error) && <FreeSpaceButton compact />}
         {reviewCount > 0 && (

@@ -38,7 +38,8 @@ export function Attempt({ view, label, change, about, userName, message, tone = 
   );
 }
 
-export function ReviewCard({ view, review, onDismiss }) {
+/** Only the card that `isFirst` has a solid button. */
+export function ReviewCard({ view, review, isFirst, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clientId = useClientId();
@@ -50,6 +51,7 @@ export function ReviewCard({ view, review, onDismiss }) {
   );
   const dueIn = review.kind === "order.create" && item && dueInOf(view.state.ordersOf(item.id));
   const mayDismiss = canDismissReview(view.actor, review, kindOf(review));
+  const main = { compact: true, style: grow, variant: isFirst ? "primary" : "secondary" };
   const stockNow = item && (item.deletedAt ? t("queue.itemDeleted") : formatQuantity(item.quantity, item.unitOfIssue));
   return (
     <Card title={review.nomenclature ?? item?.nomenclature ?? t("queue.unknownItem")}>
@@ -71,21 +73,16 @@ export function ReviewCard({ view, review, onDismiss }) {
       <ErrorNotice error={resend.error} onRetry={resend.retry} />
       <Row wrap gap="sm">
         {way?.screen && (
-          <Button
-            compact
-            style={grow}
-            label={t("queue.correct")}
-            onPress={() => navigation.navigate(way.screen, way.params)}
-          />
+          <Button {...main} label={t("queue.correct")} onPress={() => navigation.navigate(way.screen, way.params)} />
         )}
         {way && !way.screen && (
-          <Button compact style={grow} label={t(dueIn ? "queue.orderAsWell" : "queue.resend")} onPress={resend.run} />
+          <Button {...main} label={t(dueIn ? "queue.orderAsWell" : "queue.resend")} onPress={resend.run} />
         )}
         {mayDismiss && (
           <Button
             compact
             style={grow}
-            variant="secondary"
+            variant={way ? "plain" : "secondary"}
             label={t("queue.dismiss.action")}
             onPress={() => onDismiss(review)}
           />

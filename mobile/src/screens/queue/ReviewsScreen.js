@@ -24,11 +24,11 @@ export function ReviewsScreen({ navigation, route }) {
   const rows = listReviews(view, choice.sectionIds);
   const unreadable = useUnreadableReviews(choice.sectionIds, view.actor.role !== "admin");
   // The list reuses its rows, and a card holds the id of its own resend.
-  const renderRow = ({ item: row }) =>
+  const renderRow = ({ item: row, index }) =>
     row.outcome ? (
       <RefusedHereCard key={idOf(row)} view={view} entry={row} />
     ) : (
-      <ReviewCard key={idOf(row)} view={view} review={row} onDismiss={setDismissing} />
+      <ReviewCard key={idOf(row)} view={view} review={row} isFirst={index === 0} onDismiss={setDismissing} />
     );
   return (
     <>

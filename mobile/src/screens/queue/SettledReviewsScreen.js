@@ -2,7 +2,7 @@ import { correctionOf } from "@benchstock/domain/changes/reviews.js";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Card, EmptyState, ListPage, Notice } from "../../components/Common";
+import { Card, EmptyState, ListPage, Notice, Text } from "../../components/Common";
 import { useView } from "../../hooks/useSnapshot";
 import { listSettledReviews } from "../../queries/reviews";
 import { markDismissalsRead } from "../../stores/readDismissals";
@@ -48,16 +48,15 @@ export function SettledReviewsScreen() {
   const { t } = useTranslation();
   const view = useView();
   useFocusEffect(useCallback(() => void markDismissalsRead(view), [view]));
-  const title = t("loans.reviews.title");
   return (
     <ListPage
-      title={title}
+      title={t("loans.reviews.title")}
       tabIndex={0}
       data={listSettledReviews(view)}
       renderItem={({ item: review }) => <SettledCard view={view} review={review} />}
       empty={<EmptyState icon="archive" message={t("loans.reviews.empty")} />}
     >
-      <Banner slim title={title} subtitle={t("loans.reviews.about")} />
+      <Text tone="quiet">{t("loans.reviews.about")}</Text>
     </ListPage>
   );
 }

@@ -31,13 +31,19 @@ function LowItems({ view, sectionIds, list, page, header }) {
   const exporting = useAction(() => exportReorder(view, chosen.length ? chosen : rows, usage));
   const choose = (some) => setChosenIds(new Set(some.map(({ id }) => id)));
   const toggle = (row) => choose(chosenIds.has(row.id) ? chosen.filter(({ id }) => id !== row.id) : [...chosen, row]);
+  const selectAll = suggested.length > 0 && {
+    icon: "check-square",
+    label: t("reorder.selectAll"),
+    onPress: () => choose(suggested),
+  };
+  const mark = {
+    icon: "check",
+    label: t("reorder.mark", { count: chosen.length }),
+    onPress: () => setOrdering(chosen),
+  };
   const actions = [
     rows.length > 0 && { icon: "download", label: t("inspection.export.csv"), onPress: exporting.run },
-    chosen.length > 0 && {
-      icon: "check",
-      label: t("reorder.mark", { count: chosen.length }),
-      onPress: () => setOrdering(chosen),
-    },
+    chosen.length ? mark : selectAll,
   ];
   const renderItem = ({ item: row }) => (
     <LowItemRow
@@ -47,17 +53,12 @@ function LowItems({ view, sectionIds, list, page, header }) {
       onToggle={mayOrder(row) ? toggle : undefined}
     />
   );
-  const selectAll = suggested.length > 0 && (
-    <Button
-      compact
-      variant="secondary"
-      label={t(chosen.length ? "reorder.selectNone" : "reorder.selectAll")}
-      onPress={() => choose(chosen.length ? [] : suggested)}
-    />
+  const selectNone = chosen.length > 0 && (
+    <Button compact variant="secondary" label={t("reorder.selectNone")} onPress={() => choose([])} />
   );
   return (
     <ListPage {...page} data={rows} renderItem={renderItem} actions={actions}>
-      {header(t("reorder.toOrder", { count: rows.filter((row) => row.suggested).length }), selectAll)}
+      {header(t("reorder.toOrder", { count: rows.filter((row) => row.suggested).length }), selectNone)}
       <ErrorNotice error={exporting.error} onRetry={exporting.retry} />
       {ordering && (
         <MarkOrderedDialog view={view} rows={ordering} onSaved={() => choose([])} onClose={() => setOrdering(null)} />

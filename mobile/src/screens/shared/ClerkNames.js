@@ -1,8 +1,9 @@
 import { sortedBy } from "@benchstock/domain/order.js";
 import { useTranslation } from "react-i18next";
-import { Fill, Initial, Pill, Row, Stack, Text, Touchable } from "../../components/Common";
+import { Fill, Initial, Pill, Row, Text, Touchable } from "../../components/Common";
 import { cardSurface } from "../../components/Common/Card";
 import { themedStyles } from "../../context/theme";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { nameOf } from "../../stores/session";
 import { canUnlock } from "../../stores/sharedDevice";
 import { space } from "../../styles/tokens";
@@ -17,24 +18,23 @@ export const inNameOrder = (clerks) =>
 export function ClerkNames({ clerks, onChoose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const named = inNameOrder(clerks);
   return (
     <Row wrap style={styles.grid}>
       {named.map((clerk) => (
         <Touchable key={clerk.user.id} style={styles.clerk} onPress={() => onChoose(clerk)}>
-          <Initial name={clerk.name} size={56} />
-          <Fill>
-            <Stack gap="xs" style={styles.words}>
-              <Text variant="title" role={undefined}>
-                {clerk.name}
+          {!isCramped && <Initial name={clerk.name} />}
+          <Fill style={styles.words}>
+            <Text variant="heading" role={undefined}>
+              {clerk.name}
+            </Text>
+            {named.some((other) => other !== clerk && other.name === clerk.name) && (
+              <Text variant="small" tone="quiet">
+                {clerk.user.email}
               </Text>
-              {named.some((other) => other !== clerk && other.name === clerk.name) && (
-                <Text variant="small" tone="quiet">
-                  {clerk.user.email}
-                </Text>
-              )}
-              {!canUnlock(clerk) && <Pill tone="caution" label={t("shared.mustSignIn")} />}
-            </Stack>
+            )}
+            {!canUnlock(clerk) && <Pill tone="caution" label={t("shared.mustSignIn")} />}
           </Fill>
         </Touchable>
       ))}
@@ -51,8 +51,9 @@ const useStyles = themedStyles((colors) => ({
     flexBasis: 300,
     flexDirection: "row",
     alignItems: "center",
-    gap: space.gutter,
+    minHeight: 88,
+    gap: space.md,
     padding: space.gutter,
   },
-  words: { alignItems: "flex-start" },
+  words: { gap: space.xs },
 }));

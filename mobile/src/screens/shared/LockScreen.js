@@ -48,7 +48,7 @@ function PinCard({ clerk, onBack, onSignIn }) {
       <Row>
         <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />
         <Fill>
-          <Text variant="title">{nameOf(user)}</Text>
+          <Text variant="heading">{nameOf(user)}</Text>
         </Fill>
       </Row>
       {canUnlock(clerk) ? (

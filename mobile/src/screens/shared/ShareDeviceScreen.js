@@ -1,7 +1,7 @@
 import { deviceNameSchema, leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useTranslation } from "react-i18next";
 import { shareDevice } from "../../actions/sharedDevice";
-import { Card, EmptyState, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
+import { EmptyState, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
 import { totalOf, useOwnUnsent } from "../../components/Sync/useUnsent";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useMembership } from "../../stores/session";
@@ -25,13 +25,11 @@ export function ShareDeviceScreen() {
   }
   return (
     <Page title={title} footer={<SubmitButton form={form} label={title} />}>
-      <Card title={t("shared.share.heading")}>
-        <Text>{t("shared.share.how", { name: membership.orgName })}</Text>
-        <Text tone="quiet">{t("shared.share.limits")}</Text>
-      </Card>
+      <Text>{t("shared.share.how", { name: membership.orgName })}</Text>
       {elsewhere > 0 && <Notice tone="caution" message={t("shared.share.elsewhere", { count: elsewhere })} />}
       <FormText form={form} name="deviceName" label={t("shared.share.name")} hint={t("shared.share.nameHint")} />
       <PinFields form={form} />
+      <Notice icon="shield" message={t("shared.share.limits")} />
       {question}
     </Page>
   );

@@ -6,16 +6,19 @@ import {
   Button,
   EmptyState,
   ErrorNotice,
+  ListPage,
   TablePage,
   Text,
   Toolbar,
 } from "../../../components/Common";
 import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
+import { useIsWide } from "../../../hooks/useWindowKind";
 import { saveCsv } from "../../../platform/files";
 import { formatAge } from "../../../utils/dates";
 import { dayOf } from "../../../utils/days";
 import { Coverage } from "./Coverage";
+import { ExcessCard } from "./ExcessCard";
 import { excessCsv } from "./excessCsv";
 import { useExcess } from "./useExcess";
 import { useExcessColumns } from "./useExcessColumns";
@@ -48,10 +51,13 @@ export function ExcessPage({ tabs, opening }) {
   const exportButton = rows.length > 0 && (
     <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
   );
+  const [Frame, list] = useIsWide()
+    ? [TablePage, { table: { columns, rows, sort: chosen, onSort } }]
+    : [ListPage, { data: rows, renderItem: ({ item }) => <ExcessCard match={item} onOpen={opening.open} /> }];
   return (
-    <TablePage
+    <Frame
       title={t("dashboard.overview.title")}
-      table={{ columns, rows, sort: chosen, onSort }}
+      {...list}
       empty={isSettled && <EmptyState icon="shuffle" title={t("excess.none")} message={t("excess.noneHint")} />}
     >
       <Toolbar>
@@ -67,6 +73,6 @@ export function ExcessPage({ tabs, opening }) {
       <Ages organizations={organizations} />
       <ErrorNotice error={opening.error} />
       <ErrorNotice error={exporting.error} onRetry={exporting.run} />
-    </TablePage>
+    </Frame>
   );
 }

@@ -1,24 +1,15 @@
-import { can } from "@benchstock/domain/permissions.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CellButton, CellText, Fill } from "../../../components/Common";
 import { space } from "../../../styles/tokens";
 import { formatQuantity } from "../../../utils/quantities";
-
-const placeOf = ({ membership, section }) => `${membership.orgName}, ${section.name}`;
-
-/** A transfer joins only stock of the same unit and category, and stays within its organization. */
-const canTransfer = ({ need, source }) =>
-  need.membership === source.membership &&
-  need.unitOfIssue === source.unitOfIssue &&
-  need.category === source.category &&
-  [need, source].every(({ membership, section }) => can(membership, "manageItems", section.id));
+import { openingOf, placeOf, transferOf } from "./excessActions";
 
 function ItemCell({ match, onOpen }) {
   const { t } = useTranslation();
-  const { need, source, covers } = match;
-  const params = { itemId: source.itemId, toSectionId: need.section.id, toItemId: need.itemId, quantity: covers };
+  const { need, covers } = match;
+  const transfer = transferOf(match, onOpen);
   return (
     <>
       <Fill style={styles.lines}>
@@ -34,27 +25,15 @@ function ItemCell({ match, onOpen }) {
           </CellText>
         )}
       </Fill>
-      {canTransfer(match) && (
-        <CellButton
-          text={t("transfer.title")}
-          label={t("excess.transfer", { name: need.nomenclature, from: source.section.name, to: need.section.name })}
-          onPress={() => onOpen(need.membership.orgId, "Transfer", params)}
-        />
-      )}
+      {transfer && <CellButton text={t("transfer.title")} {...transfer} />}
     </>
   );
 }
 
 function PlaceCell({ place, name, onOpen }) {
-  const { t } = useTranslation();
-  const { membership, section, itemId } = place;
+  const { membership, section } = place;
   return (
-    <CellButton
-      plain
-      label={t("excess.open", { name, place: placeOf(place) })}
-      onPress={() => onOpen(membership.orgId, "ItemDetail", { itemId })}
-      style={styles.place}
-    >
+    <CellButton plain {...openingOf(place, name, onOpen)} style={styles.place}>
       <Fill>
         <CellText tone="accent" style={styles.tight}>
           {membership.orgName}
@@ -74,8 +53,8 @@ export function useExcessColumns(onOpen) {
     const place = (key, side) => ({
       key,
       label: t(`excess.columns.${key}`),
-      width: 96,
-      grow: 2,
+      width: 120,
+      grow: 4,
       sortBy: (match) => placeOf(match[side]),
       render: (match) => <PlaceCell place={match[side]} name={match.need.nomenclature} onOpen={onOpen} />,
     });
@@ -93,9 +72,8 @@ export function useExcessColumns(onOpen) {
       {
         key: "item",
         label: t("excess.columns.item"),
-        width: 260,
+        width: 200,
         grow: 4,
-        mayTakeLine: true,
         sortBy: ({ need }) => need.nomenclature,
         render: (match) => <ItemCell {...{ match, onOpen }} />,
       },

@@ -68,7 +68,7 @@ function Chosen({ labels, sheets }) {
   return (
     <Card title={t("labels.sheets", { count: sheets })}>
       {labels.slice(0, LABELS_LISTED).map(({ id, title, lines }) => (
-        <ListRow key={id} variant="bare" icon="tag" title={title} subtitle={joinFacts(...lines)} />
+        <ListRow key={id} variant="bare" isCompact title={title} subtitle={joinFacts(...lines)} />
       ))}
       {labels.length > LABELS_LISTED && (
         <Text tone="quiet">{t("labels.more", { count: labels.length - LABELS_LISTED })}</Text>
@@ -100,7 +100,7 @@ function LabelsForm({ view, item }) {
 
   return (
     <Page title={t("labels.title")} footer={<PrintButtons labels={labels} paper={paper} skipped={start - 1} />}>
-      <Banner slim title={t("labels.title")} subtitle={item?.nomenclature ?? t("labels.subtitle")} />
+      {item && <Banner slim title={item.nomenclature} />}
       {!view.complete && <NotDownloaded view={view} />}
       <Chips label={t("labels.kind")} options={optionsOf(kinds, "kinds")} value={kind} onChange={setKind} />
       {!item && kind !== "person" && <ChoiceField label={t("inspection.section")} {...choice} />}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { Button, Card, ListRow, Text } from "../../../components/Common";
+import { space } from "../../../styles/tokens";
+import { formatQuantity, joinFacts } from "../../../utils/quantities";
+import { openingOf, placeOf, transferOf } from "./excessActions";
+
+/** One match, where the window is too narrow for the table. */
+export function ExcessCard({ match, onOpen }) {
+  const { t } = useTranslation();
+  const { need, source, covers } = match;
+  const transfer = transferOf(match, onOpen);
+  const amount = (place, key) =>
+    place[key] > 0 && `${t(`excess.columns.${key}`)} ${formatQuantity(place[key], place.unitOfIssue)}`;
+  const side = (place, title) => (
+    <ListRow
+      variant="tinted"
+      title={title}
+      subtitle={placeOf(place)}
+      onPress={openingOf(place, need.nomenclature, onOpen).onPress}
+    />
+  );
+  return (
+    <Card style={{ gap: space.sm }}>
+      <ListRow isCompact variant="bare" title={need.nomenclature} subtitle={need.nsn} />
+      {side(need, joinFacts(amount(need, "short"), amount(need, "dueIn")))}
+      {side(source, amount(source, "excess"))}
+      {covers === null && <Text tone="caution">{t("excess.unitsDiffer")}</Text>}
+      {transfer && (
+        <Button
+          compact
+          variant="secondary"
+          icon="shuffle"
+          label={t("transfer.title")}
+          fullLabel={transfer.label}
+          onPress={transfer.onPress}
+        />
+      )}
+    </Card>
+  );
+}
