@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { CATEGORY_ICONS } from "../../styles/icons";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, space } from "../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Text, Touchable } from "../Common";
@@ -25,17 +26,18 @@ const NO_FACTS = "\u00a0";
 export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssue }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const clearOfShortcut = onIssue && styles.clearOfShortcut;
   return (
     <View>
       <Touchable style={styles.row} onPress={() => onOpen(item)}>
-        <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />
+        {!isCramped && <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />}
         <View style={styles.lines}>
           <Text variant="label" style={styles.name}>
             {joinFacts(item.nomenclature, item.shopName)}
           </Text>
           <WhoHasIt item={item} />
-          <Text variant="small" tone="quiet" numberOfLines={1} style={clearOfShortcut}>
+          <Text variant="small" tone="quiet" style={clearOfShortcut}>
             {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || NO_FACTS}
           </Text>
           <View style={[styles.stock, clearOfShortcut]}>

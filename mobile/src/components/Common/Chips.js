@@ -1,5 +1,5 @@
 import { themedStyles } from "../../context/theme";
-import { radius, space } from "../../styles/tokens";
+import { size, space } from "../../styles/tokens";
 import { Field } from "./Field";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
@@ -64,7 +64,8 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.tint,
     paddingVertical: space.xs,
-    borderRadius: radius.round,
+    // Round at one line, and clear of the words at several.
+    borderRadius: size.square / 2,
     backgroundColor: colors.tint,
   },
   // Outlined and not filled, so that only a screen's main action is solid.

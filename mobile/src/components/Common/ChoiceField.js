@@ -24,16 +24,14 @@ function Option({ option, multiple, selected, onPress }) {
       style={[styles.option, selected && styles.selected]}
     >
       <Fill>
-        <Text variant="label" tone={selected ? "onPrimary" : "text"}>
-          {option.label}
-        </Text>
+        <Text variant="label">{option.label}</Text>
         {!!option.description && (
-          <Text variant="small" tone={selected ? "onPrimary" : "quiet"}>
+          <Text variant="small" tone="quiet">
             {option.description}
           </Text>
         )}
       </Fill>
-      <Icon name={icons[Number(selected)]} tone={selected ? "onPrimary" : "accent"} />
+      <Icon name={icons[Number(selected)]} />
     </Touchable>
   );
 }
@@ -104,8 +102,10 @@ const useStyles = themedStyles((colors) => {
       flexDirection: "row",
       alignItems: "center",
       borderRadius: radius.control,
+      borderWidth: 2,
+      borderColor: colors.tint,
       backgroundColor: colors.tint,
     },
-    selected: { backgroundColor: colors.primary },
+    selected: { borderColor: colors.accent },
   };
 });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
+import { useIsNarrow, useIsSideways } from "../../hooks/useWindowKind";
 import { size, space } from "../../styles/tokens";
 import { Button, IconButton } from "./Button";
 import { cardSurface } from "./Card";
@@ -14,13 +15,23 @@ import { Text } from "./Text";
 // An iPhone would otherwise turn the screen upright for each dialog.
 const ORIENTATIONS = ["portrait", "portrait-upside-down", "landscape"];
 
-/** A centered card over the dimmed page. Its body scrolls; `footer` stays in view, under it or beside it. */
-export function Dialog({ visible = true, title, onClose, footer, isFooterBeside, children }) {
+// A title does not scroll, so a longer one is set smaller, to leave the body its room.
+const SHORT_TITLE = 16;
+
+/**
+ * A centered card over the dimmed page. Its body scrolls, and `footer` stays in view under it. On a phone on its side
+ * the card is wider, and a footer that `isFooterTall` stands beside the body.
+ */
+export function Dialog({ visible = true, title, onClose, footer, isFooterTall, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isNarrow, isSideways] = [useIsNarrow(), useIsSideways()];
   if (!visible) return null;
-  const clearOfBars = { marginTop: insets.top + space.gutter, marginBottom: insets.bottom + space.gutter };
+  const isFooterBeside = isFooterTall && isSideways;
+  const margin = isNarrow || isSideways ? space.sm : space.gutter;
+  const clearOfBars = { marginTop: insets.top + margin, marginBottom: insets.bottom + margin };
+  const clearOfSides = { paddingLeft: insets.left + margin, paddingRight: insets.right + margin };
   return (
     <Modal
       transparent
@@ -30,12 +41,12 @@ export function Dialog({ visible = true, title, onClose, footer, isFooterBeside,
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, clearOfSides]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.card, isFooterBeside && styles.wideCard, clearOfBars]}>
+        <View style={[styles.card, isSideways && styles.sidewaysCard, clearOfBars]}>
           <Row style={styles.inset}>
             <Fill>
-              <Text variant="title">{title}</Text>
+              <Text variant={isNarrow || title?.length > SHORT_TITLE ? "heading" : "title"}>{title}</Text>
             </Fill>
             <IconButton icon="x" label={t("common.close")} onPress={onClose} />
           </Row>
@@ -57,14 +68,30 @@ export function Dialog({ visible = true, title, onClose, footer, isFooterBeside,
   );
 }
 
+/** The two buttons that answer a question: one under the other or, on a phone on its side, in a row. */
+export function Answers({ confirmLabel, cancelLabel, danger, onConfirm, onCancel }) {
+  const styles = useStyles();
+  const isSideways = useIsSideways();
+  const style = isSideways && styles.half;
+  return (
+    <Stack gap="sm" style={isSideways && styles.answersInRow}>
+      <Button variant={danger ? "danger" : "primary"} label={confirmLabel} style={style} onPress={onConfirm} />
+      <Button variant="secondary" label={cancelLabel} style={style} onPress={onCancel} />
+    </Stack>
+  );
+}
+
 function Confirmation({ title, message, confirmLabel, cancelLabel, danger, onConfirm, onCancel, children }) {
   const { t } = useTranslation();
   const confirm = useAction(onConfirm);
   const footer = (
     <>
       <ErrorNotice error={confirm.error} onRetry={confirm.retry} />
-      <Button variant={danger ? "danger" : "primary"} label={confirmLabel} onPress={confirm.run} />
-      <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+      <Answers
+        {...{ confirmLabel, danger, onCancel }}
+        cancelLabel={cancelLabel ?? t("common.cancel")}
+        onConfirm={confirm.run}
+      />
     </>
   );
   return (
@@ -79,7 +106,7 @@ function Confirmation({ title, message, confirmLabel, cancelLabel, danger, onCon
 export const ConfirmDialog = ({ visible = true, ...props }) => (visible ? <Confirmation {...props} /> : null);
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: "center", paddingHorizontal: space.gutter, backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: "center", backgroundColor: colors.scrim },
   card: {
     ...cardSurface(colors),
     width: "100%",
@@ -89,9 +116,10 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.gutter,
     gap: space.md,
   },
-  wideCard: { maxWidth: size.page },
+  sidewaysCard: { maxWidth: size.page, paddingVertical: space.md, gap: space.sm },
   parts: { flexShrink: 1, gap: space.md },
   sideBySide: { flexDirection: "row", gap: 0 },
+  answersInRow: { flexDirection: "row-reverse" },
   half: { flex: 1 },
   inset: { paddingHorizontal: space.gutter },
   body: { gap: space.sm, paddingVertical: 2 },

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useIsShort } from "../../hooks/useWindowKind";
 import { space } from "../../styles/tokens";
 import { Button } from "./Button";
 import { IconSquare } from "./Icon";
@@ -7,9 +8,10 @@ import { Text } from "./Text";
 
 /** `action` takes a Button's props. */
 export function EmptyState({ icon = "inbox", tone, title, message, action }) {
+  const isShort = useIsShort();
   return (
-    <Stack style={styles.box}>
-      <IconSquare name={icon} size={72} tone={tone} />
+    <Stack style={[styles.box, isShort && styles.short]}>
+      {!isShort && <IconSquare name={icon} size={72} tone={tone} />}
       {!!title && (
         <Text variant="heading" center>
           {title}
@@ -25,4 +27,7 @@ export function EmptyState({ icon = "inbox", tone, title, message, action }) {
   );
 }
 
-const styles = StyleSheet.create({ box: { alignItems: "center", paddingHorizontal: space.md, paddingVertical: 32 } });
+const styles = StyleSheet.create({
+  box: { alignItems: "center", paddingHorizontal: space.md, paddingVertical: 32 },
+  short: { paddingVertical: space.sm },
+});

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "./Button";
-import { Dialog } from "./Dialog";
+import { Answers, Dialog } from "./Dialog";
 import { Stack } from "./Layout";
 import { Text } from "./Text";
 
@@ -13,10 +12,13 @@ export function FormDialog({ form, title, footer, onClose, children, ...dialog }
   const [isAsking, setAsking] = useState(false);
   const close = () => (form.api.state.isDefaultValue ? onClose() : setAsking(!isAsking));
   const answers = (
-    <>
-      <Button variant="danger" label={t("common.discard.confirm")} onPress={onClose} />
-      <Button variant="secondary" label={t("common.discard.cancel")} onPress={() => setAsking(false)} />
-    </>
+    <Answers
+      danger
+      confirmLabel={t("common.discard.confirm")}
+      cancelLabel={t("common.discard.cancel")}
+      onConfirm={onClose}
+      onCancel={() => setAsking(false)}
+    />
   );
   return (
     <Dialog

@@ -7,7 +7,7 @@ import { usePane } from "../../hooks/usePane";
 import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useFocusOnReturn } from "../../hooks/useFocusOnReturn";
-import { useIsWide } from "../../hooks/useWindowKind";
+import { useIsShort, useIsWide } from "../../hooks/useWindowKind";
 import { pageColumn, space } from "../../styles/tokens";
 import { ActionBar } from "./ActionBar";
 import { IconButton } from "./Button";
@@ -24,13 +24,14 @@ export function usePageTitle(title) {
 
 function Footer({ bottomInset = 0, slim, children }) {
   const styles = useStyles();
+  const isShort = useIsShort();
   return (
     <View
       role="region"
       aria-label={useTranslation().t("common.table.actions")}
       style={[styles.footer, { paddingBottom: bottomInset }]}
     >
-      <Stack gap="sm" style={[styles.footerContent, slim && styles.slim]}>
+      <Stack gap="sm" style={[styles.footerContent, (slim || isShort) && styles.slim]}>
         {children}
       </Stack>
     </View>

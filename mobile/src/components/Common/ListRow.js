@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
-import { useIsCramped } from "../../hooks/useWindowKind";
+import { useIsCramped, useIsNarrow } from "../../hooks/useWindowKind";
 import { useTextScale } from "../../platform/textScale";
 import { radius, size, space } from "../../styles/tokens";
 import { Icon, IconSquare } from "./Icon";
@@ -13,7 +13,7 @@ const ROOM_FOR_WORDS = 160;
 
 /**
  * One line of a list. `leading` (or `icon`) and `trailing` flank the text, and children go under it.
- * Where large text leaves no room, the icon goes and `trailing` moves under the text.
+ * Where a small phone or large text leaves no room, the icon goes and `trailing` moves under the text.
  * `action` is a separate control at the end, or under the text where it would squeeze it.
  * Variants: card (on a page), tinted (in a dialog), bare (in a card).
  */
@@ -34,7 +34,7 @@ export function ListRow(props) {
     ...rest
   } = props;
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const [isNarrow, isCramped] = [useIsNarrow(), useIsCramped()];
   const scale = useTextScale();
   const Body = onPress ? Touchable : View;
   return (
@@ -51,8 +51,9 @@ export function ListRow(props) {
       >
         {leading ??
           (!!icon &&
-            !isCramped &&
-            (variant === "tinted" ? <Icon name={icon} /> : <IconSquare name={icon} size={44} />))}
+            (variant === "tinted"
+              ? !isCramped && <Icon name={icon} />
+              : !isNarrow && <IconSquare name={icon} size={44} />))}
         <Fill>
           <Text variant="label">{title}</Text>
           {!!subtitle && (

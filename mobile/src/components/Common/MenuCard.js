@@ -1,22 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useIsShort, useIsSideways } from "../../hooks/useWindowKind";
 import { Dialog } from "./Dialog";
-import { Stack } from "./Layout";
+import { Row } from "./Layout";
 import { ListRow } from "./ListRow";
 import { ThemeSwitch } from "./ThemeSwitch";
 import { Badges, useMenu } from "./useMenu";
 
-const Entry = (row) => <ListRow variant="tinted" isCompact {...row} />;
+const Entry = (row) => (
+  <ListRow variant="tinted" isCompact style={useIsSideways() ? styles.half : styles.whole} {...row} />
+);
 
 export function MenuCard({ onClose }) {
   const { t } = useTranslation();
   const { daily, more, open } = useMenu(useNavigation());
   const [showsMore, setShowsMore] = useState(false);
+  // Where not everything fits, the places come before the theme.
+  const isShort = useIsShort();
+  const theme = !showsMore && <ThemeSwitch hideLabel />;
   return (
     <Dialog title={t(showsMore ? "common.more" : "common.menu")} onClose={onClose}>
-      {!showsMore && <ThemeSwitch hideLabel />}
-      <Stack gap="xs">
+      {!isShort && theme}
+      <Row wrap gap="xs">
         {(showsMore ? more : daily).map(({ name, menu: { icon, label, Badge } }) => (
           <Entry
             key={name}
@@ -39,7 +46,10 @@ export function MenuCard({ onClose }) {
             onPress={() => setShowsMore(!showsMore)}
           />
         )}
-      </Stack>
+      </Row>
+      {isShort && theme}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ whole: { width: "100%" }, half: { width: "49%" } });

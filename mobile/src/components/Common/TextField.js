@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
+import { useIsNarrow } from "../../hooks/useWindowKind";
 import { fonts, space } from "../../styles/tokens";
 import { IconButton } from "./Button";
 import { Field, inputStyles } from "./Field";
@@ -65,7 +66,7 @@ export function SearchField({ label, value, onChange, ...props }) {
     <TextField
       compact
       hideLabel
-      icon="search"
+      icon={!useIsNarrow() && "search"}
       placeholder={label}
       autoCapitalize="none"
       autoCorrect={false}

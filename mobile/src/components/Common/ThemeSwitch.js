@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { useIsNarrow } from "../../hooks/useWindowKind";
 import { chooseScheme, usePreferences } from "../../stores/preferences";
 import { Chips } from "./Chips";
 
 export function ThemeSwitch({ hideLabel }) {
   const { t } = useTranslation();
   const scheme = usePreferences((state) => state.scheme);
+  const isNarrow = useIsNarrow();
   const options = [
     { value: "light", label: t("common.theme.light"), icon: "sun" },
     { value: "dark", label: t("common.theme.dark"), icon: "moon" },
@@ -14,7 +16,7 @@ export function ThemeSwitch({ hideLabel }) {
     <Chips
       label={t("common.theme.label")}
       hideLabel={hideLabel}
-      options={options}
+      options={isNarrow ? options.map(({ value, label }) => ({ value, label })) : options}
       value={scheme}
       onChange={chooseScheme}
     />

@@ -3,13 +3,14 @@ import { useRef } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { themedStyles, useColors } from "../../context/theme";
-import { radius, size } from "../../styles/tokens";
+import { radius, size, space } from "../../styles/tokens";
+import { Text } from "../Common";
 
 const { width: WIDTH, height: HEIGHT } = SIGNATURE_GRID;
 const SHORTEST_STEP = 4;
 const INK = { fill: "none", strokeWidth: 4, strokeLinecap: "round", strokeLinejoin: "round" };
 
-export function Signature({ path, label, ...props }) {
+export function Signature({ path, label, children, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -19,6 +20,7 @@ export function Signature({ path, label, ...props }) {
           <Path d={`M30 ${HEIGHT - 50}H${WIDTH - 30}`} stroke={colors.outline} strokeWidth={1.5} />
           {!!path && <Path d={path} stroke={colors.text} {...INK} />}
         </Svg>
+        {children}
       </View>
     </View>
   );
@@ -28,6 +30,7 @@ const within = (value, most) => Math.round(Math.min(most, Math.max(0, value)));
 
 /** Draws under a finger or a mouse. `onChange` takes a state setter's function. */
 export function SignaturePad({ onChange, ...signature }) {
+  const styles = useStyles();
   const pen = useRef({ scale: 1 });
 
   function start({ nativeEvent: { pageX, pageY, locationX, locationY } }) {
@@ -55,7 +58,13 @@ export function SignaturePad({ onChange, ...signature }) {
       onResponderTerminationRequest={() => false}
       onResponderGrant={start}
       onResponderMove={move}
-    />
+    >
+      {!signature.path && (
+        <Text variant="small" tone="quiet" center style={styles.prompt}>
+          {signature.label}
+        </Text>
+      )}
+    </Signature>
   );
 }
 
@@ -69,5 +78,6 @@ const useStyles = themedStyles((colors) => ({
     touchAction: "none",
     userSelect: "none",
   },
+  prompt: { position: "absolute", top: space.md, left: space.md, right: space.md },
   ink: { flex: 1, pointerEvents: "none" },
 }));

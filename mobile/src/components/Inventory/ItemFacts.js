@@ -34,7 +34,7 @@ export function ItemFacts({ item, sectionName }) {
         {Object.entries(facts)
           .filter(([, value]) => value)
           .map(([name, value]) => (
-            <View key={name} style={{ width: "47%" }}>
+            <View key={name} style={{ minWidth: "47%", maxWidth: "100%" }}>
               <Fact label={t(`inventory.fields.${name}`)}>{value}</Fact>
             </View>
           ))}

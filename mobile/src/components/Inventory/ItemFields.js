@@ -1,9 +1,10 @@
 import { quantityOwned } from "@benchstock/domain/custody.js";
 import { CATEGORIES, isSerialized } from "@benchstock/domain/items.js";
 import { fscOf, niinOf } from "@benchstock/domain/stockNumber.js";
-import { useState } from "react";
+import { Children, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { formatQuantity } from "../../utils/quantities";
 import { NiinSuggestions } from "../Catalog/NiinSuggestions";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
@@ -12,6 +13,18 @@ import { DueFields } from "../Due/DueFields";
 import { SameNiinNotice } from "./SameNiin";
 
 const CODE = { autoCapitalize: "characters", autoCorrect: false };
+
+/** Two short fields side by side or, where large text leaves no room, one under the other. */
+function Pair({ children }) {
+  if (useIsCramped()) return children;
+  return (
+    <Row style={{ alignItems: "flex-start" }}>
+      {Children.map(children, (field) => (
+        <Fill>{field}</Fill>
+      ))}
+    </Row>
+  );
+}
 
 /** Every field of an item but its notes. `item` is the one being edited, if any; `sections` are those on offer. */
 export function ItemFields({ form, itemId, item, sections }) {
@@ -77,33 +90,30 @@ export function ItemFields({ form, itemId, item, sections }) {
           })}
         />
       )}
-      <Row style={{ alignItems: "flex-start" }}>
-        <Fill>
-          {lockedBecause ? (
-            <TextField
-              readOnly
-              label={t("inventory.fields.quantity")}
-              value={String(item?.quantity ?? 0)}
-              hint={t(`inventory.hints.${lockedBecause}`)}
-            />
-          ) : (
-            plain("quantity", { inputMode: "decimal", placeholder: "0" })
-          )}
-        </Fill>
-        <Fill>
-          {plain("unitOfIssue", { ...CODE, readOnly: isFixed, hint: isFixed && t("inventory.hints.fixedUnit") })}
-        </Fill>
-      </Row>
-      <Row style={{ alignItems: "flex-start" }}>
-        <Fill>{plain("minLevel", { inputMode: "decimal", placeholder: "0" })}</Fill>
-        <Fill>{plain("stockTo", { inputMode: "decimal", placeholder: t("reorder.twiceMinimum") })}</Fill>
-      </Row>
+      <Pair>
+        {lockedBecause ? (
+          <TextField
+            readOnly
+            label={t("inventory.fields.quantity")}
+            value={String(item?.quantity ?? 0)}
+            hint={t(`inventory.hints.${lockedBecause}`)}
+          />
+        ) : (
+          plain("quantity", { inputMode: "decimal", placeholder: "0" })
+        )}
+
+        {plain("unitOfIssue", { ...CODE, readOnly: isFixed, hint: isFixed && t("inventory.hints.fixedUnit") })}
+      </Pair>
+      <Pair>
+        {plain("minLevel", { inputMode: "decimal", placeholder: "0" })}
+        {plain("stockTo", { inputMode: "decimal", placeholder: t("reorder.twiceMinimum") })}
+      </Pair>
       {plain("location", CODE)}
       {plain("shopName", { hint: t("inventory.hints.shopName") })}
-      <Row style={{ alignItems: "flex-start" }}>
-        <Fill>{plain("partNumber", CODE)}</Fill>
-        <Fill>{plain("fsc", { inputMode: "numeric", maxLength: 4 })}</Fill>
-      </Row>
+      <Pair>
+        {plain("partNumber", CODE)}
+        {plain("fsc", { inputMode: "numeric", maxLength: 4 })}
+      </Pair>
       <DueFields form={form} />
     </>
   );

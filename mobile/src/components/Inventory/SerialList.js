@@ -26,6 +26,7 @@ function SerialRow({ view, item, serial }) {
   const { navigate } = useNavigation();
   const go = (screen) => () => navigate(screen, { itemId: item.id, serialId: serial.id });
   const type = NEXT_MOVES[serial.status];
+  const label = t(type === "turn_in" ? "loans.turnIn" : "inventory.types.issue");
   return (
     <ListRow
       variant="bare"
@@ -46,8 +47,8 @@ function SerialRow({ view, item, serial }) {
           <Button
             compact
             variant="secondary"
-            label={t(`inventory.types.${type}`)}
-            fullLabel={joinFacts(t(`inventory.types.${type}`), serial.serialNumber)}
+            label={label}
+            fullLabel={joinFacts(label, serial.serialNumber)}
             onPress={go(MOVEMENT_SCREENS[type])}
           />
         )

@@ -49,12 +49,14 @@ export function StockCard({ item }) {
         </Stack>
       </Row>
       <WhoHasIt item={item} />
-      <ProgressBar
-        label={t("inventory.stockLevel")}
-        value={quantity / full}
-        mark={minLevel / full}
-        tone={isLow(item) ? "bad" : "good"}
-      />
+      {minLevel > 0 && (
+        <ProgressBar
+          label={t("inventory.stockLevel")}
+          value={quantity / full}
+          mark={minLevel / full}
+          tone={isLow(item) ? "bad" : "good"}
+        />
+      )}
       <Text variant="small" tone="quiet">
         {joinFacts(
           minimum,

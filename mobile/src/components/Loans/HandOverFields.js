@@ -5,8 +5,8 @@ import { Notice, useBoundField } from "../Common";
 import { RecentField } from "../Movement/RecentField";
 import { PersonField } from "./PersonField";
 
-/** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. */
-export function PersonAndJob({ form, view, type, enrolls, needsJob }) {
+/** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. A loan that `namesJob` needs no others offered. */
+export function PersonAndJob({ form, view, type, enrolls, needsJob, namesJob }) {
   const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [jobs] = useState(() => likelyJobs(view));
@@ -25,7 +25,7 @@ export function PersonAndJob({ form, view, type, enrolls, needsJob }) {
       <RecentField
         form={form}
         name="jobRef"
-        recent={jobs}
+        recent={namesJob ? [] : jobs}
         label={t("inventory.fields.jobRef")}
         placeholder={t(needsJob ? "inventory.movement.required" : "inventory.movement.optional")}
         autoCapitalize="characters"

@@ -3,7 +3,7 @@ import { comparable } from "@benchstock/domain/text.js";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { doubtAbout, likelyNames, namesLike, personFields, rosterNameOf, textOfPerson } from "../../queries/people";
-import { Chip, Dialog, Row, SearchField, Stack, Text, TextField } from "../Common";
+import { Chip, Dialog, IconButton, Row, SearchField, Stack, Text, TextField } from "../Common";
 import { NameQuestion } from "./NameQuestion";
 
 const CHIPS_SHOWN = 4;
@@ -82,9 +82,18 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, has
     pick(name);
   }
 
+  const roster = view.people().length >= CHIPS_SHOWN && (
+    <IconButton plain icon="users" label={t("loans.people.title")} onPress={() => setBrowsing(true)} />
+  );
   return (
     <Stack gap="sm">
-      <TextField autoCorrect={false} autoCapitalize="words" {...{ value, onChange, hint, error }} {...field} />
+      <TextField
+        autoCorrect={false}
+        autoCapitalize="words"
+        trailing={roster}
+        {...{ value, onChange, hint, error }}
+        {...field}
+      />
       {doubt ? (
         <NameQuestion doubt={doubt} onAgree={agree} />
       ) : (
@@ -92,9 +101,6 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, has
           {shown.map((name) => (
             <Chip key={name} label={name === ownName ? t("loans.people.me") : name} onPress={() => pick(name)} />
           ))}
-          {view.people().length >= CHIPS_SHOWN && (
-            <Chip icon="users" label={t("loans.people.title")} onPress={() => setBrowsing(true)} />
-          )}
         </Row>
       )}
       {isBrowsing && <RosterDialog view={view} onPick={pick} onClose={() => setBrowsing(false)} />}

@@ -25,7 +25,7 @@ export function FateChips({ item, terms, hideLabel, onChange }) {
  */
 export function Exchange({ item, terms: { exchanges }, fittedNumbers = [], number, fault, compact, onChange }) {
   const { t } = useTranslation();
-  if (isLent(item) && !isSerialized(item)) return null;
+  if ((isLent(item) && !isSerialized(item)) || item.category === "pol") return null;
   const serialNumber = oldNumberOf(number.value, fittedNumbers);
   return (
     <>

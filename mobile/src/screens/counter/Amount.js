@@ -38,9 +38,9 @@ export function AmountInUnits(parts) {
 }
 
 /** What a line's row says of how much it is. */
-export const describeAmount = ({ amount, inPieces }, item, serial) =>
-  serial
-    ? i18n.t("inventory.serialNumbered", serial)
-    : `${amount} ${inPieces ? i18n.t("units.inPieces") : item.unitOfIssue}`;
+export function describeAmount({ amount, inPieces }, item, serial) {
+  if (serial) return i18n.t("inventory.serialNumbered", serial);
+  return inPieces ? i18n.t("units.ofPieces", { amount, count: Number(amount) || 0 }) : `${amount} ${item.unitOfIssue}`;
+}
 
 const styles = StyleSheet.create({ stepper: { width: 224 } });

@@ -4,7 +4,7 @@ import { piecesShort } from "@benchstock/domain/kits/shortages.js";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, Chip, IconButton, Row, Text, TextField } from "../../components/Common";
+import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { LotChoice } from "../../components/Lots/LotChoice";
@@ -134,6 +134,12 @@ function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ..
               />
             ))}
           </Row>
+          {!line.cause && !isSerialized(item) && (
+            <Chip
+              label={t("counter.line.notTheirs")}
+              onPress={() => counter.update((list, context) => withOneNotTheirs(context, list, line))}
+            />
+          )}
         </Row>
       )}
       {!line.isKept && !line.cause && isFromShop && (
@@ -142,15 +148,6 @@ function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ..
           quantity={Number(line.amount)}
           value={line.nextDueOn}
           onChange={(nextDueOn) => set({ nextDueOn })}
-        />
-      )}
-      {!line.isKept && !line.cause && !isSerialized(item) && (
-        <Button
-          compact
-          variant="plain"
-          label={t("counter.line.notTheirs")}
-          style={styles.notTheirs}
-          onPress={() => counter.update((list, context) => withOneNotTheirs(context, list, line))}
         />
       )}
       {!line.isKept && !line.cause && !!wayId && (
@@ -189,6 +186,5 @@ export const Line = memo(function Line({ error, ...parts }) {
 });
 
 const styles = StyleSheet.create({
-  notTheirs: { alignSelf: "flex-start", paddingHorizontal: 0 },
   tick: { marginLeft: -space.md },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Field, Fill, Icon, IconButton, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, size, space } from "../../styles/tokens";
 
 function Frame({ title, error, isAsking, children }) {
@@ -42,6 +43,12 @@ export function LineCard({ title, status, amount, facts, leading, error, needsAn
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setOpen] = useOpenFor(error || needsAnswer);
+  const isCramped = useIsCramped();
+  const figure = !!amount && (
+    <Text variant="label" tone="accent" style={!isCramped && styles.amount}>
+      {amount}
+    </Text>
+  );
   return (
     <Frame {...{ title, error }}>
       <Row gap="xs">
@@ -49,29 +56,30 @@ export function LineCard({ title, status, amount, facts, leading, error, needsAn
         <Touchable aria-expanded={isOpen} style={styles.summary} onPress={() => setOpen(!isOpen)}>
           <Fill>
             <Text variant="label">{title}</Text>
+            {isCramped && figure}
             {status}
           </Fill>
-          {!!amount && (
-            <Text variant="label" tone="accent" style={styles.amount}>
-              {amount}
-            </Text>
-          )}
+          {!isCramped && figure}
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={20} />
         </Touchable>
       </Row>
       {isOpen && (
-        <Stack gap="sm">
-          <Quiet>{facts}</Quiet>
-          {children}
-          <Button
-            compact
-            variant="dangerPlain"
-            icon="x"
-            label={t("counter.line.takeOff")}
-            fullLabel={t("counter.line.remove", { name: title })}
-            style={styles.remove}
-            onPress={onRemove}
-          />
+        <Stack gap="xs" style={styles.opened}>
+          <Stack gap="sm">{children}</Stack>
+          <Row gap="sm">
+            <Fill>
+              <Quiet>{facts}</Quiet>
+            </Fill>
+            <Button
+              compact
+              variant="dangerPlain"
+              icon="x"
+              label={t("counter.line.takeOff")}
+              fullLabel={t("counter.line.remove", { name: title })}
+              style={styles.remove}
+              onPress={onRemove}
+            />
+          </Row>
         </Stack>
       )}
     </Frame>
@@ -118,6 +126,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
   },
   amount: { maxWidth: "40%", textAlign: "right" },
-  remove: { alignSelf: "flex-start", paddingHorizontal: 0 },
+  opened: { paddingTop: space.xs },
+  remove: { paddingHorizontal: 0 },
   question: { paddingTop: space.xs, paddingBottom: space.md },
 }));

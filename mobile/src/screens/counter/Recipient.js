@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
-import { Icon, ListRow, Stack, useReveal } from "../../components/Common";
+import { ListRow, Stack, useReveal } from "../../components/Common";
 import { DueBackField } from "../../components/Loans/DueBackField";
 import { PersonField } from "../../components/Loans/PersonField";
 import { RecentText } from "../../components/Movement/RecentField";
@@ -110,8 +110,6 @@ export function Recipient({ counter, view, failed, children }) {
           icon="user"
           title={personFields(view, name).toFrom}
           subtitle={joinFacts(jobRef.trim() || t("counter.noJob"), equipment.trim())}
-          trailing={<Icon name="edit-2" size={18} />}
-          chevron={false}
           onPress={edit}
         />
       )}

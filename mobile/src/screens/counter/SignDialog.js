@@ -1,19 +1,14 @@
 import { subjectsOfChange } from "@benchstock/domain/changes/index.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { Button, Dialog, ErrorNotice, Fill, Row, Text } from "../../components/Common";
 import { SignaturePad } from "../../components/Handovers/Signature";
 import { describeLineOfList } from "../../utils/handovers";
-
-// Under this height, as on a phone on its side, the pad would leave the lines above it no room.
-const LOW_WINDOW = 500;
 
 /** What is being signed for scrolls, and the pad does not, so that a stroke never moves the page. */
 export function SignDialog({ view, signing: { name, changes }, confirm, onClose }) {
   const { t } = useTranslation();
   const [path, setPath] = useState("");
-  const { width, height } = useWindowDimensions();
   const count = changes.length;
   const footer = (
     <>
@@ -32,12 +27,7 @@ export function SignDialog({ view, signing: { name, changes }, confirm, onClose 
     </>
   );
   return (
-    <Dialog
-      title={t("counter.sign.title", { name, count })}
-      onClose={onClose}
-      footer={footer}
-      isFooterBeside={height < LOW_WINDOW && width > height}
-    >
+    <Dialog title={t("counter.sign.title", { name, count })} onClose={onClose} footer={footer} isFooterTall>
       {changes.map((change, at) => (
         <Row key={change.clientId} gap="sm" style={{ alignItems: "flex-start" }}>
           <Fill>

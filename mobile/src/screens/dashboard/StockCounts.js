@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Fill, IconSquare, ListRow, Row, Text, Touchable } from "../../components/Common";
+import { useIsCramped } from "../../hooks/useWindowKind";
 import { lastCountAt } from "../../queries/counts";
 import { FIGURES, paramsOfCategory } from "../../queries/figures";
 import { countItems } from "../../queries/itemCounts";
@@ -16,7 +17,7 @@ function Count({ icon, label, count, onPress }) {
   const { t } = useTranslation();
   const value = t("dashboard.count", { count });
   return (
-    <Touchable label={`${value} ${label}`} onPress={onPress} style={styles.count}>
+    <Touchable label={`${value} ${label}`} onPress={onPress} style={[styles.count, useIsCramped() && styles.whole]}>
       <IconSquare name={icon} size={size.touch} />
       <Fill>
         <Text variant="heading" role={undefined} tone={count ? "text" : "quiet"}>
@@ -82,4 +83,5 @@ export function StockCounts({ view, figures, section, sectionIds }) {
 
 const styles = StyleSheet.create({
   count: { width: "47%", minWidth: 120, flexDirection: "row", alignItems: "center", gap: space.sm },
+  whole: { width: "100%" },
 });

@@ -54,11 +54,11 @@ export function ItemDetailScreen({ route }) {
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
       <StockCard item={item} />
       {isKit(view.state, item) && <KitRow view={view} item={item} serial={lookedUp} />}
-      <ItemRequests view={view} item={item} />
-      <LotsCard view={view} item={item} />
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
+      <ItemRequests view={view} item={item} />
       {item.hasHistory && <ItemHistory view={view} item={item} />}
       {!readOnly && <OtherActions item={item} serial={lookedUp} actor={view.actor} />}
+      <LotsCard view={view} item={item} />
       {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       {!isKit(view.state, item) && <KitRow view={view} item={item} />}
       <DueCard view={view} item={item} />

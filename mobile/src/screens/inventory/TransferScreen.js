@@ -6,21 +6,13 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import {
-  Banner,
-  FormChoice,
-  FormText,
-  Page,
-  StaleNotice,
-  SubmitButton,
-  useDiscardGuard,
-} from "../../components/Common";
+import { Banner, FormChoice, FormText, Page, StaleNotice, useDiscardGuard } from "../../components/Common";
 import { destinationOfForm, joinsOfAttempt, TransferDestination } from "../../components/Inventory/TransferDestination";
 import { transferTargets } from "../../components/Inventory/transferTargets";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { LotField } from "../../components/Lots/LotChoice";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
-import { Remaining } from "../../components/Movement/Remaining";
+import { MovementFooter } from "../../components/Movement/MovementFooter";
 import { SerialField } from "../../components/Movement/SerialField";
 import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -51,12 +43,8 @@ function Footer({ form, view, item, changeOf }) {
   const { success, output } = v.safeParse(schemaFor(item), useFormValues(form));
   const change = success && changeOf(output);
   const canPreview = change && !view.state.transaction(change.clientId);
-  return (
-    <>
-      <Remaining item={item} preview={canPreview ? previewChange(view, change) : null} />
-      <SubmitButton form={form} icon="check" label={t("transfer.confirm")} />
-    </>
-  );
+  const preview = canPreview ? previewChange(view, change) : null;
+  return <MovementFooter {...{ form, item, preview }} label={t("transfer.confirm")} />;
 }
 
 function TransferForm({ view, item, review, params, title }) {

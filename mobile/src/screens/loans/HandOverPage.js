@@ -6,9 +6,9 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
-import { Banner, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { Banner, Page, useDiscardGuard } from "../../components/Common";
 import { useFormGate } from "../../components/Inventory/useFormGate";
-import { Remaining } from "../../components/Movement/Remaining";
+import { MovementFooter } from "../../components/Movement/MovementFooter";
 import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -91,12 +91,7 @@ export function useHandOverForm(subject, { schema, openingValues, toChange, chan
 }
 
 function Footer({ form, item, preview, confirmLabel }) {
-  return (
-    <>
-      <Remaining item={item} preview={preview(useFormValues(form))} />
-      <SubmitButton form={form} icon="check" label={confirmLabel} />
-    </>
-  );
+  return <MovementFooter {...{ form, item }} preview={preview(useFormValues(form))} label={confirmLabel} />;
 }
 
 /** Takes the subject, and what useHandOverForm gives. */

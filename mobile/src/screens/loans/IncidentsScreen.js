@@ -2,7 +2,7 @@ import { postingsOf } from "@benchstock/domain/changes/alreadyCounted.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Card, EmptyState, ListPage, ListRow, Pill, Row, Text } from "../../components/Common";
+import { Button, Card, EmptyState, ListPage, ListRow, Pill, Row, Text } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { FillDialog } from "../../components/Kits/FillDialog";
@@ -15,7 +15,7 @@ import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { SectionFilter } from "./SectionFilter";
+import { SectionBanner } from "../inventory/SectionBanner";
 import { SettleDialog } from "./SettleDialog";
 import { TurnedUpCard } from "./TurnedUpCard";
 
@@ -61,6 +61,7 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
         title={item.nomenclature}
         subtitle={joinFacts(amountOf(incident), whereFrom(t, incident), jobRef, equipment)}
         onPress={onOpen}
+        chevron
         action={<TransactionThumbnail transaction={incident} />}
       />
       <Row wrap gap="sm">
@@ -111,12 +112,10 @@ export function IncidentsScreen({ navigation, route }) {
         renderItem={renderItem}
         empty={view.complete ? nothing : <NotDownloaded view={view} />}
       >
-        <Banner
-          slim
-          title={title}
+        <SectionBanner
+          {...{ view, choice }}
           subtitle={incidents.length > 0 && t("loans.incidents.summary", { count: incidents.length })}
         />
-        {view.sections().length > 1 && <SectionFilter choice={choice} />}
       </ListPage>
       {filling && <FillDialog view={view} shortage={filling} onClose={() => setFilling(null)} />}
       {settling && <SettleDialog {...settling} onClose={() => setSettling(null)} />}

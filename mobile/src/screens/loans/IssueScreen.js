@@ -23,7 +23,7 @@ import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 import { asksAboutDate, changesOf, issuableSerials, openingValues, schema, termsOf, toChange } from "./issueForm";
 
-/** What the issue is for, whether it comes back, and whether another comes back in its place. */
+/** Whether the issue comes back, what it is for, and whether another comes back in its place. */
 function Terms({ form, subject: { view, item, review }, terms }) {
   const onChange = (values) => Object.entries(values).forEach(([name, value]) => form.setValue(name, value));
   const [equipment, due] = [useBoundField(form, "equipment"), useBoundField(form, "due")];
@@ -31,9 +31,9 @@ function Terms({ form, subject: { view, item, review }, terms }) {
   const fittedNumbers = terms.exchanges ? numbersFittedTo(view, item, terms.equipment) : [];
   return (
     <>
-      <EquipmentField {...equipment} view={view} isNeeded={terms.fitted} value={terms.equipment} />
       <FateChips {...{ item, terms, onChange }} />
       {terms.lends && <DueBackField {...due} value={terms.due} />}
+      <EquipmentField {...equipment} view={view} isNeeded={terms.fitted} value={terms.equipment} />
       {!review && <Exchange {...{ item, terms, fittedNumbers, number, fault, onChange }} />}
     </>
   );

@@ -9,7 +9,6 @@ import { submitChanges } from "../../actions/queue";
 import {
   Banner,
   Button,
-  Card,
   EmptyState,
   FormError,
   Icon,
@@ -147,16 +146,14 @@ function PassForm({ view, person, onSaved }) {
       <Banner slim title={t("leaving.pass.from", person)} />
       {loans.length ? (
         <>
-          <Card>
-            <PersonField
-              enrolls
-              view={view}
-              label={t("leaving.pass.to")}
-              agreed={agreed}
-              {...receiver}
-              error={!isAnswered && receiver.error}
-            />
-          </Card>
+          <PersonField
+            enrolls
+            view={view}
+            label={t("leaving.pass.to")}
+            agreed={agreed}
+            {...receiver}
+            error={!isAnswered && receiver.error}
+          />
           {maybeBackIds.length > 0 && <Notice tone="caution" message={t("leaving.pass.maybeBack")} />}
           <LoanChoice {...{ view, person, loans, keptIds }} onChange={(ids) => form.setValue("keptIds", ids)} />
         </>

@@ -48,7 +48,7 @@ export function PeopleScreen({ navigation }) {
         empty={view.complete ? nobody : <NotDownloaded view={view} />}
         actions={[canSomewhere(view.actor, "issue") && add]}
       >
-        <Banner slim title={title} subtitle={t("loans.people.about")} />
+        <Banner slim title={t("loans.people.count", { count: people.length })} subtitle={t("loans.people.about")} />
         <SearchField label={t("loans.people.search")} value={query} onChange={setQuery} />
       </ListPage>
       {isAdding && <NameDialog view={view} typed={query} onClose={() => setAdding(false)} />}

@@ -110,7 +110,6 @@ export function PersonScreen({ navigation, route }) {
   return (
     <Page title={title} footer={footer}>
       <Banner slim title={person.name} subtitle={joinFacts(person.isShop && t("parts.shops.one"), status, unsettled)} />
-      {canSomewhere(view.actor, "managePeople") && <LeadActions {...{ view, person, owed }} onOpen={setOpened} />}
       {reports.length > 0 && (
         <Card title={t("leaving.reports.title")}>
           {reports.map((report) => (
@@ -142,6 +141,7 @@ export function PersonScreen({ navigation, route }) {
         )}
       </Card>
       <HasHeld {...{ view, person, reports }} onOpen={({ itemId }) => navigation.navigate("ItemDetail", { itemId })} />
+      {canSomewhere(view.actor, "managePeople") && <LeadActions {...{ view, person, owed }} onOpen={setOpened} />}
       {loanDialog}
       {OpenedDialog && <OpenedDialog view={view} person={person} onClose={() => setOpened(null)} />}
     </Page>

@@ -1,11 +1,9 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Banner,
   Button,
   Chip,
   EmptyState,
-  Fill,
   Icon,
   ListPage,
   Row,
@@ -13,6 +11,7 @@ import {
   Text,
   Toolbar,
   Touchable,
+  WithAside,
 } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
@@ -25,7 +24,7 @@ import { ownEntry } from "../../queries/people";
 import { space } from "../../styles/tokens";
 import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "../inventory/itemPane";
-import { SectionFilter } from "./SectionFilter";
+import { SectionBanner } from "../inventory/SectionBanner";
 import { useLoanColumns } from "./useLoanColumns";
 
 const rowsOf = ({ personId, holder, loans }) => [{ id: personId, name: holder, isPerson: true }, ...loans];
@@ -33,26 +32,18 @@ const rowsOf = ({ personId, holder, loans }) => [{ id: personId, name: holder, i
 function HolderHeading({ view, person, onOpen, onTurnInAll }) {
   const { t } = useTranslation();
   const label = t("loans.all.action");
+  const turnInAll = returnableLoans(view, person.id).length > 1 && (
+    <Button compact variant="secondary" label={label} fullLabel={joinFacts(label, person.name)} onPress={onTurnInAll} />
+  );
   return (
-    <Row style={{ paddingTop: space.xs }}>
-      <Fill>
-        <Touchable onPress={onOpen} style={{ flexDirection: "row", alignItems: "center", gap: space.xs }}>
-          <Text variant="heading" role={undefined} style={{ flexShrink: 1 }}>
-            {person.name}
-          </Text>
-          <Icon name="chevron-right" size={20} />
-        </Touchable>
-      </Fill>
-      {returnableLoans(view, person.id).length > 1 && (
-        <Button
-          compact
-          variant="secondary"
-          label={label}
-          fullLabel={joinFacts(label, person.name)}
-          onPress={onTurnInAll}
-        />
-      )}
-    </Row>
+    <WithAside aside={turnInAll} gap="xs" style={{ paddingTop: space.xs }}>
+      <Touchable onPress={onOpen} style={{ flexDirection: "row", alignItems: "center", gap: space.xs }}>
+        <Text variant="heading" role={undefined} style={{ flexShrink: 1 }}>
+          {person.name}
+        </Text>
+        <Icon name="chevron-right" size={20} />
+      </Touchable>
+    </WithAside>
   );
 }
 
@@ -126,7 +117,7 @@ export function SignedOutScreen({ navigation, route: { params = {} } }) {
         ]}
       >
         <Toolbar>
-          <Banner slim title={title} subtitle={loans.length > 0 && summary} />
+          <SectionBanner {...{ view, choice }} subtitle={loans.length > 0 && summary} />
           <SearchField label={t("loans.search")} value={query} onChange={setQuery} />
           <Row wrap gap="sm">
             {view.state.loansOf(own?.id).length > 0 && (
@@ -141,7 +132,6 @@ export function SignedOutScreen({ navigation, route: { params = {} } }) {
               selected={onlyOverdue}
               onPress={() => navigation.setParams({ only: onlyOverdue ? undefined : "overdue" })}
             />
-            {view.sections().length > 1 && <SectionFilter choice={choice} style={{ flex: 1, minWidth: 160 }} />}
           </Row>
         </Toolbar>
       </ListPage>

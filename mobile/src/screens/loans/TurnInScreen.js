@@ -197,6 +197,7 @@ function TurnInForm(subject) {
       <PersonAndJob
         type="turn_in"
         enrolls={isUnrecorded(subject, values) && !isUnlisted(subject, values)}
+        namesJob={isLent(item) && !isUnrecorded(subject, values) && (!loan || !!loan.jobRef)}
         {...{ form, view, needsJob }}
       />
       {dead && (!isLent(item) || isUnrecorded(subject, values)) && (

@@ -57,7 +57,7 @@ export function PhotoViewerScreen({ route }) {
       <Row style={styles.bar}>
         <IconButton icon="x" label={t("common.close")} onPress={goBack} />
         <Fill>
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="label" role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           <Text variant="small" tone="quiet" aria-live="polite">
