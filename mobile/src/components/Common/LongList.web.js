@@ -1,4 +1,4 @@
-import { useVirtualizer } from "@tanstack/react-virtual";
+import { defaultRangeExtractor, useVirtualizer } from "@tanstack/react-virtual";
 import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { createRowKeys } from "./rowKeys";
@@ -6,9 +6,14 @@ import { createRowKeys } from "./rowKeys";
 // One row past the edge lets Tab go on. More are drawn only for someone who scrolls, since a search draws each again.
 const ROWS_AHEAD = 1;
 const ROWS_AHEAD_WHEN_SCROLLED = 4;
+// A short list is thus whole for a screen reader and the browser's Find, however tall its header.
+const FEWEST_ROWS = 8;
 const COLUMN = { display: "flex", flexDirection: "column" };
 const SCROLLER = { ...COLUMN, flex: 1, minHeight: 0, overflowX: "hidden", overflowY: "auto" };
 const idOf = (row) => row.id;
+
+const rangeExtractor = (range) =>
+  defaultRangeExtractor({ ...range, endIndex: Math.max(range.endIndex, FEWEST_ROWS - 1 - ROWS_AHEAD) });
 
 const Slot = memo(function Slot({ item, index, renderItem, extraData, measure }) {
   return (
@@ -39,6 +44,7 @@ export function LongList({ ref, data, renderItem, keyExtractor = idOf, extraData
   useLayoutEffect(measureHeader, []);
 
   const [isScrolled, setScrolled] = useState(false);
+  // eslint-disable-next-line react-hooks/incompatible-library -- The app does not use React's compiler.
   const virtualizer = useVirtualizer({
     count: data.length,
     getScrollElement: () => scroller.current,
@@ -46,6 +52,7 @@ export function LongList({ ref, data, renderItem, keyExtractor = idOf, extraData
     scrollMargin: top,
     gap,
     overscan: isScrolled ? ROWS_AHEAD_WHEN_SCROLLED : ROWS_AHEAD,
+    rangeExtractor,
     onChange: ({ scrollOffset }) => setScrolled(scrollOffset > 0),
   });
   useImperativeHandle(ref, () => handleOf(virtualizer), [virtualizer]);
