@@ -70,7 +70,7 @@ test("nine digits that are scanned into the empty job field are the job, unless 
     fireEvent.changeText(screen.getByLabelText(JOB), digits);
     await act(async () => fireEvent(screen.getByLabelText(JOB), "submitEditing"));
   }
-  expect(screen.getByRole("button", { name: "Issue 1 line" })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "Issue 1 line" })).toBeVisible();
   expect(screen.getByLabelText(JOB)).toHaveDisplayValue("270100045");
   expect(screen.queryByText(/^Nothing here is numbered/)).toBeNull();
 });

@@ -36,6 +36,8 @@ function ChosenTitle({ title, subtitle, choice, children }) {
 export function Banner({ title, subtitle, slim, choice, aside, children }) {
   const styles = useStyles();
   const isCramped = useIsCramped();
+  // A long name in heavy letters would fill a small screen.
+  const [slimTitle, fullTitle] = isCramped ? ["label", "heading"] : ["heading", "display"];
   const under = !!subtitle && (
     <Text variant={slim ? "small" : "body"} tone="onPrimary">
       {subtitle}
@@ -48,7 +50,7 @@ export function Banner({ title, subtitle, slim, choice, aside, children }) {
           <ChosenTitle {...{ title, subtitle, choice }}>{under}</ChosenTitle>
         ) : (
           <>
-            <Text variant={slim || isCramped ? "heading" : "display"} tone="onPrimary">
+            <Text variant={slim ? slimTitle : fullTitle} role="heading" tone="onPrimary">
               {title}
             </Text>
             {under}

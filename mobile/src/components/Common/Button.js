@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
+import { useIsNarrow } from "../../hooks/useWindowKind";
 import { fonts, radius, size, space } from "../../styles/tokens";
 import { Icon } from "./Icon";
 import { useTapShield } from "./TapShield";
@@ -24,6 +25,9 @@ function useIsSlow(isWorking) {
   }, [isWorking]);
   return isWorking && isSlow;
 }
+
+/** It gives way where the words need its room. */
+const LeadingIcon = (icon) => !useIsNarrow() && <Icon size={20} {...icon} />;
 
 /**
  * Variants: primary, secondary, plain, danger, dangerPlain. While an async `onPress` runs, taps are ignored.
@@ -77,7 +81,7 @@ export function Button({
       {isSlow ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon name={icon} size={20} tone={tone} />
+        icon && <LeadingIcon name={icon} tone={tone} />
       )}
       <Text variant="label" tone={tone} center style={[styles.label, !compact && styles.largeLabel]}>
         {label}
@@ -118,8 +122,8 @@ const useStyles = themedStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.tint },
   danger: { backgroundColor: colors.danger },
-  // Greyed and not faded, because the label may be a countdown.
-  disabled: { backgroundColor: colors.tint, opacity: 1 },
+  // Hollow, so that it is not taken for a tinted button, and not faded, because the label may be a countdown.
+  disabled: { backgroundColor: colors.page, boxShadow: `inset 0 0 0 1px ${colors.hairline}`, opacity: 1 },
   label: { flexShrink: 1 },
   largeLabel: { fontFamily: fonts.heavy, fontSize: 17 },
   square: { width: size.square, height: size.square, borderRadius: 16, alignItems: "center", justifyContent: "center" },

@@ -29,6 +29,7 @@ export function Dialog({ visible = true, title, onClose, footer, isFooterTall, c
   const [isNarrow, isSideways] = [useIsNarrow(), useIsSideways()];
   if (!visible) return null;
   const isFooterBeside = isFooterTall && isSideways;
+  const [usualTitle, narrowTitle] = title?.length > SHORT_TITLE ? ["heading", "label"] : ["title", "heading"];
   const margin = isNarrow || isSideways ? space.sm : space.gutter;
   const clearOfBars = { marginTop: insets.top + margin, marginBottom: insets.bottom + margin };
   const clearOfSides = { paddingLeft: insets.left + margin, paddingRight: insets.right + margin };
@@ -46,7 +47,9 @@ export function Dialog({ visible = true, title, onClose, footer, isFooterTall, c
         <View style={[styles.card, isSideways && styles.sidewaysCard, clearOfBars]}>
           <Row style={styles.inset}>
             <Fill>
-              <Text variant={isNarrow || title?.length > SHORT_TITLE ? "heading" : "title"}>{title}</Text>
+              <Text variant={isNarrow ? narrowTitle : usualTitle} role="heading">
+                {title}
+              </Text>
             </Fill>
             <IconButton icon="x" label={t("common.close")} onPress={onClose} />
           </Row>

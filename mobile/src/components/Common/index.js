@@ -17,7 +17,7 @@ export { usePageTitle } from "./Frame";
 export { useReveal } from "./FormScroll";
 export { Icon, IconSquare } from "./Icon";
 export { Initial } from "./Initial";
-export { Fill, Row, Stack } from "./Layout";
+export { Fill, Row, Stack, WithAside } from "./Layout";
 export { ListRow } from "./ListRow";
 export { LoadState, Spinner } from "./LoadState";
 export { LongList } from "./LongList";

@@ -63,7 +63,7 @@ export function HandoverScreen({ navigation, route }) {
         <RefusedLine key={line.id} {...{ view, line }} onOpen={() => navigation.navigate("Reviews")} />
       ))}
       {lines.map((line) => (
-        <TransactionRow key={line.id} showItem transaction={line} />
+        <TransactionRow key={line.id} showItem icon={null} transaction={line} />
       ))}
       {signature && <SignatureCard {...{ signature, lines }} />}
       {personIds.length === 1 && (

@@ -126,7 +126,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
   },
   amount: { maxWidth: "40%", textAlign: "right" },
-  opened: { paddingTop: space.xs },
+  opened: { paddingVertical: space.xs },
   remove: { paddingHorizontal: 0 },
   question: { paddingTop: space.xs, paddingBottom: space.md },
 }));

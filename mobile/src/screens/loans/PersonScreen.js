@@ -140,8 +140,8 @@ export function PersonScreen({ navigation, route }) {
           />
         )}
       </Card>
-      <HasHeld {...{ view, person, reports }} onOpen={({ itemId }) => navigation.navigate("ItemDetail", { itemId })} />
       {canSomewhere(view.actor, "managePeople") && <LeadActions {...{ view, person, owed }} onOpen={setOpened} />}
+      <HasHeld {...{ view, person, reports }} onOpen={({ itemId }) => navigation.navigate("ItemDetail", { itemId })} />
       {loanDialog}
       {OpenedDialog && <OpenedDialog view={view} person={person} onClose={() => setOpened(null)} />}
     </Page>
