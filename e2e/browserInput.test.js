@@ -97,6 +97,21 @@ test("the browser's Back leads from a place of the menu to the Dashboard", async
   await expect(heading(page, "Dashboard")).toBeShown();
 });
 
+test("a lead's menu shows all of its places on a small phone, upright and on its side", async () => {
+  const { page } = await app.open(await app.api.addMember(org, { role: "lead" }));
+  await button(page, "Menu").click();
+  for (const viewport of [
+    { width: 320, height: 568 },
+    { width: 844, height: 390 },
+  ]) {
+    await page.setViewportSize(viewport);
+    await eventually(async () => {
+      const { y, height } = await dialog(page).getByRole("button", { name: "More" }).boundingBox();
+      expect(y + height).toBeLessThan(viewport.height - 20);
+    });
+  }
+});
+
 test("large text breaks no word in the log or in a count", async () => {
   const fields = { nomenclature: "TRANSMITTER,TEMPERATURE", partNumber: "MS35338", location: "A-1" };
   await lend(await app.api.createItem(org, { ...fields, category: "tool", quantity: 120 }));
