@@ -9,23 +9,18 @@ import { Row, WithAside } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-function ChosenTitle({ title, subtitle, choice, children }) {
+function Chooser({ title, variant, label, onPress, children }) {
   const styles = useStyles();
-  const [isOpen, setOpen] = useState(false);
-  const label = [`${choice.label}: ${title}`, subtitle].filter(Boolean).join(". ");
   return (
-    <>
-      <Touchable label={label} style={styles.chooser} onPress={() => setOpen(true)}>
-        <Row gap="sm">
-          <Text variant="heading" role={undefined} tone="onPrimary" style={styles.chosen}>
-            {title}
-          </Text>
-          <Icon name="chevron-down" tone="onPrimary" />
-        </Row>
-        {children}
-      </Touchable>
-      {isOpen && <ChoiceDialog {...choice} onClose={() => setOpen(false)} />}
-    </>
+    <Touchable label={label} style={styles.chooser} onPress={onPress}>
+      <Row gap="sm">
+        <Text variant={variant} role={undefined} tone="onPrimary" style={styles.chosen}>
+          {title}
+        </Text>
+        <Icon name="chevron-down" tone="onPrimary" />
+      </Row>
+      {children}
+    </Touchable>
   );
 }
 
@@ -35,6 +30,7 @@ function ChosenTitle({ title, subtitle, choice, children }) {
  */
 export function Banner({ title, subtitle, slim, choice, aside, children }) {
   const styles = useStyles();
+  const [isChoosing, setChoosing] = useState(false);
   const isCramped = useIsCramped();
   // A long name in heavy letters would fill a small screen.
   const [slimTitle, fullTitle] = isCramped ? ["label", "heading"] : ["heading", "display"];
@@ -47,7 +43,14 @@ export function Banner({ title, subtitle, slim, choice, aside, children }) {
     <View style={[styles.banner, slim && styles.slim]}>
       <WithAside aside={aside}>
         {choice ? (
-          <ChosenTitle {...{ title, subtitle, choice }}>{under}</ChosenTitle>
+          <Chooser
+            title={title}
+            variant={slimTitle}
+            label={[`${choice.label}: ${title}`, subtitle].filter(Boolean).join(". ")}
+            onPress={() => setChoosing(true)}
+          >
+            {under}
+          </Chooser>
         ) : (
           <>
             <Text variant={slim ? slimTitle : fullTitle} role="heading" tone="onPrimary">
@@ -58,6 +61,7 @@ export function Banner({ title, subtitle, slim, choice, aside, children }) {
         )}
       </WithAside>
       {children}
+      {isChoosing && choice && <ChoiceDialog {...choice} onClose={() => setChoosing(false)} />}
     </View>
   );
 }

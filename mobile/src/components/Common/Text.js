@@ -15,8 +15,15 @@ const useTones = themedStyles((colors) => Object.fromEntries(TONES.map((tone) =>
 // between digits is part of a number.
 const UP_TO_A_COMMA = /(?:\d,(?=\d)|[^,])+,*|,+/g;
 
-const breakable = (text) =>
-  typeof text === "string" && text.includes(",") ? joinBreakably(text.match(UP_TO_A_COMMA)) : text;
+// An email address has no spaces at all.
+const EMAIL = /^[^\s@]+@[^\s@]+$/;
+const UP_TO_A_MARK = /[^.@]+[.@]*|[.@]+/g;
+
+function breakable(text) {
+  if (typeof text !== "string") return text;
+  if (text.includes(",")) return joinBreakably(text.match(UP_TO_A_COMMA));
+  return EMAIL.test(text) ? joinBreakably(text.match(UP_TO_A_MARK)) : text;
+}
 
 /** `variant` names an entry of `typography`, and `tone` a colour of the palette. */
 export const Text = memo(function Text({ variant = "body", tone = "text", center, style, children, ...props }) {

@@ -55,6 +55,7 @@ export function MemberHistoryScreen() {
   return (
     <ListPage
       title={t("admin.history.title")}
+      tabIndex={0}
       data={events}
       keyExtractor={({ version }) => String(version)}
       renderItem={({ item }) => <EventRow event={item} />}
