@@ -147,6 +147,19 @@ test.each([
   expect(await lotsOf(item)).toBe(expected);
 });
 
+test.each([
+  ["issue", 30, (item) => issue(item, 12, at(30)), { SOON: 24, OLD: 0 }, "30: SOON 24, LATER 6"],
+  ["issue of more than a lot", 12, (item) => issue(item, 30, at(30)), { OLD: 10, NEW: 2 }, "12: OLD 10, NEW 2"],
+  ["receipt", 47, (item) => receive(item, 5, { ...LATER, ...at(30) }), { LATER: 11 }, "47: OLD 12, SOON 24, LATER 11"],
+])("a late %s leaves the lots as a lead has found them since the count", async (_, counted, late, found, expected) => {
+  const item = await oil();
+  await shelf.send(count(item, counted, 10));
+  const lots = Object.entries(found).map(([lot, quantity]) => ({ lot, quantity }));
+  await unit.lead.patch(`/items/${item.id}/lots`, { lots }).expect(200);
+  await shelf.send(late(item));
+  expect(await lotsOf(item)).toBe(expected);
+});
+
 test("a lead dates a lot again, and divides stock that had none, but never more than is there", async () => {
   const item = await oil(5);
   const update = (...lots) => unit.lead.patch(`/items/${item.id}/lots`, { lots });

@@ -4,14 +4,15 @@
  * It is applied to every change's effect, so a kind needs no code for it beyond naming its items as subjects.
  *
  * A count is of the total, so the lots that it takes are a guess. The item's `countState.lotsTaken` remembers them, and
- * they are given back when a late entry explains the count.
+ * they are given back when a late entry explains the count. Once a lead has said what the lots are, at `lotsSeenAt`,
+ * such an entry leaves them as they are.
  */
 import { earlierDay } from "../dueDates.js";
 import { isLent } from "../items.js";
 import { idOfLot, inDateOrder, isSameLot, lotFacts, lotRow, lotsOnHand } from "../lots.js";
 import { addQuantities } from "../quantity.js";
 import { withCountState } from "./recount.js";
-import { arriving, leaving, lotNamedBy, soleLotOf, untoldIssueOf } from "./whichLots.js";
+import { arriving, cancelling, leaving, lotNamedBy, soleLotOf, untoldIssueOf } from "./whichLots.js";
 
 export { readLots } from "./whichLots.js";
 
@@ -41,8 +42,13 @@ function moveLotsOf(context, effect, item, lines) {
     return { ...lotFacts(row), quantity: part.quantity };
   }
 
+  const isSeen = ({ explainedBy, occurredAt }) =>
+    !!explainedBy && occurredAt <= item.countState?.lotsSeenAt && !guessedBefore.some(({ at }) => at === occurredAt);
+
   function partsOf(line) {
     if (sole) return [{ ...sole, quantity: -line.delta }];
+    const late = isSeen(line) && lines.find(({ explainedBy }) => !explainedBy);
+    if (late) return cancelling(context, line, late, inDateOrder([...lots.values()]));
     if (line.delta < 0) return leaving(context, line, inDateOrder([...lots.values()]));
     if (line.type === "turn_in" && item.quantityInLots != null)
       line.issueId ??= untoldIssueOf(context, item)?.id ?? null;
@@ -53,7 +59,7 @@ function moveLotsOf(context, effect, item, lines) {
     const parts = partsOf(line);
     if (!parts.length) continue;
     line.lots = parts.map((part) => move(line, part));
-    guesses = guessesAfter(guesses, line);
+    if (!isSeen(line)) guesses = guessesAfter(guesses, line);
   }
   if (!moved.size) return [];
   const after = guesses === guessedBefore ? item : withCountState(item, { lotsTaken: guesses.length > 0 && guesses });

@@ -8,7 +8,7 @@ import { idSchema } from "../text.js";
 import { recordEdit } from "./history.js";
 import { requireConsumable } from "./lotFields.js";
 import { withCountState } from "./recount.js";
-import { actionableItem, changeSchema, itemOrSerial } from "./shared.js";
+import { actionableItem, changeSchema, itemOrSerial, timeOf } from "./shared.js";
 
 export const MAX_LOTS_PER_CHANGE = 1000;
 
@@ -77,7 +77,7 @@ export const updateLots = {
     if (!steps.length) return [["item", { ...item }]];
     // A lead's word on the quantities replaces what counts have guessed.
     const isDivided = steps.some(({ before, after }) => before.quantity !== after.quantity);
-    const known = isDivided ? withCountState(item, { lotsTaken: null }) : item;
+    const known = isDivided ? withCountState(item, { lotsTaken: null, lotsSeenAt: timeOf(context) }) : item;
     const [from, to] = ["before", "after"].map((side) => steps.map((step) => lotFacts(step[side])));
     return [
       ...steps.map(({ after }) => ["lot", after]),

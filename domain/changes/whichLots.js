@@ -96,19 +96,36 @@ function shareOut(quantity, parts) {
   });
 }
 
-/** The lots that a line takes. An issue or a transfer takes good lots first, and anything else what has no lot. */
-export function leaving({ state, change }, line, lots) {
+/**
+ * What a line takes from, in turn, with the stock that has no lot among them. An issue or a transfer takes good lots
+ * first, and anything else what has no lot.
+ */
+function sourcesOf({ state, change }, line, lots, preferred = []) {
   const rest = { lot: WITHOUT_LOT, quantity: addQuantities(line.balance, -addQuantities(line.delta, sumOfLots(lots))) };
   const { good, expired } = goodAndExpired(lots, dayOf(line.occurredAt));
   const isOwn = !line.explainedBy;
   const isChosen = isOwn && !line.undoes && !change.withoutLot && (line.type === "issue" || !!line.transferId);
   const usual = isChosen ? [...good, rest, ...expired] : [rest, ...good, ...expired];
   const named = change.lot ? [{ lot: change.lot, quantity: Infinity }] : earlierLineOf(state, line)?.lots;
-  const first = (isOwn ? (named ?? []) : []).flatMap(({ lot, quantity }) =>
+  const first = (isOwn ? (named ?? []) : preferred).flatMap(({ lot, quantity }) =>
     lots.filter((each) => isSameLot(each.lot, lot)).flatMap((each) => shareOut(quantity, [each])),
   );
-  const others = usual.map((part) => less(part, first));
-  return joined(shareOut(-line.delta, [...first, ...others]).filter(({ lot }) => lot !== WITHOUT_LOT));
+  return [...first, ...usual.map((part) => less(part, first))];
+}
+
+const inLots = (parts) => joined(parts.filter(({ lot }) => lot !== WITHOUT_LOT));
+
+/** The lots that a line takes. */
+export const leaving = (context, line, lots, preferred) =>
+  inLots(shareOut(-line.delta, sourcesOf(context, line, lots, preferred)));
+
+/** The lots of a count's correction that cancel those of the late line beside it. What comes in is posted first. */
+export function cancelling(context, correction, late, lots) {
+  const { delta, balance } = correction;
+  if (delta < 0) return leaving(context, correction, lots, late.lots);
+  const beforeBoth = { ...late, delta: 0, balance: addQuantities(balance, -delta) };
+  const first = sourcesOf(context, beforeBoth, lots).find(({ quantity }) => quantity > 0);
+  return first ? inLots([{ ...lotFacts(first), quantity: delta }]) : [];
 }
 
 /** The lots that a line may bring, each with the most that it can. */
