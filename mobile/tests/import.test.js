@@ -58,6 +58,13 @@ test("a lead previews a file, corrects a column and a unit, and confirms again a
   });
 });
 
+test("an import whose rows went to another section does not name the chosen one", async () => {
+  const question = { id: "section:B", kind: "section", options: [standIn.unit.sections.b.id], row: 2, count: 1 };
+  await chooseFile(100, { ...ANSWER, questions: [{ ...question, answer: question.options[0] }] });
+  await press("Import 1 item");
+  expect(await screen.findByText("Imported into each row's section")).toBeVisible();
+});
+
 test("a change is unticked, and one that may undo newer work starts so", async () => {
   const changes = [
     { id: "change:2:minLevel", answer: "file", field: "minLevel", from: 1, to: 2 },

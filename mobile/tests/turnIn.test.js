@@ -173,3 +173,20 @@ test("the Issue form offers to find the lost one when none is on hand", async ()
   await syncRound();
   expect(await stockOf(tool)).toEqual([1, 0, 0]);
 });
+
+test("the Undo of a dead part's turn-in is not called a write-off, and older history loads when the signal is back", async () => {
+  const part = await standIn.addItem({ nomenclature: "ALTERNATOR", quantity: 0 });
+  const dead = await takeBack(part, "SGT Example", { unserviceable: true });
+  await admin().post(`/incidents/${dead.id}/settle`, { clientId: newId(), result: "undone" });
+  await standIn.enterAs(standIn.unit.maintainer);
+  standIn.setOffline(true);
+  await syncRound();
+  await renderScreen("ItemDetail", { params: { itemId: part.id } });
+  await expectShown("Taken off the lost or broken list");
+  await expectShown("Older transactions need a connection.");
+
+  standIn.setOffline(false);
+  await syncRound();
+  await syncRound();
+  expect(screen.queryByText("Older transactions need a connection.")).toBeNull();
+});

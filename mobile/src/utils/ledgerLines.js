@@ -4,9 +4,14 @@ import { i18n } from "../i18n";
 
 const isFitting = ({ type, fitted }) => type === "fit" || (type === "issue" && fitted);
 
+/** The Undo of a report is posted as one of these, though nobody restocked, wrote off or lost anything. */
+const UNDOES_REPORT = ["restock", "write_off", "lost"];
+
 /** What a transaction did, such as "Issued to SGT Example". */
 export function describeLine(line) {
-  const { type, toFrom, equipment, transferId } = line;
+  const { type, toFrom, equipment, transferId, undoes } = line;
+  if (undoes && UNDOES_REPORT.includes(type)) return i18n.t("inventory.reportUndone");
+  if (undoes && type === "fit") return i18n.t("inventory.fittingUndone", { person: toFrom });
   if (isFitting(line)) return i18n.t("parts.fittedBy", { equipment, person: toFrom });
   if (isUnserviceableLine(line)) return i18n.t("parts.unserviceableFrom", { person: toFrom });
   const texts = transferId ? "transfer" : "inventory";

@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadEditsOfItem } from "../../actions/history";
-import { useLoad } from "../../hooks/useLoad";
+import { useOlderRows } from "../../hooks/useOlderRows";
 import { editsOfItem } from "../../queries/edits";
 import { describeValue } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
@@ -30,7 +30,7 @@ function FieldEdit({ view, name, from, to }) {
 export function ItemEdits({ view, item }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const fromServer = useLoad(useCallback(() => loadEditsOfItem(item.id, shown + 1), [item.id, shown]));
+  const fromServer = useOlderRows(useCallback(() => loadEditsOfItem(item.id, shown + 1), [item.id, shown]));
   const edits = editsOfItem(view, item.id, fromServer.data);
   if (!edits.length) return null;
   return (

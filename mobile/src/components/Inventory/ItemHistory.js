@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadItemHistory } from "../../actions/itemHistory";
-import { useLoad } from "../../hooks/useLoad";
+import { useOlderRows } from "../../hooks/useOlderRows";
 import { latestOf } from "../../queries/ledger";
 import { canUndo } from "../../queries/undo";
 import { TransactionRow } from "../Cards/TransactionRow";
@@ -15,7 +15,7 @@ const ROWS_SHOWN = 10;
 export function ItemHistory({ view, item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const fromServer = useLoad(useCallback(() => loadItemHistory(item.id, ROWS_SHOWN), [item.id]));
+  const fromServer = useOlderRows(useCallback(() => loadItemHistory(item.id, ROWS_SHOWN), [item.id]));
   const latest = latestOf(view.transactionsOf(item.id), fromServer.data, ROWS_SHOWN);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const seeAll = () => navigation.navigate("Transactions", { item: item.id });

@@ -5,9 +5,10 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { submitChange } from "../../actions/queue";
+import { submitChanges } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { requestsEndedBy } from "../../queries/kitRequests";
 import { stockFor } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -28,8 +29,9 @@ function HowMany({ form }) {
 }
 
 /** Puts back what a kit lacks. It takes a row of `listShortages`, with the `report` to close first, if one is meant. */
-export function FillDialog({ view, shortage: { item, serial, component, report }, onClose }) {
+export function FillDialog({ view, shortage, onClose }) {
   const { t } = useTranslation();
+  const { item, serial, component, report } = shortage;
   const clientId = useClientId();
   const [stock] = useState(() => stockFor(view, component));
   const allowed = FILL_SOURCES.filter((source) => can(view.actor, RIGHT_FOR_SOURCE[source], item.sectionId));
@@ -42,8 +44,8 @@ export function FillDialog({ view, shortage: { item, serial, component, report }
       quantity: String(Math.min(report?.quantity ?? Infinity, component.short)),
       note: "",
     },
-    save: ({ fromItemId, ...values }) =>
-      submitChange({
+    save: ({ fromItemId, ...values }) => {
+      const fill = {
         kind: "kit.fill",
         clientId,
         serialId: serial.id,
@@ -51,7 +53,9 @@ export function FillDialog({ view, shortage: { item, serial, component, report }
         incidentId: report?.id,
         fromItemId: values.source === "stock" ? fromItemId : undefined,
         ...values,
-      }),
+      };
+      return submitChanges([fill, ...requestsEndedBy(view, shortage, fill, t("kits.fill.answer"))]);
+    },
     onSaved: onClose,
   });
   const { source } = useFormValues(form);

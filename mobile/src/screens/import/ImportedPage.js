@@ -4,15 +4,20 @@ import { Button, Card, Notice, Page } from "../../components/Common";
 import { Findings } from "./Findings";
 import { Totals } from "./Totals";
 
+const sendsRowsElsewhere = ({ id, answer }, section) =>
+  id.startsWith("section:") && answer !== section.id && answer !== "leave_out";
+
 export function ImportedPage({ result, section, onAnother }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const isSpread = result.questions.some((question) => sendsRowsElsewhere(question, section));
+  const openInventory = () => navigate("Inventory", { section: isSpread ? undefined : section.id });
   return (
     <Page title={t("import.title")}>
       <Card>
-        <Notice tone="good" title={t("import.done", { section: section.name })} />
+        <Notice tone="good" title={t(isSpread ? "import.doneInSections" : "import.done", { section: section.name })} />
         <Totals answer={result} />
-        <Button label={t("import.openInventory")} onPress={() => navigate("Inventory", { section: section.id })} />
+        <Button label={t("import.openInventory")} onPress={openInventory} />
         <Button variant="secondary" label={t("import.another")} onPress={onAnother} />
       </Card>
       <Findings isDone answer={result} />

@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { loadLoansOfPerson } from "../../actions/history";
 import { Button, Card, ListRow, Pill, Row, Text } from "../../components/Common";
-import { useLoad } from "../../hooks/useLoad";
+import { useOlderRows } from "../../hooks/useOlderRows";
 import { pastLoansOf } from "../../queries/loans";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf } from "../../utils/loans";
@@ -15,7 +15,7 @@ const MOST = 500;
 export function HasHeld({ view, person, reports, onOpen }) {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
-  const fromServer = useLoad(useCallback(() => loadLoansOfPerson(person.id, limit), [person.id, limit]));
+  const fromServer = useOlderRows(useCallback(() => loadLoansOfPerson(person.id, limit), [person.id, limit]));
   const loans = pastLoansOf(view, person.id, fromServer.data?.loans);
   const hasMore = limit < MOST && (loans.length > limit || !!fromServer.data?.next);
   const causesOf = ({ id }) => [...new Set(reports.filter(({ loanId }) => loanId === id).map(({ cause }) => cause))];

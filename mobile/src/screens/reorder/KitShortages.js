@@ -9,19 +9,15 @@ import { ShortPill } from "../../components/Kits/KitPill";
 import { FillButton } from "../../components/Kits/ShortageRow";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { useAction } from "../../hooks/useAction";
+import { descriptionOf, requestsForShortage } from "../../queries/kitRequests";
 import { listShortages } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
 
-const LONGEST_NAME = 110;
-
-/** Components are not stock, so one is requested by a description, which also tells its request from others. */
-const descriptionOf = ({ serial, component }) =>
-  joinFacts(component.nomenclature.slice(0, LONGEST_NAME), formatStockNumber(component), serial.serialNumber);
-
-function ShortageToOrder({ view, shortage, isRequested, onFill }) {
+function ShortageToOrder({ view, shortage, onFill }) {
   const { t } = useTranslation();
   const { item, serial, component } = shortage;
+  const isRequested = requestsForShortage(view, shortage).length > 0;
   const wanted = { description: descriptionOf(shortage), quantity: component.short, sectionId: item.sectionId };
   return (
     <Card style={{ gap: 6 }}>
@@ -45,13 +41,9 @@ export function KitShortages({ view, sectionIds, page, header }) {
   const { t } = useTranslation();
   const [filling, setFilling] = useState(null);
   const rows = listShortages(view, sectionIds);
-  const requests = view.all("requests").filter(({ state }) => state === "open");
-  const requested = new Set(requests.map(({ description }) => description));
   const exporting = useAction(() => exportShortages(view, rows));
   const actions = [rows.length > 0 && { icon: "download", label: t("inspection.export.csv"), onPress: exporting.run }];
-  const renderItem = ({ item: shortage }) => (
-    <ShortageToOrder {...{ view, shortage }} isRequested={requested.has(descriptionOf(shortage))} onFill={setFilling} />
-  );
+  const renderItem = ({ item: shortage }) => <ShortageToOrder {...{ view, shortage }} onFill={setFilling} />;
   return (
     <ListPage {...page} data={rows} {...{ renderItem, actions }}>
       {header(t("counts.shortages", { count: rows.length }))}
