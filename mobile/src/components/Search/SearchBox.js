@@ -2,6 +2,7 @@ import { GROUP_SEPARATOR, isLabelData, MAX_PAYLOAD, RECORD_SEPARATOR } from "@be
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsNarrow } from "../../hooks/useWindowKind";
 import { lookUp } from "../../queries/lookup";
 import { CONTROL_KEYS } from "../../utils/keystrokes";
 import { Dialog, Fill, IconButton, Row, SearchField } from "../Common";
@@ -17,6 +18,7 @@ const withVisibleControls = (payload) => payload.replace(/\p{Cc}/gu, (control) =
 export function SearchBox({ view, value, onChange, keepsFocus, children }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const isNarrow = useIsNarrow();
   const input = useRef(null);
   const [isSelected, setSelected] = useState(false);
   const [isScanning, setScanning] = useState(false);
@@ -51,7 +53,7 @@ export function SearchBox({ view, value, onChange, keepsFocus, children }) {
         <SearchField
           ref={input}
           label={t("inventory.search")}
-          placeholder={t("inventory.searchHint")}
+          placeholder={t(isNarrow ? "inventory.shortSearchHint" : "inventory.searchHint")}
           maxLength={MAX_PAYLOAD}
           blurOnSubmit={!keepsFocus}
           value={value}
