@@ -51,6 +51,15 @@ async function pressAll(labels) {
   }
 }
 
+const solidButtons = (page) =>
+  page
+    .getByRole("button")
+    .evaluateAll((buttons) =>
+      buttons
+        .filter((one) => getComputedStyle(one).backgroundColor === "rgb(124, 58, 237)")
+        .map((one) => one.ariaLabel),
+    );
+
 const quantities = async (org) =>
   (await app.api.call(org.admin, "GET", "/items?limit=1000")).items.map(({ quantity }) => quantity);
 
@@ -128,12 +137,14 @@ test("a shift check of 300 tools in 20 bins takes at most 30 taps", async () => 
   await openFromMenu(page, "Counts");
   await button(page, "Shift check").click();
   await text(page, "0 of 300 counted").waitFor();
+  expect(await solidButtons(page)).toEqual(["All present: T-1"]);
   await screenshot(page, "shift-check");
   await page.evaluate(
     pressAll,
     Array.from({ length: 20 }, (_, bin) => `All present: T-${bin + 1}`),
   );
   await text(page, "300 of 300 counted").waitFor();
+  expect(await solidButtons(page)).toEqual(["Finish"]);
   await button(page, "Finish").click();
   await text(page, "Test mechanic · 1 EA · WO-1").waitFor();
   await page.getByRole("checkbox", { name: "Each is accounted for" }).click();

@@ -1,11 +1,12 @@
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
-import { useIsWide } from "../../hooks/useWindowKind";
+import { useIsSideways, useIsWide } from "../../hooks/useWindowKind";
 import { Row, Stack } from "./Layout";
 
-/** A list's banner, search and filters: one under another, or in a wide window side by side. */
+/** A list's banner, search and filters: one under another, or side by side in a wide window and on a phone on its side. */
 export function Toolbar({ children }) {
-  if (!useIsWide()) return <Stack gap="sm">{children}</Stack>;
+  const [isWide, isSideways] = [useIsWide(), useIsSideways()];
+  if (!isWide && !isSideways) return <Stack gap="sm">{children}</Stack>;
   return (
     <Row wrap gap="sm">
       {Children.map(children, (child) => child && <View style={styles.part}>{child}</View>)}

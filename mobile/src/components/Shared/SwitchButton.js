@@ -6,7 +6,7 @@ import { hasUnsavedInput } from "../../stores/unsavedInput";
 import { Button, IconButton } from "../Common";
 import { DiscardQuestion } from "../Common/DiscardQuestion";
 
-const NO_WIDER = { maxWidth: 240 };
+const NO_WIDER = { maxWidth: 320 };
 
 /** Locks a shared device for the next clerk, from the top bar. */
 export function SwitchButton({ name }) {

@@ -1,16 +1,16 @@
 import { PIN_LENGTH } from "@benchstock/domain/sharedDevices.js";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
+import { useIsSideways } from "../../hooks/useWindowKind";
 import { onPageKey } from "../../platform/pageKeys";
 import { radius, size } from "../../styles/tokens";
 
 const ERASE = "Backspace";
 const ROWS = [[..."123"], [..."456"], [..."789"], [null, "0", ERASE]];
 // A phone on its side has no height for four rows.
-const LOW_WINDOW = 500;
 const LOW_ROWS = [[..."123456"], [..."7890", null, ERASE]];
 const PLACES = Array.from({ length: PIN_LENGTH }, (_, at) => at);
 
@@ -42,7 +42,7 @@ export function PinPad({ onPin }) {
   const styles = useStyles();
   // Keys can come faster than the dots are drawn.
   const typed = useRef("");
-  const rows = useWindowDimensions().height < LOW_WINDOW ? LOW_ROWS : ROWS;
+  const rows = useIsSideways() ? LOW_ROWS : ROWS;
   const [count, setCount] = useState(0);
 
   function show(digits) {

@@ -21,13 +21,15 @@ const widthOf = (text) => text.length + (text.match(/[\u2600-\ud7ff\uf900-\uffff
 const wordsOf = (text) => text.match(/[^ ,-]+[,-]? ?|[ ,-]/g) ?? [];
 const flowingText = (cell) => String(cell ?? "").replace(/\s+/g, " ");
 
-/** Breaks text into lines of so many characters: after a space, comma or hyphen, or else inside a word. */
+/** Breaks text into lines of so many characters: after a space or comma, or else a hyphen, or else inside a word. */
 export function wrap(text, width) {
   const fits = (line) => widthOf(line.trimEnd()) <= width;
   const flowing = flowingText(text);
   if (fits(flowing)) return [flowing];
   const lines = [""];
-  for (const word of wordsOf(flowing)) {
+  // A stock number is read more surely from one line.
+  const words = flowing.match(/[^ ,]+,? ?|[ ,]/g).flatMap((whole) => (fits(whole) ? [whole] : wordsOf(whole)));
+  for (const word of words) {
     for (const piece of fits(word) ? [word] : [...word]) {
       if (fits(lines.at(-1) + piece)) lines[lines.length - 1] += piece;
       else lines.push(piece);
