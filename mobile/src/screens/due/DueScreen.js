@@ -34,6 +34,7 @@ export function DueScreen({ navigation, route: { params = {} } }) {
           section,
         )}
         onPress={() => navigation.navigate("ItemDetail", { itemId: item.id, serialId: serial?.id })}
+        chevron={false}
         action={
           lot ? (
             lotActions.buttonsOf(item, lot)
