@@ -65,7 +65,7 @@ test("fitted serials and unserviceable parts import back as they were", async ()
     ];
   }
 
-  expect(await importInto(target)).toMatchObject({ problems: [], warnings: [] });
+  expect(await importInto(target)).toMatchObject({ problems: [], warnings: [], onLoan: 0 });
   expect(await standingOf(target)).toEqual(await standingOf(source));
   for (const unit of [source, target]) expect(await importInto(unit)).toMatchObject({ sameCount: 3, warnings: [] });
 });

@@ -8,9 +8,10 @@ import { stepsOf } from "./steps.js";
 const SHOWN_LENGTH = 120;
 const brief = (value) => (typeof value === "string" ? shortened(value, SHOWN_LENGTH) : value);
 
-/** How much of some things, each `{status, quantity}`, is on hand, on loan, and lost or broken. */
+/** How much of some things, each `{status, quantity}`, is on hand, on loan, and lost or broken. What is fitted is none. */
 function totalsOf(things) {
-  const sumOf = (...statuses) => totalOf(things.filter(({ status }) => statuses.includes(status)));
+  const owned = things.filter(({ status, loan }) => !(status === "issued" && loan?.equipment));
+  const sumOf = (...statuses) => totalOf(owned.filter(({ status }) => statuses.includes(status)));
   return { totalQuantity: sumOf("on_hand"), onLoan: sumOf("issued"), lostOrBroken: sumOf("unserviceable", "lost") };
 }
 
