@@ -1,7 +1,7 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useTranslation } from "react-i18next";
-import { ListRow, Pill, Stack, Text } from "../../../components/Common";
+import { ListRow, Pill, Text } from "../../../components/Common";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 
 export function MatchRow({ orgId, item, onOpen }) {
@@ -11,13 +11,10 @@ export function MatchRow({ orgId, item, onOpen }) {
     <ListRow
       title={joinFacts(nomenclature, shopName)}
       subtitle={joinFacts(formatStockNumber(item) ?? partNumber, location && t("dashboard.overview.bin", { location }))}
-      trailing={
-        <Stack gap="xs" style={{ alignItems: "flex-end" }}>
-          <Text variant="label">{formatQuantity(quantity, unitOfIssue)}</Text>
-          {isLow(item) && <Pill tone="caution" icon="alert-triangle" label={t("inventory.lowStock")} />}
-        </Stack>
-      }
+      trailing={<Text variant="label">{formatQuantity(quantity, unitOfIssue)}</Text>}
       onPress={() => onOpen(orgId, "ItemDetail", { itemId: id })}
-    />
+    >
+      {isLow(item) && <Pill tone="caution" icon="alert-triangle" label={t("inventory.lowStock")} />}
+    </ListRow>
   );
 }

@@ -5,6 +5,7 @@ import {
   Button,
   Chips,
   ErrorNotice,
+  IconButton,
   Notice,
   SearchField,
   TablePage,
@@ -12,6 +13,7 @@ import {
 } from "../../../components/Common";
 import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
+import { useIsSideways } from "../../../hooks/useWindowKind";
 import { saveCsv } from "../../../platform/files";
 import { dayOf } from "../../../utils/days";
 import { Coverage } from "./Coverage";
@@ -25,6 +27,8 @@ import { useTableChoices } from "./useTableChoices";
 
 const LONGEST_QUERY = 200;
 const TABLES = ["figures", "excess"];
+
+const SmallButton = (props) => <Button compact variant="secondary" {...props} />;
 
 function NoAnswer({ organizations, onRetry }) {
   const { t } = useTranslation();
@@ -44,9 +48,9 @@ function FiguresPage({ tabs, opening }) {
   const exporting = useAction(() =>
     saveCsv(`organizations-${dayOf(new Date())}.csv`, toCsv(tableRows(organizations, columns, sort, () => true))),
   );
-  const exportButton = !query && (
-    <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
-  );
+  // On a phone on its side, an icon leaves the toolbar one line and the table its height.
+  const ExportButton = useIsSideways() ? IconButton : SmallButton;
+  const exportButton = !query && <ExportButton icon="download" label={t("ledger.export")} onPress={exporting.run} />;
   return (
     <TablePage
       title={t("dashboard.overview.title")}
