@@ -24,7 +24,7 @@ const CATALOGUE = {
   issue_refused: [409, "The issue that this turn-in reverses was refused."],
   not_signed_out: [409, "That is not signed out."],
   already_undone: [409, "That transaction has already been undone."],
-  incident_settled: [409, "That has already been restocked or written off."],
+  incident_settled: [409, "That has already been restocked, sent out or written off."],
   name_taken: [409, "Someone of that name is already on the roster."],
   still_holding: [409, "This person still holds something. Turn it in first."],
   already_settled: [409, "This review has already been settled."],

@@ -63,6 +63,16 @@ describe("a fitted serial", () => {
     expect(await serialNow()).toMatchObject({ isFitted: true, holder: "Truck 12", issuedAt: fitted.issuedAt });
   });
 
+  test("keeps its own job and day through any number of undone turn-ins", async () => {
+    await send(fit({ jobRef: "WO-FIT", ...at(30) }));
+    const { jobRef, issuedAt } = await serialNow();
+    expect(jobRef).toBe("WO-FIT");
+    for (const unserviceable of [false, true, true, false]) {
+      await undo(starter, await send(turnIn(starter, first, { jobRef: "WO-OFF", unserviceable })));
+      expect(await serialNow()).toMatchObject({ isFitted: true, holder: "Truck 12", jobRef, issuedAt });
+    }
+  });
+
   test("stays on its next vehicle when a stale phone takes it off the first", async () => {
     const undoes = await send(fit(at(50)));
     await send(turnIn(starter, first, { undoes, ...at(40) }), fit({ equipment: "Truck 13", ...at(30) }));

@@ -9,7 +9,7 @@ import { inDoubt } from "./recount.js";
 import { moveSerial, readSerial, serialOfItem, unavailable } from "./serials.js";
 import { timeOf } from "./shared.js";
 import { explainReturns, readExplanations } from "./turnedUp.js";
-import { checkUndo, readUndone } from "./undo.js";
+import { checkUndo, firstIssueOf, readUndone } from "./undo.js";
 
 /**
  * What has come back since an issue at a time, which waited on an offline phone: the unrecorded `returns` that it
@@ -29,10 +29,11 @@ function backSince({ state, change, now }, time, person) {
 /** If a changed clock leaves it open whether an issue came before a return, its loan is kept. */
 const latestTimeOf = (context) => context.change.occurredBy ?? timeOf(context);
 
-/** When the loan or the fitting began that an undone turn-in had ended. A device may have forgotten the loan, and still have its issue. */
-function firstLentAt(state, change) {
-  const { loanId, issueId } = readUndone(state, change).original ?? {};
-  return state.loan(loanId)?.since ?? state.transaction(loanId ?? issueId)?.occurredAt;
+/** How the loan or the fitting began that an undone turn-in had ended. A device may have forgotten the loan, and still have its issue. */
+function firstLent(state, change) {
+  const turnIn = readUndone(state, change).original ?? {};
+  const [loan, issue] = [state.loan(turnIn.loanId), firstIssueOf(state, turnIn)];
+  return { since: loan?.since ?? issue?.occurredAt, jobRef: issue?.jobRef };
 }
 
 /** The rows of an issue of which some has already come back unrecorded. */
@@ -71,7 +72,9 @@ function rowsOfIssue(context, item) {
   const undoesReturn = !!change.undoes && before?.returnedAt === timeOf(context);
   const serial = undoesReturn ? { ...before, returnedAt: null } : before;
   if (undoesReturn) rows.push(["serial", serial]);
-  const shared = { id, jobRef, equipment, since: firstLentAt(state, change) ?? timeOf(context) };
+  const first = firstLent(state, change);
+  // A part comes off under a job of its own, which its Undo repeats.
+  const shared = { id, jobRef: (fitted && first.jobRef) || jobRef, equipment, since: first.since ?? timeOf(context) };
   const loan = fitted ? newFitting(shared) : newLoan({ ...shared, itemId: item.id, serialId, person, dueAt, quantity });
   const line = { type: "issue", quantity, ...linkTo(loan), undoes: standingId(state, change.undoes) ?? null };
   const { returns, isBack } = backSince(context, latestTimeOf(context), person);
@@ -85,7 +88,7 @@ function rowsOfIssue(context, item) {
 /** The issue of a tool or a serial, which opens a loan or a fitting with the issue's id. */
 export const lend = {
   reads(state, change) {
-    firstLentAt(state, change);
+    firstLent(state, change);
     readDateOfUndone(state, change);
     readSerial(state, change.serialId);
     findPerson(state, change);

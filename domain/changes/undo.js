@@ -33,6 +33,15 @@ export function readUndone(state, { undoes }) {
   return { id, original: state.transaction(id), undoing: state.transactionsUndoing(id) };
 }
 
+const MOST_UNDOS_FOLLOWED = 5;
+
+/** The issue that began the loan or the fitting that a line ended, though Undos of earlier such lines have opened it again. */
+export function firstIssueOf(state, { loanId, issueId }, followed = 0) {
+  const opening = state.transaction(loanId ?? issueId);
+  const undone = followed < MOST_UNDOS_FOLLOWED && state.transaction(opening?.undoes);
+  return (undone && firstIssueOf(state, undone, followed + 1)) || opening;
+}
+
 /** An Undo says that something never happened, so it has that thing's time. A tool's turn-in names its loan either way. */
 export function timeOfUndone(state, { type, itemId, undoes, isUndo }) {
   const item = undoes && state.item(itemId);

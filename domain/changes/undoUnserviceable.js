@@ -7,6 +7,7 @@ import { enroll, personWithId } from "./people.js";
 import { post } from "./post.js";
 import { moveSerial } from "./serials.js";
 import { explainReturns, readExplanations } from "./turnedUp.js";
+import { firstIssueOf } from "./undo.js";
 
 /** The line that says who or what had it: the turn-in's own, or that of an issue which arrived after it. */
 function lineOfCustody(state, turnIn) {
@@ -18,8 +19,8 @@ function lineOfCustody(state, turnIn) {
 
 /** The loan or the fitting that a line ended, as it began. A device may have forgotten the loan. */
 function heldBefore({ state, change }, line, quantity) {
-  const { itemId, serialId, loanId, issueId, personId, fitted, equipment } = line;
-  const [loan, issue] = [state.loan(loanId), state.transaction(loanId ?? issueId)];
+  const { itemId, serialId, loanId, personId, fitted, equipment } = line;
+  const [loan, issue] = [state.loan(loanId), firstIssueOf(state, line)];
   const since = loan?.since ?? issue?.occurredAt ?? line.occurredAt;
   const shared = { id: change.clientId, jobRef: (loan ?? issue ?? line).jobRef, equipment, since };
   if (fitted) return newFitting(shared);
