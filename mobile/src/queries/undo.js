@@ -1,7 +1,7 @@
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { oppositeOf } from "@benchstock/domain/changes/undo.js";
 import { idFrom } from "@benchstock/domain/ids.js";
-import { withUndone } from "@benchstock/domain/undone.js";
+import { linesThatCount, withUndone } from "@benchstock/domain/undone.js";
 import { previewChange } from "../sync/prepare.js";
 
 const NOTES = { receive: "Receipt undone" };
@@ -20,7 +20,15 @@ export function previewUndo(view, { id }) {
   return change ? previewChange(view, { ...change, clientId: idFrom(id, "preview") }) : null;
 }
 
-export const canUndo = (view, transaction) => !!previewUndo(view, transaction)?.effect;
+/** A serial that has gone out again did come back, and an Undo would lend it to someone who no longer has it. */
+function hasGoneOutSince(view, { type, itemId, serialId, occurredAt }) {
+  if (type !== "turn_in" || !serialId) return false;
+  const later = view.state.movementsAfter({ itemId, occurredAt }).filter((line) => line.serialId === serialId);
+  return linesThatCount(later.map((line) => markedLine(view, line))).some((line) => line.type === "issue");
+}
+
+export const canUndo = (view, transaction) =>
+  !!previewUndo(view, transaction)?.effect && !hasGoneOutSince(view, transaction);
 
 export const isUndone = (view, { id }) => view.state.transactionsUndoing(id).length > 0;
 

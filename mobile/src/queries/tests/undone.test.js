@@ -3,10 +3,12 @@ import Papa from "papaparse";
 import { v7 as uuid } from "uuid";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
 import { issue, turnIn } from "../../../../backend/tests/support/changes.js";
+import { at, shelfOf } from "../../../../backend/tests/support/shelf.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { openPhone } from "../../../../simulation/phone.js";
 import { dailyTotals } from "../dailyTotals.js";
 import { markedBatches, totalsOf, transactionsOnDevice } from "../ledger.js";
+import { canUndo } from "../undo.js";
 
 const backend = backendForFile();
 const starts = [new Date(Date.now() - 3_600_000).toISOString()];
@@ -62,4 +64,27 @@ test("an Undo that is still queued leaves the totals, and is marked in an export
   let csv = "";
   for await (const part of ledgerCsv("UTC", markedBatches(view, [page.transactions]), view.item)) csv += part;
   expect(remarksIn(csv)).toEqual(["Partly undone", "Undone", "Undone"]);
+});
+
+test("a serial's turn-in offers no Undo once the serial has gone out again, unless that was undone", async () => {
+  const meter = await shelfOf(unit).serials("M-1");
+  const [serial] = meter.serials;
+  const [back, mistake, backAgain] = [
+    turnIn(meter, serial, at(40)),
+    issue(meter, serial, at(30)),
+    turnIn(meter, serial, at(10)),
+  ];
+  async function offersUndo(...changes) {
+    await phone.syncOnce();
+    return changes.map(({ clientId }) => canUndo(phone.view(), phone.view().state.transaction(clientId)));
+  }
+  await send(
+    issue(meter, serial, at(50)),
+    back,
+    mistake,
+    turnIn(meter, serial, { undoes: mistake.clientId, isUndo: true }),
+  );
+  expect(await offersUndo(back)).toEqual([true]);
+  await send(issue(meter, serial, at(20)), backAgain);
+  expect(await offersUndo(back, backAgain)).toEqual([false, true]);
 });
