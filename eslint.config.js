@@ -49,6 +49,8 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
     },
   },
+  // The bundler lets a name through that its module does not export, and the screen then crashes.
+  { files: ["mobile/src/**"], ignores: TESTS, rules: { "import/named": "error" } },
 
   ...APP_LAYERS.map((layer) =>
     forbid([`mobile/src/${layer}/**`], [...upward(APP_LAYERS, layer), ...(ALSO_FORBIDDEN[layer] ?? [])]),
