@@ -128,6 +128,20 @@ test("a lot is written off once, and that is not a count", async () => {
   expect([await lotsOf(item), await shelf.standing(item)]).toEqual(["29: SOON 23, LATER 6", "29 in"]);
 });
 
+test.each([
+  ["names that lot", { lot: "OLD", ...at(30) }, true],
+  ["names none, while that lot was good", { occurredAt: "1999-04-01T12:00:00Z" }, true],
+  ["names another lot", { lot: "SOON", ...at(30) }, false],
+])("after a write-off, a late issue that %s asks for a count if it may be taken twice", async (_, fields, asks) => {
+  const item = await oil();
+  await shelf.send(writeOff(item, 12));
+  await shelf.send(issue(item, 3, fields));
+  expect((await unit.readItem(item)).needsRecount).toBe(asks);
+  await shelf.send(count(item, 30, 0));
+  await shelf.send(issue(item, 1, { lot: "OLD" }));
+  expect(await unit.readItem(item)).toMatchObject({ quantity: 29, needsRecount: false });
+});
+
 test("a count takes what has no lot first, and leaves expired stock on the record", async () => {
   const item = await oil(2);
   await (await shelf.count(item, 40, 20)).post().expect(200);

@@ -11,6 +11,7 @@ import { earlierDay } from "../dueDates.js";
 import { isLent } from "../items.js";
 import { idOfLot, inDateOrder, isSameLot, lotFacts, lotRow, lotsOnHand } from "../lots.js";
 import { addQuantities } from "../quantity.js";
+import { afterWriteOffs } from "./lotsWrittenOff.js";
 import { withCountState } from "./recount.js";
 import { arriving, cancelling, leaving, lotNamedBy, soleLotOf, untoldIssueOf } from "./whichLots.js";
 
@@ -61,8 +62,10 @@ function moveLotsOf(context, effect, item, lines) {
     line.lots = parts.map((part) => move(line, part));
     if (!isSeen(line)) guesses = guessesAfter(guesses, line);
   }
-  if (!moved.size) return [];
-  const after = guesses === guessedBefore ? item : withCountState(item, { lotsTaken: guesses.length > 0 && guesses });
+  const checked = afterWriteOffs(context, item, lines);
+  if (!moved.size && checked === item) return [];
+  const after =
+    guesses === guessedBefore ? checked : withCountState(checked, { lotsTaken: guesses.length > 0 && guesses });
   return [...[...moved.values()].map((row) => ["lot", row]), ["item", { ...after, quantityInLots }]];
 }
 
