@@ -63,7 +63,10 @@ async function apply(commit, entries, { hasFile }) {
     applied.push(entry);
     // Another release's rules may have decided it otherwise. The entries after it are then late.
     const differs = !isLate && commit.head.mark !== entry.mark;
-    if (differs) await commit.append({ madeAt, rows: [takenInRow(entry)] });
+    if (differs) {
+      await storeRows(commit.trx, [takenInRow(entry)]);
+      await commit.append({ madeAt, rows: [takenInRow(entry)] });
+    }
     if (differs || batch.isFull()) break;
   }
   await batch.save();

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import zlib from "node:zlib";
 import { jest } from "@jest/globals";
+import { transaction } from "#domain/changes/transaction.js";
 import { PASSWORD as FIXTURE_PASSWORD } from "../../../e2e/support/api.js";
 import { openPhone } from "../../../simulation/phone.js";
 import { withDatabase } from "../../database/connection.js";
@@ -169,6 +170,27 @@ test("a restore to a time counts what it leaves out, and nothing brings that bac
   loseData();
   expect(await place.run("restore", backup)).toEqual(succeeded(/Restored/));
   expect(await quantityOn(await place.open())).toBe(95);
+});
+
+test("entries that another release's rules decide otherwise all come back, and only once", async () => {
+  const { backend, admin, draw, quantityOn } = await backedUpUnit();
+  await backend.close();
+  const earlier = fs.readFileSync(place.database.sqlitePath);
+  const later = await place.open();
+  for (const quantity of [1, 2, 4]) await draw(quantity, apiAs(later, admin.token));
+  await copy(later);
+  await later.close();
+
+  fs.writeFileSync(place.database.sqlitePath, earlier);
+  const { effect } = transaction;
+  const noted = (context) => effect({ ...context, change: { ...context.change, note: "By a new rule" } });
+  const newRule = jest.spyOn(transaction, "effect").mockImplementation(noted);
+  const rolledBack = await place.open();
+  for (let start = 0; start < 2; start++) {
+    await rolledBack.services.copier.recover();
+    expect(await quantityOn(rolledBack)).toBe(93);
+  }
+  newRule.mockRestore();
 });
 
 test("a database that was put back by hand catches up from the folder at its start, and admins are told", async () => {
