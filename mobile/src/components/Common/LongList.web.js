@@ -5,7 +5,7 @@ import { createRowKeys } from "./rowKeys";
 
 // One row past the edge lets Tab go on. More are drawn only for someone who scrolls, since a search draws each again.
 const ROWS_AHEAD = 1;
-const ROWS_AHEAD_WHEN_SCROLLED = 4;
+const ROWS_AHEAD_WHEN_SCROLLED = 2;
 // A short list is thus whole for a screen reader and the browser's Find, however tall its header.
 const FEWEST_ROWS = 8;
 const COLUMN = { display: "flex", flexDirection: "column" };

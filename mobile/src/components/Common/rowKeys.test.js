@@ -10,9 +10,9 @@ test("a row keeps its key when it moves, so what is open in it never passes to a
   expect([a, b, c]).not.toContain(third);
 });
 
-test("a search's rows take the keys of those that they replace, and rows that scroll into view take none", () => {
+test("a search's rows take the keys of those that they replace, and a scrolled row that of one which has gone", () => {
   const keysOf = createRowKeys();
   const keys = keysOf(rows(0, "abc"));
   expect(keysOf(rows(0, "xbz"))).toEqual(keys);
-  expect(keys).not.toContain(keysOf(rows(1, "bzq")).at(-1));
+  expect(keysOf(rows(1, "bzq"))).toEqual([keys[1], keys[2], keys[0]]);
 });
