@@ -51,6 +51,13 @@ describe("two phones that tick serials", () => {
     });
   });
 
+  test("add up when all come after the finish, one at a time", async () => {
+    meter = await shelf.serials("S1", "S2", "S3");
+    await finish();
+    for (const [place, serial] of meter.serials.entries()) await tick(serial, 30 - place);
+    expect(await shelf.standing(meter)).toBe("3 in");
+  });
+
   test.each([
     ["clearing it", () => ({ notSeenIds: [first.id] })],
     ["one's own whole list without it", () => ({ notSeenIds: null })],

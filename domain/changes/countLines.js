@@ -70,7 +70,8 @@ function whileOpen(context, line) {
 /** A line that comes after the finish is handled as if it had come before, and is marked as an addition to the record. */
 function afterFinish(context, count, line, stored) {
   // What the earlier line reported lost, this one finds with no lead, since it would never have been reported.
-  const findsItsOwn = (plan) => stored?.posted < 0 && plan.finds?.length > 0 && plan.result === "found";
+  const isOwn = ({ incident }) => line.serials?.some(({ id, reportedAt }) => reportedAt && id === incident.serialId);
+  const findsItsOwn = (plan) => plan.result === "found" && (stored?.posted < 0 || plan.finds.every(isOwn));
   const isDone = (...given) => isDoneAtFinish(...given) || findsItsOwn(given[2]);
   const atFinish = { loans: stored?.loans ?? null, shortages: stored?.shortages ?? null };
   const rows = finishLine(context, count, { ...line, ...atFinish, isAddition: true }, isDone);

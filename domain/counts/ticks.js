@@ -62,7 +62,7 @@ export function joinSerials(stored, added) {
     // One that came or went between the two lines is missed only by a whole list that is the later.
     const isMissed = only.isWhole && only.at > (one ? added : stored).countedAt;
     if (one && other) joined.push(withReport(standing(one, other), one));
-    else if (isSaid(only) || isMissed) joined.push(only);
+    else if (isSaid(only) || isMissed || only.reportedAt) joined.push(only);
   }
   return joined.sort(byId);
 }
