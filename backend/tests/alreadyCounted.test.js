@@ -38,6 +38,16 @@ test("the Undo of a receipt finds the lost tool that a count saw in its place, t
   expect([await standing(socket), await shelf.reportsOf(socket)]).toEqual(["0 in, 1 out", []]);
 });
 
+test("a serial's loss that is told after its later turn-in is found at once", async () => {
+  const meter = await shelf.serials("S1");
+  const [serial] = meter.serials;
+  await send(issue(meter, serial, at(40)), turnIn(meter, serial, { unrecorded: true, ...at(20) }));
+  await send(
+    change("incident.report", { itemId: meter.id, serialId: serial.id, cause: "lost", note: "Gone", ...at(30) }),
+  );
+  expect(await standing(meter)).toBe("1 in");
+});
+
 describe("a tool that a check missed, whose entry was on an offline phone", () => {
   test("is out, nothing is asked, and the log shows both lines", async () => {
     const socket = await shelf.tools(3);

@@ -70,11 +70,12 @@ export function checkOnShelf(given, kind, check) {
 
 const mayFind = ([record, row]) => record === "item" && row.quantityUnrecorded > 0 && row.quantityMissing > 0;
 const mayBeMissed = ([record, row]) => record === "serial" && !!row.missedAt;
+const mayBeBack = ([record, row]) => record === "serial" && row.status === "lost" && !!row.returnedAt;
 
 export function effectOnShelf(given, kind) {
   const context = onShelf(given, kind);
   const effect = context.rows ? [...context.rows, ...kind.effect(context)] : kind.effect(context);
-  if (!effect.some((row) => mayFind(row) || mayBeMissed(row))) return effect;
+  if (!effect.some((row) => mayFind(row) || mayBeMissed(row) || mayBeBack(row))) return effect;
 
   const draft = draftOf(context, effect);
   const lines = effect.flatMap(([record, row]) => (record === "transaction" ? [row] : []));
@@ -84,6 +85,9 @@ export function effectOnShelf(given, kind) {
   }
   for (const id of idsIn("itemId", () => true)) {
     if (mayFind(["item", draft.state.item(id)])) draft.add(turnedUp.findAmongReturns(draft, id));
+  }
+  for (const id of idsIn("serialId", ({ serialId, type }) => serialId && type === "lost")) {
+    draft.add(turnedUp.findReturned(draft, draft.state.serial(id)));
   }
   return draft.rows;
 }

@@ -91,6 +91,15 @@ function findAmongReturns(context, itemId) {
   return draft.rows;
 }
 
+/** The rows that find a serial whose loss was told only after a later turn-in of it. */
+function findReturned(context, serial) {
+  const incident = serial.status === "lost" && context.state.incident(serial.incidentId);
+  if (!(incident?.since < serial.returnedAt && serial.returnedAt <= context.now)) return [];
+  const noted = aside(context, { occurredAt: serial.returnedAt, note: "Found: it was turned in afterwards" });
+  const line = { type: "restock", basis: "found", ...aboutReport(incident) };
+  return moveSerial(noted, context.state.item(serial.itemId), serial, "on_hand", line);
+}
+
 /** How many of an unrecorded return a loan could still explain, whatever they have been taken for meanwhile. */
 export const toExplain = ({ quantity, extra, finds }) => quantity + (extra ?? 0) + sumOf(finds ?? [], "quantity");
 
@@ -131,4 +140,4 @@ function loseAgain(draft, { itemId, since }, incidentId, quantity) {
   draft.add([["incident", incident], ...ledgerLine(noted, item, { ...line, ...aboutReport(incident) })]);
 }
 
-export const turnedUp = { ofSurplus, findAmongReturns };
+export const turnedUp = { ofSurplus, findAmongReturns, findReturned };

@@ -121,7 +121,10 @@ async function freeTool(day, stock, { change: { serialId = null, occurredAt } })
   const back = asBackBy(occurredAt);
   if (loan)
     return lead.enterOnline(movement(stock, "turn_in", { serialId, toFrom: loan.holder, undoes: loan.id, ...back }));
-  return lost && (serialId || onRecord > toolsAt(stock, LOST).length) && lead.enterOnline(findOf(lost, back));
+  // A serial that was reported after that time, and is still missing, has not been found.
+  const isLostSince = lost?.since > occurredAt && toolsAt(stock, LOST).some((tool) => tool.serialId === serialId);
+  const hasTurnedUp = serialId ? !isLostSince : onRecord > toolsAt(stock, LOST).length;
+  return lost && hasTurnedUp && lead.enterOnline(findOf(lost, back));
 }
 
 /** "Look at the shelf. If the record was wrong, correct it first. Resend the change if it really happened." */
