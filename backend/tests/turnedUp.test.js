@@ -44,6 +44,13 @@ describe("the rule", () => {
     },
   );
 
+  test("a surplus is not added while a loan that has since come back unrecorded could explain it", async () => {
+    await send(unrecorded(socket, 1, at(10)), issue(socket, 1, at(40)));
+    const check = await shelf.check(socket, 3, 30);
+    await check.post().expect(200);
+    expect(await standing(socket)).toBe("3 in, asks");
+  });
+
   test("a restock since the count, with another still lost, asks which of them the count saw", async () => {
     await shelf.check(socket, 1, 30);
     const next = await shelf.check(socket, 2, 20);

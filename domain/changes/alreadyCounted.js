@@ -78,7 +78,7 @@ function shift(draft, item, posting, wanted) {
 function foundMore({ state, change }, item, taken) {
   if (isLent(item)) {
     // More tools went out than an Undo leaves on the shelf. Only a lead's word adds one, so these had been lost.
-    const quantity = change.undoes ? taken - item.quantity : 0;
+    const quantity = change.undoes && item.quantityMissing > 0 ? taken - item.quantity : 0;
     const finds = quantity > 0 ? lostAmong(state, item.id, { quantity, time: item.countedAt }) : [];
     return finds.map(({ incident, quantity }) => ({ quantity, incidentId: incident.id }));
   }

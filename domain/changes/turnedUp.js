@@ -12,6 +12,7 @@ import { moveSerial, readSerial } from "./serials.js";
 
 /** Reads all that can explain a tool that turns up. */
 export function readExplanations(state, itemId) {
+  state.loansOn(itemId);
   for (const { personId } of state.incidentsOf(itemId)) personWithId(state, personId);
   for (const { personId, serialId, finds } of state.unrecordedReturnsOf(itemId)) {
     readSerial(state, serialId);
@@ -47,7 +48,10 @@ function ofSurplus(state, item, { difference, countedAt }, { since, isExtra }) {
   const restocked = Math.max(0, Math.min(difference, missingThen, sumOf(restocks, "delta")));
   const finds = lostAmong(state, item.id, { quantity: difference - restocked, time: countedAt });
   const rest = difference - restocked - sumOf(finds, "quantity");
-  const awayThen = missingThen + item.quantityOut - sumOf(since, "outDelta");
+  // What came back unrecorded was out too, though neither its line nor a late issue's says so.
+  const unrecorded = since.filter(({ type, outDelta }) => (type === "turn_in" || type === "issue") && !outDelta);
+  const outThen = item.quantityOut - sumOf(since, "outDelta") + Math.max(0, sumOf(unrecorded, "delta"));
+  const awayThen = missingThen + outThen;
   const mayBeAnother = awayThen > difference - rest;
   const left = mayBeAnother && !isExtra ? rest : 0;
   // What was restocked may have gone missing or turned up after the count, and the count have seen another.
@@ -68,11 +72,18 @@ export const aboutReport = ({ loanId, personId, holder, jobRef }) => ({
   jobRef,
 });
 
+/** Whether a changed clock has left a loan open that a return may be of. A lead then says which it is. */
+function mayEndLoan(state, { itemId, serialId, personId, since }) {
+  const isTheirs = (loan) => loan.personId === personWithId(state, personId)?.id;
+  return !serialId && state.loansOn(itemId).some((loan) => loan.since <= since && isTheirs(loan));
+}
+
 /** The rows that take each of an item's unrecorded returns as a tool that was lost before it, where there is one. */
 function findAmongReturns(context, itemId) {
   const draft = draftOf(context);
   const { state } = draft;
   for (const { id, since, ...turnedIn } of state.unrecordedReturnsOf(itemId).sort(oldestFirst)) {
+    if (mayEndLoan(state, { ...turnedIn, since })) continue;
     const noted = aside(draft, { occurredAt: since, note: "Found: it came back with no loan to close" });
     for (const { incident, quantity } of lostAmong(state, itemId, { ...turnedIn, time: since })) {
       const [before, back] = [state.item(itemId), state.unrecordedReturn(id)];

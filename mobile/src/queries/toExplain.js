@@ -14,15 +14,15 @@ const isSamePerson = ({ state }, loan, { personId }) => personWithId(state, pers
  * What could explain a tool that was on the shelf at a time: the `loans` and fittings that were open then, the reports of `broken`
  * ones, and the lines that have put one back `since`. With a `serialId`, only that serial's.
  */
-export function explanationsOf(view, { itemId, serialId, personId, since: time }) {
+export function explanationsOf(view, { itemId, serialId, personId, since: time, kind }) {
   const isOfIt = (row) => (row.serialId ?? null) === (serialId ?? null);
   const wasThen = (row) => isOfIt(row) && row.since <= time;
   const putsBack = (line) =>
     isOfIt(line) && line.delta > 0 && line.outDelta + line.missingDelta < 0 && !line.explainedBy;
+  // A changed clock may have dated a return before its own issue.
+  const mayBeOfReturn = (loan) => (kind === "unrecorded" && !!serialId) || isSamePerson(view, loan, { personId });
   return {
-    loans: heldOfItem(view, itemId).filter(
-      (loan) => wasThen(loan) || (isOfIt(loan) && isSamePerson(view, loan, { personId })),
-    ),
+    loans: heldOfItem(view, itemId).filter((loan) => wasThen(loan) || (isOfIt(loan) && mayBeOfReturn(loan))),
     broken: view.state.incidentsOf(itemId).filter((incident) => wasThen(incident) && incident.cause === "broken"),
     returned: view.state.movementsAfter({ itemId, occurredAt: time }).filter(putsBack),
   };
