@@ -48,9 +48,9 @@ export async function accountForLoans(day) {
   for (const owed of [...day.owed]) {
     const { stock, where, serialId = null, returnId } = owed;
     const isTheirs = (loan) => loan.holder === where && loan.serialId === serialId;
-    // A review may yet open its loan, or say how the loan on record really ended.
-    if (isInReview(day.lead.view(), stock)) continue;
     const loan = loansNotHeld(day, stock).find(isTheirs);
+    // A review may yet open its loan, or say how the loan on record really ended. So reviews are tried first.
+    if (isInReview(day.lead.view(), stock) && !(loan && day.idleRounds)) continue;
     if (loan) await closeLoan(day, stock, loan, returnId);
     day.owed.splice(day.owed.indexOf(owed), 1);
   }
