@@ -156,6 +156,8 @@ async function explainTurnedUp(day, stock) {
     );
     day.count(`rows ${row.kind}`);
     if (loan) await closeLoan(day, stock, loan, row.kind === "unrecorded" && !row.serial ? row.id : undefined);
+    // Its issue may be among the reviews, so it cannot yet be called a mistake.
+    else if (row.kind === "unrecorded" && isInReview(lead.view(), stock)) continue;
     else if (row.kind === "unrecorded")
       await lead.enterOnline(row.serial ? settlementOf(row, "explained") : undoOfReturn(row, "None"));
     else if (
