@@ -51,6 +51,14 @@ describe("two phones that tick serials", () => {
     });
   });
 
+  test("may come after the finish and after the serial's transfer", async () => {
+    await finish();
+    const transfer = { itemId: meter.id, serialId: first.id, toSectionId: unit.sections.b.id, ...at(10) };
+    expect(await shelf.codeOf(change("transfer", transfer), unit.admin)).toBe("ok");
+    await check.line(meter, 2, { serialIds: [first.id, second.id], ...at(30) }).expect(201);
+    expect(await shelf.standing(meter)).toBe("1 in");
+  });
+
   test("add up when all come after the finish, one at a time", async () => {
     meter = await shelf.serials("S1", "S2", "S3");
     await finish();

@@ -35,7 +35,7 @@ function reads(state, { countId, occurredAt, occurredBy }, entries) {
   for (const { itemId, serialIds } of entries) {
     const [item, stored] = [state.item(itemId), state.countLine(idOfCountLine(countId, itemId))];
     const serials = state.serialsOf(serialIds && itemId);
-    readMovementsAfter(state, itemId, occurredAt);
+    const since = readMovementsAfter(state, itemId, occurredAt);
     if (!count || !item) continue;
     const isJoined = stored?.countedAt && (serialIds || occurredBy || stored.countedBy);
     // As if its time were unsure, since the line that joins it may make it so.
@@ -43,6 +43,8 @@ function reads(state, { countId, occurredAt, occurredBy }, entries) {
     if (!hasEnded(count) || !isLent(item)) continue;
     readExplanations(state, itemId);
     for (const { id } of serials) readSerial(state, id);
+    // One that has been transferred since is no longer among the item's own.
+    for (const { serialId } of since) readSerial(state, serialId);
   }
 }
 
