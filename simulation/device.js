@@ -1,6 +1,5 @@
 import jwt from "jsonwebtoken";
 import { Refusal } from "#domain/errors.js";
-import { unpackPage } from "#domain/storedValues.js";
 import { inTransaction } from "../backend/database/connection.js";
 import { readCursor } from "../backend/services/changes/cursor.js";
 import { organizationToken, startSession } from "../backend/services/sessions.js";
@@ -33,7 +32,7 @@ export function createDevice(world, ...people) {
     const send = unreliableAdapter(world, () => life.isOver || device.isOffline);
     async function adapter(config) {
       const answer = await send(config);
-      if (answer.data) world.photos.noteAcknowledged(unpackPage(JSON.parse(answer.data)));
+      if (answer.data) world.photos.noteAcknowledged(answer.data);
       return answer;
     }
     const parts = { server: world.server.url, storage, adapter, clock: device.clock };

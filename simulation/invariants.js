@@ -3,6 +3,8 @@ import { RECORDS } from "#domain/records.js";
 import assert from "node:assert/strict";
 import { TABLE_OF_LIST } from "../backend/database/queries/records.js";
 import { auditRecords } from "../backend/services/auditRecords.js";
+import { prefixOf } from "../mobile/src/sync/keys.js";
+import { statement } from "./statements.js";
 
 const thousandths = (quantity) => Math.round(quantity * 1000);
 const deltaOf = ({ kind, type, quantity }) =>
@@ -13,8 +15,7 @@ const outcomesIn = (sqlite) => byKey(sqlite.prepare("select * from outcomes").al
 /** The refusals that only a device holds, as its users are shown them. */
 const refusedHere = ({ clerks }, view) => clerks.flatMap(({ member }) => view.seenBy(member).refusedHereOnly);
 
-const storedUnder = (device, part) =>
-  [...device.values].filter(([key]) => key.includes(part)).map(([, text]) => JSON.parse(text));
+const stored = ({ values, phone }, name) => JSON.parse(values.get(prefixOf(phone.scope) + name) ?? "{}");
 
 /**
  * Holds a screen against the server's database, which the phone cannot see. The item that never runs out must show
@@ -25,20 +26,19 @@ export function checkScreen(world, device, view) {
   for (const review of view.all("reviews")) assert.ok(canSeeReview(view.actor, review), "another's review is shown");
   const item = view.item(world.server.unit.plentyId);
   if (!item) return;
-  const [[{ cursor }], [{ commit }]] = [storedUnder(device, "/cursor"), storedUnder(device, "/meta")];
+  const [{ cursor }, { commit }] = [stored(device, "cursor"), stored(device, "meta")];
   const sqlite = world.server.databaseKnowing([cursor, commit].filter(Boolean));
   // After a loss, the server may hold a change back until a gap before it is filled.
-  const isHeld = storedUnder(device, "/journal").some(({ owed }) => owed);
-  const outcomes = outcomesIn(sqlite);
+  const isHeld = stored(device, "journal").owed;
+  const outcomeOf = statement(sqlite, "select * from outcomes where orgId = ? and clientId = ?");
   const pending = new Map(view.pending.map((entry) => [entry.change.clientId, entry]));
   const own = [...device.confirmed, ...device.confirming.filter(({ clientId }) => pending.has(clientId))];
-  let expected = sqlite
-    .prepare("select sum(delta) from transactions where itemId = ? and version <= ?")
+  let expected = statement(sqlite, "select sum(delta) from transactions where itemId = ? and version <= ?")
     .pluck()
     .get(item.id, item.version);
 
   for (const change of own.filter(({ itemId, quantity }) => itemId === item.id && quantity)) {
-    const [outcome, entry] = [outcomes.get(change.clientId), pending.get(change.clientId)];
+    const [outcome, entry] = [outcomeOf.get(device.member.orgId, change.clientId), pending.get(change.clientId)];
     const isRefusedHere = refusedHere(device, view).some((refused) => refused.change.clientId === change.clientId);
     assert.ok(outcome || entry || isRefusedHere || isHeld, "a confirmed change is neither on the server nor pending");
     if (entry?.expectedRefusal) {
@@ -48,7 +48,7 @@ export function checkScreen(world, device, view) {
         "a good change is not shown",
       );
     }
-    const isQueued = [...device.values.keys()].some((key) => key.endsWith(`/queue/${change.clientId}`));
+    const isQueued = device.values.has(`${prefixOf(device.phone.scope)}queue/${change.clientId}`);
     const counts = entry ? !entry.expectedRefusal : outcome?.status === 201 && (isQueued || !isHeld);
     const isInRow = outcome?.status === 201 && outcome.version <= item.version;
     // The Undo of an issue gives back only what has not been turned in.
@@ -144,16 +144,22 @@ function checkNothingLostOrDoubled(world) {
 /** Every phone holds every record that it should, each as the server has it. */
 async function checkPhonesAgree(world) {
   const { services, unit } = world.server;
+  const asText = (rows) =>
+    rows
+      .map((row) => JSON.stringify(row))
+      .sort()
+      .join("\n");
   const byId = (rows) => Object.fromEntries(JSON.parse(JSON.stringify(rows)).map((row) => [row.id, row]));
+  const views = world.devices.flatMap(({ phone, clerks }) => clerks.map(({ member }) => phone.view().seenBy(member)));
+  for (const view of views) assert.deepEqual(view.pending, [], "a queue is stuck");
   for (const { list, isVisibleTo = () => true, keepsOpenOnly } of Object.values(RECORDS)) {
     const onServer = await TABLE_OF_LIST[list].where(services.db, unit.admin.orgId, "true");
     if (onServer.length) world.count(`record ${list}`);
-    for (const view of world.devices.flatMap(({ phone, clerks }) =>
-      clerks.map(({ member }) => phone.view().seenBy(member)),
-    )) {
+    for (const view of views) {
       const isKept = (row) => isVisibleTo(view.actor, row) && !((keepsOpenOnly || list === "reviews") && row.deletedAt);
-      assert.deepEqual(view.pending, [], "a queue is stuck");
-      assert.deepEqual(byId(view.all(list).filter(isKept)), byId(onServer.filter(isKept)), `a phone's ${list} differ`);
+      const [shown, wanted] = [view.all(list).filter(isKept), onServer.filter(isKept)];
+      // The same text is the same rows, and is far quicker to compare.
+      if (asText(shown) !== asText(wanted)) assert.deepEqual(byId(shown), byId(wanted), `a phone's ${list} differ`);
     }
   }
 }

@@ -1,4 +1,5 @@
-import axios from "axios";
+import { AxiosError } from "axios";
+import { request } from "undici";
 import { createSwitchboard } from "../backend/tests/support/switchboard.js";
 
 const FAULTS = [
@@ -10,9 +11,24 @@ const FAULTS = [
   [4, "429 and 503 answers"],
 ];
 
-const http = axios.getAdapter("http");
-const deliver = ({ onUploadProgress, onDownloadProgress, signal, ...config }) =>
-  http({ ...config, maxRedirects: 0, proxy: false });
+/** A form's boundary is chosen as it is written out. */
+async function bodyOf({ data, headers }) {
+  if (!(data instanceof FormData)) return { body: data, headers: headers.toJSON() };
+  const written = new Response(data);
+  const type = { "Content-Type": written.headers.get("content-type") };
+  return { body: Buffer.from(await written.arrayBuffer()), headers: { ...headers.toJSON(), ...type } };
+}
+
+/** Real HTTP, at a fraction of the cost of axios's own adapter. */
+async function deliver(config) {
+  const query = Object.fromEntries(Object.entries(config.params ?? {}).filter(([, value]) => (value ?? null) !== null));
+  const options = { method: config.method.toUpperCase(), query, ...(await bodyOf(config)) };
+  const { statusCode: status, headers, body } = await request(config.baseURL + config.url, options);
+  const text = await body.text();
+  const response = { status, headers, data: text && JSON.parse(text), config };
+  if (status < 300) return response;
+  throw new AxiosError(`Answered ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}
 
 /**
  * An axios adapter that loses requests and replies, answers 429 and 503, and holds requests back to arrive late.

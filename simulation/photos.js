@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { v7 as uuid } from "uuid";
 import { idOfNewRow } from "#domain/changes/shared.js";
+import { unpackPage } from "#domain/storedValues.js";
 import { jpeg } from "../backend/tests/support/images.js";
 import { checkPhotos } from "./photoInvariants.js";
 import { memoryFolders, openPhotoQueue } from "./photoQueue.js";
@@ -28,7 +29,8 @@ export function joinPhotos(world) {
   const acknowledged = new Set();
 
   function noteAcknowledged(answer) {
-    for (const { id } of answer.storageKey ? [answer] : (answer.photos ?? [])) acknowledged.add(id);
+    const { photos = [] } = answer.packed?.photos ? unpackPage({ packed: { photos: answer.packed.photos } }) : answer;
+    for (const { id } of answer.storageKey ? [answer] : photos) acknowledged.add(id);
   }
 
   function checkRemoval(id) {

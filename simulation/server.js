@@ -21,6 +21,7 @@ import { readSettings } from "../backend/settings.js";
 import { beginCountsAndOrders } from "./countIntentions.js";
 import { beginRequests } from "./requestIntentions.js";
 import { beginKit } from "./kitIntentions.js";
+import { statement } from "./statements.js";
 
 export const POISON = "Always fails";
 const PHONE_ROLES = ["admin", "lead", "lead", "maintainer", "maintainer"];
@@ -61,7 +62,7 @@ async function stockUnit(services) {
 function knows({ sqlite, services }, cursor) {
   const { epoch, version, mark } = readCursor(cursor);
   const sql = "select mark from journal where :version between firstVersion and lastVersion";
-  return epoch === services.epoch && (!version || sqlite.prepare(sql).pluck().get({ version }) === mark);
+  return epoch === services.epoch && (!version || statement(sqlite, sql).pluck().get({ version }) === mark);
 }
 
 /** The real backend on an in-memory database, which can be backed up, restored, and put back to its start. */
