@@ -4,6 +4,9 @@ import * as v from "valibot";
 export const DUE_REASONS = ["calibration", "inspection", "shelf_life"];
 export const DUE_SOON_DAYS = 30;
 
+/** The day that stands in for a caller's own, if they do not say it. */
+export const dayInUtc = (time = new Date().toISOString()) => time.slice(0, 10);
+
 export function addDays(day, days) {
   const date = new Date(day);
   date.setUTCDate(date.getUTCDate() + days);

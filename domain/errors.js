@@ -47,9 +47,9 @@ const CATALOGUE = {
   server_outdated: [426, "The server is older than this app. Ask whoever runs it to update it. Your changes are kept."],
   email_cooldown: [429, "Please wait before requesting another email."],
   too_many_tries: [429, "Too many tries. Wait a while, then try again."],
-  server_error: [500, "The server had a problem. Nothing was saved; try again."],
+  server_error: [500, "The server had a problem and could not finish. Try again."],
   busy: [503, "The server is busy. Try again in a moment."],
-  disk_full: [507, "The server's disk is full, so nothing was saved. Tell whoever runs the server."],
+  disk_full: [507, "The server's disk is full, so it could not finish. Tell whoever runs the server."],
 };
 
 export const isRefusalCode = (code) => Object.hasOwn(CATALOGUE, code);

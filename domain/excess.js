@@ -1,4 +1,7 @@
-/** Where one place is short of a stock number that another has in excess. A place is a section of an organization. */
+/**
+ * Where one place is short of a stock number that another has in excess. A place is a section of an organization.
+ * Items are given as `usableOn` makes them.
+ */
 import { isLow } from "./items.js";
 import { dueInOf, fullLevelOf, suggestedOrder } from "./orders.js";
 import { addQuantities } from "./quantity.js";

@@ -37,6 +37,15 @@ export const goodAndExpired = (lots, today) => ({
 
 export const sumOfLots = (lots) => lots.reduce((sum, { quantity }) => addQuantities(sum, quantity), 0);
 
+/**
+ * An item as Reorder and Excess see it on a day: what has expired is no part of its `quantity`, though it stays on the
+ * books until it is written off. `lotsOf(itemId)` gives its lots.
+ */
+export function usableOn(today, item, lotsOf) {
+  const expired = item.quantityInLots && sumOfLots(goodAndExpired(lotsOf(item.id), today).expired);
+  return expired ? { ...item, quantity: addQuantities(item.quantity, -expired), expired } : item;
+}
+
 export const quantityWithoutLot = (item) => Math.max(0, addQuantities(item.quantity, -(item.quantityInLots ?? 0)));
 
 /** What the API and the ledger show of a lot. */

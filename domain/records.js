@@ -77,7 +77,11 @@ export const RECORDS = {
     lookUps: { itemsStockedAs: by("sectionId", "niin", "unitOfIssue", "category"), itemsInSection: by("sectionId") },
   },
   order: { list: "orders", keepsOpenOnly: true, lookUps: { ordersOf: openBy("itemId") } },
-  request: { list: "requests", keepsOpenOnly: true, lookUps: { requestsOf: openBy("itemId") } },
+  request: {
+    list: "requests",
+    keepsOpenOnly: true,
+    lookUps: { requestsOf: openBy("itemId"), requestsInState: by("state") },
+  },
   countLine: {
     list: "countLines",
     keepsOpenOnly: true,

@@ -1,3 +1,4 @@
+import { daySchema } from "#domain/dueDates.js";
 import { parse } from "#domain/parse.js";
 import { idSchema } from "#domain/text.js";
 import { listCounts, readCount } from "../services/counts.js";
@@ -15,7 +16,7 @@ const countsQuery = querySchema({
   })),
 });
 
-const reorderQuery = querySchema({ section, after: idSchema });
+const reorderQuery = querySchema({ section, after: idSchema, today: daySchema });
 
 export const count = answering(200, ({ services, member, params, query }) =>
   readCount(services, member, params.id, parse(pageByIdQuery, query)),

@@ -37,7 +37,10 @@ async function rowsOf(db, orgId, items, { at, section }) {
   }));
   const empty = found.filter(({ quantities }) => !holdsAny(quantities));
   const withLines = await stock.itemsWithLinesBy(db, orgId, idsOf(empty), at);
-  const wasOnBooks = ({ now, then }) => !then.deletedAt && (withLines.has(now.id) || now.updatedAt <= at);
+  const added = await stock.itemsAddedBy(db, orgId, idsOf(empty), at);
+  const wasEdited = (item) => editsOf(item).some(({ occurredAt }) => occurredAt <= at);
+  const wasOnBooks = ({ now, then }) =>
+    !then.deletedAt && (added.has(now.id) || withLines.has(now.id) || wasEdited(now) || now.updatedAt <= at);
   return found
     .filter((each) => holdsAny(each.quantities) || wasOnBooks(each))
     .map(({ then, quantities }) => rowOf(then, quantities));

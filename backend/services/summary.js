@@ -1,3 +1,4 @@
+import { dayInUtc } from "#domain/dueDates.js";
 import { CATEGORIES } from "#domain/items.js";
 import { inSnapshot } from "../database/connection.js";
 import { lastCountTimes } from "../database/queries/counts.js";
@@ -12,7 +13,7 @@ const RECENT_TRANSACTIONS = 10;
 const sum = (rows, field) => rows.reduce((total, row) => total + Number(row[field]), 0);
 
 /** The figures of one section or of all, and again of each of those `sections`. They are read at one moment. */
-export const summarize = ({ db }, member, { section, today = new Date().toISOString().slice(0, 10) }) =>
+export const summarize = ({ db }, member, { section, today = dayInUtc() }) =>
   inSnapshot(db, async (snapshot) => {
     const inSection = (rows, id) => rows.filter(({ sectionId }) => !id || sectionId === id);
     const counted = [];

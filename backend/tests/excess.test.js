@@ -1,7 +1,7 @@
 import { excessValuesOf, levelsOf, matchesOf, shortagesOf, SOURCES_PER_SHORTAGE } from "#domain/excess.js";
 import { requestToJoin } from "../services/members.js";
 import { backendForFile } from "./support/backend.js";
-import { change, issue } from "./support/changes.js";
+import { change, issue, receive } from "./support/changes.js";
 import { shareDevice } from "./support/sharedDevice.js";
 import { apiAs, newUnit } from "./support/unit.js";
 
@@ -42,6 +42,17 @@ test("excess is what is on hand above the stock-to level, or twice the minimum, 
   ]);
   expect(rest.next).toBeNull();
   expect((await unit.viewer.get(`/excess?section=${unit.sections.b.id}`)).body.rows).toEqual([]);
+});
+
+test("what has expired is offered to nobody, and leaves its holder short", async () => {
+  const [stale, mixed] = [await addBelts(unit, { quantity: 1 }), await addBelts(other, { quantity: 10 })];
+  const expired = { lot: "OLD", dueOn: "2020-06-30" };
+  await unit.admin.post("/transactions", receive(stale, 30, expired)).expect(201);
+  await other.admin.post("/transactions", receive(mixed, 30, expired)).expect(201);
+  expect(await matches()).toEqual([[stale.id, 5, mixed.id, 4, 4]]);
+  expect((await unit.admin.get("/excess")).body.rows).toEqual([]);
+  expect((await other.admin.get("/excess")).body.rows).toMatchObject([{ quantity: 40, expired: 30, excess: 4 }]);
+  expect((await unit.admin.get("/excess?today=2020-06-30")).body.rows).toMatchObject([{ excess: 25 }]);
 });
 
 test("a shortage is less what is on order, and its own organization's excess comes first", async () => {

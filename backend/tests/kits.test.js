@@ -300,3 +300,33 @@ describe("a kit that leaves", () => {
     expect([await lostList(), await push(check([lacking(wrench)]))]).toEqual([[], ["item_deleted"]]);
   });
 });
+
+describe("a request for what a kit lacks", () => {
+  let request;
+  const isOpen = async () => (await unit.lead.get("/requests")).body.requests.some(({ id }) => id === request.id);
+
+  beforeEach(async () => {
+    await apply(check([lacking(wrench, 2), lacking(socket)], at(50)));
+    request = await made(
+      unit.maintainer.post("/requests", { sectionId: box.sectionId, description: "WRENCH · K-1", quantity: 2 }),
+    );
+  });
+
+  test.each([
+    ["a check", () => check([lacking(socket)])],
+    ["a fill", () => fill(wrench, "receipt")],
+  ])("ends when %s leaves none lacking", async (_, putBack) => {
+    await apply(check([lacking(wrench, 1)], at(40)));
+    expect(await isOpen()).toBe(true);
+    await apply(putBack());
+    expect(await isOpen()).toBe(false);
+  });
+
+  test("is open again if the check that found it is undone with its turn-in", async () => {
+    const back = bringBack();
+    await apply(lend("Smith", at(40)), back, check([], { turnInId: back.clientId }));
+    expect(await isOpen()).toBe(false);
+    await apply(lend("Smith", { undoes: back.clientId, isUndo: true }));
+    expect(await isOpen()).toBe(true);
+  });
+});

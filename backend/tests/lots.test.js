@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { isoTime } from "#domain/clock.js";
+import { addDays, dayInUtc } from "#domain/dueDates.js";
 import { sumOfLots } from "#domain/lots.js";
 import { query } from "../database/table.js";
 import { auditRecords } from "../services/auditRecords.js";
@@ -263,4 +264,14 @@ test("verify reports lots that come to more than is on hand", async () => {
   expect(await auditRecords(backend.services.db)).toEqual([
     expect.stringContaining("shows 42 on hand and 42 in lots, but its lots come to 129"),
   ]);
+});
+
+test("a lot is good to the end of its last day where the issue is made, though that day is over in UTC", async () => {
+  const item = await shelf.parts(10);
+  const yesterday = addDays(dayInUtc(), -1);
+  await shelf.send(receive(item, 5, { lot: "LAST", dueOn: yesterday }), receive(item, 2, SOON));
+  await shelf.send(issue(item, 1, { today: yesterday }), issue(item, 3, { lot: "SOON", today: yesterday }));
+  expect(await lotsOf(item)).toBe("13: LAST 3");
+  await shelf.send(issue(item, 1));
+  expect(await lotsOf(item)).toBe("12: LAST 3");
 });

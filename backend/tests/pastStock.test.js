@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import * as fc from "fast-check";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive, turnIn } from "./support/changes.js";
@@ -105,6 +106,19 @@ test("an item is listed from when it was added until it was deleted, also while 
   await send(change("item.delete", { itemId: deleted.id, ...on(5) }), issue(emptied, 10, on(8)));
   expect([await onHandAt(11), await onHandAt(6), await onHandAt(4)]).toEqual([[], [10, 0], [0]]);
   expect((await unit.viewer.get("/stock").expect(200)).body.rows.map(({ quantity }) => quantity)).toEqual([0, 2, 0]);
+});
+
+test("an item that was added with none is listed, though its first delivery or edit came later", async () => {
+  const addEmpty = () => unit.addItem({ quantity: 0 });
+  const [stocked, renamed] = [await addEmpty(), await addEmpty()];
+  const at = new Date().toISOString();
+  await sleep(2);
+  const later = await addEmpty();
+  await send(receive(stocked, 5), receive(later, 5), change("item.update", { itemId: renamed.id, location: "B-1" }));
+  expect((await unit.viewer.get(`/stock?at=${at}`).expect(200)).body.rows).toMatchObject([
+    { itemId: stocked.id, quantity: 0 },
+    { itemId: renamed.id, quantity: 0 },
+  ]);
 });
 
 const step = fc.record({

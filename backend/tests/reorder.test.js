@@ -32,6 +32,40 @@ test("the suggestion is the stock-to level, or twice the minimum, less on hand, 
   expect(await rowOf(tool)).toMatchObject({ suggested: 4 });
 });
 
+test("what has expired by the caller's day is not counted on, though it is still on hand", async () => {
+  const oil = await unit.addItem({ category: "pol", quantity: 2, minLevel: 12 });
+  await post(receive(oil, 30, { lot: "OLD", dueOn: "2030-06-30" })).expect(201);
+  await post(receive(oil, 4, { lot: "NEW", dueOn: "2032-01-31" })).expect(201);
+  const get = async (route, today) => (await unit.viewer.get(`/${route}?today=${today}`).expect(200)).body;
+  expect((await get("reorder", "2030-06-30")).rows).toMatchObject([{ itemId: item.id, expired: 0 }]);
+  expect((await get("reorder", "2030-07-01")).rows).toMatchObject([
+    { itemId: item.id },
+    { itemId: oil.id, quantity: 36, expired: 30, suggested: 18 },
+  ]);
+  expect(await get("summary", "2030-06-30")).toMatchObject({ toOrder: 1, lowStock: 1 });
+  expect(await get("summary", "2030-07-01")).toMatchObject({ toOrder: 2, lowStock: 1 });
+});
+
+test("what kits lack is listed too, each kit on one page", async () => {
+  const kit = await unit.addSerialized(["K-1", "K-2"]);
+  const last = await unit.addItem({ minLevel: 1, quantity: 0 });
+  const socket = { nomenclature: "SOCKET", niin: "5120-01-234-0012", quantity: 4 };
+  const { id: componentId } = (await unit.lead.post(`/items/${kit.id}/components`, socket).expect(201)).body;
+  const serialId = kit.serials[1].id;
+  await unit.lead.post(`/serials/${serialId}/checks`, { short: [{ componentId, quantity: 3 }] }).expect(201);
+  const pages = [];
+  for (let after = ""; after !== null; after = pages.at(-1).next) {
+    pages.push((await unit.viewer.get(`/reorder?limit=1&after=${after}`).expect(200)).body);
+  }
+  const shortage = { itemId: kit.id, serialId, serialNumber: "K-2", componentId, nsn: socket.niin, short: 3 };
+  expect(pages).toMatchObject([
+    { rows: [{ itemId: item.id }], kitShortages: [] },
+    { rows: [], kitShortages: [shortage] },
+    { rows: [{ itemId: last.id }], kitShortages: [] },
+  ]);
+  expect((await unit.viewer.get(`/reorder?section=${unit.sections.b.id}`)).body.kitShortages).toEqual([]);
+});
+
 test("use is what was issued in 90 days, less what came back", async () => {
   const daysAgo = (days) => ({ occurredAt: minutesAgo(days * 24 * 60) });
   for (const sent of [issue(item, 1, daysAgo(91)), issue(item, 2.5, daysAgo(89)), turnIn(item, 1), adjust(item, -1)]) {

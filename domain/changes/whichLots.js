@@ -1,5 +1,6 @@
 /** Which lots a line of the ledger takes or brings, as parts `{lot, dueOn, quantity}`. `moveLots.js` applies them. */
 import { isoTime } from "../clock.js";
+import { dayInUtc } from "../dueDates.js";
 import { goodAndExpired, idOfLot, inDateOrder, isSameLot, lotFacts, sumOfLots } from "../lots.js";
 import { addQuantities } from "../quantity.js";
 import { MAX_MOVEMENTS_SINCE_COUNT } from "../records.js";
@@ -10,7 +11,7 @@ import { timeOf } from "./shared.js";
 const RECENT_MS = 30 * 24 * 3600 * 1000;
 const WITHOUT_LOT = null;
 
-const dayOf = (time) => time.slice(0, 10);
+const dayOf = (change, time) => change.today ?? dayInUtc(time);
 
 const quantityOf = (lot, parts) => sumOfLots(parts.filter((part) => lot && isSameLot(part.lot, lot)));
 
@@ -39,7 +40,7 @@ export function soleLotOf({ state, change, now }, item) {
   if (!isOrdinary || occurredAt < item.countedAt) return undefined;
   const [first] = lot
     ? [state.lot(idOfLot(item.id, lot))]
-    : inDateOrder(state.firstLotAfter({ itemId: item.id, place: dayOf(timeOf({ change, now })) }));
+    : inDateOrder(state.firstLotAfter({ itemId: item.id, place: dayOf(change, timeOf({ change, now })) }));
   return first?.quantity >= quantity ? first : undefined;
 }
 
@@ -102,7 +103,7 @@ function shareOut(quantity, parts) {
  */
 function sourcesOf({ state, change }, line, lots, preferred = []) {
   const rest = { lot: WITHOUT_LOT, quantity: addQuantities(line.balance, -addQuantities(line.delta, sumOfLots(lots))) };
-  const { good, expired } = goodAndExpired(lots, dayOf(line.occurredAt));
+  const { good, expired } = goodAndExpired(lots, dayOf(change, line.occurredAt));
   const isOwn = !line.explainedBy;
   const isChosen = isOwn && !line.undoes && !change.withoutLot && (line.type === "issue" || !!line.transferId);
   const usual = isChosen ? [...good, rest, ...expired] : [rest, ...good, ...expired];

@@ -1,6 +1,7 @@
 import { GONE_STATUSES, lastDayDueSoon } from "#domain/dueDates.js";
 import { openRequests } from "./requests.js";
 import { countOpenReviews, countUnreadableReviews } from "./reviews.js";
+import { lowByExpiry, USABLE } from "./usable.js";
 import { query } from "../table.js";
 
 /** Counts an organization's rows that meet a condition, by section. */
@@ -55,10 +56,16 @@ async function dueSoon(db, { orgId }, _, today) {
 const waitingRequests = async (db, { orgId }) =>
   (await openRequests(db, orgId)).map(({ sectionId, state }) => ({ sectionId, figure: Number(state === "waiting") }));
 
-/** Where `suggestedOrder` is above zero. */
-const HAS_SUGGESTION = `coalesce(nullif(stockTo, 0), 2 * minLevel) > quantity + quantityOut + (
+/** Where `suggestedOrder` is above zero. It takes the day. */
+const HAS_SUGGESTION = `coalesce(nullif(stockTo, 0), 2 * minLevel) > ${USABLE} + quantityOut + (
   select coalesce(sum(o.quantity - o.received), 0) from orders o
   where o.orgId = items.orgId and o.itemId = items.id and o.isOpen = 1)`;
+
+async function toOrder(db, { orgId }, _, today) {
+  const among = (condition, values = []) =>
+    counting(db, orgId, "items", `${condition} and deletedAt is null and ${HAS_SUGGESTION}`, [...values, today]);
+  return [...(await among("isLow = 1")), ...(await among(...lowByExpiry(orgId, today)))];
+}
 
 /**
  * The figures of `GET /summary`. Each is `(db, member, now, today)`, and gives `{sectionId, figure}` for the sections that
@@ -74,7 +81,7 @@ export const FIGURES = {
   dueSoon,
   outOfStock: ofItems("quantity = 0 and (category not in ('tool', 'serialized') or minLevel > 0)"),
   lowStock: runningTotal("low"),
-  toOrder: ofItems(`isLow = 1 and ${HAS_SUGGESTION}`),
+  toOrder,
   requests: waitingRequests,
   signedOut: ofOpen("loans"),
   items: runningTotal("items"),

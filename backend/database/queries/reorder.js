@@ -1,13 +1,38 @@
+import { sortedByKey } from "#domain/order.js";
 import { USING_TYPES } from "#domain/orders.js";
-import { quantity, time, whereEqual } from "../table.js";
-import { items, orders } from "../tables.js";
+import { defineTable, quantity, time, whereEqual } from "../table.js";
+import { items, orders, serials } from "../tables.js";
+import { asUsable, lowByExpiry } from "./usable.js";
 
-/** In order of id. */
-export function findLowItems(db, orgId, { section, after, limit }) {
-  const live = items.select(db, orgId).where("deletedAt", "is", null);
-  const found = whereEqual(after ? live.where("id", ">", after) : live, { isLow: 1, sectionId: section });
-  return items.all(found.orderBy("id").limit(limit));
+/** Only the columns that a shortage needs. */
+const itemLevels = defineTable(items.name, {
+  plain: ["id", "sectionId", "niin", "fsc", "partNumber", "nomenclature", "category", "unitOfIssue"],
+  coded: { quantity, quantityOut: quantity, quantityInLots: quantity, minLevel: quantity, stockTo: quantity },
+});
+
+/** The live items that meet a condition, in order of id. `section` is a list. */
+function pageWhere(db, orgId, [condition, values = []], { section = [], after = "", limit }) {
+  const inSections = section.length ? `and +sectionId in (${section.map(() => "?")})` : "";
+  const page = `${condition} and id > ? and deletedAt is null ${inSections} order by id limit ?`;
+  return itemLevels.where(db, orgId, page, [...values, after, ...section, limit]);
 }
+
+/** The items that are low in what can be used `today`, as `usableOn` makes them. In order of id. */
+export async function findLowItems(db, orgId, { today, ...page }) {
+  const low = await pageWhere(db, orgId, ["isLow = 1"], page);
+  const byExpiry = await pageWhere(db, orgId, lowByExpiry(orgId, today), page);
+  const found = byExpiry.length ? sortedByKey([...low, ...byExpiry], ({ id }) => id) : low;
+  return asUsable(db, orgId, found.slice(0, page.limit), today);
+}
+
+const IS_SHORT_KIT = `id in (select id from kits where orgId = ?) and exists (
+  select 1 from serials s where s.orgId = items.orgId and s.itemId = items.id and s.short is not null)`;
+
+/** The kits of which any serial lacks a component, in order of id. */
+export const findShortKits = (db, orgId, page) => pageWhere(db, orgId, [IS_SHORT_KIT, [orgId]], page);
+
+export const shortSerialsOf = (db, orgId, itemId) =>
+  serials.where(db, orgId, "itemId = ? and short is not null", [itemId]);
 
 /** The open orders of each of some items, as a Map. */
 export async function openOrdersOf(db, orgId, itemIds) {

@@ -1,37 +1,29 @@
 import { sql } from "kysely";
-import { defineTable, quantity, queryValues, time } from "../table.js";
-import { edits, items, transactions } from "../tables.js";
+import { quantity, queryValues, time } from "../table.js";
+import { edits, items, outcomes, transactions } from "../tables.js";
 import { ledgerFilter } from "./ledgerFilter.js";
+import { asUsable, USABLE } from "./usable.js";
+import { firstVersionAfter } from "./writeTimes.js";
 
-/** What `excessOf` gives, where that is above zero. */
-const EXCESS = "quantity - coalesce(nullif(stockTo, 0), nullif(2 * minLevel, 0))";
+/** What `excessOf` gives, where that is above zero. It takes the day. */
+const EXCESS = `${USABLE} - coalesce(nullif(stockTo, 0), nullif(2 * minLevel, 0))`;
 const IN_EXCESS = `id > ? and deletedAt is null and ${EXCESS} > 0`;
 
-/** In order of id. */
-export const findItemsInExcess = (db, orgId, { section, after = "", limit }) =>
-  items.where(db, orgId, `${IN_EXCESS} ${section ? "and +sectionId = ?" : ""} order by id limit ?`, [
-    after,
-    ...(section ? [section] : []),
-    limit,
-  ]);
-
-/** Those with a stock number, as the lists of values that `levelsOf` takes. Whole rows would take several times as long. */
-export async function excessValuesAfter(db, orgId, after, limit) {
-  const text = `select id, niin, sectionId, unitOfIssue, category, ${EXCESS} from items
-    where orgId = ? and ${IN_EXCESS} and niin is not null order by id limit ?`;
-  const rows = await queryValues(db, text, [orgId, after, limit]);
-  for (const values of rows) values.push(quantity.decode(values.pop()));
-  return rows;
+/** As `usableOn` makes them, in order of id. */
+export async function findItemsInExcess(db, orgId, { section, today, after = "", limit }) {
+  const condition = `${IN_EXCESS} ${section ? "and +sectionId = ?" : ""} order by id limit ?`;
+  const found = await items.where(db, orgId, condition, [after, today, ...(section ? [section] : []), limit]);
+  return asUsable(db, orgId, found, today);
 }
 
-const itemLevels = defineTable(items.name, {
-  plain: ["id", "sectionId", "niin", "fsc", "nomenclature", "category", "unitOfIssue"],
-  coded: { quantity, quantityOut: quantity, minLevel: quantity, stockTo: quantity },
-});
-
-/** In order of id, with only the columns that a shortage needs. */
-export const lowItemsAfter = (db, orgId, after, limit) =>
-  itemLevels.where(db, orgId, "isLow = 1 and id > ? and deletedAt is null order by id limit ?", [after, limit]);
+/** Those with a stock number, as the lists of values that `levelsOf` takes. Whole rows would take several times as long. */
+export async function excessValuesAfter(db, orgId, { today, after, limit }) {
+  const text = `select id, niin, sectionId, unitOfIssue, category, ${EXCESS} from items
+    where orgId = ? and ${IN_EXCESS} and niin is not null order by id limit ?`;
+  const rows = await queryValues(db, text, [today, orgId, after, today, limit]);
+  for (const values of rows) values.push(quantity.decode(Number(values.pop())));
+  return rows;
+}
 
 /** With the deleted ones, in order of id. */
 export const everyItemAfter = (db, orgId, after, limit) =>
@@ -77,4 +69,11 @@ export async function itemsWithLinesBy(db, orgId, itemIds, at) {
     mostEach: 1,
   });
   return new Set(lines.map(({ itemId }) => itemId));
+}
+
+/** The ids of those items that the server had added by a time, as a Set. An item has the id of the change that added it. */
+export async function itemsAddedBy(db, orgId, itemIds, at) {
+  const added = await outcomes.whereIn(db, orgId, "clientId", itemIds);
+  const tooLate = added.length ? await firstVersionAfter(db, orgId, Date.parse(at)) : 0;
+  return new Set(added.filter(({ version }) => version < tooLate).map(({ clientId }) => clientId));
 }

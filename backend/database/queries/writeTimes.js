@@ -11,6 +11,18 @@ export async function firstVersionSince(db, orgId, milliseconds) {
   return (await query(db, sql, [orgId, secondOf(milliseconds)]))[0]?.firstVersion;
 }
 
+/** The first version that was written after a time, or Infinity. Within a second, only the journal can say. */
+export async function firstVersionAfter(db, orgId, milliseconds) {
+  const from = (await firstVersionSince(db, orgId, milliseconds)) ?? Number.MAX_SAFE_INTEGER;
+  const sql =
+    "select firstVersion from journal where orgId = ? and firstVersion >= ? and madeAt > ? order by 1 limit 1";
+  const [entry] = await query(db, sql, [orgId, from, milliseconds]);
+  return Math.min(
+    entry?.firstVersion ?? Infinity,
+    (await firstVersionSince(db, orgId, milliseconds + 1000)) ?? Infinity,
+  );
+}
+
 export async function noteWriteTime(trx, { orgId, firstVersion, madeAt }, lastMadeAt) {
   if (secondOf(madeAt) === secondOf(lastMadeAt) || (await firstVersionSince(trx, orgId, madeAt))) return;
   await query(trx, "insert into writeTimes values (?, ?, ?)", [orgId, secondOf(madeAt), firstVersion]);

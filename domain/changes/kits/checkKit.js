@@ -74,7 +74,10 @@ function bringUpToDate(context, kit, component, loan) {
   const more = lacks - kit.shortOf(id);
   const isUnseen = !lacks && component.listedAt > context.change.listedUpTo;
   if (!more || isUnseen) return [];
-  if (more < 0) return [{ componentId: id, more, closed: kit.gain(component, -more, "found") }];
+  if (more < 0) {
+    const closed = kit.gain(component, -more, "found");
+    return [{ componentId: id, more, closed, requestIds: kit.endRequests(component) }];
+  }
   kit.setShort(id, lacks);
   // A report outlives its component's removal from the list, and the component may have been listed again.
   const unreported = Math.min(more, lacks - totalOf(reportsOfKit(kit.state, kit.serial(), id)));

@@ -84,6 +84,7 @@ export const fillKit = {
       Number(id !== change.incidentId),
     );
     if (quantity) kit.gain(component, quantity, change.source, reports);
+    if (quantityIn(serial.short, component.id)) kit.endRequests(component);
     return kit.rows();
   },
 };

@@ -6,19 +6,22 @@
  */
 import { newIncident } from "../../custody.js";
 import { idFrom } from "../../ids.js";
+import { requestsForShortage } from "../../kits/requests.js";
 import { quantityIn, reportsOfKit, withQuantity } from "../../kits/shortages.js";
 import { draftOf } from "../draft.js";
 import { takeFrom } from "../loans.js";
 import { timeOf } from "../shared.js";
 
 const GAINS_KEPT = 50;
+const IN_THE_KIT = "It is in the kit.";
 
-/** Reads a serial with its kit's list and reports. */
+/** Reads a serial with its kit's list and reports, and any requests for what it lacks. */
 export function readKit(state, serialId) {
   const serial = state.serial(serialId);
   state.item(serial?.itemId);
   state.kit(serial?.itemId);
   state.reportsOn(serial?.itemId);
+  if (serial?.short) state.requestsInState("open");
   return serial;
 }
 
@@ -96,6 +99,17 @@ export function kitDraftOf(context, serialId, first = []) {
     return closed;
   }
 
+  /** Ends the requests for a component once none is lacking, so that it is not ordered again. Gives their ids. */
+  function endRequests(component) {
+    if (shortOf(component.id)) return [];
+    const requests = requestsForShortage(state, { item: state.item(serial().itemId), serial: serial(), component });
+    const answer = { state: "in", note: IN_THE_KIT, answeredByName: actor.displayName, deliveries: null };
+    // Its author need not be told.
+    const ended = (request) => ({ ...request, ...answer, deletedAt: request.userId === actor.userId ? now : null });
+    draft.add(requests.map((request) => ["request", ended(request)]));
+    return requests.map(({ id }) => id);
+  }
+
   return {
     state,
     add: draft.add,
@@ -107,6 +121,7 @@ export function kitDraftOf(context, serialId, first = []) {
     close,
     report,
     gain,
+    endRequests,
     rows: () => [...draft.rows, ...historyRow(context, { itemId: serial().itemId, serial: serial(), events })],
   };
 }

@@ -17,10 +17,13 @@ export function readCheckUndone(state, change) {
   const serial = serialUnchecked(state, change);
   if (!serial) return;
   readKit(state, serial.id);
-  for (const { closed = [] } of serial.kitState.check.undo.steps) for (const { id } of closed) state.incident(id);
+  for (const { closed = [], requestIds = [] } of serial.kitState.check.undo.steps) {
+    for (const { id } of closed) state.incident(id);
+    for (const id of requestIds) state.request(id);
+  }
 }
 
-function takeBack(kit, component, { more, openedId, closed = [] }) {
+function takeBack(kit, component, { more, openedId, closed = [], requestIds = [] }) {
   const lacks = Math.min(Math.max(0, kit.shortOf(component.id) - more), component.quantity);
   kit.setShort(component.id, lacks);
   kit.note("undone", component.nomenclature, Math.abs(more));
@@ -30,6 +33,9 @@ function takeBack(kit, component, { more, openedId, closed = [] }) {
     // A device may have forgotten the report, and shows it again when it syncs.
     const report = kit.state.incident(id);
     if (report) kit.add([["incident", { ...report, quantity: report.quantity + quantity, deletedAt: null }]]);
+  }
+  for (const request of requestIds.flatMap((id) => kit.state.request(id) ?? [])) {
+    kit.add([["request", { ...request, state: "open", note: null, answeredByName: null, deletedAt: null }]]);
   }
 }
 

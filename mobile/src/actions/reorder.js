@@ -7,13 +7,14 @@ import { ordersOfItem } from "../queries/reorder";
 import { fetchReorderPage } from "../services/counts";
 import { currentClient } from "../stores/session";
 import { submitChanges } from "./queue";
+import { today } from "./today";
 
 /** Each low item's use by the whole ledger, as a Map. */
 export async function loadUse(section) {
   const used = new Map();
   let after;
   do {
-    const { rows, next } = await fetchReorderPage(currentClient(), { section, after, limit: 1000 });
+    const { rows, next } = await fetchReorderPage(currentClient(), { section, after, today: today(), limit: 1000 });
     for (const row of rows) used.set(row.itemId, row.used);
     after = next;
   } while (after);
@@ -45,6 +46,7 @@ export function exportReorder(view, rows, usage) {
         .flatMap(({ documentNumber }) => documentNumber ?? [])
         .join("; "),
     suggested: ({ suggested }) => suggested,
+    expired: ({ expired }) => expired || null,
   };
   const columns = Object.entries(cells).map(([name, of]) => ({
     title: i18n.t(`reorder.columns.${name}`),

@@ -1,7 +1,7 @@
 import { isLabelData, readBarcode, readCaption, withoutScannerMarks } from "@benchstock/domain/barcodes.js";
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { isSerialized } from "@benchstock/domain/items.js";
-import { isLabelOf, readLabelCode } from "@benchstock/domain/labelCodes.js";
+import { isLabelOf, lotOnLabel, readLabelCode } from "@benchstock/domain/labelCodes.js";
 import { bareCode, foldForSearch } from "@benchstock/domain/search.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { itemsInBin } from "./bins.js";
@@ -36,6 +36,11 @@ const onlyOne = (targets) => (targets.length === 1 ? targets[0] : null);
 
 const FOUND_BY_LABEL = {
   item: (view, id) => isLive(view.item(id)) && { items: [view.item(id)], target: { itemId: id } },
+  lot(view, id, label) {
+    const found = FOUND_BY_LABEL.item(view, id);
+    const lot = found && lotOnLabel(view.state.lotsOf(id), label);
+    return lot ? { ...found, target: { itemId: id, lotId: lot.id } } : found;
+  },
   serial(view, id) {
     const serial = view.serial(id);
     return serial && isLive(view.item(serial.itemId)) && { serials: [serial], target: targetOfSerial(serial) };
@@ -53,7 +58,11 @@ const FOUND_BY_LABEL = {
 
 function lookUpLabel(view, label) {
   const isOurs = isLabelOf(view.actor.orgId, label);
-  return { ...NOTHING, label: { kind: label.kind, isOurs }, ...(isOurs && FOUND_BY_LABEL[label.kind](view, label.id)) };
+  return {
+    ...NOTHING,
+    label: { kind: label.kind, isOurs },
+    ...(isOurs && FOUND_BY_LABEL[label.kind](view, label.id, label)),
+  };
 }
 
 /** The search has already narrowed the serials down to those of the items that it found. */
@@ -85,8 +94,8 @@ function lookUpText(view, typed, reading) {
 
 /**
  * What scanned or typed text finds in an organization: its `reading`, the `serials` and `items` that match (`near` if
- * only nearly), the text to ask the catalog for, and the one `target` that it names exactly, as `{itemId, serialId?}`,
- * if there is one. One of our own labels also gives `label: {kind, isOurs}`, and its `person` or `bin`.
+ * only nearly), the text to ask the catalog for, and the one `target` that it names exactly, if there is one, as
+ * `{itemId, serialId?, lotId?}`. One of our own labels also gives `label: {kind, isOurs}`, and its `person` or `bin`.
  */
 export function lookUp(view, typed) {
   const label = readLabelCode(withoutScannerMarks(typed));

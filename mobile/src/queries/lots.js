@@ -25,11 +25,11 @@ export function lotChoices(view, item) {
 /** The choice with an id, or the usual one if that has run out or none was made. */
 export const chosenLot = (choices, id) => choices.find((choice) => choice.id === id) ?? choices[0];
 
-/** The fields by which a change takes the lot that the form showed. */
+/** The fields by which a change takes the lot that the form showed, and after it the others in the same order. */
 export function lotFieldsOf(view, item, id) {
   const chosen = chosenLot(lotChoices(view, item), id);
   if (!chosen) return {};
-  return chosen.id === NO_LOT ? { withoutLot: true } : { lot: chosen.lot };
+  return { ...(chosen.id === NO_LOT ? { withoutLot: true } : { lot: chosen.lot }), today: todayOf(view) };
 }
 
 /** The choice that a refused change made. */

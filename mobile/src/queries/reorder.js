@@ -1,24 +1,31 @@
 import { isLow } from "@benchstock/domain/items.js";
+import { usableOn } from "@benchstock/domain/lots.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { dueInOf, suggestedOrder, USING_TYPES } from "@benchstock/domain/orders.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
+import { todayOf } from "../utils/days.js";
 
-/** An item as `{id, item, dueIn, suggested}`. */
+/** An item without what has expired of it. */
+export const usable = (view, item) => (item.quantityInLots ? usableOn(todayOf(view), item, view.state.lotsOf) : item);
+
+/** An item as `{id, item, expired, dueIn, suggested}`. */
 export function reorderOf(view, item) {
-  const dueIn = dueInOf(view.state.ordersOf(item.id));
-  return { id: item.id, item, dueIn, suggested: suggestedOrder(item, dueIn) };
+  const [good, dueIn] = [usable(view, item), dueInOf(view.state.ordersOf(item.id))];
+  return { id: item.id, item, expired: good.expired ?? 0, dueIn, suggested: suggestedOrder(good, dueIn) };
 }
 
-/** The low items, those with something to order first. */
+/** The items that are low in what can be used, those with something to order first. */
 export function listReorder(view, sectionIds) {
-  const rows = view.findItems({ sectionIds, low: true }).map((item) => reorderOf(view, item));
+  const low = view.findItems({ sectionIds }).filter((item) => isLow(usable(view, item)));
+  const rows = low.map((item) => reorderOf(view, item));
   return [...rows.filter(({ suggested }) => suggested), ...rows.filter(({ suggested }) => !suggested)];
 }
 
 export const itemsToOrder = (view, sectionIds) =>
   view
     .unsortedItems()
-    .filter((item) => isLow(item) && (sectionIds?.includes(item.sectionId) ?? true) && reorderOf(view, item).suggested);
+    .filter((item) => isLow(usable(view, item)) && (sectionIds?.includes(item.sectionId) ?? true))
+    .filter((item) => reorderOf(view, item).suggested);
 
 export const ordersOfItem = (view, itemId) => sortedBy(view.state.ordersOf(itemId), "orderedAt");
 

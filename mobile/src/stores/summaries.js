@@ -86,4 +86,5 @@ export const searchEach = (orgIds, query, limit, options) =>
   askEach(orgIds, (client, orgId) => fetchMatches(client, orgId, query, limit), { ...options, priority: 1 });
 
 /** Each answer's data is that of `levelsOf`. */
-export const askLevelsOfEach = (orgIds, options) => askEach(orgIds, fetchLevels, { ...options, priority: 1 });
+export const askLevelsOfEach = (orgIds, options) =>
+  askEach(orgIds, (client, orgId) => fetchLevels(client, orgId, dayOf(new Date())), { ...options, priority: 1 });

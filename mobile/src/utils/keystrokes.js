@@ -1,5 +1,5 @@
 import { GROUP_SEPARATOR, MAX_PAYLOAD, RECORD_SEPARATOR } from "@benchstock/domain/barcodes.js";
-import { readLabelCode } from "@benchstock/domain/labelCodes.js";
+import { CODE_PATTERN } from "@benchstock/domain/labelCodes.js";
 
 /** A handheld scanner types a label's control characters as Ctrl and a key, which a browser would drop or act on. */
 export const CONTROL_KEYS = { "]": GROUP_SEPARATOR, "^": RECORD_SEPARATOR, 6: RECORD_SEPARATOR, d: "" };
@@ -8,7 +8,7 @@ export const CONTROL_KEYS = { "]": GROUP_SEPARATOR, "^": RECORD_SEPARATOR, 6: RE
 export const SCANNER_GAP_MS = 60;
 const SHORTEST_SCAN = 4;
 // A scanner may put its symbology's code first.
-const LABEL_AT_END = /(?:\][a-z][\da-z])?(BS[A-Z][\dA-F]{40})$/i;
+const LABEL_AT_END = new RegExp(`(?:\\][a-z][\\da-z])?(${CODE_PATTERN})$`, "i");
 
 const textOf = (strokes) => strokes.map(({ text }) => text).join("");
 
@@ -18,7 +18,7 @@ export function createKeystrokeLog() {
 
   function labelAtEnd() {
     const [written, code] = textOf(strokes).match(LABEL_AT_END) ?? [];
-    if (!code || !readLabelCode(code)) return null;
+    if (!code) return null;
     let from = strokes.length;
     for (let length = 0; length < written.length;) length += strokes[--from].text.length;
     return { payload: code, before: strokes[from].before };

@@ -11,13 +11,17 @@ import { transferTargets } from "./transferTargets";
 
 const grow = { flexGrow: 1 };
 
-/** A serial that was looked up goes along to the form. */
-const paramsOf = (item, serial) => ({ itemId: item.id, ...(serial && { serialId: serial.id }) });
+/** A serial or a lot that was looked up goes along to the form. */
+const paramsOf = (item, serial, lotId) => ({
+  itemId: item.id,
+  ...(serial && { serialId: serial.id }),
+  ...(lotId && { lotId }),
+});
 
-function MovementButton({ item, serial, type, ...props }) {
+function MovementButton({ item, serial, lotId, type, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const open = () => navigation.navigate(MOVEMENT_SCREENS[type], paramsOf(item, serial));
+  const open = () => navigation.navigate(MOVEMENT_SCREENS[type], paramsOf(item, serial, lotId));
   return (
     <Button
       icon={TRANSACTION_ICONS[type]}
@@ -30,14 +34,14 @@ function MovementButton({ item, serial, type, ...props }) {
 }
 
 /** The two that a mechanic needs, under the thumb. */
-export const MainActions = ({ item, serial }) => (
+export const MainActions = ({ item, serial, lotId }) => (
   <Row wrap>
     <MovementButton item={item} serial={serial} type="turn_in" variant="secondary" />
-    <MovementButton item={item} serial={serial} type="issue" />
+    <MovementButton item={item} serial={serial} lotId={lotId} type="issue" />
   </Row>
 );
 
-export function OtherActions({ item, serial, actor }) {
+export function OtherActions({ item, serial, lotId, actor }) {
   const view = useView();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -57,7 +61,7 @@ export function OtherActions({ item, serial, actor }) {
           variant="secondary"
           icon="shuffle"
           label={t("transfer.title")}
-          onPress={() => navigation.navigate("Transfer", { itemId: item.id })}
+          onPress={() => navigation.navigate("Transfer", paramsOf(item, null, lotId))}
           style={grow}
         />
       )}

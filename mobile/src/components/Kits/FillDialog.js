@@ -5,10 +5,9 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
-import { submitChanges } from "../../actions/queue";
+import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { requestsEndedBy } from "../../queries/kitRequests";
 import { stockFor } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -44,8 +43,8 @@ export function FillDialog({ view, shortage, onClose }) {
       quantity: String(Math.min(report?.quantity ?? Infinity, component.short)),
       note: "",
     },
-    save: ({ fromItemId, ...values }) => {
-      const fill = {
+    save: ({ fromItemId, ...values }) =>
+      submitChange({
         kind: "kit.fill",
         clientId,
         serialId: serial.id,
@@ -53,9 +52,7 @@ export function FillDialog({ view, shortage, onClose }) {
         incidentId: report?.id,
         fromItemId: values.source === "stock" ? fromItemId : undefined,
         ...values,
-      };
-      return submitChanges([fill, ...requestsEndedBy(view, shortage, fill, t("kits.fill.answer"))]);
-    },
+      }),
     onSaved: onClose,
   });
   const { source } = useFormValues(form);

@@ -2,16 +2,17 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { piecesOfQuantity, usuallyInPieces } from "@benchstock/domain/pieces.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { findPerson } from "@benchstock/domain/changes/people.js";
+import { chosenLot, lotChoices } from "../lots.js";
 import { lostReportOf } from "../toExplain.js";
 import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
 
 /** What could be issued of some targets: each item, or those of its serials that are on hand and not yet listed. */
 export function issuableAmong(view, { lines }, among) {
   const isFree = ({ id, status }) => status === "on_hand" && !lines.some(({ serialId }) => serialId === id);
-  return among.flatMap(({ itemId, serialId }) => {
+  return among.flatMap(({ itemId, serialId, lotId }) => {
     const item = view.item(itemId);
     if (!item) return [];
-    if (!isSerialized(item)) return [{ itemId }];
+    if (!isSerialized(item)) return [{ itemId, ...(lotId && { lotId }) }];
     const serials = view.serialsOf(itemId).filter((serial) => isFree(serial) && serial.id === (serialId ?? serial.id));
     return serials.map(({ id }) => ({ itemId, serialId: id }));
   });
@@ -29,13 +30,21 @@ function whyNot(view, { lines }, { itemId, serialId }) {
   return { reason, name, holder: serial.holder };
 }
 
-function put({ view, newId }, list, { itemId, serialId }) {
-  const listed = !serialId && list.lines.find((line) => line.itemId === itemId);
+function put({ view, newId }, list, { itemId, serialId, lotId }) {
+  const isOfLot = (line) => !lotId || chosenLot(lotChoices(view, view.item(itemId)), line.lotId).id === lotId;
+  const listed = !serialId && list.lines.find((line) => line.itemId === itemId && isOfLot(line));
   const { nomenclature: name, quantity } = view.item(itemId);
   const lost = !serialId && (listed ? amountOn(listed) : 0) >= quantity && lostReportOf(view, { itemId });
   if (lost) return withMiss(list, { reason: "lost", name, incidentId: lost.id });
   if (listed) return withOneMore(list, listed);
-  return withLine(list, { id: newId(), itemId, serialId, amount: "1", inPieces: usuallyInPieces(view.item(itemId)) });
+  return withLine(list, {
+    id: newId(),
+    itemId,
+    serialId,
+    lotId,
+    amount: "1",
+    inPieces: usuallyInPieces(view.item(itemId)),
+  });
 }
 
 /** Adds one of the thing that is meant, or asks which. */

@@ -1,8 +1,9 @@
 import { idOfName } from "@benchstock/domain/custody.js";
 import { labelCode } from "@benchstock/domain/labelCodes.js";
+import { idOfLot } from "@benchstock/domain/lots.js";
 import { v7 as uuid } from "uuid";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
-import { change, issue } from "../../../../backend/tests/support/changes.js";
+import { change, issue, receive } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
 import { createKeystrokeLog } from "../../utils/keystrokes.js";
@@ -47,6 +48,21 @@ test("an issue's scan adds exactly what it names, or says why not", async () => 
   const missed = scan(answered, "S200", "S100", label("item", theirs), "washer", labelCode(uuid(), "item", own.id));
   expect(missed.lines).toEqual(answered.lines);
   expect(reasons(missed)).toEqual(["foreign", "unknown", "otherSection", "serial_issued", "listed"]);
+});
+
+test("a lot's label chooses that lot, and still finds its item once the lot has run out", async () => {
+  const oil = await unit.addItem({ category: "pol", quantity: 0 });
+  for (const [lot, dueOn] of Object.entries({ OLD: "2020-01-31", GOOD: "2090-01-31" })) {
+    await unit.admin.post("/transactions", receive(oil, 5, { lot, dueOn })).expect(201);
+  }
+  const [old, good, gone] = ["OLD", "GOOD", "GONE"].map((lot) => idOfLot(oil.id, lot));
+  const labelOf = (lotId) => labelCode(unit.organization.id, "lot", oil.id, lotId);
+  const { scan } = await openCounter();
+  expect(scan(emptyList("issue"), label("item", oil), ...[old, good, old, old].map(labelOf)).lines).toMatchObject([
+    { itemId: oil.id, lotId: old, amount: "3" },
+    { itemId: oil.id, lotId: undefined, amount: "2" },
+  ]);
+  expect(scan(emptyList("issue"), labelOf(gone)).lines).toMatchObject([{ itemId: oil.id, lotId: undefined }]);
 });
 
 test("the next person's label does not take over an unconfirmed list", async () => {

@@ -61,6 +61,7 @@ const STEPS = {
     return [start, change("count.line", { countId, itemId, counted: 7 }), change("count.finish", { countId })];
   },
   order: (item) => [change("order.create", { itemId: item.id, quantity: 2 })],
+  expire: (item) => [receive(item, 9, { lot: "OLD", dueOn: "2020-03-31" })],
   request: ({ id: itemId, sectionId }) => [change("request.create", { itemId, sectionId, quantity: 2 })],
   dueLongAgo: (item) => [change("item.update", { itemId: item.id, dueOn: "2020-03-31" })],
   dueFarOff: (item) => [change("item.update", { itemId: item.id, dueOn: "2999-03-31" })],

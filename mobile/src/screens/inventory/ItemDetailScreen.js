@@ -35,7 +35,7 @@ function whyReadOnly(item, actor) {
 export function ItemDetailScreen({ route }) {
   const { t } = useTranslation();
   const view = useView();
-  const { itemId, serialId } = route.params;
+  const { itemId, serialId, lotId } = route.params;
   const item = view.item(itemId);
   const title = t("inventory.itemTitle");
   if (!item) return <MissingPage title={title} view={view} />;
@@ -44,7 +44,7 @@ export function ItemDetailScreen({ route }) {
   const lookedUp = view.serial(serialId)?.itemId === item.id ? view.serial(serialId) : null;
   const readOnly = whyReadOnly(item, view.actor);
   return (
-    <Page title={title} footer={!readOnly && <MainActions item={item} serial={lookedUp} />}>
+    <Page title={title} footer={!readOnly && <MainActions item={item} serial={lookedUp} lotId={lotId} />}>
       <Banner
         slim
         title={item.nomenclature}
@@ -57,7 +57,7 @@ export function ItemDetailScreen({ route }) {
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
       <ItemRequests view={view} item={item} />
       {item.hasHistory && <ItemHistory view={view} item={item} />}
-      {!readOnly && <OtherActions item={item} serial={lookedUp} actor={view.actor} />}
+      {!readOnly && <OtherActions item={item} serial={lookedUp} lotId={lotId} actor={view.actor} />}
       <LotsCard view={view} item={item} />
       {isSerialized(item) && <SerialList view={view} item={item} without={lookedUp} />}
       {!isKit(view.state, item) && <KitRow view={view} item={item} />}

@@ -60,7 +60,7 @@ function TransferForm({ view, item, review, params, title }) {
       serialId: attempt?.serialId ?? params.serialId ?? onlyOne(serials),
       toSectionId: attempt?.toSectionId ?? params.toSectionId ?? onlyOne(sections),
       joins: attempt ? joinsOfAttempt(view, attempt) : (params.toItemId ?? ""),
-      lotId: lotIdOf(attempt),
+      lotId: params.lotId ?? lotIdOf(attempt),
       note: attempt?.note ?? "",
     }),
     save(values) {

@@ -98,5 +98,5 @@ function IssueForm(subject) {
   );
 }
 
-/** Params: `itemId`, and any of `serialId` and `reviewId`. */
+/** Params: `itemId`, and any of `serialId`, `lotId` and `reviewId`. */
 export const IssueScreen = itemFormScreen({ titleKey: "inventory.types.issue", right: "issue", Form: IssueForm });

@@ -51,7 +51,7 @@ export function openingValues(subject) {
     ...(attempt ? termsOfAttempt(attempt, view) : { equipment: null, fate: "", due: "" }),
     serialId: openingSerialId(subject, issuableSerials(subject)),
     pastDueOn: "",
-    lotId: lotIdOf(attempt),
+    lotId: subject.params.lotId ?? lotIdOf(attempt),
     exchanges: false,
     serialNumber: null,
     fault: "",

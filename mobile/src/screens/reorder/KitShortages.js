@@ -1,3 +1,4 @@
+import { descriptionOf, requestsForShortage } from "@benchstock/domain/kits/requests.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useState } from "react";
@@ -9,7 +10,6 @@ import { ShortPill } from "../../components/Kits/KitPill";
 import { FillButton } from "../../components/Kits/ShortageRow";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { useAction } from "../../hooks/useAction";
-import { descriptionOf, requestsForShortage } from "../../queries/kitRequests";
 import { listShortages } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
@@ -17,7 +17,7 @@ import { joinFacts } from "../../utils/quantities";
 function ShortageToOrder({ view, shortage, onFill }) {
   const { t } = useTranslation();
   const { item, serial, component } = shortage;
-  const isRequested = requestsForShortage(view, shortage).length > 0;
+  const isRequested = requestsForShortage(view.state, shortage).length > 0;
   const wanted = { description: descriptionOf(shortage), quantity: component.short, sectionId: item.sectionId };
   return (
     <Card style={{ gap: 6 }}>

@@ -6,7 +6,7 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 /** Without `onToggle` it cannot be chosen. */
 export function LowItemRow({ row, usage, sectionName, isChosen, onToggle }) {
   const { t } = useTranslation();
-  const { id, item, dueIn, suggested } = row;
+  const { id, item, expired, dueIn, suggested } = row;
   const amount = (quantity) => ({ quantity: formatQuantity(quantity, item.unitOfIssue) });
   const choice = onToggle && {
     role: "checkbox",
@@ -35,6 +35,7 @@ export function LowItemRow({ row, usage, sectionName, isChosen, onToggle }) {
           icon="shopping-cart"
           label={t(suggested ? "reorder.suggested" : "reorder.covered", amount(suggested))}
         />
+        {expired > 0 && <Pill tone="bad" icon="calendar" label={t("lots.expired", amount(expired))} />}
         {dueIn > 0 && <Pill icon="truck" label={t("reorder.dueIn", amount(dueIn))} />}
       </Row>
     </ListRow>

@@ -1,5 +1,6 @@
 import { excessValuesOf, levelsOf, matchesOf, shortagesOf } from "@benchstock/domain/excess.js";
 import { useCallback, useState } from "react";
+import { usable } from "../../../queries/reorder";
 import { askLevelsOfEach } from "../../../stores/summaries";
 import { useAnswers } from "./useAnswers";
 import { useOrganizations } from "./useOrganizations";
@@ -11,7 +12,7 @@ const levelsOfViews = new WeakMap();
 
 function levelsOnDevice(view) {
   if (!levelsOfViews.has(view)) {
-    const items = view.unsortedItems();
+    const items = view.unsortedItems().map((item) => usable(view, item));
     levelsOfViews.set(view, levelsOf(view.sections(), shortagesOf(items, view.state.ordersOf), excessValuesOf(items)));
   }
   return levelsOfViews.get(view);

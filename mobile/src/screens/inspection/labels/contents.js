@@ -44,12 +44,11 @@ const LABELS_OF = {
       }));
   },
 
-  // A scan of one gives its item, and the lot is chosen on the form.
   lot: (view, scope) =>
     itemsOf(view, scope, scope.query).flatMap((item) =>
       lotsOnHand(view.state, item).map((lot) => ({
         id: lot.id,
-        names: ["item", item.id],
+        names: ["lot", item.id, lot.id],
         title: nameOf(item),
         lines: [nameOfLot(lot), lot.dueOn && i18n.t("lots.goodUntil", { day: formatDay(lot.dueOn) }), numberOf(item)],
       })),
