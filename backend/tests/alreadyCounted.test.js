@@ -38,6 +38,15 @@ test("the Undo of a receipt finds the lost tool that a count saw in its place, t
   expect([await standing(socket), await shelf.reportsOf(socket)]).toEqual(["0 in, 1 out", []]);
 });
 
+test("that Undo goes to review if no tool is lost, since there is none for it to find", async () => {
+  const socket = await shelf.tools(1);
+  const id = await send(receive(socket, 1, at(40)));
+  await shelf.check(socket, 2, 30);
+  await send(issue(socket, 2, at(20)));
+  expect(await shelf.codeOf(await undoOf(socket, id))).toBe("insufficient_stock");
+  expect(await standing(socket)).toBe("0 in, 2 out");
+});
+
 test("a serial's loss that is told after its later turn-in is found at once", async () => {
   const meter = await shelf.serials("S1");
   const [serial] = meter.serials;

@@ -168,6 +168,15 @@ describe("the rule", () => {
     expect(await standing(socket)).toBe("2 in, 1 missing");
   });
 
+  test("a return that a changed clock leaves before or after its holder's issue is not taken for a lost tool", async () => {
+    const returnId = await send(unrecorded(socket, 1, at(20)));
+    const undoes = await send(issue(socket, 1, { ...at(40), occurredBy: at(10).occurredAt }));
+    await send(lost({ itemId: socket.id, ...at(50) }));
+    expect(await standing(socket)).toBe("2 in, 1 out, 1 missing, asks");
+    await send(turnIn(socket, 1, { undoes, returnId }));
+    expect(await standing(socket)).toMatch(/^2 in, 1 missing/);
+  });
+
   test("a return under another name outlasts a check, until its loan is closed with it, once", async () => {
     const returnId = await send(unrecorded(socket, 1, { toFrom: "Example J", ...at(30) }));
     const undoes = await send(issue(socket, 1, { toFrom: "SGT Example", ...at(40) }));

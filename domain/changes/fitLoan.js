@@ -7,6 +7,7 @@ import { newFitting, newLoan } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { keyOfReference, referenceSchema } from "../references.js";
 import { idSchema } from "../text.js";
+import { readLentInTime, requireLentInTime } from "./lentInTime.js";
 import { alreadyClosed, linkTo, loanNamed, requireStanding, standingId } from "./loans.js";
 import { enroll, personWithId } from "./people.js";
 import { moveSerial, readSerial, unavailable } from "./serials.js";
@@ -74,6 +75,7 @@ export const fitLoan = {
     const undone = undoneBy(state, change);
     readItem(state, itemId);
     readSerial(state, serialId);
+    readLentInTime(state, change, itemId);
     state.transactionsUndoing(undone?.id);
     personWithId(state, undone?.personId);
   },
@@ -85,6 +87,7 @@ export const fitLoan = {
     if (change.undoes) return checkUndo(context);
     const loan = loanNamed(state, change.loanId);
     if (!loan || loan.deletedAt) throw alreadyClosed();
+    requireLentInTime(context, loan, loan);
     if (!loan.serialId) throw invalidField("loanId", "Only a serial can be fitted.");
   },
 

@@ -6,6 +6,7 @@ import * as v from "valibot";
 import { custodyOf } from "../custody.js";
 import { found, invalidField } from "../errors.js";
 import { idSchema, optionalText } from "../text.js";
+import { readLentInTime, requireLentInTime } from "./lentInTime.js";
 import { alreadyClosed, linkTo, loanNamed, notSignedOut, requireStanding } from "./loans.js";
 import { passesSince, readPassesSince } from "./passes.js";
 import { enroll, findPerson, personNameSchema, personWithId, requireRightToLink } from "./people.js";
@@ -44,6 +45,7 @@ export const passLoan = {
     giverOf(state, change);
     findPerson(state, change);
     readPassesSince(state, loan, change);
+    readLentInTime(state, change, loan?.itemId);
   },
 
   check(context, right) {
@@ -53,6 +55,7 @@ export const passLoan = {
     actionableItem(context, loan?.itemId ?? change.itemId, right);
     requireRightToLink(context);
     if (!loan || loan.deletedAt) throw alreadyClosed();
+    requireLentInTime(context, loan, loan);
     // It may have left the giver and come back to them since.
     if (giverOf(state, change)?.id !== loan.personId || passesSince(context, loan).length) {
       throw notSignedOut(`That loan has changed hands in the meantime. It is now with ${loan.holder}.`);

@@ -3,6 +3,7 @@ import { CAUSES, newIncident } from "../custody.js";
 import { found, invalidField } from "../errors.js";
 import { isLent, isSerialized } from "../items.js";
 import { idSchema } from "../text.js";
+import { readLentInTime, requireLentInTime } from "./lentInTime.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, reduced, requireStanding } from "./loans.js";
 import { againstHolderThen, readPassesSince } from "./passes.js";
 import { post, requireRoomFor } from "./post.js";
@@ -77,6 +78,7 @@ export const reportIncident = {
   reads(state, change) {
     const { loan, itemId, serialId } = targetOf(state, change);
     readPassesSince(state, loan, change);
+    readLentInTime(state, change, loan?.itemId);
     readItem(state, itemId);
     readSerial(state, serialId);
   },
@@ -89,6 +91,7 @@ export const reportIncident = {
     const item = actionableItem(context, target.itemId, right);
     if (!change.loanId) return checkShelf(state, item, target);
     if (!loan || loan.deletedAt) throw alreadyClosed();
+    requireLentInTime(context, loan, loan);
     if (quantity > loan.quantity) throw moreThanIsOut(loan.quantity, loan.holder);
   },
 

@@ -1,8 +1,8 @@
 import { readMovementsAfter } from "../counts/balance.js";
 import { oldestFirst, totalOf } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
-import { sortedByKey } from "../order.js";
 import { draftOf } from "./draft.js";
+import { latestLoanAt, readLentInTime, requireLentInTime } from "./lentInTime.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, notSignedOut, standingId, takeFrom } from "./loans.js";
 import { checkNextDate, isWithShop, withNextDate } from "./outsideShops.js";
 import { loansPassedOnBy } from "./passes.js";
@@ -44,30 +44,8 @@ function loansFor(state, change) {
     : [];
 }
 
-/**
- * The latest that a loan can have begun and be settled by an unrecorded return. That is the return's own time, unless a
- * later turn-in of that person's, or of that serial, arrived first and closed the loan that this one was of. The two then change places.
- */
-function latestLoanOf(context) {
-  const { state, change, now } = context;
-  let until = timeOf(context);
-  const later = until >= now ? [] : readMovementsAfter(state, change.itemId, change.occurredAt);
-  const personId = later.length > 0 && findPerson(state, change)?.id;
-  const lentAt = new Map(later.map(({ id, occurredAt }) => [id, occurredAt]));
-  const isAlike = (line) => (change.serialId ? line.serialId === change.serialId : line.personId === personId);
-  const theirs = later.filter((line) => !line.undoes && line.occurredAt <= now && isAlike(line));
-  const waitingIds = new Set(state.unrecordedReturnsOf(theirs.length > 0 && change.itemId).map(({ id }) => id));
-  // An unrecorded turn-in names no loan. One that is no longer waiting was explained by an issue, from before or since.
-  let explainedSince = 0;
-  for (const line of sortedByKey(theirs, ({ occurredAt }) => occurredAt)) {
-    const { id, type, fitted, occurredAt } = line;
-    const [loanId, hasGoneOut] = fitted ? [line.issueId, line.delta] : [line.loanId, line.outDelta];
-    if (type === "issue" && !hasGoneOut) explainedSince++;
-    if (type !== "turn_in" || waitingIds.has(id)) continue;
-    if (loanId ? !(lentAt.get(loanId) > until) : --explainedSince < 0) until = occurredAt;
-  }
-  return until;
-}
+const latestLoanOf = ({ state, change, now }) =>
+  latestLoanAt({ state, now }, { ...change, personId: findPerson(state, change)?.id });
 
 /** A phone that calls a return unrecorded may only have missed the issue, if that came first. */
 function loansSettled(context) {
@@ -182,12 +160,14 @@ export const takeBack = {
     if (change.serialId && isUnserviceable(change)) straySerial.reads(state, change);
     if (change.unrecorded) findPerson(state, change);
     if (change.unrecorded) readMovementsAfter(state, change.itemId, change.occurredAt);
+    readLentInTime(state, change, change.itemId);
     if (state.unrecordedReturn(change.returnId)) readExplanations(state, change.itemId);
   },
 
   check(context, item) {
     const loans = loansSettled(context);
     (context.change.serialId ? checkSerial : checkTool)(context, item, loans);
+    if (loans.length && !context.change.unrecorded) requireLentInTime(context, context.change, loans[0]);
     checkNextDate(context, loans[0]);
   },
 

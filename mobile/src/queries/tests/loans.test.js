@@ -1,6 +1,7 @@
 import { v7 as uuid } from "uuid";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
 import { change, issue, receive, turnIn } from "../../../../backend/tests/support/changes.js";
+import { at, shelfOf } from "../../../../backend/tests/support/shelf.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { openPhone } from "../../../../simulation/phone.js";
 import { editsOfItem } from "../edits.js";
@@ -9,6 +10,7 @@ import { listItems } from "../items.js";
 import { pastLoansOf } from "../loans.js";
 import { likelyJobs, likelyNames, namesLike, personFields } from "../people.js";
 import { listSettledReviews, ownDismissalIds } from "../reviews.js";
+import { explanationsOf, listTurnedUp } from "../toExplain.js";
 import { canUndo, isUndone, undoOf } from "../undo.js";
 
 const backend = backendForFile();
@@ -42,6 +44,19 @@ test("names and jobs are offered with the user's own first, as the roster has th
   expect(namesLike("CPL O’Example", likelyNames(view))).toEqual(["SSG O'Example"]);
   expect(personFields(view, "SGT O'Example")).toEqual({ personId, toFrom: "SSG O'Example" });
   expect(personFields(view, " Newcomer ")).toEqual({ toFrom: "Newcomer" });
+});
+
+test("a serial that came back unrecorded may be of its loan, though that is another's and is dated later", async () => {
+  const meter = await shelfOf(unit).serials("S1", "S2");
+  const [back, other] = meter.serials;
+  const loan = issue(meter, back, at(20));
+  const unrecorded = turnIn(meter, back, { unrecorded: true, toFrom: "A runner", ...at(30) });
+  await send(unit.lead, unrecorded, loan, issue(meter, other, at(40)));
+
+  const view = await viewOf(unit.lead);
+  const [row] = listTurnedUp(view);
+  expect(explanationsOf(view, row).loans.map(({ id }) => id)).toEqual([loan.clientId]);
+  expect(explanationsOf(view, { ...row, kind: "over", personId: undefined }).loans).toEqual([]);
 });
 
 test("the Undo of a turn-in lends it again to its holder, not its carrier, due as before, and only once", async () => {
