@@ -1,23 +1,6 @@
-import { query } from "../table.js";
+import { amounts, itemsAgainst, rowsOf } from "./audit.js";
 
 // Each of these finds the items whose custody does not add up. Quantities are in thousandths.
-
-/** The items where `recorded`, an expression of the item `i`, differs from the sum of some `{itemId, amount}` rows. */
-const itemsAgainst = (recorded, sources) => (db) =>
-  query(
-    db,
-    `select o.name as organization, i.id, i.nomenclature, ${recorded} as recorded, coalesce(t.total, 0) as expected
-    from items i
-    join organizations o on o.id = i.orgId
-    left join (
-      select orgId, itemId, sum(amount) as total from (${sources.join(" union all ")}) amounts group by orgId, itemId
-    ) t on t.orgId = i.orgId and t.itemId = i.id
-    where ${recorded} != coalesce(t.total, 0)`,
-    [],
-  );
-
-const amounts = (amount, table, condition = "true") =>
-  `select orgId, itemId, ${amount} as amount from ${table} where ${condition}`;
 
 export const outAgainstLoans = itemsAgainst("i.quantityOut", [amounts("quantity", "loans", "isOpen = 1")]);
 
@@ -64,7 +47,7 @@ const AWAY_THEN = `i.quantityOut + i.quantityMissing - (
  * The tools that an adjustment added with no lead's word: not as an `extra`, nor as a count's surplus when none was
  * away. A line that a late entry explains may only give back what was taken off. Release 0.2.0 kept no such reasons.
  */
-const WITHOUT_WORD_SQL = `
+export const toolsAddedWithoutWord = rowsOf(`
   select organization, id, nomenclature, unasked + case when givenBack > taken then givenBack - taken else 0 end as expected
   from (
     select o.name as organization, i.id, i.nomenclature,
@@ -79,17 +62,13 @@ const WITHOUT_WORD_SQL = `
     where t.outDelta is not null and t.type in ('adjust', 'write_off')
     group by o.id, o.name, i.id, i.nomenclature
   ) totals
-  where unasked > 0 or givenBack > taken`;
+  where unasked > 0 or givenBack > taken`);
 
-export const toolsAddedWithoutWord = (db) => query(db, WITHOUT_WORD_SQL, []);
-
-const SERIALS_SQL = `
+export const serialsAgainstCustody = rowsOf(`
   select o.name as organization, s.id, s.serialNumber from serials s
   join organizations o on o.id = s.orgId
   join items i on i.orgId = s.orgId and i.id = s.itemId and i.deletedAt is null
   left join loans l on l.orgId = s.orgId and l.id = s.issueId and l.isOpen = 1 and l.serialId = s.id and l.holder = s.holder
   left join incidents n on n.orgId = s.orgId and n.id = s.incidentId and n.isOpen = 1
   where (s.status = 'issued') != (l.id is not null) + s.isFitted
-    or (s.status in ('unserviceable', 'lost')) != (n.id is not null)`;
-
-export const serialsAgainstCustody = (db) => query(db, SERIALS_SQL, []);
+    or (s.status in ('unserviceable', 'lost')) != (n.id is not null)`);
