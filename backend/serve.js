@@ -29,9 +29,7 @@ export async function serve(settings, { prepare } = {}) {
   services.backups.start();
   services.copier.start();
   // Stock can be issued without photos, so a bucket that is down does not stop the start.
-  services.photoStore
-    .exists("probe")
-    .catch((error) => log.warn({ err: error }, "photos cannot be stored; check S3_URL and its keys"));
+  ignoreFailure(services.photoStore.exists("probe"), log, "photos cannot be stored; check S3_URL and its keys");
   return {
     url: settings.publicUrl,
     services,

@@ -8,17 +8,10 @@ import { lastAddress } from "../network/announce.js";
 import { terminalCode } from "../network/terminalCode.js";
 import { OperatorError } from "../operatorError.js";
 import { createLink } from "../services/links.js";
-import { refuseIfOnHold } from "./holds.js";
-import { withExistingDatabase } from "./stores.js";
+import { withLiveDatabase } from "./stores.js";
 
 // Anyone can sign up, so a name must not be able to draw lines of its own in the terminal.
 const describeUser = ({ email, displayName }) => `${email} (${displayName.replace(/\p{C}|\s/gu, " ")})`;
-
-const withAccounts = (settings, work) =>
-  withExistingDatabase(settings.database, async (db) => {
-    await refuseIfOnHold(db);
-    return work(db);
-  });
 
 async function userWith(db, email) {
   const { success, output } = v.safeParse(forgotPasswordSchema, { email });
@@ -33,7 +26,7 @@ function printList(title, users, command) {
 }
 
 export const listWaiting = (settings) =>
-  withAccounts(settings, async (db) => {
+  withLiveDatabase(settings.database, async (db) => {
     const [unverified, forgetful] = [await unverifiedUsers(db), await usersAskingForReset(db)];
     printList("Waiting to be verified, oldest first:", unverified, "benchstock accounts verify EMAIL");
     printList("Asked for a new password:", forgetful, "benchstock accounts reset EMAIL");
@@ -41,7 +34,7 @@ export const listWaiting = (settings) =>
   });
 
 export const verifyAccounts = (settings, emails) =>
-  withAccounts(settings, async (db) => {
+  withLiveDatabase(settings.database, async (db) => {
     const users = [];
     for (const email of emails) users.push(await userWith(db, email));
     await asOnlyWriter(db, ACCOUNTS, ({ save }) => save(...users.map(({ id }) => ["users", { id, emailVerified: 1 }])));
@@ -50,7 +43,7 @@ export const verifyAccounts = (settings, emails) =>
   });
 
 export const printResetLink = (settings, email) =>
-  withAccounts(settings, async (db) => {
+  withLiveDatabase(settings.database, async (db) => {
     const user = await userWith(db, email);
     const publicUrl = settings.publicUrl ?? lastAddress(settings.dataDir);
     if (!publicUrl) throw new OperatorError("The server's address is not known. Start the server, or set PUBLIC_URL.");

@@ -2,24 +2,19 @@ import fs from "node:fs";
 import { claimFolder } from "../database/engines/folderLock.js";
 import { holdOn, placeHold } from "../database/queries/installation.js";
 import { OperatorError } from "../operatorError.js";
-import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { embeddedDatabase } from "../settings.js";
-import { refuseIfOnHold } from "./holds.js";
-import { fillMysql, withExistingDatabase } from "./stores.js";
+import { fillMysql, fillPhotoStore, withExistingDatabase, withLiveDatabase } from "./stores.js";
 
 async function movePhotos(db, settings) {
   if (!settings.s3) return;
   const folder = createPhotoStore({ dataDir: settings.dataDir });
-  const { count, failed } = await copyPhotos(db, folder, createPhotoStore(settings));
-  // A lost photo is no reason to leave the ledger unmoved.
-  if (failed.length) console.error(describeMissing(failed));
+  const count = await fillPhotoStore(db, folder, settings);
   console.log(`Copied ${count} photos to the bucket in S3_URL.`);
 }
 
 /** Sessions and the epoch go along, so phones carry on as if nothing had happened. */
 async function moveDatabase(db, settings) {
-  await refuseIfOnHold(db);
   await fillMysql(db, settings.database, () => movePhotos(db, settings));
   await placeHold(db, "moved");
   console.log("Copied the database to DATABASE_URL.");
@@ -35,7 +30,7 @@ export default async function move(settings) {
   try {
     const embedded = embeddedDatabase(dataDir);
     if (database.mysqlUrl && (await isInService(embedded))) {
-      await withExistingDatabase(embedded, (db) => moveDatabase(db, settings));
+      await withLiveDatabase(embedded, (db) => moveDatabase(db, settings));
     } else if (s3) {
       await withExistingDatabase(database, (db) => movePhotos(db, settings));
     } else {

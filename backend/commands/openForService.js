@@ -8,7 +8,7 @@ import { OperatorError } from "../operatorError.js";
 import { makeAutomaticBackup } from "../services/backups/automatic.js";
 import { backupsIn, filesOfDatabaseIn } from "../services/backups/folder.js";
 import { explain } from "./explain.js";
-import { refuseIfOnHold } from "./holds.js";
+import { refuseIfOnHold } from "./stores.js";
 
 const placesWritten = ({ dataDir, database, s3 }) => [
   dataDir,

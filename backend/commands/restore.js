@@ -9,12 +9,10 @@ import { forgetSessionsAndEpoch, installationIdOf } from "../database/queries/in
 import { OperatorError } from "../operatorError.js";
 import * as backups from "../services/backups/folder.js";
 import { makeBackup } from "../services/backups/make.js";
-import { copyPhotos, describeMissing } from "../services/backups/photoFiles.js";
-import { createPhotoStore } from "../services/photos/store.js";
 import { chooseBackup, readTime } from "./chooseBackup.js";
 import { explain } from "./explain.js";
 import { replayOnto } from "./restoreJournal.js";
-import { fillMysql, withExistingDatabase } from "./stores.js";
+import { fillMysql, fillPhotoStore, withExistingDatabase } from "./stores.js";
 import { swapInRestored } from "./swapInRestored.js";
 
 /** Resolves to `{installation?}` if there is a database to replace. One that cannot be read may hold anything. */
@@ -23,12 +21,6 @@ async function findPresent({ sqlitePath }) {
   // A start that was refused for want of data leaves a database with no tables.
   const read = async (db) => (await appliedMigrations(db)).length > 0 && { installation: await installationIdOf(db) };
   return withDatabase({ sqlitePath }, read).catch(() => ({}));
-}
-
-async function restorePhotos(db, backup, settings) {
-  const { failed } = await copyPhotos(db, backups.photoStoreOf(backup), createPhotoStore(settings));
-  // A lost photo is no reason to leave the ledger unrestored.
-  if (failed.length) console.error(describeMissing(failed));
 }
 
 /** Works on a draft, so that the backup is only ever read and a failure leaves the present database in place. */
@@ -41,7 +33,7 @@ async function restoreThrough(draft, backup, settings, options) {
     await withoutWaitingForDisk(db, () => replayOnto(db, backup, settings, options));
     // This commit also flushes the whole file.
     await forgetSessionsAndEpoch(db);
-    const withPhotos = () => restorePhotos(db, backup, settings);
+    const withPhotos = () => fillPhotoStore(db, backups.photoStoreOf(backup), settings);
     await (database.mysqlUrl ? fillMysql(db, database, withPhotos) : withPhotos());
     return installationIdOf(db);
   });

@@ -2,19 +2,16 @@ import path from "node:path";
 import { withDatabase } from "../database/connection.js";
 import { everyEntry } from "../database/journal/entries.js";
 import { countMissedChanges } from "../database/queries/backupFacts.js";
-import { copierStateOf, installationIdOf } from "../database/queries/installation.js";
+import { installationIdOf } from "../database/queries/installation.js";
 import { createLog } from "../log.js";
 import { OperatorError } from "../operatorError.js";
-import { sharedPhotosIn } from "../services/backups/folder.js";
 import { catchUp } from "../services/journal/catchUp.js";
-import { fetchingFilesFrom } from "../services/journal/copier.js";
-import { findJournalFolder, readEntries } from "../services/journal/files.js";
 import { createPhotoStore } from "../services/photos/store.js";
 
 /** The database that is being replaced may have entries that never reached the folder, if it can still be read. */
 async function* entriesOf(present) {
   try {
-    if (present) yield* everyEntry(present);
+    yield* everyEntry(present);
   } catch {
     // What it has and the restored one lacks is counted afterwards.
   }
@@ -34,18 +31,11 @@ function refuseLosses({ leftOut, missed }) {
 
 /** Replays onto a backup's database the journal that is beside that backup, or else in BACKUP_DIR. */
 export async function replayOnto(db, backup, settings, { present, acceptLoss, to }) {
-  const [installation, { file }] = [await installationIdOf(db), await copierStateOf(db)];
-  const folder = findJournalFolder([path.dirname(backup.folder), settings.backupDir], installation);
-  const hasFile = fetchingFilesFrom(createPhotoStore(sharedPhotosIn(path.dirname(folder))), createPhotoStore(settings));
-  async function* readAll(presentDb) {
-    yield* readEntries(folder, file);
-    yield* entriesOf(presentDb);
-  }
-  const replayAll = (presentDb) =>
-    catchUp({ db, log: createLog(process.stderr) }, () => readAll(presentDb), { hasFile, to });
-  const result = await (present?.installation === installation
-    ? withDatabase(settings.database, replayAll)
-    : replayAll());
+  const services = { db, log: createLog(process.stderr), photoStore: createPhotoStore(settings) };
+  const parents = [path.dirname(backup.folder), settings.backupDir];
+  const result = await (present?.installation === (await installationIdOf(db))
+    ? withDatabase(settings.database, (old) => catchUp(services, parents, { to, readMore: () => entriesOf(old) }))
+    : catchUp(services, parents, { to }));
 
   const missed =
     present &&

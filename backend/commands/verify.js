@@ -16,8 +16,7 @@ import { copyDatabaseFiles, databaseOfBackup, photoStoreOf, removeFolder } from 
 import { checkPhotoFiles } from "../services/backups/photoFiles.js";
 import { createPhotoStore } from "../services/photos/store.js";
 import { chooseBackup } from "./chooseBackup.js";
-import { refuseIfOnHold } from "./holds.js";
-import { withExistingDatabase } from "./stores.js";
+import { withExistingDatabase, withLiveDatabase } from "./stores.js";
 
 /** Decoding it, however small, reads the whole file. */
 const isWholeImage = (bytes) =>
@@ -74,8 +73,7 @@ const verifyBackup = (backup, seal) =>
 export default function verify(settings, backup, { seal }) {
   if (backup) return verifyBackup(chooseBackup(backup), seal);
   const photoStore = createPhotoStore(settings);
-  return withExistingDatabase(settings.database, async (db) => {
-    await refuseIfOnHold(db);
+  return withLiveDatabase(settings.database, async (db) => {
     if (!(await needsUpgrade(db))) return report(db, photoStore, seal);
     return reportOnCopy((folder) => copyToBackup(db, databaseOfBackup(folder)), photoStore, seal);
   });

@@ -45,23 +45,23 @@ async function insertAll(db, table, rows) {
   }
 }
 
-/** Gives an empty database the tables of another, and resolves to their names. */
-async function copyTables(source, target) {
+/** Gives an empty database the tables of another, and holds it as incomplete. Resolves to the tables to fill. */
+async function copyTables(source, target, leftOut) {
   await migrate(target, await appliedMigrations(source));
   const tables = await dataTables(target);
   // A migration may have put in rows of its own.
   for (const table of tables) await target.deleteFrom(table).execute();
-  return tables;
+  await placeHold(target, "incomplete");
+  return tables.filter((name) => !leftOut.tables.includes(name));
 }
 
 /** Copies one moment of a database into an empty one of either engine, which is left on hold as incomplete. */
 export async function copyDatabase(source, target, leftOut = { tables: [], values: ["hold"] }) {
-  const tables = await copyTables(source, target);
-  await placeHold(target, "incomplete");
+  const tables = await copyTables(source, target, leftOut);
   const wanted = (table, page) =>
     table === "installation" ? page.filter(({ name }) => !leftOut.values.includes(name)) : page;
   await inSnapshot(source, async (snapshot) => {
-    for (const table of tables.filter((name) => !leftOut.tables.includes(name))) {
+    for (const table of tables) {
       for await (const page of pagesOf(snapshot, table)) await insertAll(target, table, wanted(table, page));
     }
   });
@@ -69,15 +69,11 @@ export async function copyDatabase(source, target, leftOut = { tables: [], value
 
 /** Has SQLite copy each table and its indexes by itself, which is many times faster than row by row. */
 async function copyWithinSqlite(source, copy, leftOut) {
-  const tables = await withDatabase(copy, async (target) => {
-    const names = await copyTables(source, target);
-    await placeHold(target, "incomplete");
-    return names;
-  });
+  const tables = await withDatabase(copy, (target) => copyTables(source, target, leftOut));
   const values = `where name not in (${leftOut.values.map(() => "?")})`;
   await query(source, "attach ? as copy", [nameForSqlite(copy.sqlitePath, copy)]);
   await inSnapshot(source, async (snapshot) => {
-    for (const table of tables.filter((name) => !leftOut.tables.includes(name))) {
+    for (const table of tables) {
       const all = `insert into copy."${table}" select * from main."${table}"`;
       if (table === "installation") await query(snapshot, `${all} ${values}`, leftOut.values);
       else await query(snapshot, all, []);

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { indexNextSlice, organizationsToIndex } from "../database/queries/ledgerIndex.js";
 import { ignoreFailure } from "../ignoreFailure.js";
+import { repeat } from "../repeat.js";
 
 const LOOK_EVERY_MS = 30_000;
 // Requests keep most of the server's time, also while a whole ledger is indexed.
@@ -19,15 +20,14 @@ export async function indexLedgers(db, rest) {
 export function startIndexing({ db, log }) {
   const stopping = new AbortController();
   const { signal } = stopping;
-  const wait = (milliseconds) => pause(milliseconds, null, { signal });
-  async function run() {
-    while (!signal.aborted) {
-      const indexing = wait(LOOK_EVERY_MS).then(() => indexLedgers(db, (worked) => wait(worked * REST_PER_MS_OF_WORK)));
-      const unlessStopped = indexing.catch((error) => signal.aborted || Promise.reject(error));
-      await ignoreFailure(unlessStopped, log, "the log's search index was not brought up to date");
-    }
+  const rest = (workedMs) => pause(workedMs * REST_PER_MS_OF_WORK, null, { signal });
+
+  function index() {
+    const unlessStopped = indexLedgers(db, rest).catch((error) => signal.aborted || Promise.reject(error));
+    return ignoreFailure(unlessStopped, log, "the log's search index was not brought up to date");
   }
-  const running = run();
+
+  const running = repeat(index, { everyMs: LOOK_EVERY_MS, signal });
   return () => {
     stopping.abort();
     return running;

@@ -31,20 +31,18 @@ export const installationIdOf = async (db) => (await valueOf(db, "id")) ?? value
 /** Seals the devices' copy of the journal. Backups hold it, since that copy is wanted after a restore. */
 export const journalKeyOf = (db) => installationValue(db, "journalKey", randomBytes(32).toString("hex"));
 
-/** Who copies the journal to the backups, and to which file, with the stored `text` of that. */
-export async function copierStateOf(db) {
-  const text = await valueOf(db, "copier");
-  return { file: 1, ...JSON.parse(text ?? "{}"), text };
-}
+/** What the processes tell each other of the automatic "backups", or of the journal's "copier". */
+export const sharedStateOf = async (db, name) => JSON.parse((await valueOf(db, name)) ?? "{}");
 
-/** What the processes tell each other of the automatic backups, as text. */
-export const backupStateOf = (db) => valueOf(db, "backups");
-
-/** Resolves to false, and changes nothing, if another process has changed the value since it was read. */
-export async function replaceValue(trx, name, before, value) {
+/** Resolves to false, and changes nothing, if another process has changed the state since it was read. */
+export async function amendSharedState(trx, name, state, fields) {
+  const [before, value] = [JSON.stringify(state), JSON.stringify({ ...state, ...fields })];
   const update = trx.updateTable("installation").set({ value }).where("name", "=", name).where("value", "=", before);
   return (await update.executeTakeFirst()).numUpdatedRows > 0;
 }
+
+/** The number of the file that the journal's next entry goes to or after. */
+export const journalFileOf = async (db) => (await sharedStateOf(db, "copier")).file ?? 1;
 
 /** Set from the backup before an upgrade until its last migration. MySQL's tables may be half changed meanwhile. */
 export const isUpgrading = async (db) => !!(await valueOf(db, "upgrading"));

@@ -3,7 +3,7 @@ import { fileDamage } from "../../database/queries/audit.js";
 import { sizeOfDatabase } from "../../database/queries/backupFacts.js";
 import { withDatabase } from "../../database/connection.js";
 import { copyToBackup } from "../../database/copy.js";
-import { copierStateOf, installationIdOf, journalKeyOf } from "../../database/queries/installation.js";
+import { installationIdOf, journalFileOf, journalKeyOf } from "../../database/queries/installation.js";
 import { needsUpgrade } from "../../database/migrate.js";
 import { flushFolder, makeFolder, rename } from "../../disk.js";
 import { OperatorError } from "../../operatorError.js";
@@ -57,7 +57,7 @@ export async function makeBackup(
     requireRoom(draft, await sizeOfDatabase(db));
     // A backup from before the upgrade must open what devices are given after it.
     if (beforeUpgrade) await journalKeyOf(db);
-    const { file: journalFile } = await copierStateOf(db);
+    const journalFile = await journalFileOf(db);
     // The database comes first: a photo's files are stored before its row, and outlive its removal by a day.
     await whileFlushing(file.sqlitePath, () => copyToBackup(db, file));
     const copiedAt = Date.now();

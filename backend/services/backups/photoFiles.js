@@ -20,17 +20,23 @@ export async function checkPhotoFiles(db, isSound) {
   return result;
 }
 
-/**
- * Copies between two stores the photos that a database lists, and resolves as `checkPhotoFiles` does.
- * A key's bytes never change, so with `onlyNew` a file that is already there is not read again.
- */
-export const copyPhotos = (db, from, to, { onlyNew } = {}) =>
-  checkPhotoFiles(db, async (key) => {
-    if (onlyNew && (await to.exists(key))) return true;
-    const bytes = await from.read(key);
-    if (bytes) await to.put(key, bytes);
-    return bytes || to.exists(key);
-  });
+/** Resolves to whether `to` has the file. A key's bytes never change, so with `onlyNew` one that is there is not read again. */
+async function copyFile(key, from, to, { onlyNew } = {}) {
+  if (onlyNew && (await to.exists(key))) return true;
+  const bytes = await from.read(key);
+  if (bytes) await to.put(key, bytes);
+  return bytes || to.exists(key);
+}
+
+/** Copies between two stores the photos that a database lists, and resolves as `checkPhotoFiles` does. */
+export const copyPhotos = (db, from, to, options) => checkPhotoFiles(db, (key) => copyFile(key, from, to, options));
+
+/** Resolves to whether `to` now has all of one photo's files. */
+export async function copyPhoto(photo, from, to) {
+  for (const key of Object.values(keysOfPhoto(photo)))
+    if (!(await copyFile(key, from, to, { onlyNew: true }))) return false;
+  return true;
+}
 
 export const describeMissing = (keys) =>
   [...keys.map((key) => `The photo file ${key} is missing.`), `Photo files missing: ${keys.length}.`].join("\n");

@@ -4,7 +4,9 @@ import path from "node:path";
 import { changeStamp } from "../../database/queries/backupFacts.js";
 import { inTransaction } from "../../database/connection.js";
 import { outageOf } from "../../database/engine.js";
-import { backupStateOf, replaceValue } from "../../database/queries/installation.js";
+import { amendSharedState, sharedStateOf } from "../../database/queries/installation.js";
+import { ignoreFailure } from "../../ignoreFailure.js";
+import { repeat } from "../../repeat.js";
 import { readBackup } from "./folder.js";
 import { runBackupJob } from "./job.js";
 import { sharesDiskWithData } from "./room.js";
@@ -28,20 +30,15 @@ const toIso = (time) => (time ? new Date(time).toISOString() : null);
  */
 export function createBackupSchedule({ db, settings, log }) {
   const stopping = new AbortController();
-  let timer;
   let checking;
   // A database whose disk is full cannot record why it was not backed up.
   let unrecordedProblem;
 
-  const readState = async () => JSON.parse(await backupStateOf(db));
-
   /** Stores the fields that `edit(state)` gives. Resolves to false if it gives none, or another process was first. */
   async function updateState(edit) {
-    const before = await backupStateOf(db);
-    const state = JSON.parse(before);
+    const state = await sharedStateOf(db, "backups");
     const fields = await edit(state);
-    const after = JSON.stringify({ ...state, ...fields });
-    return !!fields && inTransaction(db, (trx) => replaceValue(trx, "backups", before, after));
+    return !!fields && inTransaction(db, (trx) => amendSharedState(trx, "backups", state, fields));
   }
 
   const isGone = ({ host, folder }) =>
@@ -53,9 +50,7 @@ export function createBackupSchedule({ db, settings, log }) {
   async function backUp(id, at, stamp) {
     const whileOwn = (fields) => updateState(({ running }) => running?.id === id && fields);
     const showLife = () =>
-      whileOwn({ running: { id, aliveAt: Date.now() } }).catch((error) =>
-        log.warn({ err: error }, "a running backup was not recorded"),
-      );
+      ignoreFailure(whileOwn({ running: { id, aliveAt: Date.now() } }), log, "a running backup was not recorded");
     let lastSign;
     const heartbeat = setInterval(() => (lastSign = showLife()), CHECK_EVERY_MS);
     const { folder, problem, warning } = await runBackupJob(settings, at, stopping.signal);
@@ -97,21 +92,16 @@ export function createBackupSchedule({ db, settings, log }) {
       .catch(noteFailure)
       .finally(() => (checking = null)));
 
-  function checkIn(delay) {
-    if (!stopping.signal.aborted) timer = setTimeout(() => check().then(() => checkIn(CHECK_EVERY_MS)), delay);
-  }
-
   return {
     check,
-    start: () => checkIn(FIRST_CHECK_MS),
+    start: () => repeat(check, { firstMs: FIRST_CHECK_MS, everyMs: CHECK_EVERY_MS, signal: stopping.signal }),
     async stop() {
-      clearTimeout(timer);
       stopping.abort();
       await checking;
     },
     /** What an organization's admins may know. It names no folder, and nothing of another organization. */
     async status() {
-      const state = await readState();
+      const state = await sharedStateOf(db, "backups");
       const problem = unrecordedProblem ?? state.problem;
       return {
         lastGoodAt: toIso(state.lastGoodAt),

@@ -20,7 +20,7 @@ function newestOfEach(backups, { length, count }) {
 }
 
 /** Of backups listed newest first, those that stay however little room there is. */
-export const indispensable = (backups) => [backups[0], backups.find(({ problem }) => !problem)];
+const indispensable = (backups) => [backups[0], backups.find(({ problem }) => !problem)];
 
 /** Of backups listed newest first, those that their age no longer justifies. */
 export function outdated(backups) {

@@ -1,5 +1,11 @@
 /** Brings a database up to date from a copy of the journal. */
+import path from "node:path";
 import { hasEntry } from "../../database/journal/entries.js";
+import { installationIdOf, journalFileOf } from "../../database/queries/installation.js";
+import { sharedPhotosIn } from "../backups/folder.js";
+import { copyPhoto } from "../backups/photoFiles.js";
+import { createPhotoStore } from "../photos/store.js";
+import { findJournalFolder, readEntries } from "./files.js";
 import { replay, replayHeld } from "./replay.js";
 
 const CHARACTERS_AT_ONCE = 4_000_000;
@@ -30,11 +36,22 @@ async function findMissing(db, entries) {
 }
 
 /**
- * `readAll()` yields the copy's entries. Those made after the time `to` are left out for good. Resolves to the
- * organizations that gained entries, to how many changes were `applied` and `leftOut`, and how many entries are `held`.
+ * Replays the journal in the first of some folders of backups that has one, and then what `readMore()` yields. Entries
+ * made after the time `to` are left out for good. Resolves to the organizations that gained entries, to how many
+ * changes were `applied` and `leftOut`, and how many entries are `held`.
  */
-export async function catchUp(services, readAll, { hasFile, to = Infinity }) {
-  const { missing, isTorn } = await findMissing(services.db, readAll());
+export async function catchUp(services, parents, { readMore = () => [], to = Infinity } = {}) {
+  const { db, photoStore } = services;
+  const [folder, firstFile] = [findJournalFolder(parents, await installationIdOf(db)), await journalFileOf(db)];
+  const backedUp = createPhotoStore(sharedPhotosIn(path.dirname(folder)));
+  // A replayed photo's files are fetched from the backups, if they are not in the store.
+  const hasFile = (storageKey) => copyPhoto({ storageKey }, backedUp, photoStore);
+  async function* readAll() {
+    yield* readEntries(folder, firstFile);
+    yield* readMore();
+  }
+
+  const { missing, isTorn } = await findMissing(db, readAll());
   const result = { orgIds: new Set(), applied: 0, leftOut: 0, held: 0, isTorn };
   const met = new Set();
   const waiting = new Map();

@@ -2,14 +2,17 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import { inTransaction } from "../../database/connection.js";
 import * as stored from "../../database/journal/entries.js";
-import { copierStateOf, installationIdOf, replaceValue } from "../../database/queries/installation.js";
+import { amendSharedState, installationIdOf, sharedStateOf } from "../../database/queries/installation.js";
 import { giveWay } from "../../giveWay.js";
+import { ignoreFailure } from "../../ignoreFailure.js";
+import { repeat } from "../../repeat.js";
 import { sharedPhotosIn } from "../backups/folder.js";
+import { copyPhoto } from "../backups/photoFiles.js";
 import { NoRoom, spareBytes } from "../backups/room.js";
-import { createPhotoStore, keysOfPhoto } from "../photos/store.js";
+import { createPhotoStore } from "../photos/store.js";
 import { catchUp } from "./catchUp.js";
 import { noteRollback } from "./devices.js";
-import { appendEntries, journalFolderIn, readEntries } from "./files.js";
+import { appendEntries, journalFolderIn } from "./files.js";
 
 const LOOK_EVERY_MS = 300;
 const TURN_LASTS_MS = 2000;
@@ -17,17 +20,6 @@ const ENTRIES_AT_ONCE = 1000;
 
 const photosIn = ({ body }) =>
   body.includes('["photos",') ? JSON.parse(body).rows.flatMap(([table, row]) => (table === "photos" ? row : [])) : [];
-
-/** A replayed photo's files are fetched from the backups, if they are not in the store. */
-export const fetchingFilesFrom = (backedUp, store) => async (storageKey) => {
-  for (const key of Object.values(keysOfPhoto({ storageKey }))) {
-    if (await store.exists(key)) continue;
-    const bytes = await backedUp.read(key);
-    if (!bytes) return false;
-    await store.put(key, bytes);
-  }
-  return true;
-};
 
 /**
  * Copies new entries and their photos into BACKUP_DIR, apart from any request. The first backup makes the journal's
@@ -37,30 +29,26 @@ export const fetchingFilesFrom = (backedUp, store) => async (storageKey) => {
 export function createCopier({ db, settings, log, photoStore }) {
   const holder = randomUUID();
   const backedUp = createPhotoStore(sharedPhotosIn(settings.backupDir));
-  const folderNow = async () => journalFolderIn(settings.backupDir, await installationIdOf(db));
-  let [timer, copying, lastFault, isStopped] = [];
+  const stopping = new AbortController();
+  let [looking, copying, lastFault] = [];
   let copyingPhotos = Promise.resolve();
 
+  /** Resolves to the shared state, if it is this process's turn. */
   async function takeTurn() {
-    const { text, ...state } = await copierStateOf(db);
-    if (Math.abs(Date.now() - state.heldAt) < TURN_LASTS_MS) return state.holder === holder && { text, ...state };
-    const taken = { ...state, holder, heldAt: Date.now() };
-    const isTaken = await inTransaction(db, (trx) => replaceValue(trx, "copier", text, JSON.stringify(taken)));
-    return isTaken && { ...taken, text: JSON.stringify(taken) };
+    const state = await sharedStateOf(db, "copier");
+    if (Math.abs(Date.now() - state.heldAt) < TURN_LASTS_MS) return state.holder === holder && state;
+    const taken = { holder, heldAt: Date.now() };
+    const isTaken = await inTransaction(db, (trx) => amendSharedState(trx, "copier", state, taken));
+    return isTaken && { ...state, ...taken };
   }
 
   // A photo that fails here is copied by the next backup.
-  async function copyPhoto({ storageKey }) {
-    await fetchingFilesFrom(
-      photoStore,
-      backedUp,
-    )(storageKey).catch((err) => log.warn({ err }, "a photo was not copied"));
-  }
+  const backUp = (photo) => ignoreFailure(copyPhoto(photo, photoStore, backedUp), log, "a photo was not copied");
 
   /** Resolves to whether it left more to copy. */
   async function copyNext() {
     if (!(await stored.journalsToCopy(db)).length) return false;
-    const folder = await folderNow();
+    const folder = journalFolderIn(settings.backupDir, await installationIdOf(db));
     if (spareBytes(await fs.statfs(folder)) < 0) throw new NoRoom(folder);
     const turn = await takeTurn();
     if (!turn) return false;
@@ -73,11 +61,11 @@ export function createCopier({ db, settings, log, photoStore }) {
       }
       journals.push({ ...journal, copied });
     }
-    const file = await appendEntries(folder, entries, turn.file);
-    for (const photo of entries.flatMap(photosIn)) copyingPhotos = copyingPhotos.then(() => copyPhoto(photo));
+    const file = await appendEntries(folder, entries, turn.file ?? 1);
+    for (const photo of entries.flatMap(photosIn)) copyingPhotos = copyingPhotos.then(() => backUp(photo));
     await inTransaction(db, async (trx) => {
       await stored.progress.save(trx, journals);
-      await replaceValue(trx, "copier", turn.text, JSON.stringify({ holder, heldAt: Date.now(), file }));
+      await amendSharedState(trx, "copier", turn, { heldAt: Date.now(), file });
     });
     return entries.length > ENTRIES_AT_ONCE || journals.some(({ copied, version }) => copied < version);
   }
@@ -96,25 +84,20 @@ export function createCopier({ db, settings, log, photoStore }) {
 
   const copy = () => (copying = Promise.resolve(copying).then(copyAll));
 
-  function lookSoon() {
-    if (!isStopped) timer = setTimeout(() => copy().then(lookSoon), LOOK_EVERY_MS);
-  }
-
   return {
     /** Resolves once all that can be copied has been. */
     copy: () => copy().then(() => copyingPhotos),
-    start: lookSoon,
+    start() {
+      looking = repeat(copy, { everyMs: LOOK_EVERY_MS, signal: stopping.signal });
+    },
     async stop() {
-      isStopped = true;
-      clearTimeout(timer);
-      if (timer) await this.copy();
+      stopping.abort();
+      if (looking) await this.copy();
     },
 
     /** A database that was put back by hand gets what the folder has and it lacks, before it takes any write. */
     async recover() {
-      const [folder, { file }] = [await folderNow(), await copierStateOf(db)];
-      const hasFile = fetchingFilesFrom(backedUp, photoStore);
-      const { orgIds } = await catchUp({ db, log }, () => readEntries(folder, file), { hasFile });
+      const { orgIds } = await catchUp({ db, log, photoStore }, [settings.backupDir]);
       for (const orgId of orgIds) await noteRollback({ db, log }, orgId);
     },
 
