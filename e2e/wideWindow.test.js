@@ -103,6 +103,6 @@ test("the Dashboard's overdue loans open as a table of just those, and what is l
   await rowAt(page, 1).press("Enter");
   await expect(heading(pane(page), "WRENCH,TORQUE")).toBeShown();
   await page.goBack();
-  await button(page, "1 Lost or broken").click();
+  await button(page, "1 To explain").click();
   await expect(text(page, "Left in the field")).toBeShown();
 });

@@ -9,6 +9,7 @@
  * - `returnedAt`: when more of a consumable last came back than had been issued.
  */
 import { isoTime } from "../clock.js";
+import { isLent } from "../items.js";
 import { addQuantities } from "../quantity.js";
 
 const LATE_MS = 60_000;
@@ -36,6 +37,14 @@ export const withCountState = (item, fields) =>
   withFlag({ ...item, countState: withoutEmpty({ ...item.countState, ...fields }) });
 
 export const unexplainedOf = (item, serialId) => item.countState?.unexplained?.[serialId ?? STOCK] ?? 0;
+
+/** What the last count of a tool saw more of than the record has, each as `{serialId, quantity}`. */
+export function countedOver(item) {
+  if (!item.countState?.unexplained || !isLent(item)) return [];
+  return Object.entries(item.countState.unexplained)
+    .filter(([, quantity]) => quantity > 0)
+    .map(([key, quantity]) => ({ serialId: key === STOCK ? null : key, quantity }));
+}
 
 export function withMoreUnexplained(item, serialId, more) {
   const total = addQuantities(unexplainedOf(item, serialId), more);

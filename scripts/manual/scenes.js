@@ -117,7 +117,7 @@ export const SCENES = {
     role: "lead",
     async act({ page, shoot }) {
       await shoot();
-      await press(page, "Lost or broken");
+      await press(page, "To explain");
       await shoot();
       await press(page, /^Write off/);
       await press(dialog(page), "Not found after a search");

@@ -1,8 +1,10 @@
+import { countedOver } from "#domain/changes/recount.js";
 import { GONE_STATUSES, lastDayDueSoon } from "#domain/dueDates.js";
 import { openRequests } from "./requests.js";
 import { countOpenReviews, countUnreadableReviews } from "./reviews.js";
 import { lowByExpiry, USABLE } from "./usable.js";
 import { query } from "../table.js";
+import { items } from "../tables.js";
 
 /** Counts an organization's rows that meet a condition, by section. */
 const counting = (db, orgId, table, condition, values = []) =>
@@ -33,6 +35,24 @@ const ofOpen =
       where r.orgId = ? and r.isOpen = 1 and ${condition} group by i.sectionId`,
       [orgId, ...valuesAt(now)],
     );
+
+/** What is lost or broken, came back unrecorded, or was counted over. An item with either of the last asks for a count. */
+async function toExplain(db, member) {
+  const { orgId } = member;
+  const unrecordedSql = `select i.sectionId, count(*) as figure from items i
+    join unrecordedReturns r on r.orgId = i.orgId and r.itemId = i.id and r.isOpen = 1 and r.quantity > 0
+    where i.orgId = ? and i.needsRecount = 1 and i.deletedAt is null group by +i.sectionId`;
+  const inDoubt = await items.where(
+    db,
+    orgId,
+    "needsRecount = 1 and deletedAt is null and +category in ('tool', 'serialized')",
+  );
+  return [
+    ...(await ofOpen("incidents")(db, member)),
+    ...(await query(db, unrecordedSql, [orgId])),
+    ...inDoubt.map((item) => ({ sectionId: item.sectionId, figure: countedOver(item).length })),
+  ];
+}
 
 async function dueSoon(db, { orgId }, _, today) {
   const last = lastDayDueSoon(today);
@@ -74,6 +94,7 @@ async function toOrder(db, { orgId }, _, today) {
 export const FIGURES = {
   overdueLoans: ofOpen("loans", "r.dueAt < ?", (now) => [now]),
   incidents: ofOpen("incidents"),
+  toExplain,
   openReviews: countOpenReviews,
   unreadableReviews: countUnreadableReviews,
   countsAsked: ofItems("needsRecount = 1"),

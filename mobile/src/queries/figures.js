@@ -2,10 +2,11 @@ import { todayOf } from "../utils/days.js";
 import { countsToPost, lastCountAt } from "./counts.js";
 import { listDue } from "./due.js";
 import { countItems } from "./itemCounts.js";
-import { listIncidents, listLoans, listOverdueLoans } from "./loans.js";
+import { listLoans, listOverdueLoans } from "./loans.js";
 import { itemsToOrder } from "./reorder.js";
 import { waitingRequests } from "./requests.js";
 import { listReviews } from "./reviews.js";
+import { listToExplain } from "./toExplain.js";
 
 const ofItems = (name, params) => ({
   screen: "Inventory",
@@ -27,7 +28,7 @@ const dueSoon = (view, sectionIds) => listDue(view, sectionIds, "soon", todayOf(
  */
 export const FIGURES = [
   { name: "overdueLoans", icon: "clock", tone: "bad", ...ofList(listOverdueLoans, "SignedOut", { only: "overdue" }) },
-  { name: "incidents", icon: "alert-triangle", tone: "bad", ...ofList(listIncidents, "Incidents") },
+  { name: "toExplain", icon: "alert-triangle", tone: "bad", ...ofList(listToExplain, "Incidents") },
   { name: "openReviews", icon: "alert-circle", tone: "bad", ...ofList(listReviews, "Reviews") },
   { name: "countsAsked", icon: "clipboard", tone: "caution", ...ofItems("countsAsked", { only: "countsAsked" }) },
   { name: "outOfStock", icon: "slash", tone: "bad", ...ofItems("outOfStock", { only: "outOfStock" }) },

@@ -1,10 +1,9 @@
 /** What a lead has to explain, with the likely explanations of each row and the changes that settle it. */
 import { personWithId } from "@benchstock/domain/changes/people.js";
-import { STOCK, unexplainedOf } from "@benchstock/domain/changes/recount.js";
+import { countedOver, STOCK, unexplainedOf } from "@benchstock/domain/changes/recount.js";
 import { toExplain } from "@benchstock/domain/changes/turnedUp.js";
 import { isoTime } from "@benchstock/domain/clock.js";
 import { oldestFirst } from "@benchstock/domain/custody.js";
-import { isLent } from "@benchstock/domain/items.js";
 import { heldOfItem, listIncidents, withItems } from "./loans.js";
 
 /** One person's tools are alike, so a turn-in may have closed another of their loans than its own. */
@@ -43,24 +42,28 @@ const unrecordedRows = (view) =>
       report: reportOfReturn(view, back),
     }));
 
-function overRowsOf(item) {
-  const { id: itemId, countState, countedAt: since } = item;
-  if (!countState?.unexplained || !isLent(item)) return [];
-  return Object.entries(countState.unexplained)
-    .filter(([, quantity]) => quantity > 0)
-    .map(([key, quantity]) => ({
-      id: `${itemId} ${key}`,
-      kind: "over",
-      itemId,
-      serialId: key === STOCK ? null : key,
-      quantity,
-      since,
-    }));
-}
+const overRowsOf = (item) =>
+  countedOver(item).map((over) => ({
+    ...over,
+    id: `${item.id} ${over.serialId ?? STOCK}`,
+    kind: "over",
+    itemId: item.id,
+    since: item.countedAt,
+  }));
 
 /** The tools that turned up and wait for a lead's word: each came back `unrecorded`, or was counted `over`. */
 export const listTurnedUp = (view, sectionIds) =>
-  withItems(view, [...unrecordedRows(view), ...view.unsortedItems().flatMap(overRowsOf)], sectionIds)
+  withItems(
+    view,
+    [
+      ...unrecordedRows(view),
+      ...view
+        .unsortedItems()
+        .filter(({ needsRecount }) => needsRecount)
+        .flatMap(overRowsOf),
+    ],
+    sectionIds,
+  )
     .filter(({ item }) => !item.deletedAt)
     .sort(oldestFirst);
 

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { backendForFile } from "../../../../backend/tests/support/backend.js";
-import { adjust, change, issue, receive } from "../../../../backend/tests/support/changes.js";
+import { adjust, change, issue, receive, turnIn } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { openPhone } from "../../../../simulation/phone.js";
 import { todayOf } from "../../utils/days.js";
@@ -10,10 +10,11 @@ import { listDue } from "../due.js";
 import { FIGURES, figuresOf, summaryOf, unreadableReviews } from "../figures.js";
 import { countItems } from "../itemCounts.js";
 import { listItems } from "../items.js";
-import { listIncidents, listLoans, listOverdueLoans } from "../loans.js";
+import { listLoans, listOverdueLoans } from "../loans.js";
 import { listReorder } from "../reorder.js";
 import { listRequests } from "../requests.js";
 import { listReviews } from "../reviews.js";
+import { listToExplain } from "../toExplain.js";
 
 const backend = backendForFile();
 const ROLES = ["admin", "lead", "maintainer", "viewer"];
@@ -31,7 +32,7 @@ const LISTS = {
       ? listRequests(view, sectionIds).filter(({ state }) => state === "waiting")
       : listReorder(view, sectionIds).filter(({ suggested }) => suggested),
   SignedOut: (view, sectionIds, { only } = {}) => (only === "overdue" ? listOverdueLoans : listLoans)(view, sectionIds),
-  Incidents: (view, sectionIds) => listIncidents(view, sectionIds),
+  Incidents: listToExplain,
 };
 
 /** Many are refused, for the stock or for the role, and so open reviews. */
@@ -43,6 +44,8 @@ const STEPS = {
     const loan = issue(item, 1);
     return [loan, change("incident.report", { loanId: loan.clientId, cause: "lost", note: "Left in the field" })];
   },
+  turnUp: (item) => [turnIn(item, 1, { unrecorded: true })],
+  countOver: (item) => [issue(item, 1), adjust(item, 1, { expected: item.quantity - 1 })],
   overIssue: (item) => [issue(item, 99)],
   receive: (item) => [receive(item, 2)],
   lateIssue: (item) => [
@@ -90,7 +93,7 @@ const story = fc.record({
   ),
 });
 
-const seen = new Set();
+const [seen, kindsToExplain] = [new Set(), new Set()];
 
 function expectFiguresToEqualLists(view, sectionIds) {
   const lengths = FIGURES.map(({ name, screen, params }) => [name, LISTS[screen](view, sectionIds, params).length]);
@@ -126,6 +129,7 @@ async function check({ items: wanted, steps }) {
     await phone.syncOnce();
     const summary = (await unit[role].get("/summary").expect(200)).body;
     expect(summary).toMatchObject(summaryOf(phone.view(), summary));
+    for (const { kind } of listToExplain(phone.view())) kindsToExplain.add(kind);
     for (const sectionIds of filters) {
       expectFiguresToEqualLists(phone.view(), sectionIds);
       const open = listReviews(phone.view(), sectionIds).length + unreadableReviews(summary, sectionIds);
@@ -149,4 +153,5 @@ async function viewOf(person) {
 test("for each role and section filter, every figure equals its list, on the device and from the server", async () => {
   await fc.assert(fc.asyncProperty(story, check), { seed: 14, numRuns: 4, endOnFailure: true });
   expect([...seen].sort()).toEqual(FIGURES.map(({ name }) => name).sort());
+  expect([...kindsToExplain].sort()).toEqual(["lost", "over", "unrecorded"]);
 });

@@ -13,11 +13,12 @@ import {
 } from "../../../components/Common";
 import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
-import { useIsSideways } from "../../../hooks/useWindowKind";
+import { useIsSideways, useIsWide } from "../../../hooks/useWindowKind";
 import { saveCsv } from "../../../platform/files";
 import { dayOf } from "../../../utils/days";
 import { Coverage } from "./Coverage";
 import { ExcessPage } from "./ExcessPage";
+import { FigureCards } from "./FigureCards";
 import { Matches } from "./Matches";
 import { tableRows, toCsv } from "./tableRows";
 import { useFigureColumns } from "./useFigureColumns";
@@ -51,11 +52,13 @@ function FiguresPage({ tabs, opening }) {
   // On a phone on its side, an icon leaves the toolbar one line and the table its height.
   const ExportButton = useIsSideways() ? IconButton : SmallButton;
   const exportButton = !query && <ExportButton icon="download" label={t("ledger.export")} onPress={exporting.run} />;
+  const table = { columns, sort, onSort, rows: query ? [] : tableRows(organizations, columns, sort, isOpen) };
+  const cards = !useIsWide() && <FigureCards {...table} onToggle={onToggle} onOpen={opening.open} />;
   return (
     <TablePage
       title={t("dashboard.overview.title")}
-      table={{ columns, sort, onSort, rows: query ? [] : tableRows(organizations, columns, sort, isOpen) }}
-      instead={!!query && <Matches organizations={organizations} onOpen={opening.open} />}
+      table={table}
+      instead={query ? <Matches organizations={organizations} onOpen={opening.open} /> : cards}
     >
       <Toolbar>
         <Banner

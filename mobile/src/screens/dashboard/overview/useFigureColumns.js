@@ -10,7 +10,10 @@ import { space } from "../../../styles/tokens";
 import { formatAge, formatDate } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
 
-function UnitCell({ row: { id, name, membership, figures, error, asOf, isCurrent, isOpen }, onToggle, onOpen }) {
+export const placeOfRow = ({ name, section, membership }) =>
+  section === ALL ? name : `${name}, ${membership.orgName}`;
+
+export function UnitCell({ row: { id, name, membership, figures, error, asOf, isCurrent, isOpen }, onToggle, onOpen }) {
   const { t } = useTranslation();
   const state = figures
     ? asOf && t("dashboard.overview.asOf", { age: formatAge(asOf) })
@@ -96,11 +99,13 @@ export function useFigureColumns(onToggle, onOpen) {
         isNumber: true,
         isCentered: true,
         sortBy: (row) => row.figures?.[figure.name],
-        render: ({ name, membership: { orgId, orgName }, section, figures }) => (
+        render: (row) => (
           <FigureCell
-            count={figures?.[figure.name]}
-            place={section === ALL ? name : `${name}, ${orgName}`}
-            {...{ figure, orgId, section, onOpen }}
+            count={row.figures?.[figure.name]}
+            orgId={row.membership.orgId}
+            section={row.section}
+            place={placeOfRow(row)}
+            {...{ figure, onOpen }}
           />
         ),
       })),
