@@ -4,7 +4,7 @@ import { addQuantities } from "@benchstock/domain/quantity.js";
 import { findPerson } from "@benchstock/domain/changes/people.js";
 import { chosenLot, lotChoices } from "../lots.js";
 import { lostReportOf } from "../toExplain.js";
-import { amountOn, isQuestion, withLine, withMiss, withOneMore, withoutLine } from "./list.js";
+import { amountOn, isQuestion, withLine, withLineChanged, withMiss, withOneMore, withoutLine } from "./list.js";
 
 /** What could be issued of some targets: each item, or those of its serials that are on hand and not yet listed. */
 export function issuableAmong(view, { lines }, among) {
@@ -47,10 +47,19 @@ function put({ view, newId }, list, { itemId, serialId, lotId }) {
   });
 }
 
+/** A fitted serial cannot be issued, so its scan names the old part of an exchange that has none yet. */
+function withOldPart(view, list, { serialId }) {
+  const { isFitted, itemId, serialNumber } = view.serial(serialId) ?? {};
+  if (!isFitted || list.lines.some((line) => line.itemId === itemId && line.serialNumber === serialNumber)) return null;
+  const exchange = list.lines.find((line) => line.itemId === itemId && line.exchanges && !line.serialNumber);
+  return exchange && withLineChanged(list, exchange.id, { serialNumber });
+}
+
 /** Adds one of the thing that is meant, or asks which. */
 export function issueOne(context, list, among) {
   const choices = issuableAmong(context.view, list, among);
-  if (!choices.length) return withMiss(list, whyNot(context.view, list, among[0]));
+  if (!choices.length)
+    return withOldPart(context.view, list, among[0]) ?? withMiss(list, whyNot(context.view, list, among[0]));
   if (choices.length > 1) return withLine(list, { id: context.newId(), among });
   return put(context, list, choices[0]);
 }

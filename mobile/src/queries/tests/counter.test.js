@@ -65,6 +65,19 @@ test("a lot's label chooses that lot, and still finds its item once the lot has 
   expect(scan(emptyList("issue"), labelOf(gone)).lines).toMatchObject([{ itemId: oil.id, lotId: undefined }]);
 });
 
+test("in an exchange, a scan of the fitted serial names the old part", async () => {
+  const starter = await unit.addSerialized(["NEW", "OLD"]);
+  const [fresh, old] = starter.serials;
+  await unit.admin.post("/transactions", issue(starter, old, { fitted: true, equipment: "TRUCK-12" })).expect(201);
+  const { scan } = await openCounter();
+  const list = scan(emptyList("issue"), label("serial", fresh));
+  expect(reasons(scan(list, label("serial", old)))).toEqual(["serial_fitted"]);
+  expect(scan(withLineChanged(list, list.lines[0].id, { exchanges: true }), label("serial", old))).toMatchObject({
+    lines: [{ serialId: fresh.id, serialNumber: "OLD" }],
+    misses: [],
+  });
+});
+
 test("the next person's label does not take over an unconfirmed list", async () => {
   const tool = await addTool();
   for (const name of ["Test A", "Test B"]) await lend(tool, 1, name);

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card, CellButton, CellText, ChoiceField, Fill, LongList, Row, Text } from "../../../components/Common";
 import { useColors } from "../../../context/theme";
 import { ALL } from "../../../hooks/useSectionChoice";
@@ -69,9 +69,9 @@ export function FigureCards({ columns, rows, sort, onSort, onToggle, onOpen }) {
     />
   );
   return (
-    <Fill style={styles.list}>
-      {order}
+    <Fill>
       <LongList
+        ListHeaderComponent={order ? <View style={styles.order}>{order}</View> : null}
         data={rows}
         renderItem={({ item: row }) => <FigureCard {...{ row, onToggle, onOpen }} />}
         gap={space.sm}
@@ -82,7 +82,7 @@ export function FigureCards({ columns, rows, sort, onSort, onToggle, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
+  order: { paddingBottom: space.sm },
   card: { gap: space.sm },
   ofSection: { marginLeft: space.gutter },
   figure: { maxWidth: "100%" },
