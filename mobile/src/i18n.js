@@ -22,3 +22,14 @@ i18n.use(initReactI18next).init({
   saveMissingPlurals: false,
   missingKeyHandler: reportMissingKey,
 });
+
+const plainTexts = new Map();
+
+/**
+ * The text of a key, with any `values` put in. The language is fixed while the app runs, so a component needs no hook,
+ * and a text without values is looked up only once.
+ */
+export function t(key, values) {
+  if (values !== undefined) return i18n.t(key, values);
+  return plainTexts.get(key) ?? plainTexts.set(key, i18n.t(key)).get(key);
+}

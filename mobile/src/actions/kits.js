@@ -1,6 +1,6 @@
 import { csvFile } from "@benchstock/domain/csv.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { saveCsv } from "../platform/files";
 import { sendComponentSheet } from "../services/imports";
 import { currentClient } from "../stores/session";
@@ -18,6 +18,6 @@ export function exportShortages(view, rows) {
     serial: ({ serial }) => serial.serialNumber,
     section: ({ item }) => view.section(item.sectionId)?.name,
   };
-  const columnOf = ([name, of]) => ({ title: i18n.t(`kits.columns.${name}`), of, isValue: name === "nsn" });
+  const columnOf = ([name, of]) => ({ title: t(`kits.columns.${name}`), of, isValue: name === "nsn" });
   return saveCsv("kit-shortages.csv", csvFile(Object.entries(cells).map(columnOf), rows));
 }

@@ -1,7 +1,7 @@
 import { cellsOf } from "@benchstock/domain/csv.js";
 import { Refusal } from "@benchstock/domain/errors.js";
 import { ledgerColumns, ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { saveCsv, saveXlsx } from "../platform/files";
 
 // A workbook is built whole in memory, unlike a CSV file.
@@ -13,7 +13,7 @@ async function workbookRows(timeZone, batches, itemOf) {
   for await (const transactions of batches) {
     for (const row of transactions) rows.push(cellsOf(columns, row));
     if (rows.length - 1 <= MAX_WORKBOOK_ROWS) continue;
-    throw new Refusal("too_large", { message: i18n.t("ledger.tooLongForWorkbook", { rows: MAX_WORKBOOK_ROWS }) });
+    throw new Refusal("too_large", { message: t("ledger.tooLongForWorkbook", { rows: MAX_WORKBOOK_ROWS }) });
   }
   return rows;
 }
@@ -22,5 +22,5 @@ async function workbookRows(timeZone, batches, itemOf) {
 export async function exportLedger({ name, format }, batches, itemOf) {
   const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC";
   if (format === "csv") return saveCsv(`${name}.csv`, ledgerCsv(timeZone, batches, itemOf));
-  return saveXlsx(`${name}.xlsx`, i18n.t("ledger.title"), await workbookRows(timeZone, batches, itemOf));
+  return saveXlsx(`${name}.xlsx`, t("ledger.title"), await workbookRows(timeZone, batches, itemOf));
 }

@@ -1,5 +1,5 @@
 import { Refusal } from "@benchstock/domain/errors.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { printHtml } from "../platform/printing";
 import { fetchSetup } from "../services/setup";
 import { accountClient } from "../stores/session";
@@ -10,7 +10,6 @@ const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|$)/;
 /** The address is the one that the server gives out, since an admin at the server's own keyboard may use another. */
 export async function printPoster({ orgName, joinCode }) {
   const setup = await fetchSetup(accountClient());
-  if (ON_THIS_COMPUTER.test(setup.address))
-    throw new Refusal("invalid", { message: i18n.t("device.poster.unreachable") });
+  if (ON_THIS_COMPUTER.test(setup.address)) throw new Refusal("invalid", { message: t("device.poster.unreachable") });
   await printHtml(posterHtml({ ...setup, orgName, joinCode }));
 }

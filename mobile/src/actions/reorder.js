@@ -1,7 +1,7 @@
 import { csvFile } from "@benchstock/domain/csv.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { saveCsv } from "../platform/files";
 import { ordersOfItem } from "../queries/reorder";
 import { fetchReorderPage } from "../services/counts";
@@ -49,7 +49,7 @@ export function exportReorder(view, rows, usage) {
     expired: ({ expired }) => expired || null,
   };
   const columns = Object.entries(cells).map(([name, of]) => ({
-    title: i18n.t(`reorder.columns.${name}`),
+    title: t(`reorder.columns.${name}`),
     of,
     isValue: name === "nsn",
   }));

@@ -1,5 +1,5 @@
 import { plainTwinOf, secureTwinOf } from "@benchstock/domain/firstTime.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { ApiError, createClient } from "../services/client";
 import { checkHealth } from "../services/setup";
 
@@ -31,7 +31,7 @@ export async function callGivenServer(given, call) {
     return await call(server);
   } catch (error) {
     if (!(await isCertificateFailure(server, error))) throw error;
-    const message = i18n.t("auth.server.untrusted");
+    const message = t("auth.server.untrusted");
     throw new ApiError({ status: 0, code: "untrusted", message, details: { server: message } });
   }
 }

@@ -1,6 +1,6 @@
 import { Refusal } from "@benchstock/domain/errors.js";
 import { AppState } from "react-native";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { ignoreFailure } from "../platform/ignoreFailure";
 import { onPageInput } from "../platform/pageKeys";
 import { hashPin, pinMatches } from "../platform/pinHash";
@@ -39,7 +39,7 @@ export async function addClerk({ email, password, pin }) {
   const account = await openAccount({ server, email, password });
   try {
     if (account.user.emailVerified && !membershipOf(account, shared.orgId)) {
-      throw new Refusal("not_a_member", { message: i18n.t("shared.add.notAMember", { name: shared.orgName }) });
+      throw new Refusal("not_a_member", { message: t("shared.add.notAMember", { name: shared.orgName }) });
     }
     const clerk = await enlist(account, shared, pin);
     const others = clerksOf(useSession.getState()).filter(({ user }) => user.id !== clerk.user.id);

@@ -1,5 +1,5 @@
 import { csvFile } from "@benchstock/domain/csv.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { saveCsv, saveJpeg } from "../platform/files";
 import { openFolder } from "../platform/photoFolder";
 import { unsentFolderOf } from "../sync/photos/records";
@@ -10,7 +10,7 @@ import { holdExported } from "./unsentWork";
 export async function exportUnsent(queues) {
   await holdExported(queues);
   const entries = queues.flatMap((queue) => queue.entries);
-  const title = (name) => i18n.t(`queue.columns.${name}`);
+  const title = (name) => t(`queue.columns.${name}`);
   const columns = [
     { title: title("time"), of: ({ change }) => change.occurredAt, isValue: true },
     { title: title("item"), of: ({ subjects: [item] }) => item.nomenclature },

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../i18n";
 
 export const ALL = "all";
 const MINE = "mine";
@@ -9,7 +9,6 @@ const MINE = "mine";
  * without one that still exists, it is the `usual` choice, the member's own. `sectionIds` is undefined for all.
  */
 export function useSectionChoice(view, wanted) {
-  const { t } = useTranslation();
   const sections = view.sections();
   const ownIds = view.actor.sectionIds;
   return useMemo(() => {
@@ -28,5 +27,5 @@ export function useSectionChoice(view, wanted) {
     const label = options.find(({ value }) => value === section)?.label;
     const sectionIds = section === ALL ? undefined : section === MINE ? own : [section];
     return { section, label, sectionIds, usual, options };
-  }, [sections, ownIds, wanted, t]);
+  }, [sections, ownIds, wanted]);
 }

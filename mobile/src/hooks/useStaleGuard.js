@@ -1,7 +1,7 @@
 import { invalidField } from "@benchstock/domain/errors.js";
 import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 
 /** The name under which a stale form's refusal is shown. */
 export const STALE_FIELD = "stale";
@@ -29,7 +29,7 @@ export function useStaleGuard(form, facts, seenBefore) {
   }
 
   function check() {
-    if (changed.length) throw invalidField(STALE_FIELD, i18n.t("queue.stale.answerFirst"));
+    if (changed.length) throw invalidField(STALE_FIELD, t("queue.stale.answerFirst"));
   }
 
   return { form, seen, changed: isSaving ? [] : changed, isSaving, accept, check };

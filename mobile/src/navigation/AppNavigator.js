@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { TapShield } from "../components/Common";
 import { Confirmation } from "../components/Loans/Confirmation";
 import { SwitchButton } from "../components/Shared/SwitchButton";
@@ -10,6 +9,7 @@ import { SyncButton } from "../components/Sync/SyncButton";
 import { ShellContext } from "../context/shell";
 import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
+import { t } from "../i18n";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { IdleWatch } from "./IdleWatch";
@@ -57,7 +57,6 @@ function useNavigationTheme() {
 
 /** The one stack. Props go to the NavigationContainer. */
 export function AppNavigator({ ref, ...props }) {
-  const { t } = useTranslation();
   const hasUnsavedInput = useHasUnsavedInput(useSession((session) => session.ended));
   const stage = useSession((session) => stageOf(session, hasUnsavedInput));
   // When these change every screen is thrown away, so that none carries one organization's data into another.

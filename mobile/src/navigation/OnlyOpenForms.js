@@ -1,12 +1,11 @@
 import { usePreventRemoveContext } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { AuthPage } from "../components/Accounts/AuthPage";
 import { Button } from "../components/Common";
+import { t } from "../i18n";
 import { useSession } from "../stores/session";
 
 /** An ended session keeps its stack of screens for the sake of a form that holds input. This covers all the others. */
 export function OnlyOpenForms({ route, navigation, children }) {
-  const { t } = useTranslation();
   const hasEnded = useSession((session) => session.ended);
   const { preventedRoutes } = usePreventRemoveContext();
   const isOpenForm = ({ key }) => preventedRoutes[key]?.preventRemove;

@@ -2,7 +2,7 @@
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { comparable } from "@benchstock/domain/text.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { USUAL_DUE_CHOICE } from "../utils/dueBack";
 import { equipmentOfJob, fittedTo } from "./equipment.js";
 import { isShop } from "./people.js";
@@ -38,9 +38,9 @@ export function turnInOfOld(view, issue, { serialNumber: typed, fault }) {
   const turnIn = { ...dead, itemId, quantity, toFrom, personId, jobRef, equipment };
   if (!serialId) return turnIn;
   const serialNumber = oldNumberOf(typed, numbersFittedTo(view, { id: itemId }, equipment)).trim();
-  if (!serialNumber) throw invalidField("serialNumber", i18n.t("parts.enterSerial"));
+  if (!serialNumber) throw invalidField("serialNumber", t("parts.enterSerial"));
   if (comparable(serialNumber) === comparable(view.serial(serialId)?.serialNumber ?? "")) {
-    throw invalidField("serialNumber", i18n.t("parts.exchange.sameSerial"));
+    throw invalidField("serialNumber", t("parts.exchange.sameSerial"));
   }
   return { ...turnIn, serialNumber };
 }

@@ -1,7 +1,7 @@
 import { catalogQuery } from "@benchstock/domain/catalog.js";
 import { AppState } from "react-native";
 import { create } from "zustand";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { onConnectivityHint } from "../platform/connectivity";
 import { newId } from "../platform/ids";
 import { ignoreFailure } from "../platform/ignoreFailure";
@@ -82,7 +82,7 @@ export const surrenderCatalogSpace = catalog.surrender;
 /** The inventory's pull needs its room more than the catalog does. */
 function yieldToInventory(engine) {
   const { error } = engine.snapshot();
-  const isOutOfRoom = error && describeError(error) === i18n.t("common.errors.storage");
+  const isOutOfRoom = error && describeError(error) === t("common.errors.storage");
   const holdsAny = !!useCatalog.getState().device.edition;
   if (holdsAny && isOutOfRoom) ignoreFailure(catalog.surrender());
 }

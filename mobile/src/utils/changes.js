@@ -1,6 +1,6 @@
 import { isUnserviceable } from "@benchstock/domain/changes/unserviceable.js";
 import { fieldsOfKind } from "@benchstock/domain/changes/index.js";
-import { i18n } from "../i18n";
+import { i18n, t } from "../i18n";
 import { countedIn } from "./counts";
 import { formatDay } from "./dates";
 import { formatDueTime } from "./dueBack";
@@ -13,7 +13,7 @@ export const MOVEMENT_SCREENS = { issue: "Issue", turn_in: "TurnIn", adjust: "Ad
 /** What moves: a serial, or a quantity in its unit. */
 const amountOf = ({ serialId, serialNumber: typed, quantity }, { unitOfIssue, serialNumber = typed }) =>
   serialId || typed
-    ? i18n.t("inventory.serialNumbered", { serialNumber: serialNumber ?? "?" })
+    ? t("inventory.serialNumbered", { serialNumber: serialNumber ?? "?" })
     : formatQuantity(quantity, unitOfIssue);
 
 function describeMovement(change, about) {
@@ -22,17 +22,17 @@ function describeMovement(change, about) {
   const what = amountOf(counted === null ? change : { quantity: counted }, about);
   const words = counted === null ? type : expected == null ? "counted" : "count";
   return joinFacts(
-    change.isUndo && i18n.t("loans.undo.action"),
-    i18n.t(`queue.movements.${words}`, { what, expected }),
+    change.isUndo && t("loans.undo.action"),
+    t(`queue.movements.${words}`, { what, expected }),
     change.lot && nameOfLot(change),
-    change.dueOn && i18n.t("lots.goodUntil", { day: formatDay(change.dueOn) }),
+    change.dueOn && t("lots.goodUntil", { day: formatDay(change.dueOn) }),
     toFrom,
     jobRef,
-    fitted ? i18n.t("parts.fittedTo", { equipment }) : equipment,
-    nextDueOn && i18n.t("parts.shops.described", { day: formatDay(nextDueOn) }),
-    dueAt && i18n.t("loans.described.due", { time: formatDueTime(dueAt) }),
-    unrecorded && i18n.t("loans.described.unrecorded"),
-    isUnserviceable(change) && i18n.t("inventory.serialStatuses.unserviceable"),
+    fitted ? t("parts.fittedTo", { equipment }) : equipment,
+    nextDueOn && t("parts.shops.described", { day: formatDay(nextDueOn) }),
+    dueAt && t("loans.described.due", { time: formatDueTime(dueAt) }),
+    unrecorded && t("loans.described.unrecorded"),
+    isUnserviceable(change) && t("inventory.serialStatuses.unserviceable"),
     note,
   );
 }
@@ -40,7 +40,7 @@ function describeMovement(change, about) {
 function describeTransfer(change, about, sectionNameOf) {
   const section = sectionNameOf?.(change.toSectionId) ?? "?";
   return joinFacts(
-    i18n.t("transfer.described", { what: amountOf(change, about), section }),
+    t("transfer.described", { what: amountOf(change, about), section }),
     change.lot && nameOfLot(change),
     change.note,
   );
@@ -49,35 +49,32 @@ function describeTransfer(change, about, sectionNameOf) {
 /** A report or its settling, by its `cause` or `result`. With no quantity it is of the whole loan or report. */
 function describeIncident({ cause, result, quantity, note }, about) {
   const serialId = about.serialNumber;
-  const what = serialId || quantity ? amountOf({ serialId, quantity }, about) : i18n.t("loans.described.all");
-  return joinFacts(i18n.t(`loans.described.${cause ?? result}`, { what }), note);
+  const what = serialId || quantity ? amountOf({ serialId, quantity }, about) : t("loans.described.all");
+  return joinFacts(t(`loans.described.${cause ?? result}`, { what }), note);
 }
 
 function describePass({ quantity, toFrom: name, fromName }, about) {
   const serialId = about.serialNumber;
-  const what = serialId || quantity ? amountOf({ serialId, quantity }, about) : i18n.t("loans.described.all");
-  return joinFacts(
-    i18n.t("leaving.pass.described", { what, name }),
-    fromName && i18n.t("leaving.pass.from", { name: fromName }),
-  );
+  const what = serialId || quantity ? amountOf({ serialId, quantity }, about) : t("loans.described.all");
+  return joinFacts(t("leaving.pass.described", { what, name }), fromName && t("leaving.pass.from", { name: fromName }));
 }
 
 const describeFit = ({ equipment, undoes }, about) =>
   joinFacts(
-    undoes && i18n.t("loans.undo.action"),
-    i18n.t("parts.fitLoan.described"),
-    about.serialNumber && i18n.t("inventory.serialNumbered", about),
+    undoes && t("loans.undo.action"),
+    t("parts.fitLoan.described"),
+    about.serialNumber && t("inventory.serialNumbered", about),
     equipment,
   );
 
 const describeDueChange = ({ dueAt }) =>
-  dueAt ? i18n.t("loans.described.setDue", { time: formatDueTime(dueAt) }) : i18n.t("loans.described.clearDue");
+  dueAt ? t("loans.described.setDue", { time: formatDueTime(dueAt) }) : t("loans.described.clearDue");
 
 const describePersonEdit = ({ name, isShop, isRetired }) =>
   joinFacts(
-    isShop !== undefined && i18n.t(isShop ? "parts.shops.mark" : "parts.shops.unmark"),
-    name && i18n.t("loans.described.rename", { name }),
-    isRetired !== undefined && i18n.t(`loans.described.${isRetired ? "retire" : "bringBack"}`),
+    isShop !== undefined && t(isShop ? "parts.shops.mark" : "parts.shops.unmark"),
+    name && t("loans.described.rename", { name }),
+    isRetired !== undefined && t(`loans.described.${isRetired ? "retire" : "bringBack"}`),
   );
 
 /** Any other kind is described by its name and each of its fields that has a label. */
@@ -91,7 +88,7 @@ const OWN_WORDS = {
   "loan.update": describeDueChange,
   "person.update": describePersonEdit,
   ...KIT_WORDS,
-  "request.answer": ({ result, note }) => joinFacts(i18n.t(`requests.described.${result}`), note),
+  "request.answer": ({ result, note }) => joinFacts(t(`requests.described.${result}`), note),
 };
 
 /** The value of a field of an item or a serial in words, or null if it is empty. */
@@ -99,16 +96,16 @@ export function describeValue(name, value, sectionNameOf) {
   if (value == null || value === "") return null;
   const words = {
     sectionId: () => sectionNameOf?.(value) ?? "?",
-    category: () => i18n.t(`inventory.categories.${value}`),
-    dueFor: () => i18n.t(`due.reasons.${value}`),
+    category: () => t(`inventory.categories.${value}`),
+    dueFor: () => t(`due.reasons.${value}`),
     lots: () => describeLotEdits(value),
-    status: () => i18n.t(`inventory.serialStatuses.${value}`),
+    status: () => t(`inventory.serialStatuses.${value}`),
   };
   return words[name]?.() ?? value;
 }
 
 const describeField = (name, ...value) =>
-  `${i18n.t(`inventory.fields.${name}`)}: ${describeValue(name, ...value) ?? i18n.t("queue.cleared")}`;
+  `${t(`inventory.fields.${name}`)}: ${describeValue(name, ...value) ?? t("queue.cleared")}`;
 
 /** Everything that was typed for a change, in one line. `about` gives `unitOfIssue` and `serialNumber`. */
 export function describeChange(change, about, sectionNameOf) {
@@ -119,8 +116,8 @@ export function describeChange(change, about, sectionNameOf) {
       ? change[name] !== undefined
       : change[name] || (name === "counted" && change[name] === 0);
   return joinFacts(
-    i18n.t(`queue.kinds.${change.kind.replace(".", "_")}`),
-    about.serialNumber && i18n.t("inventory.serialNumbered", about),
+    t(`queue.kinds.${change.kind.replace(".", "_")}`),
+    about.serialNumber && t("inventory.serialNumbered", about),
     ...labelled.filter(isGiven).map((name) => describeField(name, change[name], sectionNameOf)),
   );
 }

@@ -1,7 +1,7 @@
 import { losesAny } from "@benchstock/domain/changes/countPlan.js";
 import { missingSerials, unexpectedSerials } from "@benchstock/domain/counts/ticks.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { formatDateTime } from "./dates";
 import { formatQuantity, joinFacts } from "./quantities";
 
@@ -10,21 +10,21 @@ export const nameInCount = ({ nomenclature, shopName, partNumber }) => joinFacts
 
 /** Such as "Shift check" or "Count of bins A-1 to A-9". */
 export const nameOfCount = ({ scope, category, fromBin, toBin }) =>
-  i18n.t(`counts.names.${fromBin && fromBin === toBin ? "bin" : scope}`, {
+  t(`counts.names.${fromBin && fromBin === toBin ? "bin" : scope}`, {
     fromBin,
     toBin,
-    category: category && i18n.t(`inventory.categories.${category}`),
+    category: category && t(`inventory.categories.${category}`),
   });
 
 const serialsThat = (key, serials) =>
-  serials.length > 0 && i18n.t(key, { serials: serials.map(({ serialNumber }) => serialNumber).join(", ") });
+  serials.length > 0 && t(key, { serials: serials.map(({ serialNumber }) => serialNumber).join(", ") });
 
 /** How a line differs, in words; empty if it does not. */
 export function describeDifference(line) {
   const { difference, unitOfIssue } = line;
   return joinFacts(
     difference !== 0 &&
-      i18n.t(difference < 0 ? "counts.short" : "counts.over", {
+      t(difference < 0 ? "counts.short" : "counts.over", {
         quantity: formatQuantity(Math.abs(difference), unitOfIssue),
       }),
     serialsThat("counts.notSeen", missingSerials(line)),
@@ -42,11 +42,11 @@ export function describePlan(plan) {
     [isLeftOver ? "left" : "recount"]: plan.result === "recount",
   };
   const keys = Object.keys(steps).filter((key) => steps[key]);
-  return joinFacts(...(keys.length ? keys : [plan.result]).map((key) => i18n.t(`counts.willBe.${key}`)));
+  return joinFacts(...(keys.length ? keys : [plan.result]).map((key) => t(`counts.willBe.${key}`)));
 }
 
 export const describeLastCount = (time) =>
-  time ? i18n.t("counts.lastCounted", { time: formatDateTime(time) }) : i18n.t("counts.neverCounted");
+  time ? t("counts.lastCounted", { time: formatDateTime(time) }) : t("counts.neverCounted");
 
 /** The figure that an adjustment says was counted, if it is a count. Release 0.1.0 gave it as a difference. */
 export const countedIn = ({ counted, expected, quantity }) =>

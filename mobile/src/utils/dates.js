@@ -1,4 +1,4 @@
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { startOfDay } from "./days";
 
 // Making a formatter costs far more than using one, and lists format a time per row.
@@ -14,8 +14,8 @@ export const formatDateTime = (time) => `${formatDate(time)}, ${formatTime(time)
 /** How long ago a time was, such as "5 min ago". */
 export function formatAge(time, now = Date.now()) {
   const minutes = Math.floor((now - new Date(time).getTime()) / 60_000);
-  if (minutes < 1) return i18n.t("common.age.now");
-  if (minutes < 60) return i18n.t("common.age.minutes", { count: minutes });
-  if (minutes < 24 * 60) return i18n.t("common.age.hours", { count: Math.floor(minutes / 60) });
-  return i18n.t("common.age.days", { count: Math.floor(minutes / (24 * 60)) });
+  if (minutes < 1) return t("common.age.now");
+  if (minutes < 60) return t("common.age.minutes", { count: minutes });
+  if (minutes < 24 * 60) return t("common.age.hours", { count: Math.floor(minutes / 60) });
+  return t("common.age.days", { count: Math.floor(minutes / (24 * 60)) });
 }

@@ -1,4 +1,4 @@
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { formatDate, formatDateTime } from "./dates";
 import { dayOf, startOfDay } from "./days";
 
@@ -27,5 +27,5 @@ export const formatDueTime = (dueAt) =>
 export function describeDue(dueAt, now) {
   const choice = dueChoiceOf(dueAt, now);
   const isNamed = ["today", "tomorrow", "none"].includes(choice);
-  return isNamed ? i18n.t(`loans.due.said.${choice}`) : i18n.t("loans.due.said.on", { time: formatDueTime(dueAt) });
+  return isNamed ? t(`loans.due.said.${choice}`) : t("loans.due.said.on", { time: formatDueTime(dueAt) });
 }

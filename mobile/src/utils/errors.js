@@ -1,4 +1,4 @@
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { isStorageFull } from "../platform/storageFull";
 
 // Our refusals have lower-case codes and a message written for a person; the platform's errors have neither.
@@ -9,10 +9,10 @@ export const isOutOfRoom = (error) => !!error && !error.status && isStorageFull(
 
 /** Any error, in words for a person. */
 export function describeError(error) {
-  if (error.status === 0) return i18n.t("common.errors.unreachable");
-  if (isOutOfRoom(error)) return i18n.t("common.errors.storage");
+  if (error.status === 0) return t("common.errors.unreachable");
+  if (isOutOfRoom(error)) return t("common.errors.storage");
   if (isRefusal(error)) return error.message;
-  return i18n.t(error.status ? "common.errors.server" : "common.errors.unknown");
+  return t(error.status ? "common.errors.server" : "common.errors.unknown");
 }
 
 /** Whether the same attempt may work a moment later. */

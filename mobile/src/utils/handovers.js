@@ -1,4 +1,4 @@
-import { i18n } from "../i18n";
+import { i18n, t } from "../i18n";
 import { formatDateTime } from "./dates";
 import { joinFacts } from "./quantities";
 import { formatWithPieces } from "./units";
@@ -22,10 +22,10 @@ export function describeHandover(lines) {
   const equipment = distinct(lines.map((line) => line.equipment));
   return {
     title: names.length
-      ? i18n.t(`counter.handover.${way}`, { count: names.length, name: names[0] })
-      : i18n.t("counter.handover.title"),
+      ? t(`counter.handover.${way}`, { count: names.length, name: names[0] })
+      : t("counter.handover.title"),
     subtitle: joinFacts(
-      lost > 0 && i18n.t("counter.handover.someLost", { count: lost }),
+      lost > 0 && t("counter.handover.someLost", { count: lost }),
       jobs.length === 1 && jobs[0],
       equipment.length === 1 && equipment[0],
       formatDateTime(lines[0].occurredAt),
@@ -36,13 +36,13 @@ export function describeHandover(lines) {
 
 /** "2 EA · WRENCH". `about` has the `nomenclature`, `unitOfIssue` and any `serialNumber`. */
 export function describeLineOfList({ kind, type, cause = type, quantity, fitted, equipment, unserviceable }, about) {
-  if (kind === "handover.sign") return i18n.t("counter.handover.signature");
+  if (kind === "handover.sign") return t("counter.handover.signature");
   return joinFacts(
-    about.serialNumber ? i18n.t("inventory.serialNumbered", about) : formatWithPieces(quantity, about),
-    about.nomenclature ?? i18n.t("queue.unknownItem"),
-    i18n.exists(`counter.causes.${cause}`) && i18n.t(`counter.causes.${cause}`),
-    type === "issue" && fitted && i18n.t("parts.fittedTo", { equipment }),
-    unserviceable && i18n.t("parts.unserviceable"),
+    about.serialNumber ? t("inventory.serialNumbered", about) : formatWithPieces(quantity, about),
+    about.nomenclature ?? t("queue.unknownItem"),
+    i18n.exists(`counter.causes.${cause}`) && t(`counter.causes.${cause}`),
+    type === "issue" && fitted && t("parts.fittedTo", { equipment }),
+    unserviceable && t("parts.unserviceable"),
   );
 }
 
@@ -55,9 +55,9 @@ export function describeRefusedLine(view, { change, subjects, state = "open", me
     ...subjects?.[0],
   };
   return {
-    name: change ? describeLineOfList(change, subject) : i18n.t("counter.handover.unreadLine"),
-    state: i18n.t(`counter.handover.refused.${state}`),
-    message: change ? message : i18n.t("counter.handover.unreadReason"),
+    name: change ? describeLineOfList(change, subject) : t("counter.handover.unreadLine"),
+    state: t(`counter.handover.refused.${state}`),
+    message: change ? message : t("counter.handover.unreadReason"),
   };
 }
 

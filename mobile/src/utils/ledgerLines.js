@@ -1,6 +1,6 @@
 import { isUnserviceableLine } from "@benchstock/domain/custody.js";
 import { remarkOf } from "@benchstock/domain/undone.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 
 const isFitting = ({ type, fitted }) => type === "fit" || (type === "issue" && fitted);
 
@@ -10,12 +10,12 @@ const UNDOES_REPORT = ["restock", "write_off", "lost"];
 /** What a transaction did, such as "Issued to SGT Example". */
 export function describeLine(line) {
   const { type, toFrom, equipment, transferId, undoes } = line;
-  if (undoes && UNDOES_REPORT.includes(type)) return i18n.t("inventory.reportUndone");
-  if (undoes && type === "fit") return i18n.t("inventory.fittingUndone", { person: toFrom });
-  if (isFitting(line)) return i18n.t("parts.fittedBy", { equipment, person: toFrom });
-  if (isUnserviceableLine(line)) return i18n.t("parts.unserviceableFrom", { person: toFrom });
+  if (undoes && UNDOES_REPORT.includes(type)) return t("inventory.reportUndone");
+  if (undoes && type === "fit") return t("inventory.fittingUndone", { person: toFrom });
+  if (isFitting(line)) return t("parts.fittedBy", { equipment, person: toFrom });
+  if (isUnserviceableLine(line)) return t("parts.unserviceableFrom", { person: toFrom });
   const texts = transferId ? "transfer" : "inventory";
-  return toFrom ? i18n.t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : i18n.t(`inventory.types.${type}`);
+  return toFrom ? t(`${texts}.ledgerLine.${type}`, { person: toFrom }) : t(`inventory.types.${type}`);
 }
 
 /** The equipment of a line, where `describeLine` does not name it. */
@@ -23,14 +23,14 @@ export const equipmentBeside = (line) => !isFitting(line) && line.equipment;
 
 /** The person or supplier of a line. A transfer has its two sections. */
 export const partiesOfLine = ({ type, toFrom, sectionName, transferId }) =>
-  transferId ? i18n.t(`transfer.sections.${type}`, { own: sectionName, other: toFrom }) : toFrom;
+  transferId ? t(`transfer.sections.${type}`, { own: sectionName, other: toFrom }) : toFrom;
 
 /** Who did it, and who corrected it if it was refused first. */
 export const authorsOfLine = ({ userName, correctedByName }) =>
-  correctedByName ? i18n.t("loans.ledger.correctedBy", { userName, correctedByName }) : userName;
+  correctedByName ? t("loans.ledger.correctedBy", { userName, correctedByName }) : userName;
 
 /** The word that sets a line apart from an ordinary one, if any does. */
 export function remarkOnLine(line) {
   const remark = remarkOf(line);
-  return remark && i18n.t(`loans.ledger.${remark}`);
+  return remark && t(`loans.ledger.${remark}`);
 }

@@ -1,14 +1,14 @@
 import { isPastDue } from "@benchstock/domain/dueDates.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { formatDay } from "./dates";
 import { formatQuantity, joinFacts } from "./quantities";
 
 const MOST_NAMED = 6;
 
-export const nameOfLot = ({ lot }) => (lot ? i18n.t("lots.named", { lot }) : i18n.t("lots.none"));
+export const nameOfLot = ({ lot }) => (lot ? t("lots.named", { lot }) : t("lots.none"));
 
 export const dateOfLot = ({ dueOn }, today) =>
-  dueOn && i18n.t(isPastDue({ dueOn }, today) ? "lots.expiredOn" : "lots.goodUntil", { day: formatDay(dueOn) });
+  dueOn && t(isPastDue({ dueOn }, today) ? "lots.expiredOn" : "lots.goodUntil", { day: formatDay(dueOn) });
 
 /** Such as "Lot L7 · 12 QT · Expired Apr 15, 1999". */
 export const describeLot = (lot, { unitOfIssue }, today) =>
@@ -19,7 +19,7 @@ export function describeParts({ lots, unitOfIssue }) {
   const parts = lots
     .slice(0, MOST_NAMED)
     .map(({ lot, quantity }) => ({ lot, quantity: formatQuantity(quantity, unitOfIssue) }));
-  return [...parts.map((part) => i18n.t("lots.part", part)), ...(lots.length > MOST_NAMED ? ["…"] : [])].join(", ");
+  return [...parts.map((part) => t("lots.part", part)), ...(lots.length > MOST_NAMED ? ["…"] : [])].join(", ");
 }
 
 export const isOfOneLot = ({ lots, delta }) => lots[0].quantity === Math.abs(delta);
@@ -32,7 +32,7 @@ export const describeLotEdits = (lots) =>
   lots
     .slice(0, MOST_NAMED)
     .map(({ lot, quantity, dueOn }) => {
-      const name = quantity == null ? nameOfLot({ lot }) : i18n.t("lots.part", { lot, quantity });
+      const name = quantity == null ? nameOfLot({ lot }) : t("lots.part", { lot, quantity });
       return joinFacts(name, dueOn && formatDay(dueOn));
     })
     .join(", ") + (lots.length > MOST_NAMED ? ", …" : "");

@@ -1,7 +1,7 @@
 import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { quantityOwned } from "@benchstock/domain/custody.js";
 import { isLent } from "@benchstock/domain/items.js";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 import { formatDateTime } from "./dates";
 import { describeParts, isOfOneLot } from "./lots";
 
@@ -21,12 +21,12 @@ export function describeOutcome(item, effect) {
   const owned = isOfOwned && !explained ? quantityOwned(after) - quantityOwned(item) : 0;
   const isDelivered = lines.some(({ type, undoes }) => ["lost", "broken", "restock"].includes(type) && !undoes);
   const missing = lines.length > 1 && isDelivered ? after.quantityMissing - item.quantityMissing : 0;
-  const say = (key, values) => i18n.t(`loans.outcome.${key}`, values);
+  const say = (key, values) => t(`loans.outcome.${key}`, values);
   const lotted = lines.find(({ lots, explainedBy, type }) => lots && !explainedBy && type !== "receive");
   // A form that names the lot has said so already.
   const isNews = lotted && !((lotted.type === "issue" || lotted.transferId) && isOfOneLot(lotted));
   return [
-    isNews && i18n.t(lotted.delta < 0 ? "lots.takes" : "lots.returns", { lots: describeParts(lotted) }),
+    isNews && t(lotted.delta < 0 ? "lots.takes" : "lots.returns", { lots: describeParts(lotted) }),
     explained && say("counted", { time: formatDateTime(explained.occurredAt) }),
     missing !== 0 && say(missing < 0 ? "finds" : "loses", { count: Math.abs(missing) }),
     owned !== 0 && say(owned > 0 ? "adds" : "subtracts", { owned: quantityOwned(after) }),

@@ -1,6 +1,6 @@
 import { escapeHtml } from "@benchstock/domain/html.js";
 import { renderSVG } from "uqr";
-import { i18n } from "../i18n";
+import { i18n, t } from "../i18n";
 
 // It fits both Letter and A4.
 const STYLE = `
@@ -18,7 +18,7 @@ const STYLE = `
   footer code { width: 48ch; margin: 4pt auto; }
 `;
 
-const words = (key) => escapeHtml(i18n.t(`device.poster.${key}`));
+const words = (key) => escapeHtml(t(`device.poster.${key}`));
 
 const hashes = (fingerprint, thumbprint) => `<footer>
   ${words("fingerprint")}<code>${escapeHtml(fingerprint.replace(/:/g, " "))}</code>

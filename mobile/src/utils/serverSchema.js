@@ -1,6 +1,6 @@
 import { requiredText } from "@benchstock/domain/text.js";
 import * as v from "valibot";
-import { i18n } from "../i18n";
+import { t } from "../i18n";
 
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*|\[[a-f\d:]+\])(:\d{1,5})?(?:\/[^\s]*)?$/;
 const PRIVATE_ADDRESS =
@@ -16,9 +16,9 @@ function toOrigin(address) {
 
 /** A server's address as people type or paste it. A password never crosses a public network in the clear. */
 export const serverSchema = v.pipe(
-  requiredText(2000, i18n.t("auth.server.missing")),
+  requiredText(2000, t("auth.server.missing")),
   v.toLowerCase(),
-  v.regex(ADDRESS, i18n.t("auth.server.invalid")),
+  v.regex(ADDRESS, t("auth.server.invalid")),
   v.transform(toOrigin),
-  v.check((origin) => origin.startsWith("https") || isPrivate(ADDRESS.exec(origin)[2]), i18n.t("auth.server.insecure")),
+  v.check((origin) => origin.startsWith("https") || isPrivate(ADDRESS.exec(origin)[2]), t("auth.server.insecure")),
 );

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { callGivenServer } from "../../actions/serverCheck";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { asksForServer } from "../../platform/serverAddress";
 import { useSession } from "../../stores/session";
 import { serverSchema } from "../../utils/serverSchema";
@@ -21,7 +21,6 @@ export function useGuestForm({ schema, defaultValues, onSubmit }) {
 }
 
 export function EmailField(props) {
-  const { t } = useTranslation();
   return (
     <FormText
       name="email"
@@ -36,7 +35,6 @@ export function EmailField(props) {
 }
 
 export function NewPasswordField(props) {
-  const { t } = useTranslation();
   return (
     <FormText secret submits name="password" hint={t("auth.passwordRule")} autoComplete="new-password" {...props} />
   );

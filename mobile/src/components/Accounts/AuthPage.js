@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { size, space } from "../../styles/tokens";
 import { Card, FormArea, FormScroll, Stack, Text, usePageTitle } from "../Common";
 
 /** The frame of the screens that come before the app: the brand over one centered card. */
 export function AuthPage({ title, message, below, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   usePageTitle(title);
   return (

@@ -1,20 +1,18 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { leaveOrganization } from "../../actions/organizations";
+import { t } from "../../i18n";
 import { isActive, useSession } from "../../stores/session";
 import { Button, ConfirmDialog, Notice } from "../Common";
 import { HeldByMember } from "../Loans/HeldByMember";
 import { totalOf, useOwnUnsent } from "../Sync/useUnsent";
 
 function UnsentHere({ orgId }) {
-  const { t } = useTranslation();
   const count = totalOf(useOwnUnsent().filter(({ scope }) => scope.orgId === orgId));
   return count > 0 && <Notice tone="caution" message={t("orgs.leave.unsent", { count })} />;
 }
 
 /** Ends the user's own membership or, while it is pending, withdraws their request. */
 export function LeaveButton({ membership, ...props }) {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const { orgId, orgName, status } = membership;
   const user = useSession((session) => session.user);

@@ -1,12 +1,11 @@
 import { addressInCode } from "@benchstock/domain/firstTime.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { asksForServer } from "../../platform/serverAddress";
 import { Dialog, FormText, IconButton, Notice } from "../Common";
 import { CameraScanner } from "../Scanner/CameraScanner";
 
 function ServerScanner({ onAddress, onClose }) {
-  const { t } = useTranslation();
   const [isOtherCode, setIsOtherCode] = useState(false);
 
   function take(payload) {
@@ -25,7 +24,6 @@ function ServerScanner({ onAddress, onClose }) {
 
 /** The server's address, typed or scanned from its poster. A browser knows it already. */
 export function ServerField({ form }) {
-  const { t } = useTranslation();
   const [isScanning, setIsScanning] = useState(false);
   if (!asksForServer) return null;
 

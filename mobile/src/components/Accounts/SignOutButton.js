@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { signOut } from "../../stores/session";
 import { Button, ConfirmDialog } from "../Common";
 import { UnsentWarning } from "../Sync/UnsentWarning";
 
 export function SignOutButton(props) {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
     <>

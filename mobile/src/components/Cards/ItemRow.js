@@ -1,8 +1,8 @@
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { CATEGORY_ICONS } from "../../styles/icons";
 import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, space } from "../../styles/tokens";
@@ -24,7 +24,6 @@ const NO_FACTS = "\u00a0";
  * the shortcut sits beneath its end.
  */
 export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssue }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isCramped = useIsCramped();
   const clearOfShortcut = onIssue && styles.clearOfShortcut;

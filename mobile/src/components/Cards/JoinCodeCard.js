@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { printPoster } from "../../actions/poster";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { canShareText, copyText, shareText } from "../../platform/sharing";
 import { useSession } from "../../stores/session";
 import { radius, space } from "../../styles/tokens";
@@ -11,7 +11,6 @@ import { Button, Card, ErrorNotice, Row, Text } from "../Common";
 
 /** An organization's join code, to read out, copy or share. Children go underneath. */
 export function JoinCodeCard({ orgName, joinCode, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const server = useSession((session) => session.server);
   const [copiedCode, setCopiedCode] = useState(null);

@@ -1,5 +1,5 @@
 import { shownTypeOf } from "@benchstock/domain/ledgerTypes.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { describePastDue } from "../../utils/due";
@@ -13,7 +13,6 @@ import { RemarkPill } from "./RemarkPill";
 
 /** One line of the ledger. With `showItem` it leads with the item's name. A `control` goes under its figure. */
 export function TransactionRow({ transaction, showItem, control, ...props }) {
-  const { t } = useTranslation();
   const { quantity, jobRef, note, serialNumber, serialStatus, delta, unitOfIssue } = transaction;
   const what = describeLine(transaction);
   // What is lost while out, or written off, was not on the shelf, so the figure does not say how much.

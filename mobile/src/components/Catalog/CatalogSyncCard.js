@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { usePolling } from "../../hooks/usePolling";
+import { t } from "../../i18n";
 import { isJobActive, refreshCatalog, syncCatalog, useCatalog } from "../../stores/catalog";
 import { formatDateTime } from "../../utils/dates";
 import { Button, Card, ErrorNotice, Fact, Notice, ProgressBar, Stack, Text } from "../Common";
@@ -11,7 +11,6 @@ const WHILE_IDLE_MS = 10_000;
 
 /** The server's step fills the first half of the bar, and the device's the second. */
 function Progress({ step, processed, total }) {
-  const { t } = useTranslation();
   const done = (step === "device" ? 1 : 0) + (total ? processed / total : 0);
   return (
     <Stack gap="xs">
@@ -25,7 +24,6 @@ function Progress({ step, processed, total }) {
 }
 
 function Summary({ status, device }) {
-  const { t } = useTranslation();
   const { job, records, syncedAt } = status ?? { syncedAt: Date.parse(device.asOf) > 0 && device.syncedAt };
   const skipped = job?.status === "done" && job.skipped;
   return (
@@ -40,7 +38,6 @@ function Summary({ status, device }) {
 
 /** The NIIN Sync card of the Admin screen. */
 export function CatalogSyncCard() {
-  const { t } = useTranslation();
   const { device, status, error } = useCatalog();
   const job = status?.job;
   const hasFailed = job?.status === "failed";

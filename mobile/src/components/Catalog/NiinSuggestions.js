@@ -1,7 +1,7 @@
 import { catalogQuery, MAX_SUGGESTIONS, mergeSuggestions, recordMatches } from "@benchstock/domain/catalog.js";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { Stack } from "../Common";
 import { CatalogRow } from "./CatalogRow";
 import { useCatalogMatches } from "./useCatalogMatches";
@@ -20,7 +20,6 @@ function ownRecords(view, asked) {
 
 /** Up to 20 records for what is typed; `onPick({fsc, niin, nomenclature, unitOfIssue})`. The unit may be empty. */
 export function NiinSuggestions({ query, onPick }) {
-  const { t } = useTranslation();
   const view = useView();
   const asked = useMemo(() => catalogQuery(query), [query]);
   const own = useMemo(() => (asked ? ownRecords(view, asked) : []), [view, asked]);

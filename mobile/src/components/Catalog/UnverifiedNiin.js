@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Pill } from "../Common";
 import { useCatalogMatches } from "./useCatalogMatches";
 
 /** The "unverified NIIN" flag, when these nine digits are not in the catalog. */
 export function UnverifiedNiin({ niin }) {
-  const { t } = useTranslation();
   const isWhole = /^\d{9}$/.test(niin ?? "");
   const { records, settled, unchecked } = useCatalogMatches(isWhole ? niin : "");
   if (!isWhole || !settled || records.length) return null;

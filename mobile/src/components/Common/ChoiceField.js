@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { radius, size, space } from "../../styles/tokens";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
@@ -38,7 +38,6 @@ function Option({ option, multiple, selected, onPress }) {
 
 /** A card of `options` to choose from. It closes at the first choice, unless it takes `multiple`. */
 export function ChoiceDialog({ label, options, value, onChange, multiple, onClose }) {
-  const { t } = useTranslation();
   const isChosen = (option) => isAmong(value, option, multiple);
 
   function pick(option) {
@@ -67,7 +66,6 @@ export function ChoiceDialog({ label, options, value, onChange, multiple, onClos
 /** Opens a card of `options`, each `{ value, label, description? }`. With `multiple`, `value` is an array. */
 export function ChoiceField(props) {
   const { label, hideLabel, hint, error, placeholder, options, value, onChange, multiple, compact, disabled } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const chosen = options.filter((option) => isAmong(value, option, multiple)).map((option) => option.label);

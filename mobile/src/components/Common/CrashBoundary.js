@@ -1,5 +1,5 @@
 import { Component } from "react";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { EmptyState } from "./EmptyState";
 import { Fill } from "./Layout";
 
@@ -18,9 +18,9 @@ export class CrashBoundary extends Component {
         <EmptyState
           icon="alert-triangle"
           tone="caution"
-          title={i18n.t("common.crash.title")}
-          message={i18n.t("common.crash.message")}
-          action={{ label: i18n.t("common.retry"), onPress: () => this.setState({ crashed: false }) }}
+          title={t("common.crash.title")}
+          message={t("common.crash.message")}
+          action={{ label: t("common.retry"), onPress: () => this.setState({ crashed: false }) }}
         />
       </Fill>
     );

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { formatDate } from "../../utils/dates";
 import { Row, Stack } from "./Layout";
@@ -13,7 +13,6 @@ const Caption = (props) => <Text variant="tag" tone="quiet" {...props} />;
  * `mark` draws a line across it, such as a minimum. With `joined`, the bars touch and read as a level.
  */
 export function DayChart({ label, starts, values, loading, mark = 0, joined, format = String }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const top = Math.max(mark, ...values) || 1;
   const share = (value) => `${(100 * Math.max(0, value)) / top}%`;

@@ -1,8 +1,8 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useColors } from "../../context/theme";
+import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { dayOf, startOfDay } from "../../utils/days";
 import { Button } from "./Button";
@@ -11,7 +11,6 @@ import { Field } from "./Field";
 
 /** Picks a day, such as `2026-07-02`, with the platform's calendar. */
 export function DayField({ label, value, error, placeholder, onChange, style }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);

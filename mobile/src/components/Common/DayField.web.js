@@ -1,8 +1,8 @@
 import { daySchema } from "@benchstock/domain/dueDates.js";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { useColors } from "../../context/theme";
+import { t } from "../../i18n";
 import { fonts, space } from "../../styles/tokens";
 import { Field, inputStyles } from "./Field";
 
@@ -17,7 +17,6 @@ const isDay = (text) => v.is(daySchema, text);
  * field is left. Text that is no real day shows a message, and calls `onUnreadable` instead.
  */
 export function DayField({ label, value = "", error, onChange, onUnreadable, style }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const box = useRef(null);
   const typing = useRef({ isKeyDown: false, text: value });

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
 import { useIsNarrow, useIsSideways } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { size, space } from "../../styles/tokens";
 import { Button, IconButton } from "./Button";
 import { cardSurface } from "./Card";
@@ -23,7 +23,6 @@ const SHORT_TITLE = 16;
  * the card is wider, and a footer that `isFooterTall` stands beside the body.
  */
 export function Dialog({ visible = true, title, onClose, footer, isFooterTall, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isNarrow, isSideways] = [useIsNarrow(), useIsSideways()];
@@ -85,7 +84,6 @@ export function Answers({ confirmLabel, cancelLabel, danger, onConfirm, onCancel
 }
 
 function Confirmation({ title, message, confirmLabel, cancelLabel, danger, onConfirm, onCancel, children }) {
-  const { t } = useTranslation();
   const confirm = useAction(onConfirm);
   const footer = (
     <>

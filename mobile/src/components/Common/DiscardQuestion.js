@@ -1,8 +1,7 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { ConfirmDialog } from "./Dialog";
 
 export function DiscardQuestion(props) {
-  const { t } = useTranslation();
   return (
     <ConfirmDialog
       danger

@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Button } from "./Button";
 import { Card } from "./Card";
 
 /** Holds a screen's filters. Clear is enabled while `active`. */
 export function FilterCard({ active = true, onClear, children }) {
-  const { t } = useTranslation();
   const clear = (
     <Button
       compact

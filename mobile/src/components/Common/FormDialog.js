@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Answers, Dialog } from "./Dialog";
 import { Stack } from "./Layout";
 import { Text } from "./Text";
@@ -8,7 +8,6 @@ const hidden = { display: "none" };
 
 /** A Dialog that asks before it closes on a changed form. It asks in place: iOS cannot close two modals at once. */
 export function FormDialog({ form, title, footer, onClose, children, ...dialog }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const close = () => (form.api.state.isDefaultValue ? onClose() : setAsking(!isAsking));
   const answers = (

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useContext, useEffect, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePane } from "../../hooks/usePane";
@@ -8,6 +7,7 @@ import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useFocusOnReturn } from "../../hooks/useFocusOnReturn";
 import { useIsShort, useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { pageColumn, space } from "../../styles/tokens";
 import { ActionBar } from "./ActionBar";
 import { IconButton } from "./Button";
@@ -26,11 +26,7 @@ function Footer({ bottomInset = 0, slim, children }) {
   const styles = useStyles();
   const isShort = useIsShort();
   return (
-    <View
-      role="region"
-      aria-label={useTranslation().t("common.table.actions")}
-      style={[styles.footer, { paddingBottom: bottomInset }]}
-    >
+    <View role="region" aria-label={t("common.table.actions")} style={[styles.footer, { paddingBottom: bottomInset }]}>
       <Stack gap="sm" style={[styles.footerContent, (slim || isShort) && styles.slim]}>
         {children}
       </Stack>
@@ -74,7 +70,6 @@ function WindowFrame({ title, back, footer, actions: given, children }) {
 }
 
 function PaneFrame({ title, footer, onClose, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="region" aria-label={title} style={styles.page} onKeyDown={({ key }) => key === "Escape" && onClose()}>

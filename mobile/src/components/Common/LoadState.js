@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useColors } from "../../context/theme";
+import { t } from "../../i18n";
 import { ErrorNotice } from "./Notice";
 
 export function Spinner() {
-  const { t } = useTranslation();
   return (
     <ActivityIndicator
       aria-label={t("common.loading")}

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useIsShort, useIsSideways } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { Dialog } from "./Dialog";
 import { Row } from "./Layout";
 import { ListRow } from "./ListRow";
@@ -14,7 +14,6 @@ const Entry = (row) => (
 );
 
 export function MenuCard({ onClose }) {
-  const { t } = useTranslation();
   const { daily, more, open } = useMenu(useNavigation());
   const [showsMore, setShowsMore] = useState(false);
   // Where not everything fits, the places come before the theme.

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useColors } from "../../context/theme";
+import { t } from "../../i18n";
 import { toneColors, toneIcons } from "../../styles/palettes";
 import { radius, space } from "../../styles/tokens";
 import { describeError, isRetryable } from "../../utils/errors";
@@ -32,7 +32,6 @@ export function Notice({ tone = "accent", icon = toneIcons[tone], title, message
 
 /** Shows any error in words, with Retry where that may help. Shows nothing without an error. */
 export function ErrorNotice({ error, onRetry }) {
-  const { t } = useTranslation();
   if (!error) return null;
   const action = onRetry && isRetryable(error) ? { label: t("common.retry"), onPress: onRetry } : undefined;
   return <Notice tone="bad" message={describeError(error)} action={action} />;

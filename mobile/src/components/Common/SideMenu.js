@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { Badges, useMenu } from "./useMenu";
 import { useIsRoomy } from "../../hooks/useWindowKind";
 import { useTextScale } from "../../platform/textScale";
@@ -16,7 +16,6 @@ const RAIL_WIDTH = 104;
 const ROOMY_WIDTH = 228;
 
 function Place({ icon, label, isCurrent, isRoomy, children: badge, ...touchable }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const tone = isCurrent ? "onPrimary" : "accent";
   return (
@@ -36,7 +35,6 @@ function Place({ icon, label, isCurrent, isRoomy, children: badge, ...touchable 
 
 /** The menu of a wide window, which stays while screens change. On a tablet it is a narrow rail. */
 export function SideMenu({ state, navigation }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isRoomy = useIsRoomy();

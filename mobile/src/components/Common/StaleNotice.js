@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { STALE_FIELD } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { Button } from "./Button";
 import { Field } from "./Field";
@@ -12,7 +12,6 @@ import { Notice } from "./Notice";
  * is `{label, onPress?}`, and lets the form be saved again. Keep it mounted: a refused Confirm scrolls to it.
  */
 export function StaleNotice({ guard, title, message, answers, children }) {
-  const { t } = useTranslation();
   const { error } = useBoundField(guard.form, STALE_FIELD);
   if (!guard.changed.length) return null;
   const answer = (onPress) => () => {

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { useIsNarrow } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { fonts, space } from "../../styles/tokens";
 import { IconButton } from "./Button";
 import { Field, inputStyles } from "./Field";
@@ -11,7 +11,6 @@ import { Icon } from "./Icon";
 /** `onChange` gets the text. `secret` makes it a password, and `figure` a large number. `trailing` sits inside, after the text. */
 export function TextField(props) {
   const { label, hideLabel, hint, error, icon, trailing, secret, compact, figure, onChange, style, ...input } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -61,7 +60,6 @@ export function TextField(props) {
 }
 
 export function SearchField({ label, value, onChange, ...props }) {
-  const { t } = useTranslation();
   return (
     <TextField
       compact

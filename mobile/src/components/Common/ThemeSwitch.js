@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { useIsNarrow } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { chooseScheme, usePreferences } from "../../stores/preferences";
 import { Chips } from "./Chips";
 
 export function ThemeSwitch({ hideLabel }) {
-  const { t } = useTranslation();
   const scheme = usePreferences((state) => state.scheme);
   const isNarrow = useIsNarrow();
   const options = [

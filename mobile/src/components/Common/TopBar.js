@@ -1,11 +1,11 @@
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { memo, useContext, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { ShellContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useIsWide, useWidthForText } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { nameOf, useSession } from "../../stores/session";
 import { pageColumn, space } from "../../styles/tokens";
 import { ActionBar } from "./ActionBar";
@@ -21,7 +21,6 @@ const WIDTH_FOR_TITLE = 250;
 
 /** Home, and a place of the menu directly over it, show the menu button; the rest show Back. `back` overrides that. */
 export const TopBar = memo(function TopBar({ title, back, topInset, actions }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const route = useRoute();

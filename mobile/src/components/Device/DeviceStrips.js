@@ -1,7 +1,7 @@
 import { FIRST_TIME_PATH } from "@benchstock/domain/firstTime.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
+import { t } from "../../i18n";
 import { reloadApp } from "../../platform/offlineShell";
 import { useDevice } from "../../stores/device";
 import { useHasUnsavedInput } from "../../stores/unsavedInput";
@@ -10,7 +10,6 @@ import { ErasureDialog } from "./ErasureDialog";
 
 /** What a browser has to tell. `hasWaitingWork` is for work that cannot be sent now. */
 export function DeviceStrips({ hasWaitingWork }) {
-  const { t } = useTranslation();
   const { hasUpdate, mayBeErased, needsSetUp } = useDevice();
   // A reload would lose what is typed.
   const isTyping = useHasUnsavedInput(hasUpdate);

@@ -1,14 +1,13 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { protectStorage } from "../../actions/device";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { Button, Dialog, ErrorNotice, Notice, Text } from "../Common";
 
 const ADVICE = ["send", "meanwhile", "install"];
 
 /** How to make safe the unsent work that a browser may erase. */
 export function ErasureDialog({ onClose }) {
-  const { t } = useTranslation();
   const [wasRefused, setWasRefused] = useState(false);
   const ask = useAction(async () => ((await protectStorage()) ? onClose() : setWasRefused(true)));
   const footer = (

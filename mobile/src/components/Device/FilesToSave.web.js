@@ -1,11 +1,10 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { onFileToShare, shareFiles } from "../../platform/files.web";
 import { ConfirmDialog } from "../Common";
 
 /** Holds the files of a Home Screen app on iOS. Its share sheet opens only just after a tap, and a file can take long. */
 export function FilesToSave() {
-  const { t } = useTranslation();
   const [files, setFiles] = useState([]);
   useEffect(() => onFileToShare((file) => setFiles((earlier) => [...earlier, file])), []);
 

@@ -1,5 +1,5 @@
 import { sortedBy } from "@benchstock/domain/order.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { isDated } from "../../queries/due";
 import { reasonOfDue } from "../../utils/due";
 import { joinFacts } from "../../utils/quantities";
@@ -10,7 +10,6 @@ import { NextDateButton } from "./NextDateButton";
 
 /** The due dates of an item and of its serials, soonest first, if it has any. */
 export function DueCard({ view, item }) {
-  const { t } = useTranslation();
   const dated = sortedBy([item, ...view.serialsOf(item.id)].filter(isDated), "dueOn");
   if (!dated.length || item.deletedAt) return null;
   return (

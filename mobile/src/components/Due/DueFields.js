@@ -1,7 +1,7 @@
 import { DUE_REASONS, dueFields } from "@benchstock/domain/dueDates.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { FormChips, FormDay, IconButton, Row } from "../Common";
 
 /** A form holds text, and empty text stands for none. */
@@ -17,7 +17,6 @@ export const dueFormValues = ({ dueOn, dueFor }) => ({ dueOn: dueOn ?? "", dueFo
 
 /** A form's `dueOn`, which may be left empty. */
 export function DueDayField({ form, label, onRemove }) {
-  const { t } = useTranslation();
   const { dueOn } = useFormValues(form);
 
   function remove() {
@@ -35,7 +34,6 @@ export function DueDayField({ form, label, onRemove }) {
 
 /** A form's `dueOn` and, once there is a day, its `dueFor`. */
 export function DueFields({ form, label }) {
-  const { t } = useTranslation();
   const { dueOn: value } = useFormValues(form);
   return (
     <>

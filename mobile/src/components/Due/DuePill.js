@@ -1,8 +1,8 @@
 import { isPastDue, lastDayDueSoon } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { goodAndExpired, sumOfLots } from "@benchstock/domain/lots.js";
-import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { earliestDue } from "../../queries/due";
 import { formatDay } from "../../utils/dates";
 import { formatQuantity } from "../../utils/quantities";
@@ -11,7 +11,6 @@ import { Pill } from "../Common";
 
 /** A day that is further off than 30 days shows only with `always`. A `short` pill leaves the day out. */
 export function DuePill({ dueOn, always, short, isLot }) {
-  const { t } = useTranslation();
   if (!dueOn) return null;
   const day = formatDay(dueOn);
   const [past, ahead] = isLot ? ["lots.expiredOn", "lots.goodUntil"] : ["due.overdue", "due.dueOn"];
@@ -33,7 +32,6 @@ function SerialsDuePill({ item, short }) {
 
 /** Says how much has expired, since the rest is good. */
 function LotsDuePill({ item, short }) {
-  const { t } = useTranslation();
   const lotsIn = ({ view }) => view.state.lotsOf(item.id);
   const expired = useSnapshot((snapshot) => sumOfLots(goodAndExpired(lotsIn(snapshot), today()).expired));
   const dueOn = useSnapshot((snapshot) => earliestDue([item, ...lotsIn(snapshot)]));

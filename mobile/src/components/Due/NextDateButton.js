@@ -1,11 +1,11 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { nameOfDue } from "../../utils/due";
 import { Button, FormDialog, SubmitButton, Text } from "../Common";
 import { describeEditsOf, OthersEdits } from "../Inventory/OthersEdits";
@@ -14,7 +14,6 @@ import { DueFields, dueFormFields, dueFormValues } from "./DueFields";
 const schema = v.object(dueFormFields);
 
 export function NextDateDialog({ onClose, ...opened }) {
-  const { t } = useTranslation();
   const view = useView();
   const item = view.item(opened.item.id) ?? opened.item;
   const serial = view.serial(opened.serial?.id) ?? opened.serial;
@@ -44,7 +43,6 @@ export function NextDateDialog({ onClose, ...opened }) {
 
 /** For those who may set the date. In a list that recycles its rows, pass `onPress` and keep the dialog outside. */
 export function NextDateButton({ actor, item, serial, onPress }) {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   if (!can(actor, serial ? "editSerials" : "manageItems", item.sectionId)) return null;
   return (

@@ -1,7 +1,6 @@
 import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { invalidField } from "@benchstock/domain/errors.js";
-import { useTranslation } from "react-i18next";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { earliestDue } from "../../queries/due";
 import { formatDay } from "../../utils/dates";
 import { today } from "../../actions/today";
@@ -19,13 +18,12 @@ export function pastDueOn(item, serial) {
  */
 export function acknowledgedDay(item, serial, acknowledged) {
   const day = pastDueOn(item, serial);
-  if (day && day !== acknowledged) throw invalidField("pastDueOn", i18n.t("due.mustAcknowledge"));
+  if (day && day !== acknowledged) throw invalidField("pastDueOn", t("due.mustAcknowledge"));
   return day ?? undefined;
 }
 
 /** Shows only for something overdue. `value` holds the day that was acknowledged, or is empty. */
 export function PastDueCheck({ item, serial, value, error, onChange }) {
-  const { t } = useTranslation();
   const day = pastDueOn(item, serial);
   if (!day) return null;
   const { dueFor, lot } = serial?.dueOn === day ? serial : item;

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { ListRow, Text } from "../Common";
 
 const LINES_SHOWN = 6;
 
 /** A handover as one row of a list, which opens it. `texts` has one for each line. */
 export function HandoverRow({ handoverId, texts, children, ...row }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hidden = texts.length - LINES_SHOWN;
   const shown = hidden > 1 ? [...texts.slice(0, LINES_SHOWN), t("counter.handover.more", { count: hidden })] : texts;

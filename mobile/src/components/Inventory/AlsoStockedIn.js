@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { formatQuantity } from "../../utils/quantities";
 import { Button, Card, ListRow, Text } from "../Common";
 import { transferTargets } from "./transferTargets";
 
 /** The same NIIN in the organization's other sections. */
 export function AlsoStockedIn({ view, item }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const others = item.niin
     ? view.findItems({ niin: item.niin }).filter(({ sectionId }) => sectionId !== item.sectionId)

@@ -1,15 +1,14 @@
 import { hasSignedOut } from "@benchstock/domain/items.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
+import { t } from "../../i18n";
 import { formatQuantity } from "../../utils/quantities";
 import { Button, ConfirmDialog, Dialog, Notice } from "../Common";
 
 /** Says first what stock goes with the item. The server refuses if more has come in than was shown. */
 export function DeleteItemButton({ item }) {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const clientId = useClientId();
   const [isAsking, setAsking] = useState(false);

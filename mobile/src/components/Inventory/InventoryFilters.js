@@ -1,6 +1,6 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { memo, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Chip, ChoiceField, FilterCard, IconButton, Row, Toolbar } from "../Common";
 import { SearchBox } from "../Search/SearchBox";
 import { ALL } from "../../hooks/useSectionChoice";
@@ -11,7 +11,6 @@ export const UNFILTERED = { query: "", category: ALL, section: ALL, low: false, 
 
 /** The one-tap filters, which a keystroke leaves alone. */
 const Toggles = memo(function Toggles({ section, usualSection, low, byBin, only, onChange }) {
-  const { t } = useTranslation();
   // A wide window sorts by its table's headings.
   const isWide = useIsWide();
   const set = (name, value) => onChange((filter) => ({ ...filter, [name]: value }));
@@ -36,7 +35,6 @@ const Toggles = memo(function Toggles({ section, usualSection, low, byBin, only,
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
 export function InventoryFilters(props) {
   const { view, filter, usualSection, sectionOptions, keepsFocus, onChange, children: banner } = props;
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const toggle = useCallback(() => setOpen((was) => !was), []);
   const usual = { ...UNFILTERED, section: usualSection };

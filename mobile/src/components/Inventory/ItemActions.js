@@ -1,8 +1,8 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { Button, Row } from "../Common";
@@ -19,7 +19,6 @@ const paramsOf = (item, serial, lotId) => ({
 });
 
 function MovementButton({ item, serial, lotId, type, ...props }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const open = () => navigation.navigate(MOVEMENT_SCREENS[type], paramsOf(item, serial, lotId));
   return (
@@ -43,7 +42,6 @@ export const MainActions = ({ item, serial, lotId }) => (
 
 export function OtherActions({ item, serial, lotId, actor }) {
   const view = useView();
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const may = (action) => can(actor, action, item.sectionId);
   const edit = () => navigation.navigate("ItemEditor", { itemId: item.id });

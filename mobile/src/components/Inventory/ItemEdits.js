@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadEditsOfItem } from "../../actions/history";
 import { useOlderRows } from "../../hooks/useOlderRows";
+import { t } from "../../i18n";
 import { editsOfItem } from "../../queries/edits";
 import { describeValue } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
@@ -14,7 +14,6 @@ const FIRST_SHOWN = 3;
 const MOST = 300;
 
 function FieldEdit({ view, name, from, to }) {
-  const { t } = useTranslation();
   if (name === "kit") return <KitEvents {...to} />;
   if (name === "deletedAt") return <Text variant="label">{t("loans.edits.deleted")}</Text>;
   const said = (value) => describeValue(name, value, (id) => view.section(id)?.name) ?? t("loans.edits.empty");
@@ -28,7 +27,6 @@ function FieldEdit({ view, name, from, to }) {
 
 /** Each edit of an item or its serials, with what it overwrote. Nothing for an item that was never edited. */
 export function ItemEdits({ view, item }) {
-  const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const fromServer = useOlderRows(useCallback(() => loadEditsOfItem(item.id, shown + 1), [item.id, shown]));
   const edits = editsOfItem(view, item.id, fromServer.data);

@@ -1,13 +1,12 @@
 import { formatNiin, formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { t } from "../../i18n";
 import { spellOutUnit } from "../../utils/units";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
 import { Button, Card, Fact, Row } from "../Common";
 
 export function ItemFacts({ item, sectionName }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const facts = {
     niin: !item.fsc && item.niin && formatNiin(item.niin),

@@ -2,9 +2,9 @@ import { quantityOwned } from "@benchstock/domain/custody.js";
 import { CATEGORIES, isSerialized } from "@benchstock/domain/items.js";
 import { fscOf, niinOf } from "@benchstock/domain/stockNumber.js";
 import { Children, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { formatQuantity } from "../../utils/quantities";
 import { NiinSuggestions } from "../Catalog/NiinSuggestions";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
@@ -28,7 +28,6 @@ function Pair({ children }) {
 
 /** Every field of an item but its notes. `item` is the one being edited, if any; `sections` are those on offer. */
 export function ItemFields({ form, itemId, item, sections }) {
-  const { t } = useTranslation();
   const values = useFormValues(form);
   const [suggestingFor, setSuggestingFor] = useState(null);
   const [filledFields, revealFilledFields] = useReveal();

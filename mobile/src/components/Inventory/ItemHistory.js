@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadItemHistory } from "../../actions/itemHistory";
 import { useOlderRows } from "../../hooks/useOlderRows";
+import { t } from "../../i18n";
 import { latestOf } from "../../queries/ledger";
 import { canUndo } from "../../queries/undo";
 import { TransactionRow } from "../Cards/TransactionRow";
@@ -13,7 +13,6 @@ const SHOWN_AT_FIRST = 3;
 const ROWS_SHOWN = 10;
 
 export function ItemHistory({ view, item }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const fromServer = useOlderRows(useCallback(() => loadItemHistory(item.id, ROWS_SHOWN), [item.id]));
   const latest = latestOf(view.transactionsOf(item.id), fromServer.data, ROWS_SHOWN);

@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { EmptyState, Page, Spinner } from "../Common";
 
 /** Stands in for rows that this device has not downloaded yet. */
 export function NotDownloaded({ view }) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   if (!view.loaded || view.isPartlyRead || !isOffline) return <Spinner />;
   return (
@@ -18,7 +17,6 @@ export function NotDownloaded({ view }) {
 
 /** The page of an item or serial that is not on this device. */
 export function MissingPage({ title, view }) {
-  const { t } = useTranslation();
   return (
     <Page title={title}>
       {view.complete && !view.isPartlyRead ? (
@@ -32,7 +30,6 @@ export function MissingPage({ title, view }) {
 
 /** The page of a form that was reached by its address, without the right to use it. */
 export function NotAllowedPage({ title }) {
-  const { t } = useTranslation();
   return (
     <Page title={title}>
       <EmptyState icon="lock" message={t("inventory.notAllowed")} />

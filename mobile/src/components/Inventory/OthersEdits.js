@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { editsOfItem } from "../../queries/edits";
 import { describeValue } from "../../utils/changes";
 import { Notice, StaleNotice, Text } from "../Common";
@@ -10,10 +9,9 @@ import { Notice, StaleNotice, Text } from "../Common";
 export const describeEditsOf = (view, item, serial) => (name) => {
   const isOfField = ({ serialId, fields }) => (serialId ?? undefined) === serial?.id && name in fields;
   const edit = editsOfItem(view, item.id).find(isOfField);
-  const value =
-    describeValue(name, (serial ?? item)[name], (id) => view.section(id)?.name) ?? i18n.t("loans.edits.empty");
-  const field = i18n.t(`inventory.fields.${name}`);
-  return i18n.t(edit ? "inventory.othersEdits.lineBy" : "inventory.othersEdits.line", {
+  const value = describeValue(name, (serial ?? item)[name], (id) => view.section(id)?.name) ?? t("loans.edits.empty");
+  const field = t(`inventory.fields.${name}`);
+  return t(edit ? "inventory.othersEdits.lineBy" : "inventory.othersEdits.line", {
     field,
     value,
     name: edit?.userName,
@@ -26,7 +24,6 @@ export const describeEditsOf = (view, item, serial) => (name) => {
  * `describe(name)` words a field; without it, the value is shown bare.
  */
 export function OthersEdits({ stored, guard, describe = (name) => stored[name] }) {
-  const { t } = useTranslation();
   const { form, seen, changed } = guard;
   const typed = useFormValues(form);
   const [opened] = useState(stored);

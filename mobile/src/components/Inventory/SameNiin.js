@@ -1,9 +1,9 @@
 import { formatNiin, niinOf } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { ConfirmDialog, ListRow, Notice, Stack, SubmitButton } from "../Common";
 
@@ -19,7 +19,6 @@ function useTwins(form, itemId, item) {
 }
 
 function TwinRows({ twins, onOpen }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   return twins.slice(0, ROWS_SHOWN).map(({ id, nomenclature, quantity, unitOfIssue, location }) => (
     <ListRow
@@ -35,7 +34,6 @@ function TwinRows({ twins, onOpen }) {
 }
 
 export function SameNiinNotice({ form, itemId, item }) {
-  const { t } = useTranslation();
   const twins = useTwins(form, itemId, item);
   if (!twins.length) return null;
   return (
@@ -48,7 +46,6 @@ export function SameNiinNotice({ form, itemId, item }) {
 
 /** The editor's Save. It asks once before a section gets a second item with one NIIN. */
 export function SaveItemButton({ form, itemId, item }) {
-  const { t } = useTranslation();
   const twins = useTwins(form, itemId, item);
   const [isAsking, setAsking] = useState(false);
   const [acceptedId, setAcceptedId] = useState(null);

@@ -2,8 +2,8 @@ import { RIGHT_FOR_TYPE } from "@benchstock/domain/changes/transaction.js";
 import { isOverdue } from "@benchstock/domain/custody.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useColors } from "../../context/theme";
+import { t } from "../../i18n";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { describeStatus } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
@@ -22,7 +22,6 @@ export const serialText = (serial) => joinFacts(serial.serialNumber, serialFacts
 const mayDo = ({ actor }, item, action) => !item.deletedAt && can(actor, action, item.sectionId);
 
 function SerialRow({ view, item, serial }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const go = (screen) => () => navigate(screen, { itemId: item.id, serialId: serial.id });
   const type = NEXT_MOVES[serial.status];
@@ -59,7 +58,6 @@ function SerialRow({ view, item, serial }) {
 
 /** The serial that a scan or a search led here for. It goes at the top of the page, however many there are. */
 export function LookedUpSerial(props) {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <Card title={t("inventory.lookedUpSerial")} style={{ borderColor: colors.accent, borderWidth: 2 }}>
@@ -70,7 +68,6 @@ export function LookedUpSerial(props) {
 
 /** `without` is a serial that the page shows elsewhere. */
 export function SerialList({ view, item, without }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const serials = view.serialsOf(item.id).filter(({ id }) => id !== without?.id);
   const add = mayDo(view, item, "editSerials") && (

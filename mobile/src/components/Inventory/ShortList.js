@@ -1,6 +1,6 @@
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { SearchField, Text } from "../Common";
 
 const ROWS_SHOWN = 12;
@@ -18,7 +18,6 @@ export function ShortList(props) {
     isPinned = () => false,
     children: renderRow,
   } = props;
-  const { t } = useTranslation();
   const [query, setQuery] = useState("");
   if (rows.length <= ROWS_SHOWN) return rows.map(renderRow);
   const first = rowsHolding(query, rows, textOf).slice(0, ROWS_SHOWN);

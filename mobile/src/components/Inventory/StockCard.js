@@ -1,6 +1,6 @@
 import { isLent, isLow } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { describeLastCount } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -13,7 +13,6 @@ import { LowStockPill, PendingPill } from "./ItemPills";
 const BAR_IN_MINIMUMS = 3;
 
 export function StockCard({ item }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { quantity, minLevel, unitOfIssue } = item;
   const full = Math.max(quantity, minLevel * BAR_IN_MINIMUMS);

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useDailyTotals } from "../../hooks/useDailyTotals";
+import { t } from "../../i18n";
 import { stockLevels } from "../../queries/dailyTotals";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Card, DayChart, Text } from "../Common";
@@ -7,7 +7,6 @@ import { Card, DayChart, Text } from "../Common";
 const DAYS = 90;
 
 export function StockChart({ view, item }) {
-  const { t } = useTranslation();
   const { starts, totals, loading } = useDailyTotals(view, DAYS, { item: item.id });
   const levels = stockLevels(item.quantity, totals);
   // An issue dated before the receipt that covered it would dip under zero, where no shelf can go.

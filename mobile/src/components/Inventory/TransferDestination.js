@@ -4,7 +4,7 @@ import {
   offeredDestinationId,
   sameStockIn,
 } from "@benchstock/domain/changes/destination.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { formatDay } from "../../utils/dates";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Field, Notice, Stack, useBoundField } from "../Common";
@@ -31,7 +31,6 @@ export function destinationOfForm({ view, item, attempt, clientId }, { toSection
 
 /** Says which date will stand, where the two differ. `sent` has the date that the stock leaves with. */
 function DateNotice({ sent, joined, serial }) {
-  const { t } = useTranslation();
   const [own, there] = [earliestDateOf(sent, serial), earliestDateOf(joined)];
   if (own?.dueOn === there?.dueOn) return null;
   const earliest = earliestDateOf(own, there);
@@ -43,7 +42,6 @@ function DateNotice({ sent, joined, serial }) {
 
 /** Takes what destinationOfForm gives. With a match, the person chooses between it and a new item. */
 export function TransferDestination({ form, matches, joined, toItemId, sent, serial }) {
-  const { t } = useTranslation();
   const { onChange } = useBoundField(form, "joins");
   if (!toItemId) return null;
   if (!matches.length) return <Notice icon="map-pin" message={t("transfer.makesItem")} />;

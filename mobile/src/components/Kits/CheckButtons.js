@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { confirmByTouch } from "../../platform/haptics";
 import { newId } from "../../platform/ids";
 import { checkOf } from "../../queries/kits";
@@ -11,7 +11,6 @@ import { MarksDialog } from "./MarksDialog";
 
 /** Checks a kit by itself: with one tap if it is as listed. */
 export function CheckButtons({ view, serial, onChecked }) {
-  const { t } = useTranslation();
   // By id, since a long list hands its rows on to other serials.
   const [markingId, setMarkingId] = useState(null);
   async function save(marks) {

@@ -1,7 +1,7 @@
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { memo, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useComponentPhotos } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { componentsOfItem, lackingBy, textOfComponent } from "../../queries/kits";
 import { size } from "../../styles/tokens";
 import { factsOfComponent } from "../../utils/kits";
@@ -11,7 +11,6 @@ import { Thumbnail } from "../Photos/Thumbnail";
 const SHOWN_AT_A_TIME = 150;
 
 const MarkRow = memo(function MarkRow({ component, lacking, photoId, onMark }) {
-  const { t } = useTranslation();
   const { id, nomenclature: name, quantity } = component;
   const step = (icon, key, to, disabled) => (
     <IconButton icon={icon} label={t(key, { name })} disabled={disabled} onPress={() => onMark(id, to)} />
@@ -47,7 +46,6 @@ const MarkRow = memo(function MarkRow({ component, lacking, photoId, onMark }) {
 
 /** A kit's list, on which a tap marks a component as missing or as back. `onChange` takes a function of the marks. */
 export function ComponentMarks({ view, serial, marks, onChange }) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const [limit, setLimit] = useState(SHOWN_AT_A_TIME);
   const components = componentsOfItem(view, serial.itemId);

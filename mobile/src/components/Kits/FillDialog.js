@@ -3,11 +3,11 @@ import { componentCountSchema } from "@benchstock/domain/kits/list.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { stockFor } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -23,13 +23,12 @@ const schemaUpTo = (short, message) =>
   });
 
 function HowMany({ form }) {
-  const label = useTranslation().t("inventory.fields.quantity");
+  const label = t("inventory.fields.quantity");
   return <Stepper isWhole label={label} heading={label} {...useBoundField(form, "quantity")} />;
 }
 
 /** Puts back what a kit lacks. It takes a row of `listShortages`, with the `report` to close first, if one is meant. */
 export function FillDialog({ view, shortage, onClose }) {
-  const { t } = useTranslation();
   const { item, serial, component, report } = shortage;
   const clientId = useClientId();
   const [stock] = useState(() => stockFor(view, component));

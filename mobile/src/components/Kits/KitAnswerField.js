@@ -1,14 +1,14 @@
 import { componentsShort } from "@benchstock/domain/kits/shortages.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { CHECK_LATER, componentsOfItem, isKitSerial, lackingBy } from "../../queries/kits";
 import { Chips } from "../Common";
 import { MarksDialog } from "./MarksDialog";
 
 const NAMED = 3;
 
-function describeLacking(t, lacking, key) {
+function describeLacking(lacking, key) {
   if (!lacking.length) return t("kits.complete");
   const names = lacking
     .slice(0, NAMED)
@@ -19,7 +19,6 @@ function describeLacking(t, lacking, key) {
 
 /** What is in a kit that comes back: the answer that `checksWith` takes. Nothing for a serial that is not a kit. */
 export function KitAnswerField({ serialId, value, onChange, error }) {
-  const { t } = useTranslation();
   const view = useView();
   const [isMarking, setMarking] = useState(false);
   const serial = view.serial(serialId);
@@ -42,7 +41,7 @@ export function KitAnswerField({ serialId, value, onChange, error }) {
         label={t("kits.check.question", { count: components.length })}
         hint={
           (marks || lacking.length > 0) &&
-          describeLacking(t, lacking, chosen === "marked" ? "kits.check.lacks" : "kits.check.lacked")
+          describeLacking(lacking, chosen === "marked" ? "kits.check.lacks" : "kits.check.lacked")
         }
         error={error}
         options={Object.keys(answers).map((name) => ({ value: name, label: t(`kits.check.${name}`) }))}

@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { describeKitEvent } from "../../utils/kits";
 import { Text } from "../Common";
 
 /** What one change did to a kit, in its item's history of edits. */
 export function KitEvents({ events, more, note }) {
-  const { t } = useTranslation();
   return (
     <>
       {events.map((event, at) => (

@@ -1,13 +1,12 @@
 import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { ListRow } from "../Common";
 import { KitPill } from "./KitPill";
 
 /** The way from a serialized item to its components. Only a lead sees it before there are any. */
 export function KitRow({ view, item, serial }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const count = view.state.kit(item.id)?.componentCount;
   const mayList = !item.deletedAt && can(view.actor, "manageItems", item.sectionId);

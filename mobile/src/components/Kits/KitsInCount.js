@@ -1,5 +1,5 @@
 import { piecesShort } from "@benchstock/domain/kits/shortages.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { Pill, Row, Stack, Text } from "../Common";
 import { CheckButtons } from "./CheckButtons";
@@ -7,7 +7,6 @@ import { ShortPill } from "./KitPill";
 
 /** The kits under a count's row. Checking one also calls `onSeen(serial)`, since whoever opened it has seen it. */
 export function KitsInCount({ view, serials, since, mayCount, onSeen }) {
-  const { t } = useTranslation();
   return serials.map((serial) => {
     const isChecked = serial.kitState?.check?.at >= since;
     return (

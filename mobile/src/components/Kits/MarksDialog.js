@@ -1,8 +1,8 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { useChangeForm } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { piecesShortBy } from "../../queries/kits";
 import { describeShort, nameOfKit } from "../../utils/kits";
 import { FormDialog, SubmitButton, Text, useBoundField } from "../Common";
@@ -12,7 +12,6 @@ const schema = v.object({ marks: v.record(v.string(), v.number()) });
 
 /** Asks what a kit lacks, and hands the marks to `save`. `confirmKey` names the button's words. */
 export function MarksDialog({ view, serial, marks: opening = {}, confirmKey, save, onClose }) {
-  const { t } = useTranslation();
   const form = useChangeForm({
     schema,
     initialValues: { marks: opening },

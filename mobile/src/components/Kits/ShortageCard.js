@@ -1,6 +1,6 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { shortagesOfSerial } from "../../queries/kits";
 import { formatDateTime } from "../../utils/dates";
 import { nameOfKit } from "../../utils/kits";
@@ -13,7 +13,6 @@ const grow = { flexGrow: 1 };
 
 /** A shortage's report, on the list of what is lost. It is filled, or `onSettle` writes it off. */
 export function ShortageCard({ view, report, onFill, onSettle }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { item, serial, componentId, componentName, quantity, holder, jobRef } = report;
   // The kit may have left the unit since, or the component its list.

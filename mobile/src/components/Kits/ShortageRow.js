@@ -1,12 +1,11 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { describeShort } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
 import { Button, ListRow } from "../Common";
 
 export function FillButton({ view, shortage, onFill, style }) {
-  const { t } = useTranslation();
   const { item, serial, component } = shortage;
   if (item.deletedAt || !can(view.actor, "turnIn", item.sectionId)) return null;
   return (

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { undoTransactions } from "../../actions/undo";
 import { useAction } from "../../hooks/useAction";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { canUndo } from "../../queries/undo";
 import { hideConfirmation, useConfirmation } from "../../stores/confirmation";
 import { pageColumn, space } from "../../styles/tokens";
@@ -13,7 +13,7 @@ import { ErrorNotice, Notice, Stack } from "../Common";
 
 const SHOWN_MS = 15_000;
 
-function describe(t, view, [line, ...others]) {
+function describe(view, [line, ...others]) {
   if (line.undoes) return t("loans.confirmed.undone", { count: others.length + 1, name: line.nomenclature });
   const isWord = line.type === "adjust" && !line.delta && line.basis === "extra";
   if (isWord) return t("loans.confirmed.explained", { name: line.nomenclature });
@@ -37,7 +37,6 @@ function describe(t, view, [line, ...others]) {
 }
 
 function Message({ ids, bottomInset }) {
-  const { t } = useTranslation();
   const view = useView();
   // One that the server has refused is no longer among the rows, and the banner speaks of it.
   const lines = ids.map((id) => view.state.transaction(id)).filter(Boolean);
@@ -48,7 +47,7 @@ function Message({ ids, bottomInset }) {
   return (
     <Stack gap="xs" style={[styles.place, { marginBottom: bottomInset }]}>
       <ErrorNotice error={undo.error} />
-      <Notice tone="good" message={describe(t, view, lines)} action={action} style={styles.notice} />
+      <Notice tone="good" message={describe(view, lines)} action={action} style={styles.notice} />
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { likelyJobs } from "../../queries/people";
 import { Notice, useBoundField } from "../Common";
 import { RecentField } from "../Movement/RecentField";
@@ -7,7 +7,6 @@ import { PersonField } from "./PersonField";
 
 /** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. A loan that `namesJob` needs no others offered. */
 export function PersonAndJob({ form, view, type, enrolls, needsJob, namesJob }) {
-  const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [jobs] = useState(() => likelyJobs(view));
   const person = useBoundField(form, "toFrom");
@@ -36,7 +35,6 @@ export function PersonAndJob({ form, view, type, enrolls, needsJob, namesJob }) 
 
 /** Why the serial that a form was opened for cannot move, unless its status is one of those `allowed`. */
 export function StuckSerial({ serial, allowed }) {
-  const { t } = useTranslation();
   const status = serial?.isFitted ? "fitted" : serial?.status;
   if (!serial || allowed.includes(status)) return null;
   const names = { serial: t("inventory.serialNumbered", serial), holder: serial.holder };

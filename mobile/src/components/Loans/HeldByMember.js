@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { entryOfMember, owedBy } from "../../queries/leaving";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
@@ -10,7 +10,6 @@ const LINES_SHOWN = 8;
 
 /** What a member of the organization on screen holds and owes, for the dialog that ends their membership. */
 export function HeldByMember({ member, onClose }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const view = useView();
   if (!view.complete) return <Notice tone="caution" message={t("leaving.member.unknown")} />;

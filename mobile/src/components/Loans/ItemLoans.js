@@ -1,7 +1,7 @@
 import { isLent } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useMinute } from "../../hooks/useMinute";
+import { t } from "../../i18n";
 import { loansOfItem, textOfLoan } from "../../queries/loans";
 import { formatWithPieces } from "../../utils/units";
 import { Card, ListRow } from "../Common";
@@ -10,7 +10,6 @@ import { OpenLoanRow, useLoanDialog } from "./OpenLoanRow";
 
 /** Where the rest of a tool is: its open loans, and what is lost or broken. A consumable has only the last. */
 export function ItemLoans({ view, item }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [dialog, openLoan] = useLoanDialog(view);
   useMinute();

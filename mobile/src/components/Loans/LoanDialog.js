@@ -1,9 +1,9 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
 import { dayOf } from "../../utils/days";
 import { dueAtOf, dueChoiceOf, endOfDay } from "../../utils/dueBack";
@@ -14,7 +14,6 @@ import { LoanRow } from "./LoanRow";
 
 /** A tap saves the new time. */
 function DueChange({ view, loan }) {
-  const { t } = useTranslation();
   const change = useAction((dueAt) => submitChange({ kind: "loan.update", clientId: newId(), loanId: loan.id, dueAt }));
   const [isTooEarly, setTooEarly] = useState(false);
 
@@ -44,7 +43,6 @@ function DueChange({ view, loan }) {
 
 /** All that can be done with a loan besides turning it in. */
 export function LoanDialog({ view, loan, onClose }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: loanId, item, itemId, serialId, personId } = loan;
   const [isFitting, setFitting] = useState(false);

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { textOfLoan } from "../../queries/loans";
 import { Button, Field, Notice, Stack, useBoundField } from "../Common";
 import { ShortList } from "../Inventory/ShortList";
@@ -14,7 +14,6 @@ const LISTED_WHOLE = 3;
  * folds up to what is chosen, which keeps that and the fields below it in view. `onPick` gets the loan.
  */
 export function LoanField({ form, view, loans, label, noLoan, onPick }) {
-  const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(form, "loanId");
   const [isUnfolded, setUnfolded] = useState(false);
   const chosen = loans.find(({ id }) => id === value);

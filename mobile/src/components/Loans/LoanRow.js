@@ -1,5 +1,5 @@
 import { isOverdue } from "@benchstock/domain/custody.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { formatAge } from "../../utils/dates";
 import { describeDue } from "../../utils/dueBack";
 import { amountOf, holderOf } from "../../utils/loans";
@@ -9,7 +9,6 @@ import { PendingPill } from "../Inventory/ItemPills";
 import { KitPill } from "../Kits/KitPill";
 
 export function OverduePill() {
-  const { t } = useTranslation();
   return <Pill tone="bad" icon="alert-circle" label={t("loans.overdue")} />;
 }
 
@@ -18,7 +17,6 @@ export function OverduePill() {
  * or to the row that `as` names.
  */
 export function LoanRow({ view, loan, byHolder, as: Base = ListRow, ...props }) {
-  const { t } = useTranslation();
   const now = view.now();
   const since = t("loans.outSince", { age: formatAge(loan.since, Date.parse(now)) });
   const isLate = isOverdue(loan, now);

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Button, Notice, Stack } from "../Common";
 
 const PEOPLE_OFFERED = 4;
 
 /** Asks about a `doubt` from `doubtAbout`. `onAgree(name)` takes a name as meant: the typed one, or one on the roster. */
 export function NameQuestion({ doubt, onAgree }) {
-  const { t } = useTranslation();
   const { hasLeft, alike } = doubt;
   const question = t(hasLeft ? "loans.people.askLeft" : "loans.people.askAlike", {
     name: doubt.name,

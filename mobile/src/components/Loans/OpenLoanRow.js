@@ -1,7 +1,7 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { loanWithId } from "../../queries/loans";
 import { space } from "../../styles/tokens";
 import { amountOf } from "../../utils/loans";
@@ -19,7 +19,7 @@ export function useLoanDialog(view) {
 }
 
 /** `{label, fullLabel, onPress}` of the button that opens a loan's turn-in; nothing for someone who may not. */
-export function turnInAction(t, navigation, { actor }, loan) {
+export function turnInAction(navigation, { actor }, loan) {
   if (!can(actor, "turnIn", loan.item.sectionId)) return null;
   return {
     label: t("loans.turnIn"),
@@ -30,8 +30,7 @@ export function turnInAction(t, navigation, { actor }, loan) {
 
 /** A loan with its Turn in button. A press on the rest calls `onOpen(loan)`. */
 export function OpenLoanRow({ onOpen, ...row }) {
-  const { t } = useTranslation();
-  const turnIn = turnInAction(t, useNavigation(), row.view, row.loan);
+  const turnIn = turnInAction(useNavigation(), row.view, row.loan);
   return (
     <LoanRow
       {...row}

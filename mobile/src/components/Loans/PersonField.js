@@ -1,7 +1,7 @@
 import { sortedBy } from "@benchstock/domain/order.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { doubtAbout, likelyNames, namesLike, personFields, rosterNameOf, textOfPerson } from "../../queries/people";
 import { Chip, Dialog, IconButton, Row, SearchField, Stack, Text, TextField } from "../Common";
 import { NameQuestion } from "./NameQuestion";
@@ -11,7 +11,6 @@ const CHIPS_WITH_ROOM = 12;
 const ROSTER_SHOWN = 100;
 
 function RosterDialog({ view, onPick, onClose }) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const roster = view.people().filter(({ retiredAt }) => !retiredAt);
   const found = namesLike(query, roster, textOfPerson).map(({ name }) => name);
@@ -54,7 +53,6 @@ function regularsOf([ownName, ...others]) {
  * A form that refuses a name for `doubtAbout` gives `agreed`, the `{value, onChange}` of the answer.
  */
 export function PersonField({ view, enrolls, agreed, value, onChange, error, hasRoom, onPick, ...field }) {
-  const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [others] = useState(() => likelyNames(view).slice(1));
   const ownName = rosterNameOf(view, view.actor);

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf } from "../../utils/loans";
@@ -8,7 +8,6 @@ import { PendingPill } from "../Inventory/ItemPills";
 
 /** An unsettled report of a lost or broken tool. Other props go to ListRow. */
 export function ReportRow({ report, ...row }) {
-  const { t } = useTranslation();
   const { item, cause, jobRef, since, note } = report;
   return (
     <ListRow variant="bare" title={item.nomenclature} subtitle={joinFacts(amountOf(report), jobRef, note)} {...row}>

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { asBackBy, findOf, loansToFree, lostReportOf } from "../../queries/toExplain";
 import { turnInOf } from "../../utils/loans";
 import { ErrorNotice, Notice, Stack } from "../Common";
@@ -10,7 +10,6 @@ import { WhoseIsIt } from "./WhoseIsIt";
  * corrects a change that was refused `at` a time, it may also be one that had been put back with no turn-in.
  */
 export function StillAway({ view, item, serial, at, onFreed }) {
-  const { t } = useTranslation();
   const save = useOneTap();
   const target = { itemId: item.id, serialId: serial?.id };
   const lost = lostReportOf(view, target);

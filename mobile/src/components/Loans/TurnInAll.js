@@ -2,11 +2,11 @@ import { invalidField } from "@benchstock/domain/errors.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { Fragment, useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { checksWith, lacksKitAnswer } from "../../queries/kits";
 import { loansOfPerson, loanWithId } from "../../queries/loans";
 import { personFields } from "../../queries/people";
@@ -24,7 +24,6 @@ export const returnableLoans = (view, personId) =>
 
 /** Turns in a person's loans together. Any that did not come back can be unticked. */
 export function TurnInAllDialog({ view, person, onClose }) {
-  const { t } = useTranslation();
   const handoverId = useClientId();
   // A loan that is made while this is open has not been looked at, so it is left out.
   const [listedIds] = useState(() => returnableLoans(view, person.id).map(({ id }) => id));

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { undoTransactions } from "../../actions/undo";
+import { t } from "../../i18n";
 import { previewUndo } from "../../queries/undo";
 import { describeLine } from "../../utils/ledgerLines";
 import { formatDelta, joinFacts } from "../../utils/quantities";
@@ -9,7 +9,6 @@ import { Remaining } from "../Movement/Remaining";
 
 /** Undoes a line of a history, after asking. */
 export function UndoButton({ view, transaction }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const what = joinFacts(describeLine(transaction), formatDelta(transaction.delta, transaction.unitOfIssue));
   async function undo() {

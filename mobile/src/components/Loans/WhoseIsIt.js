@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { textOfLoan } from "../../queries/loans";
 import { joinFacts } from "../../utils/quantities";
 import { Button } from "../Common";
@@ -7,7 +7,6 @@ import { LoanRow } from "./LoanRow";
 
 /** The loans that a tool on the shelf may be of. With `onClose`, each has a button that closes it. */
 export function WhoseIsIt({ view, loans, onClose }) {
-  const { t } = useTranslation();
   const labelOf = ({ isFitted }) => t(isFitted ? "parts.cameOff" : "loans.explain.closeLoan");
   const buttonOf = (loan) => (
     <Button

@@ -1,10 +1,10 @@
 import { invalidField } from "@benchstock/domain/errors.js";
 import { idOfLot, lotNumberSchema } from "@benchstock/domain/lots.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { guessedByLastCount, NO_LOT } from "../../queries/lots";
 import { formatDay } from "../../utils/dates";
 import { describeParts, nameOfLot } from "../../utils/lots";
@@ -18,7 +18,6 @@ const schema = v.object({ lot: lotNumberSchema, dueOn: dueFormFields.dueOn, quan
 
 /** Changes a lot's date or quantity, or puts stock that has no lot in a new one. */
 export function EditLotDialog({ view, item, lot, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const isNew = lot.id === NO_LOT;
 
@@ -48,7 +47,6 @@ export function EditLotDialog({ view, item, lot, onClose }) {
 }
 
 export function WriteOffDialog({ view, item, lot: opened, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const now = view.state.lot(opened.id);
   const { lot, dueOn, quantity } = now?.quantity ? now : opened;

@@ -1,5 +1,5 @@
 import { lotsOnHand, quantityWithoutLot } from "@benchstock/domain/lots.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { NO_LOT } from "../../queries/lots";
 import { nameOfLot } from "../../utils/lots";
 import { formatQuantity } from "../../utils/quantities";
@@ -10,7 +10,6 @@ import { useLotActions } from "./useLotActions";
 
 /** How the stock divides into lots, earliest first. Nothing for an item that never had one. */
 export function LotsCard({ view, item }) {
-  const { t } = useTranslation();
   const { buttonsOf, dialog } = useLotActions(view);
   if (item.quantityInLots == null || !item.quantity) return null;
   const rest = { id: NO_LOT, quantity: quantityWithoutLot(item) };

@@ -1,14 +1,13 @@
 import { isLent } from "@benchstock/domain/items.js";
 import { idOfLot } from "@benchstock/domain/lots.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { formatDay } from "../../utils/dates";
 import { Button, FormText, Notice, Row } from "../Common";
 import { DueDayField } from "../Due/DueFields";
 
 export function LotNumberField({ form, ...props }) {
-  const { t } = useTranslation();
   return (
     <FormText
       form={form}
@@ -23,7 +22,6 @@ export function LotNumberField({ form, ...props }) {
 
 /** A receipt's `lot` and `dueOn`. For an item that never had a lot they wait behind a button. */
 export function NewLotFields({ form, view, item }) {
-  const { t } = useTranslation();
   const { lot, dueOn } = useFormValues(form);
   const [isOpen, setOpen] = useState(item.quantityInLots != null || !!lot || !!dueOn);
   if (isLent(item)) return null;

@@ -1,8 +1,8 @@
 import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { today } from "../../actions/today";
+import { t } from "../../i18n";
 import { NO_LOT } from "../../queries/lots";
 import { nameOfLot } from "../../utils/lots";
 import { joinFacts } from "../../utils/quantities";
@@ -11,7 +11,6 @@ import { EditLotDialog, WriteOffDialog } from "./LotDialogs";
 
 /** Gives `buttonsOf(item, lot)` for a lot's row, and their `dialog`, which stays outside a list that recycles its rows. */
 export function useLotActions(view) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(null);
 
   function buttonsOf(item, lot) {

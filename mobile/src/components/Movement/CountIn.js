@@ -1,11 +1,10 @@
 import { piecesPerUnit } from "@benchstock/domain/pieces.js";
 import { unitCodeOf } from "@benchstock/domain/units.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Chips } from "../Common";
 
 /** Pieces or whole units, for an item that is stocked by the pair, hundred or thousand. `value` is true for pieces. */
 export function CountIn({ item, ...chips }) {
-  const { t } = useTranslation();
   if (!piecesPerUnit(item)) return null;
   const options = [
     { value: true, label: t("units.pieces") },

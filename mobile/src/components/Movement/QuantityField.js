@@ -1,8 +1,8 @@
 import { isLent } from "@benchstock/domain/items.js";
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { t } from "../../i18n";
 import { size } from "../../styles/tokens";
 import { spellOutUnit } from "../../utils/units";
 import { Field, Fill, IconButton, Row, TextField, useBoundField } from "../Common";
@@ -16,7 +16,6 @@ const BUTTONS = {
 
 /** A number to type, between two buttons that a gloved thumb can use instead. `heading` stands over them. */
 export function Stepper({ heading, isWhole, error: formError, style, ...input }) {
-  const { t } = useTranslation();
   const { value, onChange, compact } = input;
   const [unclear, setUnclear] = useState(null);
   const error = unclear?.value === value ? unclear.message : formError;
@@ -55,7 +54,6 @@ export function QuantityField({ form, item, label }) {
 
 /** For what is handed over, moved or counted. Stock that comes by the pair, hundred or thousand can be counted in pieces. */
 export function HandOverQuantityField({ form, item, label }) {
-  const { t } = useTranslation();
   const { countIn, ...field } = usePieces(item, useBoundField(form, "quantity"));
   const unit = countIn.value ? t("units.inPieces") : spellOutUnit(item.unitOfIssue);
   return (

@@ -1,5 +1,5 @@
 import { rowOfEffect } from "@benchstock/domain/changes/index.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { describeOutcome } from "../../utils/outcome";
 import { formatWithPieces } from "../../utils/units";
 import { Fill, Row, Text } from "../Common";
@@ -7,7 +7,6 @@ import { LowStockPill } from "../Inventory/ItemPills";
 
 /** The stock that will remain, and whatever else will result, from a preview's `{effect}` or `{refusal}`. */
 export function Remaining({ item, preview }) {
-  const { t } = useTranslation();
   const after = preview?.effect && rowOfEffect(preview.effect, "item", item.id);
   const isShort = preview?.refusal?.code === "insufficient_stock";
   const needsLead = preview?.refusal?.code === "forbidden" && !!preview.refusal.details?.quantity;

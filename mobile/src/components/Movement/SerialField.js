@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Field, Notice, Stack, useBoundField } from "../Common";
 import { serialFacts, serialText } from "../Inventory/SerialList";
 import { ShortList } from "../Inventory/ShortList";
@@ -9,7 +9,6 @@ import { PickRow } from "./PickRow";
 /** Chooses among the serials that can move. The one that the form opened with comes first, so that it is in view.
  * `other` is the `{id, title}` of one more choice. */
 export function SerialField({ form, serials, whenNone, other }) {
-  const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(form, "serialId");
   const label = t("inventory.movement.serial");
   const isPicked = ({ id }) => id === value;

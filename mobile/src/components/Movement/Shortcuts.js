@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
 import { ListRow } from "../Common";
 
 /** Fills the form as the item's last issue was. */
 export function RepeatLastIssue({ item, last, onFill }) {
-  const { t } = useTranslation();
   const { quantity, toFrom, jobRef, serialId } = last;
   return (
     <ListRow

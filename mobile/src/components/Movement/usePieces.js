@@ -2,12 +2,12 @@ import { piecesOfQuantity, piecesPerUnit, quantityOfPieces, usuallyInPieces } fr
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import * as v from "valibot";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 
 /** The form's value for typed pieces. It is empty when they have a `problem`, so that the form cannot be sent. */
 function readPieces(item, text) {
   const { issues, output } = v.safeParse(typedQuantitySchema, text);
-  const problem = issues?.[0].message ?? (Number.isInteger(output) ? undefined : i18n.t("units.wholePieces"));
+  const problem = issues?.[0].message ?? (Number.isInteger(output) ? undefined : t("units.wholePieces"));
   return { text, problem, value: problem ? "" : String(quantityOfPieces(item, output)) };
 }
 

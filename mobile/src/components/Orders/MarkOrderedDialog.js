@@ -3,14 +3,13 @@ import { isLent } from "@benchstock/domain/items.js";
 import { dueInOf } from "@benchstock/domain/orders.js";
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { markOrdered } from "../../actions/reorder";
 import { FormDialog, FormText, StaleNotice, SubmitButton, Text } from "../Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { ordersOfItem } from "../../queries/reorder";
 import { stillDueOf } from "../../utils/orders";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -20,7 +19,7 @@ const quantityOf = ({ item }) =>
   v.pipe(
     typedQuantitySchema,
     orderFields.quantity,
-    v.check((quantity) => !isLent(item) || Number.isInteger(quantity), i18n.t("reorder.wholeTools")),
+    v.check((quantity) => !isLent(item) || Number.isInteger(quantity), t("reorder.wholeTools")),
   );
 
 const fieldOf = ({ id }) => `quantity_${id}`;
@@ -30,14 +29,13 @@ function dueInHint(item, orders, typed) {
   const { success, output } = v.safeParse(typedQuantitySchema, typed);
   if (!orders.length || !success) return undefined;
   const dueIn = dueInOf(orders);
-  return i18n.t("reorder.makesDueIn", {
+  return t("reorder.makesDueIn", {
     dueIn,
     quantity: formatQuantity(addQuantities(dueIn, output), item.unitOfIssue),
   });
 }
 
 export function MarkOrderedDialog({ view, rows: chosen, onSaved, onClose }) {
-  const { t } = useTranslation();
   const formId = useClientId();
   const [rows, setRows] = useState(chosen);
   const eachRow = (valueOf) => Object.fromEntries(rows.map((row) => [fieldOf(row), valueOf(row)]));

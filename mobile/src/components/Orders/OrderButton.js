@@ -1,12 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { orderRowOf } from "../../queries/requests";
 import { Button } from "../Common";
 import { MarkOrderedDialog } from "./MarkOrderedDialog";
 
 /** Orders one item, whether or not it is low. */
 export function OrderButton({ view, item, style }) {
-  const { t } = useTranslation();
   const [isOrdering, setOrdering] = useState(false);
   return (
     <>

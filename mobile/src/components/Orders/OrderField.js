@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { ordersOfItem } from "../../queries/reorder";
 import { describeOrder, stillDueOf } from "../../utils/orders";
 import { joinFacts } from "../../utils/quantities";
@@ -6,7 +6,6 @@ import { Chips, useBoundField } from "../Common";
 
 /** Offers an item's open orders for a receipt's `orderId`, which is empty for none. `onPick` gets the order. */
 export function OrderField({ form, view, item, onPick }) {
-  const { t } = useTranslation();
   const { onChange, ...field } = useBoundField(form, "orderId");
   const orders = ordersOfItem(view, item.id);
   // An order that has just been closed elsewhere must still be possible to drop.

@@ -1,13 +1,12 @@
 import { stillDue } from "@benchstock/domain/orders.js";
 import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
+import { t } from "../../i18n";
 import { formatQuantity } from "../../utils/quantities";
 import { Notice } from "../Common";
 
 /** What a receipt of the `typed` quantity will leave of its order. */
 export function OrderOutcome({ order, item, typed }) {
-  const { t } = useTranslation();
   const { success, output } = v.safeParse(typedQuantitySchema, typed);
   if (!success || !output || order?.state !== "open") return null;
   const left = addQuantities(stillDue(order), -output);

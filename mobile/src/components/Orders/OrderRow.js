@@ -2,8 +2,8 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
+import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
 import { ordersOfItem } from "../../queries/reorder";
 import { describeOrder, stillDueOf } from "../../utils/orders";
@@ -12,7 +12,6 @@ import { Button, Card, ConfirmDialog, IconButton, ListRow, Row } from "../Common
 import { PendingPill } from "../Inventory/ItemPills";
 
 export function OrderRow({ actor, order, item, showsItem, onCancel }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const due = stillDueOf(order, item);
   const name = joinFacts(item.nomenclature, order.documentNumber);
@@ -49,7 +48,6 @@ export function OrderRow({ actor, order, item, showsItem, onCancel }) {
 }
 
 export function CancelOrderDialog({ order, onClose }) {
-  const { t } = useTranslation();
   async function cancel() {
     await submitChange({ kind: "order.cancel", clientId: newId(), orderId: order.id });
     onClose();
@@ -70,7 +68,6 @@ export function CancelOrderDialog({ order, onClose }) {
 
 /** An item's open orders, if it has any. */
 export function OrdersCard({ view, item }) {
-  const { t } = useTranslation();
   const [cancelling, setCancelling] = useState(null);
   const orders = ordersOfItem(view, item.id);
   if (!orders.length || item.deletedAt) return null;

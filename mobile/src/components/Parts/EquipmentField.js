@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { likelyEquipment } from "../../queries/equipment";
 import { RecentText } from "../Movement/RecentField";
 
 /** The vehicle or machine that something is for. Recent ones are one tap. */
 export function EquipmentField({ view, isNeeded, ...field }) {
-  const { t } = useTranslation();
   // Read once, so that a pull cannot move a choice under someone's finger.
   const [recent] = useState(() => likelyEquipment(view));
   return (

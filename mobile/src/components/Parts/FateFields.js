@@ -1,12 +1,11 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { oldNumberOf } from "../../queries/issueTerms";
 import { Chip, Chips, Row, Text, TextField } from "../Common";
 import { RecentText } from "../Movement/RecentField";
 
 /** Whether a serial is lent or fitted. `terms` is its `fateOf`, and `onChange` gets the `{fate}` that was chosen. */
 export function FateChips({ item, terms, hideLabel, onChange }) {
-  const { t } = useTranslation();
   if (!isSerialized(item)) return null;
   return (
     <Chips
@@ -24,7 +23,6 @@ export function FateChips({ item, terms, hideLabel, onChange }) {
  * the item's serials on that equipment. A serial that replaces another is fitted, so one tap says both.
  */
 export function Exchange({ item, terms: { exchanges }, fittedNumbers = [], number, fault, compact, onChange }) {
-  const { t } = useTranslation();
   if ((isLent(item) && !isSerialized(item)) || item.category === "pol") return null;
   const serialNumber = oldNumberOf(number.value, fittedNumbers);
   return (

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { equipmentOfJob } from "../../queries/equipment";
 import { showConfirmation } from "../../stores/confirmation";
 import { amountOf } from "../../utils/loans";
@@ -13,7 +13,6 @@ const schema = v.object({ equipment: v.string() });
 
 /** Turns the loan of a serial into a fitting. */
 export function FitLoanDialog({ view, loan, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const form = useChangeForm({
     schema,

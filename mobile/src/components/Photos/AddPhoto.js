@@ -1,10 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet } from "react-native";
+import { t } from "../../i18n";
 import { Button, ErrorNotice, Notice, Row } from "../Common";
 
 /** The camera and library buttons of a `usePhotoCapture`, while there is `room`, and whatever went wrong. */
 export function AddPhoto({ capture, room }) {
-  const { t } = useTranslation();
   const { problems = [], isPreparing } = capture;
   const isDenied = problems.some(({ reason }) => reason === "cameraDenied");
   const describe = ({ reason, fileName }) => t(`photos.problems.${fileName ? "unreadableFile" : reason}`, { fileName });

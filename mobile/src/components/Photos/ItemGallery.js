@@ -1,9 +1,9 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
-import { useTranslation } from "react-i18next";
 import { confirmPhotos } from "../../actions/photoCapture";
 import { usePhotosOf } from "../../hooks/usePhotos";
 import { useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { Card, Stack, Text } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoActions } from "./PhotoActions";
@@ -14,7 +14,6 @@ import { usePhotoCapture } from "./usePhotoCapture";
 import { useRemovalQuestion } from "./useRemovalQuestion";
 
 function Failure({ photo, number, total, onRemove }) {
-  const { t } = useTranslation();
   return (
     <Stack gap="xs">
       <Text variant="label">{t("photos.numbered", { number, total })}</Text>
@@ -26,7 +25,6 @@ function Failure({ photo, number, total, onRemove }) {
 
 /** The gallery card of an item, or of one of its components. A photo taken here needs no form, and is queued at once. */
 export function ItemGallery({ item, componentId }) {
-  const { t } = useTranslation();
   const parent = { itemId: item.id, componentId };
   const photos = usePhotosOf(parent);
   const capture = usePhotoCapture(parent, (draft) => confirmPhotos([draft], parent));
@@ -41,7 +39,7 @@ export function ItemGallery({ item, componentId }) {
   const add = mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />;
   if (!photos.length && !capture.isPreparing) return add;
   return (
-    <Card title={t("photos.title")} aside={photos.length > 0 && note(describeCount(t, photos, limit))}>
+    <Card title={t("photos.title")} aside={photos.length > 0 && note(describeCount(photos, limit))}>
       <PhotoGrid photos={photos} isPreparing={capture.isPreparing} />
       {photos.map(
         (photo, at) =>

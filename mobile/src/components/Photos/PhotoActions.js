@@ -1,12 +1,12 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { photoLimitOf } from "@benchstock/domain/photos.js";
 import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
-import { useTranslation } from "react-i18next";
 import { exportUnsentPhotos } from "../../actions/unsentExport";
 import { useAction } from "../../hooks/useAction";
 import { usePhotoQueue } from "../../hooks/useLocalPhotos";
 import { usePhotosOf } from "../../hooks/usePhotos";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { currentEngine } from "../../stores/engines";
 import { Button, ErrorNotice, Row } from "../Common";
 
@@ -40,7 +40,6 @@ function useAllowedActions(photo) {
 
 /** What may be done with a confirmed photo, as buttons; nothing if that is nothing. `onRemove` gets the photo. */
 export function PhotoActions({ photo, onRemove }) {
-  const { t } = useTranslation();
   const queue = usePhotoQueue();
   const allowed = useAllowedActions(photo);
   const action = useAction((act) => act(photo.id));

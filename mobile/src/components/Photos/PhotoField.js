@@ -1,6 +1,6 @@
 import { photoLimitOf } from "@benchstock/domain/photos.js";
-import { useTranslation } from "react-i18next";
 import { usePhotosOf } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { Field, Stack } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoGrid } from "./PhotoGrid";
@@ -8,7 +8,6 @@ import { describeCount } from "./photoStates";
 
 /** The photos of a form: those that its item or review already has, and the `draft`'s new ones. */
 export function PhotoField({ draft, label }) {
-  const { t } = useTranslation();
   const { parent, drafts, capture } = draft;
   const saved = usePhotosOf(parent).filter(({ id }) => !drafts.some((photo) => photo.id === id));
   const photos = [...saved, ...drafts.map((photo) => ({ ...parent, ...photo, state: "draft" }))];
@@ -17,7 +16,7 @@ export function PhotoField({ draft, label }) {
   return (
     <Field
       label={label ?? t(isItems ? "photos.title" : "photos.optional")}
-      hint={isItems && describeCount(t, photos, limit)}
+      hint={isItems && describeCount(photos, limit)}
     >
       <Stack gap="sm">
         <PhotoGrid photos={photos} isPreparing={capture.isPreparing} onRemoveDraft={draft.remove} />

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
+import { t } from "../../i18n";
 import { radius, space } from "../../styles/tokens";
 import { IconButton, Pill, Row, Stack } from "../Common";
 import { describeState } from "./photoStates";
@@ -8,7 +8,6 @@ import { ThumbnailButton } from "./Thumbnail";
 
 /** Photos three to a row, each over its state. Drafts have a button that calls `onRemoveDraft`. */
 export function PhotoGrid({ photos, isPreparing, onRemoveDraft }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   if (!photos.length && !isPreparing) return null;
@@ -26,7 +25,7 @@ export function PhotoGrid({ photos, isPreparing, onRemoveDraft }) {
             onPress={() => onRemoveDraft(photo)}
           />
         ) : (
-          <Pill {...describeState(t, photo)} />
+          <Pill {...describeState(photo)} />
         )}
       </Stack>
     );

@@ -1,17 +1,16 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { ProgressBar, Text } from "../Common";
 import { describeReason, isUploading } from "./photoStates";
 
 /** How far an unsent photo's upload has come, or why it waits. */
 export function PhotoStatus({ photo }) {
-  const { t } = useTranslation();
   // A failed photo keeps its words through each new try, so that its buttons stay where they are.
   if (isUploading(photo) && photo.state === "pending")
     return <ProgressBar label={t("photos.uploading")} value={photo.progress} />;
   if (!photo.reason) return null;
   return (
     <Text variant="small" tone={photo.state === "failed" ? "bad" : "quiet"}>
-      {describeReason(t, photo)}
+      {describeReason(photo)}
     </Text>
   );
 }

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { useLocalPhotos } from "../../hooks/useLocalPhotos";
+import { t } from "../../i18n";
 import { Row, Stack, Text } from "../Common";
 import { ThumbnailButton } from "./Thumbnail";
 
 /** The photos on this device that wait with a refused change. */
 export function ReviewPhotos({ review }) {
-  const { t } = useTranslation();
   const photos = useLocalPhotos().filter(({ reviewId }) => reviewId === review.id);
   const nameOf = (at) => t("photos.numbered", { number: at + 1, total: photos.length });
   if (!photos.length) return null;

@@ -1,18 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
 import { usePhotoSource } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { toneColors } from "../../styles/palettes";
 import { radius, size } from "../../styles/tokens";
 import { Icon, Touchable } from "../Common";
 import { describeState } from "./photoStates";
 
 function StateMark({ photo }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { icon, tone } = describeState(t, photo);
+  const { icon, tone } = describeState(photo);
   return (
     <View style={[styles.mark, { backgroundColor: toneColors(useColors(), tone).ground }]}>
       <Icon name={icon} size={12} tone={tone} />
@@ -45,7 +44,6 @@ export function Thumbnail({ photo, side, icon = "image", marked }) {
 
 /** A thumbnail that opens the viewer. `photo` also has its `itemId`, and any `transactionId` or `componentId`. */
 export function ThumbnailButton({ photo, name, side = size.touch, style, ...props }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: photoId, itemId, transactionId, componentId, state } = photo;
   const params = {
@@ -58,7 +56,7 @@ export function ThumbnailButton({ photo, name, side = size.touch, style, ...prop
   return (
     <Touchable
       style={style}
-      label={t("photos.labelled", { name, state: describeState(t, photo).label })}
+      label={t("photos.labelled", { name, state: describeState(photo).label })}
       onPress={() => navigation.navigate("PhotoViewer", params)}
     >
       <Thumbnail photo={photo} side={side} {...props} />

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { ThumbnailButton } from "./Thumbnail";
 
 /** A transaction's photo, which opens the viewer; nothing if it has none. */
 export function TransactionThumbnail({ transaction }) {
-  const { t } = useTranslation();
   const parent = { itemId: transaction.itemId, transactionId: transaction.id };
   const photo = useFirstPhotoOf(parent);
   return (

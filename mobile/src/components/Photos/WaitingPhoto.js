@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
 import { Fill, Pill, Row, Stack, Text } from "../Common";
@@ -10,7 +10,6 @@ import { ThumbnailButton } from "./Thumbnail";
 
 /** An unsent photo: what it is of, why it waits and, once it has failed, what can be done. */
 export function WaitingPhoto({ photo, onRemove }) {
-  const { t } = useTranslation();
   const itemName = useSnapshot(({ view }) => view.item(photo.itemId)?.nomenclature);
   const kind = t(photo.transactionId ? "photos.forTransaction" : "photos.forItem");
   return (
@@ -28,7 +27,7 @@ export function WaitingPhoto({ photo, onRemove }) {
             {joinFacts(photo.author?.displayName, formatDateTime(photo.takenAt))}
           </Text>
         </Fill>
-        <Pill {...describeState(t, photo)} />
+        <Pill {...describeState(photo)} />
       </Row>
       <PhotoStatus photo={photo} />
       {photo.state === "failed" && <PhotoActions photo={photo} onRemove={onRemove} />}

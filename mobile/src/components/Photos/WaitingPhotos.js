@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { isWaiting, useLocalPhotos, usePhotoRemovals } from "../../hooks/useLocalPhotos";
+import { t } from "../../i18n";
 import { Card, Pill, Stack, Text } from "../Common";
 import { useRemovalQuestion } from "./useRemovalQuestion";
 import { WaitingPhoto } from "./WaitingPhoto";
@@ -8,7 +8,6 @@ const failedFirst = (a, b) => (b.state === "failed") - (a.state === "failed");
 
 /** The photos part of the Pending screen; nothing when none wait. */
 export function WaitingPhotos() {
-  const { t } = useTranslation();
   const photos = useLocalPhotos().filter(isWaiting).sort(failedFirst);
   const removed = usePhotoRemovals().untold.length;
   const { ask, question } = useRemovalQuestion();

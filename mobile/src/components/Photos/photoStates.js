@@ -1,3 +1,5 @@
+import { t } from "../../i18n";
+
 const LOOKS = {
   draft: { tone: "quiet", icon: "edit-2" },
   pending: { tone: "caution", icon: "clock" },
@@ -9,12 +11,12 @@ const LOOKS = {
 export const isUploading = ({ progress }) => progress !== undefined;
 
 /** A photo's state as a Pill's `{label, tone, icon}`. */
-export function describeState(t, photo) {
+export function describeState(photo) {
   const state = isUploading(photo) && photo.state !== "uploaded" ? "uploading" : photo.state;
   return { ...LOOKS[state], label: t(`photos.states.${state}`, { percent: Math.round(photo.progress * 100) }) };
 }
 
-export function describeReason(t, { reason, message, transactionId, componentId }) {
+export function describeReason({ reason, message, transactionId, componentId }) {
   if (reason === "fault" && message) return t("photos.reasons.serverFault", { message });
   if (reason === "noRoom" && transactionId) return t("photos.reasons.noRoomOnTransaction");
   if (reason === "noRoom" && componentId) return t("photos.reasons.noRoomOnComponent");
@@ -22,7 +24,7 @@ export function describeReason(t, { reason, message, transactionId, componentId 
 }
 
 /** "3 of 5". Other devices can fill an item while a photo waits here, which is then counted apart. */
-export const describeCount = (t, photos, limit) =>
+export const describeCount = (photos, limit) =>
   photos.length > limit
     ? t("photos.countOver", { count: photos.length - limit, limit })
     : t("photos.countOf", { count: photos.length, limit });

@@ -1,8 +1,8 @@
 import { Refusal } from "@benchstock/domain/errors.js";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { confirmPhotos } from "../../actions/photoCapture";
 import { usePhotoQueue } from "../../hooks/useLocalPhotos";
+import { t } from "../../i18n";
 import { ignoreFailure } from "../../platform/ignoreFailure";
 import { usePhotoCapture } from "./usePhotoCapture";
 
@@ -12,7 +12,6 @@ import { usePhotoCapture } from "./usePhotoCapture";
  * save and queues the photos with it. A form that is left unsaved takes its photos with it.
  */
 export function usePhotoDraft(parent) {
-  const { t } = useTranslation();
   // The first queue is kept, so that the clean-up below runs only when the form closes.
   const [queue] = useState(usePhotoQueue());
   const [drafts, setDrafts] = useState([]);

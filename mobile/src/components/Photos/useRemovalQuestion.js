@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { usePhotoQueue } from "../../hooks/useLocalPhotos";
+import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
 import { ConfirmDialog } from "../Common";
 
@@ -10,7 +10,6 @@ import { ConfirmDialog } from "../Common";
  * answer hold, when the upload finishes and that row goes.
  */
 export function useRemovalQuestion() {
-  const { t } = useTranslation();
   const queue = usePhotoQueue();
   const [photo, ask] = useState(null);
   async function remove() {

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { nameOfRequest } from "../../utils/requests";
 import { FormDialog, FormText, SubmitButton, Text } from "../Common";
 
@@ -9,7 +9,6 @@ const schema = v.object({ note: v.string() });
 
 /** `result` is "in" or "declined". */
 export function AnswerDialog({ request, result, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const form = useChangeForm({
     schema,

@@ -1,6 +1,6 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { requestsOfItem } from "../../queries/requests";
 import { Card } from "../Common";
 import { LeadActions, OwnAction } from "./RequestActions";
@@ -10,7 +10,6 @@ import { useRequestDialogs } from "./useRequestDialogs";
 
 /** An item's open requests. One is offered when the item is short or is another section's, unless the member can order it. */
 export function ItemRequests({ view, item }) {
-  const { t } = useTranslation();
   const { onAsk, dialog } = useRequestDialogs(view);
   if (item.deletedAt) return null;
   const may = (action) => can(view.actor, action, item.sectionId);

@@ -1,10 +1,10 @@
 import { formatStockNumber, fscOf, niinOf } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { searchItems } from "../../queries/lookup";
 import { stockIn } from "../../queries/requests";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -33,7 +33,6 @@ function knownOf({ item, description }) {
 
 /** A lead finds the item that a request means, or adds it. */
 export function MatchDialog({ view, request, onClose }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const clientId = useClientId();
   const { id: requestId, sectionId } = request;

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { closeRequest } from "../../actions/requests";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { isAnswered, ownRequests } from "../../queries/requests";
 import { Button, Card, ErrorNotice } from "../Common";
 import { OwnAction } from "./RequestActions";
@@ -13,7 +13,6 @@ const ROWS_PER_PRESS = 20;
 
 /** The member's requests, if they have any, until they have seen each one's answer. */
 export function MyRequests({ view }) {
-  const { t } = useTranslation();
   const [most, setMost] = useState(ROWS_AT_FIRST);
   const { onAsk, dialog } = useRequestDialogs(view);
   const closing = useAction(closeRequest);

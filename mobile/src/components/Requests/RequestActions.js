@@ -1,7 +1,7 @@
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { stillWanted } from "@benchstock/domain/requests.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { isAnswered, sourcesFor } from "../../queries/requests";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { nameOfRequest } from "../../utils/requests";
@@ -17,7 +17,6 @@ function ActionButton({ request, label, ...props }) {
 
 /** What its author can do with a request. `onAsk(question, request)` is that of useRequestDialogs. */
 export function OwnAction({ view, request, onAsk, onSeen }) {
-  const { t } = useTranslation();
   if (request.userId !== view.actor.userId || !canSomewhere(view.actor, "request")) return null;
   return isAnswered(request) ? (
     <ActionButton request={request} label={t("requests.seen")} onPress={() => onSeen(request)} />
@@ -28,7 +27,6 @@ export function OwnAction({ view, request, onAsk, onSeen }) {
 
 /** Where a request could be answered from, and the ways in which a lead of its section can answer it. */
 export function LeadActions({ view, request, onAsk }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { item, isStocked, sectionId, state } = request;
   const sources = sourcesFor(view, request).slice(0, SOURCES_SHOWN);

@@ -1,12 +1,11 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { useMembership } from "../../stores/session";
 import { Button } from "../Common";
 
 /** Opens the request form for those who may ask. `wanted` is that screen's params. */
 export function RequestButton({ wanted, ...props }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   if (!canSomewhere(useMembership(), "request")) return null;
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { radius, space } from "../../styles/tokens";
 import { formatDate } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -18,7 +18,6 @@ const PILLS = {
 
 /** `isBare` is for a row in a card. `onItemPage` leaves the item out. `action` goes beside it, and children under it. */
 export function RequestRow({ view, request, isBare, onItemPage, action, children }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const styles = useStyles();
   const { item, state, description, quantity, userId, userName, jobRef, sectionId, requestedAt } = request;

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { closeRequest } from "../../actions/requests";
+import { t } from "../../i18n";
 import { orderRowOf } from "../../queries/requests";
 import { nameOfRequest } from "../../utils/requests";
 import { ConfirmDialog } from "../Common";
@@ -9,7 +9,6 @@ import { AnswerDialog } from "./AnswerDialog";
 import { MatchDialog } from "./MatchDialog";
 
 function WithdrawDialog({ request, onClose }) {
-  const { t } = useTranslation();
   return (
     <ConfirmDialog
       danger

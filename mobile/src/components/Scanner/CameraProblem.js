@@ -1,8 +1,7 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Notice } from "../Common";
 
 /** `cause` is denied, unavailable or noBarcode. */
 export function CameraProblem({ cause }) {
-  const { t } = useTranslation();
   return <Notice tone="caution" message={t(`catalog.camera.${cause}`)} />;
 }

@@ -1,12 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Button, Text } from "../Common";
 import { scanFromPhoto } from "../../platform/barcodePhoto";
 import { CameraProblem } from "./CameraProblem";
 
 /** Android's live scanner is ML Kit, which reports to Google. So this takes a still and decodes it on the phone. */
 export function CameraScanner({ onScan }) {
-  const { t } = useTranslation();
   const [cause, setCause] = useState();
 
   async function scan() {

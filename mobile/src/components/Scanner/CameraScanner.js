@@ -1,6 +1,6 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Spinner, Text } from "../Common";
 import { radius } from "../../styles/tokens";
 import { CameraProblem } from "./CameraProblem";
@@ -10,7 +10,6 @@ const preview = { borderRadius: radius.control, overflow: "hidden" };
 
 /** Scans on iOS, with the system's decoder. Android and the web have twins of this file. */
 export function CameraScanner({ onScan, height = 300 }) {
-  const { t } = useTranslation();
   const [permission] = useCameraPermissions({ request: true });
   const [hasFailed, setHasFailed] = useState(false);
   if (!permission || permission.status === "undetermined") return <Spinner />;

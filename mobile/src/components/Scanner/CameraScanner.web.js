@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { Text } from "../Common";
 import { scanFromVideo } from "../../platform/barcodeVideo.web";
 import { radius } from "../../styles/tokens";
@@ -8,7 +8,6 @@ import { CameraProblem } from "./CameraProblem";
 const preview = { width: "100%", objectFit: "cover", borderRadius: radius.control };
 
 export function CameraScanner({ onScan, height = 300 }) {
-  const { t } = useTranslation();
   const video = useRef(null);
   const [cause, setCause] = useState();
   const report = useEffectEvent(onScan);

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useSettled } from "../../hooks/useSettled";
+import { t } from "../../i18n";
 import { lookUp } from "../../queries/lookup";
 import { CATEGORY_ICONS } from "../../styles/icons";
 import { describeStatus } from "../../utils/loans";
@@ -12,7 +12,6 @@ import { RequestButton } from "../Requests/RequestButton";
 const SERIALS_SHOWN = 20;
 
 function SerialRow({ view, serial: { id, itemId, serialNumber, status, isFitted, holder } }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const item = view.item(itemId);
   const facts = [item.nomenclature, view.section(item.sectionId)?.name, describeStatus({ status, isFitted }), holder];
@@ -27,7 +26,6 @@ function SerialRow({ view, serial: { id, itemId, serialNumber, status, isFitted,
 }
 
 function PersonRow({ view, person: { id, name } }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const count = view.loans().filter(({ personId }) => personId === id).length;
   return (
@@ -42,7 +40,6 @@ function PersonRow({ view, person: { id, name } }) {
 
 /** What a search shows ahead of its items: the person or the serials that it names, and how the items match. */
 export function AboveItems({ view, typed, near }) {
-  const { t } = useTranslation();
   const settled = useSettled(typed);
   const { reading, person, serials, items, bin } = useMemo(() => lookUp(view, settled), [view, settled]);
   const lacksSerial = !!reading.serial && !serials.length && items.length > 0;

@@ -4,10 +4,10 @@ import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { formatNiin, formatStockNumber, fscOf } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useSettled } from "../../hooks/useSettled";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { lookUp } from "../../queries/lookup";
 import { space } from "../../styles/tokens";
 import { CatalogRow } from "../Catalog/CatalogRow";
@@ -24,7 +24,6 @@ function useAddItem(view) {
 }
 
 function CatalogRecords({ view, records }) {
-  const { t } = useTranslation();
   const add = useAddItem(view);
   if (!records.length) return null;
   return (
@@ -74,7 +73,6 @@ function describeWanted(typed, niin, records) {
 
 /** What a search says when no section stocks what was typed: why, and what the catalog has. */
 export function NotStocked({ view, typed }) {
-  const { t } = useTranslation();
   const add = useAddItem(view);
   const found = useMemo(() => lookUp(view, typed), [view, typed]);
   const catalog = useCatalogMatches(found.catalogText);

@@ -1,8 +1,8 @@
 import { GROUP_SEPARATOR, isLabelData, MAX_PAYLOAD, RECORD_SEPARATOR } from "@benchstock/domain/barcodes.js";
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useIsNarrow } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { lookUp } from "../../queries/lookup";
 import { CONTROL_KEYS } from "../../utils/keystrokes";
 import { Dialog, Fill, IconButton, Row, SearchField } from "../Common";
@@ -16,7 +16,6 @@ const withVisibleControls = (payload) => payload.replace(/\p{Cc}/gu, (control) =
  * With `keepsFocus` it is always ready for a handheld scanner. Children are more buttons.
  */
 export function SearchBox({ view, value, onChange, keepsFocus, children }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isNarrow = useIsNarrow();
   const input = useRef(null);

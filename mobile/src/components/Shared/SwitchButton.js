@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { lockDevice } from "../../stores/sharedDevice";
 import { hasUnsavedInput } from "../../stores/unsavedInput";
 import { Button, IconButton } from "../Common";
@@ -10,7 +10,6 @@ const NO_WIDER = { maxWidth: 320 };
 
 /** Locks a shared device for the next clerk, from the top bar. */
 export function SwitchButton({ name }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const label = t("shared.switchFrom", { name });
   const onPress = () => (hasUnsavedInput() ? setAsking(true) : lockDevice());

@@ -1,10 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { freeEveryCache } from "../../actions/sync";
+import { t } from "../../i18n";
 import { Button, ConfirmDialog } from "../Common";
 
 export function FreeSpaceButton(props) {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   return (

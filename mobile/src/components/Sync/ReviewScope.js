@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ALL } from "../../hooks/useSectionChoice";
+import { t } from "../../i18n";
 import { Chip, Notice, Row } from "../Common";
 
 /** Says what a list of reviews leaves out: other sections', and those that the member may not read. */
 export function ReviewScope({ choice: { section, label }, unreadable }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const showAll = () => navigation.setParams({ section: ALL });
   return (

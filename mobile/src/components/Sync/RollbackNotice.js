@@ -1,15 +1,14 @@
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { goOnPastGap } from "../../actions/backups";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { formatDateTime } from "../../utils/dates";
 import { Button, ConfirmDialog, Notice } from "../Common";
 
 const SHOWN_FOR_MS = 7 * 24 * 3600 * 1000;
 
 function HeldChanges({ count, isAdmin }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -29,7 +28,6 @@ function HeldChanges({ count, isAdmin }) {
 
 /** Tells leads of changes that wait for a gap to be filled, and admins, who alone are sent the time, of a rollback. */
 export function RollbackNotice() {
-  const { t } = useTranslation();
   const { organization, actor, now } = useView();
   const { heldChanges, rolledBackAt } = organization ?? {};
   if (heldChanges && canSomewhere(actor, "settleReviews")) {

@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { exportUnsent, exportUnsentPhotos } from "../../actions/unsentExport";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { membershipOf, useSession } from "../../stores/session";
 import { ErrorNotice, Notice, Text } from "../Common";
 import { StrandedList } from "./StrandedList";
 import { useOwnUnsent } from "./useUnsent";
 
 function ExportOffer({ rows, messageKey, fullLabel, onExport }) {
-  const { t } = useTranslation();
   const save = useAction(() => onExport(rows));
   if (!rows.length) return null;
   return (
@@ -24,7 +23,6 @@ function ExportOffer({ rows, messageKey, fullLabel, onExport }) {
 
 /** Unsent work for an organization that the user is not in. No server will take it, so it is read or exported. */
 export function StrandedChanges() {
-  const { t } = useTranslation();
   const session = useSession();
   const queues = useOwnUnsent().filter(({ scope }) => !membershipOf(session, scope.orgId));
   const changes = queues.flatMap(({ entries }) => entries);

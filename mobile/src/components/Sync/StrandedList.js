@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { describeChange } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { Button, Dialog, ListRow, Pill, Text } from "../Common";
@@ -9,7 +9,6 @@ const MOST_SHOWN = 100;
 
 /** Lets the author read changes that cannot be sent. */
 export function StrandedList({ entries }) {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

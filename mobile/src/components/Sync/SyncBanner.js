@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useFailedPhotoCount } from "../../hooks/useLocalPhotos";
 import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { canReloadApp, reloadApp } from "../../platform/offlineShell";
 import { unreadDismissalIds, useReadDismissals } from "../../stores/readDismissals";
 import { useSeenReviews } from "../../stores/seenReviews";
@@ -16,7 +16,6 @@ const VERSION_MISMATCHES = ["app_outdated", "server_outdated"];
 
 /** The server answers, but takes no changes. When the versions differ, it says which side to update. */
 function PausedStrip({ count }) {
-  const { t } = useTranslation();
   const code = useSnapshot(({ error }) => error?.code);
   const reason = useSnapshot(({ error }) => error?.message);
   const needsReload = code === "app_outdated" && canReloadApp;
@@ -29,7 +28,6 @@ function PausedStrip({ count }) {
 }
 
 export const SyncBanner = memo(function SyncBanner() {
-  const { t } = useTranslation();
   const count = usePendingCount();
   const isOffline = useIsOffline();
   const isPaused = useSnapshot(({ error }) => !!error) && !isOffline;

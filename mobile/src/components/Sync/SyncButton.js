@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { IconButton } from "../Common";
 import { usePendingCount, useReviewCount } from "./useSyncCounts";
 
 /** Shows the state of sync, and leads to what needs attention. */
 export function SyncButton() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const pending = usePendingCount();
   const reviews = useReviewCount();

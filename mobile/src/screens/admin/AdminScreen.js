@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { loadOrganization, loadRoster } from "../../actions/admin";
 import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { CatalogSyncCard } from "../../components/Catalog/CatalogSyncCard";
 import { Banner, Button, Card, ListRow, Page, Tile, TileGrid } from "../../components/Common";
 import { RollbackNotice } from "../../components/Sync/RollbackNotice";
+import { t } from "../../i18n";
 import { isActive, useMembership } from "../../stores/session";
 import { BackupCard } from "./BackupCard";
 import { JoinCode } from "./JoinCode";
@@ -20,7 +20,6 @@ async function loadAdministration() {
 }
 
 export function AdminScreen({ navigation: { navigate } }) {
-  const { t } = useTranslation();
   const membership = useMembership();
   const load = useServerData(loadAdministration);
   const { members, sections, organization } = load.data ?? {};

@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { loadBackupStatus } from "../../actions/backups";
 import { Card, Fact, Notice, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatDateTime } from "../../utils/dates";
 import { useServerData } from "./useServerData";
 
 const USUAL_DELAY_SECONDS = 5;
 
 export function BackupCard() {
-  const { t } = useTranslation();
   const { data } = useServerData(loadBackupStatus);
   if (!data) return null;
   const { lastGoodAt, problem, sharesDisk, secondsBehind } = data;

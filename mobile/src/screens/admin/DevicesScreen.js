@@ -1,14 +1,13 @@
 import { sortedBy } from "@benchstock/domain/order.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { endDevice, loadDevices } from "../../actions/admin";
 import { Button, Card, ConfirmDialog, EmptyState, Fact, Page } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatAge } from "../../utils/dates";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";
 
 function DeviceCard({ device: { id, name, clerks, syncedAt }, reload }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const close = () => setAsking(false);
   const names = sortedBy(clerks, "displayName").map(({ displayName }) => displayName);
@@ -38,7 +37,6 @@ function DeviceCard({ device: { id, name, clerks, syncedAt }, reload }) {
 }
 
 export function DevicesScreen() {
-  const { t } = useTranslation();
   const load = useServerData(loadDevices);
   const devices = load.data?.devices;
   return (

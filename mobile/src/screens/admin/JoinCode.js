@@ -1,12 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { regenerateJoinCode } from "../../actions/admin";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
 import { Button, ConfirmDialog } from "../../components/Common";
+import { t } from "../../i18n";
 
 /** The join code, with the button that replaces it. `reload` fetches the code anew. */
 export function JoinCode({ orgName, joinCode: loadedCode, reload }) {
-  const { t } = useTranslation();
   // The question goes once its code is dead: also when another admin replaced it, or the answer was lost.
   const [askedAbout, ask] = useState(null);
   // The answer names the new code, which shows even if the reload fails.

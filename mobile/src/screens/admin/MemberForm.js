@@ -1,6 +1,5 @@
 import { ROLES } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { updateMember } from "../../actions/admin";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { PersonHeading } from "../../components/Accounts/PersonHeading";
@@ -19,11 +18,11 @@ import {
 import { HeldByMember } from "../../components/Loans/HeldByMember";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues, useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { isActive, useMembership } from "../../stores/session";
 import { rightsSchema, worksInSections } from "./rights";
 
 function SectionChips({ form, sections }) {
-  const { t } = useTranslation();
   const { value, onChange, error } = useBoundField(form, "sectionIds");
   const toggle = (id) => onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
   return (
@@ -38,7 +37,6 @@ function SectionChips({ form, sections }) {
 }
 
 function EndButton({ member, onConfirm }) {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const words = isActive(member) ? "admin.remove" : "admin.reject";
   return (
@@ -68,7 +66,6 @@ function usualRights(member, sections) {
 
 /** Approves or rejects a request, or changes or removes a member. */
 export function MemberForm({ member, sections, reload, children }) {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const own = useMembership();
   const [defaultValues] = useState(() => usualRights(member, sections));

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadMemberEvents } from "../../actions/admin";
 import { Button, ErrorNotice, ListPage, ListRow, Stack, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -23,7 +23,6 @@ const ICONS = {
 const GIVE_RIGHTS = ["approved", "changed"];
 
 function EventRow({ event: { action, actorName, userName, role, sectionNames, createdAt } }) {
-  const { t } = useTranslation();
   return (
     <ListRow
       icon={ICONS[action]}
@@ -44,7 +43,6 @@ function withOlder(latest, shown) {
 }
 
 export function MemberHistoryScreen() {
-  const { t } = useTranslation();
   const load = useServerData(loadMemberEvents);
   const [longer, setLonger] = useState(null);
   const { events = [], next } = load.data ? withOlder(load.data, longer) : {};

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Initial, ListRow, Pill, Text } from "../../components/Common";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { useSession } from "../../stores/session";
 import { formatAge } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
 import { worksInSections } from "./rights";
 
 export function MemberRow({ member, sections, variant }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isSelf = useSession((session) => session.user?.id === member.userId);
   const { id, displayName, email, role, status, sectionIds, createdAt } = member;

@@ -1,14 +1,13 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadRoster } from "../../actions/admin";
 import { EmptyState, Notice, Page } from "../../components/Common";
+import { t } from "../../i18n";
 import { MemberForm } from "./MemberForm";
 import { ServerStatus } from "./ServerStatus";
 import { useServerData } from "./useServerData";
 
 /** A change to the member starts the form again, so that it never shows or saves rights that are out of date. */
 function FollowingForm({ member, load }) {
-  const { t } = useTranslation();
   const [firstVersion] = useState(member.version);
   return (
     <MemberForm key={member.version} member={member} sections={load.data.sections} reload={load.reload}>
@@ -19,7 +18,6 @@ function FollowingForm({ member, load }) {
 }
 
 export function MemberScreen({ route }) {
-  const { t } = useTranslation();
   const load = useServerData(loadRoster);
   const member = load.data?.members.find(({ id }) => id === route.params.memberId);
   if (member) return <FollowingForm key={member.id} member={member} load={load} />;

@@ -1,9 +1,9 @@
 import { sortedBy } from "@benchstock/domain/order.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadRoster } from "../../actions/admin";
 import { EmptyState, ListPage, SearchField } from "../../components/Common";
+import { t } from "../../i18n";
 import { isActive } from "../../stores/session";
 import { MemberRow } from "./MemberRow";
 import { ServerStatus } from "./ServerStatus";
@@ -12,7 +12,6 @@ import { useServerData } from "./useServerData";
 const requestsFirst = (members) => sortedBy(members, "displayName").sort((a, b) => isActive(a) - isActive(b));
 
 export function MembersScreen() {
-  const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const load = useServerData(loadRoster);
   const { members = [], sections } = load.data ?? {};

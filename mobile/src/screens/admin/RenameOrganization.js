@@ -1,15 +1,14 @@
 import { organizationSchema } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { renameOrganization } from "../../actions/admin";
 import { FormDialog, ListRow, SubmitButton } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { changedFields, useChangeForm } from "../../hooks/useChangeForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { OrganizationFields } from "../orgs/OrganizationFields";
 
 function RenameDialog({ stored, reload, onClose }) {
-  const { t } = useTranslation();
   const form = useChangeForm({
     schema: organizationSchema,
     initialValues: stored,
@@ -31,7 +30,6 @@ function RenameDialog({ stored, reload, onClose }) {
 }
 
 export function RenameOrganization({ organization: { name, unitCode }, reload }) {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -1,6 +1,5 @@
 import { sectionSchema } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { createSection, deleteSection, loadRoster, renameSection } from "../../actions/admin";
 import {
   Button,
@@ -17,6 +16,7 @@ import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { useChangeForm } from "../../hooks/useChangeForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { figuresOf } from "../../queries/figures";
 import { joinFacts } from "../../utils/quantities";
 import { ServerStatus } from "./ServerStatus";
@@ -24,7 +24,6 @@ import { useServerData } from "./useServerData";
 
 /** Renames a section, or with none, creates one. */
 function NameDialog({ section, onSaved, onClose }) {
-  const { t } = useTranslation();
   const stored = { name: section?.name ?? "" };
   const form = useChangeForm({
     schema: sectionSchema,
@@ -52,7 +51,6 @@ function NameDialog({ section, onSaved, onClose }) {
 }
 
 function SectionRow({ section: { id, name }, members, onRename, onDelete }) {
-  const { t } = useTranslation();
   const view = useView();
   const assigned = members.filter(({ sectionIds }) => sectionIds.includes(id));
   return (
@@ -73,7 +71,6 @@ function SectionRow({ section: { id, name }, members, onRename, onDelete }) {
 }
 
 export function SectionsScreen() {
-  const { t } = useTranslation();
   const load = useServerData(loadRoster);
   const [{ dialog, sectionId }, setTask] = useState({});
   const close = () => setTask({});

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { ErrorNotice, Notice, Spinner } from "../../components/Common";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { syncNow } from "../../stores/engines";
 
 /** What an admin screen says of its load: that it needs a connection, why it failed, or that it is under way. */
 export function ServerStatus({ load }) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   function retry() {
     syncNow();

@@ -1,13 +1,12 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { createElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState, Page } from "../../components/Common";
+import { t } from "../../i18n";
 import { useMembership, useSession } from "../../stores/session";
 
 /** The `getComponent` of a screen that a bookmark, or a demotion while it is open, could show to someone who is no admin. */
 export function adminsOnly(getScreen) {
   function AdminsOnly(props) {
-    const { t } = useTranslation();
     const isShared = useSession((session) => !!session.shared);
     if (can(useMembership(), "administer")) return createElement(getScreen(), props);
     return (

@@ -1,7 +1,7 @@
 import { ROLES } from "@benchstock/domain/organizations.js";
 import { can } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 
 /** Whether a role's rights depend on the member's sections. */
 export function worksInSections(role) {
@@ -13,10 +13,7 @@ export function worksInSections(role) {
 export const rightsSchema = v.pipe(
   v.object({ role: v.picklist(ROLES), sectionIds: v.array(v.string()) }),
   v.forward(
-    v.check(
-      ({ role, sectionIds }) => !worksInSections(role) || sectionIds.length > 0,
-      i18n.t("admin.member.chooseSection"),
-    ),
+    v.check(({ role, sectionIds }) => !worksInSections(role) || sectionIds.length > 0, t("admin.member.chooseSection")),
     ["sectionIds"],
   ),
   v.transform(({ role, sectionIds }) => ({ role, sectionIds: worksInSections(role) ? sectionIds : [] })),

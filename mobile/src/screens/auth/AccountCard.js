@@ -1,17 +1,16 @@
 import { changePasswordSchema, profileSchema } from "@benchstock/domain/accounts.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { changeDisplayName, changePassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
 import { PersonHeading } from "../../components/Accounts/PersonHeading";
 import { Button, Card, FormDialog, FormText, Notice, Row, SubmitButton, Text } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { nameOf } from "../../stores/session";
 
 const GROW = { flexGrow: 1 };
 
 function NameDialog({ displayName, onClose }) {
-  const { t } = useTranslation();
   const form = useSchemaForm({
     schema: profileSchema,
     defaultValues: { displayName },
@@ -35,7 +34,6 @@ function NameDialog({ displayName, onClose }) {
 }
 
 function PasswordDialog({ onChanged, onClose }) {
-  const { t } = useTranslation();
   const form = useSchemaForm({
     schema: changePasswordSchema,
     defaultValues: { currentPassword: "", password: "" },
@@ -60,7 +58,6 @@ function PasswordDialog({ onChanged, onClose }) {
 
 /** Who is signed in, with the ways to change their name and password. */
 export function AccountCard({ user }) {
-  const { t } = useTranslation();
   const [shown, show] = useState(null);
   const close = () => show(null);
   const button = (label, icon, dialog) => (

@@ -1,6 +1,5 @@
 import { forgotPasswordSchema } from "@benchstock/domain/accounts.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { requestPasswordReset } from "../../actions/accounts";
 import { EmailField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
@@ -8,9 +7,9 @@ import { Button, Notice, SubmitButton } from "../../components/Common";
 import { useCooldown } from "../../hooks/useCooldown";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 
 export function ForgotPasswordScreen({ route }) {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const [sent, setSent] = useState(false);
   const form = useGuestForm({

@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { packOwnWork, unpackOwnWork } from "../../actions/unsentWork";
 import { Button, ErrorNotice, Notice, Row, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { pickText, saveJson } from "../../platform/files.web";
 
 const GROW = { flexGrow: 1 };
 
 /** Carries work between two addresses of one server, whose storage a browser keeps apart. */
 export function NewAddress() {
-  const { t } = useTranslation();
   const [loaded, setLoaded] = useState(null);
   const save = useAction(async () => saveJson("benchstock-work.json", await packOwnWork()));
   async function load() {

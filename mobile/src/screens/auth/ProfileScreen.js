@@ -1,16 +1,15 @@
 import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
-import { useTranslation } from "react-i18next";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
 import { Button, Card, Fact, Page, Text, ThemeSwitch } from "../../components/Common";
 import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
+import { t } from "../../i18n";
 import { useMembership, useSession } from "../../stores/session";
 import { ClerkProfile } from "../shared/ClerkProfile";
 import { AccountCard } from "./AccountCard";
 import { NewAddress } from "./NewAddress";
 
 export function ProfileScreen({ navigation }) {
-  const { t } = useTranslation();
   const user = useSession((session) => session.user);
   const server = useSession((session) => session.server);
   const membership = useMembership();

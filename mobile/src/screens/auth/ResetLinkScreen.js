@@ -1,14 +1,13 @@
 import { resetPasswordSchema } from "@benchstock/domain/accounts.js";
-import { useTranslation } from "react-i18next";
 import { resetPassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
 import { SubmitButton } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { LinkPage } from "./LinkPage";
 import { useLinkAction } from "./useLinkAction";
 
 export function ResetLinkScreen({ route }) {
-  const { t } = useTranslation();
   const token = route.params?.token;
   const { outcome, run } = useLinkAction("reset", resetPassword);
   const form = useSchemaForm({

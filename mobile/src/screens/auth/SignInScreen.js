@@ -1,16 +1,15 @@
 import { signInSchema } from "@benchstock/domain/accounts.js";
-import { useTranslation } from "react-i18next";
 import { signIn } from "../../actions/accounts";
 import { EmailField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, FormText, Notice, SubmitButton } from "../../components/Common";
 import { HomeScreenHint } from "../../components/Device/HomeScreenHint";
 import { WaitingOnDevice } from "../../components/Sync/WaitingOnDevice";
+import { t } from "../../i18n";
 import { asksForServer } from "../../platform/serverAddress";
 import { useSession } from "../../stores/session";
 
 export function SignInScreen({ navigation }) {
-  const { t } = useTranslation();
   const ended = useSession((session) => session.ended);
   const lastEmail = useSession((session) => session.user?.email ?? "");
   const form = useGuestForm({

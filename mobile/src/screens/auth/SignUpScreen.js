@@ -1,13 +1,12 @@
 import { signUpSchema } from "@benchstock/domain/accounts.js";
-import { useTranslation } from "react-i18next";
 import { signUp } from "../../actions/accounts";
 import { EmailField, NewPasswordField, ServerField, useGuestForm } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, FormText, SubmitButton, useDiscardGuard } from "../../components/Common";
 import { useGoBack } from "../../hooks/useGoBack";
+import { t } from "../../i18n";
 
 export function SignUpScreen({ route }) {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const form = useGuestForm({
     schema: signUpSchema,

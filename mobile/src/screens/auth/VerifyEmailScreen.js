@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { resendVerification } from "../../actions/accounts";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
@@ -7,6 +6,7 @@ import { Button, ErrorNotice, Notice, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useCooldown } from "../../hooks/useCooldown";
 import { usePolling } from "../../hooks/usePolling";
+import { t } from "../../i18n";
 import { refreshStatus, useSession } from "../../stores/session";
 
 const POLL_MS = 3000;
@@ -14,12 +14,10 @@ const POLL_MS = 3000;
 const TONES = { sending: "accent", sent: "good", failed: "bad" };
 
 function MailOutcome({ mail }) {
-  const { t } = useTranslation();
   return !!mail && <Notice tone={TONES[mail]} message={t(`auth.verify.mail.${mail}`)} />;
 }
 
 export function VerifyEmailScreen() {
-  const { t } = useTranslation();
   const email = useSession((session) => session.user?.email ?? "");
   const inFolder = useSession((session) => session.mailDelivery === "folder");
   const mail = useSession((session) => session.verificationMail);

@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { verifyEmail } from "../../actions/accounts";
 import { Button, ErrorNotice } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { LinkPage } from "./LinkPage";
 import { useLinkAction } from "./useLinkAction";
 
 /** Waits for a tap, because mail scanners open links too. */
 export function VerifyLinkScreen({ route }) {
-  const { t } = useTranslation();
   const token = route.params?.token;
   const { outcome, run } = useLinkAction("verify", verifyEmail);
   const confirm = useAction(() => run(token));

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 
 const mayHaveWorked = ({ status }) => status === 0 || status >= 500;
 
@@ -8,7 +8,6 @@ const mayHaveWorked = ({ status }) => status === 0 || status >= 500;
  * answer was lost, that try is what used it.
  */
 export function useLinkAction(kind, send) {
-  const { t } = useTranslation();
   const [outcome, setOutcome] = useState(null);
   const hasLostAnswer = useRef(false);
 

@@ -1,15 +1,13 @@
 import { isLent } from "@benchstock/domain/items.js";
 import { piecesPerUnit } from "@benchstock/domain/pieces.js";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Row, Text } from "../../components/Common";
 import { CountIn } from "../../components/Movement/CountIn";
 import { Stepper } from "../../components/Movement/QuantityField";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { spellOutUnit } from "../../utils/units";
 
 export function Amount({ counter, line, item, set, children }) {
-  const { t } = useTranslation();
   return (
     <Row wrap gap="sm">
       <Stepper
@@ -39,8 +37,8 @@ export function AmountInUnits(parts) {
 
 /** What a line's row says of how much it is. */
 export function describeAmount({ amount, inPieces }, item, serial) {
-  if (serial) return i18n.t("inventory.serialNumbered", serial);
-  return inPieces ? i18n.t("units.ofPieces", { amount, count: Number(amount) || 0 }) : `${amount} ${item.unitOfIssue}`;
+  if (serial) return t("inventory.serialNumbered", serial);
+  return inPieces ? t("units.ofPieces", { amount, count: Number(amount) || 0 }) : `${amount} ${item.unitOfIssue}`;
 }
 
 const styles = StyleSheet.create({ stepper: { width: 224 } });

@@ -1,16 +1,15 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, ErrorNotice, Row, Text } from "../../components/Common";
 import { useScrollToMarked } from "../../components/Common/FormScroll";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { tickedLines } from "../../queries/counter/list";
 import { kitChecksOf, readList, signerOf, withSignature } from "./changes";
 import { SignDialog } from "./SignDialog";
 import { useList } from "./useList";
 
 export function ConfirmBar({ counter, view, failed, onFailed, onSaved }) {
-  const { t } = useTranslation();
   const count = useList(counter, (list) => tickedLines(list).length);
   const maySign = useList(counter, (list) => list.mode === "issue" || signerOf(view, list) !== null);
   const hasFailed = useList(counter, (list) => list === failed?.list);

@@ -1,6 +1,5 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useEffect, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { openCounter } from "../../actions/counter";
@@ -9,6 +8,7 @@ import { NotAllowedPage, NotDownloaded } from "../../components/Inventory/NotHer
 import { useHandheldScanner } from "../../components/Scanner/useHandheldScanner";
 import { useView } from "../../hooks/useSnapshot";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { RIGHT_FOR_MODE } from "../../queries/counter/scans";
 import { ConfirmBar } from "./ConfirmBar";
 import { Finder } from "./Finder";
@@ -20,7 +20,6 @@ import { Bringer, DueBack, Recipient } from "./Recipient";
 
 /** Each part follows only its own share of the list, so that a key or a scan draws little. */
 function Counter({ mode, onMode }) {
-  const { t } = useTranslation();
   const view = useView();
   const isWide = useIsWide();
   const opened = useMemo(() => openCounter(mode), [mode]);
@@ -85,7 +84,6 @@ function Counter({ mode, onMode }) {
 
 /** Params: `mode`, which is "return" to take things back. */
 export function CounterScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const mode = route.params?.mode === "return" ? "return" : "issue";
   const title = t("counter.title");

@@ -1,11 +1,11 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Fill, IconButton, Notice, Row, SearchField, Stack, Text, useReveal } from "../../components/Common";
 import { LoanRow } from "../../components/Loans/LoanRow";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { OpenCamera } from "../../components/Scanner/OpenCamera";
 import { useSettled } from "../../hooks/useSettled";
+import { t } from "../../i18n";
 import { returnOne } from "../../queries/counter/returning";
 import { RIGHT_FOR_MODE, withTargets } from "../../queries/counter/scans";
 import { listLoans, searchLoans } from "../../queries/loans";
@@ -36,7 +36,6 @@ function find(view, mode, query) {
 }
 
 function Results({ view, found: { targets, near, isElsewhere }, onPick }) {
-  const { t } = useTranslation();
   if (!targets.length) return <Text tone="quiet">{t(`counter.search.${isElsewhere ? "elsewhere" : "none"}`)}</Text>;
   return (
     <Stack gap="xs" role="group" aria-label={t("counter.search.results")}>
@@ -61,7 +60,6 @@ function Results({ view, found: { targets, near, isElsewhere }, onPick }) {
 
 /** The search and the camera. Both stay ready for the next thing. */
 export function Finder({ counter, view }) {
-  const { t } = useTranslation();
   const { mode } = counter;
   const [input, setInput] = useState(null);
   const [typed, setTyped] = useState("");

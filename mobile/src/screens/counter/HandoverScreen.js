@@ -1,11 +1,11 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { loadHandover } from "../../actions/handovers";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
 import { Banner, Card, ErrorNotice, ListRow, Notice, Page, Spinner, Text } from "../../components/Common";
 import { Signature } from "../../components/Handovers/Signature";
 import { useLoad } from "../../hooks/useLoad";
 import { useIsOffline, useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { handoverWithId } from "../../queries/handovers";
 import { formatDateTime } from "../../utils/dates";
 import { describeHandover, describeRefusedLine, unsignedLines } from "../../utils/handovers";
@@ -14,7 +14,6 @@ import { PrintButton } from "./PrintButton";
 import { handoverReceipt } from "./receipts";
 
 function SignatureCard({ signature, lines }) {
-  const { t } = useTranslation();
   const unsigned = unsignedLines(lines, signature).map(({ nomenclature }) => nomenclature);
   const signed = t("counter.handover.signed", { ...signature, time: formatDateTime(signature.signedAt) });
   return (
@@ -31,7 +30,6 @@ function SignatureCard({ signature, lines }) {
 }
 
 function RefusedLine({ view, line, onOpen }) {
-  const { t } = useTranslation();
   const { name, state, message } = describeRefusedLine(view, line);
   const action = line.state === "open" && { label: t("queue.reviewsTitle"), onPress: onOpen };
   return <Notice tone="caution" title={joinFacts(state, name)} message={message} action={action} />;
@@ -39,7 +37,6 @@ function RefusedLine({ view, line, onOpen }) {
 
 /** One handover: its lines, those that were refused, and its signature. */
 export function HandoverScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const { handoverId } = route.params;
   const view = useView();
   const isOffline = useIsOffline();

@@ -1,10 +1,10 @@
 import { sortedBy } from "@benchstock/domain/order.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip, Field, Row } from "../../components/Common";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { returnAllOf, withoutHolder } from "../../queries/counter/returning";
 import { groupByHolder, listLoans } from "../../queries/loans";
 import { useList } from "./useList";
@@ -16,7 +16,6 @@ function holdersOf(view) {
 
 /** Everyone who holds something, each one tap. On a phone the others step aside once the list, its children, has lines. */
 export function Holders({ counter, view, children }) {
-  const { t } = useTranslation();
   const holders = useMemo(() => holdersOf(view), [view]);
   const lines = useList(counter, (list) => list.lines);
   const [unfoldedFor, unfold] = useState(null);

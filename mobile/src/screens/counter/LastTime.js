@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/Common";
+import { t } from "../../i18n";
 import { withLastTime } from "../../queries/counter/lastTime";
 import { joinFacts } from "../../utils/quantities";
 
@@ -7,7 +7,6 @@ const NAMES_SHOWN = 4;
 
 /** One tap lists what the chosen person drew before. */
 export function LastTime({ counter, view, issues, jobRef }) {
-  const { t } = useTranslation();
   const names = [...new Set(issues.map(({ itemId }) => view.item(itemId).nomenclature))];
   const more = names.length > NAMES_SHOWN && t("counter.handover.more", { count: names.length - NAMES_SHOWN });
   return (

@@ -2,7 +2,6 @@ import { CAUSES } from "@benchstock/domain/custody.js";
 import { isLow, isSerialized } from "@benchstock/domain/items.js";
 import { piecesShort } from "@benchstock/domain/kits/shortages.js";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
@@ -11,6 +10,7 @@ import { LotChoice } from "../../components/Lots/LotChoice";
 import { Exchange, FateChips } from "../../components/Parts/FateFields";
 import { NextDueField } from "../../components/Parts/NextDueField";
 import { RequestButton } from "../../components/Requests/RequestButton";
+import { t } from "../../i18n";
 import { withLineChanged, withOneMarked, withoutLine } from "../../queries/counter/list";
 import { withOneNotTheirs } from "../../queries/counter/loose";
 import { fateOf } from "../../queries/issueTerms";
@@ -26,7 +26,6 @@ import { LooseLine } from "./LooseLine";
 import { factsOf } from "./TargetRow";
 
 function IssueLine({ serial, isKit, lots, remaining, isOverStock, toShop, fittedNumbers, card, ...parts }) {
-  const { t } = useTranslation();
   const { counter, line, item, set } = parts;
   const terms = fateOf(item, line, { toShop });
   const typed = (name, blank) =>
@@ -81,7 +80,6 @@ function IssueLine({ serial, isKit, lots, remaining, isOverStock, toShop, fitted
 }
 
 function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ...parts }) {
-  const { t } = useTranslation();
   const { counter, line, item, set } = parts;
   const hasSeveral = loan?.quantity > 1 || line.amount !== "1";
   const amount = serial
@@ -176,7 +174,6 @@ function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ..
 
 /** It takes the rows themselves and no view, so that a scan draws only its own line. */
 export const Line = memo(function Line({ error, ...parts }) {
-  const { t } = useTranslation();
   const { counter, line, item } = parts;
   const set = (fields) => counter.update((list) => withLineChanged(list, line.id, fields));
   const onRemove = () => counter.update((list) => withoutLine(list, line.id));

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Field, Fill, Icon, IconButton, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { radius, size, space } from "../../styles/tokens";
 
 function Frame({ title, error, isAsking, children }) {
@@ -40,7 +40,6 @@ function useOpenFor(need) {
  * An `error` opens it too, and so does `needsAnswer`.
  */
 export function LineCard({ title, status, amount, facts, leading, error, needsAnswer, onRemove, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setOpen] = useOpenFor(error || needsAnswer);
   const isCramped = useIsCramped();
@@ -88,7 +87,6 @@ export function LineCard({ title, status, amount, facts, leading, error, needsAn
 
 /** A question in the list, which is always open. */
 export function QuestionCard({ title, facts, error, onRemove, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Frame isAsking {...{ title, error }}>

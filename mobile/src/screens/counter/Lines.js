@@ -2,8 +2,8 @@ import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Stack, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { isQuestion } from "../../queries/counter/list";
 import { serialOfLoose } from "../../queries/counter/loose";
 import { numbersFittedTo } from "../../queries/issueTerms";
@@ -20,7 +20,6 @@ import { useList } from "./useList";
 const isUnfinished = ({ details }) => ["note", "pastDueOn", "kit", "serialNumber"].some((field) => details?.[field]);
 
 function Empty({ mode, lastHandoverId: handoverId }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const open = () => navigation.navigate("Handover", { handoverId });
   return (
@@ -32,7 +31,6 @@ function Empty({ mode, lastHandoverId: handoverId }) {
 }
 
 export function Lines({ counter, view, failed, lastHandoverId }) {
-  const { t } = useTranslation();
   const { mode } = counter;
   const lines = useList(counter, (list) => list.lines);
   const toShop = useList(counter, (list) => termsOfList(view, list).toShop);

@@ -1,7 +1,7 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
-import { useTranslation } from "react-i18next";
 import { Chips, Text, TextField } from "../../components/Common";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
+import { t } from "../../i18n";
 import { holderOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
@@ -11,7 +11,6 @@ import { factsOf } from "./TargetRow";
 
 /** Something that comes back with no loan to close. It opens at once, since a dead part must not pass for a good one. */
 export function LooseLine({ serial, isKit, remaining, outcome, card, ...parts }) {
-  const { t } = useTranslation();
   const { counter, line, item, set } = parts;
   const isUnlisted = isSerialized(item) && !serial;
   const isDead = !!line.isDead || isUnlisted;

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Button, ErrorNotice, Fill, IconButton, Notice, Row } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
+import { t } from "../../i18n";
 import { issueOne } from "../../queries/counter/issuing";
 import { withoutMiss } from "../../queries/counter/list";
 import { takeLoose } from "../../queries/counter/loose";
@@ -9,7 +9,6 @@ import { useList } from "./useList";
 
 /** The scans that added nothing. Each stays until it is dismissed, since a clerk may not be looking. */
 export function Misses({ counter }) {
-  const { t } = useTranslation();
   const dismiss = (miss) => counter.update((list) => withoutMiss(list, miss));
 
   const save = useOneTap();

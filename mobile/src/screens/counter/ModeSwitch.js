@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Chip, Row } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
+import { t } from "../../i18n";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { radius, size } from "../../styles/tokens";
 import { useList } from "./useList";
@@ -9,7 +9,6 @@ const ICONS = { issue: TRANSACTION_ICONS.issue, return: TRANSACTION_ICONS.turn_i
 
 /** The mode that is not on screen says how many lines it has waiting. */
 export function ModeSwitch({ counter, onChange }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const other = counter.mode === "issue" ? "return" : "issue";
   const count = useList({ ...counter, mode: other }, ({ lines }) => lines.length);

@@ -1,9 +1,9 @@
 import { isLent } from "@benchstock/domain/items.js";
-import { useTranslation } from "react-i18next";
 import { ErrorNotice, ListRow } from "../../components/Common";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { LoanRow } from "../../components/Loans/LoanRow";
 import { useOneTap } from "../../components/Loans/useOneTap";
+import { t } from "../../i18n";
 import { issuableAmong, issueOne } from "../../queries/counter/issuing";
 import { withoutLine } from "../../queries/counter/list";
 import { looseAmong, takeLoose } from "../../queries/counter/loose";
@@ -17,7 +17,6 @@ const CHOICE = { variant: "tinted", chevron: false };
 
 /** A scan that could mean several things. It waits in the list, so that scanning can go on. */
 export function Question({ counter, view, line: { id, among }, lines, isLate }) {
-  const { t } = useTranslation();
   const isIssue = counter.mode === "issue";
   const answer = (add, choice) => () => counter.take((list, context) => add(context, withoutLine(list, id), choice));
   const remove = () => counter.update((before) => withoutLine(before, id));

@@ -1,5 +1,4 @@
 import { useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { ListRow, Stack, useReveal } from "../../components/Common";
 import { DueBackField } from "../../components/Loans/DueBackField";
@@ -7,6 +6,7 @@ import { PersonField } from "../../components/Loans/PersonField";
 import { RecentText } from "../../components/Movement/RecentField";
 import { EquipmentField } from "../../components/Parts/EquipmentField";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { lastTimeOf } from "../../queries/counter/lastTime";
 import { isShop, likelyJobs, personFields } from "../../queries/people";
 import { joinFacts } from "../../utils/quantities";
@@ -21,7 +21,6 @@ const useNeeds = (counter, view) =>
   );
 
 function Fields({ counter, view, needs, agreedName, name, job, equipment }) {
-  const { t } = useTranslation();
   const jobInput = useRef(null);
   const [jobs] = useState(() => likelyJobs(view));
   const isEmpty = useList(counter, ({ lines }) => !lines.length);
@@ -68,7 +67,6 @@ function Fields({ counter, view, needs, agreedName, name, job, equipment }) {
  * once they are filled and scanning goes on.
  */
 export function Recipient({ counter, view, failed, children }) {
-  const { t } = useTranslation();
   const [name, jobRef] = [useList(counter, (list) => list.name), useList(counter, (list) => list.jobRef)];
   const agreedName = useList(counter, (list) => list.agreedName);
   const typedEquipment = useList(counter, (list) => list.equipment);

@@ -1,13 +1,12 @@
 import { subjectsOfChange } from "@benchstock/domain/changes/index.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Dialog, ErrorNotice, Fill, Row, Text } from "../../components/Common";
 import { SignaturePad } from "../../components/Handovers/Signature";
+import { t } from "../../i18n";
 import { describeLineOfList } from "../../utils/handovers";
 
 /** What is being signed for scrolls, and the pad does not, so that a stroke never moves the page. */
 export function SignDialog({ view, signing: { name, changes }, confirm, onClose }) {
-  const { t } = useTranslation();
   const [path, setPath] = useState("");
   const count = changes.length;
   const footer = (

@@ -2,7 +2,7 @@ import { Refusal, refusalOf } from "@benchstock/domain/errors.js";
 import { MAX_HANDOVER_LINES } from "@benchstock/domain/handovers.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { isLent } from "@benchstock/domain/items.js";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { isQuestion, tickedLines } from "../../queries/counter/list";
 import { isUnlisted } from "../../queries/counter/loose";
 import { fateOf, sharedTermsOf } from "../../queries/issueTerms";
@@ -74,22 +74,22 @@ const isNameInDoubt = (view, list) =>
 
 /** The list as `{changes}`, or as `{problem}` with any `details` of the person, the job and the equipment. */
 export function readList(view, list) {
-  if (list.lines.some(isQuestion)) return { problem: i18n.t("counter.problems.question") };
+  if (list.lines.some(isQuestion)) return { problem: t("counter.problems.question") };
   const exchanges = tickedLines(list).filter((line) => line.exchanges);
   if (tickedLines(list).length + exchanges.length > MAX_HANDOVER_LINES) {
-    return { problem: i18n.t("counter.problems.tooMany", { count: MAX_HANDOVER_LINES }) };
+    return { problem: t("counter.problems.tooMany", { count: MAX_HANDOVER_LINES }) };
   }
   const trials = [...tryLines(view, list, termsOfList(view, list)).values()];
   const refusals = trials.flatMap(({ refusal }) => refusal ?? []);
   if (refusals.length) {
     const { toFrom, jobRef, equipment } = Object.assign({}, ...refusals.map(({ details }) => details));
     return {
-      problem: toFrom ?? jobRef ?? equipment ?? i18n.t("counter.problems.line"),
+      problem: toFrom ?? jobRef ?? equipment ?? t("counter.problems.line"),
       details: { toFrom, jobRef, equipment },
     };
   }
   if (isNameInDoubt(view, list)) {
-    const problem = i18n.t("loans.people.answerFirst");
+    const problem = t("loans.people.answerFirst");
     return { problem, details: { toFrom: problem } };
   }
   const changes = trials.flatMap((trial) => trial.changes);

@@ -9,7 +9,7 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { acknowledgedDay } from "../../components/Due/PastDueField";
 import { nextDueOf } from "../../components/Parts/NextDueField";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { isUnlisted, serialOfLoose } from "../../queries/counter/loose";
 import { fateOf, turnInOfOld } from "../../queries/issueTerms";
 import { lacksKitAnswer } from "../../queries/kits";
@@ -22,7 +22,7 @@ import { turnInOf } from "../../utils/loans";
 export function quantityOf({ amount, inPieces }, item) {
   const { issues, output } = v.safeParse(typedQuantitySchema, amount);
   if (issues) throw invalidField("quantity", issues[0].message);
-  if (inPieces && !Number.isInteger(output)) throw invalidField("quantity", i18n.t("units.wholePieces"));
+  if (inPieces && !Number.isInteger(output)) throw invalidField("quantity", t("units.wholePieces"));
   return inPieces ? quantityOfPieces(item, output) : output;
 }
 
@@ -32,7 +32,7 @@ function itemOf(view, { itemId }) {
 }
 
 function requireKitAnswer(view, serialId, { kit }) {
-  if (lacksKitAnswer(view, serialId, kit)) throw invalidField("kit", i18n.t("kits.check.answerFirst"));
+  if (lacksKitAnswer(view, serialId, kit)) throw invalidField("kit", t("kits.check.answerFirst"));
 }
 
 function issuesOf(view, line, common, terms) {
@@ -53,7 +53,7 @@ function issuesOf(view, line, common, terms) {
 
 function returnOf(view, line) {
   const loan = loanWithId(view, line.loanId);
-  if (!loan) throw new Refusal("not_signed_out", { message: i18n.t("counter.line.closed") });
+  if (!loan) throw new Refusal("not_signed_out", { message: t("counter.line.closed") });
   const { cause, note } = line;
   const quantity = quantityOf(line, loan.item);
   if (cause) return { kind: "incident.report", itemId: loan.itemId, loanId: loan.id, cause, note, quantity };
@@ -78,7 +78,7 @@ function looseReturnOf(view, line, common) {
   requireKitAnswer(view, serialId, line);
   if (fittingId) return { ...turnIn, serialId, undoes: fittingId };
   if (serialId || !isSerialized(item)) return { ...turnIn, serialId, unrecorded: true };
-  if (!serialNumber?.trim()) throw invalidField("serialNumber", i18n.t("parts.enterSerial"));
+  if (!serialNumber?.trim()) throw invalidField("serialNumber", t("parts.enterSerial"));
   return { ...turnIn, serialNumber };
 }
 

@@ -1,5 +1,5 @@
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { loansOfPerson } from "../../queries/loans";
 import { formatDateTime } from "../../utils/dates";
 import { formatDueTime } from "../../utils/dueBack";
@@ -11,7 +11,7 @@ import { joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
 import { pagesHtml } from "../inspection/sheets/pages";
 
-const text = (key, values) => i18n.t(`counter.receipt.${key}`, values);
+const text = (key, values) => t(`counter.receipt.${key}`, values);
 
 const columnsOf = (widths) =>
   Object.entries(widths).map(([name, width]) => ({ heading: text(`columns.${name}`), width }));
@@ -19,8 +19,8 @@ const columnsOf = (widths) =>
 export const pageFacts = ({ view, membership, syncedAt }) => [
   joinFacts(membership.orgName, membership.unitCode),
   joinFacts(
-    i18n.t("inspection.page.printed", { time: formatDateTime(view.now()) }),
-    syncedAt && i18n.t("inspection.page.synced", { time: formatDateTime(syncedAt) }),
+    t("inspection.page.printed", { time: formatDateTime(view.now()) }),
+    syncedAt && t("inspection.page.synced", { time: formatDateTime(syncedAt) }),
   ),
 ];
 
@@ -71,14 +71,14 @@ export function handoverReceipt({ lines, refused, signature }, device) {
       lotsOfLine(line),
       unsigned.includes(line) && text("unsigned"),
     ),
-    line.serialNumber ? i18n.t("inventory.serialNumbered", line) : formatWithPieces(line.quantity, line),
+    line.serialNumber ? t("inventory.serialNumbered", line) : formatWithPieces(line.quantity, line),
     joinFacts(
-      i18n.t(`inventory.types.${line.type}`),
-      line.type === "issue" && line.fitted && i18n.t("parts.fate.fitted"),
+      t(`inventory.types.${line.type}`),
+      line.type === "issue" && line.fitted && t("parts.fate.fitted"),
       remarkOnLine(line),
     ),
     line.toFrom,
-    joinFacts(line.jobRef, line.equipment, line.unserviceable && i18n.t("parts.unserviceable"), line.note),
+    joinFacts(line.jobRef, line.equipment, line.unserviceable && t("parts.unserviceable"), line.note),
   ]);
   return pagesHtml({
     title: text("handover"),

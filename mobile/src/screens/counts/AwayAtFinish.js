@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "../../i18n";
 import { describeShort } from "../../utils/kits";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { LineList } from "./LineList";
@@ -9,7 +9,6 @@ const rowsOf = (lines, field) =>
 
 /** What was signed out, and what kits lacked, when a count was finished. */
 export function AwayAtFinish({ lines }) {
-  const { t } = useTranslation();
   const [loans, shortages] = [rowsOf(lines, "loans"), rowsOf(lines, "shortages")];
   const serialOf = (entry) => entry.serialNumber && t("inventory.serialNumbered", entry);
   return (

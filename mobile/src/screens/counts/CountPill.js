@@ -1,8 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { Pill } from "../../components/Common";
+import { t } from "../../i18n";
 
 export function CountPill({ count: { state, unpostedCount, differenceCount, lineCount } }) {
-  const { t } = useTranslation();
   if (state === "open") return <Pill icon="edit-3" label={t("counts.states.open")} />;
   if (!lineCount) return <Pill tone="quiet" label={t("counts.states.givenUp")} />;
   if (unpostedCount)

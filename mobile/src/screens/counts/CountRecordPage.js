@@ -1,7 +1,6 @@
 import { differs, inBinOrder } from "@benchstock/domain/counts/lines.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { loadCount } from "../../actions/counts";
 import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
 import { Banner, Button, Card, ErrorNotice, Fact, Notice, Page, Spinner } from "../../components/Common";
@@ -9,6 +8,7 @@ import { PendingPill } from "../../components/Inventory/ItemPills";
 import { useAction } from "../../hooks/useAction";
 import { useLoad } from "../../hooks/useLoad";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { heldLines } from "../../queries/counts";
 import { useMembership } from "../../stores/session";
 import { nameOfCount } from "../../utils/counts";
@@ -29,7 +29,6 @@ function useRecord(view, countId, held) {
 }
 
 export function CountRecordPage({ view, countId, count: held }) {
-  const { t } = useTranslation();
   const membership = useMembership();
   const isOffline = useIsOffline();
   const { count, lines, load } = useRecord(view, countId, held);

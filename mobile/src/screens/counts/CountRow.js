@@ -1,12 +1,12 @@
 import { piecesOfQuantity, usuallyInPieces } from "@benchstock/domain/pieces.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
 import { Button, Chip, Fill, Icon, Pill, Row, Text } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useWidthForText } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { radius, size, space } from "../../styles/tokens";
 import { nameInCount } from "../../utils/counts";
 import { formatDelta, joinFacts } from "../../utils/quantities";
@@ -20,7 +20,6 @@ const variantOf = (isNext) => (isNext ? "primary" : "secondary");
 
 /** In a shift check, `left` is how many of the bin's items are still to be counted. */
 export function BinHeading({ location, left, isBegun, isNext, onAllPresent }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const bin = location || t("counts.noBin");
   const label = t(isBegun ? "counts.restPresent" : "counts.allPresent");
@@ -45,7 +44,6 @@ export function BinHeading({ location, left, isBegun, isNext, onAllPresent }) {
 }
 
 function LinePill({ item, counted, difference, isBlind }) {
-  const { t } = useTranslation();
   const inPieces = usuallyInPieces(item);
   const shown = (quantity) => (inPieces ? piecesOfQuantity(item, quantity) : quantity);
   const label = t(inPieces ? "counts.countedPieces" : "counts.counted", { quantity: shown(counted) });
@@ -80,7 +78,6 @@ export const CountRow = memo(function CountRow(props) {
   const { item, serials, counted, difference, seen, isBlind, isScanned, isNext, mayCount } = props;
   const { onLine, onSerial, onAsk } = props;
   const isCounted = counted !== undefined;
-  const { t } = useTranslation();
   const styles = useStyles();
   const { quantity, quantityOut, quantityMissing } = item;
   const isNarrow = useWidthForText() < WIDTH_FOR_ONE_LINE;

@@ -4,7 +4,6 @@ import { isKit } from "@benchstock/domain/kits/list.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { recordLine, recordRestPresent, recordSerial } from "../../actions/counts";
 import {
   Banner,
@@ -19,6 +18,7 @@ import {
   Text,
 } from "../../components/Common";
 import { KitsInCount } from "../../components/Kits/KitsInCount";
+import { t } from "../../i18n";
 import { confirmByTouch } from "../../platform/haptics";
 import { lineOfItem, restToCount, shelvedSerials } from "../../queries/counts";
 import { nameOfCount } from "../../utils/counts";
@@ -46,7 +46,6 @@ function useSaving() {
 }
 
 export function CountingPage({ view, count }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const list = useRef(null);
   const [scanned, setScanned] = useState({});

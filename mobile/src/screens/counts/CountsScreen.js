@@ -1,6 +1,5 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadFinishedCounts, openShiftCheck } from "../../actions/counts";
 import { Button, Chip, EmptyState, ErrorNotice, ListPage, ListRow, Row, Stack } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
@@ -8,6 +7,7 @@ import { useAction } from "../../hooks/useAction";
 import { useLoad } from "../../hooks/useLoad";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { countsToPost, inListOrder, lastCountAt, listCounts } from "../../queries/counts";
 import { describeLastCount, nameOfCount } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
@@ -26,7 +26,6 @@ function useCounts(view, sectionIds) {
 }
 
 export function CountsScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const choice = useSectionChoice(view, route.params?.section);
   const { sectionIds } = choice;

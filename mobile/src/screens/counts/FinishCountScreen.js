@@ -3,13 +3,13 @@ import { isDoneAtFinish, planAtFinish } from "@benchstock/domain/changes/finishL
 import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.js";
 import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Banner, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
 import { useFormGate } from "../../components/Inventory/useFormGate";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useIsOffline, useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { progressOf } from "../../queries/counts";
 import { describePlan, nameOfCount } from "../../utils/counts";
 import { Differences, LineList } from "./LineList";
@@ -18,7 +18,6 @@ import { LoansToAccountFor } from "./LoansToAccountFor";
 const schema = v.object({ witness: witnessSchema, loansAccounted: v.boolean() });
 
 function FinishForm({ view, count, title, navigation }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const isOffline = useIsOffline();
   const lines = openLines(view.state, count.id);
@@ -63,7 +62,6 @@ function FinishForm({ view, count, title, navigation }) {
 }
 
 export function FinishCountScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
   const view = useView();
   const title = t("counts.finish");
   const { page, rows } = useFormGate({

@@ -1,6 +1,6 @@
 import { Fragment, useState } from "react";
 import { Button, Card, ListRow, Text } from "../../components/Common";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { describeDifference } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
@@ -33,7 +33,7 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
         <Button
           compact
           variant="secondary"
-          label={i18n.t("counts.showMore", { count: rows.length - shown })}
+          label={t("counts.showMore", { count: rows.length - shown })}
           onPress={() => setShown(shown + MORE_ROWS)}
         />
       )}
@@ -45,13 +45,11 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
 export const Differences = ({ lines, resultOf, below }) => (
   <LineList
     below={below}
-    title={i18n.t("counts.differences", { count: lines.length })}
+    title={t("counts.differences", { count: lines.length })}
     rows={lines}
     describe={({ counted, expected, unitOfIssue }) =>
-      i18n.t("counts.against", { counted, expected: formatQuantity(expected, unitOfIssue) })
+      t("counts.against", { counted, expected: formatQuantity(expected, unitOfIssue) })
     }
-    outcome={(line) =>
-      joinFacts(describeDifference(line), resultOf(line), line.isAddition && i18n.t("counts.addition"))
-    }
+    outcome={(line) => joinFacts(describeDifference(line), resultOf(line), line.isAddition && t("counts.addition"))}
   />
 );

@@ -1,14 +1,13 @@
 import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Button, Chip, Row, useBoundField } from "../../components/Common";
+import { t } from "../../i18n";
 import { listLoans } from "../../queries/loans";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { LineList } from "./LineList";
 
 /** The section's open loans, with those to outside shops apart, and the form's `loansAccounted`. */
 export function LoansToAccountFor({ form, view, sectionId }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { value, onChange } = useBoundField(form, "loansAccounted");
   const all = listLoans(view, [sectionId]).map((loan) => ({ ...loan, nomenclature: loan.item.nomenclature }));

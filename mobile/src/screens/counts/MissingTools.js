@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Chips } from "../../components/Common";
+import { t } from "../../i18n";
 
 /** Whether the tools that a count lacks are reported lost, which is `true`, or were never owned. */
 export function MissingTools(field) {
-  const { t } = useTranslation();
   const options = [true, false].map((value) => ({
     value,
     label: t(`counts.missingTools.${value ? "lost" : "notOwned"}`),

@@ -1,7 +1,6 @@
 import { SCOPES } from "@benchstock/domain/counts/scope.js";
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import {
@@ -19,13 +18,13 @@ import { useFormGate } from "../../components/Inventory/useFormGate";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { usualSection } from "../../queries/usualSection";
 
 // The change itself checks them.
 const anyValues = v.looseObject({});
 
 function NewCountForm({ view, sections, params, title, navigation }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const usual = sections.find(({ id }) => id === params.sectionId) ?? usualSection(view, sections);
   const form = useChangeForm({
@@ -81,7 +80,6 @@ function NewCountForm({ view, sections, params, title, navigation }) {
 }
 
 export function NewCountScreen({ navigation, route: { params = {} } }) {
-  const { t } = useTranslation();
   const view = useView();
   const title = t("counts.new");
   const sections = view.sections().filter(({ id }) => can(view.actor, "count", id));

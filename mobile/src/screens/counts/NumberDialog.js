@@ -1,18 +1,17 @@
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { recordLine } from "../../actions/counts";
 import { FormDialog, SubmitButton, Text, TextField, useBoundField } from "../../components/Common";
 import { CountIn } from "../../components/Movement/CountIn";
 import { usePieces } from "../../components/Movement/usePieces";
 import { useChangeForm } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { nameInCount } from "../../utils/counts";
 import { MovedNotice, useLook } from "./useLook";
 
 const schema = v.object({ counted: typedQuantitySchema });
 
 export function NumberDialog({ view, count, item, onClose }) {
-  const { t } = useTranslation();
   const look = useLook(view, item);
   const form = useChangeForm({
     schema,

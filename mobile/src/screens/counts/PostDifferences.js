@@ -1,7 +1,6 @@
 import { MAX_NAMED_DIFFERENCES, plannerOf } from "@benchstock/domain/changes/postCount.js";
 import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import {
@@ -19,6 +18,7 @@ import {
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { asBackBy, explanationsOf } from "../../queries/toExplain";
 import { describePlan } from "../../utils/counts";
 import { describeExplanations, turnInOf } from "../../utils/loans";
@@ -56,7 +56,6 @@ export function usePosting(view, count) {
 
 /** A finished count's page for the lead who posts it. The reason stands over its children. */
 export function PostingPage({ title, banner, count: { id: countId }, posting, children }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const form = useChangeForm({
     schema,
@@ -77,7 +76,6 @@ export function PostingPage({ title, banner, count: { id: countId }, posting, ch
 
 /** Who holds a tool that was counted over, and only after that the choice to add it. */
 function LineChoices({ view, line, plan, posting, mayPost }) {
-  const { t } = useTranslation();
   const save = useOneTap();
   const { itemId, countedAt, nomenclature } = line;
   const over = (plan.left ?? []).filter(([, quantity]) => quantity > 0);
@@ -110,7 +108,6 @@ function LineChoices({ view, line, plan, posting, mayPost }) {
 
 /** The differences that wait for a lead, each with what posting would do. */
 export function PostDifferences({ view, count, posting, mayPost }) {
-  const { t } = useTranslation();
   const { lines, choices } = posting;
   const planOf = plannerOf({ state: view.state, now: view.now() }, count, choices);
   const lacksTools = lines.some(({ itemId, difference }) => difference < 0 && view.item(itemId)?.category === "tool");

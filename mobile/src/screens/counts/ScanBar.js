@@ -1,14 +1,13 @@
 import { MAX_PAYLOAD } from "@benchstock/domain/barcodes.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Dialog, Fill, IconButton, Row, SearchField } from "../../components/Common";
 import { CameraScanner } from "../../components/Scanner/CameraScanner";
 import { useHandheldScanner } from "../../components/Scanner/useHandheldScanner";
+import { t } from "../../i18n";
 import { lookUp } from "../../queries/lookup";
 
 /** Takes typed text, or a scan from the camera or from a handheld scanner, whose Enter must not press a row's button. */
 export function ScanBar({ view, onScan, style }) {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const [isScanning, setScanning] = useState(false);
 

@@ -1,7 +1,7 @@
 import { differs } from "@benchstock/domain/counts/lines.js";
 import { isFullCount, isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { describeDifference, nameInCount, nameOfCount } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
 import { formatDelta, joinFacts } from "../../utils/quantities";
@@ -18,10 +18,10 @@ export function factsOfCount(count) {
     started: when(count.startedAt, count.startedByName),
     finished: when(count.finishedAt, count.finishedByName),
     posted: when(count.postedAt, count.postedByName, count.note),
-    expected: count.isBlind && i18n.t("counts.wasHidden"),
-    loans: isShiftCheck(count) && count.loansAccounted && i18n.t("counts.accountedFor"),
+    expected: count.isBlind && t("counts.wasHidden"),
+    loans: isShiftCheck(count) && count.loansAccounted && t("counts.accountedFor"),
   };
-  return Object.entries(facts).flatMap(([name, value]) => (value ? [[i18n.t(`counts.facts.${name}`), value]] : []));
+  return Object.entries(facts).flatMap(([name, value]) => (value ? [[t(`counts.facts.${name}`), value]] : []));
 }
 
 const LOAN_COLUMNS = { holder: 20, item: null, serialOrQuantity: 15, job: 13 };
@@ -30,7 +30,7 @@ const table = (caption, widths, rows) => ({
   caption,
   rows,
   columns: Object.entries(widths).map(([name, width]) => ({
-    heading: i18n.t(`counts.columns.${name}`),
+    heading: t(`counts.columns.${name}`),
     width,
     isNumber: NUMBER_COLUMNS.includes(name),
   })),
@@ -40,7 +40,7 @@ const nameOf = (line) => joinFacts(nameInCount(line), line.niin && formatNiin(li
 
 function withSerials(line) {
   const seen = line.serials?.flatMap(({ seen, serialNumber }) => (seen ? [serialNumber] : [])).join(", ");
-  return joinFacts(nameOf(line), seen && i18n.t("inventory.serialNumbered", { serialNumber: seen }));
+  return joinFacts(nameOf(line), seen && t("inventory.serialNumbered", { serialNumber: seen }));
 }
 
 /** A finished count as a printable page. `lines` are in their order. */
@@ -57,36 +57,36 @@ export function countHtml(count, lines, membership, seal) {
     (line.shortages ?? []).map((short) => [nameOf(line), short.serialNumber, nameOf(short), short.quantity]),
   );
   const differences = table(
-    i18n.t("counts.differences", { count: differing.length }),
+    t("counts.differences", { count: differing.length }),
     { bin: 9, item: null, found: 24, result: 20 },
     differing.map((line) => [
       line.location,
       nameOf(line),
       describeDifference(line),
-      i18n.t(`counts.results.${line.result ?? "waiting"}`),
+      t(`counts.results.${line.result ?? "waiting"}`),
     ]),
   );
   const others = [
     table(
-      i18n.t("counts.itemsCounted", { count: counted.length }),
+      t("counts.itemsCounted", { count: counted.length }),
       { bin: 9, item: null, unit: 4, expected: 8, counted: 7, difference: 6, by: 18 },
       counted.map((line) => [
         ...[line.location, withSerials(line), line.unitOfIssue, line.expected, line.counted],
         ...[
           line.difference ? formatDelta(line.difference) : "",
-          joinFacts(line.userName, line.isAddition && i18n.t("counts.addition")),
+          joinFacts(line.userName, line.isAddition && t("counts.addition")),
         ],
       ]),
     ),
     table(
-      i18n.t("counts.uncounted", { count: uncounted.length }),
+      t("counts.uncounted", { count: uncounted.length }),
       { bin: 9, item: null, unit: 4, expected: 8 },
       uncounted.map((line) => [line.location, nameOf(line), line.unitOfIssue, line.expected]),
     ),
-    table(i18n.t("counts.loans", { count: loans.length }), LOAN_COLUMNS, loans),
-    table(i18n.t("parts.shops.title"), LOAN_COLUMNS, atShops),
+    table(t("counts.loans", { count: loans.length }), LOAN_COLUMNS, loans),
+    table(t("parts.shops.title"), LOAN_COLUMNS, atShops),
     table(
-      i18n.t("counts.shortages", { count: shortages.length }),
+      t("counts.shortages", { count: shortages.length }),
       { kit: 30, serial: 14, component: null, short: 5 },
       shortages,
     ),
@@ -94,12 +94,12 @@ export function countHtml(count, lines, membership, seal) {
   return pagesHtml({
     title: nameOfCount(count),
     facts: [
-      i18n.t("inspection.page.unit", { ...membership, section: count.sectionName }),
+      t("inspection.page.unit", { ...membership, section: count.sectionName }),
       ...factsOfCount(count).map((fact) => fact.join(": ")),
-      ...(count.pending ? [i18n.t("counts.notSent")] : []),
+      ...(count.pending ? [t("counts.notSent")] : []),
     ],
     seal,
-    signers: isFullCount(count) ? [i18n.t("counts.outgoing"), i18n.t("counts.incoming")] : undefined,
+    signers: isFullCount(count) ? [t("counts.outgoing"), t("counts.incoming")] : undefined,
     tables: [differences, ...others.filter(({ rows }) => rows.length)],
   });
 }

@@ -1,5 +1,5 @@
 import { unavailable } from "@benchstock/domain/changes/serials.js";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { idOfBinRow } from "../../queries/counts";
 import { lookUp } from "../../queries/lookup";
 
@@ -11,7 +11,7 @@ export function placeOfScan(view, rows, text) {
   const { serials, items, bin } = lookUp(view, text);
   const byId = new Map(rows.map((row) => [row.id, row]));
   const named = serials.filter(({ itemId }) => byId.has(itemId));
-  if (named.length > 1) return { row: byId.get(named[0].itemId), problem: i18n.t("counts.scan.severalSerials") };
+  if (named.length > 1) return { row: byId.get(named[0].itemId), problem: t("counts.scan.severalSerials") };
   if (named.length) {
     const [serial] = named;
     const row = byId.get(serial.itemId);
@@ -21,5 +21,5 @@ export function placeOfScan(view, rows, text) {
   const heading = byId.get(idOfBinRow(bin?.location ?? text));
   const row = heading && (!bin || first) ? heading : byId.get(first?.id);
   if (row) return { row };
-  return { problem: i18n.t(serials.length || items.length ? "counts.scan.outside" : "counts.scan.nothing") };
+  return { problem: t(serials.length || items.length ? "counts.scan.outside" : "counts.scan.nothing") };
 }

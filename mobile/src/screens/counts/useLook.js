@@ -1,9 +1,8 @@
 import { isoTime } from "@benchstock/domain/clock.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 
 /**
  * The moment at which someone looked at an item's shelf: when their form opened, or they last looked `again()`. If the
@@ -21,14 +20,13 @@ export function useLook(view, item) {
     again: (moved = 0) => setLook({ ...now(), seen: item.quantity + moved }),
     /** The fields that date a count. Throws at a form's field if the record has moved. */
     timeFor(field) {
-      if (hasMoved) throw invalidField(field, i18n.t("counts.checkFirst"));
+      if (hasMoved) throw invalidField(field, t("counts.checkFirst"));
       return { occurredAt: at, isDeviceTime: true };
     },
   };
 }
 
 export function MovedNotice({ look, form, isBlind }) {
-  const { t } = useTranslation();
   if (!look.hasMoved || form.api.state.isSubmitting) return null;
   return (
     <Notice

@@ -1,6 +1,5 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useDeferredValue, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, ChoiceField, Page, Row, Stack } from "../../components/Common";
 import { MyRequests } from "../../components/Requests/MyRequests";
@@ -11,6 +10,7 @@ import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
 import { useUnreadableReviews } from "../../hooks/useUnreadableReviews";
 import { useIsRoomy, useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { figuresOf } from "../../queries/figures";
 import { countItems } from "../../queries/itemCounts";
 import { isActive, useMembership, useSession } from "../../stores/session";
@@ -64,7 +64,6 @@ function Parts({ view, section, sectionIds, sectionChoice, places }) {
 }
 
 export function DashboardScreen({ navigation }) {
-  const { t } = useTranslation();
   // The whole page is a lot to draw at once, and this lets a tap in between.
   const view = useDeferredValue(useView());
   const membership = useMembership();

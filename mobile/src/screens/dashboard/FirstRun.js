@@ -1,13 +1,12 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Button, Card, EmptyState, ErrorNotice, Spinner, Text } from "../../components/Common";
 import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { syncNow } from "../../stores/engines";
 
 /** Stands in for the figures until the first pull has finished, since a part of the stock would give wrong ones. */
 export function Downloading() {
-  const { t } = useTranslation();
   const error = useSnapshot((snapshot) => snapshot.error);
   if (useIsOffline()) {
     return (
@@ -30,7 +29,6 @@ export function Downloading() {
 }
 
 export function FirstItem({ membership }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const mayAdd = canSomewhere(membership, "manageItems");
   return (

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { Card, DayChart, Text } from "../../components/Common";
 import { useDailyTotals } from "../../hooks/useDailyTotals";
+import { t } from "../../i18n";
 
 const DAYS = 30;
 
 export function IssuesChart({ view, sectionIds }) {
-  const { t } = useTranslation();
   const { starts, totals, loading } = useDailyTotals(view, DAYS, { sectionIds });
   const known = totals.filter((total) => total !== null);
   const summary = t("dashboard.charts.issuesIn", {

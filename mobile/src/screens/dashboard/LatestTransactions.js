@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
 import { Button, Stack, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { PartHeading } from "./PartHeading";
 import { useLatestTransactions } from "./useLatestTransactions";
 
 export function LatestTransactions({ view, section, sectionIds }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { transactions, mayLackOlder } = useLatestTransactions(view, sectionIds);
   const seeAll = (

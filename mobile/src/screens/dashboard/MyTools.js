@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Stack, Text } from "../../components/Common";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
 import { returnableLoans, TurnInAllDialog } from "../../components/Loans/TurnInAll";
+import { t } from "../../i18n";
 import { loansOfPerson } from "../../queries/loans";
 import { ownEntry } from "../../queries/people";
 import { space } from "../../styles/tokens";
@@ -13,7 +13,6 @@ const SHOWN = 6;
 
 /** What the user holds, in every section. Only a maintainer is told of holding nothing. */
 export function MyTools({ view }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [loanDialog, openLoan] = useLoanDialog(view);
   const [isTurningIn, setTurningIn] = useState(false);

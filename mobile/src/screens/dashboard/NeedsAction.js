@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Fill, Icon, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles, useColors } from "../../context/theme";
 import { useIsRoomy } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { useTextScale } from "../../platform/textScale";
 import { FIGURES } from "../../queries/figures";
 import { toneColors } from "../../styles/palettes";
@@ -13,7 +13,6 @@ import { PartHeading } from "./PartHeading";
 const ASKING = FIGURES.filter(({ tone }) => tone);
 
 function FigureTile({ figure: { name, icon, tone, screen, params }, count, section, flexBasis }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const styles = useStyles();
   const { color, ground } = toneColors(useColors(), tone);
@@ -40,7 +39,6 @@ function FigureTile({ figure: { name, icon, tone, screen, params }, count, secti
 
 /** The figures that ask for action, each opening its list. Those that are zero fold into one line. */
 export function NeedsAction({ figures, section, sectionChoice }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isRoomy = useIsRoomy();
   const textScale = useTextScale();

@@ -1,11 +1,10 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Tile, TileGrid } from "../../components/Common";
+import { t } from "../../i18n";
 
 /** `waiting` is the number of join requests. */
 export function PlaceTiles({ membership, section, isInSeveral, waiting }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
     <TileGrid>

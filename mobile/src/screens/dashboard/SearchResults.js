@@ -1,19 +1,18 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
 import { Button, Stack } from "../../components/Common";
 import { AboveItems } from "../../components/Search/AboveItems";
 import { NotStocked } from "../../components/Search/NotStocked";
 import { ALL } from "../../hooks/useSectionChoice";
+import { t } from "../../i18n";
 import { searchStock } from "../../queries/stockSearch";
 
 const SHOWN = 8;
 
 /** The start of the inventory's own search. Other sections are shown when the chosen ones have nothing. */
 export function SearchResults({ view, query, sectionIds }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { items, near } = useMemo(() => {
     const found = searchStock(view, { query, sectionIds });

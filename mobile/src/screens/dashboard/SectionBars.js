@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Card, Fill, Pill, Row, Text, Touchable } from "../../components/Common";
+import { t } from "../../i18n";
 import { countItems } from "../../queries/itemCounts";
 import { StockBar } from "./StockBar";
 
 const SHOWN_AT_FIRST = 6;
 
 function SectionBar({ view, section: { id, name } }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [items, healthy, low] = ["items", "healthy", "lowStock"].map((what) => countItems(view, what, [id]));
   const count = (what, number, params, pill) => {
@@ -40,7 +39,6 @@ function SectionBar({ view, section: { id, name } }) {
 
 /** Every section, whatever the filter, so that they can be compared. The member's own come first. */
 export function SectionBars({ view }) {
-  const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const isOwn = ({ id }) => view.actor.sectionIds.includes(id);
   const sections = [...view.sections().filter(isOwn), ...view.sections().filter((section) => !isOwn(section))];

@@ -1,9 +1,9 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Fill, IconSquare, ListRow, Row, Text, Touchable } from "../../components/Common";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { lastCountAt } from "../../queries/counts";
 import { FIGURES, paramsOfCategory } from "../../queries/figures";
 import { countItems } from "../../queries/itemCounts";
@@ -14,7 +14,6 @@ import { describeLastCount } from "../../utils/counts";
 const PLAIN = FIGURES.filter(({ tone }) => !tone);
 
 function Count({ icon, label, count, onPress }) {
-  const { t } = useTranslation();
   const value = t("dashboard.count", { count });
   return (
     <Touchable label={`${value} ${label}`} onPress={onPress} style={[styles.count, useIsCramped() && styles.whole]}>
@@ -33,7 +32,6 @@ function Count({ icon, label, count, onPress }) {
 
 /** The figures that ask for nothing, and the items of each category. */
 export function StockCounts({ view, figures, section, sectionIds }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const countOf = (category) => countItems(view, category, sectionIds);
   const nameOf = (category) => t(`inventory.categories.${category}`);

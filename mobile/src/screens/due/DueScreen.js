@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Chips, EmptyState, ListPage, ListRow } from "../../components/Common";
 import { DuePill } from "../../components/Due/DuePill";
 import { NextDateButton, NextDateDialog } from "../../components/Due/NextDateButton";
@@ -7,6 +6,7 @@ import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { useLotActions } from "../../components/Lots/useLotActions";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { DUE_FILTERS, listDue } from "../../queries/due";
 import { today } from "../../actions/today";
 import { nameOfDue, reasonOfDue } from "../../utils/due";
@@ -14,7 +14,6 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { SectionBanner } from "../inventory/SectionBanner";
 
 export function DueScreen({ navigation, route: { params = {} } }) {
-  const { t } = useTranslation();
   const view = useView();
   const choice = useSectionChoice(view, params.section);
   const [dating, setDating] = useState(null);

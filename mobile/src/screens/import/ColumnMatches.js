@@ -1,13 +1,12 @@
 import { IMPORT_FIELDS, IMPORT_TITLES } from "@benchstock/domain/importing.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, ChoiceField, Text } from "../../components/Common";
+import { t } from "../../i18n";
 
 const LEFT_OUT = "leftOut";
 
 /** What each column of the file holds. `chosen` and `onChange` map a field to its column. */
 export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled, onChange }) {
-  const { t } = useTranslation();
   const matches = chosen
     ? Object.entries(chosen)
     : columns.filter(({ field }) => field).map(({ field, index }) => [field, index]);

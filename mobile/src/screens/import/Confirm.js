@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { Button, ErrorNotice, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { isLeftOut } from "./Findings";
 
 const isTicked = ({ answer }) => answer === "file";
 
-function labelOf({ itemCount, serialCount, changed }, t) {
+function labelOf({ itemCount, serialCount, changed }) {
   const updated = changed.filter(
     ({ changes, count }) => changes.some(isTicked) || (count && count.answer !== "keep"),
   ).length;
@@ -16,8 +16,7 @@ function labelOf({ itemCount, serialCount, changed }, t) {
 
 /** The button that imports what the preview shows. */
 export function Confirm({ answer, commit }) {
-  const { t } = useTranslation();
-  const label = labelOf(answer, t);
+  const label = labelOf(answer);
   if (!label) return <Text tone="quiet">{t("import.nothingToDo")}</Text>;
   const leftOut = answer.problems.filter(isLeftOut).length;
   const assumed = answer.questions.filter(({ isAnswered }) => !isAnswered).length;

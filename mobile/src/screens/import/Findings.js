@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { saveProblemRows } from "../../actions/imports";
 import { Button, Card, ErrorNotice, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { joinFacts } from "../../utils/quantities";
 
 const MORE_AT_A_TIME = 100;
 
 function FindingList({ name, findings, shownAtFirst, tone, children }) {
-  const { t } = useTranslation();
   const [shown, setShown] = useState(shownAtFirst);
   if (!findings.length) return null;
   const hidden = findings.length - shown;
@@ -42,7 +41,6 @@ function FindingList({ name, findings, shownAtFirst, tone, children }) {
 }
 
 function SaveProblemRows({ csv }) {
-  const { t } = useTranslation();
   const save = useAction(() => saveProblemRows(csv));
   return (
     <>

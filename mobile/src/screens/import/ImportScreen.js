@@ -2,13 +2,13 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from "@benchs
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { pickSpreadsheet } from "../../actions/imports";
 import { Banner, Button, Card, ChoiceField, ErrorNotice, Notice, Page, Text } from "../../components/Common";
 import { MissingPage, NotAllowedPage } from "../../components/Inventory/NotHere";
 import { useAction } from "../../hooks/useAction";
 import { useOneSection } from "../../hooks/useOneSection";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { useSession } from "../../stores/session";
 import { ColumnMatches } from "./ColumnMatches";
 import { Confirm } from "./Confirm";
@@ -22,7 +22,6 @@ import { useImport } from "./useImport";
 const LIMITS = { rows: MAX_IMPORT_ROWS, megabytes: MAX_IMPORT_MEGABYTES };
 
 function ImportForm({ sections, view }) {
-  const { t } = useTranslation();
   const { section, choice } = useOneSection(view, sections);
   const [category, setCategory] = useState("bench_stock");
   const [{ picked, sheet, columns, answers }, setSource] = useState({});
@@ -119,7 +118,6 @@ function ImportForm({ sections, view }) {
 }
 
 export function ImportScreen() {
-  const { t } = useTranslation();
   const view = useView();
   const orgId = useSession((session) => session.orgId);
   const sections = view.sections().filter(({ id }) => can(view.actor, "import", id));

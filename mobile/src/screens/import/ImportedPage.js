@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Button, Card, Notice, Page } from "../../components/Common";
+import { t } from "../../i18n";
 import { Findings } from "./Findings";
 import { Totals } from "./Totals";
 
@@ -8,7 +8,6 @@ const sendsRowsElsewhere = ({ id, answer }, section) =>
   id.startsWith("section:") && answer !== section.id && answer !== "leave_out";
 
 export function ImportedPage({ result, section, onAnother }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isSpread = result.questions.some((question) => sendsRowsElsewhere(question, section));
   const openInventory = () => navigate("Inventory", { section: isSpread ? undefined : section.id });

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, Chips, Fill, IconButton, Row, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { PreviewRow } from "./PreviewRow";
 import { Totals } from "./Totals";
 
@@ -8,7 +8,6 @@ const LISTS = ["possiblySame", "changed", "preview", "same"];
 const PAGE_LENGTH = 10;
 
 function Pager({ from, total, onTurn }) {
-  const { t } = useTranslation();
   const to = Math.min(from + PAGE_LENGTH, total);
   return (
     <Row>
@@ -35,7 +34,6 @@ function Pager({ from, total, onTurn }) {
 
 /** Every item of the file, a page at a time, by what would happen to it. */
 export function PreviewCard({ answer, sectionNameOf, ...choosing }) {
-  const { t } = useTranslation();
   const [place, setPlace] = useState({});
   const names = LISTS.filter((name) => answer[name].length > 0);
   const name = names.includes(place.name) ? place.name : names[0];

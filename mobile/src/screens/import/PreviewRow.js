@@ -1,6 +1,6 @@
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { useTranslation } from "react-i18next";
 import { ChoiceField, Icon, ListRow, Stack, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
 import { describeLotEdits } from "../../utils/lots";
@@ -8,7 +8,7 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
-function describeChange({ field, serialNumber, from, to }, t) {
+function describeChange({ field, serialNumber, from, to }) {
   const shown = (value) => {
     if (value == null || value === "") return t("import.preview.empty");
     if (/dueOn$/i.test(field)) return formatDate(startOfDay(value));
@@ -21,7 +21,7 @@ function describeChange({ field, serialNumber, from, to }, t) {
   return t("import.preview.change", { field: subject, from: shown(from), to: shown(to) });
 }
 
-function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken, lots }, t) {
+function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken, lots }) {
   const likeFacts = like && [
     like.nomenclature,
     numberOf(like),
@@ -42,7 +42,6 @@ function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken, lots 
 
 /** One item of the file: what it is, what would happen to it, and a tick or a choice for each part of that. */
 export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
-  const { t } = useTranslation();
   const { row, rowCount, choice, count, add, changes, serialCount } = item;
 
   /** Makes a row the tick box of a choice between two answers. */
@@ -99,7 +98,7 @@ export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
           key={change.id}
           variant="tinted"
           isCompact
-          title={describeChange(change, t)}
+          title={describeChange(change)}
           subtitle={change.isConflict && t("import.preview.conflict")}
           {...tickOf(change, "file", "app")}
         />
@@ -112,7 +111,7 @@ export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
           {...adding}
         />
       )}
-      {linesOf(item, t).map((line) => (
+      {linesOf(item).map((line) => (
         <Text key={line}>{line}</Text>
       ))}
       {count && chooser(count, t("import.preview.count", count))}

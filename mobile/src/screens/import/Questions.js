@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { Card, ChoiceField, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
 import { spellOutUnit } from "../../utils/units";
 
-function labelOfOption(option, { kind, readings, columns }, { t, view }) {
+function labelOfOption(option, { kind, readings, columns }, view) {
   if (kind === "unit") return spellOutUnit(option);
   if (kind === "category") return t(`inventory.categories.${option}`);
   if (columns?.[option]) return columns[option];
@@ -15,7 +15,6 @@ function labelOfOption(option, { kind, readings, columns }, { t, view }) {
 
 /** What the file leaves open, each with an answer already chosen. */
 export function Questions({ questions, answers, view, disabled, onAnswer }) {
-  const { t } = useTranslation();
   if (!questions.length) return null;
   return (
     <Card title={t("import.questions.title")}>
@@ -29,7 +28,7 @@ export function Questions({ questions, answers, view, disabled, onAnswer }) {
             key={id}
             label={t(`import.questions.labels.${kind}`, { subject, example })}
             hint={kind === "quantity" ? undefined : t("import.questions.rows", { row, count })}
-            options={options.map((value) => ({ value, label: labelOfOption(value, question, { t, view }) }))}
+            options={options.map((value) => ({ value, label: labelOfOption(value, question, view) }))}
             value={answers?.[id] ?? answer}
             disabled={disabled}
             onChange={(value) => onAnswer(id, value)}

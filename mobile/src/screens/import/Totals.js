@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 export function Totals({ answer }) {
-  const { t } = useTranslation();
   const ifAny = (name, count) => count > 0 && t(`import.totals.${name}`, { count });
   return (
     <Text variant="label">

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { canSharePdf, exportSection, lastSyncedAt, loadPastStock, printHtml, sharePdf } from "../../actions/inspection";
 import { Banner, Button, DayField, EmptyState, ErrorNotice, ListRow, Page, Row, Stack } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { useAction } from "../../hooks/useAction";
 import { useOneSection } from "../../hooks/useOneSection";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { useMembership } from "../../stores/session";
 import { dayOf, startOfDay, todayOf, UNREADABLE_DAY } from "../../utils/days";
 import { SHEET_NAMES, sheetHtml } from "./sheets";
@@ -14,7 +14,6 @@ import { pastInventoryHtml } from "./sheets/pastInventory";
 
 /** `actions` are `{icon, name, run}`, where `name` is a text key. */
 function PaperRow({ title, about, actions, disabled, children }) {
-  const { t } = useTranslation();
   const action = useAction((run) => run());
   const buttons = actions.map(({ icon, name, run }) => (
     <Button
@@ -54,7 +53,6 @@ function printActions(html) {
 }
 
 function PastInventoryRow({ view, section, membership }) {
-  const { t } = useTranslation();
   const today = todayOf(view);
   const [day, setDay] = useState(() => dayOf(startOfDay(today, -1)));
   const isPast = !!day && day !== UNREADABLE_DAY && day < today;
@@ -80,7 +78,6 @@ function PastInventoryRow({ view, section, membership }) {
 }
 
 function SectionPapers({ view, section }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const membership = useMembership();
   const actionsOf = (name) =>
@@ -115,7 +112,6 @@ function SectionPapers({ view, section }) {
 }
 
 export function SheetsScreen() {
-  const { t } = useTranslation();
   const view = useView();
   const { section, choice } = useOneSection(view);
   return (

@@ -2,7 +2,6 @@ import { requireWhole } from "@benchstock/domain/changes/shared.js";
 import { isLent } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { Chip, ErrorNotice, FormText, Notice, Row, useBoundField } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
@@ -10,6 +9,7 @@ import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { asBackBy, explanationsOf } from "../../queries/toExplain";
 import { countedIn } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
@@ -27,7 +27,6 @@ const schema = v.object({
 
 /** What a count of a tool has to be told: whose a surplus is, or what became of those that it lacks. */
 function ToolChoices({ view, item, form, preview, occurredAt, look }) {
-  const { t } = useTranslation();
   const save = useOneTap();
   const values = useFormValues(form);
   const [extra, reportsLost] = [useBoundField(form, "extra"), useBoundField(form, "reportsLost")];
@@ -56,7 +55,6 @@ function ToolChoices({ view, item, form, preview, occurredAt, look }) {
 }
 
 function CountItemForm(subject) {
-  const { t } = useTranslation();
   const { view, item, review } = subject;
   const attempt = attemptOf(review);
   const earlier = attempt && countedIn(attempt);

@@ -1,6 +1,5 @@
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards/ItemRow";
 import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
 import { InventoryFilters, UNFILTERED } from "../../components/Inventory/InventoryFilters";
@@ -9,6 +8,7 @@ import { AboveItems } from "../../components/Search/AboveItems";
 import { AlsoInCatalog, NotStocked } from "../../components/Search/NotStocked";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { searchStock } from "../../queries/stockSearch";
 import { joinFacts } from "../../utils/quantities";
 import { itemPane } from "./itemPane";
@@ -21,7 +21,6 @@ const search = (view, { query, category, low, only, due, byBin }, sectionIds) =>
   searchStock(view, { query, low, only, due, byBin, sectionIds, category: category === ALL ? null : category });
 
 function Nothing({ view, filter, elsewhere, onChange, onAdd }) {
-  const { t } = useTranslation();
   const { query } = filter;
   if (query.trim() && !elsewhere && !searchStock(view, { query }).items.length) {
     return (
@@ -51,7 +50,6 @@ function Nothing({ view, filter, elsewhere, onChange, onAdd }) {
 }
 
 function InventoryList({ navigation, asked, isLookup }) {
-  const { t } = useTranslation();
   const view = useView();
   const { actor, section: sectionOf } = view;
   const [chosen, setFilter] = useState({
@@ -74,7 +72,7 @@ function InventoryList({ navigation, asked, isLookup }) {
       canAdd && { icon: "plus", label: t("inventory.add"), onPress: add },
       canIssue && { icon: "repeat", label: t("counter.title"), onPress: () => navigation.navigate("Counter") },
     ],
-    [t, navigation, canAdd, canIssue, add],
+    [navigation, canAdd, canIssue, add],
   );
   const columns = useItemColumns(view, issue);
   const spansSections = view.sections().length > 1 && sectionIds?.length !== 1;

@@ -3,7 +3,6 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { isKit } from "@benchstock/domain/kits/list.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { useTranslation } from "react-i18next";
 import { Banner, Notice, Page } from "../../components/Common";
 import { DueCard } from "../../components/Due/DueCard";
 import { AlsoStockedIn } from "../../components/Inventory/AlsoStockedIn";
@@ -23,6 +22,7 @@ import { OrdersCard } from "../../components/Orders/OrderRow";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { ItemRequests } from "../../components/Requests/ItemRequests";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { joinFacts } from "../../utils/quantities";
 
 function whyReadOnly(item, actor) {
@@ -33,7 +33,6 @@ function whyReadOnly(item, actor) {
 
 /** How many there are, who has the rest and what happened last come first. A card with nothing in it is only its action. */
 export function ItemDetailScreen({ route }) {
-  const { t } = useTranslation();
   const view = useView();
   const { itemId, serialId, lotId } = route.params;
   const item = view.item(itemId);

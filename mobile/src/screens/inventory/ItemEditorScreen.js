@@ -4,7 +4,6 @@ import { isSerialized, itemFields } from "@benchstock/domain/items.js";
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
 import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
@@ -18,6 +17,7 @@ import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { usualSection } from "../../queries/usualSection";
 
 const zeroIfEmpty = v.pipe(
@@ -33,7 +33,6 @@ const asText = (source, names) => Object.fromEntries(names.map((name) => [name, 
 const FIELDS = Object.keys(itemFields);
 
 function ItemForm({ view, item, review, prefill, requestId, title, navigation }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const attempt = attemptOf(review);
   // A corrected item keeps its id, so that whatever was queued for it can be resent too.
@@ -101,7 +100,6 @@ function ItemForm({ view, item, review, prefill, requestId, title, navigation })
 }
 
 export function ItemEditorScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const { itemId, reviewId, requestId, ...known } = route.params ?? {};
   const title = t(itemId ? "inventory.editItem" : "inventory.add");

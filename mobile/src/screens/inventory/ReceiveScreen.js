@@ -1,5 +1,4 @@
 import { stillDue } from "@benchstock/domain/orders.js";
-import { useTranslation } from "react-i18next";
 import { FormText, StaleNotice } from "../../components/Common";
 import { NewLotFields } from "../../components/Lots/NewLotFields";
 import { QuantityField } from "../../components/Movement/QuantityField";
@@ -8,6 +7,7 @@ import { OrderOutcome } from "../../components/Orders/OrderOutcome";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { offeredOrder } from "../../queries/reorder";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "../loans/HandOverPage";
 import { handOverSchema, typedValues } from "../loans/handOverValues";
@@ -33,7 +33,6 @@ function openingValues({ view, item, review, params }) {
 const seenBy = (attempt) => (attempt?.expectedReceived == null ? {} : { [attempt.orderId]: attempt.expectedReceived });
 
 function ReceiveForm(subject) {
-  const { t } = useTranslation();
   const { view, item, review } = subject;
 
   function toChange(_, { quantity, toFrom, jobRef, note, orderId, lot, dueOn }) {

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/Common";
+import { t } from "../../i18n";
 
 /**
  * A list's slim banner, which names the `choice` of useSectionChoice and, where there are several sections, changes
  * it. The section is kept in the screen's address unless `onChange` takes it.
  */
 export function SectionBanner({ view, choice: { label, options, section }, onChange, ...banner }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const choice = {
     label: t("inspection.section"),

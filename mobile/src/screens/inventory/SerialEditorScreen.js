@@ -1,7 +1,6 @@
 import { idOfNewRow, noteSchema } from "@benchstock/domain/changes/shared.js";
 import { SERIAL_STATUSES, serialFields } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
@@ -14,6 +13,7 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { offeredOrder } from "../../queries/reorder";
 import { describeStatus } from "../../utils/loans";
 
@@ -28,7 +28,6 @@ const valuesOf = ({ serialNumber = "", status = "on_hand", condition, notes, ...
 });
 
 function SerialForm({ view, item, serial, review, params, title }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const attempt = attemptOf(review);
 
@@ -90,7 +89,6 @@ function SerialForm({ view, item, serial, review, params, title }) {
 }
 
 export function SerialEditorScreen({ route }) {
-  const { t } = useTranslation();
   const view = useView();
   const { itemId, serialId, reviewId } = route.params;
   const title = t(serialId ? "inventory.editSerial" : "inventory.addSerial");

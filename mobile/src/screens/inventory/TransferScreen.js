@@ -3,7 +3,6 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { firstQuantityOf } from "@benchstock/domain/pieces.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Banner, FormChoice, FormText, Page, StaleNotice, useDiscardGuard } from "../../components/Common";
@@ -19,12 +18,12 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { lotChoices, lotFieldsOf, lotIdOf } from "../../queries/lots";
 import { previewChange } from "../../sync/prepare";
 import { joinFacts } from "../../utils/quantities";
 
-const chosen = (message) => v.pipe(v.string(), v.nonEmpty(i18n.t(message)));
+const chosen = (message) => v.pipe(v.string(), v.nonEmpty(t(message)));
 
 const schemaFor = (item) =>
   v.object({
@@ -39,7 +38,6 @@ const schemaFor = (item) =>
 const onlyOne = (rows) => (rows.length === 1 ? rows[0].id : "");
 
 function Footer({ form, view, item, changeOf }) {
-  const { t } = useTranslation();
   const { success, output } = v.safeParse(schemaFor(item), useFormValues(form));
   const change = success && changeOf(output);
   const canPreview = change && !view.state.transaction(change.clientId);
@@ -48,7 +46,6 @@ function Footer({ form, view, item, changeOf }) {
 }
 
 function TransferForm({ view, item, review, params, title }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const attempt = attemptOf(review);
   const sections = transferTargets(view, item);
@@ -114,7 +111,6 @@ function TransferForm({ view, item, review, params, title }) {
 }
 
 export function TransferScreen({ route: { params } }) {
-  const { t } = useTranslation();
   const view = useView();
   const title = t("transfer.title");
   const { page, rows } = useFormGate({

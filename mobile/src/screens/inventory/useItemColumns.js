@@ -2,7 +2,6 @@ import { CATEGORIES, isLow } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { CellButton, CellText, Fill, IconSquare, namedColumn, Row } from "../../components/Common";
 import { ItemDuePill } from "../../components/Due/DuePill";
 import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills";
@@ -10,6 +9,7 @@ import { KitPill } from "../../components/Kits/KitPill";
 import { WhoHasIt } from "../../components/Loans/WhoHasIt";
 import { Thumbnail } from "../../components/Photos/Thumbnail";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { CATEGORY_ICONS } from "../../styles/icons";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
@@ -42,7 +42,6 @@ const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
 /** The inventory's table. `onIssue` takes an item. */
 export function useItemColumns(view, onIssue) {
-  const { t } = useTranslation();
   const { actor } = view;
   const sections = view.sections();
   return useMemo(() => {
@@ -84,5 +83,5 @@ export function useItemColumns(view, onIssue) {
       }),
       namedColumn("action", 72, { optional: 4, hideLabel: true, render: issueButton }),
     ];
-  }, [t, actor, sections, onIssue]);
+  }, [actor, sections, onIssue]);
 }

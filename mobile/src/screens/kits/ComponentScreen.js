@@ -3,7 +3,6 @@ import { can } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { formatStockNumber, fscOf, niinOf, niinSchema } from "@benchstock/domain/stockNumber.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { NiinSuggestions } from "../../components/Catalog/NiinSuggestions";
@@ -27,6 +26,7 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
 import { factsOfComponent } from "../../utils/kits";
 
@@ -48,7 +48,6 @@ const BLANK = { niin: "", nomenclature: "", quantity: "1" };
 const fieldsOf = ({ niin, ...values }) => ({ ...values, niin: niinOf(niin), fsc: fscOf(niin) });
 
 function Fields({ form }) {
-  const { t } = useTranslation();
   const values = useFormValues(form);
   const [suggestingFor, setSuggestingFor] = useState(null);
   const label = t("kits.columns.authorized");
@@ -89,7 +88,6 @@ function Fields({ form }) {
 
 /** It stays open for the next component, since a list is typed in one sitting. */
 function NewComponent({ view, item, title }) {
-  const { t } = useTranslation();
   const [added, setAdded] = useState(null);
   const form = useChangeForm({
     schema,
@@ -119,7 +117,6 @@ function NewComponent({ view, item, title }) {
 }
 
 function RemoveButton({ item, component, onRemoved }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   async function remove() {
     await submitChange({ kind: "kit.edit", clientId: newId(), itemId: item.id, removeIds: [component.id] });
@@ -143,7 +140,6 @@ function RemoveButton({ item, component, onRemoved }) {
 }
 
 function ListedComponent({ view, item, component, title }) {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const { id, nomenclature, quantity } = component;
   const stored = { niin: formatStockNumber(component) ?? "", nomenclature, quantity: String(quantity) };
@@ -173,7 +169,6 @@ function ListedComponent({ view, item, component, title }) {
 
 /** Params: `itemId`, and the `componentId` of one that is on the list. */
 export function ComponentScreen({ route: { params } }) {
-  const { t } = useTranslation();
   const view = useView();
   const { itemId, componentId } = params;
   const title = t(componentId ? "kits.component" : "kits.newComponent");

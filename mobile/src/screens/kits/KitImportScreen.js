@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { pickSpreadsheet } from "../../actions/imports";
 import { readComponentSheet } from "../../actions/kits";
 import { submitChanges } from "../../actions/queue";
@@ -10,6 +9,7 @@ import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { changesOfSheet, matchedToList } from "../../queries/kitImport";
 import { textOfComponent } from "../../queries/kits";
 import { factsOfComponent } from "../../utils/kits";
@@ -22,7 +22,6 @@ const LIST_ONLY = "list only";
 const sumOf = (rows, field) => rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
 
 function Preview({ name, matched, hasCounts }) {
-  const { t } = useTranslation();
   const countOf = (flag) => ({ count: matched.filter((component) => component[flag]).length });
   return (
     <Card title={name}>
@@ -52,7 +51,6 @@ function Preview({ name, matched, hasCounts }) {
 }
 
 function KitImport({ view, item, title }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const goBack = useGoBack();
   const isOffline = useIsOffline();

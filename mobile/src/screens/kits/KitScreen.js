@@ -2,7 +2,6 @@ import { piecesShort, quantityIn } from "@benchstock/domain/kits/shortages.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
 import {
   Banner,
@@ -24,6 +23,7 @@ import { Thumbnail } from "../../components/Photos/Thumbnail";
 import { useAction } from "../../hooks/useAction";
 import { useComponentPhotos } from "../../hooks/usePhotos";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { componentsOfItem, kitSerialsOf, shortagesOfSerial, textOfComponent } from "../../queries/kits";
 import { useMembership } from "../../stores/session";
 import { size } from "../../styles/tokens";
@@ -32,7 +32,6 @@ import { joinFacts } from "../../utils/quantities";
 import { kitHtml } from "./kitSheet";
 
 function SerialCard({ view, item, serial }) {
-  const { t } = useTranslation();
   const [filling, setFilling] = useState(null);
   const mayCheck = !item.deletedAt && can(view.actor, "count", item.sectionId);
   return (
@@ -50,7 +49,6 @@ function SerialCard({ view, item, serial }) {
 }
 
 function Kit({ view, item, serialId, navigation }) {
-  const { t } = useTranslation();
   const membership = useMembership();
   const [query, setQuery] = useState("");
   const photos = useComponentPhotos(item.id);
@@ -112,7 +110,6 @@ function Kit({ view, item, serialId, navigation }) {
 
 /** A kit's list, and what one of its serials lacks. Params: `itemId`, and any `serialId`. */
 export function KitScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
   const view = useView();
   const item = view.item(params.itemId);
   if (!item || view.isPartlyRead) return <MissingPage title={t("kits.title")} view={view} />;

@@ -1,6 +1,6 @@
 import { componentsShort, piecesShort, quantityIn, reportsOfKit } from "@benchstock/domain/kits/shortages.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { componentsOfItem } from "../../queries/kits";
 import { formatDateTime } from "../../utils/dates";
 import { describeLastCheck, describeShort, nameOfKit } from "../../utils/kits";
@@ -13,7 +13,7 @@ const table = (caption, widths, rows) => ({
   caption,
   rows,
   columns: Object.entries(widths).map(([name, width]) => ({
-    heading: i18n.t(`kits.columns.${name}`),
+    heading: t(`kits.columns.${name}`),
     width,
     isNumber: NUMBER_COLUMNS.includes(name),
   })),
@@ -25,10 +25,10 @@ function shortagesTable(view, serial) {
     formatStockNumber(component),
     component.nomenclature,
     component.short,
-    reportsOfKit(view.state, serial, component.id).map(describe).join("; ") || i18n.t("kits.sheet.writtenOff"),
+    reportsOfKit(view.state, serial, component.id).map(describe).join("; ") || t("kits.sheet.writtenOff"),
   ]);
   const widths = { nsn: 16, component: null, short: 5, reported: 34 };
-  return table(i18n.t("kits.sheet.shortages", { count: rows.length }), widths, rows);
+  return table(t("kits.sheet.shortages", { count: rows.length }), widths, rows);
 }
 
 /** A kit's list as a printable page. With no `serial`, what is on hand is left to be filled in. */
@@ -39,21 +39,21 @@ export function kitHtml(view, item, serial, membership) {
     return [formatStockNumber(component), component.nomenclature, component.quantity, onHand, short || ""];
   });
   const widths = { nsn: 16, component: null, authorized: 10, onHand: 7, short: 5 };
-  const list = table(i18n.t("kits.components", { count: rows.length }), widths, rows);
-  const holder = serial?.holder && i18n.t("kits.heldBy", serial);
+  const list = table(t("kits.components", { count: rows.length }), widths, rows);
+  const holder = serial?.holder && t("kits.heldBy", serial);
   return pagesHtml({
-    title: i18n.t("kits.sheet.title"),
+    title: t("kits.sheet.title"),
     facts: [
-      i18n.t("inspection.page.unit", { ...membership, section: view.section(item.sectionId)?.name }),
+      t("inspection.page.unit", { ...membership, section: view.section(item.sectionId)?.name }),
       joinFacts(serial ? nameOfKit(item, serial) : item.nomenclature, formatStockNumber(item), holder),
       ...(serial ? [joinFacts(describeShort(piecesShort(serial)), describeLastCheck(serial))] : []),
       joinFacts(
-        i18n.t("inspection.page.printed", { time: formatDateTime(view.now()) }),
-        (serial?.pending || view.state.kit(item.id).pending) && i18n.t("kits.sheet.notSent"),
+        t("inspection.page.printed", { time: formatDateTime(view.now()) }),
+        (serial?.pending || view.state.kit(item.id).pending) && t("kits.sheet.notSent"),
       ),
     ],
     seal: view.seal,
     tables: serial?.short ? [shortagesTable(view, serial), list] : [list],
-    signers: [i18n.t("kits.sheet.issuedBy"), i18n.t("kits.sheet.receivedBy")],
+    signers: [t("kits.sheet.issuedBy"), t("kits.sheet.receivedBy")],
   });
 }

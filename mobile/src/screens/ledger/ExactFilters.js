@@ -1,10 +1,10 @@
 import { keyOfReference } from "@benchstock/domain/references.js";
 import { useCallback, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip, Row } from "../../components/Common";
 import { loadTransactions } from "../../hooks/useLedger";
 import { useLoad } from "../../hooks/useLoad";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { referencesLike } from "../../queries/equipment";
 import { dayOf } from "../../utils/days";
 
@@ -36,7 +36,6 @@ function useOffers(view, name, typed = "") {
  * With no search, the latest equipment is offered. `onPick` gets a filter that takes the search's place.
  */
 export function ExactFilters({ view, q, chosen, onPick, onChange }) {
-  const { t } = useTranslation();
   const [jobs, equipment] = [useOffers(view, "job", q), useOffers(view, "equipment", q)];
   const exact = [...jobs.exact, ...equipment.exact];
   const others = q ? [...equipment.others, ...jobs.others] : chosen.job || chosen.item ? [] : equipment.others;

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, ListRow, Row } from "../../components/Common";
+import { t } from "../../i18n";
 import { fittedTo } from "../../queries/equipment";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -8,7 +8,6 @@ import { totalsCell } from "./Totals";
 
 /** The serials that are on a piece of equipment now. A device has every serial, so this is whole with no signal too. */
 export function FittedNow({ view, equipment, openItem }) {
-  const { t } = useTranslation();
   const rows = useMemo(() => fittedTo(view, equipment), [view, equipment]);
   if (!rows.length) return null;
   return (

@@ -1,14 +1,13 @@
 import { TRANSACTION_TYPES } from "@benchstock/domain/changes/transaction.js";
-import { useTranslation } from "react-i18next";
 import { ChoiceField, DayField, FilterCard, Row } from "../../components/Common";
 import { useLedgerUsers } from "../../hooks/useLedger";
+import { t } from "../../i18n";
 import { useTextScale } from "../../platform/textScale";
 
 const LEAST_WIDTH = 140;
 
 /** `chosen` has `firstDay`, `lastDay`, `type` and `user`; `onChange` gets those that changed. */
 export function LedgerFilters({ chosen, active, onChange, onClear }) {
-  const { t } = useTranslation();
   const users = useLedgerUsers();
   const half = { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WIDTH * useTextScale() };
   const bound = (name) => ({ value: chosen[name], onChange: (value) => onChange({ [name]: value }), style: half });

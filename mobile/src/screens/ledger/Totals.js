@@ -1,15 +1,14 @@
 import { byTypeBesideTransfers, MAX_TOTALS } from "@benchstock/domain/ledgerSearch.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, ListRow, Notice, Row, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 const SHOWN_AT_FIRST = 6;
 export const totalsCell = { flexGrow: 1, flexBasis: 280, maxWidth: 420 };
 
 function Total({ total }) {
-  const { t } = useTranslation();
   const { nomenclature, unitOfIssue, byType, transfers = [] } = total;
   const parts = [
     ...Object.entries(byTypeBesideTransfers(total)).map(
@@ -39,7 +38,6 @@ function Total({ total }) {
 
 /** What a search or a filter adds up to for each item. `totals` is null when it meets too many. */
 export function Totals({ totals }) {
-  const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   if (totals === null) return <Notice message={t("ledger.tooManyTotals", { most: MAX_TOTALS })} />;
   if (!totals?.length) return null;

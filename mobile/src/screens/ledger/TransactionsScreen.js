@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
 import {
   Button,
@@ -22,6 +21,7 @@ import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useSettled } from "../../hooks/useSettled";
 import { useView } from "../../hooks/useSnapshot";
 import { useIsWide } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { groupHandovers } from "../../queries/handovers";
 import { space } from "../../styles/tokens";
 import { startOfDay } from "../../utils/days";
@@ -50,7 +50,6 @@ const toFilter = ({ firstDay, lastDay, ...others }, section) => ({
 });
 
 function OlderRows({ older }) {
-  const { t } = useTranslation();
   return (
     <Stack style={!useIsWide() && { paddingTop: space.md }}>
       <ErrorNotice error={older.error} onRetry={older.run} />
@@ -60,7 +59,6 @@ function OlderRows({ older }) {
 }
 
 export function TransactionsScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const [chosen, setChosen] = useChosenFilters(route.params);
   const sections = useSectionChoice(view, chosen.section ?? ALL);

@@ -1,11 +1,11 @@
 import { shownTypeOf } from "@benchstock/domain/ledgerTypes.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { RemarkPill } from "../../components/Cards/RemarkPill";
 import { CellButton, CellText, Icon, namedColumn } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { useFirstPhotoOf } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { describePastDue } from "../../utils/due";
@@ -14,7 +14,6 @@ import { lotsOfLine } from "../../utils/lots";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 
 function PhotoButton({ transaction: { id: transactionId, itemId } }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const photo = useFirstPhotoOf({ itemId, transactionId });
   if (!photo) return null;
@@ -27,7 +26,6 @@ function PhotoButton({ transaction: { id: transactionId, itemId } }) {
 }
 
 function HandoverButton({ handoverId }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
     <CellButton label={t("counter.handover.open")} onPress={() => navigate("Handover", { handoverId })}>
@@ -38,7 +36,6 @@ function HandoverButton({ handoverId }) {
 
 /** The log's table. */
 export function useLedgerColumns() {
-  const { t } = useTranslation();
   return useMemo(() => {
     const typeOf = (row) => t(`inventory.types.${shownTypeOf(row)}`);
     const typeCell = (row) => (
@@ -88,5 +85,5 @@ export function useLedgerColumns() {
       }),
       namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: authorsOfLine }),
     ];
-  }, [t]);
+  }, []);
 }

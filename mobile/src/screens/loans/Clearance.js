@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { Notice, Text } from "../../components/Common";
 import { useIsOffline } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { refusedLoansTo } from "../../queries/leaving";
 import { PrintButton } from "../counter/PrintButton";
 import { clearanceSlip } from "./clearanceSlip";
 
 /** For a person who holds nothing and owes no report. */
 export function Clearance({ view, person }) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const count = refusedLoansTo(view, person).length;
   return (

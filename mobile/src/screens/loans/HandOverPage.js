@@ -3,7 +3,6 @@ import { Refusal } from "@benchstock/domain/errors.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
 import { Banner, Page, useDiscardGuard } from "../../components/Common";
@@ -15,6 +14,7 @@ import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { hideConfirmation, showConfirmation } from "../../stores/confirmation";
 import { previewChange } from "../../sync/prepare";
 import { describeShare } from "../../utils/loans";
@@ -28,7 +28,6 @@ const UNFILLED = { toFrom: "-", jobRef: "-", equipment: "0", cause: "lost", note
 /** A screen whose `Form` gets the subject `{view, item, review, params, title}`, once the member may use it. */
 export const itemFormScreen = ({ titleKey, right, Form }) =>
   function ItemFormScreen({ route: { params } }) {
-    const { t } = useTranslation();
     const view = useView();
     const title = t(titleKey);
     const { page, rows } = useFormGate({
@@ -96,7 +95,6 @@ function Footer({ form, item, preview, confirmLabel }) {
 
 /** Takes the subject, and what useHandOverForm gives. */
 export function HandOverPage({ title, photos, photoLabel, children, ...footer }) {
-  const { t } = useTranslation();
   const { form, item } = footer;
   const discardDialog = useDiscardGuard(form, photos.changed);
   const onHand = t("inventory.movement.now", { quantity: formatWithPieces(item.quantity, item) });

@@ -1,8 +1,8 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { loadLoansOfPerson } from "../../actions/history";
 import { Button, Card, ListRow, Pill, Row, Text } from "../../components/Common";
 import { useOlderRows } from "../../hooks/useOlderRows";
+import { t } from "../../i18n";
 import { pastLoansOf } from "../../queries/loans";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf } from "../../utils/loans";
@@ -13,7 +13,6 @@ const MOST = 500;
 
 /** A person's closed loans: the server's, and those that the device knows of. One with an unsettled report says so. */
 export function HasHeld({ view, person, reports, onOpen }) {
-  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const fromServer = useOlderRows(useCallback(() => loadLoansOfPerson(person.id, limit), [person.id, limit]));
   const loans = pastLoansOf(view, person.id, fromServer.data?.loans);

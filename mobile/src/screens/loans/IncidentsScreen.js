@@ -1,7 +1,6 @@
 import { postingsOf } from "@benchstock/domain/changes/alreadyCounted.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, EmptyState, ListPage, ListRow, Pill, Row, Text } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
@@ -10,6 +9,7 @@ import { ShortageCard } from "../../components/Kits/ShortageCard";
 import { TransactionThumbnail } from "../../components/Photos/TransactionThumbnail";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { listToExplain } from "../../queries/toExplain";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
@@ -24,7 +24,7 @@ const typeOfRow = ({ kind, componentId }) => (componentId ? "shortage" : kind);
 const RESULTS = { lost: ["restocked", "written_off"], broken: ["restocked", "sent_out", "written_off"] };
 
 /** Only whoever had it on loan answers for it. */
-function whereFrom(t, { holder, personId }) {
+function whereFrom({ holder, personId }) {
   if (!holder) return t("loans.incidents.onShelf");
   return t(personId ? "loans.incidents.with" : "parts.turnedInBy", { holder });
 }
@@ -39,7 +39,6 @@ function likelyCauseOf({ id, cause, item, serial }) {
 }
 
 function IncidentCard({ view, incident, onOpen, onSettle }) {
-  const { t } = useTranslation();
   const { item, cause, holder, personId, jobRef, equipment, note, since, userName } = incident;
   const kind = cause === "broken" && holder && !personId ? "unserviceable" : cause;
   const likely = likelyCauseOf(incident);
@@ -59,7 +58,7 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
       <ListRow
         variant="bare"
         title={item.nomenclature}
-        subtitle={joinFacts(amountOf(incident), whereFrom(t, incident), jobRef, equipment)}
+        subtitle={joinFacts(amountOf(incident), whereFrom(incident), jobRef, equipment)}
         onPress={onOpen}
         chevron
         action={<TransactionThumbnail transaction={incident} />}
@@ -84,7 +83,6 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
 
 /** What is lost or broken, came back unrecorded or was counted over, and is not yet settled. Params: `section`. */
 export function IncidentsScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const choice = useSectionChoice(view, route.params?.section ?? ALL);
   const [settling, setSettling] = useState(null);

@@ -1,7 +1,6 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { addQuantities, readingsOfQuantity } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useBoundField } from "../../components/Common";
 import { PastDueField } from "../../components/Due/PastDueField";
 import { DueBackField } from "../../components/Loans/DueBackField";
@@ -16,6 +15,7 @@ import { Exchange, FateChips } from "../../components/Parts/FateFields";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { numbersFittedTo } from "../../queries/issueTerms";
 import { dateOfIssue, lotChoices } from "../../queries/lots";
 import { isUndone } from "../../queries/undo";
@@ -40,7 +40,6 @@ function Terms({ form, subject: { view, item, review }, terms }) {
 }
 
 function IssueForm(subject) {
-  const { t } = useTranslation();
   const { view, item } = subject;
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange, changesOf });
   const { form } = handOver;

@@ -1,12 +1,12 @@
 import { withoutNumber } from "@benchstock/domain/changes/people.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { Button, Dialog, ErrorNotice, Notice, Text } from "../../components/Common";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { PickRow } from "../../components/Movement/PickRow";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { namesLike, textOfPerson } from "../../queries/people";
 
 /** The others on the roster, those with a like name first. */
@@ -17,7 +17,6 @@ function candidatesFor(view, person) {
 }
 
 export function MergeDialog({ view, person, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const [into, setInto] = useState(null);
   const merge = useAction(async () => {

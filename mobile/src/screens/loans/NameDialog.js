@@ -1,7 +1,6 @@
 import { personNamed } from "@benchstock/domain/changes/people.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Chip, Field, FormDialog, FormText, Row, SubmitButton } from "../../components/Common";
@@ -10,13 +9,13 @@ import { NameQuestion } from "../../components/Loans/NameQuestion";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
+import { t } from "../../i18n";
 import { doubtAbout } from "../../queries/people";
 
 const schema = v.object({ name: v.string(), agreedName: v.string(), isShop: v.boolean() });
 
 /** Renames a `person`, or adds one, starting from what was `typed`. */
 export function NameDialog({ view, person, typed, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
 
   const doubtOf = ({ name, agreedName }) =>

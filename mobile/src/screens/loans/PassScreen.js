@@ -3,7 +3,6 @@ import { invalidField } from "@benchstock/domain/errors.js";
 import { MAX_HANDOVER_LINES } from "@benchstock/domain/handovers.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
 import {
@@ -25,6 +24,7 @@ import { PersonField } from "../../components/Loans/PersonField";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { passableLoans, passOf } from "../../queries/leaving";
 import { loansOfPerson } from "../../queries/loans";
 import { doubtAbout, personFields } from "../../queries/people";
@@ -36,7 +36,6 @@ import { SignDialog } from "../counter/SignDialog";
 const schema = v.object({ toFrom: personNameSchema, agreedName: v.string(), keptIds: v.array(v.string()) });
 
 function LoanChoice({ view, person, loans, keptIds, onChange }) {
-  const { t } = useTranslation();
   const isTicked = ({ id }) => !keptIds.includes(id);
   const areAllTicked = loans.every(isTicked);
   return (
@@ -68,7 +67,6 @@ function LoanChoice({ view, person, loans, keptIds, onChange }) {
 }
 
 function PassForm({ view, person, onSaved }) {
-  const { t } = useTranslation();
   const handoverId = useClientId();
   // A loan that is made while this is open has not been looked at, so it is left out.
   const [listedIds] = useState(() => new Set(passableLoans(view, person.id).map(({ id }) => id)));
@@ -169,7 +167,6 @@ function PassForm({ view, person, onSaved }) {
 
 /** Passes all or some of a person's loans to another person, as one handover. */
 export function PassScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const person = view.complete && personWithId(view.state, route.params.personId);
   if (!person) return <MissingPage title={t("leaving.pass.title")} view={view} />;

@@ -2,18 +2,17 @@ import { isOverdue } from "@benchstock/domain/custody.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Banner, EmptyState, Initial, ListPage, ListRow, SearchField } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { OverduePill } from "../../components/Loans/LoanRow";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { listPeople, textOfPerson } from "../../queries/people";
 import { joinFacts } from "../../utils/quantities";
 import { NameDialog } from "./NameDialog";
 
 export function PeopleScreen({ navigation }) {
-  const { t } = useTranslation();
   const view = useView();
   const [query, setQuery] = useState("");
   const [isAdding, setAdding] = useState(false);

@@ -1,7 +1,6 @@
 import { personWithId } from "@benchstock/domain/changes/people.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { submitChange } from "../../actions/queue";
 import { Banner, Button, Card, Chip, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
@@ -12,6 +11,7 @@ import { returnableLoans, TurnInAllDialog } from "../../components/Loans/TurnInA
 import { useAction } from "../../hooks/useAction";
 import { useMinute } from "../../hooks/useMinute";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
 import { owedBy, passableLoans } from "../../queries/leaving";
 import { textOfLoan } from "../../queries/loans";
@@ -27,7 +27,6 @@ const setRetired = (person, isRetired) =>
   submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isRetired });
 
 function RetireDialog({ view, person, onClose }) {
-  const { t } = useTranslation();
   return (
     <ConfirmDialog
       danger
@@ -47,7 +46,6 @@ function RetireDialog({ view, person, onClose }) {
 const DIALOGS = { rename: NameDialog, merge: MergeDialog, turnInAll: TurnInAllDialog, retire: RetireDialog };
 
 function LeadActions({ view, person, owed, onOpen }) {
-  const { t } = useTranslation();
   const isRetired = !person.retiredAt;
   // Someone who still holds a tool is refused outright, so there is nothing to ask.
   const asksFirst = isRetired && owed.reports.length > 0 && !owed.loans.length;
@@ -89,7 +87,6 @@ function LeadActions({ view, person, owed, onOpen }) {
 
 /** What a person holds and has held. An entry that was merged leads to the one that stands for it. */
 export function PersonScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   useMinute();
   const [opened, setOpened] = useState(null);

@@ -3,7 +3,6 @@ import { CAUSES } from "@benchstock/domain/custody.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { FormChips, FormText, Text } from "../../components/Common";
 import { StuckSerial } from "../../components/Loans/HandOverFields";
@@ -12,14 +11,14 @@ import { QuantityField } from "../../components/Movement/QuantityField";
 import { SerialField } from "../../components/Movement/SerialField";
 import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { loansOfItem, serialsOnHand } from "../../queries/loans";
 import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 
 const schema = v.object({
   ...{ loanId: v.string(), serialId: v.string(), note: v.string(), quantity: typedQuantitySchema },
-  cause: v.picklist(CAUSES, () => i18n.t("loans.report.chooseCause")),
+  cause: v.picklist(CAUSES, () => t("loans.report.chooseCause")),
 });
 
 function openingValues({ view, item, review, params }) {
@@ -39,13 +38,12 @@ function openingValues({ view, item, review, params }) {
 }
 
 function toReport({ item }, { loanId, serialId, ...fields }) {
-  if (!loanId) throw invalidField("loanId", i18n.t("loans.report.chooseWhere"));
+  if (!loanId) throw invalidField("loanId", t("loans.report.chooseWhere"));
   const place = loanId === NO_LOAN ? { serialId: serialId || undefined } : { loanId };
   return { kind: "incident.report", itemId: item.id, ...place, ...fields };
 }
 
 function ReportForm(subject) {
-  const { t } = useTranslation();
   const { view, item } = subject;
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange: toReport });
   const { form } = handOver;

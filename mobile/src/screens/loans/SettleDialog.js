@@ -1,11 +1,11 @@
 import { isLent } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { Chip, FormDialog, FormText, Row, SubmitButton, Text } from "../../components/Common";
 import { QuantityField } from "../../components/Movement/QuantityField";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { showConfirmation } from "../../stores/confirmation";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
@@ -14,7 +14,6 @@ const schema = v.object({ quantity: typedQuantitySchema, note: v.string() });
 
 /** Restocks what was lost or broken, sends it out or writes it off, as `result` says. */
 export function SettleDialog({ incident, result, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const { id: incidentId, item, quantity, cause } = incident;
   const form = useChangeForm({

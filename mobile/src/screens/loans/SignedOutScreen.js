@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Button,
   Chip,
@@ -19,6 +18,7 @@ import { returnableLoans, TurnInAllDialog } from "../../components/Loans/TurnInA
 import { useMinute } from "../../hooks/useMinute";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { groupByHolder, listLoans, listOverdueLoans, searchLoans } from "../../queries/loans";
 import { ownEntry } from "../../queries/people";
 import { space } from "../../styles/tokens";
@@ -30,7 +30,6 @@ import { useLoanColumns } from "./useLoanColumns";
 const rowsOf = ({ personId, holder, loans }) => [{ id: personId, name: holder, isPerson: true }, ...loans];
 
 function HolderHeading({ view, person, onOpen, onTurnInAll }) {
-  const { t } = useTranslation();
   const label = t("loans.all.action");
   const turnInAll = returnableLoans(view, person.id).length > 1 && (
     <Button compact variant="secondary" label={label} fullLabel={joinFacts(label, person.name)} onPress={onTurnInAll} />
@@ -48,7 +47,6 @@ function HolderHeading({ view, person, onOpen, onTurnInAll }) {
 }
 
 function Nothing({ view, because }) {
-  const { t } = useTranslation();
   if (!view.complete) return <NotDownloaded view={view} />;
   const icon = because === "query" ? "search" : "check";
   return <EmptyState icon={icon} title={t(`loans.empty.${because}`)} message={t(`loans.emptyHint.${because}`)} />;
@@ -56,7 +54,6 @@ function Nothing({ view, because }) {
 
 /** Params: `section`, and `only: "overdue"`. */
 export function SignedOutScreen({ navigation, route: { params = {} } }) {
-  const { t } = useTranslation();
   const view = useView();
   const minute = useMinute();
   const choice = useSectionChoice(view, params.section ?? ALL);

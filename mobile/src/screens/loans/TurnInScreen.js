@@ -1,7 +1,6 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { Button, Chip, Field, FormChips, FormText, Notice, Row, Text, useBoundField } from "../../components/Common";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
@@ -13,6 +12,7 @@ import { SerialField } from "../../components/Movement/SerialField";
 import { EquipmentField } from "../../components/Parts/EquipmentField";
 import { NextDueField } from "../../components/Parts/NextDueField";
 import { useFormValues } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { heldOfItem } from "../../queries/loans";
 import { lostReportOf } from "../../queries/toExplain";
 import { formatDateTime } from "../../utils/dates";
@@ -41,7 +41,6 @@ import {
 
 /** Whether it can be used, and what is wrong if not. */
 function Condition({ form, subject }) {
-  const { t } = useTranslation();
   const values = useFormValues(form);
   const options = ["on_hand", "unserviceable"].map((value) => ({
     value,
@@ -85,7 +84,6 @@ const Equipment = ({ form, ...props }) => <EquipmentField {...useBoundField(form
 
 /** Which loan closes, or what it means that none does. */
 function WhatComesBack({ form, subject }) {
-  const { t } = useTranslation();
   const { view, item } = subject;
   const values = useFormValues(form);
   const unrecorded = isUnrecorded(subject, values);
@@ -131,7 +129,6 @@ function WhatComesBack({ form, subject }) {
 
 /** Which issue some parts come back from, or the question whether so many can. */
 function PartsBack({ form, subject }) {
-  const { t } = useTranslation();
   const { item } = subject;
   const values = useFormValues(form);
   const { value, onChange, error } = useBoundField(form, "checked");
@@ -170,7 +167,6 @@ function PartsBack({ form, subject }) {
 }
 
 function TurnInForm(subject) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { view, item, review } = subject;
   const handOver = useHandOverForm(subject, { schema, openingValues, toChange, changesOf });

@@ -1,10 +1,10 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Card, ConfirmDialog, ErrorNotice, ListRow, Pill, Row, Text } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
+import { t } from "../../i18n";
 import { asBackBy, asReturn, explanationsOf, settlementOf, undoOfReturn } from "../../queries/toExplain";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf, describeExplanations, turnInOf } from "../../utils/loans";
@@ -19,7 +19,6 @@ function closingOf(row, loan) {
 
 /** A tool that came back unrecorded or was counted over, with what it is likely to be. */
 export function TurnedUpCard({ view, row, onOpen }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const [asked, ask] = useState(null);
   const save = useOneTap();

@@ -1,9 +1,9 @@
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { owedBy, refusedLoansTo } from "../../queries/leaving";
 import { pageFacts } from "../counter/receipts";
 import { pagesHtml } from "../inspection/sheets/pages";
 
-const text = (key, values) => i18n.t(`leaving.slip.${key}`, values);
+const text = (key, values) => t(`leaving.slip.${key}`, values);
 
 /** Says that a person holds nothing and owes no report, with whatever could yet prove that wrong. */
 export function clearanceSlip(person, device) {
@@ -24,7 +24,7 @@ export function clearanceSlip(person, device) {
     columns: [{ heading: text("what") }, { heading: text("number"), width: 10, isNumber: true }],
     rows: [
       [text("loans"), loans.length],
-      [i18n.t("leaving.reports.title"), reports.length],
+      [t("leaving.reports.title"), reports.length],
     ],
   };
   return pagesHtml({ title: text("title"), facts: facts.filter(Boolean), tables: [table] });

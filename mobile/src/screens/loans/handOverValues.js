@@ -4,7 +4,7 @@ import { firstQuantityOf } from "@benchstock/domain/pieces.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { attemptOf } from "../../hooks/useChangeForm";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { doubtAbout } from "../../queries/people";
 
 const trimmed = v.pipe(v.string(), v.trim());
@@ -30,7 +30,7 @@ export const typedValues = (item, known = {}) => ({
 /** A change that would add someone to the roster, or bring them back, may have to be asked about first. */
 export function requireAgreedName({ view, item }, change, { agreedName }) {
   const enrolls = isLent(item) && !change.fitted && (change.type === "issue" || change.unrecorded);
-  if (enrolls && doubtAbout(view, change, agreedName)) throw invalidField("toFrom", i18n.t("loans.people.answerFirst"));
+  if (enrolls && doubtAbout(view, change, agreedName)) throw invalidField("toFrom", t("loans.people.answerFirst"));
 }
 
 /** The serial that a form was opened for: that of a refused attempt, or the one that was looked up. */

@@ -9,7 +9,7 @@ import { BACK_NOW } from "../../components/Loans/AlreadyBackField";
 import { NO_LOAN } from "../../components/Loans/LoanField";
 import { nextDueOf } from "../../components/Parts/NextDueField";
 import { attemptOf } from "../../hooks/useChangeForm";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 import { CHECK_LATER, checksWith, lacksKitAnswer } from "../../queries/kits";
 import { equipmentOfJob } from "../../queries/equipment";
 import { heldOfItem, serialsOnHand } from "../../queries/loans";
@@ -132,16 +132,16 @@ function alreadyBack(subject, values) {
   const ways = waysOffered(subject, values);
   if (!ways.length || values.wayBack === BACK_NOW) return {};
   const way = ways.find(({ id }) => id === values.wayBack);
-  if (!way) throw invalidField("wayBack", i18n.t("loans.alreadyBack.choose"));
+  if (!way) throw invalidField("wayBack", t("loans.alreadyBack.choose"));
   if (values.quantity > way.fields.quantity) {
-    throw invalidField("quantity", i18n.t("loans.alreadyBack.only", { count: way.fields.quantity }));
+    throw invalidField("quantity", t("loans.alreadyBack.only", { count: way.fields.quantity }));
   }
   return { ...way.fields, quantity: values.quantity };
 }
 
 function closedLoan(subject, values) {
   const loan = heldWithId(subject, values.loanId) ?? subject.view.state.loan(values.loanId);
-  if (!loan) throw invalidField("loanId", i18n.t("loans.turnInForm.choose"));
+  if (!loan) throw invalidField("loanId", t("loans.turnInForm.choose"));
   return {
     undoes: loan.id,
     ...alreadyBack(subject, values),
@@ -152,7 +152,7 @@ function closedLoan(subject, values) {
 
 function ofParts(subject, change, { checked }) {
   if (isMoreThanIssued(subject, change.quantity) && Number(checked) !== change.quantity) {
-    throw invalidField("checked", i18n.t("loans.turnInForm.checkQuantity"));
+    throw invalidField("checked", t("loans.turnInForm.checkQuantity"));
   }
   if (subject.review) return undoneIssue(subject);
   const issue = issueOf(subject, change);
@@ -162,7 +162,7 @@ function ofParts(subject, change, { checked }) {
 function ofSerial(values) {
   const { serialId, serialNumber } = values;
   if (serialId !== UNLISTED) return { unrecorded: true, serialId: serialId || undefined, quantity: 1 };
-  if (!serialNumber) throw invalidField("serialNumber", i18n.t("parts.enterSerial"));
+  if (!serialNumber) throw invalidField("serialNumber", t("parts.enterSerial"));
   return { serialNumber, quantity: 1 };
 }
 
@@ -187,6 +187,6 @@ export function toChange(subject, values) {
 
 /** The turn-in, and the check of a kit that comes back. */
 export function changesOf({ view }, change, { kit }) {
-  if (lacksKitAnswer(view, change.serialId, kit)) throw invalidField("kit", i18n.t("kits.check.answerFirst"));
+  if (lacksKitAnswer(view, change.serialId, kit)) throw invalidField("kit", t("kits.check.answerFirst"));
   return [change, ...checksWith(view, change, kit)];
 }

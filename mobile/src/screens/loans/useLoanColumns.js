@@ -1,11 +1,11 @@
 import { isOverdue } from "@benchstock/domain/custody.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { CellButton, CellText, Icon, namedColumn } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { OverduePill } from "../../components/Loans/LoanRow";
 import { turnInAction } from "../../components/Loans/OpenLoanRow";
+import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { formatDueTime } from "../../utils/dueBack";
 import { amountOf } from "../../utils/loans";
@@ -14,7 +14,6 @@ const timeOf = (time) => (time ? Date.parse(time) : null);
 
 /** The table of what is signed out. `onOpen` takes a loan. */
 export function useLoanColumns(view, onOpen) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return useMemo(() => {
     const column = (key, width, fields) => ({
@@ -40,7 +39,7 @@ export function useLoanColumns(view, onOpen) {
       </>
     );
     function actionCell(loan) {
-      const turnIn = turnInAction(t, navigation, view, loan);
+      const turnIn = turnInAction(navigation, view, loan);
       return (
         <>
           {turnIn && <CellButton text={turnIn.label} label={turnIn.fullLabel} onPress={turnIn.onPress} />}
@@ -69,5 +68,5 @@ export function useLoanColumns(view, onOpen) {
       }),
       namedColumn("action", 140, { optional: 2, hideLabel: true, render: actionCell }),
     ];
-  }, [t, navigation, view, onOpen]);
+  }, [navigation, view, onOpen]);
 }

@@ -2,7 +2,6 @@ import { invalidField } from "@benchstock/domain/errors.js";
 import { organizationSchema } from "@benchstock/domain/organizations.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { createOrganization, loadMemberships, openOrganization } from "../../actions/organizations";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
 import {
@@ -18,6 +17,7 @@ import {
 } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
 import { OrganizationFields } from "./OrganizationFields";
 
@@ -25,7 +25,6 @@ const isNamed = (membership, { name, unitCode }) =>
   comparable(membership.orgName) === comparable(name) && comparable(membership.unitCode) === comparable(unitCode);
 
 function OrganizationForm({ onCreated }) {
-  const { t } = useTranslation();
   const [clientId] = useState(newId);
   // Read once, so that what an earlier try of this form made, with its answer lost, is not taken for another's.
   const heldBefore = useRef(null);
@@ -51,7 +50,6 @@ function OrganizationForm({ onCreated }) {
 }
 
 function NewOrganization({ organization: { id, name, joinCode, wasCorrected } }) {
-  const { t } = useTranslation();
   const open = useAction(() => openOrganization(id));
   const footer = (
     <>

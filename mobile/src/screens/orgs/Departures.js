@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
+import { t } from "../../i18n";
 import { ignoreFailure } from "../../platform/ignoreFailure";
 import { forgetDeparture, useSession } from "../../stores/session";
 
 /** Tells the user of each membership or request that someone else has ended, until they have read it. */
 export function Departures() {
-  const { t } = useTranslation();
   return useSession((session) => session.departures).map(({ orgId, orgName, status }) => (
     <Notice
       key={orgId}

@@ -1,11 +1,10 @@
 import { JOIN_CODE_LENGTH, joinSchema } from "@benchstock/domain/organizations.js";
-import { useTranslation } from "react-i18next";
 import { joinOrganization } from "../../actions/organizations";
 import { Card, FormText, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 
 export function JoinOrganizationScreen({ navigation }) {
-  const { t } = useTranslation();
   const form = useSchemaForm({
     schema: joinSchema,
     defaultValues: { joinCode: "" },

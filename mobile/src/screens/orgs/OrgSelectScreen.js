@@ -1,16 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { openOrganization } from "../../actions/organizations";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { Banner, Card, ErrorNotice, ListRow, Page, Pill, Stack, Text, Tile, TileGrid } from "../../components/Common";
 import { StrandedChanges } from "../../components/Sync/StrandedChanges";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { isActive, useSession } from "../../stores/session";
 import { Departures } from "./Departures";
 import { useJoinRequests } from "./useJoinRequests";
 
 export function OrgSelectScreen({ navigation }) {
-  const { t } = useTranslation();
   const active = useSession((session) => session.memberships).filter(isActive);
   const currentOrgId = useSession((session) => session.orgId);
   const pending = useJoinRequests(useIsFocused());

@@ -1,8 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { FormText } from "../../components/Common";
+import { t } from "../../i18n";
 
 export function OrganizationFields({ form }) {
-  const { t } = useTranslation();
   return (
     <>
       <FormText form={form} name="name" label={t("orgs.create.name")} autoCapitalize="words" />

@@ -1,15 +1,14 @@
 import { Image } from "expo-image";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Animated, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { ErrorNotice, IconButton, Notice } from "../../components/Common";
 import { usePhotoSource } from "../../hooks/usePhotos";
+import { t } from "../../i18n";
 import { palettes } from "../../styles/palettes";
 import { space } from "../../styles/tokens";
 import { useZoom } from "./useZoom";
 
 function LoadFailure({ error, onRetry }) {
-  const { t } = useTranslation();
   if (error?.status === 404) return <Notice tone="bad" message={t("photos.viewer.missing")} />;
   if (error?.status !== 0) return <ErrorNotice error={error} onRetry={onRetry} />;
   const action = { label: t("common.retry"), onPress: onRetry };
@@ -18,7 +17,6 @@ function LoadFailure({ error, onRetry }) {
 
 /** One photo on a dark ground, to pinch and swipe. Its thumbnail stands in until it has loaded. */
 export function PhotoStage({ photoId, name, onStep }) {
-  const { t } = useTranslation();
   const { gestureFor, transform, isZoomed, toggle, onLayout, onLoad } = useZoom();
   const { source, error, retry, onError } = usePhotoSource(photoId, "full");
   const thumbnail = usePhotoSource(photoId, "thumb").source;

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState, Fill, IconButton, Pill, Row, Stack, Text, usePageTitle } from "../../components/Common";
@@ -11,6 +10,7 @@ import { themedStyles } from "../../context/theme";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usePhotosOf } from "../../hooks/usePhotos";
 import { useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { pageColumn, space } from "../../styles/tokens";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
@@ -27,7 +27,6 @@ function useShownPhoto(photos, firstId) {
 }
 
 export function PhotoViewerScreen({ route }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
@@ -72,7 +71,7 @@ export function PhotoViewerScreen({ route }) {
             <PhotoStatus photo={photo} />
             <Row gap="sm">
               <Fill>
-                <Pill {...describeState(t, photo)} />
+                <Pill {...describeState(photo)} />
               </Fill>
               {stepButton(-1, "chevron-left", "photos.viewer.previous")}
               {stepButton(1, "chevron-right", "photos.viewer.next")}

@@ -1,13 +1,12 @@
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { FormDialog, FormText, SubmitButton, Text } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 
 const schema = v.object({ note: v.string() });
 
 export function DismissDialog({ review, onClose }) {
-  const { t } = useTranslation();
   const clientId = useClientId();
   const form = useChangeForm({
     schema,

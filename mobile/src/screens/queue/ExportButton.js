@@ -1,12 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { exportUnsent } from "../../actions/unsentExport";
 import { Button, ConfirmDialog } from "../../components/Common";
+import { t } from "../../i18n";
 import { currentEngine } from "../../stores/engines";
 
 /** Asks first, since exported changes are no longer applied by themselves. */
 export function ExportButton({ entries }) {
-  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);
   return (

@@ -1,11 +1,10 @@
 import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { sendLeftToReview } from "../../actions/queue";
 import { ConfirmDialog, Notice } from "../../components/Common";
+import { t } from "../../i18n";
 
 function LeftByOne({ author: { userId, displayName: name }, count, isLead }) {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const close = () => setAsking(false);
   const action = {

@@ -1,6 +1,5 @@
 import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { withdrawChange } from "../../actions/queue";
 import {
   Banner,
@@ -20,6 +19,7 @@ import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { usePendingCount, useReviewCount } from "../../components/Sync/useSyncCounts";
 import { useAction } from "../../hooks/useAction";
 import { useIsOffline, useSnapshot, useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { groupHandovers } from "../../queries/handovers";
 import { currentEngine, syncNow } from "../../stores/engines";
 import { describeChange } from "../../utils/changes";
@@ -33,7 +33,6 @@ import { LeftWork } from "./LeftWork";
 const isOwn = ({ actor }, { author = actor }) => author.userId === actor.userId;
 
 function PendingRow({ view, entry, onWithdraw }) {
-  const { t } = useTranslation();
   const { change, subjects, setAside, expectedRefusal, author, isLeft } = entry;
   const [item] = subjects;
   return (
@@ -74,7 +73,6 @@ const PendingHandover = ({ handoverId, lines }) => (
 );
 
 export function PendingScreen({ navigation }) {
-  const { t } = useTranslation();
   const view = useView();
   const rows = useMemo(() => groupHandovers(view.pending, handoverIdOf), [view]);
   const count = usePendingCount();

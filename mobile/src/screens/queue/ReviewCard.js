@@ -2,12 +2,12 @@ import { kindOf } from "@benchstock/domain/changes/index.js";
 import { dueInOf } from "@benchstock/domain/orders.js";
 import { canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { forgetRefusal, submitChange } from "../../actions/queue";
 import { Button, Card, ErrorNotice, Fact, Notice, Row, Text } from "../../components/Common";
 import { ReviewPhotos } from "../../components/Photos/ReviewPhotos";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
+import { t } from "../../i18n";
 import { describeChange } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -27,7 +27,6 @@ export function aboutOf(view, { itemId }, change) {
 
 /** What was typed, by whom, and why it was refused if it was. */
 export function Attempt({ view, label, change, about, userName, message, tone = "bad" }) {
-  const { t } = useTranslation();
   return (
     <>
       <Fact label={joinFacts(label, userName, formatDateTime(change.occurredAt))}>
@@ -40,7 +39,6 @@ export function Attempt({ view, label, change, about, userName, message, tone = 
 
 /** Only the card that `isFirst` has a solid button. */
 export function ReviewCard({ view, review, isFirst, onDismiss }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const clientId = useClientId();
   const item = view.item(review.itemId);
@@ -100,7 +98,6 @@ export function ReviewCard({ view, review, isFirst, onDismiss }) {
 /** A refusal that the server keeps no review of, such as a second attempt to settle one. */
 export function RefusedHereCard({ view, entry: { change, subjects, outcome } }) {
   const [item] = subjects;
-  const { t } = useTranslation();
   const clear = useAction(() => forgetRefusal(change.clientId));
   return (
     <Card title={item.nomenclature ?? t("queue.unknownItem")}>

@@ -1,12 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, ListPage } from "../../components/Common";
 import { ReviewScope } from "../../components/Sync/ReviewScope";
 import { ownRefusalIds, usePendingCount } from "../../components/Sync/useSyncCounts";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
 import { useUnreadableReviews } from "../../hooks/useUnreadableReviews";
+import { t } from "../../i18n";
 import { listReviews } from "../../queries/reviews";
 import { markReviewsSeen } from "../../stores/seenReviews";
 import { DismissDialog } from "./DismissDialog";
@@ -15,7 +15,6 @@ import { RefusedHereCard, ReviewCard } from "./ReviewCard";
 const idOf = (row) => row.id ?? row.change.clientId;
 
 export function ReviewsScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const view = useView();
   const pendingCount = usePendingCount();
   const [dismissing, setDismissing] = useState(null);

@@ -1,9 +1,9 @@
 import { correctionOf } from "@benchstock/domain/changes/reviews.js";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { Card, EmptyState, ListPage, Notice, Text } from "../../components/Common";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { listSettledReviews } from "../../queries/reviews";
 import { markDismissalsRead } from "../../stores/readDismissals";
 import { formatDateTime } from "../../utils/dates";
@@ -11,7 +11,6 @@ import { joinFacts } from "../../utils/quantities";
 import { aboutOf, Attempt } from "./ReviewCard";
 
 function SettledCard({ view, review }) {
-  const { t } = useTranslation();
   const { state, settledByName: name, settledNote, deletedAt } = review;
   const correction = correctionOf(review);
   const itemId = correction?.itemId ?? review.itemId;
@@ -45,7 +44,6 @@ function SettledCard({ view, review }) {
 
 /** The reviews that were dismissed or corrected: a member's own, and for a lead those of their sections. */
 export function SettledReviewsScreen() {
-  const { t } = useTranslation();
   const view = useView();
   useFocusEffect(useCallback(() => void markDismissalsRead(view), [view]));
   return (

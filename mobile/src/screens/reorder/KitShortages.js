@@ -2,7 +2,6 @@ import { descriptionOf, requestsForShortage } from "@benchstock/domain/kits/requ
 import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { exportShortages } from "../../actions/kits";
 import { Card, ErrorNotice, ListPage, ListRow, Pill, Row } from "../../components/Common";
 import { FillDialog } from "../../components/Kits/FillDialog";
@@ -10,12 +9,12 @@ import { ShortPill } from "../../components/Kits/KitPill";
 import { FillButton } from "../../components/Kits/ShortageRow";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { useAction } from "../../hooks/useAction";
+import { t } from "../../i18n";
 import { listShortages } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
 
 function ShortageToOrder({ view, shortage, onFill }) {
-  const { t } = useTranslation();
   const { item, serial, component } = shortage;
   const isRequested = requestsForShortage(view.state, shortage).length > 0;
   const wanted = { description: descriptionOf(shortage), quantity: component.short, sectionId: item.sectionId };
@@ -38,7 +37,6 @@ function ShortageToOrder({ view, shortage, onFill }) {
 
 /** The list in Reorder of all that kits lack. */
 export function KitShortages({ view, sectionIds, page, header }) {
-  const { t } = useTranslation();
   const [filling, setFilling] = useState(null);
   const rows = listShortages(view, sectionIds);
   const exporting = useAction(() => exportShortages(view, rows));

@@ -1,11 +1,10 @@
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { useTranslation } from "react-i18next";
 import { Icon, ListRow, Pill, Row, Text } from "../../components/Common";
+import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
 /** Without `onToggle` it cannot be chosen. */
 export function LowItemRow({ row, usage, sectionName, isChosen, onToggle }) {
-  const { t } = useTranslation();
   const { id, item, expired, dueIn, suggested } = row;
   const amount = (quantity) => ({ quantity: formatQuantity(quantity, item.unitOfIssue) });
   const choice = onToggle && {

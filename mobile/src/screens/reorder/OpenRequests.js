@@ -1,14 +1,13 @@
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ListPage } from "../../components/Common";
 import { LeadActions, OwnAction } from "../../components/Requests/RequestActions";
 import { RequestRow } from "../../components/Requests/RequestRow";
 import { useRequestDialogs } from "../../components/Requests/useRequestDialogs";
+import { t } from "../../i18n";
 import { listRequests } from "../../queries/requests";
 
 export function OpenRequests({ view, sectionIds, page, header }) {
-  const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { onAsk, dialog } = useRequestDialogs(view);
   const requests = listRequests(view, sectionIds);

@@ -1,6 +1,5 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { exportReorder } from "../../actions/reorder";
 import { Button, Chips, EmptyState, ErrorNotice, ListPage } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
@@ -9,6 +8,7 @@ import { CancelOrderDialog, OrderRow } from "../../components/Orders/OrderRow";
 import { useAction } from "../../hooks/useAction";
 import { useSectionChoice } from "../../hooks/useSectionChoice";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { listShortages } from "../../queries/kits";
 import { listOrders, listReorder } from "../../queries/reorder";
 import { SectionBanner } from "../inventory/SectionBanner";
@@ -20,7 +20,6 @@ import { useUsage } from "./useUsage";
 const LISTS = ["low", "toOrder", "orders", "requests", "kits"];
 
 function LowItems({ view, sectionIds, list, page, header }) {
-  const { t } = useTranslation();
   const [chosenIds, setChosenIds] = useState(new Set());
   const [ordering, setOrdering] = useState(null);
   const rows = listReorder(view, sectionIds).filter((row) => list === "low" || row.suggested);
@@ -68,7 +67,6 @@ function LowItems({ view, sectionIds, list, page, header }) {
 }
 
 function OpenOrders({ view, sectionIds, page, header }) {
-  const { t } = useTranslation();
   const [cancelling, setCancelling] = useState(null);
   const orders = listOrders(view, sectionIds);
   const renderItem = ({ item: order }) => (
@@ -83,7 +81,6 @@ function OpenOrders({ view, sectionIds, page, header }) {
 }
 
 export function ReorderScreen({ navigation, route: { params = {} } }) {
-  const { t } = useTranslation();
   const view = useView();
   const choice = useSectionChoice(view, params.section);
   const list = LISTS.includes(params.list) ? params.list : "low";

@@ -3,7 +3,6 @@ import { dueInOf } from "@benchstock/domain/orders.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import {
@@ -24,6 +23,7 @@ import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { requestsOfItem, requestWithId, sectionsToRequestFor, stockIn } from "../../queries/requests";
 import { usualSection } from "../../queries/usualSection";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -38,7 +38,6 @@ const schema = v.object({
 });
 
 function DescriptionFields({ form }) {
-  const { t } = useTranslation();
   const label = t("inventory.fields.quantity");
   return (
     <>
@@ -50,7 +49,6 @@ function DescriptionFields({ form }) {
 
 /** What is already on its way, so that nobody asks twice for one need. */
 function AlreadyAsked({ view, item, sectionId }) {
-  const { t } = useTranslation();
   const dueIn = item.sectionId === sectionId && dueInOf(view.state.ordersOf(item.id));
   const asked = requestsOfItem(view, item.id)
     .filter((request) => request.sectionId === sectionId)
@@ -66,7 +64,6 @@ function AlreadyAsked({ view, item, sectionId }) {
 }
 
 function RequestForm({ view, item: named, params, title, clientId, onSaved }) {
-  const { t } = useTranslation();
   const sections = sectionsToRequestFor(view);
   const itemFor = (sectionId) => named && stockIn(view, named, sectionId);
   const form = useChangeForm({
@@ -124,7 +121,6 @@ function RequestForm({ view, item: named, params, title, clientId, onSaved }) {
 }
 
 function Saved({ view, request, title }) {
-  const { t } = useTranslation();
   return (
     <Page title={title} footer={<Button label={t("common.done")} onPress={useGoBack()} />}>
       <Notice tone="good" title={t("requests.saved")} message={t("requests.savedHint")} />
@@ -135,7 +131,6 @@ function Saved({ view, request, title }) {
 
 /** Params: `itemId` or `description`, and any of `sectionId`, `quantity` and `jobRef`. */
 export function RequestScreen({ route: { params = {} } }) {
-  const { t } = useTranslation();
   const view = useView();
   const clientId = useClientId();
   const [isSaved, setSaved] = useState(false);

@@ -1,10 +1,10 @@
 import { signInSchema } from "@benchstock/domain/accounts.js";
-import { useTranslation } from "react-i18next";
 import { addClerk } from "../../actions/sharedDevice";
 import { EmailField } from "../../components/Accounts/AccountFields";
 import { AuthPage } from "../../components/Accounts/AuthPage";
 import { Button, FormText, SubmitButton } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { useSession } from "../../stores/session";
 import { clerkOf } from "../../stores/sharedDevice";
 import { NO_PIN, PinFields, withNewPin } from "./PinFields";
@@ -13,7 +13,6 @@ const schema = withNewPin(signInSchema.entries);
 
 /** With a `userId`, it is for a clerk who has to sign in again. */
 export function AddClerkScreen({ navigation, route }) {
-  const { t } = useTranslation();
   const known = useSession((session) => clerkOf(route.params?.userId, session));
   const defaultValues = { email: known?.user.email ?? "", password: "", ...NO_PIN };
   const form = useSchemaForm({ schema, defaultValues, onSubmit: addClerk });

@@ -1,9 +1,9 @@
 import { sortedBy } from "@benchstock/domain/order.js";
-import { useTranslation } from "react-i18next";
 import { Fill, Initial, Pill, Row, Text, Touchable } from "../../components/Common";
 import { cardSurface } from "../../components/Common/Card";
 import { themedStyles } from "../../context/theme";
 import { useIsCramped } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { nameOf } from "../../stores/session";
 import { canUnlock } from "../../stores/sharedDevice";
 import { space } from "../../styles/tokens";
@@ -16,7 +16,6 @@ export const inNameOrder = (clerks) =>
 
 /** Each clerk as a large button. Two of one name are told apart by their email. */
 export function ClerkNames({ clerks, onChoose }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isCramped = useIsCramped();
   const named = inNameOrder(clerks);

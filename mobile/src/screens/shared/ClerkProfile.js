@@ -1,6 +1,5 @@
 import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { removeClerk } from "../../actions/sharedDevice";
 import {
   Button,
@@ -18,13 +17,13 @@ import {
 import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { useLocalPhotos, isWaiting } from "../../hooks/useLocalPhotos";
 import { useView } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { nameOf, useMembership, useSession } from "../../stores/session";
 import { canUnlock, lockDevice } from "../../stores/sharedDevice";
 import { inNameOrder } from "./ClerkNames";
 import { StopSharingButton } from "./StopSharingButton";
 
 function RemoveQuestion({ clerk: { user, name }, onClose }) {
-  const { t } = useTranslation();
   const unsent = [...useView().pending, ...useLocalPhotos().filter(isWaiting)];
   const count = unsent.filter(({ author }) => author.userId === user.id).length;
   return (
@@ -43,7 +42,6 @@ function RemoveQuestion({ clerk: { user, name }, onClose }) {
 
 /** Profile on a shared device, which has nothing of the account. */
 export function ClerkProfile() {
-  const { t } = useTranslation();
   const { user, shared } = useSession();
   const membership = useMembership();
   const [removing, setRemoving] = useState(null);

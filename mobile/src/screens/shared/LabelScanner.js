@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button, Notice } from "../../components/Common";
 import { OpenCamera } from "../../components/Scanner/OpenCamera";
 import { useHandheldScanner } from "../../components/Scanner/useHandheldScanner";
+import { t } from "../../i18n";
 import { clerkWithLabel } from "../../queries/clerks";
 import { currentEngine } from "../../stores/engines";
 
@@ -10,7 +10,6 @@ const always = () => true;
 
 /** Picks a clerk by their own label, from a handheld scanner or the camera. */
 export function LabelScanner({ clerks, onChoose }) {
-  const { t } = useTranslation();
   const [isCameraOn, setCameraOn] = useState(false);
   const [hasMissed, setMissed] = useState(false);
   function onScan(payload) {

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { MOST_WRONG_TRIES, unlock } from "../../actions/sharedDevice";
 import {
@@ -19,6 +18,7 @@ import {
 import { usePendingCount } from "../../components/Sync/useSyncCounts";
 import { themedStyles } from "../../context/theme";
 import { useIsOffline, useSnapshot } from "../../hooks/useSnapshot";
+import { t } from "../../i18n";
 import { nameOf, useSession } from "../../stores/session";
 import { canUnlock, clerkOf } from "../../stores/sharedDevice";
 import { pageColumn, size, space } from "../../styles/tokens";
@@ -29,7 +29,6 @@ import { PinPad } from "./PinPad";
 import { StopSharingButton } from "./StopSharingButton";
 
 function SyncState({ isAnyoneSignedIn }) {
-  const { t } = useTranslation();
   const count = usePendingCount();
   const isOffline = useIsOffline();
   const lacksRows = useSnapshot(({ view }) => view.loaded && !view.complete);
@@ -40,7 +39,6 @@ function SyncState({ isAnyoneSignedIn }) {
 }
 
 function PinCard({ clerk, onBack, onSignIn }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { user, token, wrongTries } = clerk;
   return (
@@ -70,7 +68,6 @@ function PinCard({ clerk, onBack, onSignIn }) {
 }
 
 export function LockScreen({ navigation }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const shared = useSession((session) => session.shared);
   const [chosenId, setChosenId] = useState(null);

@@ -1,8 +1,7 @@
 import { PIN_LENGTH, pinSchema } from "@benchstock/domain/sharedDevices.js";
-import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 import { FormText } from "../../components/Common";
-import { i18n } from "../../i18n";
+import { t } from "../../i18n";
 
 export const NO_PIN = { pin: "", pinAgain: "" };
 
@@ -14,14 +13,13 @@ export const withNewPin = (entries) =>
       v.partialCheck(
         [["pin"], ["pinAgain"]],
         ({ pin, pinAgain }) => pin === pinAgain,
-        () => i18n.t("shared.pin.differs"),
+        () => t("shared.pin.differs"),
       ),
       ["pinAgain"],
     ),
   );
 
 export function PinFields({ form }) {
-  const { t } = useTranslation();
   const digits = { form, secret: true, inputMode: "numeric", maxLength: PIN_LENGTH, autoComplete: "off" };
   return (
     <>

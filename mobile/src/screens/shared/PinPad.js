@@ -1,10 +1,10 @@
 import { PIN_LENGTH } from "@benchstock/domain/sharedDevices.js";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Row, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useIsSideways } from "../../hooks/useWindowKind";
+import { t } from "../../i18n";
 import { onPageKey } from "../../platform/pageKeys";
 import { radius, size } from "../../styles/tokens";
 
@@ -15,7 +15,6 @@ const LOW_ROWS = [[..."123456"], [..."7890", null, ERASE]];
 const PLACES = Array.from({ length: PIN_LENGTH }, (_, at) => at);
 
 function Key({ name, onPress }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   if (!name) return <View style={styles.gap} />;
   const isErase = name === ERASE;
@@ -38,7 +37,6 @@ function Key({ name, onPress }) {
 
 /** Calls `onPin(pin)` at the last digit, and takes no key until that has resolved. */
 export function PinPad({ onPin }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   // Keys can come faster than the dots are drawn.
   const typed = useRef("");

@@ -1,16 +1,15 @@
 import { deviceNameSchema, leadsDevice } from "@benchstock/domain/sharedDevices.js";
-import { useTranslation } from "react-i18next";
 import { shareDevice } from "../../actions/sharedDevice";
 import { EmptyState, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
 import { totalOf, useOwnUnsent } from "../../components/Sync/useUnsent";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { t } from "../../i18n";
 import { useMembership } from "../../stores/session";
 import { NO_PIN, PinFields, withNewPin } from "./PinFields";
 
 const schema = withNewPin({ deviceName: deviceNameSchema });
 
 export function ShareDeviceScreen() {
-  const { t } = useTranslation();
   const membership = useMembership();
   const form = useSchemaForm({ schema, defaultValues: { deviceName: "", ...NO_PIN }, onSubmit: shareDevice });
   const question = useDiscardGuard(form);

@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { stopSharing } from "../../actions/sharedDevice";
 import { Button, ConfirmDialog, Notice } from "../../components/Common";
 import { usePendingCount } from "../../components/Sync/useSyncCounts";
+import { t } from "../../i18n";
 
 export function StopSharingButton() {
-  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const count = usePendingCount();
   return (

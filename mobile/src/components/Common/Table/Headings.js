@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { themedStyles } from "../../../context/theme";
+import { t } from "../../../i18n";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -8,7 +8,6 @@ import { placeOf, ROW_HEIGHT } from "./cells";
 import { nextSort } from "./columns";
 
 function Heading({ column, scale, sort, onSort }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { key, label, hideLabel, isNumber, isCentered, sortBy } = column;
   const direction = sort?.key === key ? (sort.descending ? "descending" : "ascending") : undefined;

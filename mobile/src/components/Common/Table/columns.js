@@ -1,12 +1,12 @@
 import { useMemo, useState } from "react";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { sortRows } from "../../../queries/sorting";
 
 /** A column whose label is `common.table.columns.KEY`, and which sorts by its `text` unless it says otherwise. */
 export const namedColumn = (key, width, fields) => ({
   key,
   width,
-  label: i18n.t(`common.table.columns.${key}`),
+  label: t(`common.table.columns.${key}`),
   sortBy: fields.text,
   ...fields,
 });

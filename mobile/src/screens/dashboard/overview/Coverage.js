@@ -1,9 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Notice, Text } from "../../../components/Common";
+import { t } from "../../../i18n";
 
 /** Says which organizations the matches do not cover yet, so that silence is never taken for "none in stock". */
 export function Coverage({ organizations, onRetry }) {
-  const { t } = useTranslation();
   const missing = organizations.filter(({ data }) => !data);
   const names = missing.filter(({ error }) => error).map(({ membership }) => membership.orgName);
   const waiting = missing.length - names.length;

@@ -1,12 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { Button, Card, ListRow, Text } from "../../../components/Common";
+import { t } from "../../../i18n";
 import { space } from "../../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 import { openingOf, placeOf, transferOf } from "./excessActions";
 
 /** One match, where the window is too narrow for the table. */
 export function ExcessCard({ match, onOpen }) {
-  const { t } = useTranslation();
   const { need, source, covers } = match;
   const transfer = transferOf(match, onOpen);
   const amount = (place, key) =>

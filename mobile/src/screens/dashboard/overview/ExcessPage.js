@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import {
   applySort,
   Banner,
@@ -14,6 +13,7 @@ import {
 import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
 import { useIsWide } from "../../../hooks/useWindowKind";
+import { t } from "../../../i18n";
 import { saveCsv } from "../../../platform/files";
 import { formatAge } from "../../../utils/dates";
 import { dayOf } from "../../../utils/days";
@@ -26,7 +26,6 @@ import { useTableChoices } from "./useTableChoices";
 
 /** Names the organizations whose stock is the device's own, because the server gave no answer. */
 function Ages({ organizations }) {
-  const { t } = useTranslation();
   const behind = organizations.filter(({ asOf, error }) => asOf && error);
   if (!behind.length) return null;
   const ages = behind.map(({ membership, asOf }) => `${membership.orgName}, ${formatAge(asOf)}`).join("; ");
@@ -39,7 +38,6 @@ function Ages({ organizations }) {
 
 /** `tabs` leads to the overview's other table, and `opening` is what useOpenInUnit gives. */
 export function ExcessPage({ tabs, opening }) {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { organizations, matches, retry } = useExcess();
   const { sort: chosen, onSort } = useTableChoices();

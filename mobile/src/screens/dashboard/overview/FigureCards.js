@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, CellButton, CellText, ChoiceField, Fill, LongList, Row, Text } from "../../../components/Common";
 import { useColors } from "../../../context/theme";
 import { ALL } from "../../../hooks/useSectionChoice";
+import { t } from "../../../i18n";
 import { FIGURES } from "../../../queries/figures";
 import { toneColors } from "../../../styles/palettes";
 import { space } from "../../../styles/tokens";
@@ -14,7 +14,6 @@ const CARD_HEIGHT = 180;
 const FEWEST_TO_SORT = 4;
 
 function FigureButton({ row, figure, onOpen }) {
-  const { t } = useTranslation();
   const tone = figure.tone ?? "quiet";
   const backgroundColor = toneColors(useColors(), tone).ground;
   const value = t("dashboard.count", { count: row.figures[figure.name] });
@@ -32,7 +31,6 @@ function FigureButton({ row, figure, onOpen }) {
 
 /** An organization or one of its sections. As on the Dashboard, a figure that asks for nothing is left out. */
 function FigureCard({ row, onToggle, onOpen }) {
-  const { t } = useTranslation();
   const { figures, section } = row;
   const shown = figures ? FIGURES.filter(({ name }) => figures[name] > 0 || name === "items") : [];
   return (
@@ -58,7 +56,6 @@ function FigureCard({ row, onToggle, onOpen }) {
 
 /** The table of organizations, where the window is too narrow for it. */
 export function FigureCards({ columns, rows, sort, onSort, onToggle, onOpen }) {
-  const { t } = useTranslation();
   const order = rows.filter(({ section }) => section === ALL).length >= FEWEST_TO_SORT && (
     <ChoiceField
       hideLabel

@@ -1,11 +1,10 @@
 import { isLow } from "@benchstock/domain/items.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { useTranslation } from "react-i18next";
 import { ListRow, Pill, Text } from "../../../components/Common";
+import { t } from "../../../i18n";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
 
 export function MatchRow({ orgId, item, onOpen }) {
-  const { t } = useTranslation();
   const { id, nomenclature, shopName, partNumber, location, quantity, unitOfIssue } = item;
   return (
     <ListRow

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { EmptyState, Fill, LongList, Notice, Text } from "../../../components/Common";
+import { t } from "../../../i18n";
 import { size, space } from "../../../styles/tokens";
 import { MatchRow } from "./MatchRow";
 import { matchRows } from "./matchRows";
@@ -8,7 +8,6 @@ import { MATCHES_PER_ORGANIZATION } from "./useOverview";
 
 /** What a search found, by organization and then by section. */
 export function Matches({ organizations, onOpen }) {
-  const { t } = useTranslation();
   const isSettled = organizations.every(({ data, error }) => data || error);
   const draw = {
     organization: (row) => <OrganizationHeading {...row} onOpen={onOpen} />,

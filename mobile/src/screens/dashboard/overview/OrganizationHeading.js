@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Button, Fill, Icon, Row, Stack, Text } from "../../../components/Common";
+import { t } from "../../../i18n";
 import { useSession } from "../../../stores/session";
 import { space } from "../../../styles/tokens";
 import { formatAge } from "../../../utils/dates";
@@ -7,7 +7,6 @@ import { joinFacts } from "../../../utils/quantities";
 
 /** An organization's name, the user's role in it, a button that opens it, and the age of what the device holds. */
 export function OrganizationHeading({ membership: { orgId, orgName, unitCode, role }, asOf, onOpen }) {
-  const { t } = useTranslation();
   const isCurrent = useSession((session) => session.orgId === orgId);
   return (
     <Stack gap="xs" style={{ paddingTop: space.sm }}>

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Banner,
   Button,
@@ -14,6 +13,7 @@ import {
 import { useAction } from "../../../hooks/useAction";
 import { useIsOffline } from "../../../hooks/useSnapshot";
 import { useIsSideways, useIsWide } from "../../../hooks/useWindowKind";
+import { t } from "../../../i18n";
 import { saveCsv } from "../../../platform/files";
 import { dayOf } from "../../../utils/days";
 import { Coverage } from "./Coverage";
@@ -32,7 +32,6 @@ const TABLES = ["figures", "excess"];
 const SmallButton = (props) => <Button compact variant="secondary" {...props} />;
 
 function NoAnswer({ organizations, onRetry }) {
-  const { t } = useTranslation();
   const names = organizations.filter(({ error }) => error).map(({ membership }) => membership.orgName);
   if (!names.length) return null;
   const retry = { label: t("common.retry"), onPress: onRetry };
@@ -40,7 +39,6 @@ function NoAnswer({ organizations, onRetry }) {
 }
 
 function FiguresPage({ tabs, opening }) {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   const isOffline = useIsOffline();
   const { query, organizations, retry } = useOverview(typed);
@@ -84,7 +82,6 @@ function FiguresPage({ tabs, opening }) {
 }
 
 export function OverviewScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
   const opening = useOpenInUnit();
   const table = TABLES.includes(params?.table) ? params.table : "figures";
   const tabs = (

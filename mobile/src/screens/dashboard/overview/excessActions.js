@@ -1,5 +1,5 @@
 import { can } from "@benchstock/domain/permissions.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 
 export const placeOf = ({ membership, section }) => `${membership.orgName}, ${section.name}`;
 
@@ -16,13 +16,13 @@ export function transferOf(match, onOpen) {
   const { need, source, covers } = match;
   const params = { itemId: source.itemId, toSectionId: need.section.id, toItemId: need.itemId, quantity: covers };
   return {
-    label: i18n.t("excess.transfer", { name: need.nomenclature, from: source.section.name, to: need.section.name }),
+    label: t("excess.transfer", { name: need.nomenclature, from: source.section.name, to: need.section.name }),
     onPress: () => onOpen(need.membership.orgId, "Transfer", params),
   };
 }
 
 /** The `label` and `onPress` that open the item on one side of a match. */
 export const openingOf = (place, name, onOpen) => ({
-  label: i18n.t("excess.open", { name, place: placeOf(place) }),
+  label: t("excess.open", { name, place: placeOf(place) }),
   onPress: () => onOpen(place.membership.orgId, "ItemDetail", { itemId: place.itemId }),
 });

@@ -1,5 +1,5 @@
 import { csvFile } from "@benchstock/domain/csv.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 
 const CELLS = {
   nsn: ({ need }) => need.nsn,
@@ -18,7 +18,7 @@ const CELLS = {
 export const excessCsv = (matches) =>
   csvFile(
     Object.entries(CELLS).map(([name, of]) => ({
-      title: i18n.t(`excess.columns.${name}`),
+      title: t(`excess.columns.${name}`),
       of,
       isValue: name === "nsn",
     })),

@@ -1,7 +1,7 @@
 import { csvFile } from "@benchstock/domain/csv.js";
 import { applySort } from "../../../components/Common";
 import { ALL } from "../../../hooks/useSectionChoice";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { FIGURES } from "../../../queries/figures";
 
 const unitRow = ({ membership, data, ...state }) => ({
@@ -38,16 +38,16 @@ export const tableRows = (organizations, columns, sort, isOpen) =>
 
 /** The rows as a CSV file. An organization that gave no figures has empty cells, which no sum takes for zeros. */
 export function toCsv(rows, now = Date.now()) {
-  const heading = (name) => i18n.t(`dashboard.overview.columns.${name}`);
+  const heading = (name) => t(`dashboard.overview.columns.${name}`);
   const columns = [
     { title: heading("organization"), of: ({ membership }) => membership.orgName },
     { title: heading("unitCode"), of: ({ membership }) => membership.unitCode },
     {
       title: heading("section"),
-      of: ({ name, section }) => (section === ALL ? i18n.t("inventory.allSections") : name),
+      of: ({ name, section }) => (section === ALL ? t("inventory.allSections") : name),
     },
     ...FIGURES.map(({ name }) => ({
-      title: i18n.t(`dashboard.figures.${name}`),
+      title: t(`dashboard.figures.${name}`),
       of: ({ figures }) => figures?.[name],
     })),
     { title: heading("lastCountAt"), of: ({ figures }) => figures?.lastCountAt, isValue: true },

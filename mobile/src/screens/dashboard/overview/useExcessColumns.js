@@ -1,13 +1,12 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CellButton, CellText, Fill } from "../../../components/Common";
+import { t } from "../../../i18n";
 import { space } from "../../../styles/tokens";
 import { formatQuantity } from "../../../utils/quantities";
 import { openingOf, placeOf, transferOf } from "./excessActions";
 
 function ItemCell({ match, onOpen }) {
-  const { t } = useTranslation();
   const { need, covers } = match;
   const transfer = transferOf(match, onOpen);
   return (
@@ -48,7 +47,6 @@ function PlaceCell({ place, name, onOpen }) {
 
 /** Each quantity is in its own item's unit of issue. */
 export function useExcessColumns(onOpen) {
-  const { t } = useTranslation();
   return useMemo(() => {
     const place = (key, side) => ({
       key,
@@ -83,7 +81,7 @@ export function useExcessColumns(onOpen) {
       place("excessIn", "source"),
       amount("excess", "source"),
     ];
-  }, [t, onOpen]);
+  }, [onOpen]);
 }
 
 const styles = StyleSheet.create({

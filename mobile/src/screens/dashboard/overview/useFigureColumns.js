@@ -1,9 +1,9 @@
 import { memo, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CellButton, CellText, Fill, Icon } from "../../../components/Common";
 import { useColors } from "../../../context/theme";
 import { ALL } from "../../../hooks/useSectionChoice";
+import { t } from "../../../i18n";
 import { FIGURES } from "../../../queries/figures";
 import { toneColors } from "../../../styles/palettes";
 import { space } from "../../../styles/tokens";
@@ -14,7 +14,6 @@ export const placeOfRow = ({ name, section, membership }) =>
   section === ALL ? name : `${name}, ${membership.orgName}`;
 
 export function UnitCell({ row: { id, name, membership, figures, error, asOf, isCurrent, isOpen }, onToggle, onOpen }) {
-  const { t } = useTranslation();
   const state = figures
     ? asOf && t("dashboard.overview.asOf", { age: formatAge(asOf) })
     : t(error ? "dashboard.overview.nothingHeld" : "dashboard.overview.asking");
@@ -46,7 +45,6 @@ export function UnitCell({ row: { id, name, membership, figures, error, asOf, is
 }
 
 const FigureCell = memo(function FigureCell({ count, figure, orgId, section, place, onOpen }) {
-  const { t } = useTranslation();
   const colors = useColors();
   if (count === undefined) return <CellText tone="quiet">–</CellText>;
   const value = t("dashboard.count", { count });
@@ -74,7 +72,6 @@ const widthOfHeading = (label) =>
 
 /** The organization and then each figure. Where that is too wide, the name takes a line above its figures. */
 export function useFigureColumns(onToggle, onOpen) {
-  const { t } = useTranslation();
   return useMemo(
     () => [
       {
@@ -118,7 +115,7 @@ export function useFigureColumns(onToggle, onOpen) {
         text: (row) => (row.figures?.lastCountAt ? formatDate(row.figures.lastCountAt) : "–"),
       },
     ],
-    [t, onToggle, onOpen],
+    [onToggle, onOpen],
   );
 }
 

@@ -1,5 +1,4 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { canSharePdf, printHtml, sharePdf } from "../../../actions/inspection";
 import {
   Banner,
@@ -19,6 +18,7 @@ import { MissingPage, NotDownloaded } from "../../../components/Inventory/NotHer
 import { useAction } from "../../../hooks/useAction";
 import { useOneSection } from "../../../hooks/useOneSection";
 import { useView } from "../../../hooks/useSnapshot";
+import { t } from "../../../i18n";
 import { mayAddMargins } from "../../../platform/printing";
 import { joinFacts } from "../../../utils/quantities";
 import { labelKinds, labelsOf } from "./contents";
@@ -30,7 +30,6 @@ const LABELS_LISTED = 4;
 const grow = { flexGrow: 1 };
 
 function PrintButtons({ labels, paper, skipped }) {
-  const { t } = useTranslation();
   const action = useAction((send) =>
     send(labelsHtml({ title: t("labels.title"), labels, paper, skipped }), paper.page),
   );
@@ -62,7 +61,6 @@ function PrintButtons({ labels, paper, skipped }) {
 }
 
 function Chosen({ labels, sheets }) {
-  const { t } = useTranslation();
   if (!labels.length) return <Notice message={t("labels.none")} />;
   if (labels.length > MAX_LABELS) return <Notice tone="caution" message={t("labels.tooMany", { most: MAX_LABELS })} />;
   return (
@@ -78,7 +76,6 @@ function Chosen({ labels, sheets }) {
 }
 
 function LabelsForm({ view, item }) {
-  const { t } = useTranslation();
   const { section, choice } = useOneSection(view);
   const kinds = labelKinds(view, item);
   const [kind, setKind] = useState(kinds[0]);
@@ -120,7 +117,6 @@ function LabelsForm({ view, item }) {
 }
 
 export function LabelsScreen({ route }) {
-  const { t } = useTranslation();
   const view = useView();
   const { itemId } = route.params ?? {};
   const item = view.item(itemId);

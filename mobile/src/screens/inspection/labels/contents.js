@@ -4,14 +4,14 @@ import { labelCode } from "@benchstock/domain/labelCodes.js";
 import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { binIdOf } from "../../../queries/bins";
 import { formatDay } from "../../../utils/dates";
 import { nameOfLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
 
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
-const binOf = ({ location }) => location && i18n.t("inventory.binNamed", { location });
+const binOf = ({ location }) => location && t("inventory.binNamed", { location });
 const nameOf = ({ nomenclature, shopName }) => joinFacts(nomenclature, shopName);
 
 /** Labels cost paper, so a search for the name of a bin gives that bin alone. */
@@ -40,7 +40,7 @@ const LABELS_OF = {
       .map(({ item, serial }) => ({
         id: serial.id,
         title: nameOf(item),
-        lines: [i18n.t("inventory.serialNumbered", serial), numberOf(item), binOf(item)],
+        lines: [t("inventory.serialNumbered", serial), numberOf(item), binOf(item)],
       }));
   },
 
@@ -50,7 +50,7 @@ const LABELS_OF = {
         id: lot.id,
         names: ["lot", item.id, lot.id],
         title: nameOf(item),
-        lines: [nameOfLot(lot), lot.dueOn && i18n.t("lots.goodUntil", { day: formatDay(lot.dueOn) }), numberOf(item)],
+        lines: [nameOfLot(lot), lot.dueOn && t("lots.goodUntil", { day: formatDay(lot.dueOn) }), numberOf(item)],
       })),
     ),
 

@@ -1,4 +1,4 @@
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { formatDateTime } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
 import { openChangesOf } from "./openChanges";
@@ -11,22 +11,20 @@ export const SHEET_NAMES = Object.keys(TABLES);
 export function sheetHtml(name, { view, section, membership, syncedAt, now }) {
   const open = openChangesOf(view, section);
   const table = TABLES[name](view, section, open.marked);
-  const title = i18n.t(`inspection.sheets.${name}.title`);
+  const title = t(`inspection.sheets.${name}.title`);
   return pagesHtml({
     title,
     facts: [
-      i18n.t("inspection.page.unit", { ...membership, section: section.name }),
+      t("inspection.page.unit", { ...membership, section: section.name }),
       joinFacts(
-        i18n.t("inspection.page.printed", { time: formatDateTime(now) }),
-        syncedAt
-          ? i18n.t("inspection.page.synced", { time: formatDateTime(syncedAt) })
-          : i18n.t("inspection.page.neverSynced"),
+        t("inspection.page.printed", { time: formatDateTime(now) }),
+        syncedAt ? t("inspection.page.synced", { time: formatDateTime(syncedAt) }) : t("inspection.page.neverSynced"),
       ),
       open.summary,
     ],
     seal: view.seal,
     tables: [
-      { ...table, caption: i18n.t(`inspection.sheets.${name}.lines`, { count: table.count ?? table.rows.length }) },
+      { ...table, caption: t(`inspection.sheets.${name}.lines`, { count: table.count ?? table.rows.length }) },
       ...(open.table.rows.length ? [open.table] : []),
     ],
   });

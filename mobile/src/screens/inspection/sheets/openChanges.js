@@ -1,6 +1,6 @@
 import { differs, openLines } from "@benchstock/domain/counts/lines.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { countsToPost } from "../../../queries/counts";
 import { describeChange } from "../../../utils/changes";
 import { describeDifference, nameOfCount } from "../../../utils/counts";
@@ -42,7 +42,7 @@ export function openChangesOf(view, section) {
     ...view
       .findItems({ sectionIds: [section.id] })
       .filter(({ needsRecount }) => needsRecount)
-      .map((item) => ({ state: "recount", item, words: i18n.t("inspection.open.recountReason") })),
+      .map((item) => ({ state: "recount", item, words: t("inspection.open.recountReason") })),
   ].filter(({ item, change }) =>
     [item.sectionId, change?.sectionId, change?.toSectionId, view.item(item.id)?.sectionId].includes(section.id),
   );
@@ -51,16 +51,16 @@ export function openChangesOf(view, section) {
   const itemIds = new Set(changes.map(({ item }) => item.id));
   return {
     summary: joinFacts(
-      i18n.t("inspection.open.summary", { unsent, unsettled: changes.length - unsent }),
-      changes.length > 0 && i18n.t("inspection.open.legend"),
-      !can(view.actor, "settleReviews", section.id) && i18n.t("inspection.open.partial"),
+      t("inspection.open.summary", { unsent, unsettled: changes.length - unsent }),
+      changes.length > 0 && t("inspection.open.legend"),
+      !can(view.actor, "settleReviews", section.id) && t("inspection.open.partial"),
     ),
     marked: ({ id, nomenclature }) => (itemIds.has(id) ? `* ${nomenclature}` : nomenclature),
     table: {
-      caption: i18n.t("inspection.open.title"),
+      caption: t("inspection.open.title"),
       columns: columnsOf({ state: 12, item: 24, change: null, when: 13 }),
       rows: changes.map(({ state, item, change, words }) => [
-        i18n.t(`inspection.open.states.${state}`),
+        t(`inspection.open.states.${state}`),
         item.nomenclature,
         // Notes can run to pages, and the change itself can be read in the app.
         words.length > 400 ? `${words.slice(0, 400)}…` : words,

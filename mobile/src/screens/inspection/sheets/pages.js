@@ -1,6 +1,6 @@
 import { SIGNATURE_GRID } from "@benchstock/domain/handovers.js";
 import { escapeHtml } from "@benchstock/domain/html.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { element, htmlDocument } from "./html";
 import { CHARACTER_WIDTH, CHARACTERS_PER_LINE, FONT_SIZE, LINE_HEIGHT, paginate, ROW_PADDING } from "./layout";
 
@@ -35,7 +35,7 @@ function tableHtml({ caption, columns, headings, rows }) {
 const paragraphs = (texts) => texts.map((text) => element("p", text)).join("");
 
 function signatureHtml(name, signed) {
-  const [signature, date] = ["signature", "date"].map((blank) => i18n.t(`inspection.page.${blank}`));
+  const [signature, date] = ["signature", "date"].map((blank) => t(`inspection.page.${blank}`));
   if (!signed) return paragraphs([name, signature, date]);
   const ink = `<path d="${escapeHtml(signed.path)}" fill="none" stroke="#000" stroke-width="6" stroke-linecap="round"/>`;
   const svg = `<svg viewBox="0 0 ${SIGNATURE_GRID.width} ${SIGNATURE_GRID.height}">${ink}</svg>`;
@@ -46,11 +46,11 @@ function signatureHtml(name, signed) {
  * A document whose every page has the title, the `facts`, the ledger's `seal`, its number and a line to sign on. `signed` fills that in,
  * from `{name, path, date}`. `signers` gives each of several people a line, by their part.
  */
-export function pagesHtml({ title, facts: given, seal, tables, signed, signers = [i18n.t("inspection.page.name")] }) {
-  const facts = seal ? [...given, i18n.t("inspection.page.seal", { seal })] : given;
+export function pagesHtml({ title, facts: given, seal, tables, signed, signers = [t("inspection.page.name")] }) {
+  const facts = seal ? [...given, t("inspection.page.seal", { seal })] : given;
   const footers = signers.map((name) => `<footer>${signatureHtml(name, signed)}</footer>`).join("");
   const pages = paginate(facts, tables, signers.length).map((parts, at, { length }) => {
-    const number = element("p", i18n.t("inspection.page.number", { page: at + 1, pages: length }));
+    const number = element("p", t("inspection.page.number", { page: at + 1, pages: length }));
     const top = `<header>${element("h1", title)}${number}</header>${paragraphs(facts)}`;
     return `<section>${top}${parts.map(tableHtml).join("")}${footers}</section>`;
   });

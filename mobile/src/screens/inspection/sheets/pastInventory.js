@@ -1,5 +1,5 @@
 import { binKeyOf, sortedByKey, sortKey } from "@benchstock/domain/order.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { formatDateTime, formatDay } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
 import { pagesHtml } from "./pages";
@@ -10,20 +10,17 @@ export function pastInventoryHtml({ view, section, membership, day, rows }) {
   const items = sortedByKey(rows, (row) => `${binKeyOf(row)}\n${sortKey(row.nomenclature)}`);
   const unsent = view.pending.length;
   return pagesHtml({
-    title: i18n.t("inspection.past.pageTitle", { day: formatDay(day) }),
+    title: t("inspection.past.pageTitle", { day: formatDay(day) }),
     facts: [
-      i18n.t("inspection.page.unit", { ...membership, section: section.name }),
-      joinFacts(
-        i18n.t("inspection.past.asOf"),
-        i18n.t("inspection.past.printed", { time: formatDateTime(view.now()) }),
-      ),
-      ...(unsent ? [i18n.t("inspection.past.unsent", { unsent })] : []),
+      t("inspection.page.unit", { ...membership, section: section.name }),
+      joinFacts(t("inspection.past.asOf"), t("inspection.past.printed", { time: formatDateTime(view.now()) })),
+      ...(unsent ? [t("inspection.past.unsent", { unsent })] : []),
     ],
     seal: view.seal,
     tables: [
       {
         ...stockTable(items, ({ nomenclature }) => nomenclature, { hasBlank: false }),
-        caption: i18n.t("inspection.past.lines", { count: items.length }),
+        caption: t("inspection.past.lines", { count: items.length }),
       },
     ],
   });

@@ -3,7 +3,7 @@ import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { i18n } from "../../../i18n";
+import { t } from "../../../i18n";
 import { listDue } from "../../../queries/due";
 import { loansByHolder } from "../../../queries/loans";
 import { reorderOf } from "../../../queries/reorder";
@@ -20,7 +20,7 @@ const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "dueIn", "suggest
 /** Columns from the width of each in characters. Those that are not given one share the rest of the line. */
 export const columnsOf = (widths) =>
   Object.entries(widths).map(([name, width]) => ({
-    heading: i18n.t(`inspection.columns.${name}`),
+    heading: t(`inspection.columns.${name}`),
     width,
     isNumber: NUMBER_COLUMNS.includes(name),
   }));
@@ -83,7 +83,7 @@ export const TABLES = {
         amountOf({ item, serial, quantity }),
         jobRef,
         formatDateTime(since),
-        joinFacts(dueAt && formatDueTime(dueAt), isOverdue({ dueAt }, view.now()) && i18n.t("loans.overdue")),
+        joinFacts(dueAt && formatDueTime(dueAt), isOverdue({ dueAt }, view.now()) && t("loans.overdue")),
       ]),
     ),
   }),
@@ -117,7 +117,7 @@ export const TABLES = {
   due: (view, section, marked) => ({
     columns: columnsOf({ dueOn: 13, item: null, serial: 14, dueFor: 11, where: 16 }),
     rows: listDue(view, [section.id], "all", todayOf(view)).map(({ item, serial, lot, ...due }) => [
-      isPastDue(due, todayOf(view)) ? i18n.t("due.overdue", { day: formatDay(due.dueOn) }) : formatDay(due.dueOn),
+      isPastDue(due, todayOf(view)) ? t("due.overdue", { day: formatDay(due.dueOn) }) : formatDay(due.dueOn),
       joinFacts(marked(item), numberOf(item), lot && describeLot({ ...lot, dueOn: null }, item)),
       serial?.serialNumber,
       reasonOfDue(due),
