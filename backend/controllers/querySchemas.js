@@ -1,5 +1,6 @@
 import * as v from "valibot";
 import { TRANSACTION_TYPES } from "#domain/changes/transaction.js";
+import { isoTime } from "#domain/clock.js";
 import { daySchema } from "#domain/dueDates.js";
 import { CATEGORIES } from "#domain/items.js";
 import { listOf } from "#domain/lists.js";
@@ -49,6 +50,10 @@ export const position = (pattern, read) =>
     v.regex(pattern, NOT_A_POSITION),
     v.transform((next) => read(...next.match(pattern).slice(1))),
   );
+
+/** The position in a list that is in the order of a time `field`, and then of id. */
+export const positionByTime = (field) =>
+  position(/^(\d{1,15})\.([\da-f-]{36})$/, (milliseconds, id) => ({ [field]: isoTime(Number(milliseconds)), id }));
 
 export const itemsQuery = querySchema({
   updatedSince: timeSchema,

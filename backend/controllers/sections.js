@@ -3,7 +3,7 @@ import { parse } from "#domain/parse.js";
 import { text } from "#domain/text.js";
 import { searchSections } from "../services/findItems.js";
 import { createSection, deleteSection, listSections, renameSection } from "../services/sections.js";
-import { answering } from "./answering.js";
+import { answering, reading } from "./answering.js";
 import { querySchema } from "./querySchemas.js";
 
 const searchQuery = querySchema({ q: text(200) });
@@ -11,9 +11,7 @@ const searchQuery = querySchema({ q: text(200) });
 export const list = answering(200, async ({ services, member }) => ({
   sections: await listSections(services, member),
 }));
-export const search = answering(200, ({ services, member, query }) =>
-  searchSections(services, member, parse(searchQuery, query)),
-);
+export const search = reading(searchQuery, searchSections);
 export const create = answering(201, ({ services, member, body }) =>
   createSection(services, member, parse(sectionSchema, body)),
 );

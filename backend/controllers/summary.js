@@ -1,8 +1,7 @@
 import * as v from "valibot";
-import { parse } from "#domain/parse.js";
 import { idSchema, timeSchema } from "#domain/text.js";
 import { summarize, totalsByDay } from "../services/summary.js";
-import { answering } from "./answering.js";
+import { reading } from "./answering.js";
 import { summaryQuery, transactionFilters, wholeNumber, withCommas } from "./querySchemas.js";
 
 const MOST_DAYS = 92;
@@ -21,9 +20,5 @@ const dailyQuery = v.object(
   GIVE_STARTS,
 );
 
-export const figures = answering(200, ({ services, member, query }) =>
-  summarize(services, member, parse(summaryQuery, query)),
-);
-export const daily = answering(200, ({ services, member, query }) =>
-  totalsByDay(services, member, parse(dailyQuery, query)),
-);
+export const figures = reading(summaryQuery, summarize);
+export const daily = reading(dailyQuery, totalsByDay);

@@ -14,7 +14,7 @@ async function asTheyStand(snapshot, orgId, lines) {
 }
 
 /** The count with a page of its lines. Those of one page are in the order of their bins. */
-export const readCount = ({ db }, { orgId }, id, { after, limit }) =>
+export const readCount = ({ db }, { orgId }, { after, limit }, id) =>
   inSnapshot(db, async (snapshot) => {
     const count = found(await counts.byId(snapshot, orgId, id));
     const stored = await linesOfCount(snapshot, orgId, id, { after, limit: limit + 1 });

@@ -15,7 +15,7 @@ import { toPage } from "./paging.js";
 const positionOfSerial = ({ serialNumber }) => Buffer.from(comparable(serialNumber)).toString("base64url");
 
 /** The item, with its photos, its lots and a page of its serials. */
-export const readItem = ({ db }, { orgId }, id, { after, limit }) =>
+export const readItem = ({ db }, { orgId }, { after, limit }, id) =>
   inSnapshot(db, async (snapshot) => {
     const item = found(await items.byId(snapshot, orgId, id));
     const serials = await inventory.serialsOfItem(snapshot, orgId, id, { after, limit: limit + 1 });

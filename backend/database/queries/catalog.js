@@ -1,4 +1,5 @@
 import { likelyStartsOf } from "#domain/catalog.js";
+import { inChunks } from "#domain/chunks.js";
 import { giveWay } from "../../giveWay.js";
 import { defineTable, query } from "../table.js";
 
@@ -16,8 +17,7 @@ function sharedTable(name, columns) {
     where,
     async byKeys(db, keys) {
       const found = new Map();
-      for (let from = 0; from < keys.length; from += ROWS_PER_STATEMENT) {
-        const some = keys.slice(from, from + ROWS_PER_STATEMENT);
+      for (const some of inChunks(keys, ROWS_PER_STATEMENT)) {
         for (const row of await where(db, `${key} in ${marks(some.length)}`, some)) found.set(row[key], row);
       }
       return found;

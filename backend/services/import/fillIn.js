@@ -1,6 +1,6 @@
+import { inChunks } from "#domain/chunks.js";
 import { invalidField } from "#domain/errors.js";
 import { UNIT_CODES } from "#domain/units.js";
-import { inChunks } from "./lists.js";
 
 /**
  * The records that have a name, each with a name and a unit in `filled`: its own, or else the NIIN catalog's or the

@@ -8,8 +8,4 @@ export function groupBy(list, keyOf) {
   return groups;
 }
 
-export function* inChunks(list, length = 1000) {
-  for (let from = 0; from < list.length; from += length) yield list.slice(from, from + length);
-}
-
 export const isMost = (list, test) => list.filter(test).length * 2 > list.length;

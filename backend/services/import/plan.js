@@ -1,8 +1,9 @@
+import { inChunks } from "#domain/chunks.js";
 import { checkLevels, findEdits } from "./edits.js";
 import { compareQuantity } from "./quantities.js";
 import { LEAVE_OUT } from "./questions.js";
 import { compareSerials } from "./serials.js";
-import { groupBy, inChunks } from "./lists.js";
+import { groupBy } from "./lists.js";
 import { compareLots } from "./lots.js";
 import { Comparison } from "./threeWay.js";
 

@@ -1,8 +1,8 @@
+import { inChunks } from "#domain/chunks.js";
 import { Refusal } from "#domain/errors.js";
 import { holdBack, isTicked } from "./edits.js";
 import { stoppedPartWay } from "./refusals.js";
 import { changesOf, stepsOf } from "./steps.js";
-import { inChunks } from "./lists.js";
 import { lotsField } from "./lots.js";
 import { comparisonOf } from "./serials.js";
 import { Comparison } from "./threeWay.js";

@@ -2,6 +2,7 @@
  * The one way that lost entries come back, from the backups or from a device. An entry that follows the journal's
  * latest is decided again at its own time, and so ends with the same rows and mark. Any other is late.
  */
+import { inChunks } from "#domain/chunks.js";
 import { Refusal } from "#domain/errors.js";
 import { inTransaction } from "../../database/connection.js";
 import { outageOf } from "../../database/engine.js";
@@ -122,8 +123,7 @@ export async function replayHeld(services, orgId, options) {
   let marks = await heldMarks(db, orgId);
   for (let before = Infinity; marks.length && marks.length < before; marks = await heldMarks(db, orgId)) {
     before = marks.length;
-    for (let from = 0; from < marks.length; from += MOST_CHANGES) {
-      const some = marks.slice(from, from + MOST_CHANGES);
+    for (const some of inChunks(marks, MOST_CHANGES)) {
       const entries = await heldEntries.whereIn(db, orgId, "mark", some);
       entries.sort((one, other) => some.indexOf(one.mark) - some.indexOf(other.mark));
       await replay(services, orgId, entries, options);

@@ -1,4 +1,5 @@
 import { MAX_LINES_PER_BIN } from "@benchstock/domain/changes/countLines.js";
+import { inChunks } from "@benchstock/domain/chunks.js";
 import { inBinOrder } from "@benchstock/domain/counts/lines.js";
 import { newId } from "../platform/ids";
 import { restToCount, shiftCheckUnderWay } from "../queries/counts";
@@ -73,8 +74,7 @@ export const recordRestPresent = (countId, itemIds) =>
       const rest = restToCount(view, countId, itemId);
       return rest ? [matching(view.item(itemId), rest.serials)] : [];
     });
-    for (let from = 0; from < lines.length; from += MAX_LINES_PER_BIN) {
-      const some = lines.slice(from, from + MAX_LINES_PER_BIN);
+    for (const some of inChunks(lines, MAX_LINES_PER_BIN)) {
       await submitChange({ kind: "count.bin", clientId: newId(), countId, lines: some });
     }
   });

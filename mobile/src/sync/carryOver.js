@@ -1,3 +1,4 @@
+import { inChunks } from "@benchstock/domain/chunks.js";
 import { createJournalCopy } from "./journal.js";
 import { prefixOf, SHARED, storedScopes } from "./keys.js";
 import {
@@ -59,8 +60,7 @@ const withPhotos = ({ storage, lock, openFolder }, scope, work) =>
 export const addEntries = (device, scope, entries) =>
   withQueue(device, scope, async (queue) => {
     const fresh = entries.filter(({ change }) => !queue.entry(change.clientId)).map(({ seq, ...entry }) => entry);
-    for (let from = 0; from < fresh.length; from += ADDED_AT_ONCE)
-      await queue.add(fresh.slice(from, from + ADDED_AT_ONCE));
+    for (const some of inChunks(fresh, ADDED_AT_ONCE)) await queue.add(some);
   });
 
 /** Keeps a copy of the journal from elsewhere, and offers it to the server, which may have been restored. */

@@ -1,3 +1,4 @@
+import { inChunks } from "@benchstock/domain/chunks.js";
 import { clockError } from "@benchstock/domain/clock.js";
 import { requireSameProtocol } from "@benchstock/domain/protocol.js";
 import { laterCursor } from "./cursors.js";
@@ -34,9 +35,7 @@ export function createPuller({ queue, cache, journal, transport, isAway, clock, 
   async function retireReflected({ version }) {
     const isReflected = (entry) => !isRefusedHereOnly(entry) && entry.outcome?.version <= version;
     const reflected = queue.entries().filter(isReflected);
-    for (let from = 0; from < reflected.length; from += RETIRED_AT_ONCE) {
-      await queue.retire(reflected.slice(from, from + RETIRED_AT_ONCE));
-    }
+    for (const some of inChunks(reflected, RETIRED_AT_ONCE)) await queue.retire(some);
     return reflected.length > 0;
   }
 

@@ -1,7 +1,7 @@
+import { inChunks } from "#domain/chunks.js";
 import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
 import { decodeText, rowBatches, UnreadableText } from "../../delimitedText.js";
-import { inChunks } from "../lists.js";
 import { requireRoom, tooManyRows, unreadable } from "../refusals.js";
 import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 

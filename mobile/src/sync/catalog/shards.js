@@ -1,4 +1,5 @@
 import { CATALOG_PAGE } from "@benchstock/domain/catalog.js";
+import { inChunks } from "@benchstock/domain/chunks.js";
 import { decodeShard, encodeShard, entriesOf, entryOf, lastNiinOf, shardOf } from "./shard.js";
 
 const FIRST_NIIN = "000000000";
@@ -23,8 +24,7 @@ export async function openShards(storage, prefix) {
 
   async function read(wanted) {
     const missing = wanted.filter((start) => !held.has(start));
-    for (let from = 0; from < missing.length; from += SHARDS_PER_READ) {
-      const some = missing.slice(from, from + SHARDS_PER_READ);
+    for (const some of inChunks(missing, SHARDS_PER_READ)) {
       const texts = await storage.getMany(some.map((start) => prefix + start));
       some.forEach((start, at) => held.set(start, withinBounds(decodeShard(texts[at]), start)));
     }
