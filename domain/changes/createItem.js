@@ -7,29 +7,34 @@ import { idSchema } from "../text.js";
 import { post } from "./post.js";
 import { changeSchema, idOfNewRow, requireSection, requireWhole } from "./shared.js";
 
-const BLANK = { minLevel: 0, location: "", notes: "" };
+const BLANK = {
+  id: null,
+  ...Object.fromEntries(Object.keys(itemFields).map((name) => [name, null])),
+  minLevel: 0,
+  location: "",
+  notes: "",
+  quantity: 0,
+  hasHistory: false,
+  countedAt: null,
+  needsRecount: false,
+  isInDoubt: false,
+  wasLastFitted: false,
+  quantityOut: 0,
+  quantityMissing: 0,
+  quantityUnrecorded: 0,
+  quantityIssued: 0,
+  quantityInLots: null,
+  countState: null,
+  createdBy: null,
+  updatedAt: null,
+  deletedAt: null,
+};
 
 /** An item with no stock yet, which takes from `fields` whatever describes an item. */
 export function newItem({ actor, now }, id, fields) {
-  const item = { id };
-  for (const name in itemFields) item[name] = fields[name] ?? BLANK[name] ?? null;
-  return Object.assign(item, {
-    quantity: 0,
-    hasHistory: false,
-    countedAt: null,
-    needsRecount: false,
-    isInDoubt: false,
-    wasLastFitted: false,
-    quantityOut: 0,
-    quantityMissing: 0,
-    quantityUnrecorded: 0,
-    quantityIssued: 0,
-    quantityInLots: null,
-    countState: null,
-    createdBy: actor.userId,
-    updatedAt: now,
-    deletedAt: null,
-  });
+  const item = { ...BLANK, id, createdBy: actor.userId, updatedAt: now };
+  for (const name in itemFields) item[name] = fields[name] ?? BLANK[name];
+  return item;
 }
 
 /** A whole NSN gives the supply class as well as the NIIN. */
@@ -49,7 +54,10 @@ export const createItem = {
   complete: withSupplyClass,
   right: () => "manageItems",
   reads: (state, change) => [state.item(idOfNewRow(change)), state.section(change.sectionId)],
-  subjects: (_, change) => [{ ...change, itemId: idOfNewRow(change) }],
+  subjects(_, change) {
+    const { sectionId, nomenclature, unitOfIssue } = change;
+    return [{ itemId: idOfNewRow(change), sectionId, nomenclature, unitOfIssue }];
+  },
 
   checkFields(change) {
     requireWhole(change, change.quantity ?? 0);

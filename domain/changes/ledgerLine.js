@@ -25,6 +25,7 @@ function authorsOf({ state, actor, change }) {
 export function ledgerLine(context, item, { delta, outDelta = 0, missingDelta = 0, serial, ...fields }) {
   const { state, change, now } = context;
   const balance = addQuantities(item.quantity, delta);
+  const { userId, userName, correctedByName } = authorsOf(context);
   const transaction = {
     itemId: item.id,
     serialId: serial?.id ?? null,
@@ -37,7 +38,9 @@ export function ledgerLine(context, item, { delta, outDelta = 0, missingDelta = 
     equipment: change.equipment ?? null,
     fitted: null,
     note: change.note ?? null,
-    ...authorsOf(context),
+    userId,
+    userName,
+    correctedByName,
     sectionId: item.sectionId,
     sectionName: state.section(item.sectionId)?.name ?? "",
     nomenclature: item.nomenclature,
