@@ -2,6 +2,7 @@ import http from "node:http";
 import { originOf, reachedAt } from "./address.js";
 import { announce } from "./announce.js";
 import { listen } from "./listen.js";
+import { messagesFor } from "./messages.js";
 import { createPlainHttpApp } from "./plainHttpApp.js";
 import { createSecureServer } from "./secureServer.js";
 import { unitCertificate } from "./unitCertificate.js";
@@ -10,7 +11,7 @@ const CHECK_EVERY_MS = 10_000;
 
 async function overHttp(app, services) {
   const { settings } = services;
-  const { port, stop } = await listen(http.createServer(app), settings);
+  const { port, stop } = await listen(http.createServer(messagesFor(app), app), settings);
   settings.publicUrl ??= originOf("http", reachedAt(settings.host), port);
   announce(services);
   return stop;

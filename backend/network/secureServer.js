@@ -1,4 +1,5 @@
 import https from "node:https";
+import { messagesFor } from "./messages.js";
 
 const TLS_HANDSHAKE = 0x16;
 const SPEAK_WITHIN_MS = 15_000;
@@ -9,7 +10,7 @@ const SPEAK_WITHIN_MS = 15_000;
  */
 export function createSecureServer({ key, cert }, app, plainApp) {
   const answer = (req, res) => (req.socket.encrypted ? app : plainApp)(req, res);
-  const server = https.createServer({ key, cert, handshakeTimeout: SPEAK_WITHIN_MS }, answer);
+  const server = https.createServer({ key, cert, handshakeTimeout: SPEAK_WITHIN_MS, ...messagesFor(app) }, answer);
   const [startTls] = server.listeners("connection");
   const silent = new Set();
   server.off("connection", startTls).on("connection", (socket) => {
