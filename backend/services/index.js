@@ -3,7 +3,7 @@ import { installationValue, journalKeyOf } from "../database/queries/installatio
 import { createBackupSchedule } from "./backups/schedule.js";
 import { createCatalogJobs } from "./catalog/jobs.js";
 import { createNews } from "./changes/news.js";
-import { readPage } from "./changes/pull.js";
+import { readNews } from "./changes/pull.js";
 import { createWriter } from "./changes/writer.js";
 import { withCountParts } from "./countParts.js";
 import { createCopier } from "./journal/copier.js";
@@ -24,7 +24,7 @@ export async function createServices({ db, settings, log, print }) {
   const backups = createBackupSchedule({ db, settings, log });
   const epoch = await installationValue(db, "epoch", newEpoch());
   const journalKey = createSecretKey(await journalKeyOf(db), "hex");
-  const news = createNews({ db, log, readPage: (...which) => readPage({ db, epoch, journalKey }, ...which) });
+  const news = createNews({ db, log, readNews: (...which) => readNews({ db, epoch, journalKey }, ...which) });
   const photoStore = createPhotoStore(settings);
   const copier = createCopier({ db, settings, log, photoStore });
   return {

@@ -1,51 +1,45 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
 import { versionsOf } from "../../database/queries/counter.js";
 
 // The database is asked, so that another process's commits are seen like this one's.
 const LOOK_EVERY_MS = 100;
-/** Past this many answers a second, an organization's news is gathered, though for no longer than `LONGEST_GAP_MS`. */
-const ANSWERS_PER_SECOND = 200;
-const LONGEST_GAP_MS = 5000;
+// Whoever is answered asks again at once, and writes need time too. So with many phones, news is gathered for longer.
+const REST_PER_MS_OF_ANSWERS = 1;
 const ANSWERS_PER_TURN = 4;
 
-/** Holds pulls until their organization changes. `readPage(orgId, position)` is read once for all who wait at it. */
-export function createNews({ db, log, readPage }) {
+/** Holds pulls until their organization changes. `readNews(orgId, position, earlier)` gives a position's page. */
+export function createNews({ db, log, readNews }) {
   const organizations = new Map();
-  let [budget, lookedAt] = [0, -Infinity];
   let timer = null;
   let looking = null;
   let isStopped = false;
 
+  /** All are brought to one version, whatever is written meanwhile, so that they share their next page too. */
   async function answer(orgId, holders) {
-    const pages = new Map();
+    let [page, after] = [];
+    holders.sort((one, other) => one.position.version - other.position.version);
     for (const [at, { position, release }] of holders.entries()) {
-      if (!pages.has(position.version)) pages.set(position.version, await readPage(orgId, position));
-      release(pages.get(position.version));
+      if (position.version !== after) page = await readNews(orgId, position, page);
+      after = position.version;
+      release(page);
       // Writes get their turn in between.
       if (at % ANSWERS_PER_TURN === 0) await nextTurn();
     }
   }
 
   async function look() {
-    const now = performance.now();
-    budget = Math.min(budget + ((now - lookedAt) / 1000) * ANSWERS_PER_SECOND, ANSWERS_PER_SECOND);
-    lookedAt = now;
-    for (const [orgId, { holders, answeredAt }] of organizations) {
-      if (!holders.size && now - answeredAt > LONGEST_GAP_MS) organizations.delete(orgId);
-    }
-    const versions = await versionsOf(db, [...organizations.keys()]);
-    for (const [orgId, organization] of [...organizations].sort(([, a], [, b]) => a.answeredAt - b.answeredAt)) {
-      if (budget <= 0 && now - organization.answeredAt < LONGEST_GAP_MS) break;
-      const behind = [...organization.holders].filter(({ position }) => position.version !== versions.get(orgId));
+    for (const [orgId, holders] of organizations) if (!holders.size) organizations.delete(orgId);
+    for (const [orgId, version] of await versionsOf(db, [...organizations.keys()])) {
+      const behind = [...organizations.get(orgId)].filter(({ position }) => position.version !== version);
       if (!behind.length) continue;
-      budget = Math.max(budget - behind.length, -ANSWERS_PER_SECOND);
-      organization.answeredAt = performance.now();
+      const began = performance.now();
       await answer(orgId, behind);
+      await pause((performance.now() - began) * REST_PER_MS_OF_ANSWERS);
     }
   }
 
   function releaseAll() {
-    for (const { holders } of organizations.values()) for (const { release } of holders) release(null);
+    for (const holders of organizations.values()) for (const { release } of holders) release(null);
   }
 
   function lookSoon() {
@@ -63,8 +57,8 @@ export function createNews({ db, log, readPage }) {
   return {
     /** Gives `{page, release}`. `page` resolves to the news after a position, or to null after `waitMs` or `release()`. */
     hold(orgId, position, waitMs) {
-      if (!organizations.has(orgId)) organizations.set(orgId, { holders: new Set(), answeredAt: -LONGEST_GAP_MS });
-      const { holders } = organizations.get(orgId);
+      if (!organizations.has(orgId)) organizations.set(orgId, new Set());
+      const holders = organizations.get(orgId);
       const holder = { position };
       const page = new Promise((resolve) => {
         const deadline = setTimeout(() => holder.release(), isStopped ? 0 : waitMs);

@@ -51,6 +51,18 @@ export async function readPage(
   return page.outcomes.length ? { ...page, commit } : page;
 }
 
+/** The page after a held pull's position. It is cut from an `earlier` position's, if that reaches past it. */
+export async function readNews(services, orgId, position, earlier) {
+  if (!earlier || earlier.rest || earlier.version <= position.version) return readPage(services, orgId, position);
+  const isNews = ({ version }) => version > position.version;
+  return {
+    ...earlier,
+    rows: Object.fromEntries(Object.entries(earlier.rows).map(([list, rows]) => [list, rows.filter(isNews)])),
+    isKnown: await isKnown(services.db, orgId, position, earlier.latest),
+    journal: await bundlesBetween(services, orgId, position.version, earlier.version),
+  };
+}
+
 /** A shared device has one cache, so a pull by any of its clerks is for them all. */
 const withClerks = async (db, caller) =>
   caller.deviceId && !caller.clerks ? { ...caller, clerks: await fellowClerks(db, caller) } : caller;
