@@ -53,8 +53,9 @@ async function answerPull(req, res, fields) {
   const { answer, page, packed } = await pull(req.app.locals.services, res.locals.caller, request);
   if (page) return sendShared(req, res, page, answer);
   if (!packed) return void res.json(answer);
-  const lists = Object.entries(packed).map(([list, text]) => `"${list}":${text}`);
-  res.type("json").send(`${JSON.stringify(answer).slice(0, -1)},"packed":{${lists}}}`);
+  const lists = Object.entries(packed).flatMap(([list, pieces], at) => [`${at ? "," : ""}"${list}":`, ...pieces]);
+  const pieces = [JSON.stringify(answer).slice(0, -1), ',"packed":{', ...lists, "}}"];
+  res.type("json").send(Buffer.concat(pieces.map((piece) => Buffer.from(piece))));
 }
 
 export const pullByBody = (req, res) => answerPull(req, res, req.body);

@@ -1,17 +1,16 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { Kysely } from "kysely";
 import { isDeadlock } from "./engine.js";
 import { migrate } from "./migrate.js";
-import { mysqlDialect } from "./engines/mysql.js";
+import { mysqlHandle } from "./engines/mysql.js";
 import { teachPlanner } from "./engines/planner.js";
-import { openSqliteFile, sqliteDialect } from "./engines/sqlite.js";
+import { openSqliteFile, sqliteHandle } from "./engines/sqlite.js";
 
 const MAX_TRIES = 40;
 
 /** Connects to a database as it is: `{mysqlUrl}`, `{sqlitePath}`, or `{sqlite}` that is already open. */
 function connect({ mysqlUrl, ca, sqlitePath, sqlite, ...options }) {
-  const dialect = mysqlUrl ? mysqlDialect(mysqlUrl, ca) : sqliteDialect(sqlite ?? openSqliteFile(sqlitePath, options));
-  return new Kysely({ dialect });
+  if (mysqlUrl) return mysqlHandle(mysqlUrl, ca);
+  return sqliteHandle(sqlite ?? openSqliteFile(sqlitePath, options));
 }
 
 /** Connects to a database for as long as `work(db)` takes. */
@@ -42,7 +41,7 @@ export async function openDatabase(source, check) {
 export async function inTransaction(db, work) {
   for (let tries = 1; ; tries++) {
     try {
-      return await db.transaction().execute(work);
+      return await db.transact(work);
     } catch (error) {
       if (!isDeadlock(error) || tries === MAX_TRIES) throw error;
       await pause(Math.random() * 5 * tries);
@@ -51,5 +50,4 @@ export async function inTransaction(db, work) {
 }
 
 /** Every read in `work` sees the same moment. */
-export const inSnapshot = (db, work) =>
-  db.transaction().setIsolationLevel("repeatable read").setAccessMode("read only").execute(work);
+export const inSnapshot = (db, work) => db.transact(work, { accessMode: "read only" });

@@ -9,12 +9,20 @@ export const { quantity, time, flag, json } = CODECS;
 const nameOfCodec = (codec) => Object.keys(CODECS).find((name) => CODECS[name] === codec);
 
 /** Runs SQL that both engines read alike. It skips the query builder, for the paths that every request takes. */
-export const query = async (db, text, parameters) => (await db.executeQuery(CompiledQuery.raw(text, parameters))).rows;
+export const query = async (db, text, parameters) =>
+  (await (db.executeDirectly?.(text, parameters) ?? db.executeQuery(CompiledQuery.raw(text, parameters)))).rows;
 
 /** The same, with each row as a list of values. SQLite's driver makes those twice as fast as objects. */
 export async function queryValues(db, text, parameters) {
-  const { rows } = await db.executeQuery({ ...CompiledQuery.raw(text, parameters), asLists: true });
-  return isSqlite(db) ? rows : rows.map(Object.values);
+  if (db.executeDirectly) return (await db.executeDirectly(text, parameters, true)).rows;
+  return (await query(db, text, parameters)).map(Object.values);
+}
+
+/** Each row's `text`, with commas between. SQLite joins them itself, as bytes; MySQL would cut the result short. */
+async function joinedTexts(db, selection, parameters) {
+  const text = isSqlite(db) ? `select cast(group_concat(text) as blob) from (${selection})` : selection;
+  const rows = await queryValues(db, text, parameters);
+  return isSqlite(db) ? (rows[0][0] ?? "") : rows.join();
 }
 
 /**
@@ -70,12 +78,18 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     return rows;
   }
 
-  /** Like `where`, but as the JSON text of `{columns, coded, rows}`, which the database writes several times as fast. */
-  async function packedWhere(db, orgId, condition, values) {
-    const text = `select cast(json_array(${columns.map(quoted)}) as char) from ${quoted(name)} where orgId = ? and ${condition}`;
-    const rows = await queryValues(db, text, [orgId, ...values]);
-    return `{"columns":${JSON.stringify(columns)},"coded":${JSON.stringify(codecNames)},"rows":[${rows.join()}]}`;
-  }
+  const packedSql = `select cast(json_array(${columns.map(quoted)}) as char) as text from ${quoted(name)} where orgId = ? and `;
+  const packedHead = `{"columns":${JSON.stringify(columns)},"coded":${JSON.stringify(codecNames)},"rows":[`;
+
+  /**
+   * Like `where`, but as the JSON of `{columns, coded, rows}`, which the database writes several times as fast. It comes
+   * in pieces, each text or bytes.
+   */
+  const packedWhere = async (db, orgId, condition, values) => [
+    packedHead,
+    await joinedTexts(db, packedSql + condition, [orgId, ...values]),
+    "]}",
+  ];
 
   function decode(row) {
     for (const [column, codec] of codecs) if (row[column] !== null) row[column] = codec.decode(row[column]);

@@ -194,7 +194,7 @@ test.each([
   ["a connection that was reset", { code: "ECONNRESET" }],
 ])("%s is answered as busy, and not as the change's own fault", async (_, fields) => {
   const item = await unit.addItem({ quantity: 2 });
-  const failing = jest.spyOn(backend.services.db, "transaction").mockImplementation(() => {
+  const failing = jest.spyOn(backend.services.db, "transact").mockImplementation(() => {
     throw Object.assign(new Error("Lost"), fields);
   });
   const { status, body } = await lead.post("/changes", { changes: [issue(item, 1)] });

@@ -114,15 +114,12 @@ test("a user is given eight lists at once, which holds up nobody else, and held 
 
   const stuck = [];
   const { db } = backend.services;
-  const transaction = db.transaction.bind(db);
+  const { transact } = db;
   // Each pull is stopped where it would begin to read.
-  jest.spyOn(db, "transaction").mockImplementation(() => ({
-    setIsolationLevel: () => ({
-      setAccessMode: () => ({
-        execute: (work) => new Promise((resume) => stuck.push(resume)).then(() => transaction().execute(work)),
-      }),
-    }),
-  }));
+  jest.spyOn(db, "transact").mockImplementation(async (work, settings) => {
+    if (settings) await new Promise((resume) => stuck.push(resume));
+    return transact(work, settings);
+  });
   const pulls = times(9, () => unit.admin.get("/changes").then(({ status }) => status));
   await eventually(() => expect(stuck).toHaveLength(8));
   await unit.lead.get("/items").expect(200);

@@ -1,4 +1,4 @@
-import { CompiledQuery, MysqlDialect } from "kysely";
+import { CompiledQuery, Kysely, MysqlDialect } from "kysely";
 
 const RETRY_NODE_AFTER_MS = 2000;
 
@@ -33,8 +33,7 @@ async function poolOver(urls, ca) {
   return nodes;
 }
 
-/** `urls` is one address, or those of a cluster's nodes with spaces between. `ca` lists the authorities to trust. */
-export function mysqlDialect(urls, ca) {
+function mysqlDialect(urls, ca) {
   return new MysqlDialect({
     pool: () => poolOver(urls.split(/\s+/), ca),
     async onCreateConnection(connection) {
@@ -47,4 +46,12 @@ export function mysqlDialect(urls, ca) {
       if (galera.length) await run("set session wsrep_sync_wait = 1");
     },
   });
+}
+
+/** `urls` is one address, or those of a cluster's nodes with spaces between. `ca` lists the authorities to trust. */
+export function mysqlHandle(urls, ca) {
+  const db = new Kysely({ dialect: mysqlDialect(urls, ca) });
+  const begin = (accessMode) =>
+    accessMode ? db.transaction().setIsolationLevel("repeatable read").setAccessMode(accessMode) : db.transaction();
+  return Object.assign(db, { transact: (work, { accessMode } = {}) => begin(accessMode).execute(work) });
 }

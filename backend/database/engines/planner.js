@@ -34,7 +34,7 @@ export async function teachPlanner(db) {
   // Every start comes here, and one on a full disk cannot write.
   if (String(await storedStatistics(db)) === String(wanted)) return;
   await query(db, "analyze sqlite_schema", []);
-  await db.transaction().execute(async (trx) => {
+  await db.transact(async (trx) => {
     await query(trx, "delete from sqlite_stat1", []);
     for (const row of wanted) await query(trx, "insert into sqlite_stat1 values (?, ?, ?)", row);
   });

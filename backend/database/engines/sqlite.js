@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import Database from "better-sqlite3";
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
 // A batch rewrites much the same pages as the last one, so rarer checkpoints copy far less in all.
@@ -40,18 +40,6 @@ export function openSqliteFile(source, { isCopy, alone, withoutLocks } = {}) {
   return file;
 }
 
-function connectionTo(file) {
-  const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });
-  return {
-    run: (sql) => statements.memo(sql).run(),
-    async executeQuery({ sql, parameters, asLists = false }) {
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.raw(asLists).all(parameters) };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-    },
-  };
-}
-
 /** SQLite can roll a half-applied migration back, if Kysely is told so. */
 class TransactionalAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -59,28 +47,63 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** Kysely's own driver prepares every statement anew, and its plain BEGIN fails as busy beside a second process. */
-export function sqliteDialect(file) {
-  const connection = connectionTo(file);
-  const inUse = new Mutex();
-  const driver = {
-    async init() {},
-    async acquireConnection() {
-      await inUse.acquire();
-      return connection;
+const kyselyOver = (driver) =>
+  new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createAdapter: () => new TransactionalAdapter(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
     },
-    releaseConnection: async () => inUse.release(),
-    beginTransaction: async (_, { accessMode }) =>
-      connection.run(accessMode === "read only" ? "BEGIN" : "BEGIN IMMEDIATE"),
-    commitTransaction: async () => connection.run("COMMIT"),
+  });
+
+/**
+ * A handle on an open file. Kysely's own driver prepares every statement anew, and its plain BEGIN fails as busy beside a
+ * second process. Its layers also take longer than a small statement, so `executeDirectly` and `transact` skip them.
+ */
+export function sqliteHandle(file) {
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });
+  const inUse = new Mutex();
+
+  function execute(sql, parameters = [], asLists = false) {
+    const statement = statements.memo(sql);
+    if (statement.reader) return { rows: statement.raw(asLists).all(parameters) };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+
+  const connection = { executeQuery: async ({ sql, parameters }) => execute(sql, parameters) };
+  const inTurn = {
+    async init() {},
+    acquireConnection: async () => connection,
+    async releaseConnection() {},
+    beginTransaction: async (_, { accessMode }) => execute(accessMode === "read only" ? "BEGIN" : "BEGIN IMMEDIATE"),
+    commitTransaction: async () => execute("COMMIT"),
     // After a full disk, SQLite has already rolled back.
-    rollbackTransaction: async () => file.inTransaction && connection.run("ROLLBACK"),
+    rollbackTransaction: async () => file.inTransaction && execute("ROLLBACK"),
+  };
+  const trx = Object.assign(kyselyOver(inTurn), { executeDirectly: execute });
+
+  async function transact(work, settings) {
+    await inTurn.beginTransaction(connection, settings);
+    try {
+      const result = await work(trx);
+      await inTurn.commitTransaction();
+      return result;
+    } catch (error) {
+      await inTurn.rollbackTransaction();
+      throw error;
+    }
+  }
+
+  const db = kyselyOver({
+    ...inTurn,
+    acquireConnection: () => inUse.acquire().then(() => connection),
+    releaseConnection: async () => inUse.release(),
+  });
+  return Object.assign(db, {
+    executeDirectly: (...what) => (inUse.isLocked() ? inUse.runExclusive(() => execute(...what)) : execute(...what)),
+    transact: (work, settings = {}) => inUse.runExclusive(() => transact(work, settings)),
+    // Kysely would close only a driver that it has used.
     destroy: () => inUse.runExclusive(() => file.close()),
-  };
-  return {
-    createDriver: () => driver,
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-    createAdapter: () => new TransactionalAdapter(),
-    createIntrospector: (db) => new SqliteIntrospector(db),
-  };
+  });
 }

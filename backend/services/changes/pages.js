@@ -20,15 +20,14 @@ async function rangeOf(snapshot, orgId, { table, keepsLatest, keepsOpenOnly }, {
 async function planPage(snapshot, orgId, { since, start, latest }) {
   const unread = [];
   for (const record of SYNCED) unread.push([record.table, await rangeOf(snapshot, orgId, record, { since, start })]);
-  const firstToReach = async (n) =>
-    Math.min(...(await nthOfEach(snapshot, orgId, unread, "version", n)).filter(Boolean));
+  const unreadUpTo = (upTo) => unread.map(([table, range]) => [table, { ...range, upTo }]);
+  const firstToReach = async (n, upTo) =>
+    Math.min(...(await nthOfEach(snapshot, orgId, unreadUpTo(upTo), "version", n)).filter(Boolean));
 
-  const filledAt = await firstToReach(ROWS_PER_PAGE);
+  const filledAt = await firstToReach(ROWS_PER_PAGE, latest);
   const version = Math.min(filledAt, latest);
-  const isTooLarge = version === filledAt && version === (await firstToReach(MOST_ROWS + 1));
-  const ranges = new Map(
-    unread.map(([table, range]) => [table, { ...range, upTo: isTooLarge ? version - 1 : version }]),
-  );
+  const isTooLarge = version === filledAt && version === (await firstToReach(MOST_ROWS + 1, version));
+  const ranges = new Map(unreadUpTo(isTooLarge ? version - 1 : version));
   return { version, ranges, rest: isTooLarge ? { list: LISTS[0] } : undefined };
 }
 
