@@ -1,27 +1,17 @@
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
-import { useState } from "react";
 import { goOnPastGap } from "../../actions/backups";
 import { useView } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { formatDateTime } from "../../utils/dates";
-import { Button, ConfirmDialog, Notice } from "../Common";
+import { ConfirmButton, Notice } from "../Common";
 
 const SHOWN_FOR_MS = 7 * 24 * 3600 * 1000;
 
 function HeldChanges({ count, isAdmin }) {
-  const [isAsking, setAsking] = useState(false);
   return (
     <>
       <Notice tone="caution" title={t("recovery.held.title", { count })} message={t("recovery.held.message")} />
-      {isAdmin && <Button variant="secondary" label={t("recovery.held.goOn")} onPress={() => setAsking(true)} />}
-      <ConfirmDialog
-        visible={isAsking}
-        title={t("recovery.held.question")}
-        message={t("recovery.held.consequence")}
-        confirmLabel={t("recovery.held.confirm")}
-        onConfirm={() => goOnPastGap().then(() => setAsking(false))}
-        onCancel={() => setAsking(false)}
-      />
+      {isAdmin && <ConfirmButton words="recovery.held" variant="secondary" onConfirm={goOnPastGap} />}
     </>
   );
 }

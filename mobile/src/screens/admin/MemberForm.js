@@ -4,10 +4,9 @@ import { updateMember } from "../../actions/admin";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { PersonHeading } from "../../components/Accounts/PersonHeading";
 import {
-  Button,
   Card,
   Chip,
-  ConfirmDialog,
+  ConfirmButton,
   Field,
   FormChips,
   Page,
@@ -36,26 +35,18 @@ function SectionChips({ form, sections }) {
   );
 }
 
-function EndButton({ member, onConfirm }) {
-  const [asking, setAsking] = useState(false);
-  const words = isActive(member) ? "admin.remove" : "admin.reject";
-  return (
-    <>
-      <Button variant="dangerPlain" icon="user-x" label={t(`${words}.action`)} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={asking}
-        title={t(`${words}.question`, { name: member.displayName })}
-        message={t(`${words}.consequence`)}
-        confirmLabel={t(`${words}.confirm`)}
-        onConfirm={onConfirm}
-        onCancel={() => setAsking(false)}
-      >
-        {isActive(member) && <HeldByMember member={member} onClose={() => setAsking(false)} />}
-      </ConfirmDialog>
-    </>
-  );
-}
+const EndButton = ({ member, onConfirm }) => (
+  <ConfirmButton
+    danger
+    words={isActive(member) ? "admin.remove" : "admin.reject"}
+    values={{ name: member.displayName }}
+    variant="dangerPlain"
+    icon="user-x"
+    onConfirm={onConfirm}
+  >
+    {(close) => isActive(member) && <HeldByMember member={member} onClose={close} />}
+  </ConfirmButton>
+);
 
 function usualRights(member, sections) {
   const onlySection = sections.length === 1 ? [sections[0].id] : [];

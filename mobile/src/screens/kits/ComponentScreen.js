@@ -8,8 +8,7 @@ import { submitChange } from "../../actions/queue";
 import { NiinSuggestions } from "../../components/Catalog/NiinSuggestions";
 import {
   Banner,
-  Button,
-  ConfirmDialog,
+  ConfirmButton,
   FormText,
   Notice,
   Page,
@@ -117,25 +116,19 @@ function NewComponent({ view, item, title }) {
 }
 
 function RemoveButton({ item, component, onRemoved }) {
-  const [isAsking, setAsking] = useState(false);
   async function remove() {
     await submitChange({ kind: "kit.edit", clientId: newId(), itemId: item.id, removeIds: [component.id] });
-    setAsking(false);
     onRemoved();
   }
   return (
-    <>
-      <Button variant="dangerPlain" icon="trash-2" label={t("kits.remove.action")} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        danger
-        visible={isAsking}
-        title={t("kits.remove.title", component)}
-        message={t("kits.remove.message")}
-        confirmLabel={t("kits.remove.confirm")}
-        onConfirm={remove}
-        onCancel={() => setAsking(false)}
-      />
-    </>
+    <ConfirmButton
+      danger
+      words="kits.remove"
+      values={component}
+      variant="dangerPlain"
+      icon="trash-2"
+      onConfirm={remove}
+    />
   );
 }
 
