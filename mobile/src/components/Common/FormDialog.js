@@ -1,13 +1,17 @@
 import { useState } from "react";
 import { t } from "../../i18n";
 import { Answers, Dialog } from "./Dialog";
+import { SubmitButton } from "./Form";
 import { Stack } from "./Layout";
 import { Text } from "./Text";
 
 const hidden = { display: "none" };
 
-/** A Dialog that asks before it closes on a changed form. It asks in place: iOS cannot close two modals at once. */
-export function FormDialog({ form, title, footer, onClose, children, ...dialog }) {
+/**
+ * A Dialog that asks before it closes on a changed form. It asks in place: iOS cannot close two modals at once.
+ * `submit` is its SubmitButton's props.
+ */
+export function FormDialog({ form, title, submit, onClose, children, ...dialog }) {
   const [isAsking, setAsking] = useState(false);
   const close = () => (form.api.state.isDefaultValue ? onClose() : setAsking(!isAsking));
   const answers = (
@@ -23,7 +27,7 @@ export function FormDialog({ form, title, footer, onClose, children, ...dialog }
     <Dialog
       {...dialog}
       title={isAsking ? t("common.discard.title") : title}
-      footer={isAsking ? answers : footer}
+      footer={isAsking ? answers : submit && <SubmitButton form={form} {...submit} />}
       onClose={close}
     >
       {isAsking && <Text>{t("common.discard.message")}</Text>}

@@ -13,6 +13,7 @@ export { Field } from "./Field";
 export { FilterCard } from "./FilterCard";
 export { FormChips, FormChoice, FormDay, FormError, FormText, SubmitButton, useBoundField } from "./Form";
 export { FormDialog } from "./FormDialog";
+export { FormPage } from "./FormPage";
 export { FormArea, FormScroll, useReveal } from "./FormScroll";
 export { usePageTitle } from "./Frame";
 export { Icon, IconSquare } from "./Icon";

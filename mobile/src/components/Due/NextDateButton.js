@@ -7,7 +7,7 @@ import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { nameOfDue } from "../../utils/due";
-import { Button, FormDialog, SubmitButton, Text } from "../Common";
+import { Button, FormDialog, Text } from "../Common";
 import { describeEditsOf, OthersEdits } from "../Inventory/OthersEdits";
 import { DueFields, dueFormFields, dueFormValues } from "./DueFields";
 
@@ -31,9 +31,8 @@ export function NextDateDialog({ onClose, ...opened }) {
     onSaved: onClose,
   });
   const guard = useStaleGuard(form, stored);
-  const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
   return (
-    <FormDialog form={form} title={t("due.next")} footer={footer} onClose={onClose}>
+    <FormDialog form={form} title={t("due.next")} submit={{ icon: "check", label: t("common.save") }} onClose={onClose}>
       <Text variant="label">{nameOfDue({ item, serial })}</Text>
       <OthersEdits {...{ stored, guard }} describe={describeEditsOf(view, item, serial)} />
       <DueFields form={form} />

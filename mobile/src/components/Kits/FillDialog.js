@@ -11,7 +11,7 @@ import { t } from "../../i18n";
 import { stockFor } from "../../queries/kits";
 import { nameOfKit } from "../../utils/kits";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { FormChips, FormChoice, FormDialog, FormText, SubmitButton, Text, useBoundField } from "../Common";
+import { FormChips, FormChoice, FormDialog, FormText, Text, useBoundField } from "../Common";
 import { Stepper } from "../Movement/QuantityField";
 
 const schemaUpTo = (short, message) =>
@@ -65,7 +65,7 @@ export function FillDialog({ view, shortage, onClose }) {
       form={form}
       title={t("kits.fill.title")}
       onClose={onClose}
-      footer={<SubmitButton form={form} icon="check" disabled={hasNoStock} label={t("kits.fill.confirm")} />}
+      submit={{ icon: "check", disabled: hasNoStock, label: t("kits.fill.confirm") }}
     >
       <Text variant="label">{component.nomenclature}</Text>
       <Text tone="quiet">{nameOfKit(item, serial)}</Text>

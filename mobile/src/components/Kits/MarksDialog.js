@@ -5,7 +5,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { piecesShortBy } from "../../queries/kits";
 import { describeShort, nameOfKit } from "../../utils/kits";
-import { FormDialog, SubmitButton, Text, useBoundField } from "../Common";
+import { FormDialog, Text, useBoundField } from "../Common";
 import { ComponentMarks } from "./ComponentMarks";
 
 const schema = v.object({ marks: v.record(v.string(), v.number()) });
@@ -29,7 +29,7 @@ export function MarksDialog({ view, serial, marks: opening = {}, confirmKey, sav
       form={form}
       title={t("kits.check.title")}
       onClose={onClose}
-      footer={<SubmitButton form={form} icon="check" label={t(confirmKey, { result })} />}
+      submit={{ icon: "check", label: t(confirmKey, { result }) }}
     >
       <Text variant="label">{nameOfKit(view.item(serial.itemId), serial)}</Text>
       <ComponentMarks {...{ view, serial, marks, onChange }} />

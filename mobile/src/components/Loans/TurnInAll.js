@@ -13,7 +13,7 @@ import { personFields } from "../../queries/people";
 import { likelyWayBack } from "../../queries/toExplain";
 import { showConfirmation } from "../../stores/confirmation";
 import { turnInOf } from "../../utils/loans";
-import { FormDialog, Icon, Notice, SubmitButton, Text, useBoundField } from "../Common";
+import { FormDialog, Icon, Notice, Text, useBoundField } from "../Common";
 import { KitAnswerField } from "../Kits/KitAnswerField";
 import { LoanRow } from "./LoanRow";
 import { PersonField } from "./PersonField";
@@ -59,7 +59,7 @@ export function TurnInAllDialog({ view, person, onClose }) {
       form={form}
       title={t("loans.all.title", { name: person.name })}
       onClose={onClose}
-      footer={<SubmitButton form={form} icon="check" disabled={!count} label={t("loans.all.confirm", { count })} />}
+      submit={{ icon: "check", disabled: !count, label: t("loans.all.confirm", { count }) }}
     >
       <Text tone="quiet">{t("loans.all.hint")}</Text>
       {maybeBackIds.length > 0 && <Notice tone="caution" message={t("loans.alreadyBack.byItself")} />}

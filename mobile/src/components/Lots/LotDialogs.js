@@ -9,7 +9,7 @@ import { guessedByLastCount, NO_LOT } from "../../queries/lots";
 import { formatDay } from "../../utils/dates";
 import { describeParts, nameOfLot } from "../../utils/lots";
 import { formatQuantity } from "../../utils/quantities";
-import { ConfirmDialog, FormDialog, Notice, SubmitButton, Text } from "../Common";
+import { ConfirmDialog, FormDialog, Notice, Text } from "../Common";
 import { DueDayField, dueFormFields } from "../Due/DueFields";
 import { QuantityField } from "../Movement/QuantityField";
 import { LotNumberField } from "./NewLotFields";
@@ -32,9 +32,9 @@ export function EditLotDialog({ view, item, lot, onClose }) {
 
   const initialValues = { lot: lot.lot ?? "", dueOn: lot.dueOn ?? "", quantity: String(lot.quantity) };
   const form = useChangeForm({ schema, initialValues, save, onSaved: onClose });
-  const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
+  const submit = { icon: "check", label: t("common.save") };
   return (
-    <FormDialog form={form} title={isNew ? t("lots.divide") : nameOfLot(lot)} footer={footer} onClose={onClose}>
+    <FormDialog form={form} title={isNew ? t("lots.divide") : nameOfLot(lot)} submit={submit} onClose={onClose}>
       <Text variant="label">{item.nomenclature}</Text>
       {isNew && <LotNumberField form={form} />}
       <DueDayField form={form} label={t("lots.dueOn")} />

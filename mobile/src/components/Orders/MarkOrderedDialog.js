@@ -5,7 +5,7 @@ import { addQuantities, typedQuantitySchema } from "@benchstock/domain/quantity.
 import { useState } from "react";
 import * as v from "valibot";
 import { markOrdered } from "../../actions/reorder";
-import { FormDialog, FormText, StaleNotice, SubmitButton, Text } from "../Common";
+import { FormDialog, FormText, StaleNotice, Text } from "../Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
@@ -79,9 +79,9 @@ export function MarkOrderedDialog({ view, rows: chosen, onSaved, onClose }) {
     { label: t("reorder.stale.leaveOut", { count: stale.length }), onPress: leaveOut },
     { label: t("reorder.stale.orderAnyway") },
   ];
-  const footer = <SubmitButton form={form} icon="check" label={t("reorder.confirm")} />;
+  const submit = { icon: "check", label: t("reorder.confirm") };
   return (
-    <FormDialog form={form} title={t("reorder.mark", { count: rows.length })} footer={footer} onClose={onClose}>
+    <FormDialog form={form} title={t("reorder.mark", { count: rows.length })} submit={submit} onClose={onClose}>
       <StaleNotice guard={guard} title={t("reorder.stale.orderTitle")} answers={answers}>
         {stale.map((row) => (
           <Text key={row.id} tone="caution">{`${row.item.nomenclature}: ${describeOrders(row)}`}</Text>

@@ -6,7 +6,7 @@ import { equipmentOfJob } from "../../queries/equipment";
 import { showConfirmation } from "../../stores/confirmation";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { FormDialog, SubmitButton, Text, useBoundField } from "../Common";
+import { FormDialog, Text, useBoundField } from "../Common";
 import { EquipmentField } from "./EquipmentField";
 
 const schema = v.object({ equipment: v.string() });
@@ -29,7 +29,7 @@ export function FitLoanDialog({ view, loan, onClose }) {
       form={form}
       title={t("parts.fitLoan.title")}
       onClose={onClose}
-      footer={<SubmitButton form={form} icon="check" label={t("parts.fitLoan.confirm")} />}
+      submit={{ icon: "check", label: t("parts.fitLoan.confirm") }}
     >
       <Text variant="label">{joinFacts(loan.item.nomenclature, amountOf(loan))}</Text>
       <Text tone="quiet">{t("parts.fitLoan.message")}</Text>

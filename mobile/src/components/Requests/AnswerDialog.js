@@ -3,7 +3,7 @@ import { submitChange } from "../../actions/queue";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { t } from "../../i18n";
 import { nameOfRequest } from "../../utils/requests";
-import { FormDialog, FormText, SubmitButton, Text } from "../Common";
+import { FormDialog, FormText, Text } from "../Common";
 
 const schema = v.object({ note: v.string() });
 
@@ -17,9 +17,9 @@ export function AnswerDialog({ request, result, onClose }) {
     onSaved: onClose,
   });
   const words = (name) => t(`requests.${result}.${name}`, { name: nameOfRequest(request), author: request.userName });
-  const footer = <SubmitButton form={form} variant={result === "in" ? "primary" : "danger"} label={words("confirm")} />;
+  const submit = { variant: result === "in" ? "primary" : "danger", label: words("confirm") };
   return (
-    <FormDialog form={form} title={words("title")} onClose={onClose} footer={footer}>
+    <FormDialog form={form} title={words("title")} onClose={onClose} submit={submit}>
       <Text>{words("message")}</Text>
       <FormText submits form={form} name="note" label={words("note")} />
     </FormDialog>

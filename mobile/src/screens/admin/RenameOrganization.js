@@ -1,7 +1,7 @@
 import { organizationSchema } from "@benchstock/domain/organizations.js";
 import { useState } from "react";
 import { renameOrganization } from "../../actions/admin";
-import { FormDialog, ListRow, SubmitButton } from "../../components/Common";
+import { FormDialog, ListRow } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { changedFields, useChangeForm } from "../../hooks/useChangeForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
@@ -20,9 +20,8 @@ function RenameDialog({ stored, reload, onClose }) {
     onSaved: onClose,
   });
   const guard = useStaleGuard(form, stored);
-  const footer = <SubmitButton form={form} label={t("common.save")} />;
   return (
-    <FormDialog form={form} title={t("admin.rename")} onClose={onClose} footer={footer}>
+    <FormDialog form={form} title={t("admin.rename")} onClose={onClose} submit={{ label: t("common.save") }}>
       <OthersEdits {...{ stored, guard }} />
       <OrganizationFields form={form} />
     </FormDialog>

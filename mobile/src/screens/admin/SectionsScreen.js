@@ -10,7 +10,6 @@ import {
   ListPage,
   ListRow,
   Row,
-  SubmitButton,
 } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { useChangeForm } from "../../hooks/useChangeForm";
@@ -42,7 +41,7 @@ function NameDialog({ section, onSaved, onClose }) {
       form={form}
       title={t(section ? "admin.sections.rename" : "admin.sections.create")}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t("common.save")} />}
+      submit={{ label: t("common.save") }}
     >
       <OthersEdits {...{ stored, guard }} />
       <FormText submits autoFocus form={form} name="name" label={t("admin.sections.name")} autoCapitalize="words" />

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { changeDisplayName, changePassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
 import { PersonHeading } from "../../components/Accounts/PersonHeading";
-import { Button, Card, FormDialog, FormText, Notice, Row, SubmitButton, Text } from "../../components/Common";
+import { Button, Card, FormDialog, FormText, Notice, Row, Text } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { nameOf } from "../../stores/session";
@@ -16,9 +16,8 @@ function NameDialog({ displayName, onClose }) {
     defaultValues: { displayName },
     onSubmit: (fields) => changeDisplayName(fields).then(onClose),
   });
-  const footer = <SubmitButton form={form} label={t("common.save")} />;
   return (
-    <FormDialog form={form} title={t("auth.profile.changeName")} onClose={onClose} footer={footer}>
+    <FormDialog form={form} title={t("auth.profile.changeName")} onClose={onClose} submit={{ label: t("common.save") }}>
       <FormText
         submits
         autoFocus
@@ -39,9 +38,9 @@ function PasswordDialog({ onChanged, onClose }) {
     defaultValues: { currentPassword: "", password: "" },
     onSubmit: (passwords) => changePassword(passwords).then(onChanged),
   });
-  const footer = <SubmitButton form={form} label={t("auth.resetLink.action")} />;
+  const submit = { label: t("auth.resetLink.action") };
   return (
-    <FormDialog form={form} title={t("auth.profile.changePassword")} onClose={onClose} footer={footer}>
+    <FormDialog form={form} title={t("auth.profile.changePassword")} onClose={onClose} submit={submit}>
       <Text tone="quiet">{t("auth.profile.passwordHint")}</Text>
       <FormText
         secret

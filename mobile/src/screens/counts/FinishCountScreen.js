@@ -5,10 +5,10 @@ import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { can } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
-import { useFormGate } from "../../components/Inventory/useFormGate";
+import { Banner, FormPage, FormText, Notice, Text } from "../../components/Common";
+import { formScreen } from "../../components/Inventory/formScreen";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
-import { useIsOffline, useView } from "../../hooks/useSnapshot";
+import { useIsOffline } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { progressOf } from "../../queries/counts";
 import { describePlan, nameOfCount } from "../../utils/counts";
@@ -28,7 +28,6 @@ function FinishForm({ view, count, title, navigation }) {
     save: (values) => submitChange({ kind: "count.finish", clientId, countId: count.id, ...values }),
     onSaved: () => (lines.length ? navigation.popTo("Count", { countId: count.id }) : navigation.popTo("Counts")),
   });
-  const discardDialog = useDiscardGuard(form);
   const context = { state: view.state, now: view.now() };
   function atFinish(line) {
     const plan = planAtFinish(context, count, line);
@@ -36,7 +35,7 @@ function FinishForm({ view, count, title, navigation }) {
   }
   const label = t(lines.length ? "counts.confirmFinish" : "counts.giveUp");
   return (
-    <Page title={title} footer={<SubmitButton form={form} icon="check" label={label} />}>
+    <FormPage form={form} title={title} submit={{ icon: "check", label }}>
       <Banner slim title={nameOfCount(count)} subtitle={count.sectionName} />
       {isOffline && <Notice tone="caution" message={t("counts.finalOffline")} />}
       <Differences lines={inBinOrder(lines.filter(differs))} resultOf={atFinish} />
@@ -56,19 +55,13 @@ function FinishForm({ view, count, title, navigation }) {
           {t("counts.final")}
         </Text>
       )}
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
-export function FinishCountScreen({ navigation, route: { params } }) {
-  const view = useView();
-  const title = t("counts.finish");
-  const { page, rows } = useFormGate({
-    title,
-    view,
-    rows: { count: view.state.count(params.countId) },
-    isAllowed: ({ count }) => can(view.actor, "count", count.sectionId),
-  });
-  return page ?? <FinishForm {...rows} {...{ view, title, navigation }} />;
-}
+export const FinishCountScreen = formScreen({
+  titleKey: "counts.finish",
+  needs: ["count"],
+  isAllowed: ({ actor }, { count }) => can(actor, "count", count.sectionId),
+  Form: FinishForm,
+});

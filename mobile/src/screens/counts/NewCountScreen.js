@@ -14,18 +14,20 @@ import {
   SubmitButton,
   useBoundField,
 } from "../../components/Common";
-import { useFormGate } from "../../components/Inventory/useFormGate";
+import { formScreen } from "../../components/Inventory/formScreen";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { usualSection } from "../../queries/usualSection";
 
 // The change itself checks them.
 const anyValues = v.looseObject({});
 
-function NewCountForm({ view, sections, params, title, navigation }) {
+const countableSections = (view) => view.sections().filter(({ id }) => can(view.actor, "count", id));
+
+function NewCountForm({ view, params, title, navigation }) {
   const clientId = useClientId();
+  const sections = countableSections(view);
   const usual = sections.find(({ id }) => id === params.sectionId) ?? usualSection(view, sections);
   const form = useChangeForm({
     schema: anyValues,
@@ -79,10 +81,8 @@ function NewCountForm({ view, sections, params, title, navigation }) {
   );
 }
 
-export function NewCountScreen({ navigation, route: { params = {} } }) {
-  const view = useView();
-  const title = t("counts.new");
-  const sections = view.sections().filter(({ id }) => can(view.actor, "count", id));
-  const { page } = useFormGate({ title, view, rows: {}, isAllowed: () => sections.length > 0 });
-  return page ?? <NewCountForm {...{ view, sections, params, title, navigation }} />;
-}
+export const NewCountScreen = formScreen({
+  titleKey: "counts.new",
+  isAllowed: (view) => countableSections(view).length > 0,
+  Form: NewCountForm,
+});

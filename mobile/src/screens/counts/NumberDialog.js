@@ -1,7 +1,7 @@
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { recordLine } from "../../actions/counts";
-import { FormDialog, SubmitButton, Text, TextField, useBoundField } from "../../components/Common";
+import { FormDialog, Text, TextField, useBoundField } from "../../components/Common";
 import { CountIn } from "../../components/Movement/CountIn";
 import { usePieces } from "../../components/Movement/usePieces";
 import { useChangeForm } from "../../hooks/useChangeForm";
@@ -20,9 +20,9 @@ export function NumberDialog({ view, count, item, onClose }) {
     onSaved: onClose,
   });
   const { countIn, ...field } = usePieces(item, useBoundField(form, "counted"));
-  const footer = <SubmitButton form={form} icon="check" label={t("common.save")} />;
+  const submit = { icon: "check", label: t("common.save") };
   return (
-    <FormDialog form={form} title={t("counts.howMany")} footer={footer} onClose={onClose}>
+    <FormDialog form={form} title={t("counts.howMany")} submit={submit} onClose={onClose}>
       <Text variant="label">{nameInCount(item)}</Text>
       <MovedNotice {...{ look, form }} isBlind={count.isBlind} />
       <TextField

@@ -3,18 +3,7 @@ import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.
 import { useState } from "react";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import {
-  Chip,
-  ErrorNotice,
-  FormText,
-  Notice,
-  Page,
-  Row,
-  Stack,
-  SubmitButton,
-  Text,
-  useDiscardGuard,
-} from "../../components/Common";
+import { Chip, ErrorNotice, FormPage, FormText, Notice, Row, Stack, Text } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -63,14 +52,12 @@ export function PostingPage({ title, banner, count: { id: countId }, posting, ch
     save: ({ note }) => submitChange({ kind: "count.post", clientId, countId, note, ...posting.choices }),
     onSaved() {},
   });
-  const discardDialog = useDiscardGuard(form);
   return (
-    <Page title={title} footer={<SubmitButton form={form} icon="check" label={t("counts.post")} />}>
+    <FormPage form={form} title={title} submit={{ icon: "check", label: t("counts.post") }}>
       {banner}
       <FormText submits form={form} name="note" label={t("inventory.fields.note")} />
       {children}
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 

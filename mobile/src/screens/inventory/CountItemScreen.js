@@ -4,6 +4,7 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import * as v from "valibot";
 import { Chip, ErrorNotice, FormText, Notice, Row, useBoundField } from "../../components/Common";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
@@ -16,7 +17,7 @@ import { formatDateTime } from "../../utils/dates";
 import { describeExplanations, turnInOf } from "../../utils/loans";
 import { MissingTools } from "../counts/MissingTools";
 import { MovedNotice, useLook } from "../counts/useLook";
-import { HandOverPage, itemFormScreen, useHandOverForm } from "../loans/HandOverPage";
+import { HandOverPage, useHandOverForm } from "../loans/HandOverPage";
 
 const schema = v.object({
   quantity: typedQuantitySchema,

@@ -6,16 +6,15 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
-import { Banner, FormText, Page, useDiscardGuard } from "../../components/Common";
+import { Banner, FormPage, FormText } from "../../components/Common";
 import { dueFormFields, nullIfEmpty } from "../../components/Due/DueFields";
+import { formScreen } from "../../components/Inventory/formScreen";
 import { ItemFields } from "../../components/Inventory/ItemFields";
 import { describeEditsOf, OthersEdits } from "../../components/Inventory/OthersEdits";
 import { SaveItemButton } from "../../components/Inventory/SameNiin";
-import { useFormGate } from "../../components/Inventory/useFormGate";
 import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
-import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { usualSection } from "../../queries/usualSection";
@@ -32,7 +31,7 @@ const withoutLockedQuantity = (values) => (isSerialized(values) ? { ...values, q
 const asText = (source, names) => Object.fromEntries(names.map((name) => [name, String(source[name] || "")]));
 const FIELDS = Object.keys(itemFields);
 
-function ItemForm({ view, item, review, prefill, requestId, title, navigation }) {
+function ItemForm({ view, item, review, params: { requestId, ...known }, title, navigation }) {
   const clientId = useClientId();
   const attempt = attemptOf(review);
   // A corrected item keeps its id, so that whatever was queued for it can be resent too.
@@ -41,6 +40,7 @@ function ItemForm({ view, item, review, prefill, requestId, title, navigation })
   const editsAll = !item || can(view.actor, "manageItems", item.sectionId);
   const sections = view.sections().filter(({ id }) => can(view.actor, "manageItems", id));
   const [firstSection] = useState(() => usualSection(view, sections));
+  const prefill = Object.fromEntries(Object.entries(known).filter(([name, value]) => value && FIELDS.includes(name)));
   const blank = { category: "bench_stock", unitOfIssue: "EA", sectionId: firstSection?.id };
 
   function toChange({ quantity, ...fields }) {
@@ -80,12 +80,16 @@ function ItemForm({ view, item, review, prefill, requestId, title, navigation })
     },
     onSaved: () => navigation.popTo("ItemDetail", { itemId }),
   });
-  const discardDialog = useDiscardGuard(form, photos.changed);
   const stored = item ? asText(item, FIELDS) : {};
   const guard = useStaleGuard(form, stored);
 
   return (
-    <Page title={title} footer={<SaveItemButton {...{ form, itemId, item }} />}>
+    <FormPage
+      form={form}
+      alsoChanged={photos.changed}
+      title={title}
+      footer={<SaveItemButton {...{ form, itemId, item }} />}
+    >
       {editsAll ? (
         <ItemFields {...{ form, itemId, item, sections }} />
       ) : (
@@ -94,22 +98,14 @@ function ItemForm({ view, item, review, prefill, requestId, title, navigation })
       {item && <OthersEdits {...{ stored, guard }} describe={describeEditsOf(view, item)} />}
       <FormText multiline form={form} name="notes" label={t("inventory.fields.notes")} />
       <PhotoField draft={photos} />
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
-export function ItemEditorScreen({ navigation, route }) {
-  const view = useView();
-  const { itemId, reviewId, requestId, ...known } = route.params ?? {};
-  const title = t(itemId ? "inventory.editItem" : "inventory.add");
-  const { page, rows } = useFormGate({
-    title,
-    view,
-    rows: { ...(itemId && { item: view.item(itemId) }), ...(reviewId && { review: view.review(reviewId) }) },
-    isAllowed: ({ item }) =>
-      item ? can(view.actor, "editNotes", item.sectionId) : canSomewhere(view.actor, "manageItems"),
-  });
-  const prefill = Object.fromEntries(Object.entries(known).filter(([name, value]) => value && FIELDS.includes(name)));
-  return page ?? <ItemForm {...rows} {...{ view, prefill, requestId, title, navigation }} />;
-}
+export const ItemEditorScreen = formScreen({
+  titleKey: ({ itemId }) => (itemId ? "inventory.editItem" : "inventory.add"),
+  mayTake: ["item", "review"],
+  isAllowed: ({ actor }, { item }) =>
+    item ? can(actor, "editNotes", item.sectionId) : canSomewhere(actor, "manageItems"),
+  Form: ItemForm,
+});

@@ -1,5 +1,6 @@
 import { stillDue } from "@benchstock/domain/orders.js";
 import { FormText, StaleNotice } from "../../components/Common";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { NewLotFields } from "../../components/Lots/NewLotFields";
 import { QuantityField } from "../../components/Movement/QuantityField";
 import { OrderField } from "../../components/Orders/OrderField";
@@ -9,7 +10,7 @@ import { useFormValues } from "../../hooks/useSchemaForm";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { offeredOrder } from "../../queries/reorder";
-import { HandOverPage, itemFormScreen, useHandOverForm } from "../loans/HandOverPage";
+import { HandOverPage, useHandOverForm } from "../loans/HandOverPage";
 import { handOverSchema, typedValues } from "../loans/handOverValues";
 
 const schema = handOverSchema("orderId", "lot", "dueOn");

@@ -1,17 +1,15 @@
 import { idOfNewRow, noteSchema } from "@benchstock/domain/changes/shared.js";
 import { SERIAL_STATUSES, serialFields } from "@benchstock/domain/items.js";
-import { can } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormChips, FormText, Page, SubmitButton, useDiscardGuard } from "../../components/Common";
+import { Banner, FormChips, FormPage, FormText } from "../../components/Common";
 import { DueFields, dueFormFields, dueFormValues } from "../../components/Due/DueFields";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { describeEditsOf, OthersEdits } from "../../components/Inventory/OthersEdits";
-import { useFormGate } from "../../components/Inventory/useFormGate";
 import { OrderField } from "../../components/Orders/OrderField";
 import { attemptOf, changedFields, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { offeredOrder } from "../../queries/reorder";
@@ -60,13 +58,12 @@ function SerialForm({ view, item, serial, review, params, title }) {
   const form = useChangeForm({ schema, initialValues, save, onSaved: useGoBack() });
   const stored = serial ? valuesOf(serial) : {};
   const guard = useStaleGuard(form, stored);
-  const discardDialog = useDiscardGuard(form);
   const changesStatus = useFormValues(form).status !== serial?.status && !!serial;
   const named = (name) => ({ form, name, label: t(`inventory.fields.${name}`) });
   const statuses = SERIAL_STATUSES.filter((value) => !["issued", "lost"].includes(value) || serial?.status === value);
 
   return (
-    <Page title={title} footer={<SubmitButton form={form} icon="check" label={t("common.save")} />}>
+    <FormPage form={form} title={title} submit={{ icon: "check", label: t("common.save") }}>
       <Banner slim title={item.nomenclature} />
       <FormText {...named("serialNumber")} autoCapitalize="characters" autoCorrect={false} />
       {!serial && <OrderField {...{ form, view, item }} />}
@@ -83,24 +80,13 @@ function SerialForm({ view, item, serial, review, params, title }) {
       <DueFields form={form} />
       {serial && <OthersEdits {...{ stored, guard }} describe={describeEditsOf(view, item, serial)} />}
       <FormText multiline {...named("notes")} />
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
-export function SerialEditorScreen({ route }) {
-  const view = useView();
-  const { itemId, serialId, reviewId } = route.params;
-  const title = t(serialId ? "inventory.editSerial" : "inventory.addSerial");
-  const { page, rows } = useFormGate({
-    title,
-    view,
-    rows: {
-      item: view.item(itemId),
-      ...(serialId && { serial: view.serial(serialId) }),
-      ...(reviewId && { review: view.review(reviewId) }),
-    },
-    isAllowed: ({ item }) => can(view.actor, "editSerials", item.sectionId),
-  });
-  return page ?? <SerialForm {...rows} {...{ view, title }} params={route.params} />;
-}
+export const SerialEditorScreen = itemFormScreen({
+  titleKey: ({ serialId }) => (serialId ? "inventory.editSerial" : "inventory.addSerial"),
+  mayTake: ["serial", "review"],
+  right: "editSerials",
+  Form: SerialForm,
+});

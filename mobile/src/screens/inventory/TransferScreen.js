@@ -1,14 +1,13 @@
 import { earliestDateOf } from "@benchstock/domain/changes/destination.js";
 import { isSerialized } from "@benchstock/domain/items.js";
-import { can } from "@benchstock/domain/permissions.js";
 import { firstQuantityOf } from "@benchstock/domain/pieces.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormChoice, FormText, Page, StaleNotice, useDiscardGuard } from "../../components/Common";
+import { Banner, FormChoice, FormPage, FormText, StaleNotice } from "../../components/Common";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { destinationOfForm, joinsOfAttempt, TransferDestination } from "../../components/Inventory/TransferDestination";
 import { transferTargets } from "../../components/Inventory/transferTargets";
-import { useFormGate } from "../../components/Inventory/useFormGate";
 import { LotField } from "../../components/Lots/LotChoice";
 import { HandOverQuantityField } from "../../components/Movement/QuantityField";
 import { MovementFooter } from "../../components/Movement/MovementFooter";
@@ -16,7 +15,6 @@ import { SerialField } from "../../components/Movement/SerialField";
 import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { lotChoices, lotFieldsOf, lotIdOf } from "../../queries/lots";
@@ -66,7 +64,6 @@ function TransferForm({ view, item, review, params, title }) {
     },
     onSaved: useGoBack(),
   });
-  const discardDialog = useDiscardGuard(form);
   const typed = useFormValues(form);
   const destination = destinationOfForm({ view, item, attempt, clientId }, typed);
   const { toItemId, joined } = destination;
@@ -83,7 +80,7 @@ function TransferForm({ view, item, review, params, title }) {
   });
   const subtitle = joinFacts(t("transfer.from", view.section(item.sectionId)), item.shopName, item.partNumber);
   return (
-    <Page title={title} footer={<Footer {...{ form, view, item, changeOf }} />}>
+    <FormPage form={form} title={title} footer={<Footer {...{ form, view, item, changeOf }} />}>
       <Banner slim title={item.nomenclature} subtitle={subtitle} />
       {isSerialized(item) ? (
         <SerialField form={form} serials={serials} whenNone={t("inventory.movement.noSerials.issue")} />
@@ -105,19 +102,8 @@ function TransferForm({ view, item, review, params, title }) {
         label={t("inventory.fields.note")}
         placeholder={t("inventory.movement.optional")}
       />
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
-export function TransferScreen({ route: { params } }) {
-  const view = useView();
-  const title = t("transfer.title");
-  const { page, rows } = useFormGate({
-    title,
-    view,
-    rows: { item: view.item(params.itemId), ...(params.reviewId && { review: view.review(params.reviewId) }) },
-    isAllowed: ({ item }) => can(view.actor, "manageItems", item.sectionId),
-  });
-  return page ?? <TransferForm {...rows} {...{ view, params, title }} />;
-}
+export const TransferScreen = itemFormScreen({ titleKey: "transfer.title", right: "manageItems", Form: TransferForm });

@@ -6,24 +6,14 @@ import { useState } from "react";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import { NiinSuggestions } from "../../components/Catalog/NiinSuggestions";
-import {
-  Banner,
-  ConfirmButton,
-  FormText,
-  Notice,
-  Page,
-  SubmitButton,
-  useBoundField,
-  useDiscardGuard,
-} from "../../components/Common";
+import { Banner, ConfirmButton, FormPage, FormText, Notice, useBoundField } from "../../components/Common";
+import { formScreen } from "../../components/Inventory/formScreen";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
-import { useFormGate } from "../../components/Inventory/useFormGate";
 import { Stepper } from "../../components/Movement/QuantityField";
 import { ItemGallery } from "../../components/Photos/ItemGallery";
 import { useChangeForm } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { newId } from "../../platform/ids";
@@ -100,9 +90,8 @@ function NewComponent({ view, item, title }) {
     },
     onSaved: () => form.reset(),
   });
-  const discardDialog = useDiscardGuard(form);
   return (
-    <Page title={title} footer={<SubmitButton form={form} icon="plus" label={t("kits.addToList")} />}>
+    <FormPage form={form} title={title} submit={{ icon: "plus", label: t("kits.addToList") }}>
       <Banner
         slim
         title={item.nomenclature}
@@ -110,8 +99,7 @@ function NewComponent({ view, item, title }) {
       />
       {added && <Notice tone="good" message={t("kits.events.added", added)} />}
       <Fields form={form} />
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
@@ -146,32 +134,23 @@ function ListedComponent({ view, item, component, title }) {
     onSaved: goBack,
   });
   const guard = useStaleGuard(form, stored);
-  const discardDialog = useDiscardGuard(form);
   const mayEdit = !item.deletedAt && can(view.actor, "manageItems", item.sectionId);
   return (
-    <Page title={title} footer={mayEdit && <SubmitButton form={form} icon="check" label={t("common.save")} />}>
+    <FormPage form={form} title={title} submit={mayEdit && { icon: "check", label: t("common.save") }}>
       <Banner slim title={nomenclature} subtitle={factsOfComponent(component)} />
       {mayEdit && <OthersEdits {...{ stored, guard }} />}
       {mayEdit && <Fields form={form} />}
       <ItemGallery item={item} componentId={id} />
       {mayEdit && <RemoveButton {...{ item, component }} onRemoved={goBack} />}
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
 /** Params: `itemId`, and the `componentId` of one that is on the list. */
-export function ComponentScreen({ route: { params } }) {
-  const view = useView();
-  const { itemId, componentId } = params;
-  const title = t(componentId ? "kits.component" : "kits.newComponent");
-  const component = componentWithId(view.state.kit(itemId), componentId);
-  const { page, rows } = useFormGate({
-    title,
-    view,
-    rows: { item: view.item(itemId), ...(componentId && { component }) },
-    isAllowed: ({ item }) => !!componentId || can(view.actor, "manageItems", item.sectionId),
-  });
-  const Form = componentId ? ListedComponent : NewComponent;
-  return page ?? <Form {...rows} {...{ view, title }} />;
-}
+export const ComponentScreen = formScreen({
+  titleKey: ({ componentId }) => (componentId ? "kits.component" : "kits.newComponent"),
+  needs: ["item"],
+  mayTake: ["component"],
+  isAllowed: ({ actor }, { item, component }) => !!component || can(actor, "manageItems", item.sectionId),
+  Form: (subject) => (subject.component ? <ListedComponent {...subject} /> : <NewComponent {...subject} />),
+});

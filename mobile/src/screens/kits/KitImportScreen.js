@@ -3,6 +3,7 @@ import { pickSpreadsheet } from "../../actions/imports";
 import { readComponentSheet } from "../../actions/kits";
 import { submitChanges } from "../../actions/queue";
 import { Banner, Button, Card, ChoiceField, ErrorNotice, ListRow, Notice, Page, Text } from "../../components/Common";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { ShortPill } from "../../components/Kits/KitPill";
 import { useAction } from "../../hooks/useAction";
@@ -15,7 +16,6 @@ import { textOfComponent } from "../../queries/kits";
 import { factsOfComponent } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
 import { Findings } from "../import/Findings";
-import { itemFormScreen } from "../loans/HandOverPage";
 
 const LIST_ONLY = "list only";
 

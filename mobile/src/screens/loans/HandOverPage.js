@@ -1,19 +1,16 @@
 import { requireDetails } from "@benchstock/domain/changes/transaction.js";
 import { Refusal } from "@benchstock/domain/errors.js";
-import { can } from "@benchstock/domain/permissions.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { useEffect, useRef } from "react";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
-import { Banner, Page, useDiscardGuard } from "../../components/Common";
-import { useFormGate } from "../../components/Inventory/useFormGate";
+import { Banner, FormPage } from "../../components/Common";
 import { MovementFooter } from "../../components/Movement/MovementFooter";
 import { PhotoField } from "../../components/Photos/PhotoField";
 import { usePhotoDraft } from "../../components/Photos/usePhotoDraft";
 import { attemptOf, useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { hideConfirmation, showConfirmation } from "../../stores/confirmation";
 import { previewChange } from "../../sync/prepare";
@@ -24,20 +21,6 @@ import { requireAgreedName } from "./handOverValues";
 
 /** Stand-ins for what has no effect on the stock, so that a quantity is previewed before the rest is filled in. */
 const UNFILLED = { toFrom: "-", jobRef: "-", equipment: "0", cause: "lost", note: "---" };
-
-/** A screen whose `Form` gets the subject `{view, item, review, params, title}`, once the member may use it. */
-export const itemFormScreen = ({ titleKey, right, Form }) =>
-  function ItemFormScreen({ route: { params } }) {
-    const view = useView();
-    const title = t(titleKey);
-    const { page, rows } = useFormGate({
-      title,
-      view,
-      rows: { item: view.item(params.itemId), ...(params.reviewId && { review: view.review(params.reviewId) }) },
-      isAllowed: ({ item }) => can(view.actor, right, item.sectionId),
-    });
-    return page ?? <Form {...rows} {...{ view, params, title }} />;
-  };
 
 /**
  * The form of an issue, a turn-in or a report, with its photo. `openingValues(subject)` fills it, and
@@ -96,15 +79,13 @@ function Footer({ form, item, preview, confirmLabel }) {
 /** Takes the subject, and what useHandOverForm gives. */
 export function HandOverPage({ title, photos, photoLabel, children, ...footer }) {
   const { form, item } = footer;
-  const discardDialog = useDiscardGuard(form, photos.changed);
   const onHand = t("inventory.movement.now", { quantity: formatWithPieces(item.quantity, item) });
   const facts = joinFacts(formatStockNumber(item) ?? item.partNumber, describeShare(item) ?? onHand, item.location);
   return (
-    <Page title={title} footer={<Footer {...footer} />}>
+    <FormPage form={form} alsoChanged={photos.changed} title={title} footer={<Footer {...footer} />}>
       <Banner slim title={item.nomenclature} subtitle={facts} />
       {children}
       <PhotoField draft={photos} label={photoLabel} />
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }

@@ -3,6 +3,7 @@ import { addQuantities, readingsOfQuantity } from "@benchstock/domain/quantity.j
 import { useState } from "react";
 import { useBoundField } from "../../components/Common";
 import { PastDueField } from "../../components/Due/PastDueField";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { DueBackField } from "../../components/Loans/DueBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
 import { StillAway } from "../../components/Loans/StillAway";
@@ -19,7 +20,7 @@ import { t } from "../../i18n";
 import { numbersFittedTo } from "../../queries/issueTerms";
 import { dateOfIssue, lotChoices } from "../../queries/lots";
 import { isUndone } from "../../queries/undo";
-import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
+import { HandOverPage, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 import { asksAboutDate, changesOf, issuableSerials, openingValues, schema, termsOf, toChange } from "./issueForm";
 

@@ -3,7 +3,7 @@ import { invalidField } from "@benchstock/domain/errors.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Chip, Field, FormDialog, FormText, Row, SubmitButton } from "../../components/Common";
+import { Chip, Field, FormDialog, FormText, Row } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { NameQuestion } from "../../components/Loans/NameQuestion";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -55,7 +55,7 @@ export function NameDialog({ view, person, typed, onClose }) {
       form={form}
       title={t(person ? "loans.people.rename" : "loans.people.add")}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t("common.save")} />}
+      submit={{ label: t("common.save") }}
     >
       <OthersEdits {...{ stored, guard }} />
       <FormText

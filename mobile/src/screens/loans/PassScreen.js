@@ -10,13 +10,12 @@ import {
   Button,
   EmptyState,
   FormError,
+  FormPage,
   Icon,
   Notice,
-  Page,
   Row,
   Text,
   useBoundField,
-  useDiscardGuard,
 } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { LoanRow } from "../../components/Loans/LoanRow";
@@ -84,7 +83,6 @@ function PassForm({ view, person, onSaved }) {
     },
     onSaved: () => onSaved(handoverId),
   });
-  const discardQuestion = useDiscardGuard(form);
   const { toFrom, agreedName, keptIds } = useFormValues(form);
   const receiver = useBoundField(form, "toFrom");
   const agreed = useBoundField(form, "agreedName");
@@ -140,7 +138,7 @@ function PassForm({ view, person, onSaved }) {
     error: form.failedAttempts > signing?.failedBefore && form.failure?.error,
   };
   return (
-    <Page title={t("leaving.pass.title")} footer={footer}>
+    <FormPage form={form} title={t("leaving.pass.title")} footer={footer}>
       <Banner slim title={t("leaving.pass.from", person)} />
       {loans.length ? (
         <>
@@ -160,8 +158,7 @@ function PassForm({ view, person, onSaved }) {
       )}
       {elsewhere > 0 && <Notice message={t("leaving.pass.elsewhere", { count: elsewhere })} />}
       {signing && <SignDialog view={view} signing={signing} confirm={confirmSigned} onClose={() => setSigning(null)} />}
-      {discardQuestion}
-    </Page>
+    </FormPage>
   );
 }
 

@@ -5,6 +5,7 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { FormChips, FormText, Text } from "../../components/Common";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { StuckSerial } from "../../components/Loans/HandOverFields";
 import { LoanField, NO_LOAN } from "../../components/Loans/LoanField";
 import { QuantityField } from "../../components/Movement/QuantityField";
@@ -13,7 +14,7 @@ import { attemptOf } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { loansOfItem, serialsOnHand } from "../../queries/loans";
-import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
+import { HandOverPage, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 
 const schema = v.object({

@@ -2,7 +2,7 @@ import { isLent } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Chip, FormDialog, FormText, Row, SubmitButton, Text } from "../../components/Common";
+import { Chip, FormDialog, FormText, Row, Text } from "../../components/Common";
 import { QuantityField } from "../../components/Movement/QuantityField";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { t } from "../../i18n";
@@ -33,7 +33,7 @@ export function SettleDialog({ incident, result, onClose }) {
       form={form}
       title={t(`loans.settle.${result}.action`)}
       onClose={onClose}
-      footer={<SubmitButton form={form} variant={variant} label={t(`loans.settle.${result}.confirm`)} />}
+      submit={{ variant, label: t(`loans.settle.${result}.confirm`) }}
     >
       <Text variant="label">{joinFacts(item.nomenclature, amountOf(incident))}</Text>
       <Text tone="quiet">{t(incident.componentId ? "kits.writeOff" : `loans.settle.${result}.message`)}</Text>

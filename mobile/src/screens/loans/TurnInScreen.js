@@ -3,6 +3,7 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useNavigation } from "@react-navigation/native";
 import * as v from "valibot";
 import { Button, Chip, Field, FormChips, FormText, Notice, Row, Text, useBoundField } from "../../components/Common";
+import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { AlreadyBackField } from "../../components/Loans/AlreadyBackField";
 import { PersonAndJob, StuckSerial } from "../../components/Loans/HandOverFields";
@@ -17,7 +18,7 @@ import { heldOfItem } from "../../queries/loans";
 import { lostReportOf } from "../../queries/toExplain";
 import { formatDateTime } from "../../utils/dates";
 import { formatWithPieces } from "../../utils/units";
-import { HandOverPage, itemFormScreen, useHandOverForm } from "./HandOverPage";
+import { HandOverPage, useHandOverForm } from "./HandOverPage";
 import { wantedSerial } from "./handOverValues";
 import {
   changesOf,

@@ -4,17 +4,7 @@ import { comparable } from "@benchstock/domain/text.js";
 import { useRef, useState } from "react";
 import { createOrganization, loadMemberships, openOrganization } from "../../actions/organizations";
 import { JoinCodeCard } from "../../components/Cards/JoinCodeCard";
-import {
-  Banner,
-  Button,
-  Card,
-  ErrorNotice,
-  Notice,
-  Page,
-  SubmitButton,
-  Text,
-  useDiscardGuard,
-} from "../../components/Common";
+import { Banner, Button, Card, ErrorNotice, FormPage, Notice, Page, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
@@ -37,15 +27,13 @@ function OrganizationForm({ onCreated }) {
       onCreated(await createOrganization({ ...fields, clientId }));
     },
   });
-  const discardGuard = useDiscardGuard(form);
   return (
-    <Page title={t("orgs.create.title")} footer={<SubmitButton form={form} label={t("orgs.create.action")} />}>
+    <FormPage form={form} title={t("orgs.create.title")} submit={{ label: t("orgs.create.action") }}>
       <Card>
         <Text tone="quiet">{t("orgs.create.message")}</Text>
         <OrganizationFields form={form} />
       </Card>
-      {discardGuard}
-    </Page>
+    </FormPage>
   );
 }
 

@@ -1,6 +1,6 @@
 import { JOIN_CODE_LENGTH, joinSchema } from "@benchstock/domain/organizations.js";
 import { joinOrganization } from "../../actions/organizations";
-import { Card, FormText, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
+import { Card, FormPage, FormText, Text } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 
@@ -13,9 +13,8 @@ export function JoinOrganizationScreen({ navigation }) {
       navigation.popTo("OrgSelect");
     },
   });
-  const discardGuard = useDiscardGuard(form);
   return (
-    <Page title={t("orgs.join.title")} footer={<SubmitButton form={form} label={t("orgs.join.action")} />}>
+    <FormPage form={form} title={t("orgs.join.title")} submit={{ label: t("orgs.join.action") }}>
       <Card>
         <Text tone="quiet">{t("orgs.join.message")}</Text>
         <FormText
@@ -29,7 +28,6 @@ export function JoinOrganizationScreen({ navigation }) {
           autoCorrect={false}
         />
       </Card>
-      {discardGuard}
-    </Page>
+    </FormPage>
   );
 }

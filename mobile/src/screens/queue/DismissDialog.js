@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { FormDialog, FormText, SubmitButton, Text } from "../../components/Common";
+import { FormDialog, FormText, Text } from "../../components/Common";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { t } from "../../i18n";
 
@@ -19,7 +19,7 @@ export function DismissDialog({ review, onClose }) {
       form={form}
       title={t("queue.dismiss.title")}
       onClose={onClose}
-      footer={<SubmitButton form={form} variant="danger" label={t("queue.dismiss.action")} />}
+      submit={{ variant: "danger", label: t("queue.dismiss.action") }}
     >
       <Text>{t("queue.dismiss.message")}</Text>
       <FormText submits form={form} name="note" label={t("inventory.fields.note")} />

@@ -5,24 +5,13 @@ import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import {
-  Banner,
-  Button,
-  FormChoice,
-  FormText,
-  Notice,
-  Page,
-  SubmitButton,
-  useBoundField,
-  useDiscardGuard,
-} from "../../components/Common";
-import { useFormGate } from "../../components/Inventory/useFormGate";
+import { Banner, Button, FormChoice, FormPage, FormText, Notice, Page, useBoundField } from "../../components/Common";
+import { formScreen } from "../../components/Inventory/formScreen";
 import { HandOverQuantityField, Stepper } from "../../components/Movement/QuantityField";
 import { RequestRow } from "../../components/Requests/RequestRow";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useFormValues } from "../../hooks/useSchemaForm";
-import { useView } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { requestsOfItem, requestWithId, sectionsToRequestFor, stockIn } from "../../queries/requests";
 import { usualSection } from "../../queries/usualSection";
@@ -78,11 +67,10 @@ function RequestForm({ view, item: named, params, title, clientId, onSaved }) {
       submitChange({ kind: "request.create", clientId, ...values, itemId: itemFor(values.sectionId)?.id }),
     onSaved,
   });
-  const discardDialog = useDiscardGuard(form);
   const { sectionId } = useFormValues(form);
   const item = itemFor(sectionId);
   return (
-    <Page title={title} footer={<SubmitButton form={form} icon="send" label={t("requests.send")} />}>
+    <FormPage form={form} title={title} submit={{ icon: "send", label: t("requests.send") }}>
       {item ? (
         <>
           <Banner
@@ -115,8 +103,7 @@ function RequestForm({ view, item: named, params, title, clientId, onSaved }) {
           options={sections.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      {discardDialog}
-    </Page>
+    </FormPage>
   );
 }
 
@@ -129,18 +116,17 @@ function Saved({ view, request, title }) {
   );
 }
 
-/** Params: `itemId` or `description`, and any of `sectionId`, `quantity` and `jobRef`. */
-export function RequestScreen({ route: { params = {} } }) {
-  const view = useView();
+function Request(subject) {
   const clientId = useClientId();
   const [isSaved, setSaved] = useState(false);
-  const title = t("requests.title");
-  const { page, rows } = useFormGate({
-    title,
-    view,
-    rows: params.itemId ? { item: view.item(params.itemId) } : {},
-    isAllowed: () => canSomewhere(view.actor, "request"),
-  });
-  if (isSaved) return <Saved {...{ view, title }} request={requestWithId(view, clientId)} />;
-  return page ?? <RequestForm {...rows} {...{ view, params, title, clientId }} onSaved={() => setSaved(true)} />;
+  if (isSaved) return <Saved {...subject} request={requestWithId(subject.view, clientId)} />;
+  return <RequestForm {...subject} clientId={clientId} onSaved={() => setSaved(true)} />;
 }
+
+/** Params: `itemId` or `description`, and any of `sectionId`, `quantity` and `jobRef`. */
+export const RequestScreen = formScreen({
+  titleKey: "requests.title",
+  mayTake: ["item"],
+  isAllowed: ({ actor }) => canSomewhere(actor, "request"),
+  Form: Request,
+});

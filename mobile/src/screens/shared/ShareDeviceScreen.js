@@ -1,6 +1,6 @@
 import { deviceNameSchema, leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { shareDevice } from "../../actions/sharedDevice";
-import { EmptyState, FormText, Notice, Page, SubmitButton, Text, useDiscardGuard } from "../../components/Common";
+import { EmptyState, FormPage, FormText, Notice, Page, Text } from "../../components/Common";
 import { totalOf, useOwnUnsent } from "../../components/Sync/useUnsent";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
@@ -12,7 +12,6 @@ const schema = withNewPin({ deviceName: deviceNameSchema });
 export function ShareDeviceScreen() {
   const membership = useMembership();
   const form = useSchemaForm({ schema, defaultValues: { deviceName: "", ...NO_PIN }, onSubmit: shareDevice });
-  const question = useDiscardGuard(form);
   const elsewhere = totalOf(useOwnUnsent().filter(({ scope }) => scope.orgId !== membership?.orgId));
   const title = t("shared.share.title");
   if (!leadsDevice(membership)) {
@@ -23,13 +22,12 @@ export function ShareDeviceScreen() {
     );
   }
   return (
-    <Page title={title} footer={<SubmitButton form={form} label={title} />}>
+    <FormPage form={form} title={title} submit={{ label: title }}>
       <Text>{t("shared.share.how", { name: membership.orgName })}</Text>
       {elsewhere > 0 && <Notice tone="caution" message={t("shared.share.elsewhere", { count: elsewhere })} />}
       <FormText form={form} name="deviceName" label={t("shared.share.name")} hint={t("shared.share.nameHint")} />
       <PinFields form={form} />
       <Notice icon="shield" message={t("shared.share.limits")} />
-      {question}
-    </Page>
+    </FormPage>
   );
 }
