@@ -4,6 +4,7 @@ import { inBinOrder } from "@benchstock/domain/counts/lines.js";
 import { newId } from "../platform/ids";
 import { restToCount, shiftCheckUnderWay } from "../queries/counts";
 import { fetchCount, fetchCountPage } from "../services/counts";
+import { allPages } from "../services/paging";
 import { currentEngine } from "../stores/engines";
 import { currentClient } from "../stores/session";
 import { submitChange } from "./queue";
@@ -14,8 +15,7 @@ const currentView = () => currentEngine().snapshot().view;
 
 /** The count with all its `lines`, the uncounted too, in the order of their bins. */
 export async function loadCount(id) {
-  const pages = [await fetchCount(currentClient(), id)];
-  while (pages.at(-1).next) pages.push(await fetchCount(currentClient(), id, pages.at(-1).next));
+  const pages = await allPages((after) => fetchCount(currentClient(), id, after));
   return { ...pages[0], lines: inBinOrder(pages.flatMap(({ lines, uncounted }) => [...lines, ...uncounted])) };
 }
 

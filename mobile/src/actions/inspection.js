@@ -1,6 +1,7 @@
 import { inventoryCsv, inventoryRows } from "@benchstock/domain/inventoryCsv.js";
 import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { saveCsv, saveXlsx } from "../platform/files";
+import { allPages } from "../services/paging";
 import { fetchStockPage } from "../services/stock";
 import { currentEngine } from "../stores/engines";
 import { currentClient } from "../stores/session";
@@ -13,14 +14,8 @@ export const lastSyncedAt = () => currentEngine().syncedAt();
 /** A section's items as they were at the end of a day here. Only the server has the whole ledger. */
 export async function loadPastStock(section, day) {
   const at = new Date(startOfDay(day, 1) - 1).toISOString();
-  const items = [];
-  let after;
-  do {
-    const { rows, next } = await fetchStockPage(currentClient(), { at, section: section.id, after, limit: 1000 });
-    items.push(...rows);
-    after = next;
-  } while (after);
-  return items;
+  const fetchPage = (after) => fetchStockPage(currentClient(), { at, section: section.id, after, limit: 1000 });
+  return (await allPages(fetchPage)).flatMap(({ rows }) => rows);
 }
 
 /** Saves a section's items as this device shows them. `format` is "csv" or "xlsx". */

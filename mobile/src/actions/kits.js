@@ -1,9 +1,8 @@
-import { csvFile } from "@benchstock/domain/csv.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { t } from "../i18n";
 import { saveCsv } from "../platform/files";
 import { sendComponentSheet } from "../services/imports";
 import { currentClient } from "../stores/session";
+import { csvOfCells } from "../utils/csv";
 
 /** Has the server read a sheet. Resolves to `{components, problems, warnings}`, and saves nothing. */
 export const readComponentSheet = (itemId, file) => sendComponentSheet(currentClient(), { itemId, file });
@@ -18,6 +17,5 @@ export function exportShortages(view, rows) {
     serial: ({ serial }) => serial.serialNumber,
     section: ({ item }) => view.section(item.sectionId)?.name,
   };
-  const columnOf = ([name, of]) => ({ title: t(`kits.columns.${name}`), of, isValue: name === "nsn" });
-  return saveCsv("kit-shortages.csv", csvFile(Object.entries(cells).map(columnOf), rows));
+  return saveCsv("kit-shortages.csv", csvOfCells("kits", cells, rows));
 }

@@ -1,24 +1,17 @@
-import { csvFile } from "@benchstock/domain/csv.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { t } from "../i18n";
 import { saveCsv } from "../platform/files";
 import { ordersOfItem } from "../queries/reorder";
 import { fetchReorderPage } from "../services/counts";
+import { allPages } from "../services/paging";
 import { currentClient } from "../stores/session";
+import { csvOfCells } from "../utils/csv";
 import { submitChanges } from "./queue";
-import { today } from "./today";
 
 /** Each low item's use by the whole ledger, as a Map. */
 export async function loadUse(section) {
-  const used = new Map();
-  let after;
-  do {
-    const { rows, next } = await fetchReorderPage(currentClient(), { section, after, today: today(), limit: 1000 });
-    for (const row of rows) used.set(row.itemId, row.used);
-    after = next;
-  } while (after);
-  return used;
+  const pages = await allPages((after) => fetchReorderPage(currentClient(), { section, after, limit: 1000 }));
+  return new Map(pages.flatMap(({ rows }) => rows).map(({ itemId, used }) => [itemId, used]));
 }
 
 /** Takes `{itemId, quantity, knownOrderIds}` for each. The ids follow from the form's, so confirming twice saves once. */
@@ -48,10 +41,5 @@ export function exportReorder(view, rows, usage) {
     suggested: ({ suggested }) => suggested,
     expired: ({ expired }) => expired || null,
   };
-  const columns = Object.entries(cells).map(([name, of]) => ({
-    title: t(`reorder.columns.${name}`),
-    of,
-    isValue: name === "nsn",
-  }));
-  return saveCsv("reorder.csv", csvFile(columns, rows));
+  return saveCsv("reorder.csv", csvOfCells("reorder", cells, rows));
 }

@@ -1,11 +1,8 @@
+import { allPages } from "./paging";
+
 export async function fetchMembers(client) {
-  const members = [];
-  for (let after; after !== null;) {
-    const page = await client.get("/members", { params: { after } });
-    members.push(...page.members);
-    after = page.next ?? null;
-  }
-  return { members };
+  const pages = await allPages((after) => client.get("/members", { params: { after } }));
+  return { members: pages.flatMap(({ members }) => members) };
 }
 
 export const fetchMemberEvents = (client, after) => client.get("/members/events", { params: { after } });

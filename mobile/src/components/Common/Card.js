@@ -4,13 +4,14 @@ import { radius, space } from "../../styles/tokens";
 import { WithAside } from "./Layout";
 import { Text } from "./Text";
 
-export const cardSurface = (colors) => ({
+export const rowSurface = (colors) => ({
   backgroundColor: colors.card,
   borderColor: colors.hairline,
   borderWidth: 1,
-  borderRadius: radius.card,
-  boxShadow: colors.shadow,
+  borderRadius: radius.control,
 });
+
+export const cardSurface = (colors) => ({ ...rowSurface(colors), borderRadius: radius.card, boxShadow: colors.shadow });
 
 /** `aside` sits opposite the title: a pill or a small button. */
 export function Card({ title, aside, children, style, ...props }) {

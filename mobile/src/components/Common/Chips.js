@@ -33,6 +33,9 @@ export function Chip({
   );
 }
 
+/** A toggle that shows a box to tick. */
+export const CheckChip = (chip) => <Chip icon={chip.selected ? "check-square" : "square"} {...chip} />;
+
 /** One of a few `options`, each `{ value, label, icon? }`, all in view. */
 export function Chips({ label, hideLabel, hint, error, options, value, onChange }) {
   return (

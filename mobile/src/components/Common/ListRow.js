@@ -72,6 +72,14 @@ export function ListRow(props) {
   );
 }
 
+/** The props that make a ListRow a box to tick. */
+export const asTickBox = (isTicked) => ({
+  role: "checkbox",
+  "aria-checked": isTicked,
+  leading: <Icon name={isTicked ? "check-square" : "square"} />,
+  chevron: false,
+});
+
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", borderRadius: radius.control },
   wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },

@@ -1,7 +1,7 @@
 export { Banner } from "./Banner";
 export { Button, IconButton } from "./Button";
-export { Card, Fact } from "./Card";
-export { Chip, Chips } from "./Chips";
+export { Card, Fact, rowSurface } from "./Card";
+export { CheckChip, Chip, Chips } from "./Chips";
 export { ChoiceField } from "./ChoiceField";
 export { ConfirmButton } from "./ConfirmButton";
 export { CrashBoundary } from "./CrashBoundary";
@@ -19,7 +19,7 @@ export { usePageTitle } from "./Frame";
 export { Icon, IconSquare } from "./Icon";
 export { Initial } from "./Initial";
 export { Fill, Row, Stack, WithAside } from "./Layout";
-export { ListRow } from "./ListRow";
+export { asTickBox, ListRow } from "./ListRow";
 export { LoadState, Spinner } from "./LoadState";
 export { LongList } from "./LongList";
 export { ErrorNotice, Notice } from "./Notice";

@@ -33,15 +33,11 @@ export function DueDayField({ form, label, onRemove }) {
 }
 
 /** A form's `dueOn` and, once there is a day, its `dueFor`. */
-export function DueFields({ form, label }) {
+export function DueFields({ form }) {
   const { dueOn: value } = useFormValues(form);
   return (
     <>
-      <DueDayField
-        form={form}
-        label={label ?? t("inventory.fields.dueOn")}
-        onRemove={() => form.setValue("dueFor", "")}
-      />
+      <DueDayField form={form} label={t("inventory.fields.dueOn")} onRemove={() => form.setValue("dueFor", "")} />
       {!!value && (
         <FormChips
           form={form}

@@ -4,7 +4,7 @@ import { t } from "../../i18n";
 import { earliestDue } from "../../queries/due";
 import { formatDay } from "../../utils/dates";
 import { today } from "../../actions/today";
-import { Chip, Field, Notice, Row, useBoundField } from "../Common";
+import { CheckChip, Field, Notice, Row, useBoundField } from "../Common";
 
 /** The day that an item, or the serial being issued, has passed; otherwise null. */
 export function pastDueOn(item, serial) {
@@ -35,8 +35,7 @@ export function PastDueCheck({ item, serial, value, error, onChange }) {
         message={t(lot ? "lots.warning" : `due.warnings.${dueFor ?? "other"}`, { lot, day: formatDay(day) })}
       />
       <Row>
-        <Chip
-          icon={isAcknowledged ? "check-square" : "square"}
+        <CheckChip
           label={t("due.acknowledge")}
           selected={isAcknowledged}
           onPress={() => onChange(isAcknowledged ? "" : day)}

@@ -4,7 +4,7 @@ import { formatAge } from "../../utils/dates";
 import { describeDue } from "../../utils/dueBack";
 import { amountOf, holderOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { ListRow, Pill, Row, Text } from "../Common";
+import { asTickBox, ListRow, Pill, Row, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 import { KitPill } from "../Kits/KitPill";
 
@@ -35,5 +35,14 @@ export function LoanRow({ view, loan, byHolder, as: Base = ListRow, ...props }) 
         <PendingPill row={loan} />
       </Row>
     </Base>
+  );
+}
+
+/** A loan that is ticked unless it is among `keptIds`. `onChange` gets the new `keptIds`. */
+export function LoanToTick({ view, loan, keptIds, onChange }) {
+  const isTicked = !keptIds.includes(loan.id);
+  const toggle = () => onChange(isTicked ? [...keptIds, loan.id] : keptIds.filter((id) => id !== loan.id));
+  return (
+    <LoanRow {...asTickBox(isTicked)} view={view} loan={loan} variant={isTicked ? "tinted" : "card"} onPress={toggle} />
   );
 }

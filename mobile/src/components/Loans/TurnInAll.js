@@ -13,9 +13,9 @@ import { personFields } from "../../queries/people";
 import { likelyWayBack } from "../../queries/toExplain";
 import { showConfirmation } from "../../stores/confirmation";
 import { turnInOf } from "../../utils/loans";
-import { FormDialog, Icon, Notice, Text, useBoundField } from "../Common";
+import { FormDialog, Notice, Text, useBoundField } from "../Common";
 import { KitAnswerField } from "../Kits/KitAnswerField";
-import { LoanRow } from "./LoanRow";
+import { LoanToTick } from "./LoanRow";
 import { PersonField } from "./PersonField";
 
 /** What the member may take back of all that a person holds. */
@@ -51,8 +51,6 @@ export function TurnInAllDialog({ view, person, onClose }) {
   const { keptIds } = useFormValues(form);
   const kits = useBoundField(form, "kits");
   const isTicked = ({ id }) => !keptIds.includes(id);
-  const toggle = (loan) =>
-    form.setValue("keptIds", isTicked(loan) ? [...keptIds, loan.id] : keptIds.filter((id) => id !== loan.id));
   const count = loans.filter(isTicked).length;
   return (
     <FormDialog
@@ -65,15 +63,7 @@ export function TurnInAllDialog({ view, person, onClose }) {
       {maybeBackIds.length > 0 && <Notice tone="caution" message={t("loans.alreadyBack.byItself")} />}
       {loans.map((loan) => (
         <Fragment key={loan.id}>
-          <LoanRow
-            role="checkbox"
-            aria-checked={isTicked(loan)}
-            variant={isTicked(loan) ? "tinted" : "card"}
-            leading={<Icon name={isTicked(loan) ? "check-square" : "square"} />}
-            chevron={false}
-            onPress={() => toggle(loan)}
-            {...{ view, loan }}
-          />
+          <LoanToTick {...{ view, loan, keptIds }} onChange={(ids) => form.setValue("keptIds", ids)} />
           {!!loan.serialId && isTicked(loan) && (
             <KitAnswerField
               serialId={loan.serialId}

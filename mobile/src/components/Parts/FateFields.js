@@ -1,7 +1,7 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { t } from "../../i18n";
 import { oldNumberOf } from "../../queries/issueTerms";
-import { Chip, Chips, Row, Text, TextField } from "../Common";
+import { CheckChip, Chips, Row, Text, TextField } from "../Common";
 import { RecentText } from "../Movement/RecentField";
 
 /** Whether a serial is lent or fitted. `terms` is its `fateOf`, and `onChange` gets the `{fate}` that was chosen. */
@@ -28,8 +28,7 @@ export function Exchange({ item, terms: { exchanges }, fittedNumbers = [], numbe
   return (
     <>
       <Row>
-        <Chip
-          icon={exchanges ? "check-square" : "square"}
+        <CheckChip
           label={t("parts.exchange.action")}
           selected={exchanges}
           onPress={() => onChange(exchanges ? { exchanges: false } : { exchanges: true, fate: "fitted" })}

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { t } from "../../i18n";
-import { radius, space } from "../../styles/tokens";
+import { space } from "../../styles/tokens";
 import { formatDate } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
 import { amountOfRequest, describeProgress, nameOfRequest } from "../../utils/requests";
-import { ListRow, Pill, Row, Text } from "../Common";
+import { ListRow, Pill, Row, rowSurface, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 
 const PILLS = {
@@ -57,10 +57,7 @@ export function RequestRow({ view, request, isBare, onItemPage, action, children
 const useStyles = themedStyles((colors) => ({
   row: { gap: space.xs },
   card: {
-    backgroundColor: colors.card,
-    borderColor: colors.hairline,
-    borderWidth: 1,
-    borderRadius: radius.control,
+    ...rowSurface(colors),
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

@@ -3,7 +3,7 @@ import { isLow, isSerialized } from "@benchstock/domain/items.js";
 import { piecesShort } from "@benchstock/domain/kits/shortages.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { Chip, IconButton, Row, Text, TextField } from "../../components/Common";
+import { CheckChip, Chip, IconButton, Row, Text, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { LotChoice } from "../../components/Lots/LotChoice";
@@ -153,8 +153,7 @@ function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ..
           <Text variant="small" tone="caution">
             {t("loans.alreadyBack.question")}
           </Text>
-          <Chip
-            icon={line.wayBack === wayId ? "check-square" : "square"}
+          <CheckChip
             label={wayWords}
             selected={line.wayBack === wayId}
             onPress={() => set({ wayBack: line.wayBack === wayId ? null : wayId })}

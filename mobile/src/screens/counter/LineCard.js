@@ -1,10 +1,21 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button, Field, Fill, Icon, IconButton, Row, Stack, Text, Touchable } from "../../components/Common";
+import {
+  Button,
+  Field,
+  Fill,
+  Icon,
+  IconButton,
+  Row,
+  rowSurface,
+  Stack,
+  Text,
+  Touchable,
+} from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useIsCramped } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
-import { radius, size, space } from "../../styles/tokens";
+import { size, space } from "../../styles/tokens";
 
 function Frame({ title, error, isAsking, children }) {
   const styles = useStyles();
@@ -106,11 +117,8 @@ export function QuestionCard({ title, facts, error, onRemove, children }) {
 
 const useStyles = themedStyles((colors) => ({
   card: {
+    ...rowSurface(colors),
     paddingHorizontal: space.md,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
   },
   asking: { borderColor: colors.caution },
   wrong: { borderColor: colors.bad },

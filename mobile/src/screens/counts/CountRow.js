@@ -3,11 +3,11 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
 import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
-import { Button, Chip, Fill, Icon, Pill, Row, Text } from "../../components/Common";
+import { Button, CheckChip, Fill, Icon, Pill, Row, rowSurface, Text } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useWidthForText } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
-import { radius, size, space } from "../../styles/tokens";
+import { size, space } from "../../styles/tokens";
 import { nameInCount } from "../../utils/counts";
 import { formatDelta, joinFacts } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
@@ -57,9 +57,8 @@ function SerialTicks({ serials, seen, mayCount, onSerial }) {
   return (
     <Row wrap gap="sm">
       {serials.map((serial) => (
-        <Chip
+        <CheckChip
           key={serial.id}
-          icon={seenIds.has(serial.id) ? "check-square" : "square"}
           label={serial.serialNumber}
           selected={seenIds.has(serial.id)}
           disabled={!mayCount}
@@ -134,13 +133,10 @@ const useStyles = themedStyles((colors) => ({
   binName: { flexGrow: 1, flexShrink: 1 },
   tallBin: { minHeight: size.touch + space.sm },
   row: {
+    ...rowSurface(colors),
     gap: 2,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
   },
   scanned: { borderColor: colors.accent, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   ownLine: { flexBasis: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },

@@ -1,6 +1,6 @@
 import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
 import { useNavigation } from "@react-navigation/native";
-import { Button, Chip, Row, useBoundField } from "../../components/Common";
+import { Button, CheckChip, Row, useBoundField } from "../../components/Common";
 import { t } from "../../i18n";
 import { listLoans } from "../../queries/loans";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -28,12 +28,7 @@ export function LoansToAccountFor({ form, view, sectionId }) {
       >
         {loans.length > 0 && (
           <Row wrap gap="sm">
-            <Chip
-              icon={value ? "check-square" : "square"}
-              label={t("counts.confirmLoans")}
-              selected={value}
-              onPress={() => onChange(!value)}
-            />
+            <CheckChip label={t("counts.confirmLoans")} selected={value} onPress={() => onChange(!value)} />
             <Button
               compact
               variant="plain"

@@ -4,7 +4,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
 import {
-  Chip,
+  CheckChip,
   Fill,
   FormChips,
   FormChoice,
@@ -70,8 +70,7 @@ function NewCountForm({ view, params, title, navigation }) {
         </Row>
       )}
       <Row>
-        <Chip
-          icon={blind.value ? "check-square" : "square"}
+        <CheckChip
           label={t("counts.hideExpected")}
           selected={blind.value}
           onPress={() => blind.onChange(!blind.value)}

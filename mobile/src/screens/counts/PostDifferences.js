@@ -3,7 +3,7 @@ import { differs, inBinOrder, openLines } from "@benchstock/domain/counts/lines.
 import { useState } from "react";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Chip, ErrorNotice, FormPage, FormText, Notice, Row, Stack, Text } from "../../components/Common";
+import { CheckChip, ErrorNotice, FormPage, FormText, Notice, Row, Stack, Text } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -71,12 +71,7 @@ function LineChoices({ view, line, plan, posting, mayPost }) {
   const close = (loan) =>
     save.run(turnInOf(loan, { quantity: Math.min(loan.quantity, over[0][1]), ...asBackBy(countedAt) }));
   const chip = (key, selected, onPress) => (
-    <Chip
-      {...{ selected, onPress }}
-      icon={selected ? "check-square" : "square"}
-      label={t(key)}
-      aria-label={joinFacts(t(key), nomenclature)}
-    />
+    <CheckChip {...{ selected, onPress }} label={t(key)} aria-label={joinFacts(t(key), nomenclature)} />
   );
   return (
     <Stack gap="xs">

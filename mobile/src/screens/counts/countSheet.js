@@ -5,9 +5,8 @@ import { t } from "../../i18n";
 import { describeDifference, nameInCount, nameOfCount } from "../../utils/counts";
 import { formatDateTime } from "../../utils/dates";
 import { formatDelta, joinFacts } from "../../utils/quantities";
+import { columnsOf } from "../inspection/sheets/columns";
 import { pagesHtml } from "../inspection/sheets/pages";
-
-const NUMBER_COLUMNS = ["expected", "counted", "difference", "short"];
 
 /** Who counted and when, as `[label, value]`. */
 export function factsOfCount(count) {
@@ -26,15 +25,7 @@ export function factsOfCount(count) {
 
 const LOAN_COLUMNS = { holder: 20, item: null, serialOrQuantity: 15, job: 13 };
 
-const table = (caption, widths, rows) => ({
-  caption,
-  rows,
-  columns: Object.entries(widths).map(([name, width]) => ({
-    heading: t(`counts.columns.${name}`),
-    width,
-    isNumber: NUMBER_COLUMNS.includes(name),
-  })),
-});
+const table = (caption, widths, rows) => ({ caption, rows, columns: columnsOf(widths, "counts") });
 
 const nameOf = (line) => joinFacts(nameInCount(line), line.niin && formatNiin(line.niin));
 

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Fill, Icon, Row, Stack, Text, Touchable } from "../../components/Common";
+import { Fill, Icon, Row, rowSurface, Stack, Text, Touchable } from "../../components/Common";
 import { themedStyles, useColors } from "../../context/theme";
 import { useIsRoomy } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
 import { useTextScale } from "../../platform/textScale";
 import { FIGURES } from "../../queries/figures";
 import { toneColors } from "../../styles/palettes";
-import { radius, space } from "../../styles/tokens";
+import { space } from "../../styles/tokens";
 import { PartHeading } from "./PartHeading";
 
 const ASKING = FIGURES.filter(({ tone }) => tone);
@@ -81,13 +81,10 @@ const useStyles = themedStyles((colors) => ({
   zeros: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.xs },
   grid: { alignItems: "stretch" },
   tile: {
+    ...rowSurface(colors),
     flexGrow: 1,
     paddingHorizontal: space.md,
     paddingVertical: 10,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
   },
   top: { justifyContent: "space-between" },
 }));

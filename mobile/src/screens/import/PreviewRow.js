@@ -1,5 +1,5 @@
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { ChoiceField, Icon, ListRow, Stack, Text } from "../../components/Common";
+import { asTickBox, ChoiceField, ListRow, Stack, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
@@ -47,14 +47,7 @@ export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
   /** Makes a row the tick box of a choice between two answers. */
   function tickOf({ id, answer }, ticked, unticked) {
     const isTicked = (answers?.[id] ?? answer) === ticked;
-    return {
-      role: "checkbox",
-      "aria-checked": isTicked,
-      leading: <Icon name={isTicked ? "check-square" : "square"} />,
-      chevron: false,
-      disabled,
-      onPress: () => onAnswer(id, isTicked ? unticked : ticked),
-    };
+    return { ...asTickBox(isTicked), disabled, onPress: () => onAnswer(id, isTicked ? unticked : ticked) };
   }
   const adding = add && tickOf(add, "add", "leave_out");
 

@@ -3,7 +3,7 @@ import { isLent } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
 import * as v from "valibot";
-import { Chip, ErrorNotice, FormText, Notice, Row, useBoundField } from "../../components/Common";
+import { CheckChip, ErrorNotice, FormText, Notice, Row, useBoundField } from "../../components/Common";
 import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
@@ -44,8 +44,7 @@ function ToolChoices({ view, item, form, preview, occurredAt, look }) {
       <WhoseIsIt view={view} loans={explanations.loans} onClose={close} />
       <ErrorNotice error={save.error} />
       <Row>
-        <Chip
-          icon={extra.value ? "check-square" : "square"}
+        <CheckChip
           label={t("loans.explain.answers.extra")}
           selected={extra.value}
           onPress={() => extra.onChange(!extra.value)}

@@ -5,19 +5,10 @@ import { componentsOfItem } from "../../queries/kits";
 import { formatDateTime } from "../../utils/dates";
 import { describeLastCheck, describeShort, nameOfKit } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
+import { columnsOf } from "../inspection/sheets/columns";
 import { pagesHtml } from "../inspection/sheets/pages";
 
-const NUMBER_COLUMNS = ["authorized", "onHand", "short"];
-
-const table = (caption, widths, rows) => ({
-  caption,
-  rows,
-  columns: Object.entries(widths).map(([name, width]) => ({
-    heading: t(`kits.columns.${name}`),
-    width,
-    isNumber: NUMBER_COLUMNS.includes(name),
-  })),
-});
+const table = (caption, widths, rows) => ({ caption, rows, columns: columnsOf(widths, "kits") });
 
 function shortagesTable(view, serial) {
   const describe = ({ since, holder }) => joinFacts(formatDateTime(since), holder);

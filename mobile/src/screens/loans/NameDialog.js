@@ -3,7 +3,7 @@ import { invalidField } from "@benchstock/domain/errors.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Chip, Field, FormDialog, FormText, Row } from "../../components/Common";
+import { CheckChip, Field, FormDialog, FormText, Row } from "../../components/Common";
 import { OthersEdits } from "../../components/Inventory/OthersEdits";
 import { NameQuestion } from "../../components/Loans/NameQuestion";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
@@ -72,8 +72,7 @@ export function NameDialog({ view, person, typed, onClose }) {
       {!person && canSomewhere(view.actor, "managePeople") && (
         <Field hint={t("parts.shops.hint")}>
           <Row>
-            <Chip
-              icon={values.isShop ? "check-square" : "square"}
+            <CheckChip
               label={t("parts.shops.mark")}
               selected={values.isShop}
               onPress={() => form.setValue("isShop", !values.isShop)}

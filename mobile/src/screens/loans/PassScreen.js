@@ -11,14 +11,13 @@ import {
   EmptyState,
   FormError,
   FormPage,
-  Icon,
   Notice,
   Row,
   Text,
   useBoundField,
 } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
-import { LoanRow } from "../../components/Loans/LoanRow";
+import { LoanToTick } from "../../components/Loans/LoanRow";
 import { PersonField } from "../../components/Loans/PersonField";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
@@ -35,23 +34,12 @@ import { SignDialog } from "../counter/SignDialog";
 const schema = v.object({ toFrom: personNameSchema, agreedName: v.string(), keptIds: v.array(v.string()) });
 
 function LoanChoice({ view, person, loans, keptIds, onChange }) {
-  const isTicked = ({ id }) => !keptIds.includes(id);
-  const areAllTicked = loans.every(isTicked);
+  const areAllTicked = loans.every(({ id }) => !keptIds.includes(id));
   return (
     <>
       <Text tone="quiet">{t("leaving.pass.hint", person)}</Text>
       {loans.map((loan) => (
-        <LoanRow
-          key={loan.id}
-          view={view}
-          loan={loan}
-          role="checkbox"
-          aria-checked={isTicked(loan)}
-          variant={isTicked(loan) ? "tinted" : "card"}
-          leading={<Icon name={isTicked(loan) ? "check-square" : "square"} />}
-          chevron={false}
-          onPress={() => onChange(isTicked(loan) ? [...keptIds, loan.id] : keptIds.filter((id) => id !== loan.id))}
-        />
+        <LoanToTick key={loan.id} {...{ view, loan, keptIds, onChange }} />
       ))}
       {loans.length > 2 && (
         <Button

@@ -2,7 +2,7 @@ import { personWithId } from "@benchstock/domain/changes/people.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { submitChange } from "../../actions/queue";
-import { Banner, Button, Card, Chip, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
+import { Banner, Button, Card, CheckChip, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
@@ -71,12 +71,7 @@ function LeadActions({ view, person, owed, onOpen }) {
       </Row>
       {!person.userId && (
         <Row>
-          <Chip
-            icon={person.isShop ? "check-square" : "square"}
-            label={t("parts.shops.mark")}
-            selected={!!person.isShop}
-            onPress={() => mark.run()}
-          />
+          <CheckChip label={t("parts.shops.mark")} selected={!!person.isShop} onPress={() => mark.run()} />
         </Row>
       )}
       <ErrorNotice error={retire.error} onRetry={retire.retry} />

@@ -2,7 +2,17 @@ import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import { useNavigation } from "@react-navigation/native";
 import * as v from "valibot";
-import { Button, Chip, Field, FormChips, FormText, Notice, Row, Text, useBoundField } from "../../components/Common";
+import {
+  Button,
+  CheckChip,
+  Field,
+  FormChips,
+  FormText,
+  Notice,
+  Row,
+  Text,
+  useBoundField,
+} from "../../components/Common";
 import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { AlreadyBackField } from "../../components/Loans/AlreadyBackField";
@@ -142,8 +152,7 @@ function PartsBack({ form, subject }) {
       <Field error={error}>
         <Notice tone="caution" message={t("loans.turnInForm.moreThanIssued", { quantity: issued })} />
         <Row>
-          <Chip
-            icon={isChecked ? "check-square" : "square"}
+          <CheckChip
             label={t("loans.turnInForm.isRight")}
             selected={isChecked}
             onPress={() => onChange(isChecked ? "" : String(quantity))}

@@ -1,5 +1,5 @@
 import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
-import { Icon, ListRow, Pill, Row, Text } from "../../components/Common";
+import { asTickBox, ListRow, Pill, Row, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
@@ -7,17 +7,11 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 export function LowItemRow({ row, usage, sectionName, isChosen, onToggle }) {
   const { id, item, expired, dueIn, suggested } = row;
   const amount = (quantity) => ({ quantity: formatQuantity(quantity, item.unitOfIssue) });
-  const choice = onToggle && {
-    role: "checkbox",
-    "aria-checked": isChosen,
-    leading: <Icon name={isChosen ? "check-square" : "square"} />,
-    onPress: () => onToggle(row),
-  };
+  const choice = onToggle && { ...asTickBox(isChosen), onPress: () => onToggle(row) };
   return (
     <ListRow
       title={item.nomenclature}
       subtitle={joinFacts(formatStockNumber(item) ?? item.partNumber, sectionName)}
-      chevron={false}
       {...choice}
     >
       <Text variant="small">

@@ -2,7 +2,8 @@ import { useMemo, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { themedStyles } from "../../../context/theme";
 import { useTextScale } from "../../../platform/textScale";
-import { radius, space } from "../../../styles/tokens";
+import { space } from "../../../styles/tokens";
+import { rowSurface } from "../Card";
 import { LongList } from "../LongList";
 import { ROW_HEIGHT } from "./cells";
 import { fittingColumns } from "./columns";
@@ -97,12 +98,9 @@ export function Table({ columns, ...props }) {
 
 const useStyles = themedStyles((colors) => ({
   frame: {
+    ...rowSurface(colors),
     flex: 1,
     overflow: "hidden",
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
   },
   fill: { flex: 1 },
   line: { flexDirection: "row", paddingHorizontal: EDGE },

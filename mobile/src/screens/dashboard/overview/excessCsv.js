@@ -1,5 +1,4 @@
-import { csvFile } from "@benchstock/domain/csv.js";
-import { t } from "../../../i18n";
+import { csvOfCells } from "../../../utils/csv";
 
 const CELLS = {
   nsn: ({ need }) => need.nsn,
@@ -15,12 +14,4 @@ const CELLS = {
   excessUnit: ({ source }) => source.unitOfIssue,
 };
 
-export const excessCsv = (matches) =>
-  csvFile(
-    Object.entries(CELLS).map(([name, of]) => ({
-      title: t(`excess.columns.${name}`),
-      of,
-      isValue: name === "nsn",
-    })),
-    matches,
-  );
+export const excessCsv = (matches) => csvOfCells("excess", CELLS, matches);

@@ -1,22 +1,17 @@
 import { excessValuesOf, levelsOf, matchesOf, shortagesOf } from "@benchstock/domain/excess.js";
 import { useCallback, useState } from "react";
-import { usable } from "../../../queries/reorder";
 import { askLevelsOfEach } from "../../../stores/summaries";
+import { perRow } from "../../../sync/perRow";
 import { useAnswers } from "./useAnswers";
 import { useOrganizations } from "./useOrganizations";
 
 // Each new answer has all the others matched again.
 const MATCH_EVERY_MS = 2000;
 
-const levelsOfViews = new WeakMap();
-
-function levelsOnDevice(view) {
-  if (!levelsOfViews.has(view)) {
-    const items = view.unsortedItems().map((item) => usable(view, item));
-    levelsOfViews.set(view, levelsOf(view.sections(), shortagesOf(items, view.state.ordersOf), excessValuesOf(items)));
-  }
-  return levelsOfViews.get(view);
-}
+const levelsOnDevice = perRow((view) => {
+  const items = view.unsortedItems();
+  return levelsOf(view.sections(), shortagesOf(items, view.state.ordersOf), excessValuesOf(items));
+});
 
 const isSame = (a, b) =>
   a.length === b.length &&

@@ -6,7 +6,7 @@ import { describeChange } from "../../../utils/changes";
 import { describeDifference, nameOfCount } from "../../../utils/counts";
 import { formatDateTime } from "../../../utils/dates";
 import { joinFacts } from "../../../utils/quantities";
-import { columnsOf } from "./tables";
+import { columnsOf } from "./columns";
 
 /** What a section's figures may not yet reflect: a `summary`, a `table` of each change, and `marked(item)`. */
 export function openChangesOf(view, section) {

@@ -14,16 +14,7 @@ import { formatDueTime } from "../../../utils/dueBack";
 import { amountOf, describeStatus } from "../../../utils/loans";
 import { describeLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
-
-const NUMBER_COLUMNS = ["onHand", "out", "missing", "minimum", "dueIn", "suggested"];
-
-/** Columns from the width of each in characters. Those that are not given one share the rest of the line. */
-export const columnsOf = (widths) =>
-  Object.entries(widths).map(([name, width]) => ({
-    heading: t(`inspection.columns.${name}`),
-    width,
-    isNumber: NUMBER_COLUMNS.includes(name),
-  }));
+import { columnsOf } from "./columns";
 
 const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
