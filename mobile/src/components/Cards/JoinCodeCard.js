@@ -7,7 +7,7 @@ import { t } from "../../i18n";
 import { canShareText, copyText, shareText } from "../../platform/sharing";
 import { useSession } from "../../stores/session";
 import { radius, space } from "../../styles/tokens";
-import { Button, Card, ErrorNotice, Row, Text } from "../Common";
+import { Card, ErrorNotice, Row, SmallButton, Text } from "../Common";
 
 /** An organization's join code, to read out, copy or share. Children go underneath. */
 export function JoinCodeCard({ orgName, joinCode, children }) {
@@ -38,32 +38,16 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
       <Text tone="quiet">{t("orgs.joinCode.explanation")}</Text>
       <ErrorNotice error={copy.error ?? share.error ?? poster.error} />
       <Row wrap gap="sm">
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           icon={copied ? "check" : "copy"}
           label={t(copied ? "orgs.joinCode.copied" : "orgs.joinCode.copy")}
           onPress={copy.run}
           style={styles.button}
         />
         {canShareText && (
-          <Button
-            compact
-            variant="secondary"
-            icon="share-2"
-            label={t("orgs.joinCode.share")}
-            onPress={share.run}
-            style={styles.button}
-          />
+          <SmallButton icon="share-2" label={t("orgs.joinCode.share")} onPress={share.run} style={styles.button} />
         )}
-        <Button
-          compact
-          variant="secondary"
-          icon="printer"
-          label={t("device.poster.print")}
-          onPress={poster.run}
-          style={styles.button}
-        />
+        <SmallButton icon="printer" label={t("device.poster.print")} onPress={poster.run} style={styles.button} />
       </Row>
       {children}
     </Card>

@@ -4,7 +4,7 @@ import { usePolling } from "../../hooks/usePolling";
 import { t } from "../../i18n";
 import { isJobActive, refreshCatalog, syncCatalog, useCatalog } from "../../stores/catalog";
 import { formatDateTime } from "../../utils/dates";
-import { Button, Card, ErrorNotice, Fact, Notice, ProgressBar, Stack, Text } from "../Common";
+import { Card, ErrorNotice, Fact, Notice, ProgressBar, SmallButton, Stack, Text } from "../Common";
 
 const WHILE_RUNNING_MS = 400;
 const WHILE_IDLE_MS = 10_000;
@@ -62,14 +62,7 @@ export function CatalogSyncCard() {
         />
       )}
       <ErrorNotice error={error} onRetry={sync.error ? sync.run : download.run} />
-      <Button
-        compact
-        variant="secondary"
-        icon="refresh-cw"
-        label={t(`catalog.sync.${label}`)}
-        disabled={isWorking}
-        onPress={sync.run}
-      />
+      <SmallButton icon="refresh-cw" label={t(`catalog.sync.${label}`)} disabled={isWorking} onPress={sync.run} />
     </Card>
   );
 }

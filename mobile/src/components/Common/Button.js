@@ -90,6 +90,9 @@ export function Button({
   );
 }
 
+/** The usual button in a card or a row, for what is not the screen's main action. */
+export const SmallButton = (props) => <Button compact variant="secondary" {...props} />;
+
 /** A rounded square with an icon. `count` adds a badge, which `label` should also put into words. */
 export const IconButton = memo(function IconButton({ icon, count, tone = "accent", plain, style, ...props }) {
   const styles = useStyles();

@@ -5,7 +5,7 @@ import { useColors } from "../../context/theme";
 import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { dayOf, startOfDay } from "../../utils/days";
-import { Button } from "./Button";
+import { Button, SmallButton } from "./Button";
 import { Dialog } from "./Dialog";
 import { Field } from "./Field";
 
@@ -34,14 +34,7 @@ export function DayField({ label, value, error, placeholder, onChange, style }) 
     );
   return (
     <Field label={label} error={error} style={style}>
-      <Button
-        compact
-        variant="secondary"
-        icon="calendar"
-        label={shown}
-        aria-label={`${label}: ${shown}`}
-        onPress={() => setOpen(true)}
-      />
+      <SmallButton icon="calendar" label={shown} aria-label={`${label}: ${shown}`} onPress={() => setOpen(true)} />
       {open && picker}
     </Field>
   );

@@ -1,19 +1,10 @@
 import { t } from "../../i18n";
-import { Button } from "./Button";
+import { SmallButton } from "./Button";
 import { Card } from "./Card";
 
 /** Holds a screen's filters. Clear is enabled while `active`. */
 export function FilterCard({ active = true, onClear, children }) {
-  const clear = (
-    <Button
-      compact
-      variant="secondary"
-      icon="x"
-      label={t("common.clearFilters")}
-      disabled={!active}
-      onPress={onClear}
-    />
-  );
+  const clear = <SmallButton icon="x" label={t("common.clearFilters")} disabled={!active} onPress={onClear} />;
   return (
     <Card title={t("common.filters")} aside={clear}>
       {children}

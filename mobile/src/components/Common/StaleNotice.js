@@ -1,7 +1,7 @@
 import { STALE_FIELD } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
-import { Button } from "./Button";
+import { SmallButton } from "./Button";
 import { Field } from "./Field";
 import { useBoundField } from "./Form";
 import { Row } from "./Layout";
@@ -25,10 +25,9 @@ export function StaleNotice({ guard, title, message, answers, children }) {
       </Notice>
       <Row wrap gap="sm" style={{ paddingTop: space.xs }}>
         {answers.map(({ label, onPress }) => (
-          <Button
+          <SmallButton
             key={label}
-            compact
-            variant="secondary"
+
             style={{ flexGrow: 1 }}
             label={label}
             onPress={answer(onPress)}

@@ -1,5 +1,5 @@
 export { Banner } from "./Banner";
-export { Button, IconButton } from "./Button";
+export { Button, IconButton, SmallButton } from "./Button";
 export { Card, Fact, rowSurface } from "./Card";
 export { CheckChip, Chip, Chips } from "./Chips";
 export { ChoiceField } from "./ChoiceField";

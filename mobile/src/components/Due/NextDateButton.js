@@ -7,7 +7,7 @@ import { useView } from "../../hooks/useSnapshot";
 import { useStaleGuard } from "../../hooks/useStaleGuard";
 import { t } from "../../i18n";
 import { nameOfDue } from "../../utils/due";
-import { Button, FormDialog, Text } from "../Common";
+import { FormDialog, SmallButton, Text } from "../Common";
 import { describeEditsOf, OthersEdits } from "../Inventory/OthersEdits";
 import { DueFields, dueFormFields, dueFormValues } from "./DueFields";
 
@@ -46,9 +46,7 @@ export function NextDateButton({ actor, item, serial, onPress }) {
   if (!can(actor, serial ? "editSerials" : "manageItems", item.sectionId)) return null;
   return (
     <>
-      <Button
-        compact
-        variant="secondary"
+      <SmallButton
         label={t("due.next")}
         fullLabel={`${t("due.next")}: ${nameOfDue({ item, serial })}`}
         onPress={onPress ?? (() => setOpen(true))}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { t } from "../../i18n";
 import { formatQuantity } from "../../utils/quantities";
-import { Button, Card, ListRow, Text } from "../Common";
+import { Card, ListRow, SmallButton, Text } from "../Common";
 import { transferTargets } from "./transferTargets";
 
 /** The same NIIN in the organization's other sections. */
@@ -25,9 +25,7 @@ export function AlsoStockedIn({ view, item }) {
           trailing={<Text variant="label">{formatQuantity(other.quantity, other.unitOfIssue)}</Text>}
           action={
             canBringHere(other) && (
-              <Button
-                compact
-                variant="secondary"
+              <SmallButton
                 label={t("transfer.bringHere")}
                 fullLabel={t("transfer.bringFrom", view.section(other.sectionId))}
                 onPress={() =>

@@ -5,7 +5,7 @@ import { useView } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { TRANSACTION_ICONS } from "../../styles/icons";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
-import { Button, Row } from "../Common";
+import { Button, Row, SmallButton } from "../Common";
 import { OrderButton } from "../Orders/OrderButton";
 import { transferTargets } from "./transferTargets";
 
@@ -54,9 +54,7 @@ export function OtherActions({ item, serial, lotId, actor }) {
         ))}
       {may("order") && <OrderButton view={view} item={item} style={grow} />}
       {item.quantity > 0 && transferTargets(view, item).length > 0 && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           icon="shuffle"
           label={t("transfer.title")}
           onPress={() => navigation.navigate("Transfer", paramsOf(item, null, lotId))}
@@ -64,18 +62,14 @@ export function OtherActions({ item, serial, lotId, actor }) {
         />
       )}
       {isLent(item) && item.quantity + item.quantityOut > 0 && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           icon="alert-triangle"
           label={t("loans.report.action")}
           onPress={() => navigation.navigate("Report", paramsOf(item, serial))}
           style={grow}
         />
       )}
-      {may("editNotes") && (
-        <Button compact variant="secondary" icon="edit-2" label={t("inventory.edit")} onPress={edit} style={grow} />
-      )}
+      {may("editNotes") && <SmallButton icon="edit-2" label={t("inventory.edit")} onPress={edit} style={grow} />}
     </Row>
   );
 }

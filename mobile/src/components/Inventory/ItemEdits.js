@@ -6,7 +6,7 @@ import { editsOfItem } from "../../queries/edits";
 import { describeValue } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Card, Row, Stack, Text } from "../Common";
+import { Card, Row, SmallButton, Stack, Text } from "../Common";
 import { KitEvents } from "../Kits/KitEvents";
 import { PendingPill } from "./ItemPills";
 
@@ -51,7 +51,7 @@ export function ItemEdits({ view, item }) {
         </Stack>
       ))}
       {edits.length > shown && shown < MOST && (
-        <Button compact variant="secondary" label={t("ledger.more")} onPress={() => setShown(shown * 10)} />
+        <SmallButton label={t("ledger.more")} onPress={() => setShown(shown * 10)} />
       )}
     </Card>
   );

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { t } from "../../i18n";
 import { spellOutUnit } from "../../utils/units";
 import { UnverifiedNiin } from "../Catalog/UnverifiedNiin";
-import { Button, Card, Fact, Row } from "../Common";
+import { Card, Fact, Row, SmallButton } from "../Common";
 
 export function ItemFacts({ item, sectionName }) {
   const { navigate } = useNavigation();
@@ -19,13 +19,7 @@ export function ItemFacts({ item, sectionName }) {
     unitOfIssue: spellOutUnit(item.unitOfIssue),
   };
   const printLabel = !item.deletedAt && (
-    <Button
-      compact
-      variant="secondary"
-      icon="tag"
-      label={t("labels.forItem")}
-      onPress={() => navigate("Labels", { itemId: item.id })}
-    />
+    <SmallButton icon="tag" label={t("labels.forItem")} onPress={() => navigate("Labels", { itemId: item.id })} />
   );
   return (
     <Card title={t("inventory.details")} aside={printLabel}>

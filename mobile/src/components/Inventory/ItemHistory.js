@@ -6,7 +6,7 @@ import { t } from "../../i18n";
 import { latestOf } from "../../queries/ledger";
 import { canUndo } from "../../queries/undo";
 import { TransactionRow } from "../Cards/TransactionRow";
-import { Button, Card, Text } from "../Common";
+import { Button, Card, SmallButton, Text } from "../Common";
 import { UndoButton } from "../Loans/UndoButton";
 
 const SHOWN_AT_FIRST = 3;
@@ -19,10 +19,7 @@ export function ItemHistory({ view, item }) {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const seeAll = () => navigation.navigate("Transactions", { item: item.id });
   return (
-    <Card
-      title={t("inventory.history")}
-      aside={<Button compact variant="secondary" label={t("inventory.seeAll")} onPress={seeAll} />}
-    >
+    <Card title={t("inventory.history")} aside={<SmallButton label={t("inventory.seeAll")} onPress={seeAll} />}>
       {latest.slice(0, shown).map((transaction) => (
         <TransactionRow
           key={transaction.id}

@@ -7,7 +7,7 @@ import { t } from "../../i18n";
 import { MOVEMENT_SCREENS } from "../../utils/changes";
 import { describeStatus } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Card, ListRow, Pill, Stack } from "../Common";
+import { Card, ListRow, Pill, SmallButton, Stack } from "../Common";
 import { KitPill } from "../Kits/KitPill";
 import { OverduePill } from "../Loans/LoanRow";
 import { PendingPill } from "./ItemPills";
@@ -43,9 +43,7 @@ function SerialRow({ view, item, serial }) {
       action={
         type &&
         mayDo(view, item, RIGHT_FOR_TYPE[type]) && (
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             label={label}
             fullLabel={joinFacts(label, serial.serialNumber)}
             onPress={go(MOVEMENT_SCREENS[type])}
@@ -71,9 +69,7 @@ export function SerialList({ view, item, without }) {
   const { navigate } = useNavigation();
   const serials = view.serialsOf(item.id).filter(({ id }) => id !== without?.id);
   const add = mayDo(view, item, "editSerials") && (
-    <Button
-      compact
-      variant="secondary"
+    <SmallButton
       icon="plus"
       label={t("inventory.addSerial")}
       onPress={() => navigate("SerialEditor", { itemId: item.id })}

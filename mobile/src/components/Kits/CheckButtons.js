@@ -6,7 +6,7 @@ import { confirmByTouch } from "../../platform/haptics";
 import { newId } from "../../platform/ids";
 import { checkOf } from "../../queries/kits";
 import { joinFacts } from "../../utils/quantities";
-import { Button, ErrorNotice, Row } from "../Common";
+import { ErrorNotice, Row, SmallButton } from "../Common";
 import { MarksDialog } from "./MarksDialog";
 
 /** Checks a kit by itself: with one tap if it is as listed. */
@@ -23,8 +23,8 @@ export function CheckButtons({ view, serial, onChecked }) {
     <>
       <ErrorNotice error={asListed.error} onRetry={asListed.retry} />
       <Row wrap gap="sm">
-        <Button compact variant="secondary" icon="check" {...labels("kits.check.asListed")} onPress={asListed.run} />
-        <Button compact variant="secondary" {...labels("kits.check.marked")} onPress={() => setMarkingId(serial.id)} />
+        <SmallButton icon="check" {...labels("kits.check.asListed")} onPress={asListed.run} />
+        <SmallButton {...labels("kits.check.marked")} onPress={() => setMarkingId(serial.id)} />
       </Row>
       {markingId === serial.id && (
         <MarksDialog {...{ view, serial, save }} confirmKey="kits.check.confirm" onClose={() => setMarkingId(null)} />

@@ -5,7 +5,7 @@ import { t } from "../../i18n";
 import { componentsOfItem, lackingBy, textOfComponent } from "../../queries/kits";
 import { size } from "../../styles/tokens";
 import { factsOfComponent } from "../../utils/kits";
-import { Button, Icon, IconButton, ListRow, Row, SearchField, Text } from "../Common";
+import { Icon, IconButton, ListRow, Row, SearchField, SmallButton, Text } from "../Common";
 import { Thumbnail } from "../Photos/Thumbnail";
 
 const SHOWN_AT_A_TIME = 150;
@@ -71,9 +71,7 @@ export function ComponentMarks({ view, serial, marks, onChange }) {
       ))}
       {!rows.length && <Text tone="quiet">{t("kits.noMatch")}</Text>}
       {rows.length > limit && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           label={t("kits.marks.showMore", { count: Math.min(SHOWN_AT_A_TIME, rows.length - limit) })}
           onPress={() => setLimit(limit + SHOWN_AT_A_TIME)}
         />

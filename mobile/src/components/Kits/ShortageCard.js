@@ -5,7 +5,7 @@ import { shortagesOfSerial } from "../../queries/kits";
 import { formatDateTime } from "../../utils/dates";
 import { nameOfKit } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Card, ListRow, Pill, Row, Text } from "../Common";
+import { Card, ListRow, Pill, Row, SmallButton, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 import { FillButton } from "./ShortageRow";
 
@@ -37,9 +37,7 @@ export function ShortageCard({ view, report, onFill, onSettle }) {
       <Row wrap gap="sm">
         {shortage && <FillButton {...{ view, onFill }} shortage={{ ...shortage, report }} style={grow} />}
         {can(view.actor, "adjust", item.sectionId) && (
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             style={grow}
             label={writeOff}
             fullLabel={joinFacts(writeOff, componentName, serial.serialNumber)}

@@ -3,15 +3,13 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { t } from "../../i18n";
 import { describeShort } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
-import { Button, ListRow } from "../Common";
+import { ListRow, SmallButton } from "../Common";
 
 export function FillButton({ view, shortage, onFill, style }) {
   const { item, serial, component } = shortage;
   if (item.deletedAt || !can(view.actor, "turnIn", item.sectionId)) return null;
   return (
-    <Button
-      compact
-      variant="secondary"
+    <SmallButton
       label={t("kits.fill.action")}
       fullLabel={joinFacts(t("kits.fill.action"), component.nomenclature, serial.serialNumber)}
       style={style}

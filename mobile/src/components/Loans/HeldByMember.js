@@ -4,7 +4,7 @@ import { t } from "../../i18n";
 import { entryOfMember, owedBy } from "../../queries/leaving";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Notice, Text } from "../Common";
+import { Notice, SmallButton, Text } from "../Common";
 
 const LINES_SHOWN = 8;
 
@@ -35,7 +35,7 @@ export function HeldByMember({ member, onClose }) {
           {t("leaving.member.stays")}
         </Text>
       </Notice>
-      <Button compact variant="secondary" icon="user-check" label={t("leaving.member.open")} onPress={open} />
+      <SmallButton icon="user-check" label={t("leaving.member.open")} onPress={open} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { t } from "../../i18n";
-import { Button, Notice, Stack } from "../Common";
+import { Notice, SmallButton, Stack } from "../Common";
 
 const PEOPLE_OFFERED = 4;
 
@@ -12,10 +12,9 @@ export function NameQuestion({ doubt, onAgree }) {
     count: alike.length,
   });
   const answer = (words, name) => (
-    <Button
-      compact
+    <SmallButton
       key={name}
-      variant="secondary"
+
       label={t(`loans.people.answers.${words}`, { name })}
       onPress={() => onAgree(name)}
     />

@@ -6,7 +6,7 @@ import { loanWithId } from "../../queries/loans";
 import { space } from "../../styles/tokens";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { Button } from "../Common";
+import { SmallButton } from "../Common";
 import { LoanDialog } from "./LoanDialog";
 import { LoanRow } from "./LoanRow";
 
@@ -35,7 +35,7 @@ export function OpenLoanRow({ onOpen, ...row }) {
     <LoanRow
       {...row}
       onPress={() => onOpen(row.loan)}
-      action={turnIn && <Button compact variant="secondary" style={{ marginLeft: space.sm }} {...turnIn} />}
+      action={turnIn && <SmallButton style={{ marginLeft: space.sm }} {...turnIn} />}
     />
   );
 }

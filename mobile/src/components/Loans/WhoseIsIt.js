@@ -1,7 +1,7 @@
 import { t } from "../../i18n";
 import { textOfLoan } from "../../queries/loans";
 import { joinFacts } from "../../utils/quantities";
-import { Button } from "../Common";
+import { SmallButton } from "../Common";
 import { ShortList } from "../Inventory/ShortList";
 import { LoanRow } from "./LoanRow";
 
@@ -9,9 +9,7 @@ import { LoanRow } from "./LoanRow";
 export function WhoseIsIt({ view, loans, onClose }) {
   const labelOf = ({ isFitted }) => t(isFitted ? "parts.cameOff" : "loans.explain.closeLoan");
   const buttonOf = (loan) => (
-    <Button
-      compact
-      variant="secondary"
+    <SmallButton
       label={labelOf(loan)}
       fullLabel={joinFacts(labelOf(loan), loan.holder, loan.item.nomenclature)}
       onPress={() => onClose(loan)}

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { formatDay } from "../../utils/dates";
-import { Button, FormText, Notice, Row } from "../Common";
+import { FormText, Notice, Row, SmallButton } from "../Common";
 import { DueDayField } from "../Due/DueFields";
 
 export function LotNumberField({ form, ...props }) {
@@ -28,7 +28,7 @@ export function NewLotFields({ form, view, item }) {
   if (!isOpen) {
     return (
       <Row>
-        <Button compact variant="secondary" icon="plus" label={t("lots.add")} onPress={() => setOpen(true)} />
+        <SmallButton icon="plus" label={t("lots.add")} onPress={() => setOpen(true)} />
       </Row>
     );
   }

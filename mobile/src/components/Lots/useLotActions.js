@@ -6,7 +6,7 @@ import { t } from "../../i18n";
 import { NO_LOT } from "../../queries/lots";
 import { nameOfLot } from "../../utils/lots";
 import { joinFacts } from "../../utils/quantities";
-import { Button, IconButton, Row } from "../Common";
+import { IconButton, Row, SmallButton } from "../Common";
 import { EditLotDialog, WriteOffDialog } from "./LotDialogs";
 
 /** Gives `buttonsOf(item, lot)` for a lot's row, and their `dialog`, which stays outside a list that recycles its rows. */
@@ -17,9 +17,7 @@ export function useLotActions(view) {
     if (!can(view.actor, "manageItems", item.sectionId)) return null;
     const opens = (Dialog) => () => setOpen({ Dialog, item, lot });
     const named = (key) => `${t(key)}: ${joinFacts(item.nomenclature, nameOfLot(lot))}`;
-    const button = (key, Dialog) => (
-      <Button compact variant="secondary" label={t(key)} fullLabel={named(key)} onPress={opens(Dialog)} />
-    );
+    const button = (key, Dialog) => <SmallButton label={t(key)} fullLabel={named(key)} onPress={opens(Dialog)} />;
     if (lot.id === NO_LOT) return button("lots.divide", EditLotDialog);
     return (
       <Row gap="xs">

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { t } from "../../i18n";
 import { orderRowOf } from "../../queries/requests";
-import { Button } from "../Common";
+import { SmallButton } from "../Common";
 import { MarkOrderedDialog } from "./MarkOrderedDialog";
 
 /** Orders one item, whether or not it is low. */
@@ -9,9 +9,7 @@ export function OrderButton({ view, item, style }) {
   const [isOrdering, setOrdering] = useState(false);
   return (
     <>
-      <Button
-        compact
-        variant="secondary"
+      <SmallButton
         icon="shopping-cart"
         label={t("requests.order.action")}
         onPress={() => setOrdering(true)}

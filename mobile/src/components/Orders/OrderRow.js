@@ -8,7 +8,7 @@ import { newId } from "../../platform/ids";
 import { ordersOfItem } from "../../queries/reorder";
 import { describeOrder, stillDueOf } from "../../utils/orders";
 import { joinFacts } from "../../utils/quantities";
-import { Button, Card, ConfirmDialog, IconButton, ListRow, Row } from "../Common";
+import { Card, ConfirmDialog, IconButton, ListRow, Row, SmallButton } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 
 export function OrderRow({ actor, order, item, showsItem, onCancel }) {
@@ -19,9 +19,7 @@ export function OrderRow({ actor, order, item, showsItem, onCancel }) {
     navigate(isSerialized(item) ? "SerialEditor" : "Receive", { itemId: item.id, orderId: order.id });
   const actions = can(actor, "order", item.sectionId) && (
     <Row gap="xs">
-      <Button
-        compact
-        variant="secondary"
+      <SmallButton
         label={t("inventory.types.receive")}
         fullLabel={t("reorder.receiveNamed", { name })}
         onPress={receive}

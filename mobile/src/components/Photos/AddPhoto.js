@@ -1,6 +1,6 @@
 import { Linking, StyleSheet } from "react-native";
 import { t } from "../../i18n";
-import { Button, ErrorNotice, Notice, Row } from "../Common";
+import { ErrorNotice, Notice, Row, SmallButton } from "../Common";
 
 /** The camera and library buttons of a `usePhotoCapture`, while there is `room`, and whatever went wrong. */
 export function AddPhoto({ capture, room }) {
@@ -9,7 +9,7 @@ export function AddPhoto({ capture, room }) {
   const describe = ({ reason, fileName }) => t(`photos.problems.${fileName ? "unreadableFile" : reason}`, { fileName });
   const messages = new Set(problems.filter(({ reason }) => reason).map(describe));
   const button = (label, icon, onPress) => (
-    <Button compact variant="secondary" style={styles.button} disabled={isPreparing} {...{ label, icon, onPress }} />
+    <SmallButton style={styles.button} disabled={isPreparing} {...{ label, icon, onPress }} />
   );
   // Not awaited: some browsers never say that their picker was closed.
   const pickFrom = (source) => () => void capture.start(source, room);

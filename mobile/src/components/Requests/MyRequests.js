@@ -3,7 +3,7 @@ import { closeRequest } from "../../actions/requests";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { isAnswered, ownRequests } from "../../queries/requests";
-import { Button, Card, ErrorNotice } from "../Common";
+import { Card, ErrorNotice, SmallButton } from "../Common";
 import { OwnAction } from "./RequestActions";
 import { RequestRow } from "./RequestRow";
 import { useRequestDialogs } from "./useRequestDialogs";
@@ -30,9 +30,7 @@ export function MyRequests({ view }) {
         />
       ))}
       {hidden.length > 0 && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           label={t(hidden.some(isAnswered) ? "requests.moreAnswered" : "requests.more", { count: hidden.length })}
           onPress={() => setMost(most + ROWS_PER_PRESS)}
         />

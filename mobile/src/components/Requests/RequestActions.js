@@ -5,14 +5,14 @@ import { t } from "../../i18n";
 import { isAnswered, sourcesFor } from "../../queries/requests";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { nameOfRequest } from "../../utils/requests";
-import { Button, Row, Text } from "../Common";
+import { Row, SmallButton, Text } from "../Common";
 import { transferTargets } from "../Inventory/transferTargets";
 
 const SOURCES_SHOWN = 2;
 
 function ActionButton({ request, label, ...props }) {
   const fullLabel = joinFacts(label, nameOfRequest(request));
-  return <Button compact variant="secondary" {...{ label, fullLabel }} {...props} />;
+  return <SmallButton {...{ label, fullLabel }} {...props} />;
 }
 
 /** What its author can do with a request. `onAsk(question, request)` is that of useRequestDialogs. */

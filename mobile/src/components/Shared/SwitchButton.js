@@ -3,7 +3,7 @@ import { useIsWide } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
 import { lockDevice } from "../../stores/sharedDevice";
 import { hasUnsavedInput } from "../../stores/unsavedInput";
-import { Button, IconButton } from "../Common";
+import { IconButton, SmallButton } from "../Common";
 import { DiscardQuestion } from "../Common/DiscardQuestion";
 
 const NO_WIDER = { maxWidth: 320 };
@@ -16,15 +16,7 @@ export function SwitchButton({ name }) {
   return (
     <>
       {useIsWide() ? (
-        <Button
-          compact
-          variant="secondary"
-          icon="lock"
-          label={name}
-          fullLabel={label}
-          onPress={onPress}
-          style={NO_WIDER}
-        />
+        <SmallButton icon="lock" label={name} fullLabel={label} onPress={onPress} style={NO_WIDER} />
       ) : (
         <IconButton icon="lock" label={label} onPress={onPress} />
       )}

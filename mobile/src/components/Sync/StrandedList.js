@@ -2,7 +2,7 @@ import { useState } from "react";
 import { t } from "../../i18n";
 import { describeChange } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
-import { Button, Dialog, ListRow, Pill, Text } from "../Common";
+import { Dialog, ListRow, Pill, SmallButton, Text } from "../Common";
 
 // The export has them all.
 const MOST_SHOWN = 100;
@@ -12,7 +12,7 @@ export function StrandedList({ entries }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button compact variant="secondary" icon="list" label={t("unsent.show")} onPress={() => setIsOpen(true)} />
+      <SmallButton icon="list" label={t("unsent.show")} onPress={() => setIsOpen(true)} />
       <Dialog visible={isOpen} title={t("unsent.title")} onClose={() => setIsOpen(false)}>
         {entries.slice(0, MOST_SHOWN).map(({ change, subjects: [item], refusedAs }) => (
           <ListRow

@@ -1,7 +1,7 @@
 import { loadOrganization, loadRoster } from "../../actions/admin";
 import { WaitingPill } from "../../components/Cards/WaitingPill";
 import { CatalogSyncCard } from "../../components/Catalog/CatalogSyncCard";
-import { Banner, Button, Card, ListRow, Page, Tile, TileGrid } from "../../components/Common";
+import { Banner, Card, ListRow, Page, SmallButton, Tile, TileGrid } from "../../components/Common";
 import { RollbackNotice } from "../../components/Sync/RollbackNotice";
 import { t } from "../../i18n";
 import { isActive, useMembership } from "../../stores/session";
@@ -36,7 +36,7 @@ export function AdminScreen({ navigation: { navigate } }) {
             <MemberRow key={member.id} variant="bare" member={member} sections={sections} />
           ))}
           {requests.length > REQUESTS_SHOWN && (
-            <Button compact variant="secondary" label={t("admin.allRequests")} onPress={() => navigate("Members")} />
+            <SmallButton label={t("admin.allRequests")} onPress={() => navigate("Members")} />
           )}
         </Card>
       )}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { changeDisplayName, changePassword } from "../../actions/accounts";
 import { NewPasswordField } from "../../components/Accounts/AccountFields";
 import { PersonHeading } from "../../components/Accounts/PersonHeading";
-import { Button, Card, FormDialog, FormText, Notice, Row, Text } from "../../components/Common";
+import { Card, FormDialog, FormText, Notice, Row, SmallButton, Text } from "../../components/Common";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { nameOf } from "../../stores/session";
@@ -60,7 +60,7 @@ export function AccountCard({ user }) {
   const [shown, show] = useState(null);
   const close = () => show(null);
   const button = (label, icon, dialog) => (
-    <Button compact variant="secondary" style={GROW} icon={icon} label={t(label)} onPress={() => show(dialog)} />
+    <SmallButton style={GROW} icon={icon} label={t(label)} onPress={() => show(dialog)} />
   );
   return (
     <Card>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { packOwnWork, unpackOwnWork } from "../../actions/unsentWork";
-import { Button, ErrorNotice, Notice, Row, Text } from "../../components/Common";
+import { ErrorNotice, Notice, Row, SmallButton, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { pickText, saveJson } from "../../platform/files.web";
@@ -22,22 +22,8 @@ export function NewAddress() {
         {t("unsent.address.how")}
       </Text>
       <Row wrap gap="sm">
-        <Button
-          compact
-          variant="secondary"
-          style={GROW}
-          icon="download"
-          label={t("unsent.address.save")}
-          onPress={save.run}
-        />
-        <Button
-          compact
-          variant="secondary"
-          style={GROW}
-          icon="upload"
-          label={t("unsent.address.load")}
-          onPress={loading.run}
-        />
+        <SmallButton style={GROW} icon="download" label={t("unsent.address.save")} onPress={save.run} />
+        <SmallButton style={GROW} icon="upload" label={t("unsent.address.load")} onPress={loading.run} />
       </Row>
       {!!loaded?.problem && <Notice tone="bad" message={t(`unsent.address.${loaded.problem}`)} />}
       {loaded?.count >= 0 && <Notice tone="good" message={t("unsent.address.loaded", { count: loaded.count })} />}

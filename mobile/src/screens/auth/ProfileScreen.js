@@ -1,7 +1,7 @@
 import { leadsDevice } from "@benchstock/domain/sharedDevices.js";
 import { LeaveButton } from "../../components/Accounts/LeaveButton";
 import { SignOutButton } from "../../components/Accounts/SignOutButton";
-import { Button, Card, Fact, Page, Text, ThemeSwitch } from "../../components/Common";
+import { Card, Fact, Page, SmallButton, Text, ThemeSwitch } from "../../components/Common";
 import { FreeSpaceButton } from "../../components/Sync/FreeSpaceButton";
 import { t } from "../../i18n";
 import { useMembership, useSession } from "../../stores/session";
@@ -25,9 +25,7 @@ export function ProfileScreen({ navigation }) {
         ) : (
           <Text tone="quiet">{t("auth.profile.noOrganization")}</Text>
         )}
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           icon="repeat"
           label={t(membership ? "auth.profile.switch" : "auth.profile.choose")}
           onPress={() => navigation.navigate("OrgSelect", undefined, { pop: true })}
@@ -39,9 +37,7 @@ export function ProfileScreen({ navigation }) {
       </Card>
       <Card title={t("unsent.device")}>
         {leadsDevice(membership) && (
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             icon="users"
             label={t("shared.share.title")}
             onPress={() => navigation.navigate("ShareDevice")}

@@ -2,7 +2,7 @@ import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
-import { Button, Stack, Text } from "../../components/Common";
+import { SmallButton, Stack, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { isQuestion } from "../../queries/counter/list";
 import { serialOfLoose } from "../../queries/counter/loose";
@@ -25,7 +25,7 @@ function Empty({ mode, lastHandoverId: handoverId }) {
   return (
     <>
       <Text tone="quiet">{t(`counter.empty.${mode}`)}</Text>
-      {handoverId && <Button compact variant="secondary" icon="file-text" label={t("counter.last")} onPress={open} />}
+      {handoverId && <SmallButton icon="file-text" label={t("counter.last")} onPress={open} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import { useCallback } from "react";
 import { loadCount } from "../../actions/counts";
 import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
-import { Banner, Button, Card, ErrorNotice, Fact, Notice, Page, Spinner } from "../../components/Common";
+import { Banner, Card, ErrorNotice, Fact, Notice, Page, SmallButton, Spinner } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { useAction } from "../../hooks/useAction";
 import { useLoad } from "../../hooks/useLoad";
@@ -69,7 +69,7 @@ export function CountRecordPage({ view, countId, count: held }) {
           </Fact>
         ))}
         {mayPost && paperProblem}
-        {mayPost && actions.map((action) => <Button key={action.label} compact variant="secondary" {...action} />)}
+        {mayPost && actions.map((action) => <SmallButton key={action.label} {...action} />)}
       </Card>
       {waiting}
       {settled.length > 0 && (

@@ -3,7 +3,7 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
 import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
-import { Button, CheckChip, Fill, Icon, Pill, Row, rowSurface, Text } from "../../components/Common";
+import { Button, CheckChip, Fill, Icon, Pill, Row, rowSurface, SmallButton, Text } from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useWidthForText } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
@@ -85,14 +85,7 @@ export const CountRow = memo(function CountRow(props) {
   const unexpected = seen?.filter((serial) => serial.seen && !serials?.some(({ id }) => id === serial.id)) ?? [];
   const ticked = serials && [...serials, ...unexpected.map((serial) => ({ ...serial, itemId: item.id }))];
   const button = (key, more) => (
-    <Button
-      compact
-      variant="secondary"
-      label={t(key)}
-      fullLabel={`${t(key)}: ${name}`}
-      style={isNarrow && styles.wide}
-      {...more}
-    />
+    <SmallButton label={t(key)} fullLabel={`${t(key)}: ${name}`} style={isNarrow && styles.wide} {...more} />
   );
   return (
     <View role="group" aria-label={name} aria-current={isScanned} style={[styles.row, isScanned && styles.scanned]}>

@@ -15,6 +15,7 @@ import {
   Notice,
   ProgressBar,
   Row,
+  SmallButton,
   Text,
 } from "../../components/Common";
 import { KitsInCount } from "../../components/Kits/KitsInCount";
@@ -153,15 +154,7 @@ export function CountingPage({ view, count }) {
         slim
         title={count.sectionName}
         subtitle={count.startedByName}
-        aside={
-          <Button
-            compact
-            variant="secondary"
-            label={t("counts.nextUncounted")}
-            disabled={!canResume}
-            onPress={() => jumpTo(next)}
-          />
-        }
+        aside={<SmallButton label={t("counts.nextUncounted")} disabled={!canResume} onPress={() => jumpTo(next)} />}
       />
       {!mayCount && <Notice icon="lock" message={t("counts.readOnly")} />}
     </ListPage>

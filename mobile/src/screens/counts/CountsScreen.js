@@ -1,7 +1,7 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useCallback, useState } from "react";
 import { loadFinishedCounts, openShiftCheck } from "../../actions/counts";
-import { Button, Chip, EmptyState, ErrorNotice, ListPage, ListRow, Row, Stack } from "../../components/Common";
+import { Chip, EmptyState, ErrorNotice, ListPage, ListRow, Row, SmallButton, Stack } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { useAction } from "../../hooks/useAction";
 import { useLoad } from "../../hooks/useLoad";
@@ -73,7 +73,7 @@ export function CountsScreen({ navigation, route }) {
         <Stack style={{ paddingTop: 12 }}>
           <ErrorNotice error={older.error} onRetry={older.retry} />
           {showOlder && !onlyToPost && (
-            <Button compact variant="secondary" label={t("counts.older")} busy={older.loading} onPress={showOlder} />
+            <SmallButton label={t("counts.older")} busy={older.loading} onPress={showOlder} />
           )}
         </Stack>
       }

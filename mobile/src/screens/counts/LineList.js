@@ -1,5 +1,5 @@
 import { Fragment, useState } from "react";
-import { Button, Card, ListRow, Text } from "../../components/Common";
+import { Card, ListRow, SmallButton, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { describeDifference } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -30,9 +30,7 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
         </Fragment>
       ))}
       {rows.length > shown && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           label={t("counts.showMore", { count: rows.length - shown })}
           onPress={() => setShown(shown + MORE_ROWS)}
         />

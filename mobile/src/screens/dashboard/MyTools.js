@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Button, Stack, Text } from "../../components/Common";
+import { Button, SmallButton, Stack, Text } from "../../components/Common";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
 import { returnableLoans, TurnInAllDialog } from "../../components/Loans/TurnInAll";
 import { t } from "../../i18n";
@@ -23,7 +23,7 @@ export function MyTools({ view }) {
     <Stack gap="sm">
       <PartHeading title={t("loans.people.myTools")}>
         {loans.length > 1 && returnableLoans(view, person.id).length > 1 && (
-          <Button compact variant="secondary" label={t("loans.all.action")} onPress={() => setTurningIn(true)} />
+          <SmallButton label={t("loans.all.action")} onPress={() => setTurningIn(true)} />
         )}
       </PartHeading>
       {!loans.length && (

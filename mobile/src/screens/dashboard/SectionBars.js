@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, Card, Fill, Pill, Row, Text, Touchable } from "../../components/Common";
+import { Card, Fill, Pill, Row, SmallButton, Text, Touchable } from "../../components/Common";
 import { t } from "../../i18n";
 import { countItems } from "../../queries/itemCounts";
 import { StockBar } from "./StockBar";
@@ -49,9 +49,7 @@ export function SectionBars({ view }) {
         <SectionBar key={section.id} section={section} view={view} />
       ))}
       {shown.length < sections.length && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           label={t("dashboard.showSections", { count: sections.length })}
           onPress={() => setShowsAll(true)}
         />

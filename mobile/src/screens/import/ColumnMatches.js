@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, IMPORT_TITLES } from "@benchstock/domain/importing.js";
 import { useState } from "react";
-import { Button, Card, ChoiceField, Text } from "../../components/Common";
+import { Card, ChoiceField, SmallButton, Text } from "../../components/Common";
 import { t } from "../../i18n";
 
 const LEFT_OUT = "leftOut";
@@ -24,12 +24,7 @@ export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled
   }
 
   const toggle = (
-    <Button
-      compact
-      variant="secondary"
-      label={t(isOpen ? "common.done" : "import.columns.change")}
-      onPress={() => setOpen(!isOpen)}
-    />
+    <SmallButton label={t(isOpen ? "common.done" : "import.columns.change")} onPress={() => setOpen(!isOpen)} />
   );
   const choiceOf = (column) => (
     <ChoiceField

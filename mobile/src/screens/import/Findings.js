@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { saveProblemRows } from "../../actions/imports";
-import { Button, Card, ErrorNotice, Text } from "../../components/Common";
+import { Card, ErrorNotice, SmallButton, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { joinFacts } from "../../utils/quantities";
@@ -28,9 +28,7 @@ function FindingList({ name, findings, shownAtFirst, tone, children }) {
         </View>
       ))}
       {hidden > 0 && (
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           label={t("import.findings.more", { count: Math.min(hidden, MORE_AT_A_TIME) })}
           onPress={() => setShown(shown + MORE_AT_A_TIME)}
         />
@@ -45,7 +43,7 @@ function SaveProblemRows({ csv }) {
   return (
     <>
       <ErrorNotice error={save.error} onRetry={save.retry} />
-      <Button compact variant="secondary" icon="download" label={t("import.findings.save")} onPress={save.run} />
+      <SmallButton icon="download" label={t("import.findings.save")} onPress={save.run} />
     </>
   );
 }

@@ -1,7 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { canSharePdf, exportSection, lastSyncedAt, loadPastStock, printHtml, sharePdf } from "../../actions/inspection";
-import { Banner, Button, DayField, EmptyState, ErrorNotice, ListRow, Page, Row, Stack } from "../../components/Common";
+import {
+  Banner,
+  DayField,
+  EmptyState,
+  ErrorNotice,
+  ListRow,
+  Page,
+  Row,
+  SmallButton,
+  Stack,
+} from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { useAction } from "../../hooks/useAction";
 import { useOneSection } from "../../hooks/useOneSection";
@@ -16,10 +26,9 @@ import { pastInventoryHtml } from "./sheets/pastInventory";
 function PaperRow({ title, about, actions, disabled, children }) {
   const action = useAction((run) => run());
   const buttons = actions.map(({ icon, name, run }) => (
-    <Button
+    <SmallButton
       key={name}
-      compact
-      variant="secondary"
+
       icon={icon}
       disabled={disabled}
       label={t(name)}

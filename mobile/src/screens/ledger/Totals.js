@@ -1,7 +1,7 @@
 import { byTypeBesideTransfers, MAX_TOTALS } from "@benchstock/domain/ledgerSearch.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { useState } from "react";
-import { Button, Card, ListRow, Notice, Row, Text } from "../../components/Common";
+import { Card, ListRow, Notice, Row, SmallButton, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 
@@ -43,12 +43,7 @@ export function Totals({ totals }) {
   if (!totals?.length) return null;
   const shown = showsAll ? totals : totals.slice(0, SHOWN_AT_FIRST);
   const showAll = shown.length < totals.length && (
-    <Button
-      compact
-      variant="secondary"
-      label={t("ledger.allTotals", { count: totals.length })}
-      onPress={() => setShowsAll(true)}
-    />
+    <SmallButton label={t("ledger.allTotals", { count: totals.length })} onPress={() => setShowsAll(true)} />
   );
   return (
     <Card title={t("ledger.totals")} aside={showAll}>

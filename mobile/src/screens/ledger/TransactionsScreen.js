@@ -1,7 +1,6 @@
 import { useMemo, useState } from "react";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
 import {
-  Button,
   Chip,
   EmptyState,
   ErrorNotice,
@@ -9,6 +8,7 @@ import {
   Notice,
   Row,
   SearchField,
+  SmallButton,
   Spinner,
   Stack,
   Text,
@@ -53,7 +53,7 @@ function OlderRows({ older }) {
   return (
     <Stack style={!useIsWide() && { paddingTop: space.md }}>
       <ErrorNotice error={older.error} onRetry={older.run} />
-      <Button compact variant="secondary" label={t("ledger.more")} busy={older.busy} onPress={older.run} />
+      <SmallButton label={t("ledger.more")} busy={older.busy} onPress={older.run} />
     </Stack>
   );
 }
@@ -136,24 +136,14 @@ export function TransactionsScreen({ navigation, route }) {
           onChange={setTyped}
         />
         <Row wrap gap="sm">
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             icon="filter"
             label={isFiltered ? t("ledger.filtersOn", { count: filterCount }) : t("common.filters")}
             aria-expanded={showsFilters}
             onPress={() => setShowsFilters(!showsFilters)}
           />
-          <Button
-            compact
-            variant="secondary"
-            icon="download"
-            label={t("ledger.export")}
-            onPress={() => exporting.run("csv")}
-          />
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton icon="download" label={t("ledger.export")} onPress={() => exporting.run("csv")} />
+          <SmallButton
             label={t("ledger.xlsx")}
             fullLabel={t("ledger.exportXlsx")}
             onPress={() => exporting.run("xlsx")}

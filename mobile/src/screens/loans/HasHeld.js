@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 import { loadLoansOfPerson } from "../../actions/history";
-import { Button, Card, ListRow, Pill, Row, Text } from "../../components/Common";
+import { Card, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
 import { useOlderRows } from "../../hooks/useOlderRows";
 import { t } from "../../i18n";
 import { pastLoansOf } from "../../queries/loans";
@@ -48,7 +48,7 @@ export function HasHeld({ view, person, reports, onOpen }) {
           {t("loans.people.partial")}
         </Text>
       )}
-      {hasMore && <Button compact variant="secondary" label={t("ledger.more")} onPress={() => setLimit(limit * 5)} />}
+      {hasMore && <SmallButton label={t("ledger.more")} onPress={() => setLimit(limit * 5)} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { postingsOf } from "@benchstock/domain/changes/alreadyCounted.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { Button, Card, EmptyState, ListPage, ListRow, Pill, Row, Text } from "../../components/Common";
+import { Card, EmptyState, ListPage, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { FillDialog } from "../../components/Kits/FillDialog";
@@ -43,10 +43,9 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
   const kind = cause === "broken" && holder && !personId ? "unserviceable" : cause;
   const likely = likelyCauseOf(incident);
   const settleButton = (result) => (
-    <Button
+    <SmallButton
       key={result}
-      compact
-      variant="secondary"
+
       style={{ flexGrow: 1 }}
       label={t(`loans.settle.${result}.action`)}
       fullLabel={joinFacts(t(`loans.settle.${result}.action`), item.nomenclature, amountOf(incident))}

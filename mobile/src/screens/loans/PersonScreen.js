@@ -2,7 +2,18 @@ import { personWithId } from "@benchstock/domain/changes/people.js";
 import { canSomewhere } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { submitChange } from "../../actions/queue";
-import { Banner, Button, Card, CheckChip, ConfirmDialog, ErrorNotice, Page, Row, Text } from "../../components/Common";
+import {
+  Banner,
+  Button,
+  Card,
+  CheckChip,
+  ConfirmDialog,
+  ErrorNotice,
+  Page,
+  Row,
+  SmallButton,
+  Text,
+} from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { OpenLoanRow, useLoanDialog } from "../../components/Loans/OpenLoanRow";
@@ -54,13 +65,7 @@ function LeadActions({ view, person, owed, onOpen }) {
     submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isShop: !person.isShop }),
   );
   const button = (name, icon, onPress) => (
-    <Button
-      compact
-      variant="secondary"
-      style={{ flexGrow: 1 }}
-      label={t(`loans.people.${name}`)}
-      {...{ icon, onPress }}
-    />
+    <SmallButton style={{ flexGrow: 1 }} label={t(`loans.people.${name}`)} {...{ icon, onPress }} />
   );
   return (
     <>
@@ -115,9 +120,7 @@ export function PersonScreen({ navigation, route }) {
           {(loan) => <OpenLoanRow key={loan.id} variant="bare" view={view} loan={loan} onOpen={openLoan} />}
         </ShortList>
         {passableLoans(view, person.id).length > 0 && (
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             icon="users"
             label={t("leaving.pass.action")}
             onPress={() => navigation.navigate("Pass", { personId: person.id })}

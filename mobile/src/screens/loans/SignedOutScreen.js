@@ -1,12 +1,12 @@
 import { useMemo, useState } from "react";
 import {
-  Button,
   Chip,
   EmptyState,
   Icon,
   ListPage,
   Row,
   SearchField,
+  SmallButton,
   Text,
   Toolbar,
   Touchable,
@@ -32,7 +32,7 @@ const rowsOf = ({ personId, holder, loans }) => [{ id: personId, name: holder, i
 function HolderHeading({ view, person, onOpen, onTurnInAll }) {
   const label = t("loans.all.action");
   const turnInAll = returnableLoans(view, person.id).length > 1 && (
-    <Button compact variant="secondary" label={label} fullLabel={joinFacts(label, person.name)} onPress={onTurnInAll} />
+    <SmallButton label={label} fullLabel={joinFacts(label, person.name)} onPress={onTurnInAll} />
   );
   return (
     <WithAside aside={turnInAll} gap="xs" style={{ paddingTop: space.xs }}>

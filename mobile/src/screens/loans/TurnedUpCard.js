@@ -1,7 +1,7 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Button, Card, ConfirmDialog, ErrorNotice, ListRow, Pill, Row, Text } from "../../components/Common";
+import { Card, ConfirmDialog, ErrorNotice, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { t } from "../../i18n";
@@ -37,11 +37,10 @@ export function TurnedUpCard({ view, row, onOpen }) {
   const button = (key, onPress) => {
     const label = t(`loans.explain.answers.${key}`);
     return (
-      <Button
+      <SmallButton
         {...{ label, onPress }}
         key={key}
-        compact
-        variant="secondary"
+
         style={{ flexGrow: 1 }}
         fullLabel={joinFacts(label, what)}
       />

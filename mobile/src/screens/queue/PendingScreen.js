@@ -10,6 +10,7 @@ import {
   ListRow,
   Pill,
   Row,
+  SmallButton,
   Stack,
   Text,
 } from "../../components/Common";
@@ -53,7 +54,7 @@ function PendingRow({ view, entry, onWithdraw }) {
         {setAside && <Pill tone="bad" label={t("queue.setAside")} />}
         {isLeft && <Pill tone="caution" label={t("shared.left.pill")} />}
         {setAside && !isLeft && (isOwn(view, entry) || leadsDevice(view.actor)) && (
-          <Button compact variant="secondary" label={t("queue.withdraw")} onPress={() => onWithdraw(change.clientId)} />
+          <SmallButton label={t("queue.withdraw")} onPress={() => onWithdraw(change.clientId)} />
         )}
       </Stack>
     </ListRow>
@@ -113,9 +114,7 @@ export function PendingScreen({ navigation }) {
         {exportable.length > 0 && <ExportButton entries={exportable} />}
         {isOutOfRoom(error) && <FreeSpaceButton compact />}
         {reviewCount > 0 && (
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             icon="alert-circle"
             label={t("queue.reviewsTitle")}
             onPress={() => navigation.navigate("Reviews")}

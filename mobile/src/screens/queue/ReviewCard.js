@@ -3,7 +3,7 @@ import { dueInOf } from "@benchstock/domain/orders.js";
 import { canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { forgetRefusal, submitChange } from "../../actions/queue";
-import { Button, Card, ErrorNotice, Fact, Notice, Row, Text } from "../../components/Common";
+import { Button, Card, ErrorNotice, Fact, Notice, Row, SmallButton, Text } from "../../components/Common";
 import { ReviewPhotos } from "../../components/Photos/ReviewPhotos";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
@@ -103,7 +103,7 @@ export function RefusedHereCard({ view, entry: { change, subjects, outcome } }) 
     <Card title={item.nomenclature ?? t("queue.unknownItem")}>
       <Attempt view={view} change={change} about={item} message={outcome.message} />
       <ErrorNotice error={clear.error} onRetry={clear.retry} />
-      <Button compact variant="secondary" label={t("common.clear")} onPress={clear.run} />
+      <SmallButton label={t("common.clear")} onPress={clear.run} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { Banner, Button, EmptyState, ListPage } from "../../components/Common";
+import { Banner, EmptyState, ListPage, SmallButton } from "../../components/Common";
 import { ReviewScope } from "../../components/Sync/ReviewScope";
 import { ownRefusalIds, usePendingCount } from "../../components/Sync/useSyncCounts";
 import { ALL, useSectionChoice } from "../../hooks/useSectionChoice";
@@ -60,9 +60,7 @@ export function ReviewsScreen({ navigation, route }) {
         )}
         <ReviewScope choice={choice} unreadable={unreadable} />
         {pendingCount > 0 && (
-          <Button
-            compact
-            variant="secondary"
+          <SmallButton
             icon="clock"
             label={t("queue.pendingCount", { count: pendingCount })}
             onPress={() => navigation.navigate("Pending")}

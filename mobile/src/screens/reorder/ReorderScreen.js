@@ -1,7 +1,7 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
 import { exportReorder } from "../../actions/reorder";
-import { Button, Chips, EmptyState, ErrorNotice, ListPage } from "../../components/Common";
+import { Chips, EmptyState, ErrorNotice, ListPage, SmallButton } from "../../components/Common";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { MarkOrderedDialog } from "../../components/Orders/MarkOrderedDialog";
 import { CancelOrderDialog, OrderRow } from "../../components/Orders/OrderRow";
@@ -52,9 +52,7 @@ function LowItems({ view, sectionIds, list, page, header }) {
       onToggle={mayOrder(row) ? toggle : undefined}
     />
   );
-  const selectNone = chosen.length > 0 && (
-    <Button compact variant="secondary" label={t("reorder.selectNone")} onPress={() => choose([])} />
-  );
+  const selectNone = chosen.length > 0 && <SmallButton label={t("reorder.selectNone")} onPress={() => choose([])} />;
   return (
     <ListPage {...page} data={rows} renderItem={renderItem} actions={actions}>
       {header(t("reorder.toOrder", { count: rows.filter((row) => row.suggested).length }), selectNone)}

@@ -1,4 +1,4 @@
-import { Button, Card, ListRow, Text } from "../../../components/Common";
+import { Card, ListRow, SmallButton, Text } from "../../../components/Common";
 import { t } from "../../../i18n";
 import { space } from "../../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../../utils/quantities";
@@ -25,14 +25,7 @@ export function ExcessCard({ match, onOpen }) {
       {side(source, amount(source, "excess"))}
       {covers === null && <Text tone="caution">{t("excess.unitsDiffer")}</Text>}
       {transfer && (
-        <Button
-          compact
-          variant="secondary"
-          icon="shuffle"
-          label={t("transfer.title")}
-          fullLabel={transfer.label}
-          onPress={transfer.onPress}
-        />
+        <SmallButton icon="shuffle" label={t("transfer.title")} fullLabel={transfer.label} onPress={transfer.onPress} />
       )}
     </Card>
   );

@@ -2,10 +2,10 @@ import { useMemo } from "react";
 import {
   applySort,
   Banner,
-  Button,
   EmptyState,
   ErrorNotice,
   ListPage,
+  SmallButton,
   TablePage,
   Text,
   Toolbar,
@@ -47,7 +47,7 @@ export function ExcessPage({ tabs, opening }) {
   const exporting = useAction(() => saveCsv(`excess-${dayOf(new Date())}.csv`, excessCsv(rows)));
   const isSettled = organizations.every(({ data, error }) => data || error);
   const exportButton = rows.length > 0 && (
-    <Button compact variant="secondary" icon="download" label={t("ledger.export")} onPress={exporting.run} />
+    <SmallButton icon="download" label={t("ledger.export")} onPress={exporting.run} />
   );
   const [Frame, list] = useIsWide()
     ? [TablePage, { table: { columns, rows, sort: chosen, onSort } }]

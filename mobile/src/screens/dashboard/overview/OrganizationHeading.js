@@ -1,4 +1,4 @@
-import { Button, Fill, Icon, Row, Stack, Text } from "../../../components/Common";
+import { Fill, Icon, Row, SmallButton, Stack, Text } from "../../../components/Common";
 import { t } from "../../../i18n";
 import { useSession } from "../../../stores/session";
 import { space } from "../../../styles/tokens";
@@ -17,9 +17,7 @@ export function OrganizationHeading({ membership: { orgId, orgName, unitCode, ro
             {joinFacts(unitCode, t(`common.roles.${role}`), isCurrent && t("orgs.current"))}
           </Text>
         </Fill>
-        <Button
-          compact
-          variant="secondary"
+        <SmallButton
           label={t("dashboard.overview.open")}
           aria-label={t("dashboard.overview.openNamed", { orgName })}
           onPress={() => onOpen(orgId, "Dashboard")}

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import {
   Banner,
-  Button,
   Chips,
   ErrorNotice,
   IconButton,
   Notice,
   SearchField,
+  SmallButton,
   TablePage,
   Toolbar,
 } from "../../../components/Common";
@@ -28,8 +28,6 @@ import { useTableChoices } from "./useTableChoices";
 
 const LONGEST_QUERY = 200;
 const TABLES = ["figures", "excess"];
-
-const SmallButton = (props) => <Button compact variant="secondary" {...props} />;
 
 function NoAnswer({ organizations, onRetry }) {
   const names = organizations.filter(({ error }) => error).map(({ membership }) => membership.orgName);
