@@ -7,7 +7,7 @@ import { CATEGORY_ICONS } from "../../styles/icons";
 import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, space } from "../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { rowSurface, Text, Touchable } from "../Common";
+import { Text, Touchable } from "../Common";
 import { ItemDuePill } from "../Due/DuePill";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
 import { KitPill } from "../Kits/KitPill";
@@ -67,12 +67,15 @@ export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssu
 
 const useStyles = themedStyles((colors) => ({
   row: {
-    ...rowSurface(colors),
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
     paddingHorizontal: 10,
     paddingVertical: 6,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
   },
   lines: { flex: 1, minWidth: 0 },
   name: { fontSize: 15 },

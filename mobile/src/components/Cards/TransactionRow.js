@@ -6,7 +6,7 @@ import { describePastDue } from "../../utils/due";
 import { authorsOfLine, describeLine, equipmentBeside } from "../../utils/ledgerLines";
 import { lotsOfLine } from "../../utils/lots";
 import { formatDelta, formatQuantity, joinFacts } from "../../utils/quantities";
-import { ListRow, Stack, Text } from "../Common";
+import { Caption, ListRow, Stack, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 import { TransactionThumbnail } from "../Photos/TransactionThumbnail";
 import { RemarkPill } from "./RemarkPill";
@@ -47,9 +47,7 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
       action={<TransactionThumbnail transaction={transaction} />}
       {...props}
     >
-      <Text variant="small" tone="quiet">
-        {joinFacts(formatDateTime(transaction.occurredAt), authorsOfLine(transaction))}
-      </Text>
+      <Caption>{joinFacts(formatDateTime(transaction.occurredAt), authorsOfLine(transaction))}</Caption>
       <RemarkPill transaction={transaction} />
       <PendingPill row={transaction} />
     </ListRow>

@@ -4,7 +4,7 @@ import { usePolling } from "../../hooks/usePolling";
 import { t } from "../../i18n";
 import { isJobActive, refreshCatalog, syncCatalog, useCatalog } from "../../stores/catalog";
 import { formatDateTime } from "../../utils/dates";
-import { Card, ErrorNotice, Fact, Notice, ProgressBar, SmallButton, Stack, Text } from "../Common";
+import { Caption, Card, ErrorNotice, Fact, Notice, ProgressBar, SmallButton, Stack, Text } from "../Common";
 
 const WHILE_RUNNING_MS = 400;
 const WHILE_IDLE_MS = 10_000;
@@ -16,9 +16,7 @@ function Progress({ step, processed, total }) {
     <Stack gap="xs">
       <Text variant="label">{t(`catalog.sync.steps.${step}`)}</Text>
       <ProgressBar label={t("catalog.sync.progress")} value={done / 2} />
-      <Text variant="small" tone="quiet">
-        {total ? t("catalog.sync.processed", { processed, total }) : t("catalog.sync.counting")}
-      </Text>
+      <Caption>{total ? t("catalog.sync.processed", { processed, total }) : t("catalog.sync.counting")}</Caption>
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { radius, space } from "../../styles/tokens";
+import { Caption } from "./Caption";
 import { WithAside } from "./Layout";
 import { Text } from "./Text";
 
@@ -32,9 +33,7 @@ export function Card({ title, aside, children, style, ...props }) {
 export function Fact({ label, children }) {
   return (
     <View>
-      <Text variant="small" tone="quiet">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text variant="label" selectable>
         {children}
       </Text>

@@ -3,6 +3,7 @@ import { themedStyles } from "../../context/theme";
 import { t } from "../../i18n";
 import { radius, size, space } from "../../styles/tokens";
 import { Button } from "./Button";
+import { Caption } from "./Caption";
 import { Dialog } from "./Dialog";
 import { Field, inputStyles } from "./Field";
 import { Icon } from "./Icon";
@@ -25,11 +26,7 @@ function Option({ option, multiple, selected, onPress }) {
     >
       <Fill>
         <Text variant="label">{option.label}</Text>
-        {!!option.description && (
-          <Text variant="small" tone="quiet">
-            {option.description}
-          </Text>
-        )}
+        {!!option.description && <Caption>{option.description}</Caption>}
       </Fill>
       <Icon name={icons[Number(selected)]} />
     </Touchable>

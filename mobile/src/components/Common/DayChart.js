@@ -6,7 +6,7 @@ import { formatDate } from "../../utils/dates";
 import { Row, Stack } from "./Layout";
 import { Text } from "./Text";
 
-const Caption = (props) => <Text variant="tag" tone="quiet" {...props} />;
+const AxisLabel = (props) => <Text variant="tag" tone="quiet" {...props} />;
 
 /**
  * A bar for each day that `starts` begins; a value of null is shaded as unknown. `label` says in words what it shows.
@@ -20,7 +20,7 @@ export function DayChart({ label, starts, values, loading, mark = 0, joined, for
   return (
     <Stack gap="xs">
       <Stack accessible role="img" aria-label={label} gap="xs">
-        <Caption>{format(top)}</Caption>
+        <AxisLabel>{format(top)}</AxisLabel>
         <View style={[styles.plot, !joined && styles.spaced]}>
           {values.map((value, day) => (
             <View key={day} style={value === null ? styles.unknown : value > 0 ? bar(value) : styles.none} />
@@ -28,8 +28,8 @@ export function DayChart({ label, starts, values, loading, mark = 0, joined, for
           {mark > 0 && <View style={[styles.mark, { bottom: share(mark) }]} />}
         </View>
         <Row style={styles.days}>
-          <Caption>{formatDate(starts[0])}</Caption>
-          <Caption>{t("dashboard.charts.today")}</Caption>
+          <AxisLabel>{formatDate(starts[0])}</AxisLabel>
+          <AxisLabel>{t("dashboard.charts.today")}</AxisLabel>
         </Row>
       </Stack>
       {values.includes(null) && !loading && (

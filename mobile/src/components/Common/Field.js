@@ -1,4 +1,5 @@
 import { radius, size } from "../../styles/tokens";
+import { Caption } from "./Caption";
 import { useMarkedField } from "./FormScroll";
 import { Stack } from "./Layout";
 import { Text } from "./Text";
@@ -26,9 +27,9 @@ export function Field({ label, hint, error, children, style }) {
       {!!label && <Text variant="label">{label}</Text>}
       {children}
       {!!(error || hint) && (
-        <Text variant="small" tone={error ? "bad" : "quiet"} role={error ? "alert" : undefined} aria-live="polite">
+        <Caption tone={error ? "bad" : "quiet"} role={error ? "alert" : undefined} aria-live="polite">
           {error || hint}
-        </Text>
+        </Caption>
       )}
     </Stack>
   );

@@ -3,6 +3,7 @@ import { themedStyles } from "../../context/theme";
 import { useIsCramped, useIsNarrow } from "../../hooks/useWindowKind";
 import { useTextScale } from "../../platform/textScale";
 import { radius, size, space } from "../../styles/tokens";
+import { Caption } from "./Caption";
 import { Icon, IconSquare } from "./Icon";
 import { Fill } from "./Layout";
 import { Text } from "./Text";
@@ -56,11 +57,7 @@ export function ListRow(props) {
               : !isNarrow && <IconSquare name={icon} size={44} />))}
         <Fill>
           <Text variant="label">{title}</Text>
-          {!!subtitle && (
-            <Text variant="small" tone="quiet">
-              {subtitle}
-            </Text>
-          )}
+          {!!subtitle && <Caption>{subtitle}</Caption>}
           {children}
           {isCramped && !!trailing && <View style={styles.under}>{trailing}</View>}
         </Fill>

@@ -1,5 +1,6 @@
 export { Banner } from "./Banner";
 export { Button, IconButton, SmallButton } from "./Button";
+export { Caption } from "./Caption";
 export { Card, Fact, rowSurface } from "./Card";
 export { CheckChip, Chip, Chips } from "./Chips";
 export { ChoiceField } from "./ChoiceField";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { themedStyles, useColors } from "../../context/theme";
 import { radius, size, space } from "../../styles/tokens";
-import { Text } from "../Common";
+import { Caption } from "../Common";
 
 const { width: WIDTH, height: HEIGHT } = SIGNATURE_GRID;
 const SHORTEST_STEP = 4;
@@ -60,9 +60,9 @@ export function SignaturePad({ onChange, ...signature }) {
       onResponderMove={move}
     >
       {!signature.path && (
-        <Text variant="small" tone="quiet" center style={styles.prompt}>
+        <Caption center style={styles.prompt}>
           {signature.label}
-        </Text>
+        </Caption>
       )}
     </Signature>
   );

@@ -6,7 +6,7 @@ import { editsOfItem } from "../../queries/edits";
 import { describeValue } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
-import { Card, Row, SmallButton, Stack, Text } from "../Common";
+import { Caption, Card, Row, SmallButton, Stack, Text } from "../Common";
 import { KitEvents } from "../Kits/KitEvents";
 import { PendingPill } from "./ItemPills";
 
@@ -36,13 +36,13 @@ export function ItemEdits({ view, item }) {
       {edits.slice(0, shown).map((edit) => (
         <Stack key={edit.id} gap="xs">
           <Row wrap gap="sm">
-            <Text variant="small" tone="quiet">
+            <Caption>
               {joinFacts(
                 formatDateTime(edit.occurredAt),
                 edit.userName,
                 edit.serialNumber && t("inventory.serialNumbered", edit),
               )}
-            </Text>
+            </Caption>
             <PendingPill row={edit} />
           </Row>
           {Object.entries(edit.fields).map(([name, values]) => (

@@ -6,7 +6,7 @@ import { t } from "../../i18n";
 import { latestOf } from "../../queries/ledger";
 import { canUndo } from "../../queries/undo";
 import { TransactionRow } from "../Cards/TransactionRow";
-import { Button, Card, SmallButton, Text } from "../Common";
+import { Button, Caption, Card, SmallButton } from "../Common";
 import { UndoButton } from "../Loans/UndoButton";
 
 const SHOWN_AT_FIRST = 3;
@@ -32,11 +32,7 @@ export function ItemHistory({ view, item }) {
       {latest.length > shown && (
         <Button compact variant="plain" label={t("ledger.more")} onPress={() => setShown(ROWS_SHOWN)} />
       )}
-      {fromServer.error && latest.length < shown && (
-        <Text variant="small" tone="quiet">
-          {t("inventory.partialHistory")}
-        </Text>
-      )}
+      {fromServer.error && latest.length < shown && <Caption>{t("inventory.partialHistory")}</Caption>}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
 import { useState } from "react";
 import { t } from "../../i18n";
-import { SearchField, Text } from "../Common";
+import { Caption, SearchField } from "../Common";
 
 const ROWS_SHOWN = 12;
 
@@ -26,9 +26,7 @@ export function ShortList(props) {
     <>
       <SearchField label={searchLabel} {...searchProps({ value: query, onChange: setQuery })} />
       {shown.map(renderRow)}
-      <Text variant="small" tone="quiet">
-        {t("inventory.shownOf", { shown: shown.length, total: rows.length })}
-      </Text>
+      <Caption>{t("inventory.shownOf", { shown: shown.length, total: rows.length })}</Caption>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
 import { describeLastCount } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { Card, Fill, Notice, ProgressBar, Row, Stack, Text } from "../Common";
+import { Caption, Card, Fill, Notice, ProgressBar, Row, Stack, Text } from "../Common";
 import { ItemDuePill } from "../Due/DuePill";
 import { WhoHasIt } from "../Loans/WhoHasIt";
 import { LowStockPill, PendingPill } from "./ItemPills";
@@ -36,9 +36,7 @@ export function StockCard({ item }) {
     <Card style={{ gap: space.sm }}>
       <Row gap="sm">
         <Fill>
-          <Text variant="small" tone="quiet">
-            {t("inventory.onHand")}
-          </Text>
+          <Caption>{t("inventory.onHand")}</Caption>
           <Text variant="display">{formatQuantity(quantity, unitOfIssue)}</Text>
         </Fill>
         <Stack gap="xs" style={{ alignItems: "flex-end" }}>
@@ -56,13 +54,13 @@ export function StockCard({ item }) {
           tone={isLow(item) ? "bad" : "good"}
         />
       )}
-      <Text variant="small" tone="quiet">
+      <Caption>
         {joinFacts(
           minimum,
           item.stockTo && t("reorder.stockTo", { quantity: formatQuantity(item.stockTo, unitOfIssue) }),
           describeLastCount(item.countedAt),
         )}
-      </Text>
+      </Caption>
       {item.needsRecount && <Notice tone="caution" message={whyCount()} action={toExplain} />}
     </Card>
   );

@@ -2,7 +2,7 @@ import { useDailyTotals } from "../../hooks/useDailyTotals";
 import { t } from "../../i18n";
 import { stockLevels } from "../../queries/dailyTotals";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { Card, DayChart, Text } from "../Common";
+import { Caption, Card, DayChart } from "../Common";
 
 const DAYS = 90;
 
@@ -22,9 +22,7 @@ export function StockChart({ view, item }) {
   return (
     <Card title={t("dashboard.charts.stock")}>
       <DayChart joined label={range} values={levels} mark={item.minLevel} format={scaleOf} {...{ starts, loading }} />
-      <Text variant="small" tone="quiet">
-        {joinFacts(range, item.minLevel > 0 && t("dashboard.charts.minimumLine"))}
-      </Text>
+      <Caption>{joinFacts(range, item.minLevel > 0 && t("dashboard.charts.minimumLine"))}</Caption>
     </Card>
   );
 }

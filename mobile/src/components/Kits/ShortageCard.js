@@ -5,7 +5,7 @@ import { shortagesOfSerial } from "../../queries/kits";
 import { formatDateTime } from "../../utils/dates";
 import { nameOfKit } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
-import { Card, ListRow, Pill, Row, SmallButton, Text } from "../Common";
+import { Caption, Card, ListRow, Pill, Row, SmallButton, Text } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 import { FillButton } from "./ShortageRow";
 
@@ -29,9 +29,7 @@ export function ShortageCard({ view, report, onFill, onSettle }) {
       <Row wrap gap="sm">
         <Pill tone="bad" icon="briefcase" label={t("kits.missingFromKit")} />
         <PendingPill row={report} />
-        <Text variant="small" tone="quiet">
-          {joinFacts(formatDateTime(report.since), report.userName)}
-        </Text>
+        <Caption>{joinFacts(formatDateTime(report.since), report.userName)}</Caption>
       </Row>
       {!!report.note && <Text>{report.note}</Text>}
       <Row wrap gap="sm">

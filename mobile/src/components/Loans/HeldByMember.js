@@ -4,7 +4,7 @@ import { t } from "../../i18n";
 import { entryOfMember, owedBy } from "../../queries/leaving";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { Notice, SmallButton, Text } from "../Common";
+import { Caption, Notice, SmallButton, Text } from "../Common";
 
 const LINES_SHOWN = 8;
 
@@ -31,9 +31,7 @@ export function HeldByMember({ member, onClose }) {
           <Text key={row.id}>{joinFacts(amountOf(row), row.item.nomenclature, stateOf(row))}</Text>
         ))}
         {hidden > 0 && <Text>{t("leaving.member.more", { count: hidden })}</Text>}
-        <Text variant="small" tone="caution">
-          {t("leaving.member.stays")}
-        </Text>
+        <Caption tone="caution">{t("leaving.member.stays")}</Caption>
       </Notice>
       <SmallButton icon="user-check" label={t("leaving.member.open")} onPress={open} />
     </>

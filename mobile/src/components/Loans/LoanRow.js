@@ -4,7 +4,7 @@ import { formatAge } from "../../utils/dates";
 import { describeDue } from "../../utils/dueBack";
 import { amountOf, holderOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { asTickBox, ListRow, Pill, Row, Text } from "../Common";
+import { asTickBox, Caption, ListRow, Pill, Row } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 import { KitPill } from "../Kits/KitPill";
 
@@ -26,9 +26,7 @@ export function LoanRow({ view, loan, byHolder, as: Base = ListRow, ...props }) 
       subtitle={joinFacts(amountOf(loan), loan.jobRef, !loan.isFitted && loan.equipment)}
       {...props}
     >
-      <Text variant="small" tone={isLate ? "bad" : "quiet"}>
-        {joinFacts(since, loan.dueAt && describeDue(loan.dueAt, now))}
-      </Text>
+      <Caption tone={isLate ? "bad" : "quiet"}>{joinFacts(since, loan.dueAt && describeDue(loan.dueAt, now))}</Caption>
       <Row wrap gap="xs">
         {isLate && <OverduePill />}
         {!!loan.serial && <KitPill serial={loan.serial} />}

@@ -3,7 +3,7 @@ import { comparable } from "@benchstock/domain/text.js";
 import { useEffect, useRef, useState } from "react";
 import { t } from "../../i18n";
 import { doubtAbout, likelyNames, namesLike, personFields, rosterNameOf, textOfPerson } from "../../queries/people";
-import { Chip, Dialog, IconButton, Row, SearchField, Stack, Text, TextField } from "../Common";
+import { Caption, Chip, Dialog, IconButton, Row, SearchField, Stack, TextField } from "../Common";
 import { NameQuestion } from "./NameQuestion";
 
 const CHIPS_SHOWN = 4;
@@ -23,9 +23,7 @@ function RosterDialog({ view, onPick, onClose }) {
         ))}
       </Row>
       {found.length > ROSTER_SHOWN && (
-        <Text variant="small" tone="quiet">
-          {t("inventory.shownOf", { shown: ROSTER_SHOWN, total: found.length })}
-        </Text>
+        <Caption>{t("inventory.shownOf", { shown: ROSTER_SHOWN, total: found.length })}</Caption>
       )}
     </Dialog>
   );

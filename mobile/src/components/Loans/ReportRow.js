@@ -3,7 +3,7 @@ import { TRANSACTION_ICONS } from "../../styles/icons";
 import { formatDateTime } from "../../utils/dates";
 import { amountOf } from "../../utils/loans";
 import { joinFacts } from "../../utils/quantities";
-import { ListRow, Pill, Row, Text } from "../Common";
+import { Caption, ListRow, Pill, Row } from "../Common";
 import { PendingPill } from "../Inventory/ItemPills";
 
 /** An unsettled report of a lost or broken tool. Other props go to ListRow. */
@@ -14,9 +14,7 @@ export function ReportRow({ report, ...row }) {
       <Row wrap gap="xs">
         <Pill tone="bad" icon={TRANSACTION_ICONS[cause]} label={t(`inventory.types.${cause}`)} />
         <PendingPill row={report} />
-        <Text variant="small" tone="quiet">
-          {formatDateTime(since)}
-        </Text>
+        <Caption>{formatDateTime(since)}</Caption>
       </Row>
     </ListRow>
   );

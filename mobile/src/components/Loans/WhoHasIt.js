@@ -1,7 +1,7 @@
 import { isOverdue } from "@benchstock/domain/custody.js";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { describeAway, describeShare } from "../../utils/loans";
-import { Row, Text } from "../Common";
+import { Caption, Row } from "../Common";
 import { OverduePill } from "./LoanRow";
 
 function Whereabouts({ item, share }) {
@@ -9,9 +9,9 @@ function Whereabouts({ item, share }) {
   const isLate = useSnapshot(({ view }) => view.state.loansOn(item.id).some((loan) => isOverdue(loan, view.now())));
   return (
     <Row wrap gap="xs">
-      <Text variant="small" tone="accent" style={{ flexShrink: 1 }}>
+      <Caption tone="accent" style={{ flexShrink: 1 }}>
         {[share, away].filter(Boolean).join(", ")}
-      </Text>
+      </Caption>
       {isLate && <OverduePill />}
     </Row>
   );

@@ -9,7 +9,7 @@ import { guessedByLastCount, NO_LOT } from "../../queries/lots";
 import { formatDay } from "../../utils/dates";
 import { describeParts, nameOfLot } from "../../utils/lots";
 import { formatQuantity } from "../../utils/quantities";
-import { ConfirmDialog, FormDialog, Notice, Text } from "../Common";
+import { Caption, ConfirmDialog, FormDialog, Notice, Text } from "../Common";
 import { DueDayField, dueFormFields } from "../Due/DueFields";
 import { QuantityField } from "../Movement/QuantityField";
 import { LotNumberField } from "./NewLotFields";
@@ -39,9 +39,7 @@ export function EditLotDialog({ view, item, lot, onClose }) {
       {isNew && <LotNumberField form={form} />}
       <DueDayField form={form} label={t("lots.dueOn")} />
       <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />
-      <Text variant="small" tone="quiet">
-        {t("lots.editHint")}
-      </Text>
+      <Caption>{t("lots.editHint")}</Caption>
     </FormDialog>
   );
 }

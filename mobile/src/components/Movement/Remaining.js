@@ -2,7 +2,7 @@ import { rowOfEffect } from "@benchstock/domain/changes/index.js";
 import { t } from "../../i18n";
 import { describeOutcome } from "../../utils/outcome";
 import { formatWithPieces } from "../../utils/units";
-import { Fill, Row, Text } from "../Common";
+import { Caption, Fill, Row, Text } from "../Common";
 import { LowStockPill } from "../Inventory/ItemPills";
 
 /** The stock that will remain, and whatever else will result, from a preview's `{effect}` or `{refusal}`. */
@@ -20,11 +20,7 @@ export function Remaining({ item, preview }) {
             ? t("queue.lessNeedsLead")
             : t(`inventory.movement.${after ? "after" : isShort ? "short" : "now"}`, { quantity })}
         </Text>
-        {!!outcome && (
-          <Text variant="small" tone="caution">
-            {outcome}
-          </Text>
-        )}
+        {!!outcome && <Caption tone="caution">{outcome}</Caption>}
       </Fill>
       {after && <LowStockPill item={after} />}
     </Row>

@@ -1,7 +1,7 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
 import { t } from "../../i18n";
 import { oldNumberOf } from "../../queries/issueTerms";
-import { CheckChip, Chips, Row, Text, TextField } from "../Common";
+import { Caption, CheckChip, Chips, Row, TextField } from "../Common";
 import { RecentText } from "../Movement/RecentField";
 
 /** Whether a serial is lent or fitted. `terms` is its `fateOf`, and `onChange` gets the `{fate}` that was chosen. */
@@ -34,11 +34,7 @@ export function Exchange({ item, terms: { exchanges }, fittedNumbers = [], numbe
           onPress={() => onChange(exchanges ? { exchanges: false } : { exchanges: true, fate: "fitted" })}
         />
       </Row>
-      {exchanges && (
-        <Text variant="small" tone="quiet">
-          {t(`parts.exchange.${isSerialized(item) ? "ofSerial" : "ofQuantity"}`)}
-        </Text>
-      )}
+      {exchanges && <Caption>{t(`parts.exchange.${isSerialized(item) ? "ofSerial" : "ofQuantity"}`)}</Caption>}
       {exchanges && isSerialized(item) && (
         <RecentText
           {...number}

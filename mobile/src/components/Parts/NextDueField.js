@@ -4,7 +4,7 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { today } from "../../actions/today";
 import { t } from "../../i18n";
 import { UNREADABLE_DAY } from "../../utils/days";
-import { DayField, Stack, Text } from "../Common";
+import { Caption, DayField, Stack } from "../Common";
 
 /** The `nextDueOn` of a turn-in, from the field's value. Throws for a day that has come already. */
 export function nextDueOf(day) {
@@ -26,9 +26,9 @@ export function NextDueField({ item, quantity, onChange, ...field }) {
         onChange={(day = "") => onChange(day)}
         onUnreadable={() => onChange(UNREADABLE_DAY)}
       />
-      <Text variant="small" tone={isShared ? "caution" : "quiet"}>
+      <Caption tone={isShared ? "caution" : "quiet"}>
         {t(isShared ? "parts.shops.nextDueOfAll" : "parts.shops.nextDueHint", { count })}
-      </Text>
+      </Caption>
     </Stack>
   );
 }

@@ -4,7 +4,7 @@ import { confirmPhotos } from "../../actions/photoCapture";
 import { usePhotosOf } from "../../hooks/usePhotos";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
-import { Card, Stack, Text } from "../Common";
+import { Caption, Card, Stack, Text } from "../Common";
 import { AddPhoto } from "./AddPhoto";
 import { PhotoActions } from "./PhotoActions";
 import { PhotoGrid } from "./PhotoGrid";
@@ -31,15 +31,10 @@ export function ItemGallery({ item, componentId }) {
   const mayAdd = useSnapshot(({ view }) => can(view.actor, "addPhoto", item.sectionId)) && !item.deletedAt;
   const { ask, question } = useRemovalQuestion();
   const limit = photoLimitOf(parent);
-  const note = (words) => (
-    <Text variant="small" tone="quiet">
-      {words}
-    </Text>
-  );
   const add = mayAdd && <AddPhoto capture={capture} room={limit - photos.length} />;
   if (!photos.length && !capture.isPreparing) return add;
   return (
-    <Card title={t("photos.title")} aside={photos.length > 0 && note(describeCount(photos, limit))}>
+    <Card title={t("photos.title")} aside={photos.length > 0 && <Caption>{describeCount(photos, limit)}</Caption>}>
       <PhotoGrid photos={photos} isPreparing={capture.isPreparing} />
       {photos.map(
         (photo, at) =>
@@ -48,7 +43,9 @@ export function ItemGallery({ item, componentId }) {
           ),
       )}
       {add}
-      {mayAdd && photos.length === limit && note(t(componentId ? "photos.fullComponent" : "photos.full", { limit }))}
+      {mayAdd && photos.length === limit && (
+        <Caption>{t(componentId ? "photos.fullComponent" : "photos.full", { limit })}</Caption>
+      )}
       {question}
     </Card>
   );

@@ -1,5 +1,5 @@
 import { t } from "../../i18n";
-import { ProgressBar, Text } from "../Common";
+import { Caption, ProgressBar } from "../Common";
 import { describeReason, isUploading } from "./photoStates";
 
 /** How far an unsent photo's upload has come, or why it waits. */
@@ -8,9 +8,5 @@ export function PhotoStatus({ photo }) {
   if (isUploading(photo) && photo.state === "pending")
     return <ProgressBar label={t("photos.uploading")} value={photo.progress} />;
   if (!photo.reason) return null;
-  return (
-    <Text variant="small" tone={photo.state === "failed" ? "bad" : "quiet"}>
-      {describeReason(photo)}
-    </Text>
-  );
+  return <Caption tone={photo.state === "failed" ? "bad" : "quiet"}>{describeReason(photo)}</Caption>;
 }

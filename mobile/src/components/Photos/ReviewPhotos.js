@@ -1,6 +1,6 @@
 import { useLocalPhotos } from "../../hooks/useLocalPhotos";
 import { t } from "../../i18n";
-import { Row, Stack, Text } from "../Common";
+import { Caption, Row, Stack } from "../Common";
 import { ThumbnailButton } from "./Thumbnail";
 
 /** The photos on this device that wait with a refused change. */
@@ -15,9 +15,7 @@ export function ReviewPhotos({ review }) {
           <ThumbnailButton marked key={photo.id} photo={photo} name={nameOf(at)} side={56} />
         ))}
       </Row>
-      <Text variant="small" tone="quiet">
-        {t("photos.reviewHint", { count: photos.length })}
-      </Text>
+      <Caption>{t("photos.reviewHint", { count: photos.length })}</Caption>
     </Stack>
   );
 }

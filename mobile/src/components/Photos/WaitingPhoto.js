@@ -2,7 +2,7 @@ import { useSnapshot } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { formatDateTime } from "../../utils/dates";
 import { joinFacts } from "../../utils/quantities";
-import { Fill, Pill, Row, Stack, Text } from "../Common";
+import { Caption, Fill, Pill, Row, Stack, Text } from "../Common";
 import { PhotoActions } from "./PhotoActions";
 import { describeState } from "./photoStates";
 import { PhotoStatus } from "./PhotoStatus";
@@ -20,12 +20,8 @@ export function WaitingPhoto({ photo, onRemove }) {
           <Text variant="label" numberOfLines={2}>
             {itemName ?? photo.nomenclature ?? t("photos.unnamedItem")}
           </Text>
-          <Text variant="small" tone="quiet">
-            {kind}
-          </Text>
-          <Text variant="small" tone="quiet">
-            {joinFacts(photo.author?.displayName, formatDateTime(photo.takenAt))}
-          </Text>
+          <Caption>{kind}</Caption>
+          <Caption>{joinFacts(photo.author?.displayName, formatDateTime(photo.takenAt))}</Caption>
         </Fill>
         <Pill {...describeState(photo)} />
       </Row>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { t } from "../../i18n";
 import { describeChange } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
-import { Dialog, ListRow, Pill, SmallButton, Text } from "../Common";
+import { Caption, Dialog, ListRow, Pill, SmallButton, Text } from "../Common";
 
 // The export has them all.
 const MOST_SHOWN = 100;
@@ -21,9 +21,7 @@ export function StrandedList({ entries }) {
             title={item.nomenclature ?? t("queue.unknownItem")}
             subtitle={describeChange(change, item)}
           >
-            <Text variant="small" tone="quiet">
-              {formatDateTime(change.occurredAt)}
-            </Text>
+            <Caption>{formatDateTime(change.occurredAt)}</Caption>
             {refusedAs === "exported" && <Pill tone="quiet" label={t("unsent.exported")} />}
           </ListRow>
         ))}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { loadMemberEvents } from "../../actions/admin";
-import { Button, ErrorNotice, ListPage, ListRow, Stack, Text } from "../../components/Common";
+import { Button, Caption, ErrorNotice, ListPage, ListRow, Stack } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { space } from "../../styles/tokens";
@@ -29,9 +29,7 @@ function EventRow({ event: { action, actorName, userName, role, sectionNames, cr
       title={t(`admin.history.actions.${action}`, { actorName, userName })}
       subtitle={GIVE_RIGHTS.includes(action) && joinFacts(t(`common.roles.${role}`), sectionNames.join(", "))}
     >
-      <Text variant="small" tone="quiet">
-        {formatDateTime(createdAt)}
-      </Text>
+      <Caption>{formatDateTime(createdAt)}</Caption>
     </ListRow>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { packOwnWork, unpackOwnWork } from "../../actions/unsentWork";
-import { ErrorNotice, Notice, Row, SmallButton, Text } from "../../components/Common";
+import { Caption, ErrorNotice, Notice, Row, SmallButton } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { pickText, saveJson } from "../../platform/files.web";
@@ -18,9 +18,7 @@ export function NewAddress() {
   const loading = useAction(load);
   return (
     <>
-      <Text variant="small" tone="quiet">
-        {t("unsent.address.how")}
-      </Text>
+      <Caption>{t("unsent.address.how")}</Caption>
       <Row wrap gap="sm">
         <SmallButton style={GROW} icon="download" label={t("unsent.address.save")} onPress={save.run} />
         <SmallButton style={GROW} icon="upload" label={t("unsent.address.load")} onPress={loading.run} />

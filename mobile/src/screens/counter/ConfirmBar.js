@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button, ErrorNotice, Row, Text } from "../../components/Common";
+import { Button, Caption, ErrorNotice, Row } from "../../components/Common";
 import { useScrollToMarked } from "../../components/Common/FormScroll";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
@@ -49,9 +49,9 @@ export function ConfirmBar({ counter, view, failed, onFailed, onSaved }) {
   return (
     <>
       {hasFailed && (
-        <Text tone="bad" variant="small" role="alert">
+        <Caption tone="bad" role="alert">
           {failed.problem}
-        </Text>
+        </Caption>
       )}
       {!isSigning && <ErrorNotice error={confirm.error} onRetry={() => confirm.run()} />}
       <Row gap="sm">

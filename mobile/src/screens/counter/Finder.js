@@ -1,6 +1,6 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
-import { Fill, IconButton, Notice, Row, SearchField, Stack, Text, useReveal } from "../../components/Common";
+import { Caption, Fill, IconButton, Notice, Row, SearchField, Stack, Text, useReveal } from "../../components/Common";
 import { LoanRow } from "../../components/Loans/LoanRow";
 import { RequestButton } from "../../components/Requests/RequestButton";
 import { OpenCamera } from "../../components/Scanner/OpenCamera";
@@ -49,11 +49,7 @@ function Results({ view, found: { targets, near, isElsewhere }, onPick }) {
           <TargetRow key={key} {...row} target={target} />
         );
       })}
-      {targets.length > SHOWN && (
-        <Text variant="small" tone="quiet">
-          {t("inventory.shownOf", { shown: SHOWN, total: targets.length })}
-        </Text>
-      )}
+      {targets.length > SHOWN && <Caption>{t("inventory.shownOf", { shown: SHOWN, total: targets.length })}</Caption>}
     </Stack>
   );
 }

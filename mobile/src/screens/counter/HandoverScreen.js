@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { loadHandover } from "../../actions/handovers";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
-import { Banner, Card, ErrorNotice, ListRow, Notice, Page, Spinner, Text } from "../../components/Common";
+import { Banner, Caption, Card, ErrorNotice, ListRow, Notice, Page, Spinner } from "../../components/Common";
 import { Signature } from "../../components/Handovers/Signature";
 import { useLoad } from "../../hooks/useLoad";
 import { useIsOffline, useView } from "../../hooks/useSnapshot";
@@ -19,9 +19,7 @@ function SignatureCard({ signature, lines }) {
   return (
     <Card title={t("counter.handover.signature")}>
       <Signature path={signature.path} label={signed} />
-      <Text variant="small" tone="quiet">
-        {signed}
-      </Text>
+      <Caption>{signed}</Caption>
       {unsigned.length > 0 && (
         <Notice tone="caution" message={t("counter.handover.unsigned", { names: unsigned.join("; ") })} />
       )}

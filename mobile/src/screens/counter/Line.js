@@ -3,7 +3,7 @@ import { isLow, isSerialized } from "@benchstock/domain/items.js";
 import { piecesShort } from "@benchstock/domain/kits/shortages.js";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { CheckChip, Chip, IconButton, Row, Text, TextField } from "../../components/Common";
+import { Caption, CheckChip, Chip, IconButton, Row, TextField } from "../../components/Common";
 import { PastDueCheck, pastDueOn } from "../../components/Due/PastDueField";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { LotChoice } from "../../components/Lots/LotChoice";
@@ -34,14 +34,14 @@ function IssueLine({ serial, isKit, lots, remaining, isOverStock, toShop, fitted
   const dated = lots?.date ?? item;
   const isShort = isLow({ ...item, quantity: remaining });
   const status = remaining !== undefined && (
-    <Text variant="small" tone={isShort ? "caution" : "text"}>
+    <Caption tone={isShort ? "caution" : "text"}>
       {joinFacts(
         terms.exchanges ? t("parts.exchange.one") : terms.fitted && t("parts.fate.fitted"),
         lot && nameOfLot(lot),
         isKit && describeShort(piecesShort(serial)),
         t(`counter.line.${isShort ? "leavesLow" : "leaves"}`, { quantity: formatWithPieces(remaining, item) }),
       )}
-    </Text>
+    </Caption>
   );
   // What is overdue goes to a shop for that very reason.
   const pastDue = !(toShop && terms.lends) && pastDueOn(dated, serial);
@@ -89,9 +89,9 @@ function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ..
     ? t(`counter.causes.${line.cause}`)
     : line.seen > 0 && t("counter.line.scanned", { count: line.seen });
   const status = (
-    <Text variant="small" tone={line.cause ? "bad" : mention ? "good" : "quiet"}>
+    <Caption tone={line.cause ? "bad" : mention ? "good" : "quiet"}>
       {joinFacts(mention, loan?.holder, loan?.jobRef)}
-    </Text>
+    </Caption>
   );
   const tick = (
     <IconButton
@@ -150,9 +150,7 @@ function ReturnLine({ serial, isKit, loan, isFromShop, wayId, wayWords, card, ..
       )}
       {!line.isKept && !line.cause && !!wayId && (
         <Row wrap gap="sm">
-          <Text variant="small" tone="caution">
-            {t("loans.alreadyBack.question")}
-          </Text>
+          <Caption tone="caution">{t("loans.alreadyBack.question")}</Caption>
           <CheckChip
             label={wayWords}
             selected={line.wayBack === wayId}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import {
   Button,
+  Caption,
   Field,
   Fill,
   Icon,
@@ -27,13 +28,6 @@ function Frame({ title, error, isAsking, children }) {
     </View>
   );
 }
-
-const Quiet = ({ children }) =>
-  !!children && (
-    <Text variant="small" tone="quiet">
-      {children}
-    </Text>
-  );
 
 /** Opens whenever `need` is a new one, and stays open once that is met, so that a field is not lost while it is typed in. */
 function useOpenFor(need) {
@@ -77,9 +71,7 @@ export function LineCard({ title, status, amount, facts, leading, error, needsAn
         <Stack gap="xs" style={styles.opened}>
           <Stack gap="sm">{children}</Stack>
           <Row gap="sm">
-            <Fill>
-              <Quiet>{facts}</Quiet>
-            </Fill>
+            <Fill>{!!facts && <Caption>{facts}</Caption>}</Fill>
             <Button
               compact
               variant="dangerPlain"
@@ -105,7 +97,7 @@ export function QuestionCard({ title, facts, error, onRemove, children }) {
         <Row gap="sm">
           <Fill>
             <Text variant="label">{title}</Text>
-            <Quiet>{facts}</Quiet>
+            {!!facts && <Caption>{facts}</Caption>}
           </Fill>
           <IconButton plain icon="x" label={t("counter.line.remove", { name: title })} onPress={onRemove} />
         </Row>

@@ -1,5 +1,5 @@
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
-import { Chips, Text, TextField } from "../../components/Common";
+import { Caption, Chips, TextField } from "../../components/Common";
 import { KitAnswerField } from "../../components/Kits/KitAnswerField";
 import { t } from "../../i18n";
 import { holderOf } from "../../utils/loans";
@@ -16,13 +16,13 @@ export function LooseLine({ serial, isKit, remaining, outcome, card, ...parts })
   const isDead = !!line.isDead || isUnlisted;
   const typed = (name) => counter.watch({ value: line[name] ?? "", onChange: (value) => set({ [name]: value }) });
   const status = (
-    <Text variant="small" tone={isDead ? "bad" : "text"}>
+    <Caption tone={isDead ? "bad" : "text"}>
       {joinFacts(
         isDead && t("parts.unserviceable"),
         serial?.isFitted ? holderOf(serial) : isLent(item) && !isUnlisted && t("counter.line.noLoan"),
         !isDead && remaining !== undefined && t("counter.line.leaves", { quantity: formatWithPieces(remaining, item) }),
       )}
-    </Text>
+    </Caption>
   );
   const conditions = ["on_hand", "unserviceable"].map((name) => ({
     value: name === "unserviceable",
@@ -65,11 +65,7 @@ export function LooseLine({ serial, isKit, remaining, outcome, card, ...parts })
           {...typed("note")}
         />
       )}
-      {!!outcome && (
-        <Text variant="small" tone="caution">
-          {outcome}
-        </Text>
-      )}
+      {!!outcome && <Caption tone="caution">{outcome}</Caption>}
     </LineCard>
   );
 }

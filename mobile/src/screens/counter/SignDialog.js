@@ -1,6 +1,6 @@
 import { subjectsOfChange } from "@benchstock/domain/changes/index.js";
 import { useState } from "react";
-import { Button, Dialog, ErrorNotice, Fill, Row, Text } from "../../components/Common";
+import { Button, Caption, Dialog, ErrorNotice, Fill, Row, Text } from "../../components/Common";
 import { SignaturePad } from "../../components/Handovers/Signature";
 import { t } from "../../i18n";
 import { describeLineOfList } from "../../utils/handovers";
@@ -32,11 +32,7 @@ export function SignDialog({ view, signing: { name, changes }, confirm, onClose 
           <Fill>
             <Text variant="small">{describeLineOfList(change, subjectsOfChange(view.state, change)[0])}</Text>
           </Fill>
-          {count > 1 && (
-            <Text variant="small" tone="quiet">
-              {t("counter.sign.numbered", { number: at + 1, count })}
-            </Text>
-          )}
+          {count > 1 && <Caption>{t("counter.sign.numbered", { number: at + 1, count })}</Caption>}
         </Row>
       ))}
     </Dialog>

@@ -3,7 +3,18 @@ import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
 import { memo } from "react";
 import { View } from "react-native";
 import { matching, seenSerials } from "../../actions/counts";
-import { Button, CheckChip, Fill, Icon, Pill, Row, rowSurface, SmallButton, Text } from "../../components/Common";
+import {
+  Button,
+  Caption,
+  CheckChip,
+  Fill,
+  Icon,
+  Pill,
+  Row,
+  rowSurface,
+  SmallButton,
+  Text,
+} from "../../components/Common";
 import { themedStyles } from "../../context/theme";
 import { useWidthForText } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
@@ -90,14 +101,14 @@ export const CountRow = memo(function CountRow(props) {
   return (
     <View role="group" aria-label={name} aria-current={isScanned} style={[styles.row, isScanned && styles.scanned]}>
       <Text variant="label">{joinFacts(item.nomenclature, item.shopName)}</Text>
-      <Text variant="small" tone="quiet">
+      <Caption>
         {joinFacts(
           formatStockNumber(item),
           item.partNumber,
           quantityOut > 0 && t("counts.out", { quantity: quantityOut }),
           quantityMissing > 0 && t("counts.missing", { quantity: quantityMissing }),
         )}
-      </Text>
+      </Caption>
       {!!serials && <SerialTicks serials={ticked} {...{ seen, mayCount, onSerial }} />}
       <Row wrap={isNarrow} gap="sm" style={styles.answer}>
         <Fill style={isNarrow && styles.ownLine}>

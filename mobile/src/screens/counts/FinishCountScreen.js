@@ -5,7 +5,7 @@ import { isShiftCheck } from "@benchstock/domain/counts/scope.js";
 import { can } from "@benchstock/domain/permissions.js";
 import * as v from "valibot";
 import { submitChange } from "../../actions/queue";
-import { Banner, FormPage, FormText, Notice, Text } from "../../components/Common";
+import { Banner, Caption, FormPage, FormText, Notice } from "../../components/Common";
 import { formScreen } from "../../components/Inventory/formScreen";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useIsOffline } from "../../hooks/useSnapshot";
@@ -50,11 +50,7 @@ function FinishForm({ view, count, title, navigation }) {
         placeholder={t("inventory.movement.optional")}
         autoCapitalize="words"
       />
-      {!isOffline && (
-        <Text variant="small" tone="quiet">
-          {t("counts.final")}
-        </Text>
-      )}
+      {!isOffline && <Caption>{t("counts.final")}</Caption>}
     </FormPage>
   );
 }

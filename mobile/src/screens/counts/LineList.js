@@ -1,5 +1,5 @@
 import { Fragment, useState } from "react";
-import { Card, ListRow, SmallButton, Text } from "../../components/Common";
+import { Caption, Card, ListRow, SmallButton } from "../../components/Common";
 import { t } from "../../i18n";
 import { describeDifference } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -20,11 +20,7 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
             title={joinFacts(row.nomenclature, row.shopName)}
             subtitle={joinFacts(row.location, row.partNumber, describe?.(row))}
           >
-            {!!outcome && (
-              <Text variant="small" tone="caution">
-                {outcome(row)}
-              </Text>
-            )}
+            {!!outcome && <Caption tone="caution">{outcome(row)}</Caption>}
           </ListRow>
           {below?.(row)}
         </Fragment>

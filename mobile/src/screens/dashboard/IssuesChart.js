@@ -1,4 +1,4 @@
-import { Card, DayChart, Text } from "../../components/Common";
+import { Caption, Card, DayChart } from "../../components/Common";
 import { useDailyTotals } from "../../hooks/useDailyTotals";
 import { t } from "../../i18n";
 
@@ -19,11 +19,7 @@ export function IssuesChart({ view, sectionIds }) {
         values={totals}
         {...{ starts, loading, format }}
       />
-      {known.length > 0 && (
-        <Text variant="small" tone="quiet">
-          {summary}
-        </Text>
-      )}
+      {known.length > 0 && <Caption>{summary}</Caption>}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Card, Fill, IconSquare, ListRow, Row, Text, Touchable } from "../../components/Common";
+import { Caption, Card, Fill, IconSquare, ListRow, Row, Text, Touchable } from "../../components/Common";
 import { useIsCramped } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
 import { lastCountAt } from "../../queries/counts";
@@ -22,9 +22,7 @@ function Count({ icon, label, count, onPress }) {
         <Text variant="heading" role={undefined} tone={count ? "text" : "quiet"}>
           {value}
         </Text>
-        <Text variant="small" tone="quiet">
-          {label}
-        </Text>
+        <Caption>{label}</Caption>
       </Fill>
     </Touchable>
   );
@@ -70,11 +68,7 @@ export function StockCounts({ view, figures, section, sectionIds }) {
           />
         ))}
       </Row>
-      {empty.length > 0 && (
-        <Text variant="small" tone="quiet">
-          {t("dashboard.noneIn", { names: empty.map(nameOf).join(", ") })}
-        </Text>
-      )}
+      {empty.length > 0 && <Caption>{t("dashboard.noneIn", { names: empty.map(nameOf).join(", ") })}</Caption>}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { IMPORT_FIELDS, IMPORT_TITLES } from "@benchstock/domain/importing.js";
 import { useState } from "react";
-import { Card, ChoiceField, SmallButton, Text } from "../../components/Common";
+import { Caption, Card, ChoiceField, SmallButton, Text } from "../../components/Common";
 import { t } from "../../i18n";
 
 const LEFT_OUT = "leftOut";
@@ -43,17 +43,13 @@ export function ColumnMatches({ header: { headerRow, columns }, chosen, disabled
   );
   return (
     <Card title={t("import.columns.title")} aside={toggle}>
-      <Text variant="small" tone="quiet">
-        {headerRow ? t("import.columns.headerRow", { row: headerRow }) : t("import.columns.noHeader")}
-      </Text>
+      <Caption>{headerRow ? t("import.columns.headerRow", { row: headerRow }) : t("import.columns.noHeader")}</Caption>
       {isOpen ? columns.map(choiceOf) : renamed.map(lineOf)}
       {!isOpen && asHeaded.length > 0 && (
         <Text>{t("import.columns.asHeaded", { headings: asHeaded.map(nameOf).join(", ") })}</Text>
       )}
       {!isOpen && leftOut.length > 0 && (
-        <Text variant="small" tone="quiet">
-          {t("import.columns.leftOut", { headings: leftOut.map(nameOf).join(", ") })}
-        </Text>
+        <Caption>{t("import.columns.leftOut", { headings: leftOut.map(nameOf).join(", ") })}</Caption>
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { Button, ErrorNotice, Text } from "../../components/Common";
+import { Button, Caption, ErrorNotice, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { isLeftOut } from "./Findings";
 
@@ -26,11 +26,7 @@ export function Confirm({ answer, commit }) {
   ].filter(Boolean);
   return (
     <>
-      {cautions.length > 0 && (
-        <Text variant="small" tone="caution">
-          {cautions.join(" ")}
-        </Text>
-      )}
+      {cautions.length > 0 && <Caption tone="caution">{cautions.join(" ")}</Caption>}
       <ErrorNotice error={commit.error} />
       {commit.error && <Text variant="small">{t("import.interrupted")}</Text>}
       <Button icon="check" label={label} onPress={() => commit.run()} />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { saveProblemRows } from "../../actions/imports";
-import { Card, ErrorNotice, SmallButton, Text } from "../../components/Common";
+import { Caption, Card, ErrorNotice, SmallButton, Text } from "../../components/Common";
 import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { joinFacts } from "../../utils/quantities";
@@ -14,9 +14,7 @@ function FindingList({ name, findings, shownAtFirst, tone, children }) {
   const hidden = findings.length - shown;
   return (
     <Card title={t(`import.findings.${name}`, { count: findings.length })}>
-      <Text variant="small" tone="quiet">
-        {t(`import.findings.${name}Hint`)}
-      </Text>
+      <Caption>{t(`import.findings.${name}Hint`)}</Caption>
       {findings.slice(0, shown).map(({ row, column, message }, at) => (
         <View key={at}>
           {!!row && (

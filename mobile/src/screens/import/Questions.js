@@ -1,4 +1,4 @@
-import { Card, ChoiceField, Text } from "../../components/Common";
+import { Caption, Card, ChoiceField } from "../../components/Common";
 import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
@@ -18,9 +18,7 @@ export function Questions({ questions, answers, view, disabled, onAnswer }) {
   if (!questions.length) return null;
   return (
     <Card title={t("import.questions.title")}>
-      <Text variant="small" tone="quiet">
-        {t("import.questions.hint")}
-      </Text>
+      <Caption>{t("import.questions.hint")}</Caption>
       {questions.map((question) => {
         const { id, kind, subject, example, options, answer, row, count } = question;
         return (

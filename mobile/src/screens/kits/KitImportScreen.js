@@ -2,7 +2,18 @@ import { useState } from "react";
 import { pickSpreadsheet } from "../../actions/imports";
 import { readComponentSheet } from "../../actions/kits";
 import { submitChanges } from "../../actions/queue";
-import { Banner, Button, Card, ChoiceField, ErrorNotice, ListRow, Notice, Page, Text } from "../../components/Common";
+import {
+  Banner,
+  Button,
+  Caption,
+  Card,
+  ChoiceField,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  Page,
+  Text,
+} from "../../components/Common";
 import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { ShortList } from "../../components/Inventory/ShortList";
 import { ShortPill } from "../../components/Kits/KitPill";
@@ -32,9 +43,9 @@ function Preview({ name, matched, hasCounts }) {
           hasCounts && t("kits.import.short", { count: sumOf(matched, "short") }),
         )}
       </Text>
-      <Text variant="small" tone="quiet">
+      <Caption>
         {`${joinFacts(t("kits.import.new", countOf("isNew")), t("kits.import.changed", countOf("isChanged")))}. ${t("kits.import.keepsOthers")}`}
-      </Text>
+      </Caption>
       <ShortList rows={matched} searchLabel={t("kits.search")} textOf={textOfComponent}>
         {(component) => (
           <ListRow

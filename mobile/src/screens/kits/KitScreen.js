@@ -5,6 +5,7 @@ import { useState } from "react";
 import { canSharePdf, printHtml, sharePdf } from "../../actions/inspection";
 import {
   Banner,
+  Caption,
   Card,
   ChoiceField,
   EmptyState,
@@ -12,7 +13,6 @@ import {
   ListPage,
   ListRow,
   SearchField,
-  Text,
 } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
 import { CheckButtons } from "../../components/Kits/CheckButtons";
@@ -36,9 +36,9 @@ function SerialCard({ view, item, serial }) {
   const mayCheck = !item.deletedAt && can(view.actor, "count", item.sectionId);
   return (
     <Card title={t("kits.contentsOf", serial)} aside={<ShortPill count={piecesShort(serial)} />}>
-      <Text variant="small" tone="quiet" aria-live="polite">
+      <Caption aria-live="polite">
         {joinFacts(t(`inventory.serialStatuses.${serial.status}`), serial.holder, describeLastCheck(serial))}
-      </Text>
+      </Caption>
       {shortagesOfSerial(view, serial).map((shortage) => (
         <ShortageRow key={shortage.id} view={view} shortage={shortage} onFill={setFilling} />
       ))}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { TransactionRow } from "../../components/Cards/TransactionRow";
 import {
+  Caption,
   Chip,
   EmptyState,
   ErrorNotice,
@@ -11,7 +12,6 @@ import {
   SmallButton,
   Spinner,
   Stack,
-  Text,
   Toolbar,
 } from "../../components/Common";
 import { LoggedHandover } from "../../components/Handovers/LoggedHandover";
@@ -77,11 +77,7 @@ export function TransactionsScreen({ navigation, route }) {
   const cards = useMemo(() => (wantsLines ? rows : groupHandovers(rows)), [rows, wantsLines]);
   const exporting = useAction(exportAs);
   const columns = useLedgerColumns();
-  const sortedNote = older && (
-    <Text variant="small" tone="caution">
-      {t("common.table.sortedSoFar", { count: rows.length })}
-    </Text>
-  );
+  const sortedNote = older && <Caption tone="caution">{t("common.table.sortedSoFar", { count: rows.length })}</Caption>;
   const clear = () => setChosen({ section: chosen.section });
   const change = (changes) => setChosen({ ...chosen, ...changes });
   function pickExact(filter) {

@@ -1,4 +1,4 @@
-import { Notice, Text } from "../../components/Common";
+import { Caption, Notice } from "../../components/Common";
 import { useIsOffline } from "../../hooks/useSnapshot";
 import { t } from "../../i18n";
 import { refusedLoansTo } from "../../queries/leaving";
@@ -13,11 +13,7 @@ export function Clearance({ view, person }) {
     <>
       {count > 0 && <Notice tone="caution" message={t("leaving.slip.refused", { name: person.name, count })} />}
       <PrintButton compact label={t("leaving.slip.print")} documentOf={(device) => clearanceSlip(person, device)} />
-      {isOffline && (
-        <Text variant="small" tone="quiet">
-          {t("leaving.slip.offline")}
-        </Text>
-      )}
+      {isOffline && <Caption>{t("leaving.slip.offline")}</Caption>}
     </>
   );
 }

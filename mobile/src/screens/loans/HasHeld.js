@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 import { loadLoansOfPerson } from "../../actions/history";
-import { Card, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
+import { Caption, Card, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
 import { useOlderRows } from "../../hooks/useOlderRows";
 import { t } from "../../i18n";
 import { pastLoansOf } from "../../queries/loans";
@@ -28,9 +28,7 @@ export function HasHeld({ view, person, reports, onOpen }) {
           subtitle={joinFacts(amountOf({ ...loan, quantity: loan.issued }), loan.jobRef)}
           onPress={() => onOpen(loan)}
         >
-          <Text variant="small" tone="quiet">
-            {[loan.since, loan.closedAt].filter(Boolean).map(formatDateTime).join(" – ")}
-          </Text>
+          <Caption>{[loan.since, loan.closedAt].filter(Boolean).map(formatDateTime).join(" – ")}</Caption>
           <Row wrap gap="xs">
             {causesOf(loan).map((cause) => (
               <Pill
@@ -43,11 +41,7 @@ export function HasHeld({ view, person, reports, onOpen }) {
         </ListRow>
       ))}
       {!loans.length && !fromServer.loading && <Text tone="quiet">{t("loans.people.heldNothing")}</Text>}
-      {!!fromServer.error && (
-        <Text variant="small" tone="quiet">
-          {t("loans.people.partial")}
-        </Text>
-      )}
+      {!!fromServer.error && <Caption>{t("loans.people.partial")}</Caption>}
       {hasMore && <SmallButton label={t("ledger.more")} onPress={() => setLimit(limit * 5)} />}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { postingsOf } from "@benchstock/domain/changes/alreadyCounted.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { useState } from "react";
-import { Card, EmptyState, ListPage, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
+import { Caption, Card, EmptyState, ListPage, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
 import { PendingPill } from "../../components/Inventory/ItemPills";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { FillDialog } from "../../components/Kits/FillDialog";
@@ -65,9 +65,7 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
       <Row wrap gap="sm">
         <Pill tone="bad" icon={TRANSACTION_ICONS[cause]} label={t(`inventory.types.${kind}`)} />
         <PendingPill row={incident} />
-        <Text variant="small" tone="quiet">
-          {joinFacts(formatDateTime(since), userName)}
-        </Text>
+        <Caption>{joinFacts(formatDateTime(since), userName)}</Caption>
       </Row>
       {!!note && <Text>{note}</Text>}
       {!!likely && <Text tone="quiet">{t(`loans.incidents.${likely}`)}</Text>}

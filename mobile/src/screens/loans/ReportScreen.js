@@ -4,7 +4,7 @@ import { invalidField } from "@benchstock/domain/errors.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { typedQuantitySchema } from "@benchstock/domain/quantity.js";
 import * as v from "valibot";
-import { FormChips, FormText, Text } from "../../components/Common";
+import { Caption, FormChips, FormText } from "../../components/Common";
 import { itemFormScreen } from "../../components/Inventory/formScreen";
 import { StuckSerial } from "../../components/Loans/HandOverFields";
 import { LoanField, NO_LOAN } from "../../components/Loans/LoanField";
@@ -70,9 +70,7 @@ function ReportForm(subject) {
       )}
       {!isSerialized(item) && <QuantityField form={form} item={item} label={t("inventory.fields.quantity")} />}
       <FormText multiline form={form} name="note" label={t("loans.report.note")} />
-      <Text variant="small" tone="quiet">
-        {t("loans.report.about")}
-      </Text>
+      <Caption>{t("loans.report.about")}</Caption>
     </HandOverPage>
   );
 }

@@ -4,13 +4,13 @@ import { useNavigation } from "@react-navigation/native";
 import * as v from "valibot";
 import {
   Button,
+  Caption,
   CheckChip,
   Field,
   FormChips,
   FormText,
   Notice,
   Row,
-  Text,
   useBoundField,
 } from "../../components/Common";
 import { itemFormScreen } from "../../components/Inventory/formScreen";
@@ -167,13 +167,7 @@ function PartsBack({ form, subject }) {
     person: issue.toFrom,
     time: formatDateTime(issue.occurredAt),
   };
-  return (
-    !!issue && (
-      <Text variant="small" tone="quiet">
-        {t("loans.turnInForm.ofIssue", facts)}
-      </Text>
-    )
-  );
+  return !!issue && <Caption>{t("loans.turnInForm.ofIssue", facts)}</Caption>;
 }
 
 function TurnInForm(subject) {

@@ -1,7 +1,17 @@
 import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Card, ConfirmDialog, ErrorNotice, ListRow, Pill, Row, SmallButton, Text } from "../../components/Common";
+import {
+  Caption,
+  Card,
+  ConfirmDialog,
+  ErrorNotice,
+  ListRow,
+  Pill,
+  Row,
+  SmallButton,
+  Text,
+} from "../../components/Common";
 import { useOneTap } from "../../components/Loans/useOneTap";
 import { WhoseIsIt } from "../../components/Loans/WhoseIsIt";
 import { t } from "../../i18n";
@@ -56,9 +66,7 @@ export function TurnedUpCard({ view, row, onOpen }) {
       />
       <Row wrap gap="sm">
         <Pill tone="caution" icon="help-circle" label={t(`loans.explain.kinds.${kind}`)} />
-        <Text variant="small" tone="quiet">
-          {formatDateTime(since)}
-        </Text>
+        <Caption>{formatDateTime(since)}</Caption>
       </Row>
       <Text>{describeExplanations(explanations) || t(`loans.explain.nothing.${kind}${serial ? "Serial" : ""}`)}</Text>
       <WhoseIsIt {...{ view, loans }} onClose={maySettle && ((loan) => save.run(closingOf(row, loan)))} />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EmptyState, Fill, IconButton, Pill, Row, Stack, Text, usePageTitle } from "../../components/Common";
+import { Caption, EmptyState, Fill, IconButton, Pill, Row, Stack, Text, usePageTitle } from "../../components/Common";
 import { PhotoActions } from "../../components/Photos/PhotoActions";
 import { describeState } from "../../components/Photos/photoStates";
 import { PhotoStatus } from "../../components/Photos/PhotoStatus";
@@ -59,9 +59,7 @@ export function PhotoViewerScreen({ route }) {
           <Text variant="label" role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
-          <Text variant="small" tone="quiet" aria-live="polite">
-            {joinFacts(name, time && formatDateTime(time))}
-          </Text>
+          <Caption aria-live="polite">{joinFacts(name, time && formatDateTime(time))}</Caption>
         </Fill>
       </Row>
       {photo ? (

@@ -4,6 +4,7 @@ import { withdrawChange } from "../../actions/queue";
 import {
   Banner,
   Button,
+  Caption,
   EmptyState,
   ErrorNotice,
   ListPage,
@@ -43,13 +44,9 @@ function PendingRow({ view, entry, onWithdraw }) {
       subtitle={describeChange(change, item, (id) => view.section(id)?.name)}
     >
       <Stack gap="xs" style={{ alignItems: "flex-start" }}>
-        <Text variant="small" tone="quiet">
-          {joinFacts(author?.displayName, formatDateTime(change.occurredAt))}
-        </Text>
+        <Caption>{joinFacts(author?.displayName, formatDateTime(change.occurredAt))}</Caption>
         {view.complete && expectedRefusal && (
-          <Text variant="small" tone="caution">
-            {t("queue.headedForReview", { reason: expectedRefusal.message })}
-          </Text>
+          <Caption tone="caution">{t("queue.headedForReview", { reason: expectedRefusal.message })}</Caption>
         )}
         {setAside && <Pill tone="bad" label={t("queue.setAside")} />}
         {isLeft && <Pill tone="caution" label={t("shared.left.pill")} />}

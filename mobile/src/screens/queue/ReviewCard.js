@@ -3,7 +3,7 @@ import { dueInOf } from "@benchstock/domain/orders.js";
 import { canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { forgetRefusal, submitChange } from "../../actions/queue";
-import { Button, Card, ErrorNotice, Fact, Notice, Row, SmallButton, Text } from "../../components/Common";
+import { Button, Caption, Card, ErrorNotice, Fact, Notice, Row, SmallButton, Text } from "../../components/Common";
 import { ReviewPhotos } from "../../components/Photos/ReviewPhotos";
 import { useAction } from "../../hooks/useAction";
 import { useClientId } from "../../hooks/useChangeForm";
@@ -86,11 +86,7 @@ export function ReviewCard({ view, review, isFirst, onDismiss }) {
           />
         )}
       </Row>
-      {!mayDismiss && (
-        <Text variant="small" tone="quiet">
-          {t("queue.leadDismisses")}
-        </Text>
-      )}
+      {!mayDismiss && <Caption>{t("queue.leadDismisses")}</Caption>}
     </Card>
   );
 }

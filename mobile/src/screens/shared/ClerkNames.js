@@ -1,5 +1,5 @@
 import { sortedBy } from "@benchstock/domain/order.js";
-import { Fill, Initial, Pill, Row, Text, Touchable } from "../../components/Common";
+import { Caption, Fill, Initial, Pill, Row, Text, Touchable } from "../../components/Common";
 import { cardSurface } from "../../components/Common/Card";
 import { themedStyles } from "../../context/theme";
 import { useIsCramped } from "../../hooks/useWindowKind";
@@ -29,9 +29,7 @@ export function ClerkNames({ clerks, onChoose }) {
               {clerk.name}
             </Text>
             {named.some((other) => other !== clerk && other.name === clerk.name) && (
-              <Text variant="small" tone="quiet">
-                {clerk.user.email}
-              </Text>
+              <Caption>{clerk.user.email}</Caption>
             )}
             {!canUnlock(clerk) && <Pill tone="caution" label={t("shared.mustSignIn")} />}
           </Fill>

@@ -1,4 +1,4 @@
-import { Notice, Text } from "../../../components/Common";
+import { Caption, Notice } from "../../../components/Common";
 import { t } from "../../../i18n";
 
 /** Says which organizations the matches do not cover yet, so that silence is never taken for "none in stock". */
@@ -9,12 +9,12 @@ export function Coverage({ organizations, onRetry }) {
   const searched = organizations.length - missing.length;
   return (
     <>
-      <Text variant="small" tone="quiet" role="status">
+      <Caption role="status">
         {t(waiting ? "dashboard.overview.searching" : "dashboard.overview.searched", {
           searched,
           count: organizations.length,
         })}
-      </Text>
+      </Caption>
       {names.length > 0 && (
         <Notice
           tone="caution"

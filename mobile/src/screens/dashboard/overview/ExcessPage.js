@@ -2,12 +2,12 @@ import { useMemo } from "react";
 import {
   applySort,
   Banner,
+  Caption,
   EmptyState,
   ErrorNotice,
   ListPage,
   SmallButton,
   TablePage,
-  Text,
   Toolbar,
 } from "../../../components/Common";
 import { useAction } from "../../../hooks/useAction";
@@ -29,11 +29,7 @@ function Ages({ organizations }) {
   const behind = organizations.filter(({ asOf, error }) => asOf && error);
   if (!behind.length) return null;
   const ages = behind.map(({ membership, asOf }) => `${membership.orgName}, ${formatAge(asOf)}`).join("; ");
-  return (
-    <Text variant="small" tone="caution">
-      {t("excess.asOf", { ages })}
-    </Text>
-  );
+  return <Caption tone="caution">{t("excess.asOf", { ages })}</Caption>;
 }
 
 /** `tabs` leads to the overview's other table, and `opening` is what useOpenInUnit gives. */

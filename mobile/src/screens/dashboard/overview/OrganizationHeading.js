@@ -1,4 +1,4 @@
-import { Fill, Icon, Row, SmallButton, Stack, Text } from "../../../components/Common";
+import { Caption, Fill, Icon, Row, SmallButton, Stack, Text } from "../../../components/Common";
 import { t } from "../../../i18n";
 import { useSession } from "../../../stores/session";
 import { space } from "../../../styles/tokens";
@@ -13,9 +13,7 @@ export function OrganizationHeading({ membership: { orgId, orgName, unitCode, ro
       <Row>
         <Fill>
           <Text variant="heading">{orgName}</Text>
-          <Text variant="small" tone="quiet">
-            {joinFacts(unitCode, t(`common.roles.${role}`), isCurrent && t("orgs.current"))}
-          </Text>
+          <Caption>{joinFacts(unitCode, t(`common.roles.${role}`), isCurrent && t("orgs.current"))}</Caption>
         </Fill>
         <SmallButton
           label={t("dashboard.overview.open")}
@@ -26,9 +24,7 @@ export function OrganizationHeading({ membership: { orgId, orgName, unitCode, ro
       {!!asOf && (
         <Row gap="xs">
           <Icon name="clock" size={14} tone="quiet" />
-          <Text variant="small" tone="quiet">
-            {t("dashboard.overview.asOf", { age: formatAge(asOf) })}
-          </Text>
+          <Caption>{t("dashboard.overview.asOf", { age: formatAge(asOf) })}</Caption>
         </Row>
       )}
     </Stack>
