@@ -4,7 +4,7 @@ import { Refusal } from "#domain/errors.js";
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /**
- * What follows `insert` or `update` in a statement of many rows. SQLite otherwise copies every page that the statement
+ * What follows `insert` in a statement of many rows. SQLite otherwise copies every page that the statement
  * touches, so as to undo it alone. Any failure of ours rolls the whole transaction back.
  */
 export const withNoUndo = (db) => (isSqlite(db) ? "or fail" : "");

@@ -103,8 +103,14 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     return derived[column] ?? ((row) => row[column] ?? null);
   }
 
+  /** Gives the function that lists some of a row's values as they are stored. */
+  function valuesOf(some) {
+    const encoders = some.map(encoderOf);
+    return (row) => encoders.map((encode) => encode(row));
+  }
+
   const allEncoders = written.map(encoderOf);
-  const save = (db, rows) => write(db, rows, insertSql, allEncoders, orOverwrite(db, key, updated));
+  const save = (db, rows) => rows.length && write(db, rows, insertSql, allEncoders, orOverwrite(db, key, updated));
 
   /** Leaves out the columns that are null in every row, as half of the ledger's usually are. */
   function insert(db, rows) {
@@ -120,13 +126,13 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
    * statement sets, changed or not; MySQL sees for itself which have changed.
    */
   function updaterOf(some) {
-    const given = [...key, ...some];
-    const equal = (column) => `${quoted(column)} = given.column${given.indexOf(column) + 1}`;
-    const head = `${quoted(name)} set ${some.map(equal)} from (values `;
-    const tail = `) as given where ${key.map(equal).join(" and ")}`;
-    const encoders = given.map(encoderOf);
-    return (db, rows) =>
-      isSqlite(db) ? write(db, rows, `update ${withNoUndo(db)} ${head}`, encoders, tail) : save(db, rows);
+    const equal = (column) => `${quoted(column)} = ?`;
+    const text = `update ${quoted(name)} set ${some.map(equal)} where ${key.map(equal).join(" and ")}`;
+    const values = valuesOf([...some, ...key]);
+    return async (db, rows) => {
+      if (!isSqlite(db)) return save(db, rows);
+      for (const row of rows) await query(db, text, values(row));
+    };
   }
 
   /** An organization's rows that meet a condition in SQL. */
@@ -182,10 +188,6 @@ export function defineTable(name, { key = ["orgId", "id"], plain, coded = {}, de
     insert,
     save,
     updaterOf,
-    /** Gives the function that lists some of a row's values as they are stored. */
-    valuesOf(some) {
-      const encoders = some.map(encoderOf);
-      return (row) => encoders.map((encode) => encode(row));
-    },
+    valuesOf,
   };
 }
