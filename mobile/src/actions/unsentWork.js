@@ -9,7 +9,6 @@ import { noteUnsentChanged } from "../stores/unsentWork";
 import { asAuthor } from "../sync/authors";
 import { carryOver, gatherWork, holdAsExported, ownScopes, rememberOwner, returnWork } from "../sync/carryOver";
 import { prefixOf } from "../sync/keys";
-import { unsentPhotosOnDevice } from "../sync/photos/records";
 import { unsentOnDevice } from "../sync/waiting";
 import { packWork, unpackWork } from "../sync/workFile";
 import { withRoomMade } from "./makeRoom";
@@ -18,10 +17,7 @@ import { photoQueueOf } from "./photoQueues";
 const device = { storage, lock, openFolder };
 
 /** The queues on this device that hold unsent work, whoever's it is, as `{scope, entries, photos}`. */
-export async function readUnsent() {
-  const queues = [...(await unsentOnDevice(storage)), ...(await unsentPhotosOnDevice(storage))];
-  return queues.map((queue) => ({ entries: [], photos: [], ...queue }));
-}
+export const readUnsent = () => unsentOnDevice(storage);
 
 /** Those of them that are the session's user's, also from an earlier address or account. */
 export async function readOwnUnsent(session = useSession.getState()) {

@@ -1,14 +1,17 @@
 import { prefixOf, storedScopes } from "./keys.js";
+import { createRecords, isUnsent } from "./photos/records.js";
 import { createQueue, isUnanswered } from "./queue.js";
 
-/** Every queue on this device that holds unsent changes, as `{scope, entries}`, whoever is signed in. */
+/** Every queue on this device that holds unsent work, as `{scope, entries, photos}`, whoever is signed in. */
 export async function unsentOnDevice(storage) {
   const waiting = [];
   for (const scope of await storedScopes(storage)) {
     const queue = createQueue(storage, prefixOf(scope));
-    await queue.load();
+    const records = createRecords(storage, scope);
+    await Promise.all([queue.load(), records.load()]);
     const entries = queue.entries().filter(isUnanswered);
-    if (entries.length) waiting.push({ scope, entries });
+    const photos = records.all().filter(isUnsent);
+    if (entries.length || photos.length) waiting.push({ scope, entries, photos });
   }
   return waiting;
 }

@@ -1,4 +1,4 @@
-import { prefixOf, storedScopes } from "../keys.js";
+import { prefixOf } from "../keys.js";
 
 /**
  * The photos that a person confirmed, each under its own key. The caller holds the photo lock.
@@ -54,15 +54,3 @@ export const asUnsentAgain = ({ sent, ...record }) => ({ ...record, wasSent: tru
 export const cacheFolderOf = (scope, openFolder, size) => openFolder(prefixOf(scope) + size, { lasting: false });
 
 export const unsentFolderOf = (scope, openFolder) => openFolder(`${prefixOf(scope)}unsent`, { lasting: true });
-
-/** Every queue on this device that holds unsent photos, as `{scope, photos}`, whoever is signed in. */
-export async function unsentPhotosOnDevice(storage) {
-  const waiting = [];
-  for (const scope of await storedScopes(storage)) {
-    const records = createRecords(storage, scope);
-    await records.load();
-    const photos = records.all().filter(isUnsent);
-    if (photos.length) waiting.push({ scope, photos });
-  }
-  return waiting;
-}

@@ -6,7 +6,6 @@ import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
 import { createLocalLock } from "../../platform/localLock.js";
 import { addPhoto, carryOver, holdAsExported, ownScopes, rememberOwner } from "../carryOver.js";
 import { prefixOf } from "../keys.js";
-import { unsentPhotosOnDevice } from "../photos/records.js";
 import { unsentOnDevice } from "../waiting.js";
 import { packWork, unpackWork } from "../workFile.js";
 
@@ -67,7 +66,7 @@ test("work follows its author to a new address, wherever the move is cut short, 
       7,
       [],
     ]);
-    const [{ scope, photos }, ...others] = await unsentPhotosOnDevice(device.storage);
+    const [{ scope, photos }, ...others] = await unsentOnDevice(device.storage);
     expect([scope, others]).toEqual([phone.scope, []]);
     expect(device.files.get(`${prefixOf(scope)}unsent${photos[0].id}`)).toEqual(JPEG);
   }

@@ -7,7 +7,7 @@ import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage } from "../../../../simulation/phone.js";
 import { memoryFolders, namesIn } from "../../../../simulation/photoQueue.js";
 import { createFileCache } from "../photos/cache.js";
-import { unsentPhotosOnDevice } from "../photos/records.js";
+import { unsentOnDevice } from "../waiting.js";
 import { openPhotoDevice, picture } from "./photoDevice.js";
 
 const backend = backendForFile();
@@ -191,7 +191,7 @@ describe("parents", () => {
     const confirm = (quantity) => queue.confirm(drafts, { itemId: item.id }, () => phone.submit(issue(item, quantity)));
     await expect(confirm(6)).rejects.toMatchObject({ code: "insufficient_stock" });
     await round();
-    expect([await idsOnServer(), await unsentPhotosOnDevice(memoryStorage(values))]).toEqual([[], []]);
+    expect([await idsOnServer(), await unsentOnDevice(memoryStorage(values))]).toEqual([[], []]);
     await confirm(1);
     await queue.abandon(drafts);
     expect(namesIn(files, "unsent")).toEqual([drafts[0].id]);
@@ -216,7 +216,7 @@ describe("parents", () => {
     const other = await openDevice({ person: unit.admin, values, files });
     await other.round();
     expect([other.shown(), other.uploads()]).toEqual([[], 0]);
-    expect(await unsentPhotosOnDevice(other.phone.storage)).toMatchObject([
+    expect(await unsentOnDevice(other.phone.storage)).toMatchObject([
       { photos: [{}], scope: { userId: unit.lead.user.id } },
     ]);
   });

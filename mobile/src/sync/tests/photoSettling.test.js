@@ -5,7 +5,7 @@ import { issue } from "../../../../backend/tests/support/changes.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { namesIn } from "../../../../simulation/photoQueue.js";
 import { systemClock } from "../loop.js";
-import { unsentPhotosOnDevice } from "../photos/records.js";
+import { unsentOnDevice } from "../waiting.js";
 import { openPhotoDevice, picture } from "./photoDevice.js";
 
 const HOUR_MS = 3600 * 1000;
@@ -86,7 +86,7 @@ describe("a removal wins", () => {
     await device.queue.remove(id);
     await device.send();
     await device.queue.clearCache();
-    expect([device.queue.removals().untold, await unsentPhotosOnDevice(device.phone.storage)]).toEqual([[id], []]);
+    expect([device.queue.removals().untold, await unsentOnDevice(device.phone.storage)]).toEqual([[id], []]);
     ahead = 400 * 24 * HOUR_MS;
     await expectGone(await openDevice({ values: device.values, files: device.files }));
   });
