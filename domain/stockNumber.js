@@ -29,6 +29,9 @@ export const formatNiin = (niin) => `${niin.slice(0, 2)}-${niin.slice(2, 5)}-${n
 /** The whole NSN where the supply class is known, or else the NIIN, or null. */
 export const formatStockNumber = ({ fsc, niin }) => (niin ? (fsc ? `${fsc}-` : "") + formatNiin(niin) : null);
 
+/** The number that an item goes by. */
+export const numberOfItem = (item) => formatStockNumber(item) ?? item.partNumber;
+
 const NOT_A_NIIN = "A NIIN has exactly 9 digits.";
 
 /** Empty text means that the item has no NIIN. */

@@ -13,7 +13,7 @@ const PICKING_KEY = "photos/picking";
 const TRIES_TO_RECOVER = 2;
 
 /** `reason` names the words for it, under `photos.problems`. `fileName` is the file at fault, where it has a name. */
-export class CaptureError extends Error {
+class CaptureError extends Error {
   constructor(reason, { cause, fileName } = {}) {
     super(reason, { cause });
     Object.assign(this, { reason, fileName });

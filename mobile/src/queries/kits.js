@@ -30,7 +30,7 @@ export function piecesShortOf(view, { itemId, serialId }) {
 export const lackingBy = (marks, serial, { id, quantity }) =>
   Math.min(marks[id] ?? quantityIn(serial.short, id), quantity);
 
-export const shortBy = (view, serial, marks) =>
+const shortBy = (view, serial, marks) =>
   componentsOfItem(view, serial.itemId)
     .map((component) => ({ componentId: component.id, quantity: lackingBy(marks, serial, component) }))
     .filter(({ quantity }) => quantity > 0);

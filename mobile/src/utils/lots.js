@@ -7,7 +7,7 @@ const MOST_NAMED = 6;
 
 export const nameOfLot = ({ lot }) => (lot ? t("lots.named", { lot }) : t("lots.none"));
 
-export const dateOfLot = ({ dueOn }, today) =>
+const dateOfLot = ({ dueOn }, today) =>
   dueOn && t(isPastDue({ dueOn }, today) ? "lots.expiredOn" : "lots.goodUntil", { day: formatDay(dueOn) });
 
 /** Such as "Lot L7 · 12 QT · Expired Apr 15, 1999". */

@@ -42,12 +42,10 @@ export function JoinCodeCard({ orgName, joinCode, children }) {
           icon={copied ? "check" : "copy"}
           label={t(copied ? "orgs.joinCode.copied" : "orgs.joinCode.copy")}
           onPress={copy.run}
-          style={styles.button}
+          grows
         />
-        {canShareText && (
-          <SmallButton icon="share-2" label={t("orgs.joinCode.share")} onPress={share.run} style={styles.button} />
-        )}
-        <SmallButton icon="printer" label={t("device.poster.print")} onPress={poster.run} style={styles.button} />
+        {canShareText && <SmallButton icon="share-2" label={t("orgs.joinCode.share")} onPress={share.run} grows />}
+        <SmallButton icon="printer" label={t("device.poster.print")} onPress={poster.run} grows />
       </Row>
       {children}
     </Card>
@@ -63,5 +61,4 @@ const useStyles = themedStyles((colors) => ({
     borderStyle: "dashed",
     borderColor: colors.outline,
   },
-  button: { flexGrow: 1 },
 }));

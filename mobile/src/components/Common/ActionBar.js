@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "./Button";
 import { Row } from "./Layout";
 
@@ -12,12 +11,10 @@ export const ActionBar = memo(function ActionBar({ actions, style }) {
           key={action.label}
           compact
           variant={index === actions.length - 1 ? "primary" : "secondary"}
-          style={styles.button}
+          grows
           {...action}
         />
       ))}
     </Row>
   );
 });
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

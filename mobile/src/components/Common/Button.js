@@ -31,7 +31,7 @@ const LeadingIcon = (icon) => !useIsNarrow() && <Icon size={20} {...icon} />;
 
 /**
  * Variants: primary, secondary, plain, danger, dangerPlain. While an async `onPress` runs, taps are ignored.
- * `fullLabel` is read out where several buttons show the same `label`.
+ * `fullLabel` is read out where several buttons show the same `label`. One that `grows` shares its row's spare room.
  */
 export function Button({
   label,
@@ -39,6 +39,7 @@ export function Button({
   icon,
   variant = "primary",
   compact,
+  grows,
   busy,
   disabled,
   onPress,
@@ -75,7 +76,14 @@ export function Button({
       aria-busy={working}
       disabled={disabled}
       onPress={press}
-      style={[styles.button, styles[variant], compact && styles.compact, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        grows && styles.grows,
+        disabled && styles.disabled,
+        style,
+      ]}
       {...props}
     >
       {isSlow ? (
@@ -122,6 +130,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.sm,
   },
   compact: { minHeight: size.touch, borderRadius: radius.small, paddingHorizontal: space.md },
+  grows: { flexGrow: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.tint },
   danger: { backgroundColor: colors.danger },

@@ -28,7 +28,7 @@ export function StaleNotice({ guard, title, message, answers, children }) {
           <SmallButton
             key={label}
 
-            style={{ flexGrow: 1 }}
+            grows
             label={label}
             onPress={answer(onPress)}
           />

@@ -9,8 +9,6 @@ import { Button, Row, SmallButton } from "../Common";
 import { OrderButton } from "../Orders/OrderButton";
 import { transferTargets } from "./transferTargets";
 
-const grow = { flexGrow: 1 };
-
 /** A serial or a lot that was looked up goes along to the form. */
 const paramsOf = (item, serial, lotId) => ({
   itemId: item.id,
@@ -21,15 +19,7 @@ const paramsOf = (item, serial, lotId) => ({
 function MovementButton({ item, serial, lotId, type, ...props }) {
   const navigation = useNavigation();
   const open = () => navigation.navigate(MOVEMENT_SCREENS[type], paramsOf(item, serial, lotId));
-  return (
-    <Button
-      icon={TRANSACTION_ICONS[type]}
-      label={t(`inventory.types.${type}`)}
-      onPress={open}
-      style={grow}
-      {...props}
-    />
-  );
+  return <Button icon={TRANSACTION_ICONS[type]} label={t(`inventory.types.${type}`)} onPress={open} grows {...props} />;
 }
 
 /** The two that a mechanic needs, under the thumb. */
@@ -52,13 +42,13 @@ export function OtherActions({ item, serial, lotId, actor }) {
         .map((type) => (
           <MovementButton key={type} compact item={item} type={type} variant="secondary" />
         ))}
-      {may("order") && <OrderButton view={view} item={item} style={grow} />}
+      {may("order") && <OrderButton view={view} item={item} grows />}
       {item.quantity > 0 && transferTargets(view, item).length > 0 && (
         <SmallButton
           icon="shuffle"
           label={t("transfer.title")}
           onPress={() => navigation.navigate("Transfer", paramsOf(item, null, lotId))}
-          style={grow}
+          grows
         />
       )}
       {isLent(item) && item.quantity + item.quantityOut > 0 && (
@@ -66,10 +56,10 @@ export function OtherActions({ item, serial, lotId, actor }) {
           icon="alert-triangle"
           label={t("loans.report.action")}
           onPress={() => navigation.navigate("Report", paramsOf(item, serial))}
-          style={grow}
+          grows
         />
       )}
-      {may("editNotes") && <SmallButton icon="edit-2" label={t("inventory.edit")} onPress={edit} style={grow} />}
+      {may("editNotes") && <SmallButton icon="edit-2" label={t("inventory.edit")} onPress={edit} grows />}
     </Row>
   );
 }

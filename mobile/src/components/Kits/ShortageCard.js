@@ -9,8 +9,6 @@ import { Caption, Card, ListRow, Pill, Row, SmallButton, Text } from "../Common"
 import { PendingPill } from "../Inventory/ItemPills";
 import { FillButton } from "./ShortageRow";
 
-const grow = { flexGrow: 1 };
-
 /** A shortage's report, on the list of what is lost. It is filled, or `onSettle` writes it off. */
 export function ShortageCard({ view, report, onFill, onSettle }) {
   const { navigate } = useNavigation();
@@ -33,10 +31,10 @@ export function ShortageCard({ view, report, onFill, onSettle }) {
       </Row>
       {!!report.note && <Text>{report.note}</Text>}
       <Row wrap gap="sm">
-        {shortage && <FillButton {...{ view, onFill }} shortage={{ ...shortage, report }} style={grow} />}
+        {shortage && <FillButton {...{ view, onFill }} shortage={{ ...shortage, report }} grows />}
         {can(view.actor, "adjust", item.sectionId) && (
           <SmallButton
-            style={grow}
+            grows
             label={writeOff}
             fullLabel={joinFacts(writeOff, componentName, serial.serialNumber)}
             onPress={() => onSettle({ incident: report, result: "written_off" })}

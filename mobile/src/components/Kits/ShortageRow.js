@@ -5,14 +5,14 @@ import { describeShort } from "../../utils/kits";
 import { joinFacts } from "../../utils/quantities";
 import { ListRow, SmallButton } from "../Common";
 
-export function FillButton({ view, shortage, onFill, style }) {
+export function FillButton({ view, shortage, onFill, grows }) {
   const { item, serial, component } = shortage;
   if (item.deletedAt || !can(view.actor, "turnIn", item.sectionId)) return null;
   return (
     <SmallButton
       label={t("kits.fill.action")}
       fullLabel={joinFacts(t("kits.fill.action"), component.nomenclature, serial.serialNumber)}
-      style={style}
+      grows={grows}
       onPress={() => onFill(shortage)}
     />
   );

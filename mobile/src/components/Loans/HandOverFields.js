@@ -5,22 +5,22 @@ import { Notice, useBoundField } from "../Common";
 import { RecentField } from "../Movement/RecentField";
 import { PersonField } from "./PersonField";
 
-/** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. A loan that `namesJob` needs no others offered. */
-export function PersonAndJob({ form, view, type, enrolls, needsJob, namesJob }) {
-  // Read once, so that a pull cannot move a choice under someone's finger.
-  const [jobs] = useState(() => likelyJobs(view));
+/** A form's `toFrom`, with the `agreedName` that answers a doubt about it. */
+export function FormPerson({ form, ...field }) {
   const person = useBoundField(form, "toFrom");
   const agreed = useBoundField(form, "agreedName");
   // An answer may leave the name as it was typed, and its error would stay.
   const isAnswered = !!form.failure && agreed.value !== form.failure.values.agreedName;
+  return <PersonField {...field} {...person} agreed={agreed} error={!isAnswered && person.error} />;
+}
+
+/** Who takes or brings something, and for which job: a form's `toFrom` and `jobRef`. A loan that `namesJob` needs no others offered. */
+export function PersonAndJob({ form, view, type, enrolls, needsJob, namesJob }) {
+  // Read once, so that a pull cannot move a choice under someone's finger.
+  const [jobs] = useState(() => likelyJobs(view));
   return (
     <>
-      <PersonField
-        label={t(`inventory.movement.person.${type}`)}
-        {...{ view, enrolls, agreed }}
-        {...person}
-        error={!isAnswered && person.error}
-      />
+      <FormPerson label={t(`inventory.movement.person.${type}`)} {...{ form, view, enrolls }} />
       <RecentField
         form={form}
         name="jobRef"

@@ -5,7 +5,7 @@ import { SmallButton } from "../Common";
 import { MarkOrderedDialog } from "./MarkOrderedDialog";
 
 /** Orders one item, whether or not it is low. */
-export function OrderButton({ view, item, style }) {
+export function OrderButton({ view, item, grows }) {
   const [isOrdering, setOrdering] = useState(false);
   return (
     <>
@@ -13,7 +13,7 @@ export function OrderButton({ view, item, style }) {
         icon="shopping-cart"
         label={t("requests.order.action")}
         onPress={() => setOrdering(true)}
-        style={style}
+        grows={grows}
       />
       {isOrdering && (
         <MarkOrderedDialog view={view} rows={[orderRowOf(view, item)]} onClose={() => setOrdering(false)} />

@@ -1,4 +1,4 @@
-import { formatStockNumber, fscOf, niinOf } from "@benchstock/domain/stockNumber.js";
+import { fscOf, niinOf, numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { submitChange } from "../../actions/queue";
@@ -67,7 +67,7 @@ export function MatchDialog({ view, request, onClose }) {
           variant="tinted"
           title={item.nomenclature}
           subtitle={joinFacts(
-            formatStockNumber(item) ?? item.partNumber,
+            numberOfItem(item),
             view.section(item.sectionId)?.name,
             formatQuantity(item.quantity, item.unitOfIssue),
           )}

@@ -8,8 +8,6 @@ import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { t } from "../../i18n";
 import { nameOf } from "../../stores/session";
 
-const GROW = { flexGrow: 1 };
-
 function NameDialog({ displayName, onClose }) {
   const form = useSchemaForm({
     schema: profileSchema,
@@ -60,7 +58,7 @@ export function AccountCard({ user }) {
   const [shown, show] = useState(null);
   const close = () => show(null);
   const button = (label, icon, dialog) => (
-    <SmallButton style={GROW} icon={icon} label={t(label)} onPress={() => show(dialog)} />
+    <SmallButton grows icon={icon} label={t(label)} onPress={() => show(dialog)} />
   );
   return (
     <Card>

@@ -5,8 +5,6 @@ import { useAction } from "../../hooks/useAction";
 import { t } from "../../i18n";
 import { pickText, saveJson } from "../../platform/files.web";
 
-const GROW = { flexGrow: 1 };
-
 /** Carries work between two addresses of one server, whose storage a browser keeps apart. */
 export function NewAddress() {
   const [loaded, setLoaded] = useState(null);
@@ -20,8 +18,8 @@ export function NewAddress() {
     <>
       <Caption>{t("unsent.address.how")}</Caption>
       <Row wrap gap="sm">
-        <SmallButton style={GROW} icon="download" label={t("unsent.address.save")} onPress={save.run} />
-        <SmallButton style={GROW} icon="upload" label={t("unsent.address.load")} onPress={loading.run} />
+        <SmallButton grows icon="download" label={t("unsent.address.save")} onPress={save.run} />
+        <SmallButton grows icon="upload" label={t("unsent.address.load")} onPress={loading.run} />
       </Row>
       {!!loaded?.problem && <Notice tone="bad" message={t(`unsent.address.${loaded.problem}`)} />}
       {loaded?.count >= 0 && <Notice tone="good" message={t("unsent.address.loaded", { count: loaded.count })} />}

@@ -1,4 +1,4 @@
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { ListRow } from "../../components/Common";
 import { t } from "../../i18n";
 import { holderOf } from "../../utils/loans";
@@ -11,7 +11,7 @@ export const factsOf = (item, serial) =>
     serial && t("inventory.serialNumbered", serial),
     serial?.isFitted && holderOf(serial),
     item.shopName,
-    formatStockNumber(item) ?? item.partNumber,
+    numberOfItem(item),
     item.location,
   );
 

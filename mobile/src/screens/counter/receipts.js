@@ -1,4 +1,4 @@
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { t } from "../../i18n";
 import { loansOfPerson } from "../../queries/loans";
 import { formatDateTime } from "../../utils/dates";
@@ -30,8 +30,7 @@ const tableOf = (widths, rows) => ({
   rows,
 });
 
-const nameOf = (row, item) =>
-  joinFacts(row.nomenclature, item && (formatStockNumber(item) ?? item.partNumber), row.pending && text("unsent"));
+const nameOf = (row, item) => joinFacts(row.nomenclature, item && numberOfItem(item), row.pending && text("unsent"));
 
 /** Everything that a person holds, in every section, with a line to sign on. */
 export function holdingsReceipt(person, device) {

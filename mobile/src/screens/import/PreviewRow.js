@@ -1,12 +1,10 @@
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { asTickBox, ChoiceField, ListRow, Stack, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { formatDate } from "../../utils/dates";
 import { startOfDay } from "../../utils/days";
 import { describeLotEdits } from "../../utils/lots";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-
-const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 
 function describeChange({ field, serialNumber, from, to }) {
   const shown = (value) => {
@@ -24,7 +22,7 @@ function describeChange({ field, serialNumber, from, to }) {
 function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken, lots }) {
   const likeFacts = like && [
     like.nomenclature,
-    numberOf(like),
+    numberOfItem(like),
     like.location,
     formatQuantity(like.quantity, like.unitOfIssue),
   ];
@@ -74,7 +72,7 @@ export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
           t("import.row", { row }),
           rowCount > 1 && t("import.preview.rows", { count: rowCount }),
           sectionName,
-          numberOf(item),
+          numberOfItem(item),
           item.location,
           item.category && t(`inventory.categories.${item.category}`),
           item.dueOn && t("import.preview.due", { day: formatDate(startOfDay(item.dueOn)) }),

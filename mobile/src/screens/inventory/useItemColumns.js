@@ -1,6 +1,6 @@
 import { CATEGORIES, isLow } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
 import { CellButton, CellText, Fill, IconSquare, namedColumn, Row } from "../../components/Common";
 import { ItemDuePill } from "../../components/Due/DuePill";
@@ -38,8 +38,6 @@ const StatusCell = ({ item }) => (
   </Row>
 );
 
-const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
-
 /** The inventory's table. `onIssue` takes an item. */
 export function useItemColumns(view, onIssue) {
   const { actor } = view;
@@ -61,7 +59,7 @@ export function useItemColumns(view, onIssue) {
         sortBy: (item) => item.nomenclature,
         render: (item) => <NameCell item={item} />,
       }),
-      namedColumn("number", 148, { optional: 3, text: numberOf, sortBy: (item) => item.niin ?? item.partNumber }),
+      namedColumn("number", 148, { optional: 3, text: numberOfItem, sortBy: (item) => item.niin ?? item.partNumber }),
       namedColumn("bin", 76, { optional: 2, grow: 1, text: (item) => item.location }),
       namedColumn("section", 100, { optional: 5, grow: 1, text: (item) => sectionNames.get(item.sectionId) }),
       namedColumn("category", 100, {

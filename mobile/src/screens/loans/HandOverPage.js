@@ -1,6 +1,6 @@
 import { requireDetails } from "@benchstock/domain/changes/transaction.js";
 import { Refusal } from "@benchstock/domain/errors.js";
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { useEffect, useRef } from "react";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
@@ -80,7 +80,7 @@ function Footer({ form, item, preview, confirmLabel }) {
 export function HandOverPage({ title, photos, photoLabel, children, ...footer }) {
   const { form, item } = footer;
   const onHand = t("inventory.movement.now", { quantity: formatWithPieces(item.quantity, item) });
-  const facts = joinFacts(formatStockNumber(item) ?? item.partNumber, describeShare(item) ?? onHand, item.location);
+  const facts = joinFacts(numberOfItem(item), describeShare(item) ?? onHand, item.location);
   return (
     <FormPage form={form} alsoChanged={photos.changed} title={title} footer={<Footer {...footer} />}>
       <Banner slim title={item.nomenclature} subtitle={facts} />

@@ -46,7 +46,7 @@ function IncidentCard({ view, incident, onOpen, onSettle }) {
     <SmallButton
       key={result}
 
-      style={{ flexGrow: 1 }}
+      grows
       label={t(`loans.settle.${result}.action`)}
       fullLabel={joinFacts(t(`loans.settle.${result}.action`), item.nomenclature, amountOf(incident))}
       onPress={() => onSettle({ incident, result })}

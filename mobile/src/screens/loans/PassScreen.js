@@ -5,20 +5,10 @@ import { idFrom } from "@benchstock/domain/ids.js";
 import { useRef, useState } from "react";
 import * as v from "valibot";
 import { submitChanges } from "../../actions/queue";
-import {
-  Banner,
-  Button,
-  EmptyState,
-  FormError,
-  FormPage,
-  Notice,
-  Row,
-  Text,
-  useBoundField,
-} from "../../components/Common";
+import { Banner, Button, EmptyState, FormError, FormPage, Notice, Row, Text } from "../../components/Common";
 import { MissingPage } from "../../components/Inventory/NotHere";
+import { FormPerson } from "../../components/Loans/HandOverFields";
 import { LoanToTick } from "../../components/Loans/LoanRow";
-import { PersonField } from "../../components/Loans/PersonField";
 import { useChangeForm, useClientId } from "../../hooks/useChangeForm";
 import { useFormValues } from "../../hooks/useSchemaForm";
 import { useView } from "../../hooks/useSnapshot";
@@ -72,10 +62,6 @@ function PassForm({ view, person, onSaved }) {
     onSaved: () => onSaved(handoverId),
   });
   const { toFrom, agreedName, keptIds } = useFormValues(form);
-  const receiver = useBoundField(form, "toFrom");
-  const agreed = useBoundField(form, "agreedName");
-  // An answer may leave the name as it was typed, and its error would stay.
-  const isAnswered = !!form.failure && agreedName !== form.failure.values.agreedName;
   const isInDoubt = () => !!doubtAbout(view, personFields(view, toFrom), agreedName);
   const ticked = loans.filter(({ id }) => !keptIds.includes(id));
   const isTooMany = ticked.length > MAX_HANDOVER_LINES;
@@ -130,14 +116,7 @@ function PassForm({ view, person, onSaved }) {
       <Banner slim title={t("leaving.pass.from", person)} />
       {loans.length ? (
         <>
-          <PersonField
-            enrolls
-            view={view}
-            label={t("leaving.pass.to")}
-            agreed={agreed}
-            {...receiver}
-            error={!isAnswered && receiver.error}
-          />
+          <FormPerson enrolls form={form} view={view} label={t("leaving.pass.to")} />
           {maybeBackIds.length > 0 && <Notice tone="caution" message={t("leaving.pass.maybeBack")} />}
           <LoanChoice {...{ view, person, loans, keptIds }} onChange={(ids) => form.setValue("keptIds", ids)} />
         </>

@@ -65,7 +65,7 @@ function LeadActions({ view, person, owed, onOpen }) {
     submitChange({ kind: "person.update", clientId: newId(), personId: person.id, isShop: !person.isShop }),
   );
   const button = (name, icon, onPress) => (
-    <SmallButton style={{ flexGrow: 1 }} label={t(`loans.people.${name}`)} {...{ icon, onPress }} />
+    <SmallButton grows label={t(`loans.people.${name}`)} {...{ icon, onPress }} />
   );
   return (
     <>

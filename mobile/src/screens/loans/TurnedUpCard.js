@@ -51,7 +51,7 @@ export function TurnedUpCard({ view, row, onOpen }) {
         {...{ label, onPress }}
         key={key}
 
-        style={{ flexGrow: 1 }}
+        grows
         fullLabel={joinFacts(label, what)}
       />
     );

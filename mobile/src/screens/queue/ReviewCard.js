@@ -13,8 +13,6 @@ import { formatDateTime } from "../../utils/dates";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { wayToResend } from "./resend";
 
-const grow = { flexGrow: 1 };
-
 /** The unit, the serial and any kit that one of a review's attempts is about. */
 export function aboutOf(view, { itemId }, change) {
   const { serialId } = view.state.loan(change.loanId) ?? view.state.incident(change.incidentId) ?? change;
@@ -49,7 +47,7 @@ export function ReviewCard({ view, review, isFirst, onDismiss }) {
   );
   const dueIn = review.kind === "order.create" && item && dueInOf(view.state.ordersOf(item.id));
   const mayDismiss = canDismissReview(view.actor, review, kindOf(review));
-  const main = { compact: true, style: grow, variant: isFirst ? "primary" : "secondary" };
+  const main = { compact: true, grows: true, variant: isFirst ? "primary" : "secondary" };
   const stockNow = item && (item.deletedAt ? t("queue.itemDeleted") : formatQuantity(item.quantity, item.unitOfIssue));
   return (
     <Card title={review.nomenclature ?? item?.nomenclature ?? t("queue.unknownItem")}>
@@ -79,7 +77,7 @@ export function ReviewCard({ view, review, isFirst, onDismiss }) {
         {mayDismiss && (
           <Button
             compact
-            style={grow}
+            grows
             variant={way ? "plain" : "secondary"}
             label={t("queue.dismiss.action")}
             onPress={() => onDismiss(review)}

@@ -1,4 +1,4 @@
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { asTickBox, ListRow, Pill, Row, Text } from "../../components/Common";
 import { t } from "../../i18n";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -9,11 +9,7 @@ export function LowItemRow({ row, usage, sectionName, isChosen, onToggle }) {
   const amount = (quantity) => ({ quantity: formatQuantity(quantity, item.unitOfIssue) });
   const choice = onToggle && { ...asTickBox(isChosen), onPress: () => onToggle(row) };
   return (
-    <ListRow
-      title={item.nomenclature}
-      subtitle={joinFacts(formatStockNumber(item) ?? item.partNumber, sectionName)}
-      {...choice}
-    >
+    <ListRow title={item.nomenclature} subtitle={joinFacts(numberOfItem(item), sectionName)} {...choice}>
       <Text variant="small">
         {joinFacts(
           t("reorder.onHand", item),

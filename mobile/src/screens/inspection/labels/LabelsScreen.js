@@ -27,7 +27,6 @@ import { labelsHtml } from "./sheet";
 
 const MAX_LABELS = 1500;
 const LABELS_LISTED = 4;
-const grow = { flexGrow: 1 };
 
 function PrintButtons({ labels, paper, skipped }) {
   const action = useAction((send) =>
@@ -44,7 +43,7 @@ function PrintButtons({ labels, paper, skipped }) {
             icon="share"
             label={t("inspection.share")}
             disabled={disabled}
-            style={grow}
+            grows
             onPress={() => action.run(sharePdf)}
           />
         )}
@@ -52,7 +51,7 @@ function PrintButtons({ labels, paper, skipped }) {
           icon="printer"
           label={t("labels.print", { count: labels.length })}
           disabled={disabled}
-          style={grow}
+          grows
           onPress={() => action.run(printHtml)}
         />
       </Row>

@@ -3,14 +3,13 @@ import { isSerialized } from "@benchstock/domain/items.js";
 import { labelCode } from "@benchstock/domain/labelCodes.js";
 import { lotsOnHand } from "@benchstock/domain/lots.js";
 import { rowsHolding } from "@benchstock/domain/searchRows.js";
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { t } from "../../../i18n";
 import { binIdOf } from "../../../queries/bins";
 import { formatDay } from "../../../utils/dates";
 import { nameOfLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
 
-const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
 const binOf = ({ location }) => location && t("inventory.binNamed", { location });
 const nameOf = ({ nomenclature, shopName }) => joinFacts(nomenclature, shopName);
 
@@ -26,7 +25,7 @@ const LABELS_OF = {
     itemsOf(view, scope, scope.query).map((item) => ({
       id: item.id,
       title: nameOf(item),
-      lines: [numberOf(item), joinFacts(binOf(item), item.unitOfIssue)],
+      lines: [numberOfItem(item), joinFacts(binOf(item), item.unitOfIssue)],
     })),
 
   serial(view, scope) {
@@ -40,7 +39,7 @@ const LABELS_OF = {
       .map(({ item, serial }) => ({
         id: serial.id,
         title: nameOf(item),
-        lines: [t("inventory.serialNumbered", serial), numberOf(item), binOf(item)],
+        lines: [t("inventory.serialNumbered", serial), numberOfItem(item), binOf(item)],
       }));
   },
 
@@ -50,7 +49,7 @@ const LABELS_OF = {
         id: lot.id,
         names: ["lot", item.id, lot.id],
         title: nameOf(item),
-        lines: [nameOfLot(lot), lot.dueOn && t("lots.goodUntil", { day: formatDay(lot.dueOn) }), numberOf(item)],
+        lines: [nameOfLot(lot), lot.dueOn && t("lots.goodUntil", { day: formatDay(lot.dueOn) }), numberOfItem(item)],
       })),
     ),
 

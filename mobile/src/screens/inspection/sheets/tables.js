@@ -2,7 +2,7 @@ import { isOverdue } from "@benchstock/domain/custody.js";
 import { isPastDue } from "@benchstock/domain/dueDates.js";
 import { isSerialized } from "@benchstock/domain/items.js";
 import { lotsOnHand } from "@benchstock/domain/lots.js";
-import { formatStockNumber } from "@benchstock/domain/stockNumber.js";
+import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { t } from "../../../i18n";
 import { listDue } from "../../../queries/due";
 import { loansByHolder } from "../../../queries/loans";
@@ -16,12 +16,10 @@ import { describeLot } from "../../../utils/lots";
 import { joinFacts } from "../../../utils/quantities";
 import { columnsOf } from "./columns";
 
-const numberOf = (item) => formatStockNumber(item) ?? item.partNumber;
-
 /** In the order of a walk along the shelves, with unshelved items last. */
 const itemsByBin = (view, { id }, filter) => view.findItems({ sectionIds: [id], byBin: true, ...filter });
 
-const stockCells = (item, marked) => [item.location, marked(item), numberOf(item), item.unitOfIssue, item.quantity];
+const stockCells = (item, marked) => [item.location, marked(item), numberOfItem(item), item.unitOfIssue, item.quantity];
 const STOCK_COLUMNS = { bin: 9, item: null, number: 16, unit: 4, onHand: 9 };
 
 /** Items with what is on hand and what is away. `hasBlank` adds a column to write a count in. */
@@ -70,7 +68,7 @@ export const TABLES = {
     rows: loansByHolder(view, [section.id]).flatMap(({ holder, loans }) =>
       loans.map(({ item, serial, quantity, jobRef, since, dueAt }) => [
         holder,
-        joinFacts(marked(item), numberOf(item)),
+        joinFacts(marked(item), numberOfItem(item)),
         amountOf({ item, serial, quantity }),
         jobRef,
         formatDateTime(since),
@@ -88,7 +86,7 @@ export const TABLES = {
         view
           .serialsOf(item.id)
           .map(({ serialNumber, status, isFitted, condition, holder, jobRef }) => [
-            joinFacts(marked(item), numberOf(item)),
+            joinFacts(marked(item), numberOfItem(item)),
             serialNumber,
             describeStatus({ status, isFitted }),
             condition,
@@ -109,7 +107,7 @@ export const TABLES = {
     columns: columnsOf({ dueOn: 13, item: null, serial: 14, dueFor: 11, where: 16 }),
     rows: listDue(view, [section.id], "all", todayOf(view)).map(({ item, serial, lot, ...due }) => [
       isPastDue(due, todayOf(view)) ? t("due.overdue", { day: formatDay(due.dueOn) }) : formatDay(due.dueOn),
-      joinFacts(marked(item), numberOf(item), lot && describeLot({ ...lot, dueOn: null }, item)),
+      joinFacts(marked(item), numberOfItem(item), lot && describeLot({ ...lot, dueOn: null }, item)),
       serial?.serialNumber,
       reasonOfDue(due),
       serial?.holder ?? item.location,
