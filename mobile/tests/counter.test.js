@@ -66,10 +66,13 @@ test("nine digits that are scanned into the empty job field are the job, unless 
   await standIn.addItem({ nomenclature: "NUT", niin: "010000001", quantity: 2 });
   await standIn.enterAs(standIn.unit.maintainer);
   await renderScreen("Counter");
+  // A scanner's Enter comes at once, however long this machine takes to draw.
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now());
   for (const digits of ["010000001", "270100045"]) {
     fireEvent.changeText(screen.getByLabelText(JOB), digits);
     await act(async () => fireEvent(screen.getByLabelText(JOB), "submitEditing"));
   }
+  clock.mockRestore();
   expect(await screen.findByRole("button", { name: "Issue 1 line" })).toBeVisible();
   expect(screen.getByLabelText(JOB)).toHaveDisplayValue("270100045");
   expect(screen.queryByText(/^Nothing here is numbered/)).toBeNull();

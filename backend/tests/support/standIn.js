@@ -1,27 +1,20 @@
-import { fork } from "node:child_process";
 import { once } from "node:events";
-import path from "node:path";
 import { createSwitchboard } from "./switchboard.js";
 
 /**
- * The local stand-in: the real backend on an in-memory database, and an adapter for the real client with the
- * switchboard's faults. The backend has a process of its own, because a React Native preset cannot load it.
+ * The local stand-in: the real backend on a new in-memory database, and an adapter for the real client with the
+ * switchboard's faults. `child` is a process that runs standInProcess.js.
  */
-export async function startStandIn() {
-  const child = fork(path.resolve("backend/tests/support/standInProcess.js"), { execArgv: [] });
-  const nextMessage = async () => (await once(child, "message"))[0];
-  const { url } = await nextMessage();
+export async function startStandIn(child) {
+  async function ask(command, argument) {
+    child.send({ command, argument });
+    return (await once(child, "message"))[0].result;
+  }
   return {
-    url,
+    url: await ask("start"),
     ...createSwitchboard(),
     /** The data of `newUnit` in unit.js, with the `password` of its accounts. */
-    newUnit(name) {
-      child.send({ command: "newUnit", argument: name });
-      return nextMessage();
-    },
-    async close() {
-      child.disconnect();
-      await once(child, "exit");
-    },
+    newUnit: (name) => ask("newUnit", name),
+    close: () => ask("close"),
   };
 }

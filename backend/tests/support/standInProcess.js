@@ -1,9 +1,13 @@
 import { startBackend } from "./backend.js";
 import { newUnit, PASSWORD } from "./unit.js";
 
-const backend = await startBackend();
-const commands = { newUnit: async (name) => ({ ...(await newUnit(backend, name)), password: PASSWORD }) };
+let backend;
 
-process.on("message", async ({ command, argument }) => process.send(await commands[command](argument)));
-process.on("disconnect", backend.close);
-process.send({ url: backend.url });
+const commands = {
+  start: async () => (backend = await startBackend()).url,
+  newUnit: async (name) => ({ ...(await newUnit(backend, name)), password: PASSWORD }),
+  close: () => backend.close(),
+};
+
+process.on("message", async ({ command, argument }) => process.send({ result: await commands[command](argument) }));
+process.on("disconnect", () => process.exit());

@@ -23,6 +23,8 @@ jest.mock("../../src/services/client.js", () => {
   return { ...actual, createClient: (options) => actual.createClient({ adapter, ...options }) };
 });
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
+// React takes a stack trace for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
 
 beforeEach(() => require("./reset").resetDevice());

@@ -36,7 +36,7 @@ export function standInForFile() {
       await currentEngine().syncOnce();
     },
   };
-  beforeAll(async () => Object.assign(standIn, await startStandIn()));
+  beforeAll(async () => Object.assign(standIn, await startStandIn(globalThis.standInProcess())));
   beforeEach(async () => {
     standIn.unit = await standIn.newUnit();
     standIn.setOffline(false);
