@@ -23,8 +23,9 @@ export function createPuller({ queue, cache, journal, transport, isAway, clock, 
     const before = cache.position();
     const { cursor, more, membership = before?.membership, organization, lastSync } = page;
     const now = clock.now();
-    const hasSameClerks = JSON.stringify(organization?.clerks) === JSON.stringify(before?.organization?.clerks);
-    const isIdle = cursor === before?.cursor && lastSync.error === before.lastSync?.error && hasSameClerks;
+    // Its clerks and its held changes have no version.
+    const isSameOrganization = JSON.stringify(organization) === JSON.stringify(before?.organization);
+    const isIdle = cursor === before?.cursor && lastSync.error === before.lastSync?.error && isSameOrganization;
     if (!isIdle || Math.abs(now - before.syncedAt) > NOTE_IDLE_PULL_MS) {
       const complete = !more || !!before?.complete;
       await cache.store(page, { cursor, complete, membership, organization, lastSync, syncedAt: now });

@@ -205,6 +205,14 @@ describe("entries that follow a gap", () => {
     expect([await quantityOf(nut), short.view().organization.heldChanges]).toEqual([7, undefined]);
   });
 
+  test("show at the next pull of a lead's phone that is up to date, though they add no version", async () => {
+    server.sqlite.exec("delete from heldEntries; update organizations set heldChanges = 0");
+    await sync(admin);
+    expect(admin.view().organization.heldChanges).toBeUndefined();
+    await sync(short, short, admin);
+    expect(admin.view().organization.heldChanges).toBe(1);
+  });
+
   test("are applied when an admin says to go on, and the gap can still be filled", async () => {
     await api.post("/journal/go-on").expect(204);
     expect(await quantityOf(nut)).toBe(8);
