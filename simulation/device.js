@@ -5,11 +5,11 @@ import { readCursor } from "../backend/services/changes/cursor.js";
 import { organizationToken, startSession } from "../backend/services/sessions.js";
 import { startClerkSession } from "../backend/services/sharedDevices.js";
 import { ApiError } from "../mobile/src/services/client.js";
-import { dropOthersBundles } from "../mobile/src/sync/journal.js";
 import { createDeviceClock } from "./clocks.js";
-import { checkScreen } from "./invariants.js";
+import { stored } from "./copies.js";
 import { unreliableAdapter } from "./network.js";
 import { memoryStorage, openPhone, openTablet } from "./phone.js";
+import { checkHeldIsShown, checkScreen } from "./screen.js";
 
 class Crash extends Error {}
 
@@ -65,22 +65,22 @@ export function createDevice(world, ...people) {
   async function submit(phone, changes) {
     // The screen changes before the save resolves, and is checked at that moment.
     device.confirming = changes;
-    for (const { clientId } of changes) world.authorIds.set(clientId, person.member.userId);
+    for (const change of changes) {
+      world.changes.set(change.clientId, change);
+      world.authorIds.set(change.clientId, person.member.userId);
+    }
     await phone.submit(...changes).finally(() => (device.confirming = []));
     device.confirmed.push(...changes);
-    for (const change of changes) {
-      device.confirmedAt.set(change, world.clock.now());
-      if (change.replaces ?? change.reviewId) world.settlesReview.add(change.clientId);
-    }
+    for (const change of changes) device.confirmedAt.set(change, device.clock.moment(phone.view().lastSync));
   }
 
   function noteRound() {
-    const [, position] = [...device.values].find(([key]) => key.endsWith("/cursor")) ?? [];
-    const cursor = position && JSON.parse(position).cursor;
+    const { cursor } = stored(device, "cursor");
     device.lastRound = cursor && {
       sqlite: world.server.databaseKnowing([cursor]),
       version: readCursor(cursor).version,
     };
+    if (cursor) world.watch(() => checkHeldIsShown(world, device));
   }
 
   async function signIn(clerk) {
@@ -105,7 +105,8 @@ export function createDevice(world, ...people) {
     confirming: [],
     confirmed: [],
     confirmedAt: new Map(),
-    hasPulled: { changes: new Map(), events: new Set() },
+    hasPulled: new Map(),
+    dropped: new Set(),
     isOffline: false,
     isSyncing: false,
     launch,
@@ -117,12 +118,6 @@ export function createDevice(world, ...people) {
 
     /** As the app does at a sign-out or a removal. */
     clearCaches: () => attempt((phone) => phone.clearCache().then(() => world.photos.clearCache(device))),
-
-    /** As the app does when the device is full. */
-    async makeRoom() {
-      device.hasMadeRoom = true;
-      await attempt(({ storage }) => dropOthersBundles(storage));
-    },
 
     async sync() {
       if (device.isSyncing) return;

@@ -3,6 +3,7 @@ import { v7 as uuid } from "uuid";
 import { idOfNewRow } from "#domain/changes/shared.js";
 import { unpackPage } from "#domain/storedValues.js";
 import { jpeg } from "../backend/tests/support/images.js";
+import { stored } from "./copies.js";
 import { checkPhotos } from "./photoInvariants.js";
 import { memoryFolders, openPhotoQueue } from "./photoQueue.js";
 
@@ -19,7 +20,7 @@ function parentOf(change) {
 /**
  * Where photos join a run. Each photo that is taken is noted in `taken` with its `fate`: "draft" until its form is
  * confirmed, "confirming" if the app crashed during that, and then "confirmed" or "abandoned". One that a person removes is
- * "removing" until that is stored, and then "removed".
+ * "removed". If it was published so long ago that its key has lapsed, it is not theirs to take back, and is "let go".
  */
 export function joinPhotos(world) {
   const { random, clock } = world;
@@ -27,6 +28,7 @@ export function joinPhotos(world) {
   const filesOf = new Map();
   const queueOf = new Map();
   const acknowledged = new Set();
+  const firstUseOfKey = new Map();
 
   function noteAcknowledged(answer) {
     const { photos = [] } = answer.packed?.photos ? unpackPage({ packed: { photos: answer.packed.photos } }) : answer;
@@ -39,8 +41,9 @@ export function joinPhotos(world) {
   }
 
   async function take(device, parent) {
-    const draft = await queueOf.get(device).addDraft(random.chance(0.05) ? DAMAGED : PICTURE);
-    taken.set(draft.id, { ...draft, device, authorId: device.member.userId, parent, fate: "draft" });
+    const isDamaged = random.chance(0.05);
+    const draft = await queueOf.get(device).addDraft(isDamaged ? DAMAGED : PICTURE);
+    taken.set(draft.id, { ...draft, device, author: device.member, parent, isDamaged, fate: "draft" });
     world.count("photos taken");
     return draft;
   }
@@ -52,10 +55,15 @@ export function joinPhotos(world) {
     const shown = random.pick(queue.snapshot().filter(isWanted));
     const photo = taken.get(shown?.id);
     if (!photo || life.isOver) return;
-    photo.fate = "removing";
-    await queue.remove(photo.id);
-    // Once its first key has lapsed, a published photo is not its author's to take back, only to stop sending again.
-    if (!shown.wasSent || shown.withdrawalKey === photo.firstKey) photo.fate = "removed";
+    const fateBefore = photo.fate;
+    const hasLapsed = shown.wasSent && shown.withdrawalKey !== photo.firstKey;
+    const unwantedSince = firstUseOfKey.get(shown.withdrawalKey) ?? clock.now();
+    Object.assign(photo, { fate: hasLapsed ? "let go" : "removed", unwantedSince });
+    await queue.remove(photo.id).finally(() => {
+      // The app may have crashed before it stored that.
+      const record = stored(device, `photos/${photo.id}`);
+      if (record.id && !record.removed) photo.fate = fateBefore;
+    });
     world.count(isUploading ? "photos removed during their upload" : "photos removed while waiting");
   }
 
@@ -70,7 +78,11 @@ export function joinPhotos(world) {
   function transportOf(device) {
     const transport = device.phone.photos;
     async function upload(...request) {
-      taken.get(request[0].id).firstKey ??= request[0].withdrawalKey;
+      const photo = taken.get(request[0].id);
+      world.watch(() => assert.ok(!["removed", "let go"].includes(photo.fate), "a removed photo is being sent"));
+      const { withdrawalKey } = request[0];
+      photo.firstKey ??= withdrawalKey;
+      if (!firstUseOfKey.has(withdrawalKey)) firstUseOfKey.set(withdrawalKey, clock.now());
       if (!world.isCalm && random.chance(0.15)) {
         await removeAWaitingPhoto(device, { isUploading: true });
         if (random.chance(0.5)) await device.attempt(() => queueOf.get(device).withdrawOnce());
@@ -127,7 +139,6 @@ export function joinPhotos(world) {
         .then(() => opened(device)),
 
     async confirm(device, change, submit) {
-      if (change.kind === "photo.delete") taken.get(change.photoId).isUnwanted = true;
       const parent = parentOf(change);
       if (!parent || !random.chance(parent.transactionId ? 0.3 : 0.7)) return submit();
       const { life } = device;

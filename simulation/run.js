@@ -4,6 +4,7 @@ import { goOnPastGaps } from "../backend/services/journal/devices.js";
 import { updateMember } from "../backend/services/members.js";
 import { checkTimes, withSimulatedTime } from "./clocks.js";
 import { actAtTheWindow, checkNobodyIsHeldUp } from "./clerks.js";
+import { makeRoom } from "./copies.js";
 import { createDevice } from "./device.js";
 import { joinHandovers } from "./handovers.js";
 import { nextIntention } from "./intentions.js";
@@ -80,7 +81,7 @@ const EVENTS = [
   [1.5, changeRights],
   [2, withdrawSetAside],
   [2, backUpOrRestore],
-  [1, (_, device) => device.makeRoom()],
+  [1, makeRoom],
   [0.5, goOn],
   [22, (world) => actAtTheWindow(world, { act, changeRights, endSession })],
 ];
@@ -95,7 +96,8 @@ function createWorld(server, seed, counts, { now, pass }) {
     step: 0,
     isCalm: true,
     backup: server.backUp(),
-    settlesReview: new Set(),
+    changes: new Map(),
+    openedBundles: new Map(),
     authorIds: new Map(),
     lateRequests: [],
     violations: [],
@@ -170,7 +172,7 @@ async function work(world, steps) {
 /** Some phones never return, and some come back with nothing on them. Now and then all are short of room. */
 async function losePhones(world) {
   const { random, devices, server } = world;
-  if (random.chance(0.25)) for (const device of devices) await device.makeRoom();
+  if (random.chance(0.25)) for (const device of devices) await makeRoom(world, device);
   for (const device of devices.filter((_, at) => at > 0 && random.chance(0.4))) {
     devices.splice(devices.indexOf(device), 1);
     const isWiped = random.chance(0.5);

@@ -94,6 +94,8 @@ export async function startSimulatedServer() {
     url: `http://127.0.0.1:${listener.address().port}`,
     /** The latest database, as it stood at the end of its life or stands now, that has the commits which cursors name. */
     databaseKnowing: (cursors) => lives.findLast((life) => cursors.every((cursor) => knows(life, cursor))).sqlite,
+    /** Every database of this run, oldest first. */
+    databases: () => lives.map(({ sqlite }) => sqlite),
     backUp: () => server.sqlite.serialize(),
     async restore(backup, { isRollback, keepsFolder, keepsPhotos }) {
       const { dataDir, backupDir } = server.services.settings;

@@ -14,7 +14,7 @@ const MUST_HAPPEN = [
   ...["role changes", "removals", "refused changes", "phones wiped", "phones that stayed away"],
   ...["restores with the folder", "restores without the folder", "rollbacks with the folder"],
   ...["rollbacks without the folder", "recoveries from one phone", "gaps passed over"],
-  "changes that came back as reviews",
+  ...["changes that came back as reviews", "facts lost for want of room", "rounds that ended with a change held"],
   ...["photos removed during their upload", "photos withdrawn from the server"],
   ...["handovers cut short by a crash", "handovers with a line refused alone"],
   ...["changes accepted from the shared device", "changes left by a clerk and sent to review"],
