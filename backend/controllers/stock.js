@@ -1,4 +1,5 @@
 import { daySchema } from "#domain/dueDates.js";
+import { parse } from "#domain/parse.js";
 import { idSchema, timeSchema } from "#domain/text.js";
 import { listExcess, readLevels } from "../services/excess.js";
 import { listStock } from "../services/pastStock.js";
@@ -15,4 +16,7 @@ const stockQuery = querySchema({ ...ofSection, at: timeSchema });
 export const stock = reading(stockQuery, listStock);
 export const excess = reading(excessQuery, listExcess);
 export const requests = reading(listQuery, listRequests);
-export const levels = reading(levelsQuery, readLevels);
+
+export async function levels(req, res) {
+  res.type("json").send(await readLevels(req.app.locals.services, res.locals.member, parse(levelsQuery, req.query)));
+}

@@ -2,7 +2,7 @@ import { dayInUtc } from "#domain/dueDates.js";
 import { excessOf, levelsOf, shortagesOf } from "#domain/excess.js";
 import { addQuantities } from "#domain/quantity.js";
 import { findLowItems, openOrdersOf } from "../database/queries/reorder.js";
-import { excessValuesAfter, findItemsInExcess } from "../database/queries/stock.js";
+import { excessAsJsonAfter, findItemsInExcess } from "../database/queries/stock.js";
 import { inSnapshot } from "../database/connection.js";
 import { giveWay } from "../giveWay.js";
 import { toPage } from "./paging.js";
@@ -39,15 +39,18 @@ const readShortages = (db, orgId, step) =>
     return { rows: shortagesOf(low, (id) => orders.get(id)), last: ids[ITEMS_PER_STEP - 1] };
   });
 
-async function readExcess(db, orgId, step) {
-  const rows = await excessValuesAfter(db, orgId, step);
-  return { rows, last: rows[ITEMS_PER_STEP - 1]?.[0] };
+async function readExcess(db, orgId, sections, step) {
+  const sectionIds = sections.map(({ id }) => id);
+  const rows = await excessAsJsonAfter(db, orgId, sectionIds, step);
+  return { rows, last: rows.length === ITEMS_PER_STEP && JSON.parse(rows.at(-1))[0] };
 }
 
-/** All that the organization is short of or has in excess, for the app to hold against its user's other organizations. */
+/** The organization's `levelsOf` as JSON, for the app to hold against its user's other organizations. */
 export async function readLevels({ db }, member, { today = dayInUtc() } = {}) {
   const stepAfter = (after) => ({ after, today, limit: ITEMS_PER_STEP });
-  const short = await inSteps((after) => readShortages(db, member.orgId, stepAfter(after)));
-  const excess = await inSteps((after) => readExcess(db, member.orgId, stepAfter(after)));
-  return levelsOf(await listSections({ db }, member), short, excess);
+  const known = await listSections({ db }, member);
+  const low = await inSteps((after) => readShortages(db, member.orgId, stepAfter(after)));
+  const excess = await inSteps((after) => readExcess(db, member.orgId, known, stepAfter(after)));
+  const { sections, short } = levelsOf(known, low, []);
+  return `{"sections":${JSON.stringify(sections)},"short":${JSON.stringify(short)},"excess":[${excess.join()}]}`;
 }

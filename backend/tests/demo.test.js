@@ -23,7 +23,7 @@ test("the demo unit has something behind each figure, and its records add up", a
     ...{ signedOut: 4, overdueLoans: 1, incidents: 3, countsToPost: 1, dueSoon: 2, lowStock: 6, toOrder: 4 },
     ...{ requests: 1, countsAsked: 0, openReviews: 0, lastCountAt: expect.any(String) },
   });
-  expect(matchesOf([{ membership: member, levels: await readLevels(services, member) }])).toMatchObject([
+  expect(matchesOf([{ membership: member, levels: JSON.parse(await readLevels(services, member)) }])).toMatchObject([
     { need: { nomenclature: "FUSE,CARTRIDGE" }, covers: 16 },
   ]);
   expect(await auditRecords(services.db)).toEqual([]);

@@ -16,13 +16,18 @@ export async function findItemsInExcess(db, orgId, { section, today, after = "",
   return asUsable(db, orgId, found, today);
 }
 
-/** Those with a stock number, as the lists of values that `levelsOf` takes. Whole rows would take several times as long. */
-export async function excessValuesAfter(db, orgId, { today, after, limit }) {
-  const text = `select id, niin, sectionId, unitOfIssue, category, ${EXCESS} from items
-    where orgId = ? and ${IN_EXCESS} and niin is not null order by id limit ?`;
-  const rows = await queryValues(db, text, [today, orgId, after, today, limit]);
-  for (const values of rows) values.push(quantity.decode(Number(values.pop())));
-  return rows;
+/**
+ * Those with a stock number in some sections, each as the JSON text of its list in `levelsOf`. The database writes
+ * that much faster than it gives rows.
+ */
+export async function excessAsJsonAfter(db, orgId, sectionIds, { today, after, limit }) {
+  const section = `case sectionId ${sectionIds.map((_, number) => `when ? then ${number}`).join(" ")} end`;
+  const values = `id, niin, ${section}, unitOfIssue, category, (${EXCESS}) / ${quantity.encode(1)}.0`;
+  const text = `select cast(json_array(${values}) as char) from items
+    where orgId = ? and ${IN_EXCESS} and niin is not null and +sectionId in (${sectionIds.map(() => "?")})
+    order by id limit ?`;
+  const rows = await queryValues(db, text, [...sectionIds, today, orgId, after, today, ...sectionIds, limit]);
+  return rows.map(([json]) => json);
 }
 
 /** With the deleted ones, in order of id. */

@@ -2,7 +2,7 @@ import { sameStockIn } from "@benchstock/domain/changes/destination.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { addQuantities } from "@benchstock/domain/quantity.js";
 import { inTurnOfAsking, isStockedFor, withOrders } from "@benchstock/domain/requests.js";
-import { reorderOf } from "./reorder.js";
+import { reorderOf, usable } from "./reorder.js";
 
 const requestsOfViews = new WeakMap();
 
@@ -59,7 +59,8 @@ export function sourcesFor(view, { item, isStocked, sectionId }) {
   if (!item) return [];
   const others = view.sections().filter(({ id }) => id !== sectionId);
   const sources = isStocked ? others.flatMap(({ id }) => sameStockIn(view.state, item, id)) : [item];
-  return sources.filter(({ quantity }) => quantity > 0).sort((a, b) => b.quantity - a.quantity);
+  const good = (source) => usable(view, source).quantity;
+  return sources.filter(good).sort((a, b) => good(b) - good(a));
 }
 
 /** An item as MarkOrderedDialog takes it. The suggestion is at least what its requests still need. */
