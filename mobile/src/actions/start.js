@@ -1,4 +1,7 @@
 import { watchServer } from "../platform/connectivity";
+import { loadFonts } from "../platform/fonts";
+import { whenIdle } from "../platform/idle";
+import { ignoreFailure } from "../platform/ignoreFailure";
 import { sessionChannel } from "../platform/otherTabs";
 import { startCatalog } from "../stores/catalog";
 import { useCooldowns } from "../stores/cooldowns";
@@ -6,23 +9,34 @@ import { usePreferences } from "../stores/preferences";
 import { useReadDismissals } from "../stores/readDismissals";
 import { useSession } from "../stores/session";
 import { startSummaries } from "../stores/summaries";
+import { fontFiles } from "../styles/fonts";
 import { startDevice } from "./device";
+import { startPhotos } from "./photos";
 import { startLocking } from "./sharedDevice";
-import { startSync } from "./sync";
+import { followSession, startSync } from "./sync";
 import { startCarryingOver } from "./unsentWork";
 
-/** Reads what the device has stored and starts the background work. It waits for no server. */
-export async function startApp() {
+function startBackgroundWork() {
+  startDevice();
+  startPhotos();
+  ignoreFailure(followSession());
+  startCarryingOver();
+  startCatalog();
+  startSummaries();
+}
+
+async function readDevice() {
   await Promise.all([useSession.load(), usePreferences.load(), useCooldowns.load(), useReadDismissals.load()]);
   watchServer(useSession.getState().server);
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
-  startDevice();
   startLocking();
-  const firstRows = startSync();
-  startCarryingOver();
-  startCatalog();
-  startSummaries();
   // The first screen is then drawn once, and not first without its rows.
-  await firstRows;
+  await startSync();
+}
+
+/** Resolves when the first screen can be drawn. It waits for no server, and all else starts after that screen. */
+export async function startApp() {
+  await Promise.all([readDevice(), ignoreFailure(loadFonts(fontFiles))]);
+  whenIdle(startBackgroundWork);
 }

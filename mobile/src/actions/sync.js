@@ -16,7 +16,6 @@ import {
 import { followClerks } from "../stores/sharedDevice";
 import { prefixOf, storedScopes } from "../sync/keys";
 import { freeCatalogAndPhotos } from "./makeRoom";
-import { startPhotos } from "./photos";
 
 const ON_SCREEN_MS = 5000;
 const OFF_SCREEN_MS = 60_000;
@@ -45,7 +44,7 @@ async function run(orgId) {
 }
 
 /** Brings the engines into line with the session: the organization on screen first, then the user's others. */
-async function followSession() {
+export async function followSession() {
   const { token, orgId, user, shared } = useSession.getState();
   for (const engine of openEngines()) {
     if (!isCurrent(engine.scope)) ignoreFailure(closeEngine(engine));
@@ -92,7 +91,7 @@ function followSnapshot(engine) {
   lastNames.set(engine, names);
 }
 
-/** Resolves once the organization on screen has been read from the device. */
+/** Resolves once the organization on screen has been read from the device. Nothing is sent until `followSession`. */
 export function startSync() {
   useSession.subscribe((session, before) => {
     const hasChanged = (field) => session[field] !== before[field];
@@ -106,9 +105,5 @@ export function startSync() {
     for (const orgId of await storedOrgIds()) await dropCache(orgId);
   });
   const { orgId } = useSession.getState();
-  // Before anything else reads, since that would read everything.
-  const firstRows = ignoreFailure(canSync(useSession.getState()) && orgId && engineFor(orgId).open());
-  startPhotos();
-  ignoreFailure(followSession());
-  return firstRows;
+  return ignoreFailure(canSync(useSession.getState()) && orgId && engineFor(orgId).open());
 }

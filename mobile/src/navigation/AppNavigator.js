@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { TapShield } from "../components/Common";
 import { Confirmation } from "../components/Loans/Confirmation";
 import { SwitchButton } from "../components/Shared/SwitchButton";
@@ -10,16 +9,17 @@ import { ShellContext } from "../context/shell";
 import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
 import { t } from "../i18n";
+import { whenIdle } from "../platform/idle";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { IdleWatch } from "./IdleWatch";
+import { OnlyOpenForms } from "./OnlyOpenForms";
 import { routesOf } from "./routes";
-import { stackOptions } from "./stackOptions";
+import { screenOptions, Stack } from "./Stack";
 import { useHeldAddress } from "./useHeldAddress";
 import { WindowLayout } from "./WindowLayout";
 
 const STATUS_INTERVAL_MS = 30_000;
-const Stack = createNativeStackNavigator();
 const layout = (props) => (
   <TapShield>
     <IdleWatch>
@@ -27,6 +27,7 @@ const layout = (props) => (
     </IdleWatch>
   </TapShield>
 );
+const screenLayout = (screen) => <OnlyOpenForms {...screen} />;
 
 function describeStage(stage, isShared) {
   const routes = routesOf(stage, isShared);
@@ -55,6 +56,14 @@ function useNavigationTheme() {
   );
 }
 
+/** Asks the server about the account, from when the first screen has been drawn. */
+function StatusPolling({ isSignedIn }) {
+  const [isDrawn, setDrawn] = useState(false);
+  useEffect(() => whenIdle(() => setDrawn(true)), []);
+  usePolling(refreshStatus, STATUS_INTERVAL_MS, isSignedIn && isDrawn);
+  return null;
+}
+
 /** The one stack. Props go to the NavigationContainer. */
 export function AppNavigator({ ref, ...props }) {
   const hasUnsavedInput = useHasUnsavedInput(useSession((session) => session.ended));
@@ -70,9 +79,9 @@ export function AppNavigator({ ref, ...props }) {
   const navigation = ref ?? ownRef;
   useHeldAddress(stage, { routes, linking }, navigation);
   const formatter = (options) => [options?.title, t("common.brand")].filter(Boolean).join(" · ");
-  usePolling(refreshStatus, STATUS_INTERVAL_MS, stage !== "signedOut");
   return (
     <ShellContext value={shell}>
+      <StatusPolling isSignedIn={stage !== "signedOut"} />
       <NavigationContainer
         ref={navigation}
         linking={linking}
@@ -80,7 +89,7 @@ export function AppNavigator({ ref, ...props }) {
         documentTitle={{ formatter }}
         {...props}
       >
-        <Stack.Navigator layout={layout} {...stackOptions}>
+        <Stack.Navigator {...{ layout, screenLayout, screenOptions }}>
           {routes.map((route) => (
             <Stack.Screen
               key={route.name}

@@ -82,3 +82,13 @@ export function createClient({ server, getToken, adapter }) {
   );
   return client;
 }
+
+/** Stands for the client that `make` gives, so that the first screen does not wait for axios to load. */
+export function madeAtFirstCall(make) {
+  let client;
+  const callOf =
+    (method) =>
+    (...args) =>
+      (client ??= make())[method](...args);
+  return { get: callOf("get"), post: callOf("post"), patch: callOf("patch"), delete: callOf("delete") };
+}

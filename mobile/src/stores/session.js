@@ -2,7 +2,7 @@ import { ignoreFailure } from "../platform/ignoreFailure";
 import { sessionChannel } from "../platform/otherTabs";
 import { defaultServer } from "../platform/serverAddress";
 import { fetchOrganizationToken, fetchStatus, signOut as endOnServer } from "../services/accounts";
-import { ApiError, createClient } from "../services/client";
+import { ApiError, createClient, madeAtFirstCall } from "../services/client";
 import { createPersistedStore } from "./persisted";
 
 export const SIGNED_OUT = {
@@ -69,19 +69,21 @@ function sessionClient(scope, getToken) {
   const key = `${account} ${scope}`;
   if (clients.has(key)) return clients.get(key);
   const isCurrent = () => accountOf(getState()) === account && !!getState().token;
-  const client = createClient({
-    server: session.server,
-    getToken() {
-      if (isCurrent()) return getToken();
-      throw new ApiError({ status: 401, code: "signed_out", message: "Sign in again." });
-    },
-  });
-  client.interceptors.response.use(undefined, async (error) => {
-    if (error.status === 401 && isCurrent()) await markEnded();
-    throw error;
-  });
-  clients.set(key, client);
-  return client;
+  function connect() {
+    const client = createClient({
+      server: session.server,
+      getToken() {
+        if (isCurrent()) return getToken();
+        throw new ApiError({ status: 401, code: "signed_out", message: "Sign in again." });
+      },
+    });
+    client.interceptors.response.use(undefined, async (error) => {
+      if (error.status === 401 && isCurrent()) await markEnded();
+      throw error;
+    });
+    return client;
+  }
+  return clients.set(key, madeAtFirstCall(connect)).get(key);
 }
 
 /** For calls about the account itself. A 401 from this client, or from `clientFor`, ends the session. */

@@ -1,13 +1,14 @@
 import { formatNiin } from "@benchstock/domain/stockNumber.js";
-import { memo } from "react";
+import { createContext, memo, use } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../context/theme";
 import { t } from "../../i18n";
 import { CATEGORY_ICONS } from "../../styles/icons";
+import { useSteadyCallback } from "../../hooks/useSteadyCallback";
 import { useIsCramped } from "../../hooks/useWindowKind";
 import { radius, space } from "../../styles/tokens";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
-import { Text, Touchable } from "../Common";
+import { breakable, Text, Touchable } from "../Common";
 import { ItemDuePill } from "../Due/DuePill";
 import { LowStockPill, PendingPill } from "../Inventory/ItemPills";
 import { KitPill } from "../Kits/KitPill";
@@ -18,50 +19,100 @@ const SHORTCUT_WIDTH = 66;
 // A browser drops a line of plain space, and a long name would then run under the shortcut.
 const NO_FACTS = "\u00a0";
 
+// A search or a scroll gives a drawn row to another item. These parts then change, and its Outline is left alone.
+const RowContext = createContext(null);
+
+function Picture() {
+  const { item } = use(RowContext);
+  return <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />;
+}
+
+function Name() {
+  const { item } = use(RowContext);
+  return breakable(joinFacts(item.nomenclature, item.shopName));
+}
+
+const Holders = () => <WhoHasIt item={use(RowContext).item} />;
+
+function Facts() {
+  const { item, sectionName } = use(RowContext);
+  const number = item.niin ? formatNiin(item.niin) : item.partNumber;
+  return breakable(joinFacts(number, item.location, sectionName) || NO_FACTS);
+}
+
+function Quantity() {
+  const { item } = use(RowContext);
+  return formatQuantity(item.quantity, item.unitOfIssue);
+}
+
+function Pills() {
+  const { item } = use(RowContext);
+  return (
+    <>
+      <LowStockPill item={item} />
+      <ItemDuePill item={item} />
+      <KitPill item={item} />
+      <PendingPill row={item} />
+    </>
+  );
+}
+
+function Shortcut({ style, children }) {
+  const { item, onIssue } = use(RowContext);
+  const label = t("inventory.issueNamed", { name: item.nomenclature });
+  return (
+    <Touchable label={label} style={style} onPress={() => onIssue(item)}>
+      {children}
+    </Touchable>
+  );
+}
+
 /**
- * One line of the inventory. `onOpen` and `onIssue` take the item; without `onIssue` there is no shortcut.
- * Stock names are long, and may differ only at the end, so the name wraps over the row's whole width and
- * the shortcut sits beneath its end.
+ * Stock names are long, and may differ only at the end, so the name wraps over the row's whole width and the shortcut
+ * sits beneath its end.
  */
-export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssue }) {
+const Outline = memo(function Outline({ hasShortcut, onPress }) {
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const clearOfShortcut = onIssue && styles.clearOfShortcut;
+  const clearOfShortcut = hasShortcut && styles.clearOfShortcut;
   return (
     <View>
-      <Touchable style={styles.row} onPress={() => onOpen(item)}>
-        {!isCramped && <ItemThumbnail item={item} icon={CATEGORY_ICONS[item.category]} />}
+      <Touchable style={styles.row} onPress={onPress}>
+        {!isCramped && <Picture />}
         <View style={styles.lines}>
           <Text variant="label" style={styles.name}>
-            {joinFacts(item.nomenclature, item.shopName)}
+            <Name />
           </Text>
-          <WhoHasIt item={item} />
+          <Holders />
           <Text variant="small" tone="quiet" style={clearOfShortcut}>
-            {joinFacts(item.niin ? formatNiin(item.niin) : item.partNumber, item.location, sectionName) || NO_FACTS}
+            <Facts />
           </Text>
           <View style={[styles.stock, clearOfShortcut]}>
             <Text variant="label" tone="accent">
-              {formatQuantity(item.quantity, item.unitOfIssue)}
+              <Quantity />
             </Text>
-            <LowStockPill item={item} />
-            <ItemDuePill item={item} />
-            <KitPill item={item} />
-            <PendingPill row={item} />
+            <Pills />
           </View>
         </View>
       </Touchable>
-      {onIssue && (
-        <Touchable
-          label={t("inventory.issueNamed", { name: item.nomenclature })}
-          style={styles.shortcut}
-          onPress={() => onIssue(item)}
-        >
+      {hasShortcut && (
+        <Shortcut style={styles.shortcut}>
           <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
             {t("inventory.types.issue")}
           </Text>
-        </Touchable>
+        </Shortcut>
       )}
     </View>
+  );
+});
+
+/** One line of the inventory. `onOpen` and `onIssue` take the item; without `onIssue` there is no shortcut. */
+export const ItemRow = memo(function ItemRow({ item, sectionName, onOpen, onIssue }) {
+  const open = useSteadyCallback(() => onOpen(item));
+  return (
+    <RowContext value={{ item, sectionName, onIssue }}>
+      <Outline hasShortcut={!!onIssue} onPress={open} />
+    </RowContext>
   );
 });
 

@@ -1,5 +1,5 @@
-import { useField, useStore } from "@tanstack/react-form";
-import { useEffect } from "react";
+import { getBy, useStore } from "@tanstack/react-form";
+import { useCallback, useEffect } from "react";
 import { UNREADABLE_DAY } from "../../utils/days";
 import { Button } from "./Button";
 import { Chips } from "./Chips";
@@ -11,15 +11,16 @@ import { TextField } from "./TextField";
 
 /** Binds any input to a field of useSchemaForm: gives `{ value, onChange, error }`. */
 export function useBoundField({ api, failure, boundFields }, name) {
-  const field = useField({ form: api, name });
+  // `useField` would also draw the field again when a submit marks it as touched, which nothing shows.
+  const value = useStore(api.store, (state) => getBy(state.values, name));
+  const onChange = useCallback((next) => api.setFieldValue(name, next), [api, name]);
   const problem = useStore(api.store, (state) => state.errorMap.onDynamic?.[name]);
   useEffect(() => {
     boundFields.add(name);
     return () => boundFields.delete(name);
   }, [boundFields, name]);
-  const { value } = field.state;
   const refusal = failure?.values[name] === value ? failure?.error.details?.[name] : undefined;
-  return { value, onChange: field.handleChange, error: problem ?? refusal };
+  return { value, onChange, error: problem ?? refusal };
 }
 
 /** With `submits`, the keyboard's Enter sends the form. */

@@ -1,13 +1,19 @@
 import Feather from "@expo/vector-icons/Feather";
 import { memo } from "react";
-import { View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { useColors } from "../../context/theme";
 import { toneColors } from "../../styles/palettes";
-import { size as sizes } from "../../styles/tokens";
+import { fonts, size as sizes } from "../../styles/tokens";
 
 /** Decoration only: the text or label beside it carries the meaning. */
 export const Icon = memo(function Icon({ name, size = 22, tone = "accent" }) {
-  return <Feather aria-hidden name={name} size={size} color={useColors()[tone]} />;
+  const color = useColors()[tone];
+  // The font is loaded before the first screen. Feather's own component would check that for every icon.
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+      {String.fromCodePoint(Feather.glyphMap[name])}
+    </Text>
+  );
 });
 
 export const IconSquare = memo(function IconSquare({ name, size = sizes.square, tone = "accent" }) {
@@ -19,3 +25,5 @@ export const IconSquare = memo(function IconSquare({ name, size = sizes.square, 
     </View>
   );
 });
+
+const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons, userSelect: "none" } });

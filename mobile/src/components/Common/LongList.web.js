@@ -39,17 +39,19 @@ const handleOf = (virtualizer) => ({
 export function LongList({ ref, data, renderItem, keyExtractor = idOf, extraData, gap = 0, rowHeight, ...frame }) {
   const scroller = useRef(null);
   const header = useRef(null);
-  const [top, setTop] = useState(0);
+  const [top, setTop] = useState(null);
   const measureHeader = () => setTop(header.current?.offsetHeight ?? 0);
   useLayoutEffect(measureHeader, []);
 
   const [isScrolled, setScrolled] = useState(false);
   // eslint-disable-next-line react-hooks/incompatible-library -- The app does not use React's compiler.
   const virtualizer = useVirtualizer({
+    // It places every row, and would do so again once the header is measured.
+    enabled: top !== null,
     count: data.length,
     getScrollElement: () => scroller.current,
     estimateSize: () => rowHeight,
-    scrollMargin: top,
+    scrollMargin: top ?? 0,
     gap,
     overscan: isScrolled ? ROWS_AHEAD_WHEN_SCROLLED : ROWS_AHEAD,
     rangeExtractor,

@@ -19,7 +19,8 @@ const UP_TO_A_COMMA = /(?:\d,(?=\d)|[^,])+,*|,+/g;
 const EMAIL = /^[^\s@]+@[^\s@]+$/;
 const UP_TO_A_MARK = /[^.@]+[.@]*|[.@]+/g;
 
-function breakable(text) {
+/** Text with the places marked at which a line may break. */
+export function breakable(text) {
   if (typeof text !== "string") return text;
   if (text.includes(",")) return joinBreakably(text.match(UP_TO_A_COMMA));
   return EMAIL.test(text) ? joinBreakably(text.match(UP_TO_A_MARK)) : text;

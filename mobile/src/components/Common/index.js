@@ -33,7 +33,7 @@ export { CellButton, CellText } from "./Table/cells";
 export { applySort, namedColumn } from "./Table/columns";
 export { TablePage } from "./Table/TablePage";
 export { TapShield } from "./TapShield";
-export { Text } from "./Text";
+export { breakable, Text } from "./Text";
 export { SearchField, TextField } from "./TextField";
 export { ThemeSwitch } from "./ThemeSwitch";
 export { Tile, TileGrid } from "./Tiles";
