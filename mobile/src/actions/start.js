@@ -1,6 +1,6 @@
 import { watchServer } from "../platform/connectivity";
 import { loadFonts } from "../platform/fonts";
-import { whenIdle } from "../platform/idle";
+import { idle } from "../platform/idle";
 import { ignoreFailure } from "../platform/ignoreFailure";
 import { sessionChannel } from "../platform/otherTabs";
 import { startCatalog } from "../stores/catalog";
@@ -18,7 +18,6 @@ import { startCarryingOver } from "./unsentWork";
 
 function startBackgroundWork() {
   startDevice();
-  startPhotos();
   ignoreFailure(followSession());
   startCarryingOver();
   startCatalog();
@@ -31,12 +30,14 @@ async function readDevice() {
   sessionChannel.listen(useSession.load);
   useSession.subscribe(({ server }, before) => server !== before.server && watchServer(server));
   startLocking();
+  const firstRows = startSync();
+  startPhotos();
   // The first screen is then drawn once, and not first without its rows.
-  await startSync();
+  await firstRows;
 }
 
 /** Resolves when the first screen can be drawn. It waits for no server, and all else starts after that screen. */
 export async function startApp() {
   await Promise.all([readDevice(), ignoreFailure(loadFonts(fontFiles))]);
-  whenIdle(startBackgroundWork);
+  idle().then(startBackgroundWork);
 }

@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { TapShield } from "../components/Common";
 import { Confirmation } from "../components/Loans/Confirmation";
 import { SwitchButton } from "../components/Shared/SwitchButton";
@@ -9,7 +9,7 @@ import { ShellContext } from "../context/shell";
 import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
 import { t } from "../i18n";
-import { whenIdle } from "../platform/idle";
+import { idle } from "../platform/idle";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
 import { IdleWatch } from "./IdleWatch";
@@ -20,13 +20,8 @@ import { useHeldAddress } from "./useHeldAddress";
 import { WindowLayout } from "./WindowLayout";
 
 const STATUS_INTERVAL_MS = 30_000;
-const layout = (props) => (
-  <TapShield>
-    <IdleWatch>
-      <WindowLayout {...props} />
-    </IdleWatch>
-  </TapShield>
-);
+const refreshStatusWhenIdle = () => idle().then(refreshStatus);
+const layout = (props) => <WindowLayout {...props} />;
 const screenLayout = (screen) => <OnlyOpenForms {...screen} />;
 
 function describeStage(stage, isShared) {
@@ -56,14 +51,6 @@ function useNavigationTheme() {
   );
 }
 
-/** Asks the server about the account, from when the first screen has been drawn. */
-function StatusPolling({ isSignedIn }) {
-  const [isDrawn, setDrawn] = useState(false);
-  useEffect(() => whenIdle(() => setDrawn(true)), []);
-  usePolling(refreshStatus, STATUS_INTERVAL_MS, isSignedIn && isDrawn);
-  return null;
-}
-
 /** The one stack. Props go to the NavigationContainer. */
 export function AppNavigator({ ref, ...props }) {
   const hasUnsavedInput = useHasUnsavedInput(useSession((session) => session.ended));
@@ -79,27 +66,31 @@ export function AppNavigator({ ref, ...props }) {
   const navigation = ref ?? ownRef;
   useHeldAddress(stage, { routes, linking }, navigation);
   const formatter = (options) => [options?.title, t("common.brand")].filter(Boolean).join(" · ");
+  usePolling(refreshStatusWhenIdle, STATUS_INTERVAL_MS, stage !== "signedOut");
   return (
     <ShellContext value={shell}>
-      <StatusPolling isSignedIn={stage !== "signedOut"} />
-      <NavigationContainer
-        ref={navigation}
-        linking={linking}
-        theme={useNavigationTheme()}
-        documentTitle={{ formatter }}
-        {...props}
-      >
-        <Stack.Navigator {...{ layout, screenLayout, screenOptions }}>
-          {routes.map((route) => (
-            <Stack.Screen
-              key={route.name}
-              name={route.name}
-              getComponent={route.getComponent}
-              navigationKey={scopeOf(route)}
-            />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
+      <TapShield>
+        <IdleWatch>
+          <NavigationContainer
+            ref={navigation}
+            linking={linking}
+            theme={useNavigationTheme()}
+            documentTitle={{ formatter }}
+            {...props}
+          >
+            <Stack.Navigator {...{ layout, screenLayout, screenOptions }}>
+              {routes.map((route) => (
+                <Stack.Screen
+                  key={route.name}
+                  name={route.name}
+                  getComponent={route.getComponent}
+                  navigationKey={scopeOf(route)}
+                />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </IdleWatch>
+      </TapShield>
     </ShellContext>
   );
 }

@@ -1,8 +1,7 @@
 const LONGEST_WAIT_MS = 1000;
-const WAIT_IN_SAFARI_MS = 100;
 
-/** Runs `work` once what is now due on screen has been drawn. */
-export function whenIdle(work) {
-  if (globalThis.requestIdleCallback) requestIdleCallback(() => work(), { timeout: LONGEST_WAIT_MS });
-  else setTimeout(work, WAIT_IN_SAFARI_MS);
-}
+/** Resolves once what is due on screen has been drawn. Safari cannot tell, and waits one turn. */
+export const idle = () =>
+  new Promise((resolve) =>
+    globalThis.requestIdleCallback ? requestIdleCallback(resolve, { timeout: LONGEST_WAIT_MS }) : setTimeout(resolve),
+  );

@@ -1,7 +1,7 @@
 export const space = { xs: 4, sm: 8, md: 12, gutter: 18, lg: 24 };
 export const radius = { small: 14, control: 20, card: 28, round: 999 };
 export const size = { denseRow: 34, touch: 44, square: 48, control: 58, dialog: 440, page: 760 };
-export const fonts = { body: "NunitoSemiBold", strong: "NunitoExtraBold", heavy: "NunitoBlack", icons: "feather" };
+export const fonts = { body: "NunitoSemiBold", strong: "NunitoExtraBold", heavy: "NunitoBlack" };
 
 export const typography = {
   display: { fontFamily: fonts.heavy, fontSize: 30, lineHeight: 37 },

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useContext, useEffect, useMemo } from "react";
+import { memo, useContext, useEffect, useMemo } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePane } from "../../hooks/usePane";
@@ -22,17 +22,18 @@ export function usePageTitle(title) {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 }
 
-function Footer({ bottomInset = 0, slim, children }) {
+const Footer = memo(function Footer({ bottomInset = 0, actions, children }) {
   const styles = useStyles();
   const isShort = useIsShort();
   return (
     <View role="region" aria-label={t("common.table.actions")} style={[styles.footer, { paddingBottom: bottomInset }]}>
-      <Stack gap="sm" style={[styles.footerContent, (slim || isShort) && styles.slim]}>
+      <Stack gap="sm" style={[styles.footerContent, (!children || isShort) && styles.slim]}>
         {children}
+        {actions && <ActionBar actions={actions} />}
       </Stack>
     </View>
   );
-}
+});
 
 function WindowFrame({ title, back, footer, actions: given, children }) {
   const styles = useStyles();
@@ -60,9 +61,8 @@ function WindowFrame({ title, back, footer, actions: given, children }) {
       </View>
       {Confirmation && <Confirmation bottomInset={footer || hasBar ? 0 : insets.bottom} />}
       {(!!footer || hasBar) && (
-        <Footer bottomInset={insets.bottom} slim={!footer}>
+        <Footer bottomInset={insets.bottom} actions={hasBar && actions}>
           {footer}
-          {hasBar && <ActionBar actions={actions} />}
         </Footer>
       )}
     </KeyboardAvoidingView>

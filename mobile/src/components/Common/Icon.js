@@ -1,19 +1,13 @@
-import Feather from "@expo/vector-icons/Feather";
 import { memo } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { View } from "react-native";
 import { useColors } from "../../context/theme";
 import { toneColors } from "../../styles/palettes";
-import { fonts, size as sizes } from "../../styles/tokens";
+import { size as sizes } from "../../styles/tokens";
+import { Glyph } from "./Glyph";
 
 /** Decoration only: the text or label beside it carries the meaning. */
 export const Icon = memo(function Icon({ name, size = 22, tone = "accent" }) {
-  const color = useColors()[tone];
-  // The font is loaded before the first screen. Feather's own component would check that for every icon.
-  return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
-      {String.fromCodePoint(Feather.glyphMap[name])}
-    </Text>
-  );
+  return <Glyph aria-hidden name={name} size={size} color={useColors()[tone]} />;
 });
 
 export const IconSquare = memo(function IconSquare({ name, size = sizes.square, tone = "accent" }) {
@@ -25,5 +19,3 @@ export const IconSquare = memo(function IconSquare({ name, size = sizes.square, 
     </View>
   );
 });
-
-const styles = StyleSheet.create({ glyph: { fontFamily: fonts.icons, userSelect: "none" } });

@@ -12,9 +12,9 @@ export function FilesToSave() {
     if (await shareFiles(files)) setFiles((latest) => latest.filter((file) => !files.includes(file)));
   }
 
+  if (!files.length) return null;
   return (
     <ConfirmDialog
-      visible={files.length > 0}
       title={t("device.files.ready", { count: files.length })}
       message={t("device.files.how")}
       confirmLabel={t("device.files.save")}

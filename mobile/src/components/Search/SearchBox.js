@@ -64,9 +64,11 @@ export function SearchBox({ view, value, onChange, keepsFocus, children }) {
       </Fill>
       <IconButton icon="camera" label={t("catalog.camera.open")} onPress={scan} />
       {children}
-      <Dialog visible={isScanning} title={t("catalog.camera.open")} onClose={() => setScanning(false)}>
-        <CameraScanner onScan={submit} />
-      </Dialog>
+      {isScanning && (
+        <Dialog title={t("catalog.camera.open")} onClose={() => setScanning(false)}>
+          <CameraScanner onScan={submit} />
+        </Dialog>
+      )}
     </Row>
   );
 }
