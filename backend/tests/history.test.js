@@ -40,6 +40,15 @@ describe("undo", () => {
     },
   );
 
+  test.each(["bench_stock", "tool"])("of an issue of %s that the server has lost adds no stock", async (category) => {
+    const item = await unit.addItem({ category, quantity: 10 });
+    const lost = issue(item, 3);
+    const changes = [change("transaction", oppositeOf({ ...lost, id: lost.clientId }, { note: "Undone" }))];
+    const [result] = (await lead.post("/changes", { changes })).body.results;
+    expect(result).toMatchObject({ status: category === "tool" ? 409 : 404, reviewId: changes[0].clientId });
+    expect((await unit.readItem(item)).quantity).toBe(10);
+  });
+
   test("of a receipt needs the right to adjust", async () => {
     const receipt = await post(lead, receive(await unit.addItem(), 4));
     await undo(maintainer, receipt).expect(403);

@@ -2,7 +2,7 @@
  * Every write to the inventory is a change. These functions decide one on the server and preview it on the phone.
  *
  * A context is `{state, actor, change, now}`. `actor` is a membership with its `displayName`, and `state` looks up the
- * records of `records.js`. On the server, `queued` says that the change came from a queue.
+ * records of `records.js`. The server's also `hasWholeLedger`, and says whether the change was `queued`.
  */
 import { invalidField } from "../errors.js";
 import { idFrom } from "../ids.js";

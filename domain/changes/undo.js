@@ -52,10 +52,11 @@ export function timeOfUndone(state, { type, itemId, undoes, isUndo }) {
 }
 
 /** A transaction is undone once, though a consumable may come back in parts. */
-export function checkUndo({ state, change }) {
+export function checkUndo({ state, change, hasWholeLedger }) {
   const { id, original, undoing } = readUndone(state, change);
   // It may be too old for a phone to hold.
-  if (!original && (change.type === "turn_in" || (change.type === "issue" && state.unrecordedReturn(id)))) return;
+  if (!original && change.type === "turn_in" && !hasWholeLedger) return;
+  if (!original && change.type === "issue" && state.unrecordedReturn(id)) return;
   if (!original) throw new Refusal("not_found", { message: "The transaction to undo was not found." });
   if (isUnserviceableLine(original)) throw invalidField("undoes", "Settle its report as undone instead.");
   const isOpposite =

@@ -62,7 +62,7 @@ export async function openBatch({ trx, orgId, head, append }, submissions, mostW
     // What an earlier change wrote can lead this one to other rows.
     const now = isoTime(madeAt);
     await rows.load((state) => readForChange(state, change, now));
-    const context = { state: rows.state, actor, change, now, queued };
+    const context = { state: rows.state, actor, change, now, queued, hasWholeLedger: true };
     const version = head.version + entry.changes.length + 1;
     const refusal = submission.refusal ?? refusalOf(() => checkChange(context));
     const result = refusal ? await refuse(context, version, refusal, submission) : accept(context, version);
