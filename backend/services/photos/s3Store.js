@@ -1,22 +1,28 @@
 import pRetry from "p-retry";
 import { S3mini } from "s3mini";
-import { Agent, fetch } from "undici";
 
 const TIMEOUT_MS = 30_000;
 
 // A healthy bucket fails a request now and then, which must not end a restore of thousands of files.
 const retrying = (request) => pRetry(request, { retries: 4, minTimeout: 100, maxRetryTime: TIMEOUT_MS });
 
+/** A `fetch` that trusts `ca`. Most servers have no bucket, and start sooner without its library. */
+async function fetchTrusting(ca) {
+  const { Agent, fetch } = await import("undici");
+  const dispatcher = new Agent({ connect: { ca } });
+  return (address, init) => fetch(address, { ...init, dispatcher });
+}
+
 /** `url` includes the bucket, which must exist. `ca` lists the authorities to trust, if not the usual ones. */
 export function createS3Store({ url, accessKey, secretKey, region, ca }) {
-  const dispatcher = new Agent({ connect: { ca } });
+  let fetching;
   const bucket = new S3mini({
     endpoint: url,
     accessKeyId: accessKey,
     secretAccessKey: secretKey,
     region,
     requestAbortTimeout: TIMEOUT_MS,
-    fetch: (address, init) => fetch(address, { ...init, dispatcher }),
+    fetch: async (address, init) => (await (fetching ??= fetchTrusting(ca)))(address, init),
   });
   return {
     async put(key, bytes) {
