@@ -13,7 +13,7 @@ import {
   text,
 } from "./support/index.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 const PLEASE_WAIT = "Please wait before requesting another email.";
 const countdown = (page) => button(page, /^Resend in \d+ s$/);
 const secondsShown = async (page) => Number((await countdown(page).innerText()).match(/\d+/)[0]);

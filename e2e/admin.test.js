@@ -1,7 +1,7 @@
 import {
   button,
   dialog,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   field,
   fill,
   heading,
@@ -185,15 +185,14 @@ test("Admin says that it needs a connection, and loads by itself once there is o
   await expect(text(page, /^Admin needs a connection/)).toBeGone();
 });
 
-test.each(["light", "dark"])("the admin screens are accessible in the %s theme", async (theme) => {
+test("the admin screens are accessible in both themes", async () => {
   const sections = await Promise.all(["Wheels", "Generators"].map((name) => app.api.createSection(org, name)));
   await app.api.addMember(org, { role: "lead", sectionIds: sections.map(({ id }) => id) });
   await app.api.requestToJoin(await app.api.createUser({ displayName: "Test Newcomer With A Very Long Name" }), org);
-  const { page } = await app.open(org.admin, { theme, address: "/admin" });
+  const { page } = await app.open(org.admin, { address: "/admin" });
   async function look(name, shown) {
     await shown.waitFor();
-    await expectAccessible(page);
-    await screenshot(page, `${name}-${theme}`);
+    await expectAccessibleInBothThemes(page, name);
   }
   await look("admin", text(page, org.joinCode));
   for (const [name, place, shown] of [

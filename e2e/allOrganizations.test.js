@@ -6,6 +6,7 @@ import {
   button,
   eventually,
   expectAccessible,
+  expectAccessibleInBothThemes,
   field,
   fill,
   heading,
@@ -37,16 +38,15 @@ describe("All my organizations", () => {
     await app.api.requestToJoin(viewer, charlie);
   });
 
-  test.each(["light", "dark"])("a viewer in A and B, not in C, sees and searches A and B only (%s)", async (theme) => {
+  test("a viewer in A and B, not in C, sees and searches A and B only", async () => {
     const { id: sectionId } = await app.api.createSection(bravo, "Generators");
     await app.api.createItem(bravo, { sectionId, nomenclature: "BELT,V", niin: NIIN, location: "G-11", quantity: 6 });
-    const { page } = await app.open(viewer, { theme });
+    const { page } = await app.open(viewer);
     await openFromMenu(page, "All my organizations");
     await expect(figure(page, alpha, "1 Low stock")).toBeShown();
     await expect(figure(page, bravo, "2 Items")).toBeShown();
     expect(await button(page, /^Open Test/).count()).toBe(2);
-    await expectAccessible(page);
-    await screenshot(page, `overview-${theme}`);
+    await expectAccessibleInBothThemes(page, "overview");
 
     await fill(page, { [SEARCH]: "3030-01-234-0005" });
     await text(page, "Searched 2 of 2 organizations").waitFor();
@@ -58,8 +58,7 @@ describe("All my organizations", () => {
     expect(tops).toEqual([...tops].sort((a, b) => a - b));
     expect(await page.locator("body").innerText()).not.toMatch(/Charlie/);
     expect(await storedText(page)).not.toMatch(/Bravo-1|Charlie-1/);
-    await expectAccessible(page);
-    await screenshot(page, `overview-search-${theme}`);
+    await expectAccessibleInBothThemes(page, "overview-search");
 
     await button(page, "Open Test Bravo").click();
     await expect(button(page, "1 Items")).toBeShown();

@@ -14,7 +14,7 @@ import {
 } from "./support/index.js";
 import { startServer } from "./support/server.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 const MAC_SAFARI = "Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/605.1.15 Version/18.0 Safari/605.1.15";
 
 function reportAsAnIPad() {
@@ -56,7 +56,7 @@ test("going past a certificate warning is not taken for trust, on the first-time
 
 test("the banner goes once the browser stores the app", async () => {
   const org = await app.api.createOrganization();
-  const { page } = await app.open(null, { address: "/favicon.ico" });
+  const { page } = await app.open(null, { address: "/favicon.ico", defersStoring: false });
   await page.addInitScript(() => {
     navigator.serviceWorker.register = () => Promise.reject(new DOMException("Not trusted", "SecurityError"));
   });

@@ -1,7 +1,7 @@
 import { endOfJob, madeUpRecords, placeCatalog, plainCsv } from "../backend/tests/support/catalog.js";
 import { button, eventually, expectAccessible, field, screenshot, setUpApp, text } from "./support/index.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 let org;
 
 beforeEach(async () => {

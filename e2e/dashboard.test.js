@@ -1,5 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { button, dialog, expectAccessible, fill, heading, screenshot, setUpApp, text } from "./support/index.js";
+import {
+  button,
+  dialog,
+  expectAccessibleInBothThemes,
+  fill,
+  heading,
+  screenshot,
+  setUpApp,
+  text,
+} from "./support/index.js";
 
 const app = setUpApp();
 let org, generators, bolt;
@@ -98,21 +107,19 @@ test("a quiet section's latest transactions show, though they are older than the
   expect(await latest(page).count()).toBe(2);
 });
 
-test.each(["light", "dark"])("it is accessible in the %s theme, stocked and empty", async (theme) => {
+test("it is accessible in both themes, stocked and empty", async () => {
   await app.api.requestToJoin(await app.api.createUser(), org);
-  const { page } = await app.open(org.admin, { theme });
+  const { page } = await app.open(org.admin);
   await button(page, "1 new Admin").waitFor();
-  await expectAccessible(page);
-  await screenshot(page, `dashboard-${theme}`);
+  await expectAccessibleInBothThemes(page, "dashboard");
   await send([issue(bolt, { quantity: 11 })]);
   await button(page, "1 Open reviews").waitFor();
   await heading(page, "Stock by section").evaluate((title) => title.scrollIntoView());
-  await screenshot(page, `dashboard-lower-${theme}`);
+  await screenshot(page, "dashboard-lower");
 
-  const empty = await app.open((await app.api.createOrganization()).admin, { theme });
+  const empty = await app.open((await app.api.createOrganization()).admin);
   await button(empty.page, "Import a sheet").waitFor();
-  await expectAccessible(empty.page);
-  await screenshot(empty.page, `dashboard-empty-${theme}`);
+  await expectAccessibleInBothThemes(empty.page, "dashboard-empty");
   await button(empty.page, "Add an item").click();
   await empty.page.waitForURL(/edit-item/);
 });

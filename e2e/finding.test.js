@@ -12,7 +12,7 @@ import {
   text,
 } from "./support/index.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 let org;
 
 beforeEach(async () => {

@@ -2,12 +2,11 @@ import {
   button,
   chooseOrganization,
   dialog,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   field,
   fill,
   heading,
   openFromMenu,
-  screenshot,
   setUpApp,
   signIn,
   text,
@@ -97,16 +96,15 @@ test("the theme follows the system until one is chosen, which is remembered", as
   expect(await textColor()).toBe("rgb(31, 22, 51)");
 });
 
-test.each(["light", "dark"])("the account and organization screens are accessible in the %s theme", async (theme) => {
+test("the account and organization screens are accessible in both themes", async () => {
   const org = await app.api.createOrganization({
     name: "Test Headquarters and Service Company, 2nd Maintenance Battalion",
   });
   const user = await app.api.createUser({ verified: false, displayName: "Test Maintainer" });
-  const { page } = await app.open(null, { theme });
+  const { page } = await app.open(null);
   async function check(name, landmark) {
     await expect(landmark).toBeShown();
-    await screenshot(page, `${name}-${theme}`);
-    await expectAccessible(page);
+    await expectAccessibleInBothThemes(page, name);
   }
 
   for (const [address, title] of [

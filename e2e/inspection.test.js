@@ -6,11 +6,10 @@ import {
   button,
   dialog,
   eventually,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   field,
   fill,
   openFromMenu,
-  screenshot,
   setUpApp,
   text,
 } from "./support/index.js";
@@ -51,14 +50,6 @@ async function downloadOf(page, name) {
   return fs.readFile(await download.path());
 }
 
-async function lookAt(page, name) {
-  for (const colorScheme of ["dark", "light"]) {
-    await page.emulateMedia({ colorScheme });
-    await screenshot(page, `${name}-${colorScheme}`);
-    await expectAccessible(page);
-  }
-}
-
 /** Prints a sheet, and checks that paper of either size breaks its pages where they are numbered. Gives its text. */
 async function print({ page, context }, title) {
   const html = await printedBy(page, button(page, `Print: ${title}`));
@@ -83,13 +74,13 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
   const { page } = device;
   await openFromMenu(page, "Import");
   await text(page, "Import a spreadsheet").waitFor();
-  await lookAt(page, "import-start");
+  await expectAccessibleInBothThemes(page, "import-start");
   await chooseFile(page, "list.csv", csvOf(LIST));
   await text(page, "Row 4 · NSN").scrollIntoViewIfNeeded();
-  await lookAt(page, "import-preview");
+  await expectAccessibleInBothThemes(page, "import-preview");
   await button(page, "Import 93 items").click();
   await text(page, "Imported into Main").waitFor();
-  await lookAt(page, "import-done");
+  await expectAccessibleInBothThemes(page, "import-done");
 
   await button(page, "Open the inventory").click();
   await page.getByRole("textbox").filter({ visible: true }).fill("wrench");
@@ -103,7 +94,7 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
 
   await openFromMenu(page, "Inspection sheets");
   await button(page, "Print: Serial register").waitFor();
-  await lookAt(page, "sheets");
+  await expectAccessibleInBothThemes(page, "sheets");
   const inventory = await print(device, "Inventory by bin");
   expect(inventory.replace(/\s+/g, " ")).toContain(MARKUP);
   expect(inventory).toContain(`Ledger seal: ${(await app.api.call(lead, "GET", "/seal")).seal}`);
@@ -115,7 +106,7 @@ test("a lead imports a list, lends a tool with no signal, prints each sheet, and
 
   await openFromMenu(page, "Signed out");
   await button(page, "Test mechanic").waitFor();
-  await lookAt(page, "signed-out");
+  await expectAccessibleInBothThemes(page, "signed-out");
   await page.getByRole("button", { name: /^Turn in · WRENCH,TORQUE/ }).click();
   expect(await field(page, "Turned in by").inputValue()).toBe("Test mechanic");
   await button(page, "Confirm turn-in").click();
@@ -142,7 +133,7 @@ test("a workbook's tab and columns are chosen by hand, and its edited export upd
   await choose("Unit where none is given: EA, each", "BX, box");
   await button(page, "Next page").click();
   await text(page, "BOLT 12").waitFor();
-  await lookAt(page, "import-columns");
+  await expectAccessibleInBothThemes(page, "import-columns");
   expect(String(await downloadOf(page, "Save the rows to correct"))).toMatch(/14,.*not a number.*,NUT,some/);
   await button(page, "Import 12 items").click();
   await button(page, "Open the inventory").click();
@@ -162,7 +153,7 @@ test("a workbook's tab and columns are chosen by hand, and its edited export upd
   await choose("Where the quantity differs: Keep the recorded quantity", "Record the file's as a count");
   await text(page, "12 rows read · 0 new items · 1 changed · 1 counted · 11 the same").waitFor();
   await text(page, "Nomenclature: BOLT 1 → HEX BOLT").scrollIntoViewIfNeeded();
-  await lookAt(page, "import-changes");
+  await expectAccessibleInBothThemes(page, "import-changes");
   await button(page, "Update 1 item").click();
   await text(page, "Imported into Main").waitFor();
   const { items } = await app.api.call(lead, "GET", "/items?q=hex");

@@ -20,7 +20,7 @@ const WEB_DIR = fs.mkdtempSync(path.join(os.tmpdir(), "benchstock-web-"));
 fs.cpSync(process.env.WEB_DIR ?? path.join(ROOT, "mobile/dist"), WEB_DIR, { recursive: true });
 afterAll(() => fs.rmSync(WEB_DIR, { recursive: true }));
 
-const app = setUpApp({ settings: { WEB_DIR, PUBLIC_URL: "https://stock.unit.example" } });
+const app = setUpApp({ ownServer: true, settings: { WEB_DIR, PUBLIC_URL: "https://stock.unit.example" } });
 const UPDATE = "An update is ready. Tap to reload.";
 
 function releaseUpdate() {

@@ -3,9 +3,9 @@ import {
   dialog,
   eventually,
   expectAccessible,
+  expectAccessibleInBothThemes,
   field,
   fill,
-  screenshot,
   setUpApp,
   text,
 } from "./support/index.js";
@@ -159,11 +159,11 @@ test("a long list shows six rows, draws only those near the screen, and keeps it
   expect(await farDown.boundingBox()).toEqual(place);
 });
 
-test.each(["light", "dark"])("the inventory's screens are accessible in the %s theme", async (theme) => {
+test("the inventory's screens are accessible in both themes", async () => {
   const { wrench, meter } = await stockShelves();
   const loan = { itemId: wrench.id, type: "issue", quantity: 1, toFrom: "Test mechanic", jobRef: "WO-1042" };
   await app.api.call(lead, "POST", "/transactions", { clientId: crypto.randomUUID(), ...loan });
-  const { page } = await app.open(lead, { theme });
+  const { page } = await app.open(lead);
   for (const [name, address, sign] of [
     ["inventory", "/inventory", "8 items"],
     ["item", `/items/${wrench.id}`, "Also stocked in"],
@@ -178,7 +178,6 @@ test.each(["light", "dark"])("the inventory's screens are accessible in the %s t
   ]) {
     await page.goto(address);
     await text(page, sign).waitFor();
-    await screenshot(page, `${name}-${theme}`);
-    await expectAccessible(page);
+    await expectAccessibleInBothThemes(page, name);
   }
 });

@@ -5,7 +5,7 @@ import {
   chooseOrganization,
   dialog,
   eventually,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   field,
   fill,
   heading,
@@ -131,42 +131,37 @@ test("a repeat issue takes three taps from the list and no typing", async () => 
   await expectLedger(item, "issue", Array(2).fill({ quantity: 2.5, toFrom: "Test mechanic", jobRef: "WO-3" }));
 });
 
-test.each(["light", "dark"])(
-  "two offline phones issue the last unit, and the loser is reviewed (%s)",
-  async (theme) => {
-    const item = await app.api.createItem(org, { quantity: 1 });
-    const [first, second] = [await openItem(lead, item, { theme }), await openItem(maintainer, item, { theme })];
-    for (const device of [first, second]) {
-      await device.goOffline();
-      await issue(device.page, "1");
-      await heading(device.page, "0 EA").waitFor();
-    }
-    await text(second.page, "Offline – 1 change pending").click();
-    await text(second.page, "Issue 1 EA · Test mechanic").waitFor();
-    await expectAccessible(second.page);
-    await screenshot(second.page, `pending-${theme}`);
-    await first.goOnline();
-    await expectLedger(item, "issue", [{ userName: "Test lead" }]);
-    await second.goOnline();
-    await text(second.page, "1 of your changes needs review").click();
-    await text(second.page, "Only 0 EA on hand.").waitFor();
-    expect(await button(second.page, "Dismiss").count()).toBe(0);
+test("two offline phones issue the last unit, and the loser is reviewed", async () => {
+  const item = await app.api.createItem(org, { quantity: 1 });
+  const [first, second] = [await openItem(lead, item), await openItem(maintainer, item)];
+  for (const device of [first, second]) {
+    await device.goOffline();
+    await issue(device.page, "1");
+    await heading(device.page, "0 EA").waitFor();
+  }
+  await text(second.page, "Offline – 1 change pending").click();
+  await text(second.page, "Issue 1 EA · Test mechanic").waitFor();
+  await expectAccessibleInBothThemes(second.page, "pending");
+  await first.goOnline();
+  await expectLedger(item, "issue", [{ userName: "Test lead" }]);
+  await second.goOnline();
+  await text(second.page, "1 of your changes needs review").click();
+  await text(second.page, "Only 0 EA on hand.").waitFor();
+  expect(await button(second.page, "Dismiss").count()).toBe(0);
 
-    await button(first.page, "Receive").click();
-    await fill(first.page, { Quantity: "3" });
-    await button(first.page, "Confirm receipt").click();
-    await button(first.page, "Sync: 0 pending, 1 to review").click();
-    await button(first.page, "Dismiss").waitFor();
-    await expectAccessible(first.page);
-    await screenshot(first.page, `reviews-${theme}`);
+  await button(first.page, "Receive").click();
+  await fill(first.page, { Quantity: "3" });
+  await button(first.page, "Confirm receipt").click();
+  await button(first.page, "Sync: 0 pending, 1 to review").click();
+  await button(first.page, "Dismiss").waitFor();
+  await expectAccessibleInBothThemes(first.page, "reviews");
 
-    await text(second.page, "3 EA").waitFor();
-    await button(second.page, "Correct and resend").click();
-    await button(second.page, "Confirm issue").click();
-    for (const { page } of [first, second]) await text(page, "Nothing to review").waitFor();
-    expect(await read(item)).toMatchObject({ quantity: 2 });
-  },
-);
+  await text(second.page, "3 EA").waitFor();
+  await button(second.page, "Correct and resend").click();
+  await button(second.page, "Confirm issue").click();
+  for (const { page } of [first, second]) await text(page, "Nothing to review").waitFor();
+  expect(await read(item)).toMatchObject({ quantity: 2 });
+});
 
 test("a lead dismisses a refused issue with a note", async () => {
   const item = await app.api.createItem(org);

@@ -1,8 +1,10 @@
 export default {
   testMatch: ["**/*.test.js"],
   transform: {},
-  testEnvironment: "./support/environment.js",
-  setupFilesAfterEnv: ["./support/matchers.js"],
-  testTimeout: 120_000,
+  runner: "jest-light-runner/child-process",
+  setupFilesAfterEnv: ["../backend/tests/support/bareNode.js", "./support/matchers.js"],
+  testSequencer: "../backend/tests/support/slowFirst.cjs",
   maxWorkers: 2,
+  // The shared server and browser last as long as the process.
+  forceExit: true,
 };

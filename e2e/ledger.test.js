@@ -3,7 +3,16 @@ import fs from "node:fs/promises";
 import { read, utils } from "@e965/xlsx";
 import Papa from "papaparse";
 import { issue, receive } from "../backend/tests/support/changes.js";
-import { button, dialog, eventually, expectAccessible, fill, screenshot, setUpApp, text } from "./support/index.js";
+import {
+  button,
+  dialog,
+  eventually,
+  expectAccessibleInBothThemes,
+  fill,
+  screenshot,
+  setUpApp,
+  text,
+} from "./support/index.js";
 
 const app = setUpApp();
 let org, lead, item;
@@ -34,38 +43,34 @@ async function exportCsv(page) {
   return { name: download.suggestedFilename(), rows: data };
 }
 
-test.each(["light", "dark"])(
-  "in the %s theme, the log filters by local days, user, type and section",
-  async (theme) => {
-    await app.api.createSection(org, "Generators");
-    // The clocks in Chicago go forward on this day, which has 23 hours.
-    await post(lead, [
-      issue(item, 1, { toFrom: "Before", occurredAt: "2026-03-08T05:59:59Z" }),
-      issue(item, 1, { toFrom: "First", occurredAt: "2026-03-08T06:00:00Z" }),
-      issue(item, 1, { toFrom: "After", occurredAt: "2026-03-09T05:00:00Z" }),
-    ]);
-    await post(org.admin, [issue(item, 1, { toFrom: "Last", occurredAt: "2026-03-09T04:59:59Z" })]);
-    const { page } = await app.open(lead, { address: "/transactions", theme, timezoneId: "America/Chicago" });
-    await expectIssues(page, ["After", "Before", "First", "Last"]);
-    await screenshot(page, `transactions-${theme}`);
-    await button(page, "Filters").click();
-    await fill(page, { From: "2026-03-08", To: "2026-03-08" });
-    await expectIssues(page, ["First", "Last"]);
-    await expectAccessible(page);
-    await screenshot(page, `transactions-filters-${theme}`);
-    await choose(page, "User", "Test lead");
-    await expectIssues(page, ["First"]);
-    expect((await exportCsv(page)).rows).toMatchObject([
-      { "Occurred (America/Chicago)": "2026-03-08 00:00:00", NIIN: "00-123-4567", "To or from": "First" },
-    ]);
-    await choose(page, "Type", "Turn-in");
-    await text(page, "No transactions match").waitFor();
-    await button(page, "Clear filters").click();
-    await expectIssues(page, ["After", "Before", "First", "Last"]);
-    await choose(page, "Section", "Generators");
-    await text(page, "No transactions match").waitFor();
-  },
-);
+test("the log filters by local days, user, type and section", async () => {
+  await app.api.createSection(org, "Generators");
+  // The clocks in Chicago go forward on this day, which has 23 hours.
+  await post(lead, [
+    issue(item, 1, { toFrom: "Before", occurredAt: "2026-03-08T05:59:59Z" }),
+    issue(item, 1, { toFrom: "First", occurredAt: "2026-03-08T06:00:00Z" }),
+    issue(item, 1, { toFrom: "After", occurredAt: "2026-03-09T05:00:00Z" }),
+  ]);
+  await post(org.admin, [issue(item, 1, { toFrom: "Last", occurredAt: "2026-03-09T04:59:59Z" })]);
+  const { page } = await app.open(lead, { address: "/transactions", timezoneId: "America/Chicago" });
+  await expectIssues(page, ["After", "Before", "First", "Last"]);
+  await screenshot(page, "transactions");
+  await button(page, "Filters").click();
+  await fill(page, { From: "2026-03-08", To: "2026-03-08" });
+  await expectIssues(page, ["First", "Last"]);
+  await expectAccessibleInBothThemes(page, "transactions-filters");
+  await choose(page, "User", "Test lead");
+  await expectIssues(page, ["First"]);
+  expect((await exportCsv(page)).rows).toMatchObject([
+    { "Occurred (America/Chicago)": "2026-03-08 00:00:00", NIIN: "00-123-4567", "To or from": "First" },
+  ]);
+  await choose(page, "Type", "Turn-in");
+  await text(page, "No transactions match").waitFor();
+  await button(page, "Clear filters").click();
+  await expectIssues(page, ["After", "Before", "First", "Last"]);
+  await choose(page, "Section", "Generators");
+  await text(page, "No transactions match").waitFor();
+});
 
 test("the export has every row, also those that the device does not hold", async () => {
   for (let batch = 0; batch < 5; batch++) {

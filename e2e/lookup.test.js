@@ -8,7 +8,7 @@ import { photoOfLabel } from "./support/labels.js";
 const cameraFolder = fs.mkdtempSync(path.join(os.tmpdir(), "benchstock-camera-"));
 const cameraFile = path.join(cameraFolder, "view.mjpeg");
 const FAKE_CAMERA = ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${cameraFile}`];
-const app = setUpApp({ browserArgs: [...FAKE_CAMERA, "--use-fake-ui-for-media-stream"] });
+const app = setUpApp({ ownServer: true, browserArgs: [...FAKE_CAMERA, "--use-fake-ui-for-media-stream"] });
 const FIELD = "Search name, NIIN, serial or bin";
 const pointCameraAt = async (...label) => fs.writeFileSync(cameraFile, await photoOfLabel(...label));
 let org, wrench, meter, serial;

@@ -7,6 +7,7 @@ import {
   dialog,
   eventually,
   expectAccessible,
+  expectAccessibleInBothThemes,
   fill,
   heading,
   screenshot,
@@ -15,9 +16,9 @@ import {
   signOut,
   text,
 } from "./support/index.js";
-import { asFile, onOwnLink, pick, storedFiles, thumbnails } from "./support/photos.js";
+import { asFile, pick, storedFiles, thumbnails } from "./support/photos.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 let org, item, photo;
 
 beforeAll(async () => (photo = asFile(await jpeg({ width: 1200, height: 900, grain: 20 }))));
@@ -28,7 +29,7 @@ beforeEach(async () => {
 
 async function open(user = org.admin, options) {
   const address = `/items/${item.id}`;
-  const device = await onOwnLink(app.server.url, (link) => app.open(user, { address, ...link, ...options }));
+  const device = await app.open(user, { address, ...options });
   if (!options?.address) await heading(device.page, "Details").waitFor();
   return device;
 }
@@ -309,12 +310,9 @@ test("the viewer swipes, pinches and removes", async () => {
   await eventually(async () => expect((await photosOnServer()).filter((row) => row.deletedAt)).toHaveLength(1));
 });
 
-test.each(["light", "dark"])("progress, failure and Retry are plain to see in the %s theme", async (theme) => {
-  const { page, link } = await open(org.admin, { theme });
-  async function look(name) {
-    await expectAccessible(page);
-    await screenshot(page, `photos-${name}-${theme}`);
-  }
+test("progress, failure and Retry are plain to see in both themes", async () => {
+  const { page, link } = await open();
+  const look = (name) => expectAccessibleInBothThemes(page, `photos-${name}`);
   await issueWithPhoto(page, "1");
   link.setBandwidth(1_000_000);
   await pick(page, "Take photo", photo);

@@ -5,7 +5,7 @@ import { dropOthersBundles } from "../mobile/src/sync/journal.js";
 import { openPhone } from "../simulation/phone.js";
 import { button, dialog, eventually, expectAccessible, setUpApp, text } from "./support/index.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 
 test("after a rollback a browser hands in what it pulled, and an admin goes on past a gap", async () => {
   const { server, api } = app;
@@ -13,7 +13,7 @@ test("after a rollback a browser hands in what it pulled, and an admin goes on p
   const lead = await api.addMember(org, { role: "lead" });
   const item = await api.createItem(org, { quantity: 100 });
   const admin = await app.open(org.admin, { address: `/items/${item.id}` });
-  await admin.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await admin.storeApp();
   const file = path.join(server.dataDir, "benchstock.sqlite");
   await server.stop();
   const copy = fs.readFileSync(file);

@@ -46,7 +46,7 @@ function withSecondAuthor(store, userId) {
 
 /** Puts a release's database behind the app, for the tests of one `describe`. */
 function setUpRelease(release) {
-  const app = setUpApp();
+  const app = setUpApp({ ownServer: true });
   const read = (name) => fs.readFileSync(path.join(FIXTURES, release, name));
   const about = JSON.parse(read("about.json"));
   const admin = {};

@@ -16,7 +16,7 @@ import {
 import { asFile, pick } from "./support/photos.js";
 import { handheldScanner } from "./support/scanner.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 const photo = asFile(await jpeg({ width: 120, height: 90 }));
 const PINS = ["135790", "246801", "975310"];
 
@@ -60,7 +60,7 @@ test("three clerks take turns with the server stopped, and everything arrives on
     await button(page, "1 Items").waitFor();
     await switchButton(page).click();
   }
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await device.storeApp();
   await app.server.stop();
 
   await unlockAs(page, clerks[0], PINS[0]);

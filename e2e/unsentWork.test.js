@@ -4,7 +4,7 @@ import { benchstock } from "../backend/tests/support/installation.js";
 import { button, dialog, eventually, fill, screenshot, setUpApp, signIn, signOut, text } from "./support/index.js";
 import { asFile, pick, thumbnails } from "./support/photos.js";
 
-const app = setUpApp();
+const app = setUpApp({ ownServer: true });
 let org, maintainer, item;
 
 beforeEach(async () => {
@@ -65,10 +65,11 @@ test("someone whose account a restore lost signs up again, sees their work, and 
   const run = (...args) => benchstock(args, { DATA_DIR: app.server.dataDir });
   const backup = (await run("backup", `${app.server.dataDir}-usb`)).output.match(/photos to (.*)/)[1];
   const newcomer = await app.api.addMember(org);
-  const { page } = await app.open(newcomer, { address: `/items/${item.id}` });
+  const { page, storeApp } = await app.open(newcomer, { address: `/items/${item.id}` });
   await issueFour(page);
   await eventually(async () => expect((await read(`/items/${item.id}`)).quantity).toBe(6));
 
+  await storeApp();
   await app.server.kill();
   await issueFour(page, "2 EA");
   await fs.rm(app.server.dataDir, { recursive: true });

@@ -12,7 +12,8 @@ const PHONE = {
   permissions: ["clipboard-read", "clipboard-write"],
 };
 
-const launchOptions = async (args) => ({ executablePath: await findChromium(), args });
+// Playwright would otherwise keep this process from being stopped.
+const launchOptions = async (args) => ({ executablePath: await findChromium(), args, handleSIGTERM: false });
 
 export const launchBrowser = async (args) => chromium.launch(await launchOptions(args));
 
@@ -29,7 +30,20 @@ function watchForProblems(context, serverUrl, problems) {
   });
 }
 
-/** A phone-sized browser with its own storage and network. Other options go to Playwright's context. */
+/** Runs in the page: the app's request for its service worker waits for `releaseServiceWorker()`. */
+function holdServiceWorker() {
+  if (!navigator.serviceWorker) return;
+  const { register } = ServiceWorkerContainer.prototype;
+  const released = new Promise((resolve) => (window.releaseServiceWorker = resolve));
+  ServiceWorkerContainer.prototype.register = function (...args) {
+    return released.then(() => register.apply(this, args));
+  };
+}
+
+/**
+ * A phone-sized browser with its own storage and network. Other options go to Playwright's context.
+ * Storing the whole app is a fifth of a short test's work. With `defersStoring` it waits for `storeApp` or `goOffline`.
+ */
 export async function createDevice({
   browser,
   browserArgs,
@@ -37,11 +51,14 @@ export async function createDevice({
   problems,
   theme = "light",
   persistent,
+  defersStoring,
   ...options
 }) {
   const network = await startNetwork(serverUrl);
   const profile = persistent && (await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-profile-")));
   const settings = { ...PHONE, baseURL: serverUrl, colorScheme: theme, proxy: { server: network.address }, ...options };
+
+  let hold;
 
   async function launch() {
     device.context = profile
@@ -50,13 +67,26 @@ export async function createDevice({
     device.context.setDefaultTimeout(PATIENCE_MS);
     watchForProblems(device.context, serverUrl, problems);
     await device.context.setOffline(network.isOffline());
+    if (defersStoring) hold = await device.context.addInitScript(holdServiceWorker);
     device.page = await device.context.newPage();
   }
 
   const device = {
-    /** Airplane mode. It first lets the app finish storing itself, so that a reload works. */
+    link: network,
+
+    /** Lets the app finish storing itself, so that it loads with no server. */
+    async storeApp() {
+      if (defersStoring) await hold.dispose();
+      defersStoring = false;
+      await device.page.evaluate(async () => {
+        window.releaseServiceWorker?.();
+        await navigator.serviceWorker.ready;
+      });
+    },
+
+    /** Airplane mode. */
     async goOffline() {
-      await device.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+      await device.storeApp();
       network.setOffline(true);
       await device.context.setOffline(true);
     },

@@ -2,6 +2,7 @@ import { createApi } from "./api.js";
 import { createDevice, launchBrowser } from "./device.js";
 import { startServer } from "./server.js";
 import { storeSession } from "./session.js";
+import { sharedBrowser, sharedServer } from "./shared.js";
 
 export { newEmail, PASSWORD } from "./api.js";
 export * from "./page.js";
@@ -10,8 +11,9 @@ export { eventually } from "./waiting.js";
 /**
  * Call once at the top of a test file. Its tests share `app.server` and `app.api`, and each opens its own devices.
  * A page error, a console error (such as a missing text key) or a request to another host fails the test.
+ * Other files use the same server, so `app.server` has only its `url` unless the file asks for its `ownServer`.
  */
-export function setUpApp({ settings, browserArgs } = {}) {
+export function setUpApp({ ownServer, settings, browserArgs } = {}) {
   const devices = [];
   const problems = [];
   let browser;
@@ -19,11 +21,13 @@ export function setUpApp({ settings, browserArgs } = {}) {
   const app = {
     /** Opens a device: signed out, or signed in as a user, and inside their organization if they are a member. */
     async open(user, { address, ...options } = {}) {
-      const device = await createDevice({ browser, browserArgs, serverUrl: app.server.url, problems, ...options });
+      const usual = { browser, browserArgs, serverUrl: app.server.url, problems, defersStoring: true };
+      const device = await createDevice({ ...usual, ...options });
       devices.push(device);
       const { page } = device;
-      if (user) await storeSession(page, app, user);
+      const session = user && (await storeSession(page, app, user));
       await page.goto(address ?? "/");
+      await session?.dispose();
       if (user) await page.getByRole("main").first().waitFor();
       return device;
     },
@@ -38,9 +42,10 @@ export function setUpApp({ settings, browserArgs } = {}) {
 
   beforeAll(async () => {
     globalThis.describePages = describePages;
-    browser = await launchBrowser(browserArgs);
-    app.server = await startServer(settings);
-    app.api = createApi(app.server);
+    browser = await (browserArgs ? launchBrowser(browserArgs) : sharedBrowser());
+    const server = await (ownServer ? startServer(settings) : sharedServer());
+    app.server = ownServer ? server : { url: server.url };
+    app.api = createApi(server);
   });
 
   afterEach(async () => {
@@ -50,7 +55,7 @@ export function setUpApp({ settings, browserArgs } = {}) {
     expect(found).toEqual([]);
   });
 
-  afterAll(() => Promise.all([browser?.close(), app.server?.dispose()]));
+  afterAll(() => Promise.all([browserArgs && browser?.close(), ownServer && app.server?.dispose()]));
 
   return app;
 }

@@ -47,13 +47,29 @@ export async function chooseOrganization(page, { name }) {
   await page.waitForURL((url) => url.pathname === "/");
 }
 
-export const screenshot = (page, name) => page.screenshot({ path: path.join(ROOT, "e2e/screenshots", `${name}.png`) });
+/** Only with SCREENSHOTS=1. The pictures are for people to look at: no test reads them. */
+export async function screenshot(page, name) {
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: path.join(ROOT, "e2e/screenshots", `${name}.png`) });
+}
 
 export async function expectAccessible(page) {
-  await page.evaluate(AXE);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"], preload: false }));
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
   expect(
     serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)),
   ).toEqual([]);
+}
+
+/** Runs in the page. */
+const isDrawnIn = (theme) => Number(document.body.style.backgroundColor.match(/\d+/)) < 128 === (theme === "dark");
+
+/** Checks the screen as it is, in the dark theme and then in the light one. */
+export async function expectAccessibleInBothThemes(page, name) {
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction(isDrawnIn, colorScheme);
+    await screenshot(page, `${name}-${colorScheme}`);
+    await expectAccessible(page);
+  }
 }

@@ -5,6 +5,7 @@ import os from "node:os";
 import path from "node:path";
 import { createApp } from "../../app.js";
 import { openDatabase } from "../../database/connection.js";
+import { openSqliteFile } from "../../database/engines/sqlite.js";
 import { createLog } from "../../log.js";
 import { createServices } from "../../services/index.js";
 import { readSettings } from "../../settings.js";
@@ -22,6 +23,17 @@ export async function scratchDatabase(serverUrl = process.env.TEST_DATABASE_URL)
   };
 }
 
+let migrated;
+
+/** The migrations take longer than most tests, so in memory they run once, and later databases are copies. */
+async function openMigrated(source) {
+  if (source.mysqlUrl) return openDatabase(source);
+  const sqlite = openSqliteFile(migrated ?? source.sqlitePath);
+  const db = await openDatabase({ sqlite });
+  migrated ??= sqlite.serialize();
+  return db;
+}
+
 /** The real backend on a scratch database and a free loopback port. `env` holds settings. */
 export async function startBackend(env = {}) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), "benchstock-test-"));
@@ -30,7 +42,7 @@ export async function startBackend(env = {}) {
   const logs = [];
   const printed = [];
   const log = createLog({ write: (line) => logs.push(JSON.parse(line)) });
-  const db = await openDatabase(database.source);
+  const db = await openMigrated(database.source);
   const services = await createServices({ db, settings, log, print: (line) => printed.push(line) });
   const server = createApp(services).listen(0, "127.0.0.1");
   await once(server, "listening");
