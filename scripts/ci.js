@@ -5,11 +5,12 @@ import { installServers } from "./steps/servers.js";
 install();
 // The phone bundles catch imports that only the web accepts. Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
-// They take the core that ESLint and the web build leave idle.
+// They take the core that ESLint leaves idle.
 const phoneBundles = runAlongside(
   ...expo(["export", "--platform", "ios", "--platform", "android", "--output-dir", ".expo/phones", ...bytecode]),
 );
 npm(["run", "lint"]);
+await phoneBundles;
 npm(["test"]);
 // The other drills take too long, or need root.
 npm(["run", "drill", "--", "servers", "kills", "prebuild", "firstPhone", "privateAuthority"], {
@@ -17,4 +18,3 @@ npm(["run", "drill", "--", "servers", "kills", "prebuild", "firstPhone", "privat
   KILLS: "10",
 });
 npm(["run", "drill", "--", "package", "--testNamePattern=tarball"], { REUSE_SQLITE: "1" });
-await phoneBundles;

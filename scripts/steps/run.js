@@ -43,8 +43,18 @@ export async function runAlongside(command, args, options) {
 }
 
 /** On Windows npm is a batch file, which only a shell can start. */
-export const npm = (args, env) =>
-  process.platform === "win32" ? run(`npm ${args.join(" ")}`, [], { shell: true, env }) : run("npm", args, { env });
+const npmCommand = (args, options) =>
+  process.platform === "win32" ? [`npm ${args.join(" ")}`, [], { ...options, shell: true }] : ["npm", args, options];
+
+export const npm = (args, env) => run(...npmCommand(args, { env }));
+
+/** Resolves to whether it succeeded. It gets no terminal, which two programs would both redraw. */
+export async function npmAlongside(args) {
+  const child = start(...npmCommand(args, { stdio: ["ignore", "pipe", "pipe"] }));
+  child.stdout.pipe(process.stdout);
+  child.stderr.pipe(process.stderr);
+  return (await once(child, "exit"))[0] === 0;
+}
 
 /** What an npm command prints. It goes through a shell, so `args` must be plain words. */
 export const npmOutput = (args) => execSync(`npm ${args.join(" ")}`, { cwd: ROOT, encoding: "utf8" });
