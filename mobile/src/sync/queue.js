@@ -34,9 +34,7 @@ export function createQueue(storage, prefix) {
     entries = [...stored.values()].map(({ entry }) => entry).sort((a, b) => a.seq - b.seq);
   };
 
-  async function readMeta() {
-    meta = JSON.parse(await storage.get(metaKey)) ?? { epoch: null, retiredSeq: 0 };
-  }
+  const parseMeta = (text) => JSON.parse(text) ?? { epoch: null, retiredSeq: 0 };
 
   async function writeMeta(fields) {
     await storage.set(metaKey, JSON.stringify({ ...meta, ...fields }));
@@ -45,7 +43,11 @@ export function createQueue(storage, prefix) {
 
   /** The keys of the entries that stand, and those left by an `add` that was cut short, which count for nothing. */
   async function readKeys() {
-    const [keys, listed] = await Promise.all([storage.keys(entryPrefix), storage.get(unfinishedKey), readMeta()]);
+    const [keys, [listed, metaText]] = await Promise.all([
+      storage.keys(entryPrefix),
+      storage.getMany([unfinishedKey, metaKey]),
+    ]);
+    meta = parseMeta(metaText);
     const unfinished = new Set(JSON.parse(listed));
     return { keys: keys.filter((key) => !unfinished.has(key)), unfinished: [...unfinished] };
   }
@@ -162,6 +164,9 @@ export function createQueue(storage, prefix) {
     commit: () => meta.commit ?? undefined,
     /** The same for the last photo that the server took. */
     upload: () => meta.upload ?? undefined,
-    noteUpload: (upload) => readMeta().then(() => writeMeta({ upload })),
+    async noteUpload(upload) {
+      meta = parseMeta(await storage.get(metaKey));
+      await writeMeta({ upload });
+    },
   };
 }

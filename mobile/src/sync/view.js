@@ -6,6 +6,7 @@ import { printedSeal } from "@benchstock/domain/seal.js";
 import { withLatestRights } from "./authors.js";
 import { markOf } from "./cursors.js";
 import { createItemFinder } from "./itemSearch.js";
+import { perRow } from "./perRow.js";
 import { setAsideIds } from "./push.js";
 import { isRefusedHereOnly, isUnanswered } from "./queue.js";
 
@@ -13,6 +14,9 @@ function once(compute) {
   let value;
   return () => (value ??= compute());
 }
+
+// It stays one object from change to change, so that rows that depend on rights are not all drawn again.
+const actorAt = perRow((position) => perRow((person) => withLatestRights(person, position)));
 
 const newestFirst = (field) => (a, b) =>
   a[field] === b[field] ? (a.id < b.id ? 1 : -1) : a[field] < b[field] ? 1 : -1;
@@ -26,7 +30,7 @@ const newestFirst = (field) => (a, b) =>
 export function createView(parts) {
   const { tables, position, entries, overlay, loaded, isPartlyRead, clock, person, isAway } = parts;
   const { laid, state } = overlay;
-  const actor = withLatestRights(person, position);
+  const actor = position ? actorAt(position)(person) : withLatestRights(person, position);
   const isShown = (review) => !!review && canSeeReview(actor, review);
   const othersViews = new Map();
 
@@ -40,7 +44,8 @@ export function createView(parts) {
     allOf(list)
       .filter(({ deletedAt }) => !deletedAt)
       .sort(oldestFirst);
-  const setAside = setAsideIds(entries);
+  const unanswered = entries.filter(isUnanswered);
+  const setAside = setAsideIds(unanswered);
   // What its author is no longer here to clear falls to whoever could have read its review.
   const isTheirsToClear = ({ author = actor, subjects }) =>
     author.userId === actor.userId || (isAway(author) && isShown({ ...subjects[0], subjects, userId: author.userId }));
@@ -110,12 +115,14 @@ export function createView(parts) {
         .sort(newestFirst("createdAt")),
     ),
     /** Unanswered queue entries, oldest first. */
-    pending: entries.filter(isUnanswered).map((entry) => ({
+    pending: unanswered.map((entry) => ({
       ...entry,
       isLeft: isAway(entry.author),
       setAside: setAside.has(entry.change.clientId),
       expectedRefusal: overlay.expectedRefusals.get(entry.change.clientId) ?? null,
     })),
+    setAsideCount: setAside.size,
+    leftCount: unanswered.filter(({ author }) => isAway(author)).length,
     refusedHereOnly: entries.filter(isRefusedHereOnly).filter(isTheirsToClear),
   };
   return view;

@@ -19,6 +19,9 @@ const SHORTCUT_WIDTH = 66;
 // A browser drops a line of plain space, and a long name would then run under the shortcut.
 const NO_FACTS = "\u00a0";
 
+/** The button's word, then the name. Having i18next put them together for each row would slow a search. */
+export const issueLabelOf = (item) => `${t("inventory.types.issue")} ${item.nomenclature}`;
+
 // A search or a scroll gives a drawn row to another item. These parts then change, and its Outline is left alone.
 const RowContext = createContext(null);
 
@@ -59,9 +62,8 @@ function Pills() {
 
 function Shortcut({ style, children }) {
   const { item, onIssue } = use(RowContext);
-  const label = t("inventory.issueNamed", { name: item.nomenclature });
   return (
-    <Touchable label={label} style={style} onPress={() => onIssue(item)}>
+    <Touchable label={issueLabelOf(item)} style={style} onPress={() => onIssue(item)}>
       {children}
     </Touchable>
   );

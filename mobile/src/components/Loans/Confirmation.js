@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { undoTransactions } from "../../actions/undo";
 import { useAction } from "../../hooks/useAction";
@@ -53,7 +53,7 @@ function Message({ ids, bottomInset }) {
 }
 
 /** The message at the foot of a page that says what was just saved. `showConfirmation` raises it. */
-export function Confirmation({ bottomInset }) {
+export const Confirmation = memo(function Confirmation({ bottomInset }) {
   const ids = useConfirmation((confirmation) => confirmation.ids);
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -61,7 +61,7 @@ export function Confirmation({ bottomInset }) {
     return () => clearTimeout(timer);
   }, [ids]);
   return isFocused && ids.length > 0 ? <Message key={ids[0]} {...{ ids, bottomInset }} /> : null;
-}
+});
 
 const styles = StyleSheet.create({
   place: { ...pageColumn, paddingVertical: space.sm },

@@ -35,8 +35,8 @@ export const SyncBanner = memo(function SyncBanner() {
   const unseenCount = useSnapshot(({ view }) => ownRefusalIds(view).filter((id) => !seen[id]).length);
   const read = useReadDismissals();
   const dismissedCount = useSnapshot(({ view }) => unreadDismissalIds(view, read).length);
-  const setAsideCount = useSnapshot(({ view }) => view.pending.filter(({ setAside }) => setAside).length);
-  const leftCount = useSnapshot(({ view }) => view.pending.filter(({ isLeft }) => isLeft).length);
+  const setAsideCount = useSnapshot(({ view }) => view.setAsideCount);
+  const leftCount = useSnapshot(({ view }) => view.leftCount);
   const failedPhotoCount = useFailedPhotoCount();
   const hasEnded = useSession((session) => session.ended);
   if (hasEnded) return <Notice tone="caution" message={t("queue.banner.ended")} style={{ borderRadius: 0 }} />;

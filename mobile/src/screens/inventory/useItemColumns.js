@@ -2,6 +2,7 @@ import { CATEGORIES, isLow } from "@benchstock/domain/items.js";
 import { can } from "@benchstock/domain/permissions.js";
 import { numberOfItem } from "@benchstock/domain/stockNumber.js";
 import { useMemo } from "react";
+import { issueLabelOf } from "../../components/Cards/ItemRow";
 import { CellButton, CellText, Fill, IconSquare, namedColumn, Row } from "../../components/Common";
 import { ItemDuePill } from "../../components/Due/DuePill";
 import { LowStockPill, PendingPill } from "../../components/Inventory/ItemPills";
@@ -47,11 +48,7 @@ export function useItemColumns(view, onIssue) {
     const categoryNames = new Map(CATEGORIES.map((category) => [category, t(`inventory.categories.${category}`)]));
     const issueButton = (item) =>
       can(actor, "issue", item.sectionId) && (
-        <CellButton
-          text={t("inventory.types.issue")}
-          label={t("inventory.issueNamed", { name: item.nomenclature })}
-          onPress={() => onIssue(item)}
-        />
+        <CellButton text={t("inventory.types.issue")} label={issueLabelOf(item)} onPress={() => onIssue(item)} />
       );
     return [
       namedColumn("item", 212, {
