@@ -1,16 +1,25 @@
 import { createNavigatorFactory, StackRouter, useNavigationBuilder } from "@react-navigation/native";
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 
 const SCENE = { position: "absolute", inset: 0, display: "flex", flexDirection: "column", contain: "strict" };
-const COVERED = { ...SCENE, visibility: "hidden" };
+// Either hides a screen from sight, Tab and screen readers. The first spares working out its styles again.
+const HIDDEN = CSS.supports("content-visibility", "hidden")
+  ? { contentVisibility: "hidden" }
+  : { visibility: "hidden" };
+const COVERED = { ...SCENE, ...HIDDEN };
 
 /** A covered screen keeps its size. Otherwise a long list would measure its rows as empty, and lose its place. */
 function Scene({ isFocused, descriptor }) {
   // The home screen lies beneath a bookmarked address, and need not be drawn until someone goes back to it.
   const [wasShown, setWasShown] = useState(isFocused);
   if (isFocused && !wasShown) setWasShown(true);
+  const scene = useRef(null);
+  // A scanner's keys must not go on into a field that is out of sight.
+  useLayoutEffect(() => {
+    if (!isFocused && scene.current.contains(document.activeElement)) document.activeElement.blur();
+  }, [isFocused]);
   return (
-    <div aria-hidden={!isFocused} style={isFocused ? SCENE : COVERED}>
+    <div ref={scene} aria-hidden={!isFocused} style={isFocused ? SCENE : COVERED}>
       {wasShown && descriptor.render()}
     </div>
   );

@@ -1,7 +1,7 @@
 import { CATEGORIES } from "@benchstock/domain/items.js";
 import { memo, useCallback, useState } from "react";
 import { t } from "../../i18n";
-import { Chip, ChoiceField, FilterCard, IconButton, Row, Toolbar } from "../Common";
+import { Banner, Chip, ChoiceField, FilterCard, IconButton, Row, Text, Toolbar } from "../Common";
 import { SearchBox } from "../Search/SearchBox";
 import { ALL } from "../../hooks/useSectionChoice";
 import { useIsWide } from "../../hooks/useWindowKind";
@@ -33,8 +33,8 @@ const Toggles = memo(function Toggles({ section, usualSection, low, byBin, only,
 });
 
 /** The list's banner, the search, two one-tap filters, and a card with the rest. Clear goes back to the `usualSection`. */
-export function InventoryFilters(props) {
-  const { view, filter, usualSection, sectionOptions, keepsFocus, onChange, children: banner } = props;
+export const InventoryFilters = memo(function InventoryFilters(props) {
+  const { title, count, filter, usualSection, sectionOptions, keepsFocus, onChange } = props;
   const [isOpen, setOpen] = useState(false);
   const toggle = useCallback(() => setOpen((was) => !was), []);
   const usual = { ...UNFILTERED, section: usualSection };
@@ -49,8 +49,16 @@ export function InventoryFilters(props) {
   return (
     <>
       <Toolbar>
-        {banner}
-        <SearchBox {...{ view, keepsFocus }} value={filter.query} onChange={set("query")}>
+        <Banner
+          slim
+          title={title}
+          aside={
+            <Text variant="label" tone="onPrimary">
+              {t("inventory.count", { count })}
+            </Text>
+          }
+        />
+        <SearchBox keepsFocus={keepsFocus} value={filter.query} onChange={set("query")}>
           <IconButton
             icon="filter"
             label={activeCount ? t("common.filtersOn", { count: activeCount }) : t("common.filters")}
@@ -100,4 +108,4 @@ export function InventoryFilters(props) {
       )}
     </>
   );
-}
+});

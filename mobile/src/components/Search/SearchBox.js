@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from "react";
 import { useIsNarrow } from "../../hooks/useWindowKind";
 import { t } from "../../i18n";
 import { lookUp } from "../../queries/lookup";
+import { currentEngine } from "../../stores/engines";
 import { CONTROL_KEYS } from "../../utils/keystrokes";
 import { Dialog, Fill, IconButton, Row, SearchField } from "../Common";
 import { CameraScanner } from "../Scanner/CameraScanner";
@@ -15,7 +16,7 @@ const withVisibleControls = (payload) => payload.replace(/\p{Cc}/gu, (control) =
  * The search of the stock, with the camera. A scan or Enter opens the one thing that a number names.
  * With `keepsFocus` it is always ready for a handheld scanner. Children are more buttons.
  */
-export function SearchBox({ view, value, onChange, keepsFocus, children }) {
+export function SearchBox({ value, onChange, keepsFocus, children }) {
   const { navigate } = useNavigation();
   const isNarrow = useIsNarrow();
   const input = useRef(null);
@@ -32,7 +33,7 @@ export function SearchBox({ view, value, onChange, keepsFocus, children }) {
   /** The field is left empty or selected, so that the next scan takes this one's place. */
   function submit(payload) {
     const text = withVisibleControls(payload);
-    const { target } = lookUp(view, text);
+    const { target } = lookUp(currentEngine().snapshot().view, text);
     setScanning(false);
     setSelected(!!keepsFocus && !target);
     onChange(target ? "" : text);

@@ -112,7 +112,7 @@ export function DashboardScreen({ navigation }) {
         title={membership.orgName}
         subtitle={joinFacts(membership.unitCode, t(`common.roles.${membership.role}`))}
       >
-        {isStocked && <SearchBox view={view} value={query} onChange={setQuery} />}
+        {isStocked && <SearchBox value={query} onChange={setQuery} />}
       </Banner>
       {!view.complete && view.loaded && <Downloading />}
       {view.complete && !isStocked && <FirstItem membership={membership} />}

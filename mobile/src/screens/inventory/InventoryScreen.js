@@ -1,7 +1,7 @@
 import { can, canSomewhere } from "@benchstock/domain/permissions.js";
 import { useCallback, useMemo, useState } from "react";
 import { ItemRow } from "../../components/Cards/ItemRow";
-import { Banner, EmptyState, ListPage, Text } from "../../components/Common";
+import { EmptyState, ListPage } from "../../components/Common";
 import { InventoryFilters, UNFILTERED } from "../../components/Inventory/InventoryFilters";
 import { NotDownloaded } from "../../components/Inventory/NotHere";
 import { AboveItems } from "../../components/Search/AboveItems";
@@ -101,22 +101,14 @@ function InventoryList({ navigation, asked, isLookup }) {
       table={{ columns, renderPane: ({ id }) => itemPane({ itemId: id }) }}
     >
       <InventoryFilters
-        {...{ view, filter }}
+        title={joinFacts(label, filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""))}
+        count={items.length}
+        filter={filter}
         keepsFocus={isLookup}
         usualSection={usual}
         sectionOptions={options}
         onChange={setFilter}
-      >
-        <Banner
-          slim
-          title={joinFacts(label, filter.category !== ALL && t(`inventory.categories.${filter.category}`, ""))}
-          aside={
-            <Text variant="label" tone="onPrimary">
-              {t("inventory.count", { count: items.length })}
-            </Text>
-          }
-        />
-      </InventoryFilters>
+      />
       <AboveItems view={view} typed={filter.query} near={near} />
     </ListPage>
   );
