@@ -21,7 +21,6 @@ function startBackgroundWork() {
   ignoreFailure(followSession());
   startCarryingOver();
   startCatalog();
-  startSummaries();
 }
 
 async function readDevice() {
@@ -32,11 +31,12 @@ async function readDevice() {
   startLocking();
   const firstRows = startSync();
   startPhotos();
+  startSummaries();
   // The first screen is then drawn once, and not first without its rows.
   await firstRows;
 }
 
-/** Resolves when the first screen can be drawn. It waits for no server, and all else starts after that screen. */
+/** Resolves when the first screen can be drawn. It waits for no server, and syncing starts after that screen. */
 export async function startApp() {
   await Promise.all([readDevice(), ignoreFailure(loadFonts(fontFiles))]);
   idle().then(startBackgroundWork);

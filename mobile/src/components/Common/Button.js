@@ -1,6 +1,7 @@
-import { memo, useEffect, useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { themedStyles, useColors } from "../../context/theme";
+import { useIsSlow } from "../../hooks/useIsSlow";
 import { useIsNarrow } from "../../hooks/useWindowKind";
 import { fonts, radius, size, space } from "../../styles/tokens";
 import { Icon } from "./Icon";
@@ -11,20 +12,6 @@ import { Touchable } from "./Touchable";
 const TONES = { primary: "onPrimary", secondary: "accent", plain: "accent", danger: "onPrimary", dangerPlain: "bad" };
 
 const SPINNER_AFTER_MS = 200;
-
-/** Most work is over sooner, and a spinner would only flash. */
-function useIsSlow(isWorking) {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!isWorking) return;
-    const timer = setTimeout(setSlow, SPINNER_AFTER_MS, true);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [isWorking]);
-  return isWorking && isSlow;
-}
 
 /** It gives way where the words need its room. */
 const LeadingIcon = (icon) => !useIsNarrow() && <Icon size={20} {...icon} />;
@@ -53,7 +40,7 @@ export function Button({
   const [waiting, setWaiting] = useState(false);
   const tone = disabled ? "quiet" : TONES[variant];
   const working = busy || waiting;
-  const isSlow = useIsSlow(working);
+  const isSlow = useIsSlow(working, SPINNER_AFTER_MS);
 
   async function press(event) {
     if (running.current || busy) return;
