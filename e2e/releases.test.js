@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
+import os from "node:os";
 import path from "node:path";
 import zlib from "node:zlib";
 import { fromSegment } from "../mobile/src/sync/segments.js";
@@ -46,19 +47,20 @@ function withSecondAuthor(store, userId) {
 
 /** Puts a release's database behind the app, for the tests of one `describe`. */
 function setUpRelease(release) {
-  const app = setUpApp({ ownServer: true });
   const read = (name) => fs.readFileSync(path.join(FIXTURES, release, name));
   const about = JSON.parse(read("about.json"));
   const admin = {};
+  const DATA_DIR = path.join(os.tmpdir(), `benchstock-release-${randomUUID()}`);
+
+  beforeAll(() => {
+    fs.cpSync(path.join(FIXTURES, release, "photos"), path.join(DATA_DIR, "photos"), { recursive: true });
+    fs.writeFileSync(path.join(DATA_DIR, "benchstock.sqlite"), zlib.gunzipSync(read("benchstock.sqlite.gz")));
+  });
+  const app = setUpApp({ ownServer: true, settings: { DATA_DIR } });
+  afterAll(() => fs.rmSync(DATA_DIR, { recursive: true, force: true, maxRetries: 10 }));
 
   beforeAll(async () => {
-    const { server, api } = app;
-    await server.stop();
-    fs.rmSync(server.dataDir, { recursive: true });
-    fs.cpSync(path.join(FIXTURES, release, "photos"), path.join(server.dataDir, "photos"), { recursive: true });
-    const file = path.join(server.dataDir, "benchstock.sqlite");
-    fs.writeFileSync(file, zlib.gunzipSync(read("benchstock.sqlite.gz")));
-    await server.start();
+    const { api } = app;
     const account = await api.call(null, "POST", "/auth/signin", { email: about.admin, password: PASSWORD });
     Object.assign(admin, account.user, await api.call(account, "POST", "/auth/org", { orgId: about.orgId }));
   });
