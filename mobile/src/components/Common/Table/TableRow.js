@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef } from "react";
 import { Pressable, View } from "react-native";
 import { themedStyles } from "../../../context/theme";
+import { useSteadyCallback } from "../../../hooks/useSteadyCallback";
 import { CellText, placeOf, ROW_HEIGHT, TabStopContext } from "./cells";
 
 function Cell({ column, row }) {
@@ -20,6 +21,7 @@ export const TableRow = memo(function TableRow(props) {
   const styles = useStyles();
   const ref = useRef(null);
   useEffect(() => takeFocus?.(ref.current), [takeFocus, row.id]);
+  const choose = useSteadyCallback(() => onChoose(row));
   const tabIndex = takeFocus ? 0 : -1;
   const Body = onChoose ? Pressable : View;
   const look = [style, styles.row, isChosen && styles.chosen];
@@ -30,7 +32,7 @@ export const TableRow = memo(function TableRow(props) {
       aria-rowindex={index + 2}
       tabIndex={tabIndex}
       onFocus={() => onFocus(row)}
-      {...(onChoose && { "aria-selected": isChosen, onPress: () => onChoose(row) })}
+      {...(onChoose && { "aria-selected": isChosen, onPress: choose })}
       style={onChoose ? ({ hovered, pressed }) => [look, (hovered || pressed) && !isChosen && styles.pointed] : look}
     >
       {isChosen && <View style={styles.marker} />}
