@@ -1,11 +1,17 @@
-import { setImmediate as nextTurn, setTimeout as pause } from "node:timers/promises";
+import { setTimeout as pause } from "node:timers/promises";
 import { versionsOf } from "../../database/queries/counter.js";
 
 // The database is asked, so that another process's commits are seen like this one's.
 const LOOK_EVERY_MS = 100;
-// Whoever is answered asks again at once, and writes need time too. So with many phones, news is gathered for longer.
-const REST_PER_MS_OF_ANSWERS = 1;
-const ANSWERS_PER_TURN = 4;
+const ANSWERS_AT_ONCE = 16;
+const MOST_TRIES_FOR_IDLE = 10;
+
+/** News takes the time that requests leave. A server that is never idle still sends some. */
+async function untilIdle() {
+  const before = performance.nodeTiming.idleTime;
+  for (let tries = 0; performance.nodeTiming.idleTime === before && tries < MOST_TRIES_FOR_IDLE; tries++)
+    await pause(1);
+}
 
 /** Holds pulls until their organization changes. `readNews(orgId, position, earlier)` gives a position's page. */
 export function createNews({ db, log, readNews }) {
@@ -22,8 +28,7 @@ export function createNews({ db, log, readNews }) {
       if (position.version !== after) page = await readNews(orgId, position, page);
       after = position.version;
       release(page);
-      // Writes get their turn in between.
-      if (at % ANSWERS_PER_TURN === 0) await nextTurn();
+      if ((at + 1) % ANSWERS_AT_ONCE === 0) await untilIdle();
     }
   }
 
@@ -31,10 +36,7 @@ export function createNews({ db, log, readNews }) {
     for (const [orgId, holders] of organizations) if (!holders.size) organizations.delete(orgId);
     for (const [orgId, version] of await versionsOf(db, [...organizations.keys()])) {
       const behind = [...organizations.get(orgId)].filter(({ position }) => position.version !== version);
-      if (!behind.length) continue;
-      const began = performance.now();
       await answer(orgId, behind);
-      await pause((performance.now() - began) * REST_PER_MS_OF_ANSWERS);
     }
   }
 
