@@ -1,5 +1,6 @@
 import "./platform/pluralRules";
 import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
 import en from "./locales/en";
 
 function reportMissingKey(languages, namespace, key) {
@@ -10,7 +11,7 @@ function reportMissingKey(languages, namespace, key) {
 
 export const i18n = createInstance();
 
-i18n.init({
+i18n.use(initReactI18next).init({
   lng: "en",
   fallbackLng: "en",
   resources: { en: { translation: en } },

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { TapShield } from "../components/Common";
 import { Confirmation } from "../components/Loans/Confirmation";
 import { SwitchButton } from "../components/Shared/SwitchButton";
@@ -8,7 +9,6 @@ import { SyncButton } from "../components/Sync/SyncButton";
 import { ShellContext } from "../context/shell";
 import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
-import { t } from "../i18n";
 import { idle } from "../platform/idle";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
@@ -65,6 +65,7 @@ export function AppNavigator({ ref, ...props }) {
   const ownRef = useNavigationContainerRef();
   const navigation = ref ?? ownRef;
   useHeldAddress(stage, { routes, linking }, navigation);
+  const { t, i18n } = useTranslation();
   const formatter = (options) => [options?.title, t("common.brand")].filter(Boolean).join(" · ");
   usePolling(refreshStatusWhenIdle, STATUS_INTERVAL_MS, stage !== "signedOut");
   return (
@@ -74,6 +75,7 @@ export function AppNavigator({ ref, ...props }) {
           <NavigationContainer
             ref={navigation}
             linking={linking}
+            direction={i18n.dir()}
             theme={useNavigationTheme()}
             documentTitle={{ formatter }}
             {...props}
