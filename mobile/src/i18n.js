@@ -1,6 +1,5 @@
 import "./platform/pluralRules";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import en from "./locales/en";
 
 function reportMissingKey(languages, namespace, key) {
@@ -11,7 +10,7 @@ function reportMissingKey(languages, namespace, key) {
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: "en",
   fallbackLng: "en",
   resources: { en: { translation: en } },

@@ -9,6 +9,7 @@ import { SyncButton } from "../components/Sync/SyncButton";
 import { ShellContext } from "../context/shell";
 import { useColors } from "../context/theme";
 import { usePolling } from "../hooks/usePolling";
+import { i18n } from "../i18n";
 import { idle } from "../platform/idle";
 import { refreshStatus, stageOf, useSession } from "../stores/session";
 import { useHasUnsavedInput } from "../stores/unsavedInput";
@@ -65,7 +66,7 @@ export function AppNavigator({ ref, ...props }) {
   const ownRef = useNavigationContainerRef();
   const navigation = ref ?? ownRef;
   useHeldAddress(stage, { routes, linking }, navigation);
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation("translation", { i18n });
   const formatter = (options) => [options?.title, t("common.brand")].filter(Boolean).join(" · ");
   usePolling(refreshStatusWhenIdle, STATUS_INTERVAL_MS, stage !== "signedOut");
   return (
