@@ -166,6 +166,8 @@ test("a list outlives a reload, is signed for offline, and loses only its refuse
   await app.api.call(shop.org.admin, "POST", "/transactions", { ...elsewhere, clientId: crypto.randomUUID() });
   await goOnline();
   await text(page, "Only 0 EA on hand.").waitFor();
+  // After a failure the first change goes alone, so the others may still be on their way.
+  await eventually(async () => expect((await shop.get(new URL(page.url()).pathname)).signature).toBeTruthy());
   await screenshot(page, "counter-handover");
   const { transactions, signature } = await shop.get(new URL(page.url()).pathname);
   expect(transactions).toMatchObject([{ itemId: hammer.id, quantity: 3, toFrom: PEOPLE[1], jobRef: "WO-7" }]);
