@@ -63,11 +63,12 @@ function checkNothingLostOrDoubled(world) {
     for (const { clientId, kind, replaces, reviewId } of device.confirmed) {
       const outcome = outcomes.get(clientId);
       const isAccepted = outcome?.status < 300;
-      // A correction's line is under the name of whoever made the change that it corrects.
+      // A correction's line is under the name of whoever made the change that it corrects. A posting moved
+      // nothing on the shelf, and is the decision of whoever may post.
       const named = [
         [outcome, clientId],
         [reviews.get(clientId), clientId],
-        [postedAs.get(clientId), replaces ?? clientId],
+        [postedAs.get(clientId), kind === "count.post" ? clientId : (replaces ?? clientId)],
       ];
       for (const [row, id] of named)
         if (row) assert.equal(row.userId, world.authorIds.get(id), `a ${kind} is another's`);

@@ -4,7 +4,7 @@ import { hasEntry, heldMarks } from "../backend/database/journal/entries.js";
 import { goOnPastGaps } from "../backend/services/journal/devices.js";
 import { contentsOf } from "../backend/tests/support/contents.js";
 import { checkOwnAreKept, entriesOn, factsIn, nameOfEvent, stored, withFacts } from "./copies.js";
-import { hadNothingToSettle } from "./settling.js";
+import { hadNothingToSettle, leftItsReview } from "./settling.js";
 
 /** These say who is signed in and what the server is doing. The journal holds none of them. */
 const NOT_JOURNALLED = ["installation", "sessions", "journalProgress", "heldEntries"];
@@ -57,7 +57,8 @@ export function checkPulledIsBack(world) {
       const now = onServer.get(fact);
       if (!now) world.count("facts lost for want of room");
       if (!(status < 300 && now?.status >= 300)) continue;
-      assert.ok(now.reviewId || hadNothingToSettle(world, now), "a change that no longer fitted is in no review");
+      const isBeforeAPerson = now.reviewId || leftItsReview(world, now);
+      assert.ok(isBeforeAPerson || hadNothingToSettle(world, now), "a change that no longer fitted is in no review");
       world.count("changes that came back as reviews");
     }
   }

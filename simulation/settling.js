@@ -19,3 +19,10 @@ function bearsOut(sqlite, { kind, clientId, replaces, reviewId, countId }, code)
 /** What was refused stays refused after a loss, so it is judged by whichever database refused it. */
 export const hadNothingToSettle = ({ server, changes }, outcome) =>
   server.databases().some((sqlite) => bearsOut(sqlite, changes.get(outcome.clientId), codeOf(outcome)));
+
+/** A refused dismissal needs no review of its own: the one that it names stays, until another change settles it. */
+export function leftItsReview({ server, changes }, { clientId }) {
+  const { kind, reviewId } = changes.get(clientId);
+  const review = kind === "review.dismiss" && server.sqlite.prepare("select * from reviews where id = ?").get(reviewId);
+  return !!review && review.settledBy !== clientId;
+}
