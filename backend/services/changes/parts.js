@@ -1,7 +1,7 @@
 /** SQLite has one writer for all organizations, so a long list of changes is committed in parts, with others between. */
 import { giveWay } from "../../giveWay.js";
 
-export const MOST_CHANGES = 200;
+export const MOST_CHANGES = 250;
 /** As a working set counts it. A part ends at this, and so does what is read ahead for it. */
 export const MOST_WORK = 2000;
 
