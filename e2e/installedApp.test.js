@@ -54,9 +54,11 @@ test("work that waits is explained, and outlives an update that is offered when 
   releaseUpdate();
   await page.route("**/api/**", (route) => route.abort());
   await goOnline();
-  await page.evaluate(() => {
-    document.dispatchEvent(new Event("visibilitychange"));
-    return new Promise((resolve) => navigator.serviceWorker.addEventListener("controllerchange", () => resolve()));
+  // The first look may come before the browser has given its worker the network back.
+  await page.evaluate(async () => {
+    const looking = setInterval(() => document.dispatchEvent(new Event("visibilitychange")), 500);
+    await new Promise((resolve) => navigator.serviceWorker.addEventListener("controllerchange", resolve));
+    clearInterval(looking);
   });
   await button(page, "Back").click();
   expect(await text(page, UPDATE).count()).toBe(0);
