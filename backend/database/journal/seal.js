@@ -13,10 +13,10 @@ export const SEALED_FIELDS = [
 const CHECK_LENGTH = 4;
 
 /** The lines after one version and up to another, each as its stored values. */
-export async function linesBetween(db, orgId, after, upTo) {
+export async function linesBetween(db, orgId, after, upTo, most = Number.MAX_SAFE_INTEGER) {
   const sql = `select ${SEALED_FIELDS} from transactions where orgId = ? and version > ? and version <= ?
-    order by version, line`;
-  return (await query(db, sql, [orgId, after, upTo])).map(Object.values);
+    order by version, line limit ?`;
+  return (await query(db, sql, [orgId, after, upTo, most])).map(Object.values);
 }
 
 /** Gives an entry's `mark`, and a short check of each line, which tells the one that differs. */

@@ -14,9 +14,18 @@ function describe({ madeAt }, values) {
 /** Recomputes one journal's marks. Resolves to words for the first that differs, if one does. */
 async function findBreak(db, { orgId, version }) {
   let last = { mark: "", lastVersion: 0 };
+  // There may be any number of lines that no entry covers, so only the first is read.
+  async function findUnsealed(upTo) {
+    const [line] = await linesBetween(db, orgId, last.lastVersion, upTo, 1);
+    return line && describe(last, line);
+  }
+
   for (let after = 0; after < version; after += stored.VERSIONS_PER_READ) {
     const entries = await stored.entriesBetween(db, orgId, after, after + stored.VERSIONS_PER_READ);
-    const lines = entries.length ? await linesBetween(db, orgId, last.lastVersion, entries.at(-1).lastVersion) : [];
+    if (!entries.length) continue;
+    const unsealed = await findUnsealed(entries[0].firstVersion - 1);
+    if (unsealed) return unsealed;
+    const lines = await linesBetween(db, orgId, last.lastVersion, entries.at(-1).lastVersion);
     for (const entry of entries) {
       const next = lines.findIndex(([lineVersion]) => lineVersion > entry.lastVersion);
       const own = lines.splice(0, next < 0 ? lines.length : next);
@@ -25,8 +34,7 @@ async function findBreak(db, { orgId, version }) {
       last = entry;
     }
   }
-  const [unsealed] = await linesBetween(db, orgId, last.lastVersion, Number.MAX_SAFE_INTEGER);
-  return unsealed && describe(last, unsealed);
+  return findUnsealed(Number.MAX_SAFE_INTEGER);
 }
 
 /** Resolves to `{organization, finding}` for each chain of marks that is broken. */

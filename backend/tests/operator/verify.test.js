@@ -50,6 +50,7 @@ describe("the records", () => {
     ],
     ["delete from transactions where version = (select max(version) from transactions)", /lacks a line/],
     ["update journal set madeAt = 5 where firstVersion = 1", /seal was altered/],
+    ["delete from journal", /transaction .* \(OIL\) .* is the first that differs from its seal/],
     ["update memberships set status = 'removed' where role = 'admin'", /Test unit has no admin/],
   ])("disagree after: %s", async (statement, problem) => {
     for (const action of ["update", "delete"]) await sql(`drop trigger transactions_no_${action}`);
