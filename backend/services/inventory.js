@@ -33,19 +33,15 @@ export const readItem = ({ db }, { orgId }, { after, limit }, id) =>
 
 const positionOf = ({ occurredAt, version, line }) => `${Date.parse(occurredAt)}.${version}.${line}`;
 
-/**
- * The first page of a filter also has the `totals` of all its pages, as they stood at the version `totalsAt`. A filter
- * such as a type may match most of the ledger, so one that matches many lines is added up only if `totals` asks for it.
- */
+/** The first page of a filter also has the `totals` of all its pages, as they stood at the version `totalsAt`. */
 export async function listTransactions({ db }, { orgId }, { limit, totals: wantsTotals, ...filter }) {
   const totalsAt = wantsTotals !== false && hasFilter(filter) && !filter.after ? await latestVersion(db, orgId) : null;
-  const ifQuick = !(wantsTotals || filter.q || filter.job || filter.equipment);
   const rows = await searchTransactions(db, orgId, { ...filter, limit: limit + 1 }, totalsAt ?? undefined);
   const page = toPage("transactions", rows, limit, positionOf);
   if (totalsAt === null) return page;
   // One page that holds every match spares a second pass over the ledger.
   const totals = page.next
-    ? await totalTransactions(db, orgId, filter, totalsAt, { ifQuick })
+    ? await totalTransactions(db, orgId, filter, totalsAt)
     : addToTotals(
         [],
         rows.filter(({ version }) => version <= totalsAt),

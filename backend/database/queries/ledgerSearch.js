@@ -58,13 +58,9 @@ async function hasFewMatches(db, orgId, filter) {
   return !(await matching().select("version").limit(1).offset(FEW_MATCHES).executeTakeFirst());
 }
 
-/**
- * The totals of every matching transaction up to a `version`, or null when they meet too many items.
- * With `ifQuick`, they are null too when there are many matches.
- */
-export async function totalTransactions(db, orgId, filter, version, { ifQuick } = {}) {
+/** The totals of every matching transaction up to a `version`, or null when they meet too many items. */
+export async function totalTransactions(db, orgId, filter, version) {
   const isQuick = await hasFewMatches(db, orgId, filter);
-  if (ifQuick && !isQuick) return null;
   let totals = [];
   for await (const stretch of isQuick ? [filter] : stretchesToSearch(db, orgId, filter)) {
     const matching = await ledgerFilter(db, orgId, stretch);

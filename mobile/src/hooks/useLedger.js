@@ -37,7 +37,7 @@ export function useLedger(filter) {
   // Totals read every match, so the rows do not wait for them.
   const totalled = useLoad(
     useCallback(
-      async () => (hasFilter(filter) && first.data ? loadTransactions({ ...filter, totals: true }) : undefined),
+      async () => (hasFilter(filter) && first.data ? loadTransactions(filter) : undefined),
       [filter, first.data],
     ),
   );
