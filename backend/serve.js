@@ -5,7 +5,7 @@ import { startCheckpoints } from "./database/engines/checkpoints.js";
 import { shareFolder } from "./database/engines/folderLock.js";
 import { makeFolder } from "./disk.js";
 import { ignoreFailure } from "./ignoreFailure.js";
-import { createLog } from "./log.js";
+import { createLog, serverOutput } from "./log.js";
 import { openToDevices } from "./network/index.js";
 import { createServices } from "./services/index.js";
 import { startIndexing } from "./services/ledgerIndexing.js";
@@ -16,8 +16,9 @@ export async function serve(settings, { prepare } = {}) {
   const releaseFolder = await shareFolder(settings.dataDir);
   const db = await openForService(settings);
   await makeFolder(path.join(settings.dataDir, "catalog"));
-  const log = createLog(process.stdout);
-  const services = await createServices({ db, settings, log, print: console.log });
+  const output = serverOutput();
+  const log = createLog(output);
+  const services = await createServices({ db, settings, log, print: (line) => output.write(`${line}\n`) });
   // Stock can be issued without the backups' disk.
   await ignoreFailure(services.copier.recover(), log, "the journal in BACKUP_DIR could not be read");
   await prepare?.(services);
