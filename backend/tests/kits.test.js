@@ -315,10 +315,11 @@ describe("a request for what a kit lacks", () => {
   test.each([
     ["a check", () => check([lacking(socket)])],
     ["a fill", () => fill(wrench, "receipt")],
+    ["a find", async () => change("incident.settle", { incidentId: (await reportsOf())[0].id, result: "found" })],
   ])("ends when %s leaves none lacking", async (_, putBack) => {
     await apply(check([lacking(wrench, 1)], at(40)));
     expect(await isOpen()).toBe(true);
-    await apply(putBack());
+    await apply(await putBack());
     expect(await isOpen()).toBe(false);
   });
 

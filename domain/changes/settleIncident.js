@@ -4,6 +4,7 @@ import { found, invalidField, Refusal } from "../errors.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
 import { withWriteOff } from "./alreadyCounted.js";
+import { readKit } from "./kits/kitDraft.js";
 import { settleShortage } from "./kits/settleShortage.js";
 import { linkTo, reduced, requireStanding, standingId } from "./loans.js";
 import { enroll, personWithId } from "./people.js";
@@ -105,6 +106,7 @@ export const settleIncident = {
     const incident = incidentOf(state, change);
     readItem(state, incident?.itemId ?? change.itemId);
     readSerial(state, incident?.serialId);
+    if (incident?.componentId) readKit(state, incident.serialId);
     if (change.result !== "undone") return;
     state.loan(incident?.loanId);
     personWithId(state, incident?.personId);

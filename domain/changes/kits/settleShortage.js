@@ -1,4 +1,5 @@
 /** A shortage's report is settled like any other, but moves no stock: the kit itself is where it was. */
+import { componentWithId } from "../../kits/list.js";
 import { shortageReportsOf } from "../../kits/shortages.js";
 import { reduced } from "../loans.js";
 import { historyRow, kitDraftOf } from "./kitDraft.js";
@@ -11,7 +12,9 @@ export function settleShortage(context, report) {
   const component = { id: report.componentId, nomenclature: report.componentName };
   const kit = kitDraftOf(context, report.serialId);
   if (BACK_IN_KIT.includes(result)) {
+    const wasShort = kit.shortOf(component.id) > 0;
     kit.gain(component, quantity, "found", [report]);
+    if (wasShort) kit.endRequests(componentWithId(context.state.kit(report.itemId), component.id));
   } else {
     kit.close([report], quantity);
     kit.note("written_off", component.nomenclature, quantity, report.holder);
