@@ -129,7 +129,7 @@ describe.each(Object.keys(SOURCES))("%s", (source) => {
   test("offers no count that would add a tool while one is out", async () => {
     await apply(update(nut, { category: "tool" }), issue(nut, 1));
     expect(said(await importing(edited({}, { Quantity: 12 }), { answers: { counts: "count" } }))).toContain(
-      "Use Count",
+      "Use Adjust",
     );
     expect((await stock())[1].quantity).toBe(9);
   });

@@ -40,7 +40,7 @@ export async function compareQuantity(entry, base, item, { ask, findings, questi
   const mayBeOut =
     !results.add && isLent(item) && awayOf(item) > 0 && Math.max(...Object.values(results)) > item.quantity;
   const isUncountable = unitCodeOf(unit) !== unitCodeOf(after.unitOfIssue) || (isLent(after) && quantity % 1 > 0);
-  if (mayBeOut || isUncountable) return warn("Use Count on the item.");
+  if (mayBeOut || isUncountable) return warn("Use Adjust on the item.");
   if (item.version > seenVersion) return warn("The item changed after the preview, so its quantity is kept.");
   const forAll = () => questions.settle("counts", null, row, () => ({ options: ["keep", "count"], usual: "keep" }));
   const usual = results.add ? "add" : "count" in results ? forAll().answer : "keep";
