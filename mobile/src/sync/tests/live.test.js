@@ -56,6 +56,14 @@ test("a member who is removed while waiting is sent nothing, and one who is prom
   await eventually(() => expect(promoted.view().actor.role).toBe("lead"));
 });
 
+test("an idle pull is under 1 kB with its headers, and only a large answer varies by encoding", async () => {
+  for (let count = 0; count < 2; count++) await unit.addItem();
+  const first = await unit.lead.get("/changes").expect("Vary", "Accept-Encoding");
+  const { headers, res } = await unit.lead.get(`/changes?since=${first.body.cursor}`).expect(200);
+  expect(headers).not.toHaveProperty("vary");
+  expect(res.rawHeaders.join(": ").length + Number(headers["content-length"])).toBeLessThan(1000);
+});
+
 test("a wait with no news ends with an empty page", async () => {
   const { cursor } = (await unit.lead.get("/changes")).body;
   const { body } = await unit.lead.get(`/changes?since=${cursor}&wait=1`).expect(200);
