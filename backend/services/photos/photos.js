@@ -95,7 +95,7 @@ export async function readPhoto({ db, photoStore, log }, { orgId }, { id, size }
   const photo = await photos.byId(db, orgId, id);
   if (found(!photo?.deletedAt && photo).uploadState === "pending") {
     throw new Refusal("not_found", {
-      message: "The server lost this photo. The device that took it will send it again.",
+      message: "The server lost this photo. It comes back only if the device that took it still has it.",
     });
   }
   const key = keysOfPhoto(photo)[size];

@@ -53,7 +53,9 @@ test("photos whose files a rollback lost keep their room, and come back from the
   await rollBack(copy);
   await rounds(late, late);
   expect([await published(), late.shown()]).toEqual([five.sort(), ["failed: noRoom"]]);
-  expect((await api.get(`/photos/${five[0]}`).expect(404)).body.message).toMatch(/will send it again/);
+  expect((await api.get(`/photos/${five[0]}`).expect(404)).body.message).toMatch(
+    /comes back only if the device that took it/,
+  );
 
   // The other phone has put history back exactly, so this one's cursor shows it no loss.
   await rounds(owner, owner);
