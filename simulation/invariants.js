@@ -2,6 +2,7 @@ import { RECORDS } from "#domain/records.js";
 import assert from "node:assert/strict";
 import { TABLE_OF_LIST } from "../backend/database/queries/records.js";
 import { auditRecords } from "../backend/services/auditRecords.js";
+import { canUndo } from "../mobile/src/queries/undo.js";
 import { refusedHere, thousandths } from "./screen.js";
 import { hadNothingToSettle } from "./settling.js";
 
@@ -113,10 +114,21 @@ async function checkPhonesAgree(world) {
   }
 }
 
+/** The server finds a line only by its change's id, so no screen may offer to undo a change's later line. */
+function checkUndosOffered(world) {
+  const outcomes = outcomesIn(world.server.sqlite);
+  for (const { phone } of world.devices) {
+    const view = phone.view();
+    const laterLines = view.all("transactions").filter(({ id }) => !outcomes.has(id));
+    for (const line of laterLines) assert.ok(!canUndo(view, line), "an Undo is offered that the server would refuse");
+  }
+}
+
 export async function checkEnd(world) {
   checkNothingLostOrDoubled(world);
   checkLedger(world.server.sqlite);
   checkTransfers(world);
+  checkUndosOffered(world);
   assert.equal((await auditRecords(world.server.services.db)).join("\n"), "");
   await checkPhonesAgree(world);
 }
