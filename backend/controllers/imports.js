@@ -8,7 +8,7 @@ import { idSchema } from "#domain/text.js";
 import { withUpload } from "../middleware/importUpload.js";
 import { importItems, readComponentSheet } from "../services/import/index.js";
 import { MAX_COLUMNS } from "../services/import/reading/header.js";
-import { wholeNumber } from "./querySchemas.js";
+import { timeZoneSchema, wholeNumber } from "./querySchemas.js";
 
 const BAD_COLUMNS = `Give columns as JSON that maps a field to its column, from 0. The fields are ${IMPORT_FIELDS.join(", ")}.`;
 const isColumn = (index) => Number.isInteger(index) && index >= 0 && index < MAX_COLUMNS;
@@ -30,6 +30,7 @@ const formSchema = v.object({
   sheet: v.optional(v.string("Give a tab's name.")),
   columns: jsonMap(v.picklist(IMPORT_FIELDS, BAD_COLUMNS), v.custom(isColumn, BAD_COLUMNS), BAD_COLUMNS),
   answers: jsonMap(v.string(), v.string(BAD_ANSWERS), BAD_ANSWERS),
+  tz: v.optional(timeZoneSchema),
   seenVersion: v.optional(wholeNumber(0, Number.MAX_SAFE_INTEGER)),
 });
 

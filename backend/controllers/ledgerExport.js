@@ -1,22 +1,12 @@
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import * as v from "valibot";
 import { parse } from "#domain/parse.js";
-import { text } from "#domain/text.js";
 import { ledgerAsCsv } from "../services/ledgerExport.js";
-import { querySchema, transactionFilters } from "./querySchemas.js";
-
-function isTimeZone(timeZone) {
-  try {
-    return !!new Intl.DateTimeFormat("en-US", { timeZone });
-  } catch {
-    return false;
-  }
-}
+import { querySchema, timeZoneSchema, transactionFilters } from "./querySchemas.js";
 
 const exportQuery = querySchema({
   ...transactionFilters,
-  tz: v.pipe(text(60), v.check(isTimeZone, "Give a time zone, such as America/Chicago.")),
+  tz: timeZoneSchema,
 });
 
 export async function exportLedger(req, res) {

@@ -20,6 +20,16 @@ export const querySchema = (fields, usualLimit = 100) =>
     }),
   );
 
+function isTimeZone(timeZone) {
+  try {
+    return !!new Intl.DateTimeFormat("en-US", { timeZone });
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = v.pipe(text(60), v.check(isTimeZone, "Give a time zone, such as America/Chicago."));
+
 export function wholeNumber(min, max) {
   const message = `Give a whole number from ${min} to ${max}.`;
   return v.pipe(

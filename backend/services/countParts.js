@@ -38,14 +38,14 @@ async function itemIdsOf(db, actor, change) {
 async function* partsOf(db, actor, change) {
   const itemIds = await itemIdsOf(db, actor, change);
   if (itemIds.length <= ITEMS_PER_PART) return;
-  const { kind, clientId: partOf, countId, note, reportsLost } = change;
+  const { kind, clientId: partOf, countId, note, reportsLost, utcOffset } = change;
   const [named, extras] = [change.itemIds, change.extraItemIds].map((ids) => ids && new Set(ids));
   for (let from = 0; from < itemIds.length; from += ITEMS_PER_PART) {
     const part = itemIds.slice(from, from + ITEMS_PER_PART);
     const among = (ids) => ids && part.filter((id) => ids.has(id));
     const own =
       kind === "count.post"
-        ? { note, reportsLost, itemIds: among(named), extraItemIds: among(extras) }
+        ? { note, reportsLost, utcOffset, itemIds: among(named), extraItemIds: among(extras) }
         : { isLastPart: from + ITEMS_PER_PART >= itemIds.length };
     yield { kind, clientId: uuid(), partOf, countId, part, ...own };
   }

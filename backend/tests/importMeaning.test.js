@@ -201,6 +201,15 @@ test("what is signed out opens a loan, what is broken or lost is listed, and nei
   expect((await read("/incidents")).incidents.map(({ cause }) => cause).sort()).toEqual(["broken", "lost"]);
 });
 
+test.each([
+  ["Pacific/Honolulu", "2027-04-01T09:59:59.000Z"],
+  ["Pacific/Kwajalein", "2027-03-31T11:59:59.000Z"],
+  ["America/Santiago", "2027-04-01T02:59:59.000Z"],
+])("a loan is due at the end of its day in %s", async (tz, dueAt) => {
+  await importing(lines("Item,Qty,Signed out to,Due back", "JACK,2,SGT Example,31 Mar 2027"), { tz });
+  expect((await importer.unit.admin.get("/signed-out").expect(200)).body.holdings).toMatchObject([{ dueAt }]);
+});
+
 test("a date that can be read two ways follows the file's other dates, or else is asked about", async () => {
   const daysIn = async (dates, answers) => {
     const file = lines("Item,Qty,Expires", ...dates.map((date, at) => `OIL ${at},1,${date}`));

@@ -1,14 +1,12 @@
 /** What a transaction or a transfer may say of lots, and the checks of that. */
-import * as v from "valibot";
-import { daySchema } from "../dueDates.js";
 import { invalidField, Refusal } from "../errors.js";
 import { isLent } from "../items.js";
 import { isSameLot, lotsOnHand, MAX_LOT_LENGTH } from "../lots.js";
 import { optionalText } from "../text.js";
 import { flagSchema } from "./shared.js";
 
-/** With `withoutLot`, stock that has no lot is taken first. `today` is the author's day, by which lots expire. */
-export const lotFields = { lot: optionalText(MAX_LOT_LENGTH), withoutLot: flagSchema, today: v.nullish(daySchema) };
+/** With `withoutLot`, stock that has no lot is taken first. */
+export const lotFields = { lot: optionalText(MAX_LOT_LENGTH), withoutLot: flagSchema };
 
 export function requireConsumable(item, field = "lot") {
   if (isLent(item)) throw invalidField(field, "Tools and serialized items have no lots.");

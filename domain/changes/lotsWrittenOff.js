@@ -6,6 +6,7 @@
 import { isPastDue } from "../dueDates.js";
 import { isSameLot } from "../lots.js";
 import { inDoubt, withCountState } from "./recount.js";
+import { dayOf } from "./shared.js";
 
 const WRITE_OFFS_KEPT = 12;
 
@@ -16,7 +17,7 @@ const isWriteOff = ({ change }, { type, delta, undoes, explainedBy, transferId }
 function mayBeOf({ change }, line, writeOff) {
   if (line.delta >= 0 || line.explainedBy || line.basis || change.withoutLot) return false;
   if (line.occurredAt >= writeOff.at) return false;
-  return change.lot ? isSameLot(change.lot, writeOff.lot) : !isPastDue(writeOff, line.occurredAt.slice(0, 10));
+  return change.lot ? isSameLot(change.lot, writeOff.lot) : !isPastDue(writeOff, dayOf(change, line.occurredAt));
 }
 
 /** The item after some of its lines, which have their `lots`. */

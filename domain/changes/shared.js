@@ -1,9 +1,19 @@
 import * as v from "valibot";
+import { isoTime } from "../clock.js";
+import { dayInUtc } from "../dueDates.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { isLent } from "../items.js";
 import { can } from "../permissions.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema, optionalText, timeSchema } from "../text.js";
+
+const NOT_AN_OFFSET = "Give the minutes by which your clock is ahead of UTC, from -720 to 840.";
+const utcOffsetSchema = v.pipe(
+  v.number(NOT_AN_OFFSET),
+  v.integer(NOT_AN_OFFSET),
+  v.minValue(-720, NOT_AN_OFFSET),
+  v.maxValue(840, NOT_AN_OFFSET),
+);
 
 export const changeSchema = (fields) =>
   v.object({
@@ -11,6 +21,7 @@ export const changeSchema = (fields) =>
     clientId: idSchema,
     occurredAt: v.nullish(timeSchema),
     occurredBy: v.nullish(timeSchema),
+    utcOffset: v.nullish(utcOffsetSchema),
     replaces: v.nullish(idSchema),
     handoverId: v.nullish(idSchema),
     ...fields,
@@ -79,3 +90,6 @@ export function actionableItem({ state, actor }, itemId, action) {
 
 /** A phone's clock may run ahead; the ledger's may not. */
 export const timeOf = ({ change, now }) => (change.occurredAt && change.occurredAt < now ? change.occurredAt : now);
+
+/** The day that it was at some time where a change was made. Lots expire by that. */
+export const dayOf = ({ utcOffset }, time) => dayInUtc(isoTime(Date.parse(time) + (utcOffset ?? 0) * 60_000));

@@ -1,17 +1,14 @@
 /** Which lots a line of the ledger takes or brings, as parts `{lot, dueOn, quantity}`. `moveLots.js` applies them. */
 import { isoTime } from "../clock.js";
-import { dayInUtc } from "../dueDates.js";
 import { goodAndExpired, idOfLot, inDateOrder, isSameLot, lotFacts, sumOfLots } from "../lots.js";
 import { addQuantities } from "../quantity.js";
 import { MAX_MOVEMENTS_SINCE_COUNT } from "../records.js";
 import { standingId } from "./loans.js";
 import { issueOfTurnIn } from "./returnParts.js";
-import { timeOf } from "./shared.js";
+import { dayOf, timeOf } from "./shared.js";
 
 const RECENT_MS = 30 * 24 * 3600 * 1000;
 const WITHOUT_LOT = null;
-
-const dayOf = (change, time) => change.today ?? dayInUtc(time);
 
 const quantityOf = (lot, parts) => sumOfLots(parts.filter((part) => lot && isSameLot(part.lot, lot)));
 

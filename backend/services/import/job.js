@@ -1,4 +1,5 @@
 import fs from "node:fs/promises";
+import { clockIn } from "./clock.js";
 import { fillIn } from "./fillIn.js";
 import { createFindings } from "./findings.js";
 import { matchEntries } from "./match.js";
@@ -37,7 +38,7 @@ export async function runImport(ask) {
   const request = await ask("request");
   const findings = createFindings();
   const questions = createQuestions(request.answers, findings);
-  const context = { ...request, ask, findings, questions, startedAt: Date.now() };
+  const context = { ...request, ask, findings, questions, clock: clockIn(request.tz) };
   const { entries, sheet } = await readEntries(context);
   matchEntries(entries, context);
   await planEntries(entries, context);

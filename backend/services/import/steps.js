@@ -10,9 +10,8 @@ const IMPORTED = "Imported";
 const MIN_NOTE_LENGTH = 3;
 
 /** Takes things that were just received off the shelf: onto a loan or equipment, or onto the list of what is lost or broken. */
-function awayChanges(clientId, subject, { status, loan, condition }) {
-  // Noon in Greenwich is the same day almost everywhere.
-  const dueAt = loan?.dueBack && `${loan.dueBack}T12:00:00Z`;
+function awayChanges(clientId, subject, { status, loan, condition }, clock) {
+  const dueAt = loan?.dueBack && clock.dueAtOf(loan.dueBack);
   const holding = loan?.equipment
     ? { toFrom: IMPORTED, fitted: true, equipment: loan.equipment }
     : { toFrom: loan?.holder, dueAt };
@@ -30,7 +29,7 @@ function deadPartChanges(clientId, subject, { condition: note }) {
   return [{ kind: "transaction", type: "turn_in", clientId, ...subject, unserviceable: true, toFrom: IMPORTED, note }];
 }
 
-function creationOf(entry) {
+function creationOf(entry, clock) {
   const { id, sectionId, stated, filled, category, owned, away } = entry;
   const quantity = addQuantities(owned, -sumOfLots(lotsOf(entry)));
   const creation = { kind: "item.create", clientId: id, sectionId, ...stated, ...filled, category, quantity };
@@ -45,17 +44,18 @@ function creationOf(entry) {
       importedIdUnder(id, `away ${at}`),
       { itemId: id, quantity: part.quantity },
       part,
+      clock,
     ),
   );
   return [creation, ...receipts, ...leaving];
 }
 
-function serialCreationOf(itemId, serial) {
+function serialCreationOf(itemId, serial, clock) {
   const { id: serialId, serialNumber, status, loan, condition, notes, dueOn, dueFor } = serial;
   const creation = { kind: "serial.create", clientId: serialId, itemId, serialNumber, condition, notes, dueOn, dueFor };
   const isReceivedAsItIs = status === "turned_in" || (status !== "lost" && !loan);
   if (isReceivedAsItIs) return [{ ...creation, status }];
-  return [creation, ...awayChanges(importedIdUnder(serialId, "issue"), { itemId, serialId }, serial)];
+  return [creation, ...awayChanges(importedIdUnder(serialId, "issue"), { itemId, serialId }, serial, clock)];
 }
 
 /** An edit's id is made from the version that it edits, so two imports at once make it once, and a later one anew. */
@@ -74,13 +74,13 @@ function updateOf({ stated }, changes) {
   return [withId(stored, { kind: "item.update", itemId: stored.id, fsc: edits.niin && stated.fsc, ...edits })];
 }
 
-function countOf({ existing, carried, count: { answer, from, to, quantity } }, startedAt) {
+function countOf({ existing, carried, count: { answer, from, to, quantity } }, { startedAt, utcOffset }) {
   const posting =
     answer === "add"
       ? { type: "receive", quantity: addQuantities(to, -from), note: "Corrected rows of an imported list" }
       : { type: "adjust", counted: quantity, note: "Counted in an imported list" };
   const occurredAt = new Date(answer === "count" && carried ? Number(carried.exportedAt) : startedAt).toISOString();
-  return [{ ...withId(existing, { kind: "transaction", itemId: existing.id, ...posting }), occurredAt }];
+  return [{ ...withId(existing, { kind: "transaction", itemId: existing.id, ...posting }), occurredAt, utcOffset }];
 }
 
 /** What an entry has to write, in steps of `{entry}` with its `isNew`, one record's `edits`, `count` or a `serial`. */
@@ -100,8 +100,8 @@ export function stepsOf(entry) {
 }
 
 /** A step's changes, which are committed together. */
-export function changesOf({ entry, serial, edits, count }, startedAt) {
-  if (serial) return serialCreationOf(entry.id, serial);
+export function changesOf({ entry, serial, edits, count }, clock) {
+  if (serial) return serialCreationOf(entry.id, serial, clock);
   if (edits) return updateOf(entry, edits);
-  return count ? countOf(entry, startedAt) : creationOf(entry);
+  return count ? countOf(entry, clock) : creationOf(entry, clock);
 }

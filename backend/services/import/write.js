@@ -37,7 +37,7 @@ async function holdBackEdited(steps, { ask, findings, seenVersion, version }) {
 /** Commits some steps, and gives those that took effect. */
 async function writeSteps(steps, context) {
   await holdBackEdited(steps, context);
-  const lists = steps.map((step) => (step.entry.isRefused ? [] : changesOf(step, context.startedAt)));
+  const lists = steps.map((step) => (step.entry.isRefused ? [] : changesOf(step, context.clock)));
   const outcomes = await context.ask("apply", lists.flat());
   if (outcomes.at(-1)?.status >= 500) throw stoppedPartWay();
   return steps.filter((step, at) => {

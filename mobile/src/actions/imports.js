@@ -2,6 +2,7 @@ import { saveCsv } from "../platform/files";
 import { countItems, sendImport } from "../services/imports";
 import { engineFor } from "../stores/engines";
 import { clientFor } from "../stores/session";
+import { timeZoneHere } from "../utils/days";
 
 export { pickSpreadsheet } from "../platform/spreadsheetPicker";
 
@@ -25,7 +26,11 @@ export async function commitImport(orgId, request, onProgress) {
   }
   timer = setTimeout(watch, PROGRESS_EVERY_MS);
   try {
-    return await sendImport(client, { ...request, commit: true }, (sent) => isRunning && onProgress({ sent }));
+    return await sendImport(
+      client,
+      { ...request, commit: true, tz: timeZoneHere() },
+      (sent) => isRunning && onProgress({ sent }),
+    );
   } finally {
     isRunning = false;
     clearTimeout(timer);

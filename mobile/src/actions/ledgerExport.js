@@ -3,6 +3,7 @@ import { Refusal } from "@benchstock/domain/errors.js";
 import { ledgerColumns, ledgerCsv } from "@benchstock/domain/ledgerCsv.js";
 import { t } from "../i18n";
 import { saveCsv, saveXlsx } from "../platform/files";
+import { timeZoneHere } from "../utils/days";
 
 // A workbook is built whole in memory, unlike a CSV file.
 const MAX_WORKBOOK_ROWS = 50_000;
@@ -20,7 +21,7 @@ async function workbookRows(timeZone, batches, itemOf) {
 
 /** Saves `batches` of transactions as `name.csv` or `name.xlsx`, with times in this device's zone. */
 export async function exportLedger({ name, format }, batches, itemOf) {
-  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC";
+  const timeZone = timeZoneHere();
   if (format === "csv") return saveCsv(`${name}.csv`, ledgerCsv(timeZone, batches, itemOf));
   return saveXlsx(`${name}.xlsx`, t("ledger.title"), await workbookRows(timeZone, batches, itemOf));
 }

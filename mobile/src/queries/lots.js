@@ -29,7 +29,7 @@ export const chosenLot = (choices, id) => choices.find((choice) => choice.id ===
 export function lotFieldsOf(view, item, id) {
   const chosen = chosenLot(lotChoices(view, item), id);
   if (!chosen) return {};
-  return { ...(chosen.id === NO_LOT ? { withoutLot: true } : { lot: chosen.lot }), today: todayOf(view) };
+  return chosen.id === NO_LOT ? { withoutLot: true } : { lot: chosen.lot };
 }
 
 /** The choice that a refused change made. */

@@ -24,6 +24,8 @@ const contextOf = ({ state, actor }, change, now) => ({ state, actor, change, no
  */
 function prepareEntry(view, input) {
   const change = parseChange({ ...input, occurredAt: input.occurredAt ?? isoTime(view.deviceNow()) });
+  const utcOffset = -new Date(change.occurredAt).getTimezoneOffset();
+  if (utcOffset) change.utcOffset = Math.round(utcOffset);
   Object.assign(change, kindOf(change).asSeen?.(view.state, change));
   // A turn-in from a stale screen must not take a serial from its next holder.
   if (change.type === "turn_in" && change.serialId) change.undoes ??= view.state.serial(change.serialId)?.issueId;

@@ -12,5 +12,7 @@ export function startOfDay(day, daysLater = 0) {
   return new Date(year, month - 1, date + daysLater);
 }
 
+export const timeZoneHere = () => Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC";
+
 /** Today here, by the server's clock. */
 export const todayOf = (view) => dayOf(new Date(view.now()));
