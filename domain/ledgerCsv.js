@@ -1,6 +1,7 @@
 import { streamedCsvFile } from "./csv.js";
 import { shownTypeOf } from "./ledgerTypes.js";
 import { formatNiin } from "./stockNumber.js";
+import { offsetFinder } from "./timeZones.js";
 import { remarkOf } from "./undone.js";
 
 const TYPE_NAMES = {
@@ -18,6 +19,7 @@ const TYPE_NAMES = {
   unserviceable: "Unserviceable turn-in",
   transfer_out: "Transfer out",
   transfer_in: "Transfer in",
+  undo: "Undo",
 };
 const STATUS_NAMES = {
   on_hand: "On hand",
@@ -38,15 +40,6 @@ const REMARKS = {
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-
-function offsetFinder(timeZone) {
-  const numeric = { year: "numeric", month: "numeric", day: "numeric", hour: "numeric", minute: "numeric" };
-  const format = new Intl.DateTimeFormat("en-US", { timeZone, hourCycle: "h23", ...numeric });
-  return (moment) => {
-    const [month, day, year, hour, minute] = format.format(moment).match(/\d+/g).map(Number);
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - moment;
-  };
-}
 
 /** Writes times as `2026-07-02 14:05:00` in a zone. Intl is slow, so it is asked about days and not about rows. */
 function localClock(timeZone) {

@@ -199,9 +199,20 @@ describe("an unserviceable turn-in", () => {
     expect(await shelf.codeOf(deadNumbered("OLD-7", at(5)))).toBe("serial_unavailable");
   });
 
-  test("of a mistyped serial is undone, and the unit owns no more than before", async () => {
+  test("of a mistyped serial is undone: the unit never had it, and its number is free", async () => {
     await undo(starter, await send(deadNumbered("OLD-8")));
-    expect([await standing(starter), (await serialNow("OLD-8")).status]).toEqual(["2 in", "turned_in"]);
+    expect([await standing(starter), await serialNow("OLD-8")]).toEqual(["2 in", undefined]);
+    expect((await unit.lead.get("/items?q=OLD-8")).body.items).toEqual([]);
+    const { text } = await unit.lead.get(`/transactions.csv?tz=UTC&item=${starter.id}`).expect(200);
+    expect(text).toMatch(/,Undo,Main,METER,,,OLD-8,,/);
+    expect(text).not.toMatch(/Write-off|Left the unit/);
+    await send(change("serial.create", { itemId: starter.id, serialNumber: "OLD-8" }));
+  });
+
+  test("of a serial that had left the unit is undone, and it has left the unit still", async () => {
+    await send(change("serial.update", { serialId: first.id, status: "turned_in", note: "Sent back", ...at(30) }));
+    await undo(starter, await send(deadNumbered("S1")));
+    expect([await standing(starter), (await serialNow()).status]).toEqual(["1 in", "turned_in"]);
   });
 
   test("takes a fitted serial off by its typed number, and an Undo puts it back", async () => {

@@ -1,4 +1,5 @@
 /** The Undo of an unserviceable turn-in: the thing is where the record had it before. */
+import { NIL } from "uuid";
 import { newFitting, newLoan } from "../custody.js";
 import { isLent } from "../items.js";
 import { draftOf } from "./draft.js";
@@ -36,6 +37,12 @@ export function readUndoOfUnserviceable(state, change, turnIn) {
 /** Whoever gets a loan back is on the roster again. */
 const rowsOfHolder = (state, held) => (held?.personId ? enroll(state, { personId: held.personId }).rows : []);
 
+/** Only its turn-in put this serial on record, so the unit never had it. Its row stays for the log, under no item. */
+function unlist(context, item, serial, line) {
+  const fields = { ...line, type: "write_off", serialStatus: null };
+  return moveSerial(context, item, { ...serial, itemId: NIL }, "turned_in", fields);
+}
+
 function undoSerial(context, item, turnIn, line) {
   const { state } = context;
   const serial = { ...state.serial(turnIn.serialId), returnedAt: null };
@@ -45,6 +52,8 @@ function undoSerial(context, item, turnIn, line) {
     const loan = heldBefore(context, source, 1);
     return [...rowsOfHolder(state, loan), ...move("issued", { type: "restock", loan })];
   }
+  if (serial.id === turnIn.id && !serial.kitState)
+    return unlist(context, item, serial, { ...line, basis: turnIn.basis });
   if (turnIn.basis) return move("turned_in", { type: "write_off", basis: turnIn.basis });
   return turnIn.delta ? move("on_hand", { type: "restock" }) : move("lost", { type: "lost" });
 }

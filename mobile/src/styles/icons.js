@@ -14,4 +14,5 @@ export const TRANSACTION_ICONS = {
   pass: "users",
   transfer_out: "shuffle",
   transfer_in: "shuffle",
+  undo: "rotate-ccw",
 };

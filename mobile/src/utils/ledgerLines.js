@@ -1,16 +1,14 @@
 import { isUnserviceableLine } from "@benchstock/domain/custody.js";
+import { shownTypeOf } from "@benchstock/domain/ledgerTypes.js";
 import { remarkOf } from "@benchstock/domain/undone.js";
 import { t } from "../i18n";
 
 const isFitting = ({ type, fitted }) => type === "fit" || (type === "issue" && fitted);
 
-/** The Undo of a report is posted as one of these, though nobody restocked, wrote off or lost anything. */
-const UNDOES_REPORT = ["restock", "write_off", "lost"];
-
 /** What a transaction did, such as "Issued to SGT Example". */
 export function describeLine(line) {
   const { type, toFrom, equipment, transferId, undoes } = line;
-  if (undoes && UNDOES_REPORT.includes(type)) return t("inventory.reportUndone");
+  if (shownTypeOf(line) === "undo") return t("inventory.reportUndone");
   if (undoes && type === "fit") return t("inventory.fittingUndone", { person: toFrom });
   if (isFitting(line)) return t("parts.fittedBy", { equipment, person: toFrom });
   if (isUnserviceableLine(line)) return t("parts.unserviceableFrom", { person: toFrom });
