@@ -96,6 +96,13 @@ test("a serial moves with its number, unless it is out or the other item has tha
   expect((await unit.readItem(meter)).quantity).toBe(1);
 });
 
+test("within a section, stock goes only to another item of the same stock", async () => {
+  const [source, twin] = [await unit.addItem({ quantity: 5 }), await unit.addItem()];
+  const toIds = [undefined, source.id, idFrom("unused"), twin.id];
+  const results = await send(...toIds.map((toItemId) => transfer(source, 1, { toSectionId: a.id, toItemId })));
+  expect(results.map(({ status }) => status)).toEqual([422, 422, 422, 201]);
+});
+
 test("a refused transfer moves nothing, and the leads of both sections see its review", async () => {
   const source = await unit.addItem({ quantity: 1 });
   const leadOfB = await unit.enroll("lead", { sectionIds: [b.id] });
@@ -211,6 +218,7 @@ describe("the earlier date stands", () => {
       [null, 1, OVERDUE.dueOn],
       [null, 5, LATER.dueOn],
     ]);
+    expect(await itemsInB()).toMatchObject(Array(2).fill({ needsRecount: false }));
   });
 });
 
@@ -225,6 +233,35 @@ describe("while a transfer waits offline", () => {
     await phone.syncOnce();
     expect([(await unit.readItem(made)).quantity, (await unit.readItem(added)).quantity]).toEqual([2, 0]);
     expect(phone.view().reviews()).toEqual([]);
+  });
+
+  test("someone adds that item there with the same 3: both ask for a count, and end as one item of 3", async () => {
+    const source = await unit.addItem({ quantity: 5 });
+    const phone = await phoneOf();
+    await phone.submit(transfer(source, 3));
+    const added = await unit.addItem({ sectionId: b.id, quantity: 3 });
+    const request = (await lead.post("/requests", { sectionId: b.id, itemId: added.id, quantity: 1 })).body;
+    await phone.syncOnce();
+    expect(await itemsInB()).toMatchObject(Array(2).fill({ quantity: 3, needsRecount: true }));
+
+    const made = shownInB(phone).find(({ id }) => id !== added.id);
+    await phone.submit(transfer(made, 3, { toItemId: added.id }));
+    await phone.submit(change("item.delete", { itemId: made.id, expected: 0 }));
+    await phone.submit(adjust(added, undefined, { counted: 3 }));
+    await expectInB(phone, [[null, 3, null]]);
+    expect(await unit.readItem(added)).toMatchObject({ needsRecount: false });
+    // Nothing came into the section by joining the two.
+    expect((await lead.get("/requests")).body.requests).toMatchObject([{ id: request.id }]);
+  });
+
+  test("another phone sends the same stock: they make one item, though an earlier one was deleted", async () => {
+    const source = await unit.addItem({ niin: "001234567", quantity: 5 });
+    await send(transfer(source, 1));
+    await unit.admin.delete(`/items/${(await itemsInB())[0].id}`).expect(204);
+    const phones = [await phoneOf(), await phoneOf(unit.admin)];
+    for (const phone of phones) await phone.submit(transfer(source, 2));
+    for (const phone of phones) await phone.syncOnce();
+    expect(await itemsInB()).toMatchObject([{ quantity: 4, needsRecount: false }]);
   });
 
   test.each([

@@ -44,7 +44,8 @@ export function answeredRequests({ state, change }, kind, effect) {
   const requests = requestsMetBy(state, change, kind);
   if (!requests.length) return [];
   const lines = effect.flatMap(([record, row]) => (record === "transaction" ? [row] : []));
-  const receipt = lines.find(({ type, delta }) => type === "receive" && delta > 0);
+  const leaves = (sectionId) => lines.some((line) => line.transferId && line.delta < 0 && line.sectionId === sectionId);
+  const receipt = lines.find(({ type, delta, sectionId }) => type === "receive" && delta > 0 && !leaves(sectionId));
   const undo = lines.find(({ undoes }) => undoes);
   const changed = receipt ? deliver(requests, receipt, change.clientId) : undo ? takeBack(state, requests, undo) : [];
   return changed.map((request) => ["request", request]);

@@ -17,25 +17,39 @@ export function sameStockIn(state, source, sectionId) {
   return sortedByKey(alike, (item) => `${Number(namesOf(item) !== namesOf(source))}${item.id}`);
 }
 
+/** The other items of its own section that are the same stock. A transfer can join them. */
+export const twinsOf = (state, item) => sameStockIn(state, item, item.sectionId).filter(({ id }) => id !== item.id);
+
 /** The id of a new item that only this transfer can make. */
-export const idOfSeparateItem = ({ clientId }) => idFrom(clientId, "item");
+export const idOfSeparateItem = ({ clientId }) => clientId;
+
+const firstSharedId = (source, sectionId, nameOf) =>
+  idFrom(sectionId, nameOf(source), source.unitOfIssue, source.category);
 
 /** Two offline phones make the same item, so what each does with it afterwards still finds it. */
-function matchOrSharedId(state, source, change, stockName) {
-  const [match] = sameStockIn(state, source, change.toSectionId);
-  if (match) return match.id;
-  const id = idFrom(change.toSectionId, stockName, source.unitOfIssue, source.category);
-  return state.item(id) ? idOfSeparateItem(change) : id;
+export function unusedSharedId(state, source, sectionId) {
+  let id = firstSharedId(source, sectionId, stockNameOf);
+  while (state.item(id)) id = idFrom(id);
+  return id;
 }
 
 /** The `toItemId` that a form offers first: the best match, or the id of an item to be made. */
-export const offeredDestinationId = (state, source, change) =>
-  matchOrSharedId(state, source, change, stockNameOf(source));
+export const offeredDestinationId = (state, source, { toSectionId }) =>
+  sameStockIn(state, source, toSectionId)[0]?.id ?? unusedSharedId(state, source, toSectionId);
+
+const stockNameIn020 = (item) => item.niin ?? folded(item.nomenclature, item.partNumber);
 
 /** A transfer that release 0.2.0 queued names no item. The changes behind it expect the id that it worked out. */
-export const destinationIdOf = (state, source, change) =>
-  change.toItemId ??
-  matchOrSharedId(state, source, change, source.niin ?? folded(source.nomenclature, source.partNumber));
+export function destinationIdOf(state, source, { toItemId, toSectionId, clientId }) {
+  const known = toItemId ?? sameStockIn(state, source, toSectionId)[0]?.id;
+  if (known) return known;
+  const id = firstSharedId(source, toSectionId, stockNameIn020);
+  return state.item(id) ? idFrom(clientId, "item") : id;
+}
+
+/** Whether an item that has not been edited shows by its id that a transfer made it. */
+export const hasIdOfTransfer = (item) =>
+  [stockNameOf, stockNameIn020].some((nameOf) => item.id === firstSharedId(item, item.sectionId, nameOf));
 
 /** The earliest `{dueOn, dueFor}` of some rows, or undefined if none has a date. Of equal days, the first stands. */
 export function earliestDateOf(...rows) {

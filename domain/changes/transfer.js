@@ -5,11 +5,19 @@ import { isSerialized } from "../items.js";
 import { quantitySchema } from "../quantity.js";
 import { idSchema } from "../text.js";
 import { newItem } from "./createItem.js";
-import { destinationIdOf, earliestDateOf, offeredDestinationId, sameStockIn } from "./destination.js";
+import {
+  destinationIdOf,
+  earliestDateOf,
+  offeredDestinationId,
+  sameStockIn,
+  twinsOf,
+  unusedSharedId,
+} from "./destination.js";
 import { recordEdit } from "./history.js";
 import { lotFields } from "./lotFields.js";
 import { readKitTransfer, transferKit } from "./kits/transferKit.js";
 import { requireRoomFor } from "./post.js";
+import { inDoubt } from "./recount.js";
 import { requireQuantityOrSerial, requireUnusedNumber, serialOfItem, unavailable } from "./serials.js";
 import {
   actionableItem,
@@ -43,6 +51,15 @@ function earlierDate({ change }, source, destination, serial) {
   return brought && !(there?.dueOn <= brought.dueOn) ? brought : {};
 }
 
+/**
+ * The items that its author did not see, and so makes one more of. The changes queued behind it need that one. Whoever
+ * added these may have counted the same pieces, so all ask for a count.
+ */
+function unseenMatches(state, source, { toItemId, toSectionId }) {
+  const isForLackOfOne = !!toItemId && !state.item(toItemId) && toItemId === unusedSharedId(state, source, toSectionId);
+  return isForLackOfOne ? sameStockIn(state, source, toSectionId) : [];
+}
+
 export const transfer = {
   name: "transfer",
   route: "POST /transfers",
@@ -61,6 +78,7 @@ export const transfer = {
   checkFields: requireQuantityOrSerial,
   right: () => "manageItems",
   isDelivery: () => true,
+  serialsAltered: (state, { serialId }) => [state.serial(serialId)],
 
   asSeen(state, change) {
     const source = state.item(change.itemId);
@@ -78,6 +96,7 @@ export const transfer = {
     const itemId = destinationIdOf(state, source, change);
     readItem(state, itemId);
     sameStockIn(state, source, change.toSectionId);
+    unseenMatches(state, source, change);
     state.serialsNumbered(serial && { ...serial, itemId });
     readKitTransfer(state, serial, itemId);
   },
@@ -92,7 +111,9 @@ export const transfer = {
     const { state, change } = context;
     const source = actionableItem(context, change.itemId, right);
     requireSection(context, change.toSectionId, right);
-    if (change.toSectionId === source.sectionId) throw invalidField("toSectionId", "Choose another section.");
+    if (change.toSectionId === source.sectionId && !twinsOf(state, source).some(({ id }) => id === change.toItemId)) {
+      throw invalidField("toSectionId", "Choose another section.");
+    }
     const itemId = destinationIdOf(state, source, change);
     const destination = state.item(itemId);
     if (destination) requireSameStock(state, source, destination, change.toSectionId);
@@ -113,13 +134,16 @@ export const transfer = {
     const id = destinationIdOf(state, source, change);
     // A bin and its levels belong to the section, and not to the stock.
     const settled = { sectionId: change.toSectionId, location: null, minLevel: null, stockTo: null };
-    const destination = state.item(id) ?? newItem(context, id, { ...source, ...settled });
+    const unseen = unseenMatches(state, source, change);
+    const joined = state.item(id) ?? newItem(context, id, { ...source, ...settled });
+    const destination = unseen.length ? inDoubt(joined) : joined;
     const before = change.serialId ? found(state.serial(change.serialId)) : undefined;
     // A serial keeps its own date, so that it makes no other serial overdue.
     const edits = earlierDate(context, source, destination, before);
     const serial = before && { ...before, ...edits, itemId: id, updatedAt: now };
     const moved = { quantity: change.quantity ?? 1, serial };
     return [
+      ...unseen.map((item) => ["item", { ...inDoubt(item), updatedAt: now }]),
       ...(serial ? [["serial", serial]] : []),
       ...postTransferOut(context, source, change.toSectionId, moved),
       ...postTransferIn(context, serial ? destination : { ...destination, ...edits }, source.sectionId, moved),

@@ -1,3 +1,4 @@
+import { twinsOf } from "@benchstock/domain/changes/destination.js";
 import { binAskedFor, onlyInBin } from "@benchstock/domain/bins.js";
 import { ITEM_CONDITIONS } from "@benchstock/domain/itemConditions.js";
 import { todayOf } from "../utils/days.js";
@@ -20,3 +21,7 @@ export function listItems(view, { only, due, ...filter }) {
   const items = due ? findItems(view, filter).filter(({ id }) => dueIds.has(id)) : findItems(view, filter);
   return isItemCondition(only) ? items.filter(ITEM_CONDITIONS[only]) : items;
 }
+
+/** With no NIIN, finding an item's twins compares every name in its section. That is worth it only once there is doubt. */
+export const twinsShown = (view, item) =>
+  !item.deletedAt && (item.niin || item.isInDoubt) ? twinsOf(view.state, item) : [];

@@ -1,18 +1,29 @@
+import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "../../i18n";
+import { twinsShown } from "../../queries/items";
 import { formatQuantity } from "../../utils/quantities";
 import { Card, ListRow, SmallButton, Text } from "../Common";
 import { transferTargets } from "./transferTargets";
 
-/** The same NIIN in the organization's other sections. */
+/** The same NIIN in the organization's other sections, after any twins in the item's own. */
 export function AlsoStockedIn({ view, item }) {
   const navigation = useNavigation();
-  const others = item.niin
-    ? view.findItems({ niin: item.niin }).filter(({ sectionId }) => sectionId !== item.sectionId)
-    : [];
+  const isHere = ({ sectionId }) => sectionId === item.sectionId;
+  const elsewhere = item.niin ? view.findItems({ niin: item.niin }).filter((other) => !isHere(other)) : [];
+  const others = [...twinsShown(view, item), ...elsewhere];
   if (!others.length) return null;
-  const canBringHere = (other) =>
-    other.quantity > 0 && transferTargets(view, other).some(({ id }) => id === item.sectionId);
+  const mayMove = (other) =>
+    isHere(other)
+      ? can(view.actor, "manageItems", item.sectionId)
+      : transferTargets(view, other).some(({ id }) => id === item.sectionId);
+  const placeOf = (other) => (isHere(other) ? t("transfer.twin") : view.section(other.sectionId)?.name);
+
+  function bringHere(other) {
+    const all = isHere(other) && { quantity: other.quantity };
+    navigation.navigate("Transfer", { itemId: other.id, toSectionId: item.sectionId, toItemId: item.id, ...all });
+  }
+
   return (
     <Card title={t("inventory.alsoStockedIn")}>
       {others.map((other) => (
@@ -20,17 +31,16 @@ export function AlsoStockedIn({ view, item }) {
           key={other.id}
           variant="bare"
           icon="map-pin"
-          title={view.section(other.sectionId)?.name}
+          title={placeOf(other)}
           subtitle={other.location && t("inventory.binNamed", { location: other.location })}
           trailing={<Text variant="label">{formatQuantity(other.quantity, other.unitOfIssue)}</Text>}
           action={
-            canBringHere(other) && (
+            other.quantity > 0 &&
+            mayMove(other) && (
               <SmallButton
                 label={t("transfer.bringHere")}
-                fullLabel={t("transfer.bringFrom", view.section(other.sectionId))}
-                onPress={() =>
-                  navigation.navigate("Transfer", { itemId: other.id, toSectionId: item.sectionId, toItemId: item.id })
-                }
+                fullLabel={t("transfer.bringFrom", { name: placeOf(other) })}
+                onPress={() => bringHere(other)}
               />
             )
           }

@@ -1,6 +1,7 @@
 import { isLent, isLow } from "@benchstock/domain/items.js";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "../../i18n";
+import { twinsShown } from "../../queries/items";
 import { space } from "../../styles/tokens";
 import { describeLastCount } from "../../utils/counts";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
@@ -12,7 +13,7 @@ import { LowStockPill, PendingPill } from "./ItemPills";
 /** The minimum sits a third of the way along the bar, until the stock outgrows that scale. */
 const BAR_IN_MINIMUMS = 3;
 
-export function StockCard({ item }) {
+export function StockCard({ view, item }) {
   const { navigate } = useNavigation();
   const { quantity, minLevel, unitOfIssue } = item;
   const full = Math.max(quantity, minLevel * BAR_IN_MINIMUMS);
@@ -28,6 +29,7 @@ export function StockCard({ item }) {
   function whyCount() {
     const unrecorded = formatQuantity(item.quantityUnrecorded, unitOfIssue);
     if (item.quantityUnrecorded > 0) return t("loans.unrecordedAsksCount", { quantity: unrecorded });
+    if (item.isInDoubt && twinsShown(view, item).length) return t("transfer.twinsAskCount");
     return t(
       isOver ? "loans.overAsksCount" : item.quantityIssued < 0 ? "loans.returnedAsksCount" : "inventory.needsRecount",
     );

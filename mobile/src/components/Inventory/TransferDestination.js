@@ -3,6 +3,7 @@ import {
   idOfSeparateItem,
   offeredDestinationId,
   sameStockIn,
+  twinsOf,
 } from "@benchstock/domain/changes/destination.js";
 import { t } from "../../i18n";
 import { formatDay } from "../../utils/dates";
@@ -19,9 +20,10 @@ export const joinsOfAttempt = (view, { toItemId }) => (!toItemId ? "" : view.ite
 /** Where the form's values send the stock: its `toItemId`, the `matches` to choose from, and the `joined` one, if any. */
 export function destinationOfForm({ view, item, attempt, clientId }, { toSectionId, joins }) {
   if (!toSectionId) return { matches: [] };
-  const matches = sameStockIn(view.state, item, toSectionId);
+  const staysInSection = toSectionId === item.sectionId;
+  const matches = staysInSection ? twinsOf(view.state, item) : sameStockIn(view.state, item, toSectionId);
   const joined = joins === NEW_ITEM ? undefined : (matches.find(({ id }) => id === joins) ?? matches[0]);
-  if (joined) return { matches, joined, toItemId: joined.id };
+  if (joined) return { matches, joined, toItemId: joined.id, staysInSection };
   // A corrected transfer makes the item that it first meant to, so that what was queued for that can be resent too.
   const meant = attempt?.toSectionId === toSectionId && !view.item(attempt.toItemId) && attempt.toItemId;
   const change = { toSectionId, clientId };
@@ -41,7 +43,7 @@ function DateNotice({ sent, joined, serial }) {
 }
 
 /** Takes what destinationOfForm gives. With a match, the person chooses between it and a new item. */
-export function TransferDestination({ form, matches, joined, toItemId, sent, serial }) {
+export function TransferDestination({ form, matches, joined, toItemId, staysInSection, sent, serial }) {
   const { onChange } = useBoundField(form, "joins");
   if (!toItemId) return null;
   if (!matches.length) return <Notice icon="map-pin" message={t("transfer.makesItem")} />;
@@ -65,12 +67,14 @@ export function TransferDestination({ form, matches, joined, toItemId, sent, ser
             onPress={() => onChange(match.id)}
           />
         ))}
-        <PickRow
-          title={t("transfer.newItem")}
-          subtitle={t("transfer.newItemHint")}
-          isPicked={!joined}
-          onPress={() => onChange(NEW_ITEM)}
-        />
+        {!staysInSection && (
+          <PickRow
+            title={t("transfer.newItem")}
+            subtitle={t("transfer.newItemHint")}
+            isPicked={!joined}
+            onPress={() => onChange(NEW_ITEM)}
+          />
+        )}
         {joined && <DateNotice {...{ sent, joined, serial }} />}
       </Stack>
     </Field>

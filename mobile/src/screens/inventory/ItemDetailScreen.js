@@ -51,7 +51,7 @@ export function ItemDetailScreen({ route }) {
       />
       {!!readOnly && <Notice icon="lock" message={t(`inventory.readOnly.${readOnly}`, { section: sectionName })} />}
       {lookedUp && <LookedUpSerial view={view} item={item} serial={lookedUp} />}
-      <StockCard item={item} />
+      <StockCard view={view} item={item} />
       {isKit(view.state, item) && <KitRow view={view} item={item} serial={lookedUp} />}
       {quantityOwned(item) > item.quantity && <ItemLoans view={view} item={item} />}
       <ItemRequests view={view} item={item} />

@@ -46,7 +46,8 @@ function Footer({ form, view, item, changeOf }) {
 function TransferForm({ view, item, review, params, title }) {
   const clientId = useClientId();
   const attempt = attemptOf(review);
-  const sections = transferTargets(view, item);
+  const joinsTwins = (attempt ?? params).toSectionId === item.sectionId;
+  const sections = joinsTwins ? [view.section(item.sectionId)] : transferTargets(view, item);
   const serials = view.serialsOf(item.id).filter(({ status }) => status === "on_hand");
   const form = useChangeForm({
     schema: schemaFor(item),
