@@ -1,3 +1,4 @@
+import { hasIdOfTransfer } from "#domain/changes/destination.js";
 import { isLent } from "#domain/items.js";
 import { itemAsOf, quantitiesAsOf } from "#domain/pastStock.js";
 import { inSnapshot } from "../database/connection.js";
@@ -15,7 +16,7 @@ function rowOf({ id, sectionId, nomenclature, niin, fsc, partNumber, unitOfIssue
   return { itemId: id, ...quantities, sectionId, nomenclature, niin, fsc, partNumber, unitOfIssue, location };
 }
 
-/** The rows of some items. One that held nothing is listed only if it is known to have been on the books. */
+/** The rows of some items. One that held nothing is left out only if it is known not to have been on the books. */
 async function rowsOf(db, orgId, items, { at, section }) {
   const edits = await stock.editsOfItems(
     db,
@@ -37,10 +38,12 @@ async function rowsOf(db, orgId, items, { at, section }) {
   }));
   const empty = found.filter(({ quantities }) => !holdsAny(quantities));
   const withLines = await stock.itemsWithLinesBy(db, orgId, idsOf(empty), at);
-  const added = await stock.itemsAddedBy(db, orgId, idsOf(empty), at);
+  const added = await stock.wereItemsAddedBy(db, orgId, idsOf(empty), at);
   const wasEdited = (item) => editsOf(item).some(({ occurredAt }) => occurredAt <= at);
+  // What a transfer made has a line from that moment. Nothing dates an item that an outside client gave its own id.
+  const mayHaveBeenAdded = (item) => added.get(item.id) ?? !hasIdOfTransfer(item);
   const wasOnBooks = ({ now, then }) =>
-    !then.deletedAt && (added.has(now.id) || withLines.has(now.id) || wasEdited(now) || now.updatedAt <= at);
+    !then.deletedAt && (mayHaveBeenAdded(then) || withLines.has(now.id) || wasEdited(now) || now.updatedAt <= at);
   return found
     .filter((each) => holdsAny(each.quantities) || wasOnBooks(each))
     .map(({ then, quantities }) => rowOf(then, quantities));

@@ -1,11 +1,15 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import * as fc from "fast-check";
+import { v7 as uuid } from "uuid";
+import { idOfSeparateItem } from "#domain/changes/destination.js";
+import { isoTime } from "#domain/clock.js";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive, turnIn } from "./support/changes.js";
+import { movableClock } from "./support/clock.js";
 import { minutesAgo } from "./support/counts.js";
 import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
+const pass = movableClock();
 let unit, a, b;
 
 const daysAgo = (days) => minutesAgo(days * 24 * 60);
@@ -109,16 +113,24 @@ test("an item is listed from when it was added until it was deleted, also while 
 });
 
 test("an item that was added with none is listed, though its first delivery or edit came later", async () => {
-  const addEmpty = () => unit.addItem({ quantity: 0 });
+  const addEmpty = (fields) => unit.addItem({ quantity: 0, ...fields });
   const [stocked, renamed] = [await addEmpty(), await addEmpty()];
-  const at = new Date().toISOString();
-  await sleep(2);
+  const withOwnId = await addEmpty({ id: uuid(), clientId: uuid() });
+  const at = isoTime(Date.now() + 5000);
+  pass(10);
   const later = await addEmpty();
   await send(receive(stocked, 5), receive(later, 5), change("item.update", { itemId: renamed.id, location: "B-1" }));
-  expect((await unit.viewer.get(`/stock?at=${at}`).expect(200)).body.rows).toMatchObject([
-    { itemId: stocked.id, quantity: 0 },
-    { itemId: renamed.id, quantity: 0 },
-  ]);
+  await send(receive(withOwnId, 5));
+  expect((await unit.viewer.get(`/stock?at=${at}`).expect(200)).body.rows).toMatchObject(
+    [stocked, renamed, withOwnId].map(({ id }) => ({ itemId: id, quantity: 0 })),
+  );
+});
+
+test("an item that a transfer made apart from its like is not listed before that", async () => {
+  const [item] = [await addItem(10), await addItem(10, { sectionId: b.id })];
+  const apart = change("transfer", { itemId: item.id, toSectionId: b.id, quantity: 4, ...on(5) });
+  await send({ ...apart, toItemId: idOfSeparateItem(apart) });
+  expect([await onHandAt(6, b), await onHandAt(4, b)]).toEqual([[10], [10, 4]]);
 });
 
 const step = fc.record({

@@ -76,9 +76,9 @@ export async function itemsWithLinesBy(db, orgId, itemIds, at) {
   return new Set(lines.map(({ itemId }) => itemId));
 }
 
-/** The ids of those items that the server had added by a time, as a Set. An item has the id of the change that added it. */
-export async function itemsAddedBy(db, orgId, itemIds, at) {
+/** A Map from an item's id to whether the server had added it by a time, for those with the id of the change that did. */
+export async function wereItemsAddedBy(db, orgId, itemIds, at) {
   const added = await outcomes.whereIn(db, orgId, "clientId", itemIds);
   const tooLate = added.length ? await firstVersionAfter(db, orgId, Date.parse(at)) : 0;
-  return new Set(added.filter(({ version }) => version < tooLate).map(({ clientId }) => clientId));
+  return new Map(added.map(({ clientId, version }) => [clientId, version < tooLate]));
 }
