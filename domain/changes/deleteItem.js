@@ -42,6 +42,7 @@ export const deleteItem = {
     state.reportsOn(itemId),
   ],
   subjects: itemOrSerial,
+  serialsAltered: (state, { itemId }) => state.serialsOf(itemId),
 
   check(context, right) {
     const { itemId, expected } = context.change;

@@ -10,6 +10,7 @@ import { parse } from "../parse.js";
 import { RECORDS } from "../records.js";
 import { answeredRequests, requestsMetBy } from "./deliveries.js";
 import * as declared from "./kinds.js";
+import { readKitsShort, requestsFollowing } from "./kits/followShortages.js";
 import { readCheckUndone, withCheckUndone } from "./kits/undoCheck.js";
 import { readLots, withLots } from "./moveLots.js";
 import { checkReplacement, settle } from "./reviews.js";
@@ -41,6 +42,7 @@ export function readForChange(state, change, now) {
   readOnShelf(state, change, kind);
   readCheckUndone(state, change);
   requestsMetBy(state, change, kind);
+  readKitsShort(state, change, kind);
   for (const { itemId } of kind.subjects(state, change)) readLots({ state, change, now }, state.item(itemId));
 }
 
@@ -75,6 +77,7 @@ export function effectOfChange(context) {
     row.line = line++;
   }
   effect.push(...answeredRequests(context, kindOf(change), effect));
+  effect.push(...requestsFollowing(context, kindOf(change), effect));
   const replaced = state.review(change.replaces);
   if (replaced) effect.push(["review", settle(context, replaced, "replaced")]);
   return effect;

@@ -8,6 +8,7 @@
  * - `happenedAt(state, change)`, if given: the time of what the change tells of, where that is not its own.
  *   `isCount(change)`, if it may be a count, which has a time of its own even when it corrects a refused one.
  * - `isDelivery(change)`, if it may bring stock into a section or undo that, which answers requests.
+ * - `serialsAltered(state, change)`, if it may end, rename or move what kits lack, other than by a check or a fill.
  * - `answer(change)`: the `[record, id]` of the row that its call answers with, if any.
  *   `present(row, change)`, if given, makes the answer of that row.
  * - `right(change)`: what its author must be allowed in the section.

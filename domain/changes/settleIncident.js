@@ -90,6 +90,7 @@ export const settleIncident = {
   }),
   right: (change) => (isPlain(change) ? "turnIn" : "adjust"),
   subjects: (state, change) => itemOrSerial(state, incidentOf(state, change) ?? change),
+  serialsAltered: (state, change) => [state.serial(incidentOf(state, change)?.serialId)],
 
   checkFields(change) {
     if (change.result === "sent_out" && !change.note) throw invalidField("note", "Enter the document number.");

@@ -36,6 +36,7 @@ export const updateItem = {
   complete: withSupplyClass,
   right: (change) => (editsOnlyNotes(change) ? "editNotes" : "manageItems"),
   subjects: itemOrSerial,
+  serialsAltered: (state, { itemId, sectionId }) => state.serialsOf(sectionId && itemId),
 
   reads(state, change) {
     const item = state.item(change.itemId);

@@ -36,6 +36,7 @@ export const updateSerial = {
   }),
   right: () => "editSerials",
   subjects: itemOrSerial,
+  serialsAltered: (state, { serialId }) => [state.serial(serialId)],
 
   reads(state, { serialId, serialNumber }) {
     const serial = readSerial(state, serialId);

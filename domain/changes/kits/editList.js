@@ -126,6 +126,7 @@ export const editKit = {
   right: () => "manageItems",
   reads: (state, { itemId }) => [state.item(itemId), state.kit(itemId), state.serialsOf(itemId)],
   subjects: itemOrSerial,
+  serialsAltered: (state, { itemId }) => state.serialsOf(itemId),
   check: (context, right) => checkEdit(context, right, context.change),
 
   effect(context) {

@@ -13,7 +13,13 @@ import { takeFrom } from "../loans.js";
 import { timeOf } from "../shared.js";
 
 const GAINS_KEPT = 50;
-const IN_THE_KIT = "It is in the kit.";
+const IN_THE_KIT = { state: "in", note: "It is in the kit." };
+
+/** A request that a change to its kit has answered. Its author need not be told of their own change. */
+export function answeredByKit({ actor, now }, request, answer) {
+  const deletedAt = request.userId === actor.userId ? now : null;
+  return { ...request, ...answer, answeredByName: actor.displayName, deliveries: null, deletedAt };
+}
 
 /** Reads a serial with its kit's list and reports, and any requests for what it lacks. */
 export function readKit(state, serialId) {
@@ -103,10 +109,7 @@ export function kitDraftOf(context, serialId, first = []) {
   function endRequests(component) {
     if (shortOf(component.id)) return [];
     const requests = requestsForShortage(state, { item: state.item(serial().itemId), serial: serial(), component });
-    const answer = { state: "in", note: IN_THE_KIT, answeredByName: actor.displayName, deliveries: null };
-    // Its author need not be told.
-    const ended = (request) => ({ ...request, ...answer, deletedAt: request.userId === actor.userId ? now : null });
-    draft.add(requests.map((request) => ["request", ended(request)]));
+    draft.add(requests.map((request) => ["request", answeredByKit(context, request, IN_THE_KIT)]));
     return requests.map(({ id }) => id);
   }
 
