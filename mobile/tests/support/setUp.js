@@ -1,4 +1,5 @@
-import { configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import "../../src/i18n";
 import "./quiet";
@@ -8,8 +9,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
-// FlashList draws nothing until it has measured itself.
-jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("./PlainList").PlainList }));
 // The real icons load their font first, and then update outside of any test step.
 jest.mock("@expo/vector-icons/Feather", () => "Icon");
 // On Android the real one asks for its native module as soon as it is imported.
@@ -28,3 +28,5 @@ configure({ asyncUtilTimeout: 30_000 });
 Error.stackTraceLimit = 10;
 
 beforeEach(() => require("./reset").resetDevice());
+// The library's own clean-up first waits a turn, in which a timer or an answer could reach the screen outside act.
+afterEach(() => cleanupAsync());

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import axios from "axios";
 import { startStandIn } from "../../../backend/tests/support/standIn.js";
 import { signIn } from "../../src/actions/accounts";
 import { createClient } from "../../src/services/client";
@@ -13,11 +14,22 @@ export const syncRound = () =>
     await new Promise((resolve) => setTimeout(resolve));
   });
 
+let lastStep = Promise.resolve();
+
+/** The app's timers and answers go on while a test waits for `work`. React allows one such step at a time. */
+function asStep(work) {
+  const step = lastStep.then(() => act(work));
+  lastStep = step.catch(() => {});
+  return step;
+}
+
+const overHttp = (config) => asStep(() => axios.getAdapter("http")(config));
+
 /** Puts the stand-in behind the app, with a new `unit` for each test. Its fields are there once the tests run. */
 export function standInForFile() {
   const standIn = {
     /** A client for what other people do. It passes no switch. */
-    as: ({ token }) => createClient({ server: standIn.url, getToken: () => token, adapter: "http" }),
+    as: ({ token }) => createClient({ server: standIn.url, getToken: () => token, adapter: overHttp }),
 
     addItem(fields) {
       const { admin, sections } = standIn.unit;
