@@ -149,14 +149,15 @@ test("a long list shows six rows, draws only those near the screen, and keeps it
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 8800);
   await row(page, "PART 1005").waitFor({ state: "detached" });
-  const farDown = row(page, (await row(page, "PART").first().innerText()).match(/PART \d+/)[0]);
-  await farDown.scrollIntoViewIfNeeded();
+  const farDown = row(page, (await row(page, "PART").nth(4).innerText()).match(/PART \d+/)[0]);
+  // A locator's click may scroll the list first, so it only waits for the row to rest.
+  await farDown.click({ trial: true });
   const place = await farDown.boundingBox();
-  await farDown.click();
+  await page.mouse.click(place.x + 20, place.y + 20);
   await text(page, "Details").waitFor();
   expect(await page.locator('[aria-label^="Issue PART"]').count()).toBeLessThan(60);
   await button(page, "Back").click();
-  expect(await farDown.boundingBox()).toEqual(place);
+  await eventually(async () => expect(await farDown.boundingBox()).toEqual(place));
 });
 
 test("the inventory's screens are accessible in both themes", async () => {

@@ -21,18 +21,15 @@ test("offline, good oil is issued with no warning beside an expired lot, which i
     await button(page, "Receive").click();
     if (lot === "L2301") await button(page, "Add a lot and its date").click();
     await fill(page, { Quantity: quantity, "Lot number": lot, "Use by": day });
-    //SHOT receive
     await button(page, "Confirm receipt").click();
   }
   await text(page, "12 QT expired").waitFor();
   await expectAccessible(page);
-  //SHOT detail
 
   await button(page, "Issue").click();
   await fill(page, { Quantity: "4", "Issued to": "Test mechanic" });
   await button(page, "Take from: Lot L2611 · 24 QT · Use by Nov 30, 2098").waitFor();
   expect(await acknowledgement.count()).toBe(0);
-  //SHOT issue
   await button(page, "Confirm issue").click();
 
   // More than the good lot has left reaches into the expired one.
@@ -43,7 +40,6 @@ test("offline, good oil is issued with no warning beside an expired lot, which i
   await text(page, "This takes from lot L2301, which expired on Apr 15, 2020.").waitFor();
   await acknowledgement.click();
   await text(page, "Takes 20 QT of lot L2611, 1 QT of lot L2301.").waitFor();
-  //SHOT spill
   await fill(page, { Quantity: "1" });
   await button(page, "Confirm issue").click();
   await button(page, "Receive").waitFor();
@@ -58,16 +54,13 @@ test("offline, good oil is issued with no warning beside an expired lot, which i
   await page.getByRole("button", { name: /^Take from: / }).click();
   await page.getByRole("radio", { name: /^Lot L2301/ }).click();
   await acknowledgement.click();
-  //SHOT counter
   await button(page, "Issue 1 line").click();
 
   await openFromMenu(page, "Due dates");
   await button(page, "Printed list").click();
   expect(await printedBy(page, button(page, "Print: Due dates"))).toContain("L2301");
   await page.goBack();
-  //SHOT due
   await button(page, "Write off: OIL,ENGINE · Lot L2301").click();
-  //SHOT writeoff
   await button(dialog(page), "Write off").click();
   await text(page, "Nothing is due in the next 30 days").waitFor();
 
