@@ -2,6 +2,7 @@ import { openPhone } from "../../simulation/phone.js";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue } from "./support/changes.js";
 import { finishAndPost, minutesAgo, startCount } from "./support/counts.js";
+import { nextMoment } from "./support/nextMoment.js";
 import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
@@ -221,7 +222,7 @@ describe("tools", () => {
   test("a serial that is issued after it was ticked, or after it was missed, is not reported lost", async () => {
     const [ticked, missed, third] = meter.serials;
     await count.line(meter, 2, { serialIds: [ticked.id, third.id] }).expect(201);
-    await new Promise((resolve) => setTimeout(resolve, 2));
+    await nextMoment();
     for (const serial of [ticked, missed]) await draw(meter, serial);
     await finishAndPost(count);
     expect(await incidents()).toEqual([]);

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue } from "./support/changes.js";
 import { exportableStockOf, exportedRowsOf, importerForEachTest, lines } from "./support/importing.js";
+import { nextMoment } from "./support/nextMoment.js";
 import { csvOf } from "./support/spreadsheets.js";
 
 const backend = backendForFile();
@@ -140,6 +141,7 @@ describe("a count from an export", () => {
   beforeEach(async () => {
     nut = await importer.unit.addItem({ quantity: 10 });
     file = csvOf([{ ...(await exportedRowsOf(importer.unit))[0], Quantity: 8 }]);
+    await nextMoment();
   });
 
   test("is from the time of the export, so a later issue still counts", async () => {

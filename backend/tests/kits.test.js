@@ -8,6 +8,7 @@ import { uploadPhoto } from "./access/places.js";
 import { backendForFile } from "./support/backend.js";
 import { change, issue, turnIn } from "./support/changes.js";
 import { startCount } from "./support/counts.js";
+import { nextMoment } from "./support/nextMoment.js";
 import { newUnit } from "./support/unit.js";
 
 const backend = backendForFile();
@@ -123,6 +124,7 @@ describe("a shortage", () => {
   test("is not against someone whose issue was undone, nor of what was listed after the issue", async () => {
     const lent = lend("Smith", at(40));
     await apply(lent, bringBack({ undoes: lent.clientId, isUndo: true }), check([lacking(socket)]), lend("Jones"));
+    await nextMoment();
     const file = await addComponent({ nomenclature: "FILE", quantity: 1 });
     await apply(check([lacking(socket), lacking(file)]));
     expect(await lostList()).toEqual(["1 FILE: null", "1 SOCKET 3/4: null"]);

@@ -1,6 +1,7 @@
 import { admit, makePerson } from "../../../../backend/demo/people.js";
 import { contentsOf } from "../../../../backend/tests/support/contents.js";
 import { change, issue, turnIn } from "../../../../backend/tests/support/changes.js";
+import { nextMoment } from "../../../../backend/tests/support/nextMoment.js";
 import { newUnit } from "../../../../backend/tests/support/unit.js";
 import { memoryStorage, openPhone } from "../../../../simulation/phone.js";
 import { createJournalCopy, dropOthersBundles } from "../journal.js";
@@ -94,6 +95,7 @@ test("a lost edit does not overwrite one made since the server went back", async
   const copy = server.backUp();
   await inTurn([phones[0], change("item.update", { itemId: nut.id, notes: "Old", location: "A-1" })]);
   await rollBack(copy);
+  await nextMoment();
   await api.patch(`/items/${nut.id}`, { notes: "New" }).expect(200);
   await sync(phones[0]);
   expect(await get(`/items/${nut.id}`)).toMatchObject({ notes: "New", location: "A-1" });
