@@ -32,7 +32,7 @@ export function ItemHistory({ view, item }) {
       {latest.length > shown && (
         <Button compact variant="plain" label={t("ledger.more")} onPress={() => setShown(ROWS_SHOWN)} />
       )}
-      {fromServer.error && latest.length < shown && <Caption>{t("inventory.partialHistory")}</Caption>}
+      {fromServer.isPartial && latest.length < shown && <Caption>{t("inventory.partialHistory")}</Caption>}
     </Card>
   );
 }

@@ -41,7 +41,7 @@ export function HasHeld({ view, person, reports, onOpen }) {
         </ListRow>
       ))}
       {!loans.length && !fromServer.loading && <Text tone="quiet">{t("loans.people.heldNothing")}</Text>}
-      {!!fromServer.error && <Caption>{t("loans.people.partial")}</Caption>}
+      {fromServer.isPartial && <Caption>{t("loans.people.partial")}</Caption>}
       {hasMore && <SmallButton label={t("ledger.more")} onPress={() => setLimit(limit * 5)} />}
     </Card>
   );
