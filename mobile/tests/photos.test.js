@@ -1,21 +1,16 @@
-import { PROTOCOL } from "@benchstock/domain/protocol.js";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as picker from "expo-image-picker";
 import { Linking, Platform } from "react-native";
-import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { recoverPickedPhotos } from "../src/actions/photoCapture";
 import { photoQueueOf } from "../src/actions/photoQueues";
 import { compressPhoto } from "../src/platform/compressPhoto";
 import { newId } from "../src/platform/ids";
 import { openFolder } from "../src/platform/photoFolder";
-import { keptInFrame, zoomedAbout } from "../src/screens/photos/zoom";
 import { closeEngine, currentEngine, openEngines } from "../src/stores/engines";
-import { useSession } from "../src/stores/session";
-import { connectTo } from "./support/network";
-import { fill, press, renderScreen, testSession } from "./support/render";
+import { params, signIn, uploaded, uploads } from "./support/photos";
+import { fill, press, renderScreen } from "./support/render";
 
 // As on a phone, React Native's FormData is in place before axios loads. It keeps a `{uri}` part as it is.
 jest.mock("axios", () => {
@@ -34,23 +29,7 @@ jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-const item = {
-  id: newId(),
-  version: 1,
-  sectionId: newId(),
-  nomenclature: "PUMP,FUEL",
-  category: "bench_stock",
-  unitOfIssue: "EA",
-  quantity: 5,
-  minLevel: 0,
-  niin: null,
-  location: "",
-  notes: "",
-  quantityOut: 0,
-  quantityMissing: 0,
-};
-const params = { itemId: item.id };
-let uploads, held;
+let held;
 
 function inCacheFolder(content) {
   const file = new File(Paths.cache, `${newId()}.jpg`);
@@ -74,53 +53,12 @@ function manipulate(uri) {
   return hold({ resize: (wanted) => (size = wanted), renderAsync });
 }
 
-function serve(photos = []) {
-  const membership = useSession.getState().memberships[0];
-  const page = {
-    protocol: PROTOCOL,
-    cursor: "1",
-    now: new Date().toISOString(),
-    epoch: "e",
-    version: 1,
-    outcomes: [],
-    journal: { after: 0, reach: 1, bundles: [] },
-    organization: { name: "Test Motor Pool" },
-    membership,
-    items: [item],
-    photos,
-    sections: [{ id: item.sectionId, version: 1, name: "Main" }],
-  };
-  connectTo(async (config) => {
-    const answer = (data) => ({ status: 200, headers: {}, config, data });
-    if (config.url === "/auth/org") return answer({ token: "test-token" });
-    if (config.url === "/changes" && config.method === "get") return answer(page);
-    if (config.url.startsWith("/photos/")) return answer(new Uint8Array([1, 2, 3]).buffer);
-    if (config.url !== "/photos") throw Object.assign(new Error("No signal"), { isAxiosError: true, config });
-    const [file] = config.data.getAll("file");
-    uploads.push({ type: file.type, uri: file.uri, content: await new File(file.uri).text() });
-    return answer({});
-  });
-}
-
-async function signIn({ role = "lead", photos } = {}) {
-  await useSession.setState(testSession({ role, sectionIds: [item.sectionId] }));
-  serve(photos);
-  await currentEngine().syncOnce();
-}
-
 const queue = () => photoQueueOf(currentEngine());
 const filesIn = (directory) => directory.list().flatMap((entry) => (entry instanceof File ? [entry] : filesIn(entry)));
 const emptyOut = (directory) => directory.list().forEach((entry) => entry.delete());
-const uploaded = () => ({
-  id: newId(),
-  version: 1,
-  itemId: item.id,
-  transactionId: null,
-  createdAt: new Date().toISOString(),
-});
 
 beforeEach(() => {
-  [uploads, held] = [[], new Set()];
+  held = new Set();
   [Paths.cache, Paths.document].forEach(emptyOut);
   ImageManipulator.manipulate.mockImplementation(manipulate);
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
@@ -276,46 +214,5 @@ describe("taking a photo", () => {
     await renderScreen("ItemDetail", { params });
     await screen.findByRole("button", { name: "Photo 1 of 1, Uploaded" });
     expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
-  });
-});
-
-describe("the viewer", () => {
-  const perform = (gesture, event) =>
-    act(async () =>
-      fireGestureHandler(getByGestureTestId(gesture), [
-        { state: State.BEGAN },
-        { state: State.ACTIVE, scale: 1 },
-        event,
-        { ...event, state: State.END },
-      ]),
-    );
-
-  test("a swipe turns to the next photo, unless the photo is zoomed", async () => {
-    const photos = [uploaded(), uploaded()].sort((a, b) => a.id.localeCompare(b.id));
-    await signIn({ photos });
-    await renderScreen("PhotoViewer", { params: { ...params, photoId: photos[0].id } });
-    await screen.findByRole("button", { name: "Zoom in" });
-    await perform("pan", { translationX: -200 });
-    await screen.findByLabelText("Photo 2 of 2");
-    fireEvent(screen.getByTestId("photo-stage"), "layout", { nativeEvent: { layout: { width: 400, height: 600 } } });
-    await perform("pinch", { scale: 2 });
-    await screen.findByRole("button", { name: "Zoom out" });
-    await perform("pan", { translationX: 200 });
-    expect(screen.getByLabelText("Photo 2 of 2")).toBeTruthy();
-  });
-
-  test("zooming keeps the point under the fingers, and dragging stops at the photo's edge", () => {
-    expect(zoomedAbout({ scale: 1, x: 0, y: 0 }, 2, { x: 50, y: -20 })).toEqual({ scale: 2, x: -50, y: 20 });
-    const [frame, photo] = [
-      { width: 400, height: 800 },
-      { width: 1600, height: 1200 },
-    ];
-    expect(keptInFrame({ scale: 2, x: 999, y: 999 }, frame, photo)).toEqual({ scale: 2, x: 200, y: 0 });
-  });
-
-  test("a photo that is not there says so", async () => {
-    await signIn();
-    await renderScreen("PhotoViewer", { params: { ...params, photoId: newId() } });
-    await screen.findByText("This photo is no longer here.");
   });
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
 import Papa from "papaparse";
@@ -29,12 +30,15 @@ async function recordsOf({ admin }) {
 }
 
 export const lines = (...rows) => rows.join("\r\n");
+export const sheet = (name) => readFileSync(new URL(`../sheets/${name}.csv`, import.meta.url));
+export const said = ({ warnings }) => warnings.map(({ message }) => message).join("\n");
 
 /** Gives each test an empty `unit`, with `importing(file, fields)` into its first section and its `stock()` by name. */
 export function importerForEachTest(backend) {
   const importer = {
     importing: (file, { as = "lead", sectionId = importer.unit.sections.a.id, ...fields } = {}) =>
       importDirectly(backend, importer.unit[as], sectionId, file, fields),
+    previewing: (file, fields) => importer.importing(file, { commit: false, ...fields }),
     startOver: async () => (importer.unit = await newUnit(backend, "Test unit", ["lead"])),
     async stock() {
       const { items } = (await importer.unit.admin.get("/items?limit=1000").expect(200)).body;
