@@ -23,6 +23,7 @@ afterEach(async () => {
 });
 
 export const get = async (route) => (await api.get(route).expect(200)).body;
+export const reviews = async () => (await get("/reviews")).reviews;
 export const quantityOf = async ({ id }) => (await get(`/items/${id}`)).quantity;
 export const newItem = (fields) => ({
   ...{ clientId: uuid(), sectionId: server.unit.sectionIds[0], nomenclature: "NUT", unitOfIssue: "EA" },
@@ -31,6 +32,7 @@ export const newItem = (fields) => ({
 export const addItem = async (fields) => (await api.post("/items", newItem(fields)).expect(201)).body;
 /** The backups go back along with the database. */
 export const rollBack = (copy, how) => server.restore(copy, { isRollback: true, ...how });
+export const HOUR = 3600 * 1000;
 export const passTime = (milliseconds) => {
   const later = Date.now() + milliseconds;
   jest.spyOn(Date, "now").mockReturnValue(later);
