@@ -1,5 +1,5 @@
 import { act } from "@testing-library/react-native";
-import axios from "axios";
+import { getAdapter } from "axios";
 import { startStandIn } from "../../../backend/tests/support/standIn.js";
 import { signIn } from "../../src/actions/accounts";
 import { createClient } from "../../src/services/client";
@@ -23,7 +23,7 @@ function asStep(work) {
   return step;
 }
 
-const overHttp = (config) => asStep(() => axios.getAdapter("http")(config));
+const overHttp = (config) => asStep(() => getAdapter("http")(config));
 
 /** Puts the stand-in behind the app, with a new `unit` for each test. Its fields are there once the tests run. */
 export function standInForFile() {
