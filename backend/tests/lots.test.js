@@ -1,27 +1,13 @@
-import { jest } from "@jest/globals";
 import fc from "fast-check";
-import { ITEMS_PER_PART } from "#domain/changes/counts.js";
 import { isoTime } from "#domain/clock.js";
 import { sumOfLots } from "#domain/lots.js";
-import { openPhone } from "../../simulation/phone.js";
 import { query } from "../database/table.js";
 import { auditRecords } from "../services/auditRecords.js";
-import { backendForFile } from "./support/backend.js";
 import { adjust, change, issue, receive, turnIn } from "./support/changes.js";
-import { startCount } from "./support/counts.js";
-import { at, shelfOf } from "./support/shelf.js";
-import { newUnit } from "./support/unit.js";
+import { backend, LATER, lotsOf, OLD, shelf, shelfForFile, SOON, unit } from "./support/lots.js";
+import { at } from "./support/shelf.js";
 
-const backend = backendForFile();
-const OLD = { lot: "OLD", dueOn: "1999-04-15" };
-const SOON = { lot: "SOON", dueOn: "2090-11-30" };
-const LATER = { lot: "LATER", dueOn: "2095-01-31" };
-let unit, shelf;
-
-beforeAll(async () => {
-  unit = await newUnit(backend);
-  shelf = shelfOf(unit);
-});
+shelfForFile();
 
 /** 12 expired, 24 and 6 that are good, and some with no lot. */
 async function oil(withoutLot = 0) {
@@ -33,12 +19,6 @@ async function oil(withoutLot = 0) {
     receive(item, 24, { ...SOON, ...since }),
   );
   return item;
-}
-
-/** Such as "42: OLD 12, SOON 24, LATER 6". */
-async function lotsOf(item) {
-  const { quantity, lots } = await unit.readItem(item);
-  return `${quantity}: ${lots.map((each) => `${each.lot} ${each.quantity}`).join(", ")}`;
 }
 
 const undo = (movement, item, quantity, undoes) => movement(item, quantity, { undoes, isUndo: true });
@@ -267,55 +247,4 @@ test("verify reports lots that come to more than is on hand", async () => {
   expect(await auditRecords(backend.services.db)).toEqual([
     expect.stringContaining("shows 42 on hand and 42 in lots, but its lots come to 129"),
   ]);
-});
-
-describe.each([
-  ["UTC-10, though that day is over in UTC", -600, "2020-03-11T05:00:00Z"],
-  ["UTC+12, though that day goes on in UTC", 720, "2020-03-10T15:00:00Z"],
-])("a lot is good to the end of its last day at %s", (_, utcOffset, occurredAt) => {
-  const then = { occurredAt, utcOffset };
-  const afterTakingOne = utcOffset < 0 ? "3: LAST 1, SOON 2" : "3: LAST 2, SOON 1";
-  const before = { occurredAt: "2020-03-01T00:00:00Z" };
-  let item;
-
-  beforeEach(async () => {
-    item = await unit.addItem(before);
-    const last = { lot: "LAST", dueOn: "2020-03-10" };
-    await shelf.send(receive(item, 2, { ...last, ...before }), receive(item, 2, { ...SOON, ...before }));
-  });
-
-  test.each([
-    ["an issue", () => issue(item, 1, then)],
-    ["an adjustment", () => adjust(item, -1, then)],
-    ["a count of one item", () => adjust(item, undefined, { counted: 3, ...then })],
-  ])("for %s", async (_, take) => {
-    await shelf.send(take());
-    expect(await lotsOf(item)).toBe(afterTakingOne);
-  });
-
-  test("for a phone there, which says where it is", async () => {
-    const phone = openPhone({ server: backend.url, person: unit.lead });
-    await phone.syncOnce();
-    const offset = jest.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(-utcOffset);
-    await phone.submit(adjust(item, -1, { occurredAt })).finally(() => offset.mockRestore());
-    await phone.syncOnce();
-    expect(await lotsOf(item)).toBe(afterTakingOne);
-  });
-
-  test.each([0, ITEMS_PER_PART])("for a count with %i other items, by the day that it was made", async (others) => {
-    const count = await startCount(unit);
-    await count.line(item, 3, { occurredAt }).expect(201);
-    const fields = { sectionId: item.sectionId, nomenclature: "RAG", category: "other", unitOfIssue: "EA" };
-    const rags = Array.from({ length: others }, () => change("item.create", fields));
-    const lines = rags.map(({ clientId }) => change("count.line", { countId: count.id, itemId: clientId, counted: 0 }));
-    if (others) await shelf.send(...rags, ...lines);
-    await count.finish().expect(200);
-    await count.post({ utcOffset }).expect(200);
-    expect(await lotsOf(item)).toBe(afterTakingOne);
-  });
-
-  test("for an issue that arrives after the lot's write-off, which asks for a count only if it was good", async () => {
-    await shelf.send(adjust(item, -2, { lot: "LAST" }), issue(item, 1, then));
-    expect(await shelf.standing(item)).toBe(utcOffset < 0 ? "1 in, asks" : "1 in");
-  });
 });
