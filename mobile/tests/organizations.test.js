@@ -14,11 +14,15 @@ test("a member's form that is saved just after another admin's demotion gives no
   await standIn.enterAs(admin);
   await renderScreen("Member", { params: { memberId: lead.member.id } });
   await press("Section B", "checkbox");
+  let letSaveThrough;
+  const demoted = new Promise((resolve) => (letSaveThrough = resolve));
   connectTo(async (config) => {
-    if (config.method === "patch") await asAdmin().patch(config.url, { role: "maintainer" });
+    if (config.method === "patch") await demoted;
     return standIn.adapter(config);
   });
   await press("Save");
+  await asAdmin().patch(`/members/${lead.member.id}`, { role: "maintainer" });
+  letSaveThrough();
   expect(await screen.findByText(/was changed while the form was open/)).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "Maintainer" })).toBeChecked();
   expect(await memberNow(lead.member)).toMatchObject({ role: "maintainer", sectionIds: [sections.a.id] });

@@ -28,7 +28,7 @@ const overHttp = (config) => asStep(() => getAdapter("http")(config));
 /** Puts the stand-in behind the app, with a new `unit` for each test. Its fields are there once the tests run. */
 export function standInForFile() {
   const standIn = {
-    /** A client for what other people do. It passes no switch. */
+    /** A client for what other people do. It passes no switch. Each call is a step, so await it in the test. */
     as: ({ token }) => createClient({ server: standIn.url, getToken: () => token, adapter: overHttp }),
 
     addItem(fields) {
