@@ -37,14 +37,11 @@ async function countTaps(page) {
 /** Runs in the page: presses each button, scrolling down until the list has drawn it. */
 async function pressAll(labels) {
   const frame = () => new Promise(requestAnimationFrame);
-  let list = document.querySelector('[role="group"][aria-current]');
-  while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
   for (const label of labels) {
     const find = () => document.querySelector(`[aria-label="${label}"]`);
-    while (!find()) {
-      if (list.scrollTop + list.clientHeight >= list.scrollHeight) throw new Error(`There is no ${label}.`);
-      list.scrollTop += 450;
-      for (let wait = 0; wait < 4 && !find(); wait++) await frame();
+    for (const deadline = Date.now() + 20_000; !find(); await frame()) {
+      if (Date.now() > deadline) throw new Error(`There is no ${label}.`);
+      [...document.querySelectorAll('[aria-label^="Matches: "]')].at(-1)?.scrollIntoView();
     }
     find().click();
     await frame();

@@ -40,6 +40,11 @@ function holdServiceWorker() {
   };
 }
 
+/** Runs in the page: a tap stays with what it pressed, though late content moves that before the tap ends. */
+function keepTapsOnTarget() {
+  addEventListener("pointerdown", ({ target, pointerId }) => target.setPointerCapture(pointerId), true);
+}
+
 /**
  * A phone-sized browser with its own storage and network. Other options go to Playwright's context.
  * Storing the whole app is a fifth of a short test's work. With `defersStoring` it waits for `storeApp` or `goOffline`.
@@ -67,6 +72,7 @@ export async function createDevice({
     device.context.setDefaultTimeout(PATIENCE_MS);
     watchForProblems(device.context, serverUrl, problems);
     await device.context.setOffline(network.isOffline());
+    await device.context.addInitScript(keepTapsOnTarget);
     if (defersStoring) hold = await device.context.addInitScript(holdServiceWorker);
     device.page = await device.context.newPage();
   }
