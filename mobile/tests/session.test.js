@@ -37,6 +37,20 @@ test("one user's client sends nothing once another has signed in, and does not e
   expect(useSession.getState().token).toBe("second-token");
 });
 
+test("a 401 ends the session whose token it refuses, and not one that began while it was on its way", async () => {
+  const refused = { status: 401, data: { code: "signed_out" } };
+  const signInAgain = () => beginSession({ ...session, token: "again" });
+  answerWith({
+    "POST /auth/org": orgToken,
+    "GET /sections": () => signInAgain().then(() => refused),
+    "GET /members": () => refused,
+  });
+  await expect(clientFor(session.orgId).get("/sections")).rejects.toMatchObject({ status: 401 });
+  expect(useSession.getState()).toMatchObject({ token: "again", ended: false });
+  await expect(clientFor(session.orgId).get("/members")).rejects.toMatchObject({ status: 401 });
+  expect(useSession.getState()).toMatchObject({ token: null, ended: true });
+});
+
 test("a 403 leaves the session open", async () => {
   answerWith({ "POST /auth/org": orgToken, "GET /members": () => ({ status: 403, data: { code: "forbidden" } }) });
   await expect(clientFor(session.orgId).get("/members")).rejects.toMatchObject({ code: "forbidden" });

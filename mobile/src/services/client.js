@@ -55,17 +55,17 @@ function toApiError({ request, response, message }) {
 
 /**
  * The one axios client. Calls resolve to the answer's body and reject with an ApiError.
- * `getToken` may be async. `adapter` replaces the network, as the stand-in does.
+ * `getToken` may be async, and `onTokenRefused(token)` is awaited at a 401. `adapter` replaces the network.
  */
-export function createClient({ server, getToken, adapter }) {
+export function createClient({ server, getToken, onTokenRefused, adapter }) {
   const client = create({
     baseURL: `${server}/api`,
     headers: { [PROTOCOL_HEADER]: PROTOCOL },
     ...(adapter && { adapter }),
   });
   client.interceptors.request.use(async (config) => {
-    const token = await getToken?.();
-    if (token) config.headers.Authorization = `Bearer ${token}`;
+    config.token = await getToken?.();
+    if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
     return watchForStall(config);
   });
   client.interceptors.response.use(
@@ -75,8 +75,9 @@ export function createClient({ server, getToken, adapter }) {
       if (/html/.test(headers["content-type"])) throw toApiError({ message: "Another server answered." });
       return data;
     },
-    (error) => {
+    async (error) => {
       error.config?.stopWatching();
+      if (error.response?.status === 401) await onTokenRefused?.(error.config.token);
       throw isAxiosError(error) ? toApiError(error) : error;
     },
   );

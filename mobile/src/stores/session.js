@@ -62,27 +62,23 @@ export function stageOf(session, hasUnsavedInput = false) {
   return membershipOf(session) ? "member" : "noOrganization";
 }
 
+/** A slow answer may be about a session that has since been replaced. */
+async function onTokenRefused(refused) {
+  const { token, orgTokens } = getState();
+  if ([token, ...Object.values(orgTokens)].includes(refused)) await markEnded();
+}
+
 // A client serves one account for good, so that work begun by one user is never sent as the next.
 function sessionClient(scope, getToken) {
   const session = getState();
   const account = accountOf(session);
   const key = `${account} ${scope}`;
   if (clients.has(key)) return clients.get(key);
-  const isCurrent = () => accountOf(getState()) === account && !!getState().token;
-  function connect() {
-    const client = createClient({
-      server: session.server,
-      getToken() {
-        if (isCurrent()) return getToken();
-        throw new ApiError({ status: 401, code: "signed_out", message: "Sign in again." });
-      },
-    });
-    client.interceptors.response.use(undefined, async (error) => {
-      if (error.status === 401 && isCurrent()) await markEnded();
-      throw error;
-    });
-    return client;
+  function ownToken() {
+    if (accountOf(getState()) === account && getState().token) return getToken();
+    throw new ApiError({ status: 401, code: "signed_out", message: "Sign in again." });
   }
+  const connect = () => createClient({ server: session.server, getToken: ownToken, onTokenRefused });
   return clients.set(key, madeAtFirstCall(connect)).get(key);
 }
 
