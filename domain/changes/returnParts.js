@@ -1,6 +1,7 @@
 import { isoTime } from "../clock.js";
 import { isUnserviceableLine } from "../custody.js";
 import { Refusal } from "../errors.js";
+import { isSameLot } from "../lots.js";
 import { sortedByKey } from "../order.js";
 import { addQuantities } from "../quantity.js";
 import { MAX_MOVEMENTS_SINCE_COUNT } from "../records.js";
@@ -50,10 +51,14 @@ export function issuesAmong(lines) {
   return issues;
 }
 
-/** The latest issue among some lines that a turn-in is wholly of, if its job or its person shows one. */
-export const issueOfTurnIn = (lines, turnIn) =>
-  theirsFirst(issuesAmong(lines), turnIn).find(({ issue, left }) => left >= turnIn.quantity && isOfIssue(turnIn, issue))
-    ?.issue;
+/** The latest issue among some lines that a turn-in is wholly of, if its job or its person shows one; of its lot first. */
+export function issueOfTurnIn(lines, turnIn) {
+  const possible = theirsFirst(issuesAmong(lines), turnIn)
+    .filter(({ issue, left }) => left >= turnIn.quantity && isOfIssue(turnIn, issue))
+    .map(({ issue }) => issue);
+  const tookItsLot = ({ lots }) => turnIn.lot && lots?.some(({ lot }) => isSameLot(lot, turnIn.lot));
+  return possible.find(tookItsLot) ?? possible[0];
+}
 
 /** How much of an issue has neither come back nor been undone. Infinity if the issue is not at hand. */
 function leftOf(state, issueId) {

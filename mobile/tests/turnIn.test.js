@@ -1,4 +1,7 @@
+import { labelCode } from "@benchstock/domain/labelCodes.js";
+import { idOfLot } from "@benchstock/domain/lots.js";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { openCounter } from "../src/actions/counter";
 import { submitChange } from "../src/actions/queue";
 import { newId } from "../src/platform/ids";
 import { expectShown, lendingWith } from "./support/lending";
@@ -162,6 +165,36 @@ test("a turn-in of far more parts than were issued is asked about, and one that 
   await expectShown(/From the issue of 6 EA to SGT Example/);
   await confirm();
   expect(await linesOf(nuts, "turn_in")).toMatchObject([{ quantity: 5, issueId: issued.id }]);
+});
+
+test("unused parts go back to the lot whose label was scanned, and to that lot's issue, by form or Counter", async () => {
+  const oil = await standIn.addItem({ category: "pol", quantity: 0 });
+  const receive = (fields) =>
+    admin().post("/transactions", { clientId: newId(), itemId: oil.id, type: "receive", ...fields });
+  await receive({ quantity: 3, lot: "NEW", dueOn: "2091-01-31" });
+  await receive({ quantity: 5, lot: "OLD", dueOn: "2090-01-31" });
+  const issued = await lend(oil, "SGT Example", { quantity: 3, lot: "NEW" });
+  await lend(oil, "SGT Example", { quantity: 2, lot: "OLD" });
+  const lotId = idOfLot(oil.id, "NEW");
+
+  const navigation = await open("ItemDetail", { itemId: oil.id, lotId });
+  await press("Turn-in");
+  await fill({ "Turned in by": "SGT Example" });
+  await expectShown(/From the issue of 3 EA/);
+  await confirm();
+
+  await act(async () => navigation.navigate("Counter"));
+  await press("Turn-in", "radio");
+  await act(async () => openCounter("return").scan(labelCode(standIn.unit.organization.id, "lot", oil.id, lotId)));
+  await expectShown(/Puts back 1 EA of lot NEW/);
+  await fill({ "Turned in by": "SGT Example" });
+  await press("Turn in 1 line");
+  await syncRound();
+  expect(await linesOf(oil, "turn_in")).toMatchObject([{ issueId: issued.id }, { issueId: issued.id }]);
+  expect((await admin().get(`/items/${oil.id}`)).lots).toEqual([
+    { lot: "OLD", dueOn: "2090-01-31", quantity: 3 },
+    { lot: "NEW", dueOn: "2091-01-31", quantity: 2 },
+  ]);
 });
 
 test("the Issue form offers to find the lost one when none is on hand", async () => {

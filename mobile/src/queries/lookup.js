@@ -6,6 +6,7 @@ import { bareCode, foldForSearch } from "@benchstock/domain/search.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { itemsInBin } from "./bins.js";
 import { findItems } from "./items.js";
+import { lotsKnown } from "./lots.js";
 
 const NOTHING = { reading: {}, serials: [], items: [], near: false, catalogText: "", target: null };
 const bareOf = (written) => bareCode(foldForSearch(written));
@@ -38,7 +39,7 @@ const FOUND_BY_LABEL = {
   item: (view, id) => isLive(view.item(id)) && { items: [view.item(id)], target: { itemId: id } },
   lot(view, id, label) {
     const found = FOUND_BY_LABEL.item(view, id);
-    const lot = found && lotOnLabel(view.state.lotsOf(id), label);
+    const lot = found && lotOnLabel(lotsKnown(view, id), label);
     return lot ? { ...found, target: { itemId: id, lotId: lot.id } } : found;
   },
   serial(view, id) {

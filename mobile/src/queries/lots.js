@@ -1,3 +1,4 @@
+import { issueOfTurnIn } from "@benchstock/domain/changes/returnParts.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import {
   goodAndExpired,
@@ -30,6 +31,20 @@ export function lotFieldsOf(view, item, id) {
   const chosen = chosenLot(lotChoices(view, item), id);
   if (!chosen) return {};
   return chosen.id === NO_LOT ? { withoutLot: true } : { lot: chosen.lot };
+}
+
+/** An item's lots as `{id, lot}`, with those that have run out but are in its history, since some may come back. */
+export function lotsKnown(view, itemId) {
+  const moved = view.transactionsOf(itemId).flatMap(({ lots }) => lots ?? []);
+  const numbers = new Set([...view.state.lotsOf(itemId), ...moved].map(({ lot }) => lot));
+  return [...numbers].map((lot) => ({ id: idOfLot(itemId, lot), lot }));
+}
+
+/** The fields that tie unused parts to their issue, and to the lot whose label was scanned. */
+export function returnFieldsOf(view, turnIn, lotId) {
+  const lot = lotId && lotsKnown(view, turnIn.itemId).find(({ id }) => id === lotId)?.lot;
+  const issue = issueOfTurnIn(view.transactionsOf(turnIn.itemId), { ...turnIn, lot });
+  return { ...(lot && { lot }), ...(issue && { issueId: issue.id, equipment: issue.equipment }) };
 }
 
 /** The choice that a refused change made. */

@@ -1,5 +1,6 @@
 import { i18n, t } from "../i18n";
 import { formatDateTime } from "./dates";
+import { lotsOfLine, nameOfLot } from "./lots";
 import { joinFacts } from "./quantities";
 import { formatWithPieces } from "./units";
 
@@ -35,11 +36,13 @@ export function describeHandover(lines) {
 }
 
 /** "2 EA · WRENCH". `about` has the `nomenclature`, `unitOfIssue` and any `serialNumber`. */
-export function describeLineOfList({ kind, type, cause = type, quantity, fitted, equipment, unserviceable }, about) {
+export function describeLineOfList(line, about) {
+  const { kind, type, cause = type, quantity, fitted, equipment, unserviceable } = line;
   if (kind === "handover.sign") return t("counter.handover.signature");
   return joinFacts(
     about.serialNumber ? t("inventory.serialNumbered", about) : formatWithPieces(quantity, about),
     about.nomenclature ?? t("queue.unknownItem"),
+    line.lots ? lotsOfLine(line) : line.lot && nameOfLot(line),
     i18n.exists(`counter.causes.${cause}`) && t(`counter.causes.${cause}`),
     type === "issue" && fitted && t("parts.fittedTo", { equipment }),
     unserviceable && t("parts.unserviceable"),

@@ -25,7 +25,7 @@ function MovementButton({ item, serial, lotId, type, ...props }) {
 /** The two that a mechanic needs, under the thumb. */
 export const MainActions = ({ item, serial, lotId }) => (
   <Row wrap>
-    <MovementButton item={item} serial={serial} type="turn_in" variant="secondary" />
+    <MovementButton item={item} serial={serial} lotId={lotId} type="turn_in" variant="secondary" />
     <MovementButton item={item} serial={serial} lotId={lotId} type="issue" />
   </Row>
 );

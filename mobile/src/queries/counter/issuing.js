@@ -31,7 +31,8 @@ function whyNot(view, { lines }, { itemId, serialId }) {
 }
 
 function put({ view, newId }, list, { itemId, serialId, lotId }) {
-  const isOfLot = (line) => !lotId || chosenLot(lotChoices(view, view.item(itemId)), line.lotId).id === lotId;
+  const lotTakenFor = (id) => chosenLot(lotChoices(view, view.item(itemId)), id)?.id;
+  const isOfLot = (line) => !lotId || lotTakenFor(line.lotId) === lotTakenFor(lotId);
   const listed = !serialId && list.lines.find((line) => line.itemId === itemId && isOfLot(line));
   const { nomenclature: name, quantity } = view.item(itemId);
   const lost = !serialId && (listed ? amountOn(listed) : 0) >= quantity && lostReportOf(view, { itemId });

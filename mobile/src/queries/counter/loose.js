@@ -9,28 +9,31 @@ import { amountOn, withLine, withMiss, withOneMore, withoutLine } from "./list.j
 
 /** Those of some targets that are expected back with no loan: consumables, and fitted serials that are not yet listed. */
 export const looseAmong = (view, { lines }, among) =>
-  among.flatMap(({ itemId, serialId, loanId }) => {
+  among.flatMap(({ itemId, serialId, loanId, lotId }) => {
     const item = view.item(itemId);
     if (!item || loanId) return [];
-    if (!isLent(item)) return [{ itemId }];
+    if (!isLent(item)) return [{ itemId, ...(lotId && { lotId }) }];
     return fittingsOfItem(view, itemId)
       .map((fitting) => ({ itemId, serialId: fitting.serialId }))
       .filter((target) => target.serialId === (serialId ?? target.serialId))
       .filter((target) => !lines.some((line) => line.serialId === target.serialId));
   });
 
-/** Adds one, on a line that is already there if that is of the same thing and not marked as dead. */
-export function takeLoose({ view, newId }, list, { itemId, serialId }) {
+/** Adds one, on a line that is already there if that is of the same thing and lot, and not marked as dead. */
+export function takeLoose({ view, newId }, list, { itemId, serialId, lotId }) {
   const [item, serial] = [view.item(itemId), view.serial(serialId)];
   if (serial && list.lines.some((line) => line.serialId === serialId)) {
     return withMiss(list, { reason: "listed", name: `${item.nomenclature} ${serial.serialNumber}` });
   }
-  const listed =
-    !isSerialized(item) && list.lines.find((line) => line.isLoose && line.itemId === itemId && !line.isDead);
+  const isSame = (line) => line.isLoose && line.itemId === itemId && (!lotId || line.lotId === lotId);
+  const listed = !isSerialized(item) && list.lines.find((line) => isSame(line) && !line.isDead);
   if (listed) return withOneMore(list, listed);
   const fittingId = serial?.isFitted ? serial.issueId : undefined;
   const inPieces = !isLent(item) && usuallyInPieces(item);
-  return withLine(list, { id: newId(), isLoose: true, itemId, serialId, fittingId, amount: "1", inPieces });
+  // Parts come back with whoever is turning in. A tool with no loan may be anyone's.
+  const bringer = !isLent(item) && view.state.person(list.holderId);
+  const named = bringer && !list.name ? { ...list, name: bringer.name } : list;
+  return withLine(named, { id: newId(), isLoose: true, itemId, serialId, lotId, fittingId, amount: "1", inPieces });
 }
 
 /** One of a line that was taken for a loan's is someone else's. */

@@ -65,6 +65,21 @@ test("a lot's label chooses that lot, and still finds its item once the lot has 
   expect(scan(emptyList("issue"), labelOf(gone)).lines).toMatchObject([{ itemId: oil.id, lotId: undefined }]);
 });
 
+test("a turn-in keeps each scanned lot apart, also one that has run out, and is by the person at the window", async () => {
+  const [oil, tool] = [await unit.addItem({ category: "pol", quantity: 0 }), await addTool()];
+  for (const lot of ["A", "B"]) await unit.admin.post("/transactions", receive(oil, 2, { lot })).expect(201);
+  await unit.admin.post("/transactions", issue(oil, 2, { lot: "A", toFrom: "Test A" })).expect(201);
+  await lend(tool, 1, "Test A");
+  const [a, b] = ["A", "B"].map((lot) => idOfLot(oil.id, lot));
+  const labelOf = (lotId) => labelCode(unit.organization.id, "lot", oil.id, lotId);
+  const { scan } = await openCounter();
+  expect(scan(emptyList("return"), badge("Test A"), ...[a, b, a].map(labelOf))).toMatchObject({
+    name: "Test A",
+    lines: [{ lotId: a, amount: "2" }, { lotId: b, amount: "1" }, { itemId: tool.id }],
+  });
+  expect(scan(emptyList("issue"), ...[a, a, b].map(labelOf)).lines).toMatchObject([{ amount: "3" }]);
+});
+
 test("in an exchange, a scan of the fitted serial names the old part", async () => {
   const starter = await unit.addSerialized(["NEW", "OLD"]);
   const [fresh, old] = starter.serials;

@@ -1,6 +1,5 @@
 /** The changes of one line of the Counter's list. Each of these throws the Refusal that the line earns by itself. */
 import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
-import { issueOfTurnIn } from "@benchstock/domain/changes/returnParts.js";
 import { invalidField, Refusal } from "@benchstock/domain/errors.js";
 import { idFrom } from "@benchstock/domain/ids.js";
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
@@ -14,7 +13,7 @@ import { isUnlisted, serialOfLoose } from "../../queries/counter/loose";
 import { fateOf, turnInOfOld } from "../../queries/issueTerms";
 import { lacksKitAnswer } from "../../queries/kits";
 import { loanWithId } from "../../queries/loans";
-import { dateOfIssue, lotFieldsOf } from "../../queries/lots";
+import { dateOfIssue, lotFieldsOf, returnFieldsOf } from "../../queries/lots";
 import { waysAlreadyBack } from "../../queries/toExplain";
 import { dueAtOf } from "../../utils/dueBack";
 import { turnInOf } from "../../utils/loans";
@@ -70,10 +69,7 @@ function looseReturnOf(view, line, common) {
   const quantity = quantityOf(line, item);
   const turnIn = { kind: "transaction", type: "turn_in", itemId, quantity, ...common };
   if (isDead) Object.assign(turnIn, { unserviceable: true, note });
-  if (!isLent(item)) {
-    const issue = !isDead && issueOfTurnIn(view.transactionsOf(itemId), turnIn);
-    return issue ? { ...turnIn, issueId: issue.id, equipment: issue.equipment } : turnIn;
-  }
+  if (!isLent(item)) return isDead ? turnIn : { ...turnIn, ...returnFieldsOf(view, turnIn, line.lotId) };
   const serialId = serialOfLoose(view, line)?.id;
   requireKitAnswer(view, serialId, line);
   if (fittingId) return { ...turnIn, serialId, undoes: fittingId };

@@ -210,5 +210,5 @@ function TurnInForm(subject) {
   );
 }
 
-/** Params: `itemId`, and any of `loanId`, `wayBack`, `serialId` and `reviewId`. */
+/** Params: `itemId`, and any of `loanId`, `wayBack`, `serialId`, `lotId` and `reviewId`. */
 export const TurnInScreen = itemFormScreen({ titleKey: "inventory.types.turn_in", right: "turnIn", Form: TurnInForm });

@@ -1,6 +1,5 @@
 import { standingId } from "@benchstock/domain/changes/loans.js";
 import { isWithShop } from "@benchstock/domain/changes/outsideShops.js";
-import { issueOfTurnIn } from "@benchstock/domain/changes/returnParts.js";
 import { isUnserviceable } from "@benchstock/domain/changes/unserviceable.js";
 import { invalidField } from "@benchstock/domain/errors.js";
 import { isLent, isSerialized } from "@benchstock/domain/items.js";
@@ -13,6 +12,7 @@ import { t } from "../../i18n";
 import { CHECK_LATER, checksWith, lacksKitAnswer } from "../../queries/kits";
 import { equipmentOfJob } from "../../queries/equipment";
 import { heldOfItem, serialsOnHand } from "../../queries/loans";
+import { returnFieldsOf } from "../../queries/lots";
 import { personFields } from "../../queries/people";
 import { waysAlreadyBack } from "../../queries/toExplain";
 import { isUndone } from "../../queries/undo";
@@ -79,7 +79,8 @@ export function waysOffered(subject, values) {
 }
 
 /** The issue that a consumable comes back from, where the job or the person shows which. */
-export const issueOf = ({ view, item }, turnIn) => issueOfTurnIn(view.transactionsOf(item.id), turnIn);
+export const issueOf = ({ view, item, params }, turnIn) =>
+  view.state.transaction(returnFieldsOf(view, { ...turnIn, itemId: item.id }, params.lotId).issueId);
 
 /** Whether a quantity is likely a slip: more than has gone out. What was issued before the app came is not known. */
 export function isMoreThanIssued({ item, review }, quantity) {
@@ -154,9 +155,8 @@ function ofParts(subject, change, { checked }) {
   if (isMoreThanIssued(subject, change.quantity) && Number(checked) !== change.quantity) {
     throw invalidField("checked", t("loans.turnInForm.checkQuantity"));
   }
-  if (subject.review) return undoneIssue(subject);
-  const issue = issueOf(subject, change);
-  return issue && { issueId: issue.id, equipment: issue.equipment };
+  if (subject.review) return { ...undoneIssue(subject), lot: attemptOf(subject.review).lot };
+  return returnFieldsOf(subject.view, change, subject.params.lotId);
 }
 
 function ofSerial(values) {
