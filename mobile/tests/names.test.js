@@ -1,6 +1,6 @@
 import { idOfName } from "@benchstock/domain/custody.js";
 import { labelCode } from "@benchstock/domain/labelCodes.js";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openCounter } from "../src/actions/counter";
 import { newId } from "../src/platform/ids";
 import { currentEngine } from "../src/stores/engines";
@@ -49,6 +49,21 @@ test.each([
   expect(screen.queryByText("Answer the question about this name.")).toBeNull();
   await press("Confirm issue");
   expect((await afterSync("/signed-out")).holdings).toMatchObject([{ holder }]);
+});
+
+test("a label that is scanned into a form's name gives its person, and is never taken for a name", async () => {
+  await openOffline("Issue", { itemId: tool.id });
+  const name = () => screen.getByLabelText("Issued to");
+  async function scan(kind, id) {
+    const text = name().props.value + labelCode(standIn.unit.organization.id, kind, id);
+    await fill({ "Issued to": text });
+    await act(async () => fireEvent(name(), "submitEditing", { nativeEvent: { text } }));
+  }
+  await fill({ "Issued to": "SG" });
+  await scan("item", tool.id);
+  expect(name()).toHaveDisplayValue("SG");
+  await scan("person", EXAMPLE);
+  expect(name()).toHaveDisplayValue("SPC Example");
 });
 
 test("the Counter asks before it brings back someone who has left", async () => {

@@ -1,7 +1,9 @@
+import { CODE_PATTERN } from "@benchstock/domain/labelCodes.js";
 import { sortedBy } from "@benchstock/domain/order.js";
 import { comparable } from "@benchstock/domain/text.js";
 import { useEffect, useRef, useState } from "react";
 import { t } from "../../i18n";
+import { lookUp } from "../../queries/lookup";
 import { doubtAbout, likelyNames, namesLike, personFields, rosterNameOf, textOfPerson } from "../../queries/people";
 import { Caption, Chip, Dialog, IconButton, Row, SearchField, Stack, TextField } from "../Common";
 import { NameQuestion } from "./NameQuestion";
@@ -9,6 +11,7 @@ import { NameQuestion } from "./NameQuestion";
 const CHIPS_SHOWN = 4;
 const CHIPS_WITH_ROOM = 12;
 const ROSTER_SHOWN = 100;
+const LABEL_CODE = new RegExp(CODE_PATTERN, "i");
 
 function RosterDialog({ view, onPick, onClose }) {
   const [query, setQuery] = useState("");
@@ -78,6 +81,12 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, has
     pick(name);
   }
 
+  /** A handheld scanner types a label's code and then Enter. A person's gives their name, and no code is a name. */
+  function readLabel({ nativeEvent: { text } }) {
+    const [code] = text.match(LABEL_CODE) ?? [];
+    if (code) onChange(lookUp(view, code).person?.name ?? text.replace(code, ""));
+  }
+
   const roster = view.people().length >= CHIPS_SHOWN && (
     <IconButton plain icon="users" label={t("loans.people.title")} onPress={() => setBrowsing(true)} />
   );
@@ -87,6 +96,7 @@ export function PersonField({ view, enrolls, agreed, value, onChange, error, has
         autoCorrect={false}
         autoCapitalize="words"
         trailing={roster}
+        onSubmitEditing={readLabel}
         {...{ value, onChange, hint, error }}
         {...field}
       />
