@@ -86,6 +86,25 @@ test("leaving a form asks first, by either back button", async () => {
   await page.waitForURL("/organizations");
 });
 
+test("a dialog keeps its text through Back, and does not stay over the page that Forward opens", async () => {
+  const { page } = await app.open((await app.api.createOrganization()).admin);
+  await button(page, "Profile").click();
+  await button(page, "Switch organization").click();
+  await page.waitForURL("/organizations");
+  await page.goBack();
+  await button(page, "Change name").click();
+  await fill(page, { "Display name": "Half typed" });
+  await page.goForward();
+  await expect(heading(page, "Your organizations")).toBeShown();
+  expect(await dialog(page).count()).toBe(0);
+
+  await page.goBack();
+  await field(page, "Display name").waitFor();
+  await page.evaluate(() => history.back());
+  await button(dialog(page), "Keep editing").click();
+  expect(await field(page, "Display name").inputValue()).toBe("Half typed");
+});
+
 test("the theme follows the system until one is chosen, which is remembered", async () => {
   const { page } = await app.open(await app.api.createUser(), { theme: "dark", address: "/profile" });
   const textColor = () => heading(page, "Appearance").evaluate((element) => getComputedStyle(element).color);

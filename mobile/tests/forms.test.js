@@ -1,8 +1,10 @@
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Modal } from "react-native";
 import * as v from "valibot";
 import { FormChoice, FormDialog, FormText, SubmitButton } from "../src/components/Common";
 import { useSchemaForm } from "../src/hooks/useSchemaForm";
+import { Stack } from "../src/navigation/Stack";
 import { ApiError } from "../src/services/client";
 import { fill, press, renderPart } from "./support/render";
 
@@ -70,7 +72,7 @@ test("a problem with a field that is not on screen is still shown", async () => 
   expect(screen.getByText("Pick one.")).toBeOnTheScreen();
 });
 
-test("a form in a dialog asks about its text in that same dialog, which turns with the phone", async () => {
+test("a form in a dialog asks about its text in that same dialog, also on Back, and turns with the phone", async () => {
   const onClose = jest.fn();
   function TestDialog() {
     const form = useSchemaForm({ schema, defaultValues: { name: "", bins: [] } });
@@ -80,13 +82,21 @@ test("a form in a dialog asks about its text in that same dialog, which turns wi
       </FormDialog>
     );
   }
-  await renderPart(<TestDialog />);
+  const navigation = createNavigationContainerRef();
+  await renderPart(
+    <NavigationContainer ref={navigation} initialState={{ routes: [{ name: "Home" }, { name: "Form" }] }}>
+      <Stack.Navigator>
+        <Stack.Screen name="Home">{() => null}</Stack.Screen>
+        <Stack.Screen name="Form" component={TestDialog} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
   await fill({ Name: "Bolt" });
   await press("Close");
   expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain("landscape");
   await press("Keep editing");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Bolt");
-  await press("Close");
+  await act(async () => navigation.goBack());
   await press("Discard");
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,6 @@
 import { createNavigatorFactory, StackRouter, useNavigationBuilder } from "@react-navigation/native";
 import { useLayoutEffect, useRef, useState } from "react";
+import { CoveredContext } from "../context/shell";
 
 const SCENE = { position: "absolute", inset: 0, display: "flex", flexDirection: "column", contain: "strict" };
 // Either hides a screen from sight, Tab and screen readers. The first spares working out its styles again.
@@ -20,7 +21,7 @@ function Scene({ isFocused, descriptor }) {
   }, [isFocused]);
   return (
     <div ref={scene} aria-hidden={!isFocused} style={isFocused ? SCENE : COVERED}>
-      {wasShown && descriptor.render()}
+      <CoveredContext value={!isFocused}>{wasShown && descriptor.render()}</CoveredContext>
     </div>
   );
 }

@@ -1,5 +1,7 @@
+import { use } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CoveredContext } from "../../context/shell";
 import { themedStyles } from "../../context/theme";
 import { useAction } from "../../hooks/useAction";
 import { useIsNarrow, useIsSideways } from "../../hooks/useWindowKind";
@@ -26,7 +28,8 @@ export function Dialog({ visible = true, title, onClose, footer, isFooterTall, c
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isNarrow, isSideways] = [useIsNarrow(), useIsSideways()];
-  if (!visible) return null;
+  // A dialog is drawn outside its screen, and the browser's Forward can cover that screen while it is open.
+  if (!visible || use(CoveredContext)) return null;
   const isFooterBeside = isFooterTall && isSideways;
   const [usualTitle, narrowTitle] = title?.length > SHORT_TITLE ? ["heading", "label"] : ["title", "heading"];
   const margin = isNarrow || isSideways ? space.sm : space.gutter;

@@ -4,6 +4,7 @@ import { Answers, Dialog } from "./Dialog";
 import { SubmitButton } from "./Form";
 import { Stack } from "./Layout";
 import { Text } from "./Text";
+import { useHoldScreen } from "./useDiscardGuard";
 
 const hidden = { display: "none" };
 
@@ -13,6 +14,8 @@ const hidden = { display: "none" };
  */
 export function FormDialog({ form, title, submit, onClose, children, ...dialog }) {
   const [isAsking, setAsking] = useState(false);
+  // The browser's Back then asks as Android's does.
+  useHoldScreen(form, () => setAsking(true));
   const close = () => (form.api.state.isDefaultValue ? onClose() : setAsking(!isAsking));
   const answers = (
     <Answers

@@ -5,20 +5,26 @@ import { useLeaveWarning } from "../../hooks/useLeaveWarning";
 import { holdUnsavedInput } from "../../stores/unsavedInput";
 import { DiscardQuestion } from "./DiscardQuestion";
 
-/**
- * Asks before a screen is left with a changed form, and returns the dialog to render. Leaving from the form's own
- * `onSubmit` asks nothing. `alsoChanged` is for input kept outside the form, such as photos.
- */
-export function useDiscardGuard({ api }, alsoChanged = false) {
+/** While a form is changed, holds back a navigation action that would leave its screen, and tells `onHeld` of it. */
+export function useHoldScreen({ api }, onHeld, alsoChanged = false) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
   const changed = useStore(api.store, (state) => !state.isDefaultValue) || alsoChanged;
   useLeaveWarning(changed);
   useEffect(() => (changed ? holdUnsavedInput() : undefined), [changed]);
   usePreventRemove(changed, ({ data }) => {
     if (api.state.isSubmitting) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    else onHeld(data.action);
   });
+}
+
+/**
+ * Asks before a screen is left with a changed form, and returns the dialog to render. Leaving from the form's own
+ * `onSubmit` asks nothing. `alsoChanged` is for input kept outside the form, such as photos.
+ */
+export function useDiscardGuard(form, alsoChanged) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  useHoldScreen(form, setHeldAction, alsoChanged);
   return (
     <DiscardQuestion
       visible={!!heldAction}
