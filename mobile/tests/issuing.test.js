@@ -146,7 +146,9 @@ test("a refused issue is corrected and resent from Needs review", async () => {
   await syncRound();
   await press("1 of your changes needs review");
   expect(screen.getByText("Only 2 EA on hand.")).toBeVisible();
+  expect(screen.getByText(/a section lead must count the item/)).toBeVisible();
   await press("Correct and resend");
+  expect(screen.queryByText("Same as last time")).toBeNull();
   await fill({ Quantity: "2" });
   expect(screen.getByText("Less than was refused needs a section lead")).toBeVisible();
   await standIn.as(lead).post("/transactions", { clientId: newId(), itemId: item.id, type: "receive", quantity: 2 });
@@ -156,6 +158,26 @@ test("a refused issue is corrected and resent from Needs review", async () => {
   expect(await screen.findByText("Nothing to review")).toBeVisible();
   await syncRound();
   expect((await issuesOf(item)).map(({ quantity }) => quantity).sort()).toEqual([3, 4]);
+});
+
+test("a refused issue that did leave the shelf leads a lead to a count, after which it is recorded", async () => {
+  const item = await openItem(standIn.unit.lead, { quantity: 2 });
+  await issue("2");
+  await standIn
+    .as(standIn.unit.admin)
+    .post("/transactions", { clientId: newId(), itemId: item.id, type: "issue", quantity: 1, toFrom: "Other" });
+  await syncRound();
+  await press("1 of your changes needs review");
+  await press("Adjust");
+  await fill({ "Counted quantity": "0", Reason: "The bin is empty" });
+  await press("Confirm adjustment");
+  expect(await screen.findByText(/adjusted it by −1 EA/)).toBeVisible();
+  expect(screen.queryByText(/the record was too low/)).toBeNull();
+  await press("Correct and resend");
+  await press("Confirm issue");
+  await syncRound();
+  expect((await issuesOf(item)).map(({ quantity }) => quantity).sort()).toEqual([1, 2]);
+  expect(await standIn.as(standIn.unit.admin).get(`/items/${item.id}`)).toMatchObject({ quantity: 0 });
 });
 
 test("a count is not sent against a balance that moved while its form was open", async () => {

@@ -8,6 +8,7 @@ import { t } from "../../i18n";
 import { canUndo } from "../../queries/undo";
 import { hideConfirmation, useConfirmation } from "../../stores/confirmation";
 import { pageColumn, space } from "../../styles/tokens";
+import { formatDelta } from "../../utils/quantities";
 import { formatWithPieces } from "../../utils/units";
 import { ErrorNotice, Notice, Stack } from "../Common";
 
@@ -24,6 +25,9 @@ function describe(view, [line, ...others]) {
   const together = areLoansBack ? "allTurnedIn" : areIssuedToOne ? "allIssued" : "several";
   if (others.length) return t(`loans.confirmed.${together}`, { count: others.length + 1, person: line.toFrom });
   if (line.type === "adjust" && !line.delta) return t("loans.confirmed.counted", { name: line.nomenclature });
+  if (line.type === "adjust") {
+    return t("loans.confirmed.adjust", { name: line.nomenclature, amount: formatDelta(line.delta, line.unitOfIssue) });
+  }
   const amount = line.serialNumber
     ? t("inventory.serialNumbered", line)
     : formatWithPieces(line.quantity, view.item(line.itemId));

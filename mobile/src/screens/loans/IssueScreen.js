@@ -72,7 +72,7 @@ function IssueForm(subject) {
           onFreed={() => wanted && form.setValue("serialId", wanted.id)}
         />
       )}
-      {last && <RepeatLastIssue item={item} last={last} onFill={fill} />}
+      {last && !subject.review && <RepeatLastIssue item={item} last={last} onFill={fill} />}
       {isSerialized(item) ? (
         <SerialField
           form={form}

@@ -1,14 +1,16 @@
 import { kindOf } from "@benchstock/domain/changes/index.js";
+import { isLent } from "@benchstock/domain/items.js";
 import { dueInOf } from "@benchstock/domain/orders.js";
-import { canDismissReview } from "@benchstock/domain/permissions.js";
+import { can, canDismissReview } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { forgetRefusal, submitChange } from "../../actions/queue";
 import { Button, Caption, Card, ErrorNotice, Fact, Notice, Row, SmallButton, Text } from "../../components/Common";
 import { ReviewPhotos } from "../../components/Photos/ReviewPhotos";
 import { useAction } from "../../hooks/useAction";
-import { useClientId } from "../../hooks/useChangeForm";
+import { attemptOf, useClientId } from "../../hooks/useChangeForm";
 import { t } from "../../i18n";
-import { describeChange } from "../../utils/changes";
+import { previewChange } from "../../sync/prepare";
+import { describeChange, MOVEMENT_SCREENS } from "../../utils/changes";
 import { formatDateTime } from "../../utils/dates";
 import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { wayToResend } from "./resend";
@@ -33,6 +35,16 @@ export function Attempt({ view, label, change, about, userName, message, tone = 
       {!!message && <Notice tone={tone} icon="alert-circle" title={t("queue.refusedBecause")} message={message} />}
     </>
   );
+}
+
+/** Parts that have left the shelf cannot be recorded while the record has fewer. A tool's form has its own ways on. */
+function CountFirst({ view, review, item, clientId }) {
+  const navigation = useNavigation();
+  const { refusal } = previewChange(view, { ...attemptOf(review), clientId, replaces: review.id });
+  if (refusal?.code !== "insufficient_stock") return null;
+  if (!can(view.actor, "adjust", item.sectionId)) return <Notice message={t("queue.tooLow.askLead")} />;
+  const count = () => navigation.navigate(MOVEMENT_SCREENS.adjust, { itemId: item.id });
+  return <Notice message={t("queue.tooLow.count")} action={{ label: t("inventory.types.adjust"), onPress: count }} />;
 }
 
 /** Only the card that `isFirst` has a solid button. */
@@ -65,6 +77,7 @@ export function ReviewCard({ view, review, isFirst, onDismiss }) {
       {!!review.itemId && !item && review.kind !== "item.create" && (
         <Text tone="quiet">{t("loans.reviews.itemRefused")}</Text>
       )}
+      {way && review.change.type === "issue" && !isLent(item) && <CountFirst {...{ view, review, item, clientId }} />}
       <ReviewPhotos review={review} />
       <ErrorNotice error={resend.error} onRetry={resend.retry} />
       <Row wrap gap="sm">
