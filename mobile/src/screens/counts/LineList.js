@@ -7,8 +7,8 @@ import { formatQuantity, joinFacts } from "../../utils/quantities";
 const FIRST_ROWS = 20;
 const MORE_ROWS = 200;
 
-/** A card of lines or items. `describe(row)` gives each one's quiet line, and `outcome(row)` a louder one, and `below(row)` any controls. */
-export function LineList({ title, rows, describe, outcome, below, children }) {
+/** A card of lines or items. `describe(row)` gives each one's quiet line, and `outcome(row)` a louder one, and `action(row)` and `below(row)` any controls. */
+export function LineList({ title, rows, describe, outcome, action, below, children }) {
   const [shown, setShown] = useState(FIRST_ROWS);
   return (
     <Card title={title}>
@@ -19,6 +19,7 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
             isCompact
             title={joinFacts(row.nomenclature, row.shopName)}
             subtitle={joinFacts(row.location, row.partNumber, describe?.(row))}
+            action={action?.(row)}
           >
             {!!outcome && <Caption tone="caution">{outcome(row)}</Caption>}
           </ListRow>
@@ -36,9 +37,9 @@ export function LineList({ title, rows, describe, outcome, below, children }) {
   );
 }
 
-export const Differences = ({ lines, resultOf, below }) => (
+export const Differences = ({ lines, resultOf, ...controls }) => (
   <LineList
-    below={below}
+    {...controls}
     title={t("counts.differences", { count: lines.length })}
     rows={lines}
     describe={({ counted, expected, unitOfIssue }) =>

@@ -61,27 +61,35 @@ export function PostingPage({ title, banner, count: { id: countId }, posting, ch
   );
 }
 
+const canChoose = (plan) => !["matched", "superseded"].includes(plan.result);
+
+const LineChip = ({ line, textKey, ...chip }) => (
+  <CheckChip {...chip} label={t(textKey)} aria-label={joinFacts(t(textKey), line.nomenclature)} />
+);
+
 /** Who holds a tool that was counted over, and only after that the choice to add it. */
 function LineChoices({ view, line, plan, posting, mayPost }) {
   const save = useOneTap();
-  const { itemId, countedAt, nomenclature } = line;
+  const { itemId, countedAt } = line;
   const over = (plan.left ?? []).filter(([, quantity]) => quantity > 0);
   const explanations = over.map(([serialId]) => explanationsOf(view, { itemId, serialId, since: countedAt }));
   const mayBeExtra = !line.serials && (over.length > 0 || posting.isExtra(line));
   const close = (loan) =>
     save.run(turnInOf(loan, { quantity: Math.min(loan.quantity, over[0][1]), ...asBackBy(countedAt) }));
-  const chip = (key, selected, onPress) => (
-    <CheckChip {...{ selected, onPress }} label={t(key)} aria-label={joinFacts(t(key), nomenclature)} />
-  );
+  if (!over.length && !mayBeExtra) return null;
   return (
     <Stack gap="xs">
       {over.length > 0 && <Text variant="small">{explanations.map(describeExplanations).join(" ")}</Text>}
       <WhoseIsIt view={view} loans={explanations.flatMap(({ loans }) => loans)} onClose={mayPost && close} />
       <ErrorNotice error={save.error} />
-      {mayPost && !["matched", "superseded"].includes(plan.result) && (
-        <Row wrap gap="sm">
-          {mayBeExtra && chip("loans.explain.answers.extra", posting.isExtra(line), () => posting.toggleExtra(line))}
-          {chip("counts.leaveOut", posting.isLeftOut(line), () => posting.toggleLeftOut(line))}
+      {mayPost && mayBeExtra && canChoose(plan) && (
+        <Row>
+          <LineChip
+            line={line}
+            textKey="loans.explain.answers.extra"
+            selected={posting.isExtra(line)}
+            onPress={() => posting.toggleExtra(line)}
+          />
         </Row>
       )}
     </Stack>
@@ -93,12 +101,23 @@ export function PostDifferences({ view, count, posting, mayPost }) {
   const { lines, choices } = posting;
   const planOf = plannerOf({ state: view.state, now: view.now() }, count, choices);
   const lacksTools = lines.some(({ itemId, difference }) => difference < 0 && view.item(itemId)?.category === "tool");
+  const leaveOut = (line) =>
+    mayPost &&
+    canChoose(planOf(line)) && (
+      <LineChip
+        line={line}
+        textKey="counts.leaveOut"
+        selected={posting.isLeftOut(line)}
+        onPress={() => posting.toggleLeftOut(line)}
+      />
+    );
   return (
     <>
       {mayPost && lacksTools && <MissingTools value={choices.reportsLost} onChange={posting.setReportsLost} />}
       <Differences
         lines={inBinOrder(lines)}
         resultOf={(line) => describePlan(planOf(line))}
+        action={leaveOut}
         below={(line) => <LineChoices {...{ view, line, posting, mayPost }} plan={planOf(line)} />}
       />
       {!mayPost && <Notice icon="clock" message={t("counts.leadPosts")} />}

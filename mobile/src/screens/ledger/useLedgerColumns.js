@@ -61,15 +61,15 @@ export function useLedgerColumns() {
         sortBy: (row) => Date.parse(row.occurredAt),
       }),
       namedColumn("type", 132, { optional: 3, sortBy: shownTypeOf, render: typeCell }),
-      namedColumn("item", 180, { grow: 8, sortBy: (row) => row.nomenclature, render: itemCell }),
+      namedColumn("item", 180, { grow: 4, sortBy: (row) => row.nomenclature, render: itemCell }),
       namedColumn("change", 90, {
         isNumber: true,
         strong: true,
         text: (row) => formatDelta(row.delta, row.unitOfIssue),
         sortBy: (row) => row.delta,
       }),
-      namedColumn("person", 124, { optional: 2, grow: 1, text: partiesOfLine }),
-      namedColumn("job", 92, { optional: 4, grow: 1, text: (row) => row.jobRef }),
+      namedColumn("person", 124, { optional: 2, grow: 2, text: partiesOfLine }),
+      namedColumn("job", 92, { optional: 4, text: (row) => row.jobRef }),
       namedColumn("details", 130, {
         optional: 5,
         grow: 2,
@@ -83,7 +83,7 @@ export function useLedgerColumns() {
             describePastDue(row),
           ),
       }),
-      namedColumn("user", 120, { optional: 6, grow: 1, tone: "quiet", text: authorsOfLine }),
+      namedColumn("user", 120, { optional: 6, grow: 2, tone: "quiet", text: authorsOfLine }),
     ];
   }, []);
 }

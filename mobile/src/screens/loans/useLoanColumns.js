@@ -50,11 +50,11 @@ export function useLoanColumns(view, onOpen) {
       );
     }
     return [
-      column("holder", 114, { grow: 3, sortBy: (loan) => loan.holder, render: holderCell }),
+      column("holder", 114, { grow: 5, sortBy: (loan) => loan.holder, render: holderCell }),
       namedColumn("item", 190, { grow: 7, sortBy: (loan) => loan.item.nomenclature, render: itemCell }),
       column("amount", 100, { grow: 2, optional: 1, text: amountOf }),
       namedColumn("job", 92, { grow: 2, optional: 4, text: (loan) => loan.jobRef }),
-      namedColumn("section", 100, { optional: 6, text: ({ item }) => view.section(item.sectionId)?.name }),
+      namedColumn("section", 100, { grow: 2, optional: 6, text: ({ item }) => view.section(item.sectionId)?.name }),
       column("since", 100, {
         optional: 5,
         tone: "quiet",

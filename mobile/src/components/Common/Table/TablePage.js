@@ -8,7 +8,7 @@ import { Table } from "./Table";
 
 /**
  * A screen that is one Table under its children. `common.table.renderPane(row)` draws a screen beside the chosen row.
- * `instead` takes the table's place while the children stay, as for what their search finds.
+ * `instead(padding)` draws a list in the table's place while the children stay, as for what their search finds.
  */
 export function TablePage({ title, back, footer, actions, empty, instead, table: { renderPane, ...table }, children }) {
   const styles = useStyles();
@@ -27,14 +27,18 @@ export function TablePage({ title, back, footer, actions, empty, instead, table:
           >
             {children}
           </ScrollView>
-          <View style={[styles.split, { paddingBottom }]}>
-            {instead || <Table label={title} empty={empty} {...table} {...choice} />}
-            {!!chosen && (
-              <View key={chosen.id} style={styles.pane}>
-                <PaneContext value={pane}>{renderPane(chosen)}</PaneContext>
-              </View>
-            )}
-          </View>
+          {instead ? (
+            instead({ paddingHorizontal: space.gutter, paddingBottom })
+          ) : (
+            <View style={[styles.split, { paddingBottom }]}>
+              <Table label={title} empty={empty} {...table} {...choice} />
+              {!!chosen && (
+                <View key={chosen.id} style={styles.pane}>
+                  <PaneContext value={pane}>{renderPane(chosen)}</PaneContext>
+                </View>
+              )}
+            </View>
+          )}
         </>
       )}
     </Frame>

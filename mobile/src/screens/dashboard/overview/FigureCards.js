@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, CellButton, CellText, ChoiceField, Fill, LongList, Row, Text } from "../../../components/Common";
 import { useColors } from "../../../context/theme";
 import { ALL } from "../../../hooks/useSectionChoice";
+import { useIsCramped } from "../../../hooks/useWindowKind";
 import { t } from "../../../i18n";
 import { FIGURES } from "../../../queries/figures";
 import { toneColors } from "../../../styles/palettes";
@@ -16,15 +17,19 @@ const FEWEST_TO_SORT = 4;
 function FigureButton({ row, figure, onOpen }) {
   const tone = figure.tone ?? "quiet";
   const backgroundColor = toneColors(useColors(), tone).ground;
+  const flexBasis = useIsCramped() ? "100%" : "45%";
   const value = t("dashboard.count", { count: row.figures[figure.name] });
   const name = t(`dashboard.figures.${figure.name}`);
   return (
     <CellButton
       label={t("dashboard.overview.cell", { value, figure: name, place: placeOfRow(row) })}
       onPress={() => onOpen(row.membership.orgId, figure.screen, { section: row.section, ...figure.params })}
-      style={[styles.figure, { backgroundColor }]}
+      style={[styles.figure, { backgroundColor, flexBasis }]}
     >
-      <CellText strong tone={tone}>{`${value} ${name}`}</CellText>
+      <Text variant="label" tone={tone}>
+        {value}
+      </Text>
+      <CellText tone={tone}>{name}</CellText>
     </CellButton>
   );
 }
@@ -42,7 +47,7 @@ function FigureCard({ row, onToggle, onOpen }) {
       ) : (
         <Text variant="label">{row.name}</Text>
       )}
-      <Row wrap gap="xs">
+      <Row wrap gap="sm" style={styles.figures}>
         {shown.map((figure) => (
           <FigureButton key={figure.name} {...{ row, figure, onOpen }} />
         ))}
@@ -55,7 +60,7 @@ function FigureCard({ row, onToggle, onOpen }) {
 }
 
 /** The table of organizations, where the window is too narrow for it. */
-export function FigureCards({ columns, rows, sort, onSort, onToggle, onOpen }) {
+export function FigureCards({ columns, rows, sort, onSort, padding, onToggle, onOpen }) {
   const order = rows.filter(({ section }) => section === ALL).length >= FEWEST_TO_SORT && (
     <ChoiceField
       hideLabel
@@ -71,6 +76,7 @@ export function FigureCards({ columns, rows, sort, onSort, onToggle, onOpen }) {
         ListHeaderComponent={order ? <View style={styles.order}>{order}</View> : null}
         data={rows}
         renderItem={({ item: row }) => <FigureCard {...{ row, onToggle, onOpen }} />}
+        contentContainerStyle={padding}
         gap={space.sm}
         rowHeight={CARD_HEIGHT}
       />
@@ -82,5 +88,6 @@ const styles = StyleSheet.create({
   order: { paddingBottom: space.sm },
   card: { gap: space.sm },
   ofSection: { marginLeft: space.gutter },
-  figure: { maxWidth: "100%" },
+  figures: { alignItems: "stretch" },
+  figure: { flexGrow: 1, flexDirection: "row-reverse", justifyContent: "space-between", gap: space.xs },
 });

@@ -7,7 +7,7 @@ import { OrganizationHeading } from "./OrganizationHeading";
 import { MATCHES_PER_ORGANIZATION } from "./useOverview";
 
 /** What a search found, by organization and then by section. */
-export function Matches({ organizations, onOpen }) {
+export function Matches({ organizations, padding, onOpen }) {
   const isSettled = organizations.every(({ data, error }) => data || error);
   const draw = {
     organization: (row) => <OrganizationHeading {...row} onOpen={onOpen} />,
@@ -33,6 +33,7 @@ export function Matches({ organizations, onOpen }) {
         data={matchRows(organizations)}
         getItemType={({ kind }) => kind}
         renderItem={({ item: row }) => draw[row.kind](row)}
+        contentContainerStyle={padding}
         gap={space.sm}
         rowHeight={size.control}
         ListEmptyComponent={isSettled ? noMatch : null}

@@ -49,13 +49,11 @@ function FiguresPage({ tabs, opening }) {
   const ExportButton = useIsSideways() ? IconButton : SmallButton;
   const exportButton = !query && <ExportButton icon="download" label={t("ledger.export")} onPress={exporting.run} />;
   const table = { columns, sort, onSort, rows: query ? [] : tableRows(organizations, columns, sort, isOpen) };
-  const cards = !useIsWide() && <FigureCards {...table} onToggle={onToggle} onOpen={opening.open} />;
+  const isWide = useIsWide();
+  const cards = (padding) => <FigureCards {...table} {...{ padding, onToggle }} onOpen={opening.open} />;
+  const matches = (padding) => <Matches {...{ organizations, padding }} onOpen={opening.open} />;
   return (
-    <TablePage
-      title={t("dashboard.overview.title")}
-      table={table}
-      instead={query ? <Matches organizations={organizations} onOpen={opening.open} /> : cards}
-    >
+    <TablePage title={t("dashboard.overview.title")} table={table} instead={query ? matches : !isWide && cards}>
       <Toolbar>
         <Banner
           slim
