@@ -1,3 +1,4 @@
+import zlib from "node:zlib";
 import * as v from "valibot";
 import { Refusal } from "#domain/errors.js";
 import { IMPORT_FIELDS } from "#domain/importing.js";
@@ -40,7 +41,10 @@ const withFile = (fields, service) => async (req, res) => {
   // Before the upload, so that nobody who may import nowhere can fill the disk.
   if (!canSomewhere(member, "import")) throw new Refusal("forbidden", { message: "Your role does not allow this." });
   const run = (path) => service(req.app.locals.services, member, { path, ...parse(fields, { ...req.body }) });
-  res.type("json").send(await withUpload(req, res, run));
+  const zipped = await withUpload(req, res, run);
+  res.type("json");
+  if (req.acceptsEncodings("gzip")) return void res.set("Content-Encoding", "gzip").send(zipped);
+  zlib.createGunzip().end(zipped).pipe(res);
 };
 
 export const items = withFile(formSchema, importItems);

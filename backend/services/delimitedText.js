@@ -1,13 +1,15 @@
-import { isAscii } from "node:buffer";
+import { isAscii, isUtf8 } from "node:buffer";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";
+import { inChunks } from "#domain/chunks.js";
 
 // What spreadsheets save in. Given a free choice, a detector takes a short Western file for a Central European one.
 const ENCODINGS = ["ascii", "utf-8", "utf-16", "utf-16-le", "utf-16-be", "cp1252", "iso8859-1"];
 const SEPARATORS = [",", ";", "\t", "|"];
 // A spreadsheet takes a first line like "sep=;" as a hint, and does not count it as a row.
 const SEPARATOR_HINT = /^sep=.\r?\n/i;
+const PIECE_BYTES = 2 ** 20;
 const SAMPLE = { characters: 100_000, rows: 1000 };
 
 /** Bytes that are no text, or text with a quotation mark out of place in `row`. */
@@ -31,13 +33,19 @@ async function* atWholeCharacters(chunks) {
 }
 
 function encodingOf(bytes) {
+  // The detector would say the same, after loading 23 MB of tables that it keeps. UTF-16 has zero bytes.
+  if (isUtf8(bytes) && !bytes.includes(0)) return "utf-8";
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 });
   if (!encoding) throw new UnreadableText();
   return encoding;
 }
 
-/** The text of a file that fits in memory. */
-export const decodeText = (bytes) => iconv.decode(bytes, encodingOf(bytes));
+/** Yields the text of a file that fits in memory, in pieces. As one text, it would be kept whole by any cell cut from it. */
+export function* decodeInPieces(bytes) {
+  const decoder = iconv.getDecoder(encodingOf(bytes));
+  for (const piece of inChunks(bytes, PIECE_BYTES)) yield decoder.write(piece);
+  yield decoder.end() ?? "";
+}
 
 /** Yields the text of a catalog's `chunks`, which may be gigabytes. The first that is not ASCII gives the encoding. */
 export async function* textOf(chunks) {

@@ -1,6 +1,7 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import fc from "fast-check";
+import iconv from "iconv-lite";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from "#domain/importing.js";
 import { backendForFile } from "./support/backend.js";
 import { importAs, workbookOfXml } from "./support/spreadsheets.js";
@@ -32,6 +33,16 @@ test("a request that is no proper form is refused", async () => {
     expect((await preview(FILE, fields).expect(422)).body.details).toHaveProperty(Object.keys(fields));
   }
   await preview("").expect(422);
+});
+
+test.each([
+  ["utf-8", "gzip"],
+  ["utf-16", "identity"],
+])("a long list in %s is read and answered whole, in pieces and as %s", async (encoding, accepted) => {
+  const names = Array.from({ length: 2700 }, (_, at) => `PART ${at} `.padEnd(190, "’"));
+  const file = iconv.encode(["Nomenclature,UI,Qty", ...names.map((name) => `${name},EA,1`)].join("\n"), encoding);
+  const { body } = await preview(file, { whole: "true" }).set("Accept-Encoding", accepted).expect(200);
+  expect(body.preview.map(({ nomenclature }) => nomenclature)).toEqual(names);
 });
 
 test("the limit of rows is exact", async () => {

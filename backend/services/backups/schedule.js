@@ -7,6 +7,7 @@ import { outageOf } from "../../database/engine.js";
 import { amendSharedState, sharedStateOf } from "../../database/queries/installation.js";
 import { ignoreFailure } from "../../ignoreFailure.js";
 import { repeat } from "../../repeat.js";
+import { inBackupTurn } from "../childTurns.js";
 import { readBackup } from "./folder.js";
 import { runBackupJob } from "./job.js";
 import { sharesDiskWithData } from "./room.js";
@@ -53,7 +54,7 @@ export function createBackupSchedule({ db, settings, log }) {
       ignoreFailure(whileOwn({ running: { id, aliveAt: Date.now() } }), log, "a running backup was not recorded");
     let lastSign;
     const heartbeat = setInterval(() => (lastSign = showLife()), CHECK_EVERY_MS);
-    const { folder, problem, warning } = await runBackupJob(settings, at, stopping.signal);
+    const { folder, problem, warning } = await inBackupTurn(() => runBackupJob(settings, at, stopping.signal));
     clearInterval(heartbeat);
     await lastSign;
     if (stopping.signal.aborted && !folder) return whileOwn({ running: null, triedAt: 0 });

@@ -3,12 +3,13 @@ import { Refusal } from "#domain/errors.js";
 import { stoppedPartWay, tooLarge, unreadable } from "./refusals.js";
 
 const JOB_PROCESS = new URL("jobProcess.js", import.meta.url);
-const MEMORY_LIMITS = ["--max-old-space-size=192", "--max-semi-space-size=4"];
+// Left to itself, V8 fills its whole allowance before it collects.
+const MEMORY_LIMITS = ["--max-old-space-size=192", "--max-semi-space-size=4", "--heap-growing-percent=20"];
 const MAX_SILENCE_MS = 30_000;
 
 /**
  * Runs an import in a child process with limits on memory and time, so that no file can stall or crash the server.
- * The child reaches the database only through `calls`. Resolves to its answer, as the bytes of JSON.
+ * The child reaches the database only through `calls`. Resolves to its answer, as JSON in gzip.
  */
 export function runInChildProcess(calls, log) {
   // No further pipe: on Windows a child blocks on one.
@@ -28,7 +29,7 @@ export function runInChildProcess(calls, log) {
   async function answerCall({ call, input }) {
     clearTimeout(watchdog);
     hasWritten ||= call === "apply";
-    job.send({ result: call === "answer" ? answer.push(Buffer.from(input)) : await calls[call](input) });
+    job.send({ result: call === "answer" ? answer.push(Buffer.from(input, "base64")) : await calls[call](input) });
     watchdog = setTimeout(stop, MAX_SILENCE_MS).unref();
   }
 

@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
 import { Refusal } from "#domain/errors.js";
+import { inImportTurn } from "../childTurns.js";
 
 const MAX_WAITING_PER_ORGANIZATION = 10;
 const RETRY_AFTER_SECONDS = 10;
 
-// An import may take 300 MB, so a server runs one at a time, and organizations take turns.
-const running = new Mutex();
+// A server runs one import at a time, and organizations take turns.
 const lines = new Map();
 
 /** Runs an import after the organization's earlier ones, so that it sees what they added. */
@@ -18,7 +18,7 @@ export async function queueImport(orgId, work) {
   lines.set(orgId, line);
   line.length++;
   try {
-    return await line.mutex.runExclusive(() => running.runExclusive(work));
+    return await line.mutex.runExclusive(() => inImportTurn(work));
   } finally {
     if (--line.length === 0) lines.delete(orgId);
   }

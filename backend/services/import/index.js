@@ -33,13 +33,13 @@ export async function callsFor({ db, writer }, member, request) {
   };
 }
 
-/** Imports the file at `path`, or without `commit` says what that would do. Gives JSON. */
+/** Imports the file at `path`, or without `commit` says what that would do. Gives JSON in gzip. */
 export async function importItems(services, member, request) {
   const calls = await callsFor(services, member, request);
   return queueImport(member.orgId, () => runInChildProcess(calls, services.log));
 }
 
-/** Reads a kit's components from the file at `path`. Gives JSON. */
+/** Reads a kit's components from the file at `path`. Gives JSON in gzip. */
 export async function readComponentSheet(services, member, { path, itemId }) {
   const { sectionId } = found(await items.byId(services.db, member.orgId, itemId));
   const { request, catalogRecords } = await callsFor(services, member, { path, sectionId });

@@ -1,7 +1,6 @@
-import { inChunks } from "#domain/chunks.js";
 import { invalidField } from "#domain/errors.js";
 import { MAX_IMPORT_ROWS } from "#domain/importing.js";
-import { decodeText, rowBatches, UnreadableText } from "../../delimitedText.js";
+import { decodeInPieces, rowBatches, UnreadableText } from "../../delimitedText.js";
 import { requireRoom, tooManyRows, unreadable } from "../refusals.js";
 import { findHeader, HEADER_SEARCH_ROWS } from "./header.js";
 
@@ -31,7 +30,7 @@ async function readDelimited(bytes) {
   const rows = [];
   let separator;
   try {
-    for await (const batch of rowBatches(inChunks(decodeText(bytes), 2 ** 20), { scoreOf: scoreOfHeader })) {
+    for await (const batch of rowBatches(decodeInPieces(bytes), { scoreOf: scoreOfHeader })) {
       separator = batch.separator;
       for (const row of collect(batch.rows)) if (rows.push(row) > MOST_ROWS) throw tooManyRows();
     }
