@@ -207,6 +207,15 @@ test("the Issue form offers to find the lost one when none is on hand", async ()
   expect(await stockOf(tool)).toEqual([1, 0, 0]);
 });
 
+test("a mistyped serial whose turn-in was undone is in the history, with no status, and not among the serials", async () => {
+  const item = await standIn.addItem({ category: "serialized", quantity: 0 });
+  const dead = await takeBack(item, "SGT Example", { unserviceable: true, serialNumber: "TYPO-1" });
+  await admin().post(`/incidents/${dead.id}/settle`, { clientId: newId(), result: "undone" });
+  await open("ItemDetail", { itemId: item.id });
+  await expectShown("Taken off the lost or broken list");
+  expect(screen.queryAllByText(/^TYPO-1$|Left the unit|serialStatuses/)).toEqual([]);
+});
+
 test("the Undo of a dead part's turn-in is not called a write-off, and older history loads when the signal is back", async () => {
   const part = await standIn.addItem({ nomenclature: "ALTERNATOR", quantity: 0 });
   const dead = await takeBack(part, "SGT Example", { unserviceable: true });

@@ -19,7 +19,7 @@ export function TransactionRow({ transaction, showItem, control, ...props }) {
   const amount = !delta && !serialNumber && quantity > 0 && formatQuantity(quantity, unitOfIssue);
   const serial = serialNumber && t("inventory.serialNumbered", { serialNumber });
   const status =
-    serial &&
+    serialStatus &&
     !transaction.unserviceable &&
     !["issued", "on_hand"].includes(serialStatus) &&
     t(`inventory.serialStatuses.${serialStatus}`);

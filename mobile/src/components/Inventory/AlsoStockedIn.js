@@ -2,7 +2,7 @@ import { can } from "@benchstock/domain/permissions.js";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "../../i18n";
 import { twinsShown } from "../../queries/items";
-import { formatQuantity } from "../../utils/quantities";
+import { formatQuantity, joinFacts } from "../../utils/quantities";
 import { Card, ListRow, SmallButton, Text } from "../Common";
 import { transferTargets } from "./transferTargets";
 
@@ -32,7 +32,10 @@ export function AlsoStockedIn({ view, item }) {
           variant="bare"
           icon="map-pin"
           title={placeOf(other)}
-          subtitle={other.location && t("inventory.binNamed", { location: other.location })}
+          subtitle={joinFacts(
+            isHere(other) && t("transfer.twinHint"),
+            other.location && t("inventory.binNamed", other),
+          )}
           trailing={<Text variant="label">{formatQuantity(other.quantity, other.unitOfIssue)}</Text>}
           action={
             other.quantity > 0 &&
