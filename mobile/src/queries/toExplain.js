@@ -79,6 +79,15 @@ export const asReturn = (loan, back) => ({ returnId: back.id, quantity: Math.min
 /** The same, to say that it was already on the shelf at a time, such as that of a count. */
 export const asBackBy = (time) => ({ occurredAt: isoTime(Date.parse(time) - 1) });
 
+/** Whether all of an unrecorded return was taken for what its own person had lost, which needs no other explanation. */
+function isOwnFind(view, back) {
+  const personId = personWithId(view.state, back.personId)?.id;
+  const isTheirFind = (line) =>
+    line.basis === "found" && line.occurredAt === back.since && isSamePerson(view, { personId }, line);
+  const found = view.transactionsOf(back.itemId).filter(isTheirFind);
+  return !back.quantity && found.reduce((sum, { quantity }) => sum + quantity, 0) >= toExplain(back);
+}
+
 /**
  * How a loan's tool may already be on the shelf, as `{id, since, holder?, fields}`: it came back unrecorded since it was
  * lent, or a count has seen it. That count need not have been over, if another tool was mislaid.
@@ -95,7 +104,7 @@ export function waysAlreadyBack(view, loan) {
       ...back,
       holder: personWithId(view.state, back.personId)?.name,
       fields: asReturn(loan, back),
-      isLikely: true,
+      isLikely: isSamePerson(view, loan, back) || !isOwnFind(view, back),
     }));
   if (!(loan.since < item.countedAt)) return returns;
   const isLikely = unexplainedOf(item, loan.serialId) > 0;
@@ -105,7 +114,7 @@ export function waysAlreadyBack(view, loan) {
 /** The loans that could have been put back unsaid by a time. One that an unrecorded return may be of is paired instead. */
 export const loansToFree = (view, target, time) =>
   explanationsOf(view, { ...target, since: time }).loans.filter(
-    (loan) => !waysAlreadyBack(view, loan).some(({ holder }) => holder),
+    (loan) => !waysAlreadyBack(view, loan).some(({ holder, isLikely }) => holder && isLikely),
   );
 
 export const likelyWayBack = (view, loan) => waysAlreadyBack(view, loan).find(({ isLikely }) => isLikely);

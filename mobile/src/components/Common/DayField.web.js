@@ -71,7 +71,7 @@ export function DayField({ label, value = "", error, onChange, onUnreadable, sty
         onKeyDown={onKeyDown}
         onKeyUp={() => (typing.current.isKeyDown = false)}
         onBlur={finish}
-        style={{ ...input, ...compact, ...text, ...frame, ...(problem && invalid) }}
+        style={{ ...input, ...compact, ...text, ...frame, outlineColor: colors.accent, ...(problem && invalid) }}
       />
     </Field>
   );

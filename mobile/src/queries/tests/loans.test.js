@@ -10,7 +10,7 @@ import { listItems } from "../items.js";
 import { pastLoansOf } from "../loans.js";
 import { likelyJobs, likelyNames, namesLike, personFields } from "../people.js";
 import { listSettledReviews, ownDismissalIds } from "../reviews.js";
-import { explanationsOf, listTurnedUp } from "../toExplain.js";
+import { explanationsOf, likelyWayBack, listTurnedUp } from "../toExplain.js";
 import { canUndo, isUndone, undoOf } from "../undo.js";
 
 const backend = backendForFile();
@@ -107,4 +107,17 @@ test("a dismissal reaches its author, and a lead's new phone, and no viewer", as
   expect([author, lead].map(ownDismissalIds)).toEqual([[refused.clientId], []]);
   expect(listSettledReviews(lead)).toMatchObject([{ settledByName: "Test lead", settledNote: "Entered twice" }]);
   expect(listSettledReviews(viewer)).toEqual([]);
+});
+
+test.each([
+  ["whoever lost it", "Test loser", false],
+  ["anyone else", "Test finder", true],
+])("a lost tool that comes back with %s (%s) casts doubt on other loans: %s", async (_, bringer, isLikely) => {
+  const [kept, lost] = ["Test keeper", "Test loser"].map((toFrom) => issue(tool, 1, { toFrom, ...at(30) }));
+  const report = { itemId: tool.id, loanId: lost.clientId, cause: "lost", quantity: 1, note: "Left outside" };
+  await send(unit.lead, kept, lost, change("incident.report", { ...report, ...at(20) }));
+  await send(unit.lead, turnIn(tool, 1, { toFrom: bringer, unrecorded: true, ...at(10) }));
+  const view = await viewOf(unit.lead);
+  expect(view.item(tool.id)).toMatchObject({ quantity: 8, quantityMissing: 0 });
+  expect(!!likelyWayBack(view, view.state.loan(kept.clientId))).toBe(isLikely);
 });

@@ -50,7 +50,7 @@ export function useLoanColumns(view, onOpen) {
       );
     }
     return [
-      column("holder", 114, { grow: 5, sortBy: (loan) => loan.holder, render: holderCell }),
+      column("holder", 114, { grow: 3, sortBy: (loan) => loan.holder, render: holderCell }),
       namedColumn("item", 190, { grow: 7, sortBy: (loan) => loan.item.nomenclature, render: itemCell }),
       column("amount", 100, { grow: 2, optional: 1, text: amountOf }),
       namedColumn("job", 92, { grow: 2, optional: 4, text: (loan) => loan.jobRef }),
