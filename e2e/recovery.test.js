@@ -3,6 +3,7 @@ import path from "node:path";
 import { issue } from "../backend/tests/support/changes.js";
 import { dropOthersBundles } from "../mobile/src/sync/journal.js";
 import { openPhone } from "../simulation/phone.js";
+import { storedText } from "./support/deviceStore.js";
 import { button, dialog, eventually, expectAccessible, setUpApp, text } from "./support/index.js";
 
 const app = setUpApp({ ownServer: true });
@@ -20,8 +21,9 @@ test("after a rollback a browser hands in what it pulled, and an admin goes on p
   await server.start();
 
   const draw = (quantity) => api.call(lead, "POST", "/transactions", issue(item, quantity));
-  await draw(1);
-  await text(admin.page, "99 EA").first().waitFor();
+  const { version } = await draw(1);
+  // The journal's copy can follow the rows by one request.
+  await eventually(async () => expect(await storedText(admin.page)).toMatch(new RegExp(`reach\\W+${version}\\b`)));
   await admin.goOffline();
   // Only a phone that is short of room has pulled this one, and it keeps just its own that follows.
   await draw(20);
