@@ -197,6 +197,16 @@ test("unused parts go back to the lot whose label was scanned, and to that lot's
   ]);
 });
 
+test("a turn-in's message goes once something else is saved, so that its Undo is not taken for that", async () => {
+  const tool = await addTool();
+  await lend(tool, "SGT Example");
+  await open("TurnIn", { itemId: tool.id });
+  await confirm();
+  await expectShown(/^Turned in 1 EA/);
+  await act(() => submitChange({ kind: "person.create", clientId: newId(), name: "Test clerk" }));
+  expect(screen.queryByText(/^Turned in 1 EA/)).toBeNull();
+});
+
 test("the Issue form offers to find the lost one when none is on hand", async () => {
   const tool = await addTool({ quantity: 1 });
   await admin().post("/incidents", { clientId: newId(), itemId: tool.id, cause: "lost", note: "Not there" });

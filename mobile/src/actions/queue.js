@@ -1,11 +1,15 @@
+import { hideConfirmation } from "../stores/confirmation";
 import { currentEngine } from "../stores/engines";
 import { withRoomMade } from "./makeRoom";
 
 /** Saves confirmed changes to the queue, all or none. Once this resolves, they are on screen and cannot be lost. */
-export function submitChanges(changes) {
+export async function submitChanges(changes) {
   const engine = currentEngine();
   const author = engine.author();
-  return withRoomMade(() => engine.submitAs(author, changes));
+  const saved = await withRoomMade(() => engine.submitAs(author, changes));
+  // Its Undo would seem to be of what has just been saved.
+  hideConfirmation();
+  return saved;
 }
 
 export const submitChange = (change) => submitChanges([change]);

@@ -6,4 +6,6 @@ export const useConfirmation = create(() => ({ ids: [] }));
 /** Confirms some saved transactions, by their changes' ids, with Undo where they can be undone. */
 export const showConfirmation = (ids) => useConfirmation.setState({ ids });
 
-export const hideConfirmation = () => showConfirmation([]);
+export function hideConfirmation() {
+  if (useConfirmation.getState().ids.length) showConfirmation([]);
+}
