@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
+import { nextMoment } from "../../backend/tests/support/nextMoment.js";
 import { submitChanges } from "../src/actions/queue";
 import { newId } from "../src/platform/ids";
 import { closeEngine, currentEngine, openEngines } from "../src/stores/engines";
@@ -168,6 +169,7 @@ test("a refused issue that did leave the shelf leads a lead to a count, after wh
     .post("/transactions", { clientId: newId(), itemId: item.id, type: "issue", quantity: 1, toFrom: "Other" });
   await syncRound();
   await press("1 of your changes needs review");
+  await nextMoment();
   await press("Adjust");
   await fill({ "Counted quantity": "0", Reason: "The bin is empty" });
   await press("Confirm adjustment");
