@@ -60,7 +60,10 @@ test("acceptance check 12: a download interrupted at 40% resumes from its last c
   await placeCatalog(app.server, { "test.csv": plainCsv(renamed(madeUpRecords(5000), "NEW")) });
   const device = await app.open(org.admin, { address: "/admin", persistent: true, serviceWorkers: "block" });
   // Every record is renamed, so all five pages are due whether or not the device held the old ones.
-  await device.context.route(/\/niin\?.*page=3/, (route) => route.abort());
+  await device.context.route(/\/niin\?.*page=3/, async (route) => {
+    const response = await route.fetch();
+    await ((await response.text()).includes(" NEW") ? route.abort() : route.fulfill({ response }));
+  });
   await button(device.page, "Start sync").click();
   await button(device.page, "Resume sync").waitFor();
   await text(device.page, "Step 2 of 2: this device downloads").waitFor();
