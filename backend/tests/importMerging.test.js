@@ -152,6 +152,15 @@ describe("a count from an export", () => {
     expect(await total()).toBe(3);
   });
 
+  test("is offered though a later issue has brought the record to the same number", async () => {
+    await apply(issue(nut, 2));
+    const preview = await previewing(file);
+    expect(preview.changed[0].count).toMatchObject({ answer: "keep", options: ["keep", "count"], to: 6 });
+    expect(said(preview)).toContain("stock has moved since its export");
+    for (let times = 0; times < 2; times++) await importing(file, { answers: { counts: "count" } });
+    expect(await total()).toBe(6);
+  });
+
   test("gives way to a later count, unless it is said to be from now", async () => {
     await apply(adjust(nut, undefined, { counted: 9 }));
     expect(await importing(file, { answers: { counts: "count" } })).toMatchObject({ countedCount: 0 });

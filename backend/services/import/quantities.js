@@ -10,12 +10,12 @@ async function resultsOf(quantity, base, item, ask) {
   if (base?.isPartial && quantity > base.quantity && !item.countedAt) {
     return { add: addQuantities(item.quantity, addQuantities(quantity, -base.quantity)) };
   }
-  if (quantity === item.quantity) return {};
-  if (!base?.exportedAt) return { count: quantity };
+  const ifItDiffers = (answer) => (quantity === item.quantity ? {} : { [answer]: quantity });
+  if (!base?.exportedAt) return ifItDiffers("count");
   const time = Number(base.exportedAt);
   const since = addQuantities(quantity, await ask("movedSince", { itemId: item.id, time }));
-  if (since < 0 || Date.parse(item.countedAt) > time) return { count_now: quantity };
-  return since === quantity ? { count: since } : { count: since, count_now: quantity };
+  if (since < 0 || Date.parse(item.countedAt) > time) return ifItDiffers("count_now");
+  return since === quantity ? ifItDiffers("count") : { count: since, ...ifItDiffers("count_now") };
 }
 
 /** Gives an entry the `count` to offer, if the file has changed its quantity. Nobody's loan or loss is ever changed. */
@@ -34,7 +34,9 @@ export async function compareQuantity(entry, base, item, { ask, findings, questi
   entry.isQuantityKept = true;
   const after = { ...item, ...editsOf(changes) };
   const unit = stated.unitOfIssue ?? after.unitOfIssue;
-  const differs = `The file has ${quantity} ${unit}, and the record ${item.quantity} ${item.unitOfIssue}.`;
+  const onRecord =
+    quantity === item.quantity ? "stock has moved since its export" : `the record ${item.quantity} ${item.unitOfIssue}`;
+  const differs = `The file has ${quantity} ${unit}, and ${onRecord}.`;
   const warn = (outcome, code) => findings.warning(row, "quantity", `${differs} ${outcome}`, code);
   // Only a person at the shelf can say whether one tool more is one that was out or lost.
   const mayBeOut =
