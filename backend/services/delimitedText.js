@@ -1,4 +1,4 @@
-import { isAscii, isUtf8 } from "node:buffer";
+import { isAscii } from "node:buffer";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import Papa from "papaparse";
@@ -33,8 +33,6 @@ async function* atWholeCharacters(chunks) {
 }
 
 function encodingOf(bytes) {
-  // The detector would say the same, after loading 23 MB of tables that it keeps. UTF-16 has zero bytes.
-  if (isUtf8(bytes) && !bytes.includes(0)) return "utf-8";
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 });
   if (!encoding) throw new UnreadableText();
   return encoding;

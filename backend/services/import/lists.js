@@ -9,6 +9,3 @@ export function groupBy(list, keyOf) {
 }
 
 export const isMost = (list, test) => list.filter(test).length * 2 > list.length;
-
-/** The same list without the room for 16 more that its first `push` made. Over 50,000 entries, that is 6 MB. */
-export const trimmed = (list) => list.slice();

@@ -6,7 +6,7 @@ import { digestOf } from "#domain/importBase.js";
 import { isLent, isSerialized, itemFields } from "#domain/items.js";
 import { addQuantities, MAX_QUANTITY } from "#domain/quantity.js";
 import { comparable } from "#domain/text.js";
-import { groupBy, trimmed } from "./lists.js";
+import { groupBy } from "./lists.js";
 import { likenessOf } from "./identity.js";
 
 const NOT_IN_STOCK = { issued: "issued", unserviceable: "unserviceable", lost: "lost", turned_in: "no longer held" };
@@ -137,7 +137,6 @@ export function mergeRecords(records, context) {
     entry.category = categoryOf(entry, context);
     context.findings.accepted(entry.records, (record) => addRecord(entry, record, context));
     entry.records = undefined;
-    entry.rows = trimmed(entry.rows);
     return entry.rows.length > 0;
   });
 }

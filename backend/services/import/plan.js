@@ -3,7 +3,7 @@ import { checkLevels, findEdits } from "./edits.js";
 import { compareQuantity } from "./quantities.js";
 import { LEAVE_OUT } from "./questions.js";
 import { compareSerials } from "./serials.js";
-import { groupBy, trimmed } from "./lists.js";
+import { groupBy } from "./lists.js";
 import { compareLots } from "./lots.js";
 import { Comparison } from "./threeWay.js";
 
@@ -21,7 +21,6 @@ async function plan(entry, item, lots, context) {
     if (entry.lots) compareLots(entry, item, lots, context);
   }
   if (entry.serials) compareSerials(entry, context);
-  entry.changes = trimmed(entry.changes);
   // A serial that is elsewhere leaves no empty item behind.
   entry.isEmptied = !item && entry.serials?.length > 0 && !entry.newSerials.length;
   if (!item || entry.newSerials.length) entry.add = context.questions.choice(`add:${row}`, ADDING, "add");
@@ -29,10 +28,8 @@ async function plan(entry, item, lots, context) {
 
 /** Gives each entry its `changes`, its `count`, its `newSerials`, and the choice to `add` what is new. */
 export async function planEntries(entries, context) {
-  for (const chunk of inChunks(
-    entries.filter(({ isLeftOut }) => !isLeftOut),
-    ENTRIES_PER_STEP,
-  )) {
+  const wanted = entries.filter(({ isLeftOut }) => !isLeftOut);
+  for (const chunk of inChunks(wanted, ENTRIES_PER_STEP)) {
     const ids = chunk.filter(({ existing }) => existing).map(({ id }) => id);
     const items = new Map((await context.ask("itemsWithIds", ids)).map((item) => [item.id, item]));
     const withLots = ids.filter((id) => items.get(id)?.quantityInLots);

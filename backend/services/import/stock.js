@@ -14,15 +14,6 @@ async function undoEditsSince(ask, version, items) {
   }
 }
 
-/** Each item arrives with its own copy of the texts that most have in common, which is a third of its size. */
-function shareTexts(item, known) {
-  for (const field of ["sectionId", "listedIn", "category"]) {
-    if (!known.has(item[field])) known.set(item[field], item[field]);
-    item[field] = known.get(item[field]);
-  }
-  if (item.rowId === item.id) item.rowId = item.id;
-}
-
 /**
  * What the organization holds. `here` has the items of the records' sections by id, and `away` the others. One that was
  * deleted from those sections or has left them is also `gone`, under its last row and its identity. The serials are
@@ -31,11 +22,9 @@ function shareTexts(item, known) {
 export async function loadStock(ask, records, seenVersion) {
   const sectionIds = new Set(records.map(({ sectionId }) => sectionId));
   const stock = { here: new Map(), away: new Map(), gone: new Map(), serials: [] };
-  const texts = new Map();
   for await (const page of pagesOf(ask, "itemsAfter")) {
     await undoEditsSince(ask, seenVersion, page);
     for (const item of page) {
-      shareTexts(item, texts);
       const { id, sectionId, deletedAt, version, listedIn } = item;
       const place = { sectionId, deletedAt, version };
       if (sectionIds.has(sectionId) && !deletedAt) stock.here.set(id, item);
