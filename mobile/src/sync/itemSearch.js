@@ -66,7 +66,8 @@ export function createItemFinder(tables, overlay) {
   return function findItems({ query = "", near, byBin, ...filter } = {}) {
     const search = near ? nearSearch(query) : exactSearch(query);
     if (near && !search) return [];
-    const key = JSON.stringify(filter);
+    // A filter that is off is left out, so that the inventory and the look-up above it share one list.
+    const key = JSON.stringify(Object.entries(filter).filter(([, value]) => value));
     if (!byFilter.has(key)) byFilter.set(key, { items: itemsThat(matcherFor(filter), tables, overlay) });
     const listed = byFilter.get(key);
     if (search) listed.texts ??= listed.items.map((item) => searchTextOf(item, overlay.state));

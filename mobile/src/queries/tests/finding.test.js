@@ -178,3 +178,10 @@ test("a queued edit is found by its new words, and no longer by its old", async 
   const found = (query) => namesOf(offline.view().findItems({ query }));
   expect([found("compressor"), found("generator")]).toEqual([["strap"], []]);
 });
+
+test("filters that are off share the whole list, and a choice of no section lists nothing", () => {
+  const { findItems } = phone.view();
+  expect(findItems({ low: false, category: null, sectionIds: undefined })).toBe(findItems());
+  expect(findItems()).toHaveLength(Object.keys(stock).length);
+  expect(findItems({ sectionIds: [] })).toEqual([]);
+});
