@@ -60,6 +60,10 @@ export function TextField(props) {
 }
 
 export function SearchField({ label, value, onChange, ...props }) {
+  const styles = useStyles();
+  const clear = !!value && (
+    <IconButton plain icon="x" label={t("common.clearSearch")} style={styles.clear} onPress={() => onChange("")} />
+  );
   return (
     <TextField
       compact
@@ -69,7 +73,7 @@ export function SearchField({ label, value, onChange, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={!!value && <IconButton plain icon="x" label={t("common.clearSearch")} onPress={() => onChange("")} />}
+      trailing={clear}
       {...{ label, value, onChange }}
       {...props}
     />
@@ -94,6 +98,8 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
   },
   figure: { fontFamily: fonts.heavy, fontSize: 24, textAlign: "center" },
+  // It reaches into the frame's border. Otherwise the first letter would heighten the field, and move the list below.
+  clear: { marginVertical: -1 },
   afterIcon: { paddingLeft: space.sm },
   multiline: { minHeight: 100, paddingVertical: 14, textAlignVertical: "top" },
 }));
