@@ -56,32 +56,34 @@ test("acceptance check 4: typing 01234 offers at most 20 records, and one fills 
   await expect(suggestions(page).filter({ hasText: "WRENCH,TORQUE" })).toBeShown();
 });
 
-test("acceptance check 12: a download interrupted at 40% resumes from its last completed page", async () => {
-  await placeCatalog(app.server, { "test.csv": plainCsv(renamed(madeUpRecords(5000), "NEW")) });
-  const device = await app.open(org.admin, { address: "/admin", persistent: true, serviceWorkers: "block" });
-  // Every record is renamed, so all five pages are due whether or not the device held the old ones.
-  await device.context.route(/\/niin\?.*page=3/, async (route) => {
-    const response = await route.fetch();
-    await ((await response.text()).includes(" NEW") ? route.abort() : route.fulfill({ response }));
-  });
-  await button(device.page, "Start sync").click();
-  await button(device.page, "Resume sync").waitFor();
-  await text(device.page, "Step 2 of 2: this device downloads").waitFor();
-  await text(device.page, "2,000 of 5,000 records").waitFor();
-  await button(device.page, "Resume sync").scrollIntoViewIfNeeded();
-  await expectAccessible(device.page);
-  await screenshot(device.page, "niin-sync-interrupted");
+// A device would start on an earlier test's catalog by itself.
+describe("on a server with no catalog yet", () => {
+  const fresh = setUpApp({ ownServer: true });
 
-  const page = await device.reopen("about:blank");
-  const pages = [];
-  page.on("request", (request) => pages.push(...(request.url().match(/(?<=\/niin\?.*page=)\d+/) ?? [])));
-  await page.goto("/admin");
-  await eventually(() => expect(pages.slice(0, 4)).toEqual(["3", "4", "5", "6"]));
-  await button(page, "Start sync").waitFor();
+  test("acceptance check 12: a download interrupted at 40% resumes from its last completed page", async () => {
+    const { admin } = await fresh.api.createOrganization();
+    await placeCatalog(fresh.server, { "test.csv": plainCsv(madeUpRecords(5000)) });
+    const device = await fresh.open(admin, { address: "/admin", persistent: true, serviceWorkers: "block" });
+    await device.context.route(/\/niin\?.*page=3/, (route) => route.abort());
+    await button(device.page, "Start sync").click();
+    await button(device.page, "Resume sync").waitFor();
+    await text(device.page, "Step 2 of 2: this device downloads").waitFor();
+    await text(device.page, "2,000 of 5,000 records").waitFor();
+    await button(device.page, "Resume sync").scrollIntoViewIfNeeded();
+    await expectAccessible(device.page);
+    await screenshot(device.page, "niin-sync-interrupted");
+
+    const page = await device.reopen("about:blank");
+    const pages = [];
+    page.on("request", (request) => pages.push(...(request.url().match(/(?<=\/niin\?.*page=)\d+/) ?? [])));
+    await page.goto("/admin");
+    await eventually(() => expect(pages.slice(0, 4)).toEqual(["3", "4", "5", "6"]));
+    await button(page, "Start sync").waitFor();
+  });
 });
 
 test("acceptance check 12: a server killed at 40% resumes from its last completed page", async () => {
-  await placeCatalog(app.server, { "test.csv": plainCsv(renamed(madeUpRecords(200_000), "NEWER")) });
+  await placeCatalog(app.server, { "test.csv": plainCsv(renamed(madeUpRecords(200_000), "NEW")) });
   await startJob();
   while ((await latestJob()).processed < 80_000);
   await app.server.restart();
