@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { can } from "#domain/permissions.js";
+import { can, canSeeReview } from "#domain/permissions.js";
 import { photoLimitOf } from "#domain/photos.js";
+import { reviews } from "../backend/database/tables.js";
 import { keysOfPhoto } from "../backend/services/photos/store.js";
 import { stored } from "./copies.js";
 import { namesIn } from "./photoQueue.js";
@@ -8,6 +9,8 @@ import { namesIn } from "./photoQueue.js";
 const TWO_DAYS_MS = 48 * 3600 * 1000;
 
 const rowIn = (sqlite, table, id) => sqlite.prepare(`select * from ${table} where id = ?`).get(id ?? "");
+
+const reviewIn = (sqlite, id) => reviews.decode(rowIn(sqlite, "reviews", id));
 
 /** Where a photo belongs by the server's own records: its transaction, or the one that replaced it. */
 function transactionOf(sqlite, { transactionId, replaces }) {
@@ -42,9 +45,12 @@ function checkWaiting(sqlite, photo, shown) {
   if (shown.reason === "review") assert.equal(rowIn(sqlite, "reviews", shown.reviewId).state, "open");
   else assert.equal(shown.state, "failed", `a photo is stuck waiting for its ${shown.reason}`);
   const live = sqlite.prepare("select 1 from photos where itemId = ? and transactionId is ? and deletedAt is null");
+  const isRefused = sqlite.prepare("select 1 from outcomes where clientId = ? and status >= 400 and reviewId is null");
+  const { actor } = photo.device.phone.view().seenBy(photo.author);
   const isBorneOut = {
-    refused: () =>
-      photo.isDamaged || !can(photo.device.phone.view().seenBy(photo.author).actor, "addPhoto", parent.sectionId),
+    refused: () => photo.isDamaged || !can(actor, "addPhoto", parent.sectionId),
+    // Its author's correction was refused, and they may no longer read who settled the review instead.
+    changeRefused: () => isRefused.get(transactionId) && !canSeeReview(actor, reviewIn(sqlite, photo.parent.replaces)),
     itemDeleted: () => parent.deletedAt,
     noRoom: () =>
       (transactionId ? live.all(parent.itemId, parent.id) : live.all(itemId, null)).length >=

@@ -179,7 +179,11 @@ export async function followAdvice(day) {
   const { lead } = day;
   const reviews = () => [...lead.view().reviews()].sort(inOrderOfTime);
   const before = reviews().length;
-  for (const review of reviews()) await resendIfTrue(day, review);
+  // "Settle that one first": a wrong clock can put a change before the one that it follows.
+  for (let left = Infinity; reviews().length < left;) {
+    left = reviews().length;
+    for (const review of reviews()) await resendIfTrue(day, review);
+  }
   day.idleRounds = reviews().length === before ? day.idleRounds + 1 : 0;
   if (before && day.idleRounds > 1) await dismiss(day, reviews()[0]);
   await undoMistakes(day);
