@@ -66,8 +66,10 @@ function createOverlay(tables, actorOf, now) {
     try {
       layChange(entry);
     } catch (error) {
+      // An accepted change is not checked, so a row that it needs may be on a later page. The pull brings its effect.
+      if (isAccepted(entry)) return;
       if (!(error instanceof Refusal)) throw error;
-      if (isUnanswered(entry)) expectedRefusals.set(entry.change.clientId, error);
+      expectedRefusals.set(entry.change.clientId, error);
     }
   }
 
