@@ -10,8 +10,6 @@ const TWO_DAYS_MS = 48 * 3600 * 1000;
 
 const rowIn = (sqlite, table, id) => sqlite.prepare(`select * from ${table} where id = ?`).get(id ?? "");
 
-const reviewIn = (sqlite, id) => reviews.decode(rowIn(sqlite, "reviews", id));
-
 /** Where a photo belongs by the server's own records: its transaction, or the one that replaced it. */
 function transactionOf(sqlite, { transactionId, replaces }) {
   const review = rowIn(sqlite, "reviews", replaces ?? transactionId);
@@ -39,18 +37,18 @@ function wasRightlyForgotten(world, photo, { acknowledged }) {
 /** A photo that is not on the server must say so, and for a reason that the server's records bear out. */
 function checkWaiting(sqlite, photo, shown) {
   const { itemId, transactionId } = photo.parent;
+  const { actor } = photo.device.phone.view().seenBy(photo.author);
+  // Someone who may no longer read the review that they corrected cannot learn which change settled it instead.
+  const corrected = rowIn(sqlite, "reviews", photo.parent.replaces);
+  const canFollow = !corrected || canSeeReview(actor, reviews.decode(corrected));
   const parent = transactionId
-    ? rowIn(sqlite, "transactions", transactionOf(sqlite, photo.parent))
+    ? rowIn(sqlite, "transactions", canFollow ? transactionOf(sqlite, photo.parent) : transactionId)
     : rowIn(sqlite, "items", itemId);
   if (shown.reason === "review") assert.equal(rowIn(sqlite, "reviews", shown.reviewId).state, "open");
   else assert.equal(shown.state, "failed", `a photo is stuck waiting for its ${shown.reason}`);
   const live = sqlite.prepare("select 1 from photos where itemId = ? and transactionId is ? and deletedAt is null");
-  const isRefused = sqlite.prepare("select 1 from outcomes where clientId = ? and status >= 400 and reviewId is null");
-  const { actor } = photo.device.phone.view().seenBy(photo.author);
   const isBorneOut = {
     refused: () => photo.isDamaged || !can(actor, "addPhoto", parent.sectionId),
-    // Its author's correction was refused, and they may no longer read who settled the review instead.
-    changeRefused: () => isRefused.get(transactionId) && !canSeeReview(actor, reviewIn(sqlite, photo.parent.replaces)),
     itemDeleted: () => parent.deletedAt,
     noRoom: () =>
       (transactionId ? live.all(parent.itemId, parent.id) : live.all(itemId, null)).length >=
