@@ -123,6 +123,18 @@ describe("a loan that is turned into a fitting", () => {
     expect(await standing(starter)).toBe("2 in");
   });
 
+  test("is not ended by a late turn-in from before it, unless it is undone", async () => {
+    const loanId = await send(issue(starter, first, at(30)));
+    const id = await send(fitLoan(loanId));
+    for (const fields of [{ undoes: loanId }, { unrecorded: true }]) {
+      expect(await shelf.codeOf(turnIn(starter, first, { ...fields, ...at(20) }))).toBe("serial_unavailable");
+    }
+    expect(await serialNow()).toMatchObject({ isFitted: true, holder: "Truck 12" });
+    await undo(starter, id);
+    await send(turnIn(starter, first, { undoes: loanId, ...at(20) }));
+    expect(await standing(starter)).toBe("2 in");
+  });
+
   test("is the same loan again after an Undo", async () => {
     const loanId = await send(issue(starter, first, { dueAt: "2031-01-01T00:00:00Z" }));
     const [{ version, ...loan }] = await loansOf(starter);

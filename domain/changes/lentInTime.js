@@ -1,5 +1,6 @@
 /** A tool cannot come back before it has left. These say which loans a late change can be of. */
 import { readMovementsAfter } from "../counts/balance.js";
+import { Refusal } from "../errors.js";
 import { sortedByKey } from "../order.js";
 import { notSignedOut, standingId } from "./loans.js";
 import { timeOf } from "./shared.js";
@@ -48,4 +49,17 @@ export function requireLentInTime(context, { itemId, serialId }, { id, personId,
   if (!refused || since > now || id === standingId(state, refused.loanId ?? refused.undoes)) return;
   if (since <= latestLoanAt(context, { itemId, serialId, personId, occurredAt: latestTimeOf(refused) })) return;
   throw notSignedOut("That loan began after this happened. Choose an earlier one, or have this dismissed.");
+}
+
+/** The lines that say that a loan was fitted after a turn-in of it. */
+export const fitsAfter = (state, change, held) =>
+  readMovementsAfter(state, change.itemId, held?.isFitted && !change.isUndo && latestTimeOf(change)).filter(
+    ({ type, undoes, loanId }) => type === "fit" && !undoes && loanId === held.id,
+  );
+
+/** Either that fitting is wrong, or the part went out again. Ending it in silence would lose where the part is. */
+export function requireNotFittedSince({ state, change, now }, held) {
+  if (!fitsAfter(state, change, held).some(({ occurredAt }) => occurredAt <= now)) return;
+  const message = `It has since been recorded as fitted to ${held.equipment}. If it is not there, undo that first.`;
+  throw new Refusal("serial_unavailable", { message });
 }

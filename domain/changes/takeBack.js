@@ -2,7 +2,7 @@ import { readMovementsAfter } from "../counts/balance.js";
 import { oldestFirst, totalOf } from "../custody.js";
 import { found, invalidField, Refusal } from "../errors.js";
 import { draftOf } from "./draft.js";
-import { latestLoanAt, readLentInTime, requireLentInTime } from "./lentInTime.js";
+import { fitsAfter, latestLoanAt, readLentInTime, requireLentInTime, requireNotFittedSince } from "./lentInTime.js";
 import { alreadyClosed, linkTo, loanNamed, moreThanIsOut, notSignedOut, standingId, takeFrom } from "./loans.js";
 import { checkNextDate, isWithShop, withNextDate } from "./outsideShops.js";
 import { loansPassedOnBy } from "./passes.js";
@@ -60,7 +60,7 @@ function checkSerial(context, item, loans) {
   const { state, change } = context;
   const serial = serialOfItem(state, item, change.serialId);
   if (change.returnId) throw invalidField("returnId", "A serial's loan is closed by turning in that serial.");
-  if (loans.length) return;
+  if (loans.length) return requireNotFittedSince(context, loans[0]);
   if (isUnserviceable(change)) return straySerial.check(context, serial);
   if (!change.unrecorded || !["on_hand", "issued", "lost"].includes(serial.status)) throw unavailable(serial);
 }
@@ -161,6 +161,7 @@ export const takeBack = {
     if (change.unrecorded) findPerson(state, change);
     if (change.unrecorded) readMovementsAfter(state, change.itemId, change.occurredAt);
     readLentInTime(state, change, change.itemId);
+    fitsAfter(state, change, loans[0]);
     if (state.unrecordedReturn(change.returnId)) readExplanations(state, change.itemId);
   },
 
