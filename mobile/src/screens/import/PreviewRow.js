@@ -38,6 +38,9 @@ function linesOf({ changes, like, gone, serialCount, onLoan, lostOrBroken, lots 
   ].filter(Boolean);
 }
 
+const describeCount = (count) =>
+  t(count.from === count.quantity ? "import.preview.countBeforeMoves" : "import.preview.count", count);
+
 /** One item of the file: what it is, what would happen to it, and a tick or a choice for each part of that. */
 export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
   const { row, rowCount, choice, count, add, changes, serialCount } = item;
@@ -105,7 +108,7 @@ export function PreviewRow({ item, sectionName, answers, disabled, onAnswer }) {
       {linesOf(item).map((line) => (
         <Text key={line}>{line}</Text>
       ))}
-      {count && chooser(count, t("import.preview.count", count))}
+      {count && chooser(count, describeCount(count))}
       {choice && chooser(choice, t("import.preview.choice", { row }))}
     </Stack>
   );
